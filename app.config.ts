@@ -1,0 +1,110 @@
+// Lets this file import other TypeScript modules.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import englishPermissions from './assets/permissions/en.json';
+import { darkColors, lightColors } from './src/theme/tokens';
+
+const APPLICATION_ID = 'app.koupe';
+const prompts = englishPermissions.ios;
+
+const config: ExpoConfig = {
+  name: 'Koupé',
+  slug: 'koupe',
+  scheme: 'koupe',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icons/app.png',
+  locales: {
+    en: './assets/permissions/en.json',
+    el: './assets/permissions/el.json',
+    nl: './assets/permissions/nl.json',
+  },
+  extra: {
+    apiUrl: process.env.KOUPE_API_URL,
+    hasIosMapsKey: Boolean(process.env.GOOGLE_MAPS_IOS_API_KEY),
+  },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    // Cached lists hold addresses and phone numbers, which must not reach a cloud backup.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icons/adaptive-foreground.png',
+      monochromeImage: './assets/icons/adaptive-monochrome.png',
+      backgroundColor: lightColors.secondary,
+    },
+    // Libraries declare these, but the app opens the system's event editor and draws no overlay.
+    blockedPermissions: [
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    '@react-native-community/datetimepicker',
+    ['expo-localization', { supportedLocales: ['en', 'el', 'nl'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/icons/splash.png',
+        imageWidth: 120,
+        backgroundColor: lightColors.secondary,
+        dark: { backgroundColor: darkColors.background },
+      },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/icons/notification.png',
+        color: lightColors.secondary,
+        defaultChannel: 'default',
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: prompts.NSCameraUsageDescription,
+        photosPermission: prompts.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: prompts.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: prompts.NSCalendarsUsageDescription,
+        writeOnlyAccess: true,
+        writeOnlyCalendarPermission: prompts.NSCalendarsWriteOnlyAccessUsageDescription,
+        remindersPermission: false,
+      },
+    ],
+    [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
+        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,2 @@
+export { AdaptersContext, ApiUrlContext, useAdapters, useApiUrl } from './context';
+export type * from './types';

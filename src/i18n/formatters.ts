@@ -1,0 +1,110 @@
+import { addDays, toWallClock } from '@/utils/time';
+
+import { i18n } from './instance';
+import { LOCALES, type Language } from './languages';
+
+const MS_PER_MINUTE = 60_000;
+const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+
+/** A `date` is a wall-clock `YYYY-MM-DD`; an `instant` is a `Date` or an ISO 8601 string. */
+export type Formatters = {
+  /** "€48", "€48.50" */
+  formatPrice: (cents: number) => string;
+  formatNumber: (value: number) => string;
+  /** "4.7", "5.0" */
+  formatRating: (rating: number) => string;
+  /** "850 m", "1.2 km" */
+  formatDistance: (distanceKm: number) => string;
+  /** "1 h 45 min" */
+  formatDuration: (totalMinutes: number) => string;
+  /** "Sat 16 Jan" */
+  formatDate: (date: string) => string;
+  /** "Saturday 16 January" */
+  formatLongDate: (date: string) => string;
+  /** "Sat" */
+  formatWeekday: (date: string) => string;
+  /** "January 2027" */
+  formatMonthYear: (date: string) => string;
+  /** "Today", "Tomorrow", "Sat 16 Jan" */
+  formatRelativeDate: (date: string, today: string) => string;
+  /** "19:00" */
+  formatTime: (instant: Date | string, timeZone: string) => string;
+  /** "Just now", "12 min", "1 h", "3 d" */
+  formatTimeAgo: (instant: Date | string, now: Date) => string;
+};
+
+function createDateFormatter(locale: string, options: Intl.DateTimeFormatOptions) {
+  const format = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+  return (date: string): string => format.format(new Date(`${date}T00:00:00Z`));
+}
+
+function createNumberFormat(locale: string, digits: number, options?: Intl.NumberFormatOptions) {
+  return new Intl.NumberFormat(locale, {
+    ...options,
+    minimumFractionDigits: digits,
+    maximumFractionDigits: digits,
+  });
+}
+
+function createFormatters(language: Language): Formatters {
+  const locale = LOCALES[language];
+  const t = i18n.getFixedT(language, 'formats');
+
+  const wholePrice = createNumberFormat(locale, 0, { style: 'currency', currency: 'EUR' });
+  const exactPrice = createNumberFormat(locale, 2, { style: 'currency', currency: 'EUR' });
+  const oneDecimal = createNumberFormat(locale, 1);
+  const plainNumber = new Intl.NumberFormat(locale);
+
+  // The weekday is formatted apart because CLDR versions disagree about a comma after it.
+  const formatWeekday = createDateFormatter(locale, { weekday: 'short' });
+  const formatLongWeekday = createDateFormatter(locale, { weekday: 'long' });
+  const formatDayMonth = createDateFormatter(locale, { day: 'numeric', month: 'short' });
+  const formatLongDayMonth = createDateFormatter(locale, { day: 'numeric', month: 'long' });
+  const formatDate = (date: string): string => `${formatWeekday(date)} ${formatDayMonth(date)}`;
+
+  return {
+    formatPrice: (cents) => (cents % 100 === 0 ? wholePrice : exactPrice).format(cents / 100),
+    formatNumber: (value) => plainNumber.format(value),
+    formatRating: (rating) => oneDecimal.format(rating),
+    formatDistance: (distanceKm) => {
+      const meters = Math.round(distanceKm * 100) * 10;
+      return meters < 1000
+        ? t('meters', { value: plainNumber.format(meters) })
+        : t('kilometers', { value: plainNumber.format(Math.round(distanceKm * 10) / 10) });
+    },
+    formatDuration: (totalMinutes) => {
+      const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
+      const minutes = totalMinutes % MINUTES_PER_HOUR;
+      if (hours === 0) return t('minutes', { minutes });
+      if (minutes === 0) return t('hours', { count: hours });
+      return t('hoursAndMinutes', { hours, minutes });
+    },
+    formatDate,
+    formatLongDate: (date) => `${formatLongWeekday(date)} ${formatLongDayMonth(date)}`,
+    formatWeekday,
+    formatMonthYear: createDateFormatter(locale, { month: 'long', year: 'numeric' }),
+    formatRelativeDate: (date, today) => {
+      if (date === today) return t('today');
+      if (date === addDays(today, 1)) return t('tomorrow');
+      return formatDate(date);
+    },
+    formatTime: (instant, timeZone) => toWallClock(instant, timeZone).time,
+    formatTimeAgo: (instant, now) => {
+      const minutes = Math.floor((now.getTime() - new Date(instant).getTime()) / MS_PER_MINUTE);
+      if (minutes < 1) return t('justNow');
+      if (minutes < MINUTES_PER_HOUR) return t('minutes', { minutes });
+      if (minutes < MINUTES_PER_DAY) {
+        return t('hours', { count: Math.floor(minutes / MINUTES_PER_HOUR) });
+      }
+      return t('days', { count: Math.floor(minutes / MINUTES_PER_DAY) });
+    },
+  };
+}
+
+const formattersByLanguage: Partial<Record<Language, Formatters>> = {};
+
+/** Returns the same object for each `language`, because Intl instances are slow to create. */
+export function getFormatters(language: Language): Formatters {
+  return (formattersByLanguage[language] ??= createFormatters(language));
+}

@@ -1,0 +1,37 @@
+import appointments from './appointments.json';
+import auth from './auth.json';
+import common from './common.json';
+import errors from './errors.json';
+import formats from './formats.json';
+import moderation from './moderation.json';
+import nearby from './nearby.json';
+import newRequest from './newRequest.json';
+import notifications from './notifications.json';
+import offers from './offers.json';
+import pickers from './pickers.json';
+import places from './places.json';
+import professionals from './professionals.json';
+import profileEditor from './profileEditor.json';
+import requests from './requests.json';
+import reviews from './reviews.json';
+import settings from './settings.json';
+
+export const nl = {
+  appointments,
+  auth,
+  common,
+  errors,
+  formats,
+  moderation,
+  nearby,
+  newRequest,
+  notifications,
+  offers,
+  pickers,
+  places,
+  professionals,
+  profileEditor,
+  requests,
+  reviews,
+  settings,
+};

@@ -1,0 +1,2 @@
+// Metro compiles global.css through NativeWind; Jest has no equivalent step.
+module.exports = {};
