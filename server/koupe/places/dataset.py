@@ -61,6 +61,21 @@ class Postcode:
     """Whether the area is small enough for its centre to stand for a street in it."""
 
 
+@dataclass(frozen=True, slots=True, eq=False)
+class Street:
+    """Every Greek street of one name, or the villages of that name that have no position."""
+
+    name: str
+    postcodes: tuple[Postcode, ...]
+    number_ranges: tuple[str, ...]
+    """For each of `postcodes`, one range for each side of the street ("1-65,2-62"), if known."""
+
+    def has_number(self, postcode: Postcode, house_number: int) -> bool:
+        ranges = self.number_ranges[self.postcodes.index(postcode)]
+        bounds = (map(int, text.split("-")) for text in ranges.split(",") if text)
+        return any(house_number in range(start, end + 1, 2) for start, end in bounds)
+
+
 def read_table(path: Path) -> Iterator[dict[str, str]]:
     with path.open(encoding="utf-8", newline="") as file:
         yield from csv.DictReader(file, delimiter="\t")
@@ -112,3 +127,19 @@ def load_postcodes() -> dict[str, Postcode]:
         )
         for row in read_table(DATA_DIRECTORY / "postcodes.tsv")
     }
+
+
+@cache
+def load_streets() -> list[Street]:
+    postcodes = load_postcodes()
+    streets = []
+    for row in read_table(DATA_DIRECTORY / "streets.tsv"):
+        sections = [section.partition(",") for section in row["sections"].split()]
+        streets.append(
+            Street(
+                name=row["name"],
+                postcodes=tuple([postcodes[code] for code, _, _ in sections]),
+                number_ranges=tuple([ranges for _, _, ranges in sections]),
+            )
+        )
+    return streets

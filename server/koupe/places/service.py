@@ -1,4 +1,4 @@
-"""The country and the locality of a pin."""
+"""Address search, and the country and locality of a pin. All functions are thread-safe."""
 
 import json
 import math
@@ -11,6 +11,10 @@ from shapely.geometry.base import BaseGeometry
 
 from koupe.enums import Country, Language
 from koupe.places.dataset import DATA_DIRECTORY, Locality, load_localities, load_postcodes
+from koupe.places.labels import describe_matches
+from koupe.places.name_index import load_search_indexes
+from koupe.places.schemas import Place
+from koupe.places.search import find_matches
 
 
 @dataclass(frozen=True)
@@ -24,8 +28,14 @@ class _AnchorIndex:
 def load_place_data() -> None:
     """Read and index the data now, so that no request waits for it."""
     _load_borders()
+    load_search_indexes()
     for country in Country:
         _load_anchor_index(country)
+
+
+def search_places(*, query: str, country: Country, language: Language) -> list[Place]:
+    """Return the best results first. Places in `country` rank above the other country's."""
+    return describe_matches(matches=find_matches(text=query, country=country), language=language)
 
 
 def find_country(*, lat: float, lng: float) -> Country | None:

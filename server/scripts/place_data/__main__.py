@@ -10,6 +10,7 @@ from scripts.place_data.greece import build_greek_postcodes
 from scripts.place_data.neighbourhoods import add_neighbourhoods
 from scripts.place_data.netherlands import assign_dutch_parents, build_dutch_postcodes
 from scripts.place_data.sources import Sources, download_sources
+from scripts.place_data.streets import build_streets
 from scripts.place_data.towns import build_towns
 
 
@@ -22,10 +23,12 @@ def build_extract(sources: Sources) -> None:
     assign_dutch_parents(dutch_towns, dutch_postcodes)
     with closing(sqlite3.connect(sources.greek_database_path)) as database:
         greek_postcodes = build_greek_postcodes(database, greek_towns)
+        streets = build_streets(database, greek_postcodes, greek_towns)
 
     postcodes = greek_postcodes + dutch_postcodes
     output.write_localities(add_neighbourhoods(greek_towns + dutch_towns, postcodes))
     output.write_postcodes(postcodes)
+    output.write_streets(streets)
     output.write_borders(sources.border_features)
 
 

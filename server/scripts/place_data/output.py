@@ -54,6 +54,19 @@ def write_postcodes(postcodes: list[PostcodeRecord]) -> None:
     _write_table("postcodes.tsv", rows)
 
 
+def write_streets(streets: dict[str, dict[str, list[str]]]) -> None:
+    rows = [
+        {
+            "name": name,
+            "sections": " ".join(
+                ",".join([code, *ranges]) for code, ranges in sorted(sections.items())
+            ),
+        }
+        for name, sections in sorted(streets.items())
+    ]
+    _write_table("streets.tsv", rows)
+
+
 def write_borders(source_features: Iterable[JsonObject]) -> None:
     features = []
     for feature in source_features:

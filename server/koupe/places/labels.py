@@ -1,0 +1,94 @@
+"""The text of search results, in the user's language."""
+
+from collections import Counter
+
+from koupe.enums import Country, Language
+from koupe.geometry import compute_distance_km
+from koupe.places.dataset import Locality, load_localities
+from koupe.places.schemas import Place, PlacePrecision
+from koupe.places.search import Match
+from koupe.places.spelling import romanize_name
+
+MIN_LANDMARK_POPULATION = 2_000
+
+_COUNTRY_NAMES = {
+    Country.GR: {Language.EN: "Greece", Language.EL: "Ελλάδα", Language.NL: "Griekenland"},
+    Country.NL: {Language.EN: "Netherlands", Language.EL: "Ολλανδία", Language.NL: "Nederland"},
+}
+_NEAR_TEMPLATES = {Language.EN: "Near {}", Language.EL: "Περιοχή: {}", Language.NL: "Bij {}"}
+
+
+def describe_matches(*, matches: list[Match], language: Language) -> list[Place]:
+    places = [_describe_match(match, language) for match in matches]
+    text_counts = Counter((place.label, place.detail) for place in places)
+    for place, match in zip(places, matches, strict=True):
+        if text_counts[place.label, place.detail] > 1:
+            landmark_name = _find_landmark(match.locality).get_name(language)
+            place.detail = f"{_NEAR_TEMPLATES[language].format(landmark_name)}, {place.detail}"
+    return list({(place.label, place.detail): place for place in reversed(places)}.values())[::-1]
+
+
+def _describe_match(match: Match, language: Language) -> Place:
+    locality = match.locality
+    position = match.postcode or locality
+    street_line = _format_street_line(match, language)
+    town_name = locality.town.get_name(language)
+    wider_names = [locality.region.get_name(language), _COUNTRY_NAMES[locality.country][language]]
+
+    if match.postcode:
+        area_name = area_line = f"{_format_postcode(match, match.postcode.code)} {town_name}"
+        area_details = [locality.get_name(language)] if locality.parent else []
+    else:
+        area_name, area_line = locality.get_name(language), locality.format_full_name(language)
+        area_details = [town_name] if locality.parent else []
+
+    # An unknown street stays out of the label, which says only where the position is.
+    if match.street:
+        label, details = street_line, [*area_details, area_line, wider_names[0]]
+    else:
+        label, details = area_name, [*area_details, *wider_names]
+    return Place(
+        label=label,
+        detail=", ".join(dict.fromkeys(details)),
+        address_text=", ".join(filter(None, [street_line, area_line])),
+        lat=position.lat,
+        lng=position.lng,
+        country=locality.country,
+        precision=_get_precision(match),
+    )
+
+
+def _get_precision(match: Match) -> PlacePrecision:
+    if match.postcode is None:
+        return PlacePrecision.LOCALITY
+    if match.street and match.postcode.is_urban:
+        return PlacePrecision.STREET
+    return PlacePrecision.POSTCODE
+
+
+def _format_street_line(match: Match, language: Language) -> str:
+    if match.street is None:
+        name = match.typed_street[:1].upper() + match.typed_street[1:]
+    elif language is Language.EL:
+        name = match.street.name
+    else:
+        name = romanize_name(match.street.name)
+    return f"{name} {match.house_number}".strip()
+
+
+def _format_postcode(match: Match, code: str) -> str:
+    if match.locality.country is Country.GR:
+        return f"{code[:3]} {code[3:]}"
+    return f"{code} {match.postcode_letters}".strip()
+
+
+def _find_landmark(locality: Locality) -> Locality:
+    """Return the nearest town that tells `locality` from a namesake in the same region."""
+    return min(
+        (
+            town
+            for town in load_localities().values()
+            if town.population >= MIN_LANDMARK_POPULATION and town.name_en != locality.name_en
+        ),
+        key=lambda town: compute_distance_km(locality.lat, locality.lng, town.lat, town.lng),
+    )

@@ -1,0 +1,31 @@
+from enum import StrEnum
+
+from pydantic import Field
+
+from koupe.enums import Country
+from koupe.schemas import Schema
+
+
+class PlacePrecision(StrEnum):
+    """The area whose centre a result's position is. None of them is the position of a door."""
+
+    STREET = "street"
+    POSTCODE = "postcode"
+    LOCALITY = "locality"
+
+
+class Place(Schema):
+    label: str
+    detail: str = Field(description="A second line that tells results apart.")
+    address_text: str = Field(description="The address to keep, with the street and number.")
+    lat: float
+    lng: float
+    country: Country
+    precision: PlacePrecision
+
+
+class PinLocation(Schema):
+    """Both fields are null for a pin outside Greece and the Netherlands."""
+
+    country: Country | None
+    locality: str | None

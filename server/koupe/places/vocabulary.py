@@ -1,0 +1,120 @@
+"""Matching of one typed word against the words of many names.
+
+A match has a cost, 0 for the same spelling and about 1 for a typing error. All of search adds
+costs on this scale.
+"""
+
+from bisect import bisect_left
+from collections.abc import Iterable
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from koupe.places.query import Word
+from koupe.places.spelling import compute_phonetic_key, compute_stem_key, list_phonetic_keys
+
+ABBREVIATION_COST = 0.15
+GREEK_PHONETIC_COST = 0.2
+# The phonetic key also merges different Dutch names, such as Horn and Hoorn.
+DUTCH_PHONETIC_COST = 0.7
+STEM_COST = 0.5
+PREFIX_COST = 0.55
+INNER_PREFIX_COST = 0.9
+TYPING_ERROR_COST = 1.0
+MIN_TYPING_ERROR_LENGTH = 4
+MAX_ABBREVIATION_LENGTH = 2
+
+_SAINT_WORDS = ("sint", "agios", "agia", "agiou", "agias", "agioi")
+_SYNONYMS = {"st": _SAINT_WORDS, "saint": _SAINT_WORDS, "sint": ("st",), "ad": ("aan",)}
+
+
+class _SortedKeys:
+    """A map from a key to the words that have it, with look-up by prefix."""
+
+    def __init__(self, keys: Iterable[str], words: list[str]) -> None:
+        # Reuses the word's string where the key equals it, which saves memory.
+        unsorted_keys = [
+            word if key == word else key for key, word in zip(keys, words, strict=True)
+        ]
+        order = sorted(range(len(words)), key=unsorted_keys.__getitem__)
+        self._keys = [unsorted_keys[index] for index in order]
+        self._words = [words[index] for index in order]
+
+    def find_equal(self, key: str) -> list[str]:
+        return self._find_range(key, key + " ")
+
+    def find_by_prefix(self, prefix: str) -> list[str]:
+        return self._find_range(prefix, prefix + "~")
+
+    def find_similar(self, key: str) -> list[str]:
+        """Return the words whose key is one insertion, deletion, change or swap from `key`."""
+        matches = process.extract(key, self._keys, scorer=OSA.distance, score_cutoff=1, limit=None)
+        return [self._words[index] for _, _, index in matches]
+
+    def _find_range(self, start: str, end: str) -> list[str]:
+        return self._words[bisect_left(self._keys, start) : bisect_left(self._keys, end)]
+
+
+class Vocabulary:
+    def __init__(self, words: list[str], *, is_greek: bool) -> None:
+        phonetic_text = compute_phonetic_key("\n".join(words))
+        self._literal = _SortedKeys(words, words)
+        self._phonetic = _SortedKeys(phonetic_text.split("\n"), words)
+        self._phonetic_cost = GREEK_PHONETIC_COST if is_greek else DUTCH_PHONETIC_COST
+        self._stems = (
+            _SortedKeys(compute_stem_key(phonetic_text).split("\n"), words)
+            if is_greek
+            else _SortedKeys([], [])
+        )
+
+    def match_word(self, word: Word, *, allow_prefix: bool, allow_error: bool) -> dict[str, float]:
+        """Return the lowest cost of each vocabulary word that `word` may mean."""
+        phonetic_keys = list_phonetic_keys(word.key)
+        if word.ending:
+            matches = self._match_contraction(word, phonetic_keys)
+        else:
+            matches = self._match_whole_word(word, phonetic_keys)
+            if allow_prefix:
+                matches += self._match_prefix(word, phonetic_keys)
+            if allow_error and len(word.key) >= MIN_TYPING_ERROR_LENGTH:
+                matches += self._match_typing_error(word)
+        costs: dict[str, float] = {}
+        for cost, words in sorted(matches, key=lambda match: -match[0]):
+            costs.update(dict.fromkeys(words, cost))
+        return costs
+
+    def _match_whole_word(self, word: Word, keys: set[str]) -> list[tuple[float, list[str]]]:
+        return [
+            (0, self._literal.find_equal(word.key)),
+            *((self._phonetic_cost, self._phonetic.find_equal(key)) for key in keys),
+            *((STEM_COST, self._stems.find_equal(compute_stem_key(key))) for key in keys),
+            *(
+                (ABBREVIATION_COST, self._literal.find_equal(synonym))
+                for synonym in _SYNONYMS.get(word.key, ())
+            ),
+        ]
+
+    def _match_prefix(self, word: Word, keys: set[str]) -> list[tuple[float, list[str]]]:
+        if word.is_last:
+            cost = PREFIX_COST
+        elif word.is_abbreviated or len(word.key) <= MAX_ABBREVIATION_LENGTH:
+            cost = ABBREVIATION_COST
+        else:
+            cost = INNER_PREFIX_COST
+        return [
+            (cost, self._literal.find_by_prefix(word.key)),
+            *((cost + self._phonetic_cost, self._phonetic.find_by_prefix(key)) for key in keys),
+        ]
+
+    def _match_typing_error(self, word: Word) -> list[tuple[float, list[str]]]:
+        phonetic_key = compute_phonetic_key(word.key)
+        matches = [(TYPING_ERROR_COST, self._literal.find_similar(word.key))]
+        if len(phonetic_key) > MIN_TYPING_ERROR_LENGTH:
+            cost = TYPING_ERROR_COST + self._phonetic_cost
+            matches.append((cost, self._phonetic.find_similar(phonetic_key)))
+        return matches
+
+    def _match_contraction(self, word: Word, keys: set[str]) -> list[tuple[float, list[str]]]:
+        candidates = [match for key in keys for match in self._phonetic.find_by_prefix(key)]
+        candidates += self._literal.find_by_prefix(word.key)
+        return [(ABBREVIATION_COST, [match for match in candidates if match.endswith(word.ending)])]
