@@ -28,24 +28,36 @@ type Palette = typeof LIGHT_PALETTE;
 type Context = CanvasRenderingContext2D;
 
 const OUTLINE_UNITS_PER_DEGREE = 10_000;
+const MAX_SCALE_WITH_BORDERS = 4;
 const MIN_GRID_SPACING = 36;
 const PEOPLE_PER_SQUARE_KM = 3000;
 const MAJOR_TOWN_POPULATION = 150_000;
+const LABEL_OFFSET = 8;
 const LABEL_MARGIN = { x: 18, y: 30 };
 
 /** A ring alternates longitude and latitude, each relative to the previous vertex. */
+function projectRing(viewport: Viewport, ring: number[]): Point[] {
+  const vertex = { lat: 0, lng: 0 };
+  const points: Point[] = [];
+  for (let index = 0; index < ring.length; index += 2) {
+    const [lngDelta = 0, latDelta = 0] = ring.slice(index, index + 2);
+    vertex.lng += lngDelta / OUTLINE_UNITS_PER_DEGREE;
+    vertex.lat += latDelta / OUTLINE_UNITS_PER_DEGREE;
+    points.push(projectCoordinates(viewport, vertex));
+  }
+  return points;
+}
+
+/** Curves through the midpoints of the edges, which hides the corners left by simplification. */
 function traceRings(viewport: Viewport, rings: number[][]): Path2D {
   const path = new Path2D();
   for (const ring of rings) {
-    const vertex = { lat: 0, lng: 0 };
-    for (let index = 0; index < ring.length; index += 2) {
-      const [lngDelta = 0, latDelta = 0] = ring.slice(index, index + 2);
-      vertex.lng += lngDelta / OUTLINE_UNITS_PER_DEGREE;
-      vertex.lat += latDelta / OUTLINE_UNITS_PER_DEGREE;
-      const { x, y } = projectCoordinates(viewport, vertex);
+    const points = projectRing(viewport, ring);
+    points.forEach(({ x, y }, index) => {
+      const next = points[index + 1] ?? { x, y };
       if (index === 0) path.moveTo(x, y);
-      else path.lineTo(x, y);
-    }
+      path.quadraticCurveTo(x, y, (x + next.x) / 2, (y + next.y) / 2);
+    });
   }
   return path;
 }
@@ -87,7 +99,8 @@ function drawLabels(context: Context, viewport: Viewport, palette: Palette, lang
   context.fillStyle = palette.label;
   for (const town of towns) {
     const { x, y } = projectCoordinates(viewport, town);
-    if (x < 0 || x > viewport.width || y < 10 || y > viewport.height - 10) continue;
+    if (x < 0 || x > viewport.width || y < LABEL_OFFSET || y > viewport.height - LABEL_MARGIN.y)
+      continue;
     const name = (language === 'el' && town.greekName) || town.name;
     const isMajor = town.population >= MAJOR_TOWN_POPULATION;
     context.font = isMajor ? `13px ${fontFamilies.extrabold}` : `11px ${fontFamilies.medium}`;
@@ -100,8 +113,8 @@ function drawLabels(context: Context, viewport: Viewport, palette: Palette, lang
     );
     if (isClipped || isOverlapping) continue;
     labels.push({ x, y, halfWidth });
-    context.strokeText(name, x, y + 8);
-    context.fillText(name, x, y + 8);
+    context.strokeText(name, x, y + LABEL_OFFSET);
+    context.fillText(name, x, y + LABEL_OFFSET);
   }
 }
 
@@ -123,14 +136,17 @@ export function drawMap(
 
   const land = traceRings(viewport, outlines.land);
   context.save();
-  context.clip(land);
+  context.clip(land, 'evenodd');
   context.fillStyle = palette.land;
   context.fillRect(0, 0, viewport.width, viewport.height);
   drawBuiltUpAreas(context, viewport, palette);
   drawGrid(context, viewport, palette);
+  // Region borders are too coarse to draw at the scale of a city.
+  if (viewport.pixelsPerKm < MAX_SCALE_WITH_BORDERS) {
+    context.strokeStyle = palette.border;
+    context.stroke(traceRings(viewport, outlines.regions));
+  }
   context.restore();
 
-  context.strokeStyle = palette.border;
-  context.stroke(land);
   drawLabels(context, viewport, palette, language);
 }

@@ -1,7 +1,7 @@
 import type { Coordinates } from './types';
 
 const KM_PER_LATITUDE_DEGREE = 111.32;
-const DEFAULT_SPAN_KM = 4;
+const MIN_SPAN_KM = 4;
 const SPAN_PER_RADIUS = 2.4;
 
 export function convertKmToDegrees(distanceKm: number, latitude: number): Coordinates {
@@ -10,6 +10,6 @@ export function convertKmToDegrees(distanceKm: number, latitude: number): Coordi
 }
 
 /** Returns the size of the area that a map must show: the circle, if any, with a margin. */
-export function getVisibleSpan(position: Coordinates, radiusKm?: number): Coordinates {
-  return convertKmToDegrees(radiusKm ? radiusKm * SPAN_PER_RADIUS : DEFAULT_SPAN_KM, position.lat);
+export function getVisibleSpan(position: Coordinates, radiusKm = 0): Coordinates {
+  return convertKmToDegrees(Math.max(MIN_SPAN_KM, radiusKm * SPAN_PER_RADIUS), position.lat);
 }

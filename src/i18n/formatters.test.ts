@@ -1,0 +1,74 @@
+import { act, renderHook } from '@testing-library/react-native';
+
+import { getFormatters, i18n, useFormatters } from '.';
+
+const english = getFormatters('en');
+
+test.each([
+  ['en', 4800, '€48'],
+  ['en', 4850, '€48.50'],
+  ['el', 4850, '48,50\u00a0€'],
+  ['nl', 120000, '€\u00a01.200'],
+] as const)('formatPrice in %s shows %i cents as %s', (language, cents, expected) => {
+  expect(getFormatters(language).formatPrice(cents)).toBe(expected);
+});
+
+test('formatRating always shows one decimal', () => {
+  expect(getFormatters('nl').formatRating(5)).toBe('5,0');
+});
+
+test.each([
+  [0.853, '850 m'],
+  [0.999, '1 km'],
+  [1.24, '1.2 km'],
+])('formatDistance shows %d km as %s', (distanceKm, expected) => {
+  expect(english.formatDistance(distanceKm)).toBe(expected);
+});
+
+test.each([
+  ['en', 45, '45 min'],
+  ['en', 105, '1 h 45 min'],
+  ['el', 60, '1 ώρα'],
+  ['el', 120, '2 ώρες'],
+] as const)('formatDuration in %s shows %i minutes as %s', (language, minutes, expected) => {
+  expect(getFormatters(language).formatDuration(minutes)).toBe(expected);
+});
+
+test.each([
+  ['formatDate', 'en', 'Sat 16 Jan'],
+  ['formatDate', 'nl', 'za 16 jan'],
+  ['formatLongDate', 'en', 'Saturday 16 January'],
+  ['formatLongDate', 'el', 'Σάββατο 16 Ιανουαρίου'],
+  ['formatMonthYear', 'el', 'Ιανουάριος 2027'],
+] as const)('%s in %s shows %s', (formatterName, language, expected) => {
+  expect(getFormatters(language)[formatterName]('2027-01-16')).toBe(expected);
+});
+
+test.each([
+  ['2027-01-14', 'Today'],
+  ['2027-01-15', 'Tomorrow'],
+  ['2027-01-16', 'Sat 16 Jan'],
+])('formatRelativeDate shows %s as %s', (date, expected) => {
+  expect(english.formatRelativeDate(date, '2027-01-14')).toBe(expected);
+});
+
+test("formatTime uses the given zone rather than the device's", () => {
+  expect(english.formatTime('2027-01-16T17:00:00Z', 'Europe/Athens')).toBe('19:00');
+});
+
+test.each([
+  ['2027-01-16T12:00:30Z', 'Just now'],
+  ['2027-01-16T11:48:00Z', '12 min'],
+  ['2027-01-16T10:30:00Z', '1 h'],
+  ['2027-01-13T11:00:00Z', '3 d'],
+])('formatTimeAgo shows %s as %s', (instant, expected) => {
+  expect(english.formatTimeAgo(instant, new Date('2027-01-16T12:00:00Z'))).toBe(expected);
+});
+
+test('useFormatters follows a change of language', async () => {
+  const { result } = renderHook(useFormatters);
+
+  await act(() => i18n.changeLanguage('nl'));
+
+  expect(result.current).toBe(getFormatters('nl'));
+});
