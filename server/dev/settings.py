@@ -1,0 +1,17 @@
+from pathlib import Path
+
+from koupe.settings import Settings
+
+RAISED_LIMIT = 100_000
+
+
+def build_dev_settings(data_directory: Path) -> Settings:
+    return Settings(
+        data_directory=data_directory,
+        secret_key="development-secret-key-not-for-production",
+        smtp_host="localhost",
+        smtp_sender="koupe@example.com",
+        code_resend_seconds=0,
+        codes_per_hour=RAISED_LIMIT,
+        sign_in_calls_per_ip_per_hour=RAISED_LIMIT,
+    )

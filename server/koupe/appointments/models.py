@@ -1,0 +1,74 @@
+from datetime import datetime, timedelta
+from enum import StrEnum, auto
+
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from koupe.enums import Country, PlaceType, Role, ServiceType
+from koupe.models import Base, Locality, PrimaryKey, UserId
+
+AUTO_COMPLETION_DELAY = timedelta(hours=24)
+
+
+class AppointmentStatus(StrEnum):
+    SCHEDULED = auto()
+    COMPLETED = auto()
+    CANCELLED = auto()
+
+
+class CancellationReason(StrEnum):
+    PLANS_CHANGED = auto()
+    ILLNESS = auto()
+    NO_SHOW = auto()
+    ACCOUNT_CLOSED = auto()
+
+
+class Appointment(Base):
+    """Keeps its own copy of the price, service and location that were agreed."""
+
+    __tablename__ = "appointments"
+    __table_args__ = (
+        Index(None, "client_id", "start", "id"),
+        Index(None, "professional_id", "start", "id"),
+        Index(None, "professional_id", "status", "start"),
+        Index(None, "status", "end"),
+        Index(None, "country", "service_type", "grid_lat"),
+        Index(None, "next_reminder_at", sqlite_where=text("next_reminder_at IS NOT NULL")),
+    )
+
+    id: Mapped[PrimaryKey]
+    request_id: Mapped[str] = mapped_column(ForeignKey("requests.id"), unique=True)
+    offer_id: Mapped[str] = mapped_column(ForeignKey("offers.id"), unique=True)
+    client_id: Mapped[UserId]
+    professional_id: Mapped[UserId]
+    service_type: Mapped[ServiceType]
+    price_cents: Mapped[int]
+    start: Mapped[datetime]
+    end: Mapped[datetime]
+
+    place_type: Mapped[PlaceType]
+    address_text: Mapped[str | None]
+    address_details: Mapped[str | None]
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    locality: Mapped[Locality]
+    country: Mapped[Country]
+    # The request's grid cell, which places the price in an area's price range.
+    grid_lat: Mapped[float | None]
+    grid_lng: Mapped[float | None]
+
+    status: Mapped[AppointmentStatus] = mapped_column(default=AppointmentStatus.SCHEDULED)
+    completed_at: Mapped[datetime | None]
+    cancelled_by: Mapped[Role | None]
+    cancellation_reason_code: Mapped[CancellationReason | None]
+    cancellation_reason: Mapped[str | None]
+    next_reminder_at: Mapped[datetime | None]
+    created_at: Mapped[datetime]
+
+    @property
+    def party_ids(self) -> list[str]:
+        return [self.client_id, self.professional_id]
+
+    @property
+    def event_payload(self) -> dict[str, str]:
+        return {"appointmentId": self.id, "requestId": self.request_id}

@@ -1,0 +1,41 @@
+from fastapi import APIRouter
+
+from koupe.appointments import queries, service
+from koupe.appointments.schemas import AppointmentDetail, AppointmentPeriod, CancellationInput
+from koupe.auth.dependencies import ClientOrProfessionalCaller, ProfessionalCaller
+from koupe.pagination import PageQuery
+from koupe.schemas import Page
+
+router = APIRouter(tags=["appointments"])
+
+
+@router.get("/appointments")
+async def list_appointments(
+    caller: ClientOrProfessionalCaller, page: PageQuery, period: AppointmentPeriod | None = None
+) -> Page[AppointmentDetail]:
+    return await caller.run_read_transaction(queries.list_appointments, period=period, page=page)
+
+
+@router.get("/appointments/{appointment_id}")
+async def get_appointment(
+    caller: ClientOrProfessionalCaller, appointment_id: str
+) -> AppointmentDetail:
+    return await caller.run_read_transaction(queries.get_appointment, appointment_id)
+
+
+@router.post("/appointments/{appointment_id}/cancel")
+async def cancel_appointment(
+    caller: ClientOrProfessionalCaller, appointment_id: str, body: CancellationInput | None = None
+) -> AppointmentDetail:
+    return await caller.run_write_transaction(
+        service.cancel_appointment, appointment_id=appointment_id, body=body or CancellationInput()
+    )
+
+
+@router.post("/appointments/{appointment_id}/complete")
+async def complete_appointment(
+    caller: ProfessionalCaller, appointment_id: str
+) -> AppointmentDetail:
+    return await caller.run_write_transaction(
+        service.complete_appointment, appointment_id=appointment_id
+    )

@@ -1,0 +1,46 @@
+from typing import Annotated, Literal
+
+from pydantic import AfterValidator, Field
+
+from koupe.enums import Country, Language, Role
+from koupe.schemas import Schema, remove_format_characters
+from koupe.users.schemas import Account, DisplayName, EmailAddress, PhoneNumber
+
+
+def normalize_code(value: str) -> str:
+    return "".join(remove_format_characters(value).split())
+
+
+Code = Annotated[str, Field(min_length=1, max_length=40), AfterValidator(normalize_code)]
+
+
+class CodeInput(Schema):
+    email: EmailAddress
+    language: Language
+
+
+class CodeReceipt(Schema):
+    resend_after_seconds: int
+
+
+class SignInInput(Schema):
+    email: EmailAddress
+    code: Code
+
+
+class SignUpInput(Schema):
+    sign_up_token: str = Field(max_length=1000)
+    role: Literal[Role.CLIENT, Role.PROFESSIONAL]
+    country: Country
+    language: Language
+    display_name: DisplayName
+    phone: PhoneNumber
+
+
+class SignedIn(Schema):
+    token: str
+    user: Account
+
+
+class SignUpRequired(Schema):
+    sign_up_token: str

@@ -1,0 +1,76 @@
+"""Signed tokens and keyed hashes, all derived from `secret_key`."""
+
+import hmac
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from typing import Any
+
+import jwt
+
+from koupe.enums import Role
+from koupe.errors import ApiError, SignUpExpiredError, UnauthenticatedError
+from koupe.settings import Settings
+
+ALGORITHM = "HS256"
+SIGN_UP_TOKEN_LIFETIME = timedelta(minutes=30)
+
+
+@dataclass(frozen=True)
+class SessionClaims:
+    session_id: str
+    role: Role
+
+
+def compute_keyed_hash(settings: Settings, value: str) -> str:
+    return hmac.digest(
+        settings.secret_key.get_secret_value().encode(), value.encode(), "sha256"
+    ).hex()
+
+
+def encode_session_token(settings: Settings, claims: SessionClaims) -> str:
+    """The token has no `exp` claim, because the session row that it names holds the expiry."""
+    return _encode_token(
+        settings, {"aud": "session", "sid": claims.session_id, "role": claims.role}
+    )
+
+
+def decode_session_token(settings: Settings, token: str) -> SessionClaims:
+    payload = _decode_token(settings, token, audience="session", error=UnauthenticatedError)
+    return SessionClaims(payload["sid"], Role(payload["role"]))
+
+
+def encode_sign_up_token(settings: Settings, *, email: str, now: datetime) -> str:
+    payload = {"aud": "sign-up", "sub": email, "exp": now + SIGN_UP_TOKEN_LIFETIME}
+    return _encode_token(settings, payload)
+
+
+def decode_sign_up_token(settings: Settings, token: str, *, now: datetime) -> str:
+    """Return the verified email address."""
+    payload = _decode_token(settings, token, audience="sign-up", error=SignUpExpiredError)
+    if payload["exp"] <= now.timestamp():
+        raise SignUpExpiredError
+    return str(payload["sub"])
+
+
+def _load_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), ALGORITHM)
+
+
+def _encode_token(settings: Settings, payload: dict[str, Any]) -> str:
+    return jwt.encode(payload, _load_key(settings), ALGORITHM)
+
+
+def _decode_token(
+    settings: Settings, token: str, *, audience: str, error: type[ApiError]
+) -> dict[str, Any]:
+    try:
+        return jwt.decode(
+            token,
+            _load_key(settings),
+            [ALGORITHM],
+            audience=audience,
+            # PyJWT would compare `exp` with the system clock instead of the injected one.
+            options={"verify_exp": False},
+        )
+    except jwt.InvalidTokenError as cause:
+        raise error from cause

@@ -1,0 +1,7 @@
+from pydantic import Field
+
+from koupe.schemas import Schema
+
+
+class AcceptanceInput(Schema):
+    version: int = Field(description="The version of the offer that the client saw.")

@@ -1,0 +1,144 @@
+"""Operations that close a request: accepting an offer, cancelling and expiring."""
+
+from datetime import timedelta
+
+from sqlalchemy import select
+
+from koupe.appointments.models import Appointment
+from koupe.appointments.rules import get_next_reminder_time
+from koupe.appointments.service import build_notification_details
+from koupe.enums import PlaceType, Role
+from koupe.errors import (
+    OfferChangedError,
+    OfferStartPassedError,
+    OfferUnavailableError,
+    ProfessionalUnavailableError,
+    RequestClosedError,
+)
+from koupe.notifications.models import NotificationKind
+from koupe.notifications.service import create_notification
+from koupe.offers.models import Offer, OfferCloseReason, OfferStatus
+from koupe.offers.queries import get_visible_offer
+from koupe.offers.service import close_offer, has_schedule_conflict
+from koupe.professionals.models import ProfessionalProfile
+from koupe.requests import client_queries
+from koupe.requests.matching import get_visible_request
+from koupe.requests.models import Request, RequestStatus
+from koupe.requests.schemas import ClientRequest
+from koupe.transaction import Transaction
+from koupe.users.models import User
+
+LOCATION_RETENTION = timedelta(days=90)
+
+DECLINE_REASONS = {
+    RequestStatus.BOOKED: OfferCloseReason.OTHER_OFFER_CHOSEN,
+    RequestStatus.CANCELLED: OfferCloseReason.REQUEST_CANCELLED,
+    RequestStatus.EXPIRED: OfferCloseReason.EXPIRED,
+}
+
+
+def accept_offer(transaction: Transaction, user: User, *, offer_id: str, version: int) -> str:
+    """Book the offer and return the appointment's id."""
+    offer, request = get_visible_offer(transaction, user, offer_id)
+    _check_acceptable(transaction, offer, request, version)
+    offer.status = OfferStatus.ACCEPTED
+    appointment = _create_appointment(transaction, offer, request)
+    close_request(transaction, request, status=RequestStatus.BOOKED)
+    request.erase_at = appointment.end + LOCATION_RETENTION
+    _withdraw_overlapping_offers(transaction, appointment)
+    parties = {Role.CLIENT: request.client_id, Role.PROFESSIONAL: offer.professional_id}
+    for role, user_id in parties.items():
+        create_notification(
+            transaction,
+            user_id=user_id,
+            kind=NotificationKind.APPOINTMENT_BOOKED,
+            details=build_notification_details(appointment, variant=role),
+            is_pushed=role is Role.PROFESSIONAL,
+        )
+    transaction.emit("offer:changed", appointment.party_ids, offer.event_payload)
+    transaction.emit("appointment:new", appointment.party_ids, appointment.event_payload)
+    return appointment.id
+
+
+def cancel_request(transaction: Transaction, user: User, *, request_id: str) -> ClientRequest:
+    request = get_visible_request(transaction, user, request_id)
+    if not request.is_open(transaction.now):
+        raise RequestClosedError
+    close_request(transaction, request, status=RequestStatus.CANCELLED)
+    return client_queries.get_request(transaction, user, request_id)
+
+
+def close_request(transaction: Transaction, request: Request, *, status: RequestStatus) -> None:
+    """Give an open request its final `status`, and decline its pending offers."""
+    pending_offers = transaction.session.scalars(
+        select(Offer).where(Offer.request_id == request.id, Offer.status == OfferStatus.PENDING)
+    ).all()
+    for offer in pending_offers:
+        close_offer(transaction, offer, request, reason=DECLINE_REASONS[status])
+    request.status = status
+    request.erase_at = min(transaction.now, request.expires_at) + LOCATION_RETENTION
+    request.needs_broadcast = True
+    transaction.has_outbox_work = True
+    transaction.emit("request:changed", [request.client_id], {"requestId": request.id})
+
+
+def _check_acceptable(
+    transaction: Transaction, offer: Offer, request: Request, version: int
+) -> None:
+    if not request.is_open(transaction.now):
+        raise RequestClosedError
+    if has_schedule_conflict(
+        transaction, offer.professional_id, start=offer.proposed_start, end=offer.proposed_end
+    ):
+        raise ProfessionalUnavailableError
+    if offer.status is not OfferStatus.PENDING:
+        raise OfferUnavailableError
+    if offer.version != version:
+        raise OfferChangedError
+    if offer.proposed_start <= transaction.now:
+        raise OfferStartPassedError
+
+
+def _create_appointment(transaction: Transaction, offer: Offer, request: Request) -> Appointment:
+    appointment = Appointment(
+        request_id=request.id,
+        offer_id=offer.id,
+        client_id=request.client_id,
+        professional_id=offer.professional_id,
+        service_type=request.service_type,
+        price_cents=offer.price_cents,
+        start=offer.proposed_start,
+        end=offer.proposed_end,
+        place_type=offer.place_type,
+        locality=request.locality,
+        country=request.country,
+        grid_lat=request.grid_lat,
+        grid_lng=request.grid_lng,
+        created_at=transaction.now,
+    )
+    if offer.place_type is PlaceType.PREMISES:
+        profile = transaction.session.get_one(ProfessionalProfile, offer.professional_id)
+        appointment.address_text = profile.premises_address
+        appointment.lat, appointment.lng = profile.premises_lat, profile.premises_lng
+        appointment.locality = profile.premises_locality or request.locality
+    else:
+        appointment.address_text = request.address_text
+        appointment.address_details = request.address_details
+        appointment.lat, appointment.lng = request.lat, request.lng
+    appointment.next_reminder_at = get_next_reminder_time(appointment, after=transaction.now)
+    return transaction.insert(appointment)
+
+
+def _withdraw_overlapping_offers(transaction: Transaction, appointment: Appointment) -> None:
+    rows = transaction.session.execute(
+        select(Offer, Request)
+        .join(Request, Request.id == Offer.request_id)
+        .where(
+            Offer.professional_id == appointment.professional_id,
+            Offer.is_pending(transaction.now),
+            Offer.proposed_start < appointment.end,
+        )
+    ).all()
+    for offer, request in rows:
+        if offer.proposed_end > appointment.start:
+            close_offer(transaction, offer, request, reason=OfferCloseReason.SCHEDULE_CONFLICT)

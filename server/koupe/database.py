@@ -1,0 +1,96 @@
+"""Runs service functions in SQLite transactions on worker threads."""
+
+import sqlite3
+from collections.abc import Awaitable, Callable
+from typing import Concatenate, Literal, ParamSpec, TypeVar
+
+import anyio.to_thread
+from sqlalchemy import Connection, Engine, QueuePool, create_engine, event
+from sqlalchemy.orm import Session
+from sqlalchemy.pool import ConnectionPoolEntry
+
+from koupe.clock import Clock
+from koupe.settings import Settings
+from koupe.transaction import Transaction
+
+Parameters = ParamSpec("Parameters")
+Result = TypeVar("Result")
+
+# More reader threads only contend for the GIL; two keep one slow read from blocking the rest.
+READER_COUNT = 2
+
+PRAGMAS = ("journal_mode=WAL", "synchronous=FULL", "foreign_keys=ON", "secure_delete=ON")
+
+
+def create_sqlite_engine(
+    url: str, *, begin_mode: Literal["DEFERRED", "IMMEDIATE"], pool_size: int = 1
+) -> Engine:
+    engine = create_engine(
+        url,
+        poolclass=QueuePool,
+        pool_size=pool_size,
+        hide_parameters=True,
+        # isolation_level=None stops the driver from deferring BEGIN until the first write.
+        connect_args={"isolation_level": None, "check_same_thread": False},
+    )
+
+    @event.listens_for(engine, "connect")
+    def set_pragmas(connection: sqlite3.Connection, _entry: ConnectionPoolEntry) -> None:
+        for pragma in PRAGMAS:
+            connection.execute(f"PRAGMA {pragma}")
+
+    @event.listens_for(engine, "begin")
+    def begin_transaction(connection: Connection) -> None:
+        connection.exec_driver_sql(f"BEGIN {begin_mode}")
+
+    return engine
+
+
+class Database:
+    """Writers queue on the event loop, one at a time, holding no thread and blocking no reader."""
+
+    def __init__(self, settings: Settings, clock: Clock) -> None:
+        self.settings = settings
+        self.clock = clock
+        self.read_engine = create_sqlite_engine(
+            settings.database_url, begin_mode="DEFERRED", pool_size=READER_COUNT
+        )
+        self.write_engine = create_sqlite_engine(settings.database_url, begin_mode="IMMEDIATE")
+        self.commit_listeners: list[Callable[[Transaction], Awaitable[None]]] = []
+        self._read_limiter = anyio.CapacityLimiter(READER_COUNT)
+        self._write_limiter = anyio.CapacityLimiter(1)
+
+    async def run_read_transaction(
+        self,
+        function: Callable[Concatenate[Transaction, Parameters], Result],
+        *args: Parameters.args,
+        **kwargs: Parameters.kwargs,
+    ) -> Result:
+        def run() -> Result:
+            with Session(self.read_engine, autoflush=False) as session:
+                return function(Transaction(session, self.clock(), self.settings), *args, **kwargs)
+
+        return await anyio.to_thread.run_sync(run, limiter=self._read_limiter)
+
+    async def run_write_transaction(
+        self,
+        function: Callable[Concatenate[Transaction, Parameters], Result],
+        *args: Parameters.args,
+        **kwargs: Parameters.kwargs,
+    ) -> Result:
+        def run() -> tuple[Transaction, Result]:
+            with Session(self.write_engine, expire_on_commit=False) as session, session.begin():
+                transaction = Transaction(session, self.clock(), self.settings)
+                result = function(transaction, *args, **kwargs)
+            for callback in transaction.commit_callbacks:
+                callback()
+            return transaction, result
+
+        transaction, result = await anyio.to_thread.run_sync(run, limiter=self._write_limiter)
+        for listener in self.commit_listeners:
+            await listener(transaction)
+        return result
+
+    def close(self) -> None:
+        self.read_engine.dispose()
+        self.write_engine.dispose()

@@ -1,0 +1,30 @@
+"""Gives routes the long-lived objects that `create_app` assembled."""
+
+from dataclasses import dataclass
+from typing import Annotated
+
+from anyio import CapacityLimiter
+from fastapi import Depends, Request
+from limits.strategies import RateLimiter
+
+from koupe.database import Database
+from koupe.mailer import Mailer
+from koupe.settings import Settings
+
+
+@dataclass(frozen=True)
+class AppContext:
+    settings: Settings
+    database: Database
+    mailer: Mailer
+    rate_limiter: RateLimiter
+    # Bounds the memory and cores that image decoding takes.
+    image_limiter: CapacityLimiter
+
+
+async def get_app_context(request: Request) -> AppContext:
+    context: AppContext = request.app.state.context
+    return context
+
+
+Context = Annotated[AppContext, Depends(get_app_context)]

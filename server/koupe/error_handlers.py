@@ -1,0 +1,83 @@
+"""Serialises every failure as `{code, message, fields}`."""
+
+from collections.abc import Mapping
+from typing import Any, get_args
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from pydantic import Field
+from starlette.exceptions import HTTPException
+
+from koupe.errors import (
+    ApiError,
+    FieldErrorCode,
+    InternalError,
+    InvalidInputError,
+    MethodNotAllowedError,
+    NotFoundError,
+)
+from koupe.schemas import Schema
+
+FIELD_ERROR_CODES: dict[str, FieldErrorCode] = {
+    "missing": "required",
+    "string_too_short": "required",
+    "too_short": "required",
+    "string_too_long": "too_long",
+    "too_long": "too_long",
+    "greater_than_equal": "too_low",
+    "less_than_equal": "too_high",
+    "multiple_of": "not_multiple",
+    # Validators raise PydanticCustomError with a FieldErrorCode as its type.
+    **{code: code for code in get_args(FieldErrorCode)},
+}
+
+
+class ErrorResponse(Schema):
+    code: str = Field(
+        json_schema_extra={"enum": [error.code for error in ApiError.__subclasses__()]}
+    )
+    message: str
+    fields: dict[str, FieldErrorCode]
+
+
+ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
+    "4XX": {"model": ErrorResponse, "description": "The request was refused."},
+    "5XX": {"model": ErrorResponse, "description": "The server or a service it needs failed."},
+}
+
+
+def build_error_response(error: ApiError, headers: Mapping[str, str] | None = None) -> JSONResponse:
+    body = ErrorResponse(code=error.code, message=error.message, fields=error.fields)
+    return JSONResponse(body.model_dump(), status_code=error.status_code, headers=headers)
+
+
+def add_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+        return build_error_response(error)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(
+        _request: Request, error: RequestValidationError
+    ) -> JSONResponse:
+        fields = {
+            _get_field_name(detail["loc"]): FIELD_ERROR_CODES.get(detail["type"], "invalid")
+            for detail in error.errors()
+        }
+        return build_error_response(InvalidInputError(fields))
+
+    @app.exception_handler(HTTPException)
+    async def handle_framework_error(_request: Request, error: HTTPException) -> JSONResponse:
+        errors = {404: NotFoundError(), 405: MethodNotAllowedError()}
+        unparsable_body = InvalidInputError({"body": "invalid"})
+        return build_error_response(errors.get(error.status_code, unparsable_body), error.headers)
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+        return build_error_response(InternalError())
+
+
+def _get_field_name(location: tuple[str | int, ...]) -> str:
+    """Return the innermost name in a location such as `("body", "photoIds", 2)`."""
+    return next(part for part in reversed(location) if isinstance(part, str))

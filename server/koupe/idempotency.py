@@ -1,0 +1,70 @@
+"""The `Idempotency-Key` header: a repeated POST returns the resource that the first one created."""
+
+import hashlib
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from typing import Annotated
+
+from fastapi import Depends, Header, Request
+from sqlalchemy.orm import Mapped, mapped_column
+
+from koupe.errors import IdempotencyKeyReusedError
+from koupe.models import Base, UserId
+from koupe.transaction import Transaction
+
+KEY_LIFETIME = timedelta(hours=24)
+
+
+class IdempotencyRecord(Base):
+    __tablename__ = "idempotency_records"
+
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    key: Mapped[str] = mapped_column(primary_key=True)
+    body_hash: Mapped[str]
+    resource_id: Mapped[str]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+@dataclass(frozen=True)
+class IdempotencyKey:
+    value: str
+    body_hash: str
+
+
+IdempotencyHeader = Annotated[str | None, Header(alias="Idempotency-Key", max_length=100)]
+
+
+def build_idempotency_key(value: str | None, *, scope: str, body: bytes) -> IdempotencyKey | None:
+    if not value:
+        return None
+    return IdempotencyKey(value, hashlib.sha256(scope.encode() + b"\n" + body).hexdigest())
+
+
+async def _parse_idempotency_key(
+    request: Request, value: IdempotencyHeader = None
+) -> IdempotencyKey | None:
+    return build_idempotency_key(value, scope=request.scope["path"], body=await request.body())
+
+
+OptionalIdempotencyKey = Annotated[IdempotencyKey | None, Depends(_parse_idempotency_key)]
+
+
+def create_resource_once(
+    transaction: Transaction, *, user_id: str, key: IdempotencyKey | None, create: Callable[[], str]
+) -> str:
+    """Return the resource id stored for `key`, or call `create` and store the id it returns."""
+    if key is None:
+        return create()
+    record = transaction.session.get(IdempotencyRecord, (user_id, key.value))
+    if record and record.expires_at > transaction.now:
+        if record.body_hash != key.body_hash:
+            raise IdempotencyKeyReusedError
+        return record.resource_id
+    resource_id = create()
+    record = record or IdempotencyRecord(user_id=user_id, key=key.value)
+    record.body_hash = key.body_hash
+    record.resource_id = resource_id
+    record.expires_at = transaction.now + KEY_LIFETIME
+    transaction.session.add(record)
+    return resource_id

@@ -1,0 +1,22 @@
+"""Applies the Alembic migrations."""
+
+from pathlib import Path
+
+from alembic import command
+from alembic.config import Config
+
+from koupe.settings import Settings
+
+# The wheel installs `migrations` beside `koupe`, as in the checkout.
+MIGRATION_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+
+def build_alembic_config(settings: Settings) -> Config:
+    config = Config(attributes={"database_url": settings.database_url})
+    config.set_main_option("script_location", str(MIGRATION_DIRECTORY).replace("%", "%%"))
+    return config
+
+
+def migrate_database(settings: Settings) -> None:
+    settings.data_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
+    command.upgrade(build_alembic_config(settings), "head")

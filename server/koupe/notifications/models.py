@@ -1,0 +1,53 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from typing import Any
+
+from sqlalchemy import JSON, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from koupe.models import Base, PrimaryKey, UserId
+
+
+class NotificationKind(StrEnum):
+    NEW_REQUEST = auto()
+    REQUEST_EXPIRED = auto()
+    NEW_OFFER = auto()
+    OFFER_CHANGED = auto()
+    OFFER_WITHDRAWN = auto()
+    OFFER_DECLINED = auto()
+    APPOINTMENT_BOOKED = auto()
+    APPOINTMENT_CANCELLED = auto()
+    APPOINTMENT_REMINDER = auto()
+    REVIEW_PROMPT = auto()
+    NEW_REVIEW = auto()
+    REVIEW_REPLY = auto()
+    VERIFICATION_APPROVED = auto()
+    VERIFICATION_REJECTED = auto()
+    ITEM_HIDDEN = auto()
+    ITEM_RESTORED = auto()
+    REPORT_RESOLVED = auto()
+    ACCOUNT_SUSPENDED = auto()
+    SUSPENSION_LIFTED = auto()
+
+
+class Notification(Base):
+    """An inbox entry, and an outbox entry while `push_due_at` or `email_due_at` is set."""
+
+    __tablename__ = "notifications"
+    __table_args__ = (
+        Index(None, "user_id", "created_at", "id"),
+        Index(None, "push_due_at", sqlite_where=text("push_due_at IS NOT NULL")),
+        Index(None, "email_due_at", sqlite_where=text("email_due_at IS NOT NULL")),
+    )
+
+    id: Mapped[PrimaryKey]
+    user_id: Mapped[UserId]
+    kind: Mapped[NotificationKind]
+    # A NotificationDetails, rendered in the recipient's language when it is read or sent.
+    details: Mapped[dict[str, Any]] = mapped_column(JSON)
+    is_read: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime]
+    push_due_at: Mapped[datetime | None]
+    push_attempt_count: Mapped[int] = mapped_column(default=0)
+    email_due_at: Mapped[datetime | None]
+    email_attempt_count: Mapped[int] = mapped_column(default=0)

@@ -1,0 +1,38 @@
+from koupe.notifications.details import NotificationDetails
+from koupe.notifications.models import Notification, NotificationKind
+from koupe.transaction import Transaction
+
+EMAIL_KINDS = {
+    NotificationKind.APPOINTMENT_BOOKED,
+    NotificationKind.APPOINTMENT_CANCELLED,
+    NotificationKind.VERIFICATION_APPROVED,
+    NotificationKind.VERIFICATION_REJECTED,
+    NotificationKind.ITEM_HIDDEN,
+    NotificationKind.ITEM_RESTORED,
+    NotificationKind.ACCOUNT_SUSPENDED,
+    NotificationKind.SUSPENSION_LIFTED,
+}
+
+
+def create_notification(
+    transaction: Transaction,
+    *,
+    user_id: str,
+    kind: NotificationKind,
+    details: NotificationDetails,
+    is_pushed: bool = True,
+) -> None:
+    """Store a notification in the caller's transaction; the outbox sends it after the commit."""
+    transaction.session.add(
+        Notification(
+            user_id=user_id,
+            kind=kind,
+            details=details.model_dump(mode="json", exclude_none=True),
+            is_read=not is_pushed,
+            created_at=transaction.now,
+            push_due_at=transaction.now if is_pushed else None,
+            email_due_at=transaction.now if kind in EMAIL_KINDS else None,
+        )
+    )
+    transaction.emit("notification:new", [user_id], {})
+    transaction.has_outbox_work = True

@@ -1,0 +1,88 @@
+from datetime import datetime, timedelta
+from enum import StrEnum, auto
+
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.ext.hybrid import hybrid_method
+from sqlalchemy.orm import Mapped, mapped_column
+
+from koupe.enums import PlaceType, ServiceType
+from koupe.models import Base, PrimaryKey, UserId
+
+
+class OfferStatus(StrEnum):
+    PENDING = auto()
+    ACCEPTED = auto()
+    DECLINED = auto()
+    WITHDRAWN = auto()
+
+
+class OfferCloseReason(StrEnum):
+    OTHER_OFFER_CHOSEN = auto()
+    REQUEST_CANCELLED = auto()
+    EXPIRED = auto()
+    HIDDEN = auto()
+    WITHDRAWN = auto()
+    SCHEDULE_CONFLICT = auto()
+    # A block, a suspension or a deletion; the other party is not told which.
+    UNAVAILABLE = auto()
+
+
+WITHDRAWAL_REASONS = {
+    OfferCloseReason.WITHDRAWN,
+    OfferCloseReason.SCHEDULE_CONFLICT,
+    OfferCloseReason.UNAVAILABLE,
+}
+
+
+class Offer(Base):
+    __tablename__ = "offers"
+    __table_args__ = (
+        Index(None, "request_id", "professional_id"),
+        Index(None, "professional_id", "service_type", "created_at"),
+        Index(
+            "uq_offers_pending",
+            *("request_id", "professional_id"),
+            unique=True,
+            sqlite_where=text("status = 'pending'"),
+        ),
+    )
+
+    id: Mapped[PrimaryKey]
+    request_id: Mapped[str] = mapped_column(ForeignKey("requests.id"))
+    professional_id: Mapped[UserId]
+    price_cents: Mapped[int]
+    duration_min: Mapped[int]
+    proposed_start: Mapped[datetime]
+    place_type: Mapped[PlaceType]
+    message: Mapped[str | None]
+    is_different_time: Mapped[bool]
+    version: Mapped[int] = mapped_column(default=1)
+    status: Mapped[OfferStatus] = mapped_column(default=OfferStatus.PENDING)
+    close_reason: Mapped[OfferCloseReason | None]
+    hidden: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime]
+    # Copies of the request's columns, which never change.
+    service_type: Mapped[ServiceType]
+    expires_at: Mapped[datetime]
+
+    @hybrid_method
+    def is_pending(self, now: datetime) -> bool:
+        """Works on a row and in SQL. Expiry holds from `expires_at`, before the job has run."""
+        return (self.status == OfferStatus.PENDING) & (self.expires_at > now)
+
+    def get_status(self, now: datetime) -> OfferStatus:
+        return OfferStatus.DECLINED if self._has_expired(now) else self.status
+
+    def get_close_reason(self, now: datetime) -> OfferCloseReason | None:
+        return OfferCloseReason.EXPIRED if self._has_expired(now) else self.close_reason
+
+    @property
+    def proposed_end(self) -> datetime:
+        return self.proposed_start + timedelta(minutes=self.duration_min)
+
+    @property
+    def event_payload(self) -> dict[str, str]:
+        return {"requestId": self.request_id, "offerId": self.id}
+
+    def _has_expired(self, now: datetime) -> bool:
+        return self.status is OfferStatus.PENDING and not self.is_pending(now)

@@ -1,0 +1,95 @@
+"""What the offer form opens with: the last offer's values and the request's start times."""
+
+from datetime import datetime, timedelta
+
+from koupe.enums import PlaceType
+from koupe.errors import RequestClosedError
+from koupe.offers.models import Offer
+from koupe.offers.schemas import OfferDefaults, OfferOptions, SlotNeighbor, StartSlot
+from koupe.professionals.models import ProfessionalProfile
+from koupe.requests import schedule
+from koupe.requests.matching import get_visible_request
+from koupe.requests.models import PlacePreference, Request
+from koupe.requests.schedule_fit import (
+    TRAVEL_SPEED_KMH,
+    DaySchedule,
+    Neighbor,
+    Slot,
+    choose_best_slot,
+)
+from koupe.transaction import Transaction
+from koupe.users.models import User
+
+
+def get_offer_options(
+    transaction: Transaction,
+    user: User,
+    *,
+    request_id: str,
+    duration_min: int | None,
+    place_type: PlaceType | None,
+    extra_start: datetime | None,
+) -> OfferOptions:
+    """Rate each half-hour start in the window, and `extra_start`, for a duration and place."""
+    profile = transaction.session.get_one(ProfessionalProfile, user.id)
+    request = get_visible_request(transaction, user, request_id)
+    position = request.grid_position
+    if not request.is_open(transaction.now) or position is None:
+        raise RequestClosedError
+    last_offer = schedule.get_last_offers(transaction, user.id).get(request.service_type)
+    defaults = _build_offer_defaults(profile, request, last_offer)
+    if (place_type or defaults.place_type) is PlaceType.PREMISES:
+        position = profile.premises_position or position
+    duration = timedelta(minutes=duration_min or defaults.duration_min)
+    intervals = schedule.get_busy_intervals(transaction, profile)[request.date]
+    day = DaySchedule(intervals, profile.area_center or position, transaction.now)
+    window_starts = schedule.list_candidate_starts(request)
+    starts = sorted({*window_starts, extra_start} if extra_start else window_starts)
+    slots = [
+        day.evaluate_slot(start=start, duration=duration, position=position) for start in starts
+    ]
+    best_slot = choose_best_slot(slot for slot in slots if slot.start in window_starts)
+    return OfferOptions(
+        offer_defaults=defaults,
+        has_premises=profile.premises_position is not None,
+        slots=[_build_start_slot(slot) for slot in slots],
+        suggested_start=best_slot and best_slot.start,
+        travel_speed_kmh=TRAVEL_SPEED_KMH,
+    )
+
+
+def _build_offer_defaults(
+    profile: ProfessionalProfile, request: Request, last_offer: Offer | None
+) -> OfferDefaults:
+    if profile.premises_position is None:
+        place_type = PlaceType.CLIENT
+    elif request.place_preference is not PlacePreference.EITHER:
+        place_type = PlaceType(request.place_preference)
+    else:
+        place_type = last_offer.place_type if last_offer else PlaceType.CLIENT
+    return OfferDefaults(
+        price_cents=last_offer and last_offer.price_cents,
+        duration_min=schedule.get_default_duration_min(last_offer, request.service_type),
+        place_type=place_type,
+    )
+
+
+def _build_start_slot(slot: Slot) -> StartSlot:
+    return StartSlot(
+        start=slot.start,
+        status=slot.status,
+        has_schedule_fit=slot.has_schedule_fit,
+        previous=slot.previous and _build_neighbor(slot.previous),
+        next=slot.next and _build_neighbor(slot.next),
+    )
+
+
+def _build_neighbor(neighbor: Neighbor) -> SlotNeighbor:
+    return SlotNeighbor(
+        start=neighbor.interval.start,
+        end=neighbor.interval.end,
+        service_type=neighbor.interval.service_type,
+        distance_km=round(neighbor.distance_km, 1),
+        travel_min=neighbor.travel_time // timedelta(minutes=1),
+        is_reachable=neighbor.is_reachable,
+    )

@@ -1,0 +1,175 @@
+"""Reads offers. Offers are sealed: a professional only ever gets their own."""
+
+from datetime import datetime
+
+from sqlalchemy import ColumnElement, Select, case, or_, select
+
+from koupe.appointments.models import Appointment
+from koupe.enums import PlaceType, Role
+from koupe.errors import NotFoundError
+from koupe.geometry import compute_display_distance_km
+from koupe.offers.models import Offer, OfferStatus
+from koupe.offers.schemas import ReceivedOffer, SentOffer
+from koupe.pagination import PageParameters, fetch_page
+from koupe.professionals import portfolio
+from koupe.professionals.models import ProfessionalProfile
+from koupe.professionals.queries import build_summary
+from koupe.requests.matching import get_visible_request
+from koupe.requests.models import PlacePreference, Request
+from koupe.requests.professional_queries import build_own_offer
+from koupe.requests.schemas import RequestSummary
+from koupe.requests.summaries import get_summary_fields
+from koupe.schemas import Page
+from koupe.transaction import Transaction
+from koupe.uploads.schemas import FileLink
+from koupe.users.models import User, build_unblocked_condition
+
+STATUS_RANKS = {
+    OfferStatus.PENDING: 3,
+    OfferStatus.ACCEPTED: 2,
+    OfferStatus.DECLINED: 1,
+    OfferStatus.WITHDRAWN: 0,
+}
+
+
+def select_visible_offers(user: User) -> Select[Offer, Request]:
+    """A client sees the offers on their requests, and a professional their own."""
+    own_id, other_id = Offer.professional_id, Request.client_id
+    if user.role is Role.CLIENT:
+        own_id, other_id = other_id, own_id
+    return (
+        select(Offer, Request)
+        .join(Request, Request.id == Offer.request_id)
+        .where(
+            own_id == user.id,
+            ~Offer.hidden,
+            ~Request.hidden,
+            or_(Offer.status == OfferStatus.ACCEPTED, build_unblocked_condition(other_id, user.id)),
+        )
+    )
+
+
+def get_visible_offer(transaction: Transaction, user: User, offer_id: str) -> tuple[Offer, Request]:
+    row = transaction.session.execute(
+        select_visible_offers(user).where(Offer.id == offer_id)
+    ).first()
+    if row is None:
+        raise NotFoundError
+    offer, request = row
+    return offer, request
+
+
+def get_sent_offer(transaction: Transaction, user: User, offer_id: str) -> SentOffer:
+    row = transaction.session.execute(_select_sent_offers(user).where(Offer.id == offer_id)).first()
+    if row is None:
+        raise NotFoundError
+    return _build_sent_offer(transaction, user, *row)
+
+
+def list_sent_offers(
+    transaction: Transaction, user: User, *, status: OfferStatus | None, page: PageParameters
+) -> Page[SentOffer]:
+    """List offers grouped by status (pending, accepted, declined, withdrawn), newest first."""
+    rank = _build_status_rank(transaction.now)
+    statement = _select_sent_offers(user)
+    if status:
+        statement = statement.where(rank == STATUS_RANKS[status])
+    rows, next_cursor = fetch_page(
+        transaction.session, statement, page=page, sort_key=(rank, Offer.created_at, Offer.id)
+    )
+    items = [_build_sent_offer(transaction, user, *row) for row in rows]
+    return Page[SentOffer](items=items, next_cursor=next_cursor)
+
+
+def list_received_offers(
+    transaction: Transaction, user: User, *, request_id: str, page: PageParameters
+) -> Page[ReceivedOffer]:
+    request = get_visible_request(transaction, user, request_id)
+    statement = (
+        select_visible_offers(user)
+        .with_only_columns(Offer, User, ProfessionalProfile)
+        .join(User, User.id == Offer.professional_id)
+        .join(ProfessionalProfile, ProfessionalProfile.user_id == User.id)
+        .where(Offer.request_id == request_id, Offer.status != OfferStatus.WITHDRAWN)
+    )
+    rows, next_cursor = fetch_page(
+        transaction.session,
+        statement,
+        page=page,
+        sort_key=(Offer.created_at, Offer.id),
+        is_descending=False,
+    )
+    previews = portfolio.get_previews(transaction, {offer.professional_id for offer, _, _ in rows})
+    items = [
+        _build_received_offer(
+            transaction, user, request, offer, professional, profile, previews[professional.id]
+        )
+        for offer, professional, profile in rows
+    ]
+    return Page[ReceivedOffer](items=items, next_cursor=next_cursor)
+
+
+def _select_sent_offers(user: User) -> Select[Offer, Request, str]:
+    return (
+        select_visible_offers(user)
+        .with_only_columns(Offer, Request, Appointment.id)
+        .outerjoin(Appointment, Appointment.offer_id == Offer.id)
+    )
+
+
+def _build_status_rank(now: datetime) -> ColumnElement[int]:
+    return case(
+        (Offer.is_pending(now), STATUS_RANKS[OfferStatus.PENDING]),
+        (Offer.status == OfferStatus.ACCEPTED, STATUS_RANKS[OfferStatus.ACCEPTED]),
+        (Offer.status == OfferStatus.WITHDRAWN, STATUS_RANKS[OfferStatus.WITHDRAWN]),
+        else_=STATUS_RANKS[OfferStatus.DECLINED],
+    )
+
+
+def _build_sent_offer(
+    transaction: Transaction, user: User, offer: Offer, request: Request, appointment_id: str | None
+) -> SentOffer:
+    return SentOffer(
+        **dict(build_own_offer(offer, appointment_id=appointment_id, now=transaction.now)),
+        request=RequestSummary(**get_summary_fields(request, user.language, transaction.now)),
+    )
+
+
+def _build_received_offer(
+    transaction: Transaction,
+    user: User,
+    request: Request,
+    offer: Offer,
+    professional: User,
+    profile: ProfessionalProfile,
+    portfolio_preview: list[FileLink],
+) -> ReceivedOffer:
+    now = transaction.now
+    summary = build_summary(professional, profile, user.language)
+    is_at_premises = offer.place_type is PlaceType.PREMISES
+    premises = profile.premises_position if is_at_premises else None
+    locality = profile.premises_locality if is_at_premises else None
+    distance_km = compute_display_distance_km(premises, request.position)
+    radius_km = request.travel_radius_km
+    return ReceivedOffer(
+        id=offer.id,
+        request_id=offer.request_id,
+        professional_id=offer.professional_id,
+        professional=summary,
+        portfolio_preview=portfolio_preview if summary.is_active else [],
+        price_cents=offer.price_cents,
+        duration_min=offer.duration_min,
+        proposed_start=offer.proposed_start,
+        place_type=offer.place_type,
+        premises_locality=locality and locality[user.language],
+        premises_distance_km=distance_km,
+        message=offer.message,
+        status=offer.get_status(now),
+        version=offer.version,
+        is_different_time=offer.is_different_time,
+        is_different_place=request.place_preference
+        not in (PlacePreference.EITHER, offer.place_type),
+        exceeds_travel_radius=bool(distance_km and radius_km and distance_km > radius_km),
+        created_at=offer.created_at,
+        actions=["accept"] if offer.is_pending(now) and offer.proposed_start > now else [],
+    )

@@ -1,0 +1,79 @@
+from datetime import datetime
+from typing import Annotated, Literal
+
+from pydantic import Field
+
+from koupe.enums import PlaceType, ServiceType
+from koupe.offers.models import OfferStatus
+from koupe.professionals.schemas import ProfessionalSummary
+from koupe.requests.schedule_fit import SlotStatus
+from koupe.requests.schemas import OwnOffer, RequestSummary
+from koupe.schemas import Instant, Schema, ShortText
+from koupe.uploads.schemas import FileLink
+
+DurationMinutes = Annotated[int, Field(ge=15, le=480, multiple_of=5)]
+
+
+class OfferInput(Schema):
+    price_cents: int = Field(ge=500, le=200_000)
+    duration_min: DurationMinutes
+    proposed_start: Instant
+    place_type: PlaceType
+    message: ShortText | None = None
+
+
+class SentOffer(OwnOffer):
+    request: RequestSummary
+
+
+class ReceivedOffer(Schema):
+    id: str
+    request_id: str
+    professional_id: str
+    professional: ProfessionalSummary
+    portfolio_preview: list[FileLink]
+    price_cents: int
+    duration_min: int
+    proposed_start: datetime
+    place_type: PlaceType
+    premises_locality: str | None
+    premises_distance_km: float | None
+    message: str | None
+    status: OfferStatus
+    version: int
+    is_different_time: bool
+    is_different_place: bool
+    exceeds_travel_radius: bool
+    created_at: datetime
+    actions: list[Literal["accept"]]
+
+
+class OfferDefaults(Schema):
+    price_cents: int | None = Field(description="Null without an earlier offer for the service.")
+    duration_min: int
+    place_type: PlaceType
+
+
+class SlotNeighbor(Schema):
+    start: datetime
+    end: datetime
+    service_type: ServiceType
+    distance_km: float
+    travel_min: int
+    is_reachable: bool
+
+
+class StartSlot(Schema):
+    start: datetime
+    status: SlotStatus
+    has_schedule_fit: bool
+    previous: SlotNeighbor | None
+    next: SlotNeighbor | None
+
+
+class OfferOptions(Schema):
+    offer_defaults: OfferDefaults
+    has_premises: bool
+    slots: list[StartSlot]
+    suggested_start: datetime | None
+    travel_speed_kmh: int

@@ -1,0 +1,102 @@
+from datetime import datetime
+from enum import StrEnum, auto
+
+from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from koupe.enums import Country
+from koupe.geometry import Position, to_position
+from koupe.models import Base, Locality, PrimaryKey, UserId
+
+MAX_AREA_RADIUS_KM = 50
+
+
+class VerificationStatus(StrEnum):
+    UNSUBMITTED = auto()
+    PENDING = auto()
+    VERIFIED = auto()
+    REJECTED = auto()
+
+
+class DocumentKind(StrEnum):
+    ID = auto()
+    LICENCE = auto()
+
+
+class ProfessionalProfile(Base):
+    __tablename__ = "professional_profiles"
+    __table_args__ = (
+        Index(
+            "ix_professional_profiles_area",
+            *("verification", "country", "area_lat", "area_lng", "area_radius_km", "user_id"),
+        ),
+    )
+
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    country: Mapped[Country]
+    bio: Mapped[str] = mapped_column(default="")
+    avatar_id: Mapped[str | None]
+    services: Mapped[list[str]] = mapped_column(default=list)
+    shares_phone: Mapped[bool] = mapped_column(default=False)
+
+    premises_address: Mapped[str | None]
+    premises_lat: Mapped[float | None]
+    premises_lng: Mapped[float | None]
+    premises_locality: Mapped[Locality | None]
+
+    area_lat: Mapped[float | None]
+    area_lng: Mapped[float | None]
+    area_radius_km: Mapped[int | None]
+    area_locality: Mapped[Locality | None]
+
+    verification: Mapped[VerificationStatus] = mapped_column(default=VerificationStatus.UNSUBMITTED)
+    submitted_at: Mapped[datetime | None]
+    rejection_reason: Mapped[str | None]
+
+    rating_avg: Mapped[float | None]
+    rating_count: Mapped[int] = mapped_column(default=0)
+    completed_count: Mapped[int] = mapped_column(default=0)
+    cancelled_count: Mapped[int] = mapped_column(default=0)
+
+    @property
+    def area_center(self) -> Position | None:
+        return to_position(self.area_lat, self.area_lng)
+
+    @property
+    def premises_position(self) -> Position | None:
+        return to_position(self.premises_lat, self.premises_lng)
+
+    @property
+    def is_verified(self) -> bool:
+        return self.verification is VerificationStatus.VERIFIED
+
+    @property
+    def is_submitted(self) -> bool:
+        """Whether a moderator is checking, or has approved, the name and documents."""
+        return self.verification in (VerificationStatus.PENDING, VerificationStatus.VERIFIED)
+
+
+class PortfolioItem(Base):
+    __tablename__ = "portfolio_items"
+    __table_args__ = (Index(None, "professional_id", "created_at"),)
+
+    id: Mapped[PrimaryKey]
+    professional_id: Mapped[UserId]
+    upload_id: Mapped[str]
+    caption: Mapped[str | None]
+    hidden: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime]
+
+
+class VerificationDocument(Base):
+    __tablename__ = "verification_documents"
+    __table_args__ = (UniqueConstraint("professional_id", "kind"),)
+
+    id: Mapped[PrimaryKey]
+    professional_id: Mapped[UserId]
+    kind: Mapped[DocumentKind]
+    upload_id: Mapped[str]
+    content_type: Mapped[str]
+    submitted_at: Mapped[datetime]
+    # Set by the moderator's decision.
+    erase_at: Mapped[datetime | None] = mapped_column(index=True)

@@ -1,0 +1,100 @@
+"""Reads professionals' profiles."""
+
+from sqlalchemy import func, select
+
+from koupe.enums import Language, Role
+from koupe.errors import NotFoundError
+from koupe.professionals import portfolio, verification
+from koupe.professionals.models import ProfessionalProfile
+from koupe.professionals.schemas import OwnProfile, ProfessionalSummary, PublicProfile
+from koupe.reviews.models import Review
+from koupe.transaction import Transaction
+from koupe.uploads.schemas import FileLink
+from koupe.users.models import User
+
+
+def get_visible_professional(
+    transaction: Transaction, user: User, professional_id: str
+) -> tuple[User, ProfessionalProfile]:
+    """Everyone sees an active, verified professional; only they and moderators see any other."""
+    row = transaction.session.execute(
+        select(User, ProfessionalProfile)
+        .join(ProfessionalProfile, ProfessionalProfile.user_id == User.id)
+        .where(User.id == professional_id, User.deletion_requested_at.is_(None))
+    ).first()
+    if row is None:
+        raise NotFoundError
+    professional, profile = row
+    is_public = profile.is_verified and not professional.suspended_at
+    if not (is_public or user.id == professional_id or user.role is Role.MODERATOR):
+        raise NotFoundError
+    return professional, profile
+
+
+def build_summary(
+    professional: User, profile: ProfessionalProfile, language: Language
+) -> ProfessionalSummary:
+    is_active = not (professional.suspended_at or professional.deletion_requested_at)
+    avatar_id = profile.avatar_id if is_active else None
+    return ProfessionalSummary(
+        id=professional.id,
+        display_name=professional.get_full_name(language),
+        avatar=FileLink.from_upload_id(avatar_id) if avatar_id else None,
+        is_verified=profile.is_verified,
+        is_active=is_active,
+        rating_avg=profile.rating_avg,
+        rating_count=profile.rating_count,
+        completed_count=profile.completed_count,
+        cancelled_count=profile.cancelled_count,
+    )
+
+
+def get_public_profile(transaction: Transaction, user: User, professional_id: str) -> PublicProfile:
+    professional, profile = get_visible_professional(transaction, user, professional_id)
+    return PublicProfile(
+        **dict(build_summary(professional, profile, user.language)),
+        bio=profile.bio,
+        services=profile.services,
+        area_locality=profile.area_locality and profile.area_locality[user.language],
+        premises_locality=profile.premises_locality and profile.premises_locality[user.language],
+        portfolio=portfolio.list_images(transaction, professional_id),
+        rating_distribution=_get_rating_distribution(transaction, professional_id),
+        created_at=professional.created_at,
+    )
+
+
+def get_own_profile(transaction: Transaction, user: User) -> OwnProfile:
+    profile = transaction.session.get_one(ProfessionalProfile, user.id)
+    documents = verification.list_documents(transaction, user.id)
+    missing_steps = verification.list_missing_steps(profile, documents)
+    return OwnProfile(
+        **dict(build_summary(user, profile, user.language)),
+        country=profile.country,
+        bio=profile.bio,
+        services=profile.services,
+        shares_phone=profile.shares_phone,
+        premises_address=profile.premises_address,
+        premises_lat=profile.premises_lat,
+        premises_lng=profile.premises_lng,
+        area_lat=profile.area_lat,
+        area_lng=profile.area_lng,
+        area_radius_km=profile.area_radius_km,
+        area_locality=profile.area_locality and profile.area_locality[user.language],
+        portfolio_count=portfolio.count_images(transaction, user.id),
+        documents=documents,
+        verification=profile.verification,
+        rejection_reason=profile.rejection_reason,
+        missing_steps=missing_steps,
+        can_submit=not profile.is_submitted and not missing_steps,
+        can_edit_documents=not profile.is_submitted,
+    )
+
+
+def _get_rating_distribution(transaction: Transaction, professional_id: str) -> list[int]:
+    rows = transaction.session.execute(
+        select(Review.stars, func.count())
+        .where(Review.professional_id == professional_id, ~Review.hidden)
+        .group_by(Review.stars)
+    ).all()
+    review_counts = dict(rows)
+    return [review_counts.get(stars, 0) for stars in range(1, 6)]

@@ -1,0 +1,106 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from typing import Annotated
+
+from pydantic import Field
+
+from koupe.enums import Country, ServiceType
+from koupe.professionals.models import MAX_AREA_RADIUS_KM, DocumentKind, VerificationStatus
+from koupe.schemas import SINGLE_LINE, Address, Id, Latitude, Longitude, LongText, Schema
+from koupe.uploads.schemas import FileLink
+
+Caption = Annotated[str, Field(max_length=200), SINGLE_LINE]
+
+
+class VerificationStep(StrEnum):
+    BIO = auto()
+    SERVICES = auto()
+    AREA = auto()
+    ID = auto()
+    LICENCE = auto()
+
+
+class ProfileUpdate(Schema):
+    """Omitted fields keep their values. Null removes the avatar or the premises."""
+
+    bio: LongText | None = None
+    avatar_id: Id | None = None
+    services: list[ServiceType] | None = None
+    shares_phone: bool | None = None
+    premises_address: Address | None = None
+    premises_lat: Latitude | None = None
+    premises_lng: Longitude | None = None
+    area_lat: Latitude | None = None
+    area_lng: Longitude | None = None
+    area_radius_km: Annotated[int, Field(ge=1, le=MAX_AREA_RADIUS_KM)] | None = None
+
+
+class DocumentInput(Schema):
+    upload_id: Id
+
+
+class Document(Schema):
+    id: str
+    kind: DocumentKind
+    file: FileLink
+    content_type: str
+    submitted_at: datetime
+
+
+class PortfolioInput(Schema):
+    upload_id: Id
+    caption: Caption | None = None
+
+
+class CaptionInput(Schema):
+    caption: Caption | None
+
+
+class PortfolioImage(Schema):
+    id: str
+    image: FileLink
+    caption: str | None
+    created_at: datetime
+
+
+class ProfessionalSummary(Schema):
+    id: str
+    display_name: str
+    avatar: FileLink | None
+    is_verified: bool
+    is_active: bool = Field(description="False for a deleted or suspended account.")
+    rating_avg: float | None
+    rating_count: int
+    completed_count: int
+    cancelled_count: int
+
+
+class PublicProfile(ProfessionalSummary):
+    bio: str
+    services: list[ServiceType]
+    area_locality: str | None
+    premises_locality: str | None
+    portfolio: list[PortfolioImage]
+    rating_distribution: list[int] = Field(description="Review counts for 1 to 5 stars.")
+    created_at: datetime
+
+
+class OwnProfile(ProfessionalSummary):
+    country: Country
+    bio: str
+    services: list[ServiceType]
+    shares_phone: bool
+    premises_address: str | None
+    premises_lat: float | None
+    premises_lng: float | None
+    area_lat: float | None
+    area_lng: float | None
+    area_radius_km: int | None
+    area_locality: str | None
+    portfolio_count: int
+    documents: list[Document]
+    verification: VerificationStatus
+    rejection_reason: str | None
+    missing_steps: list[VerificationStep]
+    can_submit: bool
+    can_edit_documents: bool

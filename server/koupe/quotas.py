@@ -1,0 +1,63 @@
+"""Sliding-window limits on how often a subject (a user id or an email hash) may do something."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+
+from sqlalchemy import Index, func, select
+from sqlalchemy.orm import Mapped, mapped_column
+
+from koupe import errors
+from koupe.models import Base
+from koupe.transaction import Transaction
+
+
+class QuotaUsage(Base):
+    __tablename__ = "quota_usages"
+    __table_args__ = (Index(None, "subject", "quota", "expires_at"),)
+
+    id: Mapped[int] = mapped_column(primary_key=True)
+    subject: Mapped[str]
+    quota: Mapped[str]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+@dataclass(frozen=True)
+class Quota:
+    setting_name: str
+    window: timedelta
+    error: type[errors.ApiError]
+
+
+DAY = timedelta(days=1)
+
+WRONG_CODES = Quota("wrong_codes_per_hour", timedelta(hours=1), errors.WrongCodeLimitError)
+REQUESTS = Quota("requests_per_day", DAY, errors.DailyRequestLimitError)
+OFFERS = Quota("offers_per_day", DAY, errors.DailyOfferLimitError)
+UPLOADS = Quota("uploads_per_day", DAY, errors.DailyUploadLimitError)
+REPORTS = Quota("reports_per_day", DAY, errors.DailyReportLimitError)
+AREA_CHANGES = Quota("area_changes_per_30_days", 30 * DAY, errors.AreaChangeLimitError)
+
+
+def check_quota(transaction: Transaction, quota: Quota, subject: str) -> None:
+    limit: int = getattr(transaction.settings, quota.setting_name)
+    usage_count = transaction.session.execute(
+        select(func.count()).where(
+            QuotaUsage.subject == subject,
+            QuotaUsage.quota == quota.setting_name,
+            QuotaUsage.expires_at > transaction.now,
+        )
+    ).scalar_one()
+    if usage_count >= limit:
+        raise quota.error(f"The limit {quota.setting_name}={limit} is reached.")
+
+
+def record_quota_usage(transaction: Transaction, quota: Quota, subject: str) -> None:
+    expires_at = transaction.now + quota.window
+    transaction.session.add(
+        QuotaUsage(subject=subject, quota=quota.setting_name, expires_at=expires_at)
+    )
+
+
+def consume_quota(transaction: Transaction, quota: Quota, subject: str) -> None:
+    check_quota(transaction, quota, subject)
+    record_quota_usage(transaction, quota, subject)

@@ -1,0 +1,113 @@
+import datetime as dt
+from enum import StrEnum, auto
+
+from sqlalchemy import Index, text
+from sqlalchemy.ext.hybrid import hybrid_method
+from sqlalchemy.orm import Mapped, mapped_column
+
+from koupe.enums import Country, ServiceType
+from koupe.geometry import Position, to_position
+from koupe.models import Base, Locality, PrimaryKey, UserId
+
+
+class RequestStatus(StrEnum):
+    OPEN = auto()
+    BOOKED = auto()
+    CANCELLED = auto()
+    EXPIRED = auto()
+
+
+class PlacePreference(StrEnum):
+    CLIENT = auto()
+    PREMISES = auto()
+    EITHER = auto()
+
+
+class HairLength(StrEnum):
+    SHORT = auto()
+    MEDIUM = auto()
+    LONG = auto()
+    VERY_LONG = auto()
+
+
+class HairTexture(StrEnum):
+    STRAIGHT = auto()
+    WAVY = auto()
+    CURLY = auto()
+    COILY = auto()
+
+
+class ColorHistory(StrEnum):
+    NATURAL = auto()
+    DYED = auto()
+    BLEACHED = auto()
+
+
+class Request(Base):
+    __tablename__ = "requests"
+    __table_args__ = (
+        Index(None, "client_id", "created_at", "id"),
+        Index(None, "status", "expires_at"),
+        Index(
+            "ix_requests_nearby",
+            *("status", "country", "created_at", "id", "lat", "lng"),
+            sqlite_where=text("status = 'open'"),
+        ),
+        Index(None, "needs_broadcast", sqlite_where=text("needs_broadcast = 1")),
+        Index(None, "erase_at", sqlite_where=text("erase_at IS NOT NULL")),
+    )
+
+    id: Mapped[PrimaryKey]
+    client_id: Mapped[UserId]
+    service_type: Mapped[ServiceType]
+    description: Mapped[str]
+    photo_ids: Mapped[list[str]]
+    hair_length: Mapped[HairLength | None]
+    hair_texture: Mapped[HairTexture | None]
+    color_history: Mapped[ColorHistory | None]
+
+    # Wall-clock values in the zone of `country`, and the same window as instants.
+    date: Mapped[dt.date]
+    time_from: Mapped[dt.time]
+    time_to: Mapped[dt.time]
+    starts_at: Mapped[dt.datetime]
+    expires_at: Mapped[dt.datetime]
+
+    # The exact location is for the client and the Nearby rule; professionals get the grid cell.
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    address_text: Mapped[str | None]
+    address_details: Mapped[str | None]
+    grid_lat: Mapped[float | None]
+    grid_lng: Mapped[float | None]
+    locality: Mapped[Locality]
+    country: Mapped[Country]
+    place_preference: Mapped[PlacePreference]
+    travel_radius_km: Mapped[int | None]
+
+    status: Mapped[RequestStatus] = mapped_column(default=RequestStatus.OPEN)
+    offer_count: Mapped[int] = mapped_column(default=0)
+    hidden: Mapped[bool] = mapped_column(default=False)
+    # Set when the request opens or closes, until the outbox has told the matching professionals.
+    needs_broadcast: Mapped[bool] = mapped_column(default=True)
+    notified_count: Mapped[int | None]
+    created_at: Mapped[dt.datetime]
+    # When the photos and the exact location are due for erasure.
+    erase_at: Mapped[dt.datetime | None]
+
+    @hybrid_method
+    def is_open(self, now: dt.datetime) -> bool:
+        """Works on a row and in SQL. Expiry holds from `expires_at`, before the job has run."""
+        return (self.status == RequestStatus.OPEN) & (self.expires_at > now)
+
+    def get_status(self, now: dt.datetime) -> RequestStatus:
+        has_expired = self.status is RequestStatus.OPEN and not self.is_open(now)
+        return RequestStatus.EXPIRED if has_expired else self.status
+
+    @property
+    def position(self) -> Position | None:
+        return to_position(self.lat, self.lng)
+
+    @property
+    def grid_position(self) -> Position | None:
+        return to_position(self.grid_lat, self.grid_lng)

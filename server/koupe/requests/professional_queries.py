@@ -1,0 +1,101 @@
+"""Reads requests as a professional sees them."""
+
+from collections.abc import Sequence
+from datetime import datetime
+
+from sqlalchemy import select
+
+from koupe.appointments.models import Appointment
+from koupe.enums import ServiceType
+from koupe.geometry import compute_display_distance_km
+from koupe.offers.models import Offer
+from koupe.pagination import PageParameters, fetch_page
+from koupe.professionals.models import ProfessionalProfile
+from koupe.requests.matching import build_nearby_condition, get_visible_request
+from koupe.requests.models import Request
+from koupe.requests.schedule import find_fitting_request_ids
+from koupe.requests.schemas import OwnOffer, ProfessionalRequest
+from koupe.requests.summaries import get_summary_fields
+from koupe.schemas import Page
+from koupe.transaction import Transaction
+from koupe.users.models import User
+
+
+def list_nearby_requests(
+    transaction: Transaction, user: User, *, service_type: ServiceType | None, page: PageParameters
+) -> Page[ProfessionalRequest]:
+    profile = transaction.session.get_one(ProfessionalProfile, user.id)
+    statement = select(Request).where(build_nearby_condition(profile, transaction.now))
+    if service_type:
+        statement = statement.where(Request.service_type == service_type)
+    rows, next_cursor = fetch_page(
+        transaction.session, statement, page=page, sort_key=(Request.created_at, Request.id)
+    )
+    items = _build_views(transaction, user, profile, [request for (request,) in rows])
+    return Page[ProfessionalRequest](items=items, next_cursor=next_cursor)
+
+
+def get_request(transaction: Transaction, user: User, request_id: str) -> ProfessionalRequest:
+    profile = transaction.session.get_one(ProfessionalProfile, user.id)
+    request = get_visible_request(transaction, user, request_id)
+    return _build_views(transaction, user, profile, [request])[0]
+
+
+def build_own_offer(offer: Offer, *, appointment_id: str | None, now: datetime) -> OwnOffer:
+    return OwnOffer(
+        id=offer.id,
+        request_id=offer.request_id,
+        professional_id=offer.professional_id,
+        price_cents=offer.price_cents,
+        duration_min=offer.duration_min,
+        proposed_start=offer.proposed_start,
+        place_type=offer.place_type,
+        message=offer.message,
+        status=offer.get_status(now),
+        close_reason=offer.get_close_reason(now),
+        version=offer.version,
+        is_different_time=offer.is_different_time,
+        appointment_id=appointment_id,
+        created_at=offer.created_at,
+        actions=["edit", "withdraw"] if offer.is_pending(now) else [],
+    )
+
+
+def _build_views(
+    transaction: Transaction, user: User, profile: ProfessionalProfile, requests: Sequence[Request]
+) -> list[ProfessionalRequest]:
+    if not requests:
+        return []
+    now = transaction.now
+    own_offers = _get_latest_offers(transaction, user, [request.id for request in requests])
+    offered_ids = {offer.request_id for offer in own_offers.values() if offer.actions}
+    available = [row for row in requests if row.is_open(now) and row.id not in offered_ids]
+    fitting_ids = find_fitting_request_ids(transaction, profile, available)
+    return [
+        ProfessionalRequest(
+            **get_summary_fields(request, user.language, now),
+            view="professional",
+            lat=request.grid_lat,
+            lng=request.grid_lng,
+            distance_km=compute_display_distance_km(profile.area_center, request.grid_position),
+            own_offer=own_offers.get(request.id),
+            has_schedule_fit=request.id in fitting_ids,
+            actions=["offer"] if request in available else [],
+        )
+        for request in requests
+    ]
+
+
+def _get_latest_offers(
+    transaction: Transaction, user: User, request_ids: list[str]
+) -> dict[str, OwnOffer]:
+    rows = transaction.session.execute(
+        select(Offer, Appointment.id)
+        .outerjoin(Appointment, Appointment.offer_id == Offer.id)
+        .where(Offer.request_id.in_(request_ids), Offer.professional_id == user.id, ~Offer.hidden)
+        .order_by(Offer.created_at)
+    )
+    return {
+        offer.request_id: build_own_offer(offer, appointment_id=appointment_id, now=transaction.now)
+        for offer, appointment_id in rows
+    }

@@ -1,0 +1,69 @@
+from functools import partial
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from koupe.auth.dependencies import ClientCaller, ClientOrProfessionalCaller, ProfessionalCaller
+from koupe.enums import Role, ServiceType
+from koupe.geometry import Position
+from koupe.idempotency import OptionalIdempotencyKey
+from koupe.pagination import PageQuery
+from koupe.requests import client_queries, estimates, professional_queries, service
+from koupe.requests.schemas import (
+    ClientRequest,
+    ProfessionalRequest,
+    RequestEstimate,
+    RequestFilter,
+    RequestInput,
+)
+from koupe.schemas import Latitude, Longitude, Page
+
+router = APIRouter(tags=["requests"])
+
+
+@router.post("/requests", status_code=201)
+async def create_request(
+    caller: ClientCaller, body: RequestInput, key: OptionalIdempotencyKey
+) -> ClientRequest:
+    return await caller.run_idempotent_transaction(
+        key, create=partial(service.create_request, body=body), load=client_queries.get_request
+    )
+
+
+@router.get("/requests")
+async def list_requests(
+    caller: ClientCaller, page: PageQuery, status: RequestFilter | None = None
+) -> Page[ClientRequest]:
+    return await caller.run_read_transaction(client_queries.list_requests, status=status, page=page)
+
+
+@router.get("/requests/nearby")
+async def list_nearby_requests(
+    caller: ProfessionalCaller,
+    page: PageQuery,
+    service_type: Annotated[ServiceType | None, Query(alias="serviceType")] = None,
+) -> Page[ProfessionalRequest]:
+    return await caller.run_read_transaction(
+        professional_queries.list_nearby_requests, service_type=service_type, page=page
+    )
+
+
+@router.get("/requests/estimate")
+async def estimate_request(
+    caller: ClientCaller,
+    lat: Latitude,
+    lng: Longitude,
+    service_type: Annotated[ServiceType, Query(alias="serviceType")],
+) -> RequestEstimate:
+    return await caller.run_read_transaction(
+        estimates.estimate_request, position=Position(lat, lng), service_type=service_type
+    )
+
+
+@router.get("/requests/{request_id}")
+async def get_request(
+    caller: ClientOrProfessionalCaller, request_id: str
+) -> ClientRequest | ProfessionalRequest:
+    if caller.role is Role.CLIENT:
+        return await caller.run_read_transaction(client_queries.get_request, request_id)
+    return await caller.run_read_transaction(professional_queries.get_request, request_id)

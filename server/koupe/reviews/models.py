@@ -1,0 +1,28 @@
+from datetime import datetime
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from koupe.enums import ServiceType
+from koupe.models import Base, PrimaryKey, UserId
+
+
+class Review(Base):
+    __tablename__ = "reviews"
+    __table_args__ = (
+        Index(None, "professional_id", "created_at", "id"),
+        Index(None, "professional_id", "hidden", "stars"),
+    )
+
+    id: Mapped[PrimaryKey]
+    appointment_id: Mapped[str] = mapped_column(ForeignKey("appointments.id"), unique=True)
+    professional_id: Mapped[UserId]
+    client_id: Mapped[UserId] = mapped_column(index=True)
+    service_type: Mapped[ServiceType]
+    stars: Mapped[int]
+    text: Mapped[str | None]
+    hidden: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime]
+    reply_text: Mapped[str | None]
+    replied_at: Mapped[datetime | None]
+    reply_hidden: Mapped[bool] = mapped_column(default=False)

@@ -1,0 +1,33 @@
+from datetime import datetime
+from typing import Annotated, Literal
+
+from pydantic import Field
+
+from koupe.enums import ServiceType
+from koupe.schemas import MULTILINE, LongText, Schema
+
+
+class ReviewInput(Schema):
+    stars: int = Field(ge=1, le=5)
+    text: LongText | None = None
+
+
+class ReplyInput(Schema):
+    text: Annotated[str, Field(min_length=1, max_length=1000), MULTILINE]
+
+
+class Reply(Schema):
+    text: str
+    created_at: datetime
+
+
+class PublicReview(Schema):
+    id: str
+    professional_id: str
+    author_name: str
+    service_type: ServiceType
+    stars: int
+    text: str | None
+    created_at: datetime
+    reply: Reply | None
+    actions: list[Literal["reply", "report", "report_reply"]]

@@ -1,0 +1,23 @@
+"""The routers that are served under `/v1`."""
+
+from koupe.appointments.router import router as appointments_router
+from koupe.auth.router import router as auth_router
+from koupe.bookings.router import router as bookings_router
+from koupe.offers.router import router as offers_router
+from koupe.professionals.router import router as professionals_router
+from koupe.requests.router import router as requests_router
+from koupe.reviews.router import router as reviews_router
+from koupe.uploads.router import router as uploads_router
+from koupe.users.router import router as users_router
+
+API_ROUTERS = [
+    appointments_router,
+    auth_router,
+    bookings_router,
+    offers_router,
+    professionals_router,
+    requests_router,
+    reviews_router,
+    uploads_router,
+    users_router,
+]

@@ -1,0 +1,57 @@
+"""The unit of work that every service function receives."""
+
+from collections.abc import Callable, Iterable
+from dataclasses import dataclass, field
+from datetime import datetime
+from typing import Literal, TypeVar
+
+from sqlalchemy.orm import Session
+
+from koupe.models import Base
+from koupe.settings import Settings
+
+Model = TypeVar("Model", bound=Base)
+
+EventName = Literal[
+    "request:new",
+    "request:changed",
+    "offer:new",
+    "offer:changed",
+    "appointment:new",
+    "appointment:changed",
+    "appointment:cancelled",
+    "profile:changed",
+    "notification:new",
+]
+
+
+@dataclass(frozen=True)
+class SocketEvent:
+    """Carries ids only: the app refetches, so authorisation stays in the HTTP routes."""
+
+    name: EventName
+    user_ids: list[str]
+    payload: dict[str, str]
+
+
+@dataclass
+class Transaction:
+    """A database session plus the side effects that happen only if it commits."""
+
+    session: Session
+    now: datetime
+    settings: Settings
+    events: list[SocketEvent] = field(default_factory=list)
+    revoked_session_ids: list[str] = field(default_factory=list)
+    has_outbox_work: bool = False
+    # Called on the writer thread after the commit.
+    commit_callbacks: list[Callable[[], None]] = field(default_factory=list)
+
+    def insert(self, row: Model) -> Model:
+        """Insert `row` now, so that its id is set and later rows can refer to it."""
+        self.session.add(row)
+        self.session.flush()
+        return row
+
+    def emit(self, name: EventName, user_ids: Iterable[str], payload: dict[str, str]) -> None:
+        self.events.append(SocketEvent(name, list(user_ids), payload))

@@ -1,0 +1,41 @@
+"""Uploaded files on disk, named by their upload id."""
+
+import os
+from collections.abc import Iterable
+from pathlib import Path
+
+from koupe.settings import Settings
+from koupe.uploads.encoding import EncodedFile
+
+
+def get_file_path(settings: Settings, upload_id: str) -> Path:
+    return settings.upload_directory / upload_id[:2] / upload_id
+
+
+def get_thumbnail_path(settings: Settings, upload_id: str) -> Path:
+    return get_file_path(settings, upload_id).with_suffix(".thumbnail")
+
+
+def write_files(settings: Settings, upload_id: str, encoded: EncodedFile) -> None:
+    _write_durably(get_file_path(settings, upload_id), encoded.content)
+    if encoded.thumbnail:
+        _write_durably(get_thumbnail_path(settings, upload_id), encoded.thumbnail)
+
+
+def copy_image_files(settings: Settings, *, source_id: str, target_id: str) -> None:
+    for get_path in (get_file_path, get_thumbnail_path):
+        _write_durably(get_path(settings, target_id), get_path(settings, source_id).read_bytes())
+
+
+def delete_files(settings: Settings, upload_ids: Iterable[str]) -> None:
+    for upload_id in upload_ids:
+        get_file_path(settings, upload_id).unlink(missing_ok=True)
+        get_thumbnail_path(settings, upload_id).unlink(missing_ok=True)
+
+
+def _write_durably(path: Path, content: bytes) -> None:
+    path.parent.mkdir(parents=True, exist_ok=True)
+    with path.open("wb") as file:
+        file.write(content)
+        file.flush()
+        os.fsync(file.fileno())

@@ -1,0 +1,55 @@
+from datetime import date, datetime
+from typing import Annotated
+
+from email_validator import EmailNotValidError, validate_email
+from pydantic import AfterValidator, Field
+from pydantic_core import PydanticCustomError
+
+from koupe.enums import Country, Language, Role
+from koupe.schemas import SINGLE_LINE, Schema, WallClockTime, remove_format_characters
+
+
+def normalize_email(value: str) -> str:
+    address = remove_format_characters(value).strip()
+    try:
+        return validate_email(address, check_deliverability=False).normalized.lower()
+    except EmailNotValidError as error:
+        raise PydanticCustomError("invalid_email", "expected an email address") from error
+
+
+EmailAddress = Annotated[str, Field(max_length=254), AfterValidator(normalize_email)]
+DisplayName = Annotated[str, Field(min_length=1, max_length=80), SINGLE_LINE]
+PhoneNumber = Annotated[str, Field(min_length=1, max_length=40)]
+
+
+class NotificationSettings(Schema):
+    new_requests: bool
+    offers: bool
+    reminders: bool
+    email: bool
+    only_my_services: bool
+    quiet_from: WallClockTime | None
+    quiet_to: WallClockTime | None
+    paused_until: date | None = Field(description="The day on which alerts resume.")
+
+
+class Account(Schema):
+    id: str
+    role: Role
+    email: str
+    display_name: str
+    phone: str | None
+    country: Country
+    language: Language
+    created_at: datetime
+    is_name_locked: bool
+    notification_preferences: NotificationSettings
+
+
+class AccountUpdate(Schema):
+    """Omitted fields keep their values."""
+
+    display_name: DisplayName | None = None
+    phone: PhoneNumber | None = None
+    language: Language | None = None
+    notification_preferences: NotificationSettings | None = None

@@ -1,0 +1,14 @@
+import pytest
+from hypothesis import settings
+
+from tests.support.api import start_test_api
+
+settings.register_profile("default", derandomize=True, deadline=None, database=None)
+settings.load_profile("default")
+
+
+@pytest.fixture
+def api(tmp_path):
+    """The real application over an empty in-memory database, at START_TIME."""
+    with start_test_api(tmp_path) as test_api:
+        yield test_api
