@@ -1,0 +1,53 @@
+"""Stores the demo's pictures and documents as uploads."""
+
+import io
+from functools import cache
+from pathlib import Path
+from typing import Literal
+
+from PIL import Image, ImageDraw
+
+from koupe.models import generate_id
+from koupe.transaction import Transaction
+from koupe.uploads import storage
+from koupe.uploads.encoding import EncodedFile, encode_upload
+from koupe.uploads.models import UploadPurpose
+from koupe.uploads.service import create_upload
+from koupe.users.models import User
+
+PHOTO_DIRECTORY = Path(__file__).parent.parent / "photos"
+
+
+def upload_photo(transaction: Transaction, user: User, name: str, purpose: UploadPurpose) -> str:
+    return _store_file(transaction, user, _encode_photo(name), purpose)
+
+
+def upload_document(
+    transaction: Transaction, user: User, *, title: str, file_format: Literal["JPEG", "PDF"]
+) -> str:
+    """Upload a drawn specimen that bears `title` and the user's name."""
+    image = Image.new("RGB", (640, 400), "#DBEAFE")
+    canvas = ImageDraw.Draw(image)
+    canvas.rectangle((0, 0, 640, 90), fill="#173D61")
+    canvas.text((32, 26), title, fill="white", font_size=34)
+    canvas.text((32, 150), user.get_full_name(user.language), fill="#111827", font_size=44)
+    canvas.text((32, 320), "SPECIMEN", fill="#B91C1C", font_size=34)
+    buffer = io.BytesIO()
+    image.save(buffer, file_format)
+    encoded = encode_upload(buffer.getvalue(), UploadPurpose.DOCUMENT)
+    return _store_file(transaction, user, encoded, UploadPurpose.DOCUMENT)
+
+
+@cache
+def _encode_photo(name: str) -> EncodedFile:
+    return encode_upload((PHOTO_DIRECTORY / f"{name}.jpg").read_bytes(), UploadPurpose.PORTFOLIO)
+
+
+def _store_file(
+    transaction: Transaction, user: User, encoded: EncodedFile, purpose: UploadPurpose
+) -> str:
+    upload_id = generate_id()
+    storage.write_files(transaction.settings, upload_id, encoded)
+    return create_upload(
+        transaction, user, upload_id=upload_id, purpose=purpose, content_type=encoded.content_type
+    )

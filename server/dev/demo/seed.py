@@ -1,0 +1,52 @@
+"""Fills an empty database with demo data, dated from today."""
+
+from datetime import datetime
+
+from sqlalchemy import delete
+
+from dev.clock import FakeClock
+from dev.demo.content import REQUESTS
+from dev.demo.history import generate_past_requests
+from dev.demo.market import create_market
+from dev.demo.outbox import drain_outbox
+from dev.demo.requests import seed_request
+from koupe.database import Database
+from koupe.enums import Country, Language, Role
+from koupe.quotas import QuotaUsage
+from koupe.transaction import Transaction
+from koupe.users.service import create_user
+
+MODERATOR_EMAIL = "moderator@example.com"
+
+DEMO_LOGINS = (
+    "client.gr@example.com",
+    "client.nl@example.com",
+    "professional.gr@example.com",
+    "professional.nl@example.com",
+    "professional.pending@example.com",
+    MODERATOR_EMAIL,
+)
+
+
+async def seed_demo_data(database: Database, clock: FakeClock) -> None:
+    """Write everything in one transaction. History moves that transaction's time, not `clock`."""
+    await database.run_write_transaction(_seed_markets, present=clock())
+
+
+def _seed_markets(transaction: Transaction, *, present: datetime) -> None:
+    create_user(
+        transaction,
+        email=MODERATOR_EMAIL,
+        role=Role.MODERATOR,
+        country=Country.GR,
+        language=Language.EN,
+        display_name="Alex Marinos",
+        phone=None,
+    )
+    for country in Country:
+        market = create_market(transaction, country, present=present)
+        for request in (*generate_past_requests(), *REQUESTS):
+            seed_request(market, request)
+    transaction.now = present
+    drain_outbox(transaction)
+    transaction.session.execute(delete(QuotaUsage))
