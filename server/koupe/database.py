@@ -2,6 +2,7 @@
 
 import sqlite3
 from collections.abc import Awaitable, Callable
+from contextlib import AsyncExitStack, closing
 from typing import Concatenate, Literal, ParamSpec, TypeVar
 
 import anyio.to_thread
@@ -90,6 +91,24 @@ class Database:
         for listener in self.commit_listeners:
             await listener(transaction)
         return result
+
+    async def truncate_wal(self) -> None:
+        """Empty the WAL, which otherwise keeps the bytes of erased rows.
+
+        Overlapping readers could starve the checkpoint, so it takes every reader's slot. A reader
+        in another process, such as a backup, postpones the truncation to the next call.
+        """
+        async with self._write_limiter, AsyncExitStack() as stack:
+            for _ in range(READER_COUNT):
+                borrower = object()
+                await self._read_limiter.acquire_on_behalf_of(borrower)
+                stack.callback(self._read_limiter.release_on_behalf_of, borrower)
+            await anyio.to_thread.run_sync(self._run_checkpoint)
+
+    def _run_checkpoint(self) -> None:
+        # A raw connection skips the BEGIN, since a checkpoint cannot run inside a transaction.
+        with closing(self.write_engine.raw_connection()) as connection:
+            connection.cursor().execute("PRAGMA wal_checkpoint(TRUNCATE)").fetchall()
 
     def close(self) -> None:
         self.read_engine.dispose()

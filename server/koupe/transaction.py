@@ -22,6 +22,7 @@ EventName = Literal[
     "appointment:cancelled",
     "profile:changed",
     "notification:new",
+    "moderation:changed",
 ]
 
 

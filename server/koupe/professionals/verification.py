@@ -16,6 +16,7 @@ from koupe.uploads import service as uploads
 from koupe.uploads.models import Upload, UploadPurpose
 from koupe.uploads.schemas import FileLink
 from koupe.users.models import User
+from koupe.users.moderators import emit_moderation_change
 
 
 def list_documents(transaction: Transaction, professional_id: str) -> list[Document]:
@@ -103,6 +104,7 @@ def submit_verification(transaction: Transaction, user: User) -> None:
         .values(erase_at=None)
     )
     transaction.emit("profile:changed", [user.id], {"professionalId": user.id})
+    emit_moderation_change(transaction)
 
 
 def _get_unsubmitted_profile(transaction: Transaction, user: User) -> ProfessionalProfile:

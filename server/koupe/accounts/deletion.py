@@ -1,0 +1,165 @@
+"""Deletes an account: closes what is open, then erases every copy of the person's data.
+
+The caller runs `Database.truncate_wal` after the commit, which removes the bytes from the WAL.
+"""
+
+from datetime import timedelta
+
+from sqlalchemy import delete, select, update
+
+from koupe.accounts.deactivation import deactivate_account, list_open_requests
+from koupe.appointments.models import Appointment
+from koupe.appointments.queries import build_party_condition
+from koupe.auth.models import DeletedEmail
+from koupe.auth.service import find_user_by_email
+from koupe.auth.tokens import compute_keyed_hash
+from koupe.enums import PlaceType, Role
+from koupe.errors import NotFoundError
+from koupe.idempotency import IdempotencyRecord
+from koupe.moderation.models import Decision, Report, ReportStatus, ReportTargetType
+from koupe.notifications.models import Notification
+from koupe.offers.models import Offer
+from koupe.professionals.models import (
+    PortfolioItem,
+    ProfessionalProfile,
+    VerificationDocument,
+    VerificationStatus,
+)
+from koupe.quotas import QuotaUsage
+from koupe.requests.matching import select_matching_professional_ids
+from koupe.requests.models import Request
+from koupe.reviews.models import Review
+from koupe.transaction import Transaction
+from koupe.uploads.models import Upload
+from koupe.uploads.service import delete_uploads
+from koupe.users.models import Block, NotificationPreferences, User
+from koupe.users.moderators import emit_moderation_change
+
+DELETED_EMAIL_RETENTION = timedelta(days=30)
+
+ERASED_ADDRESS = dict.fromkeys(["address_text", "address_details", "lat", "lng"])
+ERASED_GRID_CELL = dict.fromkeys(["grid_lat", "grid_lng"])
+
+
+def delete_account(transaction: Transaction, user: User) -> None:
+    _broadcast_closing_requests(transaction, user)
+    deactivate_account(transaction, user)
+    if user.role is Role.CLIENT:
+        _erase_client_data(transaction, user)
+    if user.role is Role.PROFESSIONAL:
+        _erase_profile(transaction, user)
+        _erase_professional_history(transaction, user)
+    # Either party's cancellation reason can describe the person.
+    transaction.session.execute(
+        update(Appointment).where(build_party_condition(user)).values(cancellation_reason=None)
+    )
+    _erase_moderation_data(transaction, user)
+    _delete_owned_rows(transaction, user)
+    _erase_identity(transaction, user)
+
+
+def delete_account_by_email(transaction: Transaction, *, verified_email: str) -> None:
+    user = find_user_by_email(transaction, verified_email)
+    if user is None:
+        raise NotFoundError
+    delete_account(transaction, user)
+
+
+def _broadcast_closing_requests(transaction: Transaction, user: User) -> None:
+    """The outbox cannot match professionals to a request whose position has been erased."""
+    for request in list_open_requests(transaction, user):
+        if position := request.position:
+            matches = select_matching_professional_ids(
+                position=position, country=request.country, client_id=user.id
+            )
+            professional_ids = transaction.session.scalars(matches)
+            transaction.emit("request:changed", professional_ids, {"requestId": request.id})
+
+
+def _erase_client_data(transaction: Transaction, user: User) -> None:
+    transaction.session.execute(
+        update(Request)
+        .filter_by(client_id=user.id)
+        .values(
+            **ERASED_ADDRESS,
+            **ERASED_GRID_CELL,
+            description="",
+            photo_ids=[],
+            hair_length=None,
+            hair_texture=None,
+            color_history=None,
+            needs_broadcast=False,
+            erase_at=None,
+        )
+    )
+    appointments = update(Appointment).filter_by(client_id=user.id)
+    transaction.session.execute(appointments.values(**ERASED_GRID_CELL, next_reminder_at=None))
+    transaction.session.execute(
+        appointments.filter_by(place_type=PlaceType.CLIENT).values(ERASED_ADDRESS)
+    )
+
+
+def _erase_profile(transaction: Transaction, user: User) -> None:
+    """Resetting `verification` takes the professional out of matching and the moderation queue."""
+    profile = transaction.session.get_one(ProfessionalProfile, user.id)
+    profile.verification = VerificationStatus.UNSUBMITTED
+    profile.bio, profile.services, profile.shares_phone = "", [], False
+    profile.avatar_id = profile.submitted_at = profile.rejection_reason = None
+    profile.premises_address = profile.premises_lat = profile.premises_lng = None
+    profile.area_lat = profile.area_lng = profile.area_radius_km = None
+    profile.premises_locality = profile.area_locality = None
+    for model in (PortfolioItem, VerificationDocument):
+        transaction.session.execute(delete(model).filter_by(professional_id=user.id))
+
+
+def _erase_professional_history(transaction: Transaction, user: User) -> None:
+    session = transaction.session
+    session.execute(update(Offer).filter_by(professional_id=user.id).values(message=None))
+    session.execute(update(Review).filter_by(professional_id=user.id).values(reply_text=None))
+    request_locality = select(Request.locality).where(Request.id == Appointment.request_id)
+    session.execute(
+        update(Appointment)
+        .filter_by(professional_id=user.id, place_type=PlaceType.PREMISES)
+        .values(**ERASED_ADDRESS, locality=request_locality.scalar_subquery())
+    )
+
+
+def _erase_moderation_data(transaction: Transaction, user: User) -> None:
+    """Erase the text by and about the person. Only their reviews stay, and can be moderated."""
+    session = transaction.session
+    session.execute(update(Report).filter_by(reporter_id=user.id).values(reason=None))
+    reports = update(Report).filter_by(author_id=user.id)
+    is_on_review = Report.target_type == ReportTargetType.REVIEW
+    session.execute(reports.values(reason=None, reported_text=None))
+    session.execute(reports.where(~is_on_review).values(status=ReportStatus.RESOLVED))
+    decisions = update(Decision).filter_by(subject_id=user.id)
+    review_report = select(Report).where(Report.id == Decision.report_id, is_on_review)
+    session.execute(decisions.values(note=None))
+    session.execute(decisions.where(~review_report.exists()).values(is_in_effect=False))
+    emit_moderation_change(transaction)
+
+
+def _delete_owned_rows(transaction: Transaction, user: User) -> None:
+    session = transaction.session
+    delete_uploads(transaction, Upload.owner_id == user.id)
+    for model in (Notification, NotificationPreferences, IdempotencyRecord):
+        session.execute(delete(model).filter_by(user_id=user.id))
+    session.execute(delete(QuotaUsage).filter_by(subject=user.id))
+    session.execute(
+        delete(Block).where((Block.blocker_id == user.id) | (Block.blocked_id == user.id))
+    )
+    # Every user row has preferences, so they are reset to the defaults.
+    session.add(NotificationPreferences(user_id=user.id))
+
+
+def _erase_identity(transaction: Transaction, user: User) -> None:
+    if user.email:
+        transaction.session.merge(
+            DeletedEmail(
+                email_hash=compute_keyed_hash(transaction.settings, user.email),
+                expires_at=transaction.now + DELETED_EMAIL_RETENTION,
+            )
+        )
+    user.email = user.display_name = user.phone = None
+    user.suspended_at = None
+    user.deletion_requested_at = transaction.now

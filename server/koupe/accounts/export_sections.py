@@ -1,0 +1,82 @@
+"""What a data export holds: one query for each JSON file of the archive."""
+
+from typing import Any
+
+from sqlalchemy import Select, select
+
+from koupe.appointments.models import Appointment
+from koupe.appointments.queries import build_party_condition
+from koupe.auth.models import DeviceSession
+from koupe.moderation.models import Decision, Report
+from koupe.notifications.models import Notification
+from koupe.offers.models import Offer
+from koupe.professionals.models import PortfolioItem, ProfessionalProfile, VerificationDocument
+from koupe.requests.models import Request
+from koupe.reviews.models import Review
+from koupe.transaction import Transaction
+from koupe.uploads.models import Upload
+from koupe.users.models import Block, NotificationPreferences, User
+
+SectionQuery = Select[*tuple[Any, ...]]
+
+
+def build_section_queries(_transaction: Transaction, user: User) -> dict[str, SectionQuery]:
+    return _select_own_tables(user) | _select_shared_tables(user)
+
+
+def _select_own_tables(user: User) -> dict[str, SectionQuery]:
+    """Select whole rows, from tables whose rows hold nobody else's data."""
+    owner_columns = {
+        "account": User.id,
+        "notification-preferences": NotificationPreferences.user_id,
+        "notifications": Notification.user_id,
+        "uploads": Upload.owner_id,
+        "requests": Request.client_id,
+        "offers": Offer.professional_id,
+        "profile": ProfessionalProfile.user_id,
+        "portfolio": PortfolioItem.professional_id,
+        "documents": VerificationDocument.professional_id,
+    }
+    return {
+        name: select(column.table).where(column == user.id)
+        for name, column in owner_columns.items()
+    }
+
+
+def _select_shared_tables(user: User) -> dict[str, SectionQuery]:
+    """Name each column, from tables whose rows also hold credentials or other people's data."""
+    reviews = select(Review.appointment_id, Review.stars, Review.text, Review.created_at)
+    return {
+        "appointments": select(
+            Appointment.id,
+            Appointment.request_id,
+            Appointment.offer_id,
+            Appointment.service_type,
+            Appointment.price_cents,
+            Appointment.start,
+            Appointment.end,
+            Appointment.place_type,
+            Appointment.locality,
+            Appointment.status,
+            Appointment.cancelled_by,
+            Appointment.cancellation_reason_code,
+            Appointment.cancellation_reason,
+        ).where(build_party_condition(user)),
+        "reviews-written": reviews.filter_by(client_id=user.id),
+        "reviews-received": reviews.filter_by(professional_id=user.id, hidden=False),
+        "replies": select(Review.appointment_id, Review.reply_text, Review.replied_at).where(
+            Review.professional_id == user.id, Review.reply_text.is_not(None)
+        ),
+        "reports": select(
+            Report.target_type, Report.target_id, Report.reason, Report.status, Report.created_at
+        ).filter_by(reporter_id=user.id),
+        "moderation-decisions": select(Decision.kind, Decision.note, Decision.created_at).where(
+            Decision.subject_id == user.id
+        ),
+        "blocks": select(Block.id, Block.request_id, Block.created_at).filter_by(
+            blocker_id=user.id
+        ),
+        "devices": select(
+            DeviceSession.platform, DeviceSession.created_at, DeviceSession.expires_at
+        ).filter_by(user_id=user.id),
+    }

@@ -1,0 +1,33 @@
+import datetime as dt
+from enum import StrEnum, auto
+
+from pydantic import Field
+
+from koupe.enums import ServiceType
+from koupe.schemas import Id, Schema
+
+
+class BlockTargetType(StrEnum):
+    REQUEST = auto()
+    PROFESSIONAL = auto()
+    APPOINTMENT = auto()
+
+
+class BlockInput(Schema):
+    target_type: BlockTargetType
+    target_id: Id
+
+
+class BlockedRequest(Schema):
+    service_type: ServiceType
+    locality: str
+    date: dt.date
+
+
+class BlockedPerson(Schema):
+    """Exactly one of `displayName` and `request` is set."""
+
+    id: str = Field(description="The id of the block.")
+    display_name: str | None
+    request: BlockedRequest | None = Field(description="Set when the name was never shared.")
+    created_at: dt.datetime

@@ -1,0 +1,52 @@
+from pathlib import Path
+from typing import Any
+
+import anyio
+from fastapi import APIRouter, Response
+
+from koupe.auth.dependencies import AnyCaller
+from koupe.downloads.service import get_visible_upload
+from koupe.errors import NotFoundError
+from koupe.uploads import storage
+from koupe.uploads.encoding import JPEG_CONTENT_TYPE, PDF_CONTENT_TYPE
+from koupe.uploads.models import Upload, UploadPurpose
+
+IMAGE_CACHE_CONTROL = "private, max-age=86400"
+DOCUMENT_CACHE_CONTROL = "private, no-store"
+
+FILE_RESPONSES: dict[int | str, dict[str, Any]] = {
+    200: {"content": {JPEG_CONTENT_TYPE: {}, PDF_CONTENT_TYPE: {}}}
+}
+
+router = APIRouter(tags=["downloads"], default_response_class=Response, responses=FILE_RESPONSES)
+
+
+@router.get("/uploads/{upload_id}")
+async def download_file(caller: AnyCaller, upload_id: str) -> Response:
+    upload = await caller.run_read_transaction(get_visible_upload, upload_id)
+    path = storage.get_file_path(caller.context.settings, upload.id)
+    return await _build_file_response(upload, path)
+
+
+@router.get("/uploads/{upload_id}/thumbnail")
+async def download_thumbnail(caller: AnyCaller, upload_id: str) -> Response:
+    upload = await caller.run_read_transaction(get_visible_upload, upload_id)
+    path = storage.get_thumbnail_path(caller.context.settings, upload.id)
+    return await _build_file_response(upload, path)
+
+
+async def _build_file_response(upload: Upload, path: Path) -> Response:
+    try:
+        content = await anyio.Path(path).read_bytes()
+    except FileNotFoundError as error:
+        # A PDF has no thumbnail, and any file can be erased right after its authorisation.
+        raise NotFoundError from error
+    is_document = upload.purpose is UploadPurpose.DOCUMENT
+    headers = {
+        "Cache-Control": DOCUMENT_CACHE_CONTROL if is_document else IMAGE_CACHE_CONTROL,
+        "Vary": "Authorization",
+        "X-Content-Type-Options": "nosniff",
+    }
+    if upload.content_type == PDF_CONTENT_TYPE:
+        headers["Content-Disposition"] = f'attachment; filename="{upload.id}.pdf"'
+    return Response(content, media_type=upload.content_type, headers=headers)

@@ -1,0 +1,59 @@
+"""Authorises a download by the same rule as the thing that the file belongs to."""
+
+from sqlalchemy import select
+
+from koupe.enums import Role
+from koupe.errors import NotFoundError
+from koupe.moderation.items import get_visible_item
+from koupe.moderation.models import ReportTargetType
+from koupe.moderation.reports import select_open_reports
+from koupe.professionals.queries import get_visible_professional
+from koupe.requests.matching import get_visible_request
+from koupe.requests.models import Request
+from koupe.transaction import Transaction
+from koupe.uploads.models import Upload, UploadPurpose
+from koupe.users.models import User
+
+
+def get_visible_upload(transaction: Transaction, user: User, upload_id: str) -> Upload:
+    upload = transaction.session.get(Upload, upload_id)
+    if upload is None:
+        raise NotFoundError
+    if upload.parent_id is None:
+        _check_owner(user, upload)
+    elif user.role is Role.MODERATOR:
+        _check_moderator_access(transaction, upload.purpose, upload.parent_id)
+    else:
+        _check_parent_visible(transaction, user, upload, upload.parent_id)
+    return upload
+
+
+def _check_owner(user: User, upload: Upload) -> None:
+    if upload.owner_id != user.id:
+        raise NotFoundError
+
+
+def _check_moderator_access(
+    transaction: Transaction, purpose: UploadPurpose, parent_id: str
+) -> None:
+    """A moderator sees every profile's files, and a request's while it is reported or hidden."""
+    if purpose is not UploadPurpose.REQUEST:
+        return
+    is_reported = select_open_reports(ReportTargetType.REQUEST, parent_id).exists()
+    statement = select(Request.hidden | is_reported).where(Request.id == parent_id)
+    if not transaction.session.scalar(statement):
+        raise NotFoundError
+
+
+def _check_parent_visible(
+    transaction: Transaction, user: User, upload: Upload, parent_id: str
+) -> None:
+    match upload.purpose:
+        case UploadPurpose.REQUEST:
+            get_visible_request(transaction, user, parent_id)
+        case UploadPurpose.PORTFOLIO:
+            get_visible_item(transaction, user, ReportTargetType.PORTFOLIO, parent_id)
+        case UploadPurpose.AVATAR:
+            get_visible_professional(transaction, user, parent_id)
+        case UploadPurpose.DOCUMENT:
+            _check_owner(user, upload)

@@ -1,0 +1,69 @@
+from datetime import datetime
+from enum import StrEnum, auto
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from koupe.models import Base, PrimaryKey, UserId
+
+
+class ReportTargetType(StrEnum):
+    REQUEST = auto()
+    OFFER = auto()
+    PORTFOLIO = auto()
+    REVIEW = auto()
+    REPLY = auto()
+
+
+class ReportStatus(StrEnum):
+    OPEN = auto()
+    RESOLVED = auto()
+
+
+class DecisionKind(StrEnum):
+    APPROVE_VERIFICATION = auto()
+    REJECT_VERIFICATION = auto()
+    KEEP_ITEM = auto()
+    DISMISS_REPORT = auto()
+    HIDE_ITEM = auto()
+    RESTORE_ITEM = auto()
+    SUSPEND_ACCOUNT = auto()
+    LIFT_SUSPENSION = auto()
+
+
+class Report(Base):
+    __tablename__ = "reports"
+    __table_args__ = (
+        Index(None, "status", "created_at", "id"),
+        Index(None, "target_id", "target_type", "status"),
+    )
+
+    id: Mapped[PrimaryKey]
+    reporter_id: Mapped[UserId] = mapped_column(index=True)
+    author_id: Mapped[UserId] = mapped_column(index=True)
+    target_type: Mapped[ReportTargetType]
+    # Not a foreign key: the report outlives its item. A reply has the id of its review.
+    target_id: Mapped[str]
+    # Null once the reporter or the author has deleted their account.
+    reason: Mapped[str | None]
+    # A copy that the author cannot edit, kept while the report is open.
+    reported_text: Mapped[str | None]
+    status: Mapped[ReportStatus] = mapped_column(default=ReportStatus.OPEN)
+    created_at: Mapped[datetime]
+
+
+class Decision(Base):
+    """The record of what a moderator decided about the user `subject_id` or one of their items."""
+
+    __tablename__ = "decisions"
+    __table_args__ = (Index(None, "kind", "is_in_effect", "created_at", "id"),)
+
+    id: Mapped[PrimaryKey]
+    kind: Mapped[DecisionKind]
+    moderator_id: Mapped[UserId]
+    subject_id: Mapped[UserId] = mapped_column(index=True)
+    report_id: Mapped[str | None] = mapped_column(ForeignKey("reports.id"))
+    note: Mapped[str | None]
+    # True while a hiding or a suspension can be reverted.
+    is_in_effect: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime]

@@ -1,0 +1,105 @@
+from datetime import datetime
+from typing import Annotated, Literal
+
+from pydantic import Field
+
+from koupe.enums import Country, Role, ServiceType
+from koupe.moderation.models import ReportStatus, ReportTargetType
+from koupe.professionals.schemas import Document, PortfolioImage
+from koupe.schemas import MULTILINE, Id, Schema
+from koupe.uploads.schemas import FileLink
+
+Reason = Annotated[str, Field(min_length=1, max_length=500), MULTILINE]
+
+VerificationAction = Literal["approve", "reject", "hide"]
+ReportAction = Literal["approve", "reject", "hide", "suspend"]
+
+
+class ReportInput(Schema):
+    target_type: ReportTargetType
+    target_id: Id = Field(description="For a reply, the id of its review.")
+    reason: Reason
+
+
+class ReportReceipt(Schema):
+    id: str
+    status: ReportStatus
+
+
+class DecisionInput(Schema):
+    reason: Reason = Field(description="Shown to the person whom the decision affects.")
+
+
+class PendingVerification(Schema):
+    professional_id: str
+    display_name: str
+    email: str
+    phone: str | None
+    country: Country
+    avatar: FileLink | None
+    bio: str
+    services: list[ServiceType]
+    area_locality: str | None
+    area_radius_km: int | None
+    premises_address: str | None
+    portfolio: list[PortfolioImage]
+    documents: list[Document]
+    submitted_at: datetime
+    actions: list[VerificationAction]
+
+
+class ModeratedUser(Schema):
+    id: str
+    role: Role
+    display_name: str
+    is_suspended: bool
+
+
+class ItemContent(Schema):
+    text: str | None
+    images: list[FileLink]
+    service_type: ServiceType | None
+    price_cents: int | None
+    stars: int | None
+    created_at: datetime
+
+
+class OpenReport(Schema):
+    id: str
+    target_type: ReportTargetType
+    target_id: str
+    content: ItemContent | None = Field(description="Null when the author has deleted the item.")
+    original_text: str | None = Field(
+        description="The text when it was reported, if the author has since edited or deleted it."
+    )
+    author: ModeratedUser
+    reason: str | None = Field(description="Null when an account deletion has erased it.")
+    report_count: int = Field(description="The item's open reports, this one included.")
+    created_at: datetime
+    actions: list[ReportAction]
+
+
+class HiddenItem(Schema):
+    id: str
+    target_type: ReportTargetType
+    target_id: str
+    content: ItemContent
+    author: ModeratedUser
+    reason: str | None
+    moderator_name: str
+    hidden_at: datetime
+    actions: list[Literal["restore", "suspend"]]
+
+
+class SuspendedAccount(Schema):
+    user: ModeratedUser
+    email: str
+    reason: str | None
+    moderator_name: str
+    suspended_at: datetime
+    actions: list[Literal["lift"]]
+
+
+class QueueCounts(Schema):
+    verification_count: int
+    report_count: int

@@ -1,0 +1,53 @@
+"""Suspends an account, and lifts the suspension."""
+
+from sqlalchemy import update
+
+from koupe.accounts.deactivation import deactivate_account
+from koupe.enums import Role
+from koupe.errors import InvalidStateError, NotFoundError
+from koupe.moderation.decisions import notify_user, record_decision
+from koupe.moderation.models import Decision, DecisionKind
+from koupe.notifications.models import NotificationKind
+from koupe.transaction import Transaction
+from koupe.users.models import User
+
+
+def can_suspend(user: User) -> bool:
+    return not (user.suspended_at or user.deletion_requested_at)
+
+
+def suspend_account(
+    transaction: Transaction, moderator: User, *, user_id: str, reason: str
+) -> None:
+    user = _get_moderated_user(transaction, user_id)
+    if not can_suspend(user):
+        raise InvalidStateError("The account is already suspended or deleted.")
+    user.suspended_at = transaction.now
+    deactivate_account(transaction, user)
+    notify_user(transaction, user_id, NotificationKind.ACCOUNT_SUSPENDED, note=reason)
+    decision = Decision(
+        kind=DecisionKind.SUSPEND_ACCOUNT, subject_id=user_id, note=reason, is_in_effect=True
+    )
+    record_decision(transaction, moderator, decision)
+
+
+def lift_suspension(transaction: Transaction, moderator: User, *, user_id: str) -> None:
+    user = _get_moderated_user(transaction, user_id)
+    if user.suspended_at is None:
+        raise InvalidStateError("The account is not suspended.")
+    user.suspended_at = None
+    transaction.session.execute(
+        update(Decision)
+        .filter_by(subject_id=user_id, kind=DecisionKind.SUSPEND_ACCOUNT)
+        .values(is_in_effect=False)
+    )
+    notify_user(transaction, user_id, NotificationKind.SUSPENSION_LIFTED)
+    decision = Decision(kind=DecisionKind.LIFT_SUSPENSION, subject_id=user_id)
+    record_decision(transaction, moderator, decision)
+
+
+def _get_moderated_user(transaction: Transaction, user_id: str) -> User:
+    user = transaction.session.get(User, user_id)
+    if user is None or user.role is Role.MODERATOR:
+        raise NotFoundError
+    return user

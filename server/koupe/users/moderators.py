@@ -1,0 +1,13 @@
+from sqlalchemy import select
+
+from koupe.enums import Role
+from koupe.transaction import Transaction
+from koupe.users.models import User
+
+
+def emit_moderation_change(transaction: Transaction) -> None:
+    """Make every moderator's open lists refetch."""
+    moderator_ids = transaction.session.scalars(
+        select(User.id).where(User.role == Role.MODERATOR, User.deletion_requested_at.is_(None))
+    )
+    transaction.emit("moderation:changed", moderator_ids, {})
