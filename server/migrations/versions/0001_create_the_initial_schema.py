@@ -199,6 +199,9 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("notifications", schema=None) as batch_op:
         batch_op.create_index(
+            batch_op.f("ix_notifications_created_at"), ["created_at"], unique=False
+        )
+        batch_op.create_index(
             batch_op.f("ix_notifications_email_due_at"),
             ["email_due_at"],
             unique=False,
@@ -214,6 +217,12 @@ def upgrade() -> None:
             batch_op.f("ix_notifications_user_id_created_at_id"),
             ["user_id", "created_at", "id"],
             unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_notifications_user_id_kind"),
+            ["user_id", "kind"],
+            unique=False,
+            sqlite_where=sa.text("is_read = 0"),
         )
 
     op.create_table(
@@ -284,6 +293,52 @@ def upgrade() -> None:
         batch_op.create_index(
             "ix_professional_profiles_area",
             ["verification", "country", "area_lat", "area_lng", "area_radius_km", "user_id"],
+            unique=False,
+        )
+
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("reporter_id", sa.String(), nullable=False),
+        sa.Column("author_id", sa.String(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "request",
+                "offer",
+                "portfolio",
+                "review",
+                "reply",
+                name="reporttargettype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.String(), nullable=False),
+        sa.Column("reason", sa.String(), nullable=True),
+        sa.Column("reported_text", sa.String(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("open", "resolved", name="reportstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_reports_author_id")),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    with op.batch_alter_table("reports", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_reports_author_id"), ["author_id"], unique=False)
+        batch_op.create_index(batch_op.f("ix_reports_reporter_id"), ["reporter_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_reports_status_created_at_id"),
+            ["status", "created_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_reports_target_id_target_type_status"),
+            ["target_id", "target_type", "status"],
             unique=False,
         )
 
@@ -471,6 +526,47 @@ def upgrade() -> None:
         batch_op.create_index(
             batch_op.f("ix_verification_documents_erase_at"), ["erase_at"], unique=False
         )
+
+    op.create_table(
+        "decisions",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "approve_verification",
+                "reject_verification",
+                "keep_item",
+                "dismiss_report",
+                "hide_item",
+                "restore_item",
+                "suspend_account",
+                "lift_suspension",
+                name="decisionkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("moderator_id", sa.String(), nullable=False),
+        sa.Column("subject_id", sa.String(), nullable=False),
+        sa.Column("report_id", sa.String(), nullable=True),
+        sa.Column("note", sa.String(), nullable=True),
+        sa.Column("is_in_effect", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"], ["users.id"], name=op.f("fk_decisions_moderator_id")
+        ),
+        sa.ForeignKeyConstraint(["report_id"], ["reports.id"], name=op.f("fk_decisions_report_id")),
+        sa.ForeignKeyConstraint(["subject_id"], ["users.id"], name=op.f("fk_decisions_subject_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_decisions")),
+    )
+    with op.batch_alter_table("decisions", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_decisions_kind_is_in_effect_created_at_id"),
+            ["kind", "is_in_effect", "created_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(batch_op.f("ix_decisions_subject_id"), ["subject_id"], unique=False)
 
     op.create_table(
         "offers",
