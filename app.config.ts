@@ -42,10 +42,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/icons/adaptive-monochrome.png',
       backgroundColor: lightColors.secondary,
     },
-    // Libraries declare these, but the app opens the system's event editor and draws no overlay.
+    // Libraries declare these. The app opens the system's event editor, schedules no notification
+    // and draws no overlay.
     blockedPermissions: [
       'android.permission.READ_CALENDAR',
       'android.permission.WRITE_CALENDAR',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },

@@ -4,6 +4,7 @@ module.exports = {
   apiFile: './src/api/baseApi.ts',
   apiImport: 'baseApi',
   outputFile: './src/api/generated.ts',
+  prettierConfigFile: './.prettierrc.json',
   exportName: 'generatedApi',
   hooks: { queries: true, lazyQueries: true, mutations: true },
   tag: false,

@@ -8,6 +8,11 @@ const repositoryRoot = path.dirname(__dirname);
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [repositoryRoot];
+  // Metro would otherwise watch the server's virtual environment and database.
+  config.resolver.blockList = [
+    config.resolver.blockList,
+    /[\\/]server[\\/]\.(venv|data)[\\/]/,
+  ].flat();
   return withNativeWind(config, {
     input: path.join(repositoryRoot, 'global.css'),
     // NativeWind defaults to 14 on phones, whereas Tailwind's scale assumes 16.
