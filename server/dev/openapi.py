@@ -3,17 +3,14 @@
 import json
 from pathlib import Path
 
-from dev.mailer import FakeMailer
+from dev.app import create_dev_app
 from dev.settings import build_dev_settings
-from koupe.app import create_app
-from koupe.clock import get_current_time
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 
 
 def write_openapi_file() -> None:
-    settings = build_dev_settings(SERVER_DIRECTORY / ".data")
-    app = create_app(settings=settings, mailer=FakeMailer(), clock=get_current_time)
+    app = create_dev_app(build_dev_settings(SERVER_DIRECTORY / ".data"))
     document = json.dumps(app.openapi(), indent=2, ensure_ascii=False)
     (SERVER_DIRECTORY / "openapi.json").write_text(document + "\n", encoding="utf-8")
 

@@ -2,30 +2,52 @@
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from functools import partial
 from importlib.metadata import version
 
 import anyio
 from fastapi import FastAPI
 from limits.storage import MemoryStorage
 from limits.strategies import MovingWindowRateLimiter
+from socketio import ASGIApp, AsyncServer
 
 from koupe.clock import Clock
 from koupe.database import Database
 from koupe.dependencies import AppContext
 from koupe.error_handlers import ERROR_RESPONSES, add_error_handlers
+from koupe.jobs.scheduler import JobScheduler, build_jobs
 from koupe.mailer import Mailer
+from koupe.notifications.push import PushGateway
 from koupe.places.service import load_place_data
+from koupe.realtime.handshake import add_handshake_handler
+from koupe.realtime.sockets import publish_transaction
 from koupe.routes import API_ROUTERS
 from koupe.settings import Settings
 
 
-def create_app(*, settings: Settings, mailer: Mailer, clock: Clock) -> FastAPI:
+def create_app(
+    *,
+    settings: Settings,
+    mailer: Mailer,
+    socket_server: AsyncServer,
+    push_gateway: PushGateway,
+    clock: Clock,
+    is_scheduler_paused: bool = False,
+) -> FastAPI:
+    """While `is_scheduler_paused`, jobs run only on `app.state.scheduler.run_all_jobs()`."""
     database = Database(settings, clock)
+    scheduler = JobScheduler(build_jobs(database, mailer, push_gateway))
+    database.commit_listeners.append(partial(publish_transaction, socket_server))
+    database.commit_listeners.append(scheduler.wake_outbox)
+    add_handshake_handler(socket_server, database)
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
         load_place_data()
+        scheduler.start(is_paused=is_scheduler_paused)
         yield
+        await scheduler.stop()
+        await socket_server.shutdown()
         database.close()
 
     app = FastAPI(
@@ -43,10 +65,13 @@ def create_app(*, settings: Settings, mailer: Mailer, clock: Clock) -> FastAPI:
         settings=settings,
         database=database,
         mailer=mailer,
+        push_gateway=push_gateway,
         rate_limiter=MovingWindowRateLimiter(MemoryStorage()),
         image_limiter=anyio.CapacityLimiter(1),
     )
+    app.state.scheduler = scheduler
     add_error_handlers(app)
     for router in API_ROUTERS:
         app.include_router(router, prefix="/v1")
+    app.mount("/socket.io", ASGIApp(socket_server))
     return app

@@ -9,6 +9,7 @@ from limits.strategies import RateLimiter
 
 from koupe.database import Database
 from koupe.mailer import Mailer
+from koupe.notifications.push import PushGateway
 from koupe.settings import Settings
 
 
@@ -17,6 +18,7 @@ class AppContext:
     settings: Settings
     database: Database
     mailer: Mailer
+    push_gateway: PushGateway
     rate_limiter: RateLimiter
     # Bounds the memory and cores that image decoding takes.
     image_limiter: CapacityLimiter

@@ -6,6 +6,7 @@ from koupe.auth.router import router as auth_router
 from koupe.bookings.router import router as bookings_router
 from koupe.downloads.router import router as downloads_router
 from koupe.moderation.router import router as moderation_router
+from koupe.notifications.router import router as notifications_router
 from koupe.offers.router import router as offers_router
 from koupe.professionals.router import router as professionals_router
 from koupe.requests.router import router as requests_router
@@ -20,6 +21,7 @@ API_ROUTERS = [
     bookings_router,
     downloads_router,
     moderation_router,
+    notifications_router,
     offers_router,
     professionals_router,
     requests_router,

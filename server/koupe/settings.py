@@ -21,6 +21,8 @@ class Settings(BaseSettings):
     smtp_sender: EmailStr
 
     push_relay_url: HttpUrl | None = None
+    # The iOS app's bundle identifier.
+    push_ios_topic: str = "app.koupe"
 
     code_resend_seconds: int = Field(default=30, ge=0)
     codes_per_hour: PositiveInt = 5

@@ -1,12 +1,14 @@
 import datetime as dt
 
-from pydantic import BaseModel
+from pydantic import BaseModel, ConfigDict
 
 from koupe.enums import Country, ServiceType
 
 
 class NotificationDetails(BaseModel):
     """What a notification's text and link are built from. It holds no name, contact or address."""
+
+    model_config = ConfigDict(frozen=True)
 
     request_id: str | None = None
     appointment_id: str | None = None

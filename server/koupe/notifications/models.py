@@ -31,11 +31,15 @@ class NotificationKind(StrEnum):
 
 
 class Notification(Base):
-    """An inbox entry, and an outbox entry while `push_due_at` or `email_due_at` is set."""
+    """An inbox entry, and an outbox entry while `push_due_at` or `email_due_at` is set.
+
+    A NEW_REQUEST row is an outbox entry only, and is deleted once it has been pushed.
+    """
 
     __tablename__ = "notifications"
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
+        Index(None, "user_id", "kind", sqlite_where=text("is_read = 0")),
         Index(None, "push_due_at", sqlite_where=text("push_due_at IS NOT NULL")),
         Index(None, "email_due_at", sqlite_where=text("email_due_at IS NOT NULL")),
     )
@@ -46,7 +50,7 @@ class Notification(Base):
     # A NotificationDetails, rendered in the recipient's language when it is read or sent.
     details: Mapped[dict[str, Any]] = mapped_column(JSON)
     is_read: Mapped[bool] = mapped_column(default=False)
-    created_at: Mapped[datetime]
+    created_at: Mapped[datetime] = mapped_column(index=True)
     push_due_at: Mapped[datetime | None]
     push_attempt_count: Mapped[int] = mapped_column(default=0)
     email_due_at: Mapped[datetime | None]

@@ -1,5 +1,9 @@
+from sqlalchemy import insert
+
+from koupe.enums import Language
 from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import Notification, NotificationKind
+from koupe.notifications.rendering import render_text
 from koupe.transaction import Transaction
 
 EMAIL_KINDS = {
@@ -23,6 +27,8 @@ def create_notification(
     is_pushed: bool = True,
 ) -> None:
     """Store a notification in the caller's transaction; the outbox sends it after the commit."""
+    # Raises for details that have no text, which would otherwise fail the inbox and the outbox.
+    render_text(kind, details, Language.EN)
     transaction.session.add(
         Notification(
             user_id=user_id,
@@ -35,4 +41,21 @@ def create_notification(
         )
     )
     transaction.emit("notification:new", [user_id], {})
+    transaction.has_outbox_work = True
+
+
+def create_request_alerts(
+    transaction: Transaction, *, user_ids: list[str], details: NotificationDetails
+) -> None:
+    """Queue a new-request push for each user, in one statement."""
+    if not user_ids:
+        return
+    statement = insert(Notification).values(
+        kind=NotificationKind.NEW_REQUEST,
+        details=details.model_dump(mode="json", exclude_none=True),
+        is_read=True,
+        created_at=transaction.now,
+        push_due_at=transaction.now,
+    )
+    transaction.session.execute(statement, [{"user_id": user_id} for user_id in user_ids])
     transaction.has_outbox_work = True

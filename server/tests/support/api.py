@@ -1,4 +1,4 @@
-"""Runs the application in-process with a fake clock and mailer."""
+"""Runs the application in-process with a fake clock, mailer and push gateway."""
 
 import itertools
 import uuid
@@ -6,12 +6,17 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
+from anyio.from_thread import BlockingPortal
+from fastapi import FastAPI
 from fastapi.testclient import TestClient
+from httpx import Client
 
 from dev.clock import FakeClock
 from dev.mailer import FakeMailer
+from dev.push_gateway import FakePushGateway
 from koupe.app import create_app
 from koupe.models import Base
+from koupe.realtime.sockets import create_socket_server
 from koupe.settings import Settings
 
 # A Monday: 10:00 in Athens and 09:00 in Amsterdam.
@@ -29,20 +34,35 @@ class InMemorySettings(Settings):
 
 @dataclass
 class Api:
-    client: TestClient
-    clock: FakeClock
-    mailer: FakeMailer
+    app: FastAPI
+    client: Client
+    # Calls coroutines on the application's event loop.
+    portal: BlockingPortal
 
     @property
     def context(self):
-        return self.client.app.state.context
+        return self.app.state.context
+
+    @property
+    def clock(self):
+        return self.context.database.clock
+
+    @property
+    def mailer(self):
+        return self.context.mailer
+
+    @property
+    def push_gateway(self):
+        return self.context.push_gateway
 
     def run_transaction(self, function, *args, **kwargs):
         """Call a service function in a write transaction, as a route or a job would."""
         database = self.context.database
-        return self.client.portal.call(
-            lambda: database.run_write_transaction(function, *args, **kwargs)
-        )
+        return self.portal.call(lambda: database.run_write_transaction(function, *args, **kwargs))
+
+    def run_jobs(self):
+        """Run everything that is due at the clock's time: expiry, reminders, outbox, retention."""
+        self.portal.call(self.app.state.scheduler.run_all_jobs)
 
 
 def create_stepping_clock():
@@ -51,21 +71,40 @@ def create_stepping_clock():
     return FakeClock(lambda: START_TIME + timedelta(microseconds=next(steps)))
 
 
-@contextmanager
-def start_test_api(data_directory, *, is_in_memory=True, **setting_overrides):
+def build_test_settings(data_directory, *, is_in_memory=False, **overrides):
     values = {
         "data_directory": data_directory,
         "secret_key": "test-secret-key-that-is-long-enough",
         "smtp_host": "localhost",
         "smtp_sender": "koupe@example.com",
-        **setting_overrides,
+        **overrides,
     }
     if is_in_memory:
-        settings = InMemorySettings(**values, database_name=uuid.uuid4().hex)
-    else:
-        settings = Settings(**values)
-    clock, mailer = create_stepping_clock(), FakeMailer()
-    app = create_app(settings=settings, mailer=mailer, clock=clock)
+        return InMemorySettings(**values, database_name=uuid.uuid4().hex)
+    return Settings(**values)
+
+
+def create_test_app(
+    data_directory, *, is_scheduler_paused, mailer=None, push_gateway=None, **setting_overrides
+):
+    socket_server = create_socket_server()
+    app = create_app(
+        settings=build_test_settings(data_directory, **setting_overrides),
+        mailer=mailer or FakeMailer(),
+        socket_server=socket_server,
+        push_gateway=push_gateway or FakePushGateway(socket_server),
+        clock=create_stepping_clock(),
+        is_scheduler_paused=is_scheduler_paused,
+    )
     Base.metadata.create_all(app.state.context.database.write_engine)
+    return app
+
+
+@contextmanager
+def start_test_api(data_directory, *, is_in_memory=True, **options):
+    """Jobs run only on `api.run_jobs()`. `options` are `mailer`, `push_gateway` and settings."""
+    app = create_test_app(
+        data_directory, is_scheduler_paused=True, is_in_memory=is_in_memory, **options
+    )
     with TestClient(app) as client:
-        yield Api(client, clock, mailer)
+        yield Api(app, client, client.portal)

@@ -1,0 +1,35 @@
+"""The development server: `python -m dev --port 8000 --data-directory DIRECTORY`."""
+
+import asyncio
+from pathlib import Path
+from typing import Annotated
+
+import typer
+
+from dev.app import create_dev_app
+from dev.database import prepare_database
+from dev.demo.seed import DEMO_LOGINS, MODERATOR_EMAIL
+from dev.settings import build_dev_settings
+from koupe.server import run_server
+
+
+def run_dev_server(
+    port: int = 8000,
+    host: str = "127.0.0.1",
+    data_directory: Path = Path(".data"),
+    demo_data: Annotated[
+        bool, typer.Option(help="Seed an empty database with demo data, or only a moderator.")
+    ] = True,
+) -> None:
+    """Serve the API with a mailer that prints sign-in codes and a recording push gateway."""
+    settings = build_dev_settings(data_directory.resolve())
+    asyncio.run(prepare_database(settings, has_demo_data=demo_data))
+    print("Sign in with one of these addresses; its code is printed here.")
+    for email in DEMO_LOGINS if demo_data else [MODERATOR_EMAIL]:
+        print(f"  {email}")
+    print(f"Serving the API on http://{host}:{port}", flush=True)
+    run_server(create_dev_app(settings), host=host, port=port)
+
+
+if __name__ == "__main__":
+    typer.run(run_dev_server)

@@ -1,0 +1,64 @@
+"""Tells the matching professionals that a request opened or closed."""
+
+from sqlalchemy import Select, select, true
+
+from koupe.clock import to_local_time
+from koupe.notifications.details import NotificationDetails
+from koupe.notifications.preferences import build_alert_condition
+from koupe.notifications.service import create_request_alerts
+from koupe.professionals.models import ProfessionalProfile
+from koupe.requests.matching import select_matching_professional_ids
+from koupe.requests.models import Request
+from koupe.transaction import Transaction
+from koupe.users.models import NotificationPreferences
+
+
+def broadcast_next_request(transaction: Transaction) -> bool:
+    """Broadcast one request, and return whether there was one."""
+    request = transaction.session.scalar(
+        select(Request).where(Request.needs_broadcast == true()).limit(1)
+    )
+    if request is None:
+        return False
+    request.needs_broadcast = False
+    # Deleting the client's account erases the position before the request's last broadcast.
+    position = request.position or request.grid_position
+    if position is None:
+        return True
+    matches = select_matching_professional_ids(
+        position=position, country=request.country, client_id=request.client_id
+    )
+    if request.is_open(transaction.now) and not request.hidden and request.notified_count is None:
+        _announce_request(transaction, request, matches)
+    else:
+        user_ids = transaction.session.scalars(matches)
+        transaction.emit("request:changed", user_ids, {"requestId": request.id})
+    return True
+
+
+def build_request_details(request: Request) -> NotificationDetails:
+    return NotificationDetails(
+        request_id=request.id,
+        service_type=request.service_type,
+        country=request.country,
+        date=request.date,
+    )
+
+
+def _announce_request(transaction: Transaction, request: Request, matches: Select[str]) -> None:
+    # A matching professional shares the request's country, and so its zone.
+    local_now = to_local_time(transaction.now, request.country)
+    rows = transaction.session.execute(
+        matches.join(
+            NotificationPreferences, NotificationPreferences.user_id == ProfessionalProfile.user_id
+        ).add_columns(build_alert_condition(request.service_type, local_now))
+    ).all()
+    create_request_alerts(
+        transaction,
+        user_ids=[user_id for user_id, accepts_alert in rows if accepts_alert],
+        details=build_request_details(request),
+    )
+    request.notified_count = len(rows)
+    payload = {"requestId": request.id}
+    transaction.emit("request:new", [user_id for user_id, _accepts_alert in rows], payload)
+    transaction.emit("request:changed", [request.client_id], payload)

@@ -1,0 +1,164 @@
+"""Sends the outbox's pushes. An attempt is recorded after the send, so a crash loses none."""
+
+from collections import defaultdict
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from functools import cache
+
+from sqlalchemy import case, delete, literal, select, update
+
+from koupe.auth.models import DeviceSession
+from koupe.database import Database
+from koupe.enums import Language
+from koupe.jobs.reminders import is_reminder_current
+from koupe.models import UtcDateTime
+from koupe.notifications.details import NotificationDetails
+from koupe.notifications.models import Notification, NotificationKind
+from koupe.notifications.preferences import IS_PUSH_ENABLED, REMINDER_KINDS
+from koupe.notifications.push import Push, PushDevice, PushGateway, PushResult
+from koupe.notifications.rendering import render_push_text
+from koupe.requests.models import Request
+from koupe.transaction import Transaction
+from koupe.users.models import NotificationPreferences, User
+
+BATCH_SIZE = 500
+RETRY_DELAYS = (timedelta(seconds=3), timedelta(seconds=20))
+
+
+@dataclass(frozen=True)
+class OutboxEntry:
+    id: str
+    user_id: str
+    kind: NotificationKind
+    details: NotificationDetails
+    created_at: datetime
+    language: Language
+    is_enabled: bool
+
+
+async def send_due_pushes(database: Database, gateway: PushGateway) -> bool:
+    """Send one batch, and return whether more pushes may be due."""
+    due_ids, pushes = await database.run_read_transaction(_load_due_pushes)
+    if not due_ids:
+        return False
+    result = await gateway.send(pushes)
+    await database.run_write_transaction(_record_attempt, due_ids=due_ids, result=result)
+    return True
+
+
+def _load_due_pushes(transaction: Transaction) -> tuple[set[str], list[Push]]:
+    """Return the ids of a batch of due entries, and the pushes of those that are to be sent."""
+    entries = _list_due_entries(transaction)
+    if not entries:
+        return set(), []
+    devices = _load_devices(transaction, {entry.user_id for entry in entries})
+    pushes = [
+        _build_push(entry, devices[entry.user_id])
+        for entry in _filter_current_entries(transaction, entries)
+    ]
+    return {entry.id for entry in entries}, pushes
+
+
+def _list_due_entries(transaction: Transaction) -> list[OutboxEntry]:
+    rows = transaction.session.execute(
+        select(
+            Notification.id,
+            Notification.user_id,
+            Notification.kind,
+            Notification.details,
+            Notification.created_at,
+            User.language,
+            (User.deletion_requested_at.is_(None) & IS_PUSH_ENABLED).label("is_enabled"),
+        )
+        .join(User, User.id == Notification.user_id)
+        .outerjoin(NotificationPreferences, NotificationPreferences.user_id == User.id)
+        .where(Notification.push_due_at <= transaction.now)
+        .order_by(Notification.push_due_at)
+        .limit(BATCH_SIZE)
+    ).mappings()
+    return [OutboxEntry(**{**row, "details": NotificationDetails(**row.details)}) for row in rows]
+
+
+def _filter_current_entries(
+    transaction: Transaction, entries: list[OutboxEntry]
+) -> list[OutboxEntry]:
+    """Drop disabled entries, and those that events have overtaken since they were queued."""
+
+    @cache
+    def is_request_open(request_id: str) -> bool:
+        return transaction.session.get_one(Request, request_id).is_open(transaction.now)
+
+    def is_current(entry: OutboxEntry) -> bool:
+        if entry.kind is NotificationKind.NEW_REQUEST and entry.details.request_id:
+            return is_request_open(entry.details.request_id)
+        if entry.kind in REMINDER_KINDS and entry.details.appointment_id:
+            return is_reminder_current(
+                transaction,
+                appointment_id=entry.details.appointment_id,
+                created_at=entry.created_at,
+            )
+        return True
+
+    return [entry for entry in entries if entry.is_enabled and is_current(entry)]
+
+
+def _load_devices(
+    transaction: Transaction, user_ids: set[str]
+) -> defaultdict[str, list[PushDevice]]:
+    rows = transaction.session.execute(
+        select(DeviceSession.user_id, DeviceSession.push_token, DeviceSession.platform).where(
+            DeviceSession.user_id.in_(user_ids), DeviceSession.expires_at > transaction.now
+        )
+    )
+    devices = defaultdict(list)
+    for user_id, token, platform in rows:
+        if token and platform:
+            devices[user_id].append(PushDevice(token, platform))
+    return devices
+
+
+def _build_push(entry: OutboxEntry, devices: list[PushDevice]) -> Push:
+    text = render_push_text(entry.kind, entry.details, entry.language)
+    data = {
+        "kind": entry.kind.value,
+        "requestId": entry.details.request_id,
+        "appointmentId": entry.details.appointment_id,
+        "professionalId": entry.details.professional_id,
+    }
+    return Push(
+        id=entry.id,
+        user_id=entry.user_id,
+        devices=devices,
+        title=text.title,
+        body=text.body,
+        data={name: value for name, value in data.items() if value},
+    )
+
+
+def _record_attempt(transaction: Transaction, *, due_ids: set[str], result: PushResult) -> None:
+    # Null, which ends the attempts, after a success or once RETRY_DELAYS is used up.
+    retry_time = case(
+        {
+            attempt_count: literal(transaction.now + delay, UtcDateTime)
+            for attempt_count, delay in enumerate(RETRY_DELAYS)
+        },
+        value=Notification.push_attempt_count,
+    )
+    statements = (
+        update(Notification)
+        .where(Notification.id.in_(due_ids))
+        .values(
+            push_due_at=case((Notification.id.in_(result.failed_push_ids), retry_time)),
+            push_attempt_count=Notification.push_attempt_count + 1,
+        ),
+        delete(Notification).where(
+            Notification.id.in_(due_ids),
+            Notification.kind == NotificationKind.NEW_REQUEST,
+            Notification.push_due_at.is_(None),
+        ),
+        update(DeviceSession)
+        .where(DeviceSession.push_token.in_(result.dead_tokens))
+        .values(push_token=None, platform=None),
+    )
+    for statement in statements:
+        transaction.session.execute(statement, execution_options={"synchronize_session": False})

@@ -1,0 +1,66 @@
+"""Lists a user's notifications and marks them read."""
+
+from sqlalchemy import ColumnElement, func, select, tuple_, update
+
+from koupe.enums import Language
+from koupe.errors import NotFoundError
+from koupe.notifications.details import NotificationDetails
+from koupe.notifications.models import Notification, NotificationKind
+from koupe.notifications.rendering import render_text
+from koupe.notifications.schemas import InboxItem, UnreadCount
+from koupe.pagination import PageParameters, fetch_page
+from koupe.schemas import Page
+from koupe.transaction import Transaction
+from koupe.users.models import User
+
+SORT_KEY = (Notification.created_at, Notification.id)
+
+
+def list_notifications(
+    transaction: Transaction, user: User, *, page: PageParameters
+) -> Page[InboxItem]:
+    statement = select(Notification).where(_build_inbox_condition(user))
+    rows, next_cursor = fetch_page(transaction.session, statement, page=page, sort_key=SORT_KEY)
+    items = [_build_item(notification, user.language) for (notification,) in rows]
+    return Page(items=items, next_cursor=next_cursor)
+
+
+def count_unread(transaction: Transaction, user: User) -> UnreadCount:
+    statement = select(func.count()).where(_build_inbox_condition(user), ~Notification.is_read)
+    return UnreadCount(unread_count=transaction.session.execute(statement).scalar_one())
+
+
+def mark_read(transaction: Transaction, user: User, *, notification_id: str) -> UnreadCount:
+    """Mark the notification and all older ones read; one that arrived later stays unread."""
+    is_in_inbox = _build_inbox_condition(user)
+    last_key = transaction.session.execute(
+        select(*SORT_KEY).where(is_in_inbox, Notification.id == notification_id)
+    ).first()
+    if last_key is None:
+        raise NotFoundError
+    transaction.session.execute(
+        update(Notification)
+        .where(is_in_inbox, ~Notification.is_read, tuple_(*SORT_KEY) <= tuple(last_key))
+        .values(is_read=True)
+    )
+    return count_unread(transaction, user)
+
+
+def _build_inbox_condition(user: User) -> ColumnElement[bool]:
+    return (Notification.user_id == user.id) & (Notification.kind != NotificationKind.NEW_REQUEST)
+
+
+def _build_item(notification: Notification, language: Language) -> InboxItem:
+    details = NotificationDetails.model_validate(notification.details)
+    text = render_text(notification.kind, details, language)
+    return InboxItem(
+        id=notification.id,
+        kind=notification.kind,
+        title=text.title,
+        body=text.body,
+        is_read=notification.is_read,
+        created_at=notification.created_at,
+        request_id=details.request_id,
+        appointment_id=details.appointment_id,
+        professional_id=details.professional_id,
+    )

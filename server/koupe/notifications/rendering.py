@@ -1,0 +1,90 @@
+"""Turns a notification into text, in the recipient's language and the request's zone."""
+
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+from functools import lru_cache
+
+from babel import Locale
+from babel.dates import format_skeleton
+from babel.numbers import format_currency
+
+from koupe.clock import to_local_time
+from koupe.enums import Language
+from koupe.notifications.details import NotificationDetails
+from koupe.notifications.models import NotificationKind
+from koupe.translations import MessageCatalog
+
+MESSAGES = MessageCatalog("koupe.notifications")
+
+LOCALES = {
+    Language.EN: Locale("en", "GB"),
+    Language.EL: Locale("el", "GR"),
+    Language.NL: Locale("nl", "NL"),
+}
+
+
+@dataclass(frozen=True)
+class NotificationText:
+    title: str
+    body: str
+
+
+def render_text(
+    kind: NotificationKind, details: NotificationDetails, language: Language
+) -> NotificationText:
+    """Render the text of the inbox and of emails, which includes the moderator's note."""
+    text = render_push_text(kind, details.model_copy(update={"moderator_note": None}), language)
+    if not details.moderator_note:
+        return text
+    note = MESSAGES.translate("moderator_note", language, note=details.moderator_note)
+    return NotificationText(text.title, f"{text.body}\n{note}")
+
+
+# One new request is rendered for thousands of recipients.
+@lru_cache(maxsize=1024)
+def render_push_text(
+    kind: NotificationKind, details: NotificationDetails, language: Language
+) -> NotificationText:
+    """Render the text without the moderator's note, since a lock screen may show it."""
+    key = f"{kind}_{details.variant}" if details.variant else kind
+    values = _format_values(details, language)
+    return NotificationText(
+        title=MESSAGES.translate(f"{key}_title", language, **values),
+        body=MESSAGES.translate(f"{key}_body", language, **values),
+    )
+
+
+def _format_values(details: NotificationDetails, language: Language) -> dict[str, object]:
+    values: dict[str, object] = {}
+    if details.service_type:
+        values["service"] = MESSAGES.translate(f"service_{details.service_type}", language)
+    if details.date:
+        values["date"] = _format_date(details.date, language)
+    if details.start and details.country:
+        start = to_local_time(details.start, details.country)
+        values["date"] = _format_date(start.date(), language)
+        # The server does not know the device's zone, so a time always names its own.
+        values["start"] = MESSAGES.translate(
+            f"start_{details.country.lower()}", language, date=values["date"], time=f"{start:%H:%M}"
+        )
+    if details.price_cents:
+        values["price"] = _format_price(details.price_cents, language)
+    if details.stars:
+        values["stars"] = details.stars
+    return values
+
+
+def _format_date(day: date, language: Language) -> str:
+    return format_skeleton("MMMEd", day, locale=LOCALES[language])
+
+
+def _format_price(price_cents: int, language: Language) -> str:
+    """Format an amount in euros; a whole amount has no decimals."""
+    locale = LOCALES[language]
+    pattern = locale.currency_formats["standard"].pattern
+    if price_cents % 100 == 0:
+        pattern = pattern.replace(".00", "")
+    return format_currency(
+        Decimal(price_cents) / 100, "EUR", pattern, locale=locale, currency_digits=False
+    )

@@ -1,0 +1,34 @@
+from fastapi import APIRouter
+
+from koupe.auth.dependencies import AnyCaller
+from koupe.notifications import inbox
+from koupe.notifications.push import PushDevice
+from koupe.notifications.schemas import InboxItem, MarkReadInput, PushTokenInput, UnreadCount
+from koupe.pagination import PageQuery
+from koupe.schemas import Page
+
+router = APIRouter(tags=["notifications"])
+
+
+@router.get("/notifications")
+async def list_notifications(caller: AnyCaller, page: PageQuery) -> Page[InboxItem]:
+    return await caller.run_read_transaction(inbox.list_notifications, page=page)
+
+
+@router.get("/notifications/unread-count")
+async def get_unread_count(caller: AnyCaller) -> UnreadCount:
+    return await caller.run_read_transaction(inbox.count_unread)
+
+
+@router.post("/notifications/read")
+async def mark_notifications_read(caller: AnyCaller, body: MarkReadInput) -> UnreadCount:
+    return await caller.run_write_transaction(inbox.mark_read, notification_id=body.notification_id)
+
+
+@router.put("/me/push-token", status_code=204)
+async def register_push_token(caller: AnyCaller, body: PushTokenInput) -> None:
+    await caller.run_write_transaction(
+        lambda transaction, _user: caller.context.push_gateway.register(
+            transaction, session_id=caller.session_id, device=PushDevice(body.token, body.platform)
+        )
+    )

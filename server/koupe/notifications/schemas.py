@@ -1,0 +1,32 @@
+from datetime import datetime
+
+from pydantic import Field
+
+from koupe.auth.models import DevicePlatform
+from koupe.notifications.models import NotificationKind
+from koupe.schemas import Id, Schema
+
+
+class InboxItem(Schema):
+    id: str
+    kind: NotificationKind
+    title: str
+    body: str
+    is_read: bool
+    created_at: datetime
+    request_id: str | None
+    appointment_id: str | None
+    professional_id: str | None
+
+
+class UnreadCount(Schema):
+    unread_count: int
+
+
+class MarkReadInput(Schema):
+    notification_id: Id = Field(description="The newest notification that the user has seen.")
+
+
+class PushTokenInput(Schema):
+    token: str = Field(min_length=1, max_length=4096, pattern=r"^[!-~]+$")
+    platform: DevicePlatform
