@@ -8,6 +8,7 @@ from koupe.downloads.router import router as downloads_router
 from koupe.moderation.router import router as moderation_router
 from koupe.notifications.router import router as notifications_router
 from koupe.offers.router import router as offers_router
+from koupe.places.router import router as places_router
 from koupe.professionals.router import router as professionals_router
 from koupe.requests.router import router as requests_router
 from koupe.reviews.router import router as reviews_router
@@ -23,6 +24,7 @@ API_ROUTERS = [
     moderation_router,
     notifications_router,
     offers_router,
+    places_router,
     professionals_router,
     requests_router,
     reviews_router,

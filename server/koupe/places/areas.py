@@ -16,13 +16,21 @@ COST_PER_POPULATION_DECADE = 0.2
 MIN_RANKED_POPULATION = 200
 REGION_COST = 0.3
 NEARBY_CITY_COST = 0.3
+GENERIC_WORD_COST = 0.45
 MIN_REGION_NAME_LENGTH = 4
 MAX_NAME_WORD_COUNT = 5
-MAX_AREAS_PER_RUN = 40
+MAX_AREAS_PER_RUN = 24
+
+# Words that people put beside a town's name: "Corfu Town", "Δήμος Χανίων", "Tilburg centrum".
+_GENERIC_KEYS = frozenset(
+    {"center", "centre", "city", "town", "chora", "dimos", "kentro", "nomos", "nomou", "poli"}
+    | {"binnenstad", "centrum", "gemeente", "noord", "oost", "provincie", "stad", "west", "zuid"}
+)
 
 Area = Locality | Region
 Run = tuple[int, int]
 """The start and end index of consecutive words."""
+RunMatches = dict[Run, dict[Area, float]]
 
 
 @dataclass(frozen=True, slots=True)
@@ -48,7 +56,7 @@ def list_area_readings(words: tuple[Word, ...], country: Country) -> list[AreaRe
         for name_run, costs in matches.items()
         for area, name_cost in costs.items()
         if isinstance(area, Locality) or _count_letters(words, name_run) >= MIN_REGION_NAME_LENGTH
-        for (start, end), qualifier_cost in _extend_run(area, name_run, matches)
+        for (start, end), qualifier_cost in _extend_run(area, name_run, words, matches)
         if start == 0 or end == len(words)
     ]
     return sorted(readings, key=lambda reading: reading.cost)
@@ -76,7 +84,7 @@ def compute_containment_cost(area: Area, place: Locality | Postcode) -> float | 
     return NEARBY_CITY_COST * (1 + distance_km / reach_km) if distance_km < reach_km else None
 
 
-def _match_runs(words: tuple[Word, ...], country: Country) -> dict[Run, dict[Area, float]]:
+def _match_runs(words: tuple[Word, ...], country: Country) -> RunMatches:
     indexes = load_search_indexes()
     matches = {}
     for start in range(len(words)):
@@ -95,25 +103,38 @@ def _match_runs(words: tuple[Word, ...], country: Country) -> dict[Run, dict[Are
 
 
 def _extend_run(
-    area: Area, run: Run, matches: dict[Run, dict[Area, float]], depth: int = 2
+    area: Area, run: Run, words: tuple[Word, ...], matches: RunMatches, depth: int = 2
 ) -> Iterator[tuple[Run, float]]:
-    """Yield `run`, and `run` with up to `depth` adjacent names of areas that hold `area`."""
+    """Yield `run`, and `run` with up to `depth` adjacent qualifiers, each with their cost."""
     yield run, 0
-    if depth == 0 or isinstance(area, Region):
+    if depth == 0:
         return
-    for (start, end), costs in matches.items():
+    for (start, end), cost in _list_qualifiers(area, run, words, matches):
+        longer_run = (min(start, run[0]), max(end, run[1]))
+        for longest_run, further_cost in _extend_run(area, longer_run, words, matches, depth - 1):
+            yield longest_run, cost + further_cost
+
+
+def _list_qualifiers(
+    area: Area, run: Run, words: tuple[Word, ...], matches: RunMatches
+) -> Iterator[tuple[Run, float]]:
+    """Yield each run beside `run` that is a generic word or names what `area` lies in."""
+    for index in (run[0] - 1, run[1]):
+        if 0 <= index < len(words) and words[index].key in _GENERIC_KEYS:
+            yield (index, index + 1), GENERIC_WORD_COST
+    if isinstance(area, Region):
+        return
+    for (start, end), name_costs in matches.items():
         if start != run[1] and end != run[0]:
             continue
-        qualifier_costs = [
+        costs = [
             name_cost + containment_cost
-            for qualifier, name_cost in costs.items()
+            for qualifier, name_cost in name_costs.items()
             if isinstance(qualifier, Region) or qualifier.population > area.population
             if (containment_cost := compute_containment_cost(qualifier, area)) is not None
         ]
-        if qualifier_costs:
-            longer_run = (min(start, run[0]), max(end, run[1]))
-            for longest_run, cost in _extend_run(area, longer_run, matches, depth - 1):
-                yield longest_run, cost + min(qualifier_costs)
+        if costs:
+            yield (start, end), min(costs)
 
 
 def _count_letters(words: tuple[Word, ...], run: Run) -> int:

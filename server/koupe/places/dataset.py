@@ -67,11 +67,11 @@ class Street:
 
     name: str
     postcodes: tuple[Postcode, ...]
-    number_ranges: tuple[str, ...]
-    """For each of `postcodes`, one range for each side of the street ("1-65,2-62"), if known."""
+    number_ranges: str
+    """For each of `postcodes`, a range for each side of the street, if known: "1-9,2-8|11-15"."""
 
     def has_number(self, postcode: Postcode, house_number: int) -> bool:
-        ranges = self.number_ranges[self.postcodes.index(postcode)]
+        ranges = self.number_ranges.split("|")[self.postcodes.index(postcode)]
         bounds = (map(int, text.split("-")) for text in ranges.split(",") if text)
         return any(house_number in range(start, end + 1, 2) for start, end in bounds)
 
@@ -132,14 +132,11 @@ def load_postcodes() -> dict[str, Postcode]:
 @cache
 def load_streets() -> list[Street]:
     postcodes = load_postcodes()
-    streets = []
-    for row in read_table(DATA_DIRECTORY / "streets.tsv"):
-        sections = [section.partition(",") for section in row["sections"].split()]
-        streets.append(
-            Street(
-                name=row["name"],
-                postcodes=tuple([postcodes[code] for code, _, _ in sections]),
-                number_ranges=tuple([ranges for _, _, ranges in sections]),
-            )
+    return [
+        Street(
+            name=row["name"],
+            postcodes=tuple([postcodes[code] for code in row["postcodes"].split()]),
+            number_ranges=row["number_ranges"],
         )
-    return streets
+        for row in read_table(DATA_DIRECTORY / "streets.tsv")
+    ]

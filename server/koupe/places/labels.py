@@ -25,7 +25,10 @@ def describe_matches(*, matches: list[Match], language: Language) -> list[Place]
         if text_counts[place.label, place.detail] > 1:
             landmark_name = _find_landmark(match.locality).get_name(language)
             place.detail = f"{_NEAR_TEMPLATES[language].format(landmark_name)}, {place.detail}"
-    return list({(place.label, place.detail): place for place in reversed(places)}.values())[::-1]
+    distinct_places: dict[tuple[str, str], Place] = {}
+    for place in places:
+        distinct_places.setdefault((place.label, place.detail), place)
+    return list(distinct_places.values())
 
 
 def _describe_match(match: Match, language: Language) -> Place:
@@ -33,7 +36,7 @@ def _describe_match(match: Match, language: Language) -> Place:
     position = match.postcode or locality
     street_line = _format_street_line(match, language)
     town_name = locality.town.get_name(language)
-    wider_names = [locality.region.get_name(language), _COUNTRY_NAMES[locality.country][language]]
+    wider_names = _list_wider_names(locality, language)
 
     if match.postcode:
         area_name = area_line = f"{_format_postcode(match, match.postcode.code)} {town_name}"
@@ -49,13 +52,22 @@ def _describe_match(match: Match, language: Language) -> Place:
         label, details = area_name, [*area_details, *wider_names]
     return Place(
         label=label,
-        detail=", ".join(dict.fromkeys(details)),
+        detail=", ".join(details),
         address_text=", ".join(filter(None, [street_line, area_line])),
         lat=position.lat,
         lng=position.lng,
         country=locality.country,
         precision=_get_precision(match),
     )
+
+
+def _list_wider_names(locality: Locality, language: Language) -> list[str]:
+    """Return the region and the country. A region named after the town gives way to its parent."""
+    regions = filter(None, [locality.region, locality.region.parent])
+    names = [
+        region.get_name(language) for region in regions if region.name_en != locality.town.name_en
+    ]
+    return [*names[:1], _COUNTRY_NAMES[locality.country][language]]
 
 
 def _get_precision(match: Match) -> PlacePrecision:
@@ -68,11 +80,8 @@ def _get_precision(match: Match) -> PlacePrecision:
 
 def _format_street_line(match: Match, language: Language) -> str:
     if match.street is None:
-        name = match.typed_street[:1].upper() + match.typed_street[1:]
-    elif language is Language.EL:
-        name = match.street.name
-    else:
-        name = romanize_name(match.street.name)
+        return match.typed_address[:1].upper() + match.typed_address[1:]
+    name = match.street.name if language is Language.EL else romanize_name(match.street.name)
     return f"{name} {match.house_number}".strip()
 
 
@@ -88,7 +97,10 @@ def _find_landmark(locality: Locality) -> Locality:
         (
             town
             for town in load_localities().values()
-            if town.population >= MIN_LANDMARK_POPULATION and town.name_en != locality.name_en
+            if town.region is locality.region
+            and town.population >= MIN_LANDMARK_POPULATION
+            and town.name_en != locality.name_en
         ),
         key=lambda town: compute_distance_km(locality.lat, locality.lng, town.lat, town.lng),
+        default=locality,
     )

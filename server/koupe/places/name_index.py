@@ -18,7 +18,7 @@ from koupe.places.dataset import (
     load_streets,
 )
 from koupe.places.query import Word
-from koupe.places.spelling import split_literal_words
+from koupe.places.spelling import compute_literal_key, split_words
 from koupe.places.vocabulary import Vocabulary
 
 ALIAS_COST = 0.2
@@ -27,6 +27,8 @@ MISSING_WORD_COST = 0.6
 # People leave out the given name in a street's name.
 MISSING_STREET_WORD_COST = 0.2
 MISSING_PARTICLE_COST = 0.05
+MIN_ERROR_LENGTH = 4
+MIN_ERROR_LENGTH_IN_PHRASE = 3
 WORD_CACHE_SIZE = 32
 
 PARTICLES = frozenset(
@@ -38,7 +40,7 @@ ItemT = TypeVar("ItemT")
 PlaceT = TypeVar("PlaceT", bound=NamedPlace)
 
 
-@dataclass(frozen=True, slots=True, eq=False)
+@dataclass(slots=True)
 class _Name(Generic[ItemT]):
     item: ItemT
     words: tuple[str, ...]
@@ -61,13 +63,22 @@ class NameIndex(Generic[ItemT]):
 
     def match_words(self, words: Sequence[Word]) -> dict[ItemT, float]:
         """Return the lowest cost of each item that has a name with all of `words`."""
-        if words[0].segment != words[-1].segment:
+        is_phrase = len(words) > 1
+        has_only_initials = is_phrase and all(len(word.key + word.ending) == 1 for word in words)
+        if has_only_initials or words[0].segment != words[-1].segment:
             return {}
-        allow_prefix = len(words) > 1 or words[0].is_last
+        min_error_length = MIN_ERROR_LENGTH_IN_PHRASE if is_phrase else MIN_ERROR_LENGTH
         readings = [
-            [self._match_word(word, allow_prefix=allow_prefix, allow_error=True) for word in words]
+            [
+                self._match_word(
+                    word,
+                    allow_prefix=is_phrase or word.is_last,
+                    allow_error=len(word.key) >= min_error_length,
+                )
+                for word in words
+            ]
         ]
-        if len(words) > 1:
+        if is_phrase:
             joined = replace(words[-1], key="".join(word.key for word in words))
             readings.append(
                 [self._match_word(joined, allow_prefix=joined.is_last, allow_error=False)]
@@ -108,7 +119,11 @@ class SearchIndexes:
 @cache
 def load_search_indexes() -> SearchIndexes:
     localities = load_localities().values()
-    street_names = (_Name(street, _split_name(street.name), 0) for street in load_streets())
+    streets = load_streets()
+    street_words = _split_names(street.name for street in streets)
+    street_names = [
+        _Name(street, words, 0) for street, words in zip(streets, street_words, strict=True)
+    ]
     return SearchIndexes(
         localities={
             country: _index_places(
@@ -129,11 +144,13 @@ def _index_places(places: Iterable[PlaceT], *, is_greek: bool) -> NameIndex[Plac
 
 def _list_names(place: PlaceT) -> list[_Name[PlaceT]]:
     """A name of several words is also indexed as one word: denhaag, shertogenbosch."""
-    costs = {_split_name(alias): ALIAS_COST for alias in place.aliases.split("|") if alias}
-    costs |= {_split_name(name): 0 for name in {place.name_en, place.name_el, place.name_nl}}
+    costs = dict.fromkeys(_split_names(place.aliases.split("|")), ALIAS_COST)
+    costs |= dict.fromkeys(_split_names([place.name_en, place.name_el, place.name_nl]), 0)
     joined_costs = {("".join(words),): cost + JOINED_WORDS_COST for words, cost in costs.items()}
     return [_Name(place, words, cost) for words, cost in (joined_costs | costs).items()]
 
 
-def _split_name(name: str) -> tuple[str, ...]:
-    return tuple(map(sys.intern, split_literal_words(name)))
+def _split_names(names: Iterable[str]) -> list[tuple[str, ...]]:
+    """Return the words of each name. One conversion for all is faster than one for each."""
+    keys = compute_literal_key("\n".join(names)).splitlines()
+    return [tuple(map(sys.intern, split_words(key))) for key in keys]

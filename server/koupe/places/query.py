@@ -13,8 +13,8 @@ _POSTCODE = re.compile(
     r"""
     (?:\b(?i:[τt]\.?\s?[κk]\.?:?|gr-|nl-)\s*|\b)
     (?: (?P<greek>[1-8]\d\d\s?\d\d)
-      # In "1072 De Pijp" and "1054 Am", a capitalised word is no pair of postcode letters.
-      | (?P<dutch>[1-9]\d{3}) (?:\s?(?P<letters>[A-Z]{2}|[a-z]{2}|[A-Za-z]$))?
+      # In "1072 De Pijp" the two letters start the locality's name.
+      | (?P<dutch>[1-9]\d{3}) (?:\s?(?!De\s|St[\s.])(?P<letters>[A-Za-z]{2}|[A-Za-z]$))?
     )\b
     """,
     re.VERBOSE,
@@ -64,10 +64,17 @@ class Query:
     """The segment that the house number ends."""
 
 
-def parse_query(typed_text: str) -> Query:
+def parse_query(typed_text: str) -> list[Query]:
+    """Return the query, and again without its postcode if that may be a house number or a year."""
     text = unicodedata.normalize("NFKC", typed_text.translate(_APOSTROPHES))
     text = "".join(letter for letter in text if unicodedata.category(letter) != "Cf")
-    text, postcode, postcode_letters = _extract_postcode(_COUNTRY_SUFFIX.sub("", text).strip())
+    text = _COUNTRY_SUFFIX.sub("", text).strip()
+    query = _build_query(*_extract_postcode(text))
+    is_ambiguous = query.postcode and len(query.postcode.code + query.postcode_letters) == 4
+    return [query, _build_query(text, None, "")] if is_ambiguous and query.words else [query]
+
+
+def _build_query(text: str, postcode: Postcode | None, postcode_letters: str) -> Query:
     tokens = list(_TOKEN.finditer(text))
     number_token = _find_house_number(tokens)
 
@@ -92,7 +99,9 @@ def parse_query(typed_text: str) -> Query:
 
 def _extract_postcode(text: str) -> tuple[str, Postcode | None, str]:
     """Replace the postcode with a comma. Of several candidates the last with letters wins."""
-    matches = sorted(reversed(list(_POSTCODE.finditer(text))), key=lambda m: not m["letters"])
+    matches = sorted(
+        _POSTCODE.finditer(text), key=lambda match: (not match["letters"], -match.start())
+    )
     for match in matches:
         postcode = load_postcodes().get("".join((match["greek"] or match["dutch"]).split()))
         letters = (match["letters"] or "").upper()

@@ -11,13 +11,8 @@ _COMBINING_MARK = re.compile("[\u0300-\u036f]")
 _WORD = re.compile(r"[a-z0-9]+")
 _GREEK_LETTER = re.compile("[\u0370-\u03ff\u1f00-\u1fff]")
 _GREEK_TO_LATIN = str.maketrans(
-    dict(
-        zip(
-            "αβγδεζηθικλμνξοπρσςτυφχψω",
-            "a v g d e z i th i k l m n x o p r s s t y f ch ps o".split(" "),
-            strict=True,
-        )
-    )
+    dict(zip("αβγδεζηικλμνξοπρσςτυφω", "avgdeziiklmnxoprsstyfo", strict=True))
+    | {"θ": "th", "χ": "ch", "ψ": "ps"}
 )
 
 # Applied in order. Letters that Greeklish uses for more than one sound (x, b) merge those sounds.
@@ -25,7 +20,7 @@ _PHONETIC_RULES = [
     (re.compile(pattern), replacement)
     for pattern, replacement in [
         ("ij", "i"),
-        (r"(?<![^\saeo])y(?=[aeiou])(?<![ae]y(?=[aeou]))(?<!oy)", "gi"),
+        (r"\by(?=[aeiou])|(?<=[ae])y(?=i)", "gi"),
         ("th", "T"),
         ("ph", "f"),
         ("dh", "d"),
@@ -69,11 +64,21 @@ def remove_accents(text: str) -> str:
 
 def compute_literal_key(text: str) -> str:
     """Return `text` in unaccented lower-case Latin letters, converted letter by letter."""
-    return remove_accents(text).lower().replace("ου", "ou").translate(_GREEK_TO_LATIN)
+    key = remove_accents(text).lower().replace("ου", "ou")
+    return key if key.isascii() else key.translate(_GREEK_TO_LATIN)
+
+
+def split_words(literal_key: str) -> list[str]:
+    return _WORD.findall(literal_key)
 
 
 def split_literal_words(text: str) -> list[str]:
-    return _WORD.findall(compute_literal_key(text))
+    return split_words(compute_literal_key(text))
+
+
+def compute_keystroke_key(literal_key: str) -> str:
+    """Give each Greek letter one character, so that one Greek typing error is one edit."""
+    return literal_key.replace("th", "q").replace("ch", "c").replace("ps", "w").replace("ou", "oy")
 
 
 def compute_phonetic_key(literal_key: str) -> str:

@@ -3,7 +3,7 @@
 import heapq
 from collections import defaultdict
 from dataclasses import dataclass
-from functools import lru_cache
+from functools import cache, lru_cache
 
 from koupe.enums import Country
 from koupe.places.areas import Area, compute_containment_cost
@@ -17,6 +17,7 @@ COST_PER_SECTION = -0.03
 MAX_COUNTED_SECTIONS = 5
 MIN_STREET_NAME_LENGTH = 3
 MAX_STREET_COUNT = 8
+MAX_AREA_REACH_DEGREES = 0.3
 
 _STREET_TYPE_KEYS = frozenset(
     {"odos", "od", "street", "str", "leoforos", "leoforou", "lewforos", "leof", "lewf", "l"}
@@ -62,17 +63,27 @@ def locate_streets(
     return matches
 
 
-@lru_cache(maxsize=128)
+@lru_cache(maxsize=64)
 def find_greek_postcodes(area: Area | Postcode | None) -> dict[Postcode, float]:
     """Return the containment cost of each Greek postcode in `area`; None means everywhere."""
     if isinstance(area, Postcode):
         return {area: 0}
-    costs = {
-        postcode: 0 if area is None else compute_containment_cost(area, postcode)
-        for postcode in load_postcodes().values()
-        if postcode.locality.country is Country.GR
-    }
+    postcodes = _list_greek_postcodes()
+    if area is None:
+        return dict.fromkeys(postcodes, 0)
+    if isinstance(area, Locality):
+        postcodes = [
+            postcode
+            for postcode in postcodes
+            if abs(postcode.lat - area.lat) + abs(postcode.lng - area.lng) < MAX_AREA_REACH_DEGREES
+        ]
+    costs = {postcode: compute_containment_cost(area, postcode) for postcode in postcodes}
     return {postcode: cost for postcode, cost in costs.items() if cost is not None}
+
+
+@cache
+def _list_greek_postcodes() -> list[Postcode]:
+    return [code for code in load_postcodes().values() if code.locality.country is Country.GR]
 
 
 def _choose_section(

@@ -6,12 +6,18 @@ costs on this scale.
 
 from bisect import bisect_left
 from collections.abc import Iterable
+from string import ascii_lowercase
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from koupe.places.query import Word
-from koupe.places.spelling import compute_phonetic_key, compute_stem_key, list_phonetic_keys
+from koupe.places.spelling import (
+    compute_keystroke_key,
+    compute_phonetic_key,
+    compute_stem_key,
+    list_phonetic_keys,
+)
 
 ABBREVIATION_COST = 0.15
 GREEK_PHONETIC_COST = 0.2
@@ -21,7 +27,7 @@ STEM_COST = 0.5
 PREFIX_COST = 0.55
 INNER_PREFIX_COST = 0.9
 TYPING_ERROR_COST = 1.0
-MIN_TYPING_ERROR_LENGTH = 4
+MIN_PHONETIC_ERROR_LENGTH = 5
 MAX_ABBREVIATION_LENGTH = 2
 
 _SAINT_WORDS = ("sint", "agios", "agia", "agiou", "agias", "agioi")
@@ -41,31 +47,41 @@ class _SortedKeys:
         self._words = [words[index] for index in order]
 
     def find_equal(self, key: str) -> list[str]:
-        return self._find_range(key, key + " ")
+        start, end = self._find_bounds(key, key + " ")
+        return self._words[start:end]
 
     def find_by_prefix(self, prefix: str) -> list[str]:
-        return self._find_range(prefix, prefix + "~")
+        start, end = self._find_bounds(prefix, prefix + "~")
+        return self._words[start:end]
 
     def find_similar(self, key: str) -> list[str]:
         """Return the words whose key is one insertion, deletion, change or swap from `key`."""
-        matches = process.extract(key, self._keys, scorer=OSA.distance, score_cutoff=1, limit=None)
-        return [self._words[index] for _, _, index in matches]
+        # Comparing `key` with every key is too slow, so an error in its first letter is looked up.
+        start, end = self._find_bounds(key[0], key[0] + "~")
+        matches = process.extract(
+            key, self._keys[start:end], scorer=OSA.distance, score_cutoff=1, limit=None
+        )
+        corrections = [key[1:], key[1:2] + key[0] + key[2:]]
+        corrections += [letter + rest for letter in ascii_lowercase for rest in (key, key[1:])]
+        return [self._words[start + index] for _, _, index in matches] + [
+            word for correction in corrections for word in self.find_equal(correction)
+        ]
 
-    def _find_range(self, start: str, end: str) -> list[str]:
-        return self._words[bisect_left(self._keys, start) : bisect_left(self._keys, end)]
+    def _find_bounds(self, first_key: str, end_key: str) -> tuple[int, int]:
+        return bisect_left(self._keys, first_key), bisect_left(self._keys, end_key)
 
 
 class Vocabulary:
     def __init__(self, words: list[str], *, is_greek: bool) -> None:
-        phonetic_text = compute_phonetic_key("\n".join(words))
+        literal_text = "\n".join(words)
+        phonetic_text = compute_phonetic_key(literal_text)
         self._literal = _SortedKeys(words, words)
-        self._phonetic = _SortedKeys(phonetic_text.split("\n"), words)
+        self._phonetic = _SortedKeys(phonetic_text.splitlines(), words)
         self._phonetic_cost = GREEK_PHONETIC_COST if is_greek else DUTCH_PHONETIC_COST
-        self._stems = (
-            _SortedKeys(compute_stem_key(phonetic_text).split("\n"), words)
-            if is_greek
-            else _SortedKeys([], [])
-        )
+        self._stems = self._keystrokes = _SortedKeys([], [])
+        if is_greek:
+            self._stems = _SortedKeys(compute_stem_key(phonetic_text).splitlines(), words)
+            self._keystrokes = _SortedKeys(compute_keystroke_key(literal_text).splitlines(), words)
 
     def match_word(self, word: Word, *, allow_prefix: bool, allow_error: bool) -> dict[str, float]:
         """Return the lowest cost of each vocabulary word that `word` may mean."""
@@ -76,7 +92,7 @@ class Vocabulary:
             matches = self._match_whole_word(word, phonetic_keys)
             if allow_prefix:
                 matches += self._match_prefix(word, phonetic_keys)
-            if allow_error and len(word.key) >= MIN_TYPING_ERROR_LENGTH:
+            if allow_error:
                 matches += self._match_typing_error(word)
         costs: dict[str, float] = {}
         for cost, words in sorted(matches, key=lambda match: -match[0]):
@@ -107,9 +123,12 @@ class Vocabulary:
         ]
 
     def _match_typing_error(self, word: Word) -> list[tuple[float, list[str]]]:
+        matches = [
+            (TYPING_ERROR_COST, self._literal.find_similar(word.key)),
+            (TYPING_ERROR_COST, self._keystrokes.find_similar(compute_keystroke_key(word.key))),
+        ]
         phonetic_key = compute_phonetic_key(word.key)
-        matches = [(TYPING_ERROR_COST, self._literal.find_similar(word.key))]
-        if len(phonetic_key) > MIN_TYPING_ERROR_LENGTH:
+        if len(phonetic_key) >= MIN_PHONETIC_ERROR_LENGTH:
             cost = TYPING_ERROR_COST + self._phonetic_cost
             matches.append((cost, self._phonetic.find_similar(phonetic_key)))
         return matches

@@ -8,7 +8,11 @@ from tempfile import TemporaryDirectory
 from scripts.place_data import output
 from scripts.place_data.greece import build_greek_postcodes
 from scripts.place_data.neighbourhoods import add_neighbourhoods
-from scripts.place_data.netherlands import assign_dutch_parents, build_dutch_postcodes
+from scripts.place_data.netherlands import (
+    assign_dutch_parents,
+    build_dutch_postcodes,
+    remove_misleading_aliases,
+)
 from scripts.place_data.sources import Sources, download_sources
 from scripts.place_data.streets import build_streets
 from scripts.place_data.towns import build_towns
@@ -21,6 +25,7 @@ def build_extract(sources: Sources) -> None:
 
     dutch_postcodes = build_dutch_postcodes(sources.dutch_postcodes, dutch_towns)
     assign_dutch_parents(dutch_towns, dutch_postcodes)
+    remove_misleading_aliases(dutch_towns)
     with closing(sqlite3.connect(sources.greek_database_path)) as database:
         greek_postcodes = build_greek_postcodes(database, greek_towns)
         streets = build_streets(database, greek_postcodes, greek_towns)

@@ -1,11 +1,14 @@
 """Greek postcodes, and the regional unit of each Greek town."""
 
 import math
+import re
 import sqlite3
 from collections import defaultdict
 from dataclasses import dataclass, replace
 
+from koupe.places.dataset import read_table
 from scripts.place_data.records import (
+    TABLE_DIRECTORY,
     LocalityRecord,
     Position,
     PostcodeRecord,
@@ -16,6 +19,11 @@ from scripts.place_data.records import (
 MAX_LISTED_TOWN_DISTANCE_KM = 25
 MAX_SEAT_DISTANCE_KM = 8
 MAX_URBAN_SPACING_KM = 1.8
+MAX_METROPOLITAN_SPACING_KM = 4
+MAX_RURAL_SPACING_KM = 100
+MAX_PEER_POPULATION_RATIO = 6
+
+_METROPOLITAN_CODE = re.compile(r"(1[0-7]|5[4-6])[1-9]\d\d")
 
 _AREA_QUERY = """
     SELECT postcode, latitude, longitude, municipality_id,
@@ -41,33 +49,73 @@ def build_greek_postcodes(
     database: sqlite3.Connection, towns: list[LocalityRecord]
 ) -> list[PostcodeRecord]:
     """Return the postcodes, and set the `region_id` of each of `towns`."""
-    areas = _read_areas(database)
+    source_areas = _read_areas(database)
+    post_offices = _find_post_offices(source_areas, towns)
+    areas = [_move_area(area, post_offices.get(area.code), source_areas) for area in source_areas]
     areas_by_town = _find_town_areas(towns, areas)
     for town, area in areas_by_town.items():
         town.region_id = area.region_id
-    return [_build_postcode(area, areas, areas_by_town) for area in areas]
+    _assign_islands(towns)
+    postcodes = {
+        area.code: PostcodeRecord(
+            code=area.code,
+            lat=area.lat,
+            lng=area.lng,
+            locality=post_offices.get(area.code) or _find_surrounding_town(area, areas_by_town),
+            is_urban=_is_urban(area, areas),
+        )
+        for area in areas
+    }
+    # A city that was divided into codes from xx131 on still goes by its former code, xx100.
+    for code, postcode in postcodes.items():
+        if code.endswith("100") and (successor := postcodes.get(f"{code[:2]}131")):
+            postcode.locality = successor.locality
+            postcode.lat, postcode.lng = successor.locality.lat, successor.locality.lng
+            postcode.is_urban = False
+    return list(postcodes.values())
+
+
+def is_post_office_name(name: str) -> bool:
+    """Capitals mark a post office, except in abbreviations and Patras' numbered streets."""
+    return name.isupper() and re.fullmatch(r"[^\d.]{3,}", name) is not None
 
 
 def _read_areas(database: sqlite3.Connection) -> list[PostalArea]:
     names = defaultdict(list)
     for code, name in database.execute("SELECT postcode, name FROM streets"):
         names[code].append(name)
-    areas = [
+    source_areas = [
         PostalArea(
             code=code,
             lat=lat,
             lng=lng,
             municipality_id=municipality_id,
             region_id=region_id,
-            names=names.pop(code, []),
+            names=names[code],
         )
         for code, lat, lng, municipality_id, region_id in database.execute(_AREA_QUERY)
     ]
-    # A postcode that has streets but no position takes that of the numerically closest one.
-    return areas + [
-        replace(min(areas, key=lambda area: abs(int(area.code) - int(code))), code=code, names=rest)
-        for code, rest in names.items()
+    areas = {area.code: area for area in source_areas if not _is_misplaced(area, source_areas)}
+
+    def estimate_area(code: str) -> PostalArea:
+        closest_code = min(areas, key=lambda other: abs(int(other) - int(code)))
+        return replace(areas[closest_code], code=code, names=names[code])
+
+    codes = sorted({*names, *(area.code for area in source_areas)})
+    return [areas.get(code) or estimate_area(code) for code in codes]
+
+
+def _is_misplaced(area: PostalArea, areas: list[PostalArea]) -> bool:
+    """Whether the source puts `area` far from every area whose code starts alike."""
+    is_metropolitan = _METROPOLITAN_CODE.fullmatch(area.code) is not None
+    prefix = area.code[:3] if is_metropolitan else area.code[:2]
+    max_spacing_km = MAX_METROPOLITAN_SPACING_KM if is_metropolitan else MAX_RURAL_SPACING_KM
+    distances_km = [
+        area.compute_distance_km(other)
+        for other in areas
+        if other is not area and other.code.startswith(prefix)
     ]
+    return min(distances_km, default=0) > max_spacing_km
 
 
 def _find_town_areas(
@@ -76,7 +124,7 @@ def _find_town_areas(
     """Give each town the area that lists it as a village, or else the nearest area."""
     rural_areas_by_stem = defaultdict(list)
     for area in areas:
-        if any(name.isupper() for name in area.names):
+        if any(map(is_post_office_name, area.names)):
             for name in area.names:
                 rural_areas_by_stem[compute_name_stem(name)].append(area)
 
@@ -94,43 +142,74 @@ def _find_town_areas(
     return {town: find_area(town) for town in towns}
 
 
-def _build_postcode(
-    area: PostalArea, areas: list[PostalArea], areas_by_town: dict[LocalityRecord, PostalArea]
-) -> PostcodeRecord:
-    post_office_town = _find_post_office_town(area, list(areas_by_town))
-    town = post_office_town or _find_surrounding_town(area, areas_by_town)
-    position = post_office_town or area
-    is_urban = post_office_town is None and any(
+def _assign_islands(towns: list[LocalityRecord]) -> None:
+    """A small island's regional unit bears a larger island's name, which would mislead."""
+    for row in read_table(TABLE_DIRECTORY / "islands.tsv"):
+        centre = Position(lat=float(row["lat"]), lng=float(row["lng"]))
+        for town in towns:
+            if town.compute_distance_km(centre) < float(row["radius_km"]):
+                town.region_id = row["region_id"]
+
+
+def _is_urban(area: PostalArea, areas: list[PostalArea]) -> bool:
+    return not any(map(is_post_office_name, area.names)) and any(
         0 < area.compute_distance_km(other) < MAX_URBAN_SPACING_KM for other in areas
     )
-    return PostcodeRecord(
-        code=area.code, lat=position.lat, lng=position.lng, locality=town, is_urban=is_urban
-    )
 
 
-def _find_post_office_town(area: PostalArea, towns: list[LocalityRecord]) -> LocalityRecord | None:
-    stems = {compute_name_stem(name) for name in area.names if name.isupper()}
-    namesakes = (
-        town
-        for town in towns
-        if stems
-        and area.compute_distance_km(town) < MAX_LISTED_TOWN_DISTANCE_KM
-        and any(compute_name_stem(name) in stems for name in town.list_names())
+def _find_post_offices(
+    areas: list[PostalArea], towns: list[LocalityRecord]
+) -> dict[str, LocalityRecord]:
+    """Return the town of each rural postcode's post office, where GeoNames has it."""
+    towns_by_stem = defaultdict(list)
+    for town in towns:
+        for stem in {compute_name_stem(name) for name in town.list_names()}:
+            towns_by_stem[stem].append(town)
+
+    post_offices = {}
+    for area in areas:
+        namesakes = [
+            town
+            for name in filter(is_post_office_name, area.names)
+            for town in towns_by_stem[compute_name_stem(name)]
+        ]
+        candidates = [
+            town
+            for town in namesakes
+            if area.compute_distance_km(town) < MAX_LISTED_TOWN_DISTANCE_KM
+        ] or [town for town in namesakes if find_nearest(town, areas).code[:2] == area.code[:2]]
+        if candidates:
+            post_offices[area.code] = candidates[0]
+    return post_offices
+
+
+def _move_area(
+    area: PostalArea, post_office: LocalityRecord | None, areas: list[PostalArea]
+) -> PostalArea:
+    """Centre `area` on its post office. If that is far off, the source's region is wrong too."""
+    if post_office is None:
+        return area
+    is_far = area.compute_distance_km(post_office) > MAX_LISTED_TOWN_DISTANCE_KM
+    template = find_nearest(post_office, areas) if is_far else area
+    return replace(
+        template, code=area.code, names=area.names, lat=post_office.lat, lng=post_office.lng
     )
-    return next(namesakes, None)
 
 
 def _find_surrounding_town(
     area: PostalArea, areas_by_town: dict[LocalityRecord, PostalArea]
 ) -> LocalityRecord:
-    """Return the town of the area's municipality whose estimated edge is nearest."""
+    """Return the nearest town of the area's municipality that is not dwarfed by its main town."""
     towns = [
         town
         for town, town_area in areas_by_town.items()
         if town_area.municipality_id == area.municipality_id
         and area.compute_distance_km(town) < MAX_SEAT_DISTANCE_KM
     ]
-    return min(
+    main_town = min(
         towns or areas_by_town,
         key=lambda town: area.compute_distance_km(town) - math.sqrt(town.population) / 100,
     )
+    min_population = main_town.population / MAX_PEER_POPULATION_RATIO
+    peers = [town for town in towns if town.population >= min_population]
+    return find_nearest(area, peers or [main_town])

@@ -17,17 +17,21 @@ def add_neighbourhoods(
 ) -> list[LocalityRecord]:
     """Return `towns` with the table's neighbourhoods, which replace GeoNames' copies of them.
 
-    A postcode belongs to the first row that lists it, and names the pins around it.
+    A postcode belongs to the first row that lists it, and names the pins around it. A row
+    with `is_search_only` takes no postcodes, because its town's name serves pins better.
     """
     postcodes_by_code = {postcode.code: postcode for postcode in postcodes}
     largest_towns = {town.name_en: town for town in sorted(towns, key=lambda t: t.population)}
     neighbourhoods: list[LocalityRecord] = []
     for row in read_table(TABLE_DIRECTORY / "neighbourhoods.tsv"):
         own_postcodes = [postcodes_by_code[code] for code in row["postcodes"].split()]
-        neighbourhood = _build_neighbourhood(row, largest_towns[row["town"]], own_postcodes)
-        for postcode in own_postcodes:
-            if postcode.locality.parent is None:
-                postcode.locality = neighbourhood
+        town = largest_towns[row["town"]]
+        neighbourhood = _build_neighbourhood(row, town, own_postcodes)
+        if not row["is_search_only"]:
+            town.is_pin_anchor = False
+            for postcode in own_postcodes:
+                if postcode.locality.parent is None:
+                    postcode.locality = neighbourhood
         neighbourhoods.append(neighbourhood)
 
     postal_towns = {postcode.locality for postcode in postcodes}
@@ -42,7 +46,6 @@ def _build_neighbourhood(
     row: dict[str, str], town: LocalityRecord, postcodes: list[PostcodeRecord]
 ) -> LocalityRecord:
     centre = compute_centre(postcodes)
-    town.is_pin_anchor = False
     return LocalityRecord(
         id=f"{town.id}/{row['name']}",
         country=town.country,
@@ -52,7 +55,7 @@ def _build_neighbourhood(
         lat=centre.lat,
         lng=centre.lng,
         # An estimate that only ranks the neighbourhood among its namesakes.
-        population=15_000 + 1_000 * len(postcodes),
+        population=min(15_000 + 1_000 * len(postcodes), town.population // 4),
         region_id=town.region_id,
         parent=town,
         is_pin_anchor=False,

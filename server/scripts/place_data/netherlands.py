@@ -1,5 +1,6 @@
 """Dutch postcodes, and the towns and neighbourhoods that they reveal."""
 
+import re
 from collections import defaultdict
 
 from scripts.place_data.records import (
@@ -15,6 +16,10 @@ from scripts.place_data.sources import JsonObject
 MAX_TOWN_DISTANCE_KM = 14
 MAX_NEIGHBOURHOOD_DISTANCE_KM = 1.5
 MIN_PARENT_POPULATION = 20_000
+MAX_NEIGHBOUR_DISTANCE_KM = 25
+
+# The post office tells namesakes apart by a province code: "Bergen (NH)", "Elst Ut".
+_PROVINCE_SUFFIX = re.compile(r" \(?(?:AC|GLD|Gld|GN|Gn|L|NB|NH|Ut)\)?$")
 
 
 def build_dutch_postcodes(
@@ -27,13 +32,14 @@ def build_dutch_postcodes(
             towns_by_name[name_key].append(town)
 
     postcodes = []
-    for city_rows in _group_by_city(rows):
+    for city_rows in _group_by_city(_choose_rows(rows, towns)):
         centre = _find_median_position(city_rows)
         namesakes = [
             town
             for town in towns_by_name[compute_name_key(city_rows[0]["city"])]
             if town.compute_distance_km(centre) < MAX_TOWN_DISTANCE_KM
         ]
+        namesakes.sort(key=lambda town: town.name_en != city_rows[0]["city"])
         if not namesakes:
             namesakes.append(_build_postal_town(city_rows[0], centre, towns))
             towns.append(namesakes[0])
@@ -53,13 +59,47 @@ def assign_dutch_parents(towns: list[LocalityRecord], postcodes: list[PostcodeRe
             town.parent = postcode.locality
 
 
-def _group_by_city(rows: list[JsonObject]) -> list[list[JsonObject]]:
-    """Keep each postcode's most accurate row. Namesakes differ in the postcode's first digit."""
-    best_rows = {row["postal_code"]: row for row in sorted(rows, key=lambda row: row["accuracy"])}
+def remove_misleading_aliases(towns: list[LocalityRecord]) -> None:
+    """Remove an alias that is another town's name: Horn, as a foreign spelling of Hoorn.
+
+    A part of the town's own name stays: Noordwijk, for Noordwijk-Binnen.
+    """
+    name_keys = {compute_name_key(town.name_en) for town in towns}
+    for town in towns:
+        town.aliases = [
+            alias
+            for alias in town.aliases
+            if alias in town.name_en or compute_name_key(alias) not in name_keys
+        ]
+
+
+def _choose_rows(rows: list[JsonObject], towns: list[LocalityRecord]) -> dict[str, JsonObject]:
+    """Return one row for each postcode: the most accurate, and of those the largest town's."""
+    populations = {town.name_en: town.population for town in reversed(towns)}
+    ranked_rows = sorted(rows, key=lambda row: (row["accuracy"], populations.get(row["city"], 0)))
+    return {row["postal_code"]: row for row in ranked_rows}
+
+
+def _group_by_city(best_rows: dict[str, JsonObject]) -> list[list[JsonObject]]:
+    """Towns of one name differ in their province or their postcode's first two digits."""
     groups = defaultdict(list)
     for code, row in sorted(best_rows.items()):
-        groups[row["city"], code[0], row["state"]].append(row)
+        if not _is_misfiled(row, best_rows):
+            city = _PROVINCE_SUFFIX.sub("", row["city"])
+            groups[city, code[:2], row["state"]].append(row | {"city": city})
     return list(groups.values())
+
+
+def _is_misfiled(row: JsonObject, rows_by_code: dict[str, JsonObject]) -> bool:
+    """Whether the source gives the code to a town far from all numerically close codes."""
+    code = int(row["postal_code"])
+    neighbours = [rows_by_code.get(str(other)) for other in range(code - 50, code + 51)]
+    return all(
+        other["city"] != row["city"]
+        and _get_position(row).compute_distance_km(_get_position(other)) > MAX_NEIGHBOUR_DISTANCE_KM
+        for other in neighbours
+        if other and other is not row
+    )
 
 
 def _get_position(row: JsonObject) -> Position:

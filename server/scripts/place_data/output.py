@@ -58,9 +58,8 @@ def write_streets(streets: dict[str, dict[str, list[str]]]) -> None:
     rows = [
         {
             "name": name,
-            "sections": " ".join(
-                ",".join([code, *ranges]) for code, ranges in sorted(sections.items())
-            ),
+            "postcodes": " ".join(sorted(sections)),
+            "number_ranges": "|".join(",".join(sections[code]) for code in sorted(sections)),
         }
         for name, sections in sorted(streets.items())
     ]

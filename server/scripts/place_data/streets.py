@@ -5,6 +5,7 @@ import sqlite3
 from collections import defaultdict
 
 from koupe.places.dataset import read_table
+from scripts.place_data.greece import is_post_office_name
 from scripts.place_data.records import (
     TABLE_DIRECTORY,
     LocalityRecord,
@@ -38,13 +39,14 @@ def build_streets(
     rows = database.execute(
         "SELECT postcode, name, odd_start, odd_end, even_start, even_end FROM streets"
     ).fetchall()
-    rural_codes = {code for code, source_name, *_ in rows if source_name.isupper()}
+    rural_codes = {code for code, source_name, *_ in rows if is_post_office_name(source_name)}
 
     streets: dict[str, dict[str, list[str]]] = defaultdict(lambda: defaultdict(list))
     for code, source_name, *bounds in rows:
         name = format_street_name(source_name)
         if code in rural_codes:
-            if name.isupper() or _is_known_town(name, postcodes_by_code[code], towns_by_stem):
+            postcode = postcodes_by_code[code]
+            if is_post_office_name(name) or _is_known_town(name, postcode, towns_by_stem):
                 continue
             name = modernize_greek_name(name)
         for street_name in [name, *_list_common_names(name, code, common_names)]:

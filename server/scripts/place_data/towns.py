@@ -1,6 +1,7 @@
 """Towns and villages from GeoNames, with a display name in each language."""
 
 import re
+from collections import defaultdict
 
 from rapidfuzz.distance import Levenshtein
 
@@ -12,11 +13,16 @@ from scripts.place_data.sources import JsonObject
 # Excludes other scripts, their lower-case romanisations, and airport codes.
 _USEFUL_ALIAS = re.compile(r"(?![a-z]|[A-Z]{3}$)[A-Za-zÀ-ž\u0386-\u03ce'’ .-]{3,}")
 
+# Some Greek aliases hold a Latin letter that looks the same.
+_LATIN_TO_GREEK_LOOKALIKES = str.maketrans("ABEHIKMNOPTXYZo", "ΑΒΕΗΙΚΜΝΟΡΤΧΥΖο")
+MAX_DUPLICATE_DISTANCE_KM = 3
+
 # Katharevousa endings and their modern forms.
 _MODERN_ENDINGS = [
     (r"(?<=[άέήίόύώ])([^\Wαεηιουω]+)ιον\b", r"\1ι"),
     (r"(?<=[οό])ν\b", ""),
     (r"(πολ|[σψξ])ις\b", r"\1η"),
+    (r"^(\w+πολη)ς$", r"\1"),
     (r"αι\b", "ες"),
     (r"αί\b", "ές"),
 ]
@@ -28,7 +34,7 @@ def build_towns(geonames_places: list[JsonObject]) -> list[LocalityRecord]:
         town = towns[row["geonames_id"]]
         town.aliases = [*filter(None, row["aliases"].split("|")), *town.list_names()]
         town.name_en, town.name_el, town.name_nl = row["name_en"], row["name_el"], row["name_nl"]
-    return sorted(towns.values(), key=lambda town: (-town.population, town.id))
+    return _remove_duplicates(list(towns.values()))
 
 
 def modernize_greek_name(name: str) -> str:
@@ -37,8 +43,24 @@ def modernize_greek_name(name: str) -> str:
     return name
 
 
+def _remove_duplicates(towns: list[LocalityRecord]) -> list[LocalityRecord]:
+    """Return `towns`, largest first, without those that GeoNames lists a second time."""
+    towns_by_name: dict[str, list[LocalityRecord]] = defaultdict(list)
+    distinct_towns = []
+    for town in sorted(towns, key=lambda town: (-town.population, town.id)):
+        namesakes = towns_by_name[town.name_en]
+        if all(town.compute_distance_km(other) > MAX_DUPLICATE_DISTANCE_KM for other in namesakes):
+            namesakes.append(town)
+            distinct_towns.append(town)
+    return distinct_towns
+
+
 def _build_town(place: JsonObject) -> LocalityRecord:
-    aliases = [alias for alias in place["alternatenames"] if _USEFUL_ALIAS.fullmatch(alias)]
+    aliases = [
+        alias.translate(_LATIN_TO_GREEK_LOOKALIKES) if is_greek(alias) else alias
+        for alias in place["alternatenames"]
+        if _USEFUL_ALIAS.fullmatch(alias)
+    ]
     name_el = _choose_greek_name(place["name"], [alias for alias in aliases if is_greek(alias)])
     if place["countrycode"] == "GR":
         name_el = name_el and _choose_modern_form(name_el, aliases)

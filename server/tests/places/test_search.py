@@ -1,0 +1,300 @@
+from concurrent.futures import ThreadPoolExecutor
+
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from koupe.enums import Country, Language
+from koupe.places.service import search_places
+
+
+def search(query, country="GR", language="en"):
+    return search_places(query=query, country=Country(country), language=Language(language))
+
+
+def find_first(query, country="GR", language="en"):
+    return search(query, country, language)[0]
+
+
+@pytest.mark.parametrize(
+    ("query", "country", "language", "expected_label"),
+    [
+        ("αθηνα", "GR", "el", "Αθήνα"),
+        ("ΒΟΛΟΣ", "GR", "el", "Βόλος"),
+        ("xalandri", "GR", "el", "Χαλάνδρι"),
+        ("den bosch", "NL", "nl", "'s-Hertogenbosch"),
+        ("’s-Hertogenbosch", "NL", "nl", "'s-Hertogenbosch"),
+        ("1054 MK", "NL", "nl", "1054 MK Amsterdam"),
+        ("106 75", "GR", "el", "106 75 Αθήνα"),
+        ("Αθήναι", "GR", "el", "Αθήνα"),
+        ("'s-Gravenhage", "NL", "nl", "Den Haag"),
+    ],
+)
+def test_first_label_is_in_todays_spelling(query, country, language, expected_label):
+    assert find_first(query, country, language).label == expected_label
+
+
+@pytest.mark.parametrize(
+    "query", ["Βόλος", "βολος", "βολοσ", "ΒΟΛΟΣ", "Βο\u0301λος", " Βό\u200bλος "]
+)
+def test_accents_case_and_sigma_do_not_matter(query):
+    assert find_first(query).label == "Volos"
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_label"),
+    [
+        ("halandri", "Chalandri"),
+        ("8essalonikh", "Thessaloniki"),
+        ("3anthi", "Xanthi"),
+        ("glufada", "Glyfada"),
+        ("bolos", "Volos"),
+        ("pagkrati", "Pangrati"),
+    ],
+)
+def test_greeklish_finds_the_greek_name(query, expected_label):
+    assert find_first(query).label == expected_label
+
+
+@pytest.mark.parametrize(
+    ("query", "country", "expected_label"),
+    [("Athene", "GR", "Athens"), ("Χάγη", "NL", "The Hague"), ("Τίλμπουργκ", "NL", "Tilburg")],
+)
+def test_name_in_another_language_is_found(query, country, expected_label):
+    assert find_first(query, country).label == expected_label
+
+
+@pytest.mark.parametrize(
+    ("language", "expected_text"),
+    [
+        ("en", ("Athens", "Attica, Greece")),
+        ("el", ("Αθήνα", "Αττική, Ελλάδα")),
+        ("nl", ("Athene", "Attica, Griekenland")),
+    ],
+)
+def test_result_is_in_the_requested_language(language, expected_text):
+    place = find_first("athina", language=language)
+    assert (place.label, place.detail) == expected_text
+
+
+@pytest.mark.parametrize(
+    ("query", "country", "expected_label"),
+    [
+        ("θεσσ", "GR", "Thessaloniki"),
+        ("νεα φιλ", "GR", "Nea Filadelfeia"),
+        ("den h", "NL", "The Hague"),
+    ],
+)
+def test_prefix_is_completed(query, country, expected_label):
+    assert find_first(query, country).label == expected_label
+
+
+@pytest.mark.parametrize(
+    ("query", "country", "expected_label"),
+    [
+        ("Amsterdm", "NL", "Amsterdam"),
+        ("Utrehct", "NL", "Utrecht"),
+        ("Sroningen", "NL", "Groningen"),
+        ("Leeuwaarden", "NL", "Leeuwarden"),
+        ("Μαορύσι", "GR", "Marousi"),
+        ("Ναα Ερυθραία", "GR", "Nea Erythraia"),
+    ],
+)
+def test_one_typing_error_is_corrected(query, country, expected_label):
+    assert find_first(query, country).label == expected_label
+
+
+def test_exact_village_ranks_above_a_similar_city():
+    assert find_first("Horn", "NL").label == "Horn"
+
+
+@pytest.mark.parametrize(
+    ("query", "country", "expected_label"),
+    [
+        ("Αγ. Παρασκευή", "GR", "Agia Paraskevi"),
+        ("Ν.Σμύρνη", "GR", "Nea Smyrni"),
+        ("Θεσ/νίκη", "GR", "Thessaloniki"),
+        ("St. Oedenrode", "NL", "Sint-Oedenrode"),
+        ("Alphen a/d Rijn", "NL", "Alphen aan den Rijn"),
+        ("A'dam", "NL", "Amsterdam"),
+    ],
+)
+def test_abbreviation_is_expanded(query, country, expected_label):
+    assert find_first(query, country).label == expected_label
+
+
+@pytest.mark.parametrize("apostrophe", ["'", "’", "‘", "`", "´", ""])
+def test_any_apostrophe_matches(apostrophe):
+    assert find_first(f"{apostrophe}s-Gravenzande", "NL").label == "'s-Gravenzande"
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_label"),
+    [
+        ("10675", "106 75 Athens"),
+        ("ΤΚ 106 75", "106 75 Athens"),
+        ("τ.κ.10675", "106 75 Athens"),
+        ("1054mk", "1054 MK Amsterdam"),
+        ("1072 De Pijp", "1072 Amsterdam"),
+    ],
+)
+def test_postcode_is_read_in_any_form(query, expected_label):
+    assert find_first(query).label == expected_label
+
+
+@pytest.mark.parametrize(
+    ("country", "expected_label"), [("GR", "106 71 Athens"), ("NL", "1067 Amsterdam")]
+)
+def test_postcode_prefix_is_completed_in_the_users_country(country, expected_label):
+    assert find_first("1067", country).label == expected_label
+
+
+@pytest.mark.parametrize(
+    ("query", "country", "expected_detail"),
+    [
+        ("Ηράκλειο Αττικής", "GR", "Attica, Greece"),
+        ("Νέα Ιωνία Βόλου", "GR", "Magnesia, Greece"),
+        ("Naousa Paros", "GR", "Paros, Greece"),
+        ("Hengelo (Gld)", "NL", "Gelderland, Netherlands"),
+        ("Gelderland, Hengelo", "NL", "Gelderland, Netherlands"),
+    ],
+)
+def test_region_selects_among_namesakes(query, country, expected_detail):
+    assert find_first(query, country).detail == expected_detail
+
+
+def test_larger_namesake_ranks_first():
+    details = [place.detail for place in search("Ηράκλειο")]
+    assert details[:2] == ["Crete, Greece", "Attica, Greece"]
+
+
+@pytest.mark.parametrize("country", ["GR", "NL"])
+def test_users_country_ranks_first(country):
+    assert find_first("al", country).country == country
+
+
+def test_other_country_is_still_found():
+    assert find_first("Rotterdam", "GR").country == "NL"
+
+
+def test_namesakes_in_one_region_have_different_details():
+    details = [place.detail for place in search("Άγιος Γεώργιος Κέρκυρα")]
+    assert len([detail for detail in details if detail.startswith("Near ")]) > 1
+
+
+def test_island_gives_its_main_town():
+    assert find_first("Σύρος").label == "Ermoupoli"
+
+
+@pytest.mark.parametrize(
+    ("query", "country", "expected_address"),
+    [
+        ("Κουκάκι", "GR", "Koukaki, Athens"),
+        ("de pijp", "NL", "De Pijp, Amsterdam"),
+        ("Rotterdam-Noord", "NL", "Noord, Rotterdam"),
+        ("Eindhoven centrum", "NL", "Eindhoven"),
+    ],
+)
+def test_neighbourhood_is_found_in_its_own_town(query, country, expected_address):
+    assert find_first(query, country).address_text == expected_address
+
+
+@pytest.mark.parametrize(
+    "query",
+    [
+        "Ερμού 25, Αθήνα",
+        "ερμου 25 105 63 αθηνα",
+        "Αθήνα, Ερμού 25",
+        "10563 Ερμού 25",
+        "25 Ermou Street, Athens, Greece",
+        "Οδός Ερμού 25, Σύνταγμα, Αθήνα",
+        "Ερμού 25",
+    ],
+)
+def test_address_is_read_in_any_usual_order(query):
+    assert find_first(query, language="el").address_text == "Ερμού 25, 105 63 Αθήνα"
+
+
+@pytest.mark.parametrize(
+    ("number", "expected_postcode"), [(65, "105 63"), (66, "105 51"), (67, "105 55")]
+)
+def test_house_number_selects_the_postcode(number, expected_postcode):
+    place = find_first(f"Ermou {number} Athens")
+    assert place.address_text == f"Ermou {number}, {expected_postcode} Athens"
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_label"),
+    [
+        ("Λεωφ. Συγγρού 100 Αθήνα", "Λεωφ. Ανδρέα Συγγρού 100"),
+        ("Βασ. Σοφίας 50 Αθήνα", "Βασιλίσσης Σοφίας 50"),
+        ("25 Μαρτίου 10 Περιστέρι", "25ης Μαρτίου 10"),
+        ("Πανεπιστημίου 30 Αθήνα", "Πανεπιστημίου 30"),
+        ("Αγίας Παρασκευής 40 Χαλάνδρι", "Αγίας Παρασκευής 40"),
+    ],
+)
+def test_street_is_found_by_its_everyday_name(query, expected_label):
+    assert find_first(query, language="el").label == expected_label
+
+
+@pytest.mark.parametrize(
+    ("query", "country", "expected_address"),
+    [
+        ("Overtoom 301-2, 1054hw", "NL", "Overtoom 301-2, 1054 HW Amsterdam"),
+        ("Prinsengracht 263 A Amsterdam", "NL", "Prinsengracht 263 A, Amsterdam"),
+        ("Rotterdam Coolsingel 40", "NL", "Coolsingel 40, Rotterdam"),
+        ("Amsterdamseweg 10 Arnhem", "NL", "Amsterdamseweg 10, Arnhem"),
+        ("Plein 1944 12 Nijmegen", "NL", "Plein 1944 12, Nijmegen"),
+        ("Ανύπαρκτη 12 Χαλάνδρι", "GR", "Ανύπαρκτη 12, Chalandri"),
+    ],
+)
+def test_unknown_street_stays_in_the_address(query, country, expected_address):
+    assert find_first(query, country).address_text == expected_address
+
+
+def test_unknown_street_stays_out_of_the_label():
+    assert find_first("Coolsingel 40 Rotterdam", "NL").label == "Rotterdam"
+
+
+def test_typed_town_outranks_the_same_street_in_another_town():
+    assert find_first("Κύπρου 12 Έδεσσα").label == "Edessa"
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_precision"),
+    [
+        ("Ερμού 25 Αθήνα", "street"),
+        ("Damrak 1, 1012 LG", "postcode"),
+        ("Ψαρρού Μύκονος", "postcode"),
+        ("Damrak 1 Amsterdam", "locality"),
+    ],
+)
+def test_precision_names_the_area_of_the_position(query, expected_precision):
+    assert find_first(query).precision == expected_precision
+
+
+@pytest.mark.parametrize("query", ["", "   ", '"', "*", "%", "\x00", "99999", "東京"])
+def test_query_without_a_name_gives_no_results(query):
+    assert search(query) == []
+
+
+def test_operator_word_is_read_as_text():
+    assert search("a OR") == search("a or")
+
+
+def test_address_text_fits_the_address_field():
+    place = find_first(f"{'Lange' * 37} 1 Amsterdam", "NL")
+    assert len(place.address_text) <= 200
+
+
+@settings(max_examples=150)
+@given(st.text(max_size=200) | st.text("aeinrs αγθου0123459.,'/-ΤΚ", max_size=30))
+def test_any_query_gives_a_short_list_of_distinct_results(query):
+    texts = [(place.label, place.detail) for place in search(query)]
+    assert len(set(texts)) == len(texts) <= 8
+
+
+def test_concurrent_searches_equal_sequential_ones():
+    queries = ["Ερμού 25 Αθήνα", "den bosch", "καλ", "1054 MK"] * 5
+    with ThreadPoolExecutor(4) as executor:
+        assert list(executor.map(search, queries)) == [search(query) for query in queries]
