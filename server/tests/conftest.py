@@ -12,3 +12,10 @@ def api(tmp_path):
     """The real application over an empty in-memory database, at START_TIME."""
     with start_test_api(tmp_path) as test_api:
         yield test_api
+
+
+@pytest.fixture(scope="module")
+def module_api(tmp_path_factory):
+    """A faster `api` for tests that leave the clock alone and read only rows that they created."""
+    with start_test_api(tmp_path_factory.mktemp("api")) as test_api:
+        yield test_api
