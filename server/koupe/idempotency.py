@@ -32,17 +32,17 @@ class IdempotencyKey:
     body_hash: str
 
 
-IdempotencyHeader = Annotated[str | None, Header(alias="Idempotency-Key", max_length=100)]
+IdempotencyHeader = Annotated[str, Header(alias="Idempotency-Key", max_length=100)]
 
 
-def build_idempotency_key(value: str | None, *, scope: str, body: bytes) -> IdempotencyKey | None:
+def build_idempotency_key(value: str, *, scope: str, body: bytes) -> IdempotencyKey | None:
     if not value:
         return None
     return IdempotencyKey(value, hashlib.sha256(scope.encode() + b"\n" + body).hexdigest())
 
 
 async def _parse_idempotency_key(
-    request: Request, value: IdempotencyHeader = None
+    request: Request, value: IdempotencyHeader = ""
 ) -> IdempotencyKey | None:
     return build_idempotency_key(value, scope=request.scope["path"], body=await request.body())
 

@@ -23,7 +23,7 @@ async def create_upload(
     caller: ClientOrProfessionalCaller,
     file: UploadFile,
     purpose: Annotated[UploadPurpose, Form()],
-    idempotency_key: IdempotencyHeader = None,
+    idempotency_key: IdempotencyHeader = "",
 ) -> FileLink:
     await caller.run_read_transaction(service.check_upload_quota)
     content = await file.read()
