@@ -16,6 +16,7 @@ from koupe.database import Database
 from koupe.dependencies import AppContext
 from koupe.error_handlers import ERROR_RESPONSES, add_error_handlers
 from koupe.jobs.scheduler import JobScheduler, build_jobs
+from koupe.legal.router import router as legal_router
 from koupe.mailer import Mailer
 from koupe.notifications.push import PushGateway
 from koupe.places.service import load_place_data
@@ -73,5 +74,6 @@ def create_app(
     add_error_handlers(app)
     for router in API_ROUTERS:
         app.include_router(router, prefix="/v1")
+    app.include_router(legal_router)
     app.mount("/socket.io", ASGIApp(socket_server))
     return app

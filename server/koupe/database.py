@@ -19,6 +19,8 @@ Result = TypeVar("Result")
 
 # More reader threads only contend for the GIL; two keep one slow read from blocking the rest.
 READER_COUNT = 2
+# The default of the sqlite3 driver.
+BUSY_TIMEOUT_MS = 5000
 
 PRAGMAS = ("journal_mode=WAL", "synchronous=FULL", "foreign_keys=ON", "secure_delete=ON")
 
@@ -96,7 +98,7 @@ class Database:
         """Empty the WAL, which otherwise keeps the bytes of erased rows.
 
         Overlapping readers could starve the checkpoint, so it takes every reader's slot. A reader
-        in another process, such as a backup, postpones the truncation to the next call.
+        in another process, such as a backup, is not waited for: the next call truncates instead.
         """
         async with self._write_limiter, AsyncExitStack() as stack:
             for _ in range(READER_COUNT):
@@ -108,7 +110,13 @@ class Database:
     def _run_checkpoint(self) -> None:
         # A raw connection skips the BEGIN, since a checkpoint cannot run inside a transaction.
         with closing(self.write_engine.raw_connection()) as connection:
-            connection.cursor().execute("PRAGMA wal_checkpoint(TRUNCATE)").fetchall()
+            cursor = connection.cursor()
+            cursor.execute("PRAGMA busy_timeout=0")
+            try:
+                cursor.execute("PRAGMA wal_checkpoint(TRUNCATE)")
+            finally:
+                cursor.execute(f"PRAGMA busy_timeout={BUSY_TIMEOUT_MS}")
+                cursor.close()
 
     def close(self) -> None:
         self.read_engine.dispose()

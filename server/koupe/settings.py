@@ -20,6 +20,11 @@ class Settings(BaseSettings):
     smtp_password: SecretStr | None = None
     smtp_sender: EmailStr
 
+    # Shown on the terms, the privacy notice and the contact page.
+    operator_name: str = Field(min_length=1)
+    operator_address: str = Field(min_length=1)
+    operator_email: EmailStr
+
     push_relay_url: HttpUrl | None = None
     # The iOS app's bundle identifier.
     push_ios_topic: str = "app.koupe"

@@ -88,7 +88,6 @@ def _erase_client_data(transaction: Transaction, user: User) -> None:
             hair_length=None,
             hair_texture=None,
             color_history=None,
-            needs_broadcast=False,
             erase_at=None,
         )
     )
@@ -148,8 +147,6 @@ def _delete_owned_rows(transaction: Transaction, user: User) -> None:
     session.execute(
         delete(Block).where((Block.blocker_id == user.id) | (Block.blocked_id == user.id))
     )
-    # Every user row has preferences, so they are reset to the defaults.
-    session.add(NotificationPreferences(user_id=user.id))
 
 
 def _erase_identity(transaction: Transaction, user: User) -> None:

@@ -21,8 +21,8 @@ def broadcast_next_request(transaction: Transaction) -> bool:
     if request is None:
         return False
     request.needs_broadcast = False
-    # Deleting the client's account erases the position before the request's last broadcast.
-    position = request.position or request.grid_position
+    # Deleting the client's account erases the position, and broadcasts the request itself.
+    position = request.position
     if position is None:
         return True
     matches = select_matching_professional_ids(

@@ -77,6 +77,9 @@ def build_test_settings(data_directory, *, is_in_memory=False, **overrides):
         "secret_key": "test-secret-key-that-is-long-enough",
         "smtp_host": "localhost",
         "smtp_sender": "koupe@example.com",
+        "operator_name": "Example Operator B.V.",
+        "operator_address": "Voorbeeldstraat 1, 1011 AB Amsterdam",
+        "operator_email": "support@example.com",
         **overrides,
     }
     if is_in_memory:
