@@ -1,0 +1,100 @@
+import asyncio
+import re
+from contextlib import contextmanager
+from email import message_from_bytes, policy
+
+import pytest
+from aiosmtpd.smtp import SMTP
+from anyio.from_thread import start_blocking_portal
+
+from koupe.mailer import SmtpMailer
+from tests.support.api import build_test_settings, start_test_api
+from tests.support.factories import create_client
+from tests.support.notifications import notify_actor
+
+EMAIL = "eleni@example.com"
+
+
+class RecordingHandler:
+    def __init__(self):
+        self.messages = []
+        self.port = None
+        # aiosmtpd looks the hook up by this name.
+        self.handle_DATA = self.record_message
+
+    async def record_message(self, _server, _session, envelope):
+        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        return "250 OK"
+
+
+@pytest.fixture
+def smtp_server():
+    handler = RecordingHandler()
+
+    async def start_server():
+        loop = asyncio.get_running_loop()
+        return await loop.create_server(lambda: SMTP(handler, hostname="test"), "127.0.0.1", 0)
+
+    with start_blocking_portal() as portal:
+        server = portal.call(start_server)
+        handler.port = server.sockets[0].getsockname()[1]
+        yield handler
+        portal.call(server.close)
+
+
+@contextmanager
+def start_api_with_smtp(data_directory, smtp_server, security="none"):
+    settings = build_test_settings(
+        data_directory, smtp_host="127.0.0.1", smtp_port=smtp_server.port, smtp_security=security
+    )
+    with start_test_api(data_directory, mailer=SmtpMailer(settings)) as api:
+        yield api
+
+
+def request_code(api, language="en"):
+    return api.client.post("/v1/auth/codes", json={"email": EMAIL, "language": language})
+
+
+@pytest.mark.parametrize(
+    ("language", "expected"),
+    [
+        ("en", r"\d{6} is your Koupé code"),
+        ("el", r"\d{6} είναι ο κωδικός σου για το Koupé"),
+        ("nl", r"\d{6} is je code voor Koupé"),
+    ],
+)
+def test_sign_in_email_arrives_in_the_chosen_language(tmp_path, smtp_server, language, expected):
+    with start_api_with_smtp(tmp_path, smtp_server) as api:
+        request_code(api, language)
+
+    [message] = smtp_server.messages
+    assert message["To"] == EMAIL
+    assert re.fullmatch(expected, message["Subject"])
+
+
+def test_code_from_the_emails_text_is_accepted(tmp_path, smtp_server):
+    with start_api_with_smtp(tmp_path, smtp_server) as api:
+        request_code(api, "el")
+        code = re.search(r"\d{6}", smtp_server.messages[0].get_content()).group()
+
+        response = api.client.post("/v1/auth/sessions", json={"email": EMAIL, "code": code})
+
+    assert "signUpToken" in response.json()
+
+
+def test_code_is_not_sent_to_a_server_without_starttls(tmp_path, smtp_server):
+    with start_api_with_smtp(tmp_path, smtp_server, security="starttls") as api:
+        response = request_code(api)
+
+    assert (response.json()["code"], smtp_server.messages) == ("email_unavailable", [])
+
+
+def test_notification_email_keeps_the_note_as_plain_text(tmp_path, smtp_server):
+    with start_api_with_smtp(tmp_path, smtp_server) as api:
+        client = create_client(api, language="el")
+        notify_actor(client, "account_suspended", moderator_note="<b>Ψεύτικο προφίλ</b>")
+        api.run_jobs()
+
+    [message] = smtp_server.messages
+    assert message.get_content_type() == "text/plain"
+    assert "Αιτία: <b>Ψεύτικο προφίλ</b>" in message.get_content()
