@@ -1,5 +1,6 @@
 """Builds reportable items, reports and verification submissions through the HTTP API."""
 
+import re
 from dataclasses import dataclass
 from datetime import timedelta
 
@@ -135,3 +136,9 @@ def record_events(api):
 
     api.context.database.commit_listeners.append(append_events)
     return events
+
+
+def sign_in_with_code(api, email):
+    api.client.post("/v1/auth/codes", json={"email": email, "language": "en"})
+    code = re.search(r"\d{6}", api.mailer.emails[-1].subject).group()
+    return api.client.post("/v1/auth/sessions", json={"email": email, "code": code})

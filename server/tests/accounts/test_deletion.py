@@ -1,0 +1,218 @@
+from datetime import timedelta
+
+import pytest
+
+from tests.support.factories import (
+    ATHENS,
+    create_appointment,
+    create_client,
+    create_moderator,
+    create_offer,
+    create_request,
+)
+from tests.support.moderation import (
+    ITEM_TEXT,
+    apply_decision,
+    create_applicant,
+    create_item,
+    create_review,
+    hide_item,
+    list_notification_details,
+    record_events,
+    report_item,
+    restore_item,
+    sign_in_with_code,
+)
+
+
+def delete_account(actor):
+    assert actor.delete("/me").status_code == 204
+
+
+def test_acceptance_check_12_account_deletion(api, client, professional):
+    create_appointment(client, professional)
+
+    delete_account(client)
+
+    assert [entry["status"] for entry in professional.list_items("/appointments")] == ["cancelled"]
+    assert len(list_notification_details(professional, "appointment_cancelled")) == 1
+    assert sign_in_with_code(api, client.email).json()["code"] == "account_deleted"
+
+
+def test_deletion_revokes_session(client):
+    delete_account(client)
+
+    assert client.get("/me").status_code == 401
+
+
+def test_address_can_sign_up_again_after_30_days(api, client):
+    delete_account(client)
+
+    api.clock.advance(timedelta(days=30))
+
+    assert "signUpToken" in sign_in_with_code(api, client.email).json()
+
+
+def test_deletion_cancels_open_request_and_tells_bidders(client, professional):
+    create_offer(professional, create_request(client))
+
+    delete_account(client)
+
+    [details] = list_notification_details(professional, "offer_declined")
+    assert details["variant"] == "request_cancelled"
+
+
+def test_deletion_takes_request_off_open_nearby_lists(api, client, professional):
+    create_request(client)
+    events = record_events(api)
+
+    delete_account(client)
+
+    assert ("request:changed", professional.id) in events
+    assert professional.list_items("/requests/nearby") == []
+
+
+def test_bidder_can_still_open_erased_request(client, professional):
+    offer = create_offer(professional, create_request(client))
+
+    delete_account(client)
+
+    request = professional.get(f"/requests/{offer['requestId']}").json()
+    assert (request["description"], request["lat"], request["distanceKm"]) == ("", None, None)
+
+
+def test_deletion_withdraws_pending_offer_and_tells_client(client, professional):
+    create_offer(professional, create_request(client))
+
+    delete_account(professional)
+
+    assert [request["offerCount"] for request in client.list_items("/requests")] == [0]
+    assert len(list_notification_details(client, "offer_withdrawn")) == 1
+
+
+@pytest.mark.parametrize(
+    ("elapsed", "expected_status"),
+    [(timedelta(hours=24, minutes=30), "cancelled"), (timedelta(hours=25), "scheduled")],
+)
+def test_deletion_cancels_appointment_until_its_end(
+    api, client, professional, elapsed, expected_status
+):
+    create_appointment(client, professional)
+    api.clock.advance(elapsed)
+
+    delete_account(client)
+
+    assert [entry["status"] for entry in professional.list_items("/appointments")] == [
+        expected_status
+    ]
+
+
+def test_review_stays_as_former_client(client, professional):
+    create_review(client, professional, text="Lovely cut.")
+
+    delete_account(client)
+
+    [review] = professional.list_items(f"/professionals/{professional.id}/reviews")
+    assert (review["authorName"], review["text"]) == ("Former client", "Lovely cut.")
+
+
+def test_deleted_professional_shows_as_former_professional(client, professional):
+    create_review(client, professional)
+
+    delete_account(professional)
+
+    [appointment] = client.list_items("/appointments")
+    assert appointment["professional"]["displayName"] == "Former professional"
+
+
+def test_professionals_deletion_keeps_clients_address(client, professional):
+    create_appointment(client, professional)
+
+    delete_account(professional)
+
+    assert [entry["addressText"] for entry in client.list_items("/appointments")] == ["Filolaou 84"]
+
+
+def test_deleted_professional_leaves_matching(client, professional):
+    delete_account(professional)
+
+    estimate = client.get("/requests/estimate", serviceType="cut", **ATHENS).json()
+
+    assert estimate["matchingProfessionalCount"] == 0
+
+
+def test_deleted_professional_has_no_profile(client, professional):
+    delete_account(professional)
+
+    assert client.get(f"/professionals/{professional.id}").status_code == 404
+
+
+def test_deleted_applicant_leaves_queue(api):
+    delete_account(create_applicant(api))
+
+    assert create_moderator(api).list_items("/moderation/verifications") == []
+
+
+def test_deletion_leaves_other_accounts_unchanged(api, client):
+    other_client = create_client(api)
+    request = create_request(other_client)
+    create_request(client)
+
+    delete_account(client)
+
+    assert other_client.list_items("/requests") == [request]
+
+
+@pytest.mark.parametrize(
+    ("target_type", "report_count"),
+    [("request", 0), ("offer", 0), ("portfolio", 0), ("reply", 0), ("review", 1)],
+)
+def test_only_reports_on_reviews_outlive_their_author(api, target_type, report_count):
+    item = create_item(api, target_type)
+    report_item(item)
+
+    delete_account(item.author)
+
+    assert len(create_moderator(api).list_items("/moderation/reports")) == report_count
+
+
+@pytest.mark.parametrize("target_type", ["request", "offer", "portfolio", "reply"])
+def test_erased_item_leaves_hidden_items(api, target_type):
+    moderator, item = create_moderator(api), create_item(api, target_type)
+    hide_item(moderator, item)
+
+    delete_account(item.author)
+
+    assert moderator.list_items("/moderation/hidden-items") == []
+
+
+def test_former_clients_hidden_review_can_be_restored(api):
+    moderator, item = create_moderator(api), create_item(api, "review")
+    hide_item(moderator, item)
+    delete_account(item.author)
+
+    restore_item(moderator)
+
+    assert item.is_visible()
+    assert list_notification_details(item.author, "item_restored") == []
+
+
+def test_report_can_be_decided_after_reporters_deletion(api):
+    moderator, item = create_moderator(api), create_item(api, "portfolio")
+    report_item(item)
+    delete_account(item.viewer)
+
+    [report] = moderator.list_items("/moderation/reports")
+
+    assert (report["reason"], report["content"]["text"]) == (None, ITEM_TEXT)
+    apply_decision(moderator, f"reports/{report['id']}/hide")
+
+
+def test_decision_outlives_its_moderator(api):
+    moderator = create_moderator(api)
+    hide_item(moderator, create_item(api, "request"))
+
+    delete_account(moderator)
+
+    [hidden_item] = create_moderator(api).list_items("/moderation/hidden-items")
+    assert hidden_item["moderatorName"] == "Former moderator"

@@ -1,0 +1,99 @@
+import io
+import json
+from zipfile import ZipFile
+
+import pytest
+
+from koupe.uploads.storage import delete_files
+from tests.support.factories import (
+    PREMISES,
+    create_appointment,
+    create_client,
+    create_moderator,
+    create_professional,
+    create_request,
+    create_upload,
+    read_json,
+    send_upload,
+)
+from tests.support.moderation import create_item, create_review, hide_item
+
+
+def download_export(actor):
+    """Return the archive's entries, keyed by name."""
+    response = actor.get("/me/export")
+    assert response.headers["Content-Type"] == "application/zip"
+    with ZipFile(io.BytesIO(response.content)) as archive:
+        return {name: archive.read(name) for name in archive.namelist()}
+
+
+def list_exported_values(actor, values):
+    content = b"".join(download_export(actor).values())
+    return [value for value in values if value.encode() in content]
+
+
+def test_export_holds_account(client):
+    [account] = json.loads(download_export(client)["account.json"])
+
+    assert (account["displayName"], account["email"]) == ("Eleni Papadaki", client.email)
+
+
+def test_export_holds_only_own_requests(api, client):
+    create_request(client, addressText="Φιλολάου 84")
+    create_request(create_client(api))
+
+    requests = json.loads(download_export(client)["requests.json"])
+
+    assert [request["addressText"] for request in requests] == ["Φιλολάου 84"]
+
+
+def test_export_holds_professionals_history(api):
+    professional = create_item(api, "reply").author
+
+    names = {"profile.json", "offers.json", "appointments.json", "replies.json"}
+
+    assert names <= set(download_export(professional))
+
+
+def test_export_holds_only_own_files(client, professional):
+    document = read_json(send_upload(professional, b"%PDF-1.7 licence", "document"))
+    image = create_upload(professional, "portfolio")
+    create_upload(client)
+
+    entries = download_export(professional)
+
+    assert {name: entries[name] for name in entries if name.startswith("files/")} == {
+        f"files/document/{document['id']}.pdf": b"%PDF-1.7 licence",
+        f"files/portfolio/{image['id']}.jpg": professional.get(f"/uploads/{image['id']}").content,
+    }
+
+
+def test_export_skips_file_that_was_just_erased(api, client):
+    delete_files(api.context.settings, [create_upload(client)["id"]])
+
+    assert [name for name in download_export(client) if name.startswith("files/")] == []
+
+
+def test_professionals_export_omits_clients_contact_details(client, professional):
+    client.patch("/me", {"phone": "+306987654321"})
+    create_review(client, professional)
+
+    values = [client.email, "+306987654321", "Papadaki", "Filolaou"]
+
+    assert list_exported_values(professional, values) == []
+
+
+def test_clients_export_omits_professionals_contact_details(api, client):
+    professional = create_professional(api, **PREMISES)
+    professional.patch("/me", {"phone": "+306987654321"})
+    create_appointment(client, professional, placeType="premises")
+
+    assert list_exported_values(client, [professional.email, "+306987654321", "Skoufa"]) == []
+
+
+@pytest.mark.parametrize("target_type", ["request", "portfolio"])
+def test_authors_export_omits_reporter_and_moderator(api, target_type):
+    moderator, item = create_moderator(api), create_item(api, target_type)
+    hide_item(moderator, item)
+
+    assert list_exported_values(item.author, [item.viewer.id, "Spam.", moderator.id]) == []

@@ -1,0 +1,203 @@
+import io
+
+import pytest
+from PIL import Image
+
+from tests.support.factories import (
+    build_jpeg,
+    create_client,
+    create_moderator,
+    create_offer,
+    create_professional,
+    create_upload,
+    read_json,
+    send_acceptance,
+    send_upload,
+)
+from tests.support.moderation import (
+    add_portfolio_image,
+    apply_decision,
+    create_applicant,
+    create_item,
+    hide_item,
+    report_item,
+    restore_item,
+)
+
+PDF_CONTENT = b"%PDF-1.7 licence"
+
+
+def list_permitted(link, **actors):
+    """Return the names of the actors who get the file. Its thumbnail must follow the same rule."""
+    names = []
+    for name, actor in actors.items():
+        status_codes = {
+            actor.get(link[key].removeprefix("/v1")).status_code for key in ("url", "thumbnailUrl")
+        }
+        assert status_codes in ({200}, {404})
+        if status_codes == {200}:
+            names.append(name)
+    return names
+
+
+def test_download_requires_token(api):
+    link = create_upload(create_client(api))
+
+    assert api.client.get(link["url"]).status_code == 401
+
+
+def test_unknown_upload_is_not_found(api):
+    assert create_client(api).get("/uploads/unknown").status_code == 404
+
+
+def test_unused_upload_goes_to_owner_only(api):
+    owner = create_client(api)
+
+    permitted = list_permitted(
+        create_upload(owner), owner=owner, other=create_client(api), moderator=create_moderator(api)
+    )
+
+    assert permitted == ["owner"]
+
+
+def test_request_photo_goes_to_client_and_nearby_professionals(api):
+    item = create_item(api, "request")
+
+    permitted = list_permitted(
+        item.image,
+        client=item.author,
+        nearby=item.viewer,
+        other_client=create_client(api),
+        distant=create_professional(api, country="NL"),
+        unverified=create_professional(api, verification="pending"),
+        moderator=create_moderator(api),
+    )
+
+    assert permitted == ["client", "nearby"]
+
+
+def test_booked_request_photo_goes_to_bidders_only(api):
+    item = create_item(api, "request")
+    send_acceptance(item.author, create_offer(item.viewer, {"id": item.id}))
+
+    permitted = list_permitted(item.image, bidder=item.viewer, nearby=create_professional(api))
+
+    assert permitted == ["bidder"]
+
+
+def test_request_photo_is_refused_after_block(api):
+    item = create_item(api, "request")
+
+    item.author.post("/me/blocks", {"targetType": "professional", "targetId": item.viewer.id})
+
+    assert list_permitted(item.image, blocked=item.viewer) == []
+
+
+def test_moderator_gets_request_photo_only_while_report_is_open(api):
+    moderator, item = create_moderator(api), create_item(api, "request")
+    report = report_item(item)
+    assert list_permitted(item.image, moderator=moderator) == ["moderator"]
+
+    apply_decision(moderator, f"reports/{report['id']}/approve")
+
+    assert list_permitted(item.image, moderator=moderator) == []
+
+
+@pytest.mark.parametrize("target_type", ["request", "portfolio"])
+def test_hidden_items_file_goes_to_moderators_only(api, target_type):
+    moderator, item = create_moderator(api), create_item(api, target_type)
+
+    hide_item(moderator, item)
+
+    permitted = list_permitted(
+        item.image, author=item.author, viewer=item.viewer, moderator=moderator
+    )
+    assert permitted == ["moderator"]
+
+
+def test_restored_image_is_served_again(api):
+    moderator, item = create_moderator(api), create_item(api, "portfolio")
+    hide_item(moderator, item)
+
+    restore_item(moderator)
+
+    assert list_permitted(item.image, viewer=item.viewer) == ["viewer"]
+
+
+def add_profile_image(professional, purpose):
+    if purpose == "portfolio":
+        return add_portfolio_image(professional)["image"]
+    body = {"avatarId": create_upload(professional, "avatar")["id"]}
+    return read_json(professional.put("/me/profile", body))["avatar"]
+
+
+@pytest.mark.parametrize("purpose", ["portfolio", "avatar"])
+@pytest.mark.parametrize(
+    ("verification", "expected"),
+    [("verified", ["owner", "client", "moderator"]), ("pending", ["owner", "moderator"])],
+)
+def test_profile_image_follows_profile_visibility(api, purpose, verification, expected):
+    owner = create_professional(api, verification=verification)
+    link = add_profile_image(owner, purpose)
+
+    permitted = list_permitted(
+        link, owner=owner, client=create_client(api), moderator=create_moderator(api)
+    )
+
+    assert permitted == expected
+
+
+def test_document_goes_to_owner_and_moderators_only(api):
+    owner, moderator = create_applicant(api), create_moderator(api)
+    apply_decision(moderator, f"verifications/{owner.id}/approve")
+
+    permitted = list_permitted(
+        owner.get("/me/profile").json()["documents"][0]["file"],
+        owner=owner,
+        moderator=moderator,
+        client=create_client(api),
+        professional=create_professional(api),
+    )
+
+    assert permitted == ["owner", "moderator"]
+
+
+@pytest.mark.parametrize(
+    ("suffix", "expected_size"), [("", (800, 600)), ("/thumbnail", (400, 300))]
+)
+def test_route_serves_its_image_size(api, suffix, expected_size):
+    client = create_client(api)
+    link = read_json(send_upload(client, build_jpeg((800, 600))))
+
+    response = client.get(f"/uploads/{link['id']}{suffix}")
+
+    assert Image.open(io.BytesIO(response.content)).size == expected_size
+
+
+def test_image_is_cached_privately_and_not_sniffed(api):
+    client = create_client(api)
+
+    headers = client.get(f"/uploads/{create_upload(client)['id']}").headers
+
+    assert headers["Cache-Control"] == "private, max-age=86400"
+    assert (headers["Content-Type"], headers["X-Content-Type-Options"]) == ("image/jpeg", "nosniff")
+
+
+def test_pdf_is_uncached_attachment(api):
+    owner = create_professional(api)
+    link = read_json(send_upload(owner, PDF_CONTENT, "document"))
+
+    response = owner.get(f"/uploads/{link['id']}")
+
+    assert response.headers["Content-Disposition"].startswith("attachment;")
+    assert (response.content, response.headers["Cache-Control"]) == (
+        PDF_CONTENT,
+        "private, no-store",
+    )
+
+
+def test_pdf_has_no_thumbnail(api):
+    owner = create_professional(api)
+    link = read_json(send_upload(owner, PDF_CONTENT, "document"))
+
+    assert owner.get(f"/uploads/{link['id']}/thumbnail").status_code == 404

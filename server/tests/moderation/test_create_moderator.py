@@ -1,0 +1,25 @@
+import pytest
+
+from koupe.enums import Country, Language
+from koupe.errors import InvalidStateError
+from koupe.moderation.moderators import create_moderator
+from tests.support.factories import create_client
+from tests.support.moderation import sign_in_with_code
+
+DETAILS = {"display_name": "Nikos Raptis", "country": Country.GR, "language": Language.EL}
+
+
+def test_moderator_signs_in_with_normalized_email(api):
+    api.run_transaction(create_moderator, email=" Nikos@Example.com ", **DETAILS)
+
+    assert sign_in_with_code(api, "nikos@example.com").json()["user"]["role"] == "moderator"
+
+
+def test_email_in_use_is_refused(api):
+    with pytest.raises(InvalidStateError, match="already has a client account"):
+        api.run_transaction(create_moderator, email=create_client(api).email, **DETAILS)
+
+
+def test_malformed_email_is_refused(api):
+    with pytest.raises(ValueError, match="expected an email address"):
+        api.run_transaction(create_moderator, email="nikos", **DETAILS)

@@ -1,0 +1,135 @@
+import pytest
+
+from tests.support.factories import (
+    create_appointment,
+    create_client,
+    create_moderator,
+    create_offer,
+    create_professional,
+    create_request,
+)
+from tests.support.moderation import (
+    DECISION,
+    apply_decision,
+    create_item,
+    list_notification_details,
+    report_item,
+    send_decision,
+    sign_in_with_code,
+)
+
+
+@pytest.fixture
+def moderator(api):
+    return create_moderator(api)
+
+
+@pytest.fixture
+def client(api):
+    return create_client(api)
+
+
+@pytest.fixture
+def professional(api):
+    return create_professional(api)
+
+
+def test_suspension_revokes_sessions_and_refuses_sign_in(api, moderator, client):
+    apply_decision(moderator, f"accounts/{client.id}/suspend")
+
+    assert client.get("/me").status_code == 401
+    assert sign_in_with_code(api, client.email).json()["code"] == "account_suspended"
+
+
+def test_suspension_emails_reason(api, moderator, client):
+    apply_decision(moderator, f"accounts/{client.id}/suspend")
+
+    api.run_jobs()
+
+    [email] = api.mailer.list_emails(client.email)
+    assert DECISION["reason"] in email.text
+
+
+def test_suspension_cancels_open_requests(moderator, client, professional):
+    create_offer(professional, create_request(client))
+
+    apply_decision(moderator, f"accounts/{client.id}/suspend")
+
+    [offer] = professional.list_items("/offers")
+    assert (offer["request"]["status"], offer["status"]) == ("cancelled", "declined")
+
+
+def test_suspension_withdraws_pending_offers(moderator, client, professional):
+    create_offer(professional, create_request(client))
+
+    apply_decision(moderator, f"accounts/{professional.id}/suspend")
+
+    assert [request["offerCount"] for request in client.list_items("/requests")] == [0]
+
+
+def test_suspension_cancels_scheduled_appointments(moderator, client, professional):
+    create_appointment(client, professional)
+
+    apply_decision(moderator, f"accounts/{professional.id}/suspend")
+
+    assert [entry["status"] for entry in client.list_items("/appointments")] == ["cancelled"]
+
+
+def test_suspended_professional_is_not_notified_of_requests(api, moderator, client, professional):
+    apply_decision(moderator, f"accounts/{professional.id}/suspend")
+
+    create_request(client)
+    api.run_jobs()
+
+    assert [request["notifiedCount"] for request in client.list_items("/requests")] == [0]
+
+
+def test_suspended_account_is_listed_with_reason(moderator, client):
+    apply_decision(moderator, f"accounts/{client.id}/suspend")
+
+    [entry] = moderator.list_items("/moderation/suspended-accounts")
+
+    assert (entry["user"]["id"], entry["reason"]) == (client.id, DECISION["reason"])
+
+
+def test_report_stays_open_after_its_author_is_suspended(api, moderator):
+    item = create_item(api, "offer")
+    report_item(item)
+
+    apply_decision(moderator, f"accounts/{item.author.id}/suspend")
+
+    [report] = moderator.list_items("/moderation/reports")
+    assert report["actions"] == ["approve", "reject", "hide"]
+
+
+def test_lifting_allows_sign_in_and_empties_list(api, moderator, client):
+    apply_decision(moderator, f"accounts/{client.id}/suspend")
+
+    apply_decision(moderator, f"accounts/{client.id}/lift")
+
+    assert sign_in_with_code(api, client.email).json()["user"]["id"] == client.id
+    assert moderator.list_items("/moderation/suspended-accounts") == []
+
+
+def test_lifting_notifies_account(moderator, client):
+    apply_decision(moderator, f"accounts/{client.id}/suspend")
+
+    apply_decision(moderator, f"accounts/{client.id}/lift")
+
+    assert list_notification_details(client, "suspension_lifted") == [{}]
+
+
+def test_second_suspension_is_conflict(moderator, client):
+    apply_decision(moderator, f"accounts/{client.id}/suspend")
+
+    assert send_decision(moderator, f"accounts/{client.id}/suspend").status_code == 409
+
+
+def test_lifting_without_suspension_is_conflict(moderator, client):
+    assert send_decision(moderator, f"accounts/{client.id}/lift").status_code == 409
+
+
+def test_moderator_cannot_be_suspended(api, moderator):
+    other_moderator = create_moderator(api)
+
+    assert send_decision(moderator, f"accounts/{other_moderator.id}/suspend").status_code == 404
