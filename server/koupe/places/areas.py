@@ -90,8 +90,9 @@ def _match_runs(words: tuple[Word, ...], country: Country) -> RunMatches:
     for start in range(len(words)):
         for end in range(start + 1, min(start + MAX_NAME_WORD_COUNT, len(words)) + 1):
             costs: list[tuple[Area, float]] = []
-            for index in (*indexes.localities.values(), indexes.regions):
+            for index in indexes.localities.values():
                 costs.extend(index.match_words(words[start:end]).items())
+            costs.extend(indexes.regions.match_words(words[start:end]).items())
             best_costs = heapq.nsmallest(
                 MAX_AREAS_PER_RUN,
                 costs,

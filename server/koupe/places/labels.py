@@ -53,7 +53,7 @@ def _describe_match(match: Match, language: Language) -> Place:
     return Place(
         label=label,
         detail=", ".join(details),
-        address_text=", ".join(filter(None, [street_line, area_line])),
+        address_text=_format_address(match, street_line, area_line),
         lat=position.lat,
         lng=position.lng,
         country=locality.country,
@@ -85,6 +85,13 @@ def _format_street_line(match: Match, language: Language) -> str:
     return f"{name} {match.house_number}".strip()
 
 
+def _format_address(match: Match, street_line: str, area_line: str) -> str:
+    # A full Dutch postcode and a house number identify an address without a street.
+    if match.postcode_letters and street_line and street_line == match.house_number:
+        return f"{area_line}, nr. {street_line}"
+    return ", ".join(filter(None, [street_line, area_line]))
+
+
 def _format_postcode(match: Match, code: str) -> str:
     if match.locality.country is Country.GR:
         return f"{code[:3]} {code[3:]}"
@@ -97,7 +104,8 @@ def _find_landmark(locality: Locality) -> Locality:
         (
             town
             for town in load_localities().values()
-            if town.region is locality.region
+            if town.parent is None
+            and town.region is locality.region
             and town.population >= MIN_LANDMARK_POPULATION
             and town.name_en != locality.name_en
         ),

@@ -23,7 +23,8 @@ _TOKEN = re.compile(
     r"""
       (?P<separator>[,;\n])
     | (?P<ordinal>\d+(?:ης|ου|ος|is|hs|th)\b | [1-4](?:e|de|ste)(?=\s[^\W\d]))
-    | (?P<number>\d{1,4}(?:[^\W\d_]{1,3})?(?:[-/]\w{1,3})?(?:\s(?:hs|bis|huis))?\b)
+    | (?P<number>\d{1,4}(?:[^\W\d_]{1,3})? (?:[-/]\w{1,3})?
+                 (?:\s(?:hs|bis|huis|[a-dα-δ](?=[\s,])))? \b)
     | (?P<contraction>[^\W\d_]{1,5}[/'][^\W\d_]{3,})
     | [^\W_]+
     """,

@@ -122,8 +122,16 @@ def _list_area_matches(
     cost = reading.cost + _compute_unknown_street_cost(reading, street_matches)
     address = reading.typed_address
     if postcode := reading.postcode:
-        letters = reading.query.postcode_letters
-        return [Match(postcode.locality, cost, postcode, letters, typed_address=address)]
+        return [
+            Match(
+                locality=postcode.locality,
+                cost=cost,
+                postcode=postcode,
+                postcode_letters=reading.query.postcode_letters,
+                house_number=reading.query.house_number,
+                typed_address=address,
+            )
+        ]
     if isinstance(reading.area, Region):
         return [
             Match(town, cost + compute_area_cost(town, country), typed_address=address)

@@ -1,5 +1,6 @@
 """Address search, and the country and locality of a pin. All functions are thread-safe."""
 
+import gc
 import json
 import math
 from dataclasses import dataclass
@@ -27,10 +28,15 @@ class _AnchorIndex:
 
 def load_place_data() -> None:
     """Read and index the data now, so that no request waits for it."""
-    _load_borders()
-    load_search_indexes()
-    for country in Country:
-        _load_anchor_index(country)
+    # Loading allocates many objects and no garbage; collections would add a quarter to its time.
+    gc.disable()
+    try:
+        _load_borders()
+        load_search_indexes()
+        for country in Country:
+            _load_anchor_index(country)
+    finally:
+        gc.enable()
 
 
 def search_places(*, query: str, country: Country, language: Language) -> list[Place]:

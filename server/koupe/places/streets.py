@@ -12,6 +12,7 @@ from koupe.places.name_index import load_search_indexes
 from koupe.places.query import Word
 
 MISSING_NUMBER_COST = 0.15
+NOT_AN_AVENUE_COST = 0.2
 # Of two streets of one name, the one that crosses more postcodes is the better known.
 COST_PER_SECTION = -0.03
 MAX_COUNTED_SECTIONS = 5
@@ -19,10 +20,8 @@ MIN_STREET_NAME_LENGTH = 3
 MAX_STREET_COUNT = 8
 MAX_AREA_REACH_DEGREES = 0.3
 
-_STREET_TYPE_KEYS = frozenset(
-    {"odos", "od", "street", "str", "leoforos", "leoforou", "lewforos", "leof", "lewf", "l"}
-    | {"avenue", "ave", "av", "road", "square", "sq"}
-)
+_AVENUE_KEYS = frozenset({"leoforos", "leoforou", "lewforos", "leof", "lewf", "l", "avenue", "ave"})
+_STREET_TYPE_KEYS = _AVENUE_KEYS | {"odos", "od", "street", "str", "road", "square", "sq"}
 
 
 @dataclass(frozen=True, slots=True)
@@ -38,7 +37,13 @@ def match_street_names(words: tuple[Word, ...]) -> dict[Street, float]:
         name_words.pop()
     if not any(len(word.key + word.ending) >= MIN_STREET_NAME_LENGTH for word in name_words):
         return {}
-    return load_search_indexes().streets.match_words(name_words)
+    costs = load_search_indexes().streets.match_words(name_words)
+    if any(word.key in _AVENUE_KEYS for word in words):
+        return {
+            street: cost + (0 if street.name.startswith("Λεωφ.") else NOT_AN_AVENUE_COST)
+            for street, cost in costs.items()
+        }
+    return costs
 
 
 def locate_streets(

@@ -66,6 +66,7 @@ def build_greek_postcodes(
         )
         for area in areas
     }
+    _correct_towns(postcodes, towns)
     # A city that was divided into codes from xx131 on still goes by its former code, xx100.
     for code, postcode in postcodes.items():
         if code.endswith("100") and (successor := postcodes.get(f"{code[:2]}131")):
@@ -149,6 +150,16 @@ def _assign_islands(towns: list[LocalityRecord]) -> None:
         for town in towns:
             if town.compute_distance_km(centre) < float(row["radius_km"]):
                 town.region_id = row["region_id"]
+
+
+def _correct_towns(postcodes: dict[str, PostcodeRecord], towns: list[LocalityRecord]) -> None:
+    """Apply the table of postcodes whose position suggests a neighbouring town."""
+    for row in read_table(TABLE_DIRECTORY / "postcode_towns.tsv"):
+        postcode = postcodes[row["postcode"]]
+        town = find_nearest(postcode, (town for town in towns if town.name_en == row["town"]))
+        postcode.locality = town
+        if not postcode.is_urban:
+            postcode.lat, postcode.lng = town.lat, town.lng
 
 
 def _is_urban(area: PostalArea, areas: list[PostalArea]) -> bool:

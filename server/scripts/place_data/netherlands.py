@@ -17,6 +17,8 @@ MAX_TOWN_DISTANCE_KM = 14
 MAX_NEIGHBOURHOOD_DISTANCE_KM = 1.5
 MIN_PARENT_POPULATION = 20_000
 MAX_NEIGHBOUR_DISTANCE_KM = 25
+# Estimates the size of a town that GeoNames lacks, for ranking only.
+POPULATION_PER_FURTHER_POSTCODE = 3_000
 
 # The post office tells namesakes apart by a province code: "Bergen (NH)", "Elst Ut".
 _PROVINCE_SUFFIX = re.compile(r" \(?(?:AC|GLD|Gld|GN|Gn|L|NB|NH|Ut)\)?$")
@@ -34,14 +36,16 @@ def build_dutch_postcodes(
     postcodes = []
     for city_rows in _group_by_city(_choose_rows(rows, towns)):
         centre = _find_median_position(city_rows)
+        all_namesakes = towns_by_name[compute_name_key(city_rows[0]["city"])]
         namesakes = [
             town
-            for town in towns_by_name[compute_name_key(city_rows[0]["city"])]
+            for town in all_namesakes
             if town.compute_distance_km(centre) < MAX_TOWN_DISTANCE_KM
         ]
         namesakes.sort(key=lambda town: town.name_en != city_rows[0]["city"])
         if not namesakes:
-            namesakes.append(_build_postal_town(city_rows[0], centre, towns))
+            namesakes.append(_build_postal_town(city_rows, centre, towns))
+            all_namesakes.append(namesakes[0])
             towns.append(namesakes[0])
         postcodes += [_build_postcode(row, city_rows, namesakes[0]) for row in city_rows]
     return postcodes
@@ -62,7 +66,7 @@ def assign_dutch_parents(towns: list[LocalityRecord], postcodes: list[PostcodeRe
 def remove_misleading_aliases(towns: list[LocalityRecord]) -> None:
     """Remove an alias that is another town's name: Horn, as a foreign spelling of Hoorn.
 
-    A part of the town's own name stays: Noordwijk, for Noordwijk-Binnen.
+    A part of the town's own name stays: Katwijk, for Katwijk aan Zee.
     """
     name_keys = {compute_name_key(town.name_en) for town in towns}
     for town in towns:
@@ -81,12 +85,12 @@ def _choose_rows(rows: list[JsonObject], towns: list[LocalityRecord]) -> dict[st
 
 
 def _group_by_city(best_rows: dict[str, JsonObject]) -> list[list[JsonObject]]:
-    """Towns of one name differ in their province or their postcode's first two digits."""
+    """Towns of one name differ in the first three digits of their postcodes."""
     groups = defaultdict(list)
     for code, row in sorted(best_rows.items()):
         if not _is_misfiled(row, best_rows):
             city = _PROVINCE_SUFFIX.sub("", row["city"])
-            groups[city, code[:2], row["state"]].append(row | {"city": city})
+            groups[city, code[:3]].append(row | {"city": city})
     return list(groups.values())
 
 
@@ -112,12 +116,13 @@ def _find_median_position(rows: list[JsonObject]) -> Position:
 
 
 def _build_postal_town(
-    row: JsonObject, centre: Position, towns: list[LocalityRecord]
+    rows: list[JsonObject], centre: Position, towns: list[LocalityRecord]
 ) -> LocalityRecord:
     return LocalityRecord(
-        id=f"NL{row['postal_code']}",
+        id=f"NL{rows[0]['postal_code']}",
         country="NL",
-        name_en=row["city"],
+        name_en=rows[0]["city"],
+        population=POPULATION_PER_FURTHER_POSTCODE * (len(rows) - 1),
         lat=centre.lat,
         lng=centre.lng,
         region_id=find_nearest(centre, towns).region_id,

@@ -178,8 +178,11 @@ def test_other_country_is_still_found():
 
 
 def test_namesakes_in_one_region_have_different_details():
-    details = [place.detail for place in search("Άγιος Γεώργιος Κέρκυρα")]
-    assert len([detail for detail in details if detail.startswith("Near ")]) > 1
+    details = [place.detail for place in search("Serooskerke", "NL")]
+    assert details == [
+        "Near Middelburg, Zeeland, Netherlands",
+        "Near Zierikzee, Zeeland, Netherlands",
+    ]
 
 
 def test_island_gives_its_main_town():
@@ -227,6 +230,7 @@ def test_house_number_selects_the_postcode(number, expected_postcode):
     ("query", "expected_label"),
     [
         ("Λεωφ. Συγγρού 100 Αθήνα", "Λεωφ. Ανδρέα Συγγρού 100"),
+        ("Λεωφόρος Ποσειδώνος 10 Αθήνα", "Λεωφ. Ποσειδώνος 10"),
         ("Βασ. Σοφίας 50 Αθήνα", "Βασιλίσσης Σοφίας 50"),
         ("25 Μαρτίου 10 Περιστέρι", "25ης Μαρτίου 10"),
         ("Πανεπιστημίου 30 Αθήνα", "Πανεπιστημίου 30"),
@@ -242,6 +246,7 @@ def test_street_is_found_by_its_everyday_name(query, expected_label):
     [
         ("Overtoom 301-2, 1054hw", "NL", "Overtoom 301-2, 1054 HW Amsterdam"),
         ("Prinsengracht 263 A Amsterdam", "NL", "Prinsengracht 263 A, Amsterdam"),
+        ("1054 MK 12", "NL", "1054 MK Amsterdam, nr. 12"),
         ("Rotterdam Coolsingel 40", "NL", "Coolsingel 40, Rotterdam"),
         ("Amsterdamseweg 10 Arnhem", "NL", "Amsterdamseweg 10, Arnhem"),
         ("Plein 1944 12 Nijmegen", "NL", "Plein 1944 12, Nijmegen"),
