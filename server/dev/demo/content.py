@@ -100,3 +100,6 @@ def _read_file(name: str) -> dict[str, Any]:
 PEOPLE = TypeAdapter(dict[Country, PeopleContent]).validate_python(_read_file("people.toml"))
 REPUTATION = ReputationContent.model_validate(_read_file("reputation.toml"))
 REQUESTS = [RequestContent.model_validate(row) for row in _read_file("requests.toml")["requests"]]
+MODERATION_REASONS = TypeAdapter(dict[str, MarketText]).validate_python(
+    _read_file("moderation.toml")
+)

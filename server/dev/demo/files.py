@@ -1,7 +1,6 @@
 """Stores the demo's pictures and documents as uploads."""
 
 import io
-from functools import cache
 from pathlib import Path
 from typing import Literal
 
@@ -10,7 +9,7 @@ from PIL import Image, ImageDraw
 from koupe.models import generate_id
 from koupe.transaction import Transaction
 from koupe.uploads import storage
-from koupe.uploads.encoding import EncodedFile, encode_upload
+from koupe.uploads.encoding import JPEG_CONTENT_TYPE, EncodedFile, encode_upload
 from koupe.uploads.models import UploadPurpose
 from koupe.uploads.service import create_upload
 from koupe.users.models import User
@@ -19,7 +18,10 @@ PHOTO_DIRECTORY = Path(__file__).parent.parent / "photos"
 
 
 def upload_photo(transaction: Transaction, user: User, name: str, purpose: UploadPurpose) -> str:
-    return _store_file(transaction, user, _encode_photo(name), purpose)
+    # The files are metadata-free JPEGs below a thumbnail's byte limit, so encoding would only
+    # slow the start-up.
+    content = (PHOTO_DIRECTORY / f"{name}.jpg").read_bytes()
+    return _store_file(transaction, user, EncodedFile(JPEG_CONTENT_TYPE, content, content), purpose)
 
 
 def upload_document(
@@ -36,11 +38,6 @@ def upload_document(
     image.save(buffer, file_format)
     encoded = encode_upload(buffer.getvalue(), UploadPurpose.DOCUMENT)
     return _store_file(transaction, user, encoded, UploadPurpose.DOCUMENT)
-
-
-@cache
-def _encode_photo(name: str) -> EncodedFile:
-    return encode_upload((PHOTO_DIRECTORY / f"{name}.jpg").read_bytes(), UploadPurpose.PORTFOLIO)
 
 
 def _store_file(

@@ -8,13 +8,14 @@ from dev.clock import FakeClock
 from dev.demo.content import REQUESTS
 from dev.demo.history import generate_past_requests
 from dev.demo.market import create_market
+from dev.demo.moderation import seed_moderation
 from dev.demo.outbox import drain_outbox
 from dev.demo.requests import seed_request
 from koupe.database import Database
-from koupe.enums import Country, Language, Role
+from koupe.enums import Country, Language
+from koupe.moderation.moderators import create_moderator
 from koupe.quotas import QuotaUsage
 from koupe.transaction import Transaction
-from koupe.users.service import create_user
 
 MODERATOR_EMAIL = "moderator@example.com"
 
@@ -34,19 +35,18 @@ async def seed_demo_data(database: Database, clock: FakeClock) -> None:
 
 
 def _seed_markets(transaction: Transaction, *, present: datetime) -> None:
-    create_user(
+    moderator = create_moderator(
         transaction,
         email=MODERATOR_EMAIL,
-        role=Role.MODERATOR,
         country=Country.GR,
         language=Language.EN,
         display_name="Alex Marinos",
-        phone=None,
     )
     for country in Country:
         market = create_market(transaction, country, present=present)
         for request in (*generate_past_requests(), *REQUESTS):
             seed_request(market, request)
+        seed_moderation(market, moderator)
     transaction.now = present
     drain_outbox(transaction)
     transaction.session.execute(delete(QuotaUsage))

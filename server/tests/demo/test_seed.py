@@ -1,0 +1,96 @@
+from datetime import datetime
+
+import pytest
+
+from dev.demo.seed import DEMO_LOGINS, seed_demo_data
+from tests.support.api import start_test_api
+from tests.support.factories import CENTERS, Actor, read_json
+from tests.support.sign_in import sign_in
+
+# In Athens and Amsterdam these fall on either side of midnight, and of 13:00.
+SEED_TIMES = ["2027-03-27T22:30Z", "2027-10-31T11:30Z"]
+EACH_COUNTRY = pytest.mark.parametrize("country", ["gr", "nl"])
+
+
+@pytest.fixture(scope="module", params=SEED_TIMES)
+def demo_api(request, tmp_path_factory):
+    with start_test_api(tmp_path_factory.mktemp("demo")) as api:
+        api.clock.set_time(datetime.fromisoformat(request.param))
+        api.portal.call(seed_demo_data, api.context.database, api.clock)
+        api.run_jobs()
+        yield api
+
+
+@pytest.fixture(scope="module")
+def actors(demo_api):
+    """The demo logins, keyed by the part of the address before the @."""
+    sessions = {email: sign_in(demo_api, email) for email in DEMO_LOGINS}
+    return {
+        email.split("@")[0]: Actor(demo_api, session["user"]["id"], email, session["token"])
+        for email, session in sessions.items()
+    }
+
+
+def collect_values(actor, path, name):
+    return {item[name] for item in actor.list_items(path, limit=100)}
+
+
+def collect_actions(actor):
+    return {action for item in actor.list_items("/appointments") for action in item["actions"]}
+
+
+def test_history_sends_no_push_or_email(demo_api, actors):
+    assert demo_api.push_gateway.pushes == []
+    assert len(demo_api.mailer.emails) == len(actors)
+
+
+@EACH_COUNTRY
+def test_client_has_a_request_in_every_status(actors, country):
+    statuses = collect_values(actors[f"client.{country}"], "/requests", "status")
+
+    assert statuses == {"open", "booked", "cancelled", "expired"}
+
+
+@EACH_COUNTRY
+def test_professional_has_an_offer_in_every_status(actors, country):
+    statuses = collect_values(actors[f"professional.{country}"], "/offers", "status")
+
+    assert statuses == {"pending", "accepted", "declined", "withdrawn"}
+
+
+@EACH_COUNTRY
+def test_appointments_wait_to_be_completed_and_rated(actors, country):
+    assert "complete" in collect_actions(actors[f"professional.{country}"])
+    assert "review" in collect_actions(actors[f"client.{country}"])
+
+
+@EACH_COUNTRY
+def test_newest_nearby_request_has_a_schedule_fit(actors, country):
+    assert actors[f"professional.{country}"].list_items("/requests/nearby")[0]["hasScheduleFit"]
+
+
+@EACH_COUNTRY
+@pytest.mark.parametrize("service_type", ["cut", "colour", "styling"])
+def test_capital_has_a_price_range(actors, country, service_type):
+    response = actors[f"client.{country}"].get(
+        "/requests/estimate", serviceType=service_type, **CENTERS[country.upper()]
+    )
+
+    assert read_json(response)["priceRange"]
+
+
+@pytest.mark.parametrize("login", ["client.gr", "professional.nl"])
+def test_inbox_has_two_unread_entries(actors, login):
+    assert [item["isRead"] for item in actors[login].list_items("/notifications")].count(False) == 2
+
+
+def test_moderation_queue_has_a_report_of_each_kind(actors):
+    target_types = collect_values(actors["moderator"], "/moderation/reports", "targetType")
+
+    assert target_types == {"request", "offer", "portfolio", "review", "reply"}
+
+
+def test_pending_professional_has_an_image_and_a_pdf(actors):
+    documents = read_json(actors["professional.pending"].get("/me/profile"))["documents"]
+
+    assert {document["contentType"] for document in documents} == {"image/jpeg", "application/pdf"}
