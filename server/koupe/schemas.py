@@ -38,11 +38,13 @@ def normalize_text(value: object) -> object:
     if not isinstance(value, str):
         return value
     text = "\n".join(unicodedata.normalize("NFC", value).splitlines())
-    return "".join(
+    text = "".join(
         character
         for character in text
         if character in "\n\t" or unicodedata.category(character) not in ("Cc", "Cs")
     ).strip()
+    # Zero-width characters join emoji, so they stay unless the text has nothing else.
+    return text if remove_format_characters(text).strip() else ""
 
 
 def normalize_line(value: object) -> object:

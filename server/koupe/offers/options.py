@@ -8,7 +8,7 @@ from koupe.offers.models import Offer
 from koupe.offers.schemas import OfferDefaults, OfferOptions, SlotNeighbor, StartSlot
 from koupe.professionals.models import ProfessionalProfile
 from koupe.requests import schedule
-from koupe.requests.matching import get_visible_request
+from koupe.requests.matching import get_biddable_request
 from koupe.requests.models import PlacePreference, Request
 from koupe.requests.schedule_fit import (
     TRAVEL_SPEED_KMH,
@@ -32,9 +32,9 @@ def get_offer_options(
 ) -> OfferOptions:
     """Rate each half-hour start in the window, and `extra_start`, for a duration and place."""
     profile = transaction.session.get_one(ProfessionalProfile, user.id)
-    request = get_visible_request(transaction, user, request_id)
+    request = get_biddable_request(transaction, user, request_id)
     position = request.grid_position
-    if not request.is_open(transaction.now) or position is None:
+    if position is None:
         raise RequestClosedError
     last_offer = schedule.get_last_offers(transaction, user.id).get(request.service_type)
     defaults = _build_offer_defaults(profile, request, last_offer)

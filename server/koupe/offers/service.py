@@ -23,7 +23,7 @@ from koupe.offers.models import WITHDRAWAL_REASONS, Offer, OfferCloseReason, Off
 from koupe.offers.queries import get_sent_offer, get_visible_offer
 from koupe.offers.schemas import OfferInput, SentOffer
 from koupe.professionals.models import ProfessionalProfile
-from koupe.requests.matching import get_visible_request
+from koupe.requests.matching import get_biddable_request
 from koupe.requests.models import Request
 from koupe.transaction import Transaction
 from koupe.users.models import User
@@ -31,9 +31,7 @@ from koupe.users.models import User
 
 def create_offer(transaction: Transaction, user: User, *, request_id: str, body: OfferInput) -> str:
     profile = transaction.session.get_one(ProfessionalProfile, user.id)
-    request = get_visible_request(transaction, user, request_id)
-    if not request.is_open(transaction.now):
-        raise RequestClosedError
+    request = get_biddable_request(transaction, user, request_id)
     pending_offer = exists().where(
         Offer.request_id == request_id,
         Offer.professional_id == user.id,

@@ -5,7 +5,7 @@ from datetime import datetime
 from sqlalchemy import ColumnElement, Select, and_, exists, false, literal, or_, select
 
 from koupe.enums import Country, Role
-from koupe.errors import NotFoundError
+from koupe.errors import NotFoundError, RequestClosedError
 from koupe.geometry import Position, build_radius_condition
 from koupe.offers.models import Offer, OfferStatus
 from koupe.professionals.models import (
@@ -20,17 +20,24 @@ from koupe.users.models import User, build_unblocked_condition
 
 def build_nearby_condition(profile: ProfessionalProfile, now: datetime) -> ColumnElement[bool]:
     """Build the condition that a request appears to the professional."""
+    return and_(
+        # SQLite picks the partial index only when the status is a literal in the statement.
+        Request.status == literal(RequestStatus.OPEN.value, literal_execute=True),
+        build_area_condition(profile),
+        Request.is_open(now),
+    )
+
+
+def build_area_condition(profile: ProfessionalProfile) -> ColumnElement[bool]:
+    """Build the condition that a request appears to the professional for as long as it is open."""
     center, radius_km = profile.area_center, profile.area_radius_km
     if not profile.is_verified or center is None or radius_km is None:
         return false()
     return and_(
-        # SQLite picks the partial index only when the status is a literal in the statement.
-        Request.status == literal(RequestStatus.OPEN.value, literal_execute=True),
         Request.country == profile.country,
         build_radius_condition(
             Request.lat, Request.lng, center=center, radius_km=radius_km, max_radius_km=radius_km
         ),
-        Request.is_open(now),
         build_unblocked_condition(Request.client_id, profile.user_id),
     )
 
@@ -75,4 +82,19 @@ def get_visible_request(transaction: Transaction, user: User, request_id: str) -
     )
     if request is None:
         raise NotFoundError
+    return request
+
+
+def get_biddable_request(transaction: Transaction, user: User, request_id: str) -> Request:
+    """Return an open request. One that closed in the professional's area is a conflict, not 404."""
+    try:
+        request = get_visible_request(transaction, user, request_id)
+    except NotFoundError:
+        profile = transaction.session.get_one(ProfessionalProfile, user.id)
+        was_nearby = exists().where(Request.id == request_id, build_area_condition(profile))
+        if transaction.session.scalar(select(was_nearby)):
+            raise RequestClosedError from None
+        raise
+    if not request.is_open(transaction.now):
+        raise RequestClosedError
     return request

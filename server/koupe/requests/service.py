@@ -91,6 +91,11 @@ def _check_open_request_limit(transaction: Transaction, user: User) -> None:
 def _attach_photos(
     transaction: Transaction, user: User, request_id: str, upload_ids: list[str]
 ) -> list[str]:
+    # Attaching may copy files, which a rollback would leave behind, so every id is checked first.
+    for upload_id in upload_ids:
+        uploads.get_own_upload(
+            transaction, user, upload_id, purpose=UploadPurpose.REQUEST, field_name="photoIds"
+        )
     return [
         uploads.attach_upload(
             transaction,

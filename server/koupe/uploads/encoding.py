@@ -45,7 +45,10 @@ def _decode_image(content: bytes) -> Image.Image:
     image: Image.Image = Image.open(io.BytesIO(content), formats=["JPEG", "PNG", "WEBP"])
     if image.width * image.height > MAX_PIXEL_COUNT:
         raise Image.DecompressionBombError(f"size={image.size} exceeds {MAX_PIXEL_COUNT} pixels")
-    if image.mode == "P":
+    if image.mode == "I;16":
+        # convert() clips 16-bit values instead of scaling them.
+        image = image.point(lambda value: value / 256).convert("L")
+    if image.mode == "P" or "transparency" in image.info:
         image = image.convert("RGBA")
     image.thumbnail((MAX_IMAGE_SIDE, MAX_IMAGE_SIDE))
     ImageOps.exif_transpose(image, in_place=True)

@@ -32,6 +32,15 @@ def create_upload(
     return transaction.insert(upload).id
 
 
+def get_own_upload(
+    transaction: Transaction, user: User, upload_id: str, *, purpose: UploadPurpose, field_name: str
+) -> Upload:
+    upload = transaction.session.get(Upload, upload_id)
+    if upload is None or upload.owner_id != user.id or upload.purpose is not purpose:
+        raise InvalidInputError({field_name: "upload_missing"})
+    return upload
+
+
 def attach_upload(
     transaction: Transaction,
     user: User,
@@ -45,9 +54,7 @@ def attach_upload(
 
     A request photo that is already in use is copied, so that each request erases its own files.
     """
-    upload = transaction.session.get(Upload, upload_id)
-    if upload is None or upload.owner_id != user.id or upload.purpose is not purpose:
-        raise InvalidInputError({field_name: "upload_missing"})
+    upload = get_own_upload(transaction, user, upload_id, purpose=purpose, field_name=field_name)
     if upload.parent_id is not None:
         if purpose is not UploadPurpose.REQUEST:
             raise InvalidInputError({field_name: "upload_missing"})
