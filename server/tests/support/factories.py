@@ -3,14 +3,19 @@
 import io
 import uuid
 from dataclasses import dataclass
+from datetime import datetime, timedelta
 
 from PIL import Image
+from sqlalchemy import select
 
 from koupe.auth.service import create_session
 from koupe.enums import Country, Language, Role
+from koupe.geometry import KM_PER_DEGREE
+from koupe.notifications.models import Notification
 from koupe.professionals.models import ProfessionalProfile, VerificationStatus
 from koupe.professionals.schemas import ProfileUpdate
 from koupe.professionals.service import update_profile
+from koupe.users.models import Block
 from koupe.users.service import create_user
 from tests.support.api import Api
 
@@ -165,3 +170,62 @@ def create_appointment(client, professional, **offer_overrides):
     """Book tomorrow from 10:00 to 11:00 in Athens."""
     offer = create_offer(professional, create_request(client), **offer_overrides)
     return read_json(send_acceptance(client, offer))
+
+
+def create_review(client, professional, *, stars=5, text=None):
+    """Book 10:00 on the next day, move the clock to its end, and rate it."""
+    clock = client.api.clock
+    day = (clock() + timedelta(days=1)).date().isoformat()
+    request = create_request(client, date=day)
+    offer = create_offer(professional, request, proposedStart=f"{day}T10:00+02:00")
+    appointment = read_json(send_acceptance(client, offer))
+    move_clock_to(client.api, appointment["end"])
+    body = {"stars": stars, "text": text}
+    return read_json(client.post(f"/appointments/{appointment['id']}/review", body))
+
+
+def create_block(blocker, blocked):
+    blocker.api.run_transaction(
+        lambda transaction: transaction.insert(
+            Block(blocker_id=blocker.id, blocked_id=blocked.id, created_at=transaction.now)
+        )
+    )
+
+
+def move_clock_to(api, instant, **offset):
+    """Set the clock to the ISO 8601 `instant`, plus `offset` in timedelta's keywords."""
+    api.clock.set_time(datetime.fromisoformat(instant) + timedelta(**offset))
+
+
+def offset_north(position, distance_km):
+    return {"lat": position["lat"] + distance_km / KM_PER_DEGREE, "lng": position["lng"]}
+
+
+def read_error(response):
+    """Return the status and the error code of a refusal."""
+    return response.status_code, response.json().get("code")
+
+
+def read_field_errors(response):
+    """Return the field errors of a 422, or an empty dict for a success."""
+    if response.is_success:
+        return {}
+    assert response.status_code == 422, response.text
+    return response.json()["fields"]
+
+
+def list_notification_kinds(actor):
+    """Return the actor's notification kinds, oldest first, without those of the broadcast."""
+    statement = (
+        select(Notification.kind)
+        .where(Notification.user_id == actor.id, Notification.kind != "new_request")
+        .order_by(Notification.created_at)
+    )
+    return actor.api.run_transaction(
+        lambda transaction: transaction.session.scalars(statement).all()
+    )
+
+
+def list_stored_upload_ids(api):
+    """Return the ids of the uploads that have files on disk."""
+    return {path.stem for path in api.context.settings.upload_directory.glob("*/*")}

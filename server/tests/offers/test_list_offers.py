@@ -1,0 +1,117 @@
+import pytest
+
+from tests.support.factories import (
+    ATHENS,
+    PREMISES,
+    create_appointment,
+    create_client,
+    create_offer,
+    create_professional,
+    create_request,
+    create_upload,
+    move_clock_to,
+    offset_north,
+    read_json,
+)
+
+
+def receive_offer(professional, *, place_type="client", **request_overrides):
+    client = create_client(professional.api)
+    request = create_request(client, **request_overrides)
+    create_offer(professional, request, placeType=place_type)
+    return client.list_items(f"/requests/{request['id']}/offers")[0]
+
+
+def test_professional_sees_how_many_offers_there_are_but_no_price(module_api):
+    request = create_request(create_client(module_api))
+    create_offer(create_professional(module_api), request, priceCents=123_456)
+
+    view = read_json(create_professional(module_api).get(f"/requests/{request['id']}"))
+
+    assert (view["offerCount"], view["ownOffer"]) == (1, None)
+    assert [name for name in view if "price" in name.lower()] == []
+
+
+def test_offers_on_the_request_of_another_client_are_not_found(module_api):
+    request = create_request(create_client(module_api))
+
+    assert create_client(module_api).get(f"/requests/{request['id']}/offers").status_code == 404
+
+
+def test_premises_offer_shows_locality_and_distance_but_no_address(module_api):
+    offer = receive_offer(create_professional(module_api, **PREMISES), place_type="premises")
+
+    assert (bool(offer["premisesLocality"]), offer["premisesDistanceKm"]) == (True, 0.6)
+    assert PREMISES["premisesAddress"] not in str(offer)
+
+
+@pytest.mark.parametrize(
+    ("preference", "place_type", "expected"),
+    [
+        ("either", "premises", False),
+        ("client", "client", False),
+        ("client", "premises", True),
+        ("premises", "client", True),
+    ],
+)
+def test_offer_against_the_place_preference_is_labelled(
+    module_api, preference, place_type, expected
+):
+    professional = create_professional(module_api, **PREMISES)
+
+    offer = receive_offer(professional, place_type=place_type, placePreference=preference)
+
+    assert offer["isDifferentPlace"] is expected
+
+
+@pytest.mark.parametrize(
+    ("radius_km", "place_type", "expected"),
+    [(4, "premises", True), (5, "premises", False), (4, "client", False)],
+)
+def test_premises_beyond_the_travel_radius_are_labelled(
+    module_api, radius_km, place_type, expected
+):
+    offer = receive_offer(
+        create_professional(module_api, **PREMISES),
+        place_type=place_type,
+        travelRadiusKm=radius_km,
+        **offset_north(ATHENS, 5),
+    )
+
+    assert offer["exceedsTravelRadius"] is expected
+
+
+def test_offer_shows_the_three_newest_portfolio_images(module_api):
+    professional = create_professional(module_api)
+    uploads = [create_upload(professional, "portfolio") for _ in range(4)]
+    for upload in uploads:
+        professional.post("/me/portfolio", {"uploadId": upload["id"]})
+
+    assert receive_offer(professional)["portfolioPreview"] == uploads[:0:-1]
+
+
+def test_sent_offers_are_grouped_by_status_across_pages(module_api):
+    client, professional = create_client(module_api), create_professional(module_api)
+    _pending, declined, withdrawn = (
+        create_offer(professional, create_request(client)) for _ in range(3)
+    )
+    client.post(f"/requests/{declined['requestId']}/cancel")
+    professional.post(f"/offers/{withdrawn['id']}/withdraw")
+    create_appointment(client, professional, proposedStart="2027-01-12T13:00+02:00")
+
+    first_page = read_json(professional.get("/offers", limit=2))
+    offers = first_page["items"] + professional.list_items(
+        "/offers", cursor=first_page["nextCursor"]
+    )
+
+    assert [offer["status"] for offer in offers] == ["pending", "accepted", "declined", "withdrawn"]
+
+
+def test_pending_offer_is_declined_from_the_end_of_the_window(api):
+    professional = create_professional(api)
+    create_offer(professional, create_request(create_client(api)))
+    move_clock_to(api, "2027-01-12T14:00+02:00")
+
+    [offer] = professional.list_items("/offers", status="declined")
+
+    assert (offer["status"], offer["closeReason"], offer["actions"]) == ("declined", "expired", [])

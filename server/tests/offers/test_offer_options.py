@@ -1,0 +1,101 @@
+import pytest
+
+from tests.support.factories import (
+    ATHENS,
+    PREMISES,
+    create_appointment,
+    create_client,
+    create_offer,
+    create_professional,
+    create_request,
+    offset_north,
+    read_json,
+)
+
+
+def get_options(professional, request, **params):
+    return read_json(professional.get(f"/requests/{request['id']}/offer-options", **params))
+
+
+def get_slot_statuses(options):
+    """Return each slot's status, keyed by its UTC time."""
+    return {slot["start"][11:16]: slot["status"] for slot in options["slots"]}
+
+
+def test_first_offer_has_a_typical_duration_and_no_price(module_api):
+    request = create_request(create_client(module_api), serviceType="colour")
+
+    defaults = get_options(create_professional(module_api), request)["offerDefaults"]
+
+    assert defaults == {"priceCents": None, "durationMin": 120, "placeType": "client"}
+
+
+def test_defaults_come_from_the_last_offer_for_the_service(module_api):
+    client, professional = create_client(module_api), create_professional(module_api, **PREMISES)
+    terms = {"priceCents": 2800, "durationMin": 40, "placeType": "premises"}
+    create_offer(professional, create_request(client), priceCents=9900)
+    create_offer(professional, create_request(client), **terms)
+    create_offer(professional, create_request(client, serviceType="colour"), priceCents=7000)
+
+    assert get_options(professional, create_request(client))["offerDefaults"] == terms
+
+
+@pytest.mark.parametrize(("profile", "expected"), [(PREMISES, "premises"), ({}, "client")])
+def test_default_place_follows_the_preference_where_possible(module_api, profile, expected):
+    request = create_request(create_client(module_api), placePreference="premises")
+
+    options = get_options(create_professional(module_api, **profile), request)
+
+    assert options["offerDefaults"]["placeType"] == expected
+
+
+def test_suggested_start_on_an_empty_day_is_the_first_future_slot(module_api):
+    request = create_request(create_client(module_api), date="2027-01-11", timeFrom="09:00")
+
+    options = get_options(create_professional(module_api), request)
+
+    assert options["suggestedStart"] == "2027-01-11T08:30:00Z"
+
+
+def test_slots_mark_clashes_and_starts_that_cannot_be_reached(module_api):
+    client, professional = create_client(module_api), create_professional(module_api)
+    create_appointment(client, professional)
+    request = create_request(client, timeTo="12:00", **offset_north(ATHENS, 8))
+
+    options = get_options(professional, request)
+
+    assert get_slot_statuses(options) == {
+        "08:00": "conflict",
+        "08:30": "conflict",
+        "09:00": "unreachable",
+        "09:30": "free",
+    }
+    assert options["suggestedStart"] == "2027-01-12T09:30:00Z"
+
+
+def test_extra_start_is_rated_for_the_given_duration(module_api):
+    client, professional = create_client(module_api), create_professional(module_api)
+    create_appointment(client, professional)
+
+    options = get_options(
+        professional, create_request(client), extraStart="2027-01-12T06:00Z", durationMin=125
+    )
+
+    assert get_slot_statuses(options)["06:00"] == "conflict"
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected"),
+    [
+        (offset_north(ATHENS, 1), True),
+        (offset_north(ATHENS, 8), False),
+        ({"timeFrom": "16:00", "timeTo": "18:00"}, False),
+        ({"date": "2027-01-13"}, False),
+    ],
+)
+def test_nearby_marks_a_request_beside_an_appointment(module_api, overrides, expected):
+    client, professional = create_client(module_api), create_professional(module_api)
+    create_appointment(client, professional)
+    create_request(client, **overrides)
+
+    assert professional.list_items("/requests/nearby")[0]["hasScheduleFit"] is expected

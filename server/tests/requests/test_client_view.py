@@ -1,0 +1,71 @@
+import pytest
+
+from tests.support.factories import (
+    create_appointment,
+    create_client,
+    create_offer,
+    create_professional,
+    create_request,
+    move_clock_to,
+    read_json,
+)
+
+WINDOW_END = "2027-01-12T14:00+02:00"
+
+
+def test_request_of_another_client_is_not_found(module_api):
+    request = create_request(create_client(module_api))
+
+    assert create_client(module_api).get(f"/requests/{request['id']}").status_code == 404
+
+
+def test_status_filter_splits_open_booked_and_closed(api):
+    client = create_client(api)
+    create_appointment(client, create_professional(api))
+    create_request(client)
+    client.post(f"/requests/{create_request(client)['id']}/cancel")
+    create_request(client, date="2027-01-13")
+    move_clock_to(api, WINDOW_END)
+
+    statuses = {
+        status: [request["status"] for request in client.list_items("/requests", status=status)]
+        for status in ("open", "booked", "closed")
+    }
+
+    assert statuses == {"open": ["open"], "booked": ["booked"], "closed": ["cancelled", "expired"]}
+
+
+@pytest.mark.parametrize(
+    ("offset_seconds", "expected"), [(-1, ("open", ["cancel"])), (0, ("expired", ["duplicate"]))]
+)
+def test_request_expires_at_the_end_of_its_window(api, offset_seconds, expected):
+    client = create_client(api)
+    create_request(client)
+    move_clock_to(api, WINDOW_END, seconds=offset_seconds)
+
+    [request] = client.list_items("/requests")
+
+    assert (request["status"], request["actions"]) == expected
+
+
+def test_offer_count_and_lowest_price_leave_out_withdrawn_offers(module_api):
+    client, withdrawer = create_client(module_api), create_professional(module_api)
+    request = create_request(client)
+    for price_cents in (4800, 6200):
+        create_offer(create_professional(module_api), request, priceCents=price_cents)
+    withdrawer.post(f"/offers/{create_offer(withdrawer, request, priceCents=900)['id']}/withdraw")
+
+    request = read_json(client.get(f"/requests/{request['id']}"))
+
+    assert (request["offerCount"], request["lowestPriceCents"]) == (2, 4800)
+
+
+def test_booked_request_names_its_appointment(module_api):
+    client = create_client(module_api)
+    appointment = create_appointment(client, create_professional(module_api))
+
+    assert client.list_items("/requests")[0]["booking"]["appointmentId"] == appointment["id"]
+
+
+def test_locality_is_in_the_language_of_the_reader(module_api):
+    assert "Αθήνα" in create_request(create_client(module_api, language="el"))["locality"]

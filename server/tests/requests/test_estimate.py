@@ -1,0 +1,89 @@
+from datetime import timedelta
+
+import pytest
+
+from tests.support.factories import (
+    ATHENS,
+    create_appointment,
+    create_block,
+    create_client,
+    create_offer,
+    create_professional,
+    create_request,
+    offset_north,
+    read_json,
+)
+
+PRICES = (2000, 3000, 4000, 5000, 9000)
+
+
+def get_estimate(client, **overrides):
+    return read_json(
+        client.get("/requests/estimate", **ATHENS | {"serviceType": "cut"} | overrides)
+    )
+
+
+def book_prices(client, prices, *, professional_count=3):
+    professionals = [create_professional(client.api) for _ in range(professional_count)]
+    return [
+        create_appointment(
+            client,
+            professionals[index % professional_count],
+            priceCents=price,
+            proposedStart=f"2027-01-12T1{index}:00+02:00",
+        )
+        for index, price in enumerate(prices)
+    ]
+
+
+def test_count_includes_only_professionals_who_would_see_the_request(api):
+    client = create_client(api)
+    create_professional(api, services=["styling"])
+    create_professional(api, verification="pending")
+    create_professional(api, areaLat=offset_north(ATHENS, 11)["lat"])
+    create_block(client, create_professional(api))
+
+    assert get_estimate(client)["matchingProfessionalCount"] == 1
+
+
+def test_price_range_is_the_middle_half_of_booked_prices(api):
+    client = create_client(api)
+    book_prices(client, PRICES)
+
+    assert get_estimate(client)["priceRange"] == {"lowCents": 3000, "highCents": 5000}
+
+
+@pytest.mark.parametrize(("booking_count", "professional_count"), [(4, 3), (5, 2)])
+def test_price_range_needs_five_bookings_and_three_professionals(
+    api, booking_count, professional_count
+):
+    client = create_client(api)
+    book_prices(client, PRICES[:booking_count], professional_count=professional_count)
+
+    assert get_estimate(client)["priceRange"] is None
+
+
+def test_price_range_ignores_pending_offers_and_cancelled_appointments(api):
+    client = create_client(api)
+    appointments = book_prices(client, PRICES)
+    client.post(f"/appointments/{appointments[0]['id']}/cancel")
+    create_offer(create_professional(api), create_request(client))
+
+    assert get_estimate(client)["priceRange"] is None
+
+
+def test_price_range_is_for_one_service_and_area(api):
+    client = create_client(api)
+    book_prices(client, PRICES)
+
+    assert get_estimate(client, serviceType="colour")["priceRange"] is None
+    assert get_estimate(client, **offset_north(ATHENS, 16))["priceRange"] is None
+
+
+def test_price_range_covers_180_days(api):
+    book_prices(create_client(api), PRICES)
+
+    api.clock.advance(timedelta(days=179))
+    assert get_estimate(create_client(api))["priceRange"] is not None
+    api.clock.advance(timedelta(days=1))
+    assert get_estimate(create_client(api))["priceRange"] is None

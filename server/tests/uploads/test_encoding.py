@@ -1,0 +1,112 @@
+import io
+import random
+
+import pytest
+from PIL import ExifTags, Image, ImageCms
+
+from koupe.errors import InvalidInputError
+from koupe.uploads.encoding import encode_upload
+from koupe.uploads.models import UploadPurpose
+from tests.support.factories import build_jpeg
+
+SRGB_PROFILE = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+PDF = b"%PDF-1.7\n%%EOF"
+
+
+def save_image(image, file_format, **options):
+    buffer = io.BytesIO()
+    image.save(buffer, file_format, **options)
+    return buffer.getvalue()
+
+
+def encode_photo(content):
+    return encode_upload(content, UploadPurpose.REQUEST)
+
+
+def open_encoded_photo(content):
+    return Image.open(io.BytesIO(encode_photo(content).content))
+
+
+def build_sideways_geotagged_photo():
+    """Upright, the photo is a portrait that is red above and blue below."""
+    image = Image.new("RGB", (80, 40), "blue")
+    image.paste("red", (0, 0, 40, 40))
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif.get_ifd(ExifTags.IFD.GPSInfo)[ExifTags.GPS.GPSLatitude] = (37.0, 58.0, 0.0)
+    return save_image(image, "JPEG", exif=exif, comment="secret", icc_profile=SRGB_PROFILE)
+
+
+def test_sideways_photo_is_stored_upright():
+    image = open_encoded_photo(build_sideways_geotagged_photo())
+
+    assert image.size == (40, 80)
+    assert image.getpixel((20, 10)) == pytest.approx((255, 0, 0), abs=8)
+
+
+def test_photo_and_thumbnail_have_no_metadata():
+    encoded = encode_photo(build_sideways_geotagged_photo())
+
+    for content in (encoded.content, encoded.thumbnail):
+        assert [name for name in Image.open(io.BytesIO(content)).info if "jfif" not in name] == []
+
+
+@pytest.mark.parametrize(
+    ("mode", "color", "file_format", "options", "expected"),
+    [
+        ("RGBA", (0, 0, 0, 0), "PNG", {}, (255, 255, 255)),
+        ("LA", (0, 0), "PNG", {}, (255, 255, 255)),
+        ("P", 0, "PNG", {"transparency": 0}, (255, 255, 255)),
+        ("RGB", 0, "PNG", {"transparency": (0, 0, 0), "icc_profile": SRGB_PROFILE}, (255,) * 3),
+        ("I;16", 32768, "PNG", {}, (128, 128, 128)),
+        ("CMYK", (0, 255, 255, 0), "JPEG", {}, (255, 0, 0)),
+        ("L", 128, "JPEG", {}, (128, 128, 128)),
+        ("RGB", (0, 0, 255), "WEBP", {}, (0, 0, 255)),
+    ],
+)
+def test_image_becomes_an_rgb_jpeg_with_the_right_color(
+    mode, color, file_format, options, expected
+):
+    image = open_encoded_photo(save_image(Image.new(mode, (32, 32), color), file_format, **options))
+
+    assert (image.format, image.mode) == ("JPEG", "RGB")
+    assert image.getpixel((16, 16)) == pytest.approx(expected, abs=8)
+
+
+def test_large_photo_is_scaled_to_1600_pixels():
+    assert open_encoded_photo(build_jpeg((3200, 2400))).size == (1600, 1200)
+
+
+def test_small_photo_is_not_enlarged():
+    assert open_encoded_photo(build_jpeg((64, 48))).size == (64, 48)
+
+
+def test_incompressible_photo_fits_in_one_megabyte():
+    noise = Image.frombytes("RGB", (1600, 1600), random.Random(1).randbytes(1600 * 1600 * 3))
+
+    assert len(encode_photo(save_image(noise, "JPEG", quality=95)).content) <= 1_000_000
+
+
+def test_image_over_50_megapixels_is_refused():
+    with pytest.raises(InvalidInputError) as error:
+        encode_photo(save_image(Image.new("1", (10_000, 5_001)), "PNG"))
+
+    assert error.value.fields == {"file": "too_many_pixels"}
+
+
+@pytest.mark.parametrize(
+    "content",
+    [b"", b"<svg/>", PDF, save_image(Image.new("P", (8, 8)), "GIF"), build_jpeg((640, 480))[:900]],
+    ids=["empty", "svg", "pdf", "gif", "truncated"],
+)
+def test_unsupported_photo_is_refused(content):
+    with pytest.raises(InvalidInputError) as error:
+        encode_photo(content)
+
+    assert error.value.fields == {"file": "unsupported_file"}
+
+
+def test_pdf_document_is_stored_unchanged():
+    encoded = encode_upload(PDF, UploadPurpose.DOCUMENT)
+
+    assert (encoded.content_type, encoded.content) == ("application/pdf", PDF)
