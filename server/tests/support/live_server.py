@@ -63,7 +63,7 @@ class SocketClient:
 
 
 @contextmanager
-def connect_socket(api, token=None, *, headers=None, transport="websocket"):
+def connect_socket(api, token=None, *, headers=None):
     """Yield a SocketClient once the server has accepted or refused its handshake."""
     socket = SocketClient()
     api.portal.call(
@@ -71,7 +71,7 @@ def connect_socket(api, token=None, *, headers=None, transport="websocket"):
             str(api.client.base_url),
             auth={"token": token} if token else None,
             headers=headers or {},
-            transports=[transport],
+            transports=["websocket"],
             wait=False,
         )
     )
