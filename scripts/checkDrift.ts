@@ -2,7 +2,11 @@
 import { execSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
-const GENERATED_FILES = ['server/openapi.json', 'src/api/generated.ts'];
+const GENERATED_FILES = [
+  'server/openapi.json',
+  'src/api/generated.ts',
+  'src/api/generatedLimits.ts',
+];
 
 const previousContents = GENERATED_FILES.map((file) => readFileSync(file, 'utf8'));
 execSync('npm run generate:api', { stdio: 'inherit' });

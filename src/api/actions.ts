@@ -1,0 +1,72 @@
+/** Runs what a person asked for, and shows why it failed if it did. */
+import { useState } from 'react';
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { useIsOnline, useToast } from '@/store/hooks';
+
+import { getErrorCode, getErrorMessage, getFieldErrorMessage, isApiError } from './errors';
+
+export function useErrorToast(): (error: unknown) => void {
+  const showToast = useToast();
+  return (error) => {
+    if (!isApiError(error)) console.error(error);
+    showToast(getErrorMessage(error), getErrorCode(error) === 'offline' ? 'offline' : 'error');
+  };
+}
+
+/** Wraps the entry to a write: offline, it shows `message` instead of calling `action`. */
+export function useOnlineGuard(): (message: string, action: () => void) => void {
+  const isOnline = useIsOnline();
+  const showToast = useToast();
+  return (message, action) => (isOnline ? action() : showToast(message, 'offline'));
+}
+
+/** Returns `action` with its failure shown as a toast, and whether it is running. */
+export function useAction<Args extends unknown[]>(
+  action: (...args: Args) => Promise<unknown>,
+): [run: (...args: Args) => Promise<void>, isRunning: boolean] {
+  const showError = useErrorToast();
+  const [isRunning, setIsRunning] = useState(false);
+
+  async function run(...args: Args): Promise<void> {
+    setIsRunning(true);
+    try {
+      await action(...args);
+    } catch (error) {
+      showError(error);
+    } finally {
+      setIsRunning(false);
+    }
+  }
+
+  return [run, isRunning];
+}
+
+/**
+ * Returns the form's submit handler. A refusal appears beside the field that it names, or else as
+ * a toast. `fieldAliases` maps a server field to a form field of another name.
+ */
+export function useFormSubmit<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  submit: (values: Output) => Promise<unknown>,
+  fieldAliases: Record<string, FieldPath<Values>> = {},
+): () => Promise<void> {
+  const showError = useErrorToast();
+
+  function showRefusal(error: unknown): void {
+    const fieldErrors = Object.entries(isApiError(error) ? error.fields : {})
+      .map(([name, code]) => ({ name: fieldAliases[name] ?? (name as FieldPath<Values>), code }))
+      .filter(({ name }) => name in form.getValues());
+    if (fieldErrors.length === 0) showError(error);
+    for (const { name, code } of fieldErrors) {
+      form.setError(name, { type: code, message: getFieldErrorMessage(code) });
+    }
+  }
+
+  return () =>
+    form.handleSubmit(async (values) => {
+      Keyboard.dismiss();
+      await submit(values).catch(showRefusal);
+    })();
+}

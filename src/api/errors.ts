@@ -1,0 +1,29 @@
+import { i18n } from '@/i18n';
+
+import type { ErrorResponse } from './generated';
+
+export type FieldErrorCode = ErrorResponse['fields'][string];
+export type ErrorCode = ErrorResponse['code'] | 'offline' | 'timeout' | 'unreachable';
+
+/** What every endpoint rejects with: the server's refusal, or a failure to reach it. */
+export type ApiError = { code: ErrorCode; fields: ErrorResponse['fields'] };
+
+export function isApiError(error: unknown): error is ApiError {
+  return typeof error === 'object' && error !== null && 'code' in error && 'fields' in error;
+}
+
+export function getErrorCode(error: unknown): ErrorCode | undefined {
+  return isApiError(error) ? error.code : undefined;
+}
+
+export function getFieldErrorMessage(code: FieldErrorCode): string {
+  return i18n.t(`errors:fields.${code}`);
+}
+
+export function getErrorMessage(error: unknown): string {
+  if (!isApiError(error)) return i18n.t('errors:codes.internal_error');
+  const [fieldErrorCode] = Object.values(error.fields);
+  return fieldErrorCode
+    ? getFieldErrorMessage(fieldErrorCode)
+    : i18n.t(`errors:codes.${error.code}`);
+}

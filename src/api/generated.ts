@@ -1,0 +1,1611 @@
+import { baseApi as api } from './baseApi';
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+      query: () => ({ url: `/v1/me` }),
+    }),
+    deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+      query: () => ({ url: `/v1/me`, method: 'DELETE' }),
+    }),
+    updateAccount: build.mutation<UpdateAccountApiResponse, UpdateAccountApiArg>({
+      query: (queryArg) => ({ url: `/v1/me`, method: 'PATCH', body: queryArg.accountUpdate }),
+    }),
+    exportAccount: build.query<ExportAccountApiResponse, ExportAccountApiArg>({
+      query: () => ({ url: `/v1/me/export` }),
+    }),
+    createBlock: build.mutation<CreateBlockApiResponse, CreateBlockApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/me/blocks`,
+        method: 'POST',
+        body: queryArg.blockInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listBlocks: build.query<ListBlocksApiResponse, ListBlocksApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/me/blocks`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    deleteBlock: build.mutation<DeleteBlockApiResponse, DeleteBlockApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/me/blocks/${encodeURIComponent(String(queryArg.blockId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    listAppointments: build.query<ListAppointmentsApiResponse, ListAppointmentsApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/appointments`,
+        params: {
+          period: queryArg.period,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getAppointment: build.query<GetAppointmentApiResponse, GetAppointmentApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/appointments/${encodeURIComponent(String(queryArg.appointmentId))}`,
+      }),
+    }),
+    cancelAppointment: build.mutation<CancelAppointmentApiResponse, CancelAppointmentApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/cancel`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    completeAppointment: build.mutation<CompleteAppointmentApiResponse, CompleteAppointmentApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/complete`,
+        method: 'POST',
+      }),
+    }),
+    sendCode: build.mutation<SendCodeApiResponse, SendCodeApiArg>({
+      query: (queryArg) => ({ url: `/v1/auth/codes`, method: 'POST', body: queryArg.codeInput }),
+    }),
+    signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/auth/sessions`,
+        method: 'POST',
+        body: queryArg.signInInput,
+      }),
+    }),
+    signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
+      query: (queryArg) => ({ url: `/v1/users`, method: 'POST', body: queryArg.signUpInput }),
+    }),
+    signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+      query: () => ({ url: `/v1/auth/sessions/current`, method: 'DELETE' }),
+    }),
+    acceptOffer: build.mutation<AcceptOfferApiResponse, AcceptOfferApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/offers/${encodeURIComponent(String(queryArg.offerId))}/accept`,
+        method: 'POST',
+        body: queryArg.acceptanceInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    cancelRequest: build.mutation<CancelRequestApiResponse, CancelRequestApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/requests/${encodeURIComponent(String(queryArg.requestId))}/cancel`,
+        method: 'POST',
+      }),
+    }),
+    downloadFile: build.query<DownloadFileApiResponse, DownloadFileApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/uploads/${encodeURIComponent(String(queryArg.uploadId))}`,
+      }),
+    }),
+    downloadThumbnail: build.query<DownloadThumbnailApiResponse, DownloadThumbnailApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/uploads/${encodeURIComponent(String(queryArg.uploadId))}/thumbnail`,
+      }),
+    }),
+    createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/reports`,
+        method: 'POST',
+        body: queryArg.reportInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getQueueCounts: build.query<GetQueueCountsApiResponse, GetQueueCountsApiArg>({
+      query: () => ({ url: `/v1/moderation/counts` }),
+    }),
+    listPendingVerifications: build.query<
+      ListPendingVerificationsApiResponse,
+      ListPendingVerificationsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/moderation/verifications`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    approveVerification: build.mutation<ApproveVerificationApiResponse, ApproveVerificationApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/moderation/verifications/${encodeURIComponent(String(queryArg.professionalId))}/approve`,
+        method: 'POST',
+      }),
+    }),
+    rejectVerification: build.mutation<RejectVerificationApiResponse, RejectVerificationApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/moderation/verifications/${encodeURIComponent(String(queryArg.professionalId))}/reject`,
+        method: 'POST',
+        body: queryArg.decisionInput,
+      }),
+    }),
+    hideVerification: build.mutation<HideVerificationApiResponse, HideVerificationApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/moderation/verifications/${encodeURIComponent(String(queryArg.professionalId))}/hide`,
+        method: 'POST',
+        body: queryArg.decisionInput,
+      }),
+    }),
+    listOpenReports: build.query<ListOpenReportsApiResponse, ListOpenReportsApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/moderation/reports`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    approveReportedItem: build.mutation<ApproveReportedItemApiResponse, ApproveReportedItemApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/moderation/reports/${encodeURIComponent(String(queryArg.reportId))}/approve`,
+        method: 'POST',
+      }),
+    }),
+    rejectReport: build.mutation<RejectReportApiResponse, RejectReportApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/moderation/reports/${encodeURIComponent(String(queryArg.reportId))}/reject`,
+        method: 'POST',
+      }),
+    }),
+    hideReportedItem: build.mutation<HideReportedItemApiResponse, HideReportedItemApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/moderation/reports/${encodeURIComponent(String(queryArg.reportId))}/hide`,
+        method: 'POST',
+        body: queryArg.decisionInput,
+      }),
+    }),
+    listHiddenItems: build.query<ListHiddenItemsApiResponse, ListHiddenItemsApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/moderation/hidden-items`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    restoreHiddenItem: build.mutation<RestoreHiddenItemApiResponse, RestoreHiddenItemApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/moderation/hidden-items/${encodeURIComponent(String(queryArg.hiddenItemId))}/restore`,
+        method: 'POST',
+      }),
+    }),
+    listSuspendedAccounts: build.query<
+      ListSuspendedAccountsApiResponse,
+      ListSuspendedAccountsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/moderation/suspended-accounts`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    suspendAccount: build.mutation<SuspendAccountApiResponse, SuspendAccountApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/moderation/accounts/${encodeURIComponent(String(queryArg.userId))}/suspend`,
+        method: 'POST',
+        body: queryArg.decisionInput,
+      }),
+    }),
+    liftSuspension: build.mutation<LiftSuspensionApiResponse, LiftSuspensionApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/moderation/accounts/${encodeURIComponent(String(queryArg.userId))}/lift`,
+        method: 'POST',
+      }),
+    }),
+    listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/notifications`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getUnreadCount: build.query<GetUnreadCountApiResponse, GetUnreadCountApiArg>({
+      query: () => ({ url: `/v1/notifications/unread-count` }),
+    }),
+    markNotificationsRead: build.mutation<
+      MarkNotificationsReadApiResponse,
+      MarkNotificationsReadApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/notifications/read`,
+        method: 'POST',
+        body: queryArg.markReadInput,
+      }),
+    }),
+    registerPushToken: build.mutation<RegisterPushTokenApiResponse, RegisterPushTokenApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/me/push-token`,
+        method: 'PUT',
+        body: queryArg.pushTokenInput,
+      }),
+    }),
+    createOffer: build.mutation<CreateOfferApiResponse, CreateOfferApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/requests/${encodeURIComponent(String(queryArg.requestId))}/offers`,
+        method: 'POST',
+        body: queryArg.offerInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listReceivedOffers: build.query<ListReceivedOffersApiResponse, ListReceivedOffersApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/requests/${encodeURIComponent(String(queryArg.requestId))}/offers`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getOfferOptions: build.query<GetOfferOptionsApiResponse, GetOfferOptionsApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/requests/${encodeURIComponent(String(queryArg.requestId))}/offer-options`,
+        params: {
+          durationMin: queryArg.durationMin,
+          placeType: queryArg.placeType,
+          extraStart: queryArg.extraStart,
+        },
+      }),
+    }),
+    listSentOffers: build.query<ListSentOffersApiResponse, ListSentOffersApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/offers`,
+        params: {
+          status: queryArg.status,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    updateOffer: build.mutation<UpdateOfferApiResponse, UpdateOfferApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/offers/${encodeURIComponent(String(queryArg.offerId))}`,
+        method: 'PUT',
+        body: queryArg.offerInput,
+      }),
+    }),
+    withdrawOffer: build.mutation<WithdrawOfferApiResponse, WithdrawOfferApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/offers/${encodeURIComponent(String(queryArg.offerId))}/withdraw`,
+        method: 'POST',
+      }),
+    }),
+    searchPlaces: build.query<SearchPlacesApiResponse, SearchPlacesApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/places`,
+        params: {
+          query: queryArg.query,
+          country: queryArg.country,
+          language: queryArg.language,
+        },
+      }),
+    }),
+    getPinLocation: build.query<GetPinLocationApiResponse, GetPinLocationApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/places/reverse`,
+        params: {
+          lat: queryArg.lat,
+          lng: queryArg.lng,
+        },
+      }),
+    }),
+    getProfessional: build.query<GetProfessionalApiResponse, GetProfessionalApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/professionals/${encodeURIComponent(String(queryArg.professionalId))}`,
+      }),
+    }),
+    getOwnProfile: build.query<GetOwnProfileApiResponse, GetOwnProfileApiArg>({
+      query: () => ({ url: `/v1/me/profile` }),
+    }),
+    updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
+      query: (queryArg) => ({ url: `/v1/me/profile`, method: 'PUT', body: queryArg.profileUpdate }),
+    }),
+    listPortfolio: build.query<ListPortfolioApiResponse, ListPortfolioApiArg>({
+      query: () => ({ url: `/v1/me/portfolio` }),
+    }),
+    addPortfolioImage: build.mutation<AddPortfolioImageApiResponse, AddPortfolioImageApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/me/portfolio`,
+        method: 'POST',
+        body: queryArg.portfolioInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    updatePortfolioCaption: build.mutation<
+      UpdatePortfolioCaptionApiResponse,
+      UpdatePortfolioCaptionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/me/portfolio/${encodeURIComponent(String(queryArg.itemId))}`,
+        method: 'PATCH',
+        body: queryArg.captionInput,
+      }),
+    }),
+    deletePortfolioImage: build.mutation<
+      DeletePortfolioImageApiResponse,
+      DeletePortfolioImageApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/me/portfolio/${encodeURIComponent(String(queryArg.itemId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    saveDocument: build.mutation<SaveDocumentApiResponse, SaveDocumentApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/me/verification/documents/${encodeURIComponent(String(queryArg.kind))}`,
+        method: 'PUT',
+        body: queryArg.documentInput,
+      }),
+    }),
+    deleteDocument: build.mutation<DeleteDocumentApiResponse, DeleteDocumentApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/me/verification/documents/${encodeURIComponent(String(queryArg.kind))}`,
+        method: 'DELETE',
+      }),
+    }),
+    submitVerification: build.mutation<SubmitVerificationApiResponse, SubmitVerificationApiArg>({
+      query: () => ({ url: `/v1/me/verification`, method: 'POST' }),
+    }),
+    createRequest: build.mutation<CreateRequestApiResponse, CreateRequestApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/requests`,
+        method: 'POST',
+        body: queryArg.requestInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listRequests: build.query<ListRequestsApiResponse, ListRequestsApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/requests`,
+        params: {
+          status: queryArg.status,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listNearbyRequests: build.query<ListNearbyRequestsApiResponse, ListNearbyRequestsApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/requests/nearby`,
+        params: {
+          serviceType: queryArg.serviceType,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    estimateRequest: build.query<EstimateRequestApiResponse, EstimateRequestApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/requests/estimate`,
+        params: {
+          lat: queryArg.lat,
+          lng: queryArg.lng,
+          serviceType: queryArg.serviceType,
+        },
+      }),
+    }),
+    getRequest: build.query<GetRequestApiResponse, GetRequestApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/requests/${encodeURIComponent(String(queryArg.requestId))}`,
+      }),
+    }),
+    listReviews: build.query<ListReviewsApiResponse, ListReviewsApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/professionals/${encodeURIComponent(String(queryArg.professionalId))}/reviews`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createReview: build.mutation<CreateReviewApiResponse, CreateReviewApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/review`,
+        method: 'POST',
+        body: queryArg.reviewInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    createReply: build.mutation<CreateReplyApiResponse, CreateReplyApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/reviews/${encodeURIComponent(String(queryArg.reviewId))}/reply`,
+        method: 'POST',
+        body: queryArg.replyInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    createUpload: build.mutation<CreateUploadApiResponse, CreateUploadApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/uploads`,
+        method: 'POST',
+        body: queryArg.bodyCreateUpload,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as generatedApi };
+export type GetAccountApiResponse = /** status 200 Successful Response */ Account;
+export type GetAccountApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
+export type UpdateAccountApiResponse = /** status 200 Successful Response */ Account;
+export type UpdateAccountApiArg = {
+  accountUpdate: AccountUpdate;
+};
+export type ExportAccountApiResponse = /** status 200 Successful Response */ Blob;
+export type ExportAccountApiArg = void;
+export type CreateBlockApiResponse = /** status 201 Successful Response */ BlockedPerson;
+export type CreateBlockApiArg = {
+  'Idempotency-Key'?: string;
+  blockInput: BlockInput;
+};
+export type ListBlocksApiResponse = /** status 200 Successful Response */ PageBlockedPerson;
+export type ListBlocksApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type DeleteBlockApiResponse = unknown;
+export type DeleteBlockApiArg = {
+  blockId: string;
+};
+export type ListAppointmentsApiResponse =
+  /** status 200 Successful Response */ PageAppointmentDetail;
+export type ListAppointmentsApiArg = {
+  period?: AppointmentPeriod | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetAppointmentApiResponse = /** status 200 Successful Response */ AppointmentDetail;
+export type GetAppointmentApiArg = {
+  appointmentId: string;
+};
+export type CancelAppointmentApiResponse = /** status 200 Successful Response */ AppointmentDetail;
+export type CancelAppointmentApiArg = {
+  appointmentId: string;
+  body: CancellationInput | null;
+};
+export type CompleteAppointmentApiResponse =
+  /** status 200 Successful Response */ AppointmentDetail;
+export type CompleteAppointmentApiArg = {
+  appointmentId: string;
+};
+export type SendCodeApiResponse = /** status 200 Successful Response */ CodeReceipt;
+export type SendCodeApiArg = {
+  codeInput: CodeInput;
+};
+export type SignInApiResponse = /** status 200 Successful Response */ SignedIn | SignUpRequired;
+export type SignInApiArg = {
+  signInInput: SignInInput;
+};
+export type SignUpApiResponse = /** status 201 Successful Response */ SignedIn;
+export type SignUpApiArg = {
+  signUpInput: SignUpInput;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type AcceptOfferApiResponse = /** status 201 Successful Response */ AppointmentDetail;
+export type AcceptOfferApiArg = {
+  offerId: string;
+  'Idempotency-Key'?: string;
+  acceptanceInput: AcceptanceInput;
+};
+export type CancelRequestApiResponse = /** status 200 Successful Response */ ClientRequest;
+export type CancelRequestApiArg = {
+  requestId: string;
+};
+export type DownloadFileApiResponse = /** status 200 Successful Response */ Blob;
+export type DownloadFileApiArg = {
+  uploadId: string;
+};
+export type DownloadThumbnailApiResponse = /** status 200 Successful Response */ Blob;
+export type DownloadThumbnailApiArg = {
+  uploadId: string;
+};
+export type CreateReportApiResponse = /** status 201 Successful Response */ ReportReceipt;
+export type CreateReportApiArg = {
+  'Idempotency-Key'?: string;
+  reportInput: ReportInput;
+};
+export type GetQueueCountsApiResponse = /** status 200 Successful Response */ QueueCounts;
+export type GetQueueCountsApiArg = void;
+export type ListPendingVerificationsApiResponse =
+  /** status 200 Successful Response */ PagePendingVerification;
+export type ListPendingVerificationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ApproveVerificationApiResponse = unknown;
+export type ApproveVerificationApiArg = {
+  professionalId: string;
+};
+export type RejectVerificationApiResponse = unknown;
+export type RejectVerificationApiArg = {
+  professionalId: string;
+  decisionInput: DecisionInput;
+};
+export type HideVerificationApiResponse = unknown;
+export type HideVerificationApiArg = {
+  professionalId: string;
+  decisionInput: DecisionInput;
+};
+export type ListOpenReportsApiResponse = /** status 200 Successful Response */ PageOpenReport;
+export type ListOpenReportsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ApproveReportedItemApiResponse = unknown;
+export type ApproveReportedItemApiArg = {
+  reportId: string;
+};
+export type RejectReportApiResponse = unknown;
+export type RejectReportApiArg = {
+  reportId: string;
+};
+export type HideReportedItemApiResponse = unknown;
+export type HideReportedItemApiArg = {
+  reportId: string;
+  decisionInput: DecisionInput;
+};
+export type ListHiddenItemsApiResponse = /** status 200 Successful Response */ PageHiddenItem;
+export type ListHiddenItemsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type RestoreHiddenItemApiResponse = unknown;
+export type RestoreHiddenItemApiArg = {
+  hiddenItemId: string;
+};
+export type ListSuspendedAccountsApiResponse =
+  /** status 200 Successful Response */ PageSuspendedAccount;
+export type ListSuspendedAccountsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type SuspendAccountApiResponse = unknown;
+export type SuspendAccountApiArg = {
+  userId: string;
+  decisionInput: DecisionInput;
+};
+export type LiftSuspensionApiResponse = unknown;
+export type LiftSuspensionApiArg = {
+  userId: string;
+};
+export type ListNotificationsApiResponse = /** status 200 Successful Response */ PageInboxItem;
+export type ListNotificationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetUnreadCountApiResponse = /** status 200 Successful Response */ UnreadCount;
+export type GetUnreadCountApiArg = void;
+export type MarkNotificationsReadApiResponse = /** status 200 Successful Response */ UnreadCount;
+export type MarkNotificationsReadApiArg = {
+  markReadInput: MarkReadInput;
+};
+export type RegisterPushTokenApiResponse = unknown;
+export type RegisterPushTokenApiArg = {
+  pushTokenInput: PushTokenInput;
+};
+export type CreateOfferApiResponse = /** status 201 Successful Response */ SentOffer;
+export type CreateOfferApiArg = {
+  requestId: string;
+  'Idempotency-Key'?: string;
+  offerInput: OfferInput;
+};
+export type ListReceivedOffersApiResponse = /** status 200 Successful Response */ PageReceivedOffer;
+export type ListReceivedOffersApiArg = {
+  requestId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetOfferOptionsApiResponse = /** status 200 Successful Response */ OfferOptions;
+export type GetOfferOptionsApiArg = {
+  requestId: string;
+  durationMin?: number | null;
+  placeType?: PlaceType | null;
+  extraStart?: string | null;
+};
+export type ListSentOffersApiResponse = /** status 200 Successful Response */ PageSentOffer;
+export type ListSentOffersApiArg = {
+  status?: OfferStatus | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type UpdateOfferApiResponse = /** status 200 Successful Response */ SentOffer;
+export type UpdateOfferApiArg = {
+  offerId: string;
+  offerInput: OfferInput;
+};
+export type WithdrawOfferApiResponse = /** status 200 Successful Response */ SentOffer;
+export type WithdrawOfferApiArg = {
+  offerId: string;
+};
+export type SearchPlacesApiResponse = /** status 200 Successful Response */ PagePlace;
+export type SearchPlacesApiArg = {
+  query: string;
+  country: Country;
+  language?: Language | null;
+};
+export type GetPinLocationApiResponse = /** status 200 Successful Response */ PinLocation;
+export type GetPinLocationApiArg = {
+  lat: number;
+  lng: number;
+};
+export type GetProfessionalApiResponse = /** status 200 Successful Response */ PublicProfile;
+export type GetProfessionalApiArg = {
+  professionalId: string;
+};
+export type GetOwnProfileApiResponse = /** status 200 Successful Response */ OwnProfile;
+export type GetOwnProfileApiArg = void;
+export type UpdateProfileApiResponse = /** status 200 Successful Response */ OwnProfile;
+export type UpdateProfileApiArg = {
+  profileUpdate: ProfileUpdate;
+};
+export type ListPortfolioApiResponse = /** status 200 Successful Response */ PagePortfolioImage;
+export type ListPortfolioApiArg = void;
+export type AddPortfolioImageApiResponse = /** status 201 Successful Response */ PortfolioImage;
+export type AddPortfolioImageApiArg = {
+  'Idempotency-Key'?: string;
+  portfolioInput: PortfolioInput;
+};
+export type UpdatePortfolioCaptionApiResponse =
+  /** status 200 Successful Response */ PortfolioImage;
+export type UpdatePortfolioCaptionApiArg = {
+  itemId: string;
+  captionInput: CaptionInput;
+};
+export type DeletePortfolioImageApiResponse = unknown;
+export type DeletePortfolioImageApiArg = {
+  itemId: string;
+};
+export type SaveDocumentApiResponse = unknown;
+export type SaveDocumentApiArg = {
+  kind: DocumentKind;
+  documentInput: DocumentInput;
+};
+export type DeleteDocumentApiResponse = unknown;
+export type DeleteDocumentApiArg = {
+  kind: DocumentKind;
+};
+export type SubmitVerificationApiResponse = unknown;
+export type SubmitVerificationApiArg = void;
+export type CreateRequestApiResponse = /** status 201 Successful Response */ ClientRequest;
+export type CreateRequestApiArg = {
+  'Idempotency-Key'?: string;
+  requestInput: RequestInput;
+};
+export type ListRequestsApiResponse = /** status 200 Successful Response */ PageClientRequest;
+export type ListRequestsApiArg = {
+  status?: RequestFilter | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListNearbyRequestsApiResponse =
+  /** status 200 Successful Response */ PageProfessionalRequest;
+export type ListNearbyRequestsApiArg = {
+  serviceType?: ServiceType | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type EstimateRequestApiResponse = /** status 200 Successful Response */ RequestEstimate;
+export type EstimateRequestApiArg = {
+  lat: number;
+  lng: number;
+  serviceType: ServiceType;
+};
+export type GetRequestApiResponse =
+  /** status 200 Successful Response */ ClientRequest | ProfessionalRequest;
+export type GetRequestApiArg = {
+  requestId: string;
+};
+export type ListReviewsApiResponse = /** status 200 Successful Response */ PagePublicReview;
+export type ListReviewsApiArg = {
+  professionalId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateReviewApiResponse = /** status 201 Successful Response */ PublicReview;
+export type CreateReviewApiArg = {
+  appointmentId: string;
+  'Idempotency-Key'?: string;
+  reviewInput: ReviewInput;
+};
+export type CreateReplyApiResponse = /** status 201 Successful Response */ PublicReview;
+export type CreateReplyApiArg = {
+  reviewId: string;
+  'Idempotency-Key'?: string;
+  replyInput: ReplyInput;
+};
+export type CreateUploadApiResponse = /** status 201 Successful Response */ FileLink;
+export type CreateUploadApiArg = {
+  'Idempotency-Key'?: string;
+  bodyCreateUpload: BodyCreateUpload;
+};
+export type Role = 'client' | 'professional' | 'moderator';
+export type Country = 'GR' | 'NL';
+export type Language = 'en' | 'el' | 'nl';
+export type NotificationSettings = {
+  newRequests: boolean;
+  offers: boolean;
+  reminders: boolean;
+  email: boolean;
+  onlyMyServices: boolean;
+  quietFrom: string | null;
+  quietTo: string | null;
+  /** The day on which alerts resume. */
+  pausedUntil: string | null;
+};
+export type Account = {
+  id: string;
+  role: Role;
+  email: string;
+  displayName: string;
+  phone: string | null;
+  country: Country;
+  language: Language;
+  createdAt: string;
+  isNameLocked: boolean;
+  notificationPreferences: NotificationSettings;
+};
+export type ErrorResponse = {
+  code:
+    | 'invalid_input'
+    | 'unauthenticated'
+    | 'sign_up_expired'
+    | 'forbidden'
+    | 'account_deleted'
+    | 'account_suspended'
+    | 'not_found'
+    | 'method_not_allowed'
+    | 'invalid_state'
+    | 'idempotency_key_reused'
+    | 'request_closed'
+    | 'offer_exists'
+    | 'offer_changed'
+    | 'offer_unavailable'
+    | 'offer_start_passed'
+    | 'professional_unavailable'
+    | 'already_reviewed'
+    | 'profile_incomplete'
+    | 'portfolio_limit'
+    | 'open_request_limit'
+    | 'body_too_large'
+    | 'resend_too_soon'
+    | 'sign_in_limit'
+    | 'wrong_code_limit'
+    | 'daily_request_limit'
+    | 'daily_offer_limit'
+    | 'daily_upload_limit'
+    | 'daily_report_limit'
+    | 'area_change_limit'
+    | 'internal_error'
+    | 'email_unavailable'
+    | 'storage_unavailable';
+  message: string;
+  fields: {
+    [key: string]:
+      | 'required'
+      | 'invalid'
+      | 'too_long'
+      | 'too_low'
+      | 'too_high'
+      | 'not_multiple'
+      | 'invalid_email'
+      | 'invalid_phone'
+      | 'wrong_code'
+      | 'expired_code'
+      | 'superseded_code'
+      | 'name_locked'
+      | 'date_out_of_range'
+      | 'time_passed'
+      | 'time_skipped'
+      | 'window_reversed'
+      | 'outside_service_countries'
+      | 'outside_own_country'
+      | 'not_on_request_date'
+      | 'schedule_conflict'
+      | 'premises_missing'
+      | 'premises_in_use'
+      | 'upload_missing'
+      | 'unsupported_file'
+      | 'too_many_pixels';
+  };
+};
+export type AccountUpdate = {
+  displayName?: string | null;
+  phone?: string | null;
+  language?: Language | null;
+  notificationPreferences?: NotificationSettings | null;
+};
+export type ServiceType = 'cut' | 'colour' | 'styling' | 'treatment' | 'other';
+export type BlockedRequest = {
+  serviceType: ServiceType;
+  locality: string;
+  date: string;
+};
+export type BlockedPerson = {
+  /** The id of the block. */
+  id: string;
+  displayName: string | null;
+  /** Set when the name was never shared. */
+  request: BlockedRequest | null;
+  createdAt: string;
+};
+export type BlockTargetType = 'request' | 'professional' | 'appointment';
+export type BlockInput = {
+  targetType: BlockTargetType;
+  targetId: string;
+};
+export type PageBlockedPerson = {
+  items: BlockedPerson[];
+  nextCursor: string | null;
+};
+export type PlaceType = 'client' | 'premises';
+export type AppointmentStatus = 'scheduled' | 'completed' | 'cancelled';
+export type CancellationReason = 'plans_changed' | 'illness' | 'no_show' | 'account_closed';
+export type AppointmentClient = {
+  displayName: string;
+  shortName: string;
+  isActive: boolean;
+  phone: string | null;
+  email: string | null;
+};
+export type FileLink = {
+  id: string;
+  url: string;
+  thumbnailUrl: string;
+};
+export type ProfessionalSummary = {
+  id: string;
+  displayName: string;
+  avatar: FileLink | null;
+  isVerified: boolean;
+  /** False for a deleted or suspended account. */
+  isActive: boolean;
+  ratingAvg: number | null;
+  ratingCount: number;
+  completedCount: number;
+  cancelledCount: number;
+};
+export type HairLength = 'short' | 'medium' | 'long' | 'very_long';
+export type HairTexture = 'straight' | 'wavy' | 'curly' | 'coily';
+export type ColorHistory = 'natural' | 'dyed' | 'bleached';
+export type PlacePreference = 'client' | 'premises' | 'either';
+export type RequestStatus = 'open' | 'booked' | 'cancelled' | 'expired';
+export type RequestSummary = {
+  id: string;
+  serviceType: ServiceType;
+  description: string;
+  photos: FileLink[];
+  photoUrls: string[];
+  hairLength: HairLength | null;
+  hairTexture: HairTexture | null;
+  colorHistory: ColorHistory | null;
+  date: string;
+  timeFrom: string;
+  timeTo: string;
+  locality: string;
+  country: Country;
+  placePreference: PlacePreference;
+  travelRadiusKm: number | null;
+  status: RequestStatus;
+  offerCount: number;
+  createdAt: string;
+};
+export type AppointmentReview = {
+  stars: number;
+  text: string | null;
+};
+export type AppointmentDetail = {
+  id: string;
+  requestId: string;
+  offerId: string;
+  clientId: string;
+  professionalId: string;
+  serviceType: ServiceType;
+  priceCents: number;
+  start: string;
+  end: string;
+  placeType: PlaceType;
+  addressText: string | null;
+  addressDetails: string | null;
+  lat: number | null;
+  lng: number | null;
+  locality: string;
+  country: Country;
+  status: AppointmentStatus;
+  cancelledBy: Role | null;
+  cancellationReasonCode: CancellationReason | null;
+  cancellationReason: string | null;
+  client: AppointmentClient;
+  professional: ProfessionalSummary;
+  professionalPhone: string | null;
+  /** Null when a moderator has hidden it. */
+  request: RequestSummary | null;
+  review: AppointmentReview | null;
+  actions: ('cancel' | 'report_no_show' | 'complete' | 'review' | 'duplicate')[];
+};
+export type PageAppointmentDetail = {
+  items: AppointmentDetail[];
+  nextCursor: string | null;
+};
+export type AppointmentPeriod = 'upcoming' | 'past';
+export type CancellationInput = {
+  reasonCode?: ('plans_changed' | 'illness' | 'no_show') | null;
+  reason?: string | null;
+};
+export type CodeReceipt = {
+  resendAfterSeconds: number;
+};
+export type CodeInput = {
+  email: string;
+  language: Language;
+};
+export type SignedIn = {
+  token: string;
+  user: Account;
+};
+export type SignUpRequired = {
+  signUpToken: string;
+};
+export type SignInInput = {
+  email: string;
+  code: string;
+};
+export type SignUpInput = {
+  signUpToken: string;
+  role: 'client' | 'professional';
+  country: Country;
+  language: Language;
+  displayName: string;
+  phone: string;
+};
+export type AcceptanceInput = {
+  /** The version of the offer that the client saw. */
+  version: number;
+};
+export type Bidder = {
+  displayName: string;
+  avatar: FileLink | null;
+};
+export type Booking = {
+  appointmentId: string;
+  professional: Bidder;
+  priceCents: number;
+  start: string;
+  end: string;
+  isCancelled: boolean;
+};
+export type ClientRequest = {
+  id: string;
+  serviceType: ServiceType;
+  description: string;
+  photos: FileLink[];
+  photoUrls: string[];
+  hairLength: HairLength | null;
+  hairTexture: HairTexture | null;
+  colorHistory: ColorHistory | null;
+  date: string;
+  timeFrom: string;
+  timeTo: string;
+  locality: string;
+  country: Country;
+  placePreference: PlacePreference;
+  travelRadiusKm: number | null;
+  status: RequestStatus;
+  offerCount: number;
+  createdAt: string;
+  view: 'client';
+  clientId: string;
+  lat: number | null;
+  lng: number | null;
+  addressText: string | null;
+  addressDetails: string | null;
+  /** Null until professionals have been matched. */
+  notifiedCount: number | null;
+  lowestPriceCents: number | null;
+  /** The first three with a pending offer. */
+  bidders: Bidder[];
+  booking: Booking | null;
+  actions: ('cancel' | 'duplicate')[];
+};
+export type ReportStatus = 'open' | 'resolved';
+export type ReportReceipt = {
+  id: string;
+  status: ReportStatus;
+};
+export type ReportTargetType = 'request' | 'offer' | 'portfolio' | 'review' | 'reply';
+export type ReportInput = {
+  targetType: ReportTargetType;
+  /** For a reply, the id of its review. */
+  targetId: string;
+  reason: string;
+};
+export type QueueCounts = {
+  verificationCount: number;
+  reportCount: number;
+};
+export type PortfolioImage = {
+  id: string;
+  image: FileLink;
+  caption: string | null;
+  createdAt: string;
+};
+export type DocumentKind = 'id' | 'licence';
+export type Document = {
+  id: string;
+  kind: DocumentKind;
+  file: FileLink;
+  contentType: string;
+  submittedAt: string;
+};
+export type PendingVerification = {
+  professionalId: string;
+  displayName: string;
+  email: string;
+  phone: string | null;
+  country: Country;
+  avatar: FileLink | null;
+  bio: string;
+  services: ServiceType[];
+  areaLocality: string | null;
+  areaRadiusKm: number | null;
+  premisesAddress: string | null;
+  portfolio: PortfolioImage[];
+  documents: Document[];
+  submittedAt: string;
+  actions: ('approve' | 'reject' | 'hide')[];
+};
+export type PagePendingVerification = {
+  items: PendingVerification[];
+  nextCursor: string | null;
+};
+export type DecisionInput = {
+  /** Shown to the person whom the decision affects. */
+  reason: string;
+};
+export type ItemContent = {
+  text: string | null;
+  images: FileLink[];
+  serviceType: ServiceType | null;
+  priceCents: number | null;
+  stars: number | null;
+  createdAt: string;
+};
+export type ModeratedUser = {
+  id: string;
+  role: Role;
+  displayName: string;
+  isSuspended: boolean;
+};
+export type OpenReport = {
+  id: string;
+  targetType: ReportTargetType;
+  targetId: string;
+  /** Null when the author has deleted the item. */
+  content: ItemContent | null;
+  /** The text when it was reported, if the author has since edited or deleted it. */
+  originalText: string | null;
+  author: ModeratedUser;
+  /** Null when an account deletion has erased it. */
+  reason: string | null;
+  /** The item's open reports, this one included. */
+  reportCount: number;
+  createdAt: string;
+  actions: ('approve' | 'reject' | 'hide' | 'suspend')[];
+};
+export type PageOpenReport = {
+  items: OpenReport[];
+  nextCursor: string | null;
+};
+export type HiddenItem = {
+  id: string;
+  targetType: ReportTargetType;
+  targetId: string;
+  content: ItemContent;
+  author: ModeratedUser;
+  reason: string | null;
+  moderatorName: string;
+  hiddenAt: string;
+  actions: ('restore' | 'suspend')[];
+};
+export type PageHiddenItem = {
+  items: HiddenItem[];
+  nextCursor: string | null;
+};
+export type SuspendedAccount = {
+  user: ModeratedUser;
+  email: string;
+  reason: string | null;
+  moderatorName: string;
+  suspendedAt: string;
+  actions: 'lift'[];
+};
+export type PageSuspendedAccount = {
+  items: SuspendedAccount[];
+  nextCursor: string | null;
+};
+export type NotificationKind =
+  | 'new_request'
+  | 'request_expired'
+  | 'new_offer'
+  | 'offer_changed'
+  | 'offer_withdrawn'
+  | 'offer_declined'
+  | 'appointment_booked'
+  | 'appointment_cancelled'
+  | 'appointment_reminder'
+  | 'review_prompt'
+  | 'new_review'
+  | 'review_reply'
+  | 'verification_approved'
+  | 'verification_rejected'
+  | 'item_hidden'
+  | 'item_restored'
+  | 'report_resolved'
+  | 'account_suspended'
+  | 'suspension_lifted';
+export type InboxItem = {
+  id: string;
+  kind: NotificationKind;
+  title: string;
+  body: string;
+  isRead: boolean;
+  createdAt: string;
+  requestId: string | null;
+  appointmentId: string | null;
+  professionalId: string | null;
+};
+export type PageInboxItem = {
+  items: InboxItem[];
+  nextCursor: string | null;
+};
+export type UnreadCount = {
+  unreadCount: number;
+};
+export type MarkReadInput = {
+  /** The newest notification that the user has seen. */
+  notificationId: string;
+};
+export type DevicePlatform = 'ios' | 'android';
+export type PushTokenInput = {
+  token: string;
+  platform: DevicePlatform;
+};
+export type OfferStatus = 'pending' | 'accepted' | 'declined' | 'withdrawn';
+export type OfferCloseReason =
+  | 'other_offer_chosen'
+  | 'request_cancelled'
+  | 'expired'
+  | 'hidden'
+  | 'withdrawn'
+  | 'schedule_conflict'
+  | 'unavailable';
+export type SentOffer = {
+  id: string;
+  requestId: string;
+  professionalId: string;
+  priceCents: number;
+  durationMin: number;
+  proposedStart: string;
+  placeType: PlaceType;
+  message: string | null;
+  status: OfferStatus;
+  closeReason: OfferCloseReason | null;
+  version: number;
+  isDifferentTime: boolean;
+  appointmentId: string | null;
+  createdAt: string;
+  actions: ('edit' | 'withdraw')[];
+  request: RequestSummary;
+};
+export type OfferInput = {
+  priceCents: number;
+  durationMin: number;
+  proposedStart: string;
+  placeType: PlaceType;
+  message?: string | null;
+};
+export type ReceivedOffer = {
+  id: string;
+  requestId: string;
+  professionalId: string;
+  professional: ProfessionalSummary;
+  portfolioPreview: FileLink[];
+  priceCents: number;
+  durationMin: number;
+  proposedStart: string;
+  placeType: PlaceType;
+  premisesLocality: string | null;
+  premisesDistanceKm: number | null;
+  message: string | null;
+  status: OfferStatus;
+  version: number;
+  isDifferentTime: boolean;
+  isDifferentPlace: boolean;
+  exceedsTravelRadius: boolean;
+  createdAt: string;
+  actions: 'accept'[];
+};
+export type PageReceivedOffer = {
+  items: ReceivedOffer[];
+  nextCursor: string | null;
+};
+export type OfferDefaults = {
+  /** Null without an earlier offer for the service. */
+  priceCents: number | null;
+  durationMin: number;
+  placeType: PlaceType;
+};
+export type SlotStatus = 'free' | 'past' | 'conflict' | 'unreachable';
+export type SlotNeighbor = {
+  start: string;
+  end: string;
+  serviceType: ServiceType;
+  distanceKm: number;
+  travelMin: number;
+  isReachable: boolean;
+};
+export type StartSlot = {
+  start: string;
+  status: SlotStatus;
+  hasScheduleFit: boolean;
+  previous: SlotNeighbor | null;
+  next: SlotNeighbor | null;
+};
+export type OfferOptions = {
+  offerDefaults: OfferDefaults;
+  hasPremises: boolean;
+  slots: StartSlot[];
+  suggestedStart: string | null;
+  travelSpeedKmh: number;
+};
+export type PageSentOffer = {
+  items: SentOffer[];
+  nextCursor: string | null;
+};
+export type PlacePrecision = 'street' | 'postcode' | 'locality';
+export type Place = {
+  label: string;
+  /** A second line that tells results apart. */
+  detail: string;
+  /** The address to keep, with the street and number. */
+  addressText: string;
+  lat: number;
+  lng: number;
+  country: Country;
+  precision: PlacePrecision;
+};
+export type PagePlace = {
+  items: Place[];
+  nextCursor: string | null;
+};
+export type PinLocation = {
+  country: Country | null;
+  locality: string | null;
+};
+export type PublicProfile = {
+  id: string;
+  displayName: string;
+  avatar: FileLink | null;
+  isVerified: boolean;
+  /** False for a deleted or suspended account. */
+  isActive: boolean;
+  ratingAvg: number | null;
+  ratingCount: number;
+  completedCount: number;
+  cancelledCount: number;
+  bio: string;
+  services: ServiceType[];
+  areaLocality: string | null;
+  premisesLocality: string | null;
+  portfolio: PortfolioImage[];
+  /** Review counts for 1 to 5 stars. */
+  ratingDistribution: number[];
+  createdAt: string;
+};
+export type VerificationStatus = 'unsubmitted' | 'pending' | 'verified' | 'rejected';
+export type VerificationStep = 'bio' | 'services' | 'area' | 'id' | 'licence';
+export type OwnProfile = {
+  id: string;
+  displayName: string;
+  avatar: FileLink | null;
+  isVerified: boolean;
+  /** False for a deleted or suspended account. */
+  isActive: boolean;
+  ratingAvg: number | null;
+  ratingCount: number;
+  completedCount: number;
+  cancelledCount: number;
+  country: Country;
+  bio: string;
+  services: ServiceType[];
+  sharesPhone: boolean;
+  premisesAddress: string | null;
+  premisesLat: number | null;
+  premisesLng: number | null;
+  areaLat: number | null;
+  areaLng: number | null;
+  areaRadiusKm: number | null;
+  areaLocality: string | null;
+  portfolioCount: number;
+  documents: Document[];
+  verification: VerificationStatus;
+  rejectionReason: string | null;
+  missingSteps: VerificationStep[];
+  canSubmit: boolean;
+  canEditDocuments: boolean;
+};
+export type ProfileUpdate = {
+  bio?: string | null;
+  avatarId?: string | null;
+  services?: ServiceType[] | null;
+  sharesPhone?: boolean | null;
+  premisesAddress?: string | null;
+  premisesLat?: number | null;
+  premisesLng?: number | null;
+  areaLat?: number | null;
+  areaLng?: number | null;
+  areaRadiusKm?: number | null;
+};
+export type PagePortfolioImage = {
+  items: PortfolioImage[];
+  nextCursor: string | null;
+};
+export type PortfolioInput = {
+  uploadId: string;
+  caption?: string | null;
+};
+export type CaptionInput = {
+  caption: string | null;
+};
+export type DocumentInput = {
+  uploadId: string;
+};
+export type RequestInput = {
+  serviceType: ServiceType;
+  description?: string;
+  photoIds?: string[];
+  date: string;
+  timeFrom: string;
+  timeTo: string;
+  lat: number;
+  lng: number;
+  addressText: string;
+  addressDetails?: string | null;
+  placePreference?: PlacePreference;
+  travelRadiusKm?: number | null;
+  hairLength?: HairLength | null;
+  hairTexture?: HairTexture | null;
+  colorHistory?: ColorHistory | null;
+};
+export type PageClientRequest = {
+  items: ClientRequest[];
+  nextCursor: string | null;
+};
+export type RequestFilter = 'open' | 'booked' | 'closed';
+export type OwnOffer = {
+  id: string;
+  requestId: string;
+  professionalId: string;
+  priceCents: number;
+  durationMin: number;
+  proposedStart: string;
+  placeType: PlaceType;
+  message: string | null;
+  status: OfferStatus;
+  closeReason: OfferCloseReason | null;
+  version: number;
+  isDifferentTime: boolean;
+  appointmentId: string | null;
+  createdAt: string;
+  actions: ('edit' | 'withdraw')[];
+};
+export type ProfessionalRequest = {
+  id: string;
+  serviceType: ServiceType;
+  description: string;
+  photos: FileLink[];
+  photoUrls: string[];
+  hairLength: HairLength | null;
+  hairTexture: HairTexture | null;
+  colorHistory: ColorHistory | null;
+  date: string;
+  timeFrom: string;
+  timeTo: string;
+  locality: string;
+  country: Country;
+  placePreference: PlacePreference;
+  travelRadiusKm: number | null;
+  status: RequestStatus;
+  offerCount: number;
+  createdAt: string;
+  view: 'professional';
+  lat: number | null;
+  lng: number | null;
+  distanceKm: number | null;
+  /** The caller's latest offer. */
+  ownOffer: OwnOffer | null;
+  hasScheduleFit: boolean;
+  actions: 'offer'[];
+};
+export type PageProfessionalRequest = {
+  items: ProfessionalRequest[];
+  nextCursor: string | null;
+};
+export type PriceRange = {
+  lowCents: number;
+  highCents: number;
+};
+export type RequestEstimate = {
+  matchingProfessionalCount: number;
+  priceRange: PriceRange | null;
+};
+export type Reply = {
+  text: string;
+  createdAt: string;
+};
+export type PublicReview = {
+  id: string;
+  professionalId: string;
+  authorName: string;
+  serviceType: ServiceType;
+  stars: number;
+  text: string | null;
+  createdAt: string;
+  reply: Reply | null;
+  actions: ('reply' | 'report' | 'report_reply')[];
+};
+export type PagePublicReview = {
+  items: PublicReview[];
+  nextCursor: string | null;
+};
+export type ReviewInput = {
+  stars: number;
+  text?: string | null;
+};
+export type ReplyInput = {
+  text: string;
+};
+export type UploadPurpose = 'request' | 'portfolio' | 'avatar' | 'document';
+export type BodyCreateUpload = {
+  file: Blob;
+  purpose: UploadPurpose;
+};
+export const {
+  useGetAccountQuery,
+  useLazyGetAccountQuery,
+  useDeleteAccountMutation,
+  useUpdateAccountMutation,
+  useExportAccountQuery,
+  useLazyExportAccountQuery,
+  useCreateBlockMutation,
+  useListBlocksQuery,
+  useLazyListBlocksQuery,
+  useDeleteBlockMutation,
+  useListAppointmentsQuery,
+  useLazyListAppointmentsQuery,
+  useGetAppointmentQuery,
+  useLazyGetAppointmentQuery,
+  useCancelAppointmentMutation,
+  useCompleteAppointmentMutation,
+  useSendCodeMutation,
+  useSignInMutation,
+  useSignUpMutation,
+  useSignOutMutation,
+  useAcceptOfferMutation,
+  useCancelRequestMutation,
+  useDownloadFileQuery,
+  useLazyDownloadFileQuery,
+  useDownloadThumbnailQuery,
+  useLazyDownloadThumbnailQuery,
+  useCreateReportMutation,
+  useGetQueueCountsQuery,
+  useLazyGetQueueCountsQuery,
+  useListPendingVerificationsQuery,
+  useLazyListPendingVerificationsQuery,
+  useApproveVerificationMutation,
+  useRejectVerificationMutation,
+  useHideVerificationMutation,
+  useListOpenReportsQuery,
+  useLazyListOpenReportsQuery,
+  useApproveReportedItemMutation,
+  useRejectReportMutation,
+  useHideReportedItemMutation,
+  useListHiddenItemsQuery,
+  useLazyListHiddenItemsQuery,
+  useRestoreHiddenItemMutation,
+  useListSuspendedAccountsQuery,
+  useLazyListSuspendedAccountsQuery,
+  useSuspendAccountMutation,
+  useLiftSuspensionMutation,
+  useListNotificationsQuery,
+  useLazyListNotificationsQuery,
+  useGetUnreadCountQuery,
+  useLazyGetUnreadCountQuery,
+  useMarkNotificationsReadMutation,
+  useRegisterPushTokenMutation,
+  useCreateOfferMutation,
+  useListReceivedOffersQuery,
+  useLazyListReceivedOffersQuery,
+  useGetOfferOptionsQuery,
+  useLazyGetOfferOptionsQuery,
+  useListSentOffersQuery,
+  useLazyListSentOffersQuery,
+  useUpdateOfferMutation,
+  useWithdrawOfferMutation,
+  useSearchPlacesQuery,
+  useLazySearchPlacesQuery,
+  useGetPinLocationQuery,
+  useLazyGetPinLocationQuery,
+  useGetProfessionalQuery,
+  useLazyGetProfessionalQuery,
+  useGetOwnProfileQuery,
+  useLazyGetOwnProfileQuery,
+  useUpdateProfileMutation,
+  useListPortfolioQuery,
+  useLazyListPortfolioQuery,
+  useAddPortfolioImageMutation,
+  useUpdatePortfolioCaptionMutation,
+  useDeletePortfolioImageMutation,
+  useSaveDocumentMutation,
+  useDeleteDocumentMutation,
+  useSubmitVerificationMutation,
+  useCreateRequestMutation,
+  useListRequestsQuery,
+  useLazyListRequestsQuery,
+  useListNearbyRequestsQuery,
+  useLazyListNearbyRequestsQuery,
+  useEstimateRequestQuery,
+  useLazyEstimateRequestQuery,
+  useGetRequestQuery,
+  useLazyGetRequestQuery,
+  useListReviewsQuery,
+  useLazyListReviewsQuery,
+  useCreateReviewMutation,
+  useCreateReplyMutation,
+  useCreateUploadMutation,
+} = injectedRtkApi;

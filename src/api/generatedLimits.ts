@@ -1,0 +1,171 @@
+// Generated from server/openapi.json by `npm run generate:api`.
+export const LIMITS = {
+  "AccountUpdate": {
+    "displayName": {
+      "maxLength": 80
+    },
+    "phone": {
+      "maxLength": 40
+    }
+  },
+  "BlockInput": {
+    "targetId": {
+      "maxLength": 36
+    }
+  },
+  "CancellationInput": {
+    "reason": {
+      "maxLength": 500
+    }
+  },
+  "CaptionInput": {
+    "caption": {
+      "maxLength": 200
+    }
+  },
+  "CodeInput": {
+    "email": {
+      "maxLength": 254
+    }
+  },
+  "DecisionInput": {
+    "reason": {
+      "maxLength": 500
+    }
+  },
+  "DocumentInput": {
+    "uploadId": {
+      "maxLength": 36
+    }
+  },
+  "MarkReadInput": {
+    "notificationId": {
+      "maxLength": 36
+    }
+  },
+  "OfferInput": {
+    "priceCents": {
+      "maximum": 200000,
+      "minimum": 500
+    },
+    "durationMin": {
+      "multipleOf": 5,
+      "maximum": 480,
+      "minimum": 15
+    },
+    "message": {
+      "maxLength": 500
+    }
+  },
+  "PortfolioInput": {
+    "uploadId": {
+      "maxLength": 36
+    },
+    "caption": {
+      "maxLength": 200
+    }
+  },
+  "ProfileUpdate": {
+    "bio": {
+      "maxLength": 1000
+    },
+    "avatarId": {
+      "maxLength": 36
+    },
+    "premisesAddress": {
+      "maxLength": 200
+    },
+    "premisesLat": {
+      "maximum": 90,
+      "minimum": -90
+    },
+    "premisesLng": {
+      "maximum": 180,
+      "minimum": -180
+    },
+    "areaLat": {
+      "maximum": 90,
+      "minimum": -90
+    },
+    "areaLng": {
+      "maximum": 180,
+      "minimum": -180
+    },
+    "areaRadiusKm": {
+      "maximum": 50,
+      "minimum": 1
+    }
+  },
+  "PushTokenInput": {
+    "token": {
+      "maxLength": 4096
+    }
+  },
+  "ReplyInput": {
+    "text": {
+      "maxLength": 1000
+    }
+  },
+  "ReportInput": {
+    "targetId": {
+      "maxLength": 36
+    },
+    "reason": {
+      "maxLength": 500
+    }
+  },
+  "RequestInput": {
+    "description": {
+      "maxLength": 1000
+    },
+    "photoIds": {
+      "maxItems": 5
+    },
+    "lat": {
+      "maximum": 90,
+      "minimum": -90
+    },
+    "lng": {
+      "maximum": 180,
+      "minimum": -180
+    },
+    "addressText": {
+      "maxLength": 200
+    },
+    "addressDetails": {
+      "maxLength": 200
+    },
+    "travelRadiusKm": {
+      "maximum": 30,
+      "minimum": 2
+    }
+  },
+  "ReviewInput": {
+    "stars": {
+      "maximum": 5,
+      "minimum": 1
+    },
+    "text": {
+      "maxLength": 1000
+    }
+  },
+  "SignInInput": {
+    "email": {
+      "maxLength": 254
+    },
+    "code": {
+      "maxLength": 40
+    }
+  },
+  "SignUpInput": {
+    "signUpToken": {
+      "maxLength": 1000
+    },
+    "displayName": {
+      "maxLength": 80
+    },
+    "phone": {
+      "maxLength": 40
+    }
+  }
+} as const;

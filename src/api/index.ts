@@ -1,0 +1,8 @@
+export * from './actions';
+export { api } from './api';
+export { TAGS, type Tag } from './baseApi';
+export * from './errors';
+export type * from './generated';
+export { LIMITS } from './generatedLimits';
+export { useFileAccess } from './useFileAccess';
+export { usePagedItems } from './usePagedItems';

@@ -1,0 +1,33 @@
+import { useCallback, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import type { Account } from '@/api/generated';
+
+import type { AppDispatch, RootState } from './store';
+import { toastShown, type Toast } from './toast';
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<RootState>();
+
+/** For screens behind sign-in. Keeps the last account while the screen unmounts at sign-out. */
+export function useAccount(): Account {
+  const account = useAppSelector((state) => state.session.account);
+  const [accountAtMount] = useState(account);
+  const result = account ?? accountAtMount;
+  if (!result) throw new Error('useAccount requires a signed-in session');
+  return result;
+}
+
+export function useIsOnline(): boolean {
+  return useAppSelector((state) => state.api.config.online);
+}
+
+export function useToast(): (message: string, tone?: Toast['tone']) => void {
+  const dispatch = useAppDispatch();
+  return useCallback(
+    (message, tone = 'success') => {
+      dispatch(toastShown({ message, tone }));
+    },
+    [dispatch],
+  );
+}

@@ -1,0 +1,25 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Account, SignedIn } from '@/api/generated';
+
+export type SessionState = { token: string | null; account: Account | null };
+
+const initialState: SessionState = { token: null, account: null };
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    sessionStarted: (_state, { payload }: PayloadAction<SignedIn>) => ({
+      token: payload.token,
+      account: payload.user,
+    }),
+    accountUpdated: (state, { payload }: PayloadAction<Account>) => {
+      // A response for the previous user can arrive after the next one has signed in.
+      if (state.account?.id === payload.id) state.account = payload;
+    },
+    sessionEnded: () => initialState,
+  },
+});
+
+export const { sessionStarted, accountUpdated, sessionEnded } = sessionSlice.actions;

@@ -1,0 +1,88 @@
+/** Stores the session and the preferences, and erases an account's local data when it signs out. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { isAnyOf } from '@reduxjs/toolkit';
+import { Image } from 'expo-image';
+
+import { api } from '@/api/api';
+import type { Account } from '@/api/generated';
+import { i18n } from '@/i18n';
+
+import { restoreCache } from './cachePersistence';
+import { preferencesChanged, type Preferences } from './preferences';
+import { accountUpdated, sessionEnded, sessionStarted } from './session';
+import { deleteAccountStorage, readStoredJson, writeStoredJson } from './storage';
+import type { AppThunk, StartListening } from './store';
+
+export const TOKEN_KEY = 'sessionToken';
+export const ACCOUNT_KEY = 'signedInAccount';
+const PREFERENCES_KEY = 'preferences';
+
+export function restoreStoredState(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { adapters }) => {
+    const [preferences, account, token] = await Promise.all([
+      readStoredJson<Preferences>(PREFERENCES_KEY),
+      readStoredJson<Account>(ACCOUNT_KEY),
+      adapters.secureStore.getItem(TOKEN_KEY),
+    ]);
+    if (preferences) dispatch(preferencesChanged(preferences));
+    if (account && token) {
+      await dispatch(restoreCache(account.id));
+      dispatch(sessionStarted({ token, user: account }));
+    } else {
+      // The iOS keychain survives a reinstall, which must not sign the previous user back in.
+      await adapters.secureStore.deleteItem(TOKEN_KEY);
+    }
+  };
+}
+
+export function addSessionListeners(startListening: StartListening): void {
+  startListening({
+    actionCreator: preferencesChanged,
+    effect: async (_action, { getState }) => {
+      const { preferences } = getState();
+      if (preferences.language !== i18n.language) await i18n.changeLanguage(preferences.language);
+      await writeStoredJson(PREFERENCES_KEY, preferences);
+    },
+  });
+
+  startListening({
+    actionCreator: sessionStarted,
+    effect: ({ payload }, { extra }) =>
+      extra.adapters.secureStore.setItem(TOKEN_KEY, payload.token),
+  });
+
+  startListening({
+    matcher: isAnyOf(sessionStarted, accountUpdated),
+    effect: async (_action, { dispatch, getState }) => {
+      const { account } = getState().session;
+      if (!account) return;
+      dispatch(preferencesChanged({ language: account.language }));
+      await writeStoredJson(ACCOUNT_KEY, account);
+    },
+  });
+
+  for (const endpoint of [api.endpoints.getAccount, api.endpoints.updateAccount]) {
+    startListening({
+      matcher: endpoint.matchFulfilled,
+      effect: ({ payload }, { dispatch }) => {
+        dispatch(accountUpdated(payload));
+      },
+    });
+  }
+
+  startListening({
+    actionCreator: sessionEnded,
+    effect: async (_action, { dispatch, extra: { adapters } }) => {
+      dispatch(api.util.resetApiState());
+      await Promise.all([
+        adapters.secureStore.deleteItem(TOKEN_KEY),
+        AsyncStorage.removeItem(ACCOUNT_KEY),
+        deleteAccountStorage(),
+        adapters.files.deleteAllDraftFiles(),
+        adapters.notifications.dismissAllNotifications(),
+        Image.clearMemoryCache(),
+        Image.clearDiskCache(),
+      ]);
+    },
+  });
+}

@@ -1,0 +1,48 @@
+import {
+  combineSlices,
+  configureStore,
+  createListenerMiddleware,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type TypedStartListening,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+
+import type { DeviceAdapters } from '@/adapters';
+import { api } from '@/api/api';
+
+import { addCacheListeners } from './cachePersistence';
+import { preferencesSlice } from './preferences';
+import { sessionSlice } from './session';
+import { addSessionListeners } from './sessionPersistence';
+import { toastSlice } from './toast';
+
+const rootReducer = combineSlices(api, sessionSlice, preferencesSlice, toastSlice);
+
+export type StoreDependencies = { adapters: DeviceAdapters; apiUrl: string };
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, StoreDependencies, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+export type AppThunk<Result> = ThunkAction<Result, RootState, StoreDependencies, UnknownAction>;
+export type StartListening = TypedStartListening<RootState, AppDispatch, StoreDependencies>;
+
+export function createStore(dependencies: StoreDependencies): AppStore {
+  const listeners = createListenerMiddleware<RootState, AppDispatch, StoreDependencies>({
+    extra: dependencies,
+  });
+  addSessionListeners(listeners.startListening);
+  addCacheListeners(listeners.startListening);
+  return configureStore({
+    reducer: rootReducer,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        // Both checks walk the whole API cache on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listeners.middleware)
+        .concat(api.middleware),
+  });
+}

@@ -1,0 +1,4 @@
+/** Counts as the server does: code points of the composed text, without outer whitespace. */
+export function countCharacters(text: string): number {
+  return [...text.normalize('NFC').replaceAll('\r\n', '\n').trim()].length;
+}
