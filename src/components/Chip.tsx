@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+type ChipProps = {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  icon?: IconName;
+  role?: 'radio' | 'checkbox';
+};
+
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  icon,
+  role = 'radio',
+}: ChipProps): ReactElement {
+  const color = isSelected ? 'onPrimary' : 'text';
+  const colorClasses = isSelected ? 'border-primary bg-primary' : 'border-primary/50 bg-surface';
+  return (
+    <Pressable
+      role={role}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      className="min-h-11 min-w-11 justify-center active:opacity-70"
+    >
+      <View
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${colorClasses}`}
+      >
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <Text variant="label" color={color}>
+          {label}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+type FilterChipsProps<Value> = {
+  options: { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  accessibilityLabel: string;
+};
+
+/** One choice among a few, in a row that scrolls across the screen's gutters. */
+export function FilterChips<Value>({
+  options,
+  value,
+  onChange,
+  accessibilityLabel,
+}: FilterChipsProps<Value>): ReactElement {
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4 grow-0">
+      <View role="radiogroup" aria-label={accessibilityLabel} className="flex-row gap-2 px-4">
+        {options.map((option) => (
+          <Chip
+            key={option.label}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}

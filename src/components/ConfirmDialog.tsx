@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { radii } from '@/theme';
+
+import { Button } from './Button';
+import { Text } from './Text';
+
+type ConfirmDialogProps = {
+  title: string;
+  /** Says what will happen. */
+  message: string;
+  /** Names the action, never "OK". */
+  confirmLabel: string;
+  dismissLabel?: string;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+  onConfirm: () => void;
+  onDismiss: () => void;
+  children?: ReactNode;
+};
+
+/** Mounting it opens it. */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  dismissLabel,
+  isDestructive = false,
+  isLoading = false,
+  onConfirm,
+  onDismiss,
+  children,
+}: ConfirmDialogProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Portal>
+      <Dialog
+        visible
+        dismissable={!isLoading}
+        onDismiss={onDismiss}
+        style={{ borderRadius: radii.sheet, maxHeight: '90%' }}
+      >
+        <ScrollView>
+          <View role="alertdialog" aria-modal aria-label={title} className="gap-3 px-5 pb-3">
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            <Text variant="bodyLarge" color="textSecondary">
+              {message}
+            </Text>
+            {children}
+            <View className="mt-1 gap-1">
+              <Button
+                variant={isDestructive ? 'danger' : 'primary'}
+                label={confirmLabel}
+                isLoading={isLoading}
+                onPress={onConfirm}
+              />
+              <Button
+                variant="text"
+                label={dismissLabel ?? t('notNow')}
+                isDisabled={isLoading}
+                onPress={onDismiss}
+              />
+            </View>
+          </View>
+        </ScrollView>
+      </Dialog>
+    </Portal>
+  );
+}

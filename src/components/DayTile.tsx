@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { useFormatters } from '@/i18n';
+
+import { getSelectionClasses } from './OptionTile';
+import { Text } from './Text';
+
+type DayTileProps = { date: string; isSelected: boolean; onPress: () => void; hasDot?: boolean };
+
+export function DayTile({ date, isSelected, onPress, hasDot = false }: DayTileProps): ReactElement {
+  const { formatLongDate, formatWeekday } = useFormatters();
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={formatLongDate(date)}
+      onPress={() => onPress()}
+      className={`min-w-[53px] items-center rounded-xl border px-2 pb-1.5 pt-2 active:opacity-70 ${getSelectionClasses(isSelected)}`}
+    >
+      <Text variant="captionBold" color="textSecondary">
+        {formatWeekday(date)}
+      </Text>
+      <Text variant="heading">{Number(date.slice(-2))}</Text>
+      <View className={`h-1.5 w-1.5 rounded-full ${hasDot ? 'bg-primary' : 'bg-transparent'}`} />
+    </Pressable>
+  );
+}

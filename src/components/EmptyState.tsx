@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button, type ButtonProps } from './Button';
+import { Card } from './Card';
+import { Illustration, type IllustrationName } from './Illustration';
+import { Text } from './Text';
+
+type EmptyStateProps = {
+  illustration: IllustrationName;
+  title: string;
+  message: string;
+  action?: ButtonProps;
+};
+
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View className="grow justify-center py-2">
+      <Card className="gap-2 px-5 py-7">
+        <Illustration name={illustration} />
+        <Text role="heading" variant="title" className="mt-1 text-center">
+          {title}
+        </Text>
+        <Text color="textSecondary" className="text-center">
+          {message}
+        </Text>
+        {action && <Button className="mt-2" {...action} />}
+      </Card>
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function FieldError({ message }: { message?: string }): ReactElement | null {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  if (!message) return null;
+  return (
+    <View role="alert" className="flex-row items-start gap-1">
+      <Icon name="alert-circle-outline" size={16} color="error" />
+      <Text variant="caption" color="error" className="flex-1">
+        {message}
+      </Text>
+    </View>
+  );
+}

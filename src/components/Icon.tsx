@@ -1,0 +1,13 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ReactElement } from 'react';
+
+import { useColors, type ColorName } from '@/theme';
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+type IconProps = { name: IconName; size?: number; color?: ColorName };
+
+/** Decorative: the control or text beside an icon carries its meaning. */
+export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
+  return <MaterialCommunityIcons name={name} size={size} color={useColors()[color]} aria-hidden />;
+}

@@ -1,0 +1,44 @@
+import barberPole from '@assets/illustrations/barber-pole.webp';
+import bell from '@assets/illustrations/bell.webp';
+import calendar from '@assets/illustrations/calendar.webp';
+import camera from '@assets/illustrations/camera.webp';
+import check from '@assets/illustrations/check.webp';
+import cloud from '@assets/illustrations/cloud.webp';
+import hourglass from '@assets/illustrations/hourglass.webp';
+import magnifier from '@assets/illustrations/magnifier.webp';
+import map from '@assets/illustrations/map.webp';
+import partyPopper from '@assets/illustrations/party-popper.webp';
+import shield from '@assets/illustrations/shield.webp';
+import star from '@assets/illustrations/star.webp';
+import tag from '@assets/illustrations/tag.webp';
+import warning from '@assets/illustrations/warning.webp';
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+const SOURCES = {
+  barberPole,
+  bell,
+  calendar,
+  camera,
+  check,
+  cloud,
+  hourglass,
+  magnifier,
+  map,
+  partyPopper,
+  shield,
+  star,
+  tag,
+  warning,
+};
+
+export type IllustrationName = keyof typeof SOURCES;
+
+export function Illustration({ name }: { name: IllustrationName }): ReactElement {
+  return (
+    <View className="h-32 w-32 items-center justify-center self-center rounded-full bg-primary-container">
+      <Image source={SOURCES[name]} accessibilityLabel="" style={{ width: 84, height: 84 }} />
+    </View>
+  );
+}

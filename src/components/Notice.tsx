@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { TONE_STYLES, type Tone } from './tones';
+
+type NoticeProps = {
+  tone: Tone;
+  icon: IconName;
+  message: string;
+  title?: string;
+  /** Usually one small button. */
+  children?: ReactNode;
+};
+
+export function Notice({ tone, icon, title, message, children }: NoticeProps): ReactElement {
+  const { background, color } = TONE_STYLES[tone];
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : undefined}
+      className={`gap-2.5 rounded-tile p-3 ${background}`}
+    >
+      <View className="flex-row items-center gap-2.5">
+        <Icon name={icon} color={color} />
+        <View className="flex-1">
+          {title && (
+            <Text variant="label" color={color}>
+              {title}
+            </Text>
+          )}
+          <Text color={color}>{message}</Text>
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}

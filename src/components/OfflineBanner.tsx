@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormatters } from '@/i18n';
+import { useAppSelector, useIsOnline } from '@/store';
+import { getToday, TIME_ZONES, toWallClock } from '@/utils/time';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** `updatedAt` is the `fulfilledTimeStamp` of the screen's main query. */
+export function OfflineBanner({ updatedAt }: { updatedAt?: number }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const country = useAppSelector((state) => state.session.account?.country);
+  if (useIsOnline() || !country) return null;
+
+  const timeZone = TIME_ZONES[country];
+  const updated = updatedAt ? toWallClock(new Date(updatedAt), timeZone) : undefined;
+  return (
+    <View role="status" className="flex-row items-center gap-2 bg-warning-container px-4 py-2.5">
+      <Icon name="cloud-off-outline" size={18} color="warning" />
+      <Text variant="label" color="warning">
+        {t('offline.banner')}
+      </Text>
+      {updated && (
+        <Text color="warning" className="flex-1">
+          {updated.date === getToday(timeZone)
+            ? t('offline.updatedAt', { time: updated.time })
+            : t('offline.updatedOn', { date: formatDate(updated.date) })}
+        </Text>
+      )}
+    </View>
+  );
+}

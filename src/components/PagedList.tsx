@@ -1,0 +1,106 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View, type FlatListProps, type ListRenderItem } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { motion, SCREEN_GUTTER } from '@/theme';
+
+import { Button } from './Button';
+import { ErrorState } from './ErrorState';
+import { useBottomPadding } from './Screen';
+import { CardsSkeleton } from './Skeleton';
+import { useRefreshControl } from './useRefreshControl';
+
+type PagedQuery = {
+  currentData?: unknown;
+  error?: unknown;
+  isFetching: boolean;
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage: () => unknown;
+  refetch: () => unknown;
+};
+
+type PagedListProps<Item> = Pick<FlatListProps<Item>, 'onScrollToIndexFailed'> & {
+  query: PagedQuery;
+  /** Usually `usePagedItems(query)`, possibly sorted or with section headers among the items. */
+  items: Item[];
+  /** Should return a memoised row, so that one changed item re-renders one row. */
+  renderItem: (item: Item) => ReactElement;
+  emptyState: ReactElement;
+  header?: ReactElement;
+  skeleton?: ReactElement;
+  /** Room under the last item, for a floating button. */
+  bottomSpace?: number;
+  onRefresh?: () => unknown;
+  ref?: Ref<FlatList<Item>>;
+};
+
+const ENTERING_ANIMATION = FadeInDown.duration(motion.transitionDurationMs);
+
+/** A virtualised list of an infinite query, with every loading, empty and error state. */
+export function PagedList<Item extends { id: string; createdAt?: string }>({
+  query,
+  items,
+  renderItem,
+  emptyState,
+  header,
+  skeleton = <CardsSkeleton />,
+  bottomSpace = 0,
+  onRefresh = query.refetch,
+  ...listProps
+}: PagedListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const [mountTime] = useState(Date.now);
+  const refreshControl = useRefreshControl(onRefresh);
+  const bottomPadding = useBottomPadding();
+  const hasFailed = query.error !== undefined && !query.isFetching;
+  const placeholder = hasFailed ? (
+    <ErrorState error={query.error} onRetry={query.refetch} />
+  ) : (
+    skeleton
+  );
+
+  const renderRow: ListRenderItem<Item> = ({ item }) => {
+    const isNew = item.createdAt !== undefined && Date.parse(item.createdAt) > mountTime;
+    return (
+      <Animated.View entering={isNew ? ENTERING_ANIMATION : undefined}>
+        {renderItem(item)}
+      </Animated.View>
+    );
+  };
+
+  function renderFooter(): ReactElement | null {
+    if (query.isFetchingNextPage) return <CardsSkeleton count={1} hasTiles={false} />;
+    if (!query.hasNextPage || !hasFailed) return null;
+    return <Button variant="secondary" label={t('loadMore')} onPress={query.fetchNextPage} />;
+  }
+
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={renderRow}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <View className="grow">{query.currentData === undefined ? placeholder : emptyState}</View>
+      }
+      ListFooterComponent={renderFooter()}
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetching && !hasFailed) query.fetchNextPage();
+      }}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={6}
+      windowSize={9}
+      contentContainerStyle={{
+        flexGrow: 1,
+        gap: 10,
+        paddingHorizontal: SCREEN_GUTTER,
+        paddingTop: 12,
+        paddingBottom: bottomPadding + bottomSpace,
+      }}
+      {...listProps}
+    />
+  );
+}

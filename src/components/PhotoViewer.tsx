@@ -1,0 +1,108 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, useWindowDimensions, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { FileLink } from '@/api';
+
+import { IconButton } from './IconButton';
+import { RemoteImage } from './RemoteImage';
+import { Text } from './Text';
+import { useBackHandler } from './useBackHandler';
+import { ZoomableView } from './ZoomableView';
+
+type PhotoViewerProps = {
+  photos: { image: FileLink; caption?: string | null }[];
+  initialIndex: number;
+  onClose: () => void;
+  /** A control for the photo in view, such as a Report button. */
+  renderAction?: (index: number) => ReactNode;
+};
+
+/** Full-screen photos with swipe and zoom. Mounting it opens it. */
+export function PhotoViewer({
+  photos,
+  initialIndex,
+  onClose,
+  renderAction,
+}: PhotoViewerProps): ReactElement {
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const [index, setIndex] = useState(initialIndex);
+  const [isZoomed, setIsZoomed] = useState(false);
+  const caption = photos[index]?.caption;
+  const getPositionLabel = (photoIndex: number): string =>
+    t('photoPosition', { position: photoIndex + 1, total: photos.length });
+  useBackHandler(onClose);
+
+  return (
+    <Portal>
+      <View role="dialog" aria-modal aria-label={t('photos')} className="flex-1 bg-scrim">
+        <StatusBar style="light" />
+        <FlatList
+          horizontal
+          pagingEnabled
+          tabIndex={0}
+          data={photos}
+          extraData={isZoomed}
+          scrollEnabled={!isZoomed}
+          showsHorizontalScrollIndicator={false}
+          initialScrollIndex={initialIndex}
+          initialNumToRender={1}
+          windowSize={3}
+          keyExtractor={(photo) => photo.image.id}
+          getItemLayout={(_, itemIndex) => ({
+            length: width,
+            offset: width * itemIndex,
+            index: itemIndex,
+          })}
+          onScroll={(event) => setIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
+          renderItem={({ item, index: itemIndex }) => (
+            <ZoomableView
+              width={width}
+              height={height}
+              isZoomed={isZoomed}
+              onZoomChange={setIsZoomed}
+            >
+              <RemoteImage
+                file={item.image}
+                resolution="full"
+                contentFit="contain"
+                accessibilityLabel={item.caption ?? getPositionLabel(itemIndex)}
+                style={{ flex: 1 }}
+              />
+            </ZoomableView>
+          )}
+        />
+        <View
+          className="absolute inset-x-4 flex-row items-center justify-between"
+          style={{ top: insets.top + 8 }}
+        >
+          <IconButton
+            icon="close"
+            variant="overlay"
+            accessibilityLabel={t('close')}
+            onPress={onClose}
+          />
+          <Text variant="label" color="onScrim" className="rounded-full bg-scrim/60 px-3 py-1">
+            {getPositionLabel(index)}
+          </Text>
+          <View className="w-11">{renderAction?.(index)}</View>
+        </View>
+        {caption ? (
+          <View
+            className="absolute inset-x-0 bottom-0 bg-scrim/70 px-4 pt-4"
+            style={{ paddingBottom: insets.bottom + 20 }}
+          >
+            <Text variant="bodyLarge" color="onScrim" className="text-center">
+              {caption}
+            </Text>
+          </View>
+        ) : null}
+      </View>
+    </Portal>
+  );
+}

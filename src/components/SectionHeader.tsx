@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from './Text';
+
+type SectionHeaderProps = {
+  title: string;
+  size?: 'large' | 'small';
+  /** Secondary text at the end of the row, such as a count. */
+  detail?: string;
+  action?: ReactNode;
+};
+
+export function SectionHeader({
+  title,
+  size = 'large',
+  detail,
+  action,
+}: SectionHeaderProps): ReactElement {
+  return (
+    <View className="flex-row items-center gap-3">
+      <Text role="heading" variant={size === 'large' ? 'heading' : 'subheading'} className="flex-1">
+        {title}
+      </Text>
+      {detail && (
+        <Text variant="caption" color="textSecondary">
+          {detail}
+        </Text>
+      )}
+      {action}
+    </View>
+  );
+}

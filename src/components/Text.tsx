@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { useColors, type ColorName } from '@/theme';
+
+const VARIANT_CLASSES = {
+  display: 'font-extrabold text-[32px] leading-[40px]',
+  title: 'font-extrabold text-[22px] leading-[30px]',
+  heading: 'font-bold text-[17px] leading-[24px]',
+  button: 'font-extrabold text-[16px] leading-[22px]',
+  subheading: 'font-bold text-[15px] leading-[21px]',
+  bodyLarge: 'font-medium text-[15px] leading-[22px]',
+  body: 'font-medium text-[14px] leading-[20px]',
+  label: 'font-bold text-[14px] leading-[20px]',
+  caption: 'font-medium text-[12px] leading-[17px]',
+  captionBold: 'font-bold text-[12px] leading-[17px]',
+  wordmark: 'font-wordmark text-[60px] leading-[76px]',
+};
+
+export type TextVariant = keyof typeof VARIANT_CLASSES;
+
+type TextProps = NativeTextProps & { variant?: TextVariant; color?: ColorName };
+
+/** `variant` and `color` set the type; `className` is for layout only. */
+export function Text({
+  variant = 'body',
+  color = 'text',
+  className = '',
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const colors = useColors();
+  return (
+    <NativeText
+      {...props}
+      className={`${VARIANT_CLASSES[variant]} ${className}`}
+      style={[{ color: colors[color] }, style]}
+    />
+  );
+}
