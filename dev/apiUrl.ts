@@ -1,1 +1,2 @@
-export const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${location.hostname}:8000`;
+// End-to-end tests store the address of their own server under this key.
+export const apiUrl = localStorage.getItem('preview:apiUrl') ?? `http://${location.hostname}:8000`;

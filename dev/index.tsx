@@ -9,6 +9,7 @@ import { previewAdapters } from './adapters';
 import { restoreDraftFiles } from './adapters/files';
 import { NotificationBanner } from './adapters/NotificationBanner';
 import { apiUrl } from './apiUrl';
+import { DemoLoginPanel } from './DemoLoginPanel';
 
 const draftFilesRestored = restoreDraftFiles();
 
@@ -16,6 +17,7 @@ function Preview(): ReactElement {
   use(draftFilesRestored);
   return (
     <Root adapters={previewAdapters} apiUrl={apiUrl}>
+      <DemoLoginPanel />
       <NotificationBanner />
     </Root>
   );

@@ -1,0 +1,65 @@
+import { expect, type Page, type Route } from '@playwright/test';
+
+import type { Language, SignedIn } from '@/api/generated';
+import type { TestApi } from '@/testing/TestApi';
+
+/** One device running the app. */
+export class AppPage {
+  constructor(
+    readonly page: Page,
+    private readonly testApi: TestApi,
+    private readonly language: Language,
+  ) {}
+
+  /** Opens `path`, signed in as `actor` if given, in the project's language. */
+  async open(path: string, actor?: SignedIn) {
+    const entries: Record<string, string> = { 'preview:apiUrl': this.testApi.url };
+    if (actor) {
+      const user = await this.testApi.send(actor, 'PATCH', '/v1/me', { language: this.language });
+      entries['secure-store:sessionToken'] = actor.token;
+      entries.signedInAccount = JSON.stringify(user);
+    }
+    await this.page.goto('/favicon.ico');
+    await this.page.evaluate((values) => Object.assign(localStorage, values), entries);
+    await this.page.goto(path);
+    await expect(this.page.getByRole('heading').first()).toBeVisible({ timeout: 60_000 });
+  }
+
+  /** Cuts the API off but not the app's own files, so that a reload is a cold start offline. */
+  async goOffline() {
+    await this.page.route(`${this.testApi.url}/**`, abortRoute);
+    await this.page.evaluate(notifyNetworkChange);
+  }
+
+  async goOnline() {
+    await this.page.unroute(`${this.testApi.url}/**`, abortRoute);
+    await this.page.evaluate(notifyNetworkChange);
+  }
+
+  getButton(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  /** Screens lower in the stack stay in the document, hidden. */
+  getText(text: string | RegExp) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  getField(label: string) {
+    return this.page.getByRole('textbox', { name: label, exact: true });
+  }
+
+  openTab(name: string) {
+    return this.page.getByRole('tab', { name }).click();
+  }
+}
+
+function abortRoute(route: Route) {
+  return route.abort('internetdisconnected');
+}
+
+function notifyNetworkChange() {
+  (navigator as Navigator & { connection: EventTarget }).connection.dispatchEvent(
+    new Event('change'),
+  );
+}

@@ -1,0 +1,56 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import AxeBuilder from '@axe-core/playwright';
+import { createInstance } from 'i18next';
+
+import { expect, test as base } from './fixtures';
+
+const ANIMATION_DURATION_MS = 600;
+
+type ScreenshotFixtures = {
+  /** Translates a key such as `auth:welcome.title` into the project's language. */
+  t: (key: string, values?: Record<string, unknown>) => string;
+  /** Saves `screenshots/<project>/<name>.png`, and fails on a serious accessibility violation. */
+  capture: (name: string) => Promise<void>;
+};
+
+function readTranslations(language: string) {
+  const directory = path.join('src/i18n/locales', language);
+  const fileNames = readdirSync(directory).filter((name) => name.endsWith('.json'));
+  return Object.fromEntries(
+    fileNames.map((name) => [
+      path.parse(name).name,
+      JSON.parse(readFileSync(path.join(directory, name), 'utf8')),
+    ]),
+  );
+}
+
+export const test = base.extend<ScreenshotFixtures>({
+  t: async ({ language }, provide) => {
+    const t = await createInstance().init({
+      lng: language,
+      resources: { [language]: readTranslations(language) },
+      defaultNS: 'common',
+      interpolation: { escapeValue: false },
+    });
+    await provide(t as ScreenshotFixtures['t']);
+  },
+  capture: async ({ page }, provide, { project }) => {
+    await provide(async (name) => {
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
+      // Markup is the same in every language; contrast depends on the theme.
+      if (!project.name.startsWith('en')) return;
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      const findings = violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .flatMap(({ id, nodes }) =>
+          nodes.map(({ html }) => `${name}: ${id}: ${html.slice(0, 200)}`),
+        );
+      expect.soft(findings).toEqual([]);
+    });
+  },
+});
+
+export { expect };

@@ -1,0 +1,1 @@
+export { RoleTabs as default } from '@/features/shell/RoleTabs';

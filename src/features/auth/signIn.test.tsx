@@ -1,0 +1,73 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderApp, testApi } from '@/testing/renderApp';
+import { createEmailAddress } from '@/testing/TestApi';
+
+async function requestCode(email: string) {
+  fireEvent.changeText(screen.getByLabelText('Email'), email);
+  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+}
+
+async function enterCode(code: string) {
+  fireEvent.changeText(await screen.findByLabelText('Six-digit code'), code);
+}
+
+async function reachSignUp() {
+  const email = createEmailAddress();
+  await renderApp();
+  await requestCode(email);
+  await screen.findByText('Enter your code');
+  await enterCode(await testApi.getLatestCode(email));
+  await screen.findByText('Create your account');
+}
+
+test('an invalid address gets a field error', async () => {
+  await renderApp();
+
+  await requestCode('eleni@');
+
+  expect(await screen.findByText('Enter an address like name@example.com.')).toBeVisible();
+});
+
+test('an unreachable server blocks sign-in with a message', async () => {
+  await renderApp({ apiUrl: `${testApi.url}/socket.io/unreachable` });
+
+  await requestCode(createEmailAddress());
+
+  expect(await screen.findByText(/We can’t reach Koupé/)).toBeVisible();
+});
+
+test('a wrong code gets a field error', async () => {
+  const email = createEmailAddress();
+  await renderApp();
+  await requestCode(email);
+  await screen.findByText('Enter your code');
+  const code = await testApi.getLatestCode(email);
+
+  await enterCode(code === '000000' ? '111111' : '000000');
+
+  expect(await screen.findByText(/That code isn’t right/)).toBeVisible();
+});
+
+test('a code pasted with spaces and hidden characters is accepted', async () => {
+  const email = createEmailAddress();
+  await renderApp();
+  await requestCode(email);
+  await screen.findByText('Enter your code');
+  const code = await testApi.getLatestCode(email);
+
+  await enterCode(`\u200b${code.slice(0, 3)} ${code.slice(3)}\n`);
+
+  expect(await screen.findByText('Create your account')).toBeVisible();
+});
+
+test('an invalid phone number gets a field error and keeps the name', async () => {
+  await reachSignUp();
+  fireEvent.changeText(screen.getByLabelText('Full name'), 'Eleni Papadaki');
+  fireEvent.changeText(screen.getByLabelText('Phone number'), '123');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Create account' }));
+
+  expect(await screen.findByText(/Enter a valid phone number/)).toBeVisible();
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Eleni Papadaki');
+});

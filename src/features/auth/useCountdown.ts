@@ -1,0 +1,23 @@
+import { useEffect, useState } from 'react';
+
+/** Returns the seconds left, and a function that restarts the countdown. */
+export function useCountdown(initialSeconds: number): [number, (seconds: number) => void] {
+  const [now, setNow] = useState(Date.now);
+  // A deadline stays right while the app is in the background and its timers are paused.
+  const [deadline, setDeadline] = useState(now + initialSeconds * 1000);
+  const remainingSeconds = Math.max(0, Math.ceil((deadline - now) / 1000));
+
+  useEffect(() => {
+    if (now >= deadline) return;
+    const timer = setTimeout(() => setNow(Date.now()), 1000);
+    return () => clearTimeout(timer);
+  }, [deadline, now]);
+
+  function restart(seconds: number): void {
+    const startTime = Date.now();
+    setNow(startTime);
+    setDeadline(startTime + seconds * 1000);
+  }
+
+  return [remainingSeconds, restart];
+}

@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { api } from '@/api';
+import { IconButton } from '@/components';
+
+/** The bell of a tab's header. */
+export function InboxButton(): ReactElement {
+  const { t } = useTranslation('notifications');
+  // Socket events keep the count current, so opening another tab need not refetch it.
+  const { data } = api.useGetUnreadCountQuery(undefined, { refetchOnMountOrArgChange: 60 });
+  const count = data?.unreadCount ?? 0;
+  return (
+    <IconButton
+      icon="bell-outline"
+      badgeCount={count}
+      accessibilityLabel={count > 0 ? t('inboxWithUnread', { count }) : t('inbox')}
+      onPress={() => router.push('/inbox')}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Role } from '@/api';
+import { TabBar, type IconName } from '@/components';
+import { useAccount } from '@/store';
+
+const TAB_ICONS = {
+  requests: { icon: 'clipboard-text-outline', activeIcon: 'clipboard-text' },
+  nearby: { icon: 'map-marker-radius-outline', activeIcon: 'map-marker-radius' },
+  offers: { icon: 'tag-outline', activeIcon: 'tag' },
+  calendar: { icon: 'calendar-outline', activeIcon: 'calendar' },
+  profile: { icon: 'account-outline', activeIcon: 'account' },
+  queue: { icon: 'shield-check-outline', activeIcon: 'shield-check' },
+  hidden: { icon: 'eye-off-outline', activeIcon: 'eye-off' },
+  settings: { icon: 'cog-outline', activeIcon: 'cog' },
+} satisfies Record<string, { icon: IconName; activeIcon: IconName }>;
+
+const TAB_NAMES: Record<Role, (keyof typeof TAB_ICONS)[]> = {
+  client: ['requests', 'calendar', 'settings'],
+  professional: ['nearby', 'offers', 'calendar', 'profile', 'settings'],
+  moderator: ['queue', 'hidden', 'settings'],
+};
+
+export function RoleTabs(): ReactElement {
+  const { t } = useTranslation();
+  const { role } = useAccount();
+  const tabs = TAB_NAMES[role].map((name) => ({
+    name,
+    label: t(`tabs.${name}`),
+    ...TAB_ICONS[name],
+  }));
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
+    >
+      {tabs.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,39 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+
+import { useAppSelector } from '@/store';
+import { useIsDark } from '@/theme';
+
+import { ScreenStack } from './ScreenStack';
+import { SessionEffects } from './SessionEffects';
+
+/** Each route group exists only for the role that may use it. */
+export function RootLayout(): ReactElement {
+  const role = useAppSelector((state) => state.session.account?.role);
+  const accountId = useAppSelector((state) => state.session.account?.id);
+  return (
+    <>
+      <StatusBar style={useIsDark() ? 'light' : 'dark'} />
+      <ScreenStack>
+        <Stack.Screen name="index" />
+        <Stack.Protected guard={role === undefined}>
+          <Stack.Screen name="(auth)" />
+        </Stack.Protected>
+        <Stack.Protected guard={role === 'client'}>
+          <Stack.Screen name="(client)" />
+        </Stack.Protected>
+        <Stack.Protected guard={role === 'professional'}>
+          <Stack.Screen name="(professional)" />
+        </Stack.Protected>
+        <Stack.Protected guard={role === 'moderator'}>
+          <Stack.Screen name="(moderator)" />
+        </Stack.Protected>
+        <Stack.Protected guard={role !== undefined}>
+          <Stack.Screen name="(shared)" />
+        </Stack.Protected>
+      </ScreenStack>
+      {accountId && <SessionEffects key={accountId} />}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { TextInput, View } from 'react-native';
+
+import type { DeviceAdapters } from '@/adapters';
+import { files } from '@/adapters/native/files';
+
+/** Stand-ins for the native adapters, which have tests of their own. Files use the real one. */
+export function createFakeAdapters(): DeviceAdapters {
+  const secrets = new Map<string, string>();
+  return {
+    // Move the pin with `fireEvent(screen.getByTestId('map'), 'positionChange', position)`.
+    Map: (props) => <View testID="map" {...props} />,
+    DateTimePicker: ({ value, onConfirm }) => (
+      <TextInput testID="date-time-input" value={value} onChangeText={onConfirm} />
+    ),
+    files,
+    secureStore: {
+      getItem: async (key) => secrets.get(key) ?? null,
+      setItem: async (key, value) => void secrets.set(key, value),
+      deleteItem: async (key) => void secrets.delete(key),
+    },
+    calendar: { addEvent: jest.fn(async () => 'saved') },
+    notifications: {
+      getPermissionStatus: jest.fn(async () => 'granted'),
+      requestPermission: jest.fn(async () => 'granted'),
+      getPushToken: jest.fn(async () => null),
+      showNotification: jest.fn(async () => {}),
+      dismissAllNotifications: jest.fn(async () => {}),
+      subscribeToTaps: jest.fn(() => () => {}),
+    },
+  };
+}
