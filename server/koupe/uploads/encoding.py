@@ -3,7 +3,7 @@
 import io
 from dataclasses import dataclass
 
-from PIL import Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms
 
 from koupe.errors import InvalidInputError
 from koupe.uploads.models import UploadPurpose
@@ -17,6 +17,18 @@ MAX_IMAGE_BYTES = 1_000_000
 THUMBNAIL_SIDE = 400
 MAX_THUMBNAIL_BYTES = 35_000
 JPEG_QUALITIES = (85, 75, 60, 45, 30, 15, 5)
+
+# Keyed by EXIF orientation. ImageOps.exif_transpose also rewrites the other tags, and so fails
+# on a valid photo in which one of those is malformed.
+TRANSPOSITIONS = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 @dataclass(frozen=True)
@@ -33,7 +45,7 @@ def encode_upload(content: bytes, purpose: UploadPurpose) -> EncodedFile:
         image = _decode_image(content)
     except Image.DecompressionBombError as error:
         raise InvalidInputError({"file": "too_many_pixels"}) from error
-    except (OSError, ValueError, SyntaxError, ImageCms.PyCMSError) as error:
+    except (OSError, ValueError, IndexError, SyntaxError, ImageCms.PyCMSError) as error:
         raise InvalidInputError({"file": "unsupported_file"}) from error
     full_size = _encode_jpeg(image, MAX_IMAGE_BYTES)
     image.thumbnail((THUMBNAIL_SIDE, THUMBNAIL_SIDE))
@@ -51,7 +63,9 @@ def _decode_image(content: bytes) -> Image.Image:
     if image.mode == "P" or "transparency" in image.info:
         image = image.convert("RGBA")
     image.thumbnail((MAX_IMAGE_SIDE, MAX_IMAGE_SIDE))
-    ImageOps.exif_transpose(image, in_place=True)
+    orientation = image.getexif().get(ExifTags.Base.Orientation)
+    if orientation in TRANSPOSITIONS:
+        image = image.transpose(TRANSPOSITIONS[orientation])
     pixels = _convert_to_srgb(image)
     # A new image has no metadata, and gives transparent pixels a white background.
     result = Image.new("RGB", pixels.size, "white")

@@ -2,7 +2,7 @@ import io
 import random
 
 import pytest
-from PIL import ExifTags, Image, ImageCms
+from PIL import ExifTags, Image, ImageCms, ImageOps
 
 from koupe.errors import InvalidInputError
 from koupe.uploads.encoding import encode_upload
@@ -42,6 +42,29 @@ def test_sideways_photo_is_stored_upright():
 
     assert image.size == (40, 80)
     assert image.getpixel((20, 10)) == pytest.approx((255, 0, 0), abs=8)
+
+
+@pytest.mark.parametrize("orientation", range(1, 9))
+def test_every_orientation_matches_the_reference_transposition(orientation):
+    image = Image.new("RGB", (80, 40), "blue")
+    image.paste("red", (0, 0, 40, 20))
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = orientation
+    content = save_image(image, "PNG", exif=exif)
+
+    actual = open_encoded_photo(content)
+
+    expected = ImageOps.exif_transpose(Image.open(io.BytesIO(content)))
+    assert actual.size == expected.size
+    for corner in ((5, 5), (-5, 5), (5, -5), (-5, -5)):
+        assert actual.getpixel(corner) == pytest.approx(expected.getpixel(corner), abs=8)
+
+
+def test_photo_with_a_malformed_gps_tag_is_stored_upright():
+    # Renumbers the entry of three rationals from GPSLatitude (2) to GPSStatus (9), a string.
+    content = build_sideways_geotagged_photo().replace(b"\0\x02\0\x05", b"\0\x09\0\x05", 1)
+
+    assert open_encoded_photo(content).size == (40, 80)
 
 
 def test_photo_and_thumbnail_have_no_metadata():
