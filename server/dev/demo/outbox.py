@@ -27,7 +27,7 @@ def _mark_requests_broadcast(transaction: Transaction) -> None:
     session = transaction.session
     for request in session.scalars(select(Request)).all():
         request.needs_broadcast = False
-        if request.is_open(transaction.now) and request.position:
+        if request.position:
             matches = select_matching_professional_ids(
                 position=request.position, country=request.country, client_id=request.client_id
             )
