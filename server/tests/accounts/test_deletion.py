@@ -9,20 +9,20 @@ from tests.support.factories import (
     create_moderator,
     create_offer,
     create_request,
+    create_review,
 )
 from tests.support.moderation import (
     ITEM_TEXT,
     apply_decision,
     create_applicant,
     create_item,
-    create_review,
     hide_item,
     list_notification_details,
     record_events,
     report_item,
     restore_item,
-    sign_in_with_code,
 )
+from tests.support.sign_in import request_code, send_code, sign_in
 
 
 def delete_account(actor):
@@ -36,7 +36,10 @@ def test_acceptance_check_12_account_deletion(api, client, professional):
 
     assert [entry["status"] for entry in professional.list_items("/appointments")] == ["cancelled"]
     assert len(list_notification_details(professional, "appointment_cancelled")) == 1
-    assert sign_in_with_code(api, client.email).json()["code"] == "account_deleted"
+    assert (
+        send_code(api, request_code(api, client.email), client.email).json()["code"]
+        == "account_deleted"
+    )
 
 
 def test_deletion_revokes_session(client):
@@ -50,7 +53,7 @@ def test_address_can_sign_up_again_after_30_days(api, client):
 
     api.clock.advance(timedelta(days=30))
 
-    assert "signUpToken" in sign_in_with_code(api, client.email).json()
+    assert "signUpToken" in sign_in(api, client.email)
 
 
 def test_deletion_cancels_open_request_and_tells_bidders(client, professional):

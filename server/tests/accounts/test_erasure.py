@@ -27,8 +27,8 @@ from tests.support.moderation import (
     apply_decision,
     create_applicant,
     send_report,
-    sign_in_with_code,
 )
+from tests.support.sign_in import sign_in
 
 NAME = "Xenia Vlachopoulou"
 PHONE = "+306987654321"
@@ -69,7 +69,7 @@ def report_with_note(reporter, target_type, target_id):
 def build_client_history(api):
     client, professional = create_client(api, name=NAME), create_professional(api)
     client.patch("/me", {"phone": PHONE})
-    sign_in_with_code(api, client.email)
+    sign_in(api, client.email)
     fields = {"addressText": ADDRESS, "addressDetails": NOTE, "description": NOTE}
     cancelled, reviewed, hidden, reported = (
         create_request(client, photoIds=[create_upload(client)["id"]], lat=LAT, lng=LNG, **fields)

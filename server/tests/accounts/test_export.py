@@ -12,11 +12,12 @@ from tests.support.factories import (
     create_moderator,
     create_professional,
     create_request,
+    create_review,
     create_upload,
     read_json,
     send_upload,
 )
-from tests.support.moderation import create_item, create_review, hide_item
+from tests.support.moderation import create_item, hide_item
 
 
 def download_export(actor):

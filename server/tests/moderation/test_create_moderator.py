@@ -4,7 +4,7 @@ from koupe.enums import Country, Language
 from koupe.errors import InvalidStateError
 from koupe.moderation.moderators import create_moderator
 from tests.support.factories import create_client
-from tests.support.moderation import sign_in_with_code
+from tests.support.sign_in import sign_in
 
 DETAILS = {"display_name": "Nikos Raptis", "country": Country.GR, "language": Language.EL}
 
@@ -12,7 +12,7 @@ DETAILS = {"display_name": "Nikos Raptis", "country": Country.GR, "language": La
 def test_moderator_signs_in_with_normalized_email(api):
     api.run_transaction(create_moderator, email=" Nikos@Example.com ", **DETAILS)
 
-    assert sign_in_with_code(api, "nikos@example.com").json()["user"]["role"] == "moderator"
+    assert sign_in(api, "nikos@example.com")["user"]["role"] == "moderator"
 
 
 def test_email_in_use_is_refused(api):

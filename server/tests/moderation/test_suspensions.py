@@ -15,8 +15,8 @@ from tests.support.moderation import (
     list_notification_details,
     report_item,
     send_decision,
-    sign_in_with_code,
 )
+from tests.support.sign_in import request_code, send_code, sign_in
 
 
 @pytest.fixture
@@ -38,7 +38,10 @@ def test_suspension_revokes_sessions_and_refuses_sign_in(api, moderator, client)
     apply_decision(moderator, f"accounts/{client.id}/suspend")
 
     assert client.get("/me").status_code == 401
-    assert sign_in_with_code(api, client.email).json()["code"] == "account_suspended"
+    assert (
+        send_code(api, request_code(api, client.email), client.email).json()["code"]
+        == "account_suspended"
+    )
 
 
 def test_suspension_emails_reason(api, moderator, client):
@@ -107,7 +110,7 @@ def test_lifting_allows_sign_in_and_empties_list(api, moderator, client):
 
     apply_decision(moderator, f"accounts/{client.id}/lift")
 
-    assert sign_in_with_code(api, client.email).json()["user"]["id"] == client.id
+    assert sign_in(api, client.email)["user"]["id"] == client.id
     assert moderator.list_items("/moderation/suspended-accounts") == []
 
 

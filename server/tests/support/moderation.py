@@ -1,19 +1,17 @@
 """Builds reportable items, reports and verification submissions through the HTTP API."""
 
-import re
 from dataclasses import dataclass
-from datetime import timedelta
 
 from sqlalchemy import select
 
 from koupe.notifications.models import Notification
 from tests.support.factories import (
     Actor,
-    create_appointment,
     create_client,
     create_offer,
     create_professional,
     create_request,
+    create_review,
     create_upload,
     read_json,
 )
@@ -57,7 +55,7 @@ def create_item(api, target_type):
         )
     path = f"{profile_path}/reviews"
     if target_type == "review":
-        review = create_review(client, professional, text=ITEM_TEXT)
+        review = create_review(client, professional, stars=4, text=ITEM_TEXT)
         return ReportableItem(target_type, review["id"], client, professional, path)
     review = create_review(client, professional)
     read_json(professional.post(f"/reviews/{review['id']}/reply", {"text": ITEM_TEXT}))
@@ -67,14 +65,6 @@ def create_item(api, target_type):
 def add_portfolio_image(professional, caption=None):
     body = {"uploadId": create_upload(professional, "portfolio")["id"], "caption": caption}
     return read_json(professional.post("/me/portfolio", body))
-
-
-def create_review(client, professional, *, text=None, **offer_overrides):
-    """Book an appointment, move the clock past its end, and give it four stars."""
-    appointment = create_appointment(client, professional, **offer_overrides)
-    client.api.clock.advance(timedelta(hours=26))
-    path = f"/appointments/{appointment['id']}/review"
-    return read_json(client.post(path, {"stars": 4, "text": text}))
 
 
 def send_report(reporter, target_type, target_id, *, reason="Spam.", **kwargs):
@@ -136,9 +126,3 @@ def record_events(api):
 
     api.context.database.commit_listeners.append(append_events)
     return events
-
-
-def sign_in_with_code(api, email):
-    api.client.post("/v1/auth/codes", json={"email": email, "language": "en"})
-    code = re.search(r"\d{6}", api.mailer.emails[-1].subject).group()
-    return api.client.post("/v1/auth/sessions", json={"email": email, "code": code})

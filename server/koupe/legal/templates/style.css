@@ -61,7 +61,7 @@ main,
 
 h1 {
   margin-top: 1.75rem;
-  font-size: 1.875rem;
+  font-size: 1.625rem;
   font-weight: 800;
   letter-spacing: -0.02em;
   line-height: 1.15;
