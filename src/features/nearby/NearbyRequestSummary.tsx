@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { RequestSummary } from '@/api';
+import { Icon, Text } from '@/components';
+import { useFormatters } from '@/i18n';
+import { useNow } from '@/utils/useNow';
+
+import { useRequestLabels } from './useRequestLabels';
+
+export const SUMMARY_THUMBNAIL_SIZE = 96;
+
+type NearbyRequestSummaryProps = Pick<
+  RequestSummary,
+  'serviceType' | 'description' | 'date' | 'timeFrom' | 'timeTo' | 'country' | 'locality'
+> & {
+  /** A square of `SUMMARY_THUMBNAIL_SIZE`. */
+  thumbnail: ReactNode;
+  distanceKm?: number | null;
+  createdAt?: string;
+};
+
+function RequestAge({ createdAt }: { createdAt: string }): ReactElement {
+  const { formatTimeAgo } = useFormatters();
+  const now = useNow();
+  return (
+    <Text variant="caption" color="textSecondary">
+      {formatTimeAgo(createdAt, now)}
+    </Text>
+  );
+}
+
+/** The top of a Nearby card. A client sees it too, as a preview before posting. */
+export function NearbyRequestSummary(props: NearbyRequestSummaryProps): ReactElement {
+  const { serviceType, description, thumbnail, createdAt } = props;
+  const { t } = useTranslation();
+  const { scheduleLabel, locationLabel } = useRequestLabels(props);
+  return (
+    <View className="flex-row items-start gap-3">
+      {thumbnail}
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="heading">{t(`services.${serviceType}`)}</Text>
+          {createdAt && <RequestAge createdAt={createdAt} />}
+        </View>
+        <View className="flex-row items-center gap-1">
+          <Icon name="calendar-outline" size={16} />
+          <Text variant="label" className="flex-1">
+            {scheduleLabel}
+          </Text>
+        </View>
+        <View className="flex-row items-center gap-1">
+          <Icon name="map-marker-outline" size={16} color="textSecondary" />
+          <Text color="textSecondary" className="flex-1">
+            {locationLabel}
+          </Text>
+        </View>
+        {description ? (
+          <Text color="textSecondary" numberOfLines={2}>
+            {description}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
