@@ -1,0 +1,96 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import * as z from 'zod/mini';
+
+import { LIMITS, useFormSubmit } from '@/api';
+import { Button, FieldError, FormTextField, ListRow, Sheet, Text } from '@/components';
+import { createTextSchema } from '@/utils/validation';
+
+// The preset and the details are sent as one text, so the details leave room for the preset.
+const MAX_PRESET_LENGTH = 100;
+const MAX_DETAILS_LENGTH = LIMITS.ReportInput.reason.maxLength - MAX_PRESET_LENGTH;
+
+const schema = z.object({
+  preset: z.string(),
+  details: createTextSchema({ maxLength: MAX_DETAILS_LENGTH }),
+});
+
+type ReasonSheetProps = {
+  title: string;
+  /** Says what will happen, and who reads the reason. */
+  message: string;
+  presets: string[];
+  submitLabel: string;
+  isDestructive?: boolean;
+  /** The sheet closes when this resolves, and keeps its input when it rejects. */
+  onSubmit: (reason: string) => Promise<unknown>;
+  onClose: () => void;
+};
+
+/** Asks for a reason: one of `presets`, free text, or both. */
+export function ReasonSheet({
+  title,
+  message,
+  presets,
+  submitLabel,
+  isDestructive = false,
+  onSubmit,
+  onClose,
+}: ReasonSheetProps): ReactElement {
+  const { t } = useTranslation('moderation');
+  const form = useForm({
+    resolver: zodResolver(
+      schema.check(
+        z.refine(({ preset, details }) => Boolean(preset || details.trim()), {
+          path: ['preset'],
+          error: t('reason.required'),
+        }),
+      ),
+    ),
+    defaultValues: { preset: '', details: '' },
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'preset' });
+  const { dirtyFields, isSubmitting } = form.formState;
+
+  const submit = useFormSubmit(
+    form,
+    async ({ preset, details }) => {
+      await onSubmit(`${preset}\n${details}`.trim());
+      onClose();
+    },
+    { reason: 'details' },
+  );
+
+  return (
+    <Sheet title={title} hasUnsavedChanges={dirtyFields.details} onClose={onClose}>
+      <Text color="textSecondary">{message}</Text>
+      <View role="radiogroup" aria-label={t('reason.label')}>
+        {presets.map((preset) => (
+          <ListRow
+            key={preset}
+            label={preset}
+            isSelected={preset === field.value}
+            onPress={() => field.onChange(preset === field.value ? '' : preset)}
+          />
+        ))}
+      </View>
+      <FormTextField
+        multiline
+        control={form.control}
+        name="details"
+        label={t('reason.details')}
+        characterLimit={MAX_DETAILS_LENGTH}
+      />
+      <FieldError message={fieldState.error?.message} />
+      <Button
+        variant={isDestructive ? 'danger' : 'primary'}
+        label={submitLabel}
+        isLoading={isSubmitting}
+        onPress={submit}
+      />
+    </Sheet>
+  );
+}

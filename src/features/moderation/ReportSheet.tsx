@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { api, type ReportTargetType } from '@/api';
+import { useToast } from '@/store';
+
+import { ReasonSheet } from './ReasonSheet';
+import { VIOLATIONS } from './violations';
+
+type ReportSheetProps = {
+  targetType: ReportTargetType;
+  /** For a reply, the id of its review. */
+  targetId: string;
+  onClose: () => void;
+};
+
+export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps): ReactElement {
+  const { t } = useTranslation('moderation');
+  const showToast = useToast();
+  const [createReport] = api.useCreateReportMutation();
+
+  async function sendReport(reason: string): Promise<void> {
+    await createReport({ reportInput: { targetType, targetId, reason } }).unwrap();
+    showToast(t('report.sent'));
+  }
+
+  return (
+    <ReasonSheet
+      title={t(`report.titles.${targetType}`)}
+      message={t('report.message')}
+      presets={VIOLATIONS[targetType].map((violation) => t(`violations.${violation}`))}
+      submitLabel={t('report.submit')}
+      onSubmit={sendReport}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { OwnProfile } from '@/api';
+import { Button } from '@/components';
+
+import { NextPartButton } from './NextPartButton';
+import { listMissingParts } from './parts';
+import { VerificationCard } from './VerificationCard';
+
+/** For screens other than the Profile tab. Renders nothing once `profile` is verified. */
+export function VerificationBanner({ profile }: { profile: OwnProfile }): ReactElement {
+  const { t } = useTranslation('profileEditor');
+  const [nextPart] = listMissingParts(profile);
+  return (
+    <VerificationCard profile={profile}>
+      {nextPart ? (
+        <NextPartButton part={nextPart} />
+      ) : (
+        <Button
+          variant={profile.canSubmit ? 'primary' : 'secondary'}
+          label={profile.canSubmit ? t('verification.review') : t('verification.openProfile')}
+          onPress={() => router.navigate('/professional/profile')}
+        />
+      )}
+    </VerificationCard>
+  );
+}

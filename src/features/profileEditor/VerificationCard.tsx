@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { OwnProfile } from '@/api';
+import { Card, Icon, Notice, Text, TONE_STYLES } from '@/components';
+
+import { listMissingParts, REQUIRED_PARTS } from './parts';
+import { ProgressBar } from './ProgressBar';
+
+const STAGE_STYLES = {
+  unsubmitted: { icon: 'shield-account-outline', tone: 'info', accent: 'primary' },
+  ready: { icon: 'shield-check-outline', tone: 'success', accent: 'success' },
+  pending: { icon: 'timer-sand', tone: 'warning', accent: 'primary' },
+  rejected: { icon: 'shield-alert-outline', tone: 'error', accent: 'error' },
+} as const;
+
+type VerificationCardProps = { profile: OwnProfile; children: ReactNode };
+
+/** Explains where an unverified professional stands. `children` is the next step's button. */
+export function VerificationCard({
+  profile,
+  children,
+}: VerificationCardProps): ReactElement | null {
+  const { t } = useTranslation('profileEditor');
+  if (profile.verification === 'verified') return null;
+
+  const isReady = profile.verification === 'unsubmitted' && profile.canSubmit;
+  const stage = isReady ? 'ready' : profile.verification;
+  const { icon, tone, accent } = STAGE_STYLES[stage];
+  const total = REQUIRED_PARTS.length;
+  const doneCount = total - listMissingParts(profile).length;
+  return (
+    <Card accent={accent} className="gap-3 p-3">
+      <View className="flex-row gap-3">
+        <View
+          className={`h-11 w-11 items-center justify-center rounded-xl ${TONE_STYLES[tone].background}`}
+        >
+          <Icon name={icon} size={24} color={TONE_STYLES[tone].color} />
+        </View>
+        <View className="flex-1 gap-0.5">
+          <Text role="heading" variant="subheading">
+            {t(`verification.${stage}.title`)}
+          </Text>
+          <Text color="textSecondary">{t(`verification.${stage}.message`)}</Text>
+        </View>
+      </View>
+      {profile.rejectionReason && (
+        <Notice
+          tone="error"
+          icon="message-alert-outline"
+          title={t('verification.reason')}
+          message={profile.rejectionReason}
+        />
+      )}
+      {profile.verification === 'unsubmitted' && (
+        <ProgressBar
+          value={doneCount}
+          total={total}
+          label={t('verification.progress', { doneCount, total })}
+        />
+      )}
+      {children}
+    </Card>
+  );
+}
