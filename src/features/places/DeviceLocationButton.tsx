@@ -1,0 +1,54 @@
+import { openSettings } from 'expo-linking';
+import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Coordinates } from '@/adapters';
+import { Button, Notice } from '@/components';
+
+type Status = 'idle' | 'locating' | 'denied' | 'unavailable';
+
+type DeviceLocationButtonProps = { onLocate: (position: Coordinates) => void };
+
+export function DeviceLocationButton({ onLocate }: DeviceLocationButtonProps): ReactElement {
+  const { t } = useTranslation(['places', 'common']);
+  const [status, setStatus] = useState<Status>('idle');
+
+  async function locateDevice(): Promise<Status> {
+    const { granted } = await requestForegroundPermissionsAsync();
+    if (!granted) return 'denied';
+    const { coords } = await getCurrentPositionAsync();
+    onLocate({ lat: coords.latitude, lng: coords.longitude });
+    return 'idle';
+  }
+
+  async function handlePress(): Promise<void> {
+    setStatus('locating');
+    setStatus(await locateDevice().catch((): Status => 'unavailable'));
+  }
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        size="small"
+        icon="crosshairs-gps"
+        label={t('device.locate')}
+        isLoading={status === 'locating'}
+        onPress={handlePress}
+      />
+      {(status === 'denied' || status === 'unavailable') && (
+        <Notice tone="warning" icon="crosshairs-off" message={t(`device.${status}`)}>
+          {status === 'denied' && (
+            <Button
+              variant="secondary"
+              size="small"
+              label={t('common:openSettings')}
+              onPress={openSettings}
+            />
+          )}
+        </Notice>
+      )}
+    </>
+  );
+}
