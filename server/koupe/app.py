@@ -15,6 +15,7 @@ from koupe.clock import Clock
 from koupe.database import Database
 from koupe.dependencies import AppContext
 from koupe.error_handlers import ERROR_RESPONSES, add_error_handlers
+from koupe.health import router as health_router
 from koupe.jobs.scheduler import JobScheduler, build_jobs
 from koupe.legal.router import router as legal_router
 from koupe.mailer import Mailer
@@ -74,6 +75,7 @@ def create_app(
     add_error_handlers(app)
     for router in API_ROUTERS:
         app.include_router(router, prefix="/v1")
+    app.include_router(health_router)
     app.include_router(legal_router)
     app.mount("/socket.io", ASGIApp(socket_server))
     return app

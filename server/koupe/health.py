@@ -1,0 +1,38 @@
+"""`GET /health`, for the operator's monitoring and the app's reachability check."""
+
+from fastapi import APIRouter, Request
+from fastapi.responses import JSONResponse
+from sqlalchemy import select
+from sqlalchemy.exc import SQLAlchemyError
+
+from koupe.database import Database
+from koupe.dependencies import Context
+from koupe.transaction import Transaction
+from koupe.users.models import User
+
+router = APIRouter(include_in_schema=False)
+
+
+@router.api_route("/health", methods=["GET", "HEAD"])
+async def get_health(request: Request, context: Context) -> JSONResponse:
+    checks = {
+        "database": await _is_database_readable(context.database),
+        "scheduler": request.app.state.scheduler.is_running,
+    }
+    return JSONResponse(
+        {name: "ok" if is_healthy else "failed" for name, is_healthy in checks.items()},
+        status_code=200 if all(checks.values()) else 503,
+        headers={"Cache-Control": "no-store"},
+    )
+
+
+async def _is_database_readable(database: Database) -> bool:
+    try:
+        await database.run_read_transaction(_read_one_row)
+    except SQLAlchemyError:
+        return False
+    return True
+
+
+def _read_one_row(transaction: Transaction) -> None:
+    transaction.session.scalar(select(User.id).limit(1))
