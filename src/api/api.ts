@@ -8,7 +8,8 @@ export const api = pagedApi.enhanceEndpoints({
   endpoints: {
     getAccount: { providesTags: ['Account'] },
     getAppointment: { providesTags: ['Appointment'] },
-    getOfferOptions: { providesTags: ['Appointment', 'Profile'] },
+    // The offer form takes its initial values from the first response, which must not be stale.
+    getOfferOptions: { providesTags: ['Appointment', 'Profile'], keepUnusedDataFor: 0 },
     getOwnProfile: { providesTags: ['Profile'] },
     getProfessional: { providesTags: ['Profile'] },
     getQueueCounts: { providesTags: ['Moderation'] },
