@@ -1,0 +1,34 @@
+/** The wording of an appointment that the screens, the calendar event and the share text have in common. */
+import type { AppointmentDetail, Role } from '@/api';
+import { i18n } from '@/i18n';
+import { TIME_ZONES, toWallClock } from '@/utils/time';
+
+export type Schedule = { date: string; timeFrom: string; timeTo: string };
+
+/** Returns wall-clock values in the appointment's own zone. */
+export function getSchedule({ start, end, country }: AppointmentDetail): Schedule {
+  const { date, time } = toWallClock(start, TIME_ZONES[country]);
+  return { date, timeFrom: time, timeTo: toWallClock(end, TIME_ZONES[country]).time };
+}
+
+/** `addressText` is null once erased or no longer shared, and may already name the locality. */
+export function formatAddress({
+  addressText,
+  locality,
+}: Pick<AppointmentDetail, 'addressText' | 'locality'>): string {
+  if (!addressText) return locality;
+  const [district] = locality.split(',');
+  return addressText.includes(',') || addressText.includes(district)
+    ? addressText
+    : `${addressText}, ${district}`;
+}
+
+export function getOtherPartyName(appointment: AppointmentDetail, role: Role): string {
+  return role === 'client' ? appointment.professional.displayName : appointment.client.shortName;
+}
+
+/** "Colour · Sofia Nikolaou" */
+export function formatTitle(appointment: AppointmentDetail, role: Role): string {
+  const service = i18n.t(`services.${appointment.serviceType}`);
+  return `${service} · ${getOtherPartyName(appointment, role)}`;
+}

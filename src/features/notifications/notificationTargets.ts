@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+
+import type { Role } from '@/api';
+
+/** An inbox item, or the data of a push, which the system hands over untyped. */
+export type NotificationLink = Partial<
+  Record<'kind' | 'requestId' | 'appointmentId' | 'professionalId', unknown>
+>;
+
+export type NotificationTarget = { path: string; isTab?: boolean };
+
+/** Returns null for a notification whose text is all there is to see. */
+export function getNotificationTarget(
+  { kind, requestId, appointmentId, professionalId }: NotificationLink,
+  role: Role,
+): NotificationTarget | null {
+  if (appointmentId) return { path: `/appointments/${appointmentId}` };
+  if (requestId) return { path: `/${role === 'client' ? 'requests' : 'nearby'}/${requestId}` };
+  if (professionalId) return { path: `/professionals/${professionalId}/reviews` };
+  if (kind === 'verification_approved') return { path: '/professional/nearby', isTab: true };
+  if (kind === 'verification_rejected') return { path: '/professional/profile', isTab: true };
+  return null;
+}
+
+export function openNotificationTarget({ path, isTab }: NotificationTarget): void {
+  // Navigating to a tab from a screen above the tabs would stack a second set of them.
+  if (isTab && router.canDismiss()) router.dismissTo(path);
+  else router.navigate(path);
+}

@@ -1,0 +1,32 @@
+import { useSegments } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useAdapters } from '@/adapters';
+import { useAccount, useAppDispatch, useAppSelector, useIsOnline } from '@/store';
+
+import { getNotificationTarget, openNotificationTarget } from './notificationTargets';
+import { registerPushToken } from './pushRegistration';
+
+/** Repeats on each return to the foreground, since permission and token can change outside the app. */
+export function usePushRegistration(): void {
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const isInForeground = useAppSelector((state) => state.api.config.focused);
+  useEffect(() => {
+    if (isOnline && isInForeground) void dispatch(registerPushToken());
+  }, [dispatch, isInForeground, isOnline]);
+}
+
+export function useNotificationTaps(): void {
+  const { notifications } = useAdapters();
+  const { role } = useAccount();
+  // At a cold start, the redirect to the home tab would replace a screen opened before it.
+  const routeGroup = useSegments().at(0);
+  const hasRedirected = routeGroup !== undefined && routeGroup !== '(auth)';
+  useEffect(() => {
+    if (!hasRedirected) return;
+    return notifications.subscribeToTaps((data) =>
+      openNotificationTarget(getNotificationTarget(data, role) ?? { path: '/inbox' }),
+    );
+  }, [hasRedirected, notifications, role]);
+}

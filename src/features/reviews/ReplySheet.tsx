@@ -1,0 +1,55 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import * as z from 'zod/mini';
+
+import { api, LIMITS, useFormSubmit, type PublicReview } from '@/api';
+import { Button, FormTextField, Sheet, Text } from '@/components';
+import { useToast } from '@/store';
+import { createRequiredTextSchema } from '@/utils/validation';
+
+import { Stars } from './Stars';
+
+const schema = z.object({ text: createRequiredTextSchema(LIMITS.ReplyInput.text) });
+
+type ReplySheetProps = { review: PublicReview; onClose: () => void };
+
+export function ReplySheet({ review, onClose }: ReplySheetProps): ReactElement {
+  const { t } = useTranslation('reviews');
+  const showToast = useToast();
+  const [createReply] = api.useCreateReplyMutation();
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { text: '' } });
+  const { isDirty, isSubmitting } = form.formState;
+  const submit = useFormSubmit(form, async (replyInput) => {
+    await createReply({ reviewId: review.id, replyInput }).unwrap();
+    showToast(t('reply.posted'));
+    onClose();
+  });
+  return (
+    <Sheet
+      title={t('reply.title', { name: review.authorName })}
+      hasUnsavedChanges={isDirty}
+      onClose={onClose}
+    >
+      <View className="gap-1 rounded-tile bg-surface-variant p-3">
+        <Stars value={review.stars} />
+        {review.text && (
+          <Text color="textSecondary" numberOfLines={4}>
+            {review.text}
+          </Text>
+        )}
+      </View>
+      <FormTextField
+        control={form.control}
+        name="text"
+        label={t('reply.label')}
+        hint={t('reply.hint')}
+        characterLimit={LIMITS.ReplyInput.text.maxLength}
+        multiline
+      />
+      <Button label={t('reply.submit')} isLoading={isSubmitting} onPress={submit} />
+    </Sheet>
+  );
+}

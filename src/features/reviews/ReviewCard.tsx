@@ -1,0 +1,84 @@
+import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { PublicReview } from '@/api';
+import { Avatar, Button, Card, OverflowMenu, Text } from '@/components';
+import { ReportSheet } from '@/features/moderation/ReportSheet';
+import { useFormatters } from '@/i18n';
+import { useAccount } from '@/store';
+import { TIME_ZONES, toWallClock } from '@/utils/time';
+
+import { ReplySheet } from './ReplySheet';
+import { Stars } from './Stars';
+
+export const ReviewCard = memo(function ReviewCard({
+  review,
+}: {
+  review: PublicReview;
+}): ReactElement {
+  const { t } = useTranslation(['reviews', 'common']);
+  const { formatMonthYear } = useFormatters();
+  const account = useAccount();
+  const [isReplying, setIsReplying] = useState(false);
+  const [reportTargetType, setReportTargetType] = useState<'review' | 'reply' | null>(null);
+  const { actions, reply } = review;
+  const { date } = toWallClock(review.createdAt, TIME_ZONES[account.country]);
+  return (
+    <Card className="gap-2 p-3">
+      <View className="flex-row items-center gap-2.5">
+        <Avatar name={review.authorName} size={40} shape="circle" />
+        <View className="flex-1">
+          <Text variant="subheading">{review.authorName}</Text>
+          <Text variant="caption" color="textSecondary">
+            {t(`common:services.${review.serviceType}`)} · {formatMonthYear(date)}
+          </Text>
+        </View>
+        <OverflowMenu
+          variant="plain"
+          items={[
+            actions.includes('report') && {
+              icon: 'flag-outline',
+              label: t('reportReview'),
+              onPress: () => setReportTargetType('review'),
+            },
+            actions.includes('report_reply') && {
+              icon: 'flag-outline',
+              label: t('reportReply'),
+              onPress: () => setReportTargetType('reply'),
+            },
+          ]}
+        />
+      </View>
+      <Stars value={review.stars} size={18} />
+      {review.text && <Text>{review.text}</Text>}
+      {reply && (
+        <View className="gap-0.5 rounded-tile bg-surface-variant p-2.5">
+          <Text variant="captionBold">
+            {t(account.id === review.professionalId ? 'reply.label' : 'reply.fromProfessional')}
+          </Text>
+          <Text color="textSecondary">{reply.text}</Text>
+        </View>
+      )}
+      {actions.includes('reply') && (
+        <Button
+          variant="secondary"
+          size="small"
+          icon="reply-outline"
+          label={t('reply.open')}
+          accessibilityLabel={t('reply.title', { name: review.authorName })}
+          className="self-start"
+          onPress={() => setIsReplying(true)}
+        />
+      )}
+      {isReplying && <ReplySheet review={review} onClose={() => setIsReplying(false)} />}
+      {reportTargetType && (
+        <ReportSheet
+          targetType={reportTargetType}
+          targetId={review.id}
+          onClose={() => setReportTargetType(null)}
+        />
+      )}
+    </Card>
+  );
+});
