@@ -15,6 +15,8 @@ type ConfirmDialogProps = {
   /** Names the action, never "OK". */
   confirmLabel: string;
   dismissLabel?: string;
+  /** False for a dialog that only informs. */
+  hasDismissButton?: boolean;
   isDestructive?: boolean;
   isLoading?: boolean;
   onConfirm: () => void;
@@ -28,6 +30,7 @@ export function ConfirmDialog({
   message,
   confirmLabel,
   dismissLabel,
+  hasDismissButton = true,
   isDestructive = false,
   isLoading = false,
   onConfirm,
@@ -59,12 +62,14 @@ export function ConfirmDialog({
                 isLoading={isLoading}
                 onPress={onConfirm}
               />
-              <Button
-                variant="text"
-                label={dismissLabel ?? t('notNow')}
-                isDisabled={isLoading}
-                onPress={onDismiss}
-              />
+              {hasDismissButton && (
+                <Button
+                  variant="text"
+                  label={dismissLabel ?? t('notNow')}
+                  isDisabled={isLoading}
+                  onPress={onDismiss}
+                />
+              )}
             </View>
           </View>
         </ScrollView>
