@@ -21,7 +21,7 @@ type NearbyRequestSummaryProps = Pick<
   createdAt?: string;
 };
 
-function RequestAge({ createdAt }: { createdAt: string }): ReactElement {
+export function RequestAge({ createdAt }: { createdAt: string }): ReactElement {
   const { formatTimeAgo } = useFormatters();
   const now = useNow();
   return (

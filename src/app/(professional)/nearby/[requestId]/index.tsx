@@ -1,0 +1,1 @@
+export { NearbyRequestScreen as default } from '@/features/nearby/NearbyRequestScreen';

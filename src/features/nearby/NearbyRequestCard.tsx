@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ProfessionalRequest } from '@/api';
+import { Badge, Button, Card, CardButton, ServiceThumbnail } from '@/components';
+import { useOpenOfferForm } from '@/features/offers/useOpenOfferForm';
+import { useFormatters } from '@/i18n';
+
+import { NearbyRequestSummary, SUMMARY_THUMBNAIL_SIZE } from './NearbyRequestSummary';
+
+export const NearbyRequestCard = memo(function NearbyRequestCard({
+  request,
+}: {
+  request: ProfessionalRequest;
+}): ReactElement {
+  const { t } = useTranslation(['nearby', 'common', 'offers']);
+  const { formatPrice } = useFormatters();
+  const { id, serviceType, ownOffer, offerCount } = request;
+  const openOfferForm = useOpenOfferForm(id);
+  return (
+    <Card testID={`request-${id}`}>
+      <CardButton onPress={() => router.push(`/nearby/${id}`)}>
+        <NearbyRequestSummary
+          {...request}
+          thumbnail={
+            <ServiceThumbnail
+              serviceType={serviceType}
+              photo={request.photos[0]}
+              size={SUMMARY_THUMBNAIL_SIZE}
+            />
+          }
+        />
+      </CardButton>
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
+        <View className="grow basis-32 flex-row flex-wrap gap-1.5">
+          {request.hasScheduleFit && (
+            <Badge tone="success" icon="calendar-check-outline" label={t('scheduleFit')} />
+          )}
+          {ownOffer?.status === 'pending' && (
+            <Badge
+              tone="info"
+              icon="tag-outline"
+              label={t('ownOffer', { price: formatPrice(ownOffer.priceCents) })}
+            />
+          )}
+          <Badge
+            label={
+              offerCount > 0
+                ? t('common:offerCount', { count: offerCount })
+                : t('common:noOffersYet')
+            }
+          />
+        </View>
+        {request.actions.includes('offer') && (
+          <Button size="small" label={t('offers:make')} onPress={openOfferForm} />
+        )}
+      </View>
+    </Card>
+  );
+});

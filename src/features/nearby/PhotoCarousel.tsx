@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, useWindowDimensions } from 'react-native';
+
+import type { FileLink } from '@/api';
+import { PhotoViewer, RemoteImage } from '@/components';
+import { radii, SCREEN_GUTTER } from '@/theme';
+
+const PHOTO_HEIGHT = 240;
+const PHOTO_GAP = 8;
+// Narrower than the screen, so that the edge of the next photo shows that there are more.
+const PHOTO_WIDTH_RATIO = 0.64;
+
+export function PhotoCarousel({ photos }: { photos: FileLink[] }): ReactElement | null {
+  const { t } = useTranslation();
+  const { width: screenWidth } = useWindowDimensions();
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  if (photos.length === 0) return null;
+  const width =
+    photos.length === 1 ? screenWidth - 2 * SCREEN_GUTTER : screenWidth * PHOTO_WIDTH_RATIO;
+  return (
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        snapToInterval={width + PHOTO_GAP}
+        decelerationRate="fast"
+        className="-mx-4 grow-0"
+        contentContainerStyle={{ gap: PHOTO_GAP, paddingHorizontal: SCREEN_GUTTER }}
+      >
+        {photos.map((photo, index) => (
+          <Pressable
+            key={photo.id}
+            role="button"
+            aria-label={t('photoPosition', { position: index + 1, total: photos.length })}
+            onPress={() => setOpenIndex(index)}
+            className="active:opacity-80"
+          >
+            <RemoteImage
+              file={photo}
+              resolution="full"
+              style={{ width, height: PHOTO_HEIGHT, borderRadius: radii.card }}
+            />
+          </Pressable>
+        ))}
+      </ScrollView>
+      {openIndex !== null && (
+        <PhotoViewer
+          photos={photos.map((image) => ({ image }))}
+          initialIndex={openIndex}
+          onClose={() => setOpenIndex(null)}
+        />
+      )}
+    </>
+  );
+}

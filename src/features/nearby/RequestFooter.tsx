@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ProfessionalRequest } from '@/api';
+import { Button, ScreenFooter } from '@/components';
+import { useOpenOfferForm } from '@/features/offers/useOpenOfferForm';
+import { WithdrawButton } from '@/features/offers/WithdrawButton';
+
+export function RequestFooter({ request }: { request: ProfessionalRequest }): ReactElement | null {
+  const { t } = useTranslation('offers');
+  const openOfferForm = useOpenOfferForm(request.id);
+  const { ownOffer } = request;
+  if (ownOffer?.appointmentId) {
+    return (
+      <ScreenFooter>
+        <Button
+          icon="calendar-check-outline"
+          label={t('viewAppointment')}
+          onPress={() => router.push(`/appointments/${ownOffer.appointmentId}`)}
+          className="flex-1"
+        />
+      </ScreenFooter>
+    );
+  }
+  const canEdit = ownOffer?.actions.includes('edit');
+  if (!canEdit && !request.actions.includes('offer')) return null;
+  return (
+    <ScreenFooter>
+      {ownOffer?.actions.includes('withdraw') && <WithdrawButton offerId={ownOffer.id} />}
+      <Button
+        label={t(canEdit ? 'editAction' : 'make')}
+        onPress={openOfferForm}
+        className="shrink grow"
+      />
+    </ScreenFooter>
+  );
+}

@@ -1,0 +1,25 @@
+import { api, type ProfessionalRequest } from '@/api';
+import { useAppSelector, type RootState } from '@/store';
+
+const selectNearbyPages = api.endpoints.listNearbyRequestPages.select({});
+
+function findListedRequest(state: RootState, requestId: string): ProfessionalRequest | undefined {
+  const pages = selectNearbyPages(state).data?.pages;
+  return pages?.flatMap((page) => page.items).find(({ id }) => id === requestId);
+}
+
+type ProfessionalRequestQuery = {
+  currentData?: ProfessionalRequest;
+  error?: unknown;
+  isFetching: boolean;
+  fulfilledTimeStamp?: number;
+  refetch: () => unknown;
+};
+
+/** Until the request has loaded, and offline, its item in the Nearby list stands in. */
+export function useProfessionalRequest(requestId: string): ProfessionalRequestQuery {
+  const query = api.useGetRequestQuery({ requestId });
+  const listedRequest = useAppSelector((state) => findListedRequest(state, requestId));
+  const request = query.currentData;
+  return { ...query, currentData: request?.view === 'professional' ? request : listedRequest };
+}

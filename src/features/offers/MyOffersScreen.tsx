@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { api, usePagedItems, type OfferStatus, type SentOffer } from '@/api';
+import {
+  CardsSkeleton,
+  EmptyState,
+  FilterChips,
+  PagedList,
+  Screen,
+  SectionHeader,
+  TabHeader,
+} from '@/components';
+import { InboxButton } from '@/features/notifications/InboxButton';
+
+import { OFFER_STATUSES } from './offerStatus';
+import { SentOfferCard } from './SentOfferCard';
+
+type Row = SentOffer | { id: string; sectionStatus: OfferStatus };
+
+/** `offers` arrive grouped by status. */
+function insertSectionHeaders(offers: SentOffer[]): Row[] {
+  return offers.flatMap((offer, index) =>
+    offer.status === offers[index - 1]?.status
+      ? [offer]
+      : [{ id: `section-${offer.id}`, sectionStatus: offer.status }, offer],
+  );
+}
+
+export function MyOffersScreen(): ReactElement {
+  const { t } = useTranslation(['offers', 'common']);
+  const [status, setStatus] = useState<OfferStatus>();
+  const query = api.useListSentOfferPagesInfiniteQuery({ status });
+  const offers = usePagedItems(query);
+  const rows = useMemo(() => insertSectionHeaders(offers), [offers]);
+  const filterOptions = [
+    { value: undefined, label: t('common:all') },
+    ...OFFER_STATUSES.map((value) => ({ value, label: t(`sections.${value}`) })),
+  ];
+  return (
+    <Screen
+      header={<TabHeader title={t('list.title')} action={<InboxButton />} />}
+      updatedAt={query.fulfilledTimeStamp}
+    >
+      <PagedList
+        query={query}
+        items={rows}
+        skeleton={<CardsSkeleton count={5} hasTiles={false} />}
+        header={
+          <FilterChips
+            accessibilityLabel={t('list.filter')}
+            options={filterOptions}
+            value={status}
+            onChange={setStatus}
+          />
+        }
+        renderItem={(row) =>
+          'sectionStatus' in row ? (
+            <SectionHeader title={t(`sections.${row.sectionStatus}`)} />
+          ) : (
+            <SentOfferCard offer={row} />
+          )
+        }
+        emptyState={
+          <EmptyState
+            illustration="tag"
+            title={t(`list.emptyTitles.${status ?? 'all'}`)}
+            message={t('list.emptyMessage')}
+            action={{
+              label: t('list.browse'),
+              onPress: () => router.navigate('/professional/nearby'),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { Text } from '@/components';
+import { useFormatters } from '@/i18n';
+
+import { isValidDuration, parseDuration } from './duration';
+import type { OfferFormApi } from './offerSchema';
+import { parsePrice } from './parsePrice';
+import { formatTimeSpan } from './timeSpan';
+
+type OfferTotalProps = { control: OfferFormApi['control']; timeZone: string };
+
+/** The price and time span as they will be sent, so that a misread input shows before sending. */
+export function OfferTotal({ control, timeZone }: OfferTotalProps): ReactElement {
+  const { formatPrice } = useFormatters();
+  const [price, duration, start] = useWatch({
+    control,
+    name: ['price', 'duration', 'proposedStart'],
+  });
+  const priceCents = parsePrice(price);
+  const durationMin = parseDuration(duration);
+  return (
+    <View className="min-w-[72px] max-w-[45%]">
+      <Text variant="title" numberOfLines={1}>
+        {priceCents === null ? '€ –' : formatPrice(priceCents)}
+      </Text>
+      {start !== null && isValidDuration(durationMin) && (
+        <Text variant="caption" color="textSecondary">
+          {formatTimeSpan(new Date(start), durationMin, timeZone)}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { OwnOffer, RequestSummary } from '@/api';
+import { Badge, Card, Notice, PLACE_ICONS, Text } from '@/components';
+import { useFormatters } from '@/i18n';
+
+import { OFFER_STATUS_STYLES } from './offerStatus';
+import { useOfferLabels } from './useOfferLabels';
+
+type OwnOfferCardProps = { offer: OwnOffer; request: RequestSummary };
+
+export function OwnOfferCard({ offer, request }: OwnOfferCardProps): ReactElement {
+  const { t } = useTranslation(['offers', 'common']);
+  const { formatDuration, formatPrice } = useFormatters();
+  const { scheduleLabel, statusMessage } = useOfferLabels(offer, request);
+  const { accent, tone, icon } = OFFER_STATUS_STYLES[offer.status];
+  return (
+    <Card accent={accent}>
+      <View className="flex-row items-start gap-3">
+        <View className="flex-1">
+          <Text role="heading" variant="heading">
+            {t('yourOffer')}
+          </Text>
+          <Text color="textSecondary">{scheduleLabel}</Text>
+        </View>
+        <Text variant="title">{formatPrice(offer.priceCents)}</Text>
+      </View>
+      <View className="flex-row flex-wrap gap-1.5">
+        <Badge icon="timer-outline" label={formatDuration(offer.durationMin)} />
+        <Badge
+          icon={PLACE_ICONS[offer.placeType]}
+          label={t(`common:places.forProfessional.${offer.placeType}`)}
+        />
+        {offer.isDifferentTime && (
+          <Badge tone="warning" icon="clock-alert-outline" label={t('differentTime')} />
+        )}
+      </View>
+      {offer.message ? <Text>{offer.message}</Text> : null}
+      <Notice
+        tone={tone}
+        icon={icon}
+        title={t(`statuses.${offer.status}`)}
+        message={statusMessage}
+      />
+    </Card>
+  );
+}

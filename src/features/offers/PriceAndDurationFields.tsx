@@ -1,0 +1,157 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useController, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { FieldError, IconButton, Text } from '@/components';
+import { useFormatters } from '@/i18n';
+
+import { DURATION_LIMITS, parseDuration, stepDuration } from './duration';
+import type { OfferFormApi } from './offerSchema';
+
+type FieldProps = { control: OfferFormApi['control'] };
+
+type FieldOutlineProps = {
+  label: string;
+  isFocused: boolean;
+  isInvalid: boolean;
+  className: string;
+  children: ReactNode;
+};
+
+function FieldOutline({
+  label,
+  isFocused,
+  isInvalid,
+  className,
+  children,
+}: FieldOutlineProps): ReactElement {
+  const validBorder = isFocused ? 'border-text' : 'border-neutral-accent/60';
+  return (
+    <View
+      className={`min-h-[58px] flex-row items-center rounded-card border bg-surface ${isInvalid ? 'border-error' : validBorder} ${className}`}
+    >
+      {children}
+      <View aria-hidden className="absolute -top-2.5 left-2.5 rounded bg-surface px-1">
+        <Text
+          variant="caption"
+          color={isInvalid ? 'error' : 'textSecondary'}
+          maxFontSizeMultiplier={1.4}
+        >
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function PriceField({ control }: FieldProps): ReactElement {
+  const { t } = useTranslation('offers');
+  const [isFocused, setIsFocused] = useState(false);
+  const {
+    field: { ref, value, onChange },
+    fieldState: { invalid },
+  } = useController({ control, name: 'price' });
+  return (
+    <FieldOutline
+      label={t('form.price')}
+      isFocused={isFocused}
+      isInvalid={invalid}
+      className="grow basis-32 gap-1.5 pl-3.5 pr-2"
+    >
+      <Text variant="title" aria-hidden>
+        €
+      </Text>
+      <TextInput
+        ref={ref}
+        aria-label={t('form.priceInEuros')}
+        inputMode="decimal"
+        autoComplete="off"
+        selectTextOnFocus
+        value={value}
+        onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        className="min-h-11 w-0 grow p-0 font-extrabold text-[22px] text-text outline-none"
+      />
+    </FieldOutline>
+  );
+}
+
+function DurationField({ control }: FieldProps): ReactElement {
+  const { t } = useTranslation('offers');
+  const { formatDuration } = useFormatters();
+  const [isFocused, setIsFocused] = useState(false);
+  const {
+    field: { ref, value, onChange },
+    fieldState: { invalid },
+  } = useController({ control, name: 'duration', rules: { deps: 'proposedStart' } });
+  const minutes = parseDuration(value);
+  const stepBase = minutes ?? 0;
+  const step = DURATION_LIMITS.multipleOf;
+  return (
+    <FieldOutline
+      label={t(isFocused ? 'form.durationInMinutes' : 'form.duration')}
+      isFocused={isFocused}
+      isInvalid={invalid}
+      className="grow basis-48"
+    >
+      <IconButton
+        icon="minus"
+        variant="plain"
+        accessibilityLabel={t('form.shorten', { step })}
+        isDisabled={stepBase <= DURATION_LIMITS.minimum}
+        onPress={() => onChange(String(stepDuration(stepBase, -1)))}
+      />
+      <View className="min-h-11 flex-1">
+        <TextInput
+          ref={ref}
+          aria-label={t('form.durationInMinutes')}
+          inputMode="numeric"
+          autoComplete="off"
+          selectTextOnFocus
+          value={value}
+          onChangeText={onChange}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          className="absolute h-full w-full p-0 text-center font-bold text-[17px] text-text outline-none"
+        />
+        {/* Covers the input, because replacing its value on focus would lose the selection. */}
+        {!isFocused && minutes !== null && (
+          <View aria-hidden className="pointer-events-none grow justify-center bg-surface">
+            <Text variant="subheading" className="text-center">
+              {formatDuration(minutes)}
+            </Text>
+          </View>
+        )}
+      </View>
+      <IconButton
+        icon="plus"
+        variant="plain"
+        accessibilityLabel={t('form.lengthen', { step })}
+        isDisabled={stepBase >= DURATION_LIMITS.maximum}
+        onPress={() => onChange(String(stepDuration(stepBase, 1)))}
+      />
+    </FieldOutline>
+  );
+}
+
+export function PriceAndDurationFields({
+  control,
+  hint,
+}: FieldProps & { hint: string }): ReactElement {
+  const { errors } = useFormState({ control, name: ['price', 'duration'] });
+  return (
+    <View className="mt-1.5 gap-1.5">
+      <View className="flex-row flex-wrap gap-x-2 gap-y-4">
+        <PriceField control={control} />
+        <DurationField control={control} />
+      </View>
+      <FieldError message={errors.price?.message} />
+      <FieldError message={errors.duration?.message} />
+      <Text variant="caption" color="textSecondary">
+        {hint}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,125 @@
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useAdapters } from '@/adapters';
+import { getFieldErrorMessage, type OfferOptions, type ProfessionalRequest } from '@/api';
+import { Button, FieldError, Grid, Notice, SectionHeader, useTimeZoneLabel } from '@/components';
+import { useFormatters } from '@/i18n';
+import { TIME_ZONES, toInstant } from '@/utils/time';
+
+import type { OfferFormApi } from './offerSchema';
+import { SlotNotice } from './SlotNotice';
+import { findSlot, getRefusalCode, listStarts } from './slots';
+import { StartTile } from './StartTile';
+import { useOfferOptions } from './useOfferOptions';
+
+const LARGE_FONT_SCALE = 1.3;
+
+type StartFieldProps = {
+  form: OfferFormApi;
+  request: ProfessionalRequest;
+  initialOptions: OfferOptions;
+};
+
+export function StartField({ form, request, initialOptions }: StartFieldProps): ReactElement {
+  const { t } = useTranslation('offers');
+  const { formatTime } = useFormatters();
+  const { DateTimePicker } = useAdapters();
+  const { fontScale } = useWindowDimensions();
+  const { id: requestId, country, date, timeFrom, timeTo } = request;
+  const timeZone = TIME_ZONES[country];
+  const timeZoneLabel = useTimeZoneLabel(country, date);
+  const { control } = form;
+  const { field, fieldState } = useController({ control, name: 'proposedStart' });
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [extraStart, setExtraStart] = useState(() =>
+    findSlot(initialOptions.slots, field.value) ? null : field.value,
+  );
+  const options = useOfferOptions({ requestId, control, initialOptions, extraStart });
+
+  const selectedSlot = findSlot(options.slots, field.value);
+  const selectedTime = field.value === null ? null : formatTime(new Date(field.value), timeZone);
+  const isOutsideWindow =
+    selectedTime !== null && (selectedTime < timeFrom || selectedTime > timeTo);
+  const refusalCode = getRefusalCode(selectedSlot);
+  const refusalMessage = refusalCode ? getFieldErrorMessage(refusalCode) : undefined;
+
+  function selectStart(start: number): void {
+    form.clearErrors('proposedStart');
+    field.onChange(start);
+  }
+
+  function confirmTime(time: string): void {
+    setIsPickerOpen(false);
+    const instant = toInstant(date, time, timeZone);
+    if (instant === null) {
+      form.setError('proposedStart', { message: getFieldErrorMessage('time_skipped') });
+      return;
+    }
+    setExtraStart(instant.getTime());
+    selectStart(instant.getTime());
+  }
+
+  return (
+    <View className="-mt-2">
+      <SectionHeader
+        size="small"
+        title={timeZoneLabel ? `${t('form.start')} (${timeZoneLabel})` : t('form.start')}
+        action={
+          <Button
+            variant="text"
+            size="small"
+            icon="clock-edit-outline"
+            label={t('form.anotherTime')}
+            onPress={() => setIsPickerOpen(true)}
+            className="-mr-2 shrink"
+          />
+        }
+      />
+      <View className="gap-2.5">
+        <View role="radiogroup" aria-label={t('form.start')}>
+          <Grid columnCount={fontScale > LARGE_FONT_SCALE ? 3 : 4}>
+            {listStarts(options.slots, extraStart).map((start) => (
+              <StartTile
+                key={start}
+                time={formatTime(new Date(start), timeZone)}
+                slot={findSlot(options.slots, start)}
+                isSelected={start === field.value}
+                onPress={() => selectStart(start)}
+              />
+            ))}
+          </Grid>
+        </View>
+        <FieldError message={fieldState.error?.message ?? refusalMessage} />
+        {selectedSlot && (
+          <SlotNotice
+            slot={selectedSlot}
+            timeZone={timeZone}
+            travelSpeedKmh={options.travelSpeedKmh}
+          />
+        )}
+        {field.value === null && options.suggestedStart === null && (
+          <Notice tone="info" icon="calendar-remove-outline" message={t('form.noFreeStart')} />
+        )}
+        {isOutsideWindow && (
+          <Notice
+            tone="info"
+            icon="clock-alert-outline"
+            message={t('form.outsideWindow', { timeFrom, timeTo })}
+          />
+        )}
+      </View>
+      {isPickerOpen && (
+        <DateTimePicker
+          mode="time"
+          title={t('form.start')}
+          value={selectedTime ?? timeFrom}
+          onConfirm={confirmTime}
+          onDismiss={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import type { SlotStatus, StartSlot } from '@/api';
+
+/** The server's field error for each status that it refuses. */
+const REFUSAL_CODES = {
+  free: null,
+  unreachable: null,
+  past: 'time_passed',
+  conflict: 'schedule_conflict',
+} as const satisfies Record<SlotStatus, string | null>;
+
+export function getRefusalCode(slot: StartSlot | undefined): (typeof REFUSAL_CODES)[SlotStatus] {
+  return slot ? REFUSAL_CODES[slot.status] : null;
+}
+
+export function findSlot(slots: StartSlot[], start: number | null): StartSlot | undefined {
+  return slots.find((slot) => Date.parse(slot.start) === start);
+}
+
+/** Returns the timestamps in order. `extraStart` is included before the server has rated it. */
+export function listStarts(slots: StartSlot[], extraStart: number | null): number[] {
+  const starts = new Set(slots.map((slot) => Date.parse(slot.start)));
+  if (extraStart !== null) starts.add(extraStart);
+  return [...starts].sort((first, second) => first - second);
+}

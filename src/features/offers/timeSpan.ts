@@ -1,0 +1,9 @@
+import { toWallClock } from '@/utils/time';
+
+const MS_PER_MINUTE = 60_000;
+
+/** Returns "11:00–12:45". */
+export function formatTimeSpan(start: Date, durationMin: number, timeZone: string): string {
+  const end = new Date(start.getTime() + durationMin * MS_PER_MINUTE);
+  return `${toWallClock(start, timeZone).time}–${toWallClock(end, timeZone).time}`;
+}
