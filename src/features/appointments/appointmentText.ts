@@ -17,7 +17,7 @@ export function formatAddress({
   locality,
 }: Pick<AppointmentDetail, 'addressText' | 'locality'>): string {
   if (!addressText) return locality;
-  const [district] = locality.split(',');
+  const [district = locality] = locality.split(',');
   return addressText.includes(',') || addressText.includes(district)
     ? addressText
     : `${addressText}, ${district}`;

@@ -52,7 +52,7 @@ export function RatingSummary({ profile }: { profile: PublicProfile }): ReactEle
           <DistributionBar
             key={stars}
             stars={stars}
-            count={ratingDistribution[stars - 1]}
+            count={ratingDistribution[stars - 1] ?? 0}
             totalCount={ratingCount}
           />
         ))}

@@ -1,0 +1,132 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  api,
+  useAction,
+  useOnlineGuard,
+  type AppointmentDetail,
+  type AppointmentReview,
+} from '@/api';
+import { Button, Card, ScreenFooter, ScreenScrollView, Text } from '@/components';
+import { RatingSheet } from '@/features/reviews/RatingSheet';
+import { Stars } from '@/features/reviews/Stars';
+import { useToast } from '@/store';
+import { useNow } from '@/utils/useNow';
+
+import { AddToCalendarButton } from './AddToCalendarButton';
+import { AppointmentCard } from './AppointmentCard';
+import { CancelSheet } from './CancelSheet';
+import { getPhase } from './phases';
+import { usePartyRole } from './usePartyRole';
+
+type GivenReviewProps = Pick<AppointmentDetail, 'professional'> & { review: AppointmentReview };
+
+function GivenReview({ review, professional }: GivenReviewProps): ReactElement {
+  const { t } = useTranslation('appointments');
+  const role = usePartyRole();
+  return (
+    <Card className="gap-2 p-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text role="heading" variant="subheading">
+          {t(`review.${role}`)}
+        </Text>
+        <Stars value={review.stars} size={20} />
+      </View>
+      {review.text && <Text color="textSecondary">{review.text}</Text>}
+      {professional.isActive && (
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('review.seeAll')}
+          onPress={() => router.push(`/professionals/${professional.id}/reviews`)}
+        />
+      )}
+    </Card>
+  );
+}
+
+function CompleteButton({ appointmentId }: { appointmentId: string }): ReactElement {
+  const { t } = useTranslation('appointments');
+  const showToast = useToast();
+  const [completeAppointment] = api.useCompleteAppointmentMutation();
+  const [complete, isCompleting] = useAction(async () => {
+    await completeAppointment({ appointmentId }).unwrap();
+    showToast(t('completed'));
+  });
+  return (
+    <Button
+      className="flex-1"
+      icon="check"
+      label={t('complete')}
+      isLoading={isCompleting}
+      onPress={complete}
+    />
+  );
+}
+
+type AppointmentBodyProps = { appointment: AppointmentDetail; onRefresh: () => unknown };
+
+export function AppointmentBody({ appointment, onRefresh }: AppointmentBodyProps): ReactElement {
+  const { t } = useTranslation(['appointments', 'errors']);
+  const guardOnline = useOnlineGuard();
+  const [openSheet, setOpenSheet] = useState<'cancel' | 'review' | null>(null);
+  const { actions, review } = appointment;
+  const isUpcoming = getPhase(appointment, useNow()) === 'scheduled';
+  // A sheet closes when its action is no longer allowed, as after a change on another device.
+  const visibleSheet = openSheet && actions.includes(openSheet) ? openSheet : null;
+
+  function runOnline(action: () => void): void {
+    guardOnline(t('errors:codes.offline'), action);
+  }
+
+  return (
+    <>
+      <ScreenScrollView onRefresh={onRefresh}>
+        <AppointmentCard appointment={appointment} />
+        {review && <GivenReview review={review} professional={appointment.professional} />}
+        {isUpcoming && <AddToCalendarButton appointment={appointment} />}
+        {actions.includes('duplicate') && (
+          <Button
+            variant={actions.includes('review') ? 'secondary' : 'primary'}
+            icon="refresh"
+            label={t('postAgain')}
+            onPress={() =>
+              runOnline(() => router.push(`/new-request?duplicateOf=${appointment.requestId}`))
+            }
+          />
+        )}
+        {actions.includes('cancel') && (
+          <Button
+            variant="danger"
+            label={t('cancel.action')}
+            onPress={() => runOnline(() => setOpenSheet('cancel'))}
+          />
+        )}
+      </ScreenScrollView>
+      {actions.includes('complete') && (
+        <ScreenFooter>
+          <CompleteButton appointmentId={appointment.id} />
+        </ScreenFooter>
+      )}
+      {actions.includes('review') && (
+        <ScreenFooter>
+          <Button
+            className="flex-1"
+            icon="star-outline"
+            label={t('rate')}
+            onPress={() => runOnline(() => setOpenSheet('review'))}
+          />
+        </ScreenFooter>
+      )}
+      {visibleSheet === 'cancel' && (
+        <CancelSheet appointment={appointment} onClose={() => setOpenSheet(null)} />
+      )}
+      {visibleSheet === 'review' && (
+        <RatingSheet appointment={appointment} onClose={() => setOpenSheet(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Share } from 'react-native';
+
+import { useAction, type AppointmentDetail } from '@/api';
+import { OverflowMenu } from '@/components';
+import { BlockDialog } from '@/features/moderation/BlockDialog';
+import { useFormatters } from '@/i18n';
+
+import { formatAddress, formatTitle, getOtherPartyName, getSchedule } from './appointmentText';
+import { usePartyRole } from './usePartyRole';
+
+export function AppointmentMenu({ appointment }: { appointment: AppointmentDetail }): ReactElement {
+  const { t } = useTranslation(['appointments', 'common']);
+  const { formatLongDate } = useFormatters();
+  const role = usePartyRole();
+  const [isBlocking, setIsBlocking] = useState(false);
+  const name = getOtherPartyName(appointment, role);
+  const otherParty = role === 'client' ? appointment.professional : appointment.client;
+
+  // The recipient's zone is unknown, so the text always names the appointment's.
+  const [share] = useAction(() => {
+    const { date, timeFrom, timeTo } = getSchedule(appointment);
+    const timeZoneLabel = t(`common:timeZones.${appointment.country}`);
+    const lines = [
+      t('shareIntro'),
+      formatTitle(appointment, role),
+      `${formatLongDate(date)}, ${timeFrom}–${timeTo} (${timeZoneLabel})`,
+      formatAddress(appointment),
+    ];
+    return Share.share({ message: lines.join('\n') });
+  });
+
+  return (
+    <>
+      <OverflowMenu
+        items={[
+          appointment.status === 'scheduled' && {
+            icon: 'share-variant-outline',
+            label: t('share'),
+            onPress: share,
+          },
+          otherParty.isActive && {
+            icon: 'cancel',
+            label: t('block', { name }),
+            isDestructive: true,
+            onPress: () => setIsBlocking(true),
+          },
+        ]}
+      />
+      {isBlocking && (
+        <BlockDialog
+          targetType="appointment"
+          targetId={appointment.id}
+          name={name}
+          onClose={() => setIsBlocking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { AppointmentDetail } from '@/api';
+import { Badge, Card, Icon, PLACE_ICONS, Text, useTimeZoneLabel } from '@/components';
+import { useFormatters } from '@/i18n';
+import { useAccount } from '@/store';
+import { useNow } from '@/utils/useNow';
+
+import { formatAddress, formatTitle, getSchedule } from './appointmentText';
+import { isAwaitingAction } from './calendarSections';
+import { PHASE_STYLES } from './phases';
+import { usePhase } from './usePhase';
+
+export const AppointmentRow = memo(function AppointmentRow({
+  appointment,
+}: {
+  appointment: AppointmentDetail;
+}): ReactElement {
+  const { t } = useTranslation('appointments');
+  const { formatDate, formatPrice } = useFormatters();
+  const { role } = useAccount();
+  const { date, timeFrom, timeTo } = getSchedule(appointment);
+  const timeZoneLabel = useTimeZoneLabel(appointment.country, date);
+  const phase = usePhase(appointment, useNow());
+  const { tone, icon, accent } = PHASE_STYLES[phase];
+  const isPending = isAwaitingAction(appointment);
+  const isCancelled = phase === 'cancelled';
+  const color = isCancelled ? 'textSecondary' : 'text';
+
+  const badges = [
+    isPending ? (
+      <Badge
+        key="action"
+        tone="warning"
+        icon={role === 'client' ? 'star-outline' : 'check'}
+        label={t(role === 'client' ? 'rate' : 'complete')}
+      />
+    ) : (
+      phase !== 'scheduled' && (
+        <Badge key="phase" tone={tone} icon={icon} label={t(`phases.${phase}`)} />
+      )
+    ),
+    timeZoneLabel && <Badge key="zone" icon="earth" label={timeZoneLabel} />,
+  ].filter(Boolean);
+
+  return (
+    <Card
+      accent={isPending ? 'primary' : accent}
+      onPress={() => router.push(`/appointments/${appointment.id}`)}
+      className="flex-row items-center gap-3 p-3"
+    >
+      <View className="min-w-12 items-center">
+        <Text variant="heading" color={color} className={isCancelled ? 'line-through' : ''}>
+          {timeFrom}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {timeTo}
+        </Text>
+      </View>
+      <View className="w-px self-stretch bg-outline" />
+      <View className="flex-1 gap-1">
+        <Text variant="subheading" color={color} numberOfLines={2}>
+          {formatTitle(appointment, role)}
+        </Text>
+        <View className="flex-row items-center gap-1">
+          <Icon
+            name={isPending ? 'calendar-outline' : PLACE_ICONS[appointment.placeType]}
+            size={15}
+            color="textSecondary"
+          />
+          <Text variant="caption" color="textSecondary" numberOfLines={1} className="flex-1">
+            {isPending ? formatDate(date) : formatAddress(appointment)}
+          </Text>
+        </View>
+        {badges.length > 0 && <View className="flex-row flex-wrap gap-1.5">{badges}</View>}
+      </View>
+      <Text variant="heading" color={color}>
+        {formatPrice(appointment.priceCents)}
+      </Text>
+    </Card>
+  );
+});

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SectionHeader, Text } from '@/components';
+import { useFormatters } from '@/i18n';
+
+import { AppointmentRow } from './AppointmentRow';
+import type { CalendarSection } from './calendarSections';
+import { usePartyRole } from './usePartyRole';
+
+export function CalendarSectionView({ section }: { section: CalendarSection }): ReactElement {
+  const { t } = useTranslation('appointments');
+  const { formatLongDate } = useFormatters();
+  const role = usePartyRole();
+  const { date, appointments } = section;
+  const count = appointments.length;
+  return (
+    <View className="gap-2.5 pb-1">
+      <SectionHeader
+        title={date ? formatLongDate(date) : t(`calendar.${role}.pendingTitle`)}
+        detail={count > 0 ? t('calendar.count', { count }) : undefined}
+      />
+      {appointments.map((appointment) => (
+        <AppointmentRow key={appointment.id} appointment={appointment} />
+      ))}
+      {count === 0 && (
+        <View className="rounded-card border border-dashed border-neutral-accent/60 p-4">
+          <Text color="textSecondary" className="text-center">
+            {t('calendar.emptyDay')}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { DayTile } from '@/components';
+
+import { listStripDates } from './calendarSections';
+
+type DayStripProps = {
+  today: string;
+  bookedDates: string[];
+  selectedDate: string;
+  onSelect: (date: string) => void;
+};
+
+export function DayStrip({
+  today,
+  bookedDates,
+  selectedDate,
+  onSelect,
+}: DayStripProps): ReactElement {
+  const { t } = useTranslation('appointments');
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0">
+      <View
+        role="radiogroup"
+        aria-label={t('calendar.day')}
+        className="flex-row gap-2 px-4 pb-1 pt-2"
+      >
+        {listStripDates(bookedDates, today).map((date) => (
+          <DayTile
+            key={date}
+            date={date}
+            hasDot={bookedDates.includes(date)}
+            isSelected={date === selectedDate}
+            onPress={() => onSelect(date)}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+
+import type { AppointmentDetail } from '@/api';
+import { Icon, Text } from '@/components';
+
+import { usePartyRole } from './usePartyRole';
+
+type PendingActionsButtonProps = { appointments: AppointmentDetail[]; onShowAll: () => void };
+
+/** Leads to the ended appointments that await a rating or completion; to a single one directly. */
+export function PendingActionsButton({
+  appointments,
+  onShowAll,
+}: PendingActionsButtonProps): ReactElement {
+  const { t } = useTranslation('appointments');
+  const role = usePartyRole();
+  const count = appointments.length;
+  const onlyAppointment = count === 1 ? appointments[0] : undefined;
+  return (
+    <Pressable
+      role="button"
+      onPress={() =>
+        onlyAppointment ? router.push(`/appointments/${onlyAppointment.id}`) : onShowAll()
+      }
+      className="min-h-11 flex-row items-center gap-2.5 rounded-tile bg-warning-container px-3 py-2 active:opacity-70"
+    >
+      <Icon name={role === 'client' ? 'star-outline' : 'check-circle-outline'} color="warning" />
+      <Text variant="label" color="warning" className="flex-1">
+        {t(`calendar.${role}.pendingCount`, { count })}
+      </Text>
+      <Icon name="chevron-right" color="warning" />
+    </Pressable>
+  );
+}

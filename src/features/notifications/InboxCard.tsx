@@ -1,0 +1,69 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { InboxItem, NotificationKind } from '@/api';
+import { Card, Icon, Text, TONE_STYLES, type IconName, type Tone } from '@/components';
+import { useFormatters } from '@/i18n';
+import { useAccount } from '@/store';
+import { useNow } from '@/utils/useNow';
+
+import { getNotificationTarget, openNotificationTarget } from './notificationTargets';
+
+const KIND_STYLES: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
+  new_request: { icon: 'map-marker-radius-outline', tone: 'info' },
+  request_expired: { icon: 'timer-sand-complete', tone: 'neutral' },
+  new_offer: { icon: 'tag-outline', tone: 'info' },
+  offer_changed: { icon: 'tag-edit-outline', tone: 'info' },
+  offer_withdrawn: { icon: 'tag-off-outline', tone: 'neutral' },
+  offer_declined: { icon: 'tag-remove-outline', tone: 'neutral' },
+  appointment_booked: { icon: 'calendar-check-outline', tone: 'success' },
+  appointment_cancelled: { icon: 'calendar-remove-outline', tone: 'error' },
+  appointment_reminder: { icon: 'alarm', tone: 'info' },
+  review_prompt: { icon: 'star-plus-outline', tone: 'warning' },
+  new_review: { icon: 'star-outline', tone: 'warning' },
+  review_reply: { icon: 'reply-outline', tone: 'info' },
+  verification_approved: { icon: 'check-decagram-outline', tone: 'success' },
+  verification_rejected: { icon: 'alert-decagram-outline', tone: 'error' },
+  item_hidden: { icon: 'eye-off-outline', tone: 'error' },
+  item_restored: { icon: 'eye-outline', tone: 'success' },
+  report_resolved: { icon: 'flag-outline', tone: 'neutral' },
+  account_suspended: { icon: 'account-lock-outline', tone: 'error' },
+  suspension_lifted: { icon: 'account-check-outline', tone: 'success' },
+};
+
+export const InboxCard = memo(function InboxCard({ item }: { item: InboxItem }): ReactElement {
+  const { t } = useTranslation('notifications');
+  const { formatTimeAgo } = useFormatters();
+  const now = useNow();
+  const target = getNotificationTarget(item, useAccount().role);
+  const { icon, tone } = KIND_STYLES[item.kind];
+  const { background, color } = TONE_STYLES[tone];
+  return (
+    <Card
+      accent={item.isRead ? undefined : 'primary'}
+      onPress={target ? () => openNotificationTarget(target) : undefined}
+      className="flex-row gap-3 p-3"
+    >
+      <View className={`h-10 w-10 items-center justify-center rounded-tile ${background}`}>
+        <Icon name={icon} size={22} color={color} />
+      </View>
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-start gap-2">
+          <Text variant="subheading" className="flex-1">
+            {item.title}
+          </Text>
+          <View className="flex-row items-center gap-1.5 pt-0.5">
+            <Text variant="caption" color="textSecondary">
+              {formatTimeAgo(item.createdAt, now)}
+            </Text>
+            {!item.isRead && (
+              <View role="img" aria-label={t('unread')} className="h-2 w-2 rounded-full bg-badge" />
+            )}
+          </View>
+        </View>
+        <Text color="textSecondary">{item.body}</Text>
+      </View>
+    </Card>
+  );
+});

@@ -1,0 +1,72 @@
+import { openSettings } from 'expo-linking';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAdapters, type PermissionStatus } from '@/adapters';
+import { Button, Notice } from '@/components';
+import {
+  getAccountStorageKey,
+  readStoredJson,
+  useAccount,
+  useAppSelector,
+  writeStoredJson,
+} from '@/store';
+
+import { useNotificationPrompt } from './useNotificationPrompt';
+
+type NoticeState = { status: PermissionStatus; isDismissed: boolean };
+
+/** Explains what alerts are for while they are off. Each `placement` remembers its own dismissal. */
+export function PermissionNotice({
+  placement,
+}: {
+  placement: 'nearby' | 'inbox';
+}): ReactElement | null {
+  const { t } = useTranslation(['notifications', 'common']);
+  const { notifications } = useAdapters();
+  const { id, role } = useAccount();
+  const askForPermission = useNotificationPrompt();
+  const isInForeground = useAppSelector((state) => state.api.config.focused);
+  const [state, setState] = useState<NoticeState | null>(null);
+  const storageKey = getAccountStorageKey(id, `permissionNoticeDismissed:${placement}`);
+
+  const readState = useCallback(async () => {
+    const status = await notifications.getPermissionStatus();
+    setState({ status, isDismissed: (await readStoredJson<boolean>(storageKey)) === true });
+  }, [notifications, storageKey]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isInForeground) void readState();
+    }, [isInForeground, readState]),
+  );
+
+  if (!state || state.status === 'granted' || state.isDismissed || role === 'moderator') {
+    return null;
+  }
+  const isDenied = state.status === 'denied';
+  return (
+    <Notice
+      tone="info"
+      icon={isDenied ? 'bell-off-outline' : 'bell-ring-outline'}
+      title={t(isDenied ? 'permission.deniedTitle' : `permission.${role}.title`)}
+      message={t(`permission.${role}.message`)}
+    >
+      <View className="flex-row flex-wrap justify-end gap-x-2">
+        <Button
+          variant="text"
+          size="small"
+          label={t('common:notNow')}
+          onPress={() => writeStoredJson(storageKey, true).then(readState)}
+        />
+        <Button
+          size="small"
+          label={t(isDenied ? 'common:openSettings' : 'permission.allow')}
+          onPress={isDenied ? openSettings : () => askForPermission().then(readState)}
+        />
+      </View>
+    </Notice>
+  );
+}
