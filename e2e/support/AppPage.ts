@@ -1,4 +1,4 @@
-import { expect, type Page, type Route } from '@playwright/test';
+import { expect, type Locator, type Page, type Route } from '@playwright/test';
 
 import type { Language, SignedIn } from '@/api/generated';
 import type { TestApi } from '@/testing/TestApi';
@@ -47,6 +47,13 @@ export class AppPage {
 
   getField(label: string) {
     return this.page.getByRole('textbox', { name: label, exact: true });
+  }
+
+  /** Presses `button`, and answers the picker that it opens with the files at `paths`. */
+  async chooseFiles(button: Locator, paths: string[]) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await button.click();
+    await (await fileChooser).setFiles(paths);
   }
 
   openTab(name: string) {
