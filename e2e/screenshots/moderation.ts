@@ -1,0 +1,52 @@
+import { expect, test } from '../support/screenshotFixtures';
+
+test('the moderator’s lists', async ({ app, testApi, t, capture }) => {
+  const selectList = (name: string) =>
+    app.page.getByRole('radio', { name: t(`moderation:lists.${name}.label`) }).click();
+  const getDecisionButton = (name: string) =>
+    app.getButton(t(`moderation:decisions.${name}.label`)).first();
+  await app.open('/moderator/queue', testApi.moderator!);
+  await expect(getDecisionButton('verify')).toBeVisible();
+  await capture('queue-verifications');
+
+  await getDecisionButton('verify').click();
+  await capture('queue-verify');
+  await app.getButton(t('notNow')).click();
+  await getDecisionButton('reject').click();
+  await capture('queue-reject');
+  await app.getButton(t('close')).click();
+  await app.getText(t('profileEditor:documents.openPhoto')).first().click();
+  await capture('queue-document');
+  await app.getButton(t('close')).click();
+
+  await selectList('reports');
+  await expect(getDecisionButton('hide')).toBeVisible();
+  await capture('queue-reports');
+  await getDecisionButton('suspend').click();
+  await app.page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('moderation:decisions.suspend.label') })
+    .click();
+  await capture('queue-suspend-field-error');
+  await app.getButton(t('close')).click();
+
+  await app.openTab(t('tabs.hidden'));
+  await expect(getDecisionButton('restore')).toBeVisible();
+  await capture('hidden-items');
+  await selectList('accounts');
+  await capture('hidden-accounts');
+});
+
+test('the moderator’s empty and failed lists', async ({ app, testApi, t, capture }) => {
+  await app.page.route('**/v1/moderation/verifications*', (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await app.page.route('**/v1/moderation/hidden-items*', (route) => route.abort());
+  await app.open('/moderator/queue', testApi.moderator!);
+  await expect(app.getText(t('moderation:lists.verifications.emptyTitle'))).toBeVisible();
+  await capture('queue-empty');
+
+  await app.openTab(t('tabs.hidden'));
+  await expect(app.getButton(t('retry'))).toBeVisible();
+  await capture('hidden-error');
+});

@@ -1,0 +1,1 @@
+export { PremisesScreen as default } from '@/features/profileEditor/PremisesScreen';

@@ -1,0 +1,78 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { api, type HiddenItem, type SuspendedAccount } from '@/api';
+import { Avatar, Card, Notice } from '@/components';
+
+import { CardHeading } from './CardHeading';
+import { ConfirmedDecisionButton } from './DecisionButtons';
+import { ModeratedItem } from './ModeratedItem';
+import { SuspendButton } from './SuspendButton';
+
+export const HiddenItemCard = memo(function HiddenItemCard({
+  item,
+}: {
+  item: HiddenItem;
+}): ReactElement {
+  const { t } = useTranslation('moderation');
+  const [restoreItem] = api.useRestoreHiddenItemMutation();
+  return (
+    <Card accent="neutral" testID={`hidden-${item.targetId}`}>
+      <ModeratedItem item={item} time={item.hiddenAt} />
+      <Notice
+        tone="neutral"
+        icon="eye-off-outline"
+        title={t('hiddenBy', { name: item.moderatorName })}
+        message={item.reason ?? t('erasedReason')}
+      />
+      <View className="flex-row flex-wrap gap-2">
+        {item.actions.includes('restore') && (
+          <ConfirmedDecisionButton
+            decision="restore"
+            variant="secondary"
+            name={item.author.displayName}
+            onDecide={() => restoreItem({ hiddenItemId: item.id }).unwrap()}
+          />
+        )}
+        {item.actions.includes('suspend') && <SuspendButton user={item.author} />}
+      </View>
+    </Card>
+  );
+});
+
+export const SuspendedAccountCard = memo(function SuspendedAccountCard({
+  account,
+}: {
+  account: SuspendedAccount;
+}): ReactElement {
+  const { t } = useTranslation('moderation');
+  const { user } = account;
+  const [liftSuspension] = api.useLiftSuspensionMutation();
+  return (
+    <Card accent="error" testID={`suspension-${user.id}`}>
+      <CardHeading
+        leading={<Avatar name={user.displayName} size={44} />}
+        title={user.displayName}
+        subtitle={`${t(`roles.${user.role}`)} · ${account.email}`}
+        time={account.suspendedAt}
+      />
+      <Notice
+        tone="neutral"
+        icon="account-cancel-outline"
+        title={t('suspendedBy', { name: account.moderatorName })}
+        message={account.reason ?? t('erasedReason')}
+      />
+      {account.actions.includes('lift') && (
+        <View className="flex-row">
+          <ConfirmedDecisionButton
+            decision="lift"
+            variant="secondary"
+            name={user.displayName}
+            onDecide={() => liftSuspension({ userId: user.id }).unwrap()}
+          />
+        </View>
+      )}
+    </Card>
+  );
+});

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { FilterChips, Screen, TabHeader } from '@/components';
+
+type ModerationScreenProps<ListName> = {
+  title: string;
+  options: { value: ListName; label: string }[];
+  listName: ListName;
+  onListChange: (listName: ListName) => void;
+  updatedAt?: number;
+  children: ReactNode;
+};
+
+/** A moderator's tab: chips that choose among its lists, above the chosen list. */
+export function ModerationScreen<ListName>({
+  title,
+  options,
+  listName,
+  onListChange,
+  updatedAt,
+  children,
+}: ModerationScreenProps<ListName>): ReactElement {
+  return (
+    <Screen header={<TabHeader title={title} />} updatedAt={updatedAt}>
+      <View className="px-4 pt-2.5">
+        <FilterChips
+          accessibilityLabel={title}
+          options={options}
+          value={listName}
+          onChange={onListChange}
+        />
+      </View>
+      {children}
+    </Screen>
+  );
+}

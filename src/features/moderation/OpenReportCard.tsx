@@ -1,0 +1,70 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { api, type OpenReport } from '@/api';
+import { Card, Notice } from '@/components';
+
+import { ConfirmedDecisionButton, ReasonedDecisionButton } from './DecisionButtons';
+import { ModeratedItem } from './ModeratedItem';
+import { SuspendButton } from './SuspendButton';
+import { VIOLATIONS } from './violations';
+
+export const OpenReportCard = memo(function OpenReportCard({
+  report,
+}: {
+  report: OpenReport;
+}): ReactElement {
+  const { t } = useTranslation('moderation');
+  const { id: reportId, author, actions } = report;
+  const [keepItem] = api.useApproveReportedItemMutation();
+  const [dismissReport] = api.useRejectReportMutation();
+  const [hideItem] = api.useHideReportedItemMutation();
+  return (
+    <Card accent="primary" testID={`report-${report.targetId}`}>
+      <ModeratedItem item={report} time={report.createdAt} />
+      {report.originalText && (
+        <Notice
+          tone="neutral"
+          icon="history"
+          title={t('originalText')}
+          message={report.originalText}
+        />
+      )}
+      <Notice
+        tone="warning"
+        icon="flag-outline"
+        title={t('reportCount', { count: report.reportCount })}
+        message={report.reason ?? t('erasedReason')}
+      />
+      <View className="flex-row flex-wrap gap-x-2 gap-y-1">
+        {actions.includes('approve') && (
+          <ConfirmedDecisionButton
+            decision="keep"
+            variant="secondary"
+            name={author.displayName}
+            onDecide={() => keepItem({ reportId }).unwrap()}
+          />
+        )}
+        {actions.includes('hide') && (
+          <ReasonedDecisionButton
+            decision="hide"
+            variant="danger"
+            name={author.displayName}
+            presets={VIOLATIONS[report.targetType].map((violation) => t(`violations.${violation}`))}
+            onDecide={(reason) => hideItem({ reportId, decisionInput: { reason } }).unwrap()}
+          />
+        )}
+        {actions.includes('reject') && (
+          <ConfirmedDecisionButton
+            decision="dismiss"
+            variant="text"
+            name={author.displayName}
+            onDecide={() => dismissReport({ reportId }).unwrap()}
+          />
+        )}
+        {actions.includes('suspend') && <SuspendButton user={author} />}
+      </View>
+    </Card>
+  );
+});

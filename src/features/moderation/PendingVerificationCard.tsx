@@ -1,0 +1,103 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { api, type PendingVerification } from '@/api';
+import { Avatar, Card, Icon, PhotoStrip, Text, type IconName } from '@/components';
+import { DocumentTile } from '@/features/profileEditor/DocumentTile';
+
+import { CardHeading } from './CardHeading';
+import { ConfirmedDecisionButton, ReasonedDecisionButton } from './DecisionButtons';
+
+const REJECTION_PRESETS = ['unreadable', 'nameMismatch', 'invalidLicence'] as const;
+const SUSPENSION_PRESETS = ['forged', 'spam', 'offensive'] as const;
+
+type VerificationProps = { verification: PendingVerification };
+
+function DetailRow({ icon, text }: { icon: IconName; text: string | null }): ReactElement | null {
+  if (!text) return null;
+  return (
+    <View className="flex-row gap-2">
+      <Icon name={icon} size={18} color="textSecondary" />
+      <Text className="flex-1">{text}</Text>
+    </View>
+  );
+}
+
+function VerificationDecisions({ verification }: VerificationProps): ReactElement {
+  const { t } = useTranslation('moderation');
+  const { professionalId, displayName: name, actions } = verification;
+  const [approve] = api.useApproveVerificationMutation();
+  const [reject] = api.useRejectVerificationMutation();
+  const [hide] = api.useHideVerificationMutation();
+  return (
+    <View className="flex-row flex-wrap gap-x-2 gap-y-1">
+      {actions.includes('reject') && (
+        <ReasonedDecisionButton
+          decision="reject"
+          variant="secondary"
+          name={name}
+          presets={REJECTION_PRESETS.map((preset) => t(`rejections.${preset}`))}
+          onDecide={(reason) => reject({ professionalId, decisionInput: { reason } }).unwrap()}
+        />
+      )}
+      {actions.includes('approve') && (
+        <ConfirmedDecisionButton
+          decision="verify"
+          variant="primary"
+          name={name}
+          onDecide={() => approve({ professionalId }).unwrap()}
+        />
+      )}
+      {actions.includes('hide') && (
+        <ReasonedDecisionButton
+          decision="rejectAndSuspend"
+          variant="text"
+          name={name}
+          presets={SUSPENSION_PRESETS.map((preset) => t(`violations.${preset}`))}
+          onDecide={(reason) => hide({ professionalId, decisionInput: { reason } }).unwrap()}
+        />
+      )}
+    </View>
+  );
+}
+
+export const PendingVerificationCard = memo(function PendingVerificationCard({
+  verification,
+}: VerificationProps): ReactElement {
+  const { t } = useTranslation(['common', 'profileEditor']);
+  const { displayName, areaLocality: locality, areaRadiusKm: radiusKm } = verification;
+  return (
+    <Card accent="primary" testID={`verification-${verification.email}`}>
+      <CardHeading
+        leading={<Avatar name={displayName} image={verification.avatar} size={44} />}
+        title={displayName}
+        subtitle={t(`countries.${verification.country}`)}
+        time={verification.submittedAt}
+      />
+      <Text color="textSecondary">{verification.bio}</Text>
+      <View className="gap-1">
+        <DetailRow
+          icon="content-cut"
+          text={verification.services.map((service) => t(`services.${service}`)).join(' · ')}
+        />
+        <DetailRow
+          icon="map-marker-radius-outline"
+          text={locality && t('profileEditor:area.summary', { locality, radiusKm })}
+        />
+        <DetailRow icon="storefront-outline" text={verification.premisesAddress} />
+        <DetailRow icon="email-outline" text={verification.email} />
+        <DetailRow icon="phone-outline" text={verification.phone} />
+      </View>
+      <PhotoStrip photos={verification.portfolio.map(({ image }) => image)} size={48} />
+      {verification.documents.map((document) => (
+        <DocumentTile
+          key={document.id}
+          document={document}
+          label={t(`profileEditor:documents.kinds.${document.kind}`)}
+        />
+      ))}
+      <VerificationDecisions verification={verification} />
+    </Card>
+  );
+});

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { LIMITS, type OwnProfile } from '@/api';
+import { Notice } from '@/components';
+import { LocationPicker, type PickedLocation } from '@/features/places/LocationPicker';
+import { RadiusField } from '@/features/places/RadiusField';
+
+import { PartForm } from './PartForm';
+import { PartScreen } from './PartScreen';
+
+const DEFAULT_RADIUS_KM = 10;
+const RADIUS_LIMITS = LIMITS.ProfileUpdate.areaRadiusKm;
+
+type AreaValues = { center: PickedLocation | null; radiusKm: number };
+
+function getAreaValues({ areaLat: lat, areaLng: lng, areaRadiusKm }: OwnProfile): AreaValues {
+  return {
+    center: lat === null || lng === null ? null : { lat, lng, addressText: '' },
+    radiusKm: areaRadiusKm ?? DEFAULT_RADIUS_KM,
+  };
+}
+
+function AreaForm({ profile }: { profile: OwnProfile }): ReactElement {
+  const { t } = useTranslation('profileEditor');
+  const form = useForm({ defaultValues: getAreaValues(profile) });
+  const { control } = form;
+  const center = useController({
+    control,
+    name: 'center',
+    rules: { required: t('area.required') },
+  });
+  const radius = useController({ control, name: 'radiusKm' });
+  return (
+    <PartForm
+      part="area"
+      profile={profile}
+      form={form}
+      fieldAliases={{ areaLat: 'center' }}
+      buildUpdate={(values) => ({
+        areaLat: values.center?.lat,
+        areaLng: values.center?.lng,
+        areaRadiusKm: values.radiusKm,
+      })}
+    >
+      <LocationPicker
+        country={profile.country}
+        hasAddress={false}
+        value={center.field.value}
+        onChange={center.field.onChange}
+        radiusKm={radius.field.value}
+        error={center.fieldState.error?.message}
+      />
+      <RadiusField
+        label={t('area.radius')}
+        value={radius.field.value}
+        min={RADIUS_LIMITS.minimum}
+        max={RADIUS_LIMITS.maximum}
+        onChange={radius.field.onChange}
+      />
+      {profile.isVerified && (
+        <Notice tone="info" icon="information-outline" message={t('area.changeLimit')} />
+      )}
+    </PartForm>
+  );
+}
+
+export function AreaScreen(): ReactElement {
+  return <PartScreen part="area">{(profile) => <AreaForm profile={profile} />}</PartScreen>;
+}

@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { api, useAction, type OwnProfile } from '@/api';
+import { Avatar, Button, Card, IconButton, Text } from '@/components';
+import { PhotoSourceSheet } from '@/features/uploads/PhotoSourceSheet';
+import { useUploadFile } from '@/features/uploads/useUploadFile';
+
+/** Saves at once, apart from the form around it. */
+export function AvatarField({ profile }: { profile: OwnProfile }): ReactElement {
+  const { t } = useTranslation(['profileEditor', 'common']);
+  const uploadFile = useUploadFile();
+  const [updateProfile] = api.useUpdateProfileMutation();
+  const [isPicking, setIsPicking] = useState(false);
+  const [saveAvatar, isSaving] = useAction(async (uri: string | null) => {
+    const avatarId = uri && (await uploadFile(uri, 'avatar')).id;
+    await updateProfile({ profileUpdate: { avatarId } }).unwrap();
+  });
+
+  return (
+    <Card className="flex-row items-center gap-3.5 p-3">
+      <Avatar name={profile.displayName} image={profile.avatar} size={88} />
+      <View className="flex-1 gap-2">
+        <View>
+          <Text variant="subheading">{t('about.photo')}</Text>
+          <Text variant="caption" color="textSecondary">
+            {t('about.photoHint')}
+          </Text>
+        </View>
+        <View className="flex-row items-center gap-2">
+          <Button
+            variant="secondary"
+            size="small"
+            label={profile.avatar ? t('replace') : t('common:addPhoto')}
+            isLoading={isSaving}
+            onPress={() => setIsPicking(true)}
+            className="shrink"
+          />
+          {profile.avatar && (
+            <IconButton
+              icon="trash-can-outline"
+              accessibilityLabel={t('about.removePhoto')}
+              isDisabled={isSaving}
+              onPress={() => saveAvatar(null)}
+            />
+          )}
+        </View>
+      </View>
+      {isPicking && (
+        <PhotoSourceSheet maxCount={1} onPhoto={saveAvatar} onClose={() => setIsPicking(false)} />
+      )}
+    </Card>
+  );
+}

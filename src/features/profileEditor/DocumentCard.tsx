@@ -1,0 +1,128 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { api, useAction, type Document, type DocumentKind } from '@/api';
+import { Button, Card, ConfirmDialog, Icon, Notice, OverflowMenu, Text } from '@/components';
+import { PhotoSourceSheet } from '@/features/uploads/PhotoSourceSheet';
+
+import { DocumentTile } from './DocumentTile';
+import { useDocumentUpload } from './useDocumentUpload';
+
+const KIND_ICONS = { id: 'card-account-details-outline', licence: 'certificate-outline' } as const;
+
+type DocumentCardProps = { kind: DocumentKind; document?: Document };
+
+/** Adds, replaces and removes the document of one kind. */
+export function DocumentCard({ kind, document }: DocumentCardProps): ReactElement {
+  const { t } = useTranslation(['profileEditor', 'common']);
+  const { pickFile, uploadDocument, isUploading, failure } = useDocumentUpload(kind);
+  const [deleteDocument] = api.useDeleteDocumentMutation();
+  const [overlay, setOverlay] = useState<'photo' | 'removal' | null>(null);
+  const [removeDocument, isRemoving] = useAction(async () => {
+    await deleteDocument({ kind }).unwrap();
+    setOverlay(null);
+  });
+  const title = t(`documents.kinds.${kind}`);
+  const failedUri = failure?.uri;
+
+  const sourceButtons = (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        variant="secondary"
+        size="small"
+        icon="file-outline"
+        label={t('documents.chooseFile')}
+        accessibilityLabel={`${t('documents.chooseFile')}: ${title}`}
+        onPress={pickFile}
+        className="grow"
+      />
+      <Button
+        variant="secondary"
+        size="small"
+        icon="camera-outline"
+        label={t('documents.usePhoto')}
+        accessibilityLabel={`${t('documents.usePhoto')}: ${title}`}
+        onPress={() => setOverlay('photo')}
+        className="grow"
+      />
+    </View>
+  );
+  const content = document ? (
+    <DocumentTile document={document} label={t('documents.added')} />
+  ) : (
+    sourceButtons
+  );
+
+  return (
+    <Card accent={document ? 'success' : 'neutral'} testID={`document-${kind}`}>
+      <View className="min-h-11 flex-row items-center gap-3">
+        <Icon name={KIND_ICONS[kind]} size={26} />
+        <View className="flex-1">
+          <Text role="heading" variant="subheading">
+            {title}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {t(`documents.hints.${kind}`)}
+          </Text>
+        </View>
+        {document && !isUploading && (
+          <OverflowMenu
+            items={[
+              { icon: 'file-outline', label: t('documents.replaceWithFile'), onPress: pickFile },
+              {
+                icon: 'camera-outline',
+                label: t('documents.replaceWithPhoto'),
+                onPress: () => setOverlay('photo'),
+              },
+              {
+                icon: 'trash-can-outline',
+                label: t('documents.remove'),
+                isDestructive: true,
+                onPress: () => setOverlay('removal'),
+              },
+            ]}
+          />
+        )}
+      </View>
+      {failure && (
+        <Notice tone="error" icon="alert-circle-outline" message={failure.message}>
+          {failedUri && (
+            <Button
+              variant="secondary"
+              size="small"
+              icon="refresh"
+              label={t('common:retry')}
+              onPress={() => uploadDocument(failedUri)}
+            />
+          )}
+        </Notice>
+      )}
+      {isUploading ? (
+        <Button
+          isLoading
+          variant="secondary"
+          size="small"
+          label={t('uploading')}
+          onPress={pickFile}
+        />
+      ) : (
+        content
+      )}
+      {overlay === 'photo' && (
+        <PhotoSourceSheet maxCount={1} onPhoto={uploadDocument} onClose={() => setOverlay(null)} />
+      )}
+      {overlay === 'removal' && (
+        <ConfirmDialog
+          isDestructive
+          title={t('documents.removalTitle')}
+          message={t('documents.removalMessage')}
+          confirmLabel={t('documents.remove')}
+          isLoading={isRemoving}
+          onConfirm={removeDocument}
+          onDismiss={() => setOverlay(null)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,117 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DocumentKind, OwnProfile } from '@/api';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Notice,
+  ScreenFooter,
+  ScreenScrollView,
+  Text,
+} from '@/components';
+
+import { DocumentCard } from './DocumentCard';
+import { DocumentTile } from './DocumentTile';
+import { advanceChecklist } from './navigation';
+import { findNextPart } from './parts';
+import { PartScreen } from './PartScreen';
+import { SubmitButton } from './SubmitButton';
+
+const DOCUMENT_KINDS: DocumentKind[] = ['id', 'licence'];
+
+function PrivacyNotice(): ReactElement {
+  const { t } = useTranslation('profileEditor');
+  return <Notice tone="neutral" icon="lock-outline" message={t('documents.privacy')} />;
+}
+
+function EditableDocuments({ profile }: { profile: OwnProfile }): ReactElement {
+  const { t } = useTranslation(['profileEditor', 'common']);
+  const nextPart = findNextPart(profile, 'documents');
+  return (
+    <>
+      <ScreenScrollView>
+        <Text variant="bodyLarge" color="textSecondary">
+          {t('documents.introduction')}
+        </Text>
+        {profile.country === 'NL' && (
+          <Notice
+            tone="warning"
+            icon="eye-off-outline"
+            title={t('documents.bsnTitle')}
+            message={t('documents.bsnMessage')}
+          />
+        )}
+        {DOCUMENT_KINDS.map((kind) => (
+          <DocumentCard
+            key={kind}
+            kind={kind}
+            document={profile.documents.find((document) => document.kind === kind)}
+          />
+        ))}
+        <PrivacyNotice />
+        <Text variant="caption" color="textSecondary">
+          {t('documents.nameCheck', { name: profile.displayName })}
+        </Text>
+      </ScreenScrollView>
+      <ScreenFooter>
+        {nextPart ? (
+          <Button
+            label={t('common:continue')}
+            onPress={() => advanceChecklist(nextPart)}
+            className="flex-1"
+          />
+        ) : (
+          <SubmitButton profile={profile} onSubmitted={advanceChecklist} className="flex-1" />
+        )}
+      </ScreenFooter>
+    </>
+  );
+}
+
+function SubmittedDocuments({ profile }: { profile: OwnProfile }): ReactElement {
+  const { t } = useTranslation('profileEditor');
+  if (profile.documents.length === 0) {
+    return (
+      <ScreenScrollView>
+        <EmptyState
+          illustration="shield"
+          title={t('documents.erased')}
+          message={t('documents.erasedMessage')}
+        />
+      </ScreenScrollView>
+    );
+  }
+  return (
+    <ScreenScrollView>
+      <Text variant="bodyLarge" color="textSecondary">
+        {t('documents.locked')}
+      </Text>
+      <Card>
+        {profile.documents.map((document) => (
+          <DocumentTile
+            key={document.id}
+            document={document}
+            label={t(`documents.kinds.${document.kind}`)}
+          />
+        ))}
+      </Card>
+      <PrivacyNotice />
+    </ScreenScrollView>
+  );
+}
+
+export function DocumentsScreen(): ReactElement {
+  return (
+    <PartScreen part="documents">
+      {(profile) =>
+        profile.canEditDocuments ? (
+          <EditableDocuments profile={profile} />
+        ) : (
+          <SubmittedDocuments profile={profile} />
+        )
+      }
+    </PartScreen>
+  );
+}

@@ -1,0 +1,76 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useFormState,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { api, useFormSubmit, type OwnProfile, type ProfileUpdate } from '@/api';
+import { Button, ScreenFooter, ScreenScrollView, Text, UnsavedChangesGuard } from '@/components';
+import { useToast } from '@/store';
+import { goBack } from '@/utils/navigation';
+
+import { advanceChecklist } from './navigation';
+import { findNextPart, listMissingParts, type ProfilePart } from './parts';
+
+type PartFormProps<Values extends FieldValues, Output> = {
+  part: ProfilePart;
+  profile: OwnProfile;
+  form: UseFormReturn<Values, unknown, Output>;
+  /** Returns only the fields of this part, so that the others keep their values. */
+  buildUpdate: (values: Output) => ProfileUpdate;
+  fieldAliases?: Record<string, FieldPath<Values>>;
+  /** True once the screen has saved by other means and is about to leave. */
+  isLeaving?: boolean;
+  children: ReactNode;
+};
+
+/** Saving a part that verification lacked leads on to the next one; any other save goes back. */
+export function PartForm<Values extends FieldValues, Output>({
+  part,
+  profile,
+  form,
+  buildUpdate,
+  fieldAliases,
+  isLeaving = false,
+  children,
+}: PartFormProps<Values, Output>): ReactElement {
+  const { t } = useTranslation(['profileEditor', 'common']);
+  const showToast = useToast();
+  const { isDirty } = useFormState({ control: form.control });
+  const [updateProfile, { isLoading, isSuccess }] = api.useUpdateProfileMutation();
+  const [checklistPart] = useState(() => listMissingParts(profile).find((name) => name === part));
+
+  const submit = useFormSubmit(
+    form,
+    async (values) => {
+      const savedProfile = await updateProfile({ profileUpdate: buildUpdate(values) }).unwrap();
+      if (checklistPart) return advanceChecklist(findNextPart(savedProfile, checklistPart));
+      showToast(t('common:saved'));
+      goBack();
+    },
+    fieldAliases,
+  );
+
+  return (
+    <>
+      <ScreenScrollView>
+        <Text variant="bodyLarge" color="textSecondary">
+          {t(`${part}.introduction`)}
+        </Text>
+        {children}
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button
+          label={checklistPart ? t('saveAndContinue') : t('common:save')}
+          isLoading={isLoading || isSuccess}
+          onPress={submit}
+          className="flex-1"
+        />
+      </ScreenFooter>
+      <UnsavedChangesGuard isDirty={isDirty} isSaving={isLoading || isSuccess || isLeaving} />
+    </>
+  );
+}

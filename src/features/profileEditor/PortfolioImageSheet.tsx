@@ -1,0 +1,76 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import * as z from 'zod/mini';
+
+import { api, LIMITS, useAction, useFormSubmit, type PortfolioImage } from '@/api';
+import { Button, ConfirmDialog, FormTextField, PhotoStrip, Sheet } from '@/components';
+import { createTextSchema } from '@/utils/validation';
+
+const schema = z.object({ caption: createTextSchema(LIMITS.CaptionInput.caption) });
+
+type PortfolioImageSheetProps = { item: PortfolioImage; onClose: () => void };
+
+/** Edits the caption of one image, or deletes the image. */
+export function PortfolioImageSheet({ item, onClose }: PortfolioImageSheetProps): ReactElement {
+  const { t } = useTranslation(['profileEditor', 'common']);
+  const [updateCaption, { isLoading }] = api.useUpdatePortfolioCaptionMutation();
+  const [deletePortfolioImage] = api.useDeletePortfolioImageMutation();
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { caption: item.caption ?? '' },
+  });
+
+  const submit = useFormSubmit(form, async (captionInput) => {
+    await updateCaption({ itemId: item.id, captionInput }).unwrap();
+    onClose();
+  });
+  const [deleteImage, isDeleting] = useAction(async () => {
+    await deletePortfolioImage({ itemId: item.id }).unwrap();
+    onClose();
+  });
+
+  return (
+    <>
+      <Sheet
+        title={t('portfolio.editPhoto')}
+        hasUnsavedChanges={form.formState.isDirty}
+        onClose={onClose}
+      >
+        <View className="items-center">
+          <PhotoStrip photos={[item.image]} size={200} />
+        </View>
+        <FormTextField
+          control={form.control}
+          name="caption"
+          label={t('portfolio.caption')}
+          hint={t('portfolio.captionHint')}
+          characterLimit={LIMITS.CaptionInput.caption.maxLength}
+          returnKeyType="done"
+          onSubmitEditing={submit}
+        />
+        <Button label={t('common:save')} isLoading={isLoading} onPress={submit} />
+        <Button
+          variant="danger"
+          label={t('portfolio.delete')}
+          onPress={() => setIsConfirmingDeletion(true)}
+        />
+      </Sheet>
+      {isConfirmingDeletion && (
+        <ConfirmDialog
+          isDestructive
+          title={t('portfolio.deletionTitle')}
+          message={t('portfolio.deletionMessage')}
+          confirmLabel={t('portfolio.confirmDeletion')}
+          dismissLabel={t('portfolio.keep')}
+          isLoading={isDeleting}
+          onConfirm={deleteImage}
+          onDismiss={() => setIsConfirmingDeletion(false)}
+        />
+      )}
+    </>
+  );
+}

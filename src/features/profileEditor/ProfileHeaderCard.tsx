@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { OwnProfile } from '@/api';
+import { Avatar, Badge, Button, Card, Rating, Text } from '@/components';
+
+const BADGE_STYLES = {
+  unsubmitted: { tone: 'neutral', icon: 'shield-outline' },
+  pending: { tone: 'warning', icon: 'timer-sand' },
+  rejected: { tone: 'error', icon: 'alert-circle-outline' },
+  verified: { tone: 'info', icon: 'check-decagram' },
+} as const;
+
+export function ProfileHeaderCard({ profile }: { profile: OwnProfile }): ReactElement {
+  const { t } = useTranslation('profileEditor');
+  return (
+    <Card className="gap-3 p-3">
+      <View className="flex-row items-center gap-3">
+        <Avatar name={profile.displayName} image={profile.avatar} size={64} />
+        <View className="flex-1 gap-1">
+          <Text variant="heading">{profile.displayName}</Text>
+          <View className="flex-row flex-wrap items-center gap-2">
+            <Badge
+              label={t(`badges.${profile.verification}`)}
+              {...BADGE_STYLES[profile.verification]}
+            />
+            {profile.isVerified && (
+              <Rating isVerbose average={profile.ratingAvg} count={profile.ratingCount} />
+            )}
+          </View>
+        </View>
+      </View>
+      {profile.isVerified && (
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            variant="secondary"
+            size="small"
+            icon="eye-outline"
+            label={t('viewAsClient')}
+            onPress={() => router.push(`/professionals/${profile.id}`)}
+            className="grow"
+          />
+          <Button
+            variant="secondary"
+            size="small"
+            icon="star-outline"
+            label={t('myReviews')}
+            onPress={() => router.push(`/professionals/${profile.id}/reviews`)}
+            className="grow"
+          />
+        </View>
+      )}
+    </Card>
+  );
+}

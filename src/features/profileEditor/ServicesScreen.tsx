@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { OwnProfile, ServiceType } from '@/api';
+import { FieldError, Grid, OptionTile, SERVICE_ICONS, SERVICE_TYPES } from '@/components';
+
+import { PartForm } from './PartForm';
+import { PartScreen } from './PartScreen';
+
+function ServicesForm({ profile }: { profile: OwnProfile }): ReactElement {
+  const { t } = useTranslation(['profileEditor', 'common']);
+  const form = useForm({ defaultValues: { services: profile.services } });
+  const { field, fieldState } = useController({
+    control: form.control,
+    name: 'services',
+    rules: { required: t('services.required') },
+  });
+
+  function toggleService(toggledService: ServiceType): void {
+    field.onChange(
+      SERVICE_TYPES.filter((service) =>
+        service === toggledService ? !field.value.includes(service) : field.value.includes(service),
+      ),
+    );
+  }
+
+  return (
+    <PartForm part="services" profile={profile} form={form} buildUpdate={(values) => values}>
+      <Grid columnCount={2} gap={10}>
+        {SERVICE_TYPES.map((service) => (
+          <OptionTile
+            key={service}
+            role="checkbox"
+            icon={field.value.includes(service) ? 'check-circle' : SERVICE_ICONS[service]}
+            label={t(`common:services.${service}`)}
+            description={t(`services.examples.${service}`)}
+            isSelected={field.value.includes(service)}
+            onPress={() => toggleService(service)}
+            className="min-h-28 flex-1"
+          />
+        ))}
+      </Grid>
+      <FieldError message={fieldState.error?.message} />
+    </PartForm>
+  );
+}
+
+export function ServicesScreen(): ReactElement {
+  return <PartScreen part="services">{(profile) => <ServicesForm profile={profile} />}</PartScreen>;
+}
