@@ -9,6 +9,7 @@ import { useAccount } from '@/store';
 import { AccountCard } from './AccountCard';
 import { AccountSettings } from './AccountSettings';
 import { DisplaySettings } from './DisplaySettings';
+import { NotificationToggles } from './NotificationToggles';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactElement {
       <ScreenScrollView>
         <AccountCard />
         <DisplaySettings />
+        {!isModerator && <NotificationToggles />}
         <AccountSettings />
         <Text variant="caption" color="textSecondary" className="text-center">
           Koupé {Constants.expoConfig?.version}

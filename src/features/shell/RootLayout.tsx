@@ -7,11 +7,13 @@ import { useIsDark } from '@/theme';
 
 import { ScreenStack } from './ScreenStack';
 import { SessionEffects } from './SessionEffects';
+import { useLinkAfterSignIn } from './useLinkAfterSignIn';
 
 /** Each route group exists only for the role that may use it. */
 export function RootLayout(): ReactElement {
   const role = useAppSelector((state) => state.session.account?.role);
   const accountId = useAppSelector((state) => state.session.account?.id);
+  useLinkAfterSignIn(accountId !== undefined);
   return (
     <>
       <StatusBar style={useIsDark() ? 'light' : 'dark'} />

@@ -1,0 +1,56 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { api, useAction, type BlockedPerson } from '@/api';
+import { Avatar, Button, Card, ServiceThumbnail, Text } from '@/components';
+import { useFormatters } from '@/i18n';
+import { useToast } from '@/store';
+
+export const BlockedPersonCard = memo(function BlockedPersonCard({
+  person,
+}: {
+  person: BlockedPerson;
+}): ReactElement {
+  const { t } = useTranslation(['settings', 'common']);
+  const { formatDate } = useFormatters();
+  const showToast = useToast();
+  const [deleteBlock] = api.useDeleteBlockMutation();
+  const { request } = person;
+  const name = person.displayName ?? t('blocks.unnamedClient');
+
+  const [unblock, isUnblocking] = useAction(async () => {
+    await deleteBlock({ blockId: person.id }).unwrap();
+    showToast(t('blocks.unblocked'));
+  });
+
+  return (
+    <Card className="flex-row items-center gap-3 p-3">
+      {request ? (
+        <ServiceThumbnail serviceType={request.serviceType} size={44} />
+      ) : (
+        <Avatar name={name} size={44} />
+      )}
+      <View className="flex-1">
+        <Text variant="subheading">{name}</Text>
+        {request && (
+          <Text variant="caption" color="textSecondary">
+            {[
+              t(`common:services.${request.serviceType}`),
+              request.locality,
+              formatDate(request.date),
+            ].join(' · ')}
+          </Text>
+        )}
+      </View>
+      <Button
+        variant="secondary"
+        size="small"
+        label={t('blocks.unblock')}
+        accessibilityLabel={`${t('blocks.unblock')}: ${name}`}
+        isLoading={isUnblocking}
+        onPress={unblock}
+      />
+    </Card>
+  );
+});

@@ -1,0 +1,115 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { Account, SignedIn } from '@/api';
+import { createFakeAdapters } from '@/testing/fakeAdapters';
+import { renderApp, testApi } from '@/testing/renderApp';
+
+function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+function waitForAccount(actor: SignedIn, expected: object) {
+  return waitFor(async () => {
+    expect(await testApi.send<Account>(actor, 'GET', '/v1/me')).toMatchObject(expected);
+  });
+}
+
+test('a notification toggle is saved on the server', async () => {
+  const actor = await testApi.createClient();
+  await renderApp({ path: '/client/settings', actor });
+
+  fireEvent.press(screen.getByRole('switch', { name: 'New offers' }));
+
+  await waitForAccount(actor, { notificationPreferences: { offers: false } });
+});
+
+test('a denied notification permission leads to the system settings', async () => {
+  const adapters = createFakeAdapters();
+  adapters.notifications.getPermissionStatus = async () => 'denied';
+
+  await renderApp({ path: '/client/settings', actor: await testApi.createClient(), adapters });
+
+  expect(await screen.findByRole('button', { name: 'Open phone settings' })).toBeVisible();
+});
+
+test('quiet hours take the picked time', async () => {
+  const actor = await testApi.createProfessional();
+  await renderApp({ path: '/account/alerts', actor });
+  fireEvent.press(screen.getByRole('switch', { name: /Quiet hours/ }));
+  await waitForAccount(actor, { notificationPreferences: { quietFrom: '22:00' } });
+
+  pressButton(/From/);
+  fireEvent.changeText(screen.getByTestId('date-time-input'), '21:30');
+
+  await waitForAccount(actor, {
+    notificationPreferences: { quietFrom: '21:30', quietTo: '08:00' },
+  });
+});
+
+test('a phone number typed in its national form is saved', async () => {
+  const actor = await testApi.createClient({ country: 'NL' });
+  await renderApp({ path: '/account/details', actor });
+
+  fireEvent.changeText(screen.getByLabelText('Phone number'), '06-12345678');
+  pressButton('Save');
+
+  expect(await screen.findByText('Saved')).toBeOnTheScreen();
+  await waitForAccount(actor, { phone: '+31612345678' });
+});
+
+test('leaving the account form with changes asks first', async () => {
+  await renderApp({ path: '/client/settings', actor: await testApi.createClient() });
+  pressButton('Edit name and phone');
+  fireEvent.changeText(await screen.findByLabelText('Full name'), 'Eleni Georgiou');
+
+  pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('unblocking removes the person from the list', async () => {
+  const [actor, professional] = await Promise.all([
+    testApi.createClient(),
+    testApi.createProfessional(),
+  ]);
+  const block = { targetType: 'professional', targetId: professional.user.id };
+  await testApi.send(actor, 'POST', '/v1/me/blocks', block);
+  await renderApp({ path: '/account/blocks', actor });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Unblock: Sofia Nikolaou' }));
+
+  expect(await screen.findByText('Nobody is blocked')).toBeVisible();
+});
+
+test('downloading my data shares the export with the session token', async () => {
+  const actor = await testApi.createClient();
+  const adapters = createFakeAdapters();
+  adapters.files = { ...adapters.files, shareRemoteFile: jest.fn(async () => {}) };
+  await renderApp({ path: '/account/privacy', actor, adapters });
+
+  pressButton('Download my data');
+
+  await waitFor(() =>
+    expect(adapters.files.shareRemoteFile).toHaveBeenCalledWith(
+      expect.objectContaining({
+        url: `${testApi.url}/v1/me/export`,
+        headers: { Authorization: `Bearer ${actor.token}` },
+      }),
+    ),
+  );
+});
+
+test('the credits name the sources of the place data', async () => {
+  await renderApp({ path: '/account/credits', actor: await testApi.createClient() });
+
+  expect(screen.getByText(/GeoNames/)).toBeVisible();
+});
+
+test('deleting the account returns to the welcome screen', async () => {
+  await renderApp({ path: '/account/delete', actor: await testApi.createClient() });
+
+  pressButton('Delete my account');
+  fireEvent.press(await screen.findByRole('button', { name: 'Delete for good' }));
+
+  expect(await screen.findByText('Sign in or sign up')).toBeVisible();
+});
