@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { api, usePagedItems, type OwnProfile, type ServiceType } from '@/api';
 import {
@@ -14,6 +15,7 @@ import {
   TabHeader,
 } from '@/components';
 import { InboxButton } from '@/features/notifications/InboxButton';
+import { PermissionNotice } from '@/features/notifications/PermissionNotice';
 import { VerificationBanner } from '@/features/profileEditor/VerificationBanner';
 import { useFormatters } from '@/i18n';
 
@@ -75,12 +77,15 @@ export function NearbyScreen(): ReactElement {
               items={requests}
               skeleton={<NearbySkeleton />}
               header={
-                <FilterChips
-                  accessibilityLabel={t('filter')}
-                  options={filterOptions}
-                  value={serviceType}
-                  onChange={setServiceType}
-                />
+                <View className="gap-2">
+                  <FilterChips
+                    accessibilityLabel={t('filter')}
+                    options={filterOptions}
+                    value={serviceType}
+                    onChange={setServiceType}
+                  />
+                  <PermissionNotice placement="nearby" />
+                </View>
               }
               renderItem={(request) => <NearbyRequestCard request={request} />}
               emptyState={
