@@ -1,0 +1,149 @@
+import type { ClientRequest } from '@/api/generated';
+import { changeOfferPrice, createRequestWithOffers } from '@/testing/offers';
+
+import type { AppPage } from '../support/AppPage';
+import { expect, test } from '../support/screenshotFixtures';
+
+const LONG_NAME = 'Aikaterini-Chrysovalantou Papadopoulou-Konstantinidou Vlacho';
+
+async function scrollDown({ page }: AppPage, distance: number) {
+  await page.mouse.move(180, 400);
+  await page.mouse.wheel(0, distance);
+}
+
+test('requests, offers and profile', async ({ app, page, testApi, t, capture }) => {
+  const client = await testApi.signIn('client.gr@example.com');
+  const requests = await testApi.listItems<ClientRequest>(client, '/v1/requests?status=open');
+  const count = Math.max(...requests.map(({ offerCount }) => offerCount));
+  await app.open('/client/requests', client);
+  await expect(page.getByTestId('request-card').first()).toBeVisible();
+  await capture('requests');
+  await page.getByRole('radio', { name: t('requests:filters.closed') }).click();
+  await expect(app.getButton(t('requests:postAgain')).first()).toBeVisible();
+  await capture('requests-closed');
+  await app.getText(t('requests:statuses.expired')).first().click();
+  await capture('request-expired');
+  await app.getButton(t('back')).click();
+
+  await page.getByRole('radio', { name: t('requests:filters.open') }).click();
+  await app.getText(t('offerCount', { count })).first().click();
+  await expect(page.getByTestId('offer-card').first()).toBeVisible();
+  await capture('request-offers');
+  await app.getText(t('requests:showDetails')).click();
+  await capture('request-details');
+  await app.getButton(t('requests:compare.action')).click();
+  await capture('compare');
+  await scrollDown(app, 1000);
+  await capture('compare-end');
+  await app.getButton(t('back')).click();
+
+  await page.getByTestId('offer-card').first().getByRole('button').first().click();
+  await expect(app.getText(t('professionals:reviews'))).toBeVisible();
+  await capture('professional');
+  await scrollDown(app, 620);
+  await capture('professional-reviews');
+  await app
+    .getButton(new RegExp(t('photoPosition', { position: 4, total: '.+' })))
+    .first()
+    .click();
+  await capture('professional-photo');
+  await app.getButton(t('professionals:reportPhoto')).click();
+  await capture('professional-photo-report');
+});
+
+test('requests without offers', async ({ app, page, testApi, t, capture }) => {
+  const client = await testApi.createClient();
+  const listUrl = `${testApi.url}/v1/requests?*`;
+  await app.open('/client/requests', client);
+  await expect(app.getText(t('requests:emptyTitles.all'))).toBeVisible();
+  await capture('requests-empty');
+
+  await testApi.createRequest(client, { lat: 35.0, lng: 25.0, description: '' });
+  await testApi.createRequest(client, {
+    serviceType: 'colour',
+    timeTo: '11:00',
+    placePreference: 'premises',
+    travelRadiusKm: 5,
+    hairLength: 'very_long',
+    hairTexture: 'curly',
+    colorHistory: 'bleached',
+  });
+  await page.reload();
+  await app.getText(t('services.cut')).click();
+  await expect(app.getText(t('requests:advice.uncovered.title'))).toBeVisible();
+  await capture('request-uncovered');
+  await app.getButton(t('back')).click();
+  await app.getText(t('services.colour')).click();
+  await expect(app.getText(t('requests:advice.waiting.message'))).toBeVisible();
+  await capture('request-waiting');
+  await app.getButton(t('moreOptions')).click();
+  await app.getText(t('requests:cancel.action')).click();
+  await capture('request-cancel');
+  await app.getButton(t('requests:cancel.action')).click();
+  await expect(app.getText(t('requests:outcomes.cancelled'))).toBeVisible();
+  await capture('request-cancelled');
+  await app.getButton(t('back')).click();
+
+  await page.route(listUrl, () => {});
+  await page.getByRole('radio', { name: t('requests:filters.booked') }).click();
+  await capture('requests-loading');
+  await page.route(listUrl, (route) => route.abort());
+  await page.getByRole('radio', { name: t('requests:filters.closed') }).click();
+  await expect(app.getButton(t('retry'))).toBeVisible();
+  await capture('requests-error');
+  await page.getByRole('radio', { name: t('requests:filters.all') }).click();
+  await app.goOffline();
+  await expect(app.getText(t('offline.banner'))).toBeVisible();
+  await app.getButton(t('requests:post')).click();
+  await capture('requests-offline');
+
+  await app.goOnline();
+  await page.goto('/requests/unknown');
+  await expect(app.getText(t('unavailable.title'))).toBeVisible();
+  await capture('request-unavailable');
+});
+
+test('accepting', async ({ app, page, testApi, t, capture }) => {
+  const { client, professionals, offers } = await createRequestWithOffers(
+    testApi,
+    [
+      { displayName: 'Sofia Nikolaou', durationMin: 105, message: 'I bring everything I need.' },
+      { displayName: LONG_NAME, priceCents: 199_950, placeType: 'premises', time: '16:00' },
+      { displayName: 'Nikos Pappas', priceCents: 4550, durationMin: 475 },
+    ],
+    { placePreference: 'client', lat: 38.0, lng: 23.77, travelRadiusKm: 2 },
+  );
+  const getAcceptButton = (name: string) => app.getButton(t('requests:accept.named', { name }));
+  const confirmButton = page.getByRole('alertdialog').getByRole('button').first();
+  await app.open('/client/requests', client);
+  await page.getByTestId('request-card').click();
+  await getAcceptButton(LONG_NAME).scrollIntoViewIfNeeded();
+  await capture('request-long-values');
+  await app.getButton(t('requests:compare.action')).click();
+  await capture('compare-long-values');
+  await app.getButton(LONG_NAME).click();
+  await expect(app.getText(t('professionals:noPhotos'))).toBeVisible();
+  await capture('professional-new');
+
+  await getAcceptButton(LONG_NAME).click();
+  await capture('accept-long-values');
+  await testApi.send(professionals[1], 'POST', `/v1/offers/${offers[1].id}/withdraw`);
+  await confirmButton.click();
+  await expect(app.getText(t('requests:accept.refusedTitle'))).toBeVisible();
+  await capture('accept-refused');
+  await confirmButton.click();
+  await app.getButton(t('back')).click();
+
+  await getAcceptButton('Sofia Nikolaou').click();
+  await capture('accept');
+  await changeOfferPrice(testApi, professionals[0], offers[0], 6000);
+  await confirmButton.click();
+  await expect(app.getText(t('errors:codes.offer_changed'))).toBeVisible();
+  await capture('accept-changed');
+  await confirmButton.click();
+  await expect(app.getText(t('requests:booked.title'))).toBeVisible();
+  await capture('booked');
+  await app.getButton(t('requests:booked.done')).click();
+  await page.getByTestId('request-card').click();
+  await capture('request-booked');
+});

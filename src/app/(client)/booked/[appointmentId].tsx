@@ -1,0 +1,1 @@
+export { BookedScreen as default } from '@/features/bookings/BookedScreen';

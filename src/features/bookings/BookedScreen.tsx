@@ -1,0 +1,102 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+
+import { api, type AppointmentDetail } from '@/api';
+import {
+  Avatar,
+  Button,
+  Card,
+  Header,
+  Illustration,
+  QueryContent,
+  Rating,
+  Screen,
+  ScreenFooter,
+  ScreenScrollView,
+  Text,
+} from '@/components';
+import { AddToCalendarButton } from '@/features/appointments/AddToCalendarButton';
+import { HOME_PATHS } from '@/features/shell/HomeRedirect';
+import { motion } from '@/theme';
+
+import { BookingTerms } from './BookingTerms';
+
+const ENTERING_ANIMATION = ZoomIn.duration(motion.transitionDurationMs);
+
+function goHome(): void {
+  router.dismissTo(HOME_PATHS.client);
+}
+
+function Confirmation({ appointment }: { appointment: AppointmentDetail }): ReactElement {
+  const { t } = useTranslation('requests');
+  const { displayName, avatar, ratingAvg, ratingCount } = appointment.professional;
+  useEffect(() => {
+    void notificationAsync(NotificationFeedbackType.Success);
+  }, []);
+
+  return (
+    <>
+      <ScreenScrollView>
+        <View className="grow justify-center gap-1.5 pb-1">
+          <Animated.View entering={ENTERING_ANIMATION}>
+            <Illustration name="partyPopper" />
+          </Animated.View>
+          <Text role="heading" variant="title" className="text-center">
+            {t('booked.title')}
+          </Text>
+          <Text color="textSecondary" className="text-center">
+            {t('booked.message')}
+          </Text>
+        </View>
+        <Card accent="success">
+          <View className="flex-row items-center gap-3">
+            <Avatar name={displayName} image={avatar} />
+            <View className="flex-1 items-start gap-0.5">
+              <Text variant="subheading">{displayName}</Text>
+              <Rating average={ratingAvg} count={ratingCount} isVerbose />
+            </View>
+          </View>
+          <BookingTerms
+            {...appointment}
+            address={appointment.addressText ?? appointment.locality}
+          />
+        </Card>
+        <AddToCalendarButton appointment={appointment} variant="secondary" />
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button variant="secondary" label={t('booked.done')} onPress={goHome} />
+        <Button
+          label={t('viewAppointment')}
+          onPress={() => router.push(`/appointments/${appointment.id}`)}
+          className="flex-1"
+        />
+      </ScreenFooter>
+    </>
+  );
+}
+
+export function BookedScreen(): ReactElement {
+  const { t } = useTranslation('requests');
+  const { appointmentId } = useLocalSearchParams<{ appointmentId: string }>();
+  const query = api.useGetAppointmentQuery({ appointmentId });
+  return (
+    <Screen
+      header={<Header title={t('booked.header')} navigation="close" onNavigate={goHome} />}
+      updatedAt={query.fulfilledTimeStamp}
+    >
+      <QueryContent query={query}>
+        {(appointment) =>
+          appointment.status === 'cancelled' ? (
+            <Redirect href={`/requests/${appointment.requestId}`} />
+          ) : (
+            <Confirmation appointment={appointment} />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,138 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ClientRequest, ReceivedOffer } from '@/api';
+import {
+  Avatar,
+  CardButton,
+  EmptyState,
+  Header,
+  QueryContent,
+  Screen,
+  ScreenFooter,
+  ScreenScrollView,
+  Text,
+} from '@/components';
+import { useClientRequest } from '@/features/requests/useClientRequest';
+import { goBack } from '@/utils/navigation';
+
+import { AcceptButton } from './AcceptButton';
+import { AcceptOfferDialog } from './AcceptOfferDialog';
+import { ComparisonTable } from './ComparisonTable';
+import { OfferPicker } from './OfferPicker';
+import {
+  listAcceptableOffers,
+  MIN_COMPARED_COUNT,
+  selectComparedOffers,
+  sortOffers,
+} from './offerRanking';
+import { openProfile } from './openProfile';
+import { useReceivedOffers } from './useReceivedOffers';
+
+function ColumnHeaders({ offers }: { offers: ReceivedOffer[] }): ReactElement {
+  return (
+    <View className="flex-row gap-1.5 border-b border-outline bg-header px-[23px] py-2">
+      {offers.map((offer) => (
+        <CardButton
+          key={offer.id}
+          onPress={() => openProfile(offer)}
+          className="flex-1 items-center gap-1"
+        >
+          <Avatar
+            name={offer.professional.displayName}
+            image={offer.professional.avatar}
+            size={40}
+          />
+          <Text variant="captionBold" numberOfLines={2} className="max-w-full text-center">
+            {offer.professional.displayName}
+          </Text>
+        </CardButton>
+      ))}
+    </View>
+  );
+}
+
+type ComparisonProps = {
+  request: ClientRequest;
+  offers: ReceivedOffer[];
+  onAccept: (offer: ReceivedOffer) => void;
+};
+
+function Comparison({ request, offers, onAccept }: ComparisonProps): ReactElement {
+  const { t } = useTranslation(['requests', 'common']);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const comparedOffers = selectComparedOffers(offers, selectedIds);
+
+  if (offers.length < MIN_COMPARED_COUNT) {
+    return (
+      <ScreenScrollView>
+        <EmptyState
+          illustration="tag"
+          title={t('compare.emptyTitle')}
+          message={t('compare.emptyMessage')}
+          action={{ label: t('common:goBack'), onPress: goBack }}
+        />
+      </ScreenScrollView>
+    );
+  }
+
+  return (
+    <>
+      <ColumnHeaders offers={comparedOffers} />
+      <ScreenScrollView>
+        {offers.length > MIN_COMPARED_COUNT && (
+          <OfferPicker
+            offers={offers}
+            selectedIds={comparedOffers.map(({ id }) => id)}
+            onChange={setSelectedIds}
+          />
+        )}
+        <ComparisonTable offers={comparedOffers} request={request} />
+      </ScreenScrollView>
+      <ScreenFooter>
+        <View className="flex-1 flex-row gap-1.5 px-[7px]">
+          {comparedOffers.map((offer) => (
+            <AcceptButton key={offer.id} offer={offer} onAccept={onAccept} className="flex-1" />
+          ))}
+        </View>
+      </ScreenFooter>
+    </>
+  );
+}
+
+export function CompareScreen(): ReactElement {
+  const { t } = useTranslation('requests');
+  const { requestId } = useLocalSearchParams<{ requestId: string }>();
+  const requestQuery = useClientRequest(requestId);
+  const { query: offersQuery, offers } = useReceivedOffers(requestId);
+  const [offerToAccept, setOfferToAccept] = useState<ReceivedOffer | null>(null);
+  const candidates = sortOffers(listAcceptableOffers(offers), 'price');
+
+  return (
+    <Screen
+      header={<Header title={t('compare.title')} />}
+      updatedAt={offersQuery.fulfilledTimeStamp}
+    >
+      <QueryContent query={requestQuery}>
+        {(request) => (
+          <>
+            <QueryContent query={offersQuery}>
+              {() => (
+                <Comparison request={request} offers={candidates} onAccept={setOfferToAccept} />
+              )}
+            </QueryContent>
+            {offerToAccept && (
+              <AcceptOfferDialog
+                initialOffer={offerToAccept}
+                request={request}
+                onClose={() => setOfferToAccept(null)}
+              />
+            )}
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,122 @@
+import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Country, ReceivedOffer } from '@/api';
+import {
+  Avatar,
+  Badge,
+  Card,
+  CardButton,
+  Icon,
+  OverflowMenu,
+  PhotoStrip,
+  PLACE_ICONS,
+  Rating,
+  Text,
+} from '@/components';
+import { ReportSheet } from '@/features/moderation/ReportSheet';
+import { useFormatters } from '@/i18n';
+import { TIME_ZONES } from '@/utils/time';
+
+import { AcceptButton } from './AcceptButton';
+import { MismatchBadges, OfferStatusBadge } from './OfferBadges';
+import { openProfile } from './openProfile';
+
+function OfferHeading({ offer }: { offer: ReceivedOffer }): ReactElement {
+  const { t } = useTranslation();
+  const { formatPrice, formatDuration } = useFormatters();
+  const { displayName, avatar, isVerified, ratingAvg, ratingCount } = offer.professional;
+  return (
+    <View className="flex-row items-center gap-2.5">
+      <Avatar name={displayName} image={avatar} />
+      <View className="flex-1 items-start gap-0.5">
+        <View className="max-w-full flex-row items-center gap-1">
+          <Text variant="subheading" numberOfLines={2} className="shrink">
+            {displayName}
+          </Text>
+          {isVerified && (
+            <View accessible role="img" aria-label={t('verified')}>
+              <Icon name="check-decagram" size={16} color="info" />
+            </View>
+          )}
+        </View>
+        <Rating average={ratingAvg} count={ratingCount} />
+      </View>
+      <View className="items-end">
+        <Text variant="title">{formatPrice(offer.priceCents)}</Text>
+        <Text variant="caption" color="textSecondary">
+          {formatDuration(offer.durationMin)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+type OfferCardProps = {
+  offer: ReceivedOffer;
+  country: Country;
+  isLowestPrice: boolean;
+  onAccept: (offer: ReceivedOffer) => void;
+};
+
+export const OfferCard = memo(function OfferCard({
+  offer,
+  country,
+  isLowestPrice,
+  onAccept,
+}: OfferCardProps) {
+  const { t } = useTranslation(['requests', 'common']);
+  const { formatTime, formatDistance } = useFormatters();
+  const [isReporting, setIsReporting] = useState(false);
+  const placeLabel =
+    offer.premisesDistanceKm === null
+      ? t(`common:places.forClient.${offer.placeType}`)
+      : t('offer.salonDistance', { distance: formatDistance(offer.premisesDistanceKm) });
+
+  return (
+    <Card accent={offer.status === 'accepted' ? 'success' : undefined} testID="offer-card">
+      <CardButton onPress={() => openProfile(offer)}>
+        <OfferHeading offer={offer} />
+        <View className="flex-row flex-wrap gap-1.5">
+          <Badge
+            icon="clock-outline"
+            label={formatTime(offer.proposedStart, TIME_ZONES[country])}
+          />
+          <Badge icon={PLACE_ICONS[offer.placeType]} label={placeLabel} />
+          {isLowestPrice && <Badge tone="success" label={t('offer.lowestPrice')} />}
+          <MismatchBadges offer={offer} />
+        </View>
+        {offer.message ? <Text color="textSecondary">{offer.message}</Text> : null}
+      </CardButton>
+      <View className="flex-row flex-wrap items-center gap-y-2">
+        <PhotoStrip photos={offer.portfolioPreview} size={48} />
+        <View className="grow flex-row items-center justify-end">
+          <OverflowMenu
+            variant="plain"
+            items={[
+              {
+                icon: 'account-outline',
+                label: t('offer.viewProfile'),
+                onPress: () => openProfile(offer),
+              },
+              {
+                icon: 'flag-outline',
+                label: t('offer.report'),
+                onPress: () => setIsReporting(true),
+              },
+            ]}
+          />
+          {offer.actions.includes('accept') ? (
+            <AcceptButton offer={offer} onAccept={onAccept} className="min-w-24" />
+          ) : (
+            <OfferStatusBadge offer={offer} />
+          )}
+        </View>
+      </View>
+      {isReporting && (
+        <ReportSheet targetType="offer" targetId={offer.id} onClose={() => setIsReporting(false)} />
+      )}
+    </Card>
+  );
+});

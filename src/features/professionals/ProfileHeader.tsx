@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { PublicProfile } from '@/api';
+import { Header, IconButton, OverflowMenu } from '@/components';
+import { BlockDialog } from '@/features/moderation/BlockDialog';
+import { useAccount, useIsOnline } from '@/store';
+import { goBack } from '@/utils/navigation';
+
+type ProfileHeaderProps = { profile: PublicProfile; isHeroVisible: boolean };
+
+/** Floats over the hero, except offline, where the banner needs a header above it. */
+export function ProfileHeader({ profile, isHeroVisible }: ProfileHeaderProps): ReactElement {
+  const { t } = useTranslation(['professionals', 'common']);
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const canBlock = useAccount().role === 'client';
+  const [isBlocking, setIsBlocking] = useState(false);
+  const isTransparent = isOnline && isHeroVisible;
+
+  const menu = canBlock && (
+    <OverflowMenu
+      variant={isTransparent ? 'overlay' : 'tonal'}
+      items={[
+        {
+          icon: 'account-cancel-outline',
+          label: t('block'),
+          isDestructive: true,
+          onPress: () => setIsBlocking(true),
+        },
+      ]}
+    />
+  );
+
+  return (
+    <View className={isOnline ? 'absolute inset-x-0 top-0 z-10' : ''}>
+      {isTransparent ? (
+        <View className="flex-row justify-between px-4" style={{ paddingTop: insets.top + 9 }}>
+          <IconButton
+            icon="arrow-left"
+            variant="overlay"
+            accessibilityLabel={t('common:back')}
+            onPress={goBack}
+          />
+          {menu}
+        </View>
+      ) : (
+        <Header title={profile.displayName} action={menu} />
+      )}
+      {isBlocking && (
+        <BlockDialog
+          targetType="professional"
+          targetId={profile.id}
+          name={profile.displayName}
+          onClose={() => setIsBlocking(false)}
+          onBlocked={goBack}
+        />
+      )}
+    </View>
+  );
+}

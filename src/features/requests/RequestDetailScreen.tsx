@@ -1,0 +1,91 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getErrorCode, type ReceivedOffer } from '@/api';
+import { CardsSkeleton, Header, PagedList, QueryContent, Screen } from '@/components';
+import { AcceptOfferDialog } from '@/features/bookings/AcceptOfferDialog';
+import { OfferCard } from '@/features/bookings/OfferCard';
+import {
+  findBestOffers,
+  listAcceptableOffers,
+  sortOffers,
+  type OfferSort,
+} from '@/features/bookings/offerRanking';
+import { OffersToolbar } from '@/features/bookings/OffersToolbar';
+import { useReceivedOffers } from '@/features/bookings/useReceivedOffers';
+
+import { NoOffersAdvice } from './NoOffersAdvice';
+import { RequestMenu } from './RequestMenu';
+import { RequestOutcome } from './RequestOutcome';
+import { RequestSummaryCard } from './RequestSummaryCard';
+import { useClientRequest } from './useClientRequest';
+
+export function RequestDetailScreen(): ReactElement {
+  const { t } = useTranslation(['common', 'requests']);
+  const { requestId } = useLocalSearchParams<{ requestId: string }>();
+  const requestQuery = useClientRequest(requestId);
+  const { query: offersQuery, offers } = useReceivedOffers(requestId);
+  const [sort, setSort] = useState<OfferSort>('price');
+  const [offerToAccept, setOfferToAccept] = useState<ReceivedOffer | null>(null);
+  const sortedOffers = useMemo(() => sortOffers(offers, sort), [offers, sort]);
+  const cheapestOffers = findBestOffers(listAcceptableOffers(offers), 'price');
+  const isUnavailable = getErrorCode(requestQuery.error) === 'not_found';
+  const loadedRequest = isUnavailable ? undefined : requestQuery.currentData;
+
+  return (
+    <Screen
+      updatedAt={requestQuery.fulfilledTimeStamp}
+      header={
+        <Header
+          title={loadedRequest ? t(`services.${loadedRequest.serviceType}`) : t('requests:request')}
+          action={loadedRequest && <RequestMenu request={loadedRequest} />}
+        />
+      }
+    >
+      <QueryContent query={requestQuery}>
+        {(request) => (
+          <>
+            <PagedList
+              query={offersQuery}
+              items={sortedOffers}
+              onRefresh={() => Promise.all([requestQuery.refetch(), offersQuery.refetch()])}
+              skeleton={<CardsSkeleton count={2} hasTiles={false} />}
+              header={
+                <View className="gap-2.5">
+                  <RequestSummaryCard request={request} />
+                  <RequestOutcome request={request} />
+                  <OffersToolbar
+                    requestId={requestId}
+                    offers={offers}
+                    sort={sort}
+                    onSortChange={setSort}
+                  />
+                </View>
+              }
+              renderItem={(offer) => (
+                <OfferCard
+                  offer={offer}
+                  country={request.country}
+                  isLowestPrice={cheapestOffers.includes(offer)}
+                  onAccept={setOfferToAccept}
+                />
+              )}
+              emptyState={
+                request.status === 'open' ? <NoOffersAdvice request={request} /> : <View />
+              }
+            />
+            {offerToAccept && (
+              <AcceptOfferDialog
+                initialOffer={offerToAccept}
+                request={request}
+                onClose={() => setOfferToAccept(null)}
+              />
+            )}
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ClientRequest } from '@/api';
+import { Button, Card, Text } from '@/components';
+
+import { getDisplayStatus } from './requestStatus';
+import { usePostRequest } from './usePostRequest';
+
+/** Says how a request ended, and leads to its appointment or to posting it again. */
+export function RequestOutcome({ request }: { request: ClientRequest }): ReactElement | null {
+  const { t } = useTranslation('requests');
+  const postRequest = usePostRequest();
+  const status = getDisplayStatus(request);
+  const { booking } = request;
+  if (status === 'open') return null;
+  return (
+    <Card>
+      <Text variant="bodyLarge">
+        {t(`outcomes.${status}`, { name: booking?.professional.displayName })}
+      </Text>
+      {status !== 'booked' && request.actions.includes('duplicate') && (
+        <Button icon="refresh" label={t('postAgain')} onPress={() => postRequest(request.id)} />
+      )}
+      {booking && (
+        <Button
+          variant={booking.isCancelled ? 'secondary' : 'primary'}
+          icon="calendar-check"
+          label={t('viewAppointment')}
+          onPress={() => router.push(`/appointments/${booking.appointmentId}`)}
+        />
+      )}
+    </Card>
+  );
+}

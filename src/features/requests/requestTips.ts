@@ -1,0 +1,25 @@
+import type { ClientRequest } from '@/api';
+
+const MIN_WIDE_WINDOW_MINUTES = 180;
+
+export type Tip = 'widerWindow' | 'photo' | 'eitherPlace' | 'anotherDay' | 'nearestTown';
+
+type TipInput = Pick<
+  ClientRequest,
+  'notifiedCount' | 'timeFrom' | 'timeTo' | 'photos' | 'placePreference'
+>;
+
+function toMinutes(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+/** Returns the changes that would make a copy of `request` likelier to get an offer. */
+export function listTips(request: TipInput): Tip[] {
+  if (request.notifiedCount === 0) return ['nearestTown'];
+  const tips: Tip[] = [];
+  const windowMinutes = toMinutes(request.timeTo) - toMinutes(request.timeFrom);
+  tips.push(windowMinutes < MIN_WIDE_WINDOW_MINUTES ? 'widerWindow' : 'anotherDay');
+  if (request.photos.length === 0) tips.push('photo');
+  if (request.placePreference !== 'either') tips.push('eitherPlace');
+  return tips;
+}

@@ -1,0 +1,22 @@
+import { api, usePagedItems, type ClientRequest } from '@/api';
+
+type ClientRequestQuery = {
+  currentData?: ClientRequest;
+  error?: unknown;
+  isFetching: boolean;
+  fulfilledTimeStamp?: number;
+  refetch: () => unknown;
+};
+
+/** Until the request has loaded, returns its item from the cached list of all requests. */
+export function useClientRequest(
+  requestId: string,
+  { refetchOnMountOrArgChange = true } = {},
+): ClientRequestQuery {
+  const query = api.useGetRequestQuery({ requestId }, { refetchOnMountOrArgChange });
+  const listQuery = api.endpoints.listRequestPages.useInfiniteQueryState({});
+  const listItem = usePagedItems(listQuery).find(({ id }) => id === requestId);
+  return query.currentData?.view === 'client'
+    ? { ...query, currentData: query.currentData }
+    : { ...query, currentData: listItem, fulfilledTimeStamp: listQuery.fulfilledTimeStamp };
+}
