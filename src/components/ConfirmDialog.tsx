@@ -55,7 +55,7 @@ export function ConfirmDialog({
               {message}
             </Text>
             {children}
-            <View className="mt-1 gap-1">
+            <View className={`mt-1 gap-1 ${hasDismissButton ? '' : 'mb-2'}`}>
               <Button
                 variant={isDestructive ? 'danger' : 'primary'}
                 label={confirmLabel}
