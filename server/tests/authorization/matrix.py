@@ -1,0 +1,119 @@
+"""Reads matrix.txt, and builds a valid HTTP call for each of its rows."""
+
+import json
+import re
+from dataclasses import dataclass
+from pathlib import Path
+
+from tests.support.factories import ATHENS, build_jpeg, build_offer_body, build_request_body
+from tests.support.moderation import DECISION
+from tests.support.scenario import UPCOMING_DAY
+from tests.support.sign_in import EMAIL
+
+# The drift check keeps this file equal to what the application generates.
+OPENAPI_DOCUMENT = json.loads((Path(__file__).parents[2] / "openapi.json").read_text("utf-8"))
+ROUTES = {
+    operation["operationId"]: (method.upper(), path)
+    for path, operations in OPENAPI_DOCUMENT["paths"].items()
+    for method, operation in operations.items()
+}
+TARGET_TYPES = {
+    "open_request": "request",
+    "pending_offer": "offer",
+    "portfolio_item": "portfolio",
+    "review": "review",
+    "accepted": "professional",
+    "appointment": "appointment",
+}
+QUERIES = {
+    "search_places": {"query": "Athens", "country": "GR"},
+    "get_pin_location": ATHENS,
+    "estimate_request": {**ATHENS, "serviceType": "cut"},
+}
+
+
+@dataclass
+class Row:
+    operation_id: str
+    target: str
+    statuses: dict[str, int]
+
+    def __str__(self):
+        return f"{self.operation_id}-{self.target}".removesuffix("--")
+
+    @property
+    def allowed_user(self):
+        """The first signed-in caller who gets a success, or `owner` when none does."""
+        allowed = [name for name, status in self.statuses.items() if status < 400]
+        return next((name for name in allowed if name != "anonymous"), "owner")
+
+
+def read_rows():
+    lines = Path(__file__).with_name("matrix.txt").read_text().splitlines()
+    header, *rows = [line.split() for line in lines if line and not line.startswith("#")]
+    return [
+        Row(operation_id, target, dict(zip(header[2:], map(int, statuses), strict=True)))
+        for operation_id, target, *statuses in rows
+    ]
+
+
+ROWS = read_rows()
+
+
+def send_call(scenario, row, caller):
+    method, path = ROUTES[row.operation_id]
+    url = re.sub(r"{\w+}", scenario.ids.get(row.target, ""), path)
+    if row.operation_id == "create_upload":
+        content = {"files": {"file": ("file", build_jpeg())}, "data": {"purpose": "request"}}
+    else:
+        content = {"json": build_body(scenario, row), "params": QUERIES.get(row.operation_id)}
+    headers = build_headers(scenario, row, caller)
+    return scenario.api.client.request(method, url, headers=headers, **content)
+
+
+def build_headers(scenario, row, caller):
+    if caller == "anonymous":
+        return {}
+    if caller == "revoked":
+        return {"Authorization": f"Bearer {scenario.revoked_tokens[row.allowed_user]}"}
+    return {"Authorization": f"Bearer {scenario.actors[caller].token}"}
+
+
+def build_body(scenario, row):
+    """Return a valid JSON body for the row, or None when its operation takes none."""
+    target_id = scenario.ids.get(row.target)
+    target = {"targetType": TARGET_TYPES.get(row.target), "targetId": target_id}
+    offer = build_offer_body(proposedStart=f"{UPCOMING_DAY}T12:00+02:00")
+    bodies = {
+        "send_code": {"email": "visitor@example.com", "language": "en"},
+        "sign_in": {"email": EMAIL, "code": target_id},
+        "sign_up": {
+            "signUpToken": target_id,
+            "role": "client",
+            "country": "GR",
+            "language": "en",
+            "displayName": "Katerina Dimou",
+            "phone": "691 234 5678",
+        },
+        "update_account": {"language": "nl"},
+        "register_push_token": {"token": "device-token", "platform": "android"},
+        "create_block": target,
+        "mark_notifications_read": {"notificationId": target_id},
+        "create_request": build_request_body(date=UPCOMING_DAY, photoIds=[target_id]),
+        "create_offer": offer,
+        "update_offer": offer,
+        "accept_offer": {"version": 1},
+        "cancel_appointment": {"reasonCode": "illness"},
+        "create_review": {"stars": 4},
+        "create_reply": {"text": "Thank you."},
+        "update_profile": {"bio": "Barber since 2015."},
+        "add_portfolio_image": {"uploadId": target_id},
+        "update_portfolio_caption": {"caption": "Balayage"},
+        "save_document": {"uploadId": scenario.ids["unused_document"]},
+        "create_report": {**target, "reason": "Spam."},
+        "reject_verification": DECISION,
+        "hide_verification": DECISION,
+        "hide_reported_item": DECISION,
+        "suspend_account": DECISION,
+    }
+    return bodies.get(row.operation_id)

@@ -1,0 +1,78 @@
+"""The scenario's private values, and who may receive each of them."""
+
+import re
+from dataclasses import dataclass, field
+
+from tests.support.scenario import (
+    ACCEPTED_PRICE_CENTS,
+    BIDDER_PRICE_CENTS,
+    BOOKED_LOCATION,
+    OPEN_LOCATION,
+    OWNER_PHONE,
+    OWNER_SURNAME,
+    REPORTER_SURNAME,
+)
+
+APPOINTMENT_OPERATIONS = {
+    "get_appointment",
+    "list_appointments",
+    "cancel_appointment",
+    "complete_appointment",
+}
+
+
+@dataclass
+class PrivateValue:
+    pattern: str
+    # The users who may receive the value from any operation.
+    owners: set[str]
+    # Maps any other user to the operations that may give them the value.
+    grants: dict[str, set[str]] = field(default_factory=dict)
+
+    def is_in(self, text):
+        return re.search(self.pattern, text) is not None
+
+    def is_allowed(self, caller, operation_id):
+        return caller in self.owners or operation_id in self.grants.get(caller, ())
+
+
+def build_private_values(scenario):
+    owner, reporter = scenario.actors["owner"], scenario.actors["reporter"]
+    after_booking = {"accepted": APPOINTMENT_OPERATIONS}
+    name_grants = {
+        "accepted": {*APPOINTMENT_OPERATIONS, "create_block"},
+        "moderator": {"list_open_reports", "list_hidden_items"},
+    }
+    return {
+        "client name": PrivateValue(OWNER_SURNAME, {"owner"}, name_grants),
+        "client phone": PrivateValue(_build_pattern(OWNER_PHONE), {"owner"}, after_booking),
+        "client email": PrivateValue(_build_pattern(owner.email), {"owner"}, after_booking),
+        "booked location": PrivateValue(
+            _build_pattern(*BOOKED_LOCATION.values()), {"owner"}, after_booking
+        ),
+        "open location": PrivateValue(_build_pattern(*OPEN_LOCATION.values()), {"owner"}),
+        "bidder price": PrivateValue(_build_price_pattern(BIDDER_PRICE_CENTS), {"owner", "bidder"}),
+        "accepted price": PrivateValue(
+            _build_price_pattern(ACCEPTED_PRICE_CENTS), {"owner", "accepted"}
+        ),
+        "reporter": PrivateValue(
+            _build_pattern(REPORTER_SURNAME, reporter.id, reporter.email), {"reporter"}
+        ),
+    }
+
+
+def list_leaks(scenario, text, *, caller, operation_id):
+    return [
+        (caller, name)
+        for name, value in build_private_values(scenario).items()
+        if value.is_in(text) and not value.is_allowed(caller, operation_id)
+    ]
+
+
+def _build_pattern(*values):
+    return "|".join(re.escape(str(value)) for value in values)
+
+
+def _build_price_pattern(price_cents):
+    """Match the price in cents, as in JSON, or in euros, as in a notification."""
+    return rf"\b{price_cents // 100}[.,]?{price_cents % 100}\b"

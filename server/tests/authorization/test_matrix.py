@@ -1,0 +1,90 @@
+import io
+from dataclasses import dataclass
+from zipfile import ZipFile
+
+import pytest
+
+from tests.authorization.matrix import ROWS, send_call
+from tests.authorization.private_values import build_private_values, list_leaks
+from tests.support.api import start_test_api
+from tests.support.scenario import SCENARIO_SETTINGS, create_scenario
+
+
+@dataclass
+class Outcome:
+    status: int
+    text: str
+    has_changes: bool
+
+
+@pytest.fixture(scope="module")
+def scenario(tmp_path_factory):
+    with (
+        start_test_api(tmp_path_factory.mktemp("api"), **SCENARIO_SETTINGS) as api,
+        create_scenario(api) as scenario,
+    ):
+        yield scenario
+
+
+@pytest.fixture(scope="module", params=ROWS, ids=str)
+def row(request):
+    return request.param
+
+
+@pytest.fixture(scope="module")
+def outcomes(scenario, row):
+    """Map each caller to the outcome of the row's call, each made from the same state."""
+    outcomes = {}
+    for caller in row.statuses:
+        scenario.snapshot.restore()
+        response = send_call(scenario, row, caller)
+        has_changes = scenario.snapshot.has_changes()
+        outcomes[caller] = Outcome(response.status_code, read_text(response), has_changes)
+    return outcomes
+
+
+def read_text(response):
+    if response.headers.get("Content-Type") != "application/zip":
+        return response.text
+    with ZipFile(io.BytesIO(response.content)) as archive:
+        return "".join(archive.read(name).decode(errors="replace") for name in archive.namelist())
+
+
+def test_every_operation_has_a_row(scenario):
+    paths = scenario.api.app.openapi()["paths"].values()
+    operation_ids = {operation["operationId"] for path in paths for operation in path.values()}
+
+    assert {row.operation_id for row in ROWS} == operation_ids
+
+
+def test_each_caller_gets_the_status_of_the_matrix(row, outcomes):
+    assert {caller: outcome.status for caller, outcome in outcomes.items()} == row.statuses
+
+
+def test_refusal_changes_no_row_or_file(outcomes):
+    refusals = {caller: outcome for caller, outcome in outcomes.items() if outcome.status >= 400}
+
+    assert [caller for caller, outcome in refusals.items() if outcome.has_changes] == []
+
+
+def test_private_values_reach_only_entitled_callers(scenario, row, outcomes):
+    leaks = [
+        leak
+        for caller, outcome in outcomes.items()
+        for leak in list_leaks(scenario, outcome.text, caller=caller, operation_id=row.operation_id)
+    ]
+
+    assert leaks == []
+
+
+def test_each_private_value_is_detected_in_its_owners_export(scenario):
+    scenario.snapshot.restore()
+    exports = {name: read_text(actor.get("/me/export")) for name, actor in scenario.actors.items()}
+
+    undetected_names = [
+        name
+        for name, value in build_private_values(scenario).items()
+        if not all(value.is_in(exports[owner]) for owner in value.owners)
+    ]
+
+    assert undetected_names == []
