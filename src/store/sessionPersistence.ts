@@ -61,14 +61,21 @@ export function addSessionListeners(startListening: StartListening): void {
     },
   });
 
-  for (const endpoint of [api.endpoints.getAccount, api.endpoints.updateAccount]) {
-    startListening({
-      matcher: endpoint.matchFulfilled,
-      effect: ({ payload }, { dispatch }) => {
-        dispatch(accountUpdated(payload));
-      },
-    });
-  }
+  startListening({
+    matcher: api.endpoints.getAccount.matchFulfilled,
+    effect: ({ payload }, { dispatch }) => {
+      dispatch(accountUpdated(payload));
+    },
+  });
+
+  startListening({
+    matcher: api.endpoints.updateAccount.matchFulfilled,
+    effect: ({ payload }, { dispatch }) => {
+      // A read that began before the update would bring the old values back.
+      dispatch(api.util.getRunningQueryThunk('getAccount', undefined))?.abort();
+      dispatch(accountUpdated(payload));
+    },
+  });
 
   startListening({
     actionCreator: sessionEnded,

@@ -55,6 +55,11 @@ export async function renderApp({
   return { adapters };
 }
 
+// Responses and socket events from the real server arrive at times that no act() call can cover.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 afterEach(async () => {
   await act(async () => {
     for (const dispatch of dispatchers) {
