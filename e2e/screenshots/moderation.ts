@@ -38,15 +38,33 @@ test('the moderator’s lists', async ({ app, testApi, t, capture }) => {
 });
 
 test('the moderator’s empty and failed lists', async ({ app, testApi, t, capture }) => {
+  await app.open('/moderator/settings', testApi.moderator!);
   await app.page.route('**/v1/moderation/verifications*', (route) =>
     route.fulfill({ json: { items: [], nextCursor: null } }),
   );
   await app.page.route('**/v1/moderation/hidden-items*', (route) => route.abort());
-  await app.open('/moderator/queue', testApi.moderator!);
+  await app.openTab(t('tabs.queue'));
   await expect(app.getText(t('moderation:lists.verifications.emptyTitle'))).toBeVisible();
   await capture('queue-empty');
 
   await app.openTab(t('tabs.hidden'));
   await expect(app.getButton(t('retry'))).toBeVisible();
   await capture('hidden-error');
+});
+
+test('reporting and blocking', async ({ app, testApi, t, capture }) => {
+  const request = await testApi.createRequest(await testApi.createClient());
+  await app.open(`/nearby/${request.id}`, await testApi.createProfessional());
+  const menuButtons = app.page.getByRole('dialog').getByRole('button');
+
+  await app.getButton(t('moreOptions')).click();
+  await menuButtons.nth(1).click();
+  await app.page.getByRole('radio', { name: t('moderation:violations.spam') }).click();
+  await capture('report');
+  await app.getButton(t('moderation:report.submit')).click();
+
+  await app.getButton(t('moreOptions')).click();
+  await menuButtons.last().click();
+  await expect(app.getText(t('moderation:block.titles.client'))).toBeVisible();
+  await capture('block');
 });

@@ -6,17 +6,22 @@ import { View } from 'react-native';
 import * as z from 'zod/mini';
 
 import { LIMITS, useFormSubmit } from '@/api';
-import { Button, FieldError, FormTextField, ListRow, Sheet, Text } from '@/components';
+import { Button, FormTextField, ListRow, Sheet, Text } from '@/components';
+import { i18n } from '@/i18n';
 import { createTextSchema } from '@/utils/validation';
 
 // The preset and the details are sent as one text, so the details leave room for the preset.
 const MAX_PRESET_LENGTH = 100;
 const MAX_DETAILS_LENGTH = LIMITS.ReportInput.reason.maxLength - MAX_PRESET_LENGTH;
 
-const schema = z.object({
-  preset: z.string(),
-  details: createTextSchema({ maxLength: MAX_DETAILS_LENGTH }),
-});
+const schema = z
+  .object({ preset: z.string(), details: createTextSchema({ maxLength: MAX_DETAILS_LENGTH }) })
+  .check(
+    z.refine(({ preset, details }) => Boolean(preset || details.trim()), {
+      path: ['details'],
+      error: () => i18n.t('moderation:reason.required'),
+    }),
+  );
 
 type ReasonSheetProps = {
   title: string;
@@ -42,17 +47,14 @@ export function ReasonSheet({
 }: ReasonSheetProps): ReactElement {
   const { t } = useTranslation('moderation');
   const form = useForm({
-    resolver: zodResolver(
-      schema.check(
-        z.refine(({ preset, details }) => Boolean(preset || details.trim()), {
-          path: ['preset'],
-          error: t('reason.required'),
-        }),
-      ),
-    ),
+    resolver: zodResolver(schema),
     defaultValues: { preset: '', details: '' },
   });
-  const { field, fieldState } = useController({ control: form.control, name: 'preset' });
+  const { field } = useController({
+    control: form.control,
+    name: 'preset',
+    rules: { deps: 'details' },
+  });
   const { dirtyFields, isSubmitting } = form.formState;
 
   const submit = useFormSubmit(
@@ -84,7 +86,6 @@ export function ReasonSheet({
         label={t('reason.details')}
         characterLimit={MAX_DETAILS_LENGTH}
       />
-      <FieldError message={fieldState.error?.message} />
       <Button
         variant={isDestructive ? 'danger' : 'primary'}
         label={submitLabel}

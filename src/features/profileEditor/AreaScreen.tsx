@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LIMITS, type OwnProfile } from '@/api';
 import { Notice } from '@/components';
-import { LocationPicker, type PickedLocation } from '@/features/places/LocationPicker';
+import { CAPITALS, LocationPicker } from '@/features/places/LocationPicker';
 import { RadiusField } from '@/features/places/RadiusField';
 
 import { PartForm } from './PartForm';
@@ -13,25 +13,21 @@ import { PartScreen } from './PartScreen';
 const DEFAULT_RADIUS_KM = 10;
 const RADIUS_LIMITS = LIMITS.ProfileUpdate.areaRadiusKm;
 
-type AreaValues = { center: PickedLocation | null; radiusKm: number };
-
-function getAreaValues({ areaLat: lat, areaLng: lng, areaRadiusKm }: OwnProfile): AreaValues {
-  return {
-    center: lat === null || lng === null ? null : { lat, lng, addressText: '' },
-    radiusKm: areaRadiusKm ?? DEFAULT_RADIUS_KM,
-  };
-}
-
 function AreaForm({ profile }: { profile: OwnProfile }): ReactElement {
   const { t } = useTranslation('profileEditor');
-  const form = useForm({ defaultValues: getAreaValues(profile) });
-  const { control } = form;
-  const center = useController({
-    control,
-    name: 'center',
-    rules: { required: t('area.required') },
+  const capital = CAPITALS[profile.country];
+  const form = useForm({
+    defaultValues: {
+      center: {
+        lat: profile.areaLat ?? capital.lat,
+        lng: profile.areaLng ?? capital.lng,
+        addressText: '',
+      },
+      radiusKm: profile.areaRadiusKm ?? DEFAULT_RADIUS_KM,
+    },
   });
-  const radius = useController({ control, name: 'radiusKm' });
+  const center = useController({ control: form.control, name: 'center' });
+  const radius = useController({ control: form.control, name: 'radiusKm' });
   return (
     <PartForm
       part="area"
@@ -39,8 +35,8 @@ function AreaForm({ profile }: { profile: OwnProfile }): ReactElement {
       form={form}
       fieldAliases={{ areaLat: 'center' }}
       buildUpdate={(values) => ({
-        areaLat: values.center?.lat,
-        areaLng: values.center?.lng,
+        areaLat: values.center.lat,
+        areaLng: values.center.lng,
         areaRadiusKm: values.radiusKm,
       })}
     >

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OwnProfile } from '@/api';
@@ -22,14 +22,22 @@ type PartListProps = {
   parts: readonly ProfilePart[];
   /** Marks each part that verification no longer lacks. */
   isChecklist?: boolean;
+  /** Rows to show above the parts. */
+  children?: ReactNode;
 };
 
-export function PartList({ profile, parts, isChecklist = false }: PartListProps): ReactElement {
+export function PartList({
+  profile,
+  parts,
+  isChecklist = false,
+  children,
+}: PartListProps): ReactElement {
   const { t } = useTranslation('profileEditor');
   const missingParts: ProfilePart[] = listMissingParts(profile);
   const doneBadge = <Badge tone="success" icon="check" label={t('done')} />;
   return (
     <ListGroup>
+      {children}
       {parts.map((part) => (
         <ListRow
           key={part}

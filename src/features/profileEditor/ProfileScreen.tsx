@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { api, type OwnProfile } from '@/api';
 import {
   CardsSkeleton,
-  ListGroup,
   QueryContent,
   Screen,
   ScreenScrollView,
@@ -47,10 +46,9 @@ function Editor({ profile }: { profile: OwnProfile }): ReactElement {
       <SectionHeader size="small" title={t('sections.location')} />
       <PartList profile={profile} parts={['area', 'premises']} />
       <SectionHeader size="small" title={t('sections.privacy')} />
-      <ListGroup>
+      <PartList profile={profile} parts={['documents']}>
         <PhoneSharingRow isOn={profile.sharesPhone} />
-      </ListGroup>
-      <PartList profile={profile} parts={['documents']} />
+      </PartList>
     </>
   );
 }

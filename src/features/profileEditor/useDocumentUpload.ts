@@ -41,8 +41,8 @@ export function useDocumentUpload(kind: DocumentKind): DocumentUpload {
   async function pickFile(): Promise<void> {
     try {
       const { assets } = await getDocumentAsync({ type: [PDF_MIME_TYPE, 'image/*'] });
-      if (!assets) return;
-      const [{ uri, mimeType }] = assets;
+      if (!assets?.[0]) return;
+      const { uri, mimeType } = assets[0];
       await uploadDocument(mimeType?.startsWith('image/') ? await compressPhoto(uri, files) : uri);
     } catch {
       setFailure({ message: t('documents.unreadable') });

@@ -1,0 +1,175 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import type { OpenReport, OwnProfile, SignedIn } from '@/api';
+import { startDevServer, type DevServer } from '@/testing/devServer';
+import { renderApp } from '@/testing/renderApp';
+import { TestApi } from '@/testing/TestApi';
+
+let server: DevServer;
+let testApi: TestApi;
+
+// The queue lists the oldest first, so other files' accounts would push these cards out of view.
+beforeAll(async () => {
+  server = await startDevServer({ hasDemoData: false });
+  testApi = await TestApi.connect(server.url);
+});
+
+afterAll(() => server.stop());
+
+function openApp(path: string, actor = testApi.moderator!) {
+  return renderApp({ path, actor, apiUrl: server.url });
+}
+
+async function selectOption(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+async function pressInCard(testId: string, name: string) {
+  fireEvent.press(within(await screen.findByTestId(testId)).getByRole('button', { name }));
+}
+
+/** A dialog or sheet repeats the label of the button that opened it, and is rendered last. */
+async function pressInOverlay(title: string, name: string) {
+  await screen.findByRole('heading', { name: title });
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
+}
+
+function getProfile(professional: SignedIn) {
+  return testApi.send<OwnProfile>(professional, 'GET', '/v1/me/profile');
+}
+
+async function findReport(targetId: string) {
+  const reports = await testApi.listItems<OpenReport>(testApi.moderator!, '/v1/moderation/reports');
+  return reports.find((report) => report.targetId === targetId);
+}
+
+async function createReportedRequest() {
+  const client = await testApi.createClient();
+  const request = await testApi.createRequest(client);
+  const reportInput = { targetType: 'request', targetId: request.id, reason: 'An advert.' };
+  const reporter = await testApi.createProfessional();
+  const report = await testApi.send<{ id: string }>(reporter, 'POST', '/v1/reports', reportInput);
+  return { client, request, report };
+}
+
+describe('a verification', () => {
+  async function openVerification() {
+    const professional = await testApi.createProfessional({ verification: 'pending' });
+    await openApp('/moderator/queue');
+    return { professional, cardId: `verification-${professional.user.email}` };
+  }
+
+  test('is approved after a confirmation', async () => {
+    const { professional, cardId } = await openVerification();
+
+    await pressInCard(cardId, 'Verify stylist');
+    await pressInOverlay('Verify this stylist?', 'Verify stylist');
+
+    await screen.findByText('The stylist is verified.');
+    expect((await getProfile(professional)).verification).toBe('verified');
+  });
+
+  test('is not rejected without a reason', async () => {
+    const { cardId } = await openVerification();
+
+    await pressInCard(cardId, 'Reject');
+    await pressInOverlay('Reject this application?', 'Reject');
+
+    expect(await screen.findByText('Choose a reason or write your own.')).toBeVisible();
+  });
+
+  test('is rejected with the preset and the details as its reason', async () => {
+    const { professional, cardId } = await openVerification();
+    await pressInCard(cardId, 'Reject');
+    await selectOption('A document is hard to read');
+    fireEvent.changeText(screen.getByLabelText('In your own words'), 'It is the licence.');
+
+    await pressInOverlay('Reject this application?', 'Reject');
+
+    await screen.findByText('The application is rejected.');
+    expect((await getProfile(professional)).rejectionReason).toBe(
+      'A document is hard to read\nIt is the licence.',
+    );
+  });
+
+  test('that is rejected with a suspension ends the session', async () => {
+    const { professional, cardId } = await openVerification();
+    await pressInCard(cardId, 'Reject and suspend');
+    await selectOption('Forged or stolen documents');
+
+    await pressInOverlay('Reject and suspend the account?', 'Reject and suspend');
+
+    await screen.findByText('Rejected, and the account is suspended.');
+    await expect(getProfile(professional)).rejects.toThrow('401');
+  });
+});
+
+describe('a report', () => {
+  test.each([
+    ['Keep visible', 'Keep this visible?', 'It stays visible.'],
+    ['Dismiss report', 'Dismiss this report?', 'The report is dismissed.'],
+  ])('is resolved by “%s”', async (label, title, toast) => {
+    const { request } = await createReportedRequest();
+    await openApp('/moderator/queue');
+    await selectOption(/^Reports/);
+
+    await pressInCard(`report-${request.id}`, label);
+    await pressInOverlay(title, label);
+
+    await screen.findByText(toast);
+    expect(await findReport(request.id)).toBeUndefined();
+  });
+
+  test('can lead to the suspension of the author', async () => {
+    const { request } = await createReportedRequest();
+    await openApp('/moderator/queue');
+    await selectOption(/^Reports/);
+    await pressInCard(`report-${request.id}`, 'Suspend author');
+    await selectOption('Spam or a scam');
+
+    await pressInOverlay('Suspend this account?', 'Suspend author');
+
+    expect(await screen.findByText('Eleni Papadaki · Client · Suspended')).toBeVisible();
+  });
+});
+
+describe('the Hidden tab', () => {
+  test('restores a hidden item', async () => {
+    const { request, report } = await createReportedRequest();
+    const path = `/v1/moderation/reports/${report.id}/hide`;
+    await testApi.send(testApi.moderator, 'POST', path, { reason: 'Spam.' });
+    await openApp('/moderator/hidden');
+
+    await pressInCard(`hidden-${request.id}`, 'Restore');
+    await pressInOverlay('Make this visible again?', 'Restore');
+
+    expect(await screen.findByText('Nothing is hidden')).toBeVisible();
+  });
+
+  test('lifts a suspension', async () => {
+    const { user } = await testApi.createClient();
+    const path = `/v1/moderation/accounts/${user.id}/suspend`;
+    await testApi.send(testApi.moderator, 'POST', path, { reason: 'Spam.' });
+    await openApp('/moderator/hidden');
+    await selectOption('Suspended accounts');
+
+    await pressInCard(`suspension-${user.id}`, 'Lift suspension');
+    await pressInOverlay('Lift this suspension?', 'Lift suspension');
+
+    await screen.findByText('The suspension is lifted.');
+    expect((await testApi.signIn(user.email)).user.id).toBe(user.id);
+  });
+});
+
+test('blocking the client of a request lists the block', async () => {
+  const professional = await testApi.createProfessional();
+  const request = await testApi.createRequest(await testApi.createClient());
+  await openApp(`/nearby/${request.id}`, professional);
+  fireEvent.press(await screen.findByRole('button', { name: 'More options' }));
+  fireEvent.press(await screen.findByRole('button', { name: /^Block/ }));
+
+  await pressInOverlay('Block this client?', 'Block');
+
+  await screen.findByText('Blocked. You can undo this in Settings.');
+  expect(await testApi.listItems(professional, '/v1/me/blocks')).toHaveLength(1);
+});

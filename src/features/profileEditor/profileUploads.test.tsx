@@ -1,0 +1,167 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync, type DocumentPickerResult } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { launchImageLibraryAsync, type ImagePickerResult } from 'expo-image-picker';
+
+import { compressPhoto } from '@/features/uploads/compressPhoto';
+import { createFakeAdapters } from '@/testing/fakeAdapters';
+import { renderApp, testApi } from '@/testing/renderApp';
+import { PHOTO_PATHS } from '@/testing/TestApi';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('@/features/uploads/compressPhoto', () => ({
+  compressPhoto: jest.fn(async (uri: string) => uri),
+}));
+
+const PHOTO = readFileSync(PHOTO_PATHS[0]);
+const PDF = Buffer.from('%PDF-1.4\n%%EOF\n');
+const UNSUPPORTED_CONTENT = Buffer.from('neither an image nor a PDF');
+
+function createFile(content: Buffer, uri = new File(Paths.cache, randomUUID()).uri) {
+  new File(uri).write(Uint8Array.from(content));
+  return uri;
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function choosePhotos(uris: string[]) {
+  const result = { assets: uris.map((uri) => ({ uri })) } as ImagePickerResult;
+  jest.mocked(launchImageLibraryAsync).mockResolvedValueOnce(result);
+  await pressButton('Choose from library');
+}
+
+async function chooseLicence(uri: string, mimeType: string) {
+  const result = { assets: [{ uri, mimeType }] } as DocumentPickerResult;
+  jest.mocked(getDocumentAsync).mockResolvedValueOnce(result);
+  await pressButton('Choose file: Licence');
+}
+
+async function openDocuments(country: 'GR' | 'NL' = 'GR') {
+  const actor = await testApi.createProfessional({ verification: 'unsubmitted', country });
+  await renderApp({ path: '/profile/documents', actor });
+  await screen.findByText('Identity document');
+}
+
+async function openPortfolio(imageCount: number) {
+  const actor = await testApi.createProfessional();
+  for (let index = 0; index < imageCount; index += 1) {
+    const { id: uploadId } = await testApi.upload(actor, 'portfolio');
+    await testApi.send(actor, 'POST', '/v1/me/portfolio', { uploadId });
+  }
+  await renderApp({ path: '/profile/portfolio', actor });
+}
+
+describe('documents', () => {
+  test('a Dutch professional is told to mask the BSN', async () => {
+    await openDocuments('NL');
+
+    expect(screen.getByText('Cover your BSN')).toBeVisible();
+  });
+
+  test('a HEIC file is converted before the upload', async () => {
+    await openDocuments();
+    jest.mocked(compressPhoto).mockResolvedValueOnce(createFile(PHOTO));
+
+    await chooseLicence(createFile(UNSUPPORTED_CONTENT), 'image/heic');
+
+    expect(await screen.findByText('View the photo')).toBeVisible();
+  });
+
+  test('an unsupported file is refused beside its card', async () => {
+    await openDocuments();
+
+    await chooseLicence(createFile(UNSUPPORTED_CONTENT), 'application/pdf');
+
+    expect(await screen.findByText(/That kind of file isn’t supported/)).toBeVisible();
+  });
+
+  test('a removed document can be added again', async () => {
+    await openDocuments();
+    await chooseLicence(createFile(PDF), 'application/pdf');
+
+    await pressButton('More options');
+    await pressButton('Remove document');
+    await pressButton('Remove document');
+
+    expect(await screen.findByRole('button', { name: 'Choose file: Licence' })).toBeVisible();
+  });
+
+  test('a submitted PDF opens with the session’s token', async () => {
+    const actor = await testApi.createProfessional({ verification: 'pending' });
+    const adapters = createFakeAdapters();
+    adapters.files = { ...adapters.files, shareRemoteFile: jest.fn(async () => {}) };
+    await renderApp({ path: '/profile/documents', actor, adapters });
+
+    await pressButton(/^Licence/);
+
+    await waitFor(() =>
+      expect(adapters.files.shareRemoteFile).toHaveBeenCalledWith(
+        expect.objectContaining({
+          fileName: 'licence.pdf',
+          headers: { Authorization: `Bearer ${actor.token}` },
+        }),
+      ),
+    );
+  });
+});
+
+describe('the portfolio', () => {
+  test('takes several photos at once', async () => {
+    await openPortfolio(0);
+    await pressButton('Add photos');
+
+    await choosePhotos([createFile(PHOTO), createFile(PHOTO)]);
+
+    expect(await screen.findByText('2 / 30')).toBeVisible();
+  });
+
+  test('retries only the photo that failed', async () => {
+    const failingUri = createFile(UNSUPPORTED_CONTENT);
+    await openPortfolio(0);
+    await pressButton('Add photos');
+    await choosePhotos([failingUri, createFile(PHOTO)]);
+    await screen.findByText('1 / 30');
+    createFile(PHOTO, failingUri);
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('2 / 30')).toBeVisible();
+  });
+
+  test('shows a saved caption', async () => {
+    await openPortfolio(1);
+    await pressButton('Photo 1 of 1');
+    fireEvent.changeText(await screen.findByLabelText('Caption'), 'Copper balayage');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Copper balayage')).toBeVisible();
+  });
+
+  test('deletes a photo after a confirmation', async () => {
+    await openPortfolio(1);
+    await pressButton('Photo 1 of 1');
+
+    await pressButton('Delete photo');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Show your work')).toBeVisible();
+  });
+});
+
+test('a profile photo can be added and removed', async () => {
+  await renderApp({ path: '/profile/about', actor: await testApi.createProfessional() });
+  await pressButton('Add photo');
+  await choosePhotos([createFile(PHOTO)]);
+  await screen.findByRole('button', { name: 'Replace', busy: false });
+
+  await pressButton('Remove profile photo');
+
+  expect(await screen.findByRole('button', { name: 'Add photo' })).toBeVisible();
+});
