@@ -3,6 +3,9 @@ import { expect, type Locator, type Page, type Route } from '@playwright/test';
 import type { Language, SignedIn } from '@/api/generated';
 import type { TestApi } from '@/testing/TestApi';
 
+// An empty page of the app's origin, from which its storage is filled before it starts.
+const BLANK_PATH = '/blank';
+
 /** One device running the app. */
 export class AppPage {
   constructor(
@@ -19,7 +22,10 @@ export class AppPage {
       entries['secure-store:sessionToken'] = actor.token;
       entries.signedInAccount = JSON.stringify(user);
     }
-    await this.page.goto('/favicon.ico');
+    await this.page.route(BLANK_PATH, (route) => route.fulfill({ contentType: 'text/html' }), {
+      times: 1,
+    });
+    await this.page.goto(BLANK_PATH);
     await this.page.evaluate((values) => Object.assign(localStorage, values), entries);
     await this.page.goto(path);
     await expect(this.page.getByRole('heading').first()).toBeVisible({ timeout: 60_000 });

@@ -5,15 +5,14 @@ import type { ReactElement } from 'react';
 import { useAppSelector } from '@/store';
 import { useIsDark } from '@/theme';
 
+import { LinkAfterSignIn } from './LinkAfterSignIn';
 import { ScreenStack } from './ScreenStack';
 import { SessionEffects } from './SessionEffects';
-import { useLinkAfterSignIn } from './useLinkAfterSignIn';
 
 /** Each route group exists only for the role that may use it. */
 export function RootLayout(): ReactElement {
   const role = useAppSelector((state) => state.session.account?.role);
   const accountId = useAppSelector((state) => state.session.account?.id);
-  useLinkAfterSignIn(accountId !== undefined);
   return (
     <>
       <StatusBar style={useIsDark() ? 'light' : 'dark'} />
@@ -35,6 +34,7 @@ export function RootLayout(): ReactElement {
           <Stack.Screen name="(shared)" />
         </Stack.Protected>
       </ScreenStack>
+      <LinkAfterSignIn role={role} />
       {accountId && <SessionEffects key={accountId} />}
     </>
   );

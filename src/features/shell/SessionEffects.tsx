@@ -5,9 +5,12 @@ import {
 } from '@/features/notifications/usePushNotifications';
 import { useRealtime } from '@/features/notifications/useRealtime';
 
+import { useTabPrefetch } from './useTabPrefetch';
+
 /** Runs for as long as one account is signed in. */
 export function SessionEffects(): null {
   api.useGetAccountQuery();
+  useTabPrefetch();
   useRealtime();
   usePushRegistration();
   useNotificationTaps();

@@ -1,0 +1,31 @@
+import { useLinkingURL } from 'expo-linking';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useRef } from 'react';
+
+import type { Role } from '@/api';
+
+import { HOME_PATHS } from './HomeRedirect';
+
+const DETAIL_PATH_PATTERN = /\/(requests|nearby|appointments|professionals)\/[0-9a-f-]{36}\b/;
+
+/** The route guards drop a link that opens the signed-out app. This follows it after sign-in. */
+export function LinkAfterSignIn({ role }: { role: Role | undefined }): null {
+  const url = useLinkingURL();
+  const pathname = usePathname();
+  const handledUrl = useRef<string | null>(null);
+  const pendingPath = useRef<string | undefined>(undefined);
+
+  useEffect(() => {
+    if (url !== handledUrl.current && !role) {
+      pendingPath.current = url?.match(DETAIL_PATH_PATTERN)?.[0] ?? pendingPath.current;
+    }
+    handledUrl.current = url;
+    // Waiting for the home screen leaves it under the link's screen in the stack.
+    if (role && pathname === HOME_PATHS[role] && pendingPath.current) {
+      router.push(pendingPath.current);
+      pendingPath.current = undefined;
+    }
+  }, [pathname, role, url]);
+
+  return null;
+}
