@@ -24,7 +24,10 @@ async function completeChecklist(app: AppPage) {
   await app.page.getByRole('checkbox', { name: /^Cut/ }).click();
   await app.getButton('Save and continue').click();
   await app.getField('Address, town or postcode').fill('ermou 25 athina');
-  await app.getButton(/^Ermou 25/).click();
+  await app
+    .getButton(/^Ermou 25/)
+    .first()
+    .click();
   await app.getButton('Save and continue').click();
   await app.chooseFiles(app.getButton('Choose file: Identity document'), [PHOTO_PATHS[0]]);
   await app.getButton('Use a photo: Licence').click();

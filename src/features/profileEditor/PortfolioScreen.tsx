@@ -29,13 +29,17 @@ const COLUMN_COUNT = 3;
 
 function PortfolioEditor({ items }: { items: PortfolioImage[] }): ReactElement {
   const { t } = useTranslation(['profileEditor', 'common', 'errors']);
-  const { uploads, enqueueUpload, discardUpload } = usePortfolioUploads();
+  const { uploads, enqueueUpload, discardUpload, resetProgress } = usePortfolioUploads();
   const [isPicking, setIsPicking] = useState(false);
   const [openItem, setOpenItem] = useState<PortfolioImage | null>(null);
   const unfinishedUploads = uploads.filter(({ status }) => status !== 'done');
   const progress = { doneCount: uploads.length - unfinishedUploads.length, total: uploads.length };
   const remainingCount = MAX_IMAGE_COUNT - items.length - unfinishedUploads.length;
-  const startPicking = (): void => setIsPicking(true);
+
+  function startPicking(): void {
+    resetProgress();
+    setIsPicking(true);
+  }
 
   return (
     <ScreenScrollView>

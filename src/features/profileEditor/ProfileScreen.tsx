@@ -30,7 +30,11 @@ function Checklist({ profile }: { profile: OwnProfile }): ReactElement {
         {profile.canSubmit && <SubmitButton profile={profile} />}
       </VerificationCard>
       <SectionHeader size="small" title={t('sections.required')} />
-      <PartList isChecklist profile={profile} parts={REQUIRED_PARTS} />
+      <PartList
+        profile={profile}
+        parts={REQUIRED_PARTS}
+        isChecklist={profile.verification !== 'rejected'}
+      />
       <SectionHeader size="small" title={t('sections.optional')} />
       <PartList profile={profile} parts={OPTIONAL_PARTS} />
     </>

@@ -16,6 +16,8 @@ type PortfolioUploads = {
   /** Queues a new photo, or a failed one again. */
   enqueueUpload: (upload: Omit<PortfolioUpload, 'status'>) => void;
   discardUpload: (uri: string) => void;
+  /** Removes finished uploads, so that the progress of the next batch starts at zero. */
+  resetProgress: () => void;
 };
 
 /** Sends one photo at a time, so that a slow connection times none of them out. */
@@ -56,15 +58,13 @@ export function usePortfolioUploads(): PortfolioUploads {
   return {
     uploads,
     enqueueUpload({ uri, uploadId }) {
-      setUploads((current) => {
-        // Finished uploads count towards the progress of their own batch only.
-        const isNewBatch = current.every(({ status }) => status !== 'pending');
-        const batch = isNewBatch ? current.filter(({ status }) => status === 'failed') : current;
-        const otherUploads = batch.filter((upload) => upload.uri !== uri);
-        return [...otherUploads, { uri, uploadId, status: 'pending' }];
-      });
+      setUploads((current) => [
+        ...current.filter((upload) => upload.uri !== uri),
+        { uri, uploadId, status: 'pending' },
+      ]);
       queue.current = queue.current.then(() => sendUpload(uri, uploadId));
     },
     discardUpload: (uri) => setUploads((current) => current.filter((upload) => upload.uri !== uri)),
+    resetProgress: () => setUploads((current) => current.filter(({ status }) => status !== 'done')),
   };
 }
