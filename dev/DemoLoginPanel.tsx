@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { api, useAction } from '@/api';
 import { Button, ListRow, Sheet, type IconName } from '@/components';
 import { useLanguage } from '@/i18n';
-import { sessionStarted, useAppDispatch } from '@/store';
+import { sessionStarted, useAppDispatch, useAppSelector } from '@/store';
 
 import { apiUrl } from './apiUrl';
 
@@ -32,6 +32,7 @@ async function fetchLatestCode(email: string): Promise<string> {
 export function DemoLoginPanel(): ReactElement | null {
   const dispatch = useAppDispatch();
   const language = useLanguage();
+  const signInLanguage = useAppSelector((state) => state.session.signInLanguage);
   const isOnWelcomeScreen = usePathname() === '/welcome';
   const [isOpen, setIsOpen] = useState(false);
   const [sendCode] = api.useSendCodeMutation();
@@ -40,7 +41,9 @@ export function DemoLoginPanel(): ReactElement | null {
   const [signIn] = useAction(async (email: string) => {
     await sendCode({ codeInput: { email, language } }).unwrap();
     const code = await fetchLatestCode(email);
-    const result = await createSession({ signInInput: { email, code } }).unwrap();
+    const result = await createSession({
+      signInInput: { email, code, language: signInLanguage },
+    }).unwrap();
     setIsOpen(false);
     if ('token' in result) dispatch(sessionStarted(result));
   });

@@ -994,6 +994,8 @@ export type SignUpRequired = {
 export type SignInInput = {
   email: string;
   code: string;
+  /** Replaces the account's language. */
+  language?: Language | null;
 };
 export type SignUpInput = {
   signUpToken: string;

@@ -1,8 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Account, SignedIn } from '@/api/generated';
+import type { Account, Language, SignedIn } from '@/api/generated';
 
-export type SessionState = { token: string | null; account: Account | null };
+export type SessionState = {
+  token: string | null;
+  account: Account | null;
+  /** Picked on the welcome screen. It replaces the account's language at sign-in. */
+  signInLanguage?: Language;
+};
 
 const initialState: SessionState = { token: null, account: null };
 
@@ -10,6 +15,9 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
+    signInLanguageChosen: (state, { payload }: PayloadAction<Language>) => {
+      state.signInLanguage = payload;
+    },
     sessionStarted: (_state, { payload }: PayloadAction<SignedIn>) => ({
       token: payload.token,
       account: payload.user,
@@ -22,4 +30,5 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { sessionStarted, accountUpdated, sessionEnded } = sessionSlice.actions;
+export const { signInLanguageChosen, sessionStarted, accountUpdated, sessionEnded } =
+  sessionSlice.actions;

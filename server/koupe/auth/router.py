@@ -24,7 +24,9 @@ async def send_code(context: Context, body: CodeInput) -> CodeReceipt:
 @router.post("/auth/sessions", dependencies=[Depends(limit_sign_in_calls)])
 async def sign_in(context: Context, body: SignInInput) -> SignedIn | SignUpRequired:
     await codes.verify_code(context, email=body.email, code=body.code)
-    return await context.database.run_write_transaction(service.sign_in, verified_email=body.email)
+    return await context.database.run_write_transaction(
+        service.sign_in, verified_email=body.email, language=body.language
+    )
 
 
 @router.post("/users", status_code=201)

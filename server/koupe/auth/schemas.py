@@ -26,6 +26,7 @@ class CodeReceipt(Schema):
 class SignInInput(Schema):
     email: EmailAddress
     code: Code
+    language: Language | None = Field(None, description="Replaces the account's language.")
 
 
 class SignUpInput(Schema):

@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, bindparam, delete, select
 from koupe.auth import tokens
 from koupe.auth.models import DeletedEmail, DeviceSession
 from koupe.auth.schemas import SignedIn, SignUpInput, SignUpRequired
+from koupe.enums import Language
 from koupe.errors import (
     AccountDeletedError,
     AccountSuspendedError,
@@ -26,7 +27,9 @@ SESSION_USER_QUERY = (
 )
 
 
-def sign_in(transaction: Transaction, *, verified_email: str) -> SignedIn | SignUpRequired:
+def sign_in(
+    transaction: Transaction, *, verified_email: str, language: Language | None = None
+) -> SignedIn | SignUpRequired:
     user = find_user_by_email(transaction, verified_email)
     if user is None:
         _refuse_deleted_email(transaction, verified_email)
@@ -37,6 +40,7 @@ def sign_in(transaction: Transaction, *, verified_email: str) -> SignedIn | Sign
         )
     if user.suspended_at:
         raise AccountSuspendedError
+    user.language = language or user.language
     return create_session(transaction, user)
 
 

@@ -15,7 +15,7 @@ import {
   Text,
 } from '@/components';
 import { useLanguage } from '@/i18n';
-import { sessionStarted, useAppDispatch, useToast } from '@/store';
+import { sessionStarted, useAppDispatch, useAppSelector, useToast } from '@/store';
 import { goBack } from '@/utils/navigation';
 
 import { CODE_LENGTH, CodeInput } from './CodeInput';
@@ -29,6 +29,7 @@ export function CodeScreen(): ReactElement {
   }>();
   const dispatch = useAppDispatch();
   const language = useLanguage();
+  const signInLanguage = useAppSelector((state) => state.session.signInLanguage);
   const showToast = useToast();
   const inputRef = useRef<OtpInputRef>(null);
   const [code, setCode] = useState('');
@@ -42,7 +43,7 @@ export function CodeScreen(): ReactElement {
   }
 
   async function submitCode(value: string): Promise<void> {
-    const result = await signIn({ signInInput: { email, code: value } });
+    const result = await signIn({ signInInput: { email, code: value, language: signInLanguage } });
     if (getErrorCode(result.error) === 'invalid_input') showCode('');
     if (!result.data) return;
     if ('token' in result.data) dispatch(sessionStarted(result.data));

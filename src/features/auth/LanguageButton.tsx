@@ -5,7 +5,7 @@ import { Pressable } from 'react-native';
 import { Icon, Text } from '@/components';
 import { LanguageSheet } from '@/features/settings/LanguageSheet';
 import { LANGUAGE_NAMES, useLanguage } from '@/i18n';
-import { preferencesChanged, useAppDispatch } from '@/store';
+import { preferencesChanged, signInLanguageChosen, useAppDispatch } from '@/store';
 
 export function LanguageButton(): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +27,10 @@ export function LanguageButton(): ReactElement {
       </Pressable>
       {isOpen && (
         <LanguageSheet
-          onChange={(language) => dispatch(preferencesChanged({ language }))}
+          onChange={(language) => {
+            dispatch(preferencesChanged({ language }));
+            dispatch(signInLanguageChosen(language));
+          }}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp, testApi } from '@/testing/renderApp';
 import { createEmailAddress } from '@/testing/TestApi';
 
-async function requestCode(email: string) {
+function requestCode(email: string) {
   fireEvent.changeText(screen.getByLabelText('Email'), email);
   fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
 }
@@ -15,7 +15,7 @@ async function enterCode(code: string) {
 async function reachSignUp() {
   const email = createEmailAddress();
   await renderApp();
-  await requestCode(email);
+  requestCode(email);
   await screen.findByText('Enter your code');
   await enterCode(await testApi.getLatestCode(email));
   await screen.findByText('Create your account');
@@ -24,7 +24,7 @@ async function reachSignUp() {
 test('an invalid address gets a field error', async () => {
   await renderApp();
 
-  await requestCode('eleni@');
+  requestCode('eleni@');
 
   expect(await screen.findByText('Enter an address like name@example.com.')).toBeVisible();
 });
@@ -32,7 +32,7 @@ test('an invalid address gets a field error', async () => {
 test('an unreachable server blocks sign-in with a message', async () => {
   await renderApp({ apiUrl: `${testApi.url}/socket.io/unreachable` });
 
-  await requestCode(createEmailAddress());
+  requestCode(createEmailAddress());
 
   expect(await screen.findByText(/We can’t reach Koupé/)).toBeVisible();
 });
@@ -40,7 +40,7 @@ test('an unreachable server blocks sign-in with a message', async () => {
 test('a wrong code gets a field error', async () => {
   const email = createEmailAddress();
   await renderApp();
-  await requestCode(email);
+  requestCode(email);
   await screen.findByText('Enter your code');
   const code = await testApi.getLatestCode(email);
 
@@ -52,7 +52,7 @@ test('a wrong code gets a field error', async () => {
 test('a code pasted with spaces and hidden characters is accepted', async () => {
   const email = createEmailAddress();
   await renderApp();
-  await requestCode(email);
+  requestCode(email);
   await screen.findByText('Enter your code');
   const code = await testApi.getLatestCode(email);
 
@@ -70,4 +70,18 @@ test('an invalid phone number gets a field error and keeps the name', async () =
 
   expect(await screen.findByText(/Enter a valid phone number/)).toBeVisible();
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Eleni Papadaki');
+});
+
+test('a language picked on the welcome screen stays after signing in', async () => {
+  const { email } = (await testApi.createClient({ language: 'en' })).user;
+  await renderApp();
+  fireEvent.press(screen.getByRole('button', { name: 'Language: English' }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Nederlands' }));
+  fireEvent.changeText(await screen.findByLabelText('E-mailadres'), email);
+  fireEvent.press(screen.getByRole('button', { name: 'Stuur code' }));
+
+  const codeField = await screen.findByLabelText('Code van zes cijfers');
+  fireEvent.changeText(codeField, await testApi.getLatestCode(email));
+
+  expect(await screen.findByText('Nog geen aanvragen')).toBeOnTheScreen();
 });
