@@ -19,10 +19,10 @@ export function RequestPreview({ request }: { request: ProfessionalRequest }): R
         <ServiceThumbnail serviceType={request.serviceType} photo={request.photos[0]} />
         <View className="flex-1">
           <Text variant="subheading">
-            {serviceName} · {locationLabel}
+            {serviceName} · {scheduleLabel}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {scheduleLabel}
+            {locationLabel}
           </Text>
         </View>
         <Icon name="chevron-right" />
