@@ -24,7 +24,5 @@ def notify_user(
     variant: str | None = None,
     note: str | None = None,
 ) -> None:
-    """Skip a deleted account, whose reviews and reports can still be decided on."""
-    if transaction.session.get_one(User, user_id).deletion_requested_at is None:
-        details = NotificationDetails(variant=variant, moderator_note=note)
-        create_notification(transaction, user_id=user_id, kind=kind, details=details)
+    details = NotificationDetails(variant=variant, moderator_note=note)
+    create_notification(transaction, user_id=user_id, kind=kind, details=details)

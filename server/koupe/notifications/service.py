@@ -5,6 +5,7 @@ from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import Notification, NotificationKind
 from koupe.notifications.rendering import render_text
 from koupe.transaction import Transaction
+from koupe.users.models import User
 
 EMAIL_KINDS = {
     NotificationKind.APPOINTMENT_BOOKED,
@@ -27,6 +28,9 @@ def create_notification(
     is_pushed: bool = True,
 ) -> None:
     """Store a notification in the caller's transaction; the outbox sends it after the commit."""
+    # A deleted account's reviews, reports and ended appointments can still be acted on.
+    if transaction.session.get_one(User, user_id).deletion_requested_at:
+        return
     # Raises for details that have no text, which would otherwise fail the inbox and the outbox.
     render_text(kind, details, Language.EN)
     transaction.session.add(

@@ -10,6 +10,8 @@ from tests.support.factories import (
     create_offer,
     create_request,
     create_review,
+    list_notification_kinds,
+    read_json,
 )
 from tests.support.moderation import (
     ITEM_TEXT,
@@ -219,3 +221,22 @@ def test_decision_outlives_its_moderator(api):
 
     [hidden_item] = create_moderator(api).list_items("/moderation/hidden-items")
     assert hidden_item["moderatorName"] == "Former moderator"
+
+
+def test_reply_stores_no_notification_for_a_deleted_client(client, professional):
+    review = create_review(client, professional)
+    delete_account(client)
+
+    read_json(professional.post(f"/reviews/{review['id']}/reply", {"text": "Thank you."}))
+
+    assert list_notification_kinds(client) == []
+
+
+def test_late_expiry_stores_no_notification_for_a_deleted_client(api, client):
+    create_request(client)
+    api.clock.advance(timedelta(days=2))
+    delete_account(client)
+
+    api.run_jobs()
+
+    assert list_notification_kinds(client) == []
