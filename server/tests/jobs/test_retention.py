@@ -1,5 +1,5 @@
 import os
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 import pytest
 
@@ -25,6 +25,7 @@ from tests.support.factories import (
     create_request,
     create_upload,
 )
+from tests.support.moderation import apply_decision
 from tests.support.notifications import (
     count_rows,
     load_row,
@@ -172,6 +173,23 @@ def test_appointments_copy_of_the_clients_location_is_erased(api):
     assert (row.lat, row.lng, row.address_text) == (None, None, None)
 
 
+def test_booked_location_is_kept_until_90_days_after_the_appointment(api):
+    appointment = create_appointment(create_client(api), create_professional(api))
+    api.clock.set_time(datetime.fromisoformat(APPOINTMENT_ERASURE_TIME) - MINUTE)
+
+    api.run_jobs()
+
+    assert load_row(api, Appointment, appointment["id"]).address_text == "Filolaou 84"
+
+
+def test_expired_requests_period_runs_from_its_window_despite_downtime(api):
+    request = create_request(create_client(api))
+
+    run_jobs_at(api, "2027-04-12T12:00Z")
+
+    assert load_row(api, Request, request["id"]).address_text is None
+
+
 def test_appointment_keeps_the_premises_address(api):
     professional = create_professional(api, **PREMISES)
     appointment = create_appointment(create_client(api), professional, placeType="premises")
@@ -188,6 +206,16 @@ def test_documents_are_erased_30_days_after_the_decision(api):
     run_jobs_after(api, 30 * DAY)
 
     assert (count_rows(api, VerificationDocument), list_files(api)) == (0, [])
+
+
+def test_resubmitted_documents_outlive_the_rejections_period(api):
+    professional = submit_documents(api)
+    apply_decision(create_moderator(api), f"verifications/{professional.id}/reject")
+    assert professional.post("/me/verification").is_success
+
+    run_jobs_after(api, 60 * DAY)
+
+    assert (count_rows(api, VerificationDocument), count_rows(api, Upload)) == (2, 2)
 
 
 def test_undecided_documents_are_kept(api):
