@@ -4,18 +4,43 @@ import { Keyboard, View, type TextInput } from 'react-native';
 
 import { useAdapters, type Coordinates } from '@/adapters';
 import { getFieldErrorMessage, type Country, type Place } from '@/api';
-import { FieldError, Icon, Notice, Text, TextField } from '@/components';
+import { FieldError, Icon, Text, TextField } from '@/components';
 
 import { DeviceLocationButton } from './DeviceLocationButton';
 import { PlaceSearch } from './PlaceSearch';
 import { usePinLocation } from './usePinLocation';
 
-export const CAPITALS: Record<Country, Coordinates> = {
+const CAPITALS: Record<Country, Coordinates> = {
   GR: { lat: 37.9755, lng: 23.7348 },
   NL: { lat: 52.3731, lng: 4.8922 },
 };
 
 export type PickedLocation = Coordinates & { addressText: string };
+
+type PinCaptionProps = { title: string; isApproximate: boolean };
+
+/** Sits below the map, so that a change of its height does not move the pin under the finger. */
+function PinCaption({ title, isApproximate }: PinCaptionProps): ReactElement {
+  const { t } = useTranslation('places');
+  return (
+    <View
+      aria-live="polite"
+      className={`flex-row items-center gap-2 px-3 py-2 ${isApproximate ? 'bg-info-container' : 'bg-surface'}`}
+    >
+      <Icon name={isApproximate ? 'gesture-tap' : 'map-marker-outline'} />
+      <View className="flex-1">
+        <Text variant="label">{title}</Text>
+        {isApproximate ? (
+          <Text color="info">{t('map.movePin')}</Text>
+        ) : (
+          <Text variant="caption" color="textSecondary">
+            {t('map.instructions')}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
 
 type LocationPickerProps = {
   /** Ranks search results, and centres the map on its capital while `value` is null. */
@@ -78,10 +103,8 @@ export function LocationPicker({
         onQueryChange={setQuery}
         onSelect={selectPlace}
       />
-      <DeviceLocationButton onLocate={movePin} />
-      {hasAddress && isApproximate && (
-        <Notice tone="info" icon="gesture-tap" message={t('map.movePin')} />
-      )}
+      {/* The key clears a permission notice once the person has chosen another way. */}
+      <DeviceLocationButton key={value?.lat} onLocate={movePin} />
       <FieldError
         message={
           error ??
@@ -100,17 +123,10 @@ export function LocationPicker({
             accessibilityLabel={t('map.label')}
           />
         </View>
-        <View aria-live="polite" className="flex-row items-center gap-2 px-3 py-2">
-          <Icon name={value ? 'map-marker-check-outline' : 'map-marker-question-outline'} />
-          <View className="flex-1">
-            <Text variant="label">
-              {value ? (pinLocation?.locality ?? t('map.pinPlaced')) : t('map.noPin')}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {t('map.instructions')}
-            </Text>
-          </View>
-        </View>
+        <PinCaption
+          title={value ? (pinLocation?.locality ?? t('map.pinPlaced')) : t('map.noPin')}
+          isApproximate={hasAddress && isApproximate}
+        />
       </View>
       {hasAddress && value && (
         <TextField

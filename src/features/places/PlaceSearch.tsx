@@ -58,7 +58,7 @@ function PlaceResults({ country, query, onSelect }: PlaceResultsProps): ReactEle
   if (data.items.length === 0) {
     return (
       <Notice
-        tone="neutral"
+        tone="info"
         icon="map-search-outline"
         title={t('search.noResults')}
         message={t('search.noResultsAdvice')}
@@ -92,7 +92,7 @@ export function PlaceSearch({ query, onQueryChange, ...props }: PlaceSearchProps
   const { t } = useTranslation('places');
   return (
     <>
-      <View className="justify-center">
+      <View>
         <TextField
           label={t('search.label')}
           icon="magnify"
@@ -105,7 +105,7 @@ export function PlaceSearch({ query, onQueryChange, ...props }: PlaceSearchProps
           contentStyle={query !== '' && { paddingRight: 48 }}
         />
         {query !== '' && (
-          <View className="absolute right-1">
+          <View className="absolute bottom-0 right-1 top-1.5 justify-center">
             <IconButton
               icon="close-circle-outline"
               variant="plain"

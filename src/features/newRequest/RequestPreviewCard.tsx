@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge, Card, ServiceThumbnail } from '@/components';
+import {
+  NearbyRequestSummary,
+  SUMMARY_THUMBNAIL_SIZE,
+} from '@/features/nearby/NearbyRequestSummary';
+import { usePinLocation } from '@/features/places/usePinLocation';
+import { HairBadges } from '@/features/requests/HairBadges';
+import { useFormatters } from '@/i18n';
+
+import { toRequestInput, type ValidDraft } from './draft';
+import { DraftPhotoImage } from './DraftPhotoImage';
+import { PREFERENCE_ICONS } from './WhereStep';
+
+/** The draft as professionals will see it. */
+export function RequestPreviewCard({ draft }: { draft: ValidDraft }): ReactElement {
+  const { t } = useTranslation(['newRequest', 'common']);
+  const { formatDistance } = useFormatters();
+  const locality = usePinLocation(draft.position)?.locality;
+  const request = toRequestInput(draft);
+  const [firstPhoto, ...otherPhotos] = draft.photos;
+  return (
+    <Card accent="primary">
+      <NearbyRequestSummary
+        {...request}
+        country={draft.country}
+        locality={locality ?? t(`common:countries.${draft.country}`)}
+        thumbnail={
+          firstPhoto ? (
+            <DraftPhotoImage photo={firstPhoto} size={SUMMARY_THUMBNAIL_SIZE} />
+          ) : (
+            <ServiceThumbnail serviceType={draft.serviceType} size={SUMMARY_THUMBNAIL_SIZE} />
+          )
+        }
+      />
+      {otherPhotos.length > 0 && (
+        <View className="flex-row flex-wrap gap-1.5">
+          {otherPhotos.map((photo) => (
+            <DraftPhotoImage key={photo.id} photo={photo} size={45} />
+          ))}
+        </View>
+      )}
+      <HairBadges request={request} />
+      <View className="flex-row flex-wrap gap-1.5">
+        <Badge
+          icon={PREFERENCE_ICONS[request.placePreference]}
+          label={t(`review.preferences.${request.placePreference}`)}
+        />
+        {request.travelRadiusKm !== null && (
+          <Badge
+            icon="map-marker-radius-outline"
+            label={t('review.travelRadius', { distance: formatDistance(request.travelRadiusKm) })}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}

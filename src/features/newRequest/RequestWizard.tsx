@@ -1,0 +1,139 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { useOnlineGuard } from '@/api';
+import {
+  Button,
+  Header,
+  IconButton,
+  Screen,
+  ScreenFooter,
+  ScreenScrollView,
+  Text,
+  UnsavedChangesGuard,
+  useBackHandler,
+} from '@/components';
+
+import { DiscardDraftButton } from './DiscardDraftButton';
+import type { RequestDraft } from './draft';
+import { DraftStatusLabel } from './DraftStatusLabel';
+import { useDraftStorage } from './draftStorage';
+import { ReviewStep } from './ReviewStep';
+import { StepIndicator } from './StepIndicator';
+import { REVIEW_STEP_INDEX, STEP_FIELDS, STEPS } from './steps';
+import { StepSlide } from './StepSlide';
+import { useDraftPhotos } from './useDraftPhotos';
+import { usePinCountry } from './usePinCountry';
+import { usePostRequest } from './usePostRequest';
+import { draftSchema, findReachableStepIndex, type RequestForm } from './validation';
+import { WhatStep } from './WhatStep';
+import { WhenStep } from './WhenStep';
+import { WhereStep } from './WhereStep';
+
+const STEP_COMPONENTS = { what: WhatStep, when: WhenStep, where: WhereStep, review: ReviewStep };
+
+type RequestWizardProps = {
+  title: string;
+  draftKey: string;
+  initialDraft: RequestDraft;
+  isRestored: boolean;
+  /** Makes Next skip the steps that are already filled in. */
+  isDuplicate: boolean;
+};
+
+export function RequestWizard({
+  title,
+  draftKey,
+  initialDraft,
+  isRestored,
+  isDuplicate,
+}: RequestWizardProps): ReactElement {
+  const { t } = useTranslation(['newRequest', 'common']);
+  const guardOnline = useOnlineGuard();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const form: RequestForm = useForm({
+    resolver: zodResolver(draftSchema),
+    defaultValues: initialDraft,
+    mode: 'onChange',
+  });
+  const storage = useDraftStorage(form, draftKey, isRestored);
+  const draftPhotos = useDraftPhotos(form);
+  const [postRequest, isPosting] = usePostRequest(form, storage, draftPhotos);
+  const stepIndex = useWatch({ control: form.control, name: 'stepIndex' });
+  const step = STEPS[stepIndex];
+  const StepComponent = STEP_COMPONENTS[step];
+
+  /** Going forward stops at the first incomplete step, whose errors show only if it was seen. */
+  function goToStep(targetIndex: number): void {
+    if (isPosting) return;
+    Keyboard.dismiss();
+    const reachableIndex = findReachableStepIndex(form.getValues());
+    if (targetIndex > stepIndex && reachableIndex <= stepIndex) {
+      scrollViewRef.current?.scrollTo({ y: 0 });
+      void form.trigger(STEP_FIELDS[STEPS[reachableIndex]], { shouldFocus: true });
+    }
+    form.setValue('stepIndex', Math.min(targetIndex, reachableIndex));
+  }
+
+  usePinCountry(form);
+  useBackHandler(() => goToStep(stepIndex - 1), stepIndex > 0);
+  // Failed uploads are listed at the top.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [stepIndex, draftPhotos.uploadErrors]);
+
+  const canDiscard = storage.status === 'saved' && !isPosting;
+  return (
+    <Screen
+      header={
+        <Header
+          title={title}
+          navigation="close"
+          action={canDiscard && <DiscardDraftButton onDiscard={storage.deleteDraft} />}
+        />
+      }
+    >
+      <UnsavedChangesGuard isDirty={storage.status === 'failed'} isSaving={isPosting} />
+      <ScreenScrollView ref={scrollViewRef}>
+        <StepIndicator stepIndex={stepIndex} onSelect={goToStep} />
+        <View pointerEvents={isPosting ? 'none' : 'auto'}>
+          <StepSlide stepIndex={stepIndex}>
+            <Text role="heading" variant="title">
+              {t(`${step}.title`)}
+            </Text>
+            <StepComponent form={form} draftPhotos={draftPhotos} />
+          </StepSlide>
+        </View>
+      </ScreenScrollView>
+      <ScreenFooter>
+        {stepIndex > 0 && (
+          <IconButton
+            icon="arrow-left"
+            accessibilityLabel={t('common:back')}
+            isDisabled={isPosting}
+            onPress={() => goToStep(stepIndex - 1)}
+          />
+        )}
+        <DraftStatusLabel status={storage.status} />
+        {step === 'review' ? (
+          <Button
+            label={t('post')}
+            isLoading={isPosting}
+            onPress={() => guardOnline(t('offline'), postRequest)}
+            className="flex-1"
+          />
+        ) : (
+          <Button
+            label={t('next')}
+            onPress={() => goToStep(isDuplicate ? REVIEW_STEP_INDEX : stepIndex + 1)}
+            className="flex-1"
+          />
+        )}
+      </ScreenFooter>
+    </Screen>
+  );
+}

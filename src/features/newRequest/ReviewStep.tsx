@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card, InfoTile, SectionHeader, Text } from '@/components';
+
+import { EstimateCard } from './EstimateCard';
+import { FailedUploadCard } from './FailedUploadCard';
+import { RequestPreviewCard } from './RequestPreviewCard';
+import type { DraftPhotos } from './useDraftPhotos';
+import type { RequestForm } from './validation';
+
+type ReviewStepProps = { form: RequestForm; draftPhotos: DraftPhotos };
+
+export function ReviewStep({ form, draftPhotos }: ReviewStepProps): ReactElement | null {
+  const { t } = useTranslation('newRequest');
+  const draft = useWatch({ control: form.control, compute: (values) => values });
+  const { serviceType, date, position } = draft;
+  if (!serviceType || !date || !position) return null;
+  return (
+    <>
+      {draft.photos.map(
+        (photo, index) =>
+          draftPhotos.uploadErrors[photo.id] && (
+            <FailedUploadCard
+              key={photo.id}
+              photo={photo}
+              position={index + 1}
+              draftPhotos={draftPhotos}
+            />
+          ),
+      )}
+      <SectionHeader size="small" title={t('review.preview')} />
+      <RequestPreviewCard draft={{ ...draft, serviceType, date, position }} />
+      <SectionHeader size="small" title={t('estimate.title')} />
+      <EstimateCard {...position} serviceType={serviceType} />
+      <SectionHeader size="small" title={t('review.private')} />
+      <Card>
+        <InfoTile
+          icon="lock-outline"
+          label={t('review.address')}
+          value={draft.addressText}
+          detail={draft.addressDetails}
+        />
+        <Text color="textSecondary">{t('review.privacy')}</Text>
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,340 @@
+import { readFileSync } from 'node:fs';
+
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { launchImageLibraryAsync, type ImagePickerResult } from 'expo-image-picker';
+import { openSettings } from 'expo-linking';
+import {
+  getCurrentPositionAsync,
+  requestForegroundPermissionsAsync,
+  type LocationObject,
+  type LocationPermissionResponse,
+} from 'expo-location';
+import { BackHandler, Platform } from 'react-native';
+
+import { files } from '@/adapters/native/files';
+import type { ClientRequest, Country, SignedIn } from '@/api';
+import { getFormatters } from '@/i18n';
+import { readStoredJson, writeStoredJson } from '@/store';
+import { renderApp, testApi } from '@/testing/renderApp';
+import { CITY_CENTERS, getTomorrow, PHOTO_PATHS } from '@/testing/TestApi';
+
+import { createEmptyDraft, type RequestDraft } from './draft';
+import { getDraftKey } from './draftStorage';
+import { getStepIndex, type Step } from './steps';
+
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-location', () => ({
+  requestForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
+}));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  openSettings: jest.fn(),
+}));
+jest.mock('@/features/uploads/compressPhoto', () => ({
+  compressPhoto: async (uri: string) => uri,
+}));
+
+const AACHEN = { lat: 50.7753, lng: 6.0839 };
+const NO_LOCATION = { position: null, addressText: '' };
+const TOMORROW_LABEL = getFormatters('en').formatLongDate(getTomorrow());
+
+const phoneFetch = globalThis.fetch;
+
+afterEach(() => {
+  globalThis.fetch = phoneFetch;
+});
+
+function createPhotoFile() {
+  const file = new File(Paths.cache, 'photo.jpg');
+  file.write(Uint8Array.from(readFileSync(PHOTO_PATHS[0])));
+  return file.uri;
+}
+
+async function openForm(client: SignedIn, query = '') {
+  await renderApp({ path: `/new-request${query}`, actor: client });
+  await screen.findByRole('tab', { name: 'Step 1: What' });
+}
+
+function storeDraft(client: SignedIn, step: Step, overrides: Partial<RequestDraft> = {}) {
+  return writeStoredJson(getDraftKey(client.user.id), {
+    ...createEmptyDraft(client.user.country),
+    stepIndex: getStepIndex(step),
+    serviceType: 'cut',
+    date: getTomorrow(),
+    position: CITY_CENTERS.GR,
+    addressText: 'Filolaou 84',
+    ...overrides,
+  });
+}
+
+/** Opens a complete draft of a new client at `step`. */
+async function openDraft(step: Step, overrides?: Partial<RequestDraft>, country: Country = 'GR') {
+  const client = await testApi.createClient({ country });
+  await storeDraft(client, step, overrides);
+  await openForm(client);
+  return client;
+}
+
+async function press(name: string | RegExp, role = 'button') {
+  const element = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(element));
+}
+
+async function enterText(label: string, text: string) {
+  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+async function chooseTime(name: RegExp, time: string) {
+  await press(name);
+  await act(async () => fireEvent.changeText(screen.getByTestId('date-time-input'), time));
+}
+
+async function movePin(position: { lat: number; lng: number }) {
+  await act(async () => fireEvent(screen.getByTestId('map'), 'positionChange', position));
+}
+
+/** Returns the client's requests, newest first. */
+async function postRequest(client: SignedIn) {
+  await press('Post request');
+  await screen.findByText('Your request is posted.');
+  return testApi.listItems<ClientRequest>(client, '/v1/requests');
+}
+
+/** Makes each call to `path` reach the server and lose its response. */
+function dropResponses(path: string) {
+  globalThis.fetch = async (request, init) => {
+    const response = await phoneFetch(request, init);
+    if (response.url.split('?')[0].endsWith(path)) throw new Error('Connection lost');
+    return response;
+  };
+}
+
+function setLocationPermission(granted: boolean) {
+  const response = { granted } as LocationPermissionResponse;
+  jest.mocked(requestForegroundPermissionsAsync).mockResolvedValue(response);
+}
+
+describe('steps', () => {
+  test('a step with a missing choice shows its error', async () => {
+    await openForm(await testApi.createClient());
+
+    await press('Next');
+
+    expect(await screen.findByText('Choose a service.')).toBeVisible();
+  });
+
+  test('only colour asks for the colour history', async () => {
+    await openDraft('what');
+    expect(screen.queryByText('Bleached before')).toBeNull();
+
+    await press('Colour', 'radio');
+
+    expect(screen.getByText('Bleached before')).toBeVisible();
+  });
+
+  test('a window that ends before it starts gets a field error', async () => {
+    await openDraft('when');
+
+    await chooseTime(/^From/, '22:00');
+
+    expect(await screen.findByText('The end must be later than the start.')).toBeVisible();
+  });
+
+  (Platform.OS === 'android' ? test : test.skip)('the back button goes one step back', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openDraft('where');
+
+    act(() => void addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+    expect(screen.getByText('When suits you?')).toBeVisible();
+  });
+
+  test('the review counts the professionals who cover the pin', async () => {
+    const position = { lat: 35.5138, lng: 24.018 };
+    await testApi.createProfessional({ profile: { areaLat: position.lat, areaLng: position.lng } });
+
+    await openDraft('review', { position });
+
+    expect(await screen.findByText(/^\d+ verified stylists?$/)).toBeVisible();
+  });
+});
+
+describe('location', () => {
+  test('a denied permission leaves the map on the capital and links to the settings', async () => {
+    setLocationPermission(false);
+    await openDraft('where', { ...NO_LOCATION, date: getTomorrow('NL') }, 'NL');
+
+    await press('Use my location');
+    await press('Open phone settings');
+
+    expect(screen.getByTestId('map')).toHaveProp('position', CITY_CENTERS.NL);
+    expect(openSettings).toHaveBeenCalled();
+  });
+
+  test('a granted permission moves the pin to the device', async () => {
+    setLocationPermission(true);
+    const fix = { coords: { latitude: 39.361, longitude: 22.942 } } as LocationObject;
+    jest.mocked(getCurrentPositionAsync).mockResolvedValue(fix);
+    await openDraft('where', NO_LOCATION);
+
+    await press('Use my location');
+
+    expect(await screen.findByText(/Volos/)).toBeVisible();
+  });
+
+  test('the capital is not accepted until the pin is placed', async () => {
+    await openDraft('where', NO_LOCATION);
+
+    await press('Next');
+
+    expect(await screen.findByText(/^Search for your address/)).toBeVisible();
+  });
+
+  test('a search result keeps the street and asks to move the pin', async () => {
+    await openDraft('where', NO_LOCATION);
+
+    await enterText('Address, town or postcode', 'Coolsingel 40 Rotterdam');
+    await press(/^Rotterdam/);
+
+    expect(screen.getByLabelText('Street and number')).toHaveDisplayValue(/^Coolsingel 40/);
+    expect(screen.getByText(/Move it to the door/)).toBeVisible();
+  });
+
+  test('the pin takes the typed address while search is down', async () => {
+    await openDraft('where', NO_LOCATION);
+    dropResponses('/v1/places');
+    await enterText('Address, town or postcode', 'Ermou 25');
+    await screen.findByText(/Search isn’t available/);
+
+    await movePin({ lat: 37.976, lng: 23.73 });
+
+    expect(screen.getByLabelText('Street and number')).toHaveDisplayValue('Ermou 25');
+  });
+
+  test('a pin outside both countries stops on its step', async () => {
+    await openDraft('where');
+    await movePin(AACHEN);
+    await screen.findByText(/Koupé works in Greece and the Netherlands/);
+
+    await press('Next');
+
+    expect(screen.getByText('Where will you be?')).toBeVisible();
+  });
+
+  test('the last used location is the default', async () => {
+    const client = await testApi.createClient();
+    await testApi.createRequest(client, { addressText: 'Skoufa 30' });
+    await storeDraft(client, 'where', NO_LOCATION);
+
+    await openForm(client);
+
+    expect(await screen.findByLabelText('Street and number')).toHaveDisplayValue('Skoufa 30');
+  });
+});
+
+describe('posting', () => {
+  test("a photo reaches the server through the phone's fetch", async () => {
+    const selection = { assets: [{ uri: createPhotoFile() }] } as ImagePickerResult;
+    jest.mocked(launchImageLibraryAsync).mockResolvedValue(selection);
+    const client = await openDraft('what');
+    await press('Add photo');
+    await press('Choose from library');
+    await screen.findByText('1 of 5');
+    await press('Step 4: Review', 'tab');
+
+    const [request] = await postRequest(client);
+
+    expect(request.photos).toHaveLength(1);
+  });
+
+  test('a device in New York posts 19:00 as Athens time', async () => {
+    const client = await openDraft('when');
+    await chooseTime(/^From/, '19:00');
+    await press('Step 4: Review', 'tab');
+    expect(screen.getByText('Tomorrow, 19:00–21:00 (Athens time)')).toBeVisible();
+
+    const [request] = await postRequest(client);
+
+    expect(request).toMatchObject({ date: getTomorrow(), timeFrom: '19:00', country: 'GR' });
+  });
+
+  test('an expired upload is uploaded again', async () => {
+    const fileName = await files.saveDraftFile(createPhotoFile());
+    const upload = { id: 'expired', url: '', thumbnailUrl: '' };
+    const client = await openDraft('review', { photos: [{ id: fileName, fileName, upload }] });
+
+    const [request] = await postRequest(client);
+
+    expect(request.photos).toHaveLength(1);
+  });
+
+  test("the server's field error opens its step with the address kept", async () => {
+    dropResponses('/v1/places/reverse');
+    await openDraft('review', { position: AACHEN });
+
+    await press('Post request');
+
+    expect(await screen.findByText(/Koupé works in Greece and the Netherlands/)).toBeVisible();
+    expect(screen.getByLabelText('Street and number')).toHaveDisplayValue('Filolaou 84');
+  });
+
+  test('a post whose response was lost makes one request after a restart', async () => {
+    const client = await openDraft('review');
+    dropResponses('/v1/requests');
+    await press('Post request');
+    await screen.findByText(/We can’t reach Koupé/);
+    globalThis.fetch = phoneFetch;
+    screen.unmount();
+    await openForm(client);
+
+    expect(await postRequest(client)).toHaveLength(1);
+  });
+
+  test('posting offline is blocked with a toast', async () => {
+    await openDraft('review');
+    const [notifyNetworkChange] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
+    act(() => notifyNetworkChange({ isConnected: false } as NetInfoState));
+
+    await press('Post request');
+
+    expect(await screen.findByText(/You’re offline. Your draft is kept/)).toBeVisible();
+  });
+});
+
+describe('draft', () => {
+  test('posting deletes the draft', async () => {
+    const client = await openDraft('review');
+
+    await postRequest(client);
+
+    expect(await readStoredJson(getDraftKey(client.user.id))).toBeNull();
+  });
+
+  test('discarding deletes the draft and its photo files', async () => {
+    const fileName = await files.saveDraftFile(createPhotoFile());
+    const client = await openDraft('what', { photos: [{ id: fileName, fileName, upload: null }] });
+
+    await press('Discard draft');
+    await press('Discard');
+
+    await waitFor(() => expect(new File(files.getDraftFileUri(fileName)).exists).toBe(false));
+    expect(await readStoredJson(getDraftKey(client.user.id))).toBeNull();
+  });
+
+  test('posting a request again leaves the existing draft alone', async () => {
+    const client = await testApi.createClient();
+    const source = await testApi.createRequest(client);
+    await storeDraft(client, 'what', { description: 'Fringe only' });
+    await openForm(client, `?duplicateOf=${source.id}`);
+    await press(TOMORROW_LABEL, 'radio');
+    await press('Next');
+
+    await postRequest(client);
+
+    const draft = await readStoredJson(getDraftKey(client.user.id));
+    expect(draft).toMatchObject({ description: 'Fringe only' });
+  });
+});

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+
+import { useAdapters } from '@/adapters';
+import { getErrorMessage, LIMITS } from '@/api';
+import { useUploadFile } from '@/features/uploads/useUploadFile';
+
+import type { DraftPhoto } from './draft';
+import type { RequestForm } from './validation';
+
+export const MAX_PHOTO_COUNT = LIMITS.RequestInput.photoIds.maxItems;
+
+export type DraftPhotos = {
+  /** The message of each photo's last failed upload, by photo id. */
+  uploadErrors: Record<string, string | undefined>;
+  addPhoto: (uri: string) => Promise<void>;
+  removePhoto: (photo: DraftPhoto) => Promise<void>;
+  uploadPhoto: (photo: DraftPhoto) => Promise<void>;
+  /** Resolves to whether every photo now has an upload. */
+  uploadRemainingPhotos: () => Promise<boolean>;
+  /** Forgets the upload of each photo that has a file to upload again. */
+  resetUploads: () => void;
+};
+
+export function useDraftPhotos(form: RequestForm): DraftPhotos {
+  const { files } = useAdapters();
+  const uploadFile = useUploadFile();
+  const [uploadErrors, setUploadErrors] = useState<DraftPhotos['uploadErrors']>({});
+
+  function updatePhotos(update: (photos: DraftPhoto[]) => DraftPhoto[]): void {
+    form.setValue('photos', update(form.getValues('photos')), { shouldValidate: true });
+  }
+
+  async function addPhoto(uri: string): Promise<void> {
+    // A second selection can start while the first is still being compressed.
+    if (form.getValues('photos').length >= MAX_PHOTO_COUNT) return;
+    const fileName = await files.saveDraftFile(uri);
+    updatePhotos((photos) => [...photos, { id: fileName, fileName, upload: null }]);
+  }
+
+  async function removePhoto({ id, fileName }: DraftPhoto): Promise<void> {
+    updatePhotos((photos) => photos.filter((photo) => photo.id !== id));
+    if (fileName !== null) await files.deleteDraftFile(fileName);
+  }
+
+  async function uploadPhoto({ id, fileName, upload: existingUpload }: DraftPhoto): Promise<void> {
+    if (fileName === null || existingUpload) return;
+    try {
+      const upload = await uploadFile(files.getDraftFileUri(fileName), 'request');
+      updatePhotos((photos) =>
+        photos.map((photo) => (photo.id === id ? { id, fileName, upload } : photo)),
+      );
+      setUploadErrors((errors) => ({ ...errors, [id]: undefined }));
+    } catch (error) {
+      setUploadErrors((errors) => ({ ...errors, [id]: getErrorMessage(error) }));
+    }
+  }
+
+  async function uploadRemainingPhotos(): Promise<boolean> {
+    // One at a time: on a slow connection, parallel uploads would all reach the timeout together.
+    for (const photo of form.getValues('photos')) await uploadPhoto(photo);
+    return form.getValues('photos').every((photo) => photo.upload !== null);
+  }
+
+  function resetUploads(): void {
+    updatePhotos((photos) =>
+      photos.map((photo) => (photo.fileName === null ? photo : { ...photo, upload: null })),
+    );
+  }
+
+  return { uploadErrors, addPhoto, removePhoto, uploadPhoto, uploadRemainingPhotos, resetUploads };
+}

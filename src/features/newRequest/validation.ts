@@ -1,0 +1,56 @@
+import type { UseFormReturn } from 'react-hook-form';
+import * as z from 'zod/mini';
+
+import { getFieldErrorMessage, LIMITS } from '@/api';
+import { i18n } from '@/i18n';
+import { createRequiredTextSchema, createTextSchema } from '@/utils/validation';
+
+import type { RequestDraft, ValidDraft } from './draft';
+import { findScheduleError } from './schedule';
+import { findIncompleteStepIndex } from './steps';
+
+export type RequestForm = UseFormReturn<RequestDraft, unknown, ValidDraft>;
+
+const limits = LIMITS.RequestInput;
+
+const textSchema = z.object({
+  description: createTextSchema(limits.description),
+  addressText: createRequiredTextSchema(limits.addressText),
+  addressDetails: createTextSchema(limits.addressDetails),
+});
+
+type Issue = { path: PropertyKey[]; message: string };
+
+function listIssues(draft: RequestDraft): Issue[] {
+  const missingChoices = (['serviceType', 'date', 'position'] as const)
+    .filter((name) => draft[name] === null)
+    .map((name) => ({ path: [name], message: i18n.t(`newRequest:required.${name}`) }));
+  const issues: Issue[] = [...missingChoices, ...(textSchema.safeParse(draft).error?.issues ?? [])];
+  const scheduleError = findScheduleError(draft, new Date());
+  if (scheduleError) {
+    issues.push({ path: [scheduleError.field], message: getFieldErrorMessage(scheduleError.code) });
+  }
+  if (draft.isOutsideCountries) {
+    issues.push({ path: ['position'], message: getFieldErrorMessage('outside_service_countries') });
+  }
+  return issues;
+}
+
+// One check over the whole draft, because an object schema skips its cross-field checks while a
+// field of a later step is still empty.
+export const draftSchema = z.pipe(
+  z.custom<RequestDraft>(),
+  z.custom<ValidDraft>().check(
+    z.superRefine((draft, context) => {
+      for (const { path, message } of listIssues(draft)) {
+        context.addIssue({ code: 'custom', path, message });
+      }
+    }),
+  ),
+);
+
+/** Returns the index of the last step that `draft` may reach. */
+export function findReachableStepIndex(draft: RequestDraft): number {
+  const issues = listIssues(draft);
+  return findIncompleteStepIndex((name) => issues.some(({ path }) => path[0] === name));
+}
