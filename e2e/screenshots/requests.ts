@@ -35,6 +35,9 @@ test('requests, offers and profile', async ({ app, page, testApi, t, capture }) 
   await capture('compare');
   await scrollDown(app, 1000);
   await capture('compare-end');
+  await app.getButton(t('requests:compare.choose')).click();
+  await capture('compare-picker');
+  await app.getButton(t('requests:compare.pickerConfirm')).click();
   await app.getButton(t('back')).click();
 
   await page.getByTestId('offer-card').first().getByRole('button').first().click();

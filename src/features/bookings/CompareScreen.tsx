@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { ClientRequest, ReceivedOffer } from '@/api';
 import {
   Avatar,
+  Button,
   CardButton,
   EmptyState,
   Header,
@@ -21,7 +22,7 @@ import { goBack } from '@/utils/navigation';
 import { AcceptButton } from './AcceptButton';
 import { AcceptOfferDialog } from './AcceptOfferDialog';
 import { ComparisonTable } from './ComparisonTable';
-import { OfferPicker } from './OfferPicker';
+import { OfferPickerSheet } from './OfferPickerSheet';
 import {
   listAcceptableOffers,
   MIN_COMPARED_COUNT,
@@ -63,6 +64,7 @@ type ComparisonProps = {
 function Comparison({ request, offers, onAccept }: ComparisonProps): ReactElement {
   const { t } = useTranslation(['requests', 'common']);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const [isPicking, setIsPicking] = useState(false);
   const comparedOffers = selectComparedOffers(offers, selectedIds);
 
   if (offers.length < MIN_COMPARED_COUNT) {
@@ -83,11 +85,19 @@ function Comparison({ request, offers, onAccept }: ComparisonProps): ReactElemen
       <ColumnHeaders offers={comparedOffers} />
       <ScreenScrollView>
         {offers.length > MIN_COMPARED_COUNT && (
-          <OfferPicker
-            offers={offers}
-            selectedIds={comparedOffers.map(({ id }) => id)}
-            onChange={setSelectedIds}
-          />
+          <View className="-my-2 flex-row items-center gap-2">
+            <Text color="textSecondary" className="flex-1">
+              {t('compare.shownCount', { shown: comparedOffers.length, total: offers.length })}
+            </Text>
+            <Button
+              variant="text"
+              size="small"
+              icon="swap-horizontal"
+              label={t('compare.choose')}
+              onPress={() => setIsPicking(true)}
+              className="-mr-2 shrink"
+            />
+          </View>
         )}
         <ComparisonTable offers={comparedOffers} request={request} />
       </ScreenScrollView>
@@ -98,6 +108,14 @@ function Comparison({ request, offers, onAccept }: ComparisonProps): ReactElemen
           ))}
         </View>
       </ScreenFooter>
+      {isPicking && (
+        <OfferPickerSheet
+          offers={offers}
+          initialIds={comparedOffers.map(({ id }) => id)}
+          onConfirm={setSelectedIds}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
     </>
   );
 }

@@ -7,7 +7,7 @@ import { Card, PhotoStrip, Rating, Text, useTimeZoneLabel } from '@/components';
 import { useFormatters } from '@/i18n';
 import { TIME_ZONES } from '@/utils/time';
 
-import { findBestOffers, METRICS, type Metric } from './offerRanking';
+import { findBestOffers, MAX_COMPARED_COUNT, METRICS, type Metric } from './offerRanking';
 
 function Warning({ label }: { label: string }): ReactElement {
   return (
@@ -82,6 +82,7 @@ type ComparisonTableProps = { offers: ReceivedOffer[]; request: ClientRequest };
 export function ComparisonTable({ offers, request }: ComparisonTableProps): ReactElement {
   const { t } = useTranslation('requests');
   const timeZoneLabel = useTimeZoneLabel(request.country, request.date);
+  const photoCount = offers.length === MAX_COMPARED_COUNT ? 2 : 3;
 
   function renderMetricRow(metric: Metric): ReactElement {
     const bestOffers = findBestOffers(offers, metric);
@@ -117,10 +118,10 @@ export function ComparisonTable({ offers, request }: ComparisonTableProps): Reac
       <Row label={t('compare.portfolio')}>
         {offers.map(({ id, portfolioPreview }) => (
           <View key={id} className="flex-1 flex-row items-center justify-center">
-            <PhotoStrip photos={portfolioPreview} size={44} />
+            <PhotoStrip photos={portfolioPreview.slice(0, photoCount)} size={44} />
             {portfolioPreview.length === 0 && (
               <Text variant="caption" color="textSecondary" className="shrink text-center">
-                {t('compare.noPhotos')}
+                {t('offer.noPhotos')}
               </Text>
             )}
           </View>

@@ -91,6 +91,11 @@ export const OfferCard = memo(function OfferCard({
       </CardButton>
       <View className="flex-row flex-wrap items-center gap-y-2">
         <PhotoStrip photos={offer.portfolioPreview} size={48} />
+        {offer.portfolioPreview.length === 0 && (
+          <Text variant="caption" color="textSecondary">
+            {t('offer.noPhotos')}
+          </Text>
+        )}
         <View className="grow flex-row items-center justify-end">
           <OverflowMenu
             variant="plain"

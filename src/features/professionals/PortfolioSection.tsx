@@ -5,12 +5,13 @@ import { Pressable, View } from 'react-native';
 import type { PortfolioImage } from '@/api';
 import {
   Button,
+  Card,
   Grid,
   IconButton,
-  Notice,
   PhotoViewer,
   RemoteImage,
   SectionHeader,
+  Text,
 } from '@/components';
 import { ReportSheet } from '@/features/moderation/ReportSheet';
 
@@ -44,7 +45,9 @@ export function PortfolioSection({ portfolio, canReport }: PortfolioSectionProps
         detail={total > 0 ? t('photoCount', { count: total }) : undefined}
       />
       {total === 0 ? (
-        <Notice tone="neutral" icon="image-outline" message={t('noPhotos')} />
+        <Card>
+          <Text color="textSecondary">{t('noPhotos')}</Text>
+        </Card>
       ) : (
         <Grid columnCount={3} gap={4} isSquare>
           {visibleItems.map(({ id, image }, index) => (

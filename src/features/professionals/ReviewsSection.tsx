@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { PublicProfile, PublicReview } from '@/api';
-import { Button, CardsSkeleton, Notice, SectionHeader } from '@/components';
+import { Button, Card, CardsSkeleton, SectionHeader, Text } from '@/components';
 import { RatingSummary } from '@/features/reviews/RatingSummary';
 import { ReviewCard } from '@/features/reviews/ReviewCard';
 
@@ -18,7 +18,9 @@ export function ReviewsSection({ profile, reviews, isLoading }: ReviewsSectionPr
     <View className="gap-2.5">
       <SectionHeader title={t('reviews')} />
       {profile.ratingCount === 0 ? (
-        <Notice tone="neutral" icon="star-outline" message={t('noReviews')} />
+        <Card>
+          <Text color="textSecondary">{t('noReviews')}</Text>
+        </Card>
       ) : (
         <>
           <RatingSummary profile={profile} />

@@ -1,0 +1,164 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
+
+import type { AppointmentDetail } from '@/api';
+import { changeOfferPrice, createRequestWithOffers, THREE_OFFERS } from '@/testing/offers';
+import { renderApp, testApi } from '@/testing/renderApp';
+
+jest.mock('expo-haptics');
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function listAcceptButtonNames() {
+  const buttons = await screen.findAllByLabelText(/^Accept offer from/);
+  return buttons.map(({ props }) => props.accessibilityLabel.replace('Accept offer from ', ''));
+}
+
+async function openConfirmation() {
+  const scenario = await createRequestWithOffers(testApi, [{ displayName: 'Sofia Nikolaou' }]);
+  await renderApp({ actor: scenario.client, path: scenario.path });
+  await pressButton('Accept offer from Sofia Nikolaou');
+  return { ...scenario, professional: scenario.professionals[0], offer: scenario.offers[0] };
+}
+
+describe('with four offers', () => {
+  let scenario: Awaited<ReturnType<typeof createRequestWithOffers>>;
+
+  beforeAll(async () => {
+    scenario = await createRequestWithOffers(
+      testApi,
+      [
+        ...THREE_OFFERS,
+        { displayName: 'Maria Kosta', priceCents: 9000, time: '12:00', placeType: 'premises' },
+      ],
+      { placePreference: 'client', lat: 38.0, lng: 23.77, travelRadiusKm: 2 },
+    );
+  });
+
+  function renderScreen(suffix = '') {
+    return renderApp({ actor: scenario.client, path: scenario.path + suffix });
+  }
+
+  test('only the cheapest offer is marked, and comes first', async () => {
+    await renderScreen();
+
+    const [firstCard] = await screen.findAllByTestId('offer-card');
+
+    expect(firstCard).toHaveTextContent(/Sofia Nikolaou.*Lowest price/);
+    expect(screen.getAllByText('Lowest price')).toHaveLength(1);
+  });
+
+  test('the Time chip sorts offers by their start', async () => {
+    await renderScreen();
+
+    fireEvent.press(await screen.findByRole('radio', { name: 'Time' }));
+
+    expect(await listAcceptButtonNames()).toEqual([
+      'Nikos Pappas',
+      'Sofia Nikolaou',
+      'Maria Kosta',
+      'Anna Vlachou',
+    ]);
+  });
+
+  test('offers that go against the request are labelled', async () => {
+    await renderScreen();
+
+    const cards = await screen.findAllByTestId('offer-card');
+
+    expect(cards[2]).toHaveTextContent(/Anna Vlachou.*Different time/);
+    expect(cards[3]).toHaveTextContent(/Maria Kosta.*Different place.*Further than you asked/);
+  });
+
+  test('an offer’s menu opens its report form', async () => {
+    await renderScreen();
+    const [firstCard] = await screen.findAllByTestId('offer-card');
+    fireEvent.press(within(firstCard).getByLabelText('More options'));
+
+    await pressButton('Report offer');
+
+    expect(await screen.findByText('Report this offer')).toBeOnTheScreen();
+  });
+
+  test('the comparison marks the best value of a row', async () => {
+    await renderScreen('/compare');
+
+    const cells = await screen.findAllByTestId('time-cell');
+
+    expect(cells[0]).toHaveTextContent('11:00');
+    expect(cells[1]).toHaveTextContent('10:00Earliest');
+  });
+
+  test('the picker replaces a compared offer', async () => {
+    await renderScreen('/compare');
+    await pressButton('Choose');
+    fireEvent.press(await screen.findByRole('checkbox', { name: /Nikos/ }));
+    fireEvent.press(screen.getByRole('checkbox', { name: /Maria/ }));
+
+    await pressButton('Compare these');
+
+    expect(await listAcceptButtonNames()).toEqual([
+      'Sofia Nikolaou',
+      'Anna Vlachou',
+      'Maria Kosta',
+    ]);
+  });
+
+  test('the picker allows no fourth offer', async () => {
+    await renderScreen('/compare');
+
+    await pressButton('Choose');
+
+    expect(await screen.findByRole('checkbox', { name: /Maria/ })).toBeDisabled();
+  });
+});
+
+describe('accepting', () => {
+  test('the confirmation says what the professional receives', async () => {
+    await openConfirmation();
+
+    expect(await screen.findByText(/will get your name, phone number, email/)).toBeOnTheScreen();
+  });
+
+  test('a booking ends on the booked screen with a haptic', async () => {
+    await openConfirmation();
+
+    await pressButton('Book for €40');
+
+    expect(await screen.findByText('You’re booked')).toBeVisible();
+    expect(notificationAsync).toHaveBeenCalledWith('success');
+  });
+
+  test('a changed offer is booked at its new price after a second confirmation', async () => {
+    const { client, professional, offer } = await openConfirmation();
+    await changeOfferPrice(testApi, professional, offer, 6000);
+    await pressButton('Book for €40');
+    await screen.findByText('Now €60 instead of €40');
+
+    await pressButton('Book for €60');
+
+    await screen.findByText('You’re booked');
+    const [appointment] = await testApi.listItems<AppointmentDetail>(client, '/v1/appointments');
+    expect(appointment.priceCents).toBe(6000);
+  });
+
+  test('a withdrawn offer is refused', async () => {
+    const { professional, offer } = await openConfirmation();
+    await testApi.send(professional, 'POST', `/v1/offers/${offer.id}/withdraw`);
+
+    await pressButton('Book for €40');
+
+    expect(await screen.findByText('This offer is no longer available.')).toBeOnTheScreen();
+  });
+
+  test('an offer whose professional was booked meanwhile is refused', async () => {
+    const { professional } = await openConfirmation();
+    await testApi.createAppointment(await testApi.createClient(), professional);
+
+    await pressButton('Book for €40');
+
+    expect(await screen.findByText(/just booked for that time/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,86 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { SignedIn } from '@/api';
+import { renderApp, testApi } from '@/testing/renderApp';
+
+let client: SignedIn;
+let professional: SignedIn;
+let path: string;
+
+beforeAll(async () => {
+  client = await testApi.createClient();
+  professional = await testApi.createProfessional();
+  path = `/professionals/${professional.user.id}`;
+  const { id: uploadId } = await testApi.upload(professional, 'portfolio');
+  await testApi.send(professional, 'POST', '/v1/me/portfolio', { uploadId, caption: 'Copper' });
+});
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('a profile shows the bio and the verified badge', async () => {
+  await renderApp({ actor: client, path });
+
+  expect(await screen.findByText('Colourist for eleven years.')).toBeVisible();
+  expect(screen.getByText('Verified')).toBeVisible();
+});
+
+test('a client can report the photo in the viewer', async () => {
+  await renderApp({ actor: client, path });
+  await pressButton('Photo 1 of 1');
+
+  await pressButton('Report photo');
+
+  expect(await screen.findByText('Report this photo')).toBeOnTheScreen();
+});
+
+test('a professional cannot report their own photo', async () => {
+  await renderApp({ actor: professional, path });
+
+  await pressButton('Photo 1 of 1');
+
+  await screen.findByText('Copper');
+  expect(screen.queryByLabelText('Report photo')).toBeNull();
+});
+
+test('a professional’s own profile has no menu to block with', async () => {
+  await renderApp({ actor: professional, path });
+
+  await screen.findByText('Colourist for eleven years.');
+
+  expect(screen.queryByLabelText('More options')).toBeNull();
+});
+
+test('a client blocks the professional from the menu', async () => {
+  const blocker = await testApi.createClient();
+  await renderApp({ actor: blocker, path });
+  await pressButton('More options');
+  await pressButton('Block this stylist');
+
+  await pressButton('Block');
+
+  await screen.findByText('No requests yet');
+  expect(await testApi.listItems(blocker, '/v1/me/blocks')).toMatchObject([
+    { displayName: 'Sofia Nikolaou' },
+  ]);
+});
+
+test('a profile opened from an offer can accept it', async () => {
+  const request = await testApi.createRequest(client);
+  const offer = await testApi.createOffer(professional, request);
+  await renderApp({ actor: client, path: `${path}?requestId=${request.id}&offerId=${offer.id}` });
+  await pressButton('Accept offer from Sofia Nikolaou');
+
+  await pressButton('Book for €40');
+
+  expect(await screen.findByText('You’re booked')).toBeVisible();
+});
+
+test('an unverified professional’s profile is unavailable to a client', async () => {
+  const { user } = await testApi.createProfessional({ verification: 'unsubmitted' });
+
+  await renderApp({ actor: client, path: `/professionals/${user.id}` });
+
+  expect(await screen.findByText('No longer available')).toBeVisible();
+});
