@@ -74,7 +74,7 @@ export function AppointmentBody({ appointment, onRefresh }: AppointmentBodyProps
   const guardOnline = useOnlineGuard();
   const [openSheet, setOpenSheet] = useState<'cancel' | 'review' | null>(null);
   const { actions, review } = appointment;
-  const isUpcoming = getPhase(appointment, useNow()) === 'scheduled';
+  const phase = getPhase(appointment, useNow());
   // A sheet closes when its action is no longer allowed, as after a change on another device.
   const visibleSheet = openSheet && actions.includes(openSheet) ? openSheet : null;
 
@@ -87,7 +87,7 @@ export function AppointmentBody({ appointment, onRefresh }: AppointmentBodyProps
       <ScreenScrollView onRefresh={onRefresh}>
         <AppointmentCard appointment={appointment} />
         {review && <GivenReview review={review} professional={appointment.professional} />}
-        {isUpcoming && <AddToCalendarButton appointment={appointment} />}
+        {phase === 'scheduled' && <AddToCalendarButton appointment={appointment} />}
         {actions.includes('duplicate') && (
           <Button
             variant={actions.includes('review') ? 'secondary' : 'primary'}
@@ -100,8 +100,8 @@ export function AppointmentBody({ appointment, onRefresh }: AppointmentBodyProps
         )}
         {actions.includes('cancel') && (
           <Button
-            variant="danger"
-            label={t('cancel.action')}
+            variant={phase === 'ended' ? 'text' : 'danger'}
+            label={t(phase === 'ended' ? 'cancel.afterEnd' : 'cancel.action')}
             onPress={() => runOnline(() => setOpenSheet('cancel'))}
           />
         )}

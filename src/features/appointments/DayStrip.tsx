@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { DayTile } from '@/components';
 
 import { listStripDates } from './calendarSections';
+
+const LEADING_TILE_COUNT = 4;
 
 type DayStripProps = {
   today: string;
@@ -20,14 +22,29 @@ export function DayStrip({
   onSelect,
 }: DayStripProps): ReactElement {
   const { t } = useTranslation('appointments');
+  const scrollViewRef = useRef<ScrollView>(null);
+  const dates = listStripDates(bookedDates, today);
+
+  function revealSelectedDate(contentWidth: number): void {
+    const hiddenTileCount = Math.max(0, dates.indexOf(selectedDate) - LEADING_TILE_COUNT);
+    const x = (hiddenTileCount * contentWidth) / dates.length;
+    scrollViewRef.current?.scrollTo({ x, animated: false });
+  }
+
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0">
+    <ScrollView
+      ref={scrollViewRef}
+      onContentSizeChange={revealSelectedDate}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="shrink-0 grow-0"
+    >
       <View
         role="radiogroup"
         aria-label={t('calendar.day')}
         className="flex-row gap-2 px-4 pb-1 pt-2"
       >
-        {listStripDates(bookedDates, today).map((date) => (
+        {dates.map((date) => (
           <DayTile
             key={date}
             date={date}

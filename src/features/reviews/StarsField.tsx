@@ -36,10 +36,13 @@ export function StarsField({ value, onChange, error }: StarsFieldProps): ReactEl
           </Pressable>
         ))}
       </View>
-      <Text variant="label" color={level ? 'text' : 'textSecondary'} className="text-center">
-        {t(level ? `rating.levels.${level}` : 'rating.prompt')}
-      </Text>
-      <FieldError message={error} />
+      {error ? (
+        <FieldError message={error} />
+      ) : (
+        <Text variant="label" color={level ? 'text' : 'textSecondary'} className="text-center">
+          {t(level ? `rating.levels.${level}` : 'rating.prompt')}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,0 +1,123 @@
+import type { AppointmentDetail, FileLink } from '@/api/generated';
+import { getTomorrow } from '@/testing/TestApi';
+import { addDays } from '@/utils/time';
+
+import { expect, test } from '../support/screenshotFixtures';
+
+const LONG_NAME = 'Κωνσταντίνα-Αικατερίνη Παπαδημητρακοπούλου-Χατζηκωνσταντίνου';
+
+test('calendar and inbox of a professional', async ({ app, page, testApi, t, capture }) => {
+  const professional = await testApi.signIn('professional.gr@example.com');
+  await app.open('/professional/calendar', professional);
+  const firstRow = page.getByRole('button', { name: /\d\d:\d\d.* · / }).first();
+  await expect(firstRow).toBeVisible();
+  await capture('calendar-upcoming');
+  await page.getByRole('radio').nth(14).click();
+  await capture('calendar-free-day');
+  await page.getByRole('radio', { name: t('appointments:calendar.past') }).click();
+  await capture('calendar-past');
+  await firstRow.click();
+  await capture('appointment-past-professional');
+  await app.getButton(t('back')).click();
+
+  await app.getButton(new RegExp(`^${t('notifications:inbox')}`)).click();
+  await expect(app.getButton(t('notifications:permission.allow'))).toBeVisible();
+  await capture('inbox');
+
+  await page.goto(`/professionals/${professional.user.id}/reviews`);
+  const replyButton = page.getByText(t('reviews:reply.open'), { exact: true }).first();
+  await expect(replyButton).toBeVisible();
+  await capture('reviews');
+  await replyButton.click();
+  await app.getButton(t('reviews:reply.submit')).click();
+  await capture('reply-sheet-field-error');
+});
+
+test('a scheduled appointment', async ({ app, page, testApi, t, capture }) => {
+  const client = await testApi.createClient();
+  const professional = await testApi.createProfessional();
+  const photos: FileLink[] = [
+    await testApi.upload(client, 'request'),
+    await testApi.upload(client, 'request'),
+  ];
+  const appointment = await testApi.createAppointment(client, professional, {
+    serviceType: 'colour',
+    date: addDays(getTomorrow(), 5),
+    description: 'Shoulder length, dark brown now. I’d like a warm copper like the second photo.',
+    addressDetails: '3rd floor, bell “Papadaki”',
+    photoIds: photos.map(({ id }) => id),
+  });
+  await app.open(`/appointments/${appointment.id}`, professional);
+  await expect(app.getText(client.user.email)).toBeVisible();
+  await capture('appointment-professional');
+  await app.getButton(t('moreOptions')).click();
+  await capture('appointment-menu');
+  await app.getButton(t('close')).click();
+
+  await app.getButton(t('appointments:cancel.action')).click();
+  await page.getByRole('radio', { name: t('appointments:reasons.illness') }).click();
+  await app.getField(t('appointments:cancel.note')).fill('I’m so sorry, I have the flu.');
+  await capture('cancel-sheet');
+  await app.getButton(t('appointments:cancel.confirm')).click();
+  await expect(app.getText(t('appointments:cancelledBy.self'))).toBeVisible();
+  await capture('appointment-cancelled');
+});
+
+test('rating an appointment with awkward data', async ({ app, page, testApi, t, capture }) => {
+  const client = await testApi.createClient();
+  const professional = await testApi.createProfessional({
+    displayName: LONG_NAME,
+    profile: { sharesPhone: true },
+  });
+  const appointments: AppointmentDetail[] = [];
+  for (const date of [getTomorrow(), addDays(getTomorrow(), 3)]) {
+    const request = await testApi.createRequest(client, { date, hairLength: 'very_long' });
+    const offer = await testApi.createOffer(professional, request, { priceCents: 200_000 });
+    appointments.push(await testApi.acceptOffer(client, offer));
+  }
+  const endTime = new Date(appointments[0]!.end);
+  await testApi.setClock(endTime);
+  await page.clock.setSystemTime(endTime);
+  await app.open('/client/calendar', client);
+  const pendingButton = app.getButton(t('appointments:calendar.client.pendingCount', { count: 1 }));
+  await expect(pendingButton).toBeVisible();
+  await capture('calendar-awkward');
+  await pendingButton.click();
+  await capture('appointment-ended-client');
+
+  await app.getButton(t('appointments:rate')).click();
+  await capture('rating-sheet-empty');
+  await app.getButton(t('reviews:rating.submit')).click();
+  await capture('rating-sheet-field-error');
+  await page.getByRole('radio', { name: t('reviews:starCount', { count: 4 }) }).click();
+  await app.getField(t('reviews:rating.comment')).fill('Exactly the cut I asked for.');
+  await capture('rating-sheet');
+  await app.getButton(t('reviews:rating.submit')).click();
+  await app.getButton(t('appointments:review.seeAll')).scrollIntoViewIfNeeded();
+  await capture('appointment-rated');
+});
+
+test('empty, loading and unavailable states', async ({ app, page, testApi, t, capture }) => {
+  const client = await testApi.createClient();
+  await page.addInitScript(() => localStorage.setItem('preview:notification-permission', 'denied'));
+  await app.open('/client/calendar', client);
+  await expect(app.getText(t('appointments:calendar.emptyUpcoming'))).toBeVisible();
+  await capture('calendar-empty');
+  await app.getButton(t('notifications:inbox')).click();
+  await expect(app.getText(t('notifications:empty.title'))).toBeVisible();
+  await capture('inbox-empty-permission-denied');
+
+  const professional = await testApi.createProfessional();
+  await page.goto(`/professionals/${professional.user.id}/reviews`);
+  await expect(app.getText(t('reviews:empty.title'))).toBeVisible();
+  await capture('reviews-empty');
+
+  await page.route('**/v1/appointments/*', () => {});
+  await page.goto(`/appointments/${client.user.id}`);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('appointment-loading');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.reload();
+  await expect(app.getText(t('unavailable.title'))).toBeVisible();
+  await capture('appointment-unavailable');
+});

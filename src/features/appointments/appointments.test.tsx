@@ -1,0 +1,178 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking, Share } from 'react-native';
+
+import { getFormatters } from '@/i18n';
+import { getAccountStorageKey } from '@/store';
+import { createFakeAdapters } from '@/testing/fakeAdapters';
+import { renderApp, testApi } from '@/testing/renderApp';
+import { getTomorrow } from '@/testing/TestApi';
+import { addDays } from '@/utils/time';
+
+const { formatLongDate } = getFormatters('en');
+
+async function createBooking({ sharesPhone = false } = {}) {
+  const client = await testApi.createClient();
+  const professional = await testApi.createProfessional({
+    phone: '+306987654321',
+    profile: { sharesPhone },
+  });
+  const appointment = await testApi.createAppointment(client, professional);
+  return { client, professional, appointment, path: `/appointments/${appointment.id}` };
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('the calendar lists an appointment in its own zone', async () => {
+  const { professional } = await createBooking();
+
+  await renderApp({ path: '/professional/calendar', actor: professional });
+
+  expect(await screen.findByRole('button', { name: /Cut · Eleni P\./ })).toHaveTextContent(
+    /^10:0011:00.*Filolaou 84.*Athens time€40$/,
+  );
+});
+
+test('a day of the strip moves the calendar to that day', async () => {
+  const { client, professional } = await createBooking();
+  const date = addDays(getTomorrow(), 3);
+  await testApi.createAppointment(client, professional, { date, serviceType: 'colour' });
+  await renderApp({ path: '/client/calendar', actor: client });
+
+  fireEvent.press(await screen.findByRole('radio', { name: formatLongDate(date) }));
+
+  expect(screen.getAllByText(/ · Sofia Nikolaou/)[0]).toHaveTextContent(/^Colour/);
+});
+
+test('a cancelled appointment is marked under Past', async () => {
+  const { client, appointment } = await createBooking();
+  await testApi.send(client, 'POST', `/v1/appointments/${appointment.id}/cancel`, {});
+  await renderApp({ path: '/client/calendar', actor: client });
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Past' }));
+
+  expect(await screen.findByText('Cancelled')).toBeVisible();
+});
+
+test('an appointment never opened before opens from the stored calendar without a server', async () => {
+  const { client, professional, appointment, path } = await createBooking();
+  await renderApp({ path: '/professional/calendar', actor: professional });
+  const storageKey = getAccountStorageKey(professional.user.id, 'apiCache');
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem(storageKey)).toContain(appointment.id),
+  );
+  screen.unmount();
+
+  await renderApp({ path, actor: professional, apiUrl: `${testApi.url}/socket.io/unreachable` });
+
+  expect(screen.getByText(client.user.email)).toBeVisible();
+});
+
+test('the professional can call the client', async () => {
+  const { professional, path } = await createBooking();
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderApp({ path, actor: professional });
+
+  fireEvent.press(await screen.findByRole('link', { name: 'Call +306912345678' }));
+
+  expect(openUrl).toHaveBeenCalledWith('tel:+306912345678');
+});
+
+test('the client sees a phone number that the professional shares', async () => {
+  const { client, path } = await createBooking({ sharesPhone: true });
+
+  await renderApp({ path, actor: client });
+
+  expect(await screen.findByText('+306987654321')).toBeVisible();
+});
+
+test('the device calendar gets the event in the zone of the appointment', async () => {
+  const { client, appointment, path } = await createBooking();
+  const { adapters } = await renderApp({ path, actor: client });
+
+  await pressButton('Add to device calendar');
+
+  await screen.findByText('Added to your calendar');
+  expect(adapters.calendar.addEvent).toHaveBeenCalledWith(
+    expect.objectContaining({ start: new Date(appointment.start), timeZone: 'Europe/Athens' }),
+  );
+});
+
+test('a denied calendar permission leads to the phone settings', async () => {
+  const { client, path } = await createBooking();
+  const adapters = createFakeAdapters();
+  jest.mocked(adapters.calendar.addEvent).mockResolvedValue('denied');
+  await renderApp({ path, actor: client, adapters });
+
+  await pressButton('Add to device calendar');
+
+  expect(await screen.findByRole('button', { name: 'Open phone settings' })).toBeOnTheScreen();
+});
+
+test('the shared text names the time, its zone and the address', async () => {
+  const { client, path } = await createBooking();
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await renderApp({ path, actor: client });
+
+  await pressButton('More options');
+  await pressButton('Share details');
+
+  await waitFor(() =>
+    expect(share).toHaveBeenCalledWith({
+      message: expect.stringContaining('10:00–11:00 (Athens time)\nFilolaou 84'),
+    }),
+  );
+});
+
+test('cancelling shows the reason and the message', async () => {
+  const { client, path } = await createBooking();
+  await renderApp({ path, actor: client });
+  await pressButton('Cancel appointment');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Illness' }));
+  fireEvent.changeText(screen.getByLabelText('Message (optional)'), 'I have the flu.');
+
+  await pressButton('Yes, cancel it');
+
+  await screen.findByText('You cancelled this appointment');
+  expect(screen.getByText('Illness')).toBeVisible();
+  expect(screen.getByText('“I have the flu.”')).toBeVisible();
+});
+
+test('"Did not show up" is not offered before the start', async () => {
+  const { client, path } = await createBooking();
+  await renderApp({ path, actor: client });
+
+  await pressButton('Cancel appointment');
+
+  await screen.findByRole('radio', { name: 'Illness' });
+  expect(screen.queryByRole('radio', { name: 'Did not show up' })).not.toBeOnTheScreen();
+});
+
+test('a cancellation by the client removes their contact details from the open screen', async () => {
+  const { client, professional, appointment, path } = await createBooking();
+  await renderApp({ path, actor: professional });
+  await screen.findByText(client.user.email);
+
+  await testApi.send(client, 'POST', `/v1/appointments/${appointment.id}/cancel`, {});
+
+  await screen.findByText('Cancelled by the client');
+  expect(screen.queryByText(client.user.email)).not.toBeOnTheScreen();
+});
+
+test('an appointment of other people is unavailable', async () => {
+  const { path } = await createBooking();
+
+  await renderApp({ path, actor: await testApi.createClient() });
+
+  expect(await screen.findByText('No longer available')).toBeVisible();
+});
+
+test('the reviews of an unrated professional show the empty state', async () => {
+  const { client, professional } = await createBooking();
+
+  await renderApp({ path: `/professionals/${professional.user.id}/reviews`, actor: client });
+
+  expect(await screen.findByText('No reviews yet')).toBeVisible();
+});

@@ -1,0 +1,132 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { io, type Socket } from 'socket.io-client';
+
+import type { PermissionStatus } from '@/adapters';
+import type { SignedIn, UnreadCount } from '@/api';
+import { createFakeAdapters } from '@/testing/fakeAdapters';
+import { renderApp, testApi } from '@/testing/renderApp';
+
+import { getNotificationTarget } from './notificationTargets';
+
+// The real client, wrapped so that a test can wait for its connection.
+jest.mock('socket.io-client', () => ({ io: jest.fn(jest.requireActual('socket.io-client').io) }));
+
+async function waitForSocket(): Promise<Socket> {
+  const socket: Socket = jest.mocked(io).mock.results.at(-1)!.value;
+  await waitFor(() => expect(socket.connected).toBe(true));
+  return socket;
+}
+
+function createAdaptersWithPermission(initialStatus: PermissionStatus) {
+  const adapters = createFakeAdapters();
+  let status = initialStatus;
+  adapters.notifications.getPermissionStatus = async () => status;
+  adapters.notifications.requestPermission = async () => (status = 'granted');
+  adapters.notifications.getPushToken = async () => ({ token: 'device-token', platform: 'ios' });
+  return adapters;
+}
+
+async function sendOffer(client: SignedIn) {
+  const request = await testApi.createRequest(client);
+  await testApi.createOffer(await testApi.createProfessional(), request);
+  return request;
+}
+
+test.each([
+  ['client', { kind: 'new_offer', requestId: 'r' }, '/requests/r'],
+  ['professional', { kind: 'new_request', requestId: 'r' }, '/nearby/r'],
+  ['client', { kind: 'appointment_reminder', appointmentId: 'a' }, '/appointments/a'],
+  ['professional', { kind: 'new_review', professionalId: 'p' }, '/professionals/p/reviews'],
+  ['professional', { kind: 'verification_rejected' }, '/professional/profile'],
+  ['client', { kind: 'report_resolved', requestId: null }, undefined],
+] as const)('for a %s, %j opens %s', (role, link, expectedPath) => {
+  expect(getNotificationTarget(link, role)?.path).toBe(expectedPath);
+});
+
+test('a push from the server is shown', async () => {
+  const client = await testApi.createClient();
+  const { adapters } = await renderApp({ path: '/client/calendar', actor: client });
+  await waitForSocket();
+
+  const request = await sendOffer(client);
+
+  await waitFor(() =>
+    expect(adapters.notifications.showNotification).toHaveBeenCalledWith(
+      expect.objectContaining({ data: { kind: 'new_offer', requestId: request.id } }),
+    ),
+  );
+});
+
+test('a push that is delivered twice is shown once', async () => {
+  const actor = await testApi.createClient();
+  const { adapters } = await renderApp({ path: '/client/calendar', actor });
+  const [receivePush] = (await waitForSocket()).listeners('push');
+  const push = { id: 'push-id', title: 'New offer', body: '€40', data: {} };
+
+  await act(() => Promise.all([receivePush!(push), receivePush!(push)]));
+
+  expect(adapters.notifications.showNotification).toHaveBeenCalledTimes(1);
+});
+
+test('the tap that launched the app opens its screen above the home tab', async () => {
+  const client = await testApi.createClient();
+  const { id } = await testApi.createAppointment(client, await testApi.createProfessional());
+  const adapters = createFakeAdapters();
+  jest.mocked(adapters.notifications.subscribeToTaps).mockImplementationOnce((listener) => {
+    listener({ kind: 'appointment_reminder', appointmentId: id });
+    return () => {};
+  });
+
+  await renderApp({ actor: client, adapters });
+
+  expect(await screen.findByText('Scheduled')).toBeVisible();
+  expect(router.canGoBack()).toBe(true);
+});
+
+test('allowing alerts on Nearby registers the push token', async () => {
+  const adapters = createAdaptersWithPermission('undetermined');
+  await renderApp({ actor: await testApi.createProfessional(), adapters });
+  const fetchSpy = jest.spyOn(globalThis, 'fetch');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Turn on alerts' }));
+
+  await waitFor(() => expect(screen.queryByText('Be the first to offer')).not.toBeOnTheScreen());
+  expect(fetchSpy.mock.calls.map(([request]) => (request as Request).url)).toContain(
+    `${testApi.url}/v1/me/push-token`,
+  );
+});
+
+test('"Not now" dismisses the explanation of alerts', async () => {
+  const adapters = createAdaptersWithPermission('undetermined');
+  await renderApp({ actor: await testApi.createProfessional(), adapters });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Not now' }));
+
+  await waitFor(() => expect(screen.queryByText('Be the first to offer')).not.toBeOnTheScreen());
+});
+
+test('the inbox marks its items read and keeps showing them as unread', async () => {
+  const client = await testApi.createClient();
+  await sendOffer(client);
+
+  await renderApp({ path: '/inbox', actor: client });
+
+  await waitFor(async () =>
+    expect(
+      await testApi.send<UnreadCount>(client, 'GET', '/v1/notifications/unread-count'),
+    ).toEqual({ unreadCount: 0 }),
+  );
+  await sendOffer(client);
+  await waitFor(() => expect(screen.getAllByLabelText('Unread').length).toBe(2));
+});
+
+test('an inbox item about a tab returns to that tab', async () => {
+  await renderApp({ path: '/professional/calendar', actor: await testApi.createProfessional() });
+  fireEvent.press(await screen.findByRole('button', { name: /^Notifications/ }));
+
+  fireEvent.press(await screen.findByLabelText('Unread'));
+
+  expect(await screen.findByRole('heading', { name: 'Nearby requests' })).toBeVisible();
+  expect(router.canDismiss()).toBe(false);
+});
