@@ -4,6 +4,8 @@ from hypothesis import settings
 from tests.support.api import start_test_api
 
 settings.register_profile("default", derandomize=True, deadline=None, database=None)
+# `pytest --hypothesis-profile thorough` runs a hundred times as many examples.
+settings.register_profile("thorough", settings.get_profile("default"), max_examples=10_000)
 settings.load_profile("default")
 
 

@@ -62,13 +62,18 @@ ROWS = read_rows()
 
 def send_call(scenario, row, caller):
     method, path = ROUTES[row.operation_id]
-    url = re.sub(r"{\w+}", scenario.ids.get(row.target, ""), path)
+    url = path.format(**build_path_parameters(scenario, row))
     if row.operation_id == "create_upload":
         content = {"files": {"file": ("file", build_jpeg())}, "data": {"purpose": "request"}}
     else:
         content = {"json": build_body(scenario, row), "params": QUERIES.get(row.operation_id)}
     headers = build_headers(scenario, row, caller)
     return scenario.api.client.request(method, url, headers=headers, **content)
+
+
+def build_path_parameters(scenario, row):
+    _method, path = ROUTES[row.operation_id]
+    return dict.fromkeys(re.findall(r"{(\w+)}", path), scenario.ids.get(row.target))
 
 
 def build_headers(scenario, row, caller):

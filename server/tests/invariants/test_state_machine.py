@@ -1,0 +1,51 @@
+from contextlib import closing
+
+from hypothesis import settings
+from hypothesis.stateful import run_state_machine_as_test
+
+from tests.invariants.machine import MarketplaceMachine
+from tests.support.factories import (
+    create_client,
+    create_moderator,
+    create_offer,
+    create_professional,
+    create_request,
+    create_review,
+    move_clock_to,
+    read_json,
+    send_acceptance,
+)
+from tests.support.snapshots import Snapshot
+
+MACHINE_SETTINGS = settings(max_examples=settings().max_examples // 10, stateful_step_count=25)
+
+
+def send_offers(client, professionals, *, day, start):
+    request = create_request(client, date=day)
+    return [
+        create_offer(professional, request, proposedStart=f"{day}T{start}+02:00")
+        for professional in professionals
+    ]
+
+
+def create_history(clients, professionals):
+    """Start from every stage of a booking, which a short run would rarely reach by itself."""
+    create_review(clients[0], professionals[0])
+    for client, start in zip(clients, ["10:00", "11:00", "13:00"], strict=True):
+        offers = send_offers(client, professionals, day="2027-01-13", start=start)
+        read_json(send_acceptance(client, offers[0]))
+        send_offers(client, professionals[:2], day="2027-01-14", start="11:00")
+    move_clock_to(clients[0].api, "2027-01-13T12:05+02:00")
+
+
+def test_invariants_hold_after_every_step(api):
+    clients = [create_client(api) for _ in range(3)]
+    professionals = [create_professional(api) for _ in range(3)]
+    moderator = create_moderator(api)
+    create_history(clients, professionals)
+
+    with closing(Snapshot(api)) as snapshot:
+        run_state_machine_as_test(
+            lambda: MarketplaceMachine(snapshot, moderator, [*clients, *professionals, moderator]),
+            settings=MACHINE_SETTINGS,
+        )
