@@ -10,7 +10,7 @@ import { DeviceLocationButton } from './DeviceLocationButton';
 import { PlaceSearch } from './PlaceSearch';
 import { usePinLocation } from './usePinLocation';
 
-const CAPITALS: Record<Country, Coordinates> = {
+export const CAPITALS: Record<Country, Coordinates> = {
   GR: { lat: 37.9755, lng: 23.7348 },
   NL: { lat: 52.3731, lng: 4.8922 },
 };
