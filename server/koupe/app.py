@@ -11,6 +11,7 @@ from limits.storage import MemoryStorage
 from limits.strategies import MovingWindowRateLimiter
 from socketio import ASGIApp, AsyncServer
 
+from koupe.body_limits import BodyLimitMiddleware
 from koupe.clock import Clock
 from koupe.database import Database
 from koupe.dependencies import AppContext
@@ -25,6 +26,9 @@ from koupe.realtime.handshake import add_handshake_handler
 from koupe.realtime.sockets import publish_transaction
 from koupe.routes import API_ROUTERS
 from koupe.settings import Settings
+
+# An interrupted batch loses nothing: its job repeats it after the next start.
+JOB_SHUTDOWN_TIMEOUT_SECONDS = 15
 
 
 def create_app(
@@ -48,7 +52,8 @@ def create_app(
         load_place_data()
         scheduler.start(is_paused=is_scheduler_paused)
         yield
-        await scheduler.stop()
+        with anyio.move_on_after(JOB_SHUTDOWN_TIMEOUT_SECONDS):
+            await scheduler.stop()
         await socket_server.shutdown()
         database.close()
 
@@ -73,6 +78,7 @@ def create_app(
     )
     app.state.scheduler = scheduler
     add_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
     for router in API_ROUTERS:
         app.include_router(router, prefix="/v1")
     app.include_router(health_router)

@@ -2,7 +2,7 @@
 
 import sqlite3
 from collections.abc import Awaitable, Callable
-from contextlib import AsyncExitStack, closing
+from contextlib import AsyncExitStack, closing, suppress
 from typing import Concatenate, Literal, ParamSpec, TypeVar
 
 import anyio.to_thread
@@ -11,7 +11,9 @@ from sqlalchemy.orm import Session
 from sqlalchemy.pool import ConnectionPoolEntry
 
 from koupe.clock import Clock
+from koupe.errors import StorageUnavailableError
 from koupe.settings import Settings
+from koupe.storage_errors import translate_storage_errors
 from koupe.transaction import Transaction
 
 Parameters = ParamSpec("Parameters")
@@ -82,7 +84,11 @@ class Database:
         **kwargs: Parameters.kwargs,
     ) -> Result:
         def run() -> tuple[Transaction, Result]:
-            with Session(self.write_engine, expire_on_commit=False) as session, session.begin():
+            with (
+                translate_storage_errors(),
+                Session(self.write_engine, expire_on_commit=False) as session,
+                session.begin(),
+            ):
                 transaction = Transaction(session, self.clock(), self.settings)
                 result = function(transaction, *args, **kwargs)
             for callback in transaction.commit_callbacks:
@@ -99,13 +105,15 @@ class Database:
 
         Overlapping readers could starve the checkpoint, so it takes every reader's slot. A reader
         in another process, such as a backup, is not waited for: the next call truncates instead.
+        The same holds for a full disk, since the caller's transaction has already committed.
         """
         async with self._write_limiter, AsyncExitStack() as stack:
             for _ in range(READER_COUNT):
                 borrower = object()
                 await self._read_limiter.acquire_on_behalf_of(borrower)
                 stack.callback(self._read_limiter.release_on_behalf_of, borrower)
-            await anyio.to_thread.run_sync(self._run_checkpoint)
+            with suppress(StorageUnavailableError), translate_storage_errors():
+                await anyio.to_thread.run_sync(self._run_checkpoint)
 
     def _run_checkpoint(self) -> None:
         # A raw connection skips the BEGIN, since a checkpoint cannot run inside a transaction.

@@ -11,11 +11,13 @@ from starlette.exceptions import HTTPException
 
 from koupe.errors import (
     ApiError,
+    BodyTooLargeError,
     FieldErrorCode,
     InternalError,
     InvalidInputError,
     MethodNotAllowedError,
     NotFoundError,
+    StorageUnavailableError,
 )
 from koupe.schemas import Schema
 
@@ -54,7 +56,10 @@ def build_error_response(error: ApiError, headers: Mapping[str, str] | None = No
 
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
-    async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+    async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
+        if error.status_code >= 500:
+            # RequestLogMiddleware logs it with the request's id.
+            request.state.failure = error
         return build_error_response(error)
 
     @app.exception_handler(RequestValidationError)
@@ -68,8 +73,15 @@ def add_error_handlers(app: FastAPI) -> None:
         return build_error_response(InvalidInputError(fields))
 
     @app.exception_handler(HTTPException)
-    async def handle_framework_error(_request: Request, error: HTTPException) -> JSONResponse:
-        errors = {404: NotFoundError(), 405: MethodNotAllowedError()}
+    async def handle_framework_error(request: Request, error: HTTPException) -> JSONResponse:
+        # A large upload is spooled to a temporary file while it is parsed.
+        if isinstance(error.__cause__, OSError):
+            return await handle_api_error(request, StorageUnavailableError())
+        errors = {
+            404: NotFoundError(),
+            405: MethodNotAllowedError(),
+            413: BodyTooLargeError(error.detail),
+        }
         unparsable_body = InvalidInputError({"body": "invalid"})
         return build_error_response(errors.get(error.status_code, unparsable_body), error.headers)
 

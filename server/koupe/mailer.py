@@ -7,6 +7,7 @@ from email.utils import formatdate, make_msgid
 from typing import Protocol
 
 import aiosmtplib
+import anyio
 
 from koupe.errors import EmailUnavailableError
 from koupe.settings import Settings
@@ -34,16 +35,17 @@ class SmtpMailer:
     async def send(self, email: Email) -> None:
         settings, password = self._settings, self._settings.smtp_password
         try:
-            await aiosmtplib.send(
-                self._build_message(email),
-                hostname=settings.smtp_host,
-                port=settings.smtp_port,
-                username=settings.smtp_username,
-                password=password.get_secret_value() if password else None,
-                use_tls=settings.smtp_security == "tls",
-                start_tls=settings.smtp_security == "starttls",
-                timeout=SMTP_TIMEOUT_SECONDS,
-            )
+            # aiosmtplib's own timeout applies to each command, not to the whole exchange.
+            with anyio.fail_after(SMTP_TIMEOUT_SECONDS):
+                await aiosmtplib.send(
+                    self._build_message(email),
+                    hostname=settings.smtp_host,
+                    port=settings.smtp_port,
+                    username=settings.smtp_username,
+                    password=password.get_secret_value() if password else None,
+                    use_tls=settings.smtp_security == "tls",
+                    start_tls=settings.smtp_security == "starttls",
+                )
         except (aiosmtplib.SMTPException, OSError) as error:
             raise EmailUnavailableError from error
 

@@ -1,23 +1,50 @@
 """Serves an application with uvicorn."""
 
+import socket
+from collections.abc import Sequence
+
+import structlog
 import uvicorn
-from fastapi import FastAPI
+from starlette.types import ASGIApp
 
 from koupe.realtime.sockets import MAX_MESSAGE_BYTES
 
+logger = structlog.get_logger()
 
-def build_server_config(app: FastAPI, *, host: str, port: int) -> uvicorn.Config:
+# Longer than the app's 15 s timeout, after which nobody waits for the response.
+REQUEST_SHUTDOWN_TIMEOUT_SECONDS = 20
+# Longer than nginx's `keepalive_timeout`, so that it never reuses a connection that is closing.
+KEEP_ALIVE_TIMEOUT_SECONDS = 75
+
+
+class Server(uvicorn.Server):
+    async def startup(self, sockets: list[socket.socket] | None = None) -> None:
+        await super().startup(sockets)
+        logger.info("server_started", port=self.servers[0].sockets[0].getsockname()[1])
+
+
+def build_server_config(
+    app: ASGIApp, *, host: str, port: int, trusted_proxies: Sequence[str] = ()
+) -> uvicorn.Config:
     return uvicorn.Config(
         app,
         host=host,
         port=port,
+        lifespan="on",
         # Together these two more than halve the memory that a socket takes.
         ws="websockets-sansio",
         ws_per_message_deflate=False,
         ws_max_size=MAX_MESSAGE_BYTES,
+        forwarded_allow_ips=list(trusted_proxies),
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
+        timeout_graceful_shutdown=REQUEST_SHUTDOWN_TIMEOUT_SECONDS,
+        server_header=False,
+        # uvicorn's access log and INFO messages hold addresses and query strings.
+        access_log=False,
         log_level="warning",
+        log_config=None,
     )
 
 
-def run_server(app: FastAPI, *, host: str, port: int) -> None:
-    uvicorn.Server(build_server_config(app, host=host, port=port)).run()
+def run_server(app: ASGIApp, *, host: str, port: int, trusted_proxies: Sequence[str] = ()) -> None:
+    Server(build_server_config(app, host=host, port=port, trusted_proxies=trusted_proxies)).run()

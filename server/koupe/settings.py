@@ -1,20 +1,40 @@
 """Server settings, read from `KOUPE_*` environment variables and validated at start-up."""
 
+from ipaddress import IPv4Network
 from pathlib import Path
 from typing import Literal
 
-from pydantic import EmailStr, Field, HttpUrl, PositiveInt, SecretStr
+from pydantic import (
+    EmailStr,
+    Field,
+    HttpUrl,
+    IPvAnyNetwork,
+    PositiveInt,
+    SecretStr,
+    ValidationInfo,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_SECRET_LENGTH = 32
+# Any random value of MIN_SECRET_LENGTH hexadecimal digits has more of both.
+MIN_DISTINCT_CHARACTERS = 8
+MIN_DISTINCT_TRIGRAMS = 20
 
 
 class Settings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="KOUPE_", hide_input_in_errors=True)
+    model_config = SettingsConfigDict(
+        env_prefix="KOUPE_", env_ignore_empty=True, hide_input_in_errors=True
+    )
 
     data_directory: Path
-    secret_key: SecretStr = Field(min_length=32)
+    secret_key: SecretStr
+    # The only peer whose X-Forwarded-For is believed.
+    trusted_proxy: IPvAnyNetwork = IPv4Network("127.0.0.1")
+    log_level: Literal["info", "warning", "error"] = "info"
 
     smtp_host: str = Field(min_length=1)
-    smtp_port: int = 587
+    smtp_port: int = Field(default=587, ge=1, le=65535)
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
@@ -39,6 +59,31 @@ class Settings(BaseSettings):
     uploads_per_day: PositiveInt = 200
     reports_per_day: PositiveInt = 50
     area_changes_per_30_days: PositiveInt = 5
+
+    @field_validator("secret_key")
+    @classmethod
+    def check_secret_strength(cls, secret_key: SecretStr) -> SecretStr:
+        value = secret_key.get_secret_value()
+        trigrams = {value[index : index + 3] for index in range(len(value) - 2)}
+        if (
+            len(value) < MIN_SECRET_LENGTH
+            or len(set(value)) < MIN_DISTINCT_CHARACTERS
+            or len(trigrams) < MIN_DISTINCT_TRIGRAMS
+        ):
+            raise ValueError(
+                f"expected at least {MIN_SECRET_LENGTH} random characters, "
+                "such as the output of `openssl rand -hex 32`"
+            )
+        return secret_key
+
+    @field_validator("smtp_password")
+    @classmethod
+    def check_smtp_credentials(
+        cls, smtp_password: SecretStr | None, info: ValidationInfo
+    ) -> SecretStr | None:
+        if (smtp_password is None) != (info.data.get("smtp_username") is None):
+            raise ValueError("expected both this and KOUPE_SMTP_USERNAME, or neither")
+        return smtp_password
 
     @property
     def database_path(self) -> Path:

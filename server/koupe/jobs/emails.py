@@ -2,12 +2,14 @@
 
 import asyncio
 from datetime import timedelta
+from functools import partial
 
 import structlog
 from sqlalchemy import select
 
 from koupe.database import Database
 from koupe.errors import EmailUnavailableError
+from koupe.jobs.attempts import commit_attempt
 from koupe.mailer import Email, Mailer
 from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import Notification
@@ -38,8 +40,8 @@ async def send_due_emails(database: Database, mailer: Mailer) -> bool:
             failed_ids.add(notification_id)
 
     await asyncio.gather(*(send_email(key, email) for key, email in emails.items() if email))
-    await database.run_write_transaction(
-        _record_attempt, due_ids=list(emails), failed_ids=failed_ids
+    await commit_attempt(
+        database, partial(_record_attempt, due_ids=list(emails), failed_ids=failed_ids)
     )
     return True
 

@@ -3,13 +3,14 @@
 from collections import defaultdict
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from functools import cache
+from functools import cache, partial
 
 from sqlalchemy import case, delete, literal, select, update
 
 from koupe.auth.models import DeviceSession
 from koupe.database import Database
 from koupe.enums import Language
+from koupe.jobs.attempts import commit_attempt
 from koupe.jobs.reminders import is_reminder_current
 from koupe.models import UtcDateTime
 from koupe.notifications.details import NotificationDetails
@@ -42,7 +43,7 @@ async def send_due_pushes(database: Database, gateway: PushGateway) -> bool:
     if not due_ids:
         return False
     result = await gateway.send(pushes)
-    await database.run_write_transaction(_record_attempt, due_ids=due_ids, result=result)
+    await commit_attempt(database, partial(_record_attempt, due_ids=due_ids, result=result))
     return True
 
 

@@ -5,6 +5,7 @@ from collections.abc import Iterable
 from pathlib import Path
 
 from koupe.settings import Settings
+from koupe.storage_errors import translate_storage_errors
 from koupe.uploads.encoding import EncodedFile
 
 
@@ -33,6 +34,7 @@ def delete_files(settings: Settings, upload_ids: Iterable[str]) -> None:
         get_thumbnail_path(settings, upload_id).unlink(missing_ok=True)
 
 
+@translate_storage_errors()
 def _write_durably(path: Path, content: bytes) -> None:
     path.parent.mkdir(parents=True, exist_ok=True)
     with path.open("wb") as file:

@@ -11,8 +11,8 @@ MAX_NOTIFICATIONS_PER_CALL = 100
 class RelayServer(ThreadingHTTPServer):
     request_queue_size = 64
 
-    def __init__(self):
-        super().__init__(("127.0.0.1", 0), RelayHandler)
+    def __init__(self, port):
+        super().__init__(("127.0.0.1", port), RelayHandler)
         self.url = f"http://127.0.0.1:{self.server_port}"
         self.messages = []
         self.errors_by_token = {}
@@ -47,8 +47,8 @@ class RelayHandler(BaseHTTPRequestHandler):
 
 
 @contextmanager
-def start_push_relay():
-    with RelayServer() as relay:
+def start_push_relay(port=0):
+    with RelayServer(port) as relay:
         threading.Thread(target=relay.serve_forever, kwargs={"poll_interval": 0.01}).start()
         try:
             yield relay

@@ -1,0 +1,24 @@
+"""Records a delivery attempt, which a rollback cannot undo."""
+
+from collections.abc import Callable
+
+import anyio
+import structlog
+
+from koupe.database import Database
+from koupe.errors import StorageUnavailableError
+from koupe.transaction import Transaction
+
+logger = structlog.get_logger()
+
+RETRY_DELAY_SECONDS = 1
+
+
+async def commit_attempt(database: Database, record: Callable[[Transaction], None]) -> None:
+    """Retry `record` while the disk is full, or each run of the job would send the batch again."""
+    while True:
+        try:
+            return await database.run_write_transaction(record)
+        except StorageUnavailableError:
+            logger.error("outbox_write_failed")
+            await anyio.sleep(RETRY_DELAY_SECONDS)

@@ -1,0 +1,119 @@
+"""JSON log lines on standard output, without codes, tokens or personal data.
+
+Paths, query strings, addresses and exception messages can all hold those, so none is logged.
+"""
+
+import logging
+import secrets
+import sqlite3
+import sys
+import time
+import traceback
+
+import structlog
+from aiosmtplib import SMTPResponseException
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+from structlog.typing import EventDict, Processor, WrappedLogger
+
+logger = structlog.get_logger()
+
+# Each of these adds a plain-text handler of its own unless it already has a level.
+SOCKET_LOGGER_NAMES = ("engineio.server", "socketio.server")
+
+
+def configure_logging(level: str) -> None:
+    processors: list[Processor] = [
+        structlog.processors.add_log_level,
+        structlog.processors.TimeStamper(fmt="iso"),
+        _replace_exception,
+        structlog.processors.JSONRenderer(),
+    ]
+    structlog.configure(
+        processors=processors,
+        wrapper_class=structlog.make_filtering_bound_logger(level),
+        logger_factory=structlog.WriteLoggerFactory(),
+        cache_logger_on_first_use=True,
+    )
+    handler = logging.StreamHandler(sys.stdout)
+    handler.setFormatter(
+        structlog.stdlib.ProcessorFormatter(processors=[_redact_library_record, *processors])
+    )
+    logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
+    logging.captureWarnings(True)
+    for name in SOCKET_LOGGER_NAMES:
+        logging.getLogger(name).setLevel(logging.ERROR)
+
+
+class RequestLogMiddleware:
+    """Logs one line for each HTTP request, under the id that `X-Request-ID` returns."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self._app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self._app(scope, receive, send)
+            return
+        request_id, start_time, status = secrets.token_hex(8), time.perf_counter(), 500
+
+        async def send_with_request_id(message: Message) -> None:
+            nonlocal status
+            if message["type"] == "http.response.start":
+                status = message["status"]
+                message["headers"] = [*message["headers"], (b"x-request-id", request_id.encode())]
+            await send(message)
+
+        try:
+            await self._app(scope, receive, send_with_request_id)
+            failure = scope["state"].get("failure")
+        except Exception as error:
+            # The application re-raises after it has sent its 500 response.
+            failure = error
+        log = logger.error if failure else logger.info
+        log(
+            "request",
+            request_id=request_id,
+            method=scope["method"],
+            operation=getattr(scope.get("route"), "name", None),
+            status=status,
+            duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
+            exc_info=failure,
+        )
+
+
+def _redact_library_record(_logger: WrappedLogger, _method: str, event: EventDict) -> EventDict:
+    """Keep where a library logged from. Only uvicorn's templates are known to hold no input."""
+    record: logging.LogRecord = event["_record"]
+    is_uvicorn = record.name.startswith("uvicorn")
+    return {
+        "event": str(record.msg).partition("\n")[0] if is_uvicorn else "library_message",
+        "logger": record.name,
+        "source": f"{record.pathname}:{record.lineno}",
+        "exc_info": record.exc_info[1] if record.exc_info else None,
+    }
+
+
+def _replace_exception(_logger: WrappedLogger, _method: str, event: EventDict) -> EventDict:
+    """Replace `exc_info`, an exception, with a description of it and of each of its causes."""
+    error = event.pop("exc_info", None)
+    while error:
+        event.setdefault("exceptions", []).append(_describe_exception(error))
+        error = error.__cause__
+    return event
+
+
+def _describe_exception(error: BaseException) -> dict[str, object]:
+    frames = traceback.walk_tb(error.__traceback__)
+    return {
+        "type": type(error).__name__,
+        "code": _get_error_code(error),
+        "frames": [f"{frame.f_globals.get('__name__')}:{line}" for frame, line in frames],
+    }
+
+
+def _get_error_code(error: BaseException) -> object:
+    if isinstance(error, sqlite3.OperationalError):
+        return error.sqlite_errorname
+    if isinstance(error, SMTPResponseException):
+        return error.code
+    return error.errno if isinstance(error, OSError) else None

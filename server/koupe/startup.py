@@ -1,0 +1,46 @@
+"""The checks that a command makes before it touches any data."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from filelock import FileLock, Timeout
+from pydantic import ValidationError
+
+from koupe.migration import is_database_migrated
+from koupe.settings import Settings
+
+
+class StartupError(Exception):
+    pass
+
+
+def load_settings() -> Settings:
+    try:
+        return Settings()
+    except ValidationError as error:
+        problems = [
+            f"KOUPE_{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()
+        ]
+        raise StartupError("\n  ".join(["Invalid settings:", *problems])) from error
+
+
+def require_migrated_database(settings: Settings) -> None:
+    if not is_database_migrated(settings):
+        raise StartupError(
+            f"KOUPE_DATA_DIRECTORY={settings.data_directory} has no database with this version's "
+            "schema. Run `koupe migrate`."
+        )
+
+
+@contextmanager
+def lock_data_directory(settings: Settings) -> Iterator[None]:
+    """The operating system releases the lock when the process ends, even by SIGKILL."""
+    settings.data_directory.mkdir(parents=True, exist_ok=True)
+    try:
+        lock = FileLock(settings.data_directory / "koupe.lock").acquire(blocking=False)
+    except Timeout as error:
+        raise StartupError(
+            f"KOUPE_DATA_DIRECTORY={settings.data_directory} is in use by another koupe process."
+        ) from error
+    with lock:
+        yield

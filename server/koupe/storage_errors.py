@@ -1,0 +1,31 @@
+"""Recognises the failures of a disk that is full or otherwise refuses writes."""
+
+import errno
+import sqlite3
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from koupe.errors import StorageUnavailableError
+
+OS_ERROR_NUMBERS = (errno.ENOSPC, errno.EDQUOT, errno.EFBIG, errno.EROFS, errno.EIO)
+# Prefixes, since an extended result code's name adds a suffix, as in SQLITE_IOERR_WRITE.
+SQLITE_ERROR_PREFIXES = ("SQLITE_FULL", "SQLITE_IOERR", "SQLITE_READONLY")
+
+
+def _is_storage_error(error: BaseException | None) -> bool:
+    """Return whether `error`, or an exception that caused it, is a storage failure."""
+    if isinstance(error, OSError):
+        return error.errno in OS_ERROR_NUMBERS
+    if isinstance(error, sqlite3.OperationalError):
+        return error.sqlite_errorname.startswith(SQLITE_ERROR_PREFIXES)
+    return error is not None and _is_storage_error(error.__cause__)
+
+
+@contextmanager
+def translate_storage_errors() -> Iterator[None]:
+    try:
+        yield
+    except Exception as error:
+        if _is_storage_error(error):
+            raise StorageUnavailableError from error
+        raise

@@ -1,0 +1,24 @@
+import pytest
+from typer.testing import CliRunner
+
+from koupe.cli import app
+from tests.support.api import build_test_settings
+from tests.support.server_process import build_environment
+
+
+@pytest.fixture
+def settings(tmp_path):
+    return build_test_settings(tmp_path / "data")
+
+
+@pytest.fixture
+def run_command(settings):
+    """Run a `koupe` command in-process. Keywords override variables; None unsets one."""
+
+    def run(*arguments, **variables):
+        environment = build_environment(settings) | variables
+        return CliRunner().invoke(
+            app, [str(argument) for argument in arguments], env=environment, catch_exceptions=False
+        )
+
+    return run
