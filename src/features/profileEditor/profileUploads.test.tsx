@@ -36,8 +36,8 @@ async function choosePhotos(uris: string[]) {
   await pressButton('Choose from library');
 }
 
-async function chooseLicence(uri: string, mimeType: string) {
-  const result = { assets: [{ uri, mimeType }] } as DocumentPickerResult;
+async function chooseLicence(uri: string, mimeType: string, size?: number) {
+  const result = { assets: [{ uri, mimeType, size }] } as DocumentPickerResult;
   jest.mocked(getDocumentAsync).mockResolvedValueOnce(result);
   await pressButton('Choose file: Licence');
 }
@@ -79,6 +79,14 @@ describe('documents', () => {
     await chooseLicence(createFile(UNSUPPORTED_CONTENT), 'application/pdf');
 
     expect(await screen.findByText(/That kind of file isn’t supported/)).toBeVisible();
+  });
+
+  test('a PDF over 10 MB is refused', async () => {
+    await openDocuments();
+
+    await chooseLicence(createFile(PDF), 'application/pdf', 11_000_000);
+
+    expect(await screen.findByText(/A file can be up to 10 MB/)).toBeVisible();
   });
 
   test('a removed document can be added again', async () => {
@@ -132,6 +140,16 @@ describe('the portfolio', () => {
     await pressButton('Try again');
 
     expect(await screen.findByText('2 / 30')).toBeVisible();
+  });
+
+  test('stops taking photos at 30', async () => {
+    await openPortfolio(29);
+    await pressButton('Add photo');
+
+    await choosePhotos([createFile(PHOTO), createFile(PHOTO)]);
+
+    expect(await screen.findByText(/A portfolio holds 30 photos/)).toBeVisible();
+    expect(screen.queryByText('Add photo')).toBeNull();
   });
 
   test('shows a saved caption', async () => {

@@ -9,6 +9,9 @@ import { useUploadFile } from '@/features/uploads/useUploadFile';
 
 import { PDF_MIME_TYPE } from './DocumentTile';
 
+// Checked here too, because sending a file that the server will refuse can outlast the timeout.
+const MAX_DOCUMENT_BYTES = 10 * 1024 * 1024;
+
 type DocumentUpload = {
   pickFile: () => Promise<void>;
   uploadDocument: (uri: string) => Promise<void>;
@@ -18,7 +21,7 @@ type DocumentUpload = {
 };
 
 export function useDocumentUpload(kind: DocumentKind): DocumentUpload {
-  const { t } = useTranslation('profileEditor');
+  const { t } = useTranslation(['profileEditor', 'errors']);
   const { files } = useAdapters();
   const uploadFile = useUploadFile();
   const [saveDocument] = api.useSaveDocumentMutation();
@@ -42,8 +45,10 @@ export function useDocumentUpload(kind: DocumentKind): DocumentUpload {
     try {
       const { assets } = await getDocumentAsync({ type: [PDF_MIME_TYPE, 'image/*'] });
       if (!assets?.[0]) return;
-      const { uri, mimeType } = assets[0];
-      await uploadDocument(mimeType?.startsWith('image/') ? await compressPhoto(uri, files) : uri);
+      const { uri, mimeType, size = 0 } = assets[0];
+      if (mimeType?.startsWith('image/')) await uploadDocument(await compressPhoto(uri, files));
+      else if (size > MAX_DOCUMENT_BYTES) setFailure({ message: t('errors:codes.body_too_large') });
+      else await uploadDocument(uri);
     } catch {
       setFailure({ message: t('documents.unreadable') });
     }
