@@ -107,9 +107,10 @@ test('sending an offer offline is blocked with a toast', async ({ app, testApi }
 });
 
 test('a start that daylight saving skips gets a field error', async ({ app, page, testApi }) => {
-  const professional = await testApi.createProfessional();
-  const client = await testApi.createClient();
+  const { user } = await testApi.createProfessional();
   await testApi.setClock('2027-03-20T10:00:00Z');
+  const professional = await testApi.signIn(user.email);
+  const client = await testApi.createClient();
   const request = await testApi.createRequest(client, { date: '2027-03-28' });
   await app.open(`/nearby/${request.id}/offer`, professional);
 

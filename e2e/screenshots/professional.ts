@@ -30,6 +30,8 @@ async function createDetailedRequest(testApi: TestApi, overrides: Partial<Reques
 test('demo lists', async ({ app, page, testApi, t, capture }) => {
   await app.open('/professional/nearby', await testApi.signIn('professional.gr@example.com'));
   await expect(app.getButton(t('offers:make')).first()).toBeVisible();
+  await capture('nearby-alerts-off');
+  await app.getButton(t('notNow')).click();
   await capture('nearby');
   await page.getByRole('radio', { name: t('services.other') }).click();
   await capture('nearby-filtered');
@@ -58,6 +60,7 @@ test('empty, loading and failed lists', async ({ app, page, testApi, t, capture 
   const professional = await testApi.createProfessional({ profile: PATRAS_AREA });
   await app.open('/professional/nearby', professional);
   await expect(app.getText(t('nearby:empty.title'))).toBeVisible();
+  await app.getButton(t('notNow')).click();
   await capture('nearby-empty');
 
   await page.route('**/v1/requests/nearby?serviceType=cut', () => {});

@@ -46,11 +46,7 @@ export const NearbyRequestCard = memo(function NearbyRequestCard({
             />
           )}
           <Badge
-            label={
-              offerCount > 0
-                ? t('common:offerCount', { count: offerCount })
-                : t('common:noOffersYet')
-            }
+            label={offerCount > 0 ? t('common:offerCount', { count: offerCount }) : t('noOffers')}
           />
         </View>
         {request.actions.includes('offer') && (
