@@ -32,7 +32,7 @@ async function chooseTime(app: AppPage, name: RegExp, time: string) {
 
 async function chooseAddress(app: AppPage) {
   await app.getField('Address, town or postcode').fill('ermou 25 athina');
-  await app.getButton(/^Ermou 25/).click();
+  await app.getButton(/^Ermou 25.*105 63/).click();
   await app.page.getByTestId('map').click({ position: { x: 150, y: 120 } });
   await app.getButton('Next').click();
 }

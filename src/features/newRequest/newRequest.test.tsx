@@ -17,6 +17,7 @@ import { files } from '@/adapters/native/files';
 import type { ClientRequest, Country, SignedIn } from '@/api';
 import { getFormatters } from '@/i18n';
 import { readStoredJson, writeStoredJson } from '@/store';
+import { createFakeAdapters } from '@/testing/fakeAdapters';
 import { renderApp, testApi } from '@/testing/renderApp';
 import { CITY_CENTERS, getTomorrow, PHOTO_PATHS } from '@/testing/TestApi';
 
@@ -143,13 +144,30 @@ describe('steps', () => {
     expect(await screen.findByText('The end must be later than the start.')).toBeVisible();
   });
 
-  (Platform.OS === 'android' ? test : test.skip)('the back button goes one step back', async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
-    await openDraft('where');
+  if (Platform.OS === 'android') {
+    test('the back button goes one step back', async () => {
+      const addListener = jest.spyOn(BackHandler, 'addEventListener');
+      await openDraft('where');
 
-    act(() => void addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+      act(() => void addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
 
-    expect(screen.getByText('When suits you?')).toBeVisible();
+      expect(screen.getByText('When suits you?')).toBeVisible();
+    });
+  }
+
+  test('a keystroke does not re-render the other fields', async () => {
+    const client = await testApi.createClient();
+    await storeDraft(client, 'where');
+    const Map = jest.fn(() => null);
+    const adapters = { ...createFakeAdapters(), Map };
+    await renderApp({ path: '/new-request', actor: client, adapters });
+    await screen.findByText(/Athens/);
+    Map.mockClear();
+
+    // Synchronous, so that no response can arrive and cause a render of its own.
+    fireEvent.changeText(screen.getByLabelText('Floor, doorbell (optional)'), '3');
+
+    expect(Map).not.toHaveBeenCalled();
   });
 
   test('the review counts the professionals who cover the pin', async () => {
