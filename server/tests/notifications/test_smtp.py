@@ -1,45 +1,21 @@
-import asyncio
 import re
 from contextlib import contextmanager
-from email import message_from_bytes, policy
 
 import pytest
-from aiosmtpd.smtp import SMTP
-from anyio.from_thread import start_blocking_portal
 
 from koupe.mailer import SmtpMailer
 from tests.support.api import build_test_settings, start_test_api
 from tests.support.factories import create_client
 from tests.support.notifications import notify_actor
+from tests.support.smtp_server import start_smtp_server
 
 EMAIL = "eleni@example.com"
 
 
-class RecordingHandler:
-    def __init__(self):
-        self.messages = []
-        self.port = None
-        # aiosmtpd looks the hook up by this name.
-        self.handle_DATA = self.record_message
-
-    async def record_message(self, _server, _session, envelope):
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
-
-
 @pytest.fixture
 def smtp_server():
-    handler = RecordingHandler()
-
-    async def start_server():
-        loop = asyncio.get_running_loop()
-        return await loop.create_server(lambda: SMTP(handler, hostname="test"), "127.0.0.1", 0)
-
-    with start_blocking_portal() as portal:
-        server = portal.call(start_server)
-        handler.port = server.sockets[0].getsockname()[1]
-        yield handler
-        portal.call(server.close)
+    with start_smtp_server() as server:
+        yield server
 
 
 @contextmanager

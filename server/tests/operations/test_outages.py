@@ -6,7 +6,7 @@ from datetime import timedelta
 
 import pytest
 
-from koupe import mailer
+from koupe import app, mailer
 from koupe.notifications import relay
 from tests.support.api import build_test_settings, start_test_api
 from tests.support.factories import (
@@ -15,7 +15,7 @@ from tests.support.factories import (
     create_professional,
     read_error,
 )
-from tests.support.live_server import TIMEOUT_SECONDS, wait_until
+from tests.support.live_server import TIMEOUT_SECONDS, start_live_api, wait_until
 from tests.support.notifications import notify_actor, register_push_token
 from tests.support.push_relay import start_push_relay
 from tests.support.sign_in import send_code_request
@@ -29,11 +29,16 @@ def smtp_server():
 
 
 @pytest.fixture
-def smtp_api(tmp_path, smtp_server):
+def smtp_mailer(tmp_path, smtp_server):
     settings = build_test_settings(
         tmp_path, smtp_host="127.0.0.1", smtp_port=smtp_server.port, smtp_security="none"
     )
-    with start_test_api(tmp_path, mailer=mailer.SmtpMailer(settings)) as api:
+    return mailer.SmtpMailer(settings)
+
+
+@pytest.fixture
+def smtp_api(tmp_path, smtp_mailer):
+    with start_test_api(tmp_path, mailer=smtp_mailer) as api:
         yield api
 
 
@@ -109,6 +114,22 @@ def test_booking_emails_are_sent_once_smtp_is_back(smtp_api, smtp_server):
     smtp_server.start()
 
     run_jobs_after(smtp_api, minutes=1)
+
+    assert len(smtp_server.messages) == 2
+
+
+def test_email_that_shutdown_interrupts_is_sent_after_the_restart(
+    tmp_path, smtp_server, smtp_mailer, monkeypatch
+):
+    monkeypatch.setattr(app, "JOB_SHUTDOWN_TIMEOUT_SECONDS", 0.1)
+    smtp_server.stall()
+    with start_live_api(tmp_path, mailer=smtp_mailer) as api:
+        notify_actor(create_client(api))
+        wait_until(lambda: smtp_server.messages)
+    smtp_server.resume()
+
+    with start_test_api(tmp_path, is_in_memory=False, mailer=smtp_mailer) as api:
+        run_jobs_after(api, seconds=1)
 
     assert len(smtp_server.messages) == 2
 

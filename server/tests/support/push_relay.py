@@ -45,6 +45,9 @@ class RelayHandler(BaseHTTPRequestHandler):
         self.end_headers()
         self.wfile.write(json.dumps(body).encode())
 
+    def log_request(self, *_arguments):
+        """The base class writes each request to standard error."""
+
 
 @contextmanager
 def start_push_relay(port=0):
