@@ -121,3 +121,22 @@ test('empty, loading and unavailable states', async ({ app, page, testApi, t, ca
   await expect(app.getText(t('unavailable.title'))).toBeVisible();
   await capture('appointment-unavailable');
 });
+
+test('error and offline states', async ({ app, page, testApi, t, capture }) => {
+  const client = await testApi.createClient();
+  await testApi.createAppointment(client, await testApi.createProfessional());
+  await page.route('**/v1/appointments?period=past*', (route) => route.abort());
+  await app.open('/client/calendar', client);
+  await page.getByRole('radio', { name: t('appointments:calendar.past') }).click();
+  await expect(app.getText(t('loadFailed'))).toBeVisible();
+  await capture('calendar-error');
+
+  await page.getByRole('radio', { name: t('appointments:calendar.upcoming') }).click();
+  await expect(app.getButton(/Sofia Nikolaou/)).toBeVisible();
+  await app.goOffline();
+  await expect(app.getText(t('offline.banner'))).toBeVisible();
+  await capture('calendar-offline');
+  await app.getButton(/Sofia Nikolaou/).click();
+  await app.getButton(t('appointments:cancel.action')).click();
+  await capture('appointment-offline');
+});
