@@ -8,7 +8,7 @@ import type { DeviceAdapters } from '@/adapters';
 import { api, type SignedIn } from '@/api';
 import { AppProviders } from '@/features/shell/AppProviders';
 import { i18n } from '@/i18n';
-import { useAppDispatch, type AppDispatch } from '@/store';
+import { sessionEnded, useAppDispatch, type AppDispatch } from '@/store';
 import { ACCOUNT_KEY, TOKEN_KEY } from '@/store/sessionPersistence';
 
 import { createFakeAdapters } from './fakeAdapters';
@@ -64,7 +64,8 @@ afterEach(async () => {
   await act(async () => {
     for (const dispatch of dispatchers) {
       await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
-      dispatch(api.util.resetApiState());
+      // While a session lasts, the cache restores each evicted entry, whose timer keeps Jest running.
+      dispatch(sessionEnded());
     }
   });
   dispatchers.clear();
