@@ -22,26 +22,24 @@ SOCKET_LOGGER_NAMES = ("engineio.server", "socketio.server")
 
 
 def configure_logging(level: str) -> None:
-    processors: list[Processor] = [
-        structlog.processors.add_log_level,
-        structlog.processors.TimeStamper(fmt="iso"),
-        _replace_exception,
-        structlog.processors.JSONRenderer(),
-    ]
     structlog.configure(
-        processors=processors,
+        processors=_build_processors(),
         wrapper_class=structlog.make_filtering_bound_logger(level),
         logger_factory=structlog.WriteLoggerFactory(),
         cache_logger_on_first_use=True,
     )
     handler = logging.StreamHandler(sys.stdout)
-    handler.setFormatter(
-        structlog.stdlib.ProcessorFormatter(processors=[_redact_library_record, *processors])
-    )
+    handler.setFormatter(build_library_formatter())
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
     logging.captureWarnings(True)
     for name in SOCKET_LOGGER_NAMES:
         logging.getLogger(name).setLevel(logging.ERROR)
+
+
+def build_library_formatter() -> logging.Formatter:
+    return structlog.stdlib.ProcessorFormatter(
+        processors=[_redact_library_record, *_build_processors()]
+    )
 
 
 class RequestLogMiddleware:
@@ -81,6 +79,15 @@ class RequestLogMiddleware:
         )
 
 
+def _build_processors() -> list[Processor]:
+    return [
+        structlog.processors.add_log_level,
+        structlog.processors.TimeStamper(fmt="iso"),
+        _replace_exception,
+        structlog.processors.JSONRenderer(),
+    ]
+
+
 def _redact_library_record(_logger: WrappedLogger, _method: str, event: EventDict) -> EventDict:
     """Keep where a library logged from. Only uvicorn's templates are known to hold no input."""
     record: logging.LogRecord = event["_record"]
@@ -89,7 +96,7 @@ def _redact_library_record(_logger: WrappedLogger, _method: str, event: EventDic
         "event": str(record.msg).partition("\n")[0] if is_uvicorn else "library_message",
         "logger": record.name,
         "source": f"{record.pathname}:{record.lineno}",
-        "exc_info": record.exc_info[1] if record.exc_info else None,
+        "exc_info": event["exc_info"][1] if "exc_info" in event else None,
     }
 
 

@@ -1,0 +1,28 @@
+import json
+import logging
+
+import pytest
+
+from koupe.logs import build_library_formatter
+
+EMAIL = "eleni@example.com"
+
+
+def format_record(logger_name, message, *arguments, error=None):
+    exc_info = (type(error), error, None) if error else None
+    record = logging.LogRecord(logger_name, logging.ERROR, "a.py", 1, message, arguments, exc_info)
+    return build_library_formatter().format(record)
+
+
+def test_exception_of_a_job_is_logged_by_its_type():
+    line = format_record("apscheduler", "Job raised an exception", error=ValueError(EMAIL))
+
+    assert json.loads(line)["exceptions"] == [{"type": "ValueError", "code": None, "frames": []}]
+
+
+@pytest.mark.parametrize(
+    ("logger_name", "message", "arguments"),
+    [("engineio.server", f"Invalid session {EMAIL}", ()), ("uvicorn.error", "Got %s", (EMAIL,))],
+)
+def test_library_message_holds_no_input(logger_name, message, arguments):
+    assert EMAIL not in format_record(logger_name, message, *arguments, error=ValueError(EMAIL))
