@@ -50,10 +50,11 @@ async function openDocuments(country: 'GR' | 'NL' = 'GR') {
 
 async function openPortfolio(imageCount: number) {
   const actor = await testApi.createProfessional();
-  for (let index = 0; index < imageCount; index += 1) {
+  const additions = Array.from({ length: imageCount }, async () => {
     const { id: uploadId } = await testApi.upload(actor, 'portfolio');
     await testApi.send(actor, 'POST', '/v1/me/portfolio', { uploadId });
-  }
+  });
+  await Promise.all(additions);
   await renderApp({ path: '/profile/portfolio', actor });
 }
 
@@ -95,6 +96,7 @@ describe('documents', () => {
 
     await pressButton('More options');
     await pressButton('Remove document');
+    await screen.findByText('Remove this document?');
     await pressButton('Remove document');
 
     expect(await screen.findByRole('button', { name: 'Choose file: Licence' })).toBeVisible();
