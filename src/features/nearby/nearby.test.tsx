@@ -3,9 +3,9 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import type { RequestInput } from '@/api';
 import { renderApp, testApi } from '@/testing/renderApp';
 
-// No other test file posts requests in Patras, and none at all in Volos.
+// Tests share a server: Patras keeps these requests on the first page, and Kastoria has none.
 const PATRAS = { lat: 38.2466, lng: 21.7346 };
-const VOLOS = { lat: 39.3621, lng: 22.942 };
+const KASTORIA = { lat: 40.5193, lng: 21.2687 };
 
 function createProfessional({ lat, lng } = PATRAS) {
   return testApi.createProfessional({ profile: { areaLat: lat, areaLng: lng } });
@@ -53,7 +53,7 @@ describe('Nearby', () => {
   });
 
   test('an empty list offers to widen the area', async () => {
-    await renderApp({ path: '/professional/nearby', actor: await createProfessional(VOLOS) });
+    await renderApp({ path: '/professional/nearby', actor: await createProfessional(KASTORIA) });
 
     expect(await screen.findByRole('button', { name: 'Widen my area' })).toBeVisible();
   });
