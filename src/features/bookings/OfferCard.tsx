@@ -32,7 +32,7 @@ function OfferHeading({ offer }: { offer: ReceivedOffer }): ReactElement {
       <Avatar name={displayName} image={avatar} />
       <View className="flex-1 items-start gap-0.5">
         <View className="max-w-full flex-row items-center gap-1">
-          <Text variant="subheading" numberOfLines={2} className="shrink">
+          <Text variant="subheading" numberOfLines={2} className="min-w-0 shrink">
             {displayName}
           </Text>
           {isVerified && (

@@ -63,6 +63,27 @@ describe('with four offers', () => {
     ]);
   });
 
+  describe('served one to a page', () => {
+    const realFetch = global.fetch;
+
+    beforeEach(() => {
+      global.fetch = (input, init) =>
+        input instanceof Request && input.url.includes('/offers?')
+          ? realFetch(input.url.replace(/limit=\d+/, 'limit=1'), { headers: input.headers })
+          : realFetch(input, init);
+    });
+
+    afterEach(() => {
+      global.fetch = realFetch;
+    });
+
+    test('every page is loaded', async () => {
+      await renderScreen('/compare');
+
+      expect(await screen.findByText('3 of 4 offers')).toBeVisible();
+    });
+  });
+
   test('offers that go against the request are labelled', async () => {
     await renderScreen();
 
