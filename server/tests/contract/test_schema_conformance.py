@@ -54,6 +54,12 @@ def get_operation(operation_id):
     return SCHEMA[path][method]
 
 
+def list_callers(row):
+    """Return a user of each role, except the roles that get a 403 whatever their input is."""
+    callers = {name for name in ROLE_USERS if row.statuses[name] != 403}
+    return sorted({*callers, row.allowed_user})
+
+
 def draw_mixed_fields(data, generated, valid):
     """Replace some generated fields with valid ones, so that the rest reach the service."""
     if not (isinstance(generated, dict) and valid):
@@ -87,7 +93,7 @@ def test_response_to_generated_input_matches_the_schema(scenario, operation_id, 
     case.query = draw_mixed_fields(data, case.query, QUERIES.get(operation_id))
     case.body = draw_mixed_fields(data, case.body, build_body(scenario, row))
 
-    for caller in sorted({*ROLE_USERS, row.allowed_user}):
+    for caller in list_callers(row):
         scenario.snapshot.restore()
         case.call_and_validate(
             str(scenario.api.client.base_url),

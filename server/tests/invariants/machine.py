@@ -22,6 +22,8 @@ TERMS = st.fixed_dictionaries(
     }
 )
 DURATIONS = st.sampled_from([timedelta(hours=hours) for hours in (1, 3, 26, 49, 31 * 24)])
+# Leaves at least one client and one professional, without whom every call is refused.
+MAX_INACTIVE_USER_COUNT = 2
 LIST_PATHS = {
     "client": ["/requests", "/appointments", "/notifications", "/me/blocks"],
     "professional": ["/requests/nearby", "/offers", "/appointments", "/notifications"],
@@ -36,9 +38,9 @@ def draw_row(data, actionable_rows, all_rows):
     return rows[data.draw(st.integers(0, len(rows) - 1), label="index")]
 
 
-def build_offer(request, terms):
+def build_offer(day, terms):
     return build_offer_body(
-        proposedStart=f"{request.date}T{terms['start']}+02:00",
+        proposedStart=f"{day}T{terms['start']}+02:00",
         durationMin=terms["durationMin"],
         priceCents=terms["priceCents"],
         message="I bring my own tools.",
@@ -70,21 +72,26 @@ class MarketplaceMachine(RuleBasedStateMachine):
         ended = [row for row in self.state.scheduled_appointments if row.end <= self.state.now]
         return draw_row(data, ended, self.state.appointments)
 
-    @rule(data=st.data(), day_offset=st.integers(0, 1))
-    def post_request(self, data, day_offset):
+    @rule(data=st.data(), day_offset=st.integers(0, 1), offer_terms=st.lists(TERMS, max_size=3))
+    def post_request(self, data, day_offset, offer_terms):
+        """Offers follow at once, since most other rules use one up."""
         day = to_local_time(self.state.now, Country.GR).date() + timedelta(days=day_offset)
         body = build_request_body(date=day.isoformat())
-        self.draw_actor(data, "client").post("/requests", body)
+        response = self.draw_actor(data, "client").post("/requests", body)
+        if response.is_success:
+            path = f"/requests/{response.json()['id']}/offers"
+            for terms in offer_terms:
+                self.draw_actor(data, "professional").post(path, build_offer(day, terms))
 
     @rule(data=st.data(), terms=TERMS)
     def send_offer(self, data, terms):
         request, professional = self.draw_request(data), self.draw_actor(data, "professional")
-        professional.post(f"/requests/{request.id}/offers", build_offer(request, terms))
+        professional.post(f"/requests/{request.id}/offers", build_offer(request.date, terms))
 
     @rule(data=st.data(), terms=TERMS)
     def edit_offer(self, data, terms):
         offer = self.draw_offer(data)
-        body = build_offer(self.state.requests[offer.request_id], terms)
+        body = build_offer(self.state.requests[offer.request_id].date, terms)
         self.actors[offer.professional_id].put(f"/offers/{offer.id}", body)
 
     @rule(data=st.data())
@@ -158,6 +165,7 @@ class MarketplaceMachine(RuleBasedStateMachine):
         decision = draw_row(data, [row for row in decisions if row.is_in_effect], decisions)
         self.moderator.post(f"/moderation/hidden-items/{decision.id}/restore")
 
+    @precondition(lambda self: len(self.state.inactive_user_ids) < MAX_INACTIVE_USER_COUNT)
     @rule(data=st.data())
     def suspend_account(self, data):
         actor = self.draw_actor(data, "client", "professional")
@@ -170,6 +178,7 @@ class MarketplaceMachine(RuleBasedStateMachine):
         self.moderator.post(f"/moderation/accounts/{user.id}/lift").raise_for_status()
         self.actors[user.id] = create_second_session(self.actors[user.id])
 
+    @precondition(lambda self: len(self.state.inactive_user_ids) < MAX_INACTIVE_USER_COUNT)
     @rule(data=st.data())
     def delete_account(self, data):
         self.draw_actor(data, "client", "professional").delete("/me")
