@@ -24,7 +24,7 @@ import { DraftStatusLabel } from './DraftStatusLabel';
 import { useDraftStorage } from './draftStorage';
 import { ReviewStep } from './ReviewStep';
 import { StepIndicator } from './StepIndicator';
-import { REVIEW_STEP_INDEX, STEP_FIELDS, STEPS } from './steps';
+import { getStep, REVIEW_STEP_INDEX, STEP_FIELDS } from './steps';
 import { StepSlide } from './StepSlide';
 import { useDraftPhotos } from './useDraftPhotos';
 import { usePinCountry } from './usePinCountry';
@@ -64,7 +64,7 @@ export function RequestWizard({
   const draftPhotos = useDraftPhotos(form);
   const [postRequest, isPosting] = usePostRequest(form, storage, draftPhotos);
   const stepIndex = useWatch({ control: form.control, name: 'stepIndex' });
-  const step = STEPS[stepIndex];
+  const step = getStep(stepIndex);
   const StepComponent = STEP_COMPONENTS[step];
 
   /** Going forward stops at the first incomplete step, whose errors show only if it was seen. */
@@ -74,7 +74,7 @@ export function RequestWizard({
     const reachableIndex = findReachableStepIndex(form.getValues());
     if (targetIndex > stepIndex && reachableIndex <= stepIndex) {
       scrollViewRef.current?.scrollTo({ y: 0 });
-      void form.trigger(STEP_FIELDS[STEPS[reachableIndex]], { shouldFocus: true });
+      void form.trigger(STEP_FIELDS[getStep(reachableIndex)], { shouldFocus: true });
     }
     form.setValue('stepIndex', Math.min(targetIndex, reachableIndex));
   }

@@ -13,6 +13,12 @@ export const STEP_FIELDS: Record<Step, (keyof RequestDraft)[]> = {
   review: [],
 };
 
+export function getStep(stepIndex: number): Step {
+  const step = STEPS[stepIndex];
+  if (!step) throw new RangeError(`stepIndex=${stepIndex} is outside 0 to ${REVIEW_STEP_INDEX}`);
+  return step;
+}
+
 export function getStepIndex(step: Step): number {
   return STEPS.indexOf(step);
 }
