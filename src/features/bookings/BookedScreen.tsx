@@ -65,15 +65,19 @@ function Confirmation({ appointment }: { appointment: AppointmentDetail }): Reac
             address={appointment.addressText ?? appointment.locality}
           />
         </Card>
-        <AddToCalendarButton appointment={appointment} variant="secondary" />
       </ScreenScrollView>
       <ScreenFooter>
-        <Button variant="secondary" label={t('booked.done')} onPress={goHome} />
-        <Button
-          label={t('viewAppointment')}
-          onPress={() => router.push(`/appointments/${appointment.id}`)}
-          className="flex-1"
-        />
+        <View className="flex-1 gap-2">
+          <AddToCalendarButton appointment={appointment} variant="secondary" />
+          <View className="flex-row gap-2">
+            <Button variant="secondary" label={t('booked.done')} onPress={goHome} />
+            <Button
+              label={t('viewAppointment')}
+              onPress={() => router.push(`/appointments/${appointment.id}`)}
+              className="flex-1"
+            />
+          </View>
+        </View>
       </ScreenFooter>
     </>
   );
