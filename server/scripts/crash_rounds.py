@@ -27,6 +27,7 @@ def check_crash_recovery(
         violations = {check.__name__: check(load) for check in VIOLATION_CHECKS}
     for table, resource_ids in load.acknowledged_ids.items():
         print(f"acknowledged {table}: {len(resource_ids)}")
+    print(f"requests left open: {len(load.open_request_ids)}")
     pushes, emails = server.relay.messages, server.smtp_server.messages
     print(f"pushes: {len(pushes)}, distinct: {len({push['notif_id'] for push in pushes})}")
     print(f"emails: {len(emails)}")

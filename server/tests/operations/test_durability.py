@@ -28,6 +28,7 @@ def list_violations(load):
 def test_killed_server_loses_nothing(load):
     durability.run_crash_rounds(load, round_count=CRASH_ROUND_COUNT)
 
+    assert load.open_request_ids
     assert list_violations(load) == []
 
 

@@ -17,6 +17,8 @@ from tests.support.notifications import register_push_token
 RAISED_LIMITS = dict.fromkeys(("max_open_requests", "requests_per_day", "offers_per_day"), 100_000)
 CLIENT_COUNT = 8
 PROFESSIONAL_COUNT = 2
+# The request, its offers and the acceptance.
+BOOKING_WRITE_COUNT = PROFESSIONAL_COUNT + 2
 SLOT_MINUTES = 15
 SLOTS_PER_DAY = 56
 
@@ -70,15 +72,21 @@ class WriteLoad:
         appointment_ids = self.acknowledged_ids["appointments"]
         target_count = len(appointment_ids) + booking_count
         async with self.open_session() as session, asyncio.TaskGroup() as task_group:
-            writers = [task_group.create_task(self._write(session)) for _ in range(writer_count)]
+            writers = [
+                task_group.create_task(self._write(session, offset=index % BOOKING_WRITE_COUNT))
+                for index in range(writer_count)
+            ]
             while len(appointment_ids) < target_count:
                 assert not any(writer.done() for writer in writers), "A connection was lost."
                 await asyncio.sleep(0.005)
             await asyncio.sleep(delay_seconds)
             self.server.kill()
 
-    async def _write(self, session):
+    async def _write(self, session, *, offset):
+        """Start with `offset` extra writes, so that a kill interrupts every step of a booking."""
         try:
+            for _ in range(offset):
+                await self.post_request(session)
             while True:
                 await self.book_appointment(session)
                 await self.post_request(session)
