@@ -1,7 +1,5 @@
 """The moderator's side of verification."""
 
-from datetime import timedelta
-
 from sqlalchemy import update
 
 from koupe.errors import InvalidStateError, NotFoundError
@@ -9,11 +7,14 @@ from koupe.moderation.decisions import notify_user, record_decision
 from koupe.moderation.models import Decision, DecisionKind
 from koupe.moderation.suspensions import suspend_account
 from koupe.notifications.models import NotificationKind
-from koupe.professionals.models import ProfessionalProfile, VerificationDocument, VerificationStatus
+from koupe.professionals.models import (
+    DOCUMENT_RETENTION,
+    ProfessionalProfile,
+    VerificationDocument,
+    VerificationStatus,
+)
 from koupe.transaction import Transaction
 from koupe.users.models import User
-
-DOCUMENT_RETENTION = timedelta(days=30)
 
 
 def approve_verification(

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum, auto
 
 from sqlalchemy import Index, UniqueConstraint
@@ -9,6 +9,7 @@ from koupe.geometry import Position, to_position
 from koupe.models import Base, Locality, PrimaryKey, UserId
 
 MAX_AREA_RADIUS_KM = 50
+DOCUMENT_RETENTION = timedelta(days=30)
 
 
 class VerificationStatus(StrEnum):
@@ -98,5 +99,5 @@ class VerificationDocument(Base):
     upload_id: Mapped[str]
     content_type: Mapped[str]
     submitted_at: Mapped[datetime]
-    # Set by the moderator's decision.
+    # Counts from the upload or the moderator's decision; null while a decision is pending.
     erase_at: Mapped[datetime | None] = mapped_column(index=True)

@@ -5,6 +5,7 @@ from sqlalchemy import delete, select, update
 from koupe.errors import InvalidStateError, ProfileIncompleteError
 from koupe.models import generate_id
 from koupe.professionals.models import (
+    DOCUMENT_RETENTION,
     DocumentKind,
     ProfessionalProfile,
     VerificationDocument,
@@ -76,6 +77,7 @@ def save_document(
             upload_id=upload.id,
             content_type=upload.content_type,
             submitted_at=transaction.now,
+            erase_at=transaction.now + DOCUMENT_RETENTION,
         )
     )
 
@@ -97,7 +99,7 @@ def submit_verification(transaction: Transaction, user: User) -> None:
     profile.verification = VerificationStatus.PENDING
     profile.submitted_at = transaction.now
     profile.rejection_reason = None
-    # Documents kept from a rejected submission must last until the new decision.
+    # The documents must last until the decision, however long it takes.
     transaction.session.execute(
         update(VerificationDocument)
         .where(VerificationDocument.professional_id == user.id)

@@ -218,6 +218,16 @@ def test_resubmitted_documents_outlive_the_rejections_period(api):
     assert (count_rows(api, VerificationDocument), count_rows(api, Upload)) == (2, 2)
 
 
+def test_unsubmitted_document_is_erased_30_days_after_its_upload(api):
+    professional = create_professional(api, verification="unsubmitted")
+    upload = create_upload(professional, "document")
+    assert professional.put("/me/verification/documents/id", {"uploadId": upload["id"]}).is_success
+
+    run_jobs_after(api, 30 * DAY)
+
+    assert (count_rows(api, VerificationDocument), list_files(api)) == (0, [])
+
+
 def test_undecided_documents_are_kept(api):
     submit_documents(api)
 
