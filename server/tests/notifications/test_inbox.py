@@ -26,7 +26,7 @@ def test_offer_appears_in_inbox_with_link_to_request(api):
         "id": item["id"],
         "kind": "new_offer",
         "title": "You have a new offer",
-        "body": "€40 · Cut · Tue 12 Jan, 10:00 (Greek time)",
+        "body": "€40 · Cut · Tue 12 Jan, 10:00 (Athens time)",
         "isRead": False,
         "createdAt": item["createdAt"],
         "requestId": request["id"],

@@ -57,7 +57,7 @@ def test_each_service_has_a_label(service_type, language):
 @pytest.mark.parametrize(
     ("language", "expected"),
     [
-        (Language.EN, "€25.50 · Colour · Mon 29 Mar, 19:00 (Greek time)"),
+        (Language.EN, "€25.50 · Colour · Mon 29 Mar, 19:00 (Athens time)"),
         (Language.EL, "25,50\N{NBSP}€ · Βαφή · Δευ 29 Μαρ, 19:00 (ώρα Ελλάδας)"),
         (Language.NL, "€\N{NBSP}25,50 · Kleuren · ma 29 mrt, 19:00 (Griekse tijd)"),
     ],
@@ -67,7 +67,7 @@ def test_price_and_date_use_the_languages_format(language, expected):
 
 
 def test_time_is_in_the_requests_zone():
-    assert render_offer_body(country=Country.NL).endswith("18:00 (Dutch time)")
+    assert render_offer_body(country=Country.NL).endswith("18:00 (Amsterdam time)")
 
 
 def test_whole_price_has_no_decimals():

@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 
 import type { AppointmentDetail, FileLink } from '@/api';
 import { Avatar, CardButton, Icon, Rating, Text, type IconName } from '@/components';
+import { formatPhone } from '@/utils/phone';
 
 import { getEmailUrl, useOpenUrl } from './externalLinks';
 import { usePartyRole } from './usePartyRole';
@@ -85,7 +86,7 @@ export function PartyTile({ appointment }: { appointment: AppointmentDetail }): 
       {phone && (
         <ContactRow
           icon="phone-outline"
-          value={phone}
+          value={formatPhone(phone)}
           url={`tel:${phone}`}
           accessibilityLabel={t('call', { phone })}
         />

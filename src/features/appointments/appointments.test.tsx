@@ -85,7 +85,7 @@ test('the client sees a phone number that the professional shares', async () => 
 
   await renderApp({ path, actor: client });
 
-  expect(await screen.findByText('+306987654321')).toBeVisible();
+  expect(await screen.findByText('+30 698 765 4321')).toBeVisible();
 });
 
 test('the device calendar gets the event in the zone of the appointment', async () => {
