@@ -28,6 +28,8 @@ export const cacheRestored = createAction<CachedQueries>('cache/restored');
 export const baseApi = createApi({
   baseQuery,
   tagTypes: TAGS,
+  // Responses stay for the session, so that a screen seen before opens at once, offline too.
+  keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,

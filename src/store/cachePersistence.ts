@@ -72,8 +72,8 @@ export function restoreCache(accountId: string): AppThunk<Promise<void>> {
 }
 
 export function addCacheListeners(startListening: StartListening): void {
-  // RTK Query evicts an entry that no screen uses when it is invalidated or 60 s old. Putting it
-  // back keeps it readable offline; the next screen that uses it refetches it.
+  // RTK Query evicts an entry that no screen uses when it is invalidated. Putting it back
+  // keeps it readable offline; the next screen that uses it refetches it.
   startListening({
     predicate: hasCacheChanged,
     effect: (_action, { dispatch, getState, getOriginalState }) => {
