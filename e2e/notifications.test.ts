@@ -23,8 +23,8 @@ test('acceptance check 2: nearby push', async ({ app, page, testApi }) => {
   const description = 'A bob with a soft fringe.';
   const client = await testApi.createClient();
   await openConnected(app, '/professional/nearby', await testApi.createProfessional());
-  await app.getButton('Turn on alerts').click();
-  await expect(app.getButton('Turn on alerts')).toBeHidden();
+  await app.getButton('Turn on notifications').click();
+  await expect(app.getButton('Turn on notifications')).toBeHidden();
 
   const request = await testApi.createRequest(client, { description });
 

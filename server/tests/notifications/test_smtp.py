@@ -73,4 +73,4 @@ def test_notification_email_keeps_the_note_as_plain_text(tmp_path, smtp_server):
 
     [message] = smtp_server.messages
     assert message.get_content_type() == "text/plain"
-    assert "Αιτία: <b>Ψεύτικο προφίλ</b>" in message.get_content()
+    assert "Λόγος: <b>Ψεύτικο προφίλ</b>" in message.get_content()

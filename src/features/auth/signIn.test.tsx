@@ -78,7 +78,7 @@ test('a language picked on the welcome screen stays after signing in', async () 
   fireEvent.press(screen.getByRole('button', { name: 'Language: English' }));
   fireEvent.press(await screen.findByRole('radio', { name: 'Nederlands' }));
   fireEvent.changeText(await screen.findByLabelText('E-mailadres'), email);
-  fireEvent.press(screen.getByRole('button', { name: 'Stuur code' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Code sturen' }));
 
   const codeField = await screen.findByLabelText('Code van zes cijfers');
   fireEvent.changeText(codeField, await testApi.getLatestCode(email));

@@ -89,7 +89,7 @@ test('allowing alerts on Nearby registers the push token', async () => {
   await renderApp({ actor: await testApi.createProfessional(), adapters });
   const fetchSpy = jest.spyOn(globalThis, 'fetch');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Turn on alerts' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Turn on notifications' }));
 
   await waitFor(() => expect(screen.queryByText('Be the first to offer')).not.toBeOnTheScreen());
   expect(fetchSpy.mock.calls.map(([request]) => (request as Request).url)).toContain(

@@ -42,7 +42,7 @@ export function PortfolioSection({ portfolio, canReport }: PortfolioSectionProps
     <View className="gap-2.5">
       <SectionHeader
         title={t('portfolio')}
-        detail={total > 0 ? t('photoCount', { count: total }) : undefined}
+        detail={total > 0 ? t('common:photoCount', { count: total }) : undefined}
       />
       {total === 0 ? (
         <Card>

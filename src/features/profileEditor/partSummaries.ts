@@ -29,7 +29,7 @@ export function summarizePart(profile: OwnProfile, part: ProfilePart): string {
     case 'documents':
       return summarizeDocuments(profile);
     case 'portfolio':
-      return count > 0 ? i18n.t('profileEditor:portfolio.photoCount', { count }) : '';
+      return count > 0 ? i18n.t('photoCount', { count }) : '';
     case 'premises':
       return profile.premisesAddress ?? '';
   }
