@@ -30,7 +30,8 @@ class Appointment(Base):
     __table_args__ = (
         Index(None, "client_id", "start", "id"),
         Index(None, "professional_id", "start", "id"),
-        Index(None, "professional_id", "status", "start"),
+        Index(None, "client_id", "status", "end"),
+        Index(None, "professional_id", "status", "end"),
         Index(None, "status", "end"),
         Index(None, "country", "service_type", "grid_lat"),
         Index(None, "next_reminder_at", sqlite_where=text("next_reminder_at IS NOT NULL")),

@@ -7,6 +7,7 @@ from koupe.appointments.service import mark_completed
 from koupe.auth.models import DeviceSession
 from koupe.auth.service import revoke_sessions
 from koupe.bookings.service import close_request
+from koupe.enums import Country
 from koupe.jobs.broadcasts import build_request_details
 from koupe.notifications.models import NotificationKind
 from koupe.notifications.service import create_notification
@@ -20,6 +21,8 @@ BATCH_SIZE = 20
 def expire_requests(transaction: Transaction) -> bool:
     requests = transaction.session.scalars(
         select(Request)
+        # The index of open requests begins with the country.
+        .where(Request.country.in_(Country))
         .where(Request.status == RequestStatus.OPEN, Request.expires_at <= transaction.now)
         .limit(BATCH_SIZE)
     ).all()

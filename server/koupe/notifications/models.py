@@ -39,7 +39,7 @@ class Notification(Base):
     __tablename__ = "notifications"
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
-        Index(None, "user_id", "kind", sqlite_where=text("is_read = 0")),
+        Index(None, "user_id", "is_read", "kind", sqlite_where=text("is_read = 0")),
         Index(None, "push_due_at", sqlite_where=text("push_due_at IS NOT NULL")),
         Index(None, "email_due_at", sqlite_where=text("email_due_at IS NOT NULL")),
     )

@@ -37,13 +37,16 @@ WITHDRAWAL_REASONS = {
 class Offer(Base):
     __tablename__ = "offers"
     __table_args__ = (
-        Index(None, "request_id", "professional_id"),
+        Index(None, "request_id", "professional_id", "status"),
         Index(None, "professional_id", "service_type", "created_at"),
+        Index(None, "professional_id", "status"),
+        # Covers pending and accepted offers. A condition on `status` would make SQLite compile
+        # every statement that compares `status` with a parameter again at each execution.
         Index(
-            "uq_offers_pending",
+            "uq_offers_unclosed",
             *("request_id", "professional_id"),
             unique=True,
-            sqlite_where=text("status = 'pending'"),
+            sqlite_where=text("close_reason IS NULL"),
         ),
     )
 

@@ -31,6 +31,7 @@ class ProfessionalProfile(Base):
             "ix_professional_profiles_area",
             *("verification", "country", "area_lat", "area_lng", "area_radius_km", "user_id"),
         ),
+        Index(None, "verification", "submitted_at", "user_id"),
     )
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)

@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, Select, and_, exists, false, literal, or_, select
+from sqlalchemy import ColumnElement, Select, and_, exists, false, or_, select
 
 from koupe.enums import Country, Role
 from koupe.errors import NotFoundError, RequestClosedError
@@ -13,19 +13,14 @@ from koupe.professionals.models import (
     ProfessionalProfile,
     VerificationStatus,
 )
-from koupe.requests.models import Request, RequestStatus
+from koupe.requests.models import Request
 from koupe.transaction import Transaction
 from koupe.users.models import User, build_unblocked_condition
 
 
 def build_nearby_condition(profile: ProfessionalProfile, now: datetime) -> ColumnElement[bool]:
     """Build the condition that a request appears to the professional."""
-    return and_(
-        # SQLite picks the partial index only when the status is a literal in the statement.
-        Request.status == literal(RequestStatus.OPEN.value, literal_execute=True),
-        build_area_condition(profile),
-        Request.is_open(now),
-    )
+    return build_area_condition(profile) & Request.is_open(now)
 
 
 def build_area_condition(profile: ProfessionalProfile) -> ColumnElement[bool]:

@@ -47,11 +47,10 @@ class Request(Base):
     __tablename__ = "requests"
     __table_args__ = (
         Index(None, "client_id", "created_at", "id"),
-        Index(None, "status", "expires_at"),
+        # With `status` first, SQLite would prefer this index for one client's open requests too.
         Index(
             "ix_requests_nearby",
-            *("status", "country", "created_at", "id", "lat", "lng"),
-            sqlite_where=text("status = 'open'"),
+            *("country", "status", "created_at", "id", "lat", "lng", "expires_at"),
         ),
         Index(None, "needs_broadcast", sqlite_where=text("needs_broadcast = 1")),
         Index(None, "erase_at", sqlite_where=text("erase_at IS NOT NULL")),

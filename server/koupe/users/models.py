@@ -1,6 +1,13 @@
 from datetime import date, datetime, time
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, UniqueConstraint, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    Index,
+    SQLColumnExpression,
+    UniqueConstraint,
+    select,
+    union_all,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from koupe.enums import Country, Language, Role
@@ -14,6 +21,7 @@ class User(Base):
     """A deleted account keeps its row, without personal data, for other people's history."""
 
     __tablename__ = "users"
+    __table_args__ = (Index(None, "role", "suspended_at", "id"),)
 
     id: Mapped[PrimaryKey]
     role: Mapped[Role]
