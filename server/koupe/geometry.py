@@ -3,15 +3,20 @@
 import math
 from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func
+from sqlalchemy import ColumnElement, Float, SQLColumnExpression, and_, bindparam, func
 
 EARTH_RADIUS_KM = 6371.0088
 KM_PER_DEGREE = math.radians(EARTH_RADIUS_KM)
+RADIANS_PER_DEGREE = math.radians(1)
 GRID_CELL_KM = 0.5
 # A degree of longitude is shortest at the northern edge of the Netherlands.
 MIN_KM_PER_LONGITUDE_DEGREE = KM_PER_DEGREE * math.cos(math.radians(54.5))
 
 SqlNumber = SQLColumnExpression[float | None]
+SqlRadius = SQLColumnExpression[int | None] | int
+
+CENTER_LAT = bindparam("center_lat", type_=Float)
+CENTER_LNG = bindparam("center_lng", type_=Float)
 
 
 class Position(NamedTuple):
@@ -41,35 +46,32 @@ def compute_display_distance_km(first: Position | None, second: Position | None)
 
 
 def build_radius_condition(
-    lat: SqlNumber,
-    lng: SqlNumber,
-    *,
-    center: Position,
-    radius_km: float | SQLColumnExpression[int | None],
-    max_radius_km: float,
+    lat: SqlNumber, lng: SqlNumber, *, radius_km: SqlRadius, max_radius_km: SqlRadius
 ) -> ColumnElement[bool]:
-    """Build the SQL condition that columns `lat` and `lng` lie within `radius_km` of `center`.
+    """Build the SQL condition that `lat` and `lng` lie within `radius_km` of the centre.
 
-    The bounding box of `max_radius_km` rejects most rows before the trigonometry runs.
+    The statement takes `get_center_parameters`. A bounding box rejects most rows before the
+    spherical law of cosines runs; `max_radius_km` must be equal for all rows, to bound an index.
     """
-    lat_margin = max_radius_km / KM_PER_DEGREE
-    lng_margin = max_radius_km / MIN_KM_PER_LONGITUDE_DEGREE
+    lat_margin = max_radius_km * (1 / KM_PER_DEGREE)
+    lng_margin = radius_km * (1 / MIN_KM_PER_LONGITUDE_DEGREE)
+    lat_angle, center_angle = lat * RADIANS_PER_DEGREE, CENTER_LAT * RADIANS_PER_DEGREE
+    lng_cosine = func.cos((lng - CENTER_LNG) * RADIANS_PER_DEGREE)
+    distance_cosine = (
+        func.sin(lat_angle) * func.sin(center_angle)
+        + func.cos(lat_angle) * func.cos(center_angle) * lng_cosine
+    )
     return and_(
-        lat.between(center.lat - lat_margin, center.lat + lat_margin),
-        lng.between(center.lng - lng_margin, center.lng + lng_margin),
-        _build_distance_expression(lat, lng, center) <= radius_km,
+        lat.between(CENTER_LAT - lat_margin, CENTER_LAT + lat_margin),
+        lng.between(CENTER_LNG - lng_margin, CENTER_LNG + lng_margin),
+        distance_cosine >= func.cos(radius_km * (1 / EARTH_RADIUS_KM)),
     )
 
 
-def _build_distance_expression(
-    lat: SqlNumber, lng: SqlNumber, center: Position
-) -> ColumnElement[float]:
-    lat_term = func.pow(func.sin(func.radians(lat - center.lat) * 0.5), 2)
-    lng_term = func.pow(func.sin(func.radians(lng - center.lng) * 0.5), 2)
-    haversine = (
-        lat_term + func.cos(func.radians(lat)) * math.cos(math.radians(center.lat)) * lng_term
-    )
-    return func.asin(func.sqrt(haversine)) * (2 * EARTH_RADIUS_KM)
+def get_center_parameters(center: Position | None) -> dict[str, float | None]:
+    """Without a `center`, the radius condition holds for no row."""
+    lat, lng = center or (None, None)
+    return {CENTER_LAT.key: lat, CENTER_LNG.key: lng}
 
 
 def snap_to_grid(position: Position) -> Position:

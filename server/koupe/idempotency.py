@@ -7,11 +7,12 @@ from datetime import datetime, timedelta
 from typing import Annotated
 
 from fastapi import Depends, Header, Request
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from koupe.errors import IdempotencyKeyReusedError
 from koupe.models import Base, UserId
-from koupe.transaction import Transaction
+from koupe.transaction import USER_ID, Transaction
 
 KEY_LIFETIME = timedelta(hours=24)
 
@@ -24,6 +25,9 @@ class IdempotencyRecord(Base):
     body_hash: Mapped[str]
     resource_id: Mapped[str]
     expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+RECORD_QUERY = select(IdempotencyRecord).filter_by(user_id=USER_ID, key=bindparam("key"))
 
 
 @dataclass(frozen=True)
@@ -56,7 +60,7 @@ def create_resource_once(
     """Return the resource id stored for `key`, or call `create` and store the id it returns."""
     if key is None:
         return create()
-    record = transaction.session.get(IdempotencyRecord, (user_id, key.value))
+    record = transaction.query(RECORD_QUERY, user_id=user_id, key=key.value).scalar()
     if record and record.expires_at > transaction.now:
         if record.body_hash != key.body_hash:
             raise IdempotencyKeyReusedError

@@ -3,12 +3,12 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import Index, func, select
+from sqlalchemy import Index, bindparam, func, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from koupe import errors
 from koupe.models import Base
-from koupe.transaction import Transaction
+from koupe.transaction import NOW, Transaction
 
 
 class QuotaUsage(Base):
@@ -37,15 +37,17 @@ UPLOADS = Quota("uploads_per_day", DAY, errors.DailyUploadLimitError)
 REPORTS = Quota("reports_per_day", DAY, errors.DailyReportLimitError)
 AREA_CHANGES = Quota("area_changes_per_30_days", 30 * DAY, errors.AreaChangeLimitError)
 
+USAGE_COUNT_QUERY = select(func.count()).where(
+    QuotaUsage.subject == bindparam("subject"),
+    QuotaUsage.quota == bindparam("quota"),
+    QuotaUsage.expires_at > NOW,
+)
+
 
 def check_quota(transaction: Transaction, quota: Quota, subject: str) -> None:
     limit: int = getattr(transaction.settings, quota.setting_name)
-    usage_count = transaction.session.execute(
-        select(func.count()).where(
-            QuotaUsage.subject == subject,
-            QuotaUsage.quota == quota.setting_name,
-            QuotaUsage.expires_at > transaction.now,
-        )
+    usage_count = transaction.query(
+        USAGE_COUNT_QUERY, subject=subject, quota=quota.setting_name
     ).scalar_one()
     if usage_count >= limit:
         raise quota.error(f"The limit {quota.setting_name}={limit} is reached.")

@@ -3,14 +3,21 @@
 from collections.abc import Callable, Iterable
 from dataclasses import dataclass, field
 from datetime import datetime
-from typing import Literal, TypeVar
+from typing import Any, Literal, TypeVar, TypeVarTuple
 
+from sqlalchemy import Result, Select, String, bindparam
 from sqlalchemy.orm import Session
 
-from koupe.models import Base
+from koupe.models import Base, UtcDateTime
 from koupe.settings import Settings
 
 Model = TypeVar("Model", bound=Base)
+Columns = TypeVarTuple("Columns")
+
+# Building a statement costs more than running it, so the frequent ones are built once, around
+# parameters such as these. NOW is typed Any, so that a hybrid method accepts it as a datetime.
+NOW: Any = bindparam("now", type_=UtcDateTime)
+USER_ID = bindparam("user_id", type_=String)
 
 EventName = Literal[
     "request:new",
@@ -47,6 +54,10 @@ class Transaction:
     has_outbox_work: bool = False
     # Called on the writer thread after the commit.
     commit_callbacks: list[Callable[[], None]] = field(default_factory=list)
+
+    def query(self, statement: Select[*Columns], **parameters: object) -> Result[*Columns]:
+        """Run `statement` with `parameters`, and with this transaction's time as NOW."""
+        return self.session.execute(statement, {"now": self.now, **parameters})
 
     def insert(self, row: Model) -> Model:
         """Insert `row` now, so that its id is set and later rows can refer to it."""

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from koupe.appointments.models import Appointment
 from koupe.appointments.rules import get_next_reminder_time
 from koupe.notifications.models import Notification
-from koupe.requests.matching import select_matching_professional_ids
+from koupe.requests.matching import list_matching_professional_ids
 from koupe.requests.models import Request
 from koupe.transaction import Transaction
 
@@ -28,10 +28,7 @@ def _mark_requests_broadcast(transaction: Transaction) -> None:
     for request in session.scalars(select(Request)).all():
         request.needs_broadcast = False
         if request.position:
-            matches = select_matching_professional_ids(
-                position=request.position, country=request.country, client_id=request.client_id
-            )
-            request.notified_count = len(session.scalars(matches).all())
+            request.notified_count = len(list_matching_professional_ids(transaction, request))
 
 
 def _skip_past_reminders(transaction: Transaction) -> None:

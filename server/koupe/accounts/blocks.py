@@ -1,6 +1,6 @@
 """Blocks between a client and a professional."""
 
-from sqlalchemy import Select, select
+from sqlalchemy import bindparam, select
 
 from koupe.accounts.deactivation import withdraw_pending_offers
 from koupe.accounts.schemas import BlockedPerson, BlockedRequest, BlockInput, BlockTargetType
@@ -9,13 +9,23 @@ from koupe.appointments.queries import get_own_appointment
 from koupe.enums import Role
 from koupe.errors import ForbiddenError, NotFoundError
 from koupe.offers.models import Offer
-from koupe.pagination import PageParameters, fetch_page
+from koupe.pagination import PagedQuery, PageParameters
 from koupe.professionals.queries import get_visible_professional
 from koupe.requests.matching import get_visible_request
 from koupe.requests.models import Request
 from koupe.schemas import Page
-from koupe.transaction import Transaction
+from koupe.transaction import USER_ID, Transaction
 from koupe.users.models import Block, User
+
+OWN_BLOCKS = (
+    select(Block, User, Request, Appointment.professional_id)
+    .join_from(Block, User, User.id == Block.blocked_id)
+    .outerjoin(Request, Request.id == Block.request_id)
+    .outerjoin(Appointment, Appointment.request_id == Block.request_id)
+    .where(Block.blocker_id == USER_ID)
+)
+BLOCK_QUERY = OWN_BLOCKS.where(Block.id == bindparam("block_id"))
+LIST_QUERY = PagedQuery(OWN_BLOCKS, sort_key=(Block.created_at, Block.id))
 
 
 def create_block(transaction: Transaction, user: User, *, body: BlockInput) -> str:
@@ -38,7 +48,7 @@ def create_block(transaction: Transaction, user: User, *, body: BlockInput) -> s
 
 
 def get_block(transaction: Transaction, user: User, block_id: str) -> BlockedPerson:
-    row = transaction.session.execute(_select_blocks(user).where(Block.id == block_id)).first()
+    row = transaction.query(BLOCK_QUERY, block_id=block_id, user_id=user.id).first()
     if row is None:
         raise NotFoundError
     return _build_blocked_person(user, *row)
@@ -47,9 +57,7 @@ def get_block(transaction: Transaction, user: User, block_id: str) -> BlockedPer
 def list_blocks(
     transaction: Transaction, user: User, *, page: PageParameters
 ) -> Page[BlockedPerson]:
-    rows, next_cursor = fetch_page(
-        transaction.session, _select_blocks(user), page=page, sort_key=(Block.created_at, Block.id)
-    )
+    rows, next_cursor = LIST_QUERY.fetch_page(transaction, page, user_id=user.id)
     items = [_build_blocked_person(user, *row) for row in rows]
     return Page[BlockedPerson](items=items, next_cursor=next_cursor)
 
@@ -77,16 +85,6 @@ def _resolve_target(
             is_client = user.role is Role.CLIENT
             other_id = appointment.professional_id if is_client else appointment.client_id
             return other_id, appointment.request_id
-
-
-def _select_blocks(user: User) -> Select[Block, User, Request, str]:
-    return (
-        select(Block, User, Request, Appointment.professional_id)
-        .join_from(Block, User, User.id == Block.blocked_id)
-        .outerjoin(Request, Request.id == Block.request_id)
-        .outerjoin(Appointment, Appointment.request_id == Block.request_id)
-        .where(Block.blocker_id == user.id)
-    )
 
 
 def _build_blocked_person(

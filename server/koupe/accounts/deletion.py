@@ -26,7 +26,7 @@ from koupe.professionals.models import (
     VerificationStatus,
 )
 from koupe.quotas import QuotaUsage
-from koupe.requests.matching import select_matching_professional_ids
+from koupe.requests.matching import list_matching_professional_ids
 from koupe.requests.models import Request
 from koupe.reviews.models import Review
 from koupe.transaction import Transaction
@@ -68,12 +68,8 @@ def delete_account_by_email(transaction: Transaction, *, verified_email: str) ->
 def _broadcast_closing_requests(transaction: Transaction, user: User) -> None:
     """The outbox cannot match professionals to a request whose position has been erased."""
     for request in list_open_requests(transaction, user):
-        if position := request.position:
-            matches = select_matching_professional_ids(
-                position=position, country=request.country, client_id=user.id
-            )
-            professional_ids = transaction.session.scalars(matches)
-            transaction.emit("request:changed", professional_ids, {"requestId": request.id})
+        professional_ids = list_matching_professional_ids(transaction, request)
+        transaction.emit("request:changed", professional_ids, {"requestId": request.id})
 
 
 def _erase_client_data(transaction: Transaction, user: User) -> None:

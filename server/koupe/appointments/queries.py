@@ -1,6 +1,8 @@
 """Reads appointments, giving each party only the contact details that are theirs to see."""
 
-from sqlalchemy import ColumnElement, Select, select
+from functools import cache
+
+from sqlalchemy import ColumnElement, Select, bindparam, select
 from sqlalchemy.orm import aliased
 
 from koupe.appointments import rules
@@ -13,7 +15,7 @@ from koupe.appointments.schemas import (
 )
 from koupe.enums import PlaceType, Role
 from koupe.errors import NotFoundError
-from koupe.pagination import PageParameters, fetch_page
+from koupe.pagination import PagedQuery, PageParameters
 from koupe.professionals.models import ProfessionalProfile
 from koupe.professionals.queries import build_summary
 from koupe.requests.models import Request
@@ -21,7 +23,7 @@ from koupe.requests.schemas import RequestSummary
 from koupe.requests.summaries import get_summary_fields
 from koupe.reviews.models import Review
 from koupe.schemas import Page
-from koupe.transaction import Transaction
+from koupe.transaction import NOW, USER_ID, Transaction
 from koupe.users.models import User
 
 Client = aliased(User)
@@ -34,11 +36,18 @@ DETAILS_QUERY: Select[Appointment, Request, User, User, ProfessionalProfile, Rev
     .join(ProfessionalProfile, ProfessionalProfile.user_id == Appointment.professional_id)
     .outerjoin(Review, Review.appointment_id == Appointment.id)
 )
+PARTY_COLUMNS = {
+    Role.CLIENT: Appointment.client_id,
+    Role.PROFESSIONAL: Appointment.professional_id,
+}
+DETAIL_QUERIES = {
+    role: DETAILS_QUERY.where(Appointment.id == bindparam("appointment_id"), column == USER_ID)
+    for role, column in PARTY_COLUMNS.items()
+}
 
 
 def build_party_condition(user: User) -> ColumnElement[bool]:
-    own_id = Appointment.client_id if user.role is Role.CLIENT else Appointment.professional_id
-    return own_id == user.id
+    return PARTY_COLUMNS.get(user.role, Appointment.professional_id) == user.id
 
 
 def get_own_appointment(transaction: Transaction, user: User, appointment_id: str) -> Appointment:
@@ -49,8 +58,8 @@ def get_own_appointment(transaction: Transaction, user: User, appointment_id: st
 
 
 def get_appointment(transaction: Transaction, user: User, appointment_id: str) -> AppointmentDetail:
-    row = transaction.session.execute(
-        DETAILS_QUERY.where(Appointment.id == appointment_id, build_party_condition(user))
+    row = transaction.query(
+        DETAIL_QUERIES[user.role], appointment_id=appointment_id, user_id=user.id
     ).first()
     if row is None:
         raise NotFoundError
@@ -61,22 +70,25 @@ def list_appointments(
     transaction: Transaction, user: User, *, period: AppointmentPeriod | None, page: PageParameters
 ) -> Page[AppointmentDetail]:
     """List upcoming appointments soonest first, and past or cancelled ones latest first."""
-    statement = DETAILS_QUERY.where(build_party_condition(user))
+    query = _build_list_query(user.role, period)
+    rows, next_cursor = query.fetch_page(transaction, page, user_id=user.id)
+    items = [_build_detail(transaction, user, *row) for row in rows]
+    return Page[AppointmentDetail](items=items, next_cursor=next_cursor)
+
+
+@cache
+def _build_list_query(role: Role, period: AppointmentPeriod | None) -> PagedQuery:
+    statement = DETAILS_QUERY.where(PARTY_COLUMNS[role] == USER_ID)
     if period:
-        is_upcoming = (Appointment.status == AppointmentStatus.SCHEDULED) & (
-            Appointment.end > transaction.now
+        is_upcoming = (Appointment.status == AppointmentStatus.SCHEDULED) & (Appointment.end > NOW)
+        statement = statement.where(
+            ~is_upcoming if period is AppointmentPeriod.PAST else is_upcoming
         )
-        is_past = period is AppointmentPeriod.PAST
-        statement = statement.where(~is_upcoming if is_past else is_upcoming)
-    rows, next_cursor = fetch_page(
-        transaction.session,
+    return PagedQuery(
         statement,
-        page=page,
         sort_key=(Appointment.start, Appointment.id),
         is_descending=period is not AppointmentPeriod.UPCOMING,
     )
-    items = [_build_detail(transaction, user, *row) for row in rows]
-    return Page[AppointmentDetail](items=items, next_cursor=next_cursor)
 
 
 def _build_detail(

@@ -3,6 +3,7 @@
 from datetime import timedelta
 
 from sqlalchemy import ColumnElement, bindparam, delete, select
+from sqlalchemy.orm import joinedload
 
 from koupe.auth import tokens
 from koupe.auth.models import DeletedEmail, DeviceSession
@@ -14,7 +15,7 @@ from koupe.errors import (
     SignUpExpiredError,
     UnauthenticatedError,
 )
-from koupe.transaction import Transaction
+from koupe.transaction import NOW, Transaction
 from koupe.users import service as users
 from koupe.users.models import User
 
@@ -23,7 +24,8 @@ SESSION_LIFETIME = timedelta(days=90)
 SESSION_USER_QUERY = (
     select(User)
     .join(DeviceSession, DeviceSession.user_id == User.id)
-    .where(DeviceSession.id == bindparam("session_id"), DeviceSession.expires_at > bindparam("now"))
+    .where(DeviceSession.id == bindparam("session_id"), DeviceSession.expires_at > NOW)
+    .options(joinedload(User.profile))
 )
 
 
@@ -77,8 +79,7 @@ def create_session(transaction: Transaction, user: User) -> SignedIn:
 
 
 def authenticate_session(transaction: Transaction, *, session_id: str) -> User:
-    parameters = {"session_id": session_id, "now": transaction.now}
-    user = transaction.session.scalar(SESSION_USER_QUERY, parameters)
+    user = transaction.query(SESSION_USER_QUERY, session_id=session_id).scalar()
     if user is None:
         raise UnauthenticatedError
     return user

@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from koupe.appointments.models import Appointment
 from koupe.appointments.rules import get_next_reminder_time
@@ -25,7 +25,7 @@ from koupe.requests import client_queries
 from koupe.requests.matching import get_visible_request
 from koupe.requests.models import Request, RequestStatus
 from koupe.requests.schemas import ClientRequest
-from koupe.transaction import Transaction
+from koupe.transaction import NOW, USER_ID, Transaction
 from koupe.users.models import User
 
 LOCATION_RETENTION = timedelta(days=90)
@@ -35,6 +35,19 @@ DECLINE_REASONS = {
     RequestStatus.CANCELLED: OfferCloseReason.REQUEST_CANCELLED,
     RequestStatus.EXPIRED: OfferCloseReason.EXPIRED,
 }
+
+PENDING_OFFERS_QUERY = select(Offer).filter_by(
+    request_id=bindparam("request_id"), status=OfferStatus.PENDING
+)
+EARLIER_OFFERS_QUERY = (
+    select(Offer, Request)
+    .join(Request, Request.id == Offer.request_id)
+    .where(
+        Offer.professional_id == USER_ID,
+        Offer.is_pending(NOW),
+        Offer.proposed_start < bindparam("end"),
+    )
+)
 
 
 def accept_offer(transaction: Transaction, user: User, *, offer_id: str, version: int) -> str:
@@ -70,9 +83,7 @@ def cancel_request(transaction: Transaction, user: User, *, request_id: str) -> 
 
 def close_request(transaction: Transaction, request: Request, *, status: RequestStatus) -> None:
     """Give an open request its final `status`, and decline its pending offers."""
-    pending_offers = transaction.session.scalars(
-        select(Offer).where(Offer.request_id == request.id, Offer.status == OfferStatus.PENDING)
-    ).all()
+    pending_offers = transaction.query(PENDING_OFFERS_QUERY, request_id=request.id).scalars().all()
     for offer in pending_offers:
         close_offer(transaction, offer, request, reason=DECLINE_REASONS[status])
     request.status = status
@@ -130,14 +141,8 @@ def _create_appointment(transaction: Transaction, offer: Offer, request: Request
 
 
 def _withdraw_overlapping_offers(transaction: Transaction, appointment: Appointment) -> None:
-    rows = transaction.session.execute(
-        select(Offer, Request)
-        .join(Request, Request.id == Offer.request_id)
-        .where(
-            Offer.professional_id == appointment.professional_id,
-            Offer.is_pending(transaction.now),
-            Offer.proposed_start < appointment.end,
-        )
+    rows = transaction.query(
+        EARLIER_OFFERS_QUERY, user_id=appointment.professional_id, end=appointment.end
     ).all()
     for offer, request in rows:
         if offer.proposed_end > appointment.start:

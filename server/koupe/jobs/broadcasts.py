@@ -1,37 +1,40 @@
 """Tells the matching professionals that a request opened or closed."""
 
-from sqlalchemy import Select, select, true
+from sqlalchemy import select, true
 
 from koupe.clock import to_local_time
 from koupe.notifications.details import NotificationDetails
-from koupe.notifications.preferences import build_alert_condition
+from koupe.notifications.preferences import build_alert_condition, get_alert_parameters
 from koupe.notifications.service import create_request_alerts
 from koupe.professionals.models import ProfessionalProfile
-from koupe.requests.matching import select_matching_professional_ids
+from koupe.requests.matching import (
+    MATCHING_PROFESSIONALS_QUERY,
+    get_pin_parameters,
+    list_matching_professional_ids,
+)
 from koupe.requests.models import Request
 from koupe.transaction import Transaction
 from koupe.users.models import NotificationPreferences
 
+NEXT_REQUEST_QUERY = select(Request).where(Request.needs_broadcast == true()).limit(1)
+RECIPIENTS_QUERY = MATCHING_PROFESSIONALS_QUERY.join(
+    NotificationPreferences, NotificationPreferences.user_id == ProfessionalProfile.user_id
+).add_columns(build_alert_condition())
+
 
 def broadcast_next_request(transaction: Transaction) -> bool:
     """Broadcast one request, and return whether there was one."""
-    request = transaction.session.scalar(
-        select(Request).where(Request.needs_broadcast == true()).limit(1)
-    )
+    request = transaction.query(NEXT_REQUEST_QUERY).scalar()
     if request is None:
         return False
     request.needs_broadcast = False
     # Deleting the client's account erases the position, and broadcasts the request itself.
-    position = request.position
-    if position is None:
+    if request.position is None:
         return True
-    matches = select_matching_professional_ids(
-        position=position, country=request.country, client_id=request.client_id
-    )
     if request.is_open(transaction.now) and not request.hidden and request.notified_count is None:
-        _announce_request(transaction, request, matches)
+        _announce_request(transaction, request)
     else:
-        user_ids = transaction.session.scalars(matches)
+        user_ids = list_matching_professional_ids(transaction, request)
         transaction.emit("request:changed", user_ids, {"requestId": request.id})
     return True
 
@@ -45,13 +48,15 @@ def build_request_details(request: Request) -> NotificationDetails:
     )
 
 
-def _announce_request(transaction: Transaction, request: Request, matches: Select[str]) -> None:
+def _announce_request(transaction: Transaction, request: Request) -> None:
     # A matching professional shares the request's country, and so its zone.
     local_now = to_local_time(transaction.now, request.country)
-    rows = transaction.session.execute(
-        matches.join(
-            NotificationPreferences, NotificationPreferences.user_id == ProfessionalProfile.user_id
-        ).add_columns(build_alert_condition(request.service_type, local_now))
+    rows = transaction.query(
+        RECIPIENTS_QUERY,
+        **get_pin_parameters(
+            position=request.position, country=request.country, client_id=request.client_id
+        ),
+        **get_alert_parameters(request.service_type, local_now),
     ).all()
     create_request_alerts(
         transaction,

@@ -1,11 +1,15 @@
 """One view of the five kinds of item that can be reported."""
 
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
+from typing import Any
+
+from sqlalchemy import Select, bindparam, select
 
 from koupe.enums import ServiceType
 from koupe.errors import NotFoundError
-from koupe.moderation.models import ReportTargetType
+from koupe.moderation.models import Report, ReportTargetType
 from koupe.offers.models import Offer
 from koupe.offers.queries import get_visible_offer
 from koupe.professionals.models import PortfolioItem
@@ -34,23 +38,20 @@ def find_item(
     transaction: Transaction, target_type: ReportTargetType, target_id: str
 ) -> Item | None:
     """Return the item, hidden or not, or None when it does not exist."""
-    session = transaction.session
-    match target_type:
-        case ReportTargetType.REQUEST:
-            request = session.get(Request, target_id)
-            return _build_request_item(request) if request else None
-        case ReportTargetType.OFFER:
-            offer = session.get(Offer, target_id)
-            return _build_offer_item(offer) if offer else None
-        case ReportTargetType.PORTFOLIO:
-            image = session.get(PortfolioItem, target_id)
-            return _build_portfolio_item(image) if image else None
-        case ReportTargetType.REVIEW:
-            review = session.get(Review, target_id)
-            return _build_review_item(review) if review else None
-        case ReportTargetType.REPLY:
-            review = session.get(Review, target_id)
-            return _build_reply_item(review) if review else None
+    return _load_items(transaction, target_type, [target_id]).get(target_id)
+
+
+def find_reported_items(transaction: Transaction, reports: Sequence[Report]) -> list[Item | None]:
+    """Return the item of each report, with one query for each type of item."""
+    items = {
+        target_type: _load_items(
+            transaction,
+            target_type,
+            [report.target_id for report in reports if report.target_type is target_type],
+        )
+        for target_type in {report.target_type for report in reports}
+    }
+    return [items[report.target_type].get(report.target_id) for report in reports]
 
 
 def get_visible_item(
@@ -126,3 +127,24 @@ def _build_reply_item(review: Review) -> Item | None:
         text=review.reply_text,
         created_at=review.replied_at,
     )
+
+
+def _select_rows(model: type[Request | Offer | PortfolioItem | Review]) -> Select[Any]:
+    return select(model).where(model.id.in_(bindparam("target_ids")))
+
+
+ITEM_SOURCES: dict[ReportTargetType, tuple[Select[Any], Callable[[Any], Item | None]]] = {
+    ReportTargetType.REQUEST: (_select_rows(Request), _build_request_item),
+    ReportTargetType.OFFER: (_select_rows(Offer), _build_offer_item),
+    ReportTargetType.PORTFOLIO: (_select_rows(PortfolioItem), _build_portfolio_item),
+    ReportTargetType.REVIEW: (_select_rows(Review), _build_review_item),
+    ReportTargetType.REPLY: (_select_rows(Review), _build_reply_item),
+}
+
+
+def _load_items(
+    transaction: Transaction, target_type: ReportTargetType, target_ids: list[str]
+) -> dict[str, Item | None]:
+    statement, build_item = ITEM_SOURCES[target_type]
+    rows = transaction.query(statement, target_ids=target_ids).scalars()
+    return {row.id: build_item(row) for row in rows}

@@ -1,12 +1,11 @@
 """The moderator's lists. Queues are oldest first, and decisions in effect newest first."""
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import aliased
 
 from koupe.enums import Language
-from koupe.moderation.items import find_item
+from koupe.moderation.items import Item, find_reported_items
 from koupe.moderation.models import Decision, DecisionKind, Report, ReportStatus
-from koupe.moderation.reports import select_open_reports
 from koupe.moderation.schemas import (
     HiddenItem,
     ItemContent,
@@ -18,80 +17,118 @@ from koupe.moderation.schemas import (
     SuspendedAccount,
 )
 from koupe.moderation.suspensions import can_suspend
-from koupe.pagination import PageParameters, fetch_page
+from koupe.pagination import PagedQuery, PageParameters
 from koupe.professionals import portfolio, verification
 from koupe.professionals.models import ProfessionalProfile, VerificationStatus
 from koupe.professionals.queries import build_summary
+from koupe.professionals.schemas import Document, PortfolioImage
 from koupe.schemas import Page
 from koupe.transaction import Transaction
 from koupe.users.models import User
 
 Moderator = aliased(User)
+ItemReport = aliased(Report)
 
 IS_PENDING = ProfessionalProfile.verification == VerificationStatus.PENDING
 IS_OPEN = Report.status == ReportStatus.OPEN
 DECISION_SORT_KEY = (Decision.created_at, Decision.id)
 
+COUNTS_QUERY = select(
+    select(func.count()).where(IS_PENDING).scalar_subquery(),
+    select(func.count()).where(IS_OPEN).scalar_subquery(),
+)
+VERIFICATIONS_QUERY = PagedQuery(
+    select(User, ProfessionalProfile).join_from(User, ProfessionalProfile).where(IS_PENDING),
+    sort_key=(ProfessionalProfile.submitted_at, ProfessionalProfile.user_id),
+    is_descending=False,
+)
+ITEM_REPORT_COUNT = (
+    select(func.count())
+    .where(
+        ItemReport.target_id == Report.target_id,
+        ItemReport.target_type == Report.target_type,
+        ItemReport.status == Report.status,
+    )
+    .scalar_subquery()
+)
+REPORTS_QUERY = PagedQuery(
+    select(Report, User, ITEM_REPORT_COUNT).join(User, User.id == Report.author_id).where(IS_OPEN),
+    sort_key=(Report.created_at, Report.id),
+    is_descending=False,
+)
+DECISIONS_IN_EFFECT = (
+    select(Decision, User, Moderator)
+    .join_from(Decision, User, User.id == Decision.subject_id)
+    .join(Moderator, Moderator.id == Decision.moderator_id)
+    .where(Decision.is_in_effect)
+)
+HIDDEN_ITEMS_QUERY = PagedQuery(
+    DECISIONS_IN_EFFECT.where(Decision.kind == DecisionKind.HIDE_ITEM)
+    .add_columns(Report)
+    .join(Report, Report.id == Decision.report_id),
+    sort_key=DECISION_SORT_KEY,
+)
+SUSPENSIONS_QUERY = PagedQuery(
+    DECISIONS_IN_EFFECT.where(Decision.kind == DecisionKind.SUSPEND_ACCOUNT),
+    sort_key=DECISION_SORT_KEY,
+)
+
 
 def count_queues(transaction: Transaction, _user: User) -> QueueCounts:
-    return QueueCounts(
-        verification_count=transaction.session.scalar(select(func.count()).where(IS_PENDING)),
-        report_count=transaction.session.scalar(select(func.count()).where(IS_OPEN)),
-    )
+    verification_count, report_count = transaction.query(COUNTS_QUERY).one()
+    return QueueCounts(verification_count=verification_count, report_count=report_count)
 
 
 def list_pending_verifications(
     transaction: Transaction, user: User, *, page: PageParameters
 ) -> Page[PendingVerification]:
-    rows, next_cursor = fetch_page(
-        transaction.session,
-        select(User, ProfessionalProfile).join_from(User, ProfessionalProfile).where(IS_PENDING),
-        page=page,
-        sort_key=(ProfessionalProfile.submitted_at, ProfessionalProfile.user_id),
-        is_descending=False,
-    )
-    items = [_build_pending_verification(transaction, user.language, *row) for row in rows]
+    rows, next_cursor = VERIFICATIONS_QUERY.fetch_page(transaction, page)
+    professional_ids = [professional.id for professional, _ in rows]
+    images = portfolio.get_images(transaction, professional_ids)
+    documents = verification.get_documents(transaction, professional_ids)
+    items = [
+        _build_pending_verification(
+            user.language,
+            professional,
+            profile,
+            images[professional.id],
+            documents[professional.id],
+        )
+        for professional, profile in rows
+    ]
     return Page[PendingVerification](items=items, next_cursor=next_cursor)
 
 
 def list_open_reports(
     transaction: Transaction, user: User, *, page: PageParameters
 ) -> Page[OpenReport]:
-    rows, next_cursor = fetch_page(
-        transaction.session,
-        select(Report, User).join(User, User.id == Report.author_id).where(IS_OPEN),
-        page=page,
-        sort_key=(Report.created_at, Report.id),
-        is_descending=False,
-    )
-    items = [_build_open_report(transaction, user.language, *row) for row in rows]
+    rows, next_cursor = REPORTS_QUERY.fetch_page(transaction, page)
+    contents = find_reported_items(transaction, [report for report, _, _ in rows])
+    items = [
+        _build_open_report(user.language, content, *row)
+        for row, content in zip(rows, contents, strict=True)
+    ]
     return Page[OpenReport](items=items, next_cursor=next_cursor)
 
 
 def list_hidden_items(
     transaction: Transaction, user: User, *, page: PageParameters
 ) -> Page[HiddenItem]:
-    statement = (
-        _select_decisions_in_effect(DecisionKind.HIDE_ITEM)
-        .add_columns(Report)
-        .join(Report, Report.id == Decision.report_id)
-    )
-    rows, next_cursor = fetch_page(
-        transaction.session, statement, page=page, sort_key=DECISION_SORT_KEY
-    )
+    rows, next_cursor = HIDDEN_ITEMS_QUERY.fetch_page(transaction, page)
+    contents = find_reported_items(transaction, [report for *_, report in rows])
     items = [
         HiddenItem(
             id=decision.id,
             target_type=report.target_type,
             target_id=report.target_id,
-            content=find_item(transaction, report.target_type, report.target_id),
+            content=content,
             author=_build_moderated_user(author, user.language),
             reason=decision.note,
             moderator_name=moderator.get_full_name(user.language),
             hidden_at=decision.created_at,
             actions=["restore", "suspend"] if can_suspend(author) else ["restore"],
         )
-        for decision, author, moderator, report in rows
+        for (decision, author, moderator, report), content in zip(rows, contents, strict=True)
     ]
     return Page[HiddenItem](items=items, next_cursor=next_cursor)
 
@@ -99,10 +136,7 @@ def list_hidden_items(
 def list_suspended_accounts(
     transaction: Transaction, user: User, *, page: PageParameters
 ) -> Page[SuspendedAccount]:
-    statement = _select_decisions_in_effect(DecisionKind.SUSPEND_ACCOUNT)
-    rows, next_cursor = fetch_page(
-        transaction.session, statement, page=page, sort_key=DECISION_SORT_KEY
-    )
+    rows, next_cursor = SUSPENSIONS_QUERY.fetch_page(transaction, page)
     items = [
         SuspendedAccount(
             user=_build_moderated_user(subject, user.language),
@@ -117,17 +151,12 @@ def list_suspended_accounts(
     return Page[SuspendedAccount](items=items, next_cursor=next_cursor)
 
 
-def _select_decisions_in_effect(kind: DecisionKind) -> Select[Decision, User, User]:
-    return (
-        select(Decision, User, Moderator)
-        .join_from(Decision, User, User.id == Decision.subject_id)
-        .join(Moderator, Moderator.id == Decision.moderator_id)
-        .where(Decision.kind == kind, Decision.is_in_effect)
-    )
-
-
 def _build_pending_verification(
-    transaction: Transaction, language: Language, professional: User, profile: ProfessionalProfile
+    language: Language,
+    professional: User,
+    profile: ProfessionalProfile,
+    images: list[PortfolioImage],
+    documents: list[Document],
 ) -> PendingVerification:
     summary = build_summary(professional, profile, language)
     return PendingVerification(
@@ -142,8 +171,8 @@ def _build_pending_verification(
         area_locality=profile.area_locality and profile.area_locality[language],
         area_radius_km=profile.area_radius_km,
         premises_address=profile.premises_address,
-        portfolio=portfolio.list_images(transaction, professional.id),
-        documents=verification.list_documents(transaction, professional.id),
+        portfolio=images,
+        documents=documents,
         submitted_at=profile.submitted_at,
         actions=["approve", "reject", "hide"]
         if can_suspend(professional)
@@ -152,11 +181,9 @@ def _build_pending_verification(
 
 
 def _build_open_report(
-    transaction: Transaction, language: Language, report: Report, author: User
+    language: Language, item: Item | None, report: Report, author: User, report_count: int
 ) -> OpenReport:
-    item = find_item(transaction, report.target_type, report.target_id)
     is_text_unchanged = item is not None and item.text == report.reported_text
-    item_reports = select_open_reports(report.target_type, report.target_id)
     is_allowed: dict[ReportAction, bool] = {
         "approve": item is not None,
         "reject": True,
@@ -171,7 +198,7 @@ def _build_open_report(
         original_text=None if is_text_unchanged else report.reported_text,
         author=_build_moderated_user(author, language),
         reason=report.reason,
-        report_count=transaction.session.scalar(item_reports.with_only_columns(func.count())),
+        report_count=report_count,
         created_at=report.created_at,
         actions=[action for action in is_allowed if is_allowed[action]],
     )

@@ -1,6 +1,6 @@
 """Lists a user's notifications and marks them read."""
 
-from sqlalchemy import ColumnElement, func, select, tuple_, update
+from sqlalchemy import bindparam, func, select, tuple_, update
 
 from koupe.enums import Language
 from koupe.errors import NotFoundError
@@ -8,46 +8,51 @@ from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import Notification, NotificationKind
 from koupe.notifications.rendering import render_text
 from koupe.notifications.schemas import InboxItem, UnreadCount
-from koupe.pagination import PageParameters, fetch_page
+from koupe.pagination import PagedQuery, PageParameters
 from koupe.schemas import Page
 from koupe.transaction import Transaction
 from koupe.users.models import User
 
 SORT_KEY = (Notification.created_at, Notification.id)
+# An UPDATE reserves its table's column names, so this parameter cannot be USER_ID.
+IS_IN_INBOX = (Notification.user_id == bindparam("owner_id")) & (
+    Notification.kind != NotificationKind.NEW_REQUEST
+)
+LIST_QUERY = PagedQuery(select(Notification).where(IS_IN_INBOX), sort_key=SORT_KEY)
+UNREAD_COUNT_QUERY = select(func.count()).where(IS_IN_INBOX, ~Notification.is_read)
+SORT_KEY_QUERY = select(*SORT_KEY).where(
+    IS_IN_INBOX, Notification.id == bindparam("notification_id")
+)
 
 
 def list_notifications(
     transaction: Transaction, user: User, *, page: PageParameters
 ) -> Page[InboxItem]:
-    statement = select(Notification).where(_build_inbox_condition(user))
-    rows, next_cursor = fetch_page(transaction.session, statement, page=page, sort_key=SORT_KEY)
+    rows, next_cursor = LIST_QUERY.fetch_page(transaction, page, owner_id=user.id)
     items = [_build_item(notification, user.language) for (notification,) in rows]
-    return Page(items=items, next_cursor=next_cursor)
+    return Page[InboxItem](items=items, next_cursor=next_cursor)
 
 
 def count_unread(transaction: Transaction, user: User) -> UnreadCount:
-    statement = select(func.count()).where(_build_inbox_condition(user), ~Notification.is_read)
-    return UnreadCount(unread_count=transaction.session.execute(statement).scalar_one())
+    unread_count = transaction.query(UNREAD_COUNT_QUERY, owner_id=user.id).scalar_one()
+    return UnreadCount(unread_count=unread_count)
 
 
 def mark_read(transaction: Transaction, user: User, *, notification_id: str) -> UnreadCount:
     """Mark the notification and all older ones read; one that arrived later stays unread."""
-    is_in_inbox = _build_inbox_condition(user)
-    last_key = transaction.session.execute(
-        select(*SORT_KEY).where(is_in_inbox, Notification.id == notification_id)
+    last_key = transaction.query(
+        SORT_KEY_QUERY, notification_id=notification_id, owner_id=user.id
     ).first()
     if last_key is None:
         raise NotFoundError
     transaction.session.execute(
         update(Notification)
-        .where(is_in_inbox, ~Notification.is_read, tuple_(*SORT_KEY) <= tuple(last_key))
-        .values(is_read=True)
+        .where(IS_IN_INBOX, ~Notification.is_read, tuple_(*SORT_KEY) <= tuple(last_key))
+        .values(is_read=True),
+        {"owner_id": user.id},
+        execution_options={"synchronize_session": False},
     )
     return count_unread(transaction, user)
-
-
-def _build_inbox_condition(user: User) -> ColumnElement[bool]:
-    return (Notification.user_id == user.id) & (Notification.kind != NotificationKind.NEW_REQUEST)
 
 
 def _build_item(notification: Notification, language: Language) -> InboxItem:

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from typing import Any
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import bindparam, func, select
 
 from koupe import quotas
 from koupe.appointments.models import Appointment, AppointmentStatus
@@ -25,19 +25,24 @@ from koupe.offers.schemas import OfferInput, SentOffer
 from koupe.professionals.models import ProfessionalProfile
 from koupe.requests.matching import get_biddable_request
 from koupe.requests.models import Request
-from koupe.transaction import Transaction
+from koupe.transaction import USER_ID, Transaction
 from koupe.users.models import User
+
+PENDING_OFFER_QUERY = select(Offer.id).filter_by(
+    request_id=bindparam("request_id"), professional_id=USER_ID, status=OfferStatus.PENDING
+)
+OVERLAPPING_APPOINTMENTS_QUERY = select(Appointment.id).where(
+    Appointment.professional_id == USER_ID,
+    Appointment.status == AppointmentStatus.SCHEDULED,
+    Appointment.start < bindparam("end"),
+    Appointment.end > bindparam("start"),
+)
 
 
 def create_offer(transaction: Transaction, user: User, *, request_id: str, body: OfferInput) -> str:
     profile = transaction.session.get_one(ProfessionalProfile, user.id)
     request = get_biddable_request(transaction, user, request_id)
-    pending_offer = exists().where(
-        Offer.request_id == request_id,
-        Offer.professional_id == user.id,
-        Offer.status == OfferStatus.PENDING,
-    )
-    if transaction.session.scalar(select(pending_offer)):
+    if transaction.query(PENDING_OFFER_QUERY, request_id=request_id, user_id=user.id).first():
         raise OfferExistsError
     terms = _validate_terms(transaction, profile, request, body)
     quotas.consume_quota(transaction, quotas.OFFERS, user.id)
@@ -116,13 +121,10 @@ def has_schedule_conflict(
     transaction: Transaction, professional_id: str, *, start: datetime, end: datetime
 ) -> bool:
     """Intervals are half-open, so an appointment may begin when another ends."""
-    overlapping_appointment = exists().where(
-        Appointment.professional_id == professional_id,
-        Appointment.status == AppointmentStatus.SCHEDULED,
-        Appointment.start < end,
-        Appointment.end > start,
+    overlaps = transaction.query(
+        OVERLAPPING_APPOINTMENTS_QUERY, user_id=professional_id, start=start, end=end
     )
-    return bool(transaction.session.scalar(select(overlapping_appointment)))
+    return overlaps.first() is not None
 
 
 def _get_pending_offer(

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from collections.abc import Collection
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from koupe.errors import NotFoundError, PortfolioLimitError
 from koupe.models import generate_id
@@ -19,14 +19,26 @@ from koupe.users.models import User
 MAX_IMAGE_COUNT = 30
 PREVIEW_IMAGE_COUNT = 3
 
+IS_LISTED = PortfolioItem.professional_id.in_(bindparam("professional_ids")) & ~PortfolioItem.hidden
+IMAGES_QUERY = select(PortfolioItem).where(IS_LISTED).order_by(PortfolioItem.created_at.desc())
+PREVIEWS_QUERY = IMAGES_QUERY.with_only_columns(
+    PortfolioItem.professional_id, PortfolioItem.upload_id
+)
+COUNT_QUERY = select(func.count()).where(IS_LISTED)
+
 
 def list_images(transaction: Transaction, professional_id: str) -> list[PortfolioImage]:
-    items = transaction.session.scalars(
-        select(PortfolioItem)
-        .where(PortfolioItem.professional_id == professional_id, ~PortfolioItem.hidden)
-        .order_by(PortfolioItem.created_at.desc())
-    )
-    return [_build_image(item) for item in items]
+    return get_images(transaction, [professional_id])[professional_id]
+
+
+def get_images(
+    transaction: Transaction, professional_ids: list[str]
+) -> defaultdict[str, list[PortfolioImage]]:
+    """Return each professional's images, newest first, keyed by professional id."""
+    images: defaultdict[str, list[PortfolioImage]] = defaultdict(list)
+    for item in transaction.query(IMAGES_QUERY, professional_ids=professional_ids).scalars():
+        images[item.professional_id].append(_build_image(item))
+    return images
 
 
 def list_own_images(transaction: Transaction, user: User) -> Page[PortfolioImage]:
@@ -34,22 +46,14 @@ def list_own_images(transaction: Transaction, user: User) -> Page[PortfolioImage
 
 
 def count_images(transaction: Transaction, professional_id: str) -> int:
-    return transaction.session.execute(
-        select(func.count()).where(
-            PortfolioItem.professional_id == professional_id, ~PortfolioItem.hidden
-        )
-    ).scalar_one()
+    return transaction.query(COUNT_QUERY, professional_ids=[professional_id]).scalar_one()
 
 
 def get_previews(
     transaction: Transaction, professional_ids: Collection[str]
 ) -> defaultdict[str, list[FileLink]]:
     """Return each professional's newest images, keyed by professional id."""
-    rows = transaction.session.execute(
-        select(PortfolioItem.professional_id, PortfolioItem.upload_id)
-        .where(PortfolioItem.professional_id.in_(professional_ids), ~PortfolioItem.hidden)
-        .order_by(PortfolioItem.created_at.desc())
-    )
+    rows = transaction.query(PREVIEWS_QUERY, professional_ids=list(professional_ids))
     previews: defaultdict[str, list[FileLink]] = defaultdict(list)
     for professional_id, upload_id in rows:
         if len(previews[professional_id]) < PREVIEW_IMAGE_COUNT:

@@ -1,6 +1,6 @@
 """Reads professionals' profiles."""
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from koupe.enums import Language, Role
 from koupe.errors import NotFoundError
@@ -12,16 +12,23 @@ from koupe.transaction import Transaction
 from koupe.uploads.schemas import FileLink
 from koupe.users.models import User
 
+PROFESSIONAL_QUERY = (
+    select(User, ProfessionalProfile)
+    .join(ProfessionalProfile, ProfessionalProfile.user_id == User.id)
+    .where(User.id == bindparam("professional_id"), User.deletion_requested_at.is_(None))
+)
+RATING_DISTRIBUTION_QUERY = (
+    select(Review.stars, func.count())
+    .where(Review.professional_id == bindparam("professional_id"), ~Review.hidden)
+    .group_by(Review.stars)
+)
+
 
 def get_visible_professional(
     transaction: Transaction, user: User, professional_id: str
 ) -> tuple[User, ProfessionalProfile]:
     """Everyone sees an active, verified professional; only they and moderators see any other."""
-    row = transaction.session.execute(
-        select(User, ProfessionalProfile)
-        .join(ProfessionalProfile, ProfessionalProfile.user_id == User.id)
-        .where(User.id == professional_id, User.deletion_requested_at.is_(None))
-    ).first()
+    row = transaction.query(PROFESSIONAL_QUERY, professional_id=professional_id).first()
     if row is None:
         raise NotFoundError
     professional, profile = row
@@ -91,10 +98,6 @@ def get_own_profile(transaction: Transaction, user: User) -> OwnProfile:
 
 
 def _get_rating_distribution(transaction: Transaction, professional_id: str) -> list[int]:
-    rows = transaction.session.execute(
-        select(Review.stars, func.count())
-        .where(Review.professional_id == professional_id, ~Review.hidden)
-        .group_by(Review.stars)
-    ).all()
+    rows = transaction.query(RATING_DISTRIBUTION_QUERY, professional_id=professional_id).all()
     review_counts = dict(rows)
     return [review_counts.get(stars, 0) for stars in range(1, 6)]

@@ -1,6 +1,8 @@
 """The professional's side of verification: documents and submission."""
 
-from sqlalchemy import delete, select, update
+from collections import defaultdict
+
+from sqlalchemy import bindparam, delete, select, update
 
 from koupe.errors import InvalidStateError, ProfileIncompleteError
 from koupe.models import generate_id
@@ -19,12 +21,23 @@ from koupe.uploads.schemas import FileLink
 from koupe.users.models import User
 from koupe.users.moderators import emit_moderation_change
 
+DOCUMENTS_QUERY = select(VerificationDocument).where(
+    VerificationDocument.professional_id.in_(bindparam("professional_ids"))
+)
+
 
 def list_documents(transaction: Transaction, professional_id: str) -> list[Document]:
-    documents = transaction.session.scalars(
-        select(VerificationDocument).where(VerificationDocument.professional_id == professional_id)
-    )
-    return [build_document(document) for document in documents]
+    return get_documents(transaction, [professional_id])[professional_id]
+
+
+def get_documents(
+    transaction: Transaction, professional_ids: list[str]
+) -> defaultdict[str, list[Document]]:
+    """Return each professional's documents, keyed by professional id."""
+    documents: defaultdict[str, list[Document]] = defaultdict(list)
+    for row in transaction.query(DOCUMENTS_QUERY, professional_ids=professional_ids).scalars():
+        documents[row.professional_id].append(build_document(row))
+    return documents
 
 
 def build_document(document: VerificationDocument) -> Document:

@@ -3,11 +3,11 @@
 from collections import defaultdict
 from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select, true
 
 from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.offers.models import Offer
-from koupe.pagination import PageParameters, fetch_page
+from koupe.pagination import PagedQuery, PageParameters
 from koupe.professionals.models import ProfessionalProfile
 from koupe.professionals.queries import build_summary
 from koupe.requests.matching import get_visible_request
@@ -15,29 +15,45 @@ from koupe.requests.models import Request, RequestStatus
 from koupe.requests.schemas import Bidder, Booking, ClientRequest, RequestFilter
 from koupe.requests.summaries import get_summary_fields
 from koupe.schemas import Page
-from koupe.transaction import Transaction
+from koupe.transaction import NOW, USER_ID, Transaction
 from koupe.uploads.schemas import FileLink
 from koupe.users.models import User
 
 PREVIEW_BIDDER_COUNT = 3
 
+IS_BOOKED = Request.status == RequestStatus.BOOKED
+FILTER_CONDITIONS = {
+    None: true(),
+    RequestFilter.OPEN: Request.is_open(NOW),
+    RequestFilter.BOOKED: IS_BOOKED,
+    RequestFilter.CLOSED: ~Request.is_open(NOW) & ~IS_BOOKED,
+}
+LIST_QUERIES = {
+    status: PagedQuery(
+        select(Request).where(Request.client_id == USER_ID, ~Request.hidden, condition),
+        sort_key=(Request.created_at, Request.id),
+    )
+    for status, condition in FILTER_CONDITIONS.items()
+}
+BIDS_QUERY = (
+    select(Offer.request_id, Offer.price_cents, User.display_name, ProfessionalProfile.avatar_id)
+    .join(User, User.id == Offer.professional_id)
+    .join(ProfessionalProfile, ProfessionalProfile.user_id == User.id)
+    .where(Offer.request_id.in_(bindparam("request_ids")), Offer.is_pending(NOW))
+    .order_by(Offer.created_at)
+)
+BOOKINGS_QUERY = (
+    select(Appointment, User, ProfessionalProfile)
+    .join(User, User.id == Appointment.professional_id)
+    .join(ProfessionalProfile, ProfessionalProfile.user_id == User.id)
+    .where(Appointment.request_id.in_(bindparam("request_ids")))
+)
+
 
 def list_requests(
     transaction: Transaction, user: User, *, status: RequestFilter | None, page: PageParameters
 ) -> Page[ClientRequest]:
-    statement = select(Request).where(Request.client_id == user.id, ~Request.hidden)
-    if status:
-        is_open = Request.is_open(transaction.now)
-        is_booked = Request.status == RequestStatus.BOOKED
-        conditions = {
-            RequestFilter.OPEN: is_open,
-            RequestFilter.BOOKED: is_booked,
-            RequestFilter.CLOSED: ~is_open & ~is_booked,
-        }
-        statement = statement.where(conditions[status])
-    rows, next_cursor = fetch_page(
-        transaction.session, statement, page=page, sort_key=(Request.created_at, Request.id)
-    )
+    rows, next_cursor = LIST_QUERIES[status].fetch_page(transaction, page, user_id=user.id)
     items = _build_views(transaction, user, [request for (request,) in rows])
     return Page[ClientRequest](items=items, next_cursor=next_cursor)
 
@@ -82,15 +98,7 @@ def _get_bids(
     bids: defaultdict[str, list[tuple[int, Bidder]]] = defaultdict(list)
     if not request_ids:
         return bids
-    rows = transaction.session.execute(
-        select(
-            Offer.request_id, Offer.price_cents, User.display_name, ProfessionalProfile.avatar_id
-        )
-        .join(User, User.id == Offer.professional_id)
-        .join(ProfessionalProfile, ProfessionalProfile.user_id == User.id)
-        .where(Offer.request_id.in_(request_ids), Offer.is_pending(transaction.now))
-        .order_by(Offer.created_at)
-    )
+    rows = transaction.query(BIDS_QUERY, request_ids=request_ids)
     for request_id, price_cents, display_name, avatar_id in rows:
         avatar = FileLink.from_upload_id(avatar_id) if avatar_id else None
         bids[request_id].append((price_cents, Bidder(display_name=display_name, avatar=avatar)))
@@ -102,12 +110,7 @@ def _get_bookings(
 ) -> dict[str, Booking]:
     if not request_ids:
         return {}
-    rows = transaction.session.execute(
-        select(Appointment, User, ProfessionalProfile)
-        .join(User, User.id == Appointment.professional_id)
-        .join(ProfessionalProfile, ProfessionalProfile.user_id == User.id)
-        .where(Appointment.request_id.in_(request_ids))
-    )
+    rows = transaction.query(BOOKINGS_QUERY, request_ids=request_ids)
     return {
         appointment.request_id: Booking(
             appointment_id=appointment.id,

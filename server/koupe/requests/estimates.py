@@ -3,12 +3,15 @@
 import statistics
 from datetime import timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.enums import Country, ServiceType
-from koupe.geometry import Position, build_radius_condition, snap_to_grid
-from koupe.requests.matching import select_matching_professional_ids
+from koupe.geometry import Position, build_radius_condition, get_center_parameters, snap_to_grid
+from koupe.requests.matching import (
+    MATCHING_PROFESSIONALS_QUERY,
+    get_pin_parameters,
+)
 from koupe.requests.schemas import PriceRange, RequestEstimate
 from koupe.requests.service import resolve_country
 from koupe.transaction import Transaction
@@ -19,18 +22,30 @@ PRICE_HISTORY = timedelta(days=180)
 MIN_BOOKING_COUNT = 5
 MIN_PROFESSIONAL_COUNT = 3
 
+PROFESSIONAL_COUNT_QUERY = MATCHING_PROFESSIONALS_QUERY.with_only_columns(
+    func.count(), maintain_column_froms=True
+)
+PRICES_QUERY = select(Appointment.price_cents, Appointment.professional_id).where(
+    Appointment.country == bindparam("country"),
+    Appointment.service_type == bindparam("service_type"),
+    Appointment.created_at >= bindparam("earliest_time"),
+    Appointment.status != AppointmentStatus.CANCELLED,
+    build_radius_condition(
+        Appointment.grid_lat,
+        Appointment.grid_lng,
+        radius_km=PRICE_AREA_RADIUS_KM,
+        max_radius_km=PRICE_AREA_RADIUS_KM,
+    ),
+)
+
 
 def estimate_request(
     transaction: Transaction, user: User, *, position: Position, service_type: ServiceType
 ) -> RequestEstimate:
     country = resolve_country(position)
-    matches = select_matching_professional_ids(
-        position=position, country=country, client_id=user.id
-    )
+    pin = get_pin_parameters(position=position, country=country, client_id=user.id)
     return RequestEstimate(
-        matching_professional_count=transaction.session.execute(
-            matches.with_only_columns(func.count(), maintain_column_froms=True)
-        ).scalar_one(),
+        matching_professional_count=transaction.query(PROFESSIONAL_COUNT_QUERY, **pin).scalar_one(),
         price_range=_compute_price_range(transaction, position, country, service_type),
     )
 
@@ -39,20 +54,12 @@ def _compute_price_range(
     transaction: Transaction, position: Position, country: Country, service_type: ServiceType
 ) -> PriceRange | None:
     """Return the middle half of the booked prices, unless too few would reveal someone's price."""
-    rows = transaction.session.execute(
-        select(Appointment.price_cents, Appointment.professional_id).where(
-            Appointment.country == country,
-            Appointment.service_type == service_type,
-            Appointment.created_at >= transaction.now - PRICE_HISTORY,
-            Appointment.status != AppointmentStatus.CANCELLED,
-            build_radius_condition(
-                Appointment.grid_lat,
-                Appointment.grid_lng,
-                center=snap_to_grid(position),
-                radius_km=PRICE_AREA_RADIUS_KM,
-                max_radius_km=PRICE_AREA_RADIUS_KM,
-            ),
-        )
+    rows = transaction.query(
+        PRICES_QUERY,
+        country=country,
+        service_type=service_type,
+        earliest_time=transaction.now - PRICE_HISTORY,
+        **get_center_parameters(snap_to_grid(position)),
     ).all()
     professional_ids = {professional_id for _, professional_id in rows}
     if len(rows) < MIN_BOOKING_COUNT or len(professional_ids) < MIN_PROFESSIONAL_COUNT:

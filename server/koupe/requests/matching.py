@@ -1,12 +1,12 @@
 """The Nearby rule, from both sides, and which requests a user may open."""
 
-from datetime import datetime
+from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, Select, and_, exists, false, or_, select
+from sqlalchemy import Integer, and_, bindparam, exists, or_, select
 
 from koupe.enums import Country, Role
 from koupe.errors import NotFoundError, RequestClosedError
-from koupe.geometry import Position, build_radius_condition
+from koupe.geometry import Position, build_radius_condition, get_center_parameters
 from koupe.offers.models import Offer, OfferStatus
 from koupe.professionals.models import (
     MAX_AREA_RADIUS_KM,
@@ -14,67 +14,82 @@ from koupe.professionals.models import (
     VerificationStatus,
 )
 from koupe.requests.models import Request
-from koupe.transaction import Transaction
+from koupe.transaction import NOW, USER_ID, Transaction
 from koupe.users.models import User, build_unblocked_condition
 
+AREA_RADIUS_KM = bindparam("area_radius_km", type_=Integer)
 
-def build_nearby_condition(profile: ProfessionalProfile, now: datetime) -> ColumnElement[bool]:
-    """Build the condition that a request appears to the professional."""
-    return build_area_condition(profile) & Request.is_open(now)
+# A request appears to a professional for as long as it is open. Takes `get_area_parameters`.
+IS_IN_AREA = and_(
+    Request.country == bindparam("country"),
+    build_radius_condition(
+        Request.lat, Request.lng, radius_km=AREA_RADIUS_KM, max_radius_km=AREA_RADIUS_KM
+    ),
+    build_unblocked_condition(Request.client_id),
+)
+IS_NEARBY = IS_IN_AREA & Request.is_open(NOW)
 
+# The professionals to whom an open request appears. Takes `get_pin_parameters`.
+MATCHING_PROFESSIONALS_QUERY = select(ProfessionalProfile.user_id).where(
+    ProfessionalProfile.verification == VerificationStatus.VERIFIED,
+    ProfessionalProfile.country == bindparam("country"),
+    build_radius_condition(
+        ProfessionalProfile.area_lat,
+        ProfessionalProfile.area_lng,
+        radius_km=ProfessionalProfile.area_radius_km,
+        max_radius_km=MAX_AREA_RADIUS_KM,
+    ),
+    ProfessionalProfile.user_id.not_in(
+        select(User.id).where(User.role == Role.PROFESSIONAL, User.suspended_at.is_not(None))
+    ),
+    build_unblocked_condition(ProfessionalProfile.user_id),
+)
 
-def build_area_condition(profile: ProfessionalProfile) -> ColumnElement[bool]:
-    """Build the condition that a request appears to the professional for as long as it is open."""
-    center, radius_km = profile.area_center, profile.area_radius_km
-    if not profile.is_verified or center is None or radius_km is None:
-        return false()
-    return and_(
-        Request.country == profile.country,
-        build_radius_condition(
-            Request.lat, Request.lng, center=center, radius_km=radius_km, max_radius_km=radius_km
-        ),
-        build_unblocked_condition(Request.client_id, profile.user_id),
+HAS_OWN_OFFER = exists().where(Offer.request_id == Request.id, Offer.professional_id == USER_ID)
+REQUEST_QUERY = select(Request).where(Request.id == bindparam("request_id"), ~Request.hidden)
+CLIENT_REQUEST_QUERY = REQUEST_QUERY.where(Request.client_id == USER_ID)
+PROFESSIONAL_REQUEST_QUERY = REQUEST_QUERY.where(
+    or_(
+        IS_NEARBY,
+        HAS_OWN_OFFER & build_unblocked_condition(Request.client_id),
+        HAS_OWN_OFFER.where(Offer.status == OfferStatus.ACCEPTED),
     )
+)
+WAS_NEARBY_QUERY = select(Request.id).where(Request.id == bindparam("request_id"), IS_IN_AREA)
 
 
-def select_matching_professional_ids(
-    *, position: Position, country: Country, client_id: str
-) -> Select[str]:
-    """Select the professionals to whom an open request at `position` appears."""
-    return (
-        select(ProfessionalProfile.user_id)
-        .join(User, User.id == ProfessionalProfile.user_id)
-        .where(
-            ProfessionalProfile.verification == VerificationStatus.VERIFIED,
-            ProfessionalProfile.country == country,
-            build_radius_condition(
-                ProfessionalProfile.area_lat,
-                ProfessionalProfile.area_lng,
-                center=position,
-                radius_km=ProfessionalProfile.area_radius_km,
-                max_radius_km=MAX_AREA_RADIUS_KM,
-            ),
-            User.suspended_at.is_(None),
-            build_unblocked_condition(ProfessionalProfile.user_id, client_id),
-        )
+def get_area_parameters(profile: ProfessionalProfile) -> dict[str, object]:
+    """An unverified professional's area holds no request."""
+    return {
+        **get_center_parameters(profile.area_center if profile.is_verified else None),
+        "area_radius_km": profile.area_radius_km,
+        "country": profile.country,
+        "user_id": profile.user_id,
+    }
+
+
+def get_pin_parameters(
+    *, position: Position | None, country: Country, client_id: str
+) -> dict[str, object]:
+    return {**get_center_parameters(position), "country": country, "user_id": client_id}
+
+
+def list_matching_professional_ids(transaction: Transaction, request: Request) -> Sequence[str]:
+    """A request whose position has been erased matches nobody."""
+    parameters = get_pin_parameters(
+        position=request.position, country=request.country, client_id=request.client_id
     )
+    return transaction.query(MATCHING_PROFESSIONALS_QUERY, **parameters).scalars().all()
 
 
 def get_visible_request(transaction: Transaction, user: User, request_id: str) -> Request:
     """A client sees their own requests; a professional, nearby ones and those they bid on."""
     if user.role is Role.PROFESSIONAL:
-        profile = transaction.session.get_one(ProfessionalProfile, user.id)
-        own_offer = exists().where(Offer.request_id == Request.id, Offer.professional_id == user.id)
-        is_visible = or_(
-            build_nearby_condition(profile, transaction.now),
-            own_offer & build_unblocked_condition(Request.client_id, user.id),
-            own_offer.where(Offer.status == OfferStatus.ACCEPTED),
-        )
+        area = get_area_parameters(transaction.session.get_one(ProfessionalProfile, user.id))
+        result = transaction.query(PROFESSIONAL_REQUEST_QUERY, request_id=request_id, **area)
     else:
-        is_visible = Request.client_id == user.id
-    request = transaction.session.scalar(
-        select(Request).where(Request.id == request_id, ~Request.hidden, is_visible)
-    )
+        result = transaction.query(CLIENT_REQUEST_QUERY, request_id=request_id, user_id=user.id)
+    request = result.scalar()
     if request is None:
         raise NotFoundError
     return request
@@ -85,9 +100,8 @@ def get_biddable_request(transaction: Transaction, user: User, request_id: str) 
     try:
         request = get_visible_request(transaction, user, request_id)
     except NotFoundError:
-        profile = transaction.session.get_one(ProfessionalProfile, user.id)
-        was_nearby = exists().where(Request.id == request_id, build_area_condition(profile))
-        if transaction.session.scalar(select(was_nearby)):
+        area = get_area_parameters(transaction.session.get_one(ProfessionalProfile, user.id))
+        if transaction.query(WAS_NEARBY_QUERY, request_id=request_id, **area).first():
             raise RequestClosedError from None
         raise
     if not request.is_open(transaction.now):

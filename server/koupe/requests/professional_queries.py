@@ -3,33 +3,52 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from koupe.appointments.models import Appointment
 from koupe.enums import ServiceType
 from koupe.geometry import compute_display_distance_km
 from koupe.offers.models import Offer
-from koupe.pagination import PageParameters, fetch_page
+from koupe.pagination import PagedQuery, PageParameters
 from koupe.professionals.models import ProfessionalProfile
-from koupe.requests.matching import build_nearby_condition, get_visible_request
+from koupe.requests.matching import (
+    IS_NEARBY,
+    get_area_parameters,
+    get_visible_request,
+)
 from koupe.requests.models import Request
 from koupe.requests.schedule import find_fitting_request_ids
 from koupe.requests.schemas import OwnOffer, ProfessionalRequest
 from koupe.requests.summaries import get_summary_fields
 from koupe.schemas import Page
-from koupe.transaction import Transaction
+from koupe.transaction import USER_ID, Transaction
 from koupe.users.models import User
+
+NEARBY_QUERY = PagedQuery(
+    select(Request).where(IS_NEARBY, Request.service_type.in_(bindparam("service_types"))),
+    sort_key=(Request.created_at, Request.id),
+)
+OWN_OFFERS_QUERY = (
+    select(Offer, Appointment.id)
+    .outerjoin(Appointment, Appointment.offer_id == Offer.id)
+    .where(
+        Offer.request_id.in_(bindparam("request_ids")),
+        Offer.professional_id == USER_ID,
+        ~Offer.hidden,
+    )
+    .order_by(Offer.created_at)
+)
 
 
 def list_nearby_requests(
     transaction: Transaction, user: User, *, service_type: ServiceType | None, page: PageParameters
 ) -> Page[ProfessionalRequest]:
     profile = transaction.session.get_one(ProfessionalProfile, user.id)
-    statement = select(Request).where(build_nearby_condition(profile, transaction.now))
-    if service_type:
-        statement = statement.where(Request.service_type == service_type)
-    rows, next_cursor = fetch_page(
-        transaction.session, statement, page=page, sort_key=(Request.created_at, Request.id)
+    rows, next_cursor = NEARBY_QUERY.fetch_page(
+        transaction,
+        page,
+        service_types=[service_type] if service_type else list(ServiceType),
+        **get_area_parameters(profile),
     )
     items = _build_views(transaction, user, profile, [request for (request,) in rows])
     return Page[ProfessionalRequest](items=items, next_cursor=next_cursor)
@@ -89,12 +108,7 @@ def _build_views(
 def _get_latest_offers(
     transaction: Transaction, user: User, request_ids: list[str]
 ) -> dict[str, OwnOffer]:
-    rows = transaction.session.execute(
-        select(Offer, Appointment.id)
-        .outerjoin(Appointment, Appointment.offer_id == Offer.id)
-        .where(Offer.request_id.in_(request_ids), Offer.professional_id == user.id, ~Offer.hidden)
-        .order_by(Offer.created_at)
-    )
+    rows = transaction.query(OWN_OFFERS_QUERY, request_ids=request_ids, user_id=user.id)
     return {
         offer.request_id: build_own_offer(offer, appointment_id=appointment_id, now=transaction.now)
         for offer, appointment_id in rows

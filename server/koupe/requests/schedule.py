@@ -15,7 +15,7 @@ from koupe.offers.models import Offer
 from koupe.professionals.models import ProfessionalProfile
 from koupe.requests.models import Request
 from koupe.requests.schedule_fit import BusyInterval, DaySchedule, choose_best_slot
-from koupe.transaction import Transaction
+from koupe.transaction import USER_ID, Transaction
 
 SLOT_INTERVAL = timedelta(minutes=30)
 
@@ -27,6 +27,27 @@ TYPICAL_DURATIONS_MIN = {
     ServiceType.OTHER: 60,
 }
 
+BUSY_INTERVALS_QUERY = (
+    select(
+        Appointment.start,
+        Appointment.end,
+        Appointment.lat,
+        Appointment.lng,
+        Appointment.service_type,
+    )
+    .where(
+        Appointment.professional_id == USER_ID, Appointment.status == AppointmentStatus.SCHEDULED
+    )
+    # A professional's appointments never overlap, and the index is in the order of their ends.
+    .order_by(Appointment.end)
+)
+# With max() as the only aggregate, SQLite takes the other columns from the maximal row.
+LAST_OFFERS_QUERY = (
+    select(Offer, func.max(Offer.created_at))
+    .where(Offer.professional_id == USER_ID)
+    .group_by(Offer.service_type)
+)
+
 
 def list_candidate_starts(request: Request) -> list[datetime]:
     slot_count = math.ceil((request.expires_at - request.starts_at) / SLOT_INTERVAL)
@@ -37,20 +58,7 @@ def get_busy_intervals(
     transaction: Transaction, profile: ProfessionalProfile
 ) -> defaultdict[date, list[BusyInterval]]:
     """Return the professional's scheduled appointments, keyed by each local day they touch."""
-    rows = transaction.session.execute(
-        select(
-            Appointment.start,
-            Appointment.end,
-            Appointment.lat,
-            Appointment.lng,
-            Appointment.service_type,
-        )
-        .where(
-            Appointment.professional_id == profile.user_id,
-            Appointment.status == AppointmentStatus.SCHEDULED,
-        )
-        .order_by(Appointment.start)
-    )
+    rows = transaction.query(BUSY_INTERVALS_QUERY, user_id=profile.user_id)
     intervals: defaultdict[date, list[BusyInterval]] = defaultdict(list)
     for start, end, lat, lng, service_type in rows:
         if lat is None or lng is None:
@@ -62,12 +70,7 @@ def get_busy_intervals(
 
 def get_last_offers(transaction: Transaction, professional_id: str) -> dict[ServiceType, Offer]:
     """Return the professional's most recent offer for each service."""
-    # With max() as the only aggregate, SQLite takes the other columns from the maximal row.
-    rows = transaction.session.execute(
-        select(Offer, func.max(Offer.created_at))
-        .where(Offer.professional_id == professional_id)
-        .group_by(Offer.service_type)
-    )
+    rows = transaction.query(LAST_OFFERS_QUERY, user_id=professional_id)
     return {offer.service_type: offer for offer, _ in rows}
 
 
@@ -79,6 +82,8 @@ def find_fitting_request_ids(
     transaction: Transaction, profile: ProfessionalProfile, requests: Sequence[Request]
 ) -> set[str]:
     """Return the requests whose suggested start lies beside one of the appointments."""
+    if not requests:
+        return set()
     intervals = get_busy_intervals(transaction, profile)
     candidates = [request for request in requests if request.date in intervals]
     if not candidates or profile.area_center is None:

@@ -13,12 +13,14 @@ from koupe.models import generate_id
 from koupe.places import service as places
 from koupe.requests.models import Request
 from koupe.requests.schemas import RequestInput
-from koupe.transaction import Transaction
+from koupe.transaction import NOW, USER_ID, Transaction
 from koupe.uploads import service as uploads
 from koupe.uploads.models import UploadPurpose
 from koupe.users.models import User
 
 MAX_LEAD_TIME = timedelta(days=60)
+
+OPEN_COUNT_QUERY = select(func.count()).where(Request.client_id == USER_ID, Request.is_open(NOW))
 
 
 def create_request(transaction: Transaction, user: User, *, body: RequestInput) -> str:
@@ -81,10 +83,7 @@ def _find_window_errors(
 
 def _check_open_request_limit(transaction: Transaction, user: User) -> None:
     limit = transaction.settings.max_open_requests
-    open_count = transaction.session.execute(
-        select(func.count()).where(Request.client_id == user.id, Request.is_open(transaction.now))
-    ).scalar_one()
-    if open_count >= limit:
+    if transaction.query(OPEN_COUNT_QUERY, user_id=user.id).scalar_one() >= limit:
         raise OpenRequestLimitError(f"The limit max_open_requests={limit} is reached.")
 
 

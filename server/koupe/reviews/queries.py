@@ -1,10 +1,10 @@
 """Reads reviews."""
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from koupe.enums import Role
 from koupe.errors import NotFoundError
-from koupe.pagination import PageParameters, fetch_page
+from koupe.pagination import PagedQuery, PageParameters
 from koupe.professionals.queries import get_visible_professional
 from koupe.reviews.models import Review
 from koupe.reviews.schemas import PublicReview, Reply
@@ -15,24 +15,24 @@ from koupe.users.models import User
 VISIBLE_REVIEWS_QUERY = (
     select(Review, User).join(User, User.id == Review.client_id).where(~Review.hidden)
 )
+REVIEW_QUERY = VISIBLE_REVIEWS_QUERY.where(Review.id == bindparam("review_id"))
+LIST_QUERY = PagedQuery(
+    VISIBLE_REVIEWS_QUERY.where(Review.professional_id == bindparam("professional_id")),
+    sort_key=(Review.created_at, Review.id),
+)
 
 
 def list_reviews(
     transaction: Transaction, user: User, *, professional_id: str, page: PageParameters
 ) -> Page[PublicReview]:
     get_visible_professional(transaction, user, professional_id)
-    rows, next_cursor = fetch_page(
-        transaction.session,
-        VISIBLE_REVIEWS_QUERY.where(Review.professional_id == professional_id),
-        page=page,
-        sort_key=(Review.created_at, Review.id),
-    )
+    rows, next_cursor = LIST_QUERY.fetch_page(transaction, page, professional_id=professional_id)
     items = [_build_review(user, review, author) for review, author in rows]
     return Page[PublicReview](items=items, next_cursor=next_cursor)
 
 
 def get_review(transaction: Transaction, user: User, review_id: str) -> PublicReview:
-    row = transaction.session.execute(VISIBLE_REVIEWS_QUERY.where(Review.id == review_id)).first()
+    row = transaction.query(REVIEW_QUERY, review_id=review_id).first()
     if row is None:
         raise NotFoundError
     return _build_review(user, *row)

@@ -1,6 +1,6 @@
 """Writes reviews and replies, and keeps each professional's rating current."""
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import bindparam, func, select
 
 from koupe.appointments import service as appointments
 from koupe.appointments.models import AUTO_COMPLETION_DELAY, AppointmentStatus
@@ -15,12 +15,17 @@ from koupe.reviews.schemas import ReplyInput, ReviewInput
 from koupe.transaction import Transaction
 from koupe.users.models import User
 
+REVIEW_ID_QUERY = select(Review.id).where(Review.appointment_id == bindparam("appointment_id"))
+RATING_QUERY = select(func.avg(Review.stars), func.count()).where(
+    Review.professional_id == bindparam("professional_id"), ~Review.hidden
+)
+
 
 def create_review(
     transaction: Transaction, user: User, *, appointment_id: str, body: ReviewInput
 ) -> str:
     appointment = get_own_appointment(transaction, user, appointment_id)
-    if transaction.session.scalar(select(exists().where(Review.appointment_id == appointment_id))):
+    if transaction.query(REVIEW_ID_QUERY, appointment_id=appointment_id).first():
         raise AlreadyReviewedError
     appointments.require_action(transaction, user, appointment, "review")
     if appointment.status is AppointmentStatus.SCHEDULED:
@@ -59,10 +64,8 @@ def create_reply(transaction: Transaction, user: User, *, review_id: str, body: 
 
 def recompute_rating(transaction: Transaction, professional_id: str) -> None:
     profile = transaction.session.get_one(ProfessionalProfile, professional_id)
-    profile.rating_avg, profile.rating_count = transaction.session.execute(
-        select(func.avg(Review.stars), func.count()).where(
-            Review.professional_id == professional_id, ~Review.hidden
-        )
+    profile.rating_avg, profile.rating_count = transaction.query(
+        RATING_QUERY, professional_id=professional_id
     ).one()
     transaction.emit("profile:changed", [professional_id], {"professionalId": professional_id})
 

@@ -8,10 +8,12 @@ from sqlalchemy import (
     select,
     union_all,
 )
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from koupe.enums import Country, Language, Role
 from koupe.models import Base, PrimaryKey, UserId
+from koupe.professionals.models import ProfessionalProfile
+from koupe.transaction import USER_ID
 from koupe.translations import MessageCatalog
 
 MESSAGES = MessageCatalog("koupe.users")
@@ -33,6 +35,9 @@ class User(Base):
     created_at: Mapped[datetime]
     suspended_at: Mapped[datetime | None]
     deletion_requested_at: Mapped[datetime | None]
+
+    # Loaded with the caller, so that `session.get_one` finds their profile without a query.
+    profile: Mapped[ProfessionalProfile | None] = relationship(viewonly=True, lazy="raise")
 
     def get_full_name(self, language: Language) -> str:
         return self.display_name or MESSAGES.translate(f"former_{self.role}", language)
@@ -72,13 +77,11 @@ class Block(Base):
     created_at: Mapped[datetime]
 
 
-def build_unblocked_condition(
-    other_user_id: SQLColumnExpression[str], user_id: str
-) -> ColumnElement[bool]:
-    """Build the condition that neither of the two users has blocked the other."""
+def build_unblocked_condition(other_user_id: SQLColumnExpression[str]) -> ColumnElement[bool]:
+    """Build the condition that neither USER_ID nor the other user has blocked the other."""
     return other_user_id.not_in(
         union_all(
-            select(Block.blocked_id).where(Block.blocker_id == user_id),
-            select(Block.blocker_id).where(Block.blocked_id == user_id),
+            select(Block.blocked_id).where(Block.blocker_id == USER_ID),
+            select(Block.blocker_id).where(Block.blocked_id == USER_ID),
         )
     )

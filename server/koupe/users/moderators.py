@@ -4,10 +4,11 @@ from koupe.enums import Role
 from koupe.transaction import Transaction
 from koupe.users.models import User
 
+MODERATOR_IDS_QUERY = select(User.id).where(
+    User.role == Role.MODERATOR, User.deletion_requested_at.is_(None)
+)
+
 
 def emit_moderation_change(transaction: Transaction) -> None:
     """Make every moderator's open lists refetch."""
-    moderator_ids = transaction.session.scalars(
-        select(User.id).where(User.role == Role.MODERATOR, User.deletion_requested_at.is_(None))
-    )
-    transaction.emit("moderation:changed", moderator_ids, {})
+    transaction.emit("moderation:changed", transaction.query(MODERATOR_IDS_QUERY).scalars(), {})

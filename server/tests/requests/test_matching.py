@@ -9,7 +9,11 @@ from sqlalchemy import select
 from koupe.enums import Country
 from koupe.geometry import Position
 from koupe.professionals.models import ProfessionalProfile
-from koupe.requests.matching import build_nearby_condition, select_matching_professional_ids
+from koupe.requests.matching import (
+    IS_NEARBY,
+    get_area_parameters,
+    list_matching_professional_ids,
+)
 from koupe.requests.models import Request
 from tests.support.factories import create_client, create_professional, create_request
 
@@ -43,11 +47,10 @@ def evaluate_both_sides(transaction, *, center, radius_km, pin, country=Country.
     profile = session.scalars(select(ProfessionalProfile)).one()
     request.lat, request.lng, request.country = *pin, country
     profile.area_lat, profile.area_lng, profile.area_radius_km = *center, radius_km
-    requests = select(Request.id).where(build_nearby_condition(profile, transaction.now))
-    professionals = select_matching_professional_ids(
-        position=pin, country=country, client_id=request.client_id
+    requests = transaction.query(
+        select(Request.id).where(IS_NEARBY), **get_area_parameters(profile)
     )
-    return [session.scalar(statement) is not None for statement in (requests, professionals)]
+    return [bool(requests.all()), bool(list_matching_professional_ids(transaction, request))]
 
 
 def test_both_sides_agree_with_the_reference_distance(api):
