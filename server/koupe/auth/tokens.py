@@ -3,9 +3,11 @@
 import hmac
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import lru_cache
 from typing import Any
 
 import jwt
+from pydantic import SecretStr
 
 from koupe.enums import Role
 from koupe.errors import ApiError, SignUpExpiredError, UnauthenticatedError
@@ -35,8 +37,7 @@ def encode_session_token(settings: Settings, claims: SessionClaims) -> str:
 
 
 def decode_session_token(settings: Settings, token: str) -> SessionClaims:
-    payload = _decode_token(settings, token, audience="session", error=UnauthenticatedError)
-    return SessionClaims(payload["sid"], Role(payload["role"]))
+    return _decode_session_token(settings.secret_key, token)
 
 
 def encode_sign_up_token(settings: Settings, *, email: str, now: datetime) -> str:
@@ -46,27 +47,37 @@ def encode_sign_up_token(settings: Settings, *, email: str, now: datetime) -> st
 
 def decode_sign_up_token(settings: Settings, token: str, *, now: datetime) -> str:
     """Return the verified email address."""
-    payload = _decode_token(settings, token, audience="sign-up", error=SignUpExpiredError)
+    payload = _decode_token(
+        settings.secret_key, token, audience="sign-up", error=SignUpExpiredError
+    )
     if payload["exp"] <= now.timestamp():
         raise SignUpExpiredError
     return str(payload["sub"])
 
 
-def _load_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), ALGORITHM)
+# Safe to cache: the claims never change, and every transaction still looks up the session's row.
+@lru_cache(maxsize=10_000)
+def _decode_session_token(secret_key: SecretStr, token: str) -> SessionClaims:
+    payload = _decode_token(secret_key, token, audience="session", error=UnauthenticatedError)
+    return SessionClaims(payload["sid"], Role(payload["role"]))
+
+
+@lru_cache(maxsize=1)
+def _load_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), ALGORITHM)
 
 
 def _encode_token(settings: Settings, payload: dict[str, Any]) -> str:
-    return jwt.encode(payload, _load_key(settings), ALGORITHM)
+    return jwt.encode(payload, _load_key(settings.secret_key), ALGORITHM)
 
 
 def _decode_token(
-    settings: Settings, token: str, *, audience: str, error: type[ApiError]
+    secret_key: SecretStr, token: str, *, audience: str, error: type[ApiError]
 ) -> dict[str, Any]:
     try:
         return jwt.decode(
             token,
-            _load_key(settings),
+            _load_key(secret_key),
             [ALGORITHM],
             audience=audience,
             # PyJWT would compare `exp` with the system clock instead of the injected one.
