@@ -75,10 +75,12 @@ def _format_values(details: NotificationDetails, language: Language) -> dict[str
     return values
 
 
+@lru_cache(maxsize=1024)
 def _format_date(day: date, language: Language) -> str:
     return format_skeleton("MMMEd", day, locale=LOCALES[language])
 
 
+@lru_cache(maxsize=1024)
 def _format_price(price_cents: int, language: Language) -> str:
     """Format an amount in euros; a whole amount has no decimals."""
     locale = LOCALES[language]
