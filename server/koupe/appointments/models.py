@@ -33,7 +33,11 @@ class Appointment(Base):
         Index(None, "client_id", "status", "end"),
         Index(None, "professional_id", "status", "end"),
         Index(None, "status", "end"),
-        Index(None, "country", "service_type", "grid_lat"),
+        Index(
+            "ix_appointments_prices",
+            *("country", "service_type", "created_at", "grid_lat", "grid_lng"),
+            *("status", "price_cents", "professional_id"),
+        ),
         Index(None, "next_reminder_at", sqlite_where=text("next_reminder_at IS NOT NULL")),
     )
 

@@ -20,22 +20,28 @@ from koupe.users.models import User
 PRICE_AREA_RADIUS_KM = 15
 PRICE_HISTORY = timedelta(days=180)
 MIN_BOOKING_COUNT = 5
+MAX_BOOKING_COUNT = 100
 MIN_PROFESSIONAL_COUNT = 3
 
 PROFESSIONAL_COUNT_QUERY = MATCHING_PROFESSIONALS_QUERY.with_only_columns(
     func.count(), maintain_column_froms=True
 )
-PRICES_QUERY = select(Appointment.price_cents, Appointment.professional_id).where(
-    Appointment.country == bindparam("country"),
-    Appointment.service_type == bindparam("service_type"),
-    Appointment.created_at >= bindparam("earliest_time"),
-    Appointment.status != AppointmentStatus.CANCELLED,
-    build_radius_condition(
-        Appointment.grid_lat,
-        Appointment.grid_lng,
-        radius_km=PRICE_AREA_RADIUS_KM,
-        max_radius_km=PRICE_AREA_RADIUS_KM,
-    ),
+PRICES_QUERY = (
+    select(Appointment.price_cents, Appointment.professional_id)
+    .where(
+        Appointment.country == bindparam("country"),
+        Appointment.service_type == bindparam("service_type"),
+        Appointment.created_at >= bindparam("earliest_time"),
+        Appointment.status != AppointmentStatus.CANCELLED,
+        build_radius_condition(
+            Appointment.grid_lat,
+            Appointment.grid_lng,
+            radius_km=PRICE_AREA_RADIUS_KM,
+            max_radius_km=PRICE_AREA_RADIUS_KM,
+        ),
+    )
+    .order_by(Appointment.created_at.desc())
+    .limit(MAX_BOOKING_COUNT)
 )
 
 
@@ -53,7 +59,7 @@ def estimate_request(
 def _compute_price_range(
     transaction: Transaction, position: Position, country: Country, service_type: ServiceType
 ) -> PriceRange | None:
-    """Return the middle half of the booked prices, unless too few would reveal someone's price."""
+    """Return the middle half of the latest prices, unless too few would reveal someone's price."""
     rows = transaction.query(
         PRICES_QUERY,
         country=country,
