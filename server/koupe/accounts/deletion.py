@@ -17,7 +17,7 @@ from koupe.enums import PlaceType, Role
 from koupe.errors import NotFoundError
 from koupe.idempotency import IdempotencyRecord
 from koupe.moderation.models import Decision, Report, ReportStatus, ReportTargetType
-from koupe.notifications.models import Notification
+from koupe.notifications.models import IS_INBOX_ENTRY, Notification
 from koupe.offers.models import Offer
 from koupe.professionals.models import (
     PortfolioItem,
@@ -137,7 +137,10 @@ def _erase_moderation_data(transaction: Transaction, user: User) -> None:
 def _delete_owned_rows(transaction: Transaction, user: User) -> None:
     session = transaction.session
     delete_uploads(transaction, Upload.owner_id == user.id)
-    for model in (Notification, NotificationPreferences, IdempotencyRecord):
+    # An index covers each of these two groups, and every notification is in one of them.
+    for is_in_group in (IS_INBOX_ENTRY, Notification.push_due_at.is_not(None)):
+        session.execute(delete(Notification).where(Notification.user_id == user.id, is_in_group))
+    for model in (NotificationPreferences, IdempotencyRecord):
         session.execute(delete(model).filter_by(user_id=user.id))
     session.execute(delete(QuotaUsage).filter_by(subject=user.id))
     session.execute(

@@ -8,7 +8,7 @@ from koupe.appointments.models import Appointment
 from koupe.appointments.queries import build_party_condition
 from koupe.auth.models import DeviceSession
 from koupe.moderation.models import Decision, Report
-from koupe.notifications.models import Notification
+from koupe.notifications.models import IS_INBOX_ENTRY, Notification
 from koupe.offers.models import Offer
 from koupe.professionals.models import PortfolioItem, ProfessionalProfile, VerificationDocument
 from koupe.requests.models import Request
@@ -29,7 +29,6 @@ def _select_own_tables(user: User) -> dict[str, SectionQuery]:
     owner_columns = {
         "account": User.id,
         "notification-preferences": NotificationPreferences.user_id,
-        "notifications": Notification.user_id,
         "uploads": Upload.owner_id,
         "requests": Request.client_id,
         "offers": Offer.professional_id,
@@ -37,10 +36,12 @@ def _select_own_tables(user: User) -> dict[str, SectionQuery]:
         "portfolio": PortfolioItem.professional_id,
         "documents": VerificationDocument.professional_id,
     }
-    return {
+    queries: dict[str, SectionQuery] = {
         name: select(column.table).where(column == user.id)
         for name, column in owner_columns.items()
     }
+    inbox = select(Notification.__table__).where(Notification.user_id == user.id, IS_INBOX_ENTRY)
+    return queries | {"notifications": inbox}
 
 
 def _select_shared_tables(user: User) -> dict[str, SectionQuery]:

@@ -15,7 +15,7 @@ from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import Notification
 from koupe.notifications.preferences import IS_EMAIL_ENABLED
 from koupe.notifications.rendering import MESSAGES, render_text
-from koupe.transaction import Transaction
+from koupe.transaction import NOW, Transaction
 from koupe.users.models import NotificationPreferences, User
 
 logger = structlog.get_logger()
@@ -23,6 +23,15 @@ logger = structlog.get_logger()
 # Also the number of concurrent SMTP connections.
 BATCH_SIZE = 5
 RETRY_DELAYS = tuple(timedelta(minutes=minutes) for minutes in (1, 5, 15, 60, 240, 720))
+
+DUE_ENTRIES_QUERY = (
+    select(Notification, User, IS_EMAIL_ENABLED)
+    .join(User, User.id == Notification.user_id)
+    .outerjoin(NotificationPreferences, NotificationPreferences.user_id == User.id)
+    .where(Notification.email_due_at <= NOW)
+    .order_by(Notification.email_due_at)
+    .limit(BATCH_SIZE)
+)
 
 
 async def send_due_emails(database: Database, mailer: Mailer) -> bool:
@@ -48,14 +57,7 @@ async def send_due_emails(database: Database, mailer: Mailer) -> bool:
 
 def _load_due_emails(transaction: Transaction) -> dict[str, Email | None]:
     """Map the ids of a batch of due entries to their emails; None where none is to be sent."""
-    rows = transaction.session.execute(
-        select(Notification, User, IS_EMAIL_ENABLED)
-        .join(User, User.id == Notification.user_id)
-        .outerjoin(NotificationPreferences, NotificationPreferences.user_id == User.id)
-        .where(Notification.email_due_at <= transaction.now)
-        .order_by(Notification.email_due_at)
-        .limit(BATCH_SIZE)
-    )
+    rows = transaction.query(DUE_ENTRIES_QUERY)
     return {
         notification.id: _build_email(notification, user) if is_enabled else None
         for notification, user, is_enabled in rows

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import cache, partial
 
-from sqlalchemy import case, delete, literal, select, update
+from sqlalchemy import bindparam, case, delete, literal, select, update
 
 from koupe.auth.models import DeviceSession
 from koupe.database import Database
@@ -19,11 +19,31 @@ from koupe.notifications.preferences import IS_PUSH_ENABLED, REMINDER_KINDS
 from koupe.notifications.push import Push, PushDevice, PushGateway, PushResult
 from koupe.notifications.rendering import render_push_text
 from koupe.requests.models import Request
-from koupe.transaction import Transaction
+from koupe.transaction import NOW, Transaction
 from koupe.users.models import NotificationPreferences, User
 
 BATCH_SIZE = 500
 RETRY_DELAYS = (timedelta(seconds=3), timedelta(seconds=20))
+
+DUE_ENTRIES_QUERY = (
+    select(
+        Notification.id,
+        Notification.user_id,
+        Notification.kind,
+        Notification.details,
+        Notification.created_at,
+        User.language,
+        User.deletion_requested_at.is_(None) & IS_PUSH_ENABLED,
+    )
+    .join(User, User.id == Notification.user_id)
+    .outerjoin(NotificationPreferences, NotificationPreferences.user_id == User.id)
+    .where(Notification.push_due_at <= NOW)
+    .order_by(Notification.push_due_at)
+    .limit(bindparam("batch_size"))
+)
+DEVICES_QUERY = select(
+    DeviceSession.user_id, DeviceSession.push_token, DeviceSession.platform
+).where(DeviceSession.user_id.in_(bindparam("user_ids")), DeviceSession.expires_at > NOW)
 
 
 @dataclass(frozen=True)
@@ -61,23 +81,11 @@ def _load_due_pushes(transaction: Transaction) -> tuple[set[str], list[Push]]:
 
 
 def _list_due_entries(transaction: Transaction) -> list[OutboxEntry]:
-    rows = transaction.session.execute(
-        select(
-            Notification.id,
-            Notification.user_id,
-            Notification.kind,
-            Notification.details,
-            Notification.created_at,
-            User.language,
-            (User.deletion_requested_at.is_(None) & IS_PUSH_ENABLED).label("is_enabled"),
-        )
-        .join(User, User.id == Notification.user_id)
-        .outerjoin(NotificationPreferences, NotificationPreferences.user_id == User.id)
-        .where(Notification.push_due_at <= transaction.now)
-        .order_by(Notification.push_due_at)
-        .limit(BATCH_SIZE)
-    ).mappings()
-    return [OutboxEntry(**{**row, "details": NotificationDetails(**row.details)}) for row in rows]
+    rows = transaction.query(DUE_ENTRIES_QUERY, batch_size=BATCH_SIZE)
+    return [
+        OutboxEntry(entry_id, user_id, kind, NotificationDetails(**details), *other_columns)
+        for entry_id, user_id, kind, details, *other_columns in rows
+    ]
 
 
 def _filter_current_entries(
@@ -106,11 +114,7 @@ def _filter_current_entries(
 def _load_devices(
     transaction: Transaction, user_ids: set[str]
 ) -> defaultdict[str, list[PushDevice]]:
-    rows = transaction.session.execute(
-        select(DeviceSession.user_id, DeviceSession.push_token, DeviceSession.platform).where(
-            DeviceSession.user_id.in_(user_ids), DeviceSession.expires_at > transaction.now
-        )
-    )
+    rows = transaction.query(DEVICES_QUERY, user_ids=list(user_ids))
     devices = defaultdict(list)
     for user_id, token, platform in rows:
         if token and platform:
@@ -145,18 +149,14 @@ def _record_attempt(transaction: Transaction, *, due_ids: set[str], result: Push
         },
         value=Notification.push_attempt_count,
     )
+    due_time = case((Notification.id.in_(result.failed_push_ids), retry_time))
+    is_attempted = Notification.id.in_(due_ids)
+    is_alert = Notification.kind == NotificationKind.NEW_REQUEST
     statements = (
+        delete(Notification).where(is_attempted, is_alert, due_time.is_(None)),
         update(Notification)
-        .where(Notification.id.in_(due_ids))
-        .values(
-            push_due_at=case((Notification.id.in_(result.failed_push_ids), retry_time)),
-            push_attempt_count=Notification.push_attempt_count + 1,
-        ),
-        delete(Notification).where(
-            Notification.id.in_(due_ids),
-            Notification.kind == NotificationKind.NEW_REQUEST,
-            Notification.push_due_at.is_(None),
-        ),
+        .where(is_attempted)
+        .values(push_due_at=due_time, push_attempt_count=Notification.push_attempt_count + 1),
         update(DeviceSession)
         .where(DeviceSession.push_token.in_(result.dead_tokens))
         .values(push_token=None, platform=None),

@@ -5,7 +5,7 @@ from sqlalchemy import bindparam, func, select, tuple_, update
 from koupe.enums import Language
 from koupe.errors import NotFoundError
 from koupe.notifications.details import NotificationDetails
-from koupe.notifications.models import Notification, NotificationKind
+from koupe.notifications.models import IS_INBOX_ENTRY, Notification
 from koupe.notifications.rendering import render_text
 from koupe.notifications.schemas import InboxItem, UnreadCount
 from koupe.pagination import PagedQuery, PageParameters
@@ -15,9 +15,7 @@ from koupe.users.models import User
 
 SORT_KEY = (Notification.created_at, Notification.id)
 # An UPDATE reserves its table's column names, so this parameter cannot be USER_ID.
-IS_IN_INBOX = (Notification.user_id == bindparam("owner_id")) & (
-    Notification.kind != NotificationKind.NEW_REQUEST
-)
+IS_IN_INBOX = (Notification.user_id == bindparam("owner_id")) & IS_INBOX_ENTRY
 LIST_QUERY = PagedQuery(select(Notification).where(IS_IN_INBOX), sort_key=SORT_KEY)
 UNREAD_COUNT_QUERY = select(func.count()).where(IS_IN_INBOX, ~Notification.is_read)
 SORT_KEY_QUERY = select(*SORT_KEY).where(

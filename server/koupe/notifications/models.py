@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from typing import Any
 
-from sqlalchemy import JSON, Index, text
+from sqlalchemy import JSON, Index, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from koupe.models import Base, PrimaryKey, UserId
@@ -38,7 +38,8 @@ class Notification(Base):
 
     __tablename__ = "notifications"
     __table_args__ = (
-        Index(None, "user_id", "created_at", "id"),
+        # Without alerts, since thousands at once would each change another page of the index.
+        Index(None, "user_id", "created_at", "id", sqlite_where=text("kind != 'new_request'")),
         Index(None, "user_id", "is_read", "kind", sqlite_where=text("is_read = 0")),
         Index(None, "push_due_at", sqlite_where=text("push_due_at IS NOT NULL")),
         Index(None, "email_due_at", sqlite_where=text("email_due_at IS NOT NULL")),
@@ -55,3 +56,8 @@ class Notification(Base):
     push_attempt_count: Mapped[int] = mapped_column(default=0)
     email_due_at: Mapped[datetime | None]
     email_attempt_count: Mapped[int] = mapped_column(default=0)
+
+
+# A literal, because with a parameter SQLite compiles the statement again at each execution to see
+# whether the partial index applies.
+IS_INBOX_ENTRY = Notification.kind != literal_column("'new_request'")

@@ -1,10 +1,11 @@
-from sqlalchemy import insert
+from sqlalchemy import JSON, String, func, insert, literal, select
 
 from koupe.enums import Language
+from koupe.models import generate_id
 from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import Notification, NotificationKind
 from koupe.notifications.rendering import render_text
-from koupe.transaction import Transaction
+from koupe.transaction import NOW, Transaction
 from koupe.users.models import User
 
 EMAIL_KINDS = {
@@ -54,12 +55,17 @@ def create_request_alerts(
     """Queue a new-request push for each user, in one statement."""
     if not user_ids:
         return
-    statement = insert(Notification).values(
-        kind=NotificationKind.NEW_REQUEST,
-        details=details.model_dump(mode="json", exclude_none=True),
-        is_read=True,
-        created_at=transaction.now,
-        push_due_at=transaction.now,
-    )
-    transaction.session.execute(statement, [{"user_id": user_id} for user_id in user_ids])
+    recipients = func.json_each(literal(user_ids, JSON)).table_valued("key", "value")
+    columns = {
+        # A common prefix keeps the rows together in the primary key's index.
+        "id": literal(f"{generate_id()}-") + recipients.c.key.cast(String),
+        "user_id": recipients.c.value,
+        "kind": literal(NotificationKind.NEW_REQUEST.value),
+        "details": literal(details.model_dump(mode="json", exclude_none=True), JSON),
+        "is_read": literal(True),
+        "created_at": NOW,
+        "push_due_at": NOW,
+    }
+    statement = insert(Notification).from_select(list(columns), select(*columns.values()))
+    transaction.session.connection().execute(statement, {"now": transaction.now})
     transaction.has_outbox_work = True
