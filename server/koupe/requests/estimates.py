@@ -41,7 +41,7 @@ PRICES_QUERY = (
         ),
     )
     .order_by(Appointment.created_at.desc())
-    .limit(MAX_BOOKING_COUNT)
+    .limit(bindparam("max_count"))
 )
 
 
@@ -64,6 +64,7 @@ def _compute_price_range(
         PRICES_QUERY,
         country=country,
         service_type=service_type,
+        max_count=MAX_BOOKING_COUNT,
         earliest_time=transaction.now - PRICE_HISTORY,
         **get_center_parameters(snap_to_grid(position)),
     ).all()

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from koupe.requests import estimates
 from tests.support.factories import (
     ATHENS,
     create_appointment,
@@ -48,6 +49,15 @@ def test_count_includes_only_professionals_who_would_see_the_request(api):
 
 def test_price_range_is_the_middle_half_of_booked_prices(api):
     client = create_client(api)
+    book_prices(client, PRICES)
+
+    assert get_estimate(client)["priceRange"] == {"lowCents": 3000, "highCents": 5000}
+
+
+def test_price_range_follows_the_latest_bookings(api, monkeypatch):
+    monkeypatch.setattr(estimates, "MAX_BOOKING_COUNT", len(PRICES))
+    client = create_client(api)
+    book_prices(client, [100_000] * 3)
     book_prices(client, PRICES)
 
     assert get_estimate(client)["priceRange"] == {"lowCents": 3000, "highCents": 5000}
