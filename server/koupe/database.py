@@ -6,6 +6,7 @@ from contextlib import AsyncExitStack, closing, suppress
 from typing import Concatenate, Literal, ParamSpec, TypeVar
 
 import anyio.to_thread
+from pydantic_core import from_json
 from sqlalchemy import Connection, Engine, QueuePool, create_engine, event
 from sqlalchemy.orm import Session
 from sqlalchemy.pool import ConnectionPoolEntry
@@ -23,6 +24,8 @@ Result = TypeVar("Result")
 READER_COUNT = 2
 # The default of the sqlite3 driver.
 BUSY_TIMEOUT_MS = 5000
+# Each length of an IN list is another statement, so the driver's default of 128 is too low.
+CACHED_STATEMENT_COUNT = 512
 
 PRAGMAS = ("journal_mode=WAL", "synchronous=FULL", "foreign_keys=ON", "secure_delete=ON")
 
@@ -35,8 +38,13 @@ def create_sqlite_engine(
         poolclass=QueuePool,
         pool_size=pool_size,
         hide_parameters=True,
+        json_deserializer=from_json,
         # isolation_level=None stops the driver from deferring BEGIN until the first write.
-        connect_args={"isolation_level": None, "check_same_thread": False},
+        connect_args={
+            "isolation_level": None,
+            "check_same_thread": False,
+            "cached_statements": CACHED_STATEMENT_COUNT,
+        },
     )
 
     @event.listens_for(engine, "connect")
