@@ -7,7 +7,7 @@ from datetime import datetime, timedelta
 from typing import Annotated
 
 from fastapi import Depends, Header, Request
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, insert, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from koupe.errors import IdempotencyKeyReusedError
@@ -28,6 +28,8 @@ class IdempotencyRecord(Base):
 
 
 RECORD_QUERY = select(IdempotencyRecord).filter_by(user_id=USER_ID, key=bindparam("key"))
+# Replaces a record that has expired and is not erased yet.
+RECORD_INSERT = insert(IdempotencyRecord).prefix_with("OR REPLACE")
 
 
 @dataclass(frozen=True)
@@ -66,9 +68,12 @@ def create_resource_once(
             raise IdempotencyKeyReusedError
         return record.resource_id
     resource_id = create()
-    record = record or IdempotencyRecord(user_id=user_id, key=key.value)
-    record.body_hash = key.body_hash
-    record.resource_id = resource_id
-    record.expires_at = transaction.now + KEY_LIFETIME
-    transaction.session.add(record)
+    transaction.execute_insert(
+        RECORD_INSERT,
+        user_id=user_id,
+        key=key.value,
+        body_hash=key.body_hash,
+        resource_id=resource_id,
+        expires_at=transaction.now + KEY_LIFETIME,
+    )
     return resource_id

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import Index, bindparam, func, select
+from sqlalchemy import Index, bindparam, func, insert, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from koupe import errors
@@ -42,6 +42,7 @@ USAGE_COUNT_QUERY = select(func.count()).where(
     QuotaUsage.quota == bindparam("quota"),
     QuotaUsage.expires_at > NOW,
 )
+USAGE_INSERT = insert(QuotaUsage)
 
 
 def check_quota(transaction: Transaction, quota: Quota, subject: str) -> None:
@@ -55,8 +56,8 @@ def check_quota(transaction: Transaction, quota: Quota, subject: str) -> None:
 
 def record_quota_usage(transaction: Transaction, quota: Quota, subject: str) -> None:
     expires_at = transaction.now + quota.window
-    transaction.session.add(
-        QuotaUsage(subject=subject, quota=quota.setting_name, expires_at=expires_at)
+    transaction.execute_insert(
+        USAGE_INSERT, subject=subject, quota=quota.setting_name, expires_at=expires_at
     )
 
 

@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Any, Literal, TypeVar, TypeVarTuple
 
-from sqlalchemy import Result, Select, String, bindparam
+from sqlalchemy import Insert, Result, Select, String, bindparam
 from sqlalchemy.orm import Session
 
 from koupe.models import Base, UtcDateTime
@@ -58,6 +58,10 @@ class Transaction:
     def query(self, statement: Select[*Columns], **parameters: object) -> Result[*Columns]:
         """Run `statement` with `parameters`, and with this transaction's time as NOW."""
         return self.session.execute(statement, {"now": self.now, **parameters})
+
+    def execute_insert(self, statement: Insert, **parameters: object) -> int:
+        """Return the inserted row count. Unlike `insert`, this does not flush the session."""
+        return self.session.connection().execute(statement, parameters).rowcount
 
     def insert(self, row: Model) -> Model:
         """Insert `row` now, so that its id is set and later rows can refer to it."""

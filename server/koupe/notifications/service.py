@@ -1,11 +1,23 @@
-from sqlalchemy import JSON, String, func, insert, literal, select
+from typing import Any
+
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    Insert,
+    SQLColumnExpression,
+    String,
+    bindparam,
+    func,
+    insert,
+    select,
+)
 
 from koupe.enums import Language
 from koupe.models import generate_id
 from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import Notification, NotificationKind
 from koupe.notifications.rendering import render_text
-from koupe.transaction import NOW, Transaction
+from koupe.transaction import Transaction
 from koupe.users.models import User
 
 EMAIL_KINDS = {
@@ -20,6 +32,27 @@ EMAIL_KINDS = {
 }
 
 
+def _build_insert(*conditions: ColumnElement[bool], **columns: SQLColumnExpression[Any]) -> Insert:
+    """Build an INSERT from a SELECT. A column that `columns` omits is the parameter of its name."""
+    names = ("id", "kind", "details", "is_read", "created_at", "push_due_at", "email_due_at")
+    values = {name: bindparam(name, type_=Notification.__table__.c[name].type) for name in names}
+    selected = {**values, **columns}
+    rows = select(*selected.values()).where(*conditions)
+    return insert(Notification).from_select(list(selected), rows)
+
+
+# A deleted account's reviews, reports and ended appointments can still be acted on.
+NOTIFICATION_INSERT = _build_insert(
+    User.id == bindparam("recipient_id"), User.deletion_requested_at.is_(None), user_id=User.id
+)
+RECIPIENTS = func.json_each(bindparam("recipient_ids", type_=JSON)).table_valued("key", "value")
+ALERTS_INSERT = _build_insert(
+    # A common prefix keeps the rows together in the primary key's index.
+    id=bindparam("id_prefix", type_=String) + RECIPIENTS.c.key.cast(String),
+    user_id=RECIPIENTS.c.value,
+)
+
+
 def create_notification(
     transaction: Transaction,
     *,
@@ -29,24 +62,22 @@ def create_notification(
     is_pushed: bool = True,
 ) -> None:
     """Store a notification in the caller's transaction; the outbox sends it after the commit."""
-    # A deleted account's reviews, reports and ended appointments can still be acted on.
-    if transaction.session.get_one(User, user_id).deletion_requested_at:
-        return
     # Raises for details that have no text, which would otherwise fail the inbox and the outbox.
     render_text(kind, details, Language.EN)
-    transaction.session.add(
-        Notification(
-            user_id=user_id,
-            kind=kind,
-            details=details.model_dump(mode="json", exclude_none=True),
-            is_read=not is_pushed,
-            created_at=transaction.now,
-            push_due_at=transaction.now if is_pushed else None,
-            email_due_at=transaction.now if kind in EMAIL_KINDS else None,
-        )
+    row_count = transaction.execute_insert(
+        NOTIFICATION_INSERT,
+        id=generate_id(),
+        recipient_id=user_id,
+        kind=kind,
+        details=details.model_dump(mode="json", exclude_none=True),
+        is_read=not is_pushed,
+        created_at=transaction.now,
+        push_due_at=transaction.now if is_pushed else None,
+        email_due_at=transaction.now if kind in EMAIL_KINDS else None,
     )
-    transaction.emit("notification:new", [user_id], {})
-    transaction.has_outbox_work = True
+    if row_count:
+        transaction.emit("notification:new", [user_id], {})
+        transaction.has_outbox_work = True
 
 
 def create_request_alerts(
@@ -55,17 +86,15 @@ def create_request_alerts(
     """Queue a new-request push for each user, in one statement."""
     if not user_ids:
         return
-    recipients = func.json_each(literal(user_ids, JSON)).table_valued("key", "value")
-    columns = {
-        # A common prefix keeps the rows together in the primary key's index.
-        "id": literal(f"{generate_id()}-") + recipients.c.key.cast(String),
-        "user_id": recipients.c.value,
-        "kind": literal(NotificationKind.NEW_REQUEST.value),
-        "details": literal(details.model_dump(mode="json", exclude_none=True), JSON),
-        "is_read": literal(True),
-        "created_at": NOW,
-        "push_due_at": NOW,
-    }
-    statement = insert(Notification).from_select(list(columns), select(*columns.values()))
-    transaction.session.connection().execute(statement, {"now": transaction.now})
+    transaction.execute_insert(
+        ALERTS_INSERT,
+        id_prefix=f"{generate_id()}-",
+        recipient_ids=user_ids,
+        kind=NotificationKind.NEW_REQUEST,
+        details=details.model_dump(mode="json", exclude_none=True),
+        is_read=True,
+        created_at=transaction.now,
+        push_due_at=transaction.now,
+        email_due_at=None,
+    )
     transaction.has_outbox_work = True
