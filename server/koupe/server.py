@@ -1,5 +1,6 @@
 """Serves an application with uvicorn."""
 
+import gc
 import socket
 from collections.abc import Sequence
 
@@ -15,11 +16,16 @@ logger = structlog.get_logger()
 REQUEST_SHUTDOWN_TIMEOUT_SECONDS = 20
 # Longer than nginx's `keepalive_timeout`, so that it never reuses a connection that is closing.
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
+# With the default of 700, each list response starts several collections of live objects.
+GC_ALLOCATION_THRESHOLD = 10_000
 
 
 class Server(uvicorn.Server):
     async def startup(self, sockets: list[socket.socket] | None = None) -> None:
         await super().startup(sockets)
+        # Modules and place data last as long as the process, so no collection needs to visit them.
+        gc.freeze()
+        gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         logger.info("server_started", port=self.servers[0].sockets[0].getsockname()[1])
 
 
