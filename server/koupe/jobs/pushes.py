@@ -83,8 +83,16 @@ def _load_due_pushes(transaction: Transaction) -> tuple[set[str], list[Push]]:
 def _list_due_entries(transaction: Transaction) -> list[OutboxEntry]:
     rows = transaction.query(DUE_ENTRIES_QUERY, batch_size=BATCH_SIZE)
     return [
-        OutboxEntry(entry_id, user_id, kind, NotificationDetails(**details), *other_columns)
-        for entry_id, user_id, kind, details, *other_columns in rows
+        OutboxEntry(
+            entry_id,
+            user_id,
+            kind,
+            NotificationDetails(**details),
+            created_at,
+            language,
+            is_enabled,
+        )
+        for entry_id, user_id, kind, details, created_at, language, is_enabled in rows
     ]
 
 

@@ -63,7 +63,7 @@ SENT_OFFERS = (
 SENT_OFFER_QUERY = SENT_OFFERS.where(HAS_OFFER_ID)
 SENT_LIST_QUERIES = {
     status: PagedQuery(
-        SENT_OFFERS.where(STATUS_RANKS[status] == STATUS_RANK) if status else SENT_OFFERS,
+        SENT_OFFERS.where(STATUS_RANK.in_([STATUS_RANKS[status]])) if status else SENT_OFFERS,
         sort_key=(STATUS_RANK, Offer.created_at, Offer.id),
     )
     for status in (None, *OfferStatus)
