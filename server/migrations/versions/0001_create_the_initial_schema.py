@@ -83,6 +83,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
+    with op.batch_alter_table("users", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_users_role_suspended_at_id"),
+            ["role", "suspended_at", "id"],
+            unique=False,
+        )
+
     op.create_table(
         "blocks",
         sa.Column("id", sa.String(), nullable=False),
@@ -217,10 +224,11 @@ def upgrade() -> None:
             batch_op.f("ix_notifications_user_id_created_at_id"),
             ["user_id", "created_at", "id"],
             unique=False,
+            sqlite_where=sa.text("kind != 'new_request'"),
         )
         batch_op.create_index(
-            batch_op.f("ix_notifications_user_id_kind"),
-            ["user_id", "kind"],
+            batch_op.f("ix_notifications_user_id_is_read_kind"),
+            ["user_id", "is_read", "kind"],
             unique=False,
             sqlite_where=sa.text("is_read = 0"),
         )
@@ -293,6 +301,11 @@ def upgrade() -> None:
         batch_op.create_index(
             "ix_professional_profiles_area",
             ["verification", "country", "area_lat", "area_lng", "area_radius_km", "user_id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_professional_profiles_verification_submitted_at_user_id"),
+            ["verification", "submitted_at", "user_id"],
             unique=False,
         )
 
@@ -456,18 +469,14 @@ def upgrade() -> None:
         )
         batch_op.create_index(
             "ix_requests_nearby",
-            ["status", "country", "created_at", "id", "lat", "lng"],
+            ["country", "status", "created_at", "id", "lat", "lng", "expires_at"],
             unique=False,
-            sqlite_where=sa.text("status = 'open'"),
         )
         batch_op.create_index(
             batch_op.f("ix_requests_needs_broadcast"),
             ["needs_broadcast"],
             unique=False,
             sqlite_where=sa.text("needs_broadcast = 1"),
-        )
-        batch_op.create_index(
-            batch_op.f("ix_requests_status_expires_at"), ["status", "expires_at"], unique=False
         )
 
     op.create_table(
@@ -643,15 +652,20 @@ def upgrade() -> None:
             unique=False,
         )
         batch_op.create_index(
-            batch_op.f("ix_offers_request_id_professional_id"),
-            ["request_id", "professional_id"],
+            batch_op.f("ix_offers_professional_id_status"),
+            ["professional_id", "status"],
             unique=False,
         )
         batch_op.create_index(
-            "uq_offers_pending",
+            batch_op.f("ix_offers_request_id_professional_id_status"),
+            ["request_id", "professional_id", "status"],
+            unique=False,
+        )
+        batch_op.create_index(
+            "uq_offers_unclosed",
             ["request_id", "professional_id"],
             unique=True,
-            sqlite_where=sa.text("status = 'pending'"),
+            sqlite_where=sa.text("close_reason IS NULL"),
         )
 
     op.create_table(
@@ -752,8 +766,8 @@ def upgrade() -> None:
             unique=False,
         )
         batch_op.create_index(
-            batch_op.f("ix_appointments_country_service_type_grid_lat"),
-            ["country", "service_type", "grid_lat"],
+            batch_op.f("ix_appointments_client_id_status_end"),
+            ["client_id", "status", "end"],
             unique=False,
         )
         batch_op.create_index(
@@ -763,13 +777,27 @@ def upgrade() -> None:
             sqlite_where=sa.text("next_reminder_at IS NOT NULL"),
         )
         batch_op.create_index(
+            "ix_appointments_prices",
+            [
+                "country",
+                "service_type",
+                "created_at",
+                "grid_lat",
+                "grid_lng",
+                "status",
+                "price_cents",
+                "professional_id",
+            ],
+            unique=False,
+        )
+        batch_op.create_index(
             batch_op.f("ix_appointments_professional_id_start_id"),
             ["professional_id", "start", "id"],
             unique=False,
         )
         batch_op.create_index(
-            batch_op.f("ix_appointments_professional_id_status_start"),
-            ["professional_id", "status", "start"],
+            batch_op.f("ix_appointments_professional_id_status_end"),
+            ["professional_id", "status", "end"],
             unique=False,
         )
         batch_op.create_index(
