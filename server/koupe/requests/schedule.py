@@ -5,7 +5,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, tuple_
 
 from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.clock import to_local_time
@@ -41,11 +41,14 @@ BUSY_INTERVALS_QUERY = (
     # A professional's appointments never overlap, and the index is in the order of their ends.
     .order_by(Appointment.end)
 )
-# With max() as the only aggregate, SQLite takes the other columns from the maximal row.
-LAST_OFFERS_QUERY = (
-    select(Offer, func.max(Offer.created_at))
-    .where(Offer.professional_id == USER_ID)
-    .group_by(Offer.service_type)
+LAST_OFFERS_QUERY = select(Offer).where(
+    Offer.professional_id == USER_ID,
+    tuple_(Offer.service_type, Offer.created_at).in_(
+        select(Offer.service_type, func.max(Offer.created_at))
+        .where(Offer.professional_id == USER_ID)
+        .group_by(Offer.service_type)
+        .correlate(None)
+    ),
 )
 
 
@@ -70,8 +73,8 @@ def get_busy_intervals(
 
 def get_last_offers(transaction: Transaction, professional_id: str) -> dict[ServiceType, Offer]:
     """Return the professional's most recent offer for each service."""
-    rows = transaction.query(LAST_OFFERS_QUERY, user_id=professional_id)
-    return {offer.service_type: offer for offer, _ in rows}
+    offers = transaction.query(LAST_OFFERS_QUERY, user_id=professional_id).scalars()
+    return {offer.service_type: offer for offer in offers}
 
 
 def get_default_duration_min(last_offer: Offer | None, service_type: ServiceType) -> int:
