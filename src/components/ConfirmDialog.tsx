@@ -1,12 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii } from '@/theme';
 
 import { Button } from './Button';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
+
+const MAX_HEIGHT_RATIO = 0.9;
 
 type ConfirmDialogProps = {
   title: string;
@@ -38,13 +42,16 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  // On iOS, Paper resolves a percentage against the dialog's own height, which clips the content.
+  const maxHeight = (useWindowDimensions().height - insets.top - insets.bottom) * MAX_HEIGHT_RATIO;
   return (
-    <Portal>
+    <Overlay>
       <Dialog
         visible
         dismissable={!isLoading}
         onDismiss={onDismiss}
-        style={{ borderRadius: radii.sheet, maxHeight: '90%' }}
+        style={{ borderRadius: radii.sheet, maxHeight }}
       >
         <ScrollView>
           <View role="alertdialog" aria-modal aria-label={title} className="gap-3 px-5 pb-3">
@@ -74,6 +81,6 @@ export function ConfirmDialog({
           </View>
         </ScrollView>
       </Dialog>
-    </Portal>
+    </Overlay>
   );
 }

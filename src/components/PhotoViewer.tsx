@@ -2,12 +2,12 @@ import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { FileLink } from '@/api';
 
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { RemoteImage } from './RemoteImage';
 import { Text } from './Text';
 import { useBackHandler } from './useBackHandler';
@@ -39,7 +39,7 @@ export function PhotoViewer({
   useBackHandler(onClose);
 
   return (
-    <Portal>
+    <Overlay onEscape={onClose}>
       <View role="dialog" aria-modal aria-label={t('photos')} className="flex-1 bg-scrim">
         <StatusBar style="light" />
         <FlatList
@@ -87,7 +87,11 @@ export function PhotoViewer({
             accessibilityLabel={t('close')}
             onPress={onClose}
           />
-          <Text variant="label" color="onScrim" className="rounded-full bg-scrim/60 px-3 py-1">
+          <Text
+            variant="label"
+            color="onScrim"
+            className="shrink rounded-full bg-scrim/60 px-3 py-1"
+          >
             {getPositionLabel(index)}
           </Text>
           <View className="w-11">{renderAction?.(index)}</View>
@@ -103,6 +107,6 @@ export function PhotoViewer({
           </View>
         ) : null}
       </View>
-    </Portal>
+    </Overlay>
   );
 }

@@ -2,17 +2,18 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, SCREEN_GUTTER, useColors } from '@/theme';
 
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { useBackHandler } from './useBackHandler';
 
@@ -36,14 +37,24 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  // When the keyboard resizes its container, the library skips a move to position 0. The gutter
+  // keeps a full-height sheet below that position.
+  const maxHeight = useWindowDimensions().height - insets.top - keyboardHeight - SCREEN_GUTTER;
 
   function close(): void {
     Keyboard.dismiss();
     sheetRef.current?.close();
   }
 
-  function renderBackdrop(props: BottomSheetBackdropProps): ReactElement {
-    return (
+  // A sheet's text field and buttons come last, and iOS does not scroll to the focused field.
+  function revealFocusedField(): void {
+    if (keyboardHeight > 0) scrollViewRef.current?.scrollToEnd({ animated: false });
+  }
+
+  // The library renders this as a component, so a new function would remount the backdrop.
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
       <BottomSheetBackdrop
         {...props}
         accessible={false}
@@ -53,19 +64,21 @@ export function Sheet({
         disappearsOnIndex={-1}
         pressBehavior={hasUnsavedChanges ? 0 : 'close'}
       />
-    );
-  }
+    ),
+    [hasUnsavedChanges],
+  );
 
   useBackHandler(close);
 
   return (
-    <Portal>
+    <Overlay onEscape={close}>
       <View role="dialog" aria-modal aria-label={title} className="flex-1">
         <BottomSheet
           ref={sheetRef}
           onClose={onClose}
           enablePanDownToClose={!hasUnsavedChanges}
-          topInset={insets.top + SCREEN_GUTTER}
+          topInset={insets.top}
+          maxDynamicContentSize={maxHeight}
           bottomInset={keyboardHeight}
           backdropComponent={renderBackdrop}
           backgroundComponent={null}
@@ -79,7 +92,11 @@ export function Sheet({
             borderTopRightRadius: radii.sheet,
           }}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView
+            ref={scrollViewRef}
+            keyboardShouldPersistTaps="handled"
+            onLayout={revealFocusedField}
+          >
             <View
               className="gap-3 px-4 pt-2"
               style={{ paddingBottom: (keyboardHeight > 0 ? 0 : insets.bottom) + SCREEN_GUTTER }}
@@ -96,6 +113,6 @@ export function Sheet({
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
-    </Portal>
+    </Overlay>
   );
 }

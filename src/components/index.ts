@@ -22,6 +22,7 @@ export * from './OfflineBanner';
 export * from './OptionSheet';
 export * from './OptionTile';
 export * from './OverflowMenu';
+export * from './Overlay';
 export * from './PagedList';
 export * from './PermissionDialog';
 export * from './PhotoStrip';

@@ -13,12 +13,13 @@ import type { DeviceAdapters } from '@/adapters';
 import { api } from '@/api/api';
 
 import { addCacheListeners } from './cachePersistence';
+import { overlaysSlice } from './overlays';
 import { preferencesSlice } from './preferences';
 import { sessionSlice } from './session';
 import { addSessionListeners } from './sessionPersistence';
 import { toastSlice } from './toast';
 
-const rootReducer = combineSlices(api, sessionSlice, preferencesSlice, toastSlice);
+const rootReducer = combineSlices(api, sessionSlice, preferencesSlice, toastSlice, overlaysSlice);
 
 export type StoreDependencies = { adapters: DeviceAdapters; apiUrl: string };
 export type RootState = ReturnType<typeof rootReducer>;

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { FieldError, Grid, Icon, SectionHeader, Text } from '@/components';
 import { AddPhotoTile } from '@/features/uploads/AddPhotoTile';
@@ -46,14 +46,7 @@ export function PhotosField({ form, draftPhotos }: PhotosFieldProps): ReactEleme
             </Pressable>
           </View>
         ))}
-        {total < MAX_PHOTO_COUNT && (
-          <AddPhotoTile
-            onPress={() => {
-              Keyboard.dismiss();
-              setIsChoosingSource(true);
-            }}
-          />
-        )}
+        {total < MAX_PHOTO_COUNT && <AddPhotoTile onPress={() => setIsChoosingSource(true)} />}
       </Grid>
       <Text variant="caption" color="textSecondary">
         {t('what.photoAdvice')}

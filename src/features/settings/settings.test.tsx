@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import type { Account, SignedIn } from '@/api';
 import { createFakeAdapters } from '@/testing/fakeAdapters';
@@ -103,6 +104,36 @@ test('the credits name the sources of the place data', async () => {
   await renderApp({ path: '/account/credits', actor: await testApi.createClient() });
 
   expect(screen.getByText(/GeoNames/)).toBeVisible();
+});
+
+describe('an open dialog', () => {
+  async function openDeletionDialog() {
+    await renderApp({ path: '/account/delete', actor: await testApi.createClient() });
+    pressButton('Delete my account');
+    await screen.findByRole('button', { name: 'Delete for good' });
+  }
+
+  test('hides the screen below from screen readers', async () => {
+    await openDeletionDialog();
+
+    expect(screen.queryByRole('button', { name: 'Delete my account' })).toBeNull();
+  });
+
+  test('exposes the screen below again when it closes', async () => {
+    await openDeletionDialog();
+
+    fireEvent.press(screen.getByTestId('modal-backdrop'));
+
+    expect(await screen.findByRole('button', { name: 'Delete my account' })).toBeVisible();
+  });
+
+  test('dismisses the keyboard', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await openDeletionDialog();
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
 });
 
 test('deleting the account returns to the welcome screen', async () => {

@@ -5,7 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { AdaptersContext, ApiUrlContext, useApiUrl } from '@/adapters';
-import { ToastHost } from '@/components';
+import { Layer, ToastHost } from '@/components';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { subscribeToConnectivity } from '@/store/connectivity';
 import { restoreStoredState } from '@/store/sessionPersistence';
@@ -34,7 +34,7 @@ function StartupGate({ children }: { children: ReactNode }): ReactElement | null
   if (!isReady) return null;
   return (
     <ThemeProvider appearance={appearance}>
-      {children}
+      <Layer>{children}</Layer>
       <ToastHost />
     </ThemeProvider>
   );
