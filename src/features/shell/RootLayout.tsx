@@ -1,9 +1,9 @@
-import { Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { useAppSelector } from '@/store';
-import { useIsDark } from '@/theme';
+import { useColors, useIsDark } from '@/theme';
 
 import { LinkAfterSignIn } from './LinkAfterSignIn';
 import { ScreenStack } from './ScreenStack';
@@ -13,9 +13,17 @@ import { SessionEffects } from './SessionEffects';
 export function RootLayout(): ReactElement {
   const role = useAppSelector((state) => state.session.account?.role);
   const accountId = useAppSelector((state) => state.session.account?.id);
+  const isDark = useIsDark();
+  const { background } = useColors();
+  // The native stack paints the theme's background, which shows between screens in a transition.
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background } };
+  }, [background, isDark]);
+
   return (
-    <>
-      <StatusBar style={useIsDark() ? 'light' : 'dark'} />
+    <ThemeProvider value={navigationTheme}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
       <ScreenStack>
         <Stack.Screen name="index" />
         <Stack.Protected guard={role === undefined}>
@@ -36,6 +44,6 @@ export function RootLayout(): ReactElement {
       </ScreenStack>
       <LinkAfterSignIn role={role} />
       {accountId && <SessionEffects key={accountId} />}
-    </>
+    </ThemeProvider>
   );
 }
