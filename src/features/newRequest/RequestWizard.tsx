@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -53,6 +54,7 @@ export function RequestWizard({
   isDuplicate,
 }: RequestWizardProps): ReactElement {
   const { t } = useTranslation(['newRequest', 'common']);
+  const isFocused = useIsFocused();
   const guardOnline = useOnlineGuard();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const form: RequestForm = useForm({
@@ -80,7 +82,7 @@ export function RequestWizard({
   }
 
   usePinCountry(form);
-  useBackHandler(() => goToStep(stepIndex - 1), stepIndex > 0);
+  useBackHandler(() => goToStep(stepIndex - 1), isFocused && stepIndex > 0);
   // Failed uploads are listed at the top.
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });

@@ -11,6 +11,7 @@ import {
   type LocationObject,
   type LocationPermissionResponse,
 } from 'expo-location';
+import { router } from 'expo-router';
 import { BackHandler, Platform } from 'react-native';
 
 import { files } from '@/adapters/native/files';
@@ -152,6 +153,16 @@ describe('steps', () => {
       act(() => void addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
 
       expect(screen.getByText('When suits you?')).toBeVisible();
+    });
+
+    test('the back button is released while another screen is open', async () => {
+      const addListener = jest.spyOn(BackHandler, 'addEventListener');
+      await openDraft('where');
+      const removeListener = jest.spyOn(addListener.mock.results.at(-1)?.value, 'remove');
+
+      act(() => router.push('/inbox'));
+
+      await waitFor(() => expect(removeListener).toHaveBeenCalled());
     });
   }
 
