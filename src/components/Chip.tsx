@@ -32,7 +32,7 @@ export function Chip({
         className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${colorClasses}`}
       >
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="label" color={color}>
+        <Text variant="label" color={color} className="shrink">
           {label}
         </Text>
       </View>

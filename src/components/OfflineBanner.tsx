@@ -21,7 +21,7 @@ export function OfflineBanner({ updatedAt }: { updatedAt?: number }): ReactEleme
   return (
     <View role="status" className="flex-row items-center gap-2 bg-warning-container px-4 py-2.5">
       <Icon name="cloud-off-outline" size={18} color="warning" />
-      <Text variant="label" color="warning">
+      <Text variant="label" color="warning" className="shrink">
         {t('offline.banner')}
       </Text>
       {updated && (

@@ -31,7 +31,9 @@ export function Rating({ average, count, isVerbose = false }: RatingProps): Reac
     >
       <Icon name="star" size={16} color="star" />
       <Text variant="label">{formatRating(average)}</Text>
-      <Text color="textSecondary">({isVerbose ? reviewCount : formatNumber(count)})</Text>
+      <Text color="textSecondary" className="shrink">
+        ({isVerbose ? reviewCount : formatNumber(count)})
+      </Text>
     </View>
   );
 }

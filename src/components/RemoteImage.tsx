@@ -31,6 +31,7 @@ export function RemoteImage({
       recyclingKey={path}
       contentFit={contentFit}
       cachePolicy="memory-disk"
+      accessible={accessibilityLabel !== ''}
       accessibilityLabel={accessibilityLabel}
       style={[contentFit === 'cover' && { backgroundColor: colors.surfaceVariant }, style]}
     />

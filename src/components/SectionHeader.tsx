@@ -19,11 +19,15 @@ export function SectionHeader({
 }: SectionHeaderProps): ReactElement {
   return (
     <View className="flex-row items-center gap-3">
-      <Text role="heading" variant={size === 'large' ? 'heading' : 'subheading'} className="flex-1">
+      <Text
+        role="heading"
+        variant={size === 'large' ? 'heading' : 'subheading'}
+        className="min-w-[40%] flex-1"
+      >
         {title}
       </Text>
       {detail && (
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" className="shrink">
           {detail}
         </Text>
       )}

@@ -1,5 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 
 import { fontFamilies, radii, useColors } from '@/theme';
@@ -30,6 +31,8 @@ export function CodeInput({ hasError, onChange, ref }: CodeInputProps): ReactEle
         // The library's own handler and length limit would reject a code pasted as "012 345".
         maxLength: undefined,
         onChangeText: (text) => onChange(extractCode(text)),
+        // TalkBack skips a view whose opacity is 0, the library's value for this input on Android.
+        style: Platform.select({ android: { opacity: 0.01 } }),
       }}
       theme={{
         containerStyle: { gap: 8 },

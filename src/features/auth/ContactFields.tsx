@@ -35,6 +35,7 @@ export function ContactFields({
         autoComplete="name"
         autoCapitalize="words"
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('phone')}
       />
       <FormTextField

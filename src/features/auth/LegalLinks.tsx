@@ -15,7 +15,7 @@ export function LegalLinks({ introduction }: { introduction: string }): ReactEle
       <Text variant="caption" color="textSecondary" className="text-center">
         {introduction}
       </Text>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap justify-center gap-x-2">
         {(['terms', 'privacy'] as const).map((page) => (
           <Pressable
             key={page}

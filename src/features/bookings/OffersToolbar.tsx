@@ -43,7 +43,7 @@ export function OffersToolbar({
             icon="compare-horizontal"
             label={t('compare.action')}
             onPress={() => router.push(`/requests/${requestId}/compare`)}
-            className="-mr-2"
+            className="-mr-2 shrink"
           />
         }
       />

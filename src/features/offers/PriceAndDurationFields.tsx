@@ -118,7 +118,7 @@ function DurationField({ control }: FieldProps): ReactElement {
         />
         {/* Covers the input, because replacing its value on focus would lose the selection. */}
         {!isFocused && minutes !== null && (
-          <View aria-hidden className="pointer-events-none grow justify-center bg-surface">
+          <View aria-hidden className="pointer-events-none min-h-11 justify-center bg-surface">
             <Text variant="subheading" className="text-center">
               {formatDuration(minutes)}
             </Text>

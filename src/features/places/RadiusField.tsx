@@ -22,13 +22,11 @@ export function RadiusField({ label, value, min, max, onChange }: RadiusFieldPro
   return (
     <Card>
       <View role="group" aria-label={label} className="flex-row items-center gap-2">
-        <View className="flex-1">
+        <View aria-live="polite" className="flex-1">
           <Text variant="caption" color="textSecondary">
             {label}
           </Text>
-          <Text variant="title" aria-live="polite">
-            {formatDistance(value)}
-          </Text>
+          <Text variant="title">{formatDistance(value)}</Text>
         </View>
         <IconButton
           icon="minus"

@@ -42,7 +42,12 @@ export function UploadTile({ upload, onRetry, onDiscard }: UploadTileProps): Rea
       <View className="absolute inset-0 items-center justify-center gap-1.5 bg-scrim/60">
         {upload.status === 'failed' ? (
           <>
-            <Text variant="captionBold" color="onScrim" className="text-center">
+            <Text
+              variant="captionBold"
+              color="onScrim"
+              maxFontSizeMultiplier={1.2}
+              className="text-center"
+            >
               {t('portfolio.failed')}
             </Text>
             <View className="flex-row gap-1">

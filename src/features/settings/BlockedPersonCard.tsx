@@ -25,13 +25,13 @@ export const BlockedPersonCard = memo(function BlockedPersonCard({
   });
 
   return (
-    <Card className="flex-row items-center gap-3 p-3">
+    <Card className="flex-row flex-wrap items-center justify-end gap-3 p-3">
       {request ? (
         <ServiceThumbnail serviceType={request.serviceType} size={44} />
       ) : (
         <Avatar name={name} size={44} />
       )}
-      <View className="flex-1">
+      <View className="grow basis-20">
         <Text variant="subheading">{name}</Text>
         {request && (
           <Text variant="caption" color="textSecondary">
