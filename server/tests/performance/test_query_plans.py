@@ -46,6 +46,25 @@ def is_broad_search(step):
     return is_broad and not step.endswith(BOUNDED_SEARCHES)
 
 
+def list_slow_steps(database, statements):
+    steps = list_plan_steps(database, statements)
+    return [step for step in steps if is_table_scan(step) or is_broad_search(step)]
+
+
+@pytest.mark.parametrize(
+    "sql",
+    [
+        "SELECT * FROM users WHERE phone = '1'",
+        "SELECT * FROM users AS users_1 WHERE phone = '1'",
+        "SELECT * FROM appointments WHERE status = 'completed'",
+    ],
+)
+def test_unindexed_query_is_reported(seeded_api, sql):
+    _, database = seeded_api
+
+    assert len(list_slow_steps(database, [(sql, ())])) == 1
+
+
 def test_scenarios_cover_every_operation(seeded_api):
     api, _ = seeded_api
     paths = api.app.openapi()["paths"].values()
@@ -62,9 +81,7 @@ def check_route_plans(api, database, scenario):
 
     assert response.is_success, f"{scenario.name}: {response.text}"
     assert scenario.expected.encode() in response.content, scenario.name
-    steps = list_plan_steps(database, statements)
-    slow_steps = [step for step in steps if is_table_scan(step) or is_broad_search(step)]
-    assert slow_steps == [], scenario.name
+    assert list_slow_steps(database, statements) == [], scenario.name
 
 
 @pytest.mark.parametrize("scenario", READS, ids=lambda scenario: scenario.name)
