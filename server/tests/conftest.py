@@ -1,3 +1,5 @@
+import gc
+
 import pytest
 from hypothesis import settings
 
@@ -9,15 +11,27 @@ settings.register_profile("thorough", settings.get_profile("default"), max_examp
 settings.load_profile("default")
 
 
-@pytest.fixture
-def api(tmp_path):
-    """The real application over an empty in-memory database, at START_TIME."""
-    with start_test_api(tmp_path) as test_api:
+@pytest.fixture(scope="session")
+def session_api(tmp_path_factory):
+    """Building the routes and compiling the SQL take longer than most tests, so both are reused."""
+    with start_test_api(tmp_path_factory.mktemp("api")) as test_api:
         yield test_api
+
+
+@pytest.fixture
+def api(session_api):
+    """The real application over an empty in-memory database, at START_TIME."""
+    session_api.reset()
+    return session_api
+
+
+def pytest_collection_finish():
+    """Spare the garbage collector from scanning the imported modules again in every test."""
+    gc.freeze()
 
 
 @pytest.fixture(scope="module")
 def module_api(tmp_path_factory):
-    """A faster `api` for tests that leave the clock alone and read only rows that they created."""
+    """An `api` that is not reset, for tests that share the data of a module-scoped fixture."""
     with start_test_api(tmp_path_factory.mktemp("api")) as test_api:
         yield test_api

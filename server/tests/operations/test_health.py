@@ -1,5 +1,7 @@
 from sqlalchemy import text
 
+from tests.support.api import start_test_api
+
 
 def test_running_server_is_healthy(module_api):
     response = module_api.client.get("/health")
@@ -11,9 +13,12 @@ def test_health_answers_a_head_request(module_api):
     assert module_api.client.head("/health").status_code == 200
 
 
-def test_unreadable_database_fails_the_check(api):
-    api.run_transaction(lambda transaction: transaction.session.execute(text("DROP TABLE users")))
+def test_unreadable_database_fails_the_check(tmp_path):
+    with start_test_api(tmp_path) as api:
+        api.run_transaction(
+            lambda transaction: transaction.session.execute(text("DROP TABLE users"))
+        )
 
-    response = api.client.get("/health")
+        response = api.client.get("/health")
 
     assert (response.status_code, response.json()["database"]) == (503, "failed")

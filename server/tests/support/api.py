@@ -1,6 +1,7 @@
 """Runs the application in-process with a fake clock, mailer and push gateway."""
 
 import itertools
+import shutil
 import uuid
 from contextlib import contextmanager
 from dataclasses import dataclass
@@ -59,6 +60,17 @@ class Api:
         """Call a service function in a write transaction, as a route or a job would."""
         database = self.context.database
         return self.portal.call(lambda: database.run_write_transaction(function, *args, **kwargs))
+
+    def reset(self):
+        """Return to the state of a new application."""
+        with self.context.database.write_engine.begin() as connection:
+            for table in reversed(Base.metadata.sorted_tables):
+                connection.execute(table.delete())
+        shutil.rmtree(self.context.settings.upload_directory, ignore_errors=True)
+        self.context.rate_limiter.storage.reset()
+        self.mailer.emails.clear()
+        self.push_gateway.pushes.clear()
+        self.clock.set_time(START_TIME)
 
     def run_jobs(self):
         """Run everything that is due at the clock's time: expiry, reminders, outbox, retention."""
