@@ -52,7 +52,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: ['en', 'el', 'nl'] }],
     ['expo-secure-store', { faceIDPermission: false }],
