@@ -11,7 +11,7 @@ import { useNow } from '@/utils/useNow';
 
 import { getDayPeriod } from './dayPeriod';
 import { RequestCard } from './RequestCard';
-import { usePostRequest } from './usePostRequest';
+import { useOpenRequestForm } from './useOpenRequestForm';
 
 const FILTERS = [undefined, 'open', 'booked', 'closed'] as const;
 const FLOATING_BUTTON_SPACE = 56;
@@ -52,9 +52,9 @@ export function MyRequestsScreen(): ReactElement {
   const [status, setStatus] = useState<RequestFilter>();
   const query = api.useListRequestPagesInfiniteQuery({ status });
   const requests = usePagedItems(query);
-  const postRequest = usePostRequest();
+  const openRequestForm = useOpenRequestForm();
   const isEmpty = query.currentData !== undefined && requests.length === 0;
-  const postAction = { label: t('post'), onPress: () => postRequest() };
+  const postAction = { label: t('post'), onPress: () => openRequestForm() };
 
   const filterChips = (
     <FilterChips

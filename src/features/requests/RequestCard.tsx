@@ -18,7 +18,7 @@ import { useFormatters } from '@/i18n';
 
 import { RequestSchedule } from './RequestSchedule';
 import { getDisplayStatus, STATUS_STYLES } from './requestStatus';
-import { usePostRequest } from './usePostRequest';
+import { useOpenRequestForm } from './useOpenRequestForm';
 
 const AVATAR_SIZE = 28;
 
@@ -76,7 +76,7 @@ function BookingRow({ booking }: { booking: Booking }): ReactElement {
 
 export const RequestCard = memo(function RequestCard({ request }: { request: ClientRequest }) {
   const { t } = useTranslation(['common', 'requests']);
-  const postRequest = usePostRequest();
+  const openRequestForm = useOpenRequestForm();
   const status = getDisplayStatus(request);
   const { accent, tone, icon } = STATUS_STYLES[status];
   return (
@@ -104,7 +104,7 @@ export const RequestCard = memo(function RequestCard({ request }: { request: Cli
           size="small"
           icon="refresh"
           label={t('requests:postAgain')}
-          onPress={() => postRequest(request.id)}
+          onPress={() => openRequestForm(request.id)}
           className="-my-2 -ml-2 self-start"
         />
       )}

@@ -5,13 +5,13 @@ import { api, useAction, useOnlineGuard, type ClientRequest } from '@/api';
 import { ConfirmDialog, OverflowMenu } from '@/components';
 import { useToast } from '@/store';
 
-import { usePostRequest } from './usePostRequest';
+import { useOpenRequestForm } from './useOpenRequestForm';
 
 export function RequestMenu({ request }: { request: ClientRequest }): ReactElement {
   const { t } = useTranslation('requests');
   const showToast = useToast();
   const guardOnline = useOnlineGuard();
-  const postRequest = usePostRequest();
+  const openRequestForm = useOpenRequestForm();
   const [isConfirming, setIsConfirming] = useState(false);
   const [cancelRequest] = api.useCancelRequestMutation();
   const [confirmCancellation, isCancelling] = useAction(async () => {
@@ -28,7 +28,7 @@ export function RequestMenu({ request }: { request: ClientRequest }): ReactEleme
           request.actions.includes('duplicate') && {
             icon: 'refresh',
             label: t('postAgain'),
-            onPress: () => postRequest(request.id),
+            onPress: () => openRequestForm(request.id),
           },
           canCancel && {
             icon: 'close-circle-outline',

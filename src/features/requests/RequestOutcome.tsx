@@ -6,12 +6,12 @@ import type { ClientRequest } from '@/api';
 import { Button, Card, Text } from '@/components';
 
 import { getDisplayStatus } from './requestStatus';
-import { usePostRequest } from './usePostRequest';
+import { useOpenRequestForm } from './useOpenRequestForm';
 
 /** Says how a request ended, and leads to its appointment or to posting it again. */
 export function RequestOutcome({ request }: { request: ClientRequest }): ReactElement | null {
   const { t } = useTranslation('requests');
-  const postRequest = usePostRequest();
+  const openRequestForm = useOpenRequestForm();
   const status = getDisplayStatus(request);
   const { booking } = request;
   if (status === 'open') return null;
@@ -21,7 +21,7 @@ export function RequestOutcome({ request }: { request: ClientRequest }): ReactEl
         {t(`outcomes.${status}`, { name: booking?.professional.displayName })}
       </Text>
       {status !== 'booked' && request.actions.includes('duplicate') && (
-        <Button icon="refresh" label={t('postAgain')} onPress={() => postRequest(request.id)} />
+        <Button icon="refresh" label={t('postAgain')} onPress={() => openRequestForm(request.id)} />
       )}
       {booking && (
         <Button

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useOnlineGuard } from '@/api';
 
 /** Returns a function that opens the request form, filled in from `duplicateOf` if given. */
-export function usePostRequest(): (duplicateOf?: string) => void {
+export function useOpenRequestForm(): (duplicateOf?: string) => void {
   const { t } = useTranslation('requests');
   const guardOnline = useOnlineGuard();
   return (duplicateOf) =>
