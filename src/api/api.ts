@@ -2,6 +2,9 @@
 import type { Tag } from './baseApi';
 import { pagedApi } from './pagedEndpoints';
 
+// A 10 MB document needs this long at 1 Mbit/s.
+const UPLOAD_TIMEOUT_MS = 90_000;
+
 const BOOKING_TAGS: Tag[] = ['Request', 'Offer', 'Appointment'];
 
 export const api = pagedApi.enhanceEndpoints({
@@ -56,7 +59,7 @@ export const api = pagedApi.enhanceEndpoints({
         const body = new FormData();
         body.append('purpose', purpose);
         body.append('file', file);
-        return { url: '/v1/uploads', method: 'POST', body };
+        return { url: '/v1/uploads', method: 'POST', body, timeout: UPLOAD_TIMEOUT_MS };
       },
     },
   },
