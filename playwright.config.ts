@@ -41,6 +41,8 @@ export default defineConfig<object, Options>({
     baseURL: previewUrl ?? `http://127.0.0.1:${EXPORTED_PREVIEW_PORT}`,
     viewport: { width: 390, height: 844 },
     timezoneId: 'Europe/Athens',
+    // A click during a sheet's opening animation would scroll its container.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {

@@ -6,7 +6,7 @@ import { createInstance } from 'i18next';
 
 import { expect, test as base } from './fixtures';
 
-const ANIMATION_DURATION_MS = 600;
+const SETTLE_DELAY_MS = 500;
 
 type ScreenshotFixtures = {
   /** Translates a key such as `auth:welcome.title` into the project's language. */
@@ -38,7 +38,7 @@ export const test = base.extend<ScreenshotFixtures>({
   },
   capture: async ({ page }, provide, { project }) => {
     await provide(async (name) => {
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.waitForTimeout(SETTLE_DELAY_MS);
       await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
       // Markup is the same in every language; contrast depends on the theme.
       if (!project.name.startsWith('en')) return;
