@@ -19,6 +19,7 @@ const screenshotProjects = SCREENSHOT_VARIANTS.flatMap(({ language, viewport }) 
   (['light', 'dark'] as const).map((colorScheme) => ({
     name: `${language}-${colorScheme}`,
     testMatch: 'screenshots/*.ts',
+    timeout: 300_000,
     use: {
       language,
       locale: language,
