@@ -75,7 +75,8 @@ describe('a verification', () => {
     await pressInCard(cardId, 'Reject');
     await pressInOverlay('Reject this application?', 'Reject');
 
-    expect(await screen.findByText('Choose a reason or write your own.')).toBeVisible();
+    // On Android a sheet is transparent until it has a layout, which Jest never computes.
+    expect(await screen.findByText('Choose a reason or write your own.')).toBeOnTheScreen();
   });
 
   test('is rejected with the preset and the details as its reason', async () => {
