@@ -1,8 +1,10 @@
 """Serves an application with uvicorn."""
 
 import gc
+import signal
 import socket
 from collections.abc import Sequence
+from types import FrameType
 
 import structlog
 import uvicorn
@@ -27,6 +29,10 @@ class Server(uvicorn.Server):
         gc.freeze()
         gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         logger.info("server_started", port=self.servers[0].sockets[0].getsockname()[1])
+
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        """Stop gracefully on a repeated SIGINT too, which a terminal and a supervisor both send."""
+        super().handle_exit(signal.SIGTERM, frame)
 
 
 def build_server_config(
