@@ -44,7 +44,6 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         { name: '@expo/vector-icons', message: 'This bundles every icon font. Import one set.' },
-        { name: 'date-fns', message: 'This bundles the whole library. Import date-fns/<name>.' },
       ],
       'no-restricted-syntax': [
         'error',
