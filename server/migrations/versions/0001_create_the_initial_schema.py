@@ -329,6 +329,21 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("target_id", sa.String(), nullable=False),
+        sa.Column(
+            "reason_code",
+            sa.Enum(
+                "spam",
+                "offensive",
+                "off_topic",
+                "misleading",
+                "copied",
+                "personal_data",
+                name="violation",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
         sa.Column("reason", sa.String(), nullable=True),
         sa.Column("reported_text", sa.String(), nullable=True),
         sa.Column(
