@@ -4,16 +4,7 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from koupe.enums import Country, Language
-from koupe.places.service import search_places
-
-
-def search(query, country="GR", language="en"):
-    return search_places(query=query, country=Country(country), language=Language(language))
-
-
-def find_first(query, country="GR", language="en"):
-    return search(query, country, language)[0]
+from tests.support.places import find_first_place, list_places
 
 
 @pytest.mark.parametrize(
@@ -31,14 +22,14 @@ def find_first(query, country="GR", language="en"):
     ],
 )
 def test_first_label_is_in_todays_spelling(query, country, language, expected_label):
-    assert find_first(query, country, language).label == expected_label
+    assert find_first_place(query, country, language).label == expected_label
 
 
 @pytest.mark.parametrize(
     "query", ["Βόλος", "βολος", "βολοσ", "ΒΟΛΟΣ", "Βο\u0301λος", " Βό\u200bλος "]
 )
 def test_accents_case_and_sigma_do_not_matter(query):
-    assert find_first(query).label == "Volos"
+    assert find_first_place(query).label == "Volos"
 
 
 @pytest.mark.parametrize(
@@ -53,7 +44,7 @@ def test_accents_case_and_sigma_do_not_matter(query):
     ],
 )
 def test_greeklish_finds_the_greek_name(query, expected_label):
-    assert find_first(query).label == expected_label
+    assert find_first_place(query).label == expected_label
 
 
 @pytest.mark.parametrize(
@@ -61,7 +52,7 @@ def test_greeklish_finds_the_greek_name(query, expected_label):
     [("Athene", "GR", "Athens"), ("Χάγη", "NL", "The Hague"), ("Τίλμπουργκ", "NL", "Tilburg")],
 )
 def test_name_in_another_language_is_found(query, country, expected_label):
-    assert find_first(query, country).label == expected_label
+    assert find_first_place(query, country).label == expected_label
 
 
 @pytest.mark.parametrize(
@@ -73,7 +64,7 @@ def test_name_in_another_language_is_found(query, country, expected_label):
     ],
 )
 def test_result_is_in_the_requested_language(language, expected_text):
-    place = find_first("athina", language=language)
+    place = find_first_place("athina", language=language)
     assert (place.label, place.detail) == expected_text
 
 
@@ -86,7 +77,7 @@ def test_result_is_in_the_requested_language(language, expected_text):
     ],
 )
 def test_prefix_is_completed(query, country, expected_label):
-    assert find_first(query, country).label == expected_label
+    assert find_first_place(query, country).label == expected_label
 
 
 @pytest.mark.parametrize(
@@ -101,11 +92,11 @@ def test_prefix_is_completed(query, country, expected_label):
     ],
 )
 def test_one_typing_error_is_corrected(query, country, expected_label):
-    assert find_first(query, country).label == expected_label
+    assert find_first_place(query, country).label == expected_label
 
 
 def test_exact_village_ranks_above_a_similar_city():
-    assert find_first("Horn", "NL").label == "Horn"
+    assert find_first_place("Horn", "NL").label == "Horn"
 
 
 @pytest.mark.parametrize(
@@ -120,12 +111,12 @@ def test_exact_village_ranks_above_a_similar_city():
     ],
 )
 def test_abbreviation_is_expanded(query, country, expected_label):
-    assert find_first(query, country).label == expected_label
+    assert find_first_place(query, country).label == expected_label
 
 
 @pytest.mark.parametrize("apostrophe", ["'", "’", "‘", "`", "´", ""])
 def test_any_apostrophe_matches(apostrophe):
-    assert find_first(f"{apostrophe}s-Gravenzande", "NL").label == "'s-Gravenzande"
+    assert find_first_place(f"{apostrophe}s-Gravenzande", "NL").label == "'s-Gravenzande"
 
 
 @pytest.mark.parametrize(
@@ -139,14 +130,14 @@ def test_any_apostrophe_matches(apostrophe):
     ],
 )
 def test_postcode_is_read_in_any_form(query, expected_label):
-    assert find_first(query).label == expected_label
+    assert find_first_place(query).label == expected_label
 
 
 @pytest.mark.parametrize(
     ("country", "expected_label"), [("GR", "106 71 Athens"), ("NL", "1067 Amsterdam")]
 )
 def test_postcode_prefix_is_completed_in_the_users_country(country, expected_label):
-    assert find_first("1067", country).label == expected_label
+    assert find_first_place("1067", country).label == expected_label
 
 
 @pytest.mark.parametrize(
@@ -160,25 +151,25 @@ def test_postcode_prefix_is_completed_in_the_users_country(country, expected_lab
     ],
 )
 def test_region_selects_among_namesakes(query, country, expected_detail):
-    assert find_first(query, country).detail == expected_detail
+    assert find_first_place(query, country).detail == expected_detail
 
 
 def test_larger_namesake_ranks_first():
-    details = [place.detail for place in search("Ηράκλειο")]
+    details = [place.detail for place in list_places("Ηράκλειο")]
     assert details[:2] == ["Crete, Greece", "Attica, Greece"]
 
 
 @pytest.mark.parametrize("country", ["GR", "NL"])
 def test_users_country_ranks_first(country):
-    assert find_first("al", country).country == country
+    assert find_first_place("al", country).country == country
 
 
 def test_other_country_is_still_found():
-    assert find_first("Rotterdam", "GR").country == "NL"
+    assert find_first_place("Rotterdam", "GR").country == "NL"
 
 
 def test_namesakes_in_one_region_have_different_details():
-    details = [place.detail for place in search("Serooskerke", "NL")]
+    details = [place.detail for place in list_places("Serooskerke", "NL")]
     assert details == [
         "Near Middelburg, Zeeland, Netherlands",
         "Near Zierikzee, Zeeland, Netherlands",
@@ -186,7 +177,7 @@ def test_namesakes_in_one_region_have_different_details():
 
 
 def test_island_gives_its_main_town():
-    assert find_first("Σύρος").label == "Ermoupoli"
+    assert find_first_place("Σύρος").label == "Ermoupoli"
 
 
 @pytest.mark.parametrize(
@@ -199,107 +190,26 @@ def test_island_gives_its_main_town():
     ],
 )
 def test_neighbourhood_is_found_in_its_own_town(query, country, expected_address):
-    assert find_first(query, country).address_text == expected_address
-
-
-@pytest.mark.parametrize(
-    "query",
-    [
-        "Ερμού 25, Αθήνα",
-        "ερμου 25 105 63 αθηνα",
-        "Αθήνα, Ερμού 25",
-        "10563 Ερμού 25",
-        "25 Ermou Street, Athens, Greece",
-        "Οδός Ερμού 25, Σύνταγμα, Αθήνα",
-        "Ερμού 25",
-    ],
-)
-def test_address_is_read_in_any_usual_order(query):
-    assert find_first(query, language="el").address_text == "Ερμού 25, 105 63 Αθήνα"
-
-
-@pytest.mark.parametrize(
-    ("number", "expected_postcode"), [(65, "105 63"), (66, "105 51"), (67, "105 55")]
-)
-def test_house_number_selects_the_postcode(number, expected_postcode):
-    place = find_first(f"Ermou {number} Athens")
-    assert place.address_text == f"Ermou {number}, {expected_postcode} Athens"
-
-
-@pytest.mark.parametrize(
-    ("query", "expected_label"),
-    [
-        ("Λεωφ. Συγγρού 100 Αθήνα", "Λεωφ. Ανδρέα Συγγρού 100"),
-        ("Λεωφόρος Ποσειδώνος 10 Αθήνα", "Λεωφ. Ποσειδώνος 10"),
-        ("Βασ. Σοφίας 50 Αθήνα", "Βασιλίσσης Σοφίας 50"),
-        ("25 Μαρτίου 10 Περιστέρι", "25ης Μαρτίου 10"),
-        ("Πανεπιστημίου 30 Αθήνα", "Πανεπιστημίου 30"),
-        ("Αγίας Παρασκευής 40 Χαλάνδρι", "Αγίας Παρασκευής 40"),
-    ],
-)
-def test_street_is_found_by_its_everyday_name(query, expected_label):
-    assert find_first(query, language="el").label == expected_label
-
-
-@pytest.mark.parametrize(
-    ("query", "country", "expected_address"),
-    [
-        ("Overtoom 301-2, 1054hw", "NL", "Overtoom 301-2, 1054 HW Amsterdam"),
-        ("Prinsengracht 263 A Amsterdam", "NL", "Prinsengracht 263 A, Amsterdam"),
-        ("1054 MK 12", "NL", "1054 MK Amsterdam, nr. 12"),
-        ("Rotterdam Coolsingel 40", "NL", "Coolsingel 40, Rotterdam"),
-        ("Amsterdamseweg 10 Arnhem", "NL", "Amsterdamseweg 10, Arnhem"),
-        ("Plein 1944 12 Nijmegen", "NL", "Plein 1944 12, Nijmegen"),
-        ("Ανύπαρκτη 12 Χαλάνδρι", "GR", "Ανύπαρκτη 12, Chalandri"),
-    ],
-)
-def test_unknown_street_stays_in_the_address(query, country, expected_address):
-    assert find_first(query, country).address_text == expected_address
-
-
-def test_unknown_street_stays_out_of_the_label():
-    assert find_first("Coolsingel 40 Rotterdam", "NL").label == "Rotterdam"
-
-
-def test_typed_town_outranks_the_same_street_in_another_town():
-    assert find_first("Κύπρου 12 Έδεσσα").label == "Edessa"
-
-
-@pytest.mark.parametrize(
-    ("query", "expected_precision"),
-    [
-        ("Ερμού 25 Αθήνα", "street"),
-        ("Damrak 1, 1012 LG", "postcode"),
-        ("Ψαρρού Μύκονος", "postcode"),
-        ("Damrak 1 Amsterdam", "locality"),
-    ],
-)
-def test_precision_names_the_area_of_the_position(query, expected_precision):
-    assert find_first(query).precision == expected_precision
+    assert find_first_place(query, country).address_text == expected_address
 
 
 @pytest.mark.parametrize("query", ["", "   ", '"', "*", "%", "\x00", "99999", "東京"])
 def test_query_without_a_name_gives_no_results(query):
-    assert search(query) == []
+    assert list_places(query) == []
 
 
 def test_operator_word_is_read_as_text():
-    assert search("a OR") == search("a or")
-
-
-def test_address_text_fits_the_address_field():
-    place = find_first(f"{'Lange' * 37} 1 Amsterdam", "NL")
-    assert len(place.address_text) <= 200
+    assert list_places("a OR") == list_places("a or")
 
 
 @settings(max_examples=150)
 @given(st.text(max_size=200) | st.text("aeinrs αγθου0123459.,'/-ΤΚ", max_size=30))
 def test_any_query_gives_a_short_list_of_distinct_results(query):
-    texts = [(place.label, place.detail) for place in search(query)]
+    texts = [(place.label, place.detail) for place in list_places(query)]
     assert len(set(texts)) == len(texts) <= 8
 
 
 def test_concurrent_searches_equal_sequential_ones():
     queries = ["Ερμού 25 Αθήνα", "den bosch", "καλ", "1054 MK"] * 5
     with ThreadPoolExecutor(4) as executor:
-        assert list(executor.map(search, queries)) == [search(query) for query in queries]
+        assert list(executor.map(list_places, queries)) == [list_places(query) for query in queries]
