@@ -23,6 +23,7 @@ from koupe.mailer import Mailer
 from koupe.notifications.push import PushGateway
 from koupe.places.service import load_place_data
 from koupe.realtime.handshake import add_handshake_handler
+from koupe.realtime.idle_time import EventHistory, add_idle_time_handler
 from koupe.realtime.sockets import publish_transaction
 from koupe.routes import API_ROUTERS
 from koupe.settings import Settings
@@ -43,9 +44,12 @@ def create_app(
     """While `is_scheduler_paused`, jobs run only on `app.state.scheduler.run_all_jobs()`."""
     database = Database(settings, clock)
     scheduler = JobScheduler(build_jobs(database, mailer, push_gateway))
+    event_history = EventHistory()
+    database.commit_listeners.append(event_history.record_events)
     database.commit_listeners.append(partial(publish_transaction, socket_server))
     database.commit_listeners.append(scheduler.wake_outbox)
     add_handshake_handler(socket_server, database)
+    add_idle_time_handler(socket_server, event_history)
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:

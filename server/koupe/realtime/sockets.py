@@ -6,7 +6,7 @@ from socketio import AsyncServer
 
 from koupe.transaction import Transaction
 
-# The app sends nothing but its handshake.
+# The app sends nothing but its handshake and `idle-time`.
 MAX_MESSAGE_BYTES = 8 * 1024
 
 
