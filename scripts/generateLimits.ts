@@ -1,4 +1,4 @@
-// Writes the limits of the server's input fields, so that forms declare none of their own.
+// Writes the limits of the server's input fields and operations, so that the app declares none.
 import { readFileSync, writeFileSync } from 'node:fs';
 
 type JsonSchema = {
@@ -9,6 +9,12 @@ type JsonSchema = {
   multipleOf?: number;
   maxLength?: number;
   maxItems?: number;
+};
+
+type Operation = { operationId: string; 'x-limits'?: Record<string, number> };
+type OpenApiDocument = {
+  components: { schemas: Record<string, JsonSchema> };
+  paths: Record<string, Record<string, Operation>>;
 };
 
 const LIMIT_KEYWORDS = ['minimum', 'maximum', 'multipleOf', 'maxLength', 'maxItems'];
@@ -28,10 +34,21 @@ function getFieldLimits(field: JsonSchema): object {
   return Object.fromEntries(keywords.filter(([keyword]) => LIMIT_KEYWORDS.includes(keyword)));
 }
 
-const { components } = JSON.parse(readFileSync('server/openapi.json', 'utf8'));
-const limits = mapToNonEmptyObjects(components.schemas, (schema) =>
+function convertToCamelCase(name: string): string {
+  return name.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase());
+}
+
+const { components, paths }: OpenApiDocument = JSON.parse(
+  readFileSync('server/openapi.json', 'utf8'),
+);
+const fieldLimits = mapToNonEmptyObjects(components.schemas, (schema) =>
   mapToNonEmptyObjects(schema.properties ?? {}, getFieldLimits),
 );
+const operationLimits = Object.values(paths)
+  .flatMap((operationsByMethod) => Object.values(operationsByMethod))
+  .filter((operation) => 'x-limits' in operation)
+  .map((operation) => [convertToCamelCase(operation.operationId), operation['x-limits']]);
+const limits = { ...fieldLimits, ...Object.fromEntries(operationLimits) };
 
 writeFileSync(
   'src/api/generatedLimits.ts',

@@ -1060,11 +1060,15 @@ export type ReportReceipt = {
   status: ReportStatus;
 };
 export type ReportTargetType = 'request' | 'offer' | 'portfolio' | 'review' | 'reply';
+export type Violation =
+  'spam' | 'offensive' | 'off_topic' | 'misleading' | 'copied' | 'personal_data';
 export type ReportInput = {
   targetType: ReportTargetType;
   /** For a reply, the id of its review. */
   targetId: string;
-  reason: string;
+  reasonCode?: Violation | null;
+  /** Required without `reasonCode`. */
+  reason?: string | null;
 };
 export type QueueCounts = {
   verificationCount: number;
@@ -1090,6 +1094,7 @@ export type PendingVerification = {
   email: string;
   phone: string | null;
   country: Country;
+  language: Language;
   avatar: FileLink | null;
   bio: string;
   services: ServiceType[];
@@ -1121,6 +1126,7 @@ export type ModeratedUser = {
   id: string;
   role: Role;
   displayName: string;
+  language: Language;
   isSuspended: boolean;
 };
 export type OpenReport = {
@@ -1132,7 +1138,8 @@ export type OpenReport = {
   /** The text when it was reported, if the author has since edited or deleted it. */
   originalText: string | null;
   author: ModeratedUser;
-  /** Null when an account deletion has erased it. */
+  reasonCode: Violation | null;
+  /** An account deletion erases this and `reasonCode`. */
   reason: string | null;
   /** The item's open reports, this one included. */
   reportCount: number;
@@ -1256,7 +1263,7 @@ export type ReceivedOffer = {
   requestId: string;
   professionalId: string;
   professional: ProfessionalSummary;
-  portfolioPreview: FileLink[];
+  portfolioPreview: PortfolioImage[];
   priceCents: number;
   durationMin: number;
   proposedStart: string;
@@ -1301,6 +1308,8 @@ export type StartSlot = {
 export type OfferOptions = {
   offerDefaults: OfferDefaults;
   hasPremises: boolean;
+  /** To the request's position on the grid. Null without premises. */
+  premisesDistanceKm: number | null;
   slots: StartSlot[];
   suggestedStart: string | null;
   travelSpeedKmh: number;

@@ -167,5 +167,17 @@ export const LIMITS = {
     "phone": {
       "maxLength": 40
     }
+  },
+  "searchPlaces": {
+    "maxQueryLength": 200
+  },
+  "addPortfolioImage": {
+    "maxImageCount": 30
+  },
+  "createRequest": {
+    "maxLeadDays": 60
+  },
+  "createUpload": {
+    "maxBytes": 10485760
   }
 } as const;

@@ -122,10 +122,11 @@ def _erase_professional_history(transaction: Transaction, user: User) -> None:
 def _erase_moderation_data(transaction: Transaction, user: User) -> None:
     """Erase the text by and about the person. Only their reviews stay, and can be moderated."""
     session = transaction.session
-    session.execute(update(Report).filter_by(reporter_id=user.id).values(reason=None))
-    reports = update(Report).filter_by(author_id=user.id)
+    reports_without_reason = update(Report).values(reason_code=None, reason=None)
+    session.execute(reports_without_reason.filter_by(reporter_id=user.id))
+    reports = reports_without_reason.filter_by(author_id=user.id)
     is_on_review = Report.target_type == ReportTargetType.REVIEW
-    session.execute(reports.values(reason=None, reported_text=None))
+    session.execute(reports.values(reported_text=None))
     session.execute(reports.where(~is_on_review).values(status=ReportStatus.RESOLVED))
     decisions = update(Decision).filter_by(subject_id=user.id)
     review_report = select(Report).where(Report.id == Decision.report_id, is_on_review)

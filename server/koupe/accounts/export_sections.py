@@ -69,7 +69,12 @@ def _select_shared_tables(user: User) -> dict[str, SectionQuery]:
             Review.professional_id == user.id, Review.reply_text.is_not(None)
         ),
         "reports": select(
-            Report.target_type, Report.target_id, Report.reason, Report.status, Report.created_at
+            Report.target_type,
+            Report.target_id,
+            Report.reason_code,
+            Report.reason,
+            Report.status,
+            Report.created_at,
         ).filter_by(reporter_id=user.id),
         "moderation-decisions": select(Decision.kind, Decision.note, Decision.created_at).where(
             Decision.subject_id == user.id

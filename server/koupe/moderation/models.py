@@ -15,6 +15,15 @@ class ReportTargetType(StrEnum):
     REPLY = auto()
 
 
+class Violation(StrEnum):
+    SPAM = auto()
+    OFFENSIVE = auto()
+    OFF_TOPIC = auto()
+    MISLEADING = auto()
+    COPIED = auto()
+    PERSONAL_DATA = auto()
+
+
 class ReportStatus(StrEnum):
     OPEN = auto()
     RESOLVED = auto()
@@ -44,7 +53,8 @@ class Report(Base):
     target_type: Mapped[ReportTargetType]
     # Not a foreign key: the report outlives its item. A reply has the id of its review.
     target_id: Mapped[str]
-    # Null once the reporter or the author has deleted their account.
+    # Both are null once the reporter or the author has deleted their account.
+    reason_code: Mapped[Violation | None]
     reason: Mapped[str | None]
     # A copy that the author cannot edit, kept while the report is open.
     reported_text: Mapped[str | None]

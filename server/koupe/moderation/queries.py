@@ -165,6 +165,7 @@ def _build_pending_verification(
         email=professional.email,
         phone=professional.phone,
         country=profile.country,
+        language=professional.language,
         avatar=summary.avatar,
         bio=profile.bio,
         services=profile.services,
@@ -197,6 +198,7 @@ def _build_open_report(
         content=item and ItemContent.model_validate(item),
         original_text=None if is_text_unchanged else report.reported_text,
         author=_build_moderated_user(author, language),
+        reason_code=report.reason_code,
         reason=report.reason,
         report_count=report_count,
         created_at=report.created_at,
@@ -209,5 +211,6 @@ def _build_moderated_user(user: User, language: Language) -> ModeratedUser:
         id=user.id,
         role=user.role,
         display_name=user.get_full_name(language),
+        language=user.language,
         is_suspended=user.suspended_at is not None,
     )

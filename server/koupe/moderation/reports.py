@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from sqlalchemy import Select, select
 
 from koupe import quotas
-from koupe.errors import ForbiddenError, InvalidStateError, NotFoundError
+from koupe.errors import ForbiddenError, InvalidInputError, InvalidStateError, NotFoundError
 from koupe.moderation.decisions import notify_user, record_decision
 from koupe.moderation.items import find_item, get_visible_item
 from koupe.moderation.models import Decision, DecisionKind, Report, ReportStatus, ReportTargetType
@@ -25,6 +25,8 @@ def select_open_reports(target_type: ReportTargetType, target_id: str) -> Select
 
 def create_report(transaction: Transaction, user: User, *, body: ReportInput) -> str:
     """Return the id of the user's open report on the item, so that each person counts once."""
+    if not (body.reason_code or body.reason):
+        raise InvalidInputError({"reason": "required"})
     item = get_visible_item(transaction, user, body.target_type, body.target_id)
     if item.author_id == user.id:
         raise ForbiddenError("targetId names an item that the caller wrote.")
@@ -34,7 +36,10 @@ def create_report(transaction: Transaction, user: User, *, body: ReportInput) ->
     quotas.consume_quota(transaction, quotas.REPORTS, user.id)
     emit_moderation_change(transaction)
     report = Report(
-        **body.model_dump(),
+        target_type=body.target_type,
+        target_id=body.target_id,
+        reason_code=body.reason_code,
+        reason=body.reason or None,
         reporter_id=user.id,
         author_id=item.author_id,
         reported_text=item.text,

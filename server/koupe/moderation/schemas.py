@@ -3,10 +3,10 @@ from typing import Annotated, Literal
 
 from pydantic import Field
 
-from koupe.enums import Country, Role, ServiceType
-from koupe.moderation.models import ReportStatus, ReportTargetType
+from koupe.enums import Country, Language, Role, ServiceType
+from koupe.moderation.models import ReportStatus, ReportTargetType, Violation
 from koupe.professionals.schemas import Document, PortfolioImage
-from koupe.schemas import MULTILINE, Id, Schema
+from koupe.schemas import MULTILINE, Id, Schema, ShortText
 from koupe.uploads.schemas import FileLink
 
 Reason = Annotated[str, Field(min_length=1, max_length=500), MULTILINE]
@@ -18,7 +18,8 @@ ReportAction = Literal["approve", "reject", "hide", "suspend"]
 class ReportInput(Schema):
     target_type: ReportTargetType
     target_id: Id = Field(description="For a reply, the id of its review.")
-    reason: Reason
+    reason_code: Violation | None = None
+    reason: ShortText | None = Field(None, description="Required without `reasonCode`.")
 
 
 class ReportReceipt(Schema):
@@ -36,6 +37,7 @@ class PendingVerification(Schema):
     email: str
     phone: str | None
     country: Country
+    language: Language
     avatar: FileLink | None
     bio: str
     services: list[ServiceType]
@@ -52,6 +54,7 @@ class ModeratedUser(Schema):
     id: str
     role: Role
     display_name: str
+    language: Language
     is_suspended: bool
 
 
@@ -73,7 +76,8 @@ class OpenReport(Schema):
         description="The text when it was reported, if the author has since edited or deleted it."
     )
     author: ModeratedUser
-    reason: str | None = Field(description="Null when an account deletion has erased it.")
+    reason_code: Violation | None
+    reason: str | None = Field(description="An account deletion erases this and `reasonCode`.")
     report_count: int = Field(description="The item's open reports, this one included.")
     created_at: datetime
     actions: list[ReportAction]

@@ -1,11 +1,13 @@
-"""What the offer form opens with: the last offer's values and the request's start times."""
+"""What the offer form opens with: the default values and the request's start times."""
 
 from datetime import datetime, timedelta
 
 from koupe.enums import PlaceType
 from koupe.errors import RequestClosedError
+from koupe.geometry import compute_display_distance_km
 from koupe.offers.models import Offer
 from koupe.offers.schemas import OfferDefaults, OfferOptions, SlotNeighbor, StartSlot
+from koupe.offers.service import find_pending_offer
 from koupe.professionals.models import ProfessionalProfile
 from koupe.requests import schedule
 from koupe.requests.matching import get_biddable_request
@@ -30,21 +32,30 @@ def get_offer_options(
     place_type: PlaceType | None,
     extra_start: datetime | None,
 ) -> OfferOptions:
-    """Rate each half-hour start in the window, and `extra_start`, for a duration and place."""
+    """Rate the starts for a duration and place.
+
+    These are each half hour of the window, `extra_start`, and the start of the user's pending
+    offer on the request, whose terms are then the defaults.
+    """
     profile = transaction.session.get_one(ProfessionalProfile, user.id)
     request = get_biddable_request(transaction, user, request_id)
     position = request.grid_position
     if position is None:
         raise RequestClosedError
-    last_offer = schedule.get_last_offers(transaction, user.id).get(request.service_type)
-    defaults = _build_offer_defaults(profile, request, last_offer)
+    pending_offer = find_pending_offer(transaction, user, request_id)
+    if pending_offer:
+        defaults = OfferDefaults.model_validate(pending_offer)
+    else:
+        last_offer = schedule.get_last_offers(transaction, user.id).get(request.service_type)
+        defaults = _build_offer_defaults(profile, request, last_offer)
     if (place_type or defaults.place_type) is PlaceType.PREMISES:
         position = profile.premises_position or position
     duration = timedelta(minutes=duration_min or defaults.duration_min)
     intervals = schedule.get_busy_intervals(transaction, profile)[request.date]
     day = DaySchedule(intervals, profile.area_center or position, transaction.now)
     window_starts = schedule.list_candidate_starts(request)
-    starts = sorted({*window_starts, extra_start} if extra_start else window_starts)
+    extra_starts = [extra_start, pending_offer.proposed_start if pending_offer else None]
+    starts = sorted({*window_starts, *filter(None, extra_starts)})
     slots = [
         day.evaluate_slot(start=start, duration=duration, position=position) for start in starts
     ]
@@ -52,6 +63,9 @@ def get_offer_options(
     return OfferOptions(
         offer_defaults=defaults,
         has_premises=profile.premises_position is not None,
+        premises_distance_km=compute_display_distance_km(
+            profile.premises_position, request.grid_position
+        ),
         slots=[_build_start_slot(slot) for slot in slots],
         suggested_start=best_slot and best_slot.start,
         travel_speed_kmh=TRAVEL_SPEED_KMH,

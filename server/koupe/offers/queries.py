@@ -12,6 +12,7 @@ from koupe.pagination import PagedQuery, PageParameters
 from koupe.professionals import portfolio
 from koupe.professionals.models import ProfessionalProfile
 from koupe.professionals.queries import build_summary
+from koupe.professionals.schemas import PortfolioImage
 from koupe.requests.matching import get_visible_request
 from koupe.requests.models import PlacePreference, Request
 from koupe.requests.professional_queries import build_own_offer
@@ -19,7 +20,6 @@ from koupe.requests.schemas import RequestSummary
 from koupe.requests.summaries import get_summary_fields
 from koupe.schemas import Page
 from koupe.transaction import NOW, USER_ID, Transaction
-from koupe.uploads.schemas import FileLink
 from koupe.users.models import User, build_unblocked_condition
 
 STATUS_RANKS = {
@@ -136,7 +136,7 @@ def _build_received_offer(
     offer: Offer,
     professional: User,
     profile: ProfessionalProfile,
-    portfolio_preview: list[FileLink],
+    portfolio_preview: list[PortfolioImage],
 ) -> ReceivedOffer:
     now = transaction.now
     summary = build_summary(professional, profile, user.language)

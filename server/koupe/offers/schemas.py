@@ -5,11 +5,10 @@ from pydantic import Field
 
 from koupe.enums import PlaceType, ServiceType
 from koupe.offers.models import OfferStatus
-from koupe.professionals.schemas import ProfessionalSummary
+from koupe.professionals.schemas import PortfolioImage, ProfessionalSummary
 from koupe.requests.schedule_fit import SlotStatus
 from koupe.requests.schemas import OwnOffer, RequestSummary
 from koupe.schemas import Instant, Schema, ShortText
-from koupe.uploads.schemas import FileLink
 
 DurationMinutes = Annotated[int, Field(ge=15, le=480, multiple_of=5)]
 
@@ -31,7 +30,7 @@ class ReceivedOffer(Schema):
     request_id: str
     professional_id: str
     professional: ProfessionalSummary
-    portfolio_preview: list[FileLink]
+    portfolio_preview: list[PortfolioImage]
     price_cents: int
     duration_min: int
     proposed_start: datetime
@@ -74,6 +73,9 @@ class StartSlot(Schema):
 class OfferOptions(Schema):
     offer_defaults: OfferDefaults
     has_premises: bool
+    premises_distance_km: float | None = Field(
+        description="To the request's position on the grid. Null without premises."
+    )
     slots: list[StartSlot]
     suggested_start: datetime | None
     travel_speed_kmh: int

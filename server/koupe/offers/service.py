@@ -28,7 +28,7 @@ from koupe.requests.models import Request
 from koupe.transaction import USER_ID, Transaction
 from koupe.users.models import User
 
-PENDING_OFFER_QUERY = select(Offer.id).filter_by(
+PENDING_OFFER_QUERY = select(Offer).filter_by(
     request_id=bindparam("request_id"), professional_id=USER_ID, status=OfferStatus.PENDING
 )
 OVERLAPPING_APPOINTMENTS_QUERY = select(Appointment.id).where(
@@ -39,10 +39,14 @@ OVERLAPPING_APPOINTMENTS_QUERY = select(Appointment.id).where(
 )
 
 
+def find_pending_offer(transaction: Transaction, user: User, request_id: str) -> Offer | None:
+    return transaction.query(PENDING_OFFER_QUERY, request_id=request_id, user_id=user.id).scalar()
+
+
 def create_offer(transaction: Transaction, user: User, *, request_id: str, body: OfferInput) -> str:
     profile = transaction.session.get_one(ProfessionalProfile, user.id)
     request = get_biddable_request(transaction, user, request_id)
-    if transaction.query(PENDING_OFFER_QUERY, request_id=request_id, user_id=user.id).first():
+    if find_pending_offer(transaction, user, request_id):
         raise OfferExistsError
     terms = _validate_terms(transaction, profile, request, body)
     quotas.consume_quota(transaction, quotas.OFFERS, user.id)

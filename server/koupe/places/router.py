@@ -15,7 +15,7 @@ MAX_QUERY_LENGTH = 200
 router = APIRouter(tags=["places"])
 
 
-@router.get("/places")
+@router.get("/places", openapi_extra={"x-limits": {"maxQueryLength": MAX_QUERY_LENGTH}})
 async def search_places(
     caller: AnyCaller,
     query: Annotated[str, Query(max_length=MAX_QUERY_LENGTH)],

@@ -2,8 +2,9 @@
 
 from collections import defaultdict
 from collections.abc import Collection
+from datetime import datetime
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import Row, bindparam, func, select
 
 from koupe.errors import NotFoundError, PortfolioLimitError
 from koupe.models import generate_id
@@ -22,7 +23,11 @@ PREVIEW_IMAGE_COUNT = 3
 IS_LISTED = PortfolioItem.professional_id.in_(bindparam("professional_ids")) & ~PortfolioItem.hidden
 IMAGES_QUERY = select(PortfolioItem).where(IS_LISTED).order_by(PortfolioItem.created_at.desc())
 PREVIEWS_QUERY = IMAGES_QUERY.with_only_columns(
-    PortfolioItem.professional_id, PortfolioItem.upload_id
+    PortfolioItem.professional_id,
+    PortfolioItem.id,
+    PortfolioItem.upload_id,
+    PortfolioItem.caption,
+    PortfolioItem.created_at,
 )
 COUNT_QUERY = select(func.count()).where(IS_LISTED)
 
@@ -51,13 +56,13 @@ def count_images(transaction: Transaction, professional_id: str) -> int:
 
 def get_previews(
     transaction: Transaction, professional_ids: Collection[str]
-) -> defaultdict[str, list[FileLink]]:
+) -> defaultdict[str, list[PortfolioImage]]:
     """Return each professional's newest images, keyed by professional id."""
     rows = transaction.query(PREVIEWS_QUERY, professional_ids=list(professional_ids))
-    previews: defaultdict[str, list[FileLink]] = defaultdict(list)
-    for professional_id, upload_id in rows:
-        if len(previews[professional_id]) < PREVIEW_IMAGE_COUNT:
-            previews[professional_id].append(FileLink.from_upload_id(upload_id))
+    previews: defaultdict[str, list[PortfolioImage]] = defaultdict(list)
+    for row in rows:
+        if len(previews[row.professional_id]) < PREVIEW_IMAGE_COUNT:
+            previews[row.professional_id].append(_build_image(row))
     return previews
 
 
@@ -108,7 +113,7 @@ def _get_own_item(transaction: Transaction, user: User, item_id: str) -> Portfol
     return item
 
 
-def _build_image(item: PortfolioItem) -> PortfolioImage:
+def _build_image(item: PortfolioItem | Row[str, str, str, str | None, datetime]) -> PortfolioImage:
     return PortfolioImage(
         id=item.id,
         image=FileLink.from_upload_id(item.upload_id),

@@ -40,7 +40,11 @@ async def list_portfolio(caller: ProfessionalCaller) -> Page[PortfolioImage]:
     return await caller.run_read_transaction(portfolio.list_own_images)
 
 
-@router.post("/me/portfolio", status_code=201)
+@router.post(
+    "/me/portfolio",
+    status_code=201,
+    openapi_extra={"x-limits": {"maxImageCount": portfolio.MAX_IMAGE_COUNT}},
+)
 async def add_portfolio_image(
     caller: ProfessionalCaller, body: PortfolioInput, key: OptionalIdempotencyKey
 ) -> PortfolioImage:

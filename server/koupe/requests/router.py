@@ -21,7 +21,11 @@ from koupe.schemas import Latitude, Longitude, Page
 router = APIRouter(tags=["requests"])
 
 
-@router.post("/requests", status_code=201)
+@router.post(
+    "/requests",
+    status_code=201,
+    openapi_extra={"x-limits": {"maxLeadDays": service.MAX_LEAD_TIME.days}},
+)
 async def create_request(
     caller: ClientCaller, body: RequestInput, key: OptionalIdempotencyKey
 ) -> ClientRequest:

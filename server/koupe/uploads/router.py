@@ -18,7 +18,9 @@ MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 router = APIRouter(tags=["uploads"])
 
 
-@router.post("/uploads", status_code=201)
+@router.post(
+    "/uploads", status_code=201, openapi_extra={"x-limits": {"maxBytes": MAX_UPLOAD_BYTES}}
+)
 async def create_upload(
     caller: ClientOrProfessionalCaller,
     file: UploadFile,

@@ -105,6 +105,17 @@ def test_invalid_reason_is_field_error(api, reason, code):
     assert response.json()["fields"] == {"reason": code}
 
 
+def test_reason_code_reaches_queue_without_text(api):
+    item = create_item(api, "request")
+
+    item.viewer.post(
+        "/reports", {"targetType": "request", "targetId": item.id, "reasonCode": "spam"}
+    )
+
+    [report] = create_moderator(api).list_items("/moderation/reports")
+    assert (report["reasonCode"], report["reason"]) == ("spam", None)
+
+
 def test_report_count_counts_each_reporter_once(api):
     item = create_item(api, "portfolio")
 

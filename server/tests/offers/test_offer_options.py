@@ -40,6 +40,36 @@ def test_defaults_come_from_the_last_offer_for_the_service(module_api):
     assert get_options(professional, create_request(client))["offerDefaults"] == terms
 
 
+def test_defaults_come_from_the_pending_offer_on_the_request(module_api):
+    client, professional = create_client(module_api), create_professional(module_api)
+    request = create_request(client)
+    terms = {"priceCents": 2800, "durationMin": 40, "placeType": "client"}
+    create_offer(professional, request, **terms)
+    create_offer(professional, create_request(client), priceCents=9900)
+
+    assert get_options(professional, request)["offerDefaults"] == terms
+
+
+def test_slots_include_the_start_of_the_pending_offer(module_api):
+    professional = create_professional(module_api)
+    request = create_request(create_client(module_api))
+    create_offer(professional, request, proposedStart=f"{request['date']}T16:10:00Z")
+
+    assert "16:10" in get_slot_statuses(get_options(professional, request))
+
+
+def test_premises_distance_is_the_same_for_pins_in_one_grid_cell(module_api):
+    client, professional = create_client(module_api), create_professional(module_api, **PREMISES)
+    request = create_request(client, **offset_north(ATHENS, 5))
+    cell = read_json(professional.get(f"/requests/{request['id']}"))
+    center = {"lat": cell["lat"], "lng": cell["lng"]}
+    requests = [create_request(client, **offset_north(center, km)) for km in (-0.2, 0.2)]
+
+    first, second = (get_options(professional, item)["premisesDistanceKm"] for item in requests)
+
+    assert first == second > 4
+
+
 @pytest.mark.parametrize(("profile", "expected"), [(PREMISES, "premises"), ({}, "client")])
 def test_default_place_follows_the_preference_where_possible(module_api, profile, expected):
     request = create_request(create_client(module_api), placePreference="premises")
