@@ -19,7 +19,7 @@ test('requests, offers and profile', async ({ app, page, testApi, t, capture }) 
   await expect(page.getByTestId('request-card').first()).toBeVisible();
   await capture('requests');
   await page.getByRole('radio', { name: t('requests:filters.closed') }).click();
-  await expect(app.getButton(t('requests:postAgain')).first()).toBeVisible();
+  await expect(app.getButton(t('postAgain')).first()).toBeVisible();
   await capture('requests-closed');
   await app.getText(t('requests:statuses.expired')).first().click();
   await capture('request-expired');

@@ -70,7 +70,7 @@ function CompleteButton({ appointmentId }: { appointmentId: string }): ReactElem
 type AppointmentBodyProps = { appointment: AppointmentDetail; onRefresh: () => unknown };
 
 export function AppointmentBody({ appointment, onRefresh }: AppointmentBodyProps): ReactElement {
-  const { t } = useTranslation(['appointments', 'errors']);
+  const { t } = useTranslation(['appointments', 'common', 'errors']);
   const guardOnline = useOnlineGuard();
   const [openSheet, setOpenSheet] = useState<'cancel' | 'review' | null>(null);
   const { actions, review } = appointment;
@@ -92,7 +92,7 @@ export function AppointmentBody({ appointment, onRefresh }: AppointmentBodyProps
           <Button
             variant={actions.includes('review') ? 'secondary' : 'primary'}
             icon="refresh"
-            label={t('postAgain')}
+            label={t('common:postAgain')}
             onPress={() =>
               runOnline(() => router.push(`/new-request?duplicateOf=${appointment.requestId}`))
             }

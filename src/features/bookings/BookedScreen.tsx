@@ -32,7 +32,7 @@ function goHome(): void {
 }
 
 function Confirmation({ appointment }: { appointment: AppointmentDetail }): ReactElement {
-  const { t } = useTranslation('requests');
+  const { t } = useTranslation(['requests', 'common']);
   const { displayName, avatar, ratingAvg, ratingCount } = appointment.professional;
   useEffect(() => {
     void notificationAsync(NotificationFeedbackType.Success);
@@ -72,7 +72,7 @@ function Confirmation({ appointment }: { appointment: AppointmentDetail }): Reac
           <View className="flex-row gap-2">
             <Button variant="secondary" label={t('booked.done')} onPress={goHome} />
             <Button
-              label={t('viewAppointment')}
+              label={t('common:viewAppointment')}
               onPress={() => router.push(`/appointments/${appointment.id}`)}
               className="flex-1"
             />

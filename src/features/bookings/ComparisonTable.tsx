@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ClientRequest, ReceivedOffer } from '@/api';
-import { Card, PhotoStrip, Rating, Text, useTimeZoneLabel } from '@/components';
+import { Card, Rating, Text, useTimeZoneLabel } from '@/components';
 import { useFormatters } from '@/i18n';
 import { TIME_ZONES } from '@/utils/time';
 
 import { findBestOffers, MAX_COMPARED_COUNT, METRICS, type Metric } from './offerRanking';
+import { PortfolioStrip } from './PortfolioStrip';
 
 function Warning({ label }: { label: string }): ReactElement {
   return (
@@ -36,7 +37,7 @@ function MetricValue({ metric, offer, request }: MetricValueProps): ReactElement
           <Text variant="label">
             {formatTime(offer.proposedStart, TIME_ZONES[request.country])}
           </Text>
-          {offer.isDifferentTime && <Warning label={t('offer.differentTime')} />}
+          {offer.isDifferentTime && <Warning label={t('common:differentTime')} />}
         </>
       );
     case 'duration':
@@ -118,7 +119,7 @@ export function ComparisonTable({ offers, request }: ComparisonTableProps): Reac
       <Row label={t('compare.portfolio')}>
         {offers.map(({ id, portfolioPreview }) => (
           <View key={id} className="flex-1 flex-row items-center justify-center">
-            <PhotoStrip photos={portfolioPreview.slice(0, photoCount)} size={44} />
+            <PortfolioStrip photos={portfolioPreview.slice(0, photoCount)} size={44} />
             {portfolioPreview.length === 0 && (
               <Text variant="caption" color="textSecondary" className="shrink text-center">
                 {t('offer.noPhotos')}

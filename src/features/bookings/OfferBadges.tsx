@@ -6,10 +6,10 @@ import { Badge } from '@/components';
 
 /** A badge for each way in which the offer differs from the request, for a wrapping row. */
 export function MismatchBadges({ offer }: { offer: ReceivedOffer }): ReactElement {
-  const { t } = useTranslation('requests');
+  const { t } = useTranslation(['requests', 'common']);
   return (
     <>
-      {offer.isDifferentTime && <Badge tone="warning" label={t('offer.differentTime')} />}
+      {offer.isDifferentTime && <Badge tone="warning" label={t('common:differentTime')} />}
       {offer.isDifferentPlace && <Badge tone="warning" label={t('offer.differentPlace')} />}
       {offer.exceedsTravelRadius && <Badge tone="warning" label={t('offer.beyondRadius')} />}
     </>

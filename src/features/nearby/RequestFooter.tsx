@@ -8,7 +8,7 @@ import { useOpenOfferForm } from '@/features/offers/useOpenOfferForm';
 import { WithdrawButton } from '@/features/offers/WithdrawButton';
 
 export function RequestFooter({ request }: { request: ProfessionalRequest }): ReactElement | null {
-  const { t } = useTranslation('offers');
+  const { t } = useTranslation(['offers', 'common']);
   const openOfferForm = useOpenOfferForm(request.id);
   const { ownOffer } = request;
   if (ownOffer?.appointmentId) {
@@ -16,7 +16,7 @@ export function RequestFooter({ request }: { request: ProfessionalRequest }): Re
       <ScreenFooter>
         <Button
           icon="calendar-check-outline"
-          label={t('viewAppointment')}
+          label={t('common:viewAppointment')}
           onPress={() => router.push(`/appointments/${ownOffer.appointmentId}`)}
           className="flex-1"
         />

@@ -13,14 +13,14 @@ import { RequestWizard } from './RequestWizard';
 
 /** With the `duplicateOf` parameter, the form starts from the request of that id. */
 export function NewRequestScreen(): ReactElement {
-  const { t } = useTranslation('newRequest');
+  const { t } = useTranslation(['newRequest', 'common']);
   const account = useAccount();
   const { duplicateOf } = useLocalSearchParams<{ duplicateOf?: string }>();
   const draftKey = getDraftKey(account.id, duplicateOf);
   const storedDraft = useStoredDraft(draftKey);
   const sourceQuery = api.useGetRequestQuery(duplicateOf ? { requestId: duplicateOf } : skipToken);
   const source = sourceQuery.currentData;
-  const title = duplicateOf ? t('duplicateTitle') : t('title');
+  const title = duplicateOf ? t('common:postAgain') : t('title');
 
   function getInitialDraft(): RequestDraft | undefined {
     if (storedDraft !== null) return storedDraft;

@@ -34,7 +34,7 @@ export function OwnOfferCard({ offer, request }: OwnOfferCardProps): ReactElemen
           label={t(`common:places.forProfessional.${offer.placeType}`)}
         />
         {offer.isDifferentTime && (
-          <Badge tone="warning" icon="clock-alert-outline" label={t('differentTime')} />
+          <Badge tone="warning" icon="clock-alert-outline" label={t('common:differentTime')} />
         )}
       </View>
       {offer.message ? <Text>{offer.message}</Text> : null}

@@ -103,7 +103,7 @@ export const RequestCard = memo(function RequestCard({ request }: { request: Cli
           variant="text"
           size="small"
           icon="refresh"
-          label={t('requests:postAgain')}
+          label={t('postAgain')}
           onPress={() => openRequestForm(request.id)}
           className="-my-2 -ml-2 self-start"
         />

@@ -8,7 +8,7 @@ import { useToast } from '@/store';
 import { useOpenRequestForm } from './useOpenRequestForm';
 
 export function RequestMenu({ request }: { request: ClientRequest }): ReactElement {
-  const { t } = useTranslation('requests');
+  const { t } = useTranslation(['requests', 'common']);
   const showToast = useToast();
   const guardOnline = useOnlineGuard();
   const openRequestForm = useOpenRequestForm();
@@ -27,7 +27,7 @@ export function RequestMenu({ request }: { request: ClientRequest }): ReactEleme
         items={[
           request.actions.includes('duplicate') && {
             icon: 'refresh',
-            label: t('postAgain'),
+            label: t('common:postAgain'),
             onPress: () => openRequestForm(request.id),
           },
           canCancel && {

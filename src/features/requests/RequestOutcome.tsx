@@ -10,7 +10,7 @@ import { useOpenRequestForm } from './useOpenRequestForm';
 
 /** Says how a request ended, and leads to its appointment or to posting it again. */
 export function RequestOutcome({ request }: { request: ClientRequest }): ReactElement | null {
-  const { t } = useTranslation('requests');
+  const { t } = useTranslation(['requests', 'common']);
   const openRequestForm = useOpenRequestForm();
   const status = getDisplayStatus(request);
   const { booking } = request;
@@ -21,13 +21,17 @@ export function RequestOutcome({ request }: { request: ClientRequest }): ReactEl
         {t(`outcomes.${status}`, { name: booking?.professional.displayName })}
       </Text>
       {status !== 'booked' && request.actions.includes('duplicate') && (
-        <Button icon="refresh" label={t('postAgain')} onPress={() => openRequestForm(request.id)} />
+        <Button
+          icon="refresh"
+          label={t('common:postAgain')}
+          onPress={() => openRequestForm(request.id)}
+        />
       )}
       {booking && (
         <Button
           variant={booking.isCancelled ? 'secondary' : 'primary'}
           icon="calendar-check"
-          label={t('viewAppointment')}
+          label={t('common:viewAppointment')}
           onPress={() => router.push(`/appointments/${booking.appointmentId}`)}
         />
       )}
