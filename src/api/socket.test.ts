@@ -93,8 +93,54 @@ test('a burst that does not end still refetches the list', async () => {
   expect(countRefetches('/nearby')).toBe(2);
 });
 
+describe('a connection that follows a fetch', () => {
+  const CONNECTION_DELAY_MS = 300;
+
+  async function completeConnection(socket: FakeSocket, idleMs: number) {
+    socket.once('idle-time', (acknowledge) => acknowledge(idleMs));
+    await jest.advanceTimersByTimeAsync(CONNECTION_DELAY_MS);
+    socket.emit('connect');
+    await jest.advanceTimersByTimeAsync(0);
+  }
+
+  test.each([
+    { lastEvent: 'before', idleMs: CONNECTION_DELAY_MS + 1, expectedCount: 0 },
+    { lastEvent: 'after', idleMs: CONNECTION_DELAY_MS - 1, expectedCount: 1 },
+  ])(
+    'refetches $expectedCount times if the last event came $lastEvent it',
+    async ({ idleMs, expectedCount }) => {
+      const { socket, countRefetches } = await setUpSocket();
+
+      await completeConnection(socket, idleMs);
+
+      expect(countRefetches('/nearby')).toBe(expectedCount);
+    },
+  );
+
+  test('does not refetch after a return to the foreground without events', async () => {
+    const { socket, countRefetches } = await setUpSocket();
+    await completeConnection(socket, Infinity);
+    changeAppState('background');
+    changeAppState('active');
+
+    await completeConnection(socket, Infinity);
+
+    expect(countRefetches('/nearby')).toBe(0);
+  });
+
+  test('refetches if an attempt failed, as the fetch may have', async () => {
+    const { socket, countRefetches } = await setUpSocket();
+    socket.emit('connect_error');
+
+    await completeConnection(socket, Infinity);
+
+    expect(countRefetches('/nearby')).toBe(1);
+  });
+});
+
 test('a reconnection refetches the list', async () => {
   const { socket, countRefetches } = await setUpSocket();
+  socket.emit('connect');
 
   socket.emit('connect');
   await jest.advanceTimersByTimeAsync(0);

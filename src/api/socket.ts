@@ -49,13 +49,27 @@ export function openSocket({ apiUrl, token, onStale, onPush }: SocketOptions): (
     onStale(['Account']);
   }
 
+  // Every open query is fetched when the socket opens and when the app returns to the foreground.
+  // Null once the connection that followed has succeeded or failed.
+  let fetchTime: number | null = performance.now();
+
+  // The server does not replay events, so one may have been missed before this connection.
+  function refetchMissedChanges(): void {
+    const lastFetchTime = fetchTime;
+    fetchTime = null;
+    if (lastFetchTime === null) return onStale([...TAGS]);
+    socket.emit('idle-time', (idleMs: number) => {
+      if (idleMs <= performance.now() - lastFetchTime) onStale([...TAGS]);
+    });
+  }
+
   for (const [name, tags] of Object.entries(TAGS_BY_EVENT)) {
     socket.on(name, () => coalescer.add(tags));
   }
   socket.on('push', onPush);
-  // The server does not replay events, so anything fetched before this connection may be stale.
-  socket.on('connect', () => onStale([...TAGS]));
+  socket.on('connect', refetchMissedChanges);
   socket.on('connect_error', () => {
+    fetchTime = null;
     if (!socket.active) verifySession();
   });
   socket.on('disconnect', (reason) => {
@@ -64,7 +78,10 @@ export function openSocket({ apiUrl, token, onStale, onPush }: SocketOptions): (
 
   const appStateSubscription = AppState.addEventListener('change', (status) => {
     if (status === 'background') socket.disconnect();
-    if (status === 'active' && !socket.active) socket.connect();
+    if (status === 'active' && !socket.active) {
+      fetchTime = performance.now();
+      socket.connect();
+    }
   });
 
   return () => {
