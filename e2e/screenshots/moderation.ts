@@ -59,7 +59,7 @@ test('reporting and blocking', async ({ app, testApi, t, capture }) => {
 
   await app.getButton(t('moreOptions')).click();
   await menuButtons.nth(1).click();
-  await app.page.getByRole('radio', { name: t('moderation:violations.spam') }).click();
+  await app.page.getByRole('radio', { name: t('moderation:reasons.spam') }).click();
   await capture('report');
   await app.getButton(t('moderation:report.submit')).click();
 

@@ -1,11 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAction } from '@/api';
+import { useAction, type ModeratedUser } from '@/api';
 import { Button, ConfirmDialog, type ButtonProps } from '@/components';
+import { LANGUAGE_NAMES, useLanguage } from '@/i18n';
 import { useToast } from '@/store';
 
+import type { ReasonCode } from './reasonCodes';
 import { ReasonSheet } from './ReasonSheet';
+
+function DecisionButton(props: Pick<ButtonProps, 'label' | 'variant' | 'onPress'>): ReactElement {
+  return <Button {...props} size="small" className="grow basis-2/5" />;
+}
 
 type ConfirmedDecisionButtonProps = {
   decision: 'verify' | 'keep' | 'dismiss' | 'restore' | 'lift';
@@ -25,28 +31,23 @@ export function ConfirmedDecisionButton({
   const { t } = useTranslation('moderation');
   const showToast = useToast();
   const [isOpen, setIsOpen] = useState(false);
-  const [decide, isDeciding] = useAction(async () => {
+  const [sendDecision, isSending] = useAction(async () => {
     await onDecide();
     showToast(t(`decisions.${decision}.done`));
     setIsOpen(false);
   });
   const label = t(`decisions.${decision}.label`);
+
   return (
     <>
-      <Button
-        size="small"
-        variant={variant}
-        label={label}
-        onPress={() => setIsOpen(true)}
-        className="grow basis-2/5"
-      />
+      <DecisionButton variant={variant} label={label} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <ConfirmDialog
           title={t(`decisions.${decision}.title`)}
           message={t(`decisions.${decision}.message`, { name })}
           confirmLabel={label}
-          isLoading={isDeciding}
-          onConfirm={decide}
+          isLoading={isSending}
+          onConfirm={sendDecision}
           onDismiss={() => setIsOpen(false)}
         />
       )}
@@ -54,47 +55,50 @@ export function ConfirmedDecisionButton({
   );
 }
 
-type ReasonedDecisionButtonProps = Pick<ConfirmedDecisionButtonProps, 'variant' | 'name'> & {
+type ReasonedDecisionButtonProps = {
   decision: 'reject' | 'rejectAndSuspend' | 'hide' | 'suspend';
-  presets: string[];
+  variant: ButtonProps['variant'];
+  recipient: Pick<ModeratedUser, 'displayName' | 'language'>;
+  presets: ReasonCode[];
   onDecide: (reason: string) => Promise<unknown>;
 };
 
-/** Asks for the reason that the affected person is told. */
+/** Asks for the reason that `recipient` is told, and writes its preset in their language. */
 export function ReasonedDecisionButton({
   decision,
   variant,
-  name,
+  recipient,
   presets,
   onDecide,
 }: ReasonedDecisionButtonProps): ReactElement {
   const { t } = useTranslation('moderation');
   const showToast = useToast();
+  const isSameLanguage = useLanguage() === recipient.language;
   const [isOpen, setIsOpen] = useState(false);
   const label = t(`decisions.${decision}.label`);
 
-  async function decide(reason: string): Promise<void> {
-    await onDecide(reason);
+  async function sendDecision(preset: ReasonCode | undefined, details: string): Promise<void> {
+    const presetText = preset ? t(`reasons.${preset}`, { lng: recipient.language }) : '';
+    await onDecide(`${presetText}\n${details}`.trim());
     showToast(t(`decisions.${decision}.done`));
   }
 
   return (
     <>
-      <Button
-        size="small"
-        variant={variant}
-        label={label}
-        onPress={() => setIsOpen(true)}
-        className="grow basis-2/5"
-      />
+      <DecisionButton variant={variant} label={label} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <ReasonSheet
           isDestructive
           title={t(`decisions.${decision}.title`)}
-          message={t(`decisions.${decision}.message`, { name })}
+          message={t(`decisions.${decision}.message`, { name: recipient.displayName })}
           presets={presets}
+          detailsHint={
+            isSameLanguage
+              ? undefined
+              : t('reason.otherLanguage', { language: LANGUAGE_NAMES[recipient.language] })
+          }
           submitLabel={label}
-          onSubmit={decide}
+          onSubmit={sendDecision}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -8,7 +8,7 @@ import { Card, Notice } from '@/components';
 import { ConfirmedDecisionButton, ReasonedDecisionButton } from './DecisionButtons';
 import { ModeratedItem } from './ModeratedItem';
 import { SuspendButton } from './SuspendButton';
-import { VIOLATIONS } from './violations';
+import { VIOLATIONS } from './reasonCodes';
 
 export const OpenReportCard = memo(function OpenReportCard({
   report,
@@ -20,6 +20,7 @@ export const OpenReportCard = memo(function OpenReportCard({
   const [keepItem] = api.useApproveReportedItemMutation();
   const [dismissReport] = api.useRejectReportMutation();
   const [hideItem] = api.useHideReportedItemMutation();
+  const reasonLines = [report.reasonCode && t(`reasons.${report.reasonCode}`), report.reason];
   return (
     <Card accent="primary" testID={`report-${report.targetId}`}>
       <ModeratedItem item={report} time={report.createdAt} />
@@ -35,7 +36,7 @@ export const OpenReportCard = memo(function OpenReportCard({
         tone="warning"
         icon="flag-outline"
         title={t('reportCount', { count: report.reportCount })}
-        message={report.reason ?? t('erasedReason')}
+        message={reasonLines.filter(Boolean).join('\n') || t('erasedReason')}
       />
       <View className="flex-row flex-wrap gap-x-2 gap-y-1">
         {actions.includes('approve') && (
@@ -50,8 +51,8 @@ export const OpenReportCard = memo(function OpenReportCard({
           <ReasonedDecisionButton
             decision="hide"
             variant="danger"
-            name={author.displayName}
-            presets={VIOLATIONS[report.targetType].map((violation) => t(`violations.${violation}`))}
+            recipient={author}
+            presets={VIOLATIONS[report.targetType]}
             onDecide={(reason) => hideItem({ reportId, decisionInput: { reason } }).unwrap()}
           />
         )}

@@ -9,9 +9,6 @@ import { DocumentTile } from '@/features/profileEditor/DocumentTile';
 import { CardHeading } from './CardHeading';
 import { ConfirmedDecisionButton, ReasonedDecisionButton } from './DecisionButtons';
 
-const REJECTION_PRESETS = ['unreadable', 'nameMismatch', 'invalidLicence'] as const;
-const SUSPENSION_PRESETS = ['forged', 'spam', 'offensive'] as const;
-
 type VerificationProps = { verification: PendingVerification };
 
 function DetailRow({ icon, text }: { icon: IconName; text: string | null }): ReactElement | null {
@@ -25,8 +22,7 @@ function DetailRow({ icon, text }: { icon: IconName; text: string | null }): Rea
 }
 
 function VerificationDecisions({ verification }: VerificationProps): ReactElement {
-  const { t } = useTranslation('moderation');
-  const { professionalId, displayName: name, actions } = verification;
+  const { professionalId, displayName, actions } = verification;
   const [approve] = api.useApproveVerificationMutation();
   const [reject] = api.useRejectVerificationMutation();
   const [hide] = api.useHideVerificationMutation();
@@ -36,8 +32,8 @@ function VerificationDecisions({ verification }: VerificationProps): ReactElemen
         <ReasonedDecisionButton
           decision="reject"
           variant="secondary"
-          name={name}
-          presets={REJECTION_PRESETS.map((preset) => t(`rejections.${preset}`))}
+          recipient={verification}
+          presets={['unreadable', 'name_mismatch', 'invalid_licence']}
           onDecide={(reason) => reject({ professionalId, decisionInput: { reason } }).unwrap()}
         />
       )}
@@ -45,7 +41,7 @@ function VerificationDecisions({ verification }: VerificationProps): ReactElemen
         <ConfirmedDecisionButton
           decision="verify"
           variant="primary"
-          name={name}
+          name={displayName}
           onDecide={() => approve({ professionalId }).unwrap()}
         />
       )}
@@ -53,8 +49,8 @@ function VerificationDecisions({ verification }: VerificationProps): ReactElemen
         <ReasonedDecisionButton
           decision="rejectAndSuspend"
           variant="text"
-          name={name}
-          presets={SUSPENSION_PRESETS.map((preset) => t(`violations.${preset}`))}
+          recipient={verification}
+          presets={['forged', 'spam', 'offensive']}
           onDecide={(reason) => hide({ professionalId, decisionInput: { reason } }).unwrap()}
         />
       )}

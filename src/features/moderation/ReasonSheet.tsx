@@ -10,9 +10,11 @@ import { Button, FormTextField, ListRow, Sheet, Text } from '@/components';
 import { i18n } from '@/i18n';
 import { createTextSchema } from '@/utils/validation';
 
-// The preset and the details are sent as one text, so the details leave room for the preset.
+import type { ReasonCode } from './reasonCodes';
+
+// A decision sends the preset and the details as one text, so the details leave room for the preset.
 const MAX_PRESET_LENGTH = 100;
-const MAX_DETAILS_LENGTH = LIMITS.ReportInput.reason.maxLength - MAX_PRESET_LENGTH;
+const MAX_DETAILS_LENGTH = LIMITS.DecisionInput.reason.maxLength - MAX_PRESET_LENGTH;
 
 const schema = z
   .object({ preset: z.string(), details: createTextSchema({ maxLength: MAX_DETAILS_LENGTH }) })
@@ -23,28 +25,30 @@ const schema = z
     }),
   );
 
-type ReasonSheetProps = {
+type ReasonSheetProps<Code> = {
   title: string;
   /** Says what will happen, and who reads the reason. */
   message: string;
-  presets: string[];
+  presets: Code[];
+  detailsHint?: string;
   submitLabel: string;
   isDestructive?: boolean;
   /** The sheet closes when this resolves, and keeps its input when it rejects. */
-  onSubmit: (reason: string) => Promise<unknown>;
+  onSubmit: (preset: Code | undefined, details: string) => Promise<unknown>;
   onClose: () => void;
 };
 
 /** Asks for a reason: one of `presets`, free text, or both. */
-export function ReasonSheet({
+export function ReasonSheet<Code extends ReasonCode>({
   title,
   message,
   presets,
+  detailsHint,
   submitLabel,
   isDestructive = false,
   onSubmit,
   onClose,
-}: ReasonSheetProps): ReactElement {
+}: ReasonSheetProps<Code>): ReactElement {
   const { t } = useTranslation('moderation');
   const form = useForm({
     resolver: zodResolver(schema),
@@ -60,7 +64,10 @@ export function ReasonSheet({
   const submit = useFormSubmit(
     form,
     async ({ preset, details }) => {
-      await onSubmit(`${preset}\n${details}`.trim());
+      await onSubmit(
+        presets.find((code) => code === preset),
+        details,
+      );
       onClose();
     },
     { reason: 'details' },
@@ -70,10 +77,10 @@ export function ReasonSheet({
     <Sheet title={title} hasUnsavedChanges={dirtyFields.details} onClose={onClose}>
       <Text color="textSecondary">{message}</Text>
       <View role="radiogroup" aria-label={t('reason.label')}>
-        {presets.map((preset) => (
+        {presets.map((preset: ReasonCode) => (
           <ListRow
             key={preset}
-            label={preset}
+            label={t(`reasons.${preset}`)}
             isSelected={preset === field.value}
             onPress={() => field.onChange(preset === field.value ? '' : preset)}
           />
@@ -84,6 +91,7 @@ export function ReasonSheet({
         control={form.control}
         name="details"
         label={t('reason.details')}
+        hint={detailsHint}
         characterLimit={MAX_DETAILS_LENGTH}
       />
       <Button

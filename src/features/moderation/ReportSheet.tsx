@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api, type ReportTargetType } from '@/api';
+import { api, type ReportTargetType, type Violation } from '@/api';
 import { useToast } from '@/store';
 
 import { ReasonSheet } from './ReasonSheet';
-import { VIOLATIONS } from './violations';
+import { VIOLATIONS } from './reasonCodes';
 
 type ReportSheetProps = {
   targetType: ReportTargetType;
@@ -19,8 +19,8 @@ export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps)
   const showToast = useToast();
   const [createReport] = api.useCreateReportMutation();
 
-  async function sendReport(reason: string): Promise<void> {
-    await createReport({ reportInput: { targetType, targetId, reason } }).unwrap();
+  async function sendReport(reasonCode: Violation | undefined, reason: string): Promise<void> {
+    await createReport({ reportInput: { targetType, targetId, reasonCode, reason } }).unwrap();
     showToast(t('report.sent'));
   }
 
@@ -28,7 +28,7 @@ export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps)
     <ReasonSheet
       title={t(`report.titles.${targetType}`)}
       message={t('report.message')}
-      presets={VIOLATIONS[targetType].map((violation) => t(`violations.${violation}`))}
+      presets={VIOLATIONS[targetType]}
       submitLabel={t('report.submit')}
       onSubmit={sendReport}
       onClose={onClose}

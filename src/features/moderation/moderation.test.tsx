@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import type { OpenReport, OwnProfile, SignedIn } from '@/api';
+import type { Language, OpenReport, OwnProfile, SignedIn } from '@/api';
+import { i18n } from '@/i18n';
 import { startDevServer, type DevServer } from '@/testing/devServer';
 import { renderApp } from '@/testing/renderApp';
 import { TestApi } from '@/testing/TestApi';
@@ -46,15 +47,15 @@ async function findReport(targetId: string) {
 async function createReportedRequest() {
   const client = await testApi.createClient();
   const request = await testApi.createRequest(client);
-  const reportInput = { targetType: 'request', targetId: request.id, reason: 'An advert.' };
+  const reportInput = { targetType: 'request', targetId: request.id, reasonCode: 'off_topic' };
   const reporter = await testApi.createProfessional();
   const report = await testApi.send<{ id: string }>(reporter, 'POST', '/v1/reports', reportInput);
   return { client, request, report };
 }
 
 describe('a verification', () => {
-  async function openVerification() {
-    const professional = await testApi.createProfessional({ verification: 'pending' });
+  async function openVerification(language: Language = 'en') {
+    const professional = await testApi.createProfessional({ verification: 'pending', language });
     await openApp('/moderator/queue');
     return { professional, cardId: `verification-${professional.user.email}` };
   }
@@ -93,6 +94,19 @@ describe('a verification', () => {
     );
   });
 
+  test('is rejected with the preset in the professional’s language', async () => {
+    const { professional, cardId } = await openVerification('nl');
+    await pressInCard(cardId, 'Reject');
+    await selectOption('A document is hard to read');
+
+    await pressInOverlay('Reject this application?', 'Reject');
+
+    await screen.findByText('The application is rejected.');
+    expect((await getProfile(professional)).rejectionReason).toBe(
+      i18n.t('moderation:reasons.unreadable', { lng: 'nl' }),
+    );
+  });
+
   test('that is rejected with a suspension ends the session', async () => {
     const { professional, cardId } = await openVerification();
     await pressInCard(cardId, 'Reject and suspend');
@@ -106,6 +120,17 @@ describe('a verification', () => {
 });
 
 describe('a report', () => {
+  test('shows its preset in the moderator’s language', async () => {
+    const { request } = await createReportedRequest();
+    await openApp('/moderator/queue');
+
+    await selectOption(/^Reports/);
+
+    expect(await screen.findByTestId(`report-${request.id}`)).toHaveTextContent(
+      /Not about hair care/,
+    );
+  });
+
   test.each([
     ['Keep visible', 'Keep this visible?', 'It stays visible.'],
     ['Dismiss report', 'Dismiss this report?', 'The report is dismissed.'],

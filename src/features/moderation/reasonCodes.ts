@@ -1,0 +1,14 @@
+import type { ReportTargetType, Violation } from '@/api';
+
+/** The preset reasons for reporting or hiding each kind of item. */
+export const VIOLATIONS: Record<ReportTargetType, Violation[]> = {
+  request: ['spam', 'offensive', 'off_topic', 'personal_data'],
+  offer: ['spam', 'offensive', 'misleading', 'personal_data'],
+  portfolio: ['spam', 'offensive', 'copied', 'personal_data'],
+  review: ['spam', 'offensive', 'misleading', 'personal_data'],
+  reply: ['spam', 'offensive', 'misleading', 'personal_data'],
+};
+
+/** The keys of `moderation:reasons`. */
+export type ReasonCode =
+  Violation | 'repeated' | 'forged' | 'unreadable' | 'name_mismatch' | 'invalid_licence';
