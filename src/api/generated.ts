@@ -1307,7 +1307,6 @@ export type StartSlot = {
 };
 export type OfferOptions = {
   offerDefaults: OfferDefaults;
-  hasPremises: boolean;
   /** To the request's position on the grid. Null without premises. */
   premisesDistanceKm: number | null;
   slots: StartSlot[];

@@ -62,7 +62,6 @@ def get_offer_options(
     best_slot = choose_best_slot(slot for slot in slots if slot.start in window_starts)
     return OfferOptions(
         offer_defaults=defaults,
-        has_premises=profile.premises_position is not None,
         premises_distance_km=compute_display_distance_km(
             profile.premises_position, request.grid_position
         ),

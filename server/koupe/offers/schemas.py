@@ -72,7 +72,6 @@ class StartSlot(Schema):
 
 class OfferOptions(Schema):
     offer_defaults: OfferDefaults
-    has_premises: bool
     premises_distance_km: float | None = Field(
         description="To the request's position on the grid. Null without premises."
     )

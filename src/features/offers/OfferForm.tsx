@@ -76,7 +76,11 @@ export function OfferForm({ request, options, editedOffer }: OfferFormProps): Re
           hint={t(isPrefilled ? 'form.prefilledHint' : 'form.priceHint')}
         />
         <StartField form={form} request={request} initialOptions={options} />
-        <PlaceField control={control} request={request} hasPremises={options.hasPremises} />
+        <PlaceField
+          control={control}
+          request={request}
+          premisesDistanceKm={options.premisesDistanceKm}
+        />
         <FormTextField
           control={control}
           name="message"

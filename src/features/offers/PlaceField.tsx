@@ -12,29 +12,37 @@ import type { OfferFormApi } from './offerSchema';
 
 const PLACE_TYPES = ['client', 'premises'] as const;
 
+type TravelNoticeProps = { distanceKm: number; radiusKm: number };
+
+/** `distanceKm` is measured to the request's grid cell, so the text says "about". */
+function TravelNotice({ distanceKm, radiusKm }: TravelNoticeProps): ReactElement {
+  const { t } = useTranslation('offers');
+  const { formatDistance } = useFormatters();
+  const values = { distance: formatDistance(distanceKm), radius: formatDistance(radiusKm) };
+  return distanceKm > radiusKm ? (
+    <Notice tone="warning" icon="map-marker-distance" message={t('form.beyondRadius', values)} />
+  ) : (
+    <Notice tone="info" icon="map-marker-distance" message={t('form.withinRadius', values)} />
+  );
+}
+
 type PlaceFieldProps = {
   control: OfferFormApi['control'];
   request: ProfessionalRequest;
-  hasPremises: boolean;
+  /** Null without premises. */
+  premisesDistanceKm: number | null;
 };
 
-export function PlaceField({ control, request, hasPremises }: PlaceFieldProps): ReactElement {
+export function PlaceField({
+  control,
+  request,
+  premisesDistanceKm,
+}: PlaceFieldProps): ReactElement {
   const { t } = useTranslation(['offers', 'common']);
-  const { formatDistance } = useFormatters();
   const { field, fieldState } = useController({ control, name: 'placeType' });
   const { placePreference, travelRadiusKm } = request;
-
-  function getNote(): string | null {
-    if (placePreference !== 'either' && placePreference !== field.value) {
-      return t(`form.againstPreference.${placePreference}`);
-    }
-    if (field.value === 'premises' && travelRadiusKm !== null) {
-      return t('form.travelRadius', { distance: formatDistance(travelRadiusKm) });
-    }
-    return null;
-  }
-
-  const note = getNote();
+  const hasPremises = premisesDistanceKm !== null;
+  const isAgainstPreference = placePreference !== 'either' && placePreference !== field.value;
   return (
     <View className="gap-2.5">
       <SectionHeader size="small" title={t('form.place')} />
@@ -61,7 +69,16 @@ export function PlaceField({ control, request, hasPremises }: PlaceFieldProps): 
           className="-my-2 self-end"
         />
       )}
-      {note && <Notice tone="info" icon="information-outline" message={note} />}
+      {isAgainstPreference && (
+        <Notice
+          tone="info"
+          icon="information-outline"
+          message={t(`form.againstPreference.${placePreference}`)}
+        />
+      )}
+      {field.value === 'premises' && hasPremises && travelRadiusKm !== null && (
+        <TravelNotice distanceKm={premisesDistanceKm} radiusKm={travelRadiusKm} />
+      )}
     </View>
   );
 }

@@ -1,13 +1,14 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useController, useFormState } from 'react-hook-form';
+import { useController, useFormState, type UseControllerProps } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
+import type { OfferInput } from '@/api';
 import { FieldError, IconButton, Text } from '@/components';
 import { useFormatters } from '@/i18n';
 
 import { DURATION_LIMITS, parseDuration, stepDuration } from './duration';
-import type { OfferFormApi } from './offerSchema';
+import type { OfferFormApi, OfferValues } from './offerSchema';
 
 type FieldProps = { control: OfferFormApi['control'] };
 
@@ -45,33 +46,38 @@ function FieldOutline({
   );
 }
 
+function useNumberInput(props: UseControllerProps<OfferValues, 'price' | 'duration', OfferInput>) {
+  const { field, fieldState } = useController(props);
+  const [isFocused, setIsFocused] = useState(false);
+  const inputProps = {
+    ref: field.ref,
+    value: field.value,
+    autoComplete: 'off' as const,
+    selectTextOnFocus: true,
+    onChangeText: field.onChange,
+    onFocus: () => setIsFocused(true),
+    onBlur: () => setIsFocused(false),
+  };
+  return { inputProps, isFocused, isInvalid: fieldState.invalid };
+}
+
 function PriceField({ control }: FieldProps): ReactElement {
   const { t } = useTranslation('offers');
-  const [isFocused, setIsFocused] = useState(false);
-  const {
-    field: { ref, value, onChange },
-    fieldState: { invalid },
-  } = useController({ control, name: 'price' });
+  const { inputProps, isFocused, isInvalid } = useNumberInput({ control, name: 'price' });
   return (
     <FieldOutline
       label={t('form.price')}
       isFocused={isFocused}
-      isInvalid={invalid}
+      isInvalid={isInvalid}
       className="grow basis-32 gap-1.5 pl-3.5 pr-2"
     >
       <Text variant="title" aria-hidden>
         €
       </Text>
       <TextInput
-        ref={ref}
+        {...inputProps}
         aria-label={t('form.priceInEuros')}
         inputMode="decimal"
-        autoComplete="off"
-        selectTextOnFocus
-        value={value}
-        onChangeText={onChange}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
         className="min-h-11 w-0 grow p-0 font-extrabold text-[22px] text-text outline-none"
       />
     </FieldOutline>
@@ -81,11 +87,12 @@ function PriceField({ control }: FieldProps): ReactElement {
 function DurationField({ control }: FieldProps): ReactElement {
   const { t } = useTranslation('offers');
   const { formatDuration } = useFormatters();
-  const [isFocused, setIsFocused] = useState(false);
-  const {
-    field: { ref, value, onChange },
-    fieldState: { invalid },
-  } = useController({ control, name: 'duration', rules: { deps: 'proposedStart' } });
+  const { inputProps, isFocused, isInvalid } = useNumberInput({
+    control,
+    name: 'duration',
+    rules: { deps: 'proposedStart' },
+  });
+  const { value, onChangeText } = inputProps;
   const minutes = parseDuration(value);
   const stepBase = minutes ?? 0;
   const step = DURATION_LIMITS.multipleOf;
@@ -93,7 +100,7 @@ function DurationField({ control }: FieldProps): ReactElement {
     <FieldOutline
       label={t(isFocused ? 'form.durationInMinutes' : 'form.duration')}
       isFocused={isFocused}
-      isInvalid={invalid}
+      isInvalid={isInvalid}
       className="grow basis-48"
     >
       <IconButton
@@ -101,19 +108,13 @@ function DurationField({ control }: FieldProps): ReactElement {
         variant="plain"
         accessibilityLabel={t('form.shorten', { step })}
         isDisabled={stepBase <= DURATION_LIMITS.minimum}
-        onPress={() => onChange(String(stepDuration(stepBase, -1)))}
+        onPress={() => onChangeText(String(stepDuration(stepBase, -1)))}
       />
       <View className="min-h-11 flex-1">
         <TextInput
-          ref={ref}
+          {...inputProps}
           aria-label={t('form.durationInMinutes')}
           inputMode="numeric"
-          autoComplete="off"
-          selectTextOnFocus
-          value={value}
-          onChangeText={onChange}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
           className="absolute h-full w-full p-0 text-center font-bold text-[17px] text-text outline-none"
         />
         {/* Covers the input, because replacing its value on focus would lose the selection. */}
@@ -130,7 +131,7 @@ function DurationField({ control }: FieldProps): ReactElement {
         variant="plain"
         accessibilityLabel={t('form.lengthen', { step })}
         isDisabled={stepBase >= DURATION_LIMITS.maximum}
-        onPress={() => onChange(String(stepDuration(stepBase, 1)))}
+        onPress={() => onChangeText(String(stepDuration(stepBase, 1)))}
       />
     </FieldOutline>
   );

@@ -34,9 +34,7 @@ export function StartField({ form, request, initialOptions }: StartFieldProps): 
   const { control } = form;
   const { field, fieldState } = useController({ control, name: 'proposedStart' });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const [extraStart, setExtraStart] = useState(() =>
-    findSlot(initialOptions.slots, field.value) ? null : field.value,
-  );
+  const [extraStart, setExtraStart] = useState<number | null>(null);
   const options = useOfferOptions({ requestId, control, initialOptions, extraStart });
 
   const selectedSlot = findSlot(options.slots, field.value);

@@ -131,3 +131,15 @@ test('a place against the client’s preference gets a note', async () => {
 
   expect(screen.getByText(/The client prefers their own place/)).toBeVisible();
 });
+
+test('a salon beyond the client’s travel radius gets a warning', async () => {
+  const professional = await testApi.createProfessional({ profile: PREMISES });
+
+  await openForm(professional, {
+    ...DISTANT_POSITION,
+    placePreference: 'premises',
+    travelRadiusKm: 2,
+  });
+
+  expect(screen.getByText(/the client will only travel 2.km/)).toBeVisible();
+});

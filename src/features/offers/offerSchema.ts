@@ -61,13 +61,13 @@ export function createOfferSchema({
   );
 }
 
-/** Starts from `editedOffer`, or else from the last offer for the service and the suggested start. */
+/** The server's defaults are those of `editedOffer`, or else of the last offer for the service. */
 export function getInitialValues(
   options: OfferOptions,
   editedOffer: OwnOffer | null,
   { formatPrice }: Formatters,
 ): OfferValues {
-  const { priceCents, durationMin, placeType } = editedOffer ?? options.offerDefaults;
+  const { priceCents, durationMin, placeType } = options.offerDefaults;
   const start = editedOffer?.proposedStart ?? options.suggestedStart;
   return {
     price: priceCents === null ? '' : formatPrice(priceCents).replace(/[€\s]/g, ''),

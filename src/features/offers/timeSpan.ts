@@ -1,6 +1,4 @@
-import { toWallClock } from '@/utils/time';
-
-const MS_PER_MINUTE = 60_000;
+import { MS_PER_MINUTE, toWallClock } from '@/utils/time';
 
 /** Returns "11:00–12:45". */
 export function formatTimeSpan(start: Date, durationMin: number, timeZone: string): string {
