@@ -1,50 +1,48 @@
-import type { ReactElement, Ref } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
-import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
+import { TextInput, View } from 'react-native';
 
-import { fontFamilies, radii, useColors } from '@/theme';
+import { Text } from '@/components';
 
 export const CODE_LENGTH = 6;
 
 /** Keeps the digits of a pasted code, which may carry spaces, line breaks or hidden characters. */
-export function extractCode(text: string): string {
+function extractCode(text: string): string {
   return text.replace(/\D/g, '').slice(0, CODE_LENGTH);
 }
 
-type CodeInputProps = {
-  hasError: boolean;
-  onChange: (code: string) => void;
-  ref: Ref<OtpInputRef>;
-};
+type CodeInputProps = { value: string; hasError: boolean; onChange: (code: string) => void };
 
-export function CodeInput({ hasError, onChange, ref }: CodeInputProps): ReactElement {
+/** One invisible input over a row of cells, so that screen readers meet a single named field. */
+export function CodeInput({ value, hasError, onChange }: CodeInputProps): ReactElement {
   const { t } = useTranslation('auth');
-  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : null;
+  const idleBorder = hasError ? 'border-error' : 'border-neutral-accent';
   return (
-    <OtpInput
-      ref={ref}
-      numberOfDigits={CODE_LENGTH}
-      focusColor={colors.text}
-      textInputProps={{
-        'aria-label': t('code.label'),
-        // The library's own handler and length limit would reject a code pasted as "012 345".
-        maxLength: undefined,
-        onChangeText: (text) => onChange(extractCode(text)),
-        // TalkBack skips a view whose opacity is 0, the library's value for this input on Android.
-        style: Platform.select({ android: { opacity: 0.01 } }),
-      }}
-      theme={{
-        containerStyle: { gap: 8 },
-        pinCodeContainerStyle: {
-          flex: 1,
-          height: 58,
-          borderRadius: radii.card,
-          backgroundColor: colors.surface,
-          borderColor: hasError ? colors.error : colors.neutralAccent,
-        },
-        pinCodeTextStyle: { color: colors.text, fontFamily: fontFamilies.extrabold, fontSize: 22 },
-      }}
-    />
+    <View>
+      <View aria-hidden className="flex-row gap-2">
+        {Array.from({ length: CODE_LENGTH }, (_, index) => (
+          <View
+            key={index}
+            className={`min-h-[58px] flex-1 items-center justify-center rounded-card bg-surface ${index === activeIndex ? 'border-2 border-text' : `border ${idleBorder}`}`}
+          >
+            <Text variant="title">{value[index]}</Text>
+          </View>
+        ))}
+      </View>
+      <TextInput
+        autoFocus
+        aria-label={t('code.label')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        value={value}
+        onChangeText={(text) => onChange(extractCode(text))}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        // TalkBack skips a view whose opacity is 0, and iOS sends no touches to one below 0.01.
+        className="absolute h-full w-full text-transparent opacity-[0.02]"
+      />
+    </View>
   );
 }

@@ -1,8 +1,7 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { OtpInputRef } from 'react-native-otp-entry';
 
 import { api, getErrorCode, getErrorMessage, useAction } from '@/api';
 import {
@@ -31,20 +30,14 @@ export function CodeScreen(): ReactElement {
   const language = useLanguage();
   const signInLanguage = useAppSelector((state) => state.session.signInLanguage);
   const showToast = useToast();
-  const inputRef = useRef<OtpInputRef>(null);
   const [code, setCode] = useState('');
   const [resendSeconds, restartCountdown] = useCountdown(Number(resendAfterSeconds) || 0);
   const [sendCode] = api.useSendCodeMutation();
   const [signIn, { error, isLoading, reset }] = api.useSignInMutation();
 
-  function showCode(value: string): void {
-    setCode(value);
-    inputRef.current?.setValue(value);
-  }
-
   async function submitCode(value: string): Promise<void> {
     const result = await signIn({ signInInput: { email, code: value, language: signInLanguage } });
-    if (getErrorCode(result.error) === 'invalid_input') showCode('');
+    if (getErrorCode(result.error) === 'invalid_input') setCode('');
     if (!result.data) return;
     if ('token' in result.data) dispatch(sessionStarted(result.data));
     else router.replace({ pathname: '/sign-up', params: { token: result.data.signUpToken } });
@@ -53,7 +46,7 @@ export function CodeScreen(): ReactElement {
   function changeCode(value: string): void {
     if (isLoading || value === code) return;
     reset();
-    showCode(value);
+    setCode(value);
     if (value.length === CODE_LENGTH) void submitCode(value);
   }
 
@@ -79,7 +72,7 @@ export function CodeScreen(): ReactElement {
           </View>
           <Button variant="secondary" size="small" label={t('code.change')} onPress={goBack} />
         </View>
-        <CodeInput ref={inputRef} hasError={error !== undefined} onChange={changeCode} />
+        <CodeInput value={code} hasError={error !== undefined} onChange={changeCode} />
         <FieldError message={error && getErrorMessage(error)} />
         {resendSeconds > 0 ? (
           <Text color="textSecondary" className="py-3 text-center">

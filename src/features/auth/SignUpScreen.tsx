@@ -17,6 +17,7 @@ import {
   ScreenScrollView,
   SectionHeader,
   Text,
+  UnsavedChangesGuard,
 } from '@/components';
 import { useLanguage, type Language } from '@/i18n';
 import { sessionStarted, useAppDispatch } from '@/store';
@@ -40,7 +41,7 @@ export function SignUpScreen(): ReactElement {
   const { token: signUpToken = '' } = useLocalSearchParams<{ token?: string }>();
   const dispatch = useAppDispatch();
   const language = useLanguage();
-  const [signUp, { isLoading }] = api.useSignUpMutation();
+  const [signUp, { isLoading, isSuccess, error }] = api.useSignUpMutation();
   const form = useForm<z.infer<typeof schema>>({
     resolver: zodResolver(schema),
     defaultValues: { role: 'client', country: guessCountry(language), displayName: '', phone: '' },
@@ -104,6 +105,10 @@ export function SignUpScreen(): ReactElement {
           className="flex-1"
         />
       </ScreenFooter>
+      <UnsavedChangesGuard
+        isDirty={form.formState.isDirty && getErrorCode(error) !== 'sign_up_expired'}
+        isSaving={isLoading || isSuccess}
+      />
     </Screen>
   );
 }

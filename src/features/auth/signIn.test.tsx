@@ -61,6 +61,31 @@ test('a code pasted with spaces and hidden characters is accepted', async () => 
   expect(await screen.findByText('Create your account')).toBeVisible();
 });
 
+test('screen readers meet the code as one field, without its cells', async () => {
+  await renderApp();
+  requestCode(createEmailAddress());
+
+  await enterCode('12');
+
+  expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('12');
+  expect(screen.queryByText('1')).toBeNull();
+});
+
+test('leaving sign-up with a typed name asks first', async () => {
+  await reachSignUp();
+  fireEvent.changeText(screen.getByLabelText('Full name'), 'Eleni Papadaki');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('sign-up states the minimum age', async () => {
+  await reachSignUp();
+
+  expect(screen.getByText(/18 or older/)).toBeVisible();
+});
+
 test('an invalid phone number gets a field error and keeps the name', async () => {
   await reachSignUp();
   fireEvent.changeText(screen.getByLabelText('Full name'), 'Eleni Papadaki');
