@@ -39,7 +39,6 @@ export const api = pagedApi.enhanceEndpoints({
     deleteDocument: { invalidatesTags: ['Profile'] },
     submitVerification: { invalidatesTags: ['Profile', 'Account'] },
 
-    markNotificationsRead: { invalidatesTags: ['Notification'] },
     createBlock: { invalidatesTags: ['Block', 'Request', 'Offer'] },
     deleteBlock: { invalidatesTags: ['Block', 'Request', 'Offer'] },
 

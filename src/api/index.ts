@@ -5,4 +5,4 @@ export * from './errors';
 export type * from './generated';
 export { LIMITS } from './generatedLimits';
 export { useFileAccess } from './useFileAccess';
-export { usePagedItems } from './usePagedItems';
+export { usePagedItems, useRemainingPages } from './usePagedItems';

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { Page } from './pagedEndpoints';
 
@@ -6,4 +6,23 @@ import type { Page } from './pagedEndpoints';
 export function usePagedItems<Item>(query: { currentData?: { pages: Page<Item>[] } }): Item[] {
   const pages = query.currentData?.pages;
   return useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+}
+
+type PagingState = {
+  hasNextPage: boolean;
+  isFetching: boolean;
+  isError: boolean;
+  fetchNextPage: () => unknown;
+};
+
+/** Fetches the remaining pages of an infinite query, one after another. */
+export function useRemainingPages({
+  hasNextPage,
+  isFetching,
+  isError,
+  fetchNextPage,
+}: PagingState): void {
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [fetchNextPage, hasNextPage, isError, isFetching]);
 }

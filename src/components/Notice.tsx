@@ -4,23 +4,31 @@ import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONE_STYLES, type Tone } from './tones';
+import { useAnnouncement } from './useAnnouncement';
 
 type NoticeProps = {
   tone: Tone;
   icon: IconName;
   message: string;
   title?: string;
+  /** True for the failure of an action, which screen readers then announce. */
+  isAlert?: boolean;
   /** Usually one small button. */
   children?: ReactNode;
 };
 
-export function Notice({ tone, icon, title, message, children }: NoticeProps): ReactElement {
+export function Notice({
+  tone,
+  icon,
+  title,
+  message,
+  isAlert = tone === 'error',
+  children,
+}: NoticeProps): ReactElement {
   const { background, color } = TONE_STYLES[tone];
+  useAnnouncement(isAlert ? [title, message].join(' ').trim() : undefined);
   return (
-    <View
-      role={tone === 'error' ? 'alert' : undefined}
-      className={`gap-2.5 rounded-tile p-3 ${background}`}
-    >
+    <View role={isAlert ? 'alert' : undefined} className={`gap-2.5 rounded-tile p-3 ${background}`}>
       <View className="flex-row items-center gap-2.5">
         <Icon name={icon} color={color} />
         <View className="flex-1">

@@ -1,9 +1,12 @@
-import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useId, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { useAppDispatch, useAppSelector } from '@/store';
 import { overlayClosed, overlayOpened } from '@/store/overlays';
+
+import { useBackHandler } from './useBackHandler';
 
 type LayerProps = { overlayId?: string; onEscape?: () => void; children: ReactNode };
 
@@ -28,15 +31,16 @@ export function Layer({ overlayId, onEscape, children }: LayerProps): ReactEleme
 }
 
 type OverlayProps = {
-  /** Runs on VoiceOver's escape gesture. */
+  /** Runs on Android's back button and on VoiceOver's escape gesture. */
   onEscape?: () => void;
   children: ReactNode;
 };
 
-/** Draws `children` over the whole app, outside the navigator. */
-export function Overlay({ onEscape, children }: OverlayProps): ReactElement {
+function OverlayPortal({ onEscape, children }: OverlayProps): ReactElement {
   const dispatch = useAppDispatch();
   const id = useId();
+
+  useBackHandler(() => onEscape?.(), onEscape !== undefined);
 
   useEffect(() => {
     // A field below keeps its focus, and its keyboard would cover the overlay.
@@ -52,4 +56,14 @@ export function Overlay({ onEscape, children }: OverlayProps): ReactElement {
       </Layer>
     </Portal>
   );
+}
+
+/**
+ * Draws `children` over the whole app, outside the navigator, while the route that opened it is on
+ * top. A notification can open another route; the caller's form state survives until the return.
+ */
+export function Overlay(props: OverlayProps): ReactElement | null {
+  const pathname = usePathname();
+  const [initialPathname] = useState(pathname);
+  return pathname === initialPathname ? <OverlayPortal {...props} /> : null;
 }

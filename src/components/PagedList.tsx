@@ -1,6 +1,7 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View, type FlatListProps, type ListRenderItem } from 'react-native';
+import { FlatList, View, type ListRenderItem } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { motion, SCREEN_GUTTER } from '@/theme';
@@ -21,7 +22,7 @@ type PagedQuery = {
   refetch: () => unknown;
 };
 
-type PagedListProps<Item> = Pick<FlatListProps<Item>, 'onScrollToIndexFailed'> & {
+type PagedListProps<Item> = {
   query: PagedQuery;
   /** Usually `usePagedItems(query)`, possibly sorted or with section headers among the items. */
   items: Item[];
@@ -33,7 +34,6 @@ type PagedListProps<Item> = Pick<FlatListProps<Item>, 'onScrollToIndexFailed'> &
   /** Room under the last item, for a floating button. */
   bottomSpace?: number;
   onRefresh?: () => unknown;
-  ref?: Ref<FlatList<Item>>;
 };
 
 const ENTERING_ANIMATION = FadeInDown.duration(motion.transitionDurationMs);
@@ -48,12 +48,13 @@ export function PagedList<Item extends { id: string; createdAt?: string }>({
   skeleton = <CardsSkeleton />,
   bottomSpace = 0,
   onRefresh = query.refetch,
-  ...listProps
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const [mountTime] = useState(Date.now);
+  const listRef = useRef<FlatList<Item>>(null);
   const refreshControl = useRefreshControl(onRefresh);
   const bottomPadding = useBottomPadding();
+  useScrollToTop(listRef);
   const hasFailed = query.error !== undefined && !query.isFetching;
   const placeholder = hasFailed ? (
     <ErrorState error={query.error} onRetry={query.refetch} />
@@ -78,6 +79,7 @@ export function PagedList<Item extends { id: string; createdAt?: string }>({
 
   return (
     <FlatList
+      ref={listRef}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={renderRow}
@@ -100,7 +102,6 @@ export function PagedList<Item extends { id: string; createdAt?: string }>({
         paddingTop: 12,
         paddingBottom: bottomPadding + bottomSpace,
       }}
-      {...listProps}
     />
   );
 }

@@ -10,10 +10,9 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { RemoteImage } from './RemoteImage';
 import { Text } from './Text';
-import { useBackHandler } from './useBackHandler';
 import { ZoomableView } from './ZoomableView';
 
-type PhotoViewerProps = {
+export type PhotoViewerProps = {
   photos: { image: FileLink; caption?: string | null }[];
   initialIndex: number;
   onClose: () => void;
@@ -36,8 +35,6 @@ export function PhotoViewer({
   const caption = photos[index]?.caption;
   const getPositionLabel = (photoIndex: number): string =>
     t('photoPosition', { position: photoIndex + 1, total: photos.length });
-  useBackHandler(onClose);
-
   return (
     <Overlay onEscape={onClose}>
       <View role="dialog" aria-modal aria-label={t('photos')} className="flex-1 bg-scrim">

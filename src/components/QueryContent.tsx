@@ -6,8 +6,17 @@ import { ErrorState } from './ErrorState';
 import { ScreenScrollView } from './Screen';
 import { CardsSkeleton } from './Skeleton';
 
+/** The part of a query's result that a screen shows. */
+export type ScreenQuery<Data> = {
+  currentData?: Data;
+  error?: unknown;
+  isFetching: boolean;
+  fulfilledTimeStamp?: number;
+  refetch: () => unknown;
+};
+
 type QueryContentProps<Data> = {
-  query: { currentData?: Data; error?: unknown; isFetching: boolean; refetch: () => unknown };
+  query: ScreenQuery<Data>;
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 };

@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -12,15 +12,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, SCREEN_GUTTER, useColors } from '@/theme';
 
+import { DiscardChangesDialog } from './DiscardChangesDialog';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
-import { useBackHandler } from './useBackHandler';
 
 type SheetProps = {
   title: string;
   onClose: () => void;
-  /** While true, only the close and back buttons close the sheet, so a slip loses no typed text. */
+  /** While true, only the close and back buttons close the sheet, and they ask first. */
   hasUnsavedChanges?: boolean;
   children: ReactNode;
 };
@@ -36,15 +36,17 @@ export function Sheet({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const sheetRef = useRef<BottomSheet>(null);
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   // When the keyboard resizes its container, the library skips a move to position 0. The gutter
   // keeps a full-height sheet below that position.
   const maxHeight = useWindowDimensions().height - insets.top - keyboardHeight - SCREEN_GUTTER;
 
-  function close(): void {
+  function requestClose(): void {
     Keyboard.dismiss();
-    sheetRef.current?.close();
+    if (hasUnsavedChanges) setIsConfirmingDiscard(true);
+    else sheetRef.current?.close();
   }
 
   // A sheet's text field and buttons come last, and iOS does not scroll to the focused field.
@@ -68,10 +70,8 @@ export function Sheet({
     [hasUnsavedChanges],
   );
 
-  useBackHandler(close);
-
   return (
-    <Overlay onEscape={close}>
+    <Overlay onEscape={requestClose}>
       <View role="dialog" aria-modal aria-label={title} className="flex-1">
         <BottomSheet
           ref={sheetRef}
@@ -106,13 +106,16 @@ export function Sheet({
                 <Text role="heading" variant="heading" className="flex-1">
                   {title}
                 </Text>
-                <IconButton icon="close" accessibilityLabel={t('close')} onPress={close} />
+                <IconButton icon="close" accessibilityLabel={t('close')} onPress={requestClose} />
               </View>
               {children}
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
+      {isConfirmingDiscard && (
+        <DiscardChangesDialog onConfirm={onClose} onDismiss={() => setIsConfirmingDiscard(false)} />
+      )}
     </Overlay>
   );
 }

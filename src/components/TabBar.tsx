@@ -30,7 +30,10 @@ export function TabBar({
 
   function selectTab(index: number): void {
     const route = state.routes[index];
-    if (!route || index === state.index) return;
+    if (!route) return;
+    // The active tab's list scrolls to its top on this event.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (index === state.index) return;
     void selectionAsync();
     navigation.navigate(route.name);
   }

@@ -40,6 +40,7 @@ export function TextField({
         mode="outlined"
         label={label}
         aria-label={label}
+        accessibilityHint={error ?? hint}
         error={Boolean(error)}
         outlineColor={applyOpacity(colors.neutralAccent, 0.6)}
         outlineStyle={{ borderRadius: radii.card }}

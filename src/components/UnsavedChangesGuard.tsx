@@ -1,9 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardChangesDialog } from './DiscardChangesDialog';
 
 type UnsavedChangesGuardProps = {
   isDirty: boolean;
@@ -16,18 +15,12 @@ export function UnsavedChangesGuard({
   isDirty,
   isSaving,
 }: UnsavedChangesGuardProps): ReactElement | null {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isDirty && !isSaving, ({ data }) => setPendingAction(data.action));
   if (!pendingAction) return null;
   return (
-    <ConfirmDialog
-      isDestructive
-      title={t('unsavedChanges.title')}
-      message={t('unsavedChanges.message')}
-      confirmLabel={t('unsavedChanges.discard')}
-      dismissLabel={t('unsavedChanges.keepEditing')}
+    <DiscardChangesDialog
       onConfirm={() => {
         setPendingAction(null);
         navigation.dispatch(pendingAction);

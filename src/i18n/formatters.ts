@@ -1,9 +1,8 @@
-import { addDays, toWallClock } from '@/utils/time';
+import { addDays, MS_PER_MINUTE, toWallClock } from '@/utils/time';
 
 import { i18n } from './instance';
 import { LOCALES, type Language } from './languages';
 
-const MS_PER_MINUTE = 60_000;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 

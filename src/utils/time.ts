@@ -5,8 +5,8 @@ export const TIME_ZONES = { GR: 'Europe/Athens', NL: 'Europe/Amsterdam' } as con
 
 export type WallClock = { date: string; time: string };
 
-const MS_PER_MINUTE = 60_000;
-const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
+export const MS_PER_MINUTE = 60_000;
+export const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
 
 const formatsByTimeZone: Record<string, Intl.DateTimeFormat> = {};
 

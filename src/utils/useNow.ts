@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
 
-/** Returns the current time, and re-renders the caller every `intervalMs`. */
-export function useNow(intervalMs = 60_000): Date {
+import { MS_PER_MINUTE } from './time';
+
+/** Returns the current time, and re-renders the caller every minute. */
+export function useNow(): Date {
   const [now, setNow] = useState(() => new Date());
   useEffect(() => {
-    const timer = setInterval(() => setNow(new Date()), intervalMs);
+    const timer = setInterval(() => setNow(new Date()), MS_PER_MINUTE);
     return () => clearInterval(timer);
-  }, [intervalMs]);
+  }, []);
   return now;
 }

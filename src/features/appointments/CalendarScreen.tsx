@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { api, usePagedItems, type AppointmentPeriod } from '@/api';
+import { api, usePagedItems, useRemainingPages, type AppointmentPeriod } from '@/api';
 import { CardsSkeleton, EmptyState, FilterChips, PagedList, Screen, TabHeader } from '@/components';
 import { InboxButton } from '@/features/notifications/InboxButton';
 import { HOME_PATHS } from '@/features/shell/HomeRedirect';
@@ -48,10 +48,7 @@ export function CalendarScreen(): ReactElement {
   const past = usePagedItems(pastQuery);
 
   // The dots and the offline copy need every upcoming appointment, which is 60 days at most.
-  const { hasNextPage, isFetching, isError, fetchNextPage } = upcomingQuery;
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [fetchNextPage, hasNextPage, isError, isFetching]);
+  useRemainingPages(upcomingQuery);
 
   const bookedDates = useMemo(() => upcoming.map((item) => getSchedule(item).date), [upcoming]);
   const selectedDate = chosenDate && chosenDate >= today ? chosenDate : bookedDates.at(0);

@@ -30,7 +30,7 @@ export function CancelSheet({ appointment, onClose }: CancelSheetProps): ReactEl
     resolver: zodResolver(schema),
     defaultValues: { reasonCode: null, reason: '' },
   });
-  const { isDirty, isSubmitting } = form.formState;
+  const { dirtyFields, isSubmitting } = form.formState;
   const reasonCodes = REASON_CODES.filter(
     (code) => code !== 'no_show' || appointment.actions.includes('report_no_show'),
   );
@@ -40,7 +40,7 @@ export function CancelSheet({ appointment, onClose }: CancelSheetProps): ReactEl
     onClose();
   });
   return (
-    <Sheet title={t('cancel.title')} hasUnsavedChanges={isDirty} onClose={onClose}>
+    <Sheet title={t('cancel.title')} hasUnsavedChanges={dirtyFields.reason} onClose={onClose}>
       <Text color="textSecondary">{t(`cancel.message.${role}`)}</Text>
       <View>
         <Text variant="label">{t('cancel.reason')}</Text>

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Linking, Share } from 'react-native';
 
 import { getFormatters } from '@/i18n';
 import { getAccountStorageKey } from '@/store';
 import { createFakeAdapters } from '@/testing/fakeAdapters';
+import { pressButton } from '@/testing/interactions';
 import { renderApp, testApi } from '@/testing/renderApp';
 import { getTomorrow } from '@/testing/TestApi';
 import { addDays } from '@/utils/time';
@@ -19,10 +21,6 @@ async function createBooking({ sharesPhone = false } = {}) {
   });
   const appointment = await testApi.createAppointment(client, professional);
   return { client, professional, appointment, path: `/appointments/${appointment.id}` };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('the calendar lists an appointment in its own zone', async () => {
@@ -175,4 +173,45 @@ test('the reviews of an unrated professional show the empty state', async () => 
   await renderApp({ path: `/professionals/${professional.user.id}/reviews`, actor: client });
 
   expect(await screen.findByText('No reviews yet')).toBeVisible();
+});
+
+describe('a sheet with typed text', () => {
+  const NOTE = 'I have the flu.';
+
+  async function typeCancellationNote() {
+    const { client, path } = await createBooking();
+    await renderApp({ path, actor: client });
+    await pressButton('Cancel appointment');
+    fireEvent.changeText(await screen.findByLabelText('Message (optional)'), NOTE);
+  }
+
+  async function openInbox() {
+    act(() => router.navigate('/inbox'));
+    await screen.findByRole('heading', { name: 'Notifications' });
+  }
+
+  test('asks before it closes', async () => {
+    await typeCancellationNote();
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('does not cover a screen that a notification opens', async () => {
+    await typeCancellationNote();
+
+    await openInbox();
+
+    expect(screen.queryByDisplayValue(NOTE)).toBeNull();
+  });
+
+  test('still holds the text after the return from that screen', async () => {
+    await typeCancellationNote();
+    await openInbox();
+
+    act(() => router.back());
+
+    expect(await screen.findByDisplayValue(NOTE)).toBeOnTheScreen();
+  });
 });

@@ -1,10 +1,7 @@
 import type { AppointmentDetail } from '@/api';
 import type { CardAccent, IconName, Tone } from '@/components';
 import { i18n, type Formatters } from '@/i18n';
-import { TIME_ZONES, toWallClock } from '@/utils/time';
-
-const MS_PER_MINUTE = 60_000;
-const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
+import { MS_PER_DAY, MS_PER_MINUTE, TIME_ZONES, toWallClock } from '@/utils/time';
 
 /** The status, with `scheduled` split by the time. For display only: `actions` says what is allowed. */
 export type Phase = 'scheduled' | 'inProgress' | 'ended' | 'completed' | 'cancelled';

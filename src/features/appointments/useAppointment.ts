@@ -1,9 +1,8 @@
 import { api, type AppointmentDetail, type AppointmentPeriod } from '@/api';
+import type { ScreenQuery } from '@/components';
 import { useAppSelector } from '@/store';
 
 type Snapshot = { currentData?: AppointmentDetail; fulfilledTimeStamp?: number };
-
-type AppointmentQuery = Snapshot & { error?: unknown; isFetching: boolean; refetch: () => unknown };
 
 function useListedAppointment(period: AppointmentPeriod, appointmentId: string): Snapshot {
   const selectList = api.endpoints.listAppointmentPages.select({ period });
@@ -14,7 +13,7 @@ function useListedAppointment(period: AppointmentPeriod, appointmentId: string):
 }
 
 /** Uses the calendar's cached copy when that is newer, so that the screen opens at once, offline too. */
-export function useAppointment(appointmentId: string): AppointmentQuery {
+export function useAppointment(appointmentId: string): ScreenQuery<AppointmentDetail> {
   const query = api.useGetAppointmentQuery({ appointmentId });
   const upcoming = useListedAppointment('upcoming', appointmentId);
   const past = useListedAppointment('past', appointmentId);

@@ -5,12 +5,11 @@ import { View } from 'react-native';
 import type { ClientRequest, ReceivedOffer } from '@/api';
 import { ConfirmDialog, Notice } from '@/components';
 import { useFormatters } from '@/i18n';
+import { MS_PER_MINUTE } from '@/utils/time';
 
 import { BookingTerms } from './BookingTerms';
 import { MismatchBadges } from './OfferBadges';
 import { useOfferAcceptance } from './useOfferAcceptance';
-
-const MS_PER_MINUTE = 60_000;
 
 type OfferTermsProps = { offer: ReceivedOffer; request: ClientRequest };
 

@@ -10,7 +10,6 @@ import {
   CardButton,
   Icon,
   OverflowMenu,
-  PhotoStrip,
   PLACE_ICONS,
   Rating,
   Text,
@@ -22,6 +21,7 @@ import { TIME_ZONES } from '@/utils/time';
 import { AcceptButton } from './AcceptButton';
 import { MismatchBadges, OfferStatusBadge } from './OfferBadges';
 import { openProfile } from './openProfile';
+import { PortfolioStrip } from './PortfolioStrip';
 
 function OfferHeading({ offer }: { offer: ReceivedOffer }): ReactElement {
   const { t } = useTranslation();
@@ -90,7 +90,7 @@ export const OfferCard = memo(function OfferCard({
         {offer.message ? <Text color="textSecondary">{offer.message}</Text> : null}
       </CardButton>
       <View className="flex-row flex-wrap items-center gap-y-2">
-        <PhotoStrip photos={offer.portfolioPreview} size={48} />
+        <PortfolioStrip photos={offer.portfolioPreview} size={48} />
         {offer.portfolioPreview.length === 0 && (
           <Text variant="caption" color="textSecondary">
             {t('offer.noPhotos')}

@@ -2,14 +2,11 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
 import type { AppointmentDetail } from '@/api';
+import { pressButton } from '@/testing/interactions';
 import { changeOfferPrice, createRequestWithOffers, THREE_OFFERS } from '@/testing/offers';
 import { renderApp, testApi } from '@/testing/renderApp';
 
 jest.mock('expo-haptics');
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function listAcceptButtonNames() {
   const buttons = await screen.findAllByLabelText(/^Accept offer from/);

@@ -1,6 +1,4 @@
-import { useEffect } from 'react';
-
-import { api, usePagedItems, type ReceivedOffer } from '@/api';
+import { api, usePagedItems, useRemainingPages, type ReceivedOffer } from '@/api';
 
 const PAGE_SIZE = 100;
 
@@ -17,9 +15,6 @@ export function useReceivedOffers(
   { refetchOnMountOrArgChange = true } = {},
 ): { query: ReturnType<typeof useOfferPages>; offers: ReceivedOffer[] } {
   const query = useOfferPages(requestId, refetchOnMountOrArgChange);
-  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+  useRemainingPages(query);
   return { query, offers: usePagedItems(query) };
 }

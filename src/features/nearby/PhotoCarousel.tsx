@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import type { FileLink } from '@/api';
-import { PhotoViewer, RemoteImage } from '@/components';
+import { PhotoButton, PhotoViewer } from '@/components';
 import { radii, SCREEN_GUTTER } from '@/theme';
 
 const PHOTO_HEIGHT = 240;
@@ -12,7 +11,6 @@ const PHOTO_GAP = 8;
 const PHOTO_WIDTH_RATIO = 0.64;
 
 export function PhotoCarousel({ photos }: { photos: FileLink[] }): ReactElement | null {
-  const { t } = useTranslation();
   const { width: screenWidth } = useWindowDimensions();
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   if (photos.length === 0) return null;
@@ -29,19 +27,15 @@ export function PhotoCarousel({ photos }: { photos: FileLink[] }): ReactElement 
         contentContainerStyle={{ gap: PHOTO_GAP, paddingHorizontal: SCREEN_GUTTER }}
       >
         {photos.map((photo, index) => (
-          <Pressable
+          <PhotoButton
             key={photo.id}
-            role="button"
-            aria-label={t('photoPosition', { position: index + 1, total: photos.length })}
+            file={photo}
+            resolution="full"
+            index={index}
+            total={photos.length}
             onPress={() => setOpenIndex(index)}
-            className="active:opacity-80"
-          >
-            <RemoteImage
-              file={photo}
-              resolution="full"
-              style={{ width, height: PHOTO_HEIGHT, borderRadius: radii.card }}
-            />
-          </Pressable>
+            style={{ width, height: PHOTO_HEIGHT, borderRadius: radii.card }}
+          />
         ))}
       </ScrollView>
       {openIndex !== null && (

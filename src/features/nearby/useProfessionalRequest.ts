@@ -1,4 +1,5 @@
 import { api, type ProfessionalRequest } from '@/api';
+import type { ScreenQuery } from '@/components';
 import { useAppSelector, type RootState } from '@/store';
 
 const selectNearbyPages = api.endpoints.listNearbyRequestPages.select({});
@@ -8,16 +9,8 @@ function findListedRequest(state: RootState, requestId: string): ProfessionalReq
   return pages?.flatMap((page) => page.items).find(({ id }) => id === requestId);
 }
 
-type ProfessionalRequestQuery = {
-  currentData?: ProfessionalRequest;
-  error?: unknown;
-  isFetching: boolean;
-  fulfilledTimeStamp?: number;
-  refetch: () => unknown;
-};
-
 /** Until the request has loaded, and offline, its item in the Nearby list stands in. */
-export function useProfessionalRequest(requestId: string): ProfessionalRequestQuery {
+export function useProfessionalRequest(requestId: string): ScreenQuery<ProfessionalRequest> {
   const query = api.useGetRequestQuery({ requestId });
   const listedRequest = useAppSelector((state) => findListedRequest(state, requestId));
   const request = query.currentData;

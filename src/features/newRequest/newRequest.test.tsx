@@ -1,36 +1,35 @@
-import { readFileSync } from 'node:fs';
-
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { launchImageLibraryAsync, type ImagePickerResult } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
-import {
-  getCurrentPositionAsync,
-  requestForegroundPermissionsAsync,
-  type LocationObject,
-  type LocationPermissionResponse,
-} from 'expo-location';
 import { router } from 'expo-router';
 import { BackHandler, Platform } from 'react-native';
 
 import { files } from '@/adapters/native/files';
-import type { ClientRequest, Country, SignedIn } from '@/api';
 import { getFormatters } from '@/i18n';
-import { readStoredJson, writeStoredJson } from '@/store';
+import { readStoredJson } from '@/store';
 import { createFakeAdapters } from '@/testing/fakeAdapters';
 import { renderApp, testApi } from '@/testing/renderApp';
-import { CITY_CENTERS, getTomorrow, PHOTO_PATHS } from '@/testing/TestApi';
+import {
+  chooseTime,
+  createPhotoFile,
+  dropResponses,
+  enterText,
+  movePin,
+  openDraft,
+  openForm,
+  postRequest,
+  pressControl,
+  restoreFetch,
+  setDevicePosition,
+  storeDraft,
+} from '@/testing/requestForm';
+import { CITY_CENTERS, getTomorrow } from '@/testing/TestApi';
 
-import { createEmptyDraft, type RequestDraft } from './draft';
 import { getDraftKey } from './draftStorage';
-import { getStepIndex, type Step } from './steps';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
-jest.mock('expo-location', () => ({
-  requestForegroundPermissionsAsync: jest.fn(),
-  getCurrentPositionAsync: jest.fn(),
-}));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   openSettings: jest.fn(),
@@ -43,87 +42,11 @@ const AACHEN = { lat: 50.7753, lng: 6.0839 };
 const NO_LOCATION = { position: null, addressText: '' };
 const TOMORROW_LABEL = getFormatters('en').formatLongDate(getTomorrow());
 
-const phoneFetch = globalThis.fetch;
-
-afterEach(() => {
-  globalThis.fetch = phoneFetch;
-});
-
-function createPhotoFile() {
-  const file = new File(Paths.cache, 'photo.jpg');
-  file.write(Uint8Array.from(readFileSync(PHOTO_PATHS[0])));
-  return file.uri;
-}
-
-async function openForm(client: SignedIn, query = '') {
-  await renderApp({ path: `/new-request${query}`, actor: client });
-  await screen.findByRole('tab', { name: 'Step 1: What' });
-}
-
-function storeDraft(client: SignedIn, step: Step, overrides: Partial<RequestDraft> = {}) {
-  return writeStoredJson(getDraftKey(client.user.id), {
-    ...createEmptyDraft(client.user.country),
-    stepIndex: getStepIndex(step),
-    serviceType: 'cut',
-    date: getTomorrow(),
-    position: CITY_CENTERS.GR,
-    addressText: 'Filolaou 84',
-    ...overrides,
-  });
-}
-
-/** Opens a complete draft of a new client at `step`. */
-async function openDraft(step: Step, overrides?: Partial<RequestDraft>, country: Country = 'GR') {
-  const client = await testApi.createClient({ country });
-  await storeDraft(client, step, overrides);
-  await openForm(client);
-  return client;
-}
-
-async function press(name: string | RegExp, role = 'button') {
-  const element = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(element));
-}
-
-async function enterText(label: string, text: string) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
-
-async function chooseTime(name: RegExp, time: string) {
-  await press(name);
-  await act(async () => fireEvent.changeText(screen.getByTestId('date-time-input'), time));
-}
-
-async function movePin(position: { lat: number; lng: number }) {
-  await act(async () => fireEvent(screen.getByTestId('map'), 'positionChange', position));
-}
-
-/** Returns the client's requests, newest first. */
-async function postRequest(client: SignedIn) {
-  await press('Post request');
-  await screen.findByText('Your request is posted.');
-  return testApi.listItems<ClientRequest>(client, '/v1/requests');
-}
-
-/** Makes each call to `path` reach the server and lose its response. */
-function dropResponses(path: string) {
-  globalThis.fetch = async (request, init) => {
-    const response = await phoneFetch(request, init);
-    if (response.url.split('?')[0].endsWith(path)) throw new Error('Connection lost');
-    return response;
-  };
-}
-
-function setLocationPermission(granted: boolean) {
-  const response = { granted } as LocationPermissionResponse;
-  jest.mocked(requestForegroundPermissionsAsync).mockResolvedValue(response);
-}
-
 describe('steps', () => {
   test('a step with a missing choice shows its error', async () => {
     await openForm(await testApi.createClient());
 
-    await press('Next');
+    await pressControl('Next');
 
     expect(await screen.findByText('Choose a service.')).toBeVisible();
   });
@@ -132,7 +55,7 @@ describe('steps', () => {
     await openDraft('what');
     expect(screen.queryByText('Bleached before')).toBeNull();
 
-    await press('Colour', 'radio');
+    await pressControl('Colour', 'radio');
 
     expect(screen.getByText('Bleached before')).toBeVisible();
   });
@@ -193,23 +116,21 @@ describe('steps', () => {
 
 describe('location', () => {
   test('a denied permission leaves the map on the capital and links to the settings', async () => {
-    setLocationPermission(false);
+    setDevicePosition(null);
     await openDraft('where', { ...NO_LOCATION, date: getTomorrow('NL') }, 'NL');
 
-    await press('Use my location');
-    await press('Open phone settings');
+    await pressControl('Use my location');
+    await pressControl('Open phone settings');
 
     expect(screen.getByTestId('map')).toHaveProp('position', CITY_CENTERS.NL);
     expect(openSettings).toHaveBeenCalled();
   });
 
   test('a granted permission moves the pin to the device', async () => {
-    setLocationPermission(true);
-    const fix = { coords: { latitude: 39.361, longitude: 22.942 } } as LocationObject;
-    jest.mocked(getCurrentPositionAsync).mockResolvedValue(fix);
+    setDevicePosition({ lat: 39.361, lng: 22.942 });
     await openDraft('where', NO_LOCATION);
 
-    await press('Use my location');
+    await pressControl('Use my location');
 
     expect(await screen.findByText(/Volos/)).toBeVisible();
   });
@@ -217,7 +138,7 @@ describe('location', () => {
   test('the capital is not accepted until the pin is placed', async () => {
     await openDraft('where', NO_LOCATION);
 
-    await press('Next');
+    await pressControl('Next');
 
     expect(await screen.findByText(/^Search for your address/)).toBeVisible();
   });
@@ -226,7 +147,7 @@ describe('location', () => {
     await openDraft('where', NO_LOCATION);
 
     await enterText('Address, town or postcode', 'Coolsingel 40 Rotterdam');
-    await press(/^Rotterdam/);
+    await pressControl(/^Rotterdam/);
 
     expect(screen.getByLabelText('Street and number')).toHaveDisplayValue(/^Coolsingel 40/);
     expect(screen.getByText(/Move it to the door/)).toBeVisible();
@@ -248,7 +169,7 @@ describe('location', () => {
     await movePin(AACHEN);
     await screen.findByText(/Koupé works in Greece and the Netherlands/);
 
-    await press('Next');
+    await pressControl('Next');
 
     expect(screen.getByText('Where will you be?')).toBeVisible();
   });
@@ -269,10 +190,10 @@ describe('posting', () => {
     const selection = { assets: [{ uri: createPhotoFile() }] } as ImagePickerResult;
     jest.mocked(launchImageLibraryAsync).mockResolvedValue(selection);
     const client = await openDraft('what');
-    await press('Add photo');
-    await press('Choose from library');
+    await pressControl('Add photo');
+    await pressControl('Choose from library');
     await screen.findByText('1 of 5');
-    await press('Step 4: Review', 'tab');
+    await pressControl('Step 4: Review', 'tab');
 
     const [request] = await postRequest(client);
 
@@ -282,7 +203,7 @@ describe('posting', () => {
   test('a device in New York posts 19:00 as Athens time', async () => {
     const client = await openDraft('when');
     await chooseTime(/^From/, '19:00');
-    await press('Step 4: Review', 'tab');
+    await pressControl('Step 4: Review', 'tab');
     expect(screen.getByText('Tomorrow, 19:00–21:00 (Athens time)')).toBeVisible();
 
     const [request] = await postRequest(client);
@@ -304,7 +225,7 @@ describe('posting', () => {
     dropResponses('/v1/places/reverse');
     await openDraft('review', { position: AACHEN });
 
-    await press('Post request');
+    await pressControl('Post request');
 
     expect(await screen.findByText(/Koupé works in Greece and the Netherlands/)).toBeVisible();
     expect(screen.getByLabelText('Street and number')).toHaveDisplayValue('Filolaou 84');
@@ -313,9 +234,9 @@ describe('posting', () => {
   test('a post whose response was lost makes one request after a restart', async () => {
     const client = await openDraft('review');
     dropResponses('/v1/requests');
-    await press('Post request');
+    await pressControl('Post request');
     await screen.findByText(/We can’t reach Koupé/);
-    globalThis.fetch = phoneFetch;
+    restoreFetch();
     screen.unmount();
     await openForm(client);
 
@@ -327,7 +248,7 @@ describe('posting', () => {
     const [notifyNetworkChange] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
     act(() => notifyNetworkChange({ isConnected: false } as NetInfoState));
 
-    await press('Post request');
+    await pressControl('Post request');
 
     expect(await screen.findByText(/You’re offline. Your draft is kept/)).toBeVisible();
   });
@@ -346,8 +267,8 @@ describe('draft', () => {
     const fileName = await files.saveDraftFile(createPhotoFile());
     const client = await openDraft('what', { photos: [{ id: fileName, fileName, upload: null }] });
 
-    await press('Discard draft');
-    await press('Discard');
+    await pressControl('Discard draft');
+    await pressControl('Discard');
 
     await waitFor(() => expect(new File(files.getDraftFileUri(fileName)).exists).toBe(false));
     expect(await readStoredJson(getDraftKey(client.user.id))).toBeNull();
@@ -358,8 +279,8 @@ describe('draft', () => {
     const source = await testApi.createRequest(client);
     await storeDraft(client, 'what', { description: 'Fringe only' });
     await openForm(client, `?duplicateOf=${source.id}`);
-    await press(TOMORROW_LABEL, 'radio');
-    await press('Next');
+    await pressControl(TOMORROW_LABEL, 'radio');
+    await pressControl('Next');
 
     await postRequest(client);
 

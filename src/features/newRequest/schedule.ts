@@ -1,7 +1,7 @@
-import type { Country, FieldErrorCode } from '@/api';
+import { LIMITS, type Country, type FieldErrorCode } from '@/api';
 import { addDays, TIME_ZONES, toInstant, toWallClock } from '@/utils/time';
 
-export const MAX_LEAD_DAYS = 60;
+export const MAX_LEAD_DAYS = LIMITS.createRequest.maxLeadDays;
 
 export const WINDOW_PRESETS = {
   anyTime: { timeFrom: '09:00', timeTo: '21:00' },

@@ -8,8 +8,8 @@ import { IconButton } from '@/components';
 /** The bell of a tab's header. */
 export function InboxButton(): ReactElement {
   const { t } = useTranslation('notifications');
-  // Socket events keep the count current, so opening another tab need not refetch it.
-  const { data } = api.useGetUnreadCountQuery(undefined, { refetchOnMountOrArgChange: 60 });
+  // `SessionEffects` holds the subscription, so that opening a tab makes no call for the count.
+  const { data } = api.endpoints.getUnreadCount.useQueryState();
   const count = data?.unreadCount ?? 0;
   return (
     <IconButton

@@ -18,11 +18,14 @@ import { useNotificationPrompt } from './useNotificationPrompt';
 
 type NoticeState = { status: PermissionStatus; isDismissed: boolean };
 
-/** Explains what alerts are for while they are off. Each `placement` remembers its own dismissal. */
+/**
+ * Explains what alerts are for while they are off. Each `placement` remembers its own dismissal,
+ * except `settings`, whose toggles have no effect without the permission.
+ */
 export function PermissionNotice({
   placement,
 }: {
-  placement: 'nearby' | 'inbox';
+  placement: 'nearby' | 'inbox' | 'settings';
 }): ReactElement | null {
   const { t } = useTranslation(['notifications', 'common']);
   const { notifications } = useAdapters();
@@ -55,12 +58,14 @@ export function PermissionNotice({
       message={t(`permission.${role}.message`)}
     >
       <View className="flex-row flex-wrap justify-end gap-x-2">
-        <Button
-          variant="text"
-          size="small"
-          label={t('common:notNow')}
-          onPress={() => writeStoredJson(storageKey, true).then(readState)}
-        />
+        {placement !== 'settings' && (
+          <Button
+            variant="text"
+            size="small"
+            label={t('common:notNow')}
+            onPress={() => writeStoredJson(storageKey, true).then(readState)}
+          />
+        )}
         <Button
           size="small"
           label={t(isDenied ? 'common:openSettings' : 'permission.allow')}

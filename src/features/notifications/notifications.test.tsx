@@ -106,19 +106,35 @@ test('"Not now" dismisses the explanation of alerts', async () => {
   await waitFor(() => expect(screen.queryByText('Be the first to offer')).not.toBeOnTheScreen());
 });
 
-test('the inbox marks its items read and keeps showing them as unread', async () => {
-  const client = await testApi.createClient();
-  await sendOffer(client);
+describe('the inbox', () => {
+  async function openInbox() {
+    const client = await testApi.createClient();
+    await sendOffer(client);
+    await renderApp({ path: '/client/calendar', actor: client });
+    fireEvent.press(await screen.findByRole('button', { name: 'Notifications, 1 unread' }));
+    await waitFor(async () =>
+      expect(
+        await testApi.send<UnreadCount>(client, 'GET', '/v1/notifications/unread-count'),
+      ).toEqual({ unreadCount: 0 }),
+    );
+    return client;
+  }
 
-  await renderApp({ path: '/inbox', actor: client });
+  test('clears the count on the bell', async () => {
+    await openInbox();
 
-  await waitFor(async () =>
-    expect(
-      await testApi.send<UnreadCount>(client, 'GET', '/v1/notifications/unread-count'),
-    ).toEqual({ unreadCount: 0 }),
-  );
-  await sendOffer(client);
-  await waitFor(() => expect(screen.getAllByLabelText('Unread').length).toBe(2));
+    act(() => router.back());
+
+    expect(await screen.findByRole('button', { name: 'Notifications' })).toBeVisible();
+  });
+
+  test('keeps showing its items as unread during the visit', async () => {
+    const client = await openInbox();
+
+    await sendOffer(client);
+
+    await waitFor(() => expect(screen.getAllByLabelText('Unread').length).toBe(2));
+  });
 });
 
 test('an inbox item about a tab returns to that tab', async () => {

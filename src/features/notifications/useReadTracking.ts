@@ -2,11 +2,29 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 
 import { api, type InboxItem } from '@/api';
-import { useIsOnline } from '@/store';
+import { useAppDispatch, useIsOnline, type AppThunk } from '@/store';
+
+/** Marks `notificationId` and every older notification read, and updates the cache without a refetch. */
+function markReadFrom(notificationId: string): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const { data: count } = await dispatch(
+      api.endpoints.markNotificationsRead.initiate({ markReadInput: { notificationId } }),
+    );
+    if (!count) return;
+    dispatch(api.util.updateQueryData('getUnreadCount', undefined, () => count));
+    dispatch(
+      api.util.updateQueryData('listNotificationPages', undefined, ({ pages }) => {
+        const items = pages.flatMap((page) => page.items);
+        const index = items.findIndex(({ id }) => id === notificationId);
+        for (const item of items.slice(index)) item.isRead = true;
+      }),
+    );
+  };
+}
 
 /** Marks `items` read on the server, and returns them as unread for the rest of this visit. */
 export function useReadTracking(items: InboxItem[]): InboxItem[] {
-  const [markRead] = api.useMarkNotificationsReadMutation();
+  const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const [unreadIds, setUnreadIds] = useState<ReadonlySet<string>>(new Set());
@@ -16,13 +34,10 @@ export function useReadTracking(items: InboxItem[]): InboxItem[] {
     .map(({ id }) => id);
   if (addedIds.length > 0) setUnreadIds(new Set([...unreadIds, ...addedIds]));
 
-  // The server marks this notification and every older one.
   const notificationId = items.find((item) => !item.isRead)?.id;
   useEffect(() => {
-    if (notificationId && isFocused && isOnline) {
-      void markRead({ markReadInput: { notificationId } });
-    }
-  }, [isFocused, isOnline, markRead, notificationId]);
+    if (notificationId && isFocused && isOnline) void dispatch(markReadFrom(notificationId));
+  }, [dispatch, isFocused, isOnline, notificationId]);
 
   return useMemo(
     () =>

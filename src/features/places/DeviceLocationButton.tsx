@@ -22,7 +22,7 @@ export function DeviceLocationButton({ onLocate }: DeviceLocationButtonProps): R
     return 'idle';
   }
 
-  async function handlePress(): Promise<void> {
+  async function startLocating(): Promise<void> {
     setStatus('locating');
     setStatus(await locateDevice().catch((): Status => 'unavailable'));
   }
@@ -35,10 +35,10 @@ export function DeviceLocationButton({ onLocate }: DeviceLocationButtonProps): R
         icon="crosshairs-gps"
         label={t('device.locate')}
         isLoading={status === 'locating'}
-        onPress={handlePress}
+        onPress={startLocating}
       />
       {(status === 'denied' || status === 'unavailable') && (
-        <Notice tone="warning" icon="crosshairs-off" message={t(`device.${status}`)}>
+        <Notice isAlert tone="warning" icon="crosshairs-off" message={t(`device.${status}`)}>
           {status === 'denied' && (
             <Button
               variant="secondary"

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { api, type Country, type Place } from '@/api';
+import { api, LIMITS, type Country, type Place } from '@/api';
 import {
   Button,
   IconButton,
@@ -20,7 +20,6 @@ import { useDebouncedValue } from '@/utils/useDebouncedValue';
 
 const SEARCH_DELAY_MS = 250;
 const MIN_QUERY_LENGTH = 2;
-const MAX_QUERY_LENGTH = 200;
 
 const PRECISION_ICONS: Record<Place['precision'], IconName> = {
   street: 'road-variant',
@@ -43,7 +42,7 @@ function PlaceResults({ country, query, onSelect }: PlaceResultsProps): ReactEle
 
   if (isError) {
     return (
-      <Notice tone="warning" icon="cloud-off-outline" message={t('search.unavailable')}>
+      <Notice isAlert tone="warning" icon="cloud-off-outline" message={t('search.unavailable')}>
         <Button variant="secondary" size="small" label={t('common:retry')} onPress={refetch} />
       </Notice>
     );
@@ -98,7 +97,7 @@ export function PlaceSearch({ query, onQueryChange, ...props }: PlaceSearchProps
           icon="magnify"
           value={query}
           onChangeText={onQueryChange}
-          maxLength={MAX_QUERY_LENGTH}
+          maxLength={LIMITS.searchPlaces.maxQueryLength}
           autoCorrect={false}
           autoComplete="street-address"
           enterKeyHint="search"

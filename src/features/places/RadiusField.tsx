@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { Card, IconButton, Text } from '@/components';
 import { useFormatters } from '@/i18n';
@@ -19,10 +19,16 @@ type RadiusFieldProps = {
 export function RadiusField({ label, value, min, max, onChange }: RadiusFieldProps): ReactElement {
   const { t } = useTranslation('places');
   const { formatDistance } = useFormatters();
+
+  function changeRadius(radiusKm: number): void {
+    onChange(radiusKm);
+    AccessibilityInfo.announceForAccessibility(formatDistance(radiusKm));
+  }
+
   return (
     <Card>
       <View role="group" aria-label={label} className="flex-row items-center gap-2">
-        <View aria-live="polite" className="flex-1">
+        <View className="flex-1">
           <Text variant="caption" color="textSecondary">
             {label}
           </Text>
@@ -32,13 +38,13 @@ export function RadiusField({ label, value, min, max, onChange }: RadiusFieldPro
           icon="minus"
           accessibilityLabel={t('radius.decrease')}
           isDisabled={value <= min}
-          onPress={() => onChange(Math.max(min, decreaseRadius(value)))}
+          onPress={() => changeRadius(Math.max(min, decreaseRadius(value)))}
         />
         <IconButton
           icon="plus"
           accessibilityLabel={t('radius.increase')}
           isDisabled={value >= max}
-          onPress={() => onChange(Math.min(max, increaseRadius(value)))}
+          onPress={() => changeRadius(Math.min(max, increaseRadius(value)))}
         />
       </View>
       <View className="h-1.5 overflow-hidden rounded-full bg-outline">

@@ -1,19 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { PortfolioImage } from '@/api';
-import {
-  Button,
-  Card,
-  Grid,
-  IconButton,
-  PhotoViewer,
-  RemoteImage,
-  SectionHeader,
-  Text,
-} from '@/components';
-import { ReportSheet } from '@/features/moderation/ReportSheet';
+import { Button, Card, Grid, PhotoButton, SectionHeader, Text } from '@/components';
+
+import { PortfolioViewer } from './PortfolioViewer';
 
 const PREVIEW_PHOTO_COUNT = 6;
 
@@ -23,20 +15,8 @@ export function PortfolioSection({ portfolio, canReport }: PortfolioSectionProps
   const { t } = useTranslation(['professionals', 'common']);
   const [isExpanded, setIsExpanded] = useState(false);
   const [openIndex, setOpenIndex] = useState<number | null>(null);
-  const [reportedId, setReportedId] = useState<string>();
   const total = portfolio.length;
   const visibleItems = isExpanded ? portfolio : portfolio.slice(0, PREVIEW_PHOTO_COUNT);
-
-  function renderReportButton(index: number): ReactElement {
-    return (
-      <IconButton
-        icon="flag-outline"
-        variant="overlay"
-        accessibilityLabel={t('reportPhoto')}
-        onPress={() => setReportedId(portfolio[index]?.id)}
-      />
-    );
-  }
 
   return (
     <View className="gap-2.5">
@@ -51,15 +31,15 @@ export function PortfolioSection({ portfolio, canReport }: PortfolioSectionProps
       ) : (
         <Grid columnCount={3} gap={4} isSquare>
           {visibleItems.map(({ id, image }, index) => (
-            <Pressable
+            <PhotoButton
               key={id}
-              role="button"
-              aria-label={t('common:photoPosition', { position: index + 1, total })}
+              file={image}
+              index={index}
+              total={total}
               onPress={() => setOpenIndex(index)}
-              className="flex-1 overflow-hidden rounded-tile active:opacity-70"
-            >
-              <RemoteImage file={image} style={{ flex: 1 }} />
-            </Pressable>
+              className="flex-1 overflow-hidden rounded-tile"
+              style={{ flex: 1 }}
+            />
           ))}
         </Grid>
       )}
@@ -72,18 +52,11 @@ export function PortfolioSection({ portfolio, canReport }: PortfolioSectionProps
         />
       )}
       {openIndex !== null && (
-        <PhotoViewer
+        <PortfolioViewer
           photos={portfolio}
           initialIndex={openIndex}
           onClose={() => setOpenIndex(null)}
-          renderAction={canReport ? renderReportButton : undefined}
-        />
-      )}
-      {reportedId && (
-        <ReportSheet
-          targetType="portfolio"
-          targetId={reportedId}
-          onClose={() => setReportedId(undefined)}
+          canReport={canReport}
         />
       )}
     </View>

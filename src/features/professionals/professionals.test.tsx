@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { SignedIn } from '@/api';
+import { pressButton } from '@/testing/interactions';
 import { renderApp, testApi } from '@/testing/renderApp';
 
 let client: SignedIn;
@@ -14,10 +15,6 @@ beforeAll(async () => {
   const { id: uploadId } = await testApi.upload(professional, 'portfolio');
   await testApi.send(professional, 'POST', '/v1/me/portfolio', { uploadId, caption: 'Copper' });
 });
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('a profile shows the bio and the verified badge', async () => {
   await renderApp({ actor: client, path });
@@ -83,4 +80,17 @@ test('an unverified professional’s profile is unavailable to a client', async 
   await renderApp({ actor: client, path: `/professionals/${user.id}` });
 
   expect(await screen.findByText('No longer available')).toBeVisible();
+});
+
+test.each([
+  ['its caption', () => screen.findByText('Copper')],
+  ['a Report button', () => screen.findByLabelText('Report photo')],
+])('a photo opened from an offer has %s', async (_name, findElement) => {
+  const request = await testApi.createRequest(client);
+  await testApi.createOffer(professional, request);
+  await renderApp({ actor: client, path: `/requests/${request.id}` });
+
+  await pressButton('Photo 1 of 1');
+
+  expect(await findElement()).toBeOnTheScreen();
 });

@@ -48,7 +48,11 @@ export function AvatarField({ profile }: { profile: OwnProfile }): ReactElement 
         </View>
       </View>
       {isPicking && (
-        <PhotoSourceSheet maxCount={1} onPhoto={saveAvatar} onClose={() => setIsPicking(false)} />
+        <PhotoSourceSheet
+          maxCount={1}
+          onPhoto={(uri) => void saveAvatar(uri)}
+          onClose={() => setIsPicking(false)}
+        />
       )}
     </Card>
   );

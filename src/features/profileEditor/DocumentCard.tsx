@@ -110,7 +110,11 @@ export function DocumentCard({ kind, document }: DocumentCardProps): ReactElemen
         content
       )}
       {overlay === 'photo' && (
-        <PhotoSourceSheet maxCount={1} onPhoto={uploadDocument} onClose={() => setOverlay(null)} />
+        <PhotoSourceSheet
+          maxCount={1}
+          onPhoto={(uri) => void uploadDocument(uri)}
+          onClose={() => setOverlay(null)}
+        />
       )}
       {overlay === 'removal' && (
         <ConfirmDialog

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api, type PortfolioImage } from '@/api';
+import { api, LIMITS, type PortfolioImage } from '@/api';
 import {
   EmptyState,
   Grid,
@@ -24,7 +24,7 @@ import { ImageTile, UploadTile } from './PortfolioTiles';
 import { ProgressBar } from './ProgressBar';
 import { usePortfolioUploads } from './usePortfolioUploads';
 
-const MAX_IMAGE_COUNT = 30;
+const MAX_IMAGE_COUNT = LIMITS.addPortfolioImage.maxImageCount;
 const COLUMN_COUNT = 3;
 
 function PortfolioEditor({ items }: { items: PortfolioImage[] }): ReactElement {

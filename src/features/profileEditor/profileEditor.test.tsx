@@ -1,15 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { OwnProfile, SignedIn } from '@/api';
+import { pressButton } from '@/testing/interactions';
 import { renderApp, testApi } from '@/testing/renderApp';
 import { CITY_CENTERS, PREMISES } from '@/testing/TestApi';
 
 function getProfile(professional: SignedIn) {
   return testApi.send<OwnProfile>(professional, 'GET', '/v1/me/profile');
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function movePin(position: { lat: number; lng: number }) {

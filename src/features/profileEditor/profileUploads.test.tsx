@@ -8,6 +8,7 @@ import { launchImageLibraryAsync, type ImagePickerResult } from 'expo-image-pick
 
 import { compressPhoto } from '@/features/uploads/compressPhoto';
 import { createFakeAdapters } from '@/testing/fakeAdapters';
+import { pressButton } from '@/testing/interactions';
 import { renderApp, testApi } from '@/testing/renderApp';
 import { PHOTO_PATHS } from '@/testing/TestApi';
 
@@ -24,10 +25,6 @@ const UNSUPPORTED_CONTENT = Buffer.from('neither an image nor a PDF');
 function createFile(content: Buffer, uri = new File(Paths.cache, randomUUID()).uri) {
   new File(uri).write(Uint8Array.from(content));
   return uri;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function choosePhotos(uris: string[]) {
@@ -184,4 +181,14 @@ test('a profile photo can be added and removed', async () => {
   await pressButton('Remove profile photo');
 
   expect(await screen.findByRole('button', { name: 'Add photo' })).toBeVisible();
+});
+
+test('the sheet shows which of the picked photos is being compressed', async () => {
+  await openPortfolio(0);
+  jest.mocked(compressPhoto).mockReturnValueOnce(new Promise(() => {}));
+  await pressButton('Add photos');
+
+  await choosePhotos([createFile(PHOTO), createFile(PHOTO)]);
+
+  expect(await screen.findByLabelText('Preparing photo 1 of 2…')).toBeOnTheScreen();
 });

@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/adapters';
-import { api, getErrorMessage, type DocumentKind } from '@/api';
+import { api, getErrorMessage, LIMITS, type DocumentKind } from '@/api';
 import { compressPhoto } from '@/features/uploads/compressPhoto';
 import { useUploadFile } from '@/features/uploads/useUploadFile';
 
 import { PDF_MIME_TYPE } from './DocumentTile';
 
 // Checked here too, because sending a file that the server will refuse can outlast the timeout.
-const MAX_DOCUMENT_BYTES = 10 * 1024 * 1024;
+const MAX_DOCUMENT_BYTES = LIMITS.createUpload.maxBytes;
 
 type DocumentUpload = {
   pickFile: () => Promise<void>;
@@ -45,12 +45,15 @@ export function useDocumentUpload(kind: DocumentKind): DocumentUpload {
     try {
       const { assets } = await getDocumentAsync({ type: [PDF_MIME_TYPE, 'image/*'] });
       if (!assets?.[0]) return;
+      setIsUploading(true);
       const { uri, mimeType, size = 0 } = assets[0];
       if (mimeType?.startsWith('image/')) await uploadDocument(await compressPhoto(uri, files));
       else if (size > MAX_DOCUMENT_BYTES) setFailure({ message: t('errors:codes.body_too_large') });
       else await uploadDocument(uri);
     } catch {
       setFailure({ message: t('documents.unreadable') });
+    } finally {
+      setIsUploading(false);
     }
   }
 

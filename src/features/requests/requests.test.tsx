@@ -1,11 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '@/testing/interactions';
 import { createRequestWithOffers, THREE_OFFERS } from '@/testing/offers';
 import { renderApp, testApi } from '@/testing/renderApp';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('My requests', () => {
   test('a new client sees the empty state', async () => {

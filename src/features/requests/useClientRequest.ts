@@ -1,18 +1,11 @@
 import { api, usePagedItems, type ClientRequest } from '@/api';
-
-type ClientRequestQuery = {
-  currentData?: ClientRequest;
-  error?: unknown;
-  isFetching: boolean;
-  fulfilledTimeStamp?: number;
-  refetch: () => unknown;
-};
+import type { ScreenQuery } from '@/components';
 
 /** Until the request has loaded, returns its item from the cached list of all requests. */
 export function useClientRequest(
   requestId: string,
   { refetchOnMountOrArgChange = true } = {},
-): ClientRequestQuery {
+): ScreenQuery<ClientRequest> {
   const query = api.useGetRequestQuery({ requestId }, { refetchOnMountOrArgChange });
   const listQuery = api.endpoints.listRequestPages.useInfiniteQueryState({});
   const listItem = usePagedItems(listQuery).find(({ id }) => id === requestId);

@@ -29,7 +29,7 @@ export function RatingSheet({ appointment, onClose }: RatingSheetProps): ReactEl
   const showToast = useToast();
   const [createReview] = api.useCreateReviewMutation();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { stars: 0, text: '' } });
-  const { isDirty, isSubmitting } = form.formState;
+  const { dirtyFields, isSubmitting } = form.formState;
   const { displayName, avatar } = appointment.professional;
   const submit = useFormSubmit(form, async (reviewInput) => {
     await createReview({ appointmentId: appointment.id, reviewInput }).unwrap();
@@ -37,7 +37,7 @@ export function RatingSheet({ appointment, onClose }: RatingSheetProps): ReactEl
     onClose();
   });
   return (
-    <Sheet title={t('rating.title')} hasUnsavedChanges={isDirty} onClose={onClose}>
+    <Sheet title={t('rating.title')} hasUnsavedChanges={dirtyFields.text} onClose={onClose}>
       <View className="items-center gap-2">
         <Avatar name={displayName} image={avatar} size={72} shape="circle" />
         <Text variant="heading" className="text-center">

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, SectionHeader, SwitchRow, type IconName } from '@/components';
+import { PermissionNotice } from '@/features/notifications/PermissionNotice';
 import { useAccount } from '@/store';
 
-import { NotificationPermissionNotice } from './NotificationPermissionNotice';
 import { useNotificationPreferences } from './useNotificationPreferences';
 
 type ToggleName = 'newRequests' | 'offers' | 'reminders' | 'email';
@@ -29,7 +29,7 @@ export function NotificationToggles(): ReactElement {
   return (
     <>
       <SectionHeader size="small" title={t('notifications.title')} />
-      <NotificationPermissionNotice />
+      <PermissionNotice placement="settings" />
       <ListGroup>
         {isProfessional &&
           renderToggle('newRequests', 'map-marker-radius-outline', t('notifications.newRequests'))}

@@ -33,6 +33,16 @@ test('a denied notification permission leads to the system settings', async () =
   expect(await screen.findByRole('button', { name: 'Open phone settings' })).toBeVisible();
 });
 
+test('an unanswered notification permission can be granted', async () => {
+  const adapters = createFakeAdapters();
+  adapters.notifications.getPermissionStatus = async () => 'undetermined';
+  await renderApp({ path: '/client/settings', actor: await testApi.createClient(), adapters });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Turn on notifications' }));
+
+  await waitFor(() => expect(adapters.notifications.requestPermission).toHaveBeenCalled());
+});
+
 test('quiet hours take the picked time', async () => {
   const actor = await testApi.createProfessional();
   await renderApp({ path: '/account/alerts', actor });
@@ -122,7 +132,7 @@ describe('an open dialog', () => {
   test('exposes the screen below again when it closes', async () => {
     await openDeletionDialog();
 
-    fireEvent.press(screen.getByTestId('modal-backdrop'));
+    fireEvent.press(screen.getByLabelText('Close dialog'));
 
     expect(await screen.findByRole('button', { name: 'Delete my account' })).toBeVisible();
   });

@@ -4,12 +4,14 @@ import {
   usePushRegistration,
 } from '@/features/notifications/usePushNotifications';
 import { useRealtime } from '@/features/notifications/useRealtime';
+import { useAccount } from '@/store';
 
 import { useTabPrefetch } from './useTabPrefetch';
 
 /** Runs for as long as one account is signed in. */
 export function SessionEffects(): null {
   api.useGetAccountQuery();
+  api.useGetUnreadCountQuery(undefined, { skip: useAccount().role === 'moderator' });
   useTabPrefetch();
   useRealtime();
   usePushRegistration();

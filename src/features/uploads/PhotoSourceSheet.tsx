@@ -6,17 +6,37 @@ import {
 } from 'expo-image-picker';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { useAdapters } from '@/adapters';
-import { ListRow, PermissionDialog, Sheet } from '@/components';
+import { ListRow, PermissionDialog, Sheet, Text, useAnnouncement } from '@/components';
 import { useToast } from '@/store';
+import { useColors } from '@/theme';
 
 import { compressPhoto } from './compressPhoto';
 
+function ProgressRow({ label }: { label: string }): ReactElement {
+  const colors = useColors();
+  useAnnouncement(label);
+  return (
+    // As high as the two rows that it replaces, so that the sheet does not move.
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      className="min-h-[104px] items-center justify-center gap-3"
+    >
+      <ActivityIndicator color={colors.text} aria-hidden />
+      <Text variant="bodyLarge" className="text-center">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
 type PhotoSourceSheetProps = {
   maxCount: number;
-  /** Receives the local URI of each compressed JPEG, in the order chosen. */
+  /** Receives the local URI of each compressed JPEG, in the order chosen. The sheet awaits it. */
   onPhoto: (uri: string) => unknown;
   onClose: () => void;
 };
@@ -31,14 +51,22 @@ export function PhotoSourceSheet({
   const { files } = useAdapters();
   const showToast = useToast();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
+  const [progressLabel, setProgressLabel] = useState<string>();
 
   async function deliverPhotos(picking: Promise<ImagePickerResult>): Promise<void> {
     const showFailure = (): void => showToast(t('photoSource.unreadable'), 'error');
-    onClose();
+    setProgressLabel(t('photoSource.preparing'));
     const result = await picking.catch(showFailure);
-    for (const asset of result?.assets?.slice(0, maxCount) ?? []) {
+    const assets = result?.assets?.slice(0, maxCount) ?? [];
+    for (const [index, asset] of assets.entries()) {
+      if (assets.length > 1) {
+        setProgressLabel(
+          t('photoSource.preparingPosition', { position: index + 1, total: assets.length }),
+        );
+      }
       await compressPhoto(asset.uri, files).then(onPhoto).catch(showFailure);
     }
+    onClose();
   }
 
   function chooseFromLibrary(): Promise<void> {
@@ -64,14 +92,18 @@ export function PhotoSourceSheet({
   }
   return (
     <Sheet title={t('addPhoto')} onClose={onClose}>
-      <View>
-        <ListRow
-          icon="image-multiple-outline"
-          label={t('photoSource.library')}
-          onPress={chooseFromLibrary}
-        />
-        <ListRow icon="camera-outline" label={t('photoSource.camera')} onPress={takePhoto} />
-      </View>
+      {progressLabel ? (
+        <ProgressRow label={progressLabel} />
+      ) : (
+        <View>
+          <ListRow
+            icon="image-multiple-outline"
+            label={t('photoSource.library')}
+            onPress={chooseFromLibrary}
+          />
+          <ListRow icon="camera-outline" label={t('photoSource.camera')} onPress={takePhoto} />
+        </View>
+      )}
     </Sheet>
   );
 }

@@ -15,3 +15,6 @@ jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native
 
 // jest-expo's stub returns undefined.
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+
+// The preset's ScrollView has no native view, and the bottom sheet registers it by the view's tag.
+require('react-native').ScrollView.prototype._nativeTag = 1;

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import type { PortfolioImage } from '@/api';
+import { PhotoStrip } from '@/components';
+import { PortfolioViewer } from '@/features/professionals/PortfolioViewer';
+
+type PortfolioStripProps = { photos: PortfolioImage[]; size: number };
+
+/** Thumbnails of the work of an offer's sender, which open as they do on the profile. */
+export function PortfolioStrip({ photos, size }: PortfolioStripProps): ReactElement {
+  return (
+    <PhotoStrip
+      photos={photos.map(({ image }) => image)}
+      size={size}
+      renderViewer={(props) => <PortfolioViewer {...props} photos={photos} canReport />}
+    />
+  );
+}

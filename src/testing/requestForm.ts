@@ -1,0 +1,110 @@
+import { readFileSync } from 'node:fs';
+
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import {
+  getCurrentPositionAsync,
+  requestForegroundPermissionsAsync,
+  type LocationObject,
+  type LocationPermissionResponse,
+} from 'expo-location';
+
+import type { Coordinates } from '@/adapters';
+import type { ClientRequest, Country, SignedIn } from '@/api';
+import { createEmptyDraft, type RequestDraft } from '@/features/newRequest/draft';
+import { getDraftKey } from '@/features/newRequest/draftStorage';
+import { getStepIndex, type Step } from '@/features/newRequest/steps';
+import { writeStoredJson } from '@/store';
+
+import { renderApp, testApi } from './renderApp';
+import { CITY_CENTERS, getTomorrow, PHOTO_PATHS } from './TestApi';
+
+jest.mock('expo-location', () => ({
+  requestForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
+}));
+
+/** Null denies the location permission. */
+export function setDevicePosition(position: Coordinates | null) {
+  const permission = { granted: position !== null } as LocationPermissionResponse;
+  const fix = { coords: { latitude: position?.lat, longitude: position?.lng } } as LocationObject;
+  jest.mocked(requestForegroundPermissionsAsync).mockResolvedValue(permission);
+  jest.mocked(getCurrentPositionAsync).mockResolvedValue(fix);
+}
+
+export function createPhotoFile() {
+  const file = new File(Paths.cache, 'photo.jpg');
+  file.write(Uint8Array.from(readFileSync(PHOTO_PATHS[0])));
+  return file.uri;
+}
+
+export async function openForm(client: SignedIn, query = '') {
+  await renderApp({ path: `/new-request${query}`, actor: client });
+  await screen.findByRole('tab', { name: 'Step 1: What' });
+}
+
+export function storeDraft(client: SignedIn, step: Step, overrides: Partial<RequestDraft> = {}) {
+  return writeStoredJson(getDraftKey(client.user.id), {
+    ...createEmptyDraft(client.user.country),
+    stepIndex: getStepIndex(step),
+    serviceType: 'cut',
+    date: getTomorrow(),
+    position: CITY_CENTERS.GR,
+    addressText: 'Filolaou 84',
+    ...overrides,
+  });
+}
+
+/** Opens a complete draft of a new client at `step`. */
+export async function openDraft(
+  step: Step,
+  overrides?: Partial<RequestDraft>,
+  country: Country = 'GR',
+) {
+  const client = await testApi.createClient({ country });
+  await storeDraft(client, step, overrides);
+  await openForm(client);
+  return client;
+}
+
+export async function pressControl(name: string | RegExp, role = 'button') {
+  const element = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(element));
+}
+
+export async function enterText(label: string, text: string) {
+  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+export async function chooseTime(name: RegExp, time: string) {
+  await pressControl(name);
+  await act(async () => fireEvent.changeText(screen.getByTestId('date-time-input'), time));
+}
+
+export async function movePin(position: Coordinates) {
+  await act(async () => fireEvent(screen.getByTestId('map'), 'positionChange', position));
+}
+
+/** Returns the client's requests, newest first. */
+export async function postRequest(client: SignedIn) {
+  await pressControl('Post request');
+  await screen.findByText('Your request is posted.');
+  return testApi.listItems<ClientRequest>(client, '/v1/requests');
+}
+
+const phoneFetch = globalThis.fetch;
+
+/** Makes each call to `path` reach the server and lose its response. */
+export function dropResponses(path: string) {
+  globalThis.fetch = async (request, init) => {
+    const response = await phoneFetch(request, init);
+    if (response.url.split('?')[0].endsWith(path)) throw new Error('Connection lost');
+    return response;
+  };
+}
+
+export function restoreFetch() {
+  globalThis.fetch = phoneFetch;
+}
+
+afterEach(restoreFetch);
