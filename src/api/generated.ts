@@ -1491,6 +1491,8 @@ export type PriceRange = {
   highCents: number;
 };
 export type RequestEstimate = {
+  /** As professionals will see it: that of the pin's grid cell. */
+  locality: string;
   matchingProfessionalCount: number;
   priceRange: PriceRange | null;
 };

@@ -8,6 +8,7 @@ from sqlalchemy import bindparam, func, select
 from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.enums import Country, ServiceType
 from koupe.geometry import Position, build_radius_condition, get_center_parameters, snap_to_grid
+from koupe.places import service as places
 from koupe.requests.matching import (
     MATCHING_PROFESSIONALS_QUERY,
     get_pin_parameters,
@@ -50,7 +51,9 @@ def estimate_request(
 ) -> RequestEstimate:
     country = resolve_country(position)
     pin = get_pin_parameters(position=position, country=country, client_id=user.id)
+    cell = snap_to_grid(position)
     return RequestEstimate(
+        locality=places.find_locality(lat=cell.lat, lng=cell.lng, country=country)[user.language],
         matching_professional_count=transaction.query(PROFESSIONAL_COUNT_QUERY, **pin).scalar_one(),
         price_range=_compute_price_range(transaction, position, country, service_type),
     )

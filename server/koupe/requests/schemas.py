@@ -139,5 +139,6 @@ class PriceRange(Schema):
 
 
 class RequestEstimate(Schema):
+    locality: str = Field(description="As professionals will see it: that of the pin's grid cell.")
     matching_professional_count: int
     price_range: PriceRange | None

@@ -37,6 +37,14 @@ def book_prices(client, prices, *, professional_count=3):
     ]
 
 
+def test_locality_is_the_one_that_the_request_gets(api):
+    client = create_client(api)
+    # The pin lies in Syntagma, and the centre of its grid cell does not.
+    pin = {"lat": 37.9762, "lng": 23.7315}
+
+    assert get_estimate(client, **pin)["locality"] == create_request(client, **pin)["locality"]
+
+
 def test_count_includes_only_professionals_who_would_see_the_request(api):
     client = create_client(api)
     create_professional(api, services=["styling"])

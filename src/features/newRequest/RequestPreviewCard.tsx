@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { api } from '@/api';
 import { Badge, Card, ServiceThumbnail } from '@/components';
 import {
   NearbyRequestSummary,
   SUMMARY_THUMBNAIL_SIZE,
 } from '@/features/nearby/NearbyRequestSummary';
-import { usePinLocation } from '@/features/places/usePinLocation';
 import { HairBadges } from '@/features/requests/HairBadges';
 import { useFormatters } from '@/i18n';
 
@@ -19,7 +19,8 @@ import { PREFERENCE_ICONS } from './WhereStep';
 export function RequestPreviewCard({ draft }: { draft: ValidDraft }): ReactElement {
   const { t } = useTranslation(['newRequest', 'common']);
   const { formatDistance } = useFormatters();
-  const locality = usePinLocation(draft.position)?.locality;
+  const { position, serviceType } = draft;
+  const locality = api.useEstimateRequestQuery({ ...position, serviceType }).currentData?.locality;
   const request = toRequestInput(draft);
   const [firstPhoto, ...otherPhotos] = draft.photos;
   return (
@@ -32,7 +33,7 @@ export function RequestPreviewCard({ draft }: { draft: ValidDraft }): ReactEleme
           firstPhoto ? (
             <DraftPhotoImage photo={firstPhoto} size={SUMMARY_THUMBNAIL_SIZE} />
           ) : (
-            <ServiceThumbnail serviceType={draft.serviceType} size={SUMMARY_THUMBNAIL_SIZE} />
+            <ServiceThumbnail serviceType={serviceType} size={SUMMARY_THUMBNAIL_SIZE} />
           )
         }
       />
