@@ -1,4 +1,4 @@
-/** Runs what a person asked for, and shows why it failed if it did. */
+/** Hooks that run a user's action and show its failure. */
 import { useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -25,11 +25,11 @@ export function useOnlineGuard(): (message: string, action: () => void) => void 
 /** Returns `action` with its failure shown as a toast, and whether it is running. */
 export function useAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
-): [run: (...args: Args) => Promise<void>, isRunning: boolean] {
+): [runAction: (...args: Args) => Promise<void>, isRunning: boolean] {
   const showError = useErrorToast();
   const [isRunning, setIsRunning] = useState(false);
 
-  async function run(...args: Args): Promise<void> {
+  async function runAction(...args: Args): Promise<void> {
     setIsRunning(true);
     try {
       await action(...args);
@@ -40,7 +40,7 @@ export function useAction<Args extends unknown[]>(
     }
   }
 
-  return [run, isRunning];
+  return [runAction, isRunning];
 }
 
 /**
@@ -49,7 +49,7 @@ export function useAction<Args extends unknown[]>(
  */
 export function useFormSubmit<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
-  submit: (values: Output) => Promise<unknown>,
+  sendValues: (values: Output) => Promise<unknown>,
   fieldAliases: Record<string, FieldPath<Values>> = {},
 ): () => Promise<void> {
   const showError = useErrorToast();
@@ -67,6 +67,6 @@ export function useFormSubmit<Values extends FieldValues, Output>(
   return () =>
     form.handleSubmit(async (values) => {
       Keyboard.dismiss();
-      await submit(values).catch(showRefusal);
+      await sendValues(values).catch(showRefusal);
     })();
 }

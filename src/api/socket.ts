@@ -64,7 +64,7 @@ export function openSocket({ apiUrl, token, onStale, onPush }: SocketOptions): (
   }
 
   for (const [name, tags] of Object.entries(TAGS_BY_EVENT)) {
-    socket.on(name, () => coalescer.add(tags));
+    socket.on(name, () => coalescer.addTags(tags));
   }
   socket.on('push', onPush);
   socket.on('connect', refetchMissedChanges);
@@ -87,6 +87,6 @@ export function openSocket({ apiUrl, token, onStale, onPush }: SocketOptions): (
   return () => {
     appStateSubscription.remove();
     socket.disconnect();
-    coalescer.cancel();
+    coalescer.cancelTimers();
   };
 }

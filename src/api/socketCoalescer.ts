@@ -1,17 +1,17 @@
 import type { Tag } from './baseApi';
 
-export const DEBOUNCE_DELAY_MS = 500;
+const DEBOUNCE_DELAY_MS = 500;
 export const MAX_DELAY_MS = 5000;
 
 type Burst = { timer: ReturnType<typeof setTimeout>; flushDeadline: number };
 
-type TagCoalescer = { add: (tags: Tag[]) => void; cancel: () => void };
+type TagCoalescer = { addTags: (tags: Tag[]) => void; cancelTimers: () => void };
 
 /**
- * Debounces each tag on both edges: `flush` gets it at once, and again when its burst ends. A burst
+ * Debounces each tag on both edges: `onFlush` gets it at once, and again when its burst ends. A burst
  * that does not end is flushed every `MAX_DELAY_MS`.
  */
-export function createTagCoalescer(flush: (tags: Tag[]) => void): TagCoalescer {
+export function createTagCoalescer(onFlush: (tags: Tag[]) => void): TagCoalescer {
   const bursts = new Map<Tag, Burst>();
 
   function startBurst(tag: Tag): void {
@@ -24,19 +24,19 @@ export function createTagCoalescer(flush: (tags: Tag[]) => void): TagCoalescer {
     clearTimeout(burst.timer);
     burst.timer = setTimeout(() => {
       startBurst(tag);
-      flush([tag]);
+      onFlush([tag]);
     }, delayMs);
   }
 
-  function add(tags: Tag[]): void {
+  function addTags(tags: Tag[]): void {
     const leadingTags = tags.filter((tag) => !bursts.has(tag));
     for (const tag of tags) {
       const burst = bursts.get(tag);
       if (burst) extendBurst(tag, burst);
       else startBurst(tag);
     }
-    if (leadingTags.length > 0) flush(leadingTags);
+    if (leadingTags.length > 0) onFlush(leadingTags);
   }
 
-  return { add, cancel: () => bursts.forEach(({ timer }) => clearTimeout(timer)) };
+  return { addTags, cancelTimers: () => bursts.forEach(({ timer }) => clearTimeout(timer)) };
 }

@@ -7,7 +7,7 @@ import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
-export type MenuItem = {
+type MenuItem = {
   icon: IconName;
   label: string;
   onPress: () => void;

@@ -9,7 +9,7 @@ import { motion } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export type Tab = { name: string; label: string; icon: IconName; activeIcon: IconName };
+type Tab = { name: string; label: string; icon: IconName; activeIcon: IconName };
 
 const NOTCH_SIZE = 54;
 const NOTCH_TOP = -18;

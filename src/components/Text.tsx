@@ -17,7 +17,10 @@ const VARIANT_CLASSES = {
   wordmark: 'font-wordmark text-[60px] leading-[76px]',
 };
 
-export type TextVariant = keyof typeof VARIANT_CLASSES;
+type TextVariant = keyof typeof VARIANT_CLASSES;
+
+// Large type grows less, as in both platforms' own scales. It stays above body text at 200%.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.25, title: 1.5 };
 
 type TextProps = NativeTextProps & { variant?: TextVariant; color?: ColorName };
 
@@ -32,6 +35,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={[{ color: colors[color] }, style]}

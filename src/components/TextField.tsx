@@ -11,7 +11,7 @@ import { FieldError } from './FieldError';
 import type { IconName } from './Icon';
 import { Text } from './Text';
 
-export type TextFieldProps = Omit<TextInputProps, 'error' | 'label' | 'ref' | 'className'> & {
+type TextFieldProps = Omit<TextInputProps, 'error' | 'label' | 'ref' | 'className'> & {
   label: string;
   error?: string;
   hint?: string;

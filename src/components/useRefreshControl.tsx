@@ -11,7 +11,7 @@ export function useRefreshControl(
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) return undefined;
 
-  async function refresh(): Promise<void> {
+  async function refreshContent(): Promise<void> {
     setIsRefreshing(true);
     await onRefresh?.();
     setIsRefreshing(false);
@@ -20,7 +20,7 @@ export function useRefreshControl(
   return (
     <RefreshControl
       refreshing={isRefreshing}
-      onRefresh={refresh}
+      onRefresh={refreshContent}
       tintColor={colors.textSecondary}
       colors={[colors.onPrimary]}
       progressBackgroundColor={colors.primary}

@@ -3,7 +3,7 @@
 
 export const TIME_ZONES = { GR: 'Europe/Athens', NL: 'Europe/Amsterdam' } as const;
 
-export type WallClock = { date: string; time: string };
+type WallClock = { date: string; time: string };
 
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;

@@ -5,7 +5,7 @@ import { getFieldErrorMessage, type FieldErrorCode } from '@/api/errors';
 import { countCharacters } from './text';
 
 /** Zod options whose message is the one shown for the server's error `code`. */
-export function createErrorOptions(code: FieldErrorCode): { error: () => string } {
+function createErrorOptions(code: FieldErrorCode): { error: () => string } {
   return { error: () => getFieldErrorMessage(code) };
 }
 

@@ -66,12 +66,19 @@ test.each([
   expect(listener).toHaveBeenCalledWith(data);
 });
 
-test('reports and clears the tap that launched the app', () => {
+test('reports the tap that launched the app', () => {
   const listener = jest.fn();
   library.getLastNotificationResponse.mockReturnValueOnce(createResponse({ content: { data } }));
 
   notifications.subscribeToTaps(listener);
 
   expect(listener).toHaveBeenCalledWith(data);
+});
+
+test('clears a reported tap, so that the next subscriber does not get it', () => {
+  library.getLastNotificationResponse.mockReturnValueOnce(createResponse({ content: { data } }));
+
+  notifications.subscribeToTaps(jest.fn());
+
   expect(library.clearLastNotificationResponse).toHaveBeenCalled();
 });

@@ -52,7 +52,7 @@ function CompleteButton({ appointmentId }: { appointmentId: string }): ReactElem
   const { t } = useTranslation('appointments');
   const showToast = useToast();
   const [completeAppointment] = api.useCompleteAppointmentMutation();
-  const [complete, isCompleting] = useAction(async () => {
+  const [markCompleted, isCompleting] = useAction(async () => {
     await completeAppointment({ appointmentId }).unwrap();
     showToast(t('completed'));
   });
@@ -62,7 +62,7 @@ function CompleteButton({ appointmentId }: { appointmentId: string }): ReactElem
       icon="check"
       label={t('complete')}
       isLoading={isCompleting}
-      onPress={complete}
+      onPress={markCompleted}
     />
   );
 }

@@ -19,7 +19,7 @@ export function AppointmentMenu({ appointment }: { appointment: AppointmentDetai
   const otherParty = role === 'client' ? appointment.professional : appointment.client;
 
   // The recipient's zone is unknown, so the text always names the appointment's.
-  const [share] = useAction(() => {
+  const [shareAppointment] = useAction(() => {
     const { date, timeFrom, timeTo } = getSchedule(appointment);
     const timeZoneLabel = t(`common:timeZones.${appointment.country}`);
     const lines = [
@@ -38,7 +38,7 @@ export function AppointmentMenu({ appointment }: { appointment: AppointmentDetai
           appointment.status === 'scheduled' && {
             icon: 'share-variant-outline',
             label: t('share'),
-            onPress: share,
+            onPress: shareAppointment,
           },
           otherParty.isActive && {
             icon: 'cancel',

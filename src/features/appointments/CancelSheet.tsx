@@ -34,7 +34,7 @@ export function CancelSheet({ appointment, onClose }: CancelSheetProps): ReactEl
   const reasonCodes = REASON_CODES.filter(
     (code) => code !== 'no_show' || appointment.actions.includes('report_no_show'),
   );
-  const submit = useFormSubmit(form, async (body) => {
+  const submitForm = useFormSubmit(form, async (body) => {
     await cancelAppointment({ appointmentId: appointment.id, body }).unwrap();
     showToast(t('cancel.done'));
     onClose();
@@ -77,7 +77,7 @@ export function CancelSheet({ appointment, onClose }: CancelSheetProps): ReactEl
           variant="danger"
           label={t('cancel.confirm')}
           isLoading={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
         />
         <Button
           variant="text"

@@ -1,6 +1,6 @@
 import { useAccount } from '@/store';
 
-export type PartyRole = 'client' | 'professional';
+type PartyRole = 'client' | 'professional';
 
 /** The account's side of its appointments. A moderator has none, so never reaches these screens. */
 export function usePartyRole(): PartyRole {

@@ -28,7 +28,7 @@ export function WelcomeScreen(): ReactElement {
   const [sendCode, { error, isLoading }] = api.useSendCodeMutation();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { email: '' } });
 
-  const submit = useFormSubmit(form, async ({ email }) => {
+  const submitForm = useFormSubmit(form, async ({ email }) => {
     const result = await sendCode({ codeInput: { email, language } });
     const errorCode = getErrorCode(result.error);
     if (errorCode === 'invalid_input') throw result.error;
@@ -76,7 +76,7 @@ export function WelcomeScreen(): ReactElement {
               autoCapitalize="none"
               autoCorrect={false}
               enterKeyHint="send"
-              onSubmitEditing={submit}
+              onSubmitEditing={submitForm}
             />
             {hasFailed && (
               <Notice tone="error" icon="alert-circle-outline" message={getErrorMessage(error)} />
@@ -84,7 +84,7 @@ export function WelcomeScreen(): ReactElement {
             <Button
               label={hasFailed ? t('common:retry') : t('welcome.sendCode')}
               isLoading={isLoading}
-              onPress={submit}
+              onPress={submitForm}
             />
           </View>
           <LegalLinks introduction={t('welcome.footer')} />

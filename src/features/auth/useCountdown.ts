@@ -13,11 +13,11 @@ export function useCountdown(initialSeconds: number): [number, (seconds: number)
     return () => clearTimeout(timer);
   }, [deadline, now]);
 
-  function restart(seconds: number): void {
+  function restartCountdown(seconds: number): void {
     const startTime = Date.now();
     setNow(startTime);
     setDeadline(startTime + seconds * 1000);
   }
 
-  return [remainingSeconds, restart];
+  return [remainingSeconds, restartCountdown];
 }

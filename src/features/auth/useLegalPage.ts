@@ -1,11 +1,13 @@
 import { openURL } from 'expo-linking';
 
 import { useApiUrl } from '@/adapters';
+import { useErrorToast } from '@/api';
 import { useLanguage } from '@/i18n';
 
 /** Returns a function that opens one of the server's legal pages in the app's language. */
 export function useLegalPage(): (page: 'terms' | 'privacy' | 'contact') => void {
   const apiUrl = useApiUrl();
   const language = useLanguage();
-  return (page) => void openURL(`${apiUrl}/legal/${page}?language=${language}`);
+  const showError = useErrorToast();
+  return (page) => void openURL(`${apiUrl}/legal/${page}?language=${language}`).catch(showError);
 }

@@ -55,7 +55,7 @@ export function AcceptOfferDialog({
 }: AcceptOfferDialogProps): ReactElement {
   const { t } = useTranslation(['requests', 'common', 'errors']);
   const { formatPrice } = useFormatters();
-  const { offer, outdatedOffer, refusalCode, accept, isAccepting } = useOfferAcceptance(
+  const { offer, outdatedOffer, refusalCode, acceptOffer, isAccepting } = useOfferAcceptance(
     initialOffer,
     onClose,
   );
@@ -81,7 +81,7 @@ export function AcceptOfferDialog({
       message={t(`accept.sharing.${offer.placeType}`, { name: offer.professional.displayName })}
       confirmLabel={t('accept.confirm', { price })}
       isLoading={isAccepting}
-      onConfirm={accept}
+      onConfirm={acceptOffer}
       onDismiss={onClose}
     >
       {outdatedOffer && (

@@ -59,9 +59,10 @@ type ComparisonProps = {
   request: ClientRequest;
   offers: ReceivedOffer[];
   onAccept: (offer: ReceivedOffer) => void;
+  onRefresh: () => unknown;
 };
 
-function Comparison({ request, offers, onAccept }: ComparisonProps): ReactElement {
+function Comparison({ request, offers, onAccept, onRefresh }: ComparisonProps): ReactElement {
   const { t } = useTranslation(['requests', 'common']);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [isPicking, setIsPicking] = useState(false);
@@ -69,7 +70,7 @@ function Comparison({ request, offers, onAccept }: ComparisonProps): ReactElemen
 
   if (offers.length < MIN_COMPARED_COUNT) {
     return (
-      <ScreenScrollView>
+      <ScreenScrollView onRefresh={onRefresh}>
         <EmptyState
           illustration="tag"
           title={t('compare.emptyTitle')}
@@ -83,7 +84,7 @@ function Comparison({ request, offers, onAccept }: ComparisonProps): ReactElemen
   return (
     <>
       <ColumnHeaders offers={comparedOffers} />
-      <ScreenScrollView>
+      <ScreenScrollView onRefresh={onRefresh}>
         {offers.length > MIN_COMPARED_COUNT && (
           <View className="-my-2 flex-row items-center gap-2">
             <Text color="textSecondary" className="flex-1">
@@ -138,7 +139,12 @@ export function CompareScreen(): ReactElement {
           <>
             <QueryContent query={offersQuery}>
               {() => (
-                <Comparison request={request} offers={candidates} onAccept={setOfferToAccept} />
+                <Comparison
+                  request={request}
+                  offers={candidates}
+                  onAccept={setOfferToAccept}
+                  onRefresh={offersQuery.refetch}
+                />
               )}
             </QueryContent>
             {offerToAccept && (

@@ -23,7 +23,7 @@ type AcceptanceState = {
   refusalCode?: ErrorCode;
 };
 
-type OfferAcceptance = AcceptanceState & { accept: () => Promise<void>; isAccepting: boolean };
+type OfferAcceptance = AcceptanceState & { acceptOffer: () => Promise<void>; isAccepting: boolean };
 
 export function useOfferAcceptance(
   initialOffer: ReceivedOffer,
@@ -33,7 +33,7 @@ export function useOfferAcceptance(
   const [state, setState] = useState<AcceptanceState>({ offer: initialOffer });
   const { offer } = state;
   const { query } = useReceivedOffers(offer.requestId, { refetchOnMountOrArgChange: false });
-  const [acceptOffer] = api.useAcceptOfferMutation();
+  const [sendAcceptance] = api.useAcceptOfferMutation();
 
   async function showCurrentVersion(): Promise<void> {
     const { pages } = await query.refetch().unwrap();
@@ -45,9 +45,12 @@ export function useOfferAcceptance(
     );
   }
 
-  const [accept, isAccepting] = useAction(async () => {
+  const [acceptOffer, isAccepting] = useAction(async () => {
     const acceptanceInput = { version: offer.version };
-    const { data: appointment, error } = await acceptOffer({ offerId: offer.id, acceptanceInput });
+    const { data: appointment, error } = await sendAcceptance({
+      offerId: offer.id,
+      acceptanceInput,
+    });
     const code = getErrorCode(error);
     if (appointment) {
       const arg = { appointmentId: appointment.id };
@@ -65,5 +68,5 @@ export function useOfferAcceptance(
     }
   });
 
-  return { ...state, accept, isAccepting };
+  return { ...state, acceptOffer, isAccepting };
 }

@@ -23,9 +23,9 @@ function DetailRow({ icon, text }: { icon: IconName; text: string | null }): Rea
 
 function VerificationDecisions({ verification }: VerificationProps): ReactElement {
   const { professionalId, displayName, actions } = verification;
-  const [approve] = api.useApproveVerificationMutation();
-  const [reject] = api.useRejectVerificationMutation();
-  const [hide] = api.useHideVerificationMutation();
+  const [approveVerification] = api.useApproveVerificationMutation();
+  const [rejectVerification] = api.useRejectVerificationMutation();
+  const [hideVerification] = api.useHideVerificationMutation();
   return (
     <View className="flex-row flex-wrap gap-x-2 gap-y-1">
       {actions.includes('reject') && (
@@ -34,7 +34,9 @@ function VerificationDecisions({ verification }: VerificationProps): ReactElemen
           variant="secondary"
           recipient={verification}
           presets={['unreadable', 'name_mismatch', 'invalid_licence']}
-          onDecide={(reason) => reject({ professionalId, decisionInput: { reason } }).unwrap()}
+          onDecide={(reason) =>
+            rejectVerification({ professionalId, decisionInput: { reason } }).unwrap()
+          }
         />
       )}
       {actions.includes('approve') && (
@@ -42,7 +44,7 @@ function VerificationDecisions({ verification }: VerificationProps): ReactElemen
           decision="verify"
           variant="primary"
           name={displayName}
-          onDecide={() => approve({ professionalId }).unwrap()}
+          onDecide={() => approveVerification({ professionalId }).unwrap()}
         />
       )}
       {actions.includes('hide') && (
@@ -51,7 +53,9 @@ function VerificationDecisions({ verification }: VerificationProps): ReactElemen
           variant="text"
           recipient={verification}
           presets={['forged', 'spam', 'offensive']}
-          onDecide={(reason) => hide({ professionalId, decisionInput: { reason } }).unwrap()}
+          onDecide={(reason) =>
+            hideVerification({ professionalId, decisionInput: { reason } }).unwrap()
+          }
         />
       )}
     </View>

@@ -61,7 +61,7 @@ export function ReasonSheet<Code extends ReasonCode>({
   });
   const { dirtyFields, isSubmitting } = form.formState;
 
-  const submit = useFormSubmit(
+  const submitForm = useFormSubmit(
     form,
     async ({ preset, details }) => {
       await onSubmit(
@@ -98,7 +98,7 @@ export function ReasonSheet<Code extends ReasonCode>({
         variant={isDestructive ? 'danger' : 'primary'}
         label={submitLabel}
         isLoading={isSubmitting}
-        onPress={submit}
+        onPress={submitForm}
       />
     </Sheet>
   );

@@ -9,7 +9,7 @@ import { goBack } from '@/utils/navigation';
 export function RequestMenu({ requestId }: { requestId: string }): ReactElement {
   const { t } = useTranslation('nearby');
   const [openAction, setOpenAction] = useState<'report' | 'block' | null>(null);
-  const close = (): void => setOpenAction(null);
+  const closeOverlay = (): void => setOpenAction(null);
   return (
     <>
       <OverflowMenu
@@ -28,10 +28,15 @@ export function RequestMenu({ requestId }: { requestId: string }): ReactElement 
         ]}
       />
       {openAction === 'report' && (
-        <ReportSheet targetType="request" targetId={requestId} onClose={close} />
+        <ReportSheet targetType="request" targetId={requestId} onClose={closeOverlay} />
       )}
       {openAction === 'block' && (
-        <BlockDialog targetType="request" targetId={requestId} onClose={close} onBlocked={goBack} />
+        <BlockDialog
+          targetType="request"
+          targetId={requestId}
+          onClose={closeOverlay}
+          onBlocked={goBack}
+        />
       )}
     </>
   );

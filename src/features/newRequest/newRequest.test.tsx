@@ -115,14 +115,22 @@ describe('steps', () => {
 });
 
 describe('location', () => {
-  test('a denied permission leaves the map on the capital and links to the settings', async () => {
+  test('a denied permission leaves the map on the capital', async () => {
     setDevicePosition(null);
     await openDraft('where', { ...NO_LOCATION, date: getTomorrow('NL') }, 'NL');
 
     await pressControl('Use my location');
-    await pressControl('Open phone settings');
 
     expect(screen.getByTestId('map')).toHaveProp('position', CITY_CENTERS.NL);
+  });
+
+  test('a denied permission links to the settings', async () => {
+    setDevicePosition(null);
+    await openDraft('where');
+
+    await pressControl('Use my location');
+    await pressControl('Open phone settings');
+
     expect(openSettings).toHaveBeenCalled();
   });
 

@@ -58,10 +58,10 @@ export function usePostRequest(
     void askForPermission();
   }
 
-  const submit = useFormSubmit(form, postDraft, FIELD_ALIASES);
+  const submitForm = useFormSubmit(form, postDraft, FIELD_ALIASES);
 
   return useAction(async () => {
-    await submit();
+    await submitForm();
     const stepIndex = findIncompleteStepIndex((name) => form.getFieldState(name).invalid);
     form.setValue('stepIndex', stepIndex);
   });

@@ -3,11 +3,11 @@ import { router } from 'expo-router';
 import type { Role } from '@/api';
 
 /** An inbox item, or the data of a push, which the system hands over untyped. */
-export type NotificationLink = Partial<
+type NotificationLink = Partial<
   Record<'kind' | 'requestId' | 'appointmentId' | 'professionalId', unknown>
 >;
 
-export type NotificationTarget = { path: string; isTab?: boolean };
+type NotificationTarget = { path: string; isTab?: boolean };
 
 /** Returns null for a notification whose text is all there is to see. */
 export function getNotificationTarget(

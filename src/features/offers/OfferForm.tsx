@@ -42,7 +42,7 @@ export function OfferForm({ request, options, editedOffer }: OfferFormProps): Re
   const { t } = useTranslation('offers');
   const formatters = useFormatters();
   const showToast = useToast();
-  const runIfOnline = useOnlineGuard();
+  const guardOnline = useOnlineGuard();
   const askForPermission = useNotificationPrompt();
   const [createOffer, creation] = api.useCreateOfferMutation();
   const [updateOffer, update] = api.useUpdateOfferMutation();
@@ -55,7 +55,7 @@ export function OfferForm({ request, options, editedOffer }: OfferFormProps): Re
   const isSaving = [creation, update].some(({ isLoading, isSuccess }) => isLoading || isSuccess);
   const isPrefilled = !editedOffer && options.offerDefaults.priceCents !== null;
 
-  const submit = useFormSubmit(form, async (offerInput) => {
+  const submitForm = useFormSubmit(form, async (offerInput) => {
     if (editedOffer) {
       await updateOffer({ offerId: editedOffer.id, offerInput }).unwrap();
       showToast(t('form.updated'));
@@ -94,7 +94,7 @@ export function OfferForm({ request, options, editedOffer }: OfferFormProps): Re
         <Button
           label={t(editedOffer ? 'form.saveChanges' : 'form.send')}
           isLoading={isSaving}
-          onPress={() => runIfOnline(t('offline'), submit)}
+          onPress={() => guardOnline(t('offline'), submitForm)}
           className="flex-1"
         />
       </ScreenFooter>

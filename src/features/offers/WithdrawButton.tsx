@@ -10,7 +10,7 @@ export function WithdrawButton({ offerId }: { offerId: string }): ReactElement {
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const [withdrawOffer] = api.useWithdrawOfferMutation();
-  const [withdraw, isWithdrawing] = useAction(async () => {
+  const [confirmWithdrawal, isWithdrawing] = useAction(async () => {
     await withdrawOffer({ offerId }).unwrap();
     setIsConfirming(false);
     showToast(t('withdraw.done'));
@@ -31,7 +31,7 @@ export function WithdrawButton({ offerId }: { offerId: string }): ReactElement {
           confirmLabel={t('withdraw.confirm')}
           dismissLabel={t('withdraw.keep')}
           isLoading={isWithdrawing}
-          onConfirm={withdraw}
+          onConfirm={confirmWithdrawal}
           onDismiss={() => setIsConfirming(false)}
         />
       )}

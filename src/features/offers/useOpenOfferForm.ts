@@ -5,6 +5,6 @@ import { useOnlineGuard } from '@/api';
 
 export function useOpenOfferForm(requestId: string): () => void {
   const { t } = useTranslation('offers');
-  const runIfOnline = useOnlineGuard();
-  return () => runIfOnline(t('offline'), () => router.push(`/nearby/${requestId}/offer`));
+  const guardOnline = useOnlineGuard();
+  return () => guardOnline(t('offline'), () => router.push(`/nearby/${requestId}/offer`));
 }

@@ -43,7 +43,7 @@ export function PartForm<Values extends FieldValues, Output>({
   const [updateProfile, { isLoading, isSuccess }] = api.useUpdateProfileMutation();
   const [checklistPart] = useState(() => listMissingParts(profile).find((name) => name === part));
 
-  const submit = useFormSubmit(
+  const submitForm = useFormSubmit(
     form,
     async (values) => {
       const savedProfile = await updateProfile({ profileUpdate: buildUpdate(values) }).unwrap();
@@ -66,7 +66,7 @@ export function PartForm<Values extends FieldValues, Output>({
         <Button
           label={checklistPart ? t('saveAndContinue') : t('common:save')}
           isLoading={isLoading || isSuccess}
-          onPress={submit}
+          onPress={submitForm}
           className="flex-1"
         />
       </ScreenFooter>

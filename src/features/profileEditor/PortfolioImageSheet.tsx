@@ -24,7 +24,7 @@ export function PortfolioImageSheet({ item, onClose }: PortfolioImageSheetProps)
     defaultValues: { caption: item.caption ?? '' },
   });
 
-  const submit = useFormSubmit(form, async (captionInput) => {
+  const submitForm = useFormSubmit(form, async (captionInput) => {
     await updateCaption({ itemId: item.id, captionInput }).unwrap();
     onClose();
   });
@@ -49,10 +49,10 @@ export function PortfolioImageSheet({ item, onClose }: PortfolioImageSheetProps)
           label={t('portfolio.caption')}
           hint={t('portfolio.captionHint')}
           characterLimit={LIMITS.CaptionInput.caption.maxLength}
-          returnKeyType="done"
-          onSubmitEditing={submit}
+          enterKeyHint="done"
+          onSubmitEditing={submitForm}
         />
-        <Button label={t('common:save')} isLoading={isLoading} onPress={submit} />
+        <Button label={t('common:save')} isLoading={isLoading} onPress={submitForm} />
         <Button
           variant="danger"
           label={t('portfolio.delete')}

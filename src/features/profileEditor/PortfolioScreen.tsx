@@ -27,7 +27,9 @@ import { usePortfolioUploads } from './usePortfolioUploads';
 const MAX_IMAGE_COUNT = LIMITS.addPortfolioImage.maxImageCount;
 const COLUMN_COUNT = 3;
 
-function PortfolioEditor({ items }: { items: PortfolioImage[] }): ReactElement {
+type PortfolioEditorProps = { items: PortfolioImage[]; onRefresh: () => unknown };
+
+function PortfolioEditor({ items, onRefresh }: PortfolioEditorProps): ReactElement {
   const { t } = useTranslation(['profileEditor', 'common', 'errors']);
   const { uploads, enqueueUpload, discardUpload, resetProgress } = usePortfolioUploads();
   const [isPicking, setIsPicking] = useState(false);
@@ -42,7 +44,7 @@ function PortfolioEditor({ items }: { items: PortfolioImage[] }): ReactElement {
   }
 
   return (
-    <ScreenScrollView>
+    <ScreenScrollView onRefresh={onRefresh}>
       {remainingCount === MAX_IMAGE_COUNT ? (
         <EmptyState
           illustration="camera"
@@ -126,7 +128,7 @@ export function PortfolioScreen(): ReactElement {
   return (
     <Screen header={<Header title={t('portfolio.title')} />} updatedAt={query.fulfilledTimeStamp}>
       <QueryContent query={query} skeleton={skeleton}>
-        {({ items }) => <PortfolioEditor items={items} />}
+        {({ items }) => <PortfolioEditor items={items} onRefresh={query.refetch} />}
       </QueryContent>
     </Screen>
   );

@@ -13,7 +13,7 @@ export function SubmitButton({ profile, onSubmitted, className }: SubmitButtonPr
   const showToast = useToast();
   const askForPermission = useNotificationPrompt();
   const [submitVerification] = api.useSubmitVerificationMutation();
-  const [submit, isSubmitting] = useAction(async () => {
+  const [submitProfile, isSubmitting] = useAction(async () => {
     await submitVerification().unwrap();
     showToast(t('verification.submitted'));
     onSubmitted?.();
@@ -24,7 +24,7 @@ export function SubmitButton({ profile, onSubmitted, className }: SubmitButtonPr
       label={t('verification.submit')}
       isDisabled={!profile.canSubmit}
       isLoading={isSubmitting}
-      onPress={submit}
+      onPress={submitProfile}
       className={className}
     />
   );

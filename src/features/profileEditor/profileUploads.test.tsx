@@ -172,7 +172,7 @@ describe('the portfolio', () => {
   });
 });
 
-test('a profile photo can be added and removed', async () => {
+test('an added profile photo can be removed', async () => {
   await renderApp({ path: '/profile/about', actor: await testApi.createProfessional() });
   await pressButton('Add photo');
   await choosePhotos([createFile(PHOTO)]);

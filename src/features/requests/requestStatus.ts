@@ -1,7 +1,7 @@
 import type { ClientRequest, RequestStatus } from '@/api';
 import type { CardAccent, IconName, Tone } from '@/components';
 
-export type DisplayStatus = RequestStatus | 'appointmentCancelled';
+type DisplayStatus = RequestStatus | 'appointmentCancelled';
 
 export const STATUS_STYLES: Record<
   DisplayStatus,

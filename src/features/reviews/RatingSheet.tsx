@@ -31,7 +31,7 @@ export function RatingSheet({ appointment, onClose }: RatingSheetProps): ReactEl
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { stars: 0, text: '' } });
   const { dirtyFields, isSubmitting } = form.formState;
   const { displayName, avatar } = appointment.professional;
-  const submit = useFormSubmit(form, async (reviewInput) => {
+  const submitForm = useFormSubmit(form, async (reviewInput) => {
     await createReview({ appointmentId: appointment.id, reviewInput }).unwrap();
     showToast(t('rating.posted'));
     onClose();
@@ -63,7 +63,7 @@ export function RatingSheet({ appointment, onClose }: RatingSheetProps): ReactEl
         characterLimit={LIMITS.ReviewInput.text.maxLength}
         multiline
       />
-      <Button label={t('rating.submit')} isLoading={isSubmitting} onPress={submit} />
+      <Button label={t('rating.submit')} isLoading={isSubmitting} onPress={submitForm} />
     </Sheet>
   );
 }

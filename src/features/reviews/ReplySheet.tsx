@@ -22,7 +22,7 @@ export function ReplySheet({ review, onClose }: ReplySheetProps): ReactElement {
   const [createReply] = api.useCreateReplyMutation();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { text: '' } });
   const { isDirty, isSubmitting } = form.formState;
-  const submit = useFormSubmit(form, async (replyInput) => {
+  const submitForm = useFormSubmit(form, async (replyInput) => {
     await createReply({ reviewId: review.id, replyInput }).unwrap();
     showToast(t('reply.posted'));
     onClose();
@@ -49,7 +49,7 @@ export function ReplySheet({ review, onClose }: ReplySheetProps): ReactElement {
         characterLimit={LIMITS.ReplyInput.text.maxLength}
         multiline
       />
-      <Button label={t('reply.submit')} isLoading={isSubmitting} onPress={submit} />
+      <Button label={t('reply.submit')} isLoading={isSubmitting} onPress={submitForm} />
     </Sheet>
   );
 }

@@ -15,6 +15,7 @@ import {
 import { ContactFields, contactSchema } from '@/features/auth/ContactFields';
 import { useAccount, useToast } from '@/store';
 import { goBack } from '@/utils/navigation';
+import { formatPhone } from '@/utils/phone';
 
 export function AccountDetailsScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
@@ -23,10 +24,10 @@ export function AccountDetailsScreen(): ReactElement {
   const [updateAccount, { isLoading, isSuccess }] = api.useUpdateAccountMutation();
   const form = useForm({
     resolver: zodResolver(contactSchema),
-    defaultValues: { displayName: account.displayName, phone: account.phone ?? '' },
+    defaultValues: { displayName: account.displayName, phone: formatPhone(account.phone ?? '') },
   });
 
-  const submit = useFormSubmit(form, async (accountUpdate) => {
+  const submitForm = useFormSubmit(form, async (accountUpdate) => {
     await updateAccount({ accountUpdate }).unwrap();
     showToast(t('common:saved'));
     goBack();
@@ -39,7 +40,7 @@ export function AccountDetailsScreen(): ReactElement {
           <ContactFields
             isProfessional={account.role === 'professional'}
             isNameLocked={account.isNameLocked}
-            onSubmit={submit}
+            onSubmit={submitForm}
           />
         </FormProvider>
       </ScreenScrollView>
@@ -47,7 +48,7 @@ export function AccountDetailsScreen(): ReactElement {
         <Button
           label={t('common:save')}
           isLoading={isLoading}
-          onPress={submit}
+          onPress={submitForm}
           className="flex-1"
         />
       </ScreenFooter>

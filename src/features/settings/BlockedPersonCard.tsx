@@ -19,7 +19,7 @@ export const BlockedPersonCard = memo(function BlockedPersonCard({
   const { request } = person;
   const name = person.displayName ?? t('blocks.unnamedClient');
 
-  const [unblock, isUnblocking] = useAction(async () => {
+  const [unblockPerson, isUnblocking] = useAction(async () => {
     await deleteBlock({ blockId: person.id }).unwrap();
     showToast(t('blocks.unblocked'));
   });
@@ -49,7 +49,7 @@ export const BlockedPersonCard = memo(function BlockedPersonCard({
         label={t('blocks.unblock')}
         accessibilityLabel={`${t('blocks.unblock')}: ${name}`}
         isLoading={isUnblocking}
-        onPress={unblock}
+        onPress={unblockPerson}
       />
     </Card>
   );

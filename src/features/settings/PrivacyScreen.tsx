@@ -29,7 +29,7 @@ export function PrivacyScreen(): ReactElement {
   const { files } = useAdapters();
   const { apiUrl, headers } = useFileAccess();
   const openLegalPage = useLegalPage();
-  const runIfOnline = useOnlineGuard();
+  const guardOnline = useOnlineGuard();
 
   const [downloadData, isDownloading] = useAction(() =>
     files.shareRemoteFile({
@@ -50,7 +50,7 @@ export function PrivacyScreen(): ReactElement {
             icon="download-outline"
             label={t('privacy.export')}
             isLoading={isDownloading}
-            onPress={() => runIfOnline(t('errors:codes.offline'), downloadData)}
+            onPress={() => guardOnline(t('errors:codes.offline'), downloadData)}
             className="mt-1"
           />
         </Card>
