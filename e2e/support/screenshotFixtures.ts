@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import AxeBuilder from '@axe-core/playwright';
+import type { Page, Request } from '@playwright/test';
 import { createInstance } from 'i18next';
 
 import { expect, test as base } from './fixtures';
@@ -26,6 +27,18 @@ function readTranslations(language: string) {
   );
 }
 
+/** Returns the live set of uploaded images that `page` is still downloading. */
+function trackImageRequests(page: Page) {
+  const requests = new Set<Request>();
+  page.on('request', (request) => {
+    if (request.url().includes('/v1/uploads/')) requests.add(request);
+  });
+  page.on('requestfinished', (request) => requests.delete(request));
+  page.on('requestfailed', (request) => requests.delete(request));
+  page.on('domcontentloaded', () => requests.clear());
+  return requests;
+}
+
 export const test = base.extend<ScreenshotFixtures>({
   t: async ({ language }, provide) => {
     const t = await createInstance().init({
@@ -37,7 +50,9 @@ export const test = base.extend<ScreenshotFixtures>({
     await provide(t as ScreenshotFixtures['t']);
   },
   capture: async ({ page }, provide, { project }) => {
+    const imageRequests = trackImageRequests(page);
     await provide(async (name) => {
+      await expect.poll(() => imageRequests.size).toBe(0);
       await page.waitForTimeout(SETTLE_DELAY_MS);
       await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
       // Markup is the same in every language; contrast depends on the theme.

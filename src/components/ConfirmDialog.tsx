@@ -36,28 +36,30 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
+  const buttons = (
+    <View className={`gap-1 ${hasDismissButton ? '' : 'mb-2'}`}>
+      <Button
+        variant={isDestructive ? 'danger' : 'primary'}
+        label={confirmLabel}
+        isLoading={isLoading}
+        onPress={onConfirm}
+      />
+      {hasDismissButton && (
+        <Button
+          variant="text"
+          label={dismissLabel ?? t('notNow')}
+          isDisabled={isLoading}
+          onPress={onDismiss}
+        />
+      )}
+    </View>
+  );
   return (
-    <Dialog title={title} isDismissable={!isLoading} onDismiss={onDismiss}>
+    <Dialog title={title} footer={buttons} isDismissable={!isLoading} onDismiss={onDismiss}>
       <Text variant="bodyLarge" color="textSecondary">
         {message}
       </Text>
       {children}
-      <View className={`mt-1 gap-1 ${hasDismissButton ? '' : 'mb-2'}`}>
-        <Button
-          variant={isDestructive ? 'danger' : 'primary'}
-          label={confirmLabel}
-          isLoading={isLoading}
-          onPress={onConfirm}
-        />
-        {hasDismissButton && (
-          <Button
-            variant="text"
-            label={dismissLabel ?? t('notNow')}
-            isDisabled={isLoading}
-            onPress={onDismiss}
-          />
-        )}
-      </View>
     </Dialog>
   );
 }

@@ -4,7 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, useColors } from '@/theme';
+import { radii, SCREEN_GUTTER, useColors } from '@/theme';
 
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -15,6 +15,8 @@ type DialogProps = {
   title: string;
   isDismissable?: boolean;
   onDismiss: () => void;
+  /** Stays in view below content that may be long. */
+  footer?: ReactNode;
   children: ReactNode;
 };
 
@@ -23,6 +25,7 @@ export function Dialog({
   title,
   isDismissable = true,
   onDismiss,
+  footer,
   children,
 }: DialogProps): ReactElement {
   const { t } = useTranslation();
@@ -39,19 +42,24 @@ export function Dialog({
         overlayAccessibilityLabel={t('closeDialog')}
         contentContainerStyle={{
           maxHeight,
-          marginHorizontal: 26,
+          marginHorizontal: SCREEN_GUTTER,
           borderRadius: radii.sheet,
+          borderWidth: 1,
+          borderColor: colors.outline,
           backgroundColor: colors.surface,
         }}
       >
-        <ScrollView className="mt-6">
-          <View role="alertdialog" aria-modal aria-label={title} className="gap-3 px-5 pb-3">
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
-            {children}
-          </View>
-        </ScrollView>
+        <View role="alertdialog" aria-modal aria-label={title} className="shrink gap-4 pb-3 pt-6">
+          <ScrollView>
+            <View className="gap-3 px-5">
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {children}
+            </View>
+          </ScrollView>
+          {footer && <View className="px-5">{footer}</View>}
+        </View>
       </Modal>
     </Overlay>
   );

@@ -11,7 +11,7 @@ export function FieldError({ message }: { message?: string }): ReactElement | nu
   return (
     <View role="alert" className="flex-row items-start gap-1">
       <Icon name="alert-circle-outline" size={16} color="error" />
-      <Text variant="caption" color="error" className="flex-1">
+      <Text variant="caption" color="error" className="shrink">
         {message}
       </Text>
     </View>

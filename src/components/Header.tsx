@@ -9,6 +9,9 @@ import { IconButton } from './IconButton';
 import { Logo } from './Logo';
 import { Text } from './Text';
 
+// A header does not scroll, so larger text would take the content's space.
+const MAX_FONT_SCALE = 1.4;
+
 function HeaderBar({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   return (
@@ -41,7 +44,13 @@ export function Header({
         accessibilityLabel={t(navigation)}
         onPress={onNavigate}
       />
-      <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
+      <Text
+        role="heading"
+        variant="heading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        className="flex-1"
+      >
         {title}
       </Text>
       {action}
@@ -62,11 +71,21 @@ export function TabHeader({ title, subtitle, action }: TabHeaderProps): ReactEle
       {subtitle && <Logo />}
       <View className="flex-1">
         {subtitle && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}
-        <Text role="heading" variant={subtitle ? 'heading' : 'title'} numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={subtitle ? 'heading' : 'title'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {title}
         </Text>
       </View>

@@ -6,6 +6,7 @@ import type { ColorName } from '@/theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useHasLargeText } from './useHasLargeText';
 
 const ROW_CLASSES = 'min-h-[52px] flex-row items-center gap-3 py-2';
 
@@ -50,6 +51,7 @@ export function ListRow({
   ...content
 }: ListRowProps): ReactElement {
   const isChoice = isSelected !== undefined;
+  const isValueBelow = useHasLargeText() && !content.description;
   return (
     <Pressable
       role={isChoice ? 'radio' : 'button'}
@@ -57,8 +59,8 @@ export function ListRow({
       onPress={() => onPress()}
       className={`${ROW_CLASSES} active:opacity-60`}
     >
-      <RowContent {...content} />
-      {value && (
+      <RowContent {...content} description={isValueBelow ? value : content.description} />
+      {value && !isValueBelow && (
         <Text color="textSecondary" className="max-w-[45%] text-right">
           {value}
         </Text>

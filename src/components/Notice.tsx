@@ -28,7 +28,10 @@ export function Notice({
   const { background, color } = TONE_STYLES[tone];
   useAnnouncement(isAlert ? [title, message].join(' ').trim() : undefined);
   return (
-    <View role={isAlert ? 'alert' : undefined} className={`gap-2.5 rounded-tile p-3 ${background}`}>
+    <View
+      role={isAlert ? 'alert' : undefined}
+      className={`gap-2.5 rounded-tile p-3 ${background} ${tone === 'neutral' ? 'border border-outline' : ''}`}
+    >
       <View className="flex-row items-center gap-2.5">
         <Icon name={icon} color={color} />
         <View className="flex-1">

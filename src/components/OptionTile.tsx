@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
 
+import { Grid } from './Grid';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useHasLargeText } from './useHasLargeText';
 
 type OptionTileProps = {
   label: string;
@@ -35,7 +37,7 @@ export function OptionTile({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`min-h-11 items-center justify-center gap-1 rounded-card border px-2 py-2.5 active:opacity-70 ${getSelectionClasses(isSelected)} ${isDisabled ? 'opacity-40' : ''} ${className}`}
+      className={`min-h-11 items-center gap-1 rounded-card border px-2 py-2.5 active:opacity-70 ${getSelectionClasses(isSelected)} ${isDisabled ? 'opacity-40' : ''} ${className}`}
     >
       {icon && <Icon name={icon} size={24} />}
       <Text variant="label" className="text-center">
@@ -47,5 +49,17 @@ export function OptionTile({
         </Text>
       )}
     </Pressable>
+  );
+}
+
+type OptionRowProps = { accessibilityLabel: string; children: ReactNode };
+
+/** One choice among a few `OptionTile`s, which stack under large text. */
+export function OptionRow({ accessibilityLabel, children }: OptionRowProps): ReactElement {
+  const columnCount = useHasLargeText() ? 1 : Children.count(children);
+  return (
+    <View role="radiogroup" aria-label={accessibilityLabel}>
+      <Grid columnCount={columnCount}>{children}</Grid>
+    </View>
   );
 }

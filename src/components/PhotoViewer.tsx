@@ -89,7 +89,7 @@ export function PhotoViewer({
             color="onScrim"
             className="shrink rounded-full bg-scrim/60 px-3 py-1"
           >
-            {getPositionLabel(index)}
+            {photos.length > 1 && getPositionLabel(index)}
           </Text>
           <View className="w-11">{renderAction?.(index)}</View>
         </View>

@@ -33,7 +33,7 @@ export function RemoteImage({
       cachePolicy="memory-disk"
       accessible={accessibilityLabel !== ''}
       accessibilityLabel={accessibilityLabel}
-      style={[contentFit === 'cover' && { backgroundColor: colors.surfaceVariant }, style]}
+      style={[contentFit === 'cover' && { backgroundColor: colors.outline }, style]}
     />
   );
 }

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Country } from '@/api';
 import { useFormatters } from '@/i18n';
 import { getToday, isDeviceInZone, TIME_ZONES } from '@/utils/time';
 
+import { Grid } from './Grid';
 import { InfoTile } from './InfoTile';
+import { useHasLargeText } from './useHasLargeText';
 
 type ScheduleTilesProps = { country: Country; date: string; timeFrom: string; timeTo: string };
 
@@ -27,8 +28,9 @@ export function ScheduleTiles({
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatters();
   const timeZoneLabel = useTimeZoneLabel(country, date);
+  const hasLargeText = useHasLargeText();
   return (
-    <View className="flex-row gap-2">
+    <Grid columnCount={hasLargeText ? 1 : 2}>
       <InfoTile
         icon="calendar"
         label={t('date')}
@@ -41,6 +43,6 @@ export function ScheduleTiles({
         value={`${timeFrom}–${timeTo}`}
         className="flex-1"
       />
-    </View>
+    </Grid>
   );
 }

@@ -1,7 +1,9 @@
 import BottomSheet, {
   BottomSheetBackdrop,
+  BottomSheetFooter,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetFooterProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
@@ -22,6 +24,8 @@ type SheetProps = {
   onClose: () => void;
   /** While true, only the close and back buttons close the sheet, and they ask first. */
   hasUnsavedChanges?: boolean;
+  /** Stays in view below content that may be long. */
+  footer?: ReactNode;
   children: ReactNode;
 };
 
@@ -30,6 +34,7 @@ export function Sheet({
   title,
   onClose,
   hasUnsavedChanges = false,
+  footer,
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
@@ -42,6 +47,7 @@ export function Sheet({
   // When the keyboard resizes its container, the library skips a move to position 0. The gutter
   // keeps a full-height sheet below that position.
   const maxHeight = useWindowDimensions().height - insets.top - keyboardHeight - SCREEN_GUTTER;
+  const paddingBottom = (keyboardHeight > 0 ? 0 : insets.bottom) + SCREEN_GUTTER;
 
   function requestClose(): void {
     Keyboard.dismiss();
@@ -70,6 +76,16 @@ export function Sheet({
     [hasUnsavedChanges],
   );
 
+  function renderFooter(props: BottomSheetFooterProps): ReactElement {
+    return (
+      <BottomSheetFooter {...props}>
+        <View className="border-t border-outline bg-surface px-4 pt-3" style={{ paddingBottom }}>
+          {footer}
+        </View>
+      </BottomSheetFooter>
+    );
+  }
+
   return (
     <Overlay onEscape={requestClose}>
       <View role="dialog" aria-modal aria-label={title} className="flex-1">
@@ -81,6 +97,7 @@ export function Sheet({
           maxDynamicContentSize={maxHeight}
           bottomInset={keyboardHeight}
           backdropComponent={renderBackdrop}
+          footerComponent={footer ? renderFooter : undefined}
           backgroundComponent={null}
           handleComponent={null}
           accessible={false}
@@ -90,17 +107,16 @@ export function Sheet({
             backgroundColor: colors.surface,
             borderTopLeftRadius: radii.sheet,
             borderTopRightRadius: radii.sheet,
+            boxShadow: `0 0 0 1px ${colors.outline}`,
           }}
         >
           <BottomSheetScrollView
             ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"
+            enableFooterMarginAdjustment={Boolean(footer)}
             onLayout={revealFocusedField}
           >
-            <View
-              className="gap-3 px-4 pt-2"
-              style={{ paddingBottom: (keyboardHeight > 0 ? 0 : insets.bottom) + SCREEN_GUTTER }}
-            >
+            <View className="gap-3 px-4 pt-2" style={{ paddingBottom: footer ? 8 : paddingBottom }}>
               <View className="h-1 w-10 self-center rounded-full bg-outline" />
               <View className="-mt-1 flex-row items-center gap-3">
                 <Text role="heading" variant="heading" className="flex-1">

@@ -50,7 +50,10 @@ export function ToastHost(): ReactElement | null {
           pointerEvents: 'none',
         }}
       >
-        <View role="alert" className="flex-row items-center gap-2.5 rounded-tile bg-text p-3.5">
+        <View
+          role="alert"
+          className="min-h-14 flex-row items-center gap-2.5 rounded-tile bg-text p-3.5"
+        >
           <Icon name={TOAST_ICONS[toast.tone]} color="surface" />
           <Text color="surface" className="flex-1">
             {toast.message}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import type { AppointmentDetail } from '@/api';
-import { Card, IconButton, InfoTile, PhotoStrip, ScheduleTiles, Text } from '@/components';
+import { Card, IconButton, InfoTile, PhotoStrip, RowBody, ScheduleTiles, Text } from '@/components';
 import { HairBadges } from '@/features/requests/HairBadges';
 import { useFormatters } from '@/i18n';
 import { useNow } from '@/utils/useNow';
@@ -50,12 +50,14 @@ function PriceTile({ appointment }: AppointmentProps): ReactElement {
   const isCancelled = appointment.status === 'cancelled';
   return (
     <View
-      className={`flex-row items-center gap-3 rounded-tile px-2.5 py-2 ${isCancelled ? 'bg-surface-variant' : 'bg-primary-container'}`}
+      className={`flex-row flex-wrap items-center gap-x-3 rounded-tile px-2.5 py-2 ${isCancelled ? 'bg-surface-variant' : 'bg-primary-container'}`}
     >
-      <Text className="flex-1">
-        <Text variant="label">{t(`common:services.${appointment.serviceType}`)}</Text>
-        {!isCancelled && ` · ${t(`payment.${role}`)}`}
-      </Text>
+      <RowBody>
+        <Text>
+          <Text variant="label">{t(`common:services.${appointment.serviceType}`)}</Text>
+          {!isCancelled && ` · ${t(`payment.${role}`)}`}
+        </Text>
+      </RowBody>
       <Text
         variant="title"
         color={isCancelled ? 'textSecondary' : 'text'}

@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AppointmentDetail } from '@/api';
-import { Badge, Card, Icon, PLACE_ICONS, Text, useTimeZoneLabel } from '@/components';
+import {
+  Badge,
+  Card,
+  Icon,
+  PLACE_ICONS,
+  Text,
+  useHasLargeText,
+  useTimeZoneLabel,
+} from '@/components';
 import { useFormatters } from '@/i18n';
 import { useAccount } from '@/store';
 import { useNow } from '@/utils/useNow';
@@ -24,6 +32,7 @@ export const AppointmentRow = memo(function AppointmentRow({
   const { role } = useAccount();
   const { date, timeFrom, timeTo } = getSchedule(appointment);
   const timeZoneLabel = useTimeZoneLabel(appointment.country, date);
+  const hasLargeText = useHasLargeText();
   const phase = usePhase(appointment, useNow());
   const { tone, icon, accent } = PHASE_STYLES[phase];
   const isPending = isAwaitingAction(appointment);
@@ -50,9 +59,9 @@ export const AppointmentRow = memo(function AppointmentRow({
     <Card
       accent={isPending ? 'primary' : accent}
       onPress={() => router.push(`/appointments/${appointment.id}`)}
-      className="flex-row items-center gap-3 p-3"
+      className={hasLargeText ? 'gap-2 p-3' : 'flex-row items-center gap-3 p-3'}
     >
-      <View className="min-w-12 items-center">
+      <View className={hasLargeText ? '' : 'min-w-12 items-center'}>
         <Text variant="heading" color={color} className={isCancelled ? 'line-through' : ''}>
           {timeFrom}
         </Text>
@@ -60,8 +69,8 @@ export const AppointmentRow = memo(function AppointmentRow({
           {timeTo}
         </Text>
       </View>
-      <View className="w-px self-stretch bg-outline" />
-      <View className="flex-1 gap-1">
+      {!hasLargeText && <View className="w-px self-stretch bg-outline" />}
+      <View className={hasLargeText ? 'gap-1' : 'flex-1 gap-1'}>
         <Text variant="subheading" color={color} numberOfLines={2}>
           {formatTitle(appointment, role)}
         </Text>

@@ -8,6 +8,7 @@ import {
   Button,
   FieldError,
   Header,
+  RowBody,
   Screen,
   ScreenFooter,
   ScreenScrollView,
@@ -65,11 +66,11 @@ export function CodeScreen(): ReactElement {
         <Text role="heading" variant="title" className="mt-2">
           {t('code.title')}
         </Text>
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-2">
+          <RowBody>
             <Text color="textSecondary">{t('code.sentTo')}</Text>
             <Text variant="subheading">{email}</Text>
-          </View>
+          </RowBody>
           <Button variant="secondary" size="small" label={t('code.change')} onPress={goBack} />
         </View>
         <CodeInput value={code} hasError={error !== undefined} onChange={changeCode} />

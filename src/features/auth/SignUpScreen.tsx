@@ -11,6 +11,7 @@ import { api, getErrorCode, useFormSubmit, type Country } from '@/api';
 import {
   Button,
   Header,
+  OptionRow,
   OptionTile,
   Screen,
   ScreenFooter,
@@ -61,7 +62,7 @@ export function SignUpScreen(): ReactElement {
     <Screen header={<Header title={t('signUp.title')} />}>
       <ScreenScrollView>
         <SectionHeader title={t('signUp.roleQuestion')} />
-        <View role="radiogroup" aria-label={t('signUp.roleQuestion')} className="flex-row gap-2">
+        <OptionRow accessibilityLabel={t('signUp.roleQuestion')}>
           {ROLES.map((value) => (
             <OptionTile
               key={value}
@@ -73,9 +74,9 @@ export function SignUpScreen(): ReactElement {
               className="min-h-28 flex-1"
             />
           ))}
-        </View>
+        </OptionRow>
         <SectionHeader title={t('signUp.countryQuestion')} />
-        <View role="radiogroup" aria-label={t('signUp.countryQuestion')} className="flex-row gap-2">
+        <OptionRow accessibilityLabel={t('signUp.countryQuestion')}>
           {COUNTRIES.map((value) => (
             <OptionTile
               key={value}
@@ -85,7 +86,7 @@ export function SignUpScreen(): ReactElement {
               onPress={() => country.onChange(value)}
             />
           ))}
-        </View>
+        </OptionRow>
         <Text variant="caption" color="textSecondary">
           {t('signUp.fixedChoices')}
         </Text>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Country, PlaceType, ServiceType } from '@/api';
-import { InfoTile, PLACE_ICONS, Text, useTimeZoneLabel } from '@/components';
+import { InfoTile, PLACE_ICONS, RowBody, Text, useTimeZoneLabel } from '@/components';
 import { useFormatters } from '@/i18n';
 import { TIME_ZONES, toWallClock } from '@/utils/time';
 
@@ -39,13 +39,13 @@ export function BookingTerms(terms: BookingTermsProps): ReactElement {
         value={terms.address}
         detail={terms.addressDetails}
       />
-      <View className="flex-row items-center gap-3 rounded-tile bg-primary-container px-3 py-2">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-3 rounded-tile bg-primary-container px-3 py-2">
+        <RowBody>
           <Text variant="label">{t(`services.${terms.serviceType}`)}</Text>
           <Text variant="caption" color="textSecondary">
             {t('requests:accept.payment')}
           </Text>
-        </View>
+        </RowBody>
         <Text variant="title">{formatPrice(terms.priceCents)}</Text>
       </View>
     </View>

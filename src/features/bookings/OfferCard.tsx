@@ -12,6 +12,7 @@ import {
   OverflowMenu,
   PLACE_ICONS,
   Rating,
+  RowBody,
   Text,
 } from '@/components';
 import { ReportSheet } from '@/features/moderation/ReportSheet';
@@ -28,9 +29,9 @@ function OfferHeading({ offer }: { offer: ReceivedOffer }): ReactElement {
   const { formatPrice, formatDuration } = useFormatters();
   const { displayName, avatar, isVerified, ratingAvg, ratingCount } = offer.professional;
   return (
-    <View className="flex-row items-center gap-2.5">
+    <View className="flex-row flex-wrap items-center gap-2.5">
       <Avatar name={displayName} image={avatar} />
-      <View className="flex-1 items-start gap-0.5">
+      <RowBody className="items-start gap-0.5">
         <View className="max-w-full flex-row items-center gap-1">
           <Text variant="subheading" numberOfLines={2} className="min-w-0 shrink">
             {displayName}
@@ -42,7 +43,7 @@ function OfferHeading({ offer }: { offer: ReceivedOffer }): ReactElement {
           )}
         </View>
         <Rating average={ratingAvg} count={ratingCount} />
-      </View>
+      </RowBody>
       <View className="items-end">
         <Text variant="title">{formatPrice(offer.priceCents)}</Text>
         <Text variant="caption" color="textSecondary">

@@ -71,18 +71,21 @@ export function OfferPickerSheet({
     );
   }
 
+  const confirmButton = (
+    <Button
+      label={t('compare.pickerConfirm')}
+      isDisabled={selectedIds.length < MIN_COMPARED_COUNT}
+      onPress={() => {
+        onConfirm(selectedIds);
+        onClose();
+      }}
+    />
+  );
+
   return (
-    <Sheet title={t('compare.pickerTitle')} onClose={onClose}>
+    <Sheet title={t('compare.pickerTitle')} footer={confirmButton} onClose={onClose}>
       <Text color="textSecondary">{t('compare.pickerMessage')}</Text>
       <View>{offers.map(renderRow)}</View>
-      <Button
-        label={t('compare.pickerConfirm')}
-        isDisabled={selectedIds.length < MIN_COMPARED_COUNT}
-        onPress={() => {
-          onConfirm(selectedIds);
-          onClose();
-        }}
-      />
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/components';
+import { RowBody, Text } from '@/components';
 import { useFormatters } from '@/i18n';
 import { useNow } from '@/utils/useNow';
 
@@ -11,16 +11,16 @@ export function CardHeading({ leading, title, subtitle, time }: CardHeadingProps
   const { formatTimeAgo } = useFormatters();
   const now = useNow();
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row flex-wrap items-center gap-3">
       {leading}
-      <View className="flex-1">
+      <RowBody>
         <Text role="heading" variant="subheading">
           {title}
         </Text>
         <Text variant="caption" color="textSecondary">
           {subtitle}
         </Text>
-      </View>
+      </RowBody>
       <Text variant="caption" color="textSecondary" className="self-start pt-0.5">
         {formatTimeAgo(time, now)}
       </Text>

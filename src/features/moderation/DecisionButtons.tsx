@@ -10,7 +10,7 @@ import type { ReasonCode } from './reasonCodes';
 import { ReasonSheet } from './ReasonSheet';
 
 function DecisionButton(props: Pick<ButtonProps, 'label' | 'variant' | 'onPress'>): ReactElement {
-  return <Button {...props} size="small" className="grow basis-2/5" />;
+  return <Button {...props} size="small" className="min-w-[40%] grow" />;
 }
 
 type ConfirmedDecisionButtonProps = {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { api, type PendingVerification } from '@/api';
 import { Avatar, Card, Icon, PhotoStrip, Text, type IconName } from '@/components';
 import { DocumentTile } from '@/features/profileEditor/DocumentTile';
+import { formatPhone } from '@/utils/phone';
 
 import { CardHeading } from './CardHeading';
 import { ConfirmedDecisionButton, ReasonedDecisionButton } from './DecisionButtons';
@@ -87,7 +88,10 @@ export const PendingVerificationCard = memo(function PendingVerificationCard({
         />
         <DetailRow icon="storefront-outline" text={verification.premisesAddress} />
         <DetailRow icon="email-outline" text={verification.email} />
-        <DetailRow icon="phone-outline" text={verification.phone} />
+        <DetailRow
+          icon="phone-outline"
+          text={verification.phone && formatPhone(verification.phone)}
+        />
       </View>
       <PhotoStrip photos={verification.portfolio.map(({ image }) => image)} size={48} />
       {verification.documents.map((document) => (

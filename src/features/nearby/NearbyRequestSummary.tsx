@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { RequestSummary } from '@/api';
-import { Icon, Text } from '@/components';
+import { Icon, RowBody, Text } from '@/components';
 import { useFormatters } from '@/i18n';
 import { useNow } from '@/utils/useNow';
 
@@ -37,9 +37,9 @@ export function NearbyRequestSummary(props: NearbyRequestSummaryProps): ReactEle
   const { t } = useTranslation();
   const { scheduleLabel, locationLabel } = useRequestLabels(props);
   return (
-    <View className="flex-row items-start gap-3">
+    <View className="flex-row flex-wrap items-start gap-3">
       {thumbnail}
-      <View className="flex-1 gap-0.5">
+      <RowBody className="gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="heading">{t(`services.${serviceType}`)}</Text>
           {createdAt && <RequestAge createdAt={createdAt} />}
@@ -61,7 +61,7 @@ export function NearbyRequestSummary(props: NearbyRequestSummaryProps): ReactEle
             {description}
           </Text>
         ) : null}
-      </View>
+      </RowBody>
     </View>
   );
 }

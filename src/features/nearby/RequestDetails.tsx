@@ -14,8 +14,6 @@ export function RequestDetails({ request }: { request: RequestSummary }): ReactE
   const { description, placePreference, travelRadiusKm } = request;
   return (
     <View className="gap-2.5">
-      {description ? <Text variant="bodyLarge">{description}</Text> : null}
-      <HairBadges request={request} />
       <View className="gap-2">
         <ScheduleTiles {...request} />
         <InfoTile
@@ -29,6 +27,8 @@ export function RequestDetails({ request }: { request: RequestSummary }): ReactE
           }
         />
       </View>
+      {description ? <Text variant="bodyLarge">{description}</Text> : null}
+      <HairBadges request={request} />
     </View>
   );
 }

@@ -11,6 +11,7 @@ import {
   OptionTile,
   SERVICE_ICONS,
   SERVICE_TYPES,
+  useHasLargeText,
 } from '@/components';
 
 import { HairFields } from './HairFields';
@@ -23,10 +24,11 @@ type WhatStepProps = { form: RequestForm; draftPhotos: DraftPhotos };
 export function WhatStep({ form, draftPhotos }: WhatStepProps): ReactElement {
   const { t } = useTranslation(['newRequest', 'common']);
   const { field, fieldState } = useController({ control: form.control, name: 'serviceType' });
+  const hasLargeText = useHasLargeText();
   return (
     <>
       <View role="radiogroup" aria-label={t('what.title')}>
-        <Grid columnCount={3}>
+        <Grid columnCount={hasLargeText ? 1 : 3}>
           {SERVICE_TYPES.map((serviceType) => (
             <OptionTile
               key={serviceType}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { LIMITS } from '@/api';
 import {
   FormTextField,
   ListGroup,
+  OptionRow,
   OptionTile,
   PLACE_ICONS,
   SectionHeader,
@@ -65,7 +65,7 @@ export function WhereStep({ form }: { form: RequestForm }): ReactElement {
         />
       )}
       <SectionHeader size="small" title={t('where.preference')} />
-      <View role="radiogroup" aria-label={t('where.preference')} className="flex-row gap-2">
+      <OptionRow accessibilityLabel={t('where.preference')}>
         {PLACE_PREFERENCES.map((preference) => (
           <OptionTile
             key={preference}
@@ -75,7 +75,7 @@ export function WhereStep({ form }: { form: RequestForm }): ReactElement {
             onPress={() => field.onChange(preference)}
           />
         ))}
-      </View>
+      </OptionRow>
       {field.value !== 'client' && <TravelRadiusField form={form} />}
     </>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { InboxItem, NotificationKind } from '@/api';
-import { Card, Icon, Text, TONE_STYLES, type IconName, type Tone } from '@/components';
+import { Card, Icon, RowBody, Text, TONE_STYLES, type IconName, type Tone } from '@/components';
 import { useFormatters } from '@/i18n';
 import { useAccount } from '@/store';
 import { useNow } from '@/utils/useNow';
@@ -49,10 +49,10 @@ export const InboxCard = memo(function InboxCard({ item }: { item: InboxItem }):
         <Icon name={icon} size={22} color={color} />
       </View>
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-start gap-2">
-          <Text variant="subheading" className="flex-1">
-            {item.title}
-          </Text>
+        <View className="flex-row flex-wrap items-start gap-x-2">
+          <RowBody>
+            <Text variant="subheading">{item.title}</Text>
+          </RowBody>
           <View className="flex-row items-center gap-1.5 pt-0.5">
             <Text variant="caption" color="textSecondary">
               {formatTimeAgo(item.createdAt, now)}

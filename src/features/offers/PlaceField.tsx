@@ -5,7 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ProfessionalRequest } from '@/api';
-import { Button, FieldError, Notice, OptionTile, PLACE_ICONS, SectionHeader } from '@/components';
+import {
+  Button,
+  FieldError,
+  Notice,
+  OptionRow,
+  OptionTile,
+  PLACE_ICONS,
+  SectionHeader,
+} from '@/components';
 import { useFormatters } from '@/i18n';
 
 import type { OfferFormApi } from './offerSchema';
@@ -46,7 +54,7 @@ export function PlaceField({
   return (
     <View className="gap-2.5">
       <SectionHeader size="small" title={t('form.place')} />
-      <View role="radiogroup" aria-label={t('form.place')} className="flex-row gap-2">
+      <OptionRow accessibilityLabel={t('form.place')}>
         {PLACE_TYPES.map((placeType) => (
           <OptionTile
             key={placeType}
@@ -57,7 +65,7 @@ export function PlaceField({
             onPress={() => field.onChange(placeType)}
           />
         ))}
-      </View>
+      </OptionRow>
       <FieldError message={fieldState.error?.message} />
       {!hasPremises && (
         <Button

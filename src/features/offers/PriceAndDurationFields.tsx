@@ -69,7 +69,7 @@ function PriceField({ control }: FieldProps): ReactElement {
       label={t('form.price')}
       isFocused={isFocused}
       isInvalid={isInvalid}
-      className="grow basis-32 gap-1.5 pl-3.5 pr-2"
+      className="grow basis-36 gap-1.5 pl-3.5 pr-2"
     >
       <Text variant="title" aria-hidden>
         €
@@ -101,7 +101,7 @@ function DurationField({ control }: FieldProps): ReactElement {
       label={t(isFocused ? 'form.durationInMinutes' : 'form.duration')}
       isFocused={isFocused}
       isInvalid={isInvalid}
-      className="grow basis-48"
+      className="grow basis-44"
     >
       <IconButton
         icon="minus"

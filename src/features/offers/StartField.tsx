@@ -1,11 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useAdapters } from '@/adapters';
 import { getFieldErrorMessage, type OfferOptions, type ProfessionalRequest } from '@/api';
-import { Button, FieldError, Grid, Notice, SectionHeader, useTimeZoneLabel } from '@/components';
+import {
+  Button,
+  FieldError,
+  Grid,
+  Notice,
+  SectionHeader,
+  useHasLargeText,
+  useTimeZoneLabel,
+} from '@/components';
 import { useFormatters } from '@/i18n';
 import { TIME_ZONES, toInstant } from '@/utils/time';
 
@@ -14,8 +22,6 @@ import { SlotNotice } from './SlotNotice';
 import { findSlot, getRefusalCode, listStarts } from './slots';
 import { StartTile } from './StartTile';
 import { useOfferOptions } from './useOfferOptions';
-
-const LARGE_FONT_SCALE = 1.3;
 
 type StartFieldProps = {
   form: OfferFormApi;
@@ -27,7 +33,7 @@ export function StartField({ form, request, initialOptions }: StartFieldProps): 
   const { t } = useTranslation('offers');
   const { formatTime } = useFormatters();
   const { DateTimePicker } = useAdapters();
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const { id: requestId, country, date, timeFrom, timeTo } = request;
   const timeZone = TIME_ZONES[country];
   const timeZoneLabel = useTimeZoneLabel(country, date);
@@ -78,7 +84,7 @@ export function StartField({ form, request, initialOptions }: StartFieldProps): 
       />
       <View className="gap-2.5">
         <View role="radiogroup" aria-label={t('form.start')}>
-          <Grid columnCount={fontScale > LARGE_FONT_SCALE ? 3 : 4}>
+          <Grid columnCount={hasLargeText ? 3 : 4}>
             {listStarts(options.slots, extraStart).map((start) => (
               <StartTile
                 key={start}

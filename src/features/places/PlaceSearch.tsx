@@ -22,7 +22,7 @@ const SEARCH_DELAY_MS = 250;
 const MIN_QUERY_LENGTH = 2;
 
 const PRECISION_ICONS: Record<Place['precision'], IconName> = {
-  street: 'road-variant',
+  street: 'map-marker-outline',
   postcode: 'mailbox-outline',
   locality: 'city-variant-outline',
 };

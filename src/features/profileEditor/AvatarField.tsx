@@ -9,7 +9,7 @@ import { useUploadFile } from '@/features/uploads/useUploadFile';
 
 /** Saves at once, apart from the form around it. */
 export function AvatarField({ profile }: { profile: OwnProfile }): ReactElement {
-  const { t } = useTranslation(['profileEditor', 'common']);
+  const { t } = useTranslation('profileEditor');
   const uploadFile = useUploadFile();
   const [updateProfile] = api.useUpdateProfileMutation();
   const [isPicking, setIsPicking] = useState(false);
@@ -32,7 +32,7 @@ export function AvatarField({ profile }: { profile: OwnProfile }): ReactElement 
           <Button
             variant="secondary"
             size="small"
-            label={profile.avatar ? t('replace') : t('common:addPhoto')}
+            label={t(profile.avatar ? 'replace' : 'about.addPhoto')}
             isLoading={isSaving}
             onPress={() => setIsPicking(true)}
             className="shrink"

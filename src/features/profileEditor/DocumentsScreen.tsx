@@ -11,6 +11,7 @@ import {
   ScreenScrollView,
   Text,
 } from '@/components';
+import { goBack } from '@/utils/navigation';
 
 import { DocumentCard } from './DocumentCard';
 import { DocumentTile } from './DocumentTile';
@@ -71,7 +72,7 @@ function EditableDocuments({ profile }: { profile: OwnProfile }): ReactElement {
 }
 
 function SubmittedDocuments({ profile }: { profile: OwnProfile }): ReactElement {
-  const { t } = useTranslation('profileEditor');
+  const { t } = useTranslation(['profileEditor', 'common']);
   if (profile.documents.length === 0) {
     return (
       <ScreenScrollView>
@@ -79,6 +80,7 @@ function SubmittedDocuments({ profile }: { profile: OwnProfile }): ReactElement 
           illustration="shield"
           title={t('documents.erased')}
           message={t('documents.erasedMessage')}
+          action={{ label: t('common:goBack'), variant: 'secondary', onPress: goBack }}
         />
       </ScreenScrollView>
     );

@@ -3,7 +3,14 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { OwnProfile, ServiceType } from '@/api';
-import { FieldError, Grid, OptionTile, SERVICE_ICONS, SERVICE_TYPES } from '@/components';
+import {
+  FieldError,
+  Grid,
+  OptionTile,
+  SERVICE_ICONS,
+  SERVICE_TYPES,
+  useHasLargeText,
+} from '@/components';
 
 import { PartForm } from './PartForm';
 import { PartScreen } from './PartScreen';
@@ -25,9 +32,10 @@ function ServicesForm({ profile }: { profile: OwnProfile }): ReactElement {
     );
   }
 
+  const hasLargeText = useHasLargeText();
   return (
     <PartForm part="services" profile={profile} form={form} buildUpdate={(values) => values}>
-      <Grid columnCount={2} gap={10}>
+      <Grid columnCount={hasLargeText ? 1 : 2} gap={10}>
         {SERVICE_TYPES.map((service) => (
           <OptionTile
             key={service}

@@ -11,6 +11,7 @@ import {
   Card,
   CardButton,
   Icon,
+  RowBody,
   ServiceThumbnail,
   Text,
 } from '@/components';
@@ -82,17 +83,15 @@ export const RequestCard = memo(function RequestCard({ request }: { request: Cli
   return (
     <Card accent={accent} testID="request-card">
       <CardButton onPress={() => router.push(`/requests/${request.id}`)}>
-        <View className="flex-row items-center gap-3">
+        <View className="flex-row flex-wrap items-center gap-3">
           <ServiceThumbnail serviceType={request.serviceType} photo={request.photos[0]} />
-          <View className="flex-1">
+          <RowBody>
             <Text variant="heading">{t(`services.${request.serviceType}`)}</Text>
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
               {request.locality}
             </Text>
-          </View>
-          <View className="max-w-[45%]">
-            <Badge label={t(`requests:statuses.${status}`)} tone={tone} icon={icon} />
-          </View>
+          </RowBody>
+          <Badge label={t(`requests:statuses.${status}`)} tone={tone} icon={icon} />
         </View>
         <RequestSchedule request={request} />
         {status === 'open' && <OffersRow request={request} />}

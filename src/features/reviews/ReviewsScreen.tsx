@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { api, getErrorCode, usePagedItems } from '@/api';
 import {
   Avatar,
+  CardsSkeleton,
   EmptyState,
   ErrorState,
   Header,
@@ -51,6 +52,7 @@ export function ReviewsScreen(): ReactElement {
           items={reviews}
           renderItem={(review) => <ReviewCard review={review} />}
           header={header}
+          skeleton={<CardsSkeleton count={4} hasTiles={false} />}
           onRefresh={() => Promise.all([query.refetch(), profileQuery.refetch()])}
           emptyState={
             <EmptyState

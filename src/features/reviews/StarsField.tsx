@@ -37,7 +37,9 @@ export function StarsField({ value, onChange, error }: StarsFieldProps): ReactEl
         ))}
       </View>
       {error ? (
-        <FieldError message={error} />
+        <View className="min-h-5 items-center">
+          <FieldError message={error} />
+        </View>
       ) : (
         <Text variant="label" color={level ? 'text' : 'textSecondary'} className="text-center">
           {t(level ? `rating.levels.${level}` : 'rating.prompt')}

@@ -1,0 +1,12 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useHasLargeText } from './useHasLargeText';
+
+type RowBodyProps = { children: ReactNode; className?: string };
+
+/** The flexible part of a `flex-wrap` row. Under large text, what follows it moves to the next line. */
+export function RowBody({ children, className = '' }: RowBodyProps): ReactElement {
+  const minWidth = useHasLargeText() ? 'min-w-[70%]' : '';
+  return <View className={`flex-1 ${minWidth} ${className}`}>{children}</View>;
+}

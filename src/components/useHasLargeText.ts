@@ -1,0 +1,8 @@
+import { useWindowDimensions } from 'react-native';
+
+const LARGE_FONT_SCALE = 1.3;
+
+/** Whether the system's text size calls for fewer columns. */
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+}
