@@ -49,7 +49,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 py-1.5 active:opacity-70 ${shape} ${padding} ${container} ${isDisabled ? 'opacity-40' : ''} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 py-1.5 active:opacity-70 ${shape} ${padding} ${container} ${isDisabled ? 'opacity-40' : ''} ${className}`}
     >
       {isLoading && <ActivityIndicator color={colors[color]} aria-hidden />}
       {icon && !isLoading && <Icon name={icon} color={color} size={isLarge ? 20 : 18} />}

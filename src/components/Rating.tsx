@@ -27,7 +27,7 @@ export function Rating({ average, count, isVerbose = false }: RatingProps): Reac
       accessible
       role="img"
       aria-label={`${t('ratingOutOfFive', { rating: formatRating(average) })}, ${reviewCount}`}
-      className="flex-row items-center gap-1"
+      className="max-w-full flex-row flex-wrap items-center gap-x-1"
     >
       <Icon name="star" size={16} color="star" />
       <Text variant="label">{formatRating(average)}</Text>

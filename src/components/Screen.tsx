@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_GUTTER } from '@/theme';
 
 import { OfflineBanner } from './OfflineBanner';
+import { CompactText } from './Text';
 import { useRefreshControl } from './useRefreshControl';
 
 // Keeps the focused field, its counter and its error clear of a footer that rides on the keyboard.
@@ -73,7 +74,7 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactElemen
         className="flex-row items-center gap-4 border-t border-outline bg-surface px-4 pt-3"
         style={{ paddingBottom: insets.bottom + 12 }}
       >
-        {children}
+        <CompactText>{children}</CompactText>
       </View>
     </KeyboardStickyView>
   );

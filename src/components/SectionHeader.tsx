@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from './Text';
+import { useHasLargeText } from './useHasLargeText';
 
 type SectionHeaderProps = {
   title: string;
@@ -17,12 +18,13 @@ export function SectionHeader({
   detail,
   action,
 }: SectionHeaderProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row flex-wrap items-center gap-x-3">
       <Text
         role="heading"
         variant={size === 'large' ? 'heading' : 'subheading'}
-        className="min-w-[40%] flex-1"
+        className={`flex-1 ${hasLargeText ? 'min-w-[70%]' : 'min-w-[40%]'}`}
       >
         {title}
       </Text>

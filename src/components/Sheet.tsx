@@ -18,6 +18,7 @@ import { DiscardChangesDialog } from './DiscardChangesDialog';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 type SheetProps = {
   title: string;
@@ -42,12 +43,16 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  // Dynamic sizing measures only the scroll view, so its content reserves the footer's height.
+  const [footerHeight, setFooterHeight] = useState(0);
   const sheetRef = useRef<BottomSheet>(null);
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   // When the keyboard resizes its container, the library skips a move to position 0. The gutter
   // keeps a full-height sheet below that position.
   const maxHeight = useWindowDimensions().height - insets.top - keyboardHeight - SCREEN_GUTTER;
   const paddingBottom = (keyboardHeight > 0 ? 0 : insets.bottom) + SCREEN_GUTTER;
+
+  useAnnouncement(title);
 
   function requestClose(): void {
     Keyboard.dismiss();
@@ -79,7 +84,11 @@ export function Sheet({
   function renderFooter(props: BottomSheetFooterProps): ReactElement {
     return (
       <BottomSheetFooter {...props}>
-        <View className="border-t border-outline bg-surface px-4 pt-3" style={{ paddingBottom }}>
+        <View
+          className="border-t border-outline bg-surface px-4 pt-3"
+          style={{ paddingBottom }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
           {footer}
         </View>
       </BottomSheetFooter>
@@ -113,10 +122,12 @@ export function Sheet({
           <BottomSheetScrollView
             ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"
-            enableFooterMarginAdjustment={Boolean(footer)}
             onLayout={revealFocusedField}
           >
-            <View className="gap-3 px-4 pt-2" style={{ paddingBottom: footer ? 8 : paddingBottom }}>
+            <View
+              className="gap-3 px-4 pt-2"
+              style={{ paddingBottom: footer ? footerHeight : paddingBottom }}
+            >
               <View className="h-1 w-10 self-center rounded-full bg-outline" />
               <View className="-mt-1 flex-row items-center gap-3">
                 <Text role="heading" variant="heading" className="flex-1">

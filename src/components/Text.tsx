@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useColors, type ColorName } from '@/theme';
@@ -20,7 +20,19 @@ const VARIANT_CLASSES = {
 type TextVariant = keyof typeof VARIANT_CLASSES;
 
 // Large type grows less, as in both platforms' own scales. It stays above body text at 200%.
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.25, title: 1.5 };
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.25,
+  title: 1.5,
+  heading: 1.8,
+};
+
+const COMPACT_MAX_FONT_SCALE = 1.4;
+const IsCompactContext = createContext(false);
+
+/** Limits the text size inside a part that cannot grow: a bar, a square tile or a table. */
+export function CompactText({ children }: { children: ReactNode }): ReactElement {
+  return <IsCompactContext value>{children}</IsCompactContext>;
+}
 
 type TextProps = NativeTextProps & { variant?: TextVariant; color?: ColorName };
 
@@ -33,9 +45,10 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
+  const maxFontScale = use(IsCompactContext) ? COMPACT_MAX_FONT_SCALE : MAX_FONT_SCALES[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={[{ color: colors[color] }, style]}

@@ -39,6 +39,7 @@ test.each([
   ['formatDate', 'nl', 'za 16 jan'],
   ['formatLongDate', 'en', 'Saturday 16 January'],
   ['formatLongDate', 'el', 'Σάββατο 16 Ιανουαρίου'],
+  ['formatLongDate', 'nl', 'Zaterdag 16 januari'],
   ['formatMonthYear', 'el', 'Ιανουάριος 2027'],
 ] as const)('%s in %s shows %s', (formatterName, language, expected) => {
   expect(getFormatters(language)[formatterName]('2027-01-16')).toBe(expected);

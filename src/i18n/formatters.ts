@@ -1,3 +1,4 @@
+import { capitalize } from '@/utils/text';
 import { addDays, MS_PER_MINUTE, toWallClock } from '@/utils/time';
 
 import { i18n } from './instance';
@@ -80,7 +81,7 @@ function createFormatters(language: Language): Formatters {
       return t('hoursAndMinutes', { hours, minutes });
     },
     formatDate,
-    formatLongDate: (date) => `${formatLongWeekday(date)} ${formatLongDayMonth(date)}`,
+    formatLongDate: (date) => capitalize(`${formatLongWeekday(date)} ${formatLongDayMonth(date)}`),
     formatWeekday,
     formatMonthYear: createDateFormatter(locale, { month: 'long', year: 'numeric' }),
     formatRelativeDate: (date, today) => {

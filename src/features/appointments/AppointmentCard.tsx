@@ -3,7 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import type { AppointmentDetail } from '@/api';
-import { Card, IconButton, InfoTile, PhotoStrip, RowBody, ScheduleTiles, Text } from '@/components';
+import {
+  Card,
+  IconButton,
+  InfoTile,
+  PhotoStrip,
+  RowBody,
+  ScheduleTiles,
+  Text,
+  useHasLargeText,
+} from '@/components';
 import { HairBadges } from '@/features/requests/HairBadges';
 import { useFormatters } from '@/i18n';
 import { useNow } from '@/utils/useNow';
@@ -72,6 +81,7 @@ function PriceTile({ appointment }: AppointmentProps): ReactElement {
 export function AppointmentCard({ appointment }: AppointmentProps): ReactElement {
   const now = useNow();
   const phase = usePhase(appointment, now);
+  const hasLargeText = useHasLargeText();
   const { request } = appointment;
   return (
     <Card accent={PHASE_STYLES[phase].accent}>
@@ -83,7 +93,7 @@ export function AppointmentCard({ appointment }: AppointmentProps): ReactElement
         <View className="flex-row flex-wrap items-center gap-2">
           <PhotoStrip photos={request.photos} />
           {request.description !== '' && (
-            <Text color="textSecondary" className="grow basis-40">
+            <Text color="textSecondary" className={hasLargeText ? 'w-full' : 'grow basis-40'}>
               {request.description}
             </Text>
           )}

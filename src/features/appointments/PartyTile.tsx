@@ -39,9 +39,7 @@ function ContactRow({ icon, value, url, accessibilityLabel }: ContactRowProps): 
       className="min-h-11 flex-row items-center gap-2.5 active:opacity-60"
     >
       <Icon name={icon} />
-      <Text variant="bodyLarge" className="min-w-0 flex-1">
-        {value}
-      </Text>
+      <Text className="min-w-0 flex-1">{value}</Text>
       <Icon name="chevron-right" color="textSecondary" />
     </Pressable>
   );

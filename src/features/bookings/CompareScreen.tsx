@@ -8,6 +8,7 @@ import {
   Avatar,
   Button,
   CardButton,
+  CompactText,
   EmptyState,
   Header,
   QueryContent,
@@ -46,9 +47,11 @@ function ColumnHeaders({ offers }: { offers: ReceivedOffer[] }): ReactElement {
             image={offer.professional.avatar}
             size={40}
           />
-          <Text variant="captionBold" numberOfLines={2} className="max-w-full text-center">
-            {offer.professional.displayName}
-          </Text>
+          <CompactText>
+            <Text variant="captionBold" numberOfLines={2} className="max-w-full text-center">
+              {offer.professional.displayName}
+            </Text>
+          </CompactText>
         </CardButton>
       ))}
     </View>
@@ -105,7 +108,12 @@ function Comparison({ request, offers, onAccept, onRefresh }: ComparisonProps): 
       <ScreenFooter>
         <View className="flex-1 flex-row gap-1.5 px-[7px]">
           {comparedOffers.map((offer) => (
-            <AcceptButton key={offer.id} offer={offer} onAccept={onAccept} className="flex-1" />
+            <AcceptButton
+              key={offer.id}
+              offer={offer}
+              onAccept={onAccept}
+              className="flex-1 pl-1 pr-1"
+            />
           ))}
         </View>
       </ScreenFooter>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ClientRequest, ReceivedOffer } from '@/api';
-import { Card, Rating, Text, useTimeZoneLabel } from '@/components';
+import { Card, CompactText, Rating, Text, useTimeZoneLabel } from '@/components';
 import { useFormatters } from '@/i18n';
 import { TIME_ZONES } from '@/utils/time';
 
@@ -114,20 +114,22 @@ export function ComparisonTable({ offers, request }: ComparisonTableProps): Reac
   }
 
   return (
-    <Card className="gap-2.5 p-1.5 py-2.5">
-      {METRICS.map(renderMetricRow)}
-      <Row label={t('compare.portfolio')}>
-        {offers.map(({ id, portfolioPreview }) => (
-          <View key={id} className="flex-1 flex-row items-center justify-center">
-            <PortfolioStrip photos={portfolioPreview.slice(0, photoCount)} size={44} />
-            {portfolioPreview.length === 0 && (
-              <Text variant="caption" color="textSecondary" className="shrink text-center">
-                {t('offer.noPhotos')}
-              </Text>
-            )}
-          </View>
-        ))}
-      </Row>
-    </Card>
+    <CompactText>
+      <Card className="gap-2.5 p-1.5 py-2.5">
+        {METRICS.map(renderMetricRow)}
+        <Row label={t('compare.portfolio')}>
+          {offers.map(({ id, portfolioPreview }) => (
+            <View key={id} className="flex-1 flex-row items-center justify-center">
+              <PortfolioStrip photos={portfolioPreview.slice(0, photoCount)} size={44} />
+              {portfolioPreview.length === 0 && (
+                <Text variant="caption" color="textSecondary" className="shrink text-center">
+                  {t('offer.noPhotos')}
+                </Text>
+              )}
+            </View>
+          ))}
+        </Row>
+      </Card>
+    </CompactText>
   );
 }

@@ -14,6 +14,7 @@ import {
   Rating,
   RowBody,
   Text,
+  useHasLargeText,
 } from '@/components';
 import { ReportSheet } from '@/features/moderation/ReportSheet';
 import { useFormatters } from '@/i18n';
@@ -27,6 +28,7 @@ import { PortfolioStrip } from './PortfolioStrip';
 function OfferHeading({ offer }: { offer: ReceivedOffer }): ReactElement {
   const { t } = useTranslation();
   const { formatPrice, formatDuration } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const { displayName, avatar, isVerified, ratingAvg, ratingCount } = offer.professional;
   return (
     <View className="flex-row flex-wrap items-center gap-2.5">
@@ -44,7 +46,7 @@ function OfferHeading({ offer }: { offer: ReceivedOffer }): ReactElement {
         </View>
         <Rating average={ratingAvg} count={ratingCount} />
       </RowBody>
-      <View className="items-end">
+      <View className={hasLargeText ? '' : 'items-end'}>
         <Text variant="title">{formatPrice(offer.priceCents)}</Text>
         <Text variant="caption" color="textSecondary">
           {formatDuration(offer.durationMin)}

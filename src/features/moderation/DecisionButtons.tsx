@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction, type ModeratedUser } from '@/api';
-import { Button, ConfirmDialog, type ButtonProps } from '@/components';
+import { Button, ConfirmDialog, useHasLargeText, type ButtonProps } from '@/components';
 import { LANGUAGE_NAMES, useLanguage } from '@/i18n';
 import { useToast } from '@/store';
 
@@ -10,7 +10,8 @@ import type { ReasonCode } from './reasonCodes';
 import { ReasonSheet } from './ReasonSheet';
 
 function DecisionButton(props: Pick<ButtonProps, 'label' | 'variant' | 'onPress'>): ReactElement {
-  return <Button {...props} size="small" className="min-w-[40%] grow" />;
+  const basis = useHasLargeText() ? 'basis-full' : 'basis-2/5';
+  return <Button {...props} size="small" className={`grow ${basis}`} />;
 }
 
 type ConfirmedDecisionButtonProps = {

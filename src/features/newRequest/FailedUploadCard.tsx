@@ -27,7 +27,7 @@ export function FailedUploadCard({
           <FieldError message={draftPhotos.uploadErrors[photo.id]} />
         </View>
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="secondary"
           size="small"
@@ -35,7 +35,7 @@ export function FailedUploadCard({
           accessibilityLabel={t('what.removePhoto', { position })}
           isDisabled={isRetrying}
           onPress={() => draftPhotos.removePhoto(photo)}
-          className="flex-1"
+          className="grow"
         />
         <Button
           size="small"
@@ -43,7 +43,7 @@ export function FailedUploadCard({
           accessibilityLabel={t('upload.retry', { position })}
           isLoading={isRetrying}
           onPress={retryUpload}
-          className="flex-1"
+          className="grow"
         />
       </View>
     </Card>

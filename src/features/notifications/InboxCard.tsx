@@ -58,7 +58,7 @@ export const InboxCard = memo(function InboxCard({ item }: { item: InboxItem }):
               {formatTimeAgo(item.createdAt, now)}
             </Text>
             {!item.isRead && (
-              <View role="img" aria-label={t('unread')} className="h-2 w-2 rounded-full bg-badge" />
+              <View role="img" aria-label={t('unread')} className="h-2 w-2 rounded-full bg-error" />
             )}
           </View>
         </View>

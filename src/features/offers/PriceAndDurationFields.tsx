@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import type { OfferInput } from '@/api';
-import { FieldError, IconButton, Text } from '@/components';
+import { FieldError, IconButton, Text, useHasLargeText } from '@/components';
 import { useFormatters } from '@/i18n';
 
 import { DURATION_LIMITS, parseDuration, stepDuration } from './duration';
@@ -27,10 +27,11 @@ function FieldOutline({
   className,
   children,
 }: FieldOutlineProps): ReactElement {
+  const minWidth = useHasLargeText() ? 'min-w-full' : '';
   const validBorder = isFocused ? 'border-text' : 'border-neutral-accent/60';
   return (
     <View
-      className={`min-h-[58px] flex-row items-center rounded-card border bg-surface ${isInvalid ? 'border-error' : validBorder} ${className}`}
+      className={`min-h-[58px] flex-row items-center rounded-card border bg-surface ${isInvalid ? 'border-error' : validBorder} ${minWidth} ${className}`}
     >
       {children}
       <View aria-hidden className="absolute -top-2.5 left-2.5 rounded bg-surface px-1">

@@ -3,7 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import { api, usePagedItems, type RequestFilter } from '@/api';
-import { EmptyState, FilterChips, Icon, PagedList, Screen, TabHeader, Text } from '@/components';
+import {
+  CompactText,
+  EmptyState,
+  FilterChips,
+  Icon,
+  PagedList,
+  Screen,
+  TabHeader,
+  Text,
+} from '@/components';
 import { InboxButton } from '@/features/notifications/InboxButton';
 import { useAccount } from '@/store';
 import { applyOpacity, useColors } from '@/theme';
@@ -40,9 +49,11 @@ function FloatingButton({ label, onPress }: { label: string; onPress: () => void
       style={{ boxShadow: `0 3px 10px ${applyOpacity(colors.scrim, 0.2)}` }}
     >
       <Icon name="plus" color="onPrimary" />
-      <Text variant="button" color="onPrimary" className="shrink">
-        {label}
-      </Text>
+      <CompactText>
+        <Text variant="button" color="onPrimary" className="shrink">
+          {label}
+        </Text>
+      </CompactText>
     </Pressable>
   );
 }

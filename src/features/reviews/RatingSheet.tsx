@@ -40,7 +40,7 @@ export function RatingSheet({ appointment, onClose }: RatingSheetProps): ReactEl
     <Sheet title={t('rating.title')} hasUnsavedChanges={dirtyFields.text} onClose={onClose}>
       <View className="items-center gap-2">
         <Avatar name={displayName} image={avatar} size={72} shape="circle" />
-        <Text variant="heading" className="text-center">
+        <Text variant="heading" className="max-w-full text-center">
           {displayName}
         </Text>
       </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { PublicProfile } from '@/api';
-import { Card, Text } from '@/components';
+import { Card, RowBody, Text } from '@/components';
 import { useFormatters } from '@/i18n';
 
 import { STAR_VALUES, Stars } from './Stars';
@@ -39,15 +39,15 @@ export function RatingSummary({ profile }: { profile: PublicProfile }): ReactEle
   const { ratingAvg, ratingCount, ratingDistribution } = profile;
   if (ratingAvg === null) return null;
   return (
-    <Card className="flex-row items-center gap-4 p-3">
-      <View className="max-w-[45%] items-center gap-0.5">
+    <Card className="flex-row flex-wrap items-center justify-center gap-4 p-3">
+      <View className="items-center gap-0.5">
         <Text variant="display">{formatRating(ratingAvg)}</Text>
         <Stars value={ratingAvg} size={14} />
         <Text variant="caption" color="textSecondary" className="text-center">
           {t('reviewCount', { count: ratingCount })}
         </Text>
       </View>
-      <View className="flex-1 gap-px">
+      <RowBody className="gap-px">
         {[...STAR_VALUES].reverse().map((stars) => (
           <DistributionBar
             key={stars}
@@ -56,7 +56,7 @@ export function RatingSummary({ profile }: { profile: PublicProfile }): ReactEle
             totalCount={ratingCount}
           />
         ))}
-      </View>
+      </RowBody>
     </Card>
   );
 }

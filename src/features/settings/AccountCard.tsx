@@ -15,7 +15,10 @@ export function AccountCard(): ReactElement {
       <View className="flex-1">
         <Text variant="subheading">{account.displayName}</Text>
         <Text variant="caption" color="textSecondary">
-          {account.email} · {t(`common:countries.${account.country}`)}
+          {account.email}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {t(`common:countries.${account.country}`)}
         </Text>
       </View>
       {account.role !== 'moderator' && (

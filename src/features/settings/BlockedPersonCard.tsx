@@ -32,7 +32,9 @@ export const BlockedPersonCard = memo(function BlockedPersonCard({
         <Avatar name={name} size={44} />
       )}
       <View className="grow basis-20">
-        <Text variant="subheading">{name}</Text>
+        <Text variant="subheading" numberOfLines={2}>
+          {name}
+        </Text>
         {request && (
           <Text variant="caption" color="textSecondary">
             {[

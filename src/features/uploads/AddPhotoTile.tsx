@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
-import { Icon, Text } from '@/components';
+import { CompactText, Icon, Text } from '@/components';
 
 /** Fills its grid cell. */
 export function AddPhotoTile({ onPress }: { onPress: () => void }): ReactElement {
@@ -14,9 +14,11 @@ export function AddPhotoTile({ onPress }: { onPress: () => void }): ReactElement
       className="flex-1 items-center justify-center gap-1 rounded-xl border border-dashed border-text-secondary p-1 active:opacity-60"
     >
       <Icon name="camera-plus-outline" size={26} color="textSecondary" />
-      <Text variant="caption" color="textSecondary" className="text-center">
-        {t('addPhoto')}
-      </Text>
+      <CompactText>
+        <Text variant="caption" color="textSecondary" className="text-center">
+          {t('addPhoto')}
+        </Text>
+      </CompactText>
     </Pressable>
   );
 }
