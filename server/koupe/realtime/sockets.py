@@ -4,6 +4,7 @@ from collections.abc import Mapping, Sequence
 
 from socketio import AsyncServer
 
+from koupe.realtime.rooms import IndexedRoomManager
 from koupe.transaction import Transaction
 
 # The app sends nothing but its handshake and `idle-time`.
@@ -13,6 +14,7 @@ MAX_MESSAGE_BYTES = 8 * 1024
 def create_socket_server() -> AsyncServer:
     return AsyncServer(
         async_mode="asgi",
+        client_manager=IndexedRoomManager(),
         # No origin check: a socket authenticates with a bearer token, never with a cookie.
         cors_allowed_origins=[],
         max_http_buffer_size=MAX_MESSAGE_BYTES,
