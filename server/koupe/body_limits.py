@@ -1,12 +1,11 @@
 """Bounds what a caller can make the server read."""
 
 from fastapi import Request
-from fastapi.security import HTTPBearer
 from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from koupe.auth.dependencies import require_role
+from koupe.auth.dependencies import RoleBearer
 from koupe.enums import Role
 from koupe.error_handlers import build_error_response
 from koupe.errors import ApiError, BodyTooLargeError
@@ -44,8 +43,7 @@ class BodyLimitMiddleware:
 
 
 async def _authorize_upload(request: Request) -> None:
-    credentials = await HTTPBearer(auto_error=False)(request)
-    caller = await require_role(Role.CLIENT, Role.PROFESSIONAL)(request, credentials)
+    caller = await RoleBearer(Role.CLIENT, Role.PROFESSIONAL)(request)
     await caller.run_read_transaction(check_upload_quota)
 
 

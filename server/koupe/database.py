@@ -1,19 +1,21 @@
 """Runs service functions in SQLite transactions on worker threads."""
 
+import asyncio
 import sqlite3
-from collections.abc import Awaitable, Callable
-from contextlib import AsyncExitStack, closing, suppress
+import threading
+from collections.abc import Awaitable, Callable, Iterator
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import closing, contextmanager, suppress
 from typing import Concatenate, Literal, ParamSpec, TypeVar
 
-import anyio.to_thread
 from pydantic_core import from_json
 from sqlalchemy import Connection, Engine, QueuePool, create_engine, event
-from sqlalchemy.orm import Session
 from sqlalchemy.pool import ConnectionPoolEntry
 
 from koupe.clock import Clock
 from koupe.errors import StorageUnavailableError
 from koupe.settings import Settings
+from koupe.statements import CACHED_STATEMENT_COUNT
 from koupe.storage_errors import translate_storage_errors
 from koupe.transaction import Transaction
 
@@ -24,8 +26,6 @@ Result = TypeVar("Result")
 READER_COUNT = 2
 # The default of the sqlite3 driver.
 BUSY_TIMEOUT_MS = 5000
-# Each length of an IN list is another statement, so the driver's default of 128 is too low.
-CACHED_STATEMENT_COUNT = 512
 
 PRAGMAS = ("journal_mode=WAL", "synchronous=FULL", "foreign_keys=ON", "secure_delete=ON")
 
@@ -54,13 +54,13 @@ def create_sqlite_engine(
 
     @event.listens_for(engine, "begin")
     def begin_transaction(connection: Connection) -> None:
-        connection.exec_driver_sql(f"BEGIN {begin_mode}")
+        connection.connection.cursor().execute(f"BEGIN {begin_mode}")
 
     return engine
 
 
 class Database:
-    """Writers queue on the event loop, one at a time, holding no thread and blocking no reader."""
+    """Reads and writes have separate queues and threads, so no reader waits for a writer."""
 
     def __init__(self, settings: Settings, clock: Clock) -> None:
         self.settings = settings
@@ -70,8 +70,8 @@ class Database:
         )
         self.write_engine = create_sqlite_engine(settings.database_url, begin_mode="IMMEDIATE")
         self.commit_listeners: list[Callable[[Transaction], Awaitable[None]]] = []
-        self._read_limiter = anyio.CapacityLimiter(READER_COUNT)
-        self._write_limiter = anyio.CapacityLimiter(1)
+        self._readers = ThreadPoolExecutor(READER_COUNT, "reader")
+        self._writer = ThreadPoolExecutor(1, "writer")
 
     async def run_read_transaction(
         self,
@@ -80,10 +80,13 @@ class Database:
         **kwargs: Parameters.kwargs,
     ) -> Result:
         def run() -> Result:
-            with Session(self.read_engine, autoflush=False) as session:
-                return function(Transaction(session, self.clock(), self.settings), *args, **kwargs)
+            with (
+                self.read_engine.begin() as connection,
+                closing(Transaction(connection, self.clock(), self.settings)) as transaction,
+            ):
+                return function(transaction, *args, **kwargs)
 
-        return await anyio.to_thread.run_sync(run, limiter=self._read_limiter)
+        return await asyncio.get_running_loop().run_in_executor(self._readers, run)
 
     async def run_write_transaction(
         self,
@@ -94,16 +97,16 @@ class Database:
         def run() -> tuple[Transaction, Result]:
             with (
                 translate_storage_errors(),
-                Session(self.write_engine, expire_on_commit=False) as session,
-                session.begin(),
+                self.write_engine.begin() as connection,
+                closing(Transaction(connection, self.clock(), self.settings)) as transaction,
             ):
-                transaction = Transaction(session, self.clock(), self.settings)
                 result = function(transaction, *args, **kwargs)
+                transaction.flush()
             for callback in transaction.commit_callbacks:
                 callback()
             return transaction, result
 
-        transaction, result = await anyio.to_thread.run_sync(run, limiter=self._write_limiter)
+        transaction, result = await asyncio.get_running_loop().run_in_executor(self._writer, run)
         for listener in self.commit_listeners:
             await listener(transaction)
         return result
@@ -111,17 +114,36 @@ class Database:
     async def truncate_wal(self) -> None:
         """Empty the WAL, which otherwise keeps the bytes of erased rows.
 
-        Overlapping readers could starve the checkpoint, so it takes every reader's slot. A reader
-        in another process, such as a backup, is not waited for: the next call truncates instead.
-        The same holds for a full disk, since the caller's transaction has already committed.
+        Overlapping readers could starve the checkpoint, so it pauses them. A reader in another
+        process, such as a backup, is not waited for: the next call truncates instead. The same
+        holds for a full disk, since the caller's transaction has already committed.
         """
-        async with self._write_limiter, AsyncExitStack() as stack:
-            for _ in range(READER_COUNT):
-                borrower = object()
-                await self._read_limiter.acquire_on_behalf_of(borrower)
-                stack.callback(self._read_limiter.release_on_behalf_of, borrower)
-            with suppress(StorageUnavailableError), translate_storage_errors():
-                await anyio.to_thread.run_sync(self._run_checkpoint)
+
+        def run() -> None:
+            with (
+                self._pause_readers(),
+                suppress(StorageUnavailableError),
+                translate_storage_errors(),
+            ):
+                self._run_checkpoint()
+
+        await asyncio.get_running_loop().run_in_executor(self._writer, run)
+
+    @contextmanager
+    def _pause_readers(self) -> Iterator[None]:
+        all_paused, resume_event = threading.Barrier(READER_COUNT + 1), threading.Event()
+
+        def pause_reader() -> None:
+            all_paused.wait()
+            resume_event.wait()
+
+        for _ in range(READER_COUNT):
+            self._readers.submit(pause_reader)
+        all_paused.wait()
+        try:
+            yield
+        finally:
+            resume_event.set()
 
     def _run_checkpoint(self) -> None:
         # A raw connection skips the BEGIN, since a checkpoint cannot run inside a transaction.
@@ -135,5 +157,7 @@ class Database:
                 cursor.close()
 
     def close(self) -> None:
+        self._writer.shutdown(cancel_futures=True)
+        self._readers.shutdown(cancel_futures=True)
         self.read_engine.dispose()
         self.write_engine.dispose()

@@ -1,5 +1,7 @@
 """`GET /health`, for the operator's monitoring and the app's reachability check."""
 
+import sqlite3
+
 from fastapi import APIRouter, Request
 from fastapi.responses import JSONResponse
 from sqlalchemy import select
@@ -29,7 +31,7 @@ async def get_health(request: Request, context: Context) -> JSONResponse:
 async def _is_database_readable(database: Database) -> bool:
     try:
         await database.run_read_transaction(_read_one_row)
-    except SQLAlchemyError:
+    except (SQLAlchemyError, sqlite3.Error):
         return False
     return True
 

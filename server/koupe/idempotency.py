@@ -62,13 +62,13 @@ def create_resource_once(
     """Return the resource id stored for `key`, or call `create` and store the id it returns."""
     if key is None:
         return create()
-    record = transaction.query(RECORD_QUERY, user_id=user_id, key=key.value).scalar()
+    record = transaction.fetch_first_value(RECORD_QUERY, user_id=user_id, key=key.value)
     if record and record.expires_at > transaction.now:
         if record.body_hash != key.body_hash:
             raise IdempotencyKeyReusedError
         return record.resource_id
     resource_id = create()
-    transaction.execute_insert(
+    transaction.execute(
         RECORD_INSERT,
         user_id=user_id,
         key=key.value,

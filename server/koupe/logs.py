@@ -4,7 +4,7 @@ Paths, query strings, addresses and exception messages can all hold those, so no
 """
 
 import logging
-import secrets
+import random
 import sqlite3
 import sys
 import time
@@ -52,7 +52,7 @@ class RequestLogMiddleware:
         if scope["type"] != "http":
             await self._app(scope, receive, send)
             return
-        request_id, start_time, status = secrets.token_hex(8), time.perf_counter(), 500
+        request_id, start_time, status = _generate_request_id(), time.perf_counter(), 500
 
         async def send_with_request_id(message: Message) -> None:
             nonlocal status
@@ -77,6 +77,11 @@ class RequestLogMiddleware:
             duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
             exc_info=failure,
         )
+
+
+def _generate_request_id() -> str:
+    """The id is no secret, so it needs no system call for randomness."""
+    return random.randbytes(8).hex()
 
 
 def _build_processors() -> list[Processor]:

@@ -26,7 +26,8 @@ class UtcDateTime(TypeDecorator[datetime]):
         return value and value.astimezone(UTC).replace(tzinfo=None)
 
     def process_result_value(self, value: datetime | None, dialect: Dialect) -> datetime | None:
-        return value and value.replace(tzinfo=UTC)
+        # Several times as fast as `replace(tzinfo=UTC)`, and a page holds a hundred of these.
+        return value and datetime.combine(value, value.time(), UTC)
 
 
 def generate_id() -> str:

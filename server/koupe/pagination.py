@@ -72,10 +72,10 @@ class PagedQuery:
         if page.cursor:
             statement = self._later_page
             parameters |= self._decode_cursor(page.cursor)
-        rows = transaction.query(statement, row_limit=page.limit + 1, **parameters).all()
+        rows = transaction.fetch_rows(statement, row_limit=page.limit + 1, **parameters)
         has_next_page = len(rows) > page.limit
         next_cursor = _encode_cursor(rows[page.limit - 1][-key_length:]) if has_next_page else None
-        return [tuple(row[:-key_length]) for row in rows[: page.limit]], next_cursor
+        return [row[:-key_length] for row in rows[: page.limit]], next_cursor
 
     def _decode_cursor(self, cursor: str) -> dict[str, object]:
         try:

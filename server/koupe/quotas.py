@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import Index, bindparam, func, insert, select
+from sqlalchemy import Index, bindparam, func, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from koupe import errors
@@ -42,22 +42,21 @@ USAGE_COUNT_QUERY = select(func.count()).where(
     QuotaUsage.quota == bindparam("quota"),
     QuotaUsage.expires_at > NOW,
 )
-USAGE_INSERT = insert(QuotaUsage)
 
 
 def check_quota(transaction: Transaction, quota: Quota, subject: str) -> None:
     limit: int = getattr(transaction.settings, quota.setting_name)
-    usage_count = transaction.query(
+    usage_count = transaction.fetch_only_value(
         USAGE_COUNT_QUERY, subject=subject, quota=quota.setting_name
-    ).scalar_one()
+    )
     if usage_count >= limit:
         raise quota.error(f"The limit {quota.setting_name}={limit} is reached.")
 
 
 def record_quota_usage(transaction: Transaction, quota: Quota, subject: str) -> None:
     expires_at = transaction.now + quota.window
-    transaction.execute_insert(
-        USAGE_INSERT, subject=subject, quota=quota.setting_name, expires_at=expires_at
+    transaction.insert_row(
+        QuotaUsage, subject=subject, quota=quota.setting_name, expires_at=expires_at
     )
 
 

@@ -3,15 +3,33 @@
 from collections.abc import Callable, Iterable
 from dataclasses import dataclass, field
 from datetime import datetime
+from functools import cache
 from typing import Any, Literal, TypeVar, TypeVarTuple
 
-from sqlalchemy import Insert, Result, Select, String, bindparam
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    Connection,
+    Delete,
+    Insert,
+    Select,
+    SQLColumnExpression,
+    String,
+    Update,
+    bindparam,
+    func,
+    insert,
+    select,
+    update,
+)
 from sqlalchemy.orm import Session
 
 from koupe.models import Base, UtcDateTime
+from koupe.records import Model, build_record, compute_defaults, list_column_names
 from koupe.settings import Settings
+from koupe.statements import prepare_query, prepare_statement
 
-Model = TypeVar("Model", bound=Base)
+Value = TypeVar("Value")
 Columns = TypeVarTuple("Columns")
 
 # Building a statement costs more than running it, so the frequent ones are built once, around
@@ -31,6 +49,15 @@ EventName = Literal[
     "notification:new",
     "moderation:changed",
 ]
+OutboxKind = Literal["broadcast", "push", "email"]
+
+
+def build_in_condition(
+    column: SQLColumnExpression[str | None], parameter_name: str
+) -> ColumnElement[bool]:
+    """Unlike a plain IN, this is one statement for a list parameter of any length."""
+    items = func.json_each(bindparam(parameter_name, type_=JSON)).table_valued("value")
+    return column.in_(select(items.c.value))
 
 
 @dataclass(frozen=True)
@@ -44,24 +71,85 @@ class SocketEvent:
 
 @dataclass
 class Transaction:
-    """A database session plus the side effects that happen only if it commits."""
+    """A database transaction plus the side effects that happen only if it commits.
 
-    session: Session
+    The `fetch` methods bind NOW to `now`, and return a model as a read-only record. Frequent paths
+    use them with `insert_row` and `update_row`; the rest may use the slower ORM through `session`.
+    Each sees the other's changes.
+    """
+
+    connection: Connection
     now: datetime
     settings: Settings
     events: list[SocketEvent] = field(default_factory=list)
     revoked_session_ids: list[str] = field(default_factory=list)
-    has_outbox_work: bool = False
+    # The outbox jobs to wake.
+    outbox_kinds: set[OutboxKind] = field(default_factory=set)
     # Called on the writer thread after the commit.
     commit_callbacks: list[Callable[[], None]] = field(default_factory=list)
+    _session: Session | None = None
 
-    def query(self, statement: Select[*Columns], **parameters: object) -> Result[*Columns]:
-        """Run `statement` with `parameters`, and with this transaction's time as NOW."""
-        return self.session.execute(statement, {"now": self.now, **parameters})
+    def __post_init__(self) -> None:
+        self._cursor = self.connection.connection.cursor()
 
-    def execute_insert(self, statement: Insert, **parameters: object) -> int:
-        """Return the inserted row count. Unlike `insert`, this does not flush the session."""
-        return self.session.connection().execute(statement, parameters).rowcount
+    @property
+    def session(self) -> Session:
+        """Created on first use, since most reads need none."""
+        if self._session is None:
+            self._session = Session(self.connection)
+        return self._session
+
+    def flush(self) -> None:
+        if self._session:
+            self._session.flush()
+
+    def close(self) -> None:
+        self._cursor.close()
+        if self._session:
+            self._session.close()
+
+    def fetch_rows(
+        self, statement: Select[*Columns], **parameters: object
+    ) -> list[tuple[*Columns]]:
+        self.flush()
+        query = prepare_query(statement, self.connection.dialect)
+        return query.fetch_rows(self._cursor, {"now": self.now, **parameters})
+
+    def fetch_first_row(
+        self, statement: Select[*Columns], **parameters: object
+    ) -> tuple[*Columns] | None:
+        rows = self.fetch_rows(statement, **parameters)
+        return rows[0] if rows else None
+
+    def fetch_values(self, statement: Select[Value], **parameters: object) -> list[Value]:
+        return [value for (value,) in self.fetch_rows(statement, **parameters)]
+
+    def fetch_first_value(self, statement: Select[Value], **parameters: object) -> Value | None:
+        rows = self.fetch_rows(statement, **parameters)
+        return rows[0][0] if rows else None
+
+    def fetch_only_value(self, statement: Select[Value], **parameters: object) -> Value:
+        [(value,)] = self.fetch_rows(statement, **parameters)
+        return value
+
+    def execute(self, statement: Insert | Update | Delete, **parameters: object) -> int:
+        """Return the changed row count."""
+        self.flush()
+        prepare_statement(statement, self.connection.dialect).execute(self._cursor, parameters)
+        if self._session and not isinstance(statement, Insert):
+            self._session.expire_all()
+        return self._cursor.rowcount
+
+    def insert_row(self, model: type[Model], /, **values: object) -> Model:
+        """Return the new row as a record."""
+        values = compute_defaults(model) | values
+        record = build_record(model, values)
+        self.execute(_build_insert(model), **values)
+        return record
+
+    def update_row(self, model: type[Base], row_id: str, /, **values: object) -> None:
+        """Records of the row that were fetched earlier keep their old values."""
+        self.execute(_build_update(model, *values), row_id=row_id, **values)
 
     def insert(self, row: Model) -> Model:
         """Insert `row` now, so that its id is set and later rows can refer to it."""
@@ -71,3 +159,15 @@ class Transaction:
 
     def emit(self, name: EventName, user_ids: Iterable[str], payload: dict[str, str]) -> None:
         self.events.append(SocketEvent(name, list(user_ids), payload))
+
+
+@cache
+def _build_insert(model: type[Base]) -> Insert:
+    return insert(model).values({name: bindparam(name) for name in list_column_names(model)})
+
+
+@cache
+def _build_update(model: type[Base], *column_names: str) -> Update:
+    [primary_key] = model.__table__.primary_key
+    values: dict[str, object] = {name: bindparam(name) for name in column_names}
+    return update(model).where(primary_key == bindparam("row_id")).values(values)

@@ -20,7 +20,7 @@ def drain_outbox(transaction: Transaction) -> None:
     _skip_past_reminders(transaction)
     _trim_inboxes(transaction)
     transaction.events.clear()
-    transaction.has_outbox_work = False
+    transaction.outbox_kinds.clear()
 
 
 def _mark_requests_broadcast(transaction: Transaction) -> None:

@@ -48,7 +48,7 @@ def create_block(transaction: Transaction, user: User, *, body: BlockInput) -> s
 
 
 def get_block(transaction: Transaction, user: User, block_id: str) -> BlockedPerson:
-    row = transaction.query(BLOCK_QUERY, block_id=block_id, user_id=user.id).first()
+    row = transaction.fetch_first_row(BLOCK_QUERY, block_id=block_id, user_id=user.id)
     if row is None:
         raise NotFoundError
     return _build_blocked_person(user, *row)

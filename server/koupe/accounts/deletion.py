@@ -55,7 +55,7 @@ def delete_account(transaction: Transaction, user: User) -> None:
     )
     _erase_moderation_data(transaction, user)
     _delete_owned_rows(transaction, user)
-    _erase_identity(transaction, user)
+    _erase_identity(transaction, transaction.session.get_one(User, user.id))
 
 
 def delete_account_by_email(transaction: Transaction, *, verified_email: str) -> None:

@@ -28,6 +28,7 @@ from koupe.users.models import User
 
 Client = aliased(User)
 
+APPOINTMENT_QUERY = select(Appointment).where(Appointment.id == bindparam("appointment_id"))
 DETAILS_QUERY: Select[Appointment, Request, User, User, ProfessionalProfile, Review] = (
     select(Appointment, Request, Client, User, ProfessionalProfile, Review)
     .join_from(Appointment, Request, Request.id == Appointment.request_id)
@@ -51,16 +52,16 @@ def build_party_condition(user: User) -> ColumnElement[bool]:
 
 
 def get_own_appointment(transaction: Transaction, user: User, appointment_id: str) -> Appointment:
-    appointment = transaction.session.get(Appointment, appointment_id)
+    appointment = transaction.fetch_first_value(APPOINTMENT_QUERY, appointment_id=appointment_id)
     if appointment is None or user.id not in appointment.party_ids:
         raise NotFoundError
     return appointment
 
 
 def get_appointment(transaction: Transaction, user: User, appointment_id: str) -> AppointmentDetail:
-    row = transaction.query(
+    row = transaction.fetch_first_row(
         DETAIL_QUERIES[user.role], appointment_id=appointment_id, user_id=user.id
-    ).first()
+    )
     if row is None:
         raise NotFoundError
     return _build_detail(transaction, user, *row)

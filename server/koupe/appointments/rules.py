@@ -36,7 +36,11 @@ def are_contacts_shared(appointment: Appointment, now: datetime) -> bool:
 
 
 def get_next_reminder_time(appointment: Appointment, *, after: datetime) -> datetime | None:
+    return get_first_reminder_time(appointment.start, appointment.end, after=after)
+
+
+def get_first_reminder_time(start: datetime, end: datetime, *, after: datetime) -> datetime | None:
     """Return when the first reminder, or the prompt to rate, later than `after` is due."""
-    due_times = [appointment.start - lead_time for lead_time in REMINDER_LEAD_TIMES]
-    due_times.append(appointment.end + REVIEW_PROMPT_DELAY)
+    due_times = [start - lead_time for lead_time in REMINDER_LEAD_TIMES]
+    due_times.append(end + REVIEW_PROMPT_DELAY)
     return next((due_time for due_time in due_times if due_time > after), None)

@@ -1,11 +1,12 @@
 """Authentication for routes. A route's `caller` annotation states the roles that may call it."""
 
-from collections.abc import Awaitable, Callable
+from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Annotated, Concatenate
 
 from fastapi import Depends, Request
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi.security import HTTPBearer
+from fastapi.security.base import SecurityBase
 from limits import RateLimitItemPerHour
 
 from koupe.auth.service import authenticate_session
@@ -18,9 +19,7 @@ from koupe.idempotency import IdempotencyKey, create_resource_once
 from koupe.transaction import Transaction
 from koupe.users.models import User
 
-BearerCredentials = Annotated[
-    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-]
+BEARER = HTTPBearer(auto_error=False)
 
 
 @dataclass(frozen=True)
@@ -75,26 +74,29 @@ class Caller:
         return authenticate_session(transaction, session_id=self.session_id)
 
 
-def require_role(*roles: Role) -> Callable[[Request, BearerCredentials], Awaitable[Caller]]:
-    async def get_caller(request: Request, credentials: BearerCredentials) -> Caller:
+class RoleBearer(SecurityBase):
+    """Declares the bearer scheme and checks the role in one dependency, since each costs time."""
+
+    def __init__(self, *roles: Role) -> None:
+        self.model, self.scheme_name = BEARER.model, BEARER.scheme_name
+        self._roles = roles
+
+    async def __call__(self, request: Request) -> Caller:
+        credentials = await BEARER(request)
         if credentials is None:
             raise UnauthenticatedError
         context = await get_app_context(request)
         claims = decode_session_token(context.settings, credentials.credentials)
-        if claims.role not in roles:
+        if claims.role not in self._roles:
             raise ForbiddenError
         return Caller(context, claims.session_id, claims.role)
 
-    return get_caller
 
-
-AnyCaller = Annotated[Caller, Depends(require_role(*Role))]
-ClientCaller = Annotated[Caller, Depends(require_role(Role.CLIENT))]
-ProfessionalCaller = Annotated[Caller, Depends(require_role(Role.PROFESSIONAL))]
-ClientOrProfessionalCaller = Annotated[
-    Caller, Depends(require_role(Role.CLIENT, Role.PROFESSIONAL))
-]
-ModeratorCaller = Annotated[Caller, Depends(require_role(Role.MODERATOR))]
+AnyCaller = Annotated[Caller, Depends(RoleBearer(*Role))]
+ClientCaller = Annotated[Caller, Depends(RoleBearer(Role.CLIENT))]
+ProfessionalCaller = Annotated[Caller, Depends(RoleBearer(Role.PROFESSIONAL))]
+ClientOrProfessionalCaller = Annotated[Caller, Depends(RoleBearer(Role.CLIENT, Role.PROFESSIONAL))]
+ModeratorCaller = Annotated[Caller, Depends(RoleBearer(Role.MODERATOR))]
 
 
 async def limit_sign_in_calls(request: Request, context: Context) -> None:

@@ -3,7 +3,6 @@
 from datetime import timedelta
 
 from sqlalchemy import ColumnElement, bindparam, delete, select
-from sqlalchemy.orm import joinedload
 
 from koupe.auth import tokens
 from koupe.auth.models import DeletedEmail, DeviceSession
@@ -25,7 +24,6 @@ SESSION_USER_QUERY = (
     select(User)
     .join(DeviceSession, DeviceSession.user_id == User.id)
     .where(DeviceSession.id == bindparam("session_id"), DeviceSession.expires_at > NOW)
-    .options(joinedload(User.profile))
 )
 
 
@@ -79,7 +77,8 @@ def create_session(transaction: Transaction, user: User) -> SignedIn:
 
 
 def authenticate_session(transaction: Transaction, *, session_id: str) -> User:
-    user = transaction.query(SESSION_USER_QUERY, session_id=session_id).scalar()
+    """Return the session's user as a read-only record."""
+    user = transaction.fetch_first_value(SESSION_USER_QUERY, session_id=session_id)
     if user is None:
         raise UnauthenticatedError
     return user

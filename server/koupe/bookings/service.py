@@ -1,11 +1,11 @@
 """Operations that close a request: accepting an offer, cancelling and expiring."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from sqlalchemy import bindparam, select
 
 from koupe.appointments.models import Appointment
-from koupe.appointments.rules import get_next_reminder_time
+from koupe.appointments.rules import get_first_reminder_time
 from koupe.appointments.service import build_notification_details
 from koupe.enums import PlaceType, Role
 from koupe.errors import (
@@ -20,7 +20,7 @@ from koupe.notifications.service import create_notification
 from koupe.offers.models import Offer, OfferCloseReason, OfferStatus
 from koupe.offers.queries import get_visible_offer
 from koupe.offers.service import close_offer, has_schedule_conflict
-from koupe.professionals.models import ProfessionalProfile
+from koupe.professionals.models import get_profile
 from koupe.requests import client_queries
 from koupe.requests.matching import get_visible_request
 from koupe.requests.models import Request, RequestStatus
@@ -54,10 +54,9 @@ def accept_offer(transaction: Transaction, user: User, *, offer_id: str, version
     """Book the offer and return the appointment's id."""
     offer, request = get_visible_offer(transaction, user, offer_id)
     _check_acceptable(transaction, offer, request, version)
-    offer.status = OfferStatus.ACCEPTED
+    transaction.update_row(Offer, offer_id, status=OfferStatus.ACCEPTED)
     appointment = _create_appointment(transaction, offer, request)
-    close_request(transaction, request, status=RequestStatus.BOOKED)
-    request.erase_at = appointment.end + LOCATION_RETENTION
+    close_request(transaction, request, status=RequestStatus.BOOKED, last_use_time=appointment.end)
     _withdraw_overlapping_offers(transaction, appointment)
     parties = {Role.CLIENT: request.client_id, Role.PROFESSIONAL: offer.professional_id}
     for role, user_id in parties.items():
@@ -81,15 +80,24 @@ def cancel_request(transaction: Transaction, user: User, *, request_id: str) -> 
     return client_queries.get_request(transaction, user, request_id)
 
 
-def close_request(transaction: Transaction, request: Request, *, status: RequestStatus) -> None:
-    """Give an open request its final `status`, and decline its pending offers."""
-    pending_offers = transaction.query(PENDING_OFFERS_QUERY, request_id=request.id).scalars().all()
-    for offer in pending_offers:
+def close_request(
+    transaction: Transaction,
+    request: Request,
+    *,
+    status: RequestStatus,
+    last_use_time: datetime | None = None,
+) -> None:
+    """Give an open request its final `status`, and decline its pending offers.
+
+    The retention of its location counts from `last_use_time`, or else from its closing.
+    """
+    for offer in transaction.fetch_values(PENDING_OFFERS_QUERY, request_id=request.id):
         close_offer(transaction, offer, request, reason=DECLINE_REASONS[status])
-    request.status = status
-    request.erase_at = min(transaction.now, request.expires_at) + LOCATION_RETENTION
-    request.needs_broadcast = True
-    transaction.has_outbox_work = True
+    erase_at = (last_use_time or min(transaction.now, request.expires_at)) + LOCATION_RETENTION
+    transaction.update_row(
+        Request, request.id, status=status, erase_at=erase_at, needs_broadcast=True
+    )
+    transaction.outbox_kinds.add("broadcast")
     transaction.emit("request:changed", [request.client_id], {"requestId": request.id})
 
 
@@ -111,39 +119,51 @@ def _check_acceptable(
 
 
 def _create_appointment(transaction: Transaction, offer: Offer, request: Request) -> Appointment:
-    appointment = Appointment(
+    start, end = offer.proposed_start, offer.proposed_end
+    return transaction.insert_row(
+        Appointment,
+        **_get_location_columns(transaction, offer, request),
         request_id=request.id,
         offer_id=offer.id,
         client_id=request.client_id,
         professional_id=offer.professional_id,
         service_type=request.service_type,
         price_cents=offer.price_cents,
-        start=offer.proposed_start,
-        end=offer.proposed_end,
+        start=start,
+        end=end,
         place_type=offer.place_type,
-        locality=request.locality,
         country=request.country,
         grid_lat=request.grid_lat,
         grid_lng=request.grid_lng,
+        next_reminder_at=get_first_reminder_time(start, end, after=transaction.now),
         created_at=transaction.now,
     )
+
+
+def _get_location_columns(
+    transaction: Transaction, offer: Offer, request: Request
+) -> dict[str, object]:
     if offer.place_type is PlaceType.PREMISES:
-        profile = transaction.session.get_one(ProfessionalProfile, offer.professional_id)
-        appointment.address_text = profile.premises_address
-        appointment.lat, appointment.lng = profile.premises_lat, profile.premises_lng
-        appointment.locality = profile.premises_locality or request.locality
-    else:
-        appointment.address_text = request.address_text
-        appointment.address_details = request.address_details
-        appointment.lat, appointment.lng = request.lat, request.lng
-    appointment.next_reminder_at = get_next_reminder_time(appointment, after=transaction.now)
-    return transaction.insert(appointment)
+        profile = get_profile(transaction, offer.professional_id)
+        return {
+            "address_text": profile.premises_address,
+            "lat": profile.premises_lat,
+            "lng": profile.premises_lng,
+            "locality": profile.premises_locality or request.locality,
+        }
+    return {
+        "address_text": request.address_text,
+        "address_details": request.address_details,
+        "lat": request.lat,
+        "lng": request.lng,
+        "locality": request.locality,
+    }
 
 
 def _withdraw_overlapping_offers(transaction: Transaction, appointment: Appointment) -> None:
-    rows = transaction.query(
+    rows = transaction.fetch_rows(
         EARLIER_OFFERS_QUERY, user_id=appointment.professional_id, end=appointment.end
-    ).all()
+    )
     for offer, request in rows:
         if offer.proposed_end > appointment.start:
             close_offer(transaction, offer, request, reason=OfferCloseReason.SCHEDULE_CONFLICT)

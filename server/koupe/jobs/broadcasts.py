@@ -24,10 +24,10 @@ RECIPIENTS_QUERY = MATCHING_PROFESSIONALS_QUERY.join(
 
 def broadcast_next_request(transaction: Transaction) -> bool:
     """Broadcast one request, and return whether there was one."""
-    request = transaction.query(NEXT_REQUEST_QUERY).scalar()
+    request = transaction.fetch_first_value(NEXT_REQUEST_QUERY)
     if request is None:
         return False
-    request.needs_broadcast = False
+    transaction.update_row(Request, request.id, needs_broadcast=False)
     # Deleting the client's account erases the position, and broadcasts the request itself.
     if request.position is None:
         return True
@@ -51,19 +51,19 @@ def build_request_details(request: Request) -> NotificationDetails:
 def _announce_request(transaction: Transaction, request: Request) -> None:
     # A matching professional shares the request's country, and so its zone.
     local_now = to_local_time(transaction.now, request.country)
-    rows = transaction.query(
+    rows = transaction.fetch_rows(
         RECIPIENTS_QUERY,
         **get_pin_parameters(
             position=request.position, country=request.country, client_id=request.client_id
         ),
         **get_alert_parameters(request.service_type, local_now),
-    ).all()
+    )
     create_request_alerts(
         transaction,
         user_ids=[user_id for user_id, accepts_alert in rows if accepts_alert],
         details=build_request_details(request),
     )
-    request.notified_count = len(rows)
+    transaction.update_row(Request, request.id, notified_count=len(rows))
     payload = {"requestId": request.id}
     transaction.emit("request:new", [user_id for user_id, _accepts_alert in rows], payload)
     transaction.emit("request:changed", [request.client_id], payload)

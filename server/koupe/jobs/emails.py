@@ -15,7 +15,7 @@ from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import Notification
 from koupe.notifications.preferences import IS_EMAIL_ENABLED
 from koupe.notifications.rendering import MESSAGES, render_text
-from koupe.transaction import NOW, Transaction
+from koupe.transaction import NOW, Transaction, build_in_condition
 from koupe.users.models import NotificationPreferences, User
 
 logger = structlog.get_logger()
@@ -31,6 +31,9 @@ DUE_ENTRIES_QUERY = (
     .where(Notification.email_due_at <= NOW)
     .order_by(Notification.email_due_at)
     .limit(BATCH_SIZE)
+)
+ATTEMPT_COUNTS_QUERY = select(Notification.id, Notification.email_attempt_count).where(
+    build_in_condition(Notification.id, "due_ids")
 )
 
 
@@ -57,7 +60,7 @@ async def send_due_emails(database: Database, mailer: Mailer) -> bool:
 
 def _load_due_emails(transaction: Transaction) -> dict[str, Email | None]:
     """Map the ids of a batch of due entries to their emails; None where none is to be sent."""
-    rows = transaction.query(DUE_ENTRIES_QUERY)
+    rows = transaction.fetch_rows(DUE_ENTRIES_QUERY)
     return {
         notification.id: _build_email(notification, user) if is_enabled else None
         for notification, user, is_enabled in rows
@@ -74,11 +77,11 @@ def _build_email(notification: Notification, user: User) -> Email | None:
 
 
 def _record_attempt(transaction: Transaction, *, due_ids: list[str], failed_ids: set[str]) -> None:
-    statement = select(Notification).where(Notification.id.in_(due_ids))
-    for notification in transaction.session.scalars(statement):
-        attempt_count = notification.email_attempt_count
-        is_retried = notification.id in failed_ids and attempt_count < len(RETRY_DELAYS)
-        notification.email_due_at = (
-            transaction.now + RETRY_DELAYS[attempt_count] if is_retried else None
+    for entry_id, attempt_count in transaction.fetch_rows(ATTEMPT_COUNTS_QUERY, due_ids=due_ids):
+        is_retried = entry_id in failed_ids and attempt_count < len(RETRY_DELAYS)
+        transaction.update_row(
+            Notification,
+            entry_id,
+            email_due_at=transaction.now + RETRY_DELAYS[attempt_count] if is_retried else None,
+            email_attempt_count=attempt_count + 1,
         )
-        notification.email_attempt_count += 1

@@ -1,6 +1,6 @@
 """Stores the changes that time alone causes. Each job returns whether more rows may be due."""
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, or_, select
 
 from koupe.appointments.models import AUTO_COMPLETION_DELAY, Appointment, AppointmentStatus
 from koupe.appointments.service import mark_completed
@@ -12,20 +12,30 @@ from koupe.jobs.broadcasts import build_request_details
 from koupe.notifications.models import NotificationKind
 from koupe.notifications.service import create_notification
 from koupe.requests.models import Request, RequestStatus
-from koupe.transaction import Transaction
+from koupe.transaction import NOW, Transaction
 
 # Small, because other writers wait while a batch runs.
 BATCH_SIZE = 20
 
+EXPIRED_REQUESTS_QUERY = (
+    select(Request)
+    # The index of open requests begins with the country.
+    .where(or_(*(Request.country == country for country in Country)))
+    .where(Request.status == RequestStatus.OPEN, Request.expires_at <= NOW)
+    .limit(BATCH_SIZE)
+)
+OVERDUE_APPOINTMENTS_QUERY = (
+    select(Appointment)
+    .where(
+        Appointment.status == AppointmentStatus.SCHEDULED,
+        Appointment.end <= bindparam("latest_end"),
+    )
+    .limit(BATCH_SIZE)
+)
+
 
 def expire_requests(transaction: Transaction) -> bool:
-    requests = transaction.session.scalars(
-        select(Request)
-        # The index of open requests begins with the country.
-        .where(Request.country.in_(Country))
-        .where(Request.status == RequestStatus.OPEN, Request.expires_at <= transaction.now)
-        .limit(BATCH_SIZE)
-    ).all()
+    requests = transaction.fetch_values(EXPIRED_REQUESTS_QUERY)
     for request in requests:
         close_request(transaction, request, status=RequestStatus.EXPIRED)
         create_notification(
@@ -38,14 +48,9 @@ def expire_requests(transaction: Transaction) -> bool:
 
 
 def complete_appointments(transaction: Transaction) -> bool:
-    appointments = transaction.session.scalars(
-        select(Appointment)
-        .where(
-            Appointment.status == AppointmentStatus.SCHEDULED,
-            Appointment.end <= transaction.now - AUTO_COMPLETION_DELAY,
-        )
-        .limit(BATCH_SIZE)
-    ).all()
+    appointments = transaction.fetch_values(
+        OVERDUE_APPOINTMENTS_QUERY, latest_end=transaction.now - AUTO_COMPLETION_DELAY
+    )
     for appointment in appointments:
         completed_at = appointment.end + AUTO_COMPLETION_DELAY
         mark_completed(transaction, appointment, completed_at=completed_at)

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import cache, partial
 
-from sqlalchemy import bindparam, case, delete, literal, select, update
+from sqlalchemy import Boolean, bindparam, case, delete, select, type_coerce, update
 
 from koupe.auth.models import DeviceSession
 from koupe.database import Database
@@ -14,12 +14,12 @@ from koupe.jobs.attempts import commit_attempt
 from koupe.jobs.reminders import is_reminder_current
 from koupe.models import UtcDateTime
 from koupe.notifications.details import NotificationDetails
-from koupe.notifications.models import Notification, NotificationKind
+from koupe.notifications.models import IS_INBOX_ENTRY, Notification, NotificationKind
 from koupe.notifications.preferences import IS_PUSH_ENABLED, REMINDER_KINDS
 from koupe.notifications.push import Push, PushDevice, PushGateway, PushResult
 from koupe.notifications.rendering import render_push_text
 from koupe.requests.models import Request
-from koupe.transaction import NOW, Transaction
+from koupe.transaction import NOW, Transaction, build_in_condition
 from koupe.users.models import NotificationPreferences, User
 
 BATCH_SIZE = 500
@@ -41,9 +41,36 @@ DUE_ENTRIES_QUERY = (
     .order_by(Notification.push_due_at)
     .limit(bindparam("batch_size"))
 )
+IS_REQUEST_OPEN_QUERY = select(type_coerce(Request.is_open(NOW), Boolean)).where(
+    Request.id == bindparam("request_id")
+)
 DEVICES_QUERY = select(
     DeviceSession.user_id, DeviceSession.push_token, DeviceSession.platform
-).where(DeviceSession.user_id.in_(bindparam("user_ids")), DeviceSession.expires_at > NOW)
+).where(build_in_condition(DeviceSession.user_id, "user_ids"), DeviceSession.expires_at > NOW)
+
+RETRY_TIME = case(
+    {
+        index: bindparam(f"retry_time_{index}", type_=UtcDateTime)
+        for index in range(len(RETRY_DELAYS))
+    },
+    value=Notification.push_attempt_count,
+)
+# Null, which ends the attempts, after a success or once RETRY_DELAYS is used up.
+NEXT_DUE_TIME = case((build_in_condition(Notification.id, "failed_ids"), RETRY_TIME))
+IS_ATTEMPTED = build_in_condition(Notification.id, "due_ids")
+FINISHED_ALERTS_DELETE = delete(Notification).where(
+    IS_ATTEMPTED, ~IS_INBOX_ENTRY, NEXT_DUE_TIME.is_(None)
+)
+ATTEMPT_UPDATE = (
+    update(Notification)
+    .where(IS_ATTEMPTED)
+    .values(push_due_at=NEXT_DUE_TIME, push_attempt_count=Notification.push_attempt_count + 1)
+)
+DEAD_TOKENS_UPDATE = (
+    update(DeviceSession)
+    .where(build_in_condition(DeviceSession.push_token, "tokens"))
+    .values(push_token=None, platform=None)
+)
 
 
 @dataclass(frozen=True)
@@ -67,21 +94,21 @@ async def send_due_pushes(database: Database, gateway: PushGateway) -> bool:
     return True
 
 
-def _load_due_pushes(transaction: Transaction) -> tuple[set[str], list[Push]]:
+def _load_due_pushes(transaction: Transaction) -> tuple[list[str], list[Push]]:
     """Return the ids of a batch of due entries, and the pushes of those that are to be sent."""
     entries = _list_due_entries(transaction)
     if not entries:
-        return set(), []
+        return [], []
     devices = _load_devices(transaction, {entry.user_id for entry in entries})
     pushes = [
         _build_push(entry, devices[entry.user_id])
         for entry in _filter_current_entries(transaction, entries)
     ]
-    return {entry.id for entry in entries}, pushes
+    return [entry.id for entry in entries], pushes
 
 
 def _list_due_entries(transaction: Transaction) -> list[OutboxEntry]:
-    rows = transaction.query(DUE_ENTRIES_QUERY, batch_size=BATCH_SIZE)
+    rows = transaction.fetch_rows(DUE_ENTRIES_QUERY, batch_size=BATCH_SIZE)
     return [
         OutboxEntry(
             entry_id,
@@ -103,7 +130,7 @@ def _filter_current_entries(
 
     @cache
     def is_request_open(request_id: str) -> bool:
-        return transaction.session.get_one(Request, request_id).is_open(transaction.now)
+        return transaction.fetch_only_value(IS_REQUEST_OPEN_QUERY, request_id=request_id)
 
     def is_current(entry: OutboxEntry) -> bool:
         if entry.kind is NotificationKind.NEW_REQUEST and entry.details.request_id:
@@ -122,7 +149,7 @@ def _filter_current_entries(
 def _load_devices(
     transaction: Transaction, user_ids: set[str]
 ) -> defaultdict[str, list[PushDevice]]:
-    rows = transaction.query(DEVICES_QUERY, user_ids=list(user_ids))
+    rows = transaction.fetch_rows(DEVICES_QUERY, user_ids=list(user_ids))
     devices = defaultdict(list)
     for user_id, token, platform in rows:
         if token and platform:
@@ -148,26 +175,15 @@ def _build_push(entry: OutboxEntry, devices: list[PushDevice]) -> Push:
     )
 
 
-def _record_attempt(transaction: Transaction, *, due_ids: set[str], result: PushResult) -> None:
-    # Null, which ends the attempts, after a success or once RETRY_DELAYS is used up.
-    retry_time = case(
-        {
-            attempt_count: literal(transaction.now + delay, UtcDateTime)
-            for attempt_count, delay in enumerate(RETRY_DELAYS)
+def _record_attempt(transaction: Transaction, *, due_ids: list[str], result: PushResult) -> None:
+    parameters: dict[str, object] = {
+        "due_ids": due_ids,
+        "failed_ids": list(result.failed_push_ids),
+        **{
+            f"retry_time_{index}": transaction.now + delay
+            for index, delay in enumerate(RETRY_DELAYS)
         },
-        value=Notification.push_attempt_count,
-    )
-    due_time = case((Notification.id.in_(result.failed_push_ids), retry_time))
-    is_attempted = Notification.id.in_(due_ids)
-    is_alert = Notification.kind == NotificationKind.NEW_REQUEST
-    statements = (
-        delete(Notification).where(is_attempted, is_alert, due_time.is_(None)),
-        update(Notification)
-        .where(is_attempted)
-        .values(push_due_at=due_time, push_attempt_count=Notification.push_attempt_count + 1),
-        update(DeviceSession)
-        .where(DeviceSession.push_token.in_(result.dead_tokens))
-        .values(push_token=None, platform=None),
-    )
-    for statement in statements:
-        transaction.session.execute(statement, execution_options={"synchronize_session": False})
+    }
+    transaction.execute(FINISHED_ALERTS_DELETE, **parameters)
+    transaction.execute(ATTEMPT_UPDATE, **parameters)
+    transaction.execute(DEAD_TOKENS_UPDATE, tokens=list(result.dead_tokens))

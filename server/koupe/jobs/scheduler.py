@@ -13,7 +13,7 @@ from koupe.database import Database
 from koupe.jobs import broadcasts, emails, lifecycle, pushes, reminders, retention
 from koupe.mailer import Mailer
 from koupe.notifications.push import PushGateway
-from koupe.transaction import Transaction
+from koupe.transaction import OutboxKind, Transaction
 
 # At the INFO level APScheduler logs every run of every job.
 logging.getLogger("apscheduler").setLevel(logging.WARNING)
@@ -26,7 +26,8 @@ class Job:
     # Returns whether it should be called again at once.
     run_batch: Callable[[], Awaitable[bool]]
     interval: timedelta
-    is_outbox: bool = False
+    # A commit that queues work of this kind starts the job at once.
+    outbox_kind: OutboxKind | None = None
     is_queued: bool = False
     lock: asyncio.Lock = field(default_factory=asyncio.Lock)
 
@@ -40,9 +41,9 @@ def build_jobs(database: Database, mailer: Mailer, push_gateway: PushGateway) ->
         Job(partial(write, lifecycle.expire_requests), minute),
         Job(partial(write, lifecycle.complete_appointments), minute),
         Job(partial(write, reminders.create_reminders), minute),
-        Job(partial(write, broadcasts.broadcast_next_request), 5 * second, is_outbox=True),
-        Job(partial(pushes.send_due_pushes, database, push_gateway), second, is_outbox=True),
-        Job(partial(emails.send_due_emails, database, mailer), 10 * second, is_outbox=True),
+        Job(partial(write, broadcasts.broadcast_next_request), 5 * second, "broadcast"),
+        Job(partial(pushes.send_due_pushes, database, push_gateway), second, "push"),
+        Job(partial(emails.send_due_emails, database, mailer), 10 * second, "email"),
         Job(partial(retention.erase_expired_data, database), 10 * minute),
         Job(partial(retention.erase_orphaned_files, database), timedelta(hours=24)),
     ]
@@ -78,10 +79,9 @@ class JobScheduler:
         self._scheduler.shutdown()
 
     async def wake_outbox(self, transaction: Transaction) -> None:
-        if transaction.has_outbox_work:
-            for job in self._jobs:
-                if job.is_outbox:
-                    await self._enqueue_job(job)
+        for job in self._jobs:
+            if job.outbox_kind in transaction.outbox_kinds:
+                await self._enqueue_job(job)
 
     async def run_all_jobs(self) -> None:
         """Run every job now, in order, until nothing is due."""

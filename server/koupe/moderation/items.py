@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import Select, select
 
 from koupe.enums import ServiceType
 from koupe.errors import NotFoundError
@@ -17,7 +17,7 @@ from koupe.professionals.queries import get_visible_professional
 from koupe.requests.matching import get_visible_request
 from koupe.requests.models import Request
 from koupe.reviews.models import Review
-from koupe.transaction import Transaction
+from koupe.transaction import Transaction, build_in_condition
 from koupe.uploads.schemas import FileLink
 from koupe.users.models import User
 
@@ -130,7 +130,7 @@ def _build_reply_item(review: Review) -> Item | None:
 
 
 def _select_rows(model: type[Request | Offer | PortfolioItem | Review]) -> Select[Any]:
-    return select(model).where(model.id.in_(bindparam("target_ids")))
+    return select(model).where(build_in_condition(model.id, "target_ids"))
 
 
 ITEM_SOURCES: dict[ReportTargetType, tuple[Select[Any], Callable[[Any], Item | None]]] = {
@@ -146,5 +146,5 @@ def _load_items(
     transaction: Transaction, target_type: ReportTargetType, target_ids: list[str]
 ) -> dict[str, Item | None]:
     statement, build_item = ITEM_SOURCES[target_type]
-    rows = transaction.query(statement, target_ids=target_ids).scalars()
+    rows = transaction.fetch_values(statement, target_ids=target_ids)
     return {row.id: build_item(row) for row in rows}

@@ -75,7 +75,7 @@ SUSPENSIONS_QUERY = PagedQuery(
 
 
 def count_queues(transaction: Transaction, _user: User) -> QueueCounts:
-    verification_count, report_count = transaction.query(COUNTS_QUERY).one()
+    [(verification_count, report_count)] = transaction.fetch_rows(COUNTS_QUERY)
     return QueueCounts(verification_count=verification_count, report_count=report_count)
 
 

@@ -32,15 +32,15 @@ def list_notifications(
 
 
 def count_unread(transaction: Transaction, user: User) -> UnreadCount:
-    unread_count = transaction.query(UNREAD_COUNT_QUERY, owner_id=user.id).scalar_one()
+    unread_count = transaction.fetch_only_value(UNREAD_COUNT_QUERY, owner_id=user.id)
     return UnreadCount(unread_count=unread_count)
 
 
 def mark_read(transaction: Transaction, user: User, *, notification_id: str) -> UnreadCount:
     """Mark the notification and all older ones read; one that arrived later stays unread."""
-    last_key = transaction.query(
+    last_key = transaction.fetch_first_row(
         SORT_KEY_QUERY, notification_id=notification_id, owner_id=user.id
-    ).first()
+    )
     if last_key is None:
         raise NotFoundError
     transaction.session.execute(

@@ -1,5 +1,6 @@
 """Decides what a user's notification preferences let through. The inbox holds everything."""
 
+from collections.abc import Iterable
 from datetime import datetime
 
 from sqlalchemy import ColumnElement, Time, and_, bindparam, case, func, or_
@@ -23,12 +24,17 @@ ACCOUNT_DECISION_KINDS = (
     NotificationKind.SUSPENSION_LIFTED,
 )
 
+
+def _build_kind_condition(kinds: Iterable[NotificationKind]) -> ColumnElement[bool]:
+    return or_(*(Notification.kind == kind for kind in kinds))
+
+
 IS_PUSH_ENABLED = case(
-    (Notification.kind.in_(OFFER_KINDS), NotificationPreferences.offers),
-    (Notification.kind.in_(REMINDER_KINDS), NotificationPreferences.reminders),
+    (_build_kind_condition(OFFER_KINDS), NotificationPreferences.offers),
+    (_build_kind_condition(REMINDER_KINDS), NotificationPreferences.reminders),
     else_=True,
 )
-IS_EMAIL_ENABLED = or_(NotificationPreferences.email, Notification.kind.in_(ACCOUNT_DECISION_KINDS))
+IS_EMAIL_ENABLED = or_(NotificationPreferences.email, _build_kind_condition(ACCOUNT_DECISION_KINDS))
 
 LOCAL_TIME = bindparam("local_time", type_=Time)
 

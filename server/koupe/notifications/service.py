@@ -9,6 +9,7 @@ from sqlalchemy import (
     bindparam,
     func,
     insert,
+    literal,
     select,
 )
 
@@ -36,7 +37,8 @@ def _build_insert(*conditions: ColumnElement[bool], **columns: SQLColumnExpressi
     """Build an INSERT from a SELECT. A column that `columns` omits is the parameter of its name."""
     names = ("id", "kind", "details", "is_read", "created_at", "push_due_at", "email_due_at")
     values = {name: bindparam(name, type_=Notification.__table__.c[name].type) for name in names}
-    selected = {**values, **columns}
+    attempt_counts = dict.fromkeys(("push_attempt_count", "email_attempt_count"), literal(0))
+    selected = {**values, **attempt_counts, **columns}
     rows = select(*selected.values()).where(*conditions)
     return insert(Notification).from_select(list(selected), rows)
 
@@ -64,7 +66,7 @@ def create_notification(
     """Store a notification in the caller's transaction; the outbox sends it after the commit."""
     # Raises for details that have no text, which would otherwise fail the inbox and the outbox.
     render_text(kind, details, Language.EN)
-    row_count = transaction.execute_insert(
+    row_count = transaction.execute(
         NOTIFICATION_INSERT,
         id=generate_id(),
         recipient_id=user_id,
@@ -77,7 +79,10 @@ def create_notification(
     )
     if row_count:
         transaction.emit("notification:new", [user_id], {})
-        transaction.has_outbox_work = True
+        if is_pushed:
+            transaction.outbox_kinds.add("push")
+        if kind in EMAIL_KINDS:
+            transaction.outbox_kinds.add("email")
 
 
 def create_request_alerts(
@@ -86,7 +91,7 @@ def create_request_alerts(
     """Queue a new-request push for each user, in one statement."""
     if not user_ids:
         return
-    transaction.execute_insert(
+    transaction.execute(
         ALERTS_INSERT,
         id_prefix=f"{generate_id()}-",
         recipient_ids=user_ids,
@@ -97,4 +102,4 @@ def create_request_alerts(
         push_due_at=transaction.now,
         email_due_at=None,
     )
-    transaction.has_outbox_work = True
+    transaction.outbox_kinds.add("push")

@@ -8,7 +8,7 @@ from koupe.geometry import compute_display_distance_km
 from koupe.offers.models import Offer
 from koupe.offers.schemas import OfferDefaults, OfferOptions, SlotNeighbor, StartSlot
 from koupe.offers.service import find_pending_offer
-from koupe.professionals.models import ProfessionalProfile
+from koupe.professionals.models import ProfessionalProfile, get_profile
 from koupe.requests import schedule
 from koupe.requests.matching import get_biddable_request
 from koupe.requests.models import PlacePreference, Request
@@ -37,8 +37,8 @@ def get_offer_options(
     These are each half hour of the window, `extra_start`, and the start of the user's pending
     offer on the request, whose terms are then the defaults.
     """
-    profile = transaction.session.get_one(ProfessionalProfile, user.id)
-    request = get_biddable_request(transaction, user, request_id)
+    profile = get_profile(transaction, user.id)
+    request = get_biddable_request(transaction, profile, request_id)
     position = request.grid_position
     if position is None:
         raise RequestClosedError

@@ -63,7 +63,7 @@ SENT_OFFERS = (
 SENT_OFFER_QUERY = SENT_OFFERS.where(HAS_OFFER_ID)
 SENT_LIST_QUERIES = {
     status: PagedQuery(
-        SENT_OFFERS.where(STATUS_RANK.in_([STATUS_RANKS[status]])) if status else SENT_OFFERS,
+        SENT_OFFERS.where(STATUS_RANK.is_(STATUS_RANKS[status])) if status else SENT_OFFERS,
         sort_key=(STATUS_RANK, Offer.created_at, Offer.id),
     )
     for status in (None, *OfferStatus)
@@ -80,15 +80,14 @@ RECEIVED_LIST_QUERY = PagedQuery(
 
 
 def get_visible_offer(transaction: Transaction, user: User, offer_id: str) -> tuple[Offer, Request]:
-    row = transaction.query(OFFER_QUERIES[user.role], offer_id=offer_id, user_id=user.id).first()
+    row = transaction.fetch_first_row(OFFER_QUERIES[user.role], offer_id=offer_id, user_id=user.id)
     if row is None:
         raise NotFoundError
-    offer, request = row
-    return offer, request
+    return row
 
 
 def get_sent_offer(transaction: Transaction, user: User, offer_id: str) -> SentOffer:
-    row = transaction.query(SENT_OFFER_QUERY, offer_id=offer_id, user_id=user.id).first()
+    row = transaction.fetch_first_row(SENT_OFFER_QUERY, offer_id=offer_id, user_id=user.id)
     if row is None:
         raise NotFoundError
     return _build_sent_offer(transaction, user, *row)

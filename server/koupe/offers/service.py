@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from typing import Any
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, func, select, update
 
 from koupe import quotas
 from koupe.appointments.models import Appointment, AppointmentStatus
@@ -22,7 +22,7 @@ from koupe.notifications.service import create_notification
 from koupe.offers.models import WITHDRAWAL_REASONS, Offer, OfferCloseReason, OfferStatus
 from koupe.offers.queries import get_sent_offer, get_visible_offer
 from koupe.offers.schemas import OfferInput, SentOffer
-from koupe.professionals.models import ProfessionalProfile
+from koupe.professionals.models import ProfessionalProfile, get_profile
 from koupe.requests.matching import get_biddable_request
 from koupe.requests.models import Request
 from koupe.transaction import USER_ID, Transaction
@@ -30,6 +30,11 @@ from koupe.users.models import User
 
 PENDING_OFFER_QUERY = select(Offer).filter_by(
     request_id=bindparam("request_id"), professional_id=USER_ID, status=OfferStatus.PENDING
+)
+OFFER_COUNT_UPDATE = (
+    update(Request)
+    .where(Request.id == bindparam("request_id"))
+    .values(offer_count=Request.offer_count + bindparam("change"))
 )
 OVERLAPPING_APPOINTMENTS_QUERY = select(Appointment.id).where(
     Appointment.professional_id == USER_ID,
@@ -40,26 +45,27 @@ OVERLAPPING_APPOINTMENTS_QUERY = select(Appointment.id).where(
 
 
 def find_pending_offer(transaction: Transaction, user: User, request_id: str) -> Offer | None:
-    return transaction.query(PENDING_OFFER_QUERY, request_id=request_id, user_id=user.id).scalar()
+    return transaction.fetch_first_value(
+        PENDING_OFFER_QUERY, request_id=request_id, user_id=user.id
+    )
 
 
 def create_offer(transaction: Transaction, user: User, *, request_id: str, body: OfferInput) -> str:
-    profile = transaction.session.get_one(ProfessionalProfile, user.id)
-    request = get_biddable_request(transaction, user, request_id)
+    profile = get_profile(transaction, user.id)
+    request = get_biddable_request(transaction, profile, request_id)
     if find_pending_offer(transaction, user, request_id):
         raise OfferExistsError
     terms = _validate_terms(transaction, profile, request, body)
     quotas.consume_quota(transaction, quotas.OFFERS, user.id)
-    request.offer_count += 1
-    offer = transaction.insert(
-        Offer(
-            **terms,
-            request_id=request_id,
-            professional_id=user.id,
-            service_type=request.service_type,
-            expires_at=request.expires_at,
-            created_at=transaction.now,
-        )
+    transaction.execute(OFFER_COUNT_UPDATE, request_id=request_id, change=1)
+    offer = transaction.insert_row(
+        Offer,
+        **terms,
+        request_id=request_id,
+        professional_id=user.id,
+        service_type=request.service_type,
+        expires_at=request.expires_at,
+        created_at=transaction.now,
     )
     _notify(transaction, request.client_id, NotificationKind.NEW_OFFER, offer, request)
     transaction.emit("offer:new", [request.client_id, user.id], offer.event_payload)
@@ -69,15 +75,14 @@ def create_offer(transaction: Transaction, user: User, *, request_id: str, body:
 def update_offer(
     transaction: Transaction, user: User, *, offer_id: str, body: OfferInput
 ) -> SentOffer:
-    profile = transaction.session.get_one(ProfessionalProfile, user.id)
+    profile = get_profile(transaction, user.id)
     offer, request = _get_pending_offer(transaction, user, offer_id)
     terms = _validate_terms(transaction, profile, request, body)
     if any(getattr(offer, name) != value for name, value in terms.items()):
         # An edit notifies the client, so it counts as an offer.
         quotas.consume_quota(transaction, quotas.OFFERS, user.id)
-        for name, value in terms.items():
-            setattr(offer, name, value)
-        offer.version += 1
+        transaction.update_row(Offer, offer_id, **terms, version=offer.version + 1)
+        offer, _ = get_visible_offer(transaction, user, offer_id)
         _notify(transaction, request.client_id, NotificationKind.OFFER_CHANGED, offer, request)
         transaction.emit("offer:changed", [request.client_id, user.id], offer.event_payload)
     return get_sent_offer(transaction, user, offer_id)
@@ -98,16 +103,16 @@ def close_offer(
     is_silent: bool = False,
 ) -> None:
     """Withdraw or decline a pending offer, as `reason` implies, and notify the other party."""
-    offer.close_reason = reason
     if reason in WITHDRAWAL_REASONS:
-        offer.status = OfferStatus.WITHDRAWN
-        request.offer_count -= 1
+        status = OfferStatus.WITHDRAWN
+        transaction.execute(OFFER_COUNT_UPDATE, request_id=request.id, change=-1)
         recipient_id, kind = request.client_id, NotificationKind.OFFER_WITHDRAWN
     else:
-        offer.status = OfferStatus.DECLINED
+        status = OfferStatus.DECLINED
         recipient_id, kind = offer.professional_id, NotificationKind.OFFER_DECLINED
+    transaction.update_row(Offer, offer.id, status=status, close_reason=reason)
     if not is_silent:
-        _notify(transaction, recipient_id, kind, offer, request)
+        _notify(transaction, recipient_id, kind, offer, request, close_reason=reason)
     user_ids = [request.client_id, offer.professional_id]
     transaction.emit("offer:changed", user_ids, offer.event_payload)
 
@@ -125,10 +130,10 @@ def has_schedule_conflict(
     transaction: Transaction, professional_id: str, *, start: datetime, end: datetime
 ) -> bool:
     """Intervals are half-open, so an appointment may begin when another ends."""
-    overlaps = transaction.query(
+    overlaps = transaction.fetch_rows(
         OVERLAPPING_APPOINTMENTS_QUERY, user_id=professional_id, start=start, end=end
     )
-    return overlaps.first() is not None
+    return bool(overlaps)
 
 
 def _get_pending_offer(
@@ -166,7 +171,13 @@ def _validate_terms(
 
 
 def _notify(
-    transaction: Transaction, user_id: str, kind: NotificationKind, offer: Offer, request: Request
+    transaction: Transaction,
+    user_id: str,
+    kind: NotificationKind,
+    offer: Offer,
+    request: Request,
+    *,
+    close_reason: OfferCloseReason | None = None,
 ) -> None:
     details = NotificationDetails(
         request_id=request.id,
@@ -174,6 +185,6 @@ def _notify(
         country=request.country,
         start=offer.proposed_start,
         price_cents=offer.price_cents,
-        variant=offer.close_reason,
+        variant=close_reason,
     )
     create_notification(transaction, user_id=user_id, kind=kind, details=details)

@@ -1,12 +1,13 @@
 from datetime import datetime, timedelta
 from enum import StrEnum, auto
 
-from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from koupe.enums import Country
 from koupe.geometry import Position, to_position
 from koupe.models import Base, Locality, PrimaryKey, UserId
+from koupe.transaction import USER_ID, Transaction
 
 MAX_AREA_RADIUS_KM = 50
 DOCUMENT_RETENTION = timedelta(days=30)
@@ -76,6 +77,14 @@ class ProfessionalProfile(Base):
     def is_submitted(self) -> bool:
         """Whether a moderator is checking, or has approved, the name and documents."""
         return self.verification in (VerificationStatus.PENDING, VerificationStatus.VERIFIED)
+
+
+PROFILE_QUERY = select(ProfessionalProfile).where(ProfessionalProfile.user_id == USER_ID)
+
+
+def get_profile(transaction: Transaction, user_id: str) -> ProfessionalProfile:
+    """Return a read-only record."""
+    return transaction.fetch_only_value(PROFILE_QUERY, user_id=user_id)
 
 
 class PortfolioItem(Base):

@@ -2,16 +2,15 @@
 
 from collections import defaultdict
 from collections.abc import Collection
-from datetime import datetime
 
-from sqlalchemy import Row, bindparam, func, select
+from sqlalchemy import func, select
 
 from koupe.errors import NotFoundError, PortfolioLimitError
 from koupe.models import generate_id
 from koupe.professionals.models import PortfolioItem
 from koupe.professionals.schemas import CaptionInput, PortfolioImage, PortfolioInput
 from koupe.schemas import Page
-from koupe.transaction import Transaction
+from koupe.transaction import Transaction, build_in_condition
 from koupe.uploads import service as uploads
 from koupe.uploads.models import Upload, UploadPurpose
 from koupe.uploads.schemas import FileLink
@@ -20,15 +19,10 @@ from koupe.users.models import User
 MAX_IMAGE_COUNT = 30
 PREVIEW_IMAGE_COUNT = 3
 
-IS_LISTED = PortfolioItem.professional_id.in_(bindparam("professional_ids")) & ~PortfolioItem.hidden
-IMAGES_QUERY = select(PortfolioItem).where(IS_LISTED).order_by(PortfolioItem.created_at.desc())
-PREVIEWS_QUERY = IMAGES_QUERY.with_only_columns(
-    PortfolioItem.professional_id,
-    PortfolioItem.id,
-    PortfolioItem.upload_id,
-    PortfolioItem.caption,
-    PortfolioItem.created_at,
+IS_LISTED = (
+    build_in_condition(PortfolioItem.professional_id, "professional_ids") & ~PortfolioItem.hidden
 )
+IMAGES_QUERY = select(PortfolioItem).where(IS_LISTED).order_by(PortfolioItem.created_at.desc())
 COUNT_QUERY = select(func.count()).where(IS_LISTED)
 
 
@@ -41,7 +35,7 @@ def get_images(
 ) -> defaultdict[str, list[PortfolioImage]]:
     """Return each professional's images, newest first, keyed by professional id."""
     images: defaultdict[str, list[PortfolioImage]] = defaultdict(list)
-    for item in transaction.query(IMAGES_QUERY, professional_ids=professional_ids).scalars():
+    for item in transaction.fetch_values(IMAGES_QUERY, professional_ids=professional_ids):
         images[item.professional_id].append(_build_image(item))
     return images
 
@@ -51,18 +45,18 @@ def list_own_images(transaction: Transaction, user: User) -> Page[PortfolioImage
 
 
 def count_images(transaction: Transaction, professional_id: str) -> int:
-    return transaction.query(COUNT_QUERY, professional_ids=[professional_id]).scalar_one()
+    return transaction.fetch_only_value(COUNT_QUERY, professional_ids=[professional_id])
 
 
 def get_previews(
     transaction: Transaction, professional_ids: Collection[str]
 ) -> defaultdict[str, list[PortfolioImage]]:
     """Return each professional's newest images, keyed by professional id."""
-    rows = transaction.query(PREVIEWS_QUERY, professional_ids=list(professional_ids))
+    items = transaction.fetch_values(IMAGES_QUERY, professional_ids=list(professional_ids))
     previews: defaultdict[str, list[PortfolioImage]] = defaultdict(list)
-    for row in rows:
-        if len(previews[row.professional_id]) < PREVIEW_IMAGE_COUNT:
-            previews[row.professional_id].append(_build_image(row))
+    for item in items:
+        if len(previews[item.professional_id]) < PREVIEW_IMAGE_COUNT:
+            previews[item.professional_id].append(_build_image(item))
     return previews
 
 
@@ -113,7 +107,7 @@ def _get_own_item(transaction: Transaction, user: User, item_id: str) -> Portfol
     return item
 
 
-def _build_image(item: PortfolioItem | Row[str, str, str, str | None, datetime]) -> PortfolioImage:
+def _build_image(item: PortfolioItem) -> PortfolioImage:
     return PortfolioImage(
         id=item.id,
         image=FileLink.from_upload_id(item.upload_id),

@@ -5,7 +5,7 @@ from sqlalchemy import bindparam, func, select
 from koupe.enums import Language, Role
 from koupe.errors import NotFoundError
 from koupe.professionals import portfolio, verification
-from koupe.professionals.models import ProfessionalProfile
+from koupe.professionals.models import ProfessionalProfile, get_profile
 from koupe.professionals.schemas import OwnProfile, ProfessionalSummary, PublicProfile
 from koupe.reviews.models import Review
 from koupe.transaction import Transaction
@@ -28,7 +28,7 @@ def get_visible_professional(
     transaction: Transaction, user: User, professional_id: str
 ) -> tuple[User, ProfessionalProfile]:
     """Everyone sees an active, verified professional; only they and moderators see any other."""
-    row = transaction.query(PROFESSIONAL_QUERY, professional_id=professional_id).first()
+    row = transaction.fetch_first_row(PROFESSIONAL_QUERY, professional_id=professional_id)
     if row is None:
         raise NotFoundError
     professional, profile = row
@@ -71,7 +71,7 @@ def get_public_profile(transaction: Transaction, user: User, professional_id: st
 
 
 def get_own_profile(transaction: Transaction, user: User) -> OwnProfile:
-    profile = transaction.session.get_one(ProfessionalProfile, user.id)
+    profile = get_profile(transaction, user.id)
     documents = verification.list_documents(transaction, user.id)
     missing_steps = verification.list_missing_steps(profile, documents)
     return OwnProfile(
@@ -98,6 +98,6 @@ def get_own_profile(transaction: Transaction, user: User) -> OwnProfile:
 
 
 def _get_rating_distribution(transaction: Transaction, professional_id: str) -> list[int]:
-    rows = transaction.query(RATING_DISTRIBUTION_QUERY, professional_id=professional_id).all()
+    rows = transaction.fetch_rows(RATING_DISTRIBUTION_QUERY, professional_id=professional_id)
     review_counts = dict(rows)
     return [review_counts.get(stars, 0) for stars in range(1, 6)]

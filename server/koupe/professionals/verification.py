@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import delete, select, update
 
 from koupe.errors import InvalidStateError, ProfileIncompleteError
 from koupe.models import generate_id
@@ -14,7 +14,7 @@ from koupe.professionals.models import (
     VerificationStatus,
 )
 from koupe.professionals.schemas import Document, VerificationStep
-from koupe.transaction import Transaction
+from koupe.transaction import Transaction, build_in_condition
 from koupe.uploads import service as uploads
 from koupe.uploads.models import Upload, UploadPurpose
 from koupe.uploads.schemas import FileLink
@@ -22,7 +22,7 @@ from koupe.users.models import User
 from koupe.users.moderators import emit_moderation_change
 
 DOCUMENTS_QUERY = select(VerificationDocument).where(
-    VerificationDocument.professional_id.in_(bindparam("professional_ids"))
+    build_in_condition(VerificationDocument.professional_id, "professional_ids")
 )
 
 
@@ -35,7 +35,7 @@ def get_documents(
 ) -> defaultdict[str, list[Document]]:
     """Return each professional's documents, keyed by professional id."""
     documents: defaultdict[str, list[Document]] = defaultdict(list)
-    for row in transaction.query(DOCUMENTS_QUERY, professional_ids=professional_ids).scalars():
+    for row in transaction.fetch_values(DOCUMENTS_QUERY, professional_ids=professional_ids):
         documents[row.professional_id].append(build_document(row))
     return documents
 

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 
-from sqlalchemy import bindparam, select, true
+from sqlalchemy import select, true
 
 from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.offers.models import Offer
@@ -15,7 +15,7 @@ from koupe.requests.models import Request, RequestStatus
 from koupe.requests.schemas import Bidder, Booking, ClientRequest, RequestFilter
 from koupe.requests.summaries import get_summary_fields
 from koupe.schemas import Page
-from koupe.transaction import NOW, USER_ID, Transaction
+from koupe.transaction import NOW, USER_ID, Transaction, build_in_condition
 from koupe.uploads.schemas import FileLink
 from koupe.users.models import User
 
@@ -39,14 +39,14 @@ BIDS_QUERY = (
     select(Offer.request_id, Offer.price_cents, User.display_name, ProfessionalProfile.avatar_id)
     .join(User, User.id == Offer.professional_id)
     .join(ProfessionalProfile, ProfessionalProfile.user_id == User.id)
-    .where(Offer.request_id.in_(bindparam("request_ids")), Offer.is_pending(NOW))
+    .where(build_in_condition(Offer.request_id, "request_ids"), Offer.is_pending(NOW))
     .order_by(Offer.created_at)
 )
 BOOKINGS_QUERY = (
     select(Appointment, User, ProfessionalProfile)
     .join(User, User.id == Appointment.professional_id)
     .join(ProfessionalProfile, ProfessionalProfile.user_id == User.id)
-    .where(Appointment.request_id.in_(bindparam("request_ids")))
+    .where(build_in_condition(Appointment.request_id, "request_ids"))
 )
 
 
@@ -98,7 +98,7 @@ def _get_bids(
     bids: defaultdict[str, list[tuple[int, Bidder]]] = defaultdict(list)
     if not request_ids:
         return bids
-    rows = transaction.query(BIDS_QUERY, request_ids=request_ids)
+    rows = transaction.fetch_rows(BIDS_QUERY, request_ids=request_ids)
     for request_id, price_cents, display_name, avatar_id in rows:
         avatar = FileLink.from_upload_id(avatar_id) if avatar_id else None
         bids[request_id].append((price_cents, Bidder(display_name=display_name, avatar=avatar)))
@@ -110,7 +110,7 @@ def _get_bookings(
 ) -> dict[str, Booking]:
     if not request_ids:
         return {}
-    rows = transaction.query(BOOKINGS_QUERY, request_ids=request_ids)
+    rows = transaction.fetch_rows(BOOKINGS_QUERY, request_ids=request_ids)
     return {
         appointment.request_id: Booking(
             appointment_id=appointment.id,

@@ -54,7 +54,7 @@ def estimate_request(
     cell = snap_to_grid(position)
     return RequestEstimate(
         locality=places.find_locality(lat=cell.lat, lng=cell.lng, country=country)[user.language],
-        matching_professional_count=transaction.query(PROFESSIONAL_COUNT_QUERY, **pin).scalar_one(),
+        matching_professional_count=transaction.fetch_only_value(PROFESSIONAL_COUNT_QUERY, **pin),
         price_range=_compute_price_range(transaction, position, country, service_type),
     )
 
@@ -63,14 +63,14 @@ def _compute_price_range(
     transaction: Transaction, position: Position, country: Country, service_type: ServiceType
 ) -> PriceRange | None:
     """Return the middle half of the latest prices, unless too few would reveal someone's price."""
-    rows = transaction.query(
+    rows = transaction.fetch_rows(
         PRICES_QUERY,
         country=country,
         service_type=service_type,
         max_count=MAX_BOOKING_COUNT,
         earliest_time=transaction.now - PRICE_HISTORY,
         **get_center_parameters(snap_to_grid(position)),
-    ).all()
+    )
     professional_ids = {professional_id for _, professional_id in rows}
     if len(rows) < MIN_BOOKING_COUNT or len(professional_ids) < MIN_PROFESSIONAL_COUNT:
         return None

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import Integer, and_, bindparam, exists, or_, select
+from sqlalchemy import Integer, Select, and_, bindparam, exists, or_, select
 
 from koupe.enums import Country, Role
 from koupe.errors import NotFoundError, RequestClosedError
@@ -12,6 +12,7 @@ from koupe.professionals.models import (
     MAX_AREA_RADIUS_KM,
     ProfessionalProfile,
     VerificationStatus,
+    get_profile,
 )
 from koupe.requests.models import Request
 from koupe.transaction import NOW, USER_ID, Transaction
@@ -79,31 +80,43 @@ def list_matching_professional_ids(transaction: Transaction, request: Request) -
     parameters = get_pin_parameters(
         position=request.position, country=request.country, client_id=request.client_id
     )
-    return transaction.query(MATCHING_PROFESSIONALS_QUERY, **parameters).scalars().all()
+    return transaction.fetch_values(MATCHING_PROFESSIONALS_QUERY, **parameters)
 
 
 def get_visible_request(transaction: Transaction, user: User, request_id: str) -> Request:
     """A client sees their own requests; a professional, nearby ones and those they bid on."""
     if user.role is Role.PROFESSIONAL:
-        area = get_area_parameters(transaction.session.get_one(ProfessionalProfile, user.id))
-        result = transaction.query(PROFESSIONAL_REQUEST_QUERY, request_id=request_id, **area)
-    else:
-        result = transaction.query(CLIENT_REQUEST_QUERY, request_id=request_id, user_id=user.id)
-    request = result.scalar()
-    if request is None:
-        raise NotFoundError
-    return request
+        return get_professional_request(transaction, get_profile(transaction, user.id), request_id)
+    return _get_request(transaction, CLIENT_REQUEST_QUERY, request_id=request_id, user_id=user.id)
 
 
-def get_biddable_request(transaction: Transaction, user: User, request_id: str) -> Request:
+def get_professional_request(
+    transaction: Transaction, profile: ProfessionalProfile, request_id: str
+) -> Request:
+    area = get_area_parameters(profile)
+    return _get_request(transaction, PROFESSIONAL_REQUEST_QUERY, request_id=request_id, **area)
+
+
+def get_biddable_request(
+    transaction: Transaction, profile: ProfessionalProfile, request_id: str
+) -> Request:
     """Return an open request. One that closed in the professional's area is a conflict, not 404."""
     try:
-        request = get_visible_request(transaction, user, request_id)
+        request = get_professional_request(transaction, profile, request_id)
     except NotFoundError:
-        area = get_area_parameters(transaction.session.get_one(ProfessionalProfile, user.id))
-        if transaction.query(WAS_NEARBY_QUERY, request_id=request_id, **area).first():
+        area = get_area_parameters(profile)
+        if transaction.fetch_rows(WAS_NEARBY_QUERY, request_id=request_id, **area):
             raise RequestClosedError from None
         raise
     if not request.is_open(transaction.now):
         raise RequestClosedError
+    return request
+
+
+def _get_request(
+    transaction: Transaction, statement: Select[Request], **parameters: object
+) -> Request:
+    request = transaction.fetch_first_value(statement, **parameters)
+    if request is None:
+        raise NotFoundError
     return request

@@ -3,36 +3,41 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select, true
 
 from koupe.appointments.models import Appointment
 from koupe.enums import ServiceType
 from koupe.geometry import compute_display_distance_km
 from koupe.offers.models import Offer
 from koupe.pagination import PagedQuery, PageParameters
-from koupe.professionals.models import ProfessionalProfile
+from koupe.professionals.models import ProfessionalProfile, get_profile
 from koupe.requests.matching import (
     IS_NEARBY,
     get_area_parameters,
-    get_visible_request,
+    get_professional_request,
 )
 from koupe.requests.models import Request
 from koupe.requests.schedule import find_fitting_request_ids
 from koupe.requests.schemas import OwnOffer, ProfessionalRequest
 from koupe.requests.summaries import get_summary_fields
 from koupe.schemas import Page
-from koupe.transaction import USER_ID, Transaction
+from koupe.transaction import USER_ID, Transaction, build_in_condition
 from koupe.users.models import User
 
-NEARBY_QUERY = PagedQuery(
-    select(Request).where(IS_NEARBY, Request.service_type.in_(bindparam("service_types"))),
-    sort_key=(Request.created_at, Request.id),
-)
+NEARBY_QUERIES = {
+    service_type: PagedQuery(
+        select(Request).where(
+            IS_NEARBY, Request.service_type == service_type if service_type else true()
+        ),
+        sort_key=(Request.created_at, Request.id),
+    )
+    for service_type in (None, *ServiceType)
+}
 OWN_OFFERS_QUERY = (
     select(Offer, Appointment.id)
     .outerjoin(Appointment, Appointment.offer_id == Offer.id)
     .where(
-        Offer.request_id.in_(bindparam("request_ids")),
+        build_in_condition(Offer.request_id, "request_ids"),
         Offer.professional_id == USER_ID,
         ~Offer.hidden,
     )
@@ -43,20 +48,17 @@ OWN_OFFERS_QUERY = (
 def list_nearby_requests(
     transaction: Transaction, user: User, *, service_type: ServiceType | None, page: PageParameters
 ) -> Page[ProfessionalRequest]:
-    profile = transaction.session.get_one(ProfessionalProfile, user.id)
-    rows, next_cursor = NEARBY_QUERY.fetch_page(
-        transaction,
-        page,
-        service_types=[service_type] if service_type else list(ServiceType),
-        **get_area_parameters(profile),
+    profile = get_profile(transaction, user.id)
+    rows, next_cursor = NEARBY_QUERIES[service_type].fetch_page(
+        transaction, page, **get_area_parameters(profile)
     )
     items = _build_views(transaction, user, profile, [request for (request,) in rows])
     return Page[ProfessionalRequest](items=items, next_cursor=next_cursor)
 
 
 def get_request(transaction: Transaction, user: User, request_id: str) -> ProfessionalRequest:
-    profile = transaction.session.get_one(ProfessionalProfile, user.id)
-    request = get_visible_request(transaction, user, request_id)
+    profile = get_profile(transaction, user.id)
+    request = get_professional_request(transaction, profile, request_id)
     return _build_views(transaction, user, profile, [request])[0]
 
 
@@ -89,6 +91,7 @@ def _build_views(
     own_offers = _get_latest_offers(transaction, user, [request.id for request in requests])
     offered_ids = {offer.request_id for offer in own_offers.values() if offer.actions}
     available = [row for row in requests if row.is_open(now) and row.id not in offered_ids]
+    available_ids = {request.id for request in available}
     fitting_ids = find_fitting_request_ids(transaction, profile, available)
     return [
         ProfessionalRequest(
@@ -99,7 +102,7 @@ def _build_views(
             distance_km=compute_display_distance_km(profile.area_center, request.grid_position),
             own_offer=own_offers.get(request.id),
             has_schedule_fit=request.id in fitting_ids,
-            actions=["offer"] if request in available else [],
+            actions=["offer"] if request.id in available_ids else [],
         )
         for request in requests
     ]
@@ -108,7 +111,7 @@ def _build_views(
 def _get_latest_offers(
     transaction: Transaction, user: User, request_ids: list[str]
 ) -> dict[str, OwnOffer]:
-    rows = transaction.query(OWN_OFFERS_QUERY, request_ids=request_ids, user_id=user.id)
+    rows = transaction.fetch_rows(OWN_OFFERS_QUERY, request_ids=request_ids, user_id=user.id)
     return {
         offer.request_id: build_own_offer(offer, appointment_id=appointment_id, now=transaction.now)
         for offer, appointment_id in rows

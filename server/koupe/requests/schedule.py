@@ -61,7 +61,7 @@ def get_busy_intervals(
     transaction: Transaction, profile: ProfessionalProfile
 ) -> defaultdict[date, list[BusyInterval]]:
     """Return the professional's scheduled appointments, keyed by each local day they touch."""
-    rows = transaction.query(BUSY_INTERVALS_QUERY, user_id=profile.user_id)
+    rows = transaction.fetch_rows(BUSY_INTERVALS_QUERY, user_id=profile.user_id)
     intervals: defaultdict[date, list[BusyInterval]] = defaultdict(list)
     for start, end, lat, lng, service_type in rows:
         if lat is None or lng is None:
@@ -73,7 +73,7 @@ def get_busy_intervals(
 
 def get_last_offers(transaction: Transaction, professional_id: str) -> dict[ServiceType, Offer]:
     """Return the professional's most recent offer for each service."""
-    offers = transaction.query(LAST_OFFERS_QUERY, user_id=professional_id).scalars()
+    offers = transaction.fetch_values(LAST_OFFERS_QUERY, user_id=professional_id)
     return {offer.service_type: offer for offer in offers}
 
 

@@ -32,27 +32,26 @@ def create_request(transaction: Transaction, user: User, *, body: RequestInput) 
     quotas.consume_quota(transaction, quotas.REQUESTS, user.id)
     request_id = generate_id()
     grid_position = snap_to_grid(position)
-    transaction.insert(
-        Request(
-            **body.model_dump(exclude={"photo_ids", "address_details", "color_history"}),
-            id=request_id,
-            client_id=user.id,
-            photo_ids=_attach_photos(transaction, user, request_id, body.photo_ids),
-            address_details=body.address_details or None,
-            color_history=body.color_history if body.service_type is ServiceType.COLOUR else None,
-            starts_at=to_instant(body.date, body.time_from, country),
-            expires_at=to_instant(body.date, body.time_to, country),
-            grid_lat=grid_position.lat,
-            grid_lng=grid_position.lng,
-            # A locality of the exact pin would narrow it down within a cell that spans two.
-            locality=places.find_locality(
-                lat=grid_position.lat, lng=grid_position.lng, country=country
-            ),
-            country=country,
-            created_at=transaction.now,
-        )
+    transaction.insert_row(
+        Request,
+        **body.model_dump(exclude={"photo_ids", "address_details", "color_history"}),
+        id=request_id,
+        client_id=user.id,
+        photo_ids=_attach_photos(transaction, user, request_id, body.photo_ids),
+        address_details=body.address_details or None,
+        color_history=body.color_history if body.service_type is ServiceType.COLOUR else None,
+        starts_at=to_instant(body.date, body.time_from, country),
+        expires_at=to_instant(body.date, body.time_to, country),
+        grid_lat=grid_position.lat,
+        grid_lng=grid_position.lng,
+        # A locality of the exact pin would narrow it down within a cell that spans two.
+        locality=places.find_locality(
+            lat=grid_position.lat, lng=grid_position.lng, country=country
+        ),
+        country=country,
+        created_at=transaction.now,
     )
-    transaction.has_outbox_work = True
+    transaction.outbox_kinds.add("broadcast")
     transaction.emit("request:changed", [user.id], {"requestId": request_id})
     return request_id
 
@@ -83,7 +82,7 @@ def _find_window_errors(
 
 def _check_open_request_limit(transaction: Transaction, user: User) -> None:
     limit = transaction.settings.max_open_requests
-    if transaction.query(OPEN_COUNT_QUERY, user_id=user.id).scalar_one() >= limit:
+    if transaction.fetch_only_value(OPEN_COUNT_QUERY, user_id=user.id) >= limit:
         raise OpenRequestLimitError(f"The limit max_open_requests={limit} is reached.")
 
 

@@ -32,7 +32,7 @@ def list_reviews(
 
 
 def get_review(transaction: Transaction, user: User, review_id: str) -> PublicReview:
-    row = transaction.query(REVIEW_QUERY, review_id=review_id).first()
+    row = transaction.fetch_first_row(REVIEW_QUERY, review_id=review_id)
     if row is None:
         raise NotFoundError
     return _build_review(user, *row)

@@ -3,7 +3,7 @@
 from sqlalchemy import bindparam, func, select
 
 from koupe.appointments import service as appointments
-from koupe.appointments.models import AUTO_COMPLETION_DELAY, AppointmentStatus
+from koupe.appointments.models import AUTO_COMPLETION_DELAY, Appointment, AppointmentStatus
 from koupe.appointments.queries import get_own_appointment
 from koupe.errors import AlreadyReviewedError, InvalidStateError, NotFoundError
 from koupe.notifications.details import NotificationDetails
@@ -25,23 +25,22 @@ def create_review(
     transaction: Transaction, user: User, *, appointment_id: str, body: ReviewInput
 ) -> str:
     appointment = get_own_appointment(transaction, user, appointment_id)
-    if transaction.query(REVIEW_ID_QUERY, appointment_id=appointment_id).first():
+    if transaction.fetch_first_row(REVIEW_ID_QUERY, appointment_id=appointment_id):
         raise AlreadyReviewedError
     appointments.require_action(transaction, user, appointment, "review")
     if appointment.status is AppointmentStatus.SCHEDULED:
         completed_at = min(transaction.now, appointment.end + AUTO_COMPLETION_DELAY)
         appointments.mark_completed(transaction, appointment, completed_at=completed_at)
-    appointment.next_reminder_at = None
-    review = transaction.insert(
-        Review(
-            appointment_id=appointment_id,
-            professional_id=appointment.professional_id,
-            client_id=user.id,
-            service_type=appointment.service_type,
-            stars=body.stars,
-            text=body.text or None,
-            created_at=transaction.now,
-        )
+    transaction.update_row(Appointment, appointment_id, next_reminder_at=None)
+    review = transaction.insert_row(
+        Review,
+        appointment_id=appointment_id,
+        professional_id=appointment.professional_id,
+        client_id=user.id,
+        service_type=appointment.service_type,
+        stars=body.stars,
+        text=body.text or None,
+        created_at=transaction.now,
     )
     recompute_rating(transaction, review.professional_id)
     _notify(transaction, review.professional_id, NotificationKind.NEW_REVIEW, review)
@@ -63,10 +62,10 @@ def create_reply(transaction: Transaction, user: User, *, review_id: str, body: 
 
 
 def recompute_rating(transaction: Transaction, professional_id: str) -> None:
-    profile = transaction.session.get_one(ProfessionalProfile, professional_id)
-    profile.rating_avg, profile.rating_count = transaction.query(
-        RATING_QUERY, professional_id=professional_id
-    ).one()
+    [(average, count)] = transaction.fetch_rows(RATING_QUERY, professional_id=professional_id)
+    transaction.update_row(
+        ProfessionalProfile, professional_id, rating_avg=average, rating_count=count
+    )
     transaction.emit("profile:changed", [professional_id], {"professionalId": professional_id})
 
 

@@ -8,11 +8,10 @@ from sqlalchemy import (
     select,
     union_all,
 )
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
 from koupe.enums import Country, Language, Role
 from koupe.models import Base, PrimaryKey, UserId
-from koupe.professionals.models import ProfessionalProfile
 from koupe.transaction import USER_ID
 from koupe.translations import MessageCatalog
 
@@ -35,9 +34,6 @@ class User(Base):
     created_at: Mapped[datetime]
     suspended_at: Mapped[datetime | None]
     deletion_requested_at: Mapped[datetime | None]
-
-    # Loaded with the caller, so that `session.get_one` finds their profile without a query.
-    profile: Mapped[ProfessionalProfile | None] = relationship(viewonly=True, lazy="raise")
 
     def get_full_name(self, language: Language) -> str:
         return self.display_name or MESSAGES.translate(f"former_{self.role}", language)

@@ -11,4 +11,4 @@ MODERATOR_IDS_QUERY = select(User.id).where(
 
 def emit_moderation_change(transaction: Transaction) -> None:
     """Make every moderator's open lists refetch."""
-    transaction.emit("moderation:changed", transaction.query(MODERATOR_IDS_QUERY).scalars(), {})
+    transaction.emit("moderation:changed", transaction.fetch_values(MODERATOR_IDS_QUERY), {})

@@ -1,12 +1,15 @@
 import phonenumbers
+from sqlalchemy import select
 
 from koupe.enums import Country, Language, Role
 from koupe.errors import InvalidInputError
-from koupe.professionals.models import ProfessionalProfile
+from koupe.professionals.models import ProfessionalProfile, get_profile
 from koupe.schemas import remove_format_characters
-from koupe.transaction import Transaction
+from koupe.transaction import USER_ID, Transaction
 from koupe.users.models import NotificationPreferences, User
 from koupe.users.schemas import Account, AccountUpdate, NotificationSettings
+
+PREFERENCES_QUERY = select(NotificationPreferences).filter_by(user_id=USER_ID)
 
 
 def create_user(
@@ -37,7 +40,7 @@ def create_user(
 
 
 def get_account(transaction: Transaction, user: User) -> Account:
-    preferences = transaction.session.get_one(NotificationPreferences, user.id)
+    preferences = transaction.fetch_only_value(PREFERENCES_QUERY, user_id=user.id)
     return Account(
         id=user.id,
         role=user.role,
@@ -53,6 +56,7 @@ def get_account(transaction: Transaction, user: User) -> Account:
 
 
 def update_account(transaction: Transaction, user: User, *, body: AccountUpdate) -> Account:
+    user = transaction.session.get_one(User, user.id)
     if body.display_name and body.display_name != user.display_name:
         if _is_name_locked(transaction, user):
             raise InvalidInputError({"displayName": "name_locked"})
@@ -80,7 +84,7 @@ def normalize_phone(phone: str, country: Country) -> str:
 def _is_name_locked(transaction: Transaction, user: User) -> bool:
     if user.role is not Role.PROFESSIONAL:
         return False
-    return transaction.session.get_one(ProfessionalProfile, user.id).is_submitted
+    return get_profile(transaction, user.id).is_submitted
 
 
 def _save_preferences(transaction: Transaction, user: User, values: NotificationSettings) -> None:

@@ -5,7 +5,7 @@ from types import SimpleNamespace
 from koupe.jobs.scheduler import Job, JobScheduler
 
 LONG_INTERVAL = timedelta(days=1)
-TRANSACTION_WITH_WORK = SimpleNamespace(has_outbox_work=True)
+TRANSACTION_WITH_WORK = SimpleNamespace(outbox_kinds={"push"})
 
 
 class ControlledJob:
@@ -30,7 +30,7 @@ class ControlledJob:
 
 async def start_first_batch(interval=LONG_INTERVAL):
     job = ControlledJob()
-    scheduler = JobScheduler([Job(job.run_batch, interval, is_outbox=True)])
+    scheduler = JobScheduler([Job(job.run_batch, interval, outbox_kind="push")])
     scheduler.start(is_paused=False)
     await job.wait_for_start()
     return scheduler, job

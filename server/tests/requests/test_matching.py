@@ -47,10 +47,10 @@ def evaluate_both_sides(transaction, *, center, radius_km, pin, country=Country.
     profile = session.scalars(select(ProfessionalProfile)).one()
     request.lat, request.lng, request.country = *pin, country
     profile.area_lat, profile.area_lng, profile.area_radius_km = *center, radius_km
-    requests = transaction.query(
+    requests = transaction.fetch_rows(
         select(Request.id).where(IS_NEARBY), **get_area_parameters(profile)
     )
-    return [bool(requests.all()), bool(list_matching_professional_ids(transaction, request))]
+    return [bool(requests), bool(list_matching_professional_ids(transaction, request))]
 
 
 def test_both_sides_agree_with_the_reference_distance(api):

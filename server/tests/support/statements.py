@@ -27,21 +27,21 @@ def start_seeded_api(data_directory, size=SIZE):
 
 @contextmanager
 def record_statements(api):
-    """Yield a list that collects each statement as (sql, parameters)."""
+    """Yield a list that collects the SQL of each statement, with its parameters filled in."""
     statements = []
-
-    def append_statement(_connection, _cursor, sql, parameters, _context, _is_many):
-        is_batch = isinstance(parameters, list)
-        statements.append((sql, parameters[0] if is_batch else parameters))
-
+    listeners = {
+        "checkout": lambda connection, *_: connection.set_trace_callback(statements.append),
+        "checkin": lambda connection, *_: connection.set_trace_callback(None),
+    }
     engines = (api.context.database.read_engine, api.context.database.write_engine)
-    for engine in engines:
-        event.listen(engine, "before_cursor_execute", append_statement)
+    registrations = [(engine, *listener) for engine in engines for listener in listeners.items()]
+    for registration in registrations:
+        event.listen(*registration)
     try:
         yield statements
     finally:
-        for engine in engines:
-            event.remove(engine, "before_cursor_execute", append_statement)
+        for registration in registrations:
+            event.remove(*registration)
 
 
 def send_request(api, request):
