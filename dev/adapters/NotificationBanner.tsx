@@ -1,6 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useEffect, type ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Portal } from 'react-native-paper';
 
 import { applyOpacity, darkColors, fontFamilies, radii } from '@/theme';
 
@@ -21,24 +22,27 @@ export function NotificationBanner(): ReactElement | null {
   if (notification === null) return null;
 
   return (
-    <Pressable
-      role="button"
-      testID="notification-banner"
-      style={styles.banner}
-      onPress={() => openNotification(notification)}
-    >
-      <View style={styles.icon} aria-hidden>
-        <MaterialCommunityIcons name="content-cut" size={22} color={darkColors.onPrimary} />
-      </View>
-      <View style={styles.content}>
-        <Text style={styles.title} numberOfLines={1}>
-          {notification.title}
-        </Text>
-        <Text style={styles.body} numberOfLines={2}>
-          {notification.body}
-        </Text>
-      </View>
-    </Pressable>
+    // A portal that mounts last is drawn over open sheets, as the system's banner is.
+    <Portal key={notification.id}>
+      <Pressable
+        role="button"
+        testID="notification-banner"
+        style={styles.banner}
+        onPress={() => openNotification(notification)}
+      >
+        <View style={styles.icon} aria-hidden>
+          <MaterialCommunityIcons name="content-cut" size={22} color={darkColors.onPrimary} />
+        </View>
+        <View style={styles.content}>
+          <Text style={styles.title} numberOfLines={1}>
+            {notification.title}
+          </Text>
+          <Text style={styles.body} numberOfLines={2}>
+            {notification.body}
+          </Text>
+        </View>
+      </Pressable>
+    </Portal>
   );
 }
 

@@ -8,6 +8,7 @@ import { radii, SCREEN_GUTTER, useColors } from '@/theme';
 
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const MAX_HEIGHT_RATIO = 0.9;
 
@@ -33,6 +34,8 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   // On iOS, Paper resolves a percentage against the dialog's own height, which clips the content.
   const maxHeight = (useWindowDimensions().height - insets.top - insets.bottom) * MAX_HEIGHT_RATIO;
+  useAnnouncement(title);
+
   return (
     <Overlay>
       <Modal

@@ -58,7 +58,7 @@ export function Header({
   );
 }
 
-export type TabHeaderProps = {
+type TabHeaderProps = {
   title: string;
   /** A line above the title. The home tab has one, and with it the logo. */
   subtitle?: string;

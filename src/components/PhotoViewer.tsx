@@ -20,8 +20,7 @@ export type PhotoViewerProps = {
   renderAction?: (index: number) => ReactNode;
 };
 
-/** Full-screen photos with swipe and zoom. Mounting it opens it. */
-export function PhotoViewer({
+function PhotoPager({
   photos,
   initialIndex,
   onClose,
@@ -36,74 +35,78 @@ export function PhotoViewer({
   const getPositionLabel = (photoIndex: number): string =>
     t('photoPosition', { position: photoIndex + 1, total: photos.length });
   return (
-    <Overlay onEscape={onClose}>
-      <View role="dialog" aria-modal aria-label={t('photos')} className="flex-1 bg-scrim">
-        <StatusBar style="light" />
-        <FlatList
-          horizontal
-          pagingEnabled
-          tabIndex={0}
-          data={photos}
-          extraData={isZoomed}
-          scrollEnabled={!isZoomed}
-          showsHorizontalScrollIndicator={false}
-          initialScrollIndex={initialIndex}
-          initialNumToRender={1}
-          windowSize={3}
-          keyExtractor={(photo) => photo.image.id}
-          getItemLayout={(_, itemIndex) => ({
-            length: width,
-            offset: width * itemIndex,
-            index: itemIndex,
-          })}
-          onScroll={(event) => setIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
-          renderItem={({ item, index: itemIndex }) => (
-            <ZoomableView
-              width={width}
-              height={height}
-              isZoomed={isZoomed}
-              onZoomChange={setIsZoomed}
-            >
-              <RemoteImage
-                file={item.image}
-                resolution="full"
-                contentFit="contain"
-                accessibilityLabel={item.caption ?? getPositionLabel(itemIndex)}
-                style={{ flex: 1 }}
-              />
-            </ZoomableView>
-          )}
+    <View role="dialog" aria-modal aria-label={t('photos')} className="flex-1 bg-scrim">
+      <StatusBar style="light" />
+      <FlatList
+        horizontal
+        pagingEnabled
+        tabIndex={0}
+        data={photos}
+        extraData={isZoomed}
+        scrollEnabled={!isZoomed}
+        showsHorizontalScrollIndicator={false}
+        initialScrollIndex={initialIndex}
+        initialNumToRender={1}
+        windowSize={3}
+        keyExtractor={(photo) => photo.image.id}
+        getItemLayout={(_, itemIndex) => ({
+          length: width,
+          offset: width * itemIndex,
+          index: itemIndex,
+        })}
+        onScroll={(event) => setIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
+        renderItem={({ item, index: itemIndex }) => (
+          <ZoomableView
+            width={width}
+            height={height}
+            isZoomed={isZoomed}
+            onZoomChange={setIsZoomed}
+          >
+            <RemoteImage
+              file={item.image}
+              resolution="full"
+              contentFit="contain"
+              accessibilityLabel={item.caption ?? getPositionLabel(itemIndex)}
+              style={{ flex: 1 }}
+            />
+          </ZoomableView>
+        )}
+      />
+      <View
+        className="absolute inset-x-4 flex-row items-center justify-between"
+        style={{ top: insets.top + 8 }}
+      >
+        <IconButton
+          icon="close"
+          variant="overlay"
+          accessibilityLabel={t('close')}
+          onPress={onClose}
         />
-        <View
-          className="absolute inset-x-4 flex-row items-center justify-between"
-          style={{ top: insets.top + 8 }}
-        >
-          <IconButton
-            icon="close"
-            variant="overlay"
-            accessibilityLabel={t('close')}
-            onPress={onClose}
-          />
-          <Text
-            variant="label"
-            color="onScrim"
-            className="shrink rounded-full bg-scrim/60 px-3 py-1"
-          >
-            {photos.length > 1 && getPositionLabel(index)}
-          </Text>
-          <View className="w-11">{renderAction?.(index)}</View>
-        </View>
-        {caption ? (
-          <View
-            className="absolute inset-x-0 bottom-0 bg-scrim/70 px-4 pt-4"
-            style={{ paddingBottom: insets.bottom + 20 }}
-          >
-            <Text variant="bodyLarge" color="onScrim" className="text-center">
-              {caption}
-            </Text>
-          </View>
-        ) : null}
+        <Text variant="label" color="onScrim" className="shrink rounded-full bg-scrim/60 px-3 py-1">
+          {photos.length > 1 && getPositionLabel(index)}
+        </Text>
+        <View className="w-11">{renderAction?.(index)}</View>
       </View>
+      {caption ? (
+        <View
+          className="absolute inset-x-0 bottom-0 bg-scrim/70 px-4 pt-4"
+          style={{ paddingBottom: insets.bottom + 20 }}
+        >
+          <Text variant="bodyLarge" color="onScrim" className="text-center">
+            {caption}
+          </Text>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+/** Full-screen photos with swipe and zoom. Mounting it opens it. */
+export function PhotoViewer(props: PhotoViewerProps): ReactElement {
+  // The pager's state is inside the overlay, so that it resets together with the scroll position.
+  return (
+    <Overlay onEscape={props.onClose}>
+      <PhotoPager {...props} />
     </Overlay>
   );
 }

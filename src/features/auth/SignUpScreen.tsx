@@ -50,7 +50,7 @@ export function SignUpScreen(): ReactElement {
   const role = useController({ control: form.control, name: 'role' }).field;
   const country = useController({ control: form.control, name: 'country' }).field;
 
-  const submit = useFormSubmit(form, async (values) => {
+  const submitForm = useFormSubmit(form, async (values) => {
     const result = await signUp({ signUpInput: { ...values, language, signUpToken } });
     if (getErrorCode(result.error) === 'sign_up_expired') router.dismissTo('/welcome');
     if (result.error) throw result.error;
@@ -92,7 +92,7 @@ export function SignUpScreen(): ReactElement {
         </Text>
         <SectionHeader title={t('signUp.details')} />
         <FormProvider {...form}>
-          <ContactFields isProfessional={role.value === 'professional'} onSubmit={submit} />
+          <ContactFields isProfessional={role.value === 'professional'} onSubmit={submitForm} />
         </FormProvider>
         <View className="mt-2">
           <LegalLinks introduction={t('signUp.acceptance')} />
@@ -102,7 +102,7 @@ export function SignUpScreen(): ReactElement {
         <Button
           label={t('signUp.submit')}
           isLoading={isLoading}
-          onPress={submit}
+          onPress={submitForm}
           className="flex-1"
         />
       </ScreenFooter>

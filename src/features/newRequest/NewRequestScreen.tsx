@@ -1,10 +1,9 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api } from '@/api';
 import { Header, QueryContent, Screen } from '@/components';
+import { useClientRequest } from '@/features/requests/useClientRequest';
 import { useAccount } from '@/store';
 
 import { createEmptyDraft, duplicateRequest, type RequestDraft } from './draft';
@@ -18,14 +17,14 @@ export function NewRequestScreen(): ReactElement {
   const { duplicateOf } = useLocalSearchParams<{ duplicateOf?: string }>();
   const draftKey = getDraftKey(account.id, duplicateOf);
   const storedDraft = useStoredDraft(draftKey);
-  const sourceQuery = api.useGetRequestQuery(duplicateOf ? { requestId: duplicateOf } : skipToken);
+  const sourceQuery = useClientRequest(duplicateOf);
   const source = sourceQuery.currentData;
   const title = duplicateOf ? t('common:postAgain') : t('title');
 
   function getInitialDraft(): RequestDraft | undefined {
     if (storedDraft !== null) return storedDraft;
     if (!duplicateOf) return createEmptyDraft(account.country);
-    return source?.view === 'client' ? duplicateRequest(source) : undefined;
+    return source && duplicateRequest(source);
   }
 
   const initialDraft = getInitialDraft();

@@ -12,7 +12,7 @@ import { useReadTracking } from './useReadTracking';
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation(['notifications', 'common']);
   const query = api.useListNotificationPagesInfiniteQuery();
-  const items = useReadTracking(usePagedItems(query));
+  const items = useReadTracking(usePagedItems(query), query.fulfilledTimeStamp);
   return (
     <Screen header={<Header title={t('inbox')} />} updatedAt={query.fulfilledTimeStamp}>
       <PagedList

@@ -22,11 +22,15 @@ function markReadFrom(notificationId: string): AppThunk<Promise<void>> {
   };
 }
 
-/** Marks `items` read on the server, and returns them as unread for the rest of this visit. */
-export function useReadTracking(items: InboxItem[]): InboxItem[] {
+/**
+ * Marks `items` read on the server once they are fresh, and returns them as unread for the rest of
+ * this visit. `fetchTime` is the `fulfilledTimeStamp` of their query.
+ */
+export function useReadTracking(items: InboxItem[], fetchTime = 0): InboxItem[] {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
+  const [mountTime] = useState(Date.now);
   const [unreadIds, setUnreadIds] = useState<ReadonlySet<string>>(new Set());
 
   const addedIds = items
@@ -34,7 +38,8 @@ export function useReadTracking(items: InboxItem[]): InboxItem[] {
     .map(({ id }) => id);
   if (addedIds.length > 0) setUnreadIds(new Set([...unreadIds, ...addedIds]));
 
-  const notificationId = items.find((item) => !item.isRead)?.id;
+  const notificationId =
+    fetchTime >= mountTime ? items.find((item) => !item.isRead)?.id : undefined;
   useEffect(() => {
     if (notificationId && isFocused && isOnline) void dispatch(markReadFrom(notificationId));
   }, [dispatch, isFocused, isOnline, notificationId]);

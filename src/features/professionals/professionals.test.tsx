@@ -87,7 +87,7 @@ test.each([
   ['a Report button', () => screen.findByLabelText('Report photo')],
 ])('a photo opened from an offer has %s', async (_name, findElement) => {
   const request = await testApi.createRequest(client);
-  await testApi.createOffer(professional, request);
+  await testApi.createOffer(professional, request, { time: '13:00' });
   await renderApp({ actor: client, path: `/requests/${request.id}` });
 
   await pressButton('Photo 1 of 1');
