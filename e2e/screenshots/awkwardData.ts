@@ -26,6 +26,17 @@ test('a request with 30 offers', async ({ app, page, testApi, t, capture }) => {
   await app.getButton(t('requests:compare.action')).click();
   await app.getButton(t('requests:compare.choose')).click();
   await capture('compare-picker-30-offers');
+
+  await page.route('**/v1/notifications?*cursor=*', () => {});
+  await page.goto('/inbox');
+  await expect(app.getButton(/\d\d:\d\d/).first()).toBeVisible();
+  await page.mouse.move(180, 400);
+  // The list renders its rows in batches, so its end moves while scrolling.
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByRole('progressbar')).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass({ timeout: 20_000 });
+  await capture('inbox-loading-more');
 });
 
 test('a 1,000-character description and €2,000', async ({ app, page, testApi, t, capture }) => {

@@ -53,7 +53,7 @@ export function Dialog({
         }}
       >
         <View role="alertdialog" aria-modal aria-label={title} className="shrink gap-4 pb-3 pt-6">
-          <ScrollView>
+          <ScrollView tabIndex={0}>
             <View className="gap-3 px-5">
               <Text role="heading" variant="title">
                 {title}

@@ -7,16 +7,15 @@ import { goBack } from '@/utils/navigation';
 
 import { IconButton } from './IconButton';
 import { Logo } from './Logo';
-import { Text } from './Text';
-
-// A header does not scroll, so larger text would take the content's space.
-const MAX_FONT_SCALE = 1.4;
+import { CompactText, Text } from './Text';
 
 function HeaderBar({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View className="border-b border-outline bg-header" style={{ paddingTop: insets.top }}>
-      <View className="min-h-[62px] flex-row items-center gap-3 px-4 py-2">{children}</View>
+      <View className="min-h-[62px] flex-row items-center gap-3 px-4 py-2">
+        <CompactText>{children}</CompactText>
+      </View>
     </View>
   );
 }
@@ -44,13 +43,7 @@ export function Header({
         accessibilityLabel={t(navigation)}
         onPress={onNavigate}
       />
-      <Text
-        role="heading"
-        variant="heading"
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        className="flex-1"
-      >
+      <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
         {title}
       </Text>
       {action}
@@ -71,21 +64,11 @@ export function TabHeader({ title, subtitle, action }: TabHeaderProps): ReactEle
       {subtitle && <Logo />}
       <View className="flex-1">
         {subtitle && (
-          <Text
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
             {subtitle}
           </Text>
         )}
-        <Text
-          role="heading"
-          variant={subtitle ? 'heading' : 'title'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
+        <Text role="heading" variant={subtitle ? 'heading' : 'title'} numberOfLines={2}>
           {title}
         </Text>
       </View>

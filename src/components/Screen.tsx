@@ -52,6 +52,7 @@ export function ScreenScrollView({
   return (
     <KeyboardAwareScrollView
       ref={ref}
+      tabIndex={0}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}

@@ -100,7 +100,7 @@ export function AppointmentBody({ appointment, onRefresh }: AppointmentBodyProps
         )}
         {actions.includes('cancel') && (
           <Button
-            variant={phase === 'ended' ? 'text' : 'danger'}
+            variant={phase === 'ended' ? 'secondary' : 'danger'}
             label={t(phase === 'ended' ? 'cancel.afterEnd' : 'cancel.action')}
             onPress={() => runOnline(() => setOpenSheet('cancel'))}
           />

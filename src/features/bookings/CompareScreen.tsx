@@ -22,6 +22,7 @@ import { goBack } from '@/utils/navigation';
 
 import { AcceptButton } from './AcceptButton';
 import { AcceptOfferDialog } from './AcceptOfferDialog';
+import { ComparisonSkeleton } from './ComparisonSkeleton';
 import { ComparisonTable } from './ComparisonTable';
 import { OfferPickerSheet } from './OfferPickerSheet';
 import {
@@ -142,10 +143,10 @@ export function CompareScreen(): ReactElement {
       header={<Header title={t('compare.title')} />}
       updatedAt={offersQuery.fulfilledTimeStamp}
     >
-      <QueryContent query={requestQuery}>
+      <QueryContent query={requestQuery} skeleton={<ComparisonSkeleton />}>
         {(request) => (
           <>
-            <QueryContent query={offersQuery}>
+            <QueryContent query={offersQuery} skeleton={<ComparisonSkeleton />}>
               {() => (
                 <Comparison
                   request={request}
