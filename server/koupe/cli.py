@@ -9,7 +9,6 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
-from alembic.util import CommandError
 from pydantic import TypeAdapter
 from sqlalchemy.exc import DatabaseError
 
@@ -21,7 +20,6 @@ from koupe.enums import Country, Language
 from koupe.errors import ApiError
 from koupe.logs import RequestLogMiddleware, configure_logging
 from koupe.mailer import SmtpMailer
-from koupe.migration import migrate_database
 from koupe.moderation import moderators
 from koupe.notifications.relay import create_push_gateway
 from koupe.realtime.sockets import create_socket_server
@@ -39,7 +37,6 @@ OPERATOR_ERRORS = (
     StartupError,
     backups.BackupError,
     ApiError,
-    CommandError,
     OSError,
     DatabaseError,
     sqlite3.DatabaseError,
@@ -78,6 +75,9 @@ def warn_of_missing_files(settings: Settings, backup_path: Path) -> None:
 @app.command("migrate")
 def apply_migrations() -> None:
     """Create the database, or bring its schema up to date. The server must be stopped."""
+    # Imported here, so that `serve` does not load Alembic.
+    from koupe.migration import migrate_database
+
     with prepare_command() as settings, lock_data_directory(settings):
         migrate_database(settings)
         typer.echo(f"{settings.database_path} is up to date.")

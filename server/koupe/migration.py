@@ -4,11 +4,10 @@ from pathlib import Path
 
 from alembic import command
 from alembic.config import Config
-from alembic.migration import MigrationContext
-from alembic.script import ScriptDirectory
+from alembic.util import CommandError
 
-from koupe.database import create_sqlite_engine
 from koupe.settings import Settings
+from koupe.startup import StartupError
 
 # The wheel installs `migrations` beside `koupe`, as in the checkout.
 MIGRATION_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -22,15 +21,7 @@ def build_alembic_config(settings: Settings) -> Config:
 
 def migrate_database(settings: Settings) -> None:
     settings.data_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
-    command.upgrade(build_alembic_config(settings), "head")
-
-
-def is_database_migrated(settings: Settings) -> bool:
-    # Connecting would create the file.
-    if not settings.database_path.exists():
-        return False
-    engine = create_sqlite_engine(settings.database_url, begin_mode="DEFERRED")
-    with engine.connect() as connection:
-        revision = MigrationContext.configure(connection).get_current_revision()
-    engine.dispose()
-    return revision == ScriptDirectory(MIGRATION_DIRECTORY).get_current_head()
+    try:
+        command.upgrade(build_alembic_config(settings), "head")
+    except CommandError as error:
+        raise StartupError(str(error)) from error

@@ -56,7 +56,7 @@ def decode_sign_up_token(settings: Settings, token: str, *, now: datetime) -> st
 
 
 # Safe to cache: the claims never change, and every transaction still looks up the session's row.
-@lru_cache(maxsize=10_000)
+@lru_cache(maxsize=5000)
 def _decode_session_token(secret_key: SecretStr, token: str) -> SessionClaims:
     payload = _decode_token(secret_key, token, audience="session", error=UnauthenticatedError)
     return SessionClaims(payload["sid"], Role(payload["role"]))

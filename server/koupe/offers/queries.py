@@ -15,7 +15,7 @@ from koupe.professionals.queries import build_summary
 from koupe.professionals.schemas import PortfolioImage
 from koupe.requests.matching import get_visible_request
 from koupe.requests.models import PlacePreference, Request
-from koupe.requests.professional_queries import build_own_offer
+from koupe.requests.professional_queries import get_own_offer_fields
 from koupe.requests.schemas import RequestSummary
 from koupe.requests.summaries import get_summary_fields
 from koupe.schemas import Page
@@ -123,7 +123,7 @@ def _build_sent_offer(
     transaction: Transaction, user: User, offer: Offer, request: Request, appointment_id: str | None
 ) -> SentOffer:
     return SentOffer(
-        **dict(build_own_offer(offer, appointment_id=appointment_id, now=transaction.now)),
+        **get_own_offer_fields(offer, appointment_id=appointment_id, now=transaction.now),
         request=RequestSummary(**get_summary_fields(request, user.language, transaction.now)),
     )
 

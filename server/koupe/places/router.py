@@ -1,7 +1,5 @@
-from functools import partial
 from typing import Annotated
 
-import anyio
 from fastapi import APIRouter, Query
 
 from koupe.auth.dependencies import AnyCaller
@@ -23,13 +21,9 @@ async def search_places(
     language: Language | None = None,
 ) -> Page[Place]:
     """Find places by name, postcode or address. Those in `country` rank first."""
-    caller_language = await _get_language(caller)
-    places = await anyio.to_thread.run_sync(
-        partial(
-            service.search_places,
-            query=query,
-            country=country,
-            language=language or caller_language,
+    places = await caller.run_read_transaction(
+        lambda _transaction, user: service.search_places(
+            query=query, country=country, language=language or user.language
         )
     )
     return Page(items=places, next_cursor=None)
@@ -38,14 +32,9 @@ async def search_places(
 @router.get("/places/reverse")
 async def get_pin_location(caller: AnyCaller, lat: Latitude, lng: Longitude) -> PinLocation:
     """Name the country and the locality of a pin, in the caller's language."""
-    language = await _get_language(caller)
+    language = await caller.run_read_transaction(lambda _transaction, user: user.language)
     country = service.find_country(lat=lat, lng=lng)
     if country is None:
         return PinLocation(country=None, locality=None)
     locality_names = service.find_locality(lat=lat, lng=lng, country=country)
     return PinLocation(country=country, locality=locality_names[language])
-
-
-async def _get_language(caller: AnyCaller) -> Language:
-    """Also refuses a revoked session, so routes call it even when they are given a language."""
-    return await caller.run_read_transaction(lambda _transaction, user: user.language)

@@ -6,7 +6,6 @@ costs on this scale.
 
 from bisect import bisect_left
 from collections.abc import Iterable
-from string import ascii_lowercase
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
@@ -45,6 +44,10 @@ class _SortedKeys:
         order = sorted(range(len(words)), key=unsorted_keys.__getitem__)
         self._keys = [unsorted_keys[index] for index in order]
         self._words = [words[index] for index in order]
+        # The first letters that can precede three others, which rules out most corrections.
+        self._initials: dict[str, str] = {}
+        for head in dict.fromkeys(key[:4] for key in self._keys):
+            self._initials[head[1:]] = self._initials.get(head[1:], "") + head[:1]
 
     def find_equal(self, key: str) -> list[str]:
         start, end = self._find_bounds(key, key + " ")
@@ -62,7 +65,12 @@ class _SortedKeys:
             key, self._keys[start:end], scorer=OSA.distance, score_cutoff=1, limit=None
         )
         corrections = [key[1:], key[1:2] + key[0] + key[2:]]
-        corrections += [letter + rest for letter in ascii_lowercase for rest in (key, key[1:])]
+        corrections += [
+            letter + rest
+            for rest in (key, key[1:])
+            for letter in self._initials.get(rest[:3], "")
+            if letter.isalpha()
+        ]
         return [self._words[start + index] for _, _, index in matches] + [
             word for correction in corrections for word in self.find_equal(correction)
         ]

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import datetime
+from typing import Any
 
 from sqlalchemy import select, true
 
@@ -62,24 +63,27 @@ def get_request(transaction: Transaction, user: User, request_id: str) -> Profes
     return _build_views(transaction, user, profile, [request])[0]
 
 
-def build_own_offer(offer: Offer, *, appointment_id: str | None, now: datetime) -> OwnOffer:
-    return OwnOffer(
-        id=offer.id,
-        request_id=offer.request_id,
-        professional_id=offer.professional_id,
-        price_cents=offer.price_cents,
-        duration_min=offer.duration_min,
-        proposed_start=offer.proposed_start,
-        place_type=offer.place_type,
-        message=offer.message,
-        status=offer.get_status(now),
-        close_reason=offer.get_close_reason(now),
-        version=offer.version,
-        is_different_time=offer.is_different_time,
-        appointment_id=appointment_id,
-        created_at=offer.created_at,
-        actions=["edit", "withdraw"] if offer.is_pending(now) else [],
-    )
+def get_own_offer_fields(
+    offer: Offer, *, appointment_id: str | None, now: datetime
+) -> dict[str, Any]:
+    """Return the fields of OwnOffer, which SentOffer extends."""
+    return {
+        "id": offer.id,
+        "request_id": offer.request_id,
+        "professional_id": offer.professional_id,
+        "price_cents": offer.price_cents,
+        "duration_min": offer.duration_min,
+        "proposed_start": offer.proposed_start,
+        "place_type": offer.place_type,
+        "message": offer.message,
+        "status": offer.get_status(now),
+        "close_reason": offer.get_close_reason(now),
+        "version": offer.version,
+        "is_different_time": offer.is_different_time,
+        "appointment_id": appointment_id,
+        "created_at": offer.created_at,
+        "actions": ["edit", "withdraw"] if offer.is_pending(now) else [],
+    }
 
 
 def _build_views(
@@ -113,6 +117,8 @@ def _get_latest_offers(
 ) -> dict[str, OwnOffer]:
     rows = transaction.fetch_rows(OWN_OFFERS_QUERY, request_ids=request_ids, user_id=user.id)
     return {
-        offer.request_id: build_own_offer(offer, appointment_id=appointment_id, now=transaction.now)
+        offer.request_id: OwnOffer(
+            **get_own_offer_fields(offer, appointment_id=appointment_id, now=transaction.now)
+        )
         for offer, appointment_id in rows
     }
