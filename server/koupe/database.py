@@ -18,6 +18,7 @@ from koupe.settings import Settings
 from koupe.statements import CACHED_STATEMENT_COUNT
 from koupe.storage_errors import translate_storage_errors
 from koupe.transaction import Transaction
+from koupe.write_queue import WriteQueue
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
@@ -27,7 +28,14 @@ READER_COUNT = 2
 # The default of the sqlite3 driver.
 BUSY_TIMEOUT_MS = 5000
 
-PRAGMAS = ("journal_mode=WAL", "synchronous=FULL", "foreign_keys=ON", "secure_delete=ON")
+PRAGMAS = (
+    "journal_mode=WAL",
+    "synchronous=FULL",
+    "foreign_keys=ON",
+    "secure_delete=ON",
+    # Keeps the savepoints' journal, which holds erased rows, off the disk.
+    "temp_store=MEMORY",
+)
 
 
 def create_sqlite_engine(
@@ -72,6 +80,7 @@ class Database:
         self.commit_listeners: list[Callable[[Transaction], Awaitable[None]]] = []
         self._readers = ThreadPoolExecutor(READER_COUNT, "reader")
         self._writer = ThreadPoolExecutor(1, "writer")
+        self._write_queue = WriteQueue(self.write_engine, self._writer, self._create_transaction)
 
     async def run_read_transaction(
         self,
@@ -81,9 +90,11 @@ class Database:
     ) -> Result:
         def run() -> Result:
             with (
-                self.read_engine.begin() as connection,
-                closing(Transaction(connection, self.clock(), self.settings)) as transaction,
+                self.read_engine.connect() as connection,
+                closing(self._create_transaction(connection)) as transaction,
             ):
+                # Closing the connection rolls this back.
+                connection.begin()
                 return function(transaction, *args, **kwargs)
 
         return await asyncio.get_running_loop().run_in_executor(self._readers, run)
@@ -94,19 +105,10 @@ class Database:
         *args: Parameters.args,
         **kwargs: Parameters.kwargs,
     ) -> Result:
-        def run() -> tuple[Transaction, Result]:
-            with (
-                translate_storage_errors(),
-                self.write_engine.begin() as connection,
-                closing(Transaction(connection, self.clock(), self.settings)) as transaction,
-            ):
-                result = function(transaction, *args, **kwargs)
-                transaction.flush()
-            for callback in transaction.commit_callbacks:
-                callback()
-            return transaction, result
-
-        transaction, result = await asyncio.get_running_loop().run_in_executor(self._writer, run)
+        future = self._write_queue.submit(
+            lambda transaction: function(transaction, *args, **kwargs)
+        )
+        transaction, result = await asyncio.wrap_future(future)
         for listener in self.commit_listeners:
             await listener(transaction)
         return result
@@ -128,6 +130,9 @@ class Database:
                 self._run_checkpoint()
 
         await asyncio.get_running_loop().run_in_executor(self._writer, run)
+
+    def _create_transaction(self, connection: Connection) -> Transaction:
+        return Transaction(connection, self.clock(), self.settings)
 
     @contextmanager
     def _pause_readers(self) -> Iterator[None]:

@@ -13,12 +13,16 @@ SQLITE_ERROR_PREFIXES = ("SQLITE_FULL", "SQLITE_IOERR", "SQLITE_READONLY")
 
 
 def _is_storage_error(error: BaseException | None) -> bool:
-    """Return whether `error`, or an exception that caused it, is a storage failure."""
+    """Return whether `error`, or an exception that led to it, is a storage failure."""
+    if error is None:
+        return False
     if isinstance(error, OSError):
         return error.errno in OS_ERROR_NUMBERS
-    if isinstance(error, sqlite3.OperationalError):
-        return error.sqlite_errorname.startswith(SQLITE_ERROR_PREFIXES)
-    return error is not None and _is_storage_error(error.__cause__)
+    if isinstance(error, sqlite3.OperationalError) and error.sqlite_errorname.startswith(
+        SQLITE_ERROR_PREFIXES
+    ):
+        return True
+    return _is_storage_error(error.__cause__ or error.__context__)
 
 
 @contextmanager

@@ -96,12 +96,20 @@ class Transaction:
     def session(self) -> Session:
         """Created on first use, since most reads need none."""
         if self._session is None:
-            self._session = Session(self.connection)
+            # The savepoint keeps a failed flush from rolling back the other writes of the group.
+            self._session = Session(
+                self.connection, join_transaction_mode="create_savepoint", expire_on_commit=False
+            )
         return self._session
 
-    def flush(self) -> None:
+    def _flush_session(self) -> None:
         if self._session:
             self._session.flush()
+
+    def save_session(self) -> None:
+        """Flush the session and release its savepoint, which `close` would roll back."""
+        if self._session:
+            self._session.commit()
 
     def close(self) -> None:
         self._cursor.close()
@@ -111,7 +119,7 @@ class Transaction:
     def fetch_rows(
         self, statement: Select[*Columns], **parameters: object
     ) -> list[tuple[*Columns]]:
-        self.flush()
+        self._flush_session()
         query = prepare_query(statement, self.connection.dialect)
         return query.fetch_rows(self._cursor, {"now": self.now, **parameters})
 
@@ -134,7 +142,7 @@ class Transaction:
 
     def execute(self, statement: Insert | Update | Delete, **parameters: object) -> int:
         """Return the changed row count."""
-        self.flush()
+        self._flush_session()
         prepare_statement(statement, self.connection.dialect).execute(self._cursor, parameters)
         if self._session and not isinstance(statement, Insert):
             self._session.expire_all()
