@@ -53,8 +53,8 @@ test('the moderator’s empty and failed lists', async ({ app, testApi, t, captu
 });
 
 test('reporting and blocking', async ({ app, testApi, t, capture }) => {
-  const request = await testApi.createRequest(await testApi.createClient());
-  await app.open(`/nearby/${request.id}`, await testApi.createProfessional());
+  const request = await testApi.createRequest(await testApi.createClient({ country: 'NL' }));
+  await app.open(`/nearby/${request.id}`, await testApi.createProfessional({ country: 'NL' }));
   const menuButtons = app.page.getByRole('dialog').getByRole('button');
 
   await app.getButton(t('moreOptions')).click();

@@ -77,7 +77,7 @@ test('new request', async ({ app, page, testApi, t, capture }) => {
 });
 
 test('post again', async ({ app, testApi, t, capture }) => {
-  const client = await testApi.createClient();
+  const client = await testApi.createClient({ country: 'NL' });
   const { id } = await testApi.createRequest(client);
   await app.open(`/new-request?duplicateOf=${id}`, client);
   await expect(app.getText(t('newRequest:when.title'))).toBeVisible();

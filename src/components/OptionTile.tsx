@@ -14,7 +14,6 @@ type OptionTileProps = {
   description?: string;
   role?: 'radio' | 'checkbox';
   isDisabled?: boolean;
-  className?: string;
 };
 
 export function getSelectionClasses(isSelected: boolean): string {
@@ -29,7 +28,6 @@ export function OptionTile({
   description,
   role = 'radio',
   isDisabled = false,
-  className = 'flex-1',
 }: OptionTileProps): ReactElement {
   return (
     <Pressable
@@ -37,7 +35,7 @@ export function OptionTile({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`min-h-11 items-center gap-1 rounded-card border px-2 py-2.5 active:opacity-70 ${getSelectionClasses(isSelected)} ${isDisabled ? 'opacity-40' : ''} ${className}`}
+      className={`min-h-11 flex-1 items-center gap-1 rounded-card border px-2 py-2.5 active:opacity-70 ${getSelectionClasses(isSelected)} ${isDisabled ? 'opacity-40' : ''}`}
     >
       {icon && <Icon name={icon} size={24} />}
       <Text variant="label" className="text-center">

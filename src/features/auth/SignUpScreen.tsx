@@ -71,7 +71,6 @@ export function SignUpScreen(): ReactElement {
               description={t(`signUp.roles.${value}.description`)}
               isSelected={role.value === value}
               onPress={() => role.onChange(value)}
-              className="min-h-28 flex-1"
             />
           ))}
         </OptionRow>

@@ -19,10 +19,10 @@ const PATTERN_ICONS: IconName[] = [
 
 function IconPattern(): ReactElement {
   return (
-    <View className="flex-1 flex-row items-end justify-around pb-8 opacity-30">
+    <View className="flex-1 flex-row items-end justify-around pb-8 opacity-50">
       {PATTERN_ICONS.map((name, index) => (
         <View key={name} className={index % 2 === 0 ? '-rotate-12' : 'mb-12 rotate-12'}>
-          <Icon name={name} size={52} color="warning" />
+          <Icon name={name} size={52} color="primary" />
         </View>
       ))}
     </View>
@@ -35,7 +35,7 @@ export function ProfileHero({ portfolio }: { portfolio: PortfolioImage[] }): Rea
   return (
     <View
       aria-hidden
-      className="flex-row bg-primary-container"
+      className="flex-row bg-secondary"
       style={{ height: HERO_HEIGHT + insets.top }}
     >
       {portfolio.length === 0 && <IconPattern />}

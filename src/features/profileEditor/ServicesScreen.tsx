@@ -45,7 +45,6 @@ function ServicesForm({ profile }: { profile: OwnProfile }): ReactElement {
             description={t(`services.examples.${service}`)}
             isSelected={field.value.includes(service)}
             onPress={() => toggleService(service)}
-            className="min-h-28 flex-1"
           />
         ))}
       </Grid>
