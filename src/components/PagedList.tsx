@@ -1,5 +1,5 @@
 import { useScrollToTop } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View, type ListRenderItem } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -56,6 +56,15 @@ export function PagedList<Item extends { id: string; createdAt?: string }>({
   const bottomPadding = useBottomPadding();
   useScrollToTop(listRef);
   const hasFailed = query.error !== undefined && !query.isFetching;
+
+  // FlatList reports its end only once per content length, and that can be during a refetch.
+  const [itemCountAtEnd, setItemCountAtEnd] = useState<number>();
+  const { hasNextPage, isFetching, fetchNextPage } = query;
+  const needsNextPage = itemCountAtEnd === items.length && hasNextPage && !isFetching && !hasFailed;
+  useEffect(() => {
+    if (needsNextPage) fetchNextPage();
+  }, [needsNextPage, fetchNextPage]);
+
   const placeholder = hasFailed ? (
     <ErrorState error={query.error} onRetry={query.refetch} />
   ) : (
@@ -88,9 +97,7 @@ export function PagedList<Item extends { id: string; createdAt?: string }>({
         <View className="grow">{query.currentData === undefined ? placeholder : emptyState}</View>
       }
       ListFooterComponent={renderFooter()}
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetching && !hasFailed) query.fetchNextPage();
-      }}
+      onEndReached={() => setItemCountAtEnd(items.length)}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={6}
