@@ -29,7 +29,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
 const COMPACT_MAX_FONT_SCALE = 1.4;
 const IsCompactContext = createContext(false);
 
-/** Limits the text size inside a part that cannot grow: a bar, a square tile or a table. */
+/** Limits the text size inside a part that cannot grow: a bar or a table. */
 export function CompactText({ children }: { children: ReactNode }): ReactElement {
   return <IsCompactContext value>{children}</IsCompactContext>;
 }

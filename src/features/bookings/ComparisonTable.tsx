@@ -49,7 +49,7 @@ function MetricValue({ metric, offer, request }: MetricValueProps): ReactElement
     case 'place':
       return (
         <>
-          <Text variant="label" className="text-center">
+          <Text variant="captionBold" className="text-center">
             {t(`common:places.forClient.${offer.placeType}`)}
           </Text>
           {premisesDistanceKm !== null && (

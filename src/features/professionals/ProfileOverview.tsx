@@ -7,10 +7,12 @@ import {
   Avatar,
   Badge,
   Card,
+  Grid,
   Icon,
   Rating,
   SERVICE_ICONS,
   Text,
+  useHasLargeText,
   type IconName,
 } from '@/components';
 import { useFormatters } from '@/i18n';
@@ -38,6 +40,7 @@ function Statistic({ count, label }: { count: number; label: string }): ReactEle
 
 export function ProfileOverview({ profile }: { profile: PublicProfile }): ReactElement {
   const { t } = useTranslation(['professionals', 'common']);
+  const hasLargeText = useHasLargeText();
   const { displayName, areaLocality, premisesLocality, completedCount, cancelledCount } = profile;
   return (
     <View className="gap-3">
@@ -80,10 +83,10 @@ export function ProfileOverview({ profile }: { profile: PublicProfile }): ReactE
             label={t('premises', { locality: premisesLocality })}
           />
         )}
-        <View className="flex-row gap-2">
+        <Grid columnCount={hasLargeText ? 1 : 2}>
           <Statistic count={completedCount} label={t('completed', { count: completedCount })} />
           <Statistic count={cancelledCount} label={t('cancelled', { count: cancelledCount })} />
-        </View>
+        </Grid>
       </Card>
     </View>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
-import { CompactText, Icon, Text } from '@/components';
+import { Icon, Text } from '@/components';
 
 /** Fills its grid cell. */
 export function AddPhotoTile({ onPress }: { onPress: () => void }): ReactElement {
@@ -14,11 +14,15 @@ export function AddPhotoTile({ onPress }: { onPress: () => void }): ReactElement
       className="flex-1 items-center justify-center gap-1 rounded-xl border border-dashed border-text-secondary p-1 active:opacity-60"
     >
       <Icon name="camera-plus-outline" size={26} color="textSecondary" />
-      <CompactText>
-        <Text variant="caption" color="textSecondary" className="text-center">
-          {t('addPhoto')}
-        </Text>
-      </CompactText>
+
+      <Text
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={1.2}
+        className="text-center"
+      >
+        {t('addPhoto')}
+      </Text>
     </Pressable>
   );
 }
