@@ -23,8 +23,7 @@ Converter = Callable[[Any], object]
 
 
 class PreparedStatement:
-    """Supports neither an IN of a Python list, for which there is `build_in_condition`, nor
-    a column's `default`."""
+    """Does not apply a column's `default`, or expand an IN list: use `build_in_condition`."""
 
     def __init__(self, statement: ClauseElement, dialect: Dialect) -> None:
         compiled = statement.compile(dialect=dialect)

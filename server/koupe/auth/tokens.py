@@ -17,7 +17,7 @@ ALGORITHM = "HS256"
 SIGN_UP_TOKEN_LIFETIME = timedelta(minutes=30)
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class SessionClaims:
     session_id: str
     role: Role

@@ -42,7 +42,7 @@ def render_text(
 
 
 # One new request is rendered for thousands of recipients.
-@lru_cache(maxsize=1024)
+@lru_cache(maxsize=128)
 def render_push_text(
     kind: NotificationKind, details: NotificationDetails, language: Language
 ) -> NotificationText:

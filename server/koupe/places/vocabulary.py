@@ -4,6 +4,7 @@ A match has a cost, 0 for the same spelling and about 1 for a typing error. All 
 costs on this scale.
 """
 
+import sys
 from bisect import bisect_left
 from collections.abc import Iterable
 
@@ -47,7 +48,8 @@ class _SortedKeys:
         # The first letters that can precede three others, which rules out most corrections.
         self._initials: dict[str, str] = {}
         for head in dict.fromkeys(key[:4] for key in self._keys):
-            self._initials[head[1:]] = self._initials.get(head[1:], "") + head[:1]
+            rest = sys.intern(head[1:])
+            self._initials[rest] = sys.intern(self._initials.get(rest, "") + head[:1])
 
     def find_equal(self, key: str) -> list[str]:
         start, end = self._find_bounds(key, key + " ")
