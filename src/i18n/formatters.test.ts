@@ -18,9 +18,9 @@ test('formatRating always shows one decimal', () => {
 });
 
 test.each([
-  [0.853, '850 m'],
-  [0.999, '1 km'],
-  [1.24, '1.2 km'],
+  [0.853, '850\u00a0m'],
+  [0.999, '1\u00a0km'],
+  [1.24, '1.2\u00a0km'],
 ])('formatDistance shows %d km as %s', (distanceKm, expected) => {
   expect(english.formatDistance(distanceKm)).toBe(expected);
 });
