@@ -4,7 +4,7 @@ import { defineConfig } from '@playwright/test';
 
 import type { Options } from './e2e/support/fixtures';
 
-const EXPORTED_PREVIEW_PORT = 8083;
+const EXPORTED_PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8083);
 
 // With PREVIEW_URL, the tests use a running preview, such as that of `npm run dev`.
 const previewUrl = process.env.PREVIEW_URL;

@@ -10,7 +10,7 @@ from dev.app import create_dev_app
 from dev.database import prepare_database
 from dev.demo.seed import DEMO_LOGINS, MODERATOR_EMAIL
 from dev.settings import build_dev_settings
-from koupe.server import run_server
+from koupe.operations.server import run_server
 
 
 def run_dev_server(

@@ -4,12 +4,12 @@ from sqlalchemy import select
 
 from dev.clock import FakeClock
 from dev.demo.seed import MODERATOR_EMAIL, seed_demo_data
-from koupe.database import Database
+from koupe.db.database import Database
+from koupe.db.transaction import Transaction
 from koupe.enums import Country, Language
-from koupe.migration import migrate_database
 from koupe.moderation.moderators import create_moderator
+from koupe.operations.migration import migrate_database
 from koupe.settings import Settings
-from koupe.transaction import Transaction
 from koupe.users.models import User
 
 

@@ -8,9 +8,9 @@ from fastapi import APIRouter, Depends, Query, Request
 from dev.clock import FakeClock
 from dev.mailer import FakeMailer
 from dev.push_gateway import FakePushGateway
+from koupe.api.schemas import Instant, Schema
 from koupe.errors import NotFoundError
 from koupe.mailer import Email
-from koupe.schemas import Instant, Schema
 
 
 class RecordedPush(Schema):

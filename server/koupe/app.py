@@ -11,16 +11,16 @@ from limits.storage import MemoryStorage
 from limits.strategies import MovingWindowRateLimiter
 from socketio import ASGIApp, AsyncServer
 
-from koupe.body_limits import BodyLimitMiddleware
+from koupe.api.dependencies import AppContext
+from koupe.api.error_handlers import ERROR_RESPONSES, add_error_handlers
 from koupe.clock import Clock
-from koupe.database import Database
-from koupe.dependencies import AppContext
-from koupe.error_handlers import ERROR_RESPONSES, add_error_handlers
-from koupe.health import router as health_router
+from koupe.db.database import Database
 from koupe.jobs.scheduler import JobScheduler, build_jobs
 from koupe.legal.router import router as legal_router
 from koupe.mailer import Mailer
+from koupe.middleware.body_limits import BodyLimitMiddleware
 from koupe.notifications.push import PushGateway
+from koupe.operations.health import router as health_router
 from koupe.places.service import load_place_data
 from koupe.realtime.handshake import add_handshake_handler
 from koupe.realtime.idle_time import EventHistory, add_idle_time_handler

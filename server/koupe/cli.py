@@ -12,25 +12,25 @@ import typer
 from pydantic import TypeAdapter
 from sqlalchemy.exc import DatabaseError
 
-from koupe import backups
 from koupe.app import create_app
 from koupe.clock import get_current_time
-from koupe.database import Database
+from koupe.db.database import Database
 from koupe.enums import Country, Language
 from koupe.errors import ApiError
-from koupe.logs import RequestLogMiddleware, configure_logging
 from koupe.mailer import SmtpMailer
 from koupe.moderation import moderators
 from koupe.notifications.relay import create_push_gateway
-from koupe.realtime.sockets import create_socket_server
-from koupe.server import run_server
-from koupe.settings import Settings
-from koupe.startup import (
+from koupe.operations import backups
+from koupe.operations.logs import RequestLogMiddleware, configure_logging
+from koupe.operations.migration import migrate_database, require_migrated_database
+from koupe.operations.server import run_server
+from koupe.operations.startup import (
     StartupError,
     load_settings,
     lock_data_directory,
-    require_migrated_database,
 )
+from koupe.realtime.sockets import create_socket_server
+from koupe.settings import Settings
 from koupe.users.schemas import DisplayName, normalize_email
 
 OPERATOR_ERRORS = (
@@ -75,9 +75,6 @@ def warn_of_missing_files(settings: Settings, backup_path: Path) -> None:
 @app.command("migrate")
 def apply_migrations() -> None:
     """Create the database, or bring its schema up to date. The server must be stopped."""
-    # Imported here, so that `serve` does not load Alembic.
-    from koupe.migration import migrate_database
-
     with prepare_command() as settings, lock_data_directory(settings):
         migrate_database(settings)
         typer.echo(f"{settings.database_path} is up to date.")

@@ -1,14 +1,14 @@
 """The routers that are served under `/v1`."""
 
-from koupe.accounts.router import router as accounts_router
 from koupe.appointments.router import router as appointments_router
 from koupe.auth.router import router as auth_router
 from koupe.bookings.router import router as bookings_router
-from koupe.downloads.router import router as downloads_router
+from koupe.file_access.router import router as file_access_router
 from koupe.moderation.router import router as moderation_router
 from koupe.notifications.router import router as notifications_router
 from koupe.offers.router import router as offers_router
 from koupe.places.router import router as places_router
+from koupe.privacy.router import router as privacy_router
 from koupe.professionals.router import router as professionals_router
 from koupe.requests.router import router as requests_router
 from koupe.reviews.router import router as reviews_router
@@ -16,11 +16,11 @@ from koupe.uploads.router import router as uploads_router
 from koupe.users.router import router as users_router
 
 API_ROUTERS = [
-    accounts_router,
+    privacy_router,
     appointments_router,
     auth_router,
     bookings_router,
-    downloads_router,
+    file_access_router,
     moderation_router,
     notifications_router,
     offers_router,

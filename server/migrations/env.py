@@ -7,7 +7,7 @@ from alembic.autogenerate.api import AutogenContext
 from sqlalchemy import create_engine, event
 
 import koupe.app  # noqa: F401 (registers every model)
-from koupe.models import Base, UtcDateTime
+from koupe.db.base import Base, UtcDateTime
 
 
 def render_item(kind: str, item: object, _context: AutogenContext) -> str | Literal[False]:

@@ -4,7 +4,7 @@ from datetime import timedelta
 
 import pytest
 
-from koupe import quotas
+from koupe.quotas import service as quotas
 
 MAX_USE_COUNT = 1000
 DAILY_SIZES = [

@@ -1,6 +1,6 @@
 import pytest
 
-from koupe.schemas import normalize_text
+from koupe.api.schemas import normalize_text
 
 
 @pytest.mark.parametrize(

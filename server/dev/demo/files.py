@@ -6,8 +6,8 @@ from typing import Literal
 
 from PIL import Image, ImageDraw
 
-from koupe.models import generate_id
-from koupe.transaction import Transaction
+from koupe.db.base import generate_id
+from koupe.db.transaction import Transaction
 from koupe.uploads import storage
 from koupe.uploads.encoding import JPEG_CONTENT_TYPE, EncodedFile, encode_upload
 from koupe.uploads.models import UploadPurpose

@@ -5,12 +5,12 @@ from datetime import datetime, timedelta
 
 from dev.demo.content import PEOPLE, REPUTATION, PersonContent, ProfessionalContent
 from dev.demo.files import upload_document, upload_photo
+from koupe.db.transaction import Transaction
 from koupe.enums import Country, Language, Role
 from koupe.professionals import portfolio, verification
 from koupe.professionals.models import DocumentKind, ProfessionalProfile, VerificationStatus
 from koupe.professionals.schemas import PortfolioInput, ProfileUpdate
 from koupe.professionals.service import update_profile
-from koupe.transaction import Transaction
 from koupe.uploads.models import UploadPurpose
 from koupe.users.models import User
 from koupe.users.service import create_user

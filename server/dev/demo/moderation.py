@@ -6,13 +6,13 @@ from sqlalchemy import Select, select
 
 from dev.demo.content import MODERATION_REASONS
 from dev.demo.market import Market
-from koupe.accounts.blocks import create_block
-from koupe.accounts.schemas import BlockInput, BlockTargetType
 from koupe.moderation.models import ReportTargetType
 from koupe.moderation.reports import create_report, hide_item
 from koupe.moderation.schemas import ReportInput
 from koupe.moderation.suspensions import suspend_account
 from koupe.offers.models import Offer
+from koupe.privacy.blocks import create_block
+from koupe.privacy.schemas import BlockInput, BlockTargetType
 from koupe.professionals.models import PortfolioItem
 from koupe.requests.models import Request
 from koupe.reviews.models import Review

@@ -6,10 +6,10 @@ from sqlalchemy import select
 
 from koupe.appointments.models import Appointment
 from koupe.appointments.rules import get_next_reminder_time
+from koupe.db.transaction import Transaction
 from koupe.notifications.models import Notification
 from koupe.requests.matching import list_matching_professional_ids
 from koupe.requests.models import Request
-from koupe.transaction import Transaction
 
 INBOX_SIZE = 7
 UNREAD_COUNT = 2

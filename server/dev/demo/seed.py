@@ -11,11 +11,11 @@ from dev.demo.market import create_market
 from dev.demo.moderation import seed_moderation
 from dev.demo.outbox import drain_outbox
 from dev.demo.requests import seed_request
-from koupe.database import Database
+from koupe.db.database import Database
+from koupe.db.transaction import Transaction
 from koupe.enums import Country, Language
 from koupe.moderation.moderators import create_moderator
-from koupe.quotas import QuotaUsage
-from koupe.transaction import Transaction
+from koupe.quotas.models import QuotaUsage
 
 MODERATOR_EMAIL = "moderator@example.com"
 

@@ -4,8 +4,8 @@ from enum import StrEnum, auto
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from koupe.db.base import Base, Locality, PrimaryKey, UserId
 from koupe.enums import Country, PlaceType, Role, ServiceType
-from koupe.models import Base, Locality, PrimaryKey, UserId
 
 AUTO_COMPLETION_DELAY = timedelta(hours=24)
 

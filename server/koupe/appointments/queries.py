@@ -5,6 +5,8 @@ from functools import cache
 from sqlalchemy import ColumnElement, Select, bindparam, select
 from sqlalchemy.orm import aliased
 
+from koupe.api.pagination import PagedQuery, PageParameters
+from koupe.api.schemas import Page
 from koupe.appointments import rules
 from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.appointments.schemas import (
@@ -13,17 +15,15 @@ from koupe.appointments.schemas import (
     AppointmentPeriod,
     AppointmentReview,
 )
+from koupe.db.transaction import NOW, USER_ID, Transaction
 from koupe.enums import PlaceType, Role
 from koupe.errors import NotFoundError
-from koupe.pagination import PagedQuery, PageParameters
 from koupe.professionals.models import ProfessionalProfile
 from koupe.professionals.queries import build_summary
 from koupe.requests.models import Request
 from koupe.requests.schemas import RequestSummary
 from koupe.requests.summaries import get_summary_fields
 from koupe.reviews.models import Review
-from koupe.schemas import Page
-from koupe.transaction import NOW, USER_ID, Transaction
 from koupe.users.models import User
 
 Client = aliased(User)

@@ -1,10 +1,10 @@
 from fastapi import APIRouter
 
+from koupe.api.pagination import PageQuery
+from koupe.api.schemas import Page
 from koupe.appointments import queries, service
 from koupe.appointments.schemas import AppointmentDetail, AppointmentPeriod, CancellationInput
 from koupe.auth.dependencies import ClientOrProfessionalCaller, ProfessionalCaller
-from koupe.pagination import PageQuery
-from koupe.schemas import Page
 
 router = APIRouter(tags=["appointments"])
 

@@ -4,11 +4,11 @@ from typing import Literal
 
 from pydantic import Field
 
+from koupe.api.schemas import Schema, ShortText
 from koupe.appointments.models import AppointmentStatus, CancellationReason
 from koupe.enums import Country, PlaceType, Role, ServiceType
 from koupe.professionals.schemas import ProfessionalSummary
 from koupe.requests.schemas import RequestSummary
-from koupe.schemas import Schema, ShortText
 
 AppointmentAction = Literal["cancel", "report_no_show", "complete", "review", "duplicate"]
 

@@ -8,13 +8,13 @@ from koupe.appointments import rules
 from koupe.appointments.models import Appointment, AppointmentStatus, CancellationReason
 from koupe.appointments.queries import get_appointment, get_own_appointment
 from koupe.appointments.schemas import AppointmentAction, AppointmentDetail, CancellationInput
+from koupe.db.transaction import Transaction
 from koupe.enums import Role
 from koupe.errors import InvalidStateError
 from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import NotificationKind
 from koupe.notifications.service import create_notification
 from koupe.professionals.models import ProfessionalProfile
-from koupe.transaction import Transaction
 from koupe.users.models import User
 
 PROFILE_UPDATE = update(ProfessionalProfile).filter_by(user_id=bindparam("professional_id"))

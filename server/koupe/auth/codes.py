@@ -6,10 +6,10 @@ from datetime import timedelta
 
 from sqlalchemy import delete, select
 
-from koupe import quotas
+from koupe.api.dependencies import AppContext
 from koupe.auth.models import SignInCode
 from koupe.auth.tokens import compute_keyed_hash
-from koupe.dependencies import AppContext
+from koupe.db.transaction import Transaction
 from koupe.enums import Language
 from koupe.errors import (
     EmailUnavailableError,
@@ -19,7 +19,7 @@ from koupe.errors import (
     SignInLimitError,
 )
 from koupe.mailer import Email
-from koupe.transaction import Transaction
+from koupe.quotas import service as quotas
 from koupe.translations import MessageCatalog
 
 CODE_LIFETIME_MINUTES = 10

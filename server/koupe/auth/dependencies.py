@@ -9,14 +9,14 @@ from fastapi.security import HTTPBearer
 from fastapi.security.base import SecurityBase
 from limits import RateLimitItemPerHour
 
+from koupe.api.dependencies import AppContext, Context, get_app_context
 from koupe.auth.service import authenticate_session
 from koupe.auth.tokens import decode_session_token
-from koupe.database import Parameters, Result
-from koupe.dependencies import AppContext, Context, get_app_context
+from koupe.db.database import Parameters, Result
+from koupe.db.transaction import Transaction
 from koupe.enums import Role
 from koupe.errors import ForbiddenError, SignInLimitError, UnauthenticatedError
-from koupe.idempotency import IdempotencyKey, create_resource_once
-from koupe.transaction import Transaction
+from koupe.idempotency.service import IdempotencyKey, create_resource_once
 from koupe.users.models import User
 
 BEARER = HTTPBearer(auto_error=False)

@@ -1,5 +1,6 @@
 from fastapi import APIRouter, Depends
 
+from koupe.api.dependencies import Context
 from koupe.auth import codes, service
 from koupe.auth.dependencies import AnyCaller, limit_sign_in_calls
 from koupe.auth.schemas import (
@@ -10,7 +11,6 @@ from koupe.auth.schemas import (
     SignUpInput,
     SignUpRequired,
 )
-from koupe.dependencies import Context
 
 router = APIRouter(tags=["auth"])
 

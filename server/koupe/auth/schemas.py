@@ -2,8 +2,8 @@ from typing import Annotated, Literal
 
 from pydantic import AfterValidator, Field
 
+from koupe.api.schemas import Schema, remove_format_characters
 from koupe.enums import Country, Language, Role
-from koupe.schemas import Schema, remove_format_characters
 from koupe.users.schemas import Account, DisplayName, EmailAddress, PhoneNumber
 
 

@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, bindparam, delete, select
 from koupe.auth import tokens
 from koupe.auth.models import DeletedEmail, DeviceSession
 from koupe.auth.schemas import SignedIn, SignUpInput, SignUpRequired
+from koupe.db.transaction import NOW, Transaction
 from koupe.enums import Language
 from koupe.errors import (
     AccountDeletedError,
@@ -14,7 +15,6 @@ from koupe.errors import (
     SignUpExpiredError,
     UnauthenticatedError,
 )
-from koupe.transaction import NOW, Transaction
 from koupe.users import service as users
 from koupe.users.models import User
 

@@ -7,7 +7,7 @@ from koupe.appointments.schemas import AppointmentDetail
 from koupe.auth.dependencies import ClientCaller
 from koupe.bookings import service
 from koupe.bookings.schemas import AcceptanceInput
-from koupe.idempotency import OptionalIdempotencyKey
+from koupe.idempotency.service import OptionalIdempotencyKey
 from koupe.requests.schemas import ClientRequest
 
 router = APIRouter(tags=["bookings"])

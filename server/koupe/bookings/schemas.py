@@ -1,6 +1,6 @@
 from pydantic import Field
 
-from koupe.schemas import Schema
+from koupe.api.schemas import Schema
 
 
 class AcceptanceInput(Schema):

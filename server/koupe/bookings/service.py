@@ -7,6 +7,7 @@ from sqlalchemy import bindparam, select
 from koupe.appointments.models import Appointment
 from koupe.appointments.rules import get_first_reminder_time
 from koupe.appointments.service import build_notification_details
+from koupe.db.transaction import NOW, USER_ID, Transaction
 from koupe.enums import PlaceType, Role
 from koupe.errors import (
     OfferChangedError,
@@ -25,7 +26,6 @@ from koupe.requests import client_queries
 from koupe.requests.matching import get_visible_request
 from koupe.requests.models import Request, RequestStatus
 from koupe.requests.schemas import ClientRequest
-from koupe.transaction import NOW, USER_ID, Transaction
 from koupe.users.models import User
 
 LOCATION_RETENTION = timedelta(days=90)

@@ -5,9 +5,9 @@ from collections.abc import Callable
 import anyio
 import structlog
 
-from koupe.database import Database
+from koupe.db.database import Database
+from koupe.db.transaction import Transaction
 from koupe.errors import StorageUnavailableError
-from koupe.transaction import Transaction
 
 logger = structlog.get_logger()
 

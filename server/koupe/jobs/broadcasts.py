@@ -3,6 +3,7 @@
 from sqlalchemy import select, true
 
 from koupe.clock import to_local_time
+from koupe.db.transaction import Transaction
 from koupe.notifications.details import NotificationDetails
 from koupe.notifications.preferences import build_alert_condition, get_alert_parameters
 from koupe.notifications.service import create_request_alerts
@@ -13,7 +14,6 @@ from koupe.requests.matching import (
     list_matching_professional_ids,
 )
 from koupe.requests.models import Request
-from koupe.transaction import Transaction
 from koupe.users.models import NotificationPreferences
 
 NEXT_REQUEST_QUERY = select(Request).where(Request.needs_broadcast == true()).limit(1)

@@ -7,7 +7,8 @@ from functools import partial
 import structlog
 from sqlalchemy import select
 
-from koupe.database import Database
+from koupe.db.database import Database
+from koupe.db.transaction import NOW, Transaction, build_in_condition
 from koupe.errors import EmailUnavailableError
 from koupe.jobs.attempts import commit_attempt
 from koupe.mailer import Email, Mailer
@@ -15,7 +16,6 @@ from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import Notification
 from koupe.notifications.preferences import IS_EMAIL_ENABLED
 from koupe.notifications.rendering import MESSAGES, render_text
-from koupe.transaction import NOW, Transaction, build_in_condition
 from koupe.users.models import NotificationPreferences, User
 
 logger = structlog.get_logger()

@@ -7,12 +7,12 @@ from koupe.appointments.service import mark_completed
 from koupe.auth.models import DeviceSession
 from koupe.auth.service import revoke_sessions
 from koupe.bookings.service import close_request
+from koupe.db.transaction import NOW, Transaction
 from koupe.enums import Country
 from koupe.jobs.broadcasts import build_request_details
 from koupe.notifications.models import NotificationKind
 from koupe.notifications.service import create_notification
 from koupe.requests.models import Request, RequestStatus
-from koupe.transaction import NOW, Transaction
 
 # Small, because other writers wait while a batch runs.
 BATCH_SIZE = 20

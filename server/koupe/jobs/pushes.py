@@ -8,18 +8,18 @@ from functools import cache, partial
 from sqlalchemy import Boolean, bindparam, case, delete, select, type_coerce, update
 
 from koupe.auth.models import DeviceSession
-from koupe.database import Database
+from koupe.db.base import UtcDateTime
+from koupe.db.database import Database
+from koupe.db.transaction import NOW, Transaction, build_in_condition
 from koupe.enums import Language
 from koupe.jobs.attempts import commit_attempt
 from koupe.jobs.reminders import is_reminder_current
-from koupe.models import UtcDateTime
 from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import IS_INBOX_ENTRY, Notification, NotificationKind
 from koupe.notifications.preferences import IS_PUSH_ENABLED, REMINDER_KINDS
 from koupe.notifications.push import Push, PushDevice, PushGateway, PushResult
 from koupe.notifications.rendering import render_push_text
 from koupe.requests.models import Request
-from koupe.transaction import NOW, Transaction, build_in_condition
 from koupe.users.models import NotificationPreferences, User
 
 BATCH_SIZE = 500

@@ -7,11 +7,11 @@ from sqlalchemy import exists, select
 from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.appointments.rules import get_next_reminder_time
 from koupe.appointments.service import build_notification_details
+from koupe.db.transaction import Transaction
 from koupe.jobs.lifecycle import BATCH_SIZE
 from koupe.notifications.models import NotificationKind
 from koupe.notifications.service import create_notification
 from koupe.reviews.models import Review
-from koupe.transaction import Transaction
 
 # How long after its due time each may still be sent, after downtime or in a retry.
 MAX_REMINDER_DELAY = timedelta(hours=1)

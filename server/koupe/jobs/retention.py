@@ -11,15 +11,15 @@ from sqlalchemy import ColumnElement, Integer, delete, literal_column, select, u
 from koupe.appointments.models import Appointment
 from koupe.auth.codes import CODE_HISTORY_WINDOW
 from koupe.auth.models import DeletedEmail, SignInCode
-from koupe.database import Database
+from koupe.db.base import Base
+from koupe.db.database import Database
+from koupe.db.transaction import Transaction
 from koupe.enums import PlaceType
-from koupe.idempotency import IdempotencyRecord
-from koupe.models import Base
+from koupe.idempotency.models import IdempotencyRecord
 from koupe.notifications.models import Notification
 from koupe.professionals.models import VerificationDocument
-from koupe.quotas import QuotaUsage
+from koupe.quotas.models import QuotaUsage
 from koupe.requests.models import Request
-from koupe.transaction import Transaction
 from koupe.uploads import storage
 from koupe.uploads.models import Upload
 from koupe.uploads.service import delete_uploads

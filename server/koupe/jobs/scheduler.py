@@ -9,11 +9,11 @@ from functools import partial
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
-from koupe.database import Database
+from koupe.db.database import Database
+from koupe.db.transaction import OutboxKind, Transaction
 from koupe.jobs import broadcasts, emails, lifecycle, pushes, reminders, retention
 from koupe.mailer import Mailer
 from koupe.notifications.push import PushGateway
-from koupe.transaction import OutboxKind, Transaction
 
 # At the INFO level APScheduler logs every run of every job.
 logging.getLogger("apscheduler").setLevel(logging.WARNING)

@@ -5,14 +5,14 @@ from typing import Annotated, Literal
 from fastapi import APIRouter, Form, Request
 from fastapi.responses import HTMLResponse
 
-from koupe.accounts.deletion import delete_account_by_email
+from koupe.api.dependencies import AppContext, Context
 from koupe.auth import codes
 from koupe.auth.dependencies import limit_sign_in_calls
 from koupe.auth.schemas import normalize_code
-from koupe.dependencies import AppContext, Context
 from koupe.enums import Language
 from koupe.errors import ApiError, InvalidInputError, NotFoundError, ResendTooSoonError
 from koupe.legal.pages import PageLanguage, render_page
+from koupe.privacy.deletion import delete_account_by_email
 from koupe.users.schemas import normalize_email
 
 DOCUMENT_NAMES = ("terms", "privacy", "contact")

@@ -1,10 +1,10 @@
 """What every decision does: it is recorded, and the people whom it affects are told."""
 
+from koupe.db.transaction import Transaction
 from koupe.moderation.models import Decision
 from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import NotificationKind
 from koupe.notifications.service import create_notification
-from koupe.transaction import Transaction
 from koupe.users.models import User
 from koupe.users.moderators import emit_moderation_change
 

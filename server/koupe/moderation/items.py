@@ -7,6 +7,7 @@ from typing import Any
 
 from sqlalchemy import Select, select
 
+from koupe.db.transaction import Transaction, build_in_condition
 from koupe.enums import ServiceType
 from koupe.errors import NotFoundError
 from koupe.moderation.models import Report, ReportTargetType
@@ -17,7 +18,6 @@ from koupe.professionals.queries import get_visible_professional
 from koupe.requests.matching import get_visible_request
 from koupe.requests.models import Request
 from koupe.reviews.models import Review
-from koupe.transaction import Transaction, build_in_condition
 from koupe.uploads.schemas import FileLink
 from koupe.users.models import User
 

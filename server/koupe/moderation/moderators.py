@@ -1,7 +1,7 @@
 from koupe.auth.service import find_user_by_email
+from koupe.db.transaction import Transaction
 from koupe.enums import Country, Language, Role
 from koupe.errors import InvalidStateError
-from koupe.transaction import Transaction
 from koupe.users.models import User
 from koupe.users.schemas import normalize_email
 from koupe.users.service import create_user

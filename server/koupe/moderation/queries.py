@@ -3,6 +3,9 @@
 from sqlalchemy import func, select
 from sqlalchemy.orm import aliased
 
+from koupe.api.pagination import PagedQuery, PageParameters
+from koupe.api.schemas import Page
+from koupe.db.transaction import Transaction
 from koupe.enums import Language
 from koupe.moderation.items import Item, find_reported_items
 from koupe.moderation.models import Decision, DecisionKind, Report, ReportStatus
@@ -17,13 +20,10 @@ from koupe.moderation.schemas import (
     SuspendedAccount,
 )
 from koupe.moderation.suspensions import can_suspend
-from koupe.pagination import PagedQuery, PageParameters
 from koupe.professionals import portfolio, verification
 from koupe.professionals.models import ProfessionalProfile, VerificationStatus
 from koupe.professionals.queries import build_summary
 from koupe.professionals.schemas import Document, PortfolioImage
-from koupe.schemas import Page
-from koupe.transaction import Transaction
 from koupe.users.models import User
 
 Moderator = aliased(User)

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from sqlalchemy import Select, select
 
-from koupe import quotas
+from koupe.db.transaction import Transaction
 from koupe.errors import ForbiddenError, InvalidInputError, InvalidStateError, NotFoundError
 from koupe.moderation.decisions import notify_user, record_decision
 from koupe.moderation.items import find_item, get_visible_item
@@ -12,7 +12,7 @@ from koupe.moderation.models import Decision, DecisionKind, Report, ReportStatus
 from koupe.moderation.schemas import ReportInput, ReportReceipt
 from koupe.moderation.visibility import set_item_hidden
 from koupe.notifications.models import NotificationKind
-from koupe.transaction import Transaction
+from koupe.quotas import service as quotas
 from koupe.users.models import User
 from koupe.users.moderators import emit_moderation_change
 

@@ -2,8 +2,10 @@ from functools import partial
 
 from fastapi import APIRouter
 
+from koupe.api.pagination import PageQuery
+from koupe.api.schemas import Page
 from koupe.auth.dependencies import ClientOrProfessionalCaller, ModeratorCaller
-from koupe.idempotency import OptionalIdempotencyKey
+from koupe.idempotency.service import OptionalIdempotencyKey
 from koupe.moderation import queries, reports, suspensions, verifications
 from koupe.moderation.schemas import (
     DecisionInput,
@@ -15,8 +17,6 @@ from koupe.moderation.schemas import (
     ReportReceipt,
     SuspendedAccount,
 )
-from koupe.pagination import PageQuery
-from koupe.schemas import Page
 
 router = APIRouter(tags=["moderation"])
 

@@ -3,10 +3,10 @@ from typing import Annotated, Literal
 
 from pydantic import Field
 
+from koupe.api.schemas import MULTILINE, Id, Schema, ShortText
 from koupe.enums import Country, Language, Role, ServiceType
 from koupe.moderation.models import ReportStatus, ReportTargetType, Violation
 from koupe.professionals.schemas import Document, PortfolioImage
-from koupe.schemas import MULTILINE, Id, Schema, ShortText
 from koupe.uploads.schemas import FileLink
 
 Reason = Annotated[str, Field(min_length=1, max_length=500), MULTILINE]

@@ -2,13 +2,13 @@
 
 from sqlalchemy import update
 
-from koupe.accounts.deactivation import deactivate_account
+from koupe.db.transaction import Transaction
 from koupe.enums import Role
 from koupe.errors import InvalidStateError, NotFoundError
 from koupe.moderation.decisions import notify_user, record_decision
 from koupe.moderation.models import Decision, DecisionKind
 from koupe.notifications.models import NotificationKind
-from koupe.transaction import Transaction
+from koupe.privacy.deactivation import deactivate_account
 from koupe.users.models import User
 
 

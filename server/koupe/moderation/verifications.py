@@ -2,6 +2,7 @@
 
 from sqlalchemy import update
 
+from koupe.db.transaction import Transaction
 from koupe.errors import InvalidStateError, NotFoundError
 from koupe.moderation.decisions import notify_user, record_decision
 from koupe.moderation.models import Decision, DecisionKind
@@ -13,7 +14,6 @@ from koupe.professionals.models import (
     VerificationDocument,
     VerificationStatus,
 )
-from koupe.transaction import Transaction
 from koupe.users.models import User
 
 

@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from koupe.appointments.models import Appointment
 from koupe.bookings.service import close_request
+from koupe.db.transaction import Transaction
 from koupe.moderation.models import ReportTargetType
 from koupe.offers.models import Offer, OfferCloseReason
 from koupe.offers.service import close_offer, recount_offers
@@ -11,7 +12,6 @@ from koupe.professionals.models import PortfolioItem
 from koupe.requests.models import Request, RequestStatus
 from koupe.reviews.models import Review
 from koupe.reviews.service import recompute_rating
-from koupe.transaction import Transaction
 
 
 def set_item_hidden(

@@ -2,15 +2,15 @@
 
 from sqlalchemy import bindparam, func, select, tuple_, update
 
+from koupe.api.pagination import PagedQuery, PageParameters
+from koupe.api.schemas import Page
+from koupe.db.transaction import Transaction
 from koupe.enums import Language
 from koupe.errors import NotFoundError
 from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import IS_INBOX_ENTRY, Notification
 from koupe.notifications.rendering import render_text
 from koupe.notifications.schemas import InboxItem, UnreadCount
-from koupe.pagination import PagedQuery, PageParameters
-from koupe.schemas import Page
-from koupe.transaction import Transaction
 from koupe.users.models import User
 
 SORT_KEY = (Notification.created_at, Notification.id)

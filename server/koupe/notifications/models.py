@@ -5,7 +5,7 @@ from typing import Any
 from sqlalchemy import JSON, Index, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from koupe.models import Base, PrimaryKey, UserId
+from koupe.db.base import Base, PrimaryKey, UserId
 
 
 class NotificationKind(StrEnum):

@@ -8,8 +8,8 @@ from socketio import AsyncServer
 from sqlalchemy import update
 
 from koupe.auth.models import DevicePlatform, DeviceSession
+from koupe.db.transaction import Transaction
 from koupe.realtime.sockets import emit_to_users
-from koupe.transaction import Transaction
 
 
 @dataclass(frozen=True)

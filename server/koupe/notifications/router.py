@@ -1,11 +1,11 @@
 from fastapi import APIRouter
 
+from koupe.api.pagination import PageQuery
+from koupe.api.schemas import Page
 from koupe.auth.dependencies import AnyCaller
 from koupe.notifications import inbox
 from koupe.notifications.push import PushDevice
 from koupe.notifications.schemas import InboxItem, MarkReadInput, PushTokenInput, UnreadCount
-from koupe.pagination import PageQuery
-from koupe.schemas import Page
 
 router = APIRouter(tags=["notifications"])
 

@@ -2,9 +2,9 @@ from datetime import datetime
 
 from pydantic import Field
 
+from koupe.api.schemas import Id, Schema
 from koupe.auth.models import DevicePlatform
 from koupe.notifications.models import NotificationKind
-from koupe.schemas import Id, Schema
 
 
 class InboxItem(Schema):

@@ -13,12 +13,12 @@ from sqlalchemy import (
     select,
 )
 
+from koupe.db.base import generate_id
+from koupe.db.transaction import Transaction
 from koupe.enums import Language
-from koupe.models import generate_id
 from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import Notification, NotificationKind
 from koupe.notifications.rendering import render_text
-from koupe.transaction import Transaction
 from koupe.users.models import User
 
 EMAIL_KINDS = {

@@ -5,8 +5,8 @@ from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.ext.hybrid import hybrid_method
 from sqlalchemy.orm import Mapped, mapped_column
 
+from koupe.db.base import Base, PrimaryKey, UserId
 from koupe.enums import PlaceType, ServiceType
-from koupe.models import Base, PrimaryKey, UserId
 
 
 class OfferStatus(StrEnum):

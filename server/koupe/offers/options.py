@@ -2,6 +2,7 @@
 
 from datetime import datetime, timedelta
 
+from koupe.db.transaction import Transaction
 from koupe.enums import PlaceType
 from koupe.errors import RequestClosedError
 from koupe.geometry import compute_display_distance_km
@@ -19,7 +20,6 @@ from koupe.requests.schedule_fit import (
     Slot,
     choose_best_slot,
 )
-from koupe.transaction import Transaction
 from koupe.users.models import User
 
 

@@ -2,13 +2,15 @@
 
 from sqlalchemy import Select, bindparam, case, or_, select
 
+from koupe.api.pagination import PagedQuery, PageParameters
+from koupe.api.schemas import Page
 from koupe.appointments.models import Appointment
+from koupe.db.transaction import NOW, USER_ID, Transaction
 from koupe.enums import PlaceType, Role
 from koupe.errors import NotFoundError
 from koupe.geometry import compute_display_distance_km
 from koupe.offers.models import Offer, OfferStatus
 from koupe.offers.schemas import ReceivedOffer, SentOffer
-from koupe.pagination import PagedQuery, PageParameters
 from koupe.professionals import portfolio
 from koupe.professionals.models import ProfessionalProfile
 from koupe.professionals.queries import build_summary
@@ -18,8 +20,6 @@ from koupe.requests.models import PlacePreference, Request
 from koupe.requests.professional_queries import get_own_offer_fields
 from koupe.requests.schemas import RequestSummary
 from koupe.requests.summaries import get_summary_fields
-from koupe.schemas import Page
-from koupe.transaction import NOW, USER_ID, Transaction
 from koupe.users.models import User, build_unblocked_condition
 
 STATUS_RANKS = {

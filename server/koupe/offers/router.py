@@ -3,9 +3,11 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
+from koupe.api.pagination import PageQuery
+from koupe.api.schemas import Instant, Page
 from koupe.auth.dependencies import ClientCaller, ProfessionalCaller
 from koupe.enums import PlaceType
-from koupe.idempotency import OptionalIdempotencyKey
+from koupe.idempotency.service import OptionalIdempotencyKey
 from koupe.offers import options, queries, service
 from koupe.offers.models import OfferStatus
 from koupe.offers.schemas import (
@@ -15,8 +17,6 @@ from koupe.offers.schemas import (
     ReceivedOffer,
     SentOffer,
 )
-from koupe.pagination import PageQuery
-from koupe.schemas import Instant, Page
 
 router = APIRouter(tags=["offers"])
 

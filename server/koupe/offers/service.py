@@ -5,9 +5,9 @@ from typing import Any
 
 from sqlalchemy import bindparam, func, select, update
 
-from koupe import quotas
 from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.clock import to_local_time
+from koupe.db.transaction import USER_ID, Transaction
 from koupe.enums import PlaceType
 from koupe.errors import (
     FieldErrorCode,
@@ -23,9 +23,9 @@ from koupe.offers.models import WITHDRAWAL_REASONS, Offer, OfferCloseReason, Off
 from koupe.offers.queries import get_sent_offer, get_visible_offer
 from koupe.offers.schemas import OfferInput, SentOffer
 from koupe.professionals.models import ProfessionalProfile, get_profile
+from koupe.quotas import service as quotas
 from koupe.requests.matching import get_biddable_request
 from koupe.requests.models import Request
-from koupe.transaction import USER_ID, Transaction
 from koupe.users.models import User
 
 PENDING_OFFER_QUERY = select(Offer).filter_by(

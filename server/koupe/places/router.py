@@ -2,11 +2,11 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
+from koupe.api.schemas import Latitude, Longitude, Page
 from koupe.auth.dependencies import AnyCaller
 from koupe.enums import Country, Language
 from koupe.places import service
 from koupe.places.schemas import PinLocation, Place
-from koupe.schemas import Latitude, Longitude, Page
 
 MAX_QUERY_LENGTH = 200
 

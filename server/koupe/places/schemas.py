@@ -2,8 +2,8 @@ from enum import StrEnum
 
 from pydantic import Field
 
+from koupe.api.schemas import Schema
 from koupe.enums import Country
-from koupe.schemas import Schema
 
 
 class PlacePrecision(StrEnum):

@@ -4,10 +4,10 @@ from enum import StrEnum, auto
 from sqlalchemy import Index, UniqueConstraint, select
 from sqlalchemy.orm import Mapped, mapped_column
 
+from koupe.db.base import Base, Locality, PrimaryKey, UserId
+from koupe.db.transaction import USER_ID, Transaction
 from koupe.enums import Country
 from koupe.geometry import Position, to_position
-from koupe.models import Base, Locality, PrimaryKey, UserId
-from koupe.transaction import USER_ID, Transaction
 
 MAX_AREA_RADIUS_KM = 50
 DOCUMENT_RETENTION = timedelta(days=30)

@@ -5,12 +5,12 @@ from collections.abc import Collection
 
 from sqlalchemy import func, select
 
+from koupe.api.schemas import Page
+from koupe.db.base import generate_id
+from koupe.db.transaction import Transaction, build_in_condition
 from koupe.errors import NotFoundError, PortfolioLimitError
-from koupe.models import generate_id
 from koupe.professionals.models import PortfolioItem
 from koupe.professionals.schemas import CaptionInput, PortfolioImage, PortfolioInput
-from koupe.schemas import Page
-from koupe.transaction import Transaction, build_in_condition
 from koupe.uploads import service as uploads
 from koupe.uploads.models import Upload, UploadPurpose
 from koupe.uploads.schemas import FileLink

@@ -2,13 +2,13 @@
 
 from sqlalchemy import bindparam, func, select
 
+from koupe.db.transaction import Transaction
 from koupe.enums import Language, Role
 from koupe.errors import NotFoundError
 from koupe.professionals import portfolio, verification
 from koupe.professionals.models import ProfessionalProfile, get_profile
 from koupe.professionals.schemas import OwnProfile, ProfessionalSummary, PublicProfile
 from koupe.reviews.models import Review
-from koupe.transaction import Transaction
 from koupe.uploads.schemas import FileLink
 from koupe.users.models import User
 

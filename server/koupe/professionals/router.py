@@ -2,8 +2,9 @@ from functools import partial
 
 from fastapi import APIRouter
 
+from koupe.api.schemas import Page
 from koupe.auth.dependencies import AnyCaller, ProfessionalCaller
-from koupe.idempotency import OptionalIdempotencyKey
+from koupe.idempotency.service import OptionalIdempotencyKey
 from koupe.professionals import portfolio, queries, service, verification
 from koupe.professionals.models import DocumentKind
 from koupe.professionals.schemas import (
@@ -15,7 +16,6 @@ from koupe.professionals.schemas import (
     ProfileUpdate,
     PublicProfile,
 )
-from koupe.schemas import Page
 
 router = APIRouter(tags=["professionals"])
 

@@ -4,9 +4,9 @@ from typing import Annotated
 
 from pydantic import Field
 
+from koupe.api.schemas import SINGLE_LINE, Address, Id, Latitude, Longitude, LongText, Schema
 from koupe.enums import Country, ServiceType
 from koupe.professionals.models import MAX_AREA_RADIUS_KM, DocumentKind, VerificationStatus
-from koupe.schemas import SINGLE_LINE, Address, Id, Latitude, Longitude, LongText, Schema
 from koupe.uploads.schemas import FileLink
 
 Caption = Annotated[str, Field(max_length=200), SINGLE_LINE]

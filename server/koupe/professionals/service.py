@@ -2,17 +2,17 @@
 
 from sqlalchemy import select
 
-from koupe import quotas
+from koupe.db.base import Locality
+from koupe.db.transaction import Transaction
 from koupe.enums import PlaceType
 from koupe.errors import InvalidInputError
-from koupe.models import Locality
 from koupe.offers.models import Offer
 from koupe.places import service as places
 from koupe.professionals.models import ProfessionalProfile
 from koupe.professionals.queries import get_own_profile
 from koupe.professionals.schemas import OwnProfile, ProfileUpdate
+from koupe.quotas import service as quotas
 from koupe.requests.models import Request
-from koupe.transaction import Transaction
 from koupe.uploads import service as uploads
 from koupe.uploads.models import Upload, UploadPurpose
 from koupe.users.models import User

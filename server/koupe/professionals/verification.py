@@ -4,8 +4,9 @@ from collections import defaultdict
 
 from sqlalchemy import delete, select, update
 
+from koupe.db.base import generate_id
+from koupe.db.transaction import Transaction, build_in_condition
 from koupe.errors import InvalidStateError, ProfileIncompleteError
-from koupe.models import generate_id
 from koupe.professionals.models import (
     DOCUMENT_RETENTION,
     DocumentKind,
@@ -14,7 +15,6 @@ from koupe.professionals.models import (
     VerificationStatus,
 )
 from koupe.professionals.schemas import Document, VerificationStep
-from koupe.transaction import Transaction, build_in_condition
 from koupe.uploads import service as uploads
 from koupe.uploads.models import Upload, UploadPurpose
 from koupe.uploads.schemas import FileLink

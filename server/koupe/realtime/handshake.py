@@ -7,7 +7,7 @@ from socketio import AsyncServer, exceptions
 
 from koupe.auth.service import authenticate_session
 from koupe.auth.tokens import decode_session_token
-from koupe.database import Database
+from koupe.db.database import Database
 from koupe.errors import UnauthenticatedError
 from koupe.realtime.sockets import get_session_room, get_user_room, list_socket_ids
 

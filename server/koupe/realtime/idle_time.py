@@ -10,7 +10,7 @@ from collections.abc import Callable
 
 from socketio import AsyncServer
 
-from koupe.transaction import Transaction
+from koupe.db.transaction import Transaction
 
 HISTORY_SECONDS = 10
 

@@ -4,8 +4,8 @@ from collections.abc import Mapping, Sequence
 
 from socketio import AsyncServer
 
+from koupe.db.transaction import Transaction
 from koupe.realtime.rooms import IndexedRoomManager
-from koupe.transaction import Transaction
 
 # The app sends nothing but its handshake and `idle-time`.
 MAX_MESSAGE_BYTES = 8 * 1024

@@ -5,17 +5,17 @@ from collections.abc import Sequence
 
 from sqlalchemy import select, true
 
+from koupe.api.pagination import PagedQuery, PageParameters
+from koupe.api.schemas import Page
 from koupe.appointments.models import Appointment, AppointmentStatus
+from koupe.db.transaction import NOW, USER_ID, Transaction, build_in_condition
 from koupe.offers.models import Offer
-from koupe.pagination import PagedQuery, PageParameters
 from koupe.professionals.models import ProfessionalProfile
 from koupe.professionals.queries import build_summary
 from koupe.requests.matching import get_visible_request
 from koupe.requests.models import Request, RequestStatus
 from koupe.requests.schemas import Bidder, Booking, ClientRequest, RequestFilter
 from koupe.requests.summaries import get_summary_fields
-from koupe.schemas import Page
-from koupe.transaction import NOW, USER_ID, Transaction, build_in_condition
 from koupe.uploads.schemas import FileLink
 from koupe.users.models import User
 

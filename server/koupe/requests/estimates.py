@@ -6,6 +6,7 @@ from datetime import timedelta
 from sqlalchemy import bindparam, func, select
 
 from koupe.appointments.models import Appointment, AppointmentStatus
+from koupe.db.transaction import Transaction
 from koupe.enums import Country, ServiceType
 from koupe.geometry import Position, build_radius_condition, get_center_parameters, snap_to_grid
 from koupe.places import service as places
@@ -15,7 +16,6 @@ from koupe.requests.matching import (
 )
 from koupe.requests.schemas import PriceRange, RequestEstimate
 from koupe.requests.service import resolve_country
-from koupe.transaction import Transaction
 from koupe.users.models import User
 
 PRICE_AREA_RADIUS_KM = 15

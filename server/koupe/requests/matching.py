@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from sqlalchemy import Integer, Select, and_, bindparam, exists, or_, select
 
+from koupe.db.transaction import NOW, USER_ID, Transaction
 from koupe.enums import Country, Role
 from koupe.errors import NotFoundError, RequestClosedError
 from koupe.geometry import Position, build_radius_condition, get_center_parameters
@@ -15,7 +16,6 @@ from koupe.professionals.models import (
     get_profile,
 )
 from koupe.requests.models import Request
-from koupe.transaction import NOW, USER_ID, Transaction
 from koupe.users.models import User, build_unblocked_condition
 
 AREA_RADIUS_KM = bindparam("area_radius_km", type_=Integer)

@@ -5,9 +5,9 @@ from sqlalchemy import Index, text
 from sqlalchemy.ext.hybrid import hybrid_method
 from sqlalchemy.orm import Mapped, mapped_column
 
+from koupe.db.base import Base, Locality, PrimaryKey, UserId
 from koupe.enums import Country, ServiceType
 from koupe.geometry import Position, to_position
-from koupe.models import Base, Locality, PrimaryKey, UserId
 
 
 class RequestStatus(StrEnum):

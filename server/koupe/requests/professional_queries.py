@@ -6,11 +6,13 @@ from typing import Any
 
 from sqlalchemy import select, true
 
+from koupe.api.pagination import PagedQuery, PageParameters
+from koupe.api.schemas import Page
 from koupe.appointments.models import Appointment
+from koupe.db.transaction import USER_ID, Transaction, build_in_condition
 from koupe.enums import ServiceType
 from koupe.geometry import compute_display_distance_km
 from koupe.offers.models import Offer
-from koupe.pagination import PagedQuery, PageParameters
 from koupe.professionals.models import ProfessionalProfile, get_profile
 from koupe.requests.matching import (
     IS_NEARBY,
@@ -21,8 +23,6 @@ from koupe.requests.models import Request
 from koupe.requests.schedule import find_fitting_request_ids
 from koupe.requests.schemas import OwnOffer, ProfessionalRequest
 from koupe.requests.summaries import get_summary_fields
-from koupe.schemas import Page
-from koupe.transaction import USER_ID, Transaction, build_in_condition
 from koupe.users.models import User
 
 NEARBY_QUERIES = {

@@ -3,11 +3,12 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
+from koupe.api.pagination import PageQuery
+from koupe.api.schemas import Latitude, Longitude, Page
 from koupe.auth.dependencies import ClientCaller, ClientOrProfessionalCaller, ProfessionalCaller
 from koupe.enums import Role, ServiceType
 from koupe.geometry import Position
-from koupe.idempotency import OptionalIdempotencyKey
-from koupe.pagination import PageQuery
+from koupe.idempotency.service import OptionalIdempotencyKey
 from koupe.requests import client_queries, estimates, professional_queries, service
 from koupe.requests.schemas import (
     ClientRequest,
@@ -16,7 +17,6 @@ from koupe.requests.schemas import (
     RequestFilter,
     RequestInput,
 )
-from koupe.schemas import Latitude, Longitude, Page
 
 router = APIRouter(tags=["requests"])
 

@@ -9,13 +9,13 @@ from sqlalchemy import func, select, tuple_
 
 from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.clock import to_local_time
+from koupe.db.transaction import USER_ID, Transaction
 from koupe.enums import ServiceType
 from koupe.geometry import Position
 from koupe.offers.models import Offer
 from koupe.professionals.models import ProfessionalProfile
 from koupe.requests.models import Request
 from koupe.requests.schedule_fit import BusyInterval, DaySchedule, choose_best_slot
-from koupe.transaction import USER_ID, Transaction
 
 SLOT_INTERVAL = timedelta(minutes=30)
 

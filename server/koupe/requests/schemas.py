@@ -4,16 +4,7 @@ from typing import Annotated, Literal
 
 from pydantic import Field
 
-from koupe.enums import Country, PlaceType, ServiceType
-from koupe.offers.models import OfferCloseReason, OfferStatus
-from koupe.requests.models import (
-    ColorHistory,
-    HairLength,
-    HairTexture,
-    PlacePreference,
-    RequestStatus,
-)
-from koupe.schemas import (
+from koupe.api.schemas import (
     SINGLE_LINE,
     Address,
     Id,
@@ -22,6 +13,15 @@ from koupe.schemas import (
     LongText,
     Schema,
     WallClockTime,
+)
+from koupe.enums import Country, PlaceType, ServiceType
+from koupe.offers.models import OfferCloseReason, OfferStatus
+from koupe.requests.models import (
+    ColorHistory,
+    HairLength,
+    HairTexture,
+    PlacePreference,
+    RequestStatus,
 )
 from koupe.uploads.schemas import FileLink
 

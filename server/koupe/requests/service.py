@@ -4,16 +4,16 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import func, select
 
-from koupe import quotas
 from koupe.clock import is_skipped_time, to_instant, to_local_time
+from koupe.db.base import generate_id
+from koupe.db.transaction import NOW, USER_ID, Transaction
 from koupe.enums import Country, ServiceType
 from koupe.errors import FieldErrorCode, InvalidInputError, OpenRequestLimitError
 from koupe.geometry import Position, snap_to_grid
-from koupe.models import generate_id
 from koupe.places import service as places
+from koupe.quotas import service as quotas
 from koupe.requests.models import Request
 from koupe.requests.schemas import RequestInput
-from koupe.transaction import NOW, USER_ID, Transaction
 from koupe.uploads import service as uploads
 from koupe.uploads.models import UploadPurpose
 from koupe.users.models import User

@@ -3,8 +3,8 @@ from datetime import datetime
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
+from koupe.db.base import Base, PrimaryKey, UserId
 from koupe.enums import ServiceType
-from koupe.models import Base, PrimaryKey, UserId
 
 
 class Review(Base):

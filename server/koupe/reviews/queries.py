@@ -2,14 +2,14 @@
 
 from sqlalchemy import bindparam, select
 
+from koupe.api.pagination import PagedQuery, PageParameters
+from koupe.api.schemas import Page
+from koupe.db.transaction import Transaction
 from koupe.enums import Role
 from koupe.errors import NotFoundError
-from koupe.pagination import PagedQuery, PageParameters
 from koupe.professionals.queries import get_visible_professional
 from koupe.reviews.models import Review
 from koupe.reviews.schemas import PublicReview, Reply
-from koupe.schemas import Page
-from koupe.transaction import Transaction
 from koupe.users.models import User
 
 VISIBLE_REVIEWS_QUERY = (

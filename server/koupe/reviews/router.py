@@ -2,12 +2,12 @@ from functools import partial
 
 from fastapi import APIRouter
 
+from koupe.api.pagination import PageQuery
+from koupe.api.schemas import Page
 from koupe.auth.dependencies import AnyCaller, ClientCaller, ProfessionalCaller
-from koupe.idempotency import OptionalIdempotencyKey
-from koupe.pagination import PageQuery
+from koupe.idempotency.service import OptionalIdempotencyKey
 from koupe.reviews import queries, service
 from koupe.reviews.schemas import PublicReview, ReplyInput, ReviewInput
-from koupe.schemas import Page
 
 router = APIRouter(tags=["reviews"])
 

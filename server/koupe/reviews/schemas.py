@@ -3,8 +3,8 @@ from typing import Annotated, Literal
 
 from pydantic import Field
 
+from koupe.api.schemas import MULTILINE, LongText, Schema
 from koupe.enums import ServiceType
-from koupe.schemas import MULTILINE, LongText, Schema
 
 
 class ReviewInput(Schema):

@@ -5,6 +5,7 @@ from sqlalchemy import bindparam, func, select
 from koupe.appointments import service as appointments
 from koupe.appointments.models import AUTO_COMPLETION_DELAY, Appointment, AppointmentStatus
 from koupe.appointments.queries import get_own_appointment
+from koupe.db.transaction import Transaction
 from koupe.errors import AlreadyReviewedError, InvalidStateError, NotFoundError
 from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import NotificationKind
@@ -12,7 +13,6 @@ from koupe.notifications.service import create_notification
 from koupe.professionals.models import ProfessionalProfile
 from koupe.reviews.models import Review
 from koupe.reviews.schemas import ReplyInput, ReviewInput
-from koupe.transaction import Transaction
 from koupe.users.models import User
 
 REVIEW_ID_QUERY = select(Review.id).where(Review.appointment_id == bindparam("appointment_id"))

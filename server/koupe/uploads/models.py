@@ -4,7 +4,7 @@ from enum import StrEnum, auto
 from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from koupe.models import Base, PrimaryKey, UserId
+from koupe.db.base import Base, PrimaryKey, UserId
 
 
 class UploadPurpose(StrEnum):

@@ -5,9 +5,9 @@ import anyio.to_thread
 from fastapi import APIRouter, Form, UploadFile
 
 from koupe.auth.dependencies import ClientOrProfessionalCaller
+from koupe.db.base import generate_id
 from koupe.errors import BodyTooLargeError
-from koupe.idempotency import IdempotencyHeader, build_idempotency_key
-from koupe.models import generate_id
+from koupe.idempotency.service import IdempotencyHeader, build_idempotency_key
 from koupe.uploads import service, storage
 from koupe.uploads.encoding import encode_upload
 from koupe.uploads.models import UploadPurpose

@@ -1,6 +1,6 @@
 from typing import Self
 
-from koupe.schemas import Schema
+from koupe.api.schemas import Schema
 
 
 class FileLink(Schema):

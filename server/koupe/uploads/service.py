@@ -1,8 +1,8 @@
 from sqlalchemy import ColumnElement, delete
 
-from koupe import quotas
+from koupe.db.transaction import Transaction
 from koupe.errors import InvalidInputError
-from koupe.transaction import Transaction
+from koupe.quotas import service as quotas
 from koupe.uploads import storage
 from koupe.uploads.models import Upload, UploadPurpose
 from koupe.users.models import User

@@ -4,8 +4,8 @@ import os
 from collections.abc import Iterable
 from pathlib import Path
 
+from koupe.db.storage_errors import translate_storage_errors
 from koupe.settings import Settings
-from koupe.storage_errors import translate_storage_errors
 from koupe.uploads.encoding import EncodedFile
 
 

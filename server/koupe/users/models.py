@@ -10,9 +10,9 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Mapped, mapped_column
 
+from koupe.db.base import Base, PrimaryKey, UserId
+from koupe.db.transaction import USER_ID
 from koupe.enums import Country, Language, Role
-from koupe.models import Base, PrimaryKey, UserId
-from koupe.transaction import USER_ID
 from koupe.translations import MessageCatalog
 
 MESSAGES = MessageCatalog("koupe.users")

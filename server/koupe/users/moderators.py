@@ -1,7 +1,7 @@
 from sqlalchemy import select
 
+from koupe.db.transaction import Transaction
 from koupe.enums import Role
-from koupe.transaction import Transaction
 from koupe.users.models import User
 
 MODERATOR_IDS_QUERY = select(User.id).where(

@@ -5,8 +5,8 @@ from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
+from koupe.api.schemas import SINGLE_LINE, Schema, WallClockTime, remove_format_characters
 from koupe.enums import Country, Language, Role
-from koupe.schemas import SINGLE_LINE, Schema, WallClockTime, remove_format_characters
 
 
 def normalize_email(value: str) -> str:

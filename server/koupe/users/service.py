@@ -1,11 +1,11 @@
 import phonenumbers
 from sqlalchemy import select
 
+from koupe.api.schemas import remove_format_characters
+from koupe.db.transaction import USER_ID, Transaction
 from koupe.enums import Country, Language, Role
 from koupe.errors import InvalidInputError
 from koupe.professionals.models import ProfessionalProfile, get_profile
-from koupe.schemas import remove_format_characters
-from koupe.transaction import USER_ID, Transaction
 from koupe.users.models import NotificationPreferences, User
 from koupe.users.schemas import Account, AccountUpdate, NotificationSettings
 

@@ -5,11 +5,11 @@ import pytest
 
 from koupe.appointments.models import Appointment
 from koupe.auth.models import DeletedEmail, DeviceSession, SignInCode
-from koupe.idempotency import IdempotencyRecord
+from koupe.idempotency.models import IdempotencyRecord
 from koupe.jobs import retention
 from koupe.notifications.models import Notification
 from koupe.professionals.models import VerificationDocument
-from koupe.quotas import QuotaUsage
+from koupe.quotas.models import QuotaUsage
 from koupe.requests.models import Request
 from koupe.uploads import storage
 from koupe.uploads.encoding import EncodedFile

@@ -5,7 +5,7 @@ from pathlib import Path
 
 import pytest
 
-from koupe import backups
+from koupe.operations import backups
 from koupe.uploads.models import Upload
 from koupe.uploads.service import delete_uploads
 from koupe.uploads.storage import get_file_path

@@ -4,7 +4,7 @@ from http.client import HTTPResponse
 
 import pytest
 
-from koupe.body_limits import MAX_BODY_BYTES, MAX_UPLOAD_BODY_BYTES
+from koupe.middleware.body_limits import MAX_BODY_BYTES, MAX_UPLOAD_BODY_BYTES
 from koupe.uploads.router import MAX_UPLOAD_BYTES
 from tests.support.factories import create_client, create_moderator, send_upload
 from tests.support.live_server import TIMEOUT_SECONDS, start_live_api

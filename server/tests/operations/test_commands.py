@@ -3,7 +3,7 @@ from contextlib import closing
 
 import pytest
 
-from koupe.startup import lock_data_directory
+from koupe.operations.startup import lock_data_directory
 
 MODERATOR_OPTIONS = ("--email", "Anna@Example.com", "--name", "Anna de Vries")
 

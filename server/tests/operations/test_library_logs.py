@@ -3,7 +3,7 @@ import logging
 
 import pytest
 
-from koupe.logs import build_library_formatter
+from koupe.operations.logs import build_library_formatter
 
 EMAIL = "eleni@example.com"
 

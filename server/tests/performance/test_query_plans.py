@@ -8,7 +8,7 @@ import re
 import pytest
 
 from benchmarks.catalog import JOBS, READS, SCENARIOS, WRITES
-from koupe.models import Base
+from koupe.db.base import Base
 from tests.support.statements import record_statements, send_request, start_seeded_api
 
 # A search that is bounded by these columns alone reads a share of its table, as a scan does.

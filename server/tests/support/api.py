@@ -16,7 +16,7 @@ from dev.clock import FakeClock
 from dev.mailer import FakeMailer
 from dev.push_gateway import FakePushGateway
 from koupe.app import create_app
-from koupe.models import Base
+from koupe.db.base import Base
 from koupe.realtime.sockets import create_socket_server
 from koupe.settings import Settings
 

@@ -8,7 +8,7 @@ import socketio
 import uvicorn
 from anyio.from_thread import start_blocking_portal
 
-from koupe.server import build_server_config
+from koupe.operations.server import build_server_config
 from tests.support.api import Api, create_test_app
 
 TIMEOUT_SECONDS = 10

@@ -11,8 +11,8 @@ from pathlib import Path
 import httpx
 
 from koupe.clock import get_current_time
-from koupe.database import Database
-from koupe.migration import migrate_database
+from koupe.db.database import Database
+from koupe.operations.migration import migrate_database
 from tests.support.api import build_test_settings
 from tests.support.push_relay import start_push_relay
 from tests.support.smtp_server import start_smtp_server

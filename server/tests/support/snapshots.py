@@ -3,7 +3,7 @@
 import sqlite3
 from contextlib import closing, contextmanager
 
-from koupe.models import Base
+from koupe.db.base import Base
 
 
 class Snapshot:

@@ -7,29 +7,29 @@ from datetime import timedelta
 
 from sqlalchemy import delete, select, update
 
-from koupe.accounts.deactivation import deactivate_account, list_open_requests
 from koupe.appointments.models import Appointment
 from koupe.appointments.queries import build_party_condition
 from koupe.auth.models import DeletedEmail
 from koupe.auth.service import find_user_by_email
 from koupe.auth.tokens import compute_keyed_hash
+from koupe.db.transaction import Transaction
 from koupe.enums import PlaceType, Role
 from koupe.errors import NotFoundError
-from koupe.idempotency import IdempotencyRecord
+from koupe.idempotency.models import IdempotencyRecord
 from koupe.moderation.models import Decision, Report, ReportStatus, ReportTargetType
 from koupe.notifications.models import IS_INBOX_ENTRY, Notification
 from koupe.offers.models import Offer
+from koupe.privacy.deactivation import deactivate_account, list_open_requests
 from koupe.professionals.models import (
     PortfolioItem,
     ProfessionalProfile,
     VerificationDocument,
     VerificationStatus,
 )
-from koupe.quotas import QuotaUsage
+from koupe.quotas.models import QuotaUsage
 from koupe.requests.matching import list_matching_professional_ids
 from koupe.requests.models import Request
 from koupe.reviews.models import Review
-from koupe.transaction import Transaction
 from koupe.uploads.models import Upload
 from koupe.uploads.service import delete_uploads
 from koupe.users.models import Block, NotificationPreferences, User

@@ -5,9 +5,9 @@ from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from koupe.api.error_handlers import build_error_response
 from koupe.auth.dependencies import RoleBearer
 from koupe.enums import Role
-from koupe.error_handlers import build_error_response
 from koupe.errors import ApiError, BodyTooLargeError
 from koupe.uploads.router import MAX_UPLOAD_BYTES
 from koupe.uploads.service import check_upload_quota

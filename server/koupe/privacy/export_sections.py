@@ -7,13 +7,13 @@ from sqlalchemy import Select, select
 from koupe.appointments.models import Appointment
 from koupe.appointments.queries import build_party_condition
 from koupe.auth.models import DeviceSession
+from koupe.db.transaction import Transaction
 from koupe.moderation.models import Decision, Report
 from koupe.notifications.models import IS_INBOX_ENTRY, Notification
 from koupe.offers.models import Offer
 from koupe.professionals.models import PortfolioItem, ProfessionalProfile, VerificationDocument
 from koupe.requests.models import Request
 from koupe.reviews.models import Review
-from koupe.transaction import Transaction
 from koupe.uploads.models import Upload
 from koupe.users.models import Block, NotificationPreferences, User
 

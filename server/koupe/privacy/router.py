@@ -3,14 +3,14 @@ from functools import partial
 from fastapi import APIRouter
 from fastapi.responses import StreamingResponse
 
-from koupe.accounts import blocks, deletion
-from koupe.accounts.export import stream_archive
-from koupe.accounts.export_sections import build_section_queries
-from koupe.accounts.schemas import BlockedPerson, BlockInput
+from koupe.api.pagination import PageQuery
+from koupe.api.schemas import Page
 from koupe.auth.dependencies import AnyCaller, ClientOrProfessionalCaller
-from koupe.idempotency import OptionalIdempotencyKey
-from koupe.pagination import PageQuery
-from koupe.schemas import Page
+from koupe.idempotency.service import OptionalIdempotencyKey
+from koupe.privacy import blocks, deletion
+from koupe.privacy.export import stream_archive
+from koupe.privacy.export_sections import build_section_queries
+from koupe.privacy.schemas import BlockedPerson, BlockInput
 
 ZIP_CONTENT_TYPE = "application/zip"
 

@@ -9,6 +9,7 @@ from fastapi.responses import JSONResponse
 from pydantic import Field
 from starlette.exceptions import HTTPException
 
+from koupe.api.schemas import Schema
 from koupe.errors import (
     ApiError,
     BodyTooLargeError,
@@ -19,7 +20,6 @@ from koupe.errors import (
     NotFoundError,
     StorageUnavailableError,
 )
-from koupe.schemas import Schema
 
 FIELD_ERROR_CODES: dict[str, FieldErrorCode] = {
     "missing": "required",

@@ -3,8 +3,8 @@ from enum import StrEnum, auto
 
 from pydantic import Field
 
+from koupe.api.schemas import Id, Schema
 from koupe.enums import ServiceType
-from koupe.schemas import Id, Schema
 
 
 class BlockTargetType(StrEnum):

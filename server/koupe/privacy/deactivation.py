@@ -8,10 +8,10 @@ from koupe.appointments.service import mark_cancelled
 from koupe.auth.models import DeviceSession
 from koupe.auth.service import revoke_sessions
 from koupe.bookings.service import close_request
+from koupe.db.transaction import Transaction
 from koupe.offers.models import Offer, OfferCloseReason
 from koupe.offers.service import close_offer
 from koupe.requests.models import Request, RequestStatus
-from koupe.transaction import Transaction
 from koupe.users.models import User
 
 

@@ -11,9 +11,9 @@ from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
 from sqlalchemy import Select, SQLColumnExpression, bindparam, tuple_
 
+from koupe.api.schemas import Id, Instant
+from koupe.db.transaction import Transaction
 from koupe.errors import InvalidInputError
-from koupe.schemas import Id, Instant
-from koupe.transaction import Transaction
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100

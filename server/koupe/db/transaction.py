@@ -3,13 +3,11 @@
 from collections.abc import Callable, Iterable
 from dataclasses import dataclass, field
 from datetime import datetime
-from functools import cache
 from typing import Any, Literal, TypeVar, TypeVarTuple
 
 from sqlalchemy import (
     JSON,
     ColumnElement,
-    Connection,
     Delete,
     Insert,
     Select,
@@ -18,17 +16,14 @@ from sqlalchemy import (
     Update,
     bindparam,
     func,
-    insert,
     select,
-    update,
 )
 from sqlalchemy.orm import Session
 
-from koupe.models import Base, UtcDateTime
-from koupe.records import Model, build_record, compute_defaults, list_column_names
+from koupe.db.base import Base, UtcDateTime
 from koupe.settings import Settings
-from koupe.statements import prepare_query, prepare_statement
 
+Model = TypeVar("Model", bound=Base)
 Value = TypeVar("Value")
 Columns = TypeVarTuple("Columns")
 
@@ -71,14 +66,9 @@ class SocketEvent:
 
 @dataclass
 class Transaction:
-    """A database transaction plus the side effects that happen only if it commits.
+    """A database transaction plus the side effects that happen only if it commits."""
 
-    The `fetch` methods bind NOW to `now`, and return a model as a read-only record. Frequent paths
-    use them with `insert_row` and `update_row`; the rest may use the slower ORM through `session`.
-    Each sees the other's changes.
-    """
-
-    connection: Connection
+    session: Session
     now: datetime
     settings: Settings
     events: list[SocketEvent] = field(default_factory=list)
@@ -87,41 +77,11 @@ class Transaction:
     outbox_kinds: set[OutboxKind] = field(default_factory=set)
     # Called on the writer thread after the commit.
     commit_callbacks: list[Callable[[], None]] = field(default_factory=list)
-    _session: Session | None = None
-
-    def __post_init__(self) -> None:
-        self._cursor = self.connection.connection.cursor()
-
-    @property
-    def session(self) -> Session:
-        """Created on first use, since most reads need none."""
-        if self._session is None:
-            # The savepoint keeps a failed flush from rolling back the other writes of the group.
-            self._session = Session(
-                self.connection, join_transaction_mode="create_savepoint", expire_on_commit=False
-            )
-        return self._session
-
-    def _flush_session(self) -> None:
-        if self._session:
-            self._session.flush()
-
-    def save_session(self) -> None:
-        """Flush the session and release its savepoint, which `close` would roll back."""
-        if self._session:
-            self._session.commit()
-
-    def close(self) -> None:
-        self._cursor.close()
-        if self._session:
-            self._session.close()
 
     def fetch_rows(
         self, statement: Select[*Columns], **parameters: object
     ) -> list[tuple[*Columns]]:
-        self._flush_session()
-        query = prepare_query(statement, self.connection.dialect)
-        return query.fetch_rows(self._cursor, {"now": self.now, **parameters})
+        return list(self.session.execute(statement, {"now": self.now, **parameters}))
 
     def fetch_first_row(
         self, statement: Select[*Columns], **parameters: object
@@ -142,22 +102,19 @@ class Transaction:
 
     def execute(self, statement: Insert | Update | Delete, **parameters: object) -> int:
         """Return the changed row count."""
-        self._flush_session()
-        prepare_statement(statement, self.connection.dialect).execute(self._cursor, parameters)
-        if self._session and not isinstance(statement, Insert):
-            self._session.expire_all()
-        return self._cursor.rowcount
+        self.session.flush()
+        row_count = self.session.connection().execute(statement, parameters).rowcount
+        if not isinstance(statement, Insert):
+            self.session.expire_all()
+        return row_count
 
     def insert_row(self, model: type[Model], /, **values: object) -> Model:
-        """Return the new row as a record."""
-        values = compute_defaults(model) | values
-        record = build_record(model, values)
-        self.execute(_build_insert(model), **values)
-        return record
+        return self.insert(model(**values))
 
     def update_row(self, model: type[Base], row_id: str, /, **values: object) -> None:
-        """Records of the row that were fetched earlier keep their old values."""
-        self.execute(_build_update(model, *values), row_id=row_id, **values)
+        row = self.session.get_one(model, row_id)
+        for name, value in values.items():
+            setattr(row, name, value)
 
     def insert(self, row: Model) -> Model:
         """Insert `row` now, so that its id is set and later rows can refer to it."""
@@ -167,15 +124,3 @@ class Transaction:
 
     def emit(self, name: EventName, user_ids: Iterable[str], payload: dict[str, str]) -> None:
         self.events.append(SocketEvent(name, list(user_ids), payload))
-
-
-@cache
-def _build_insert(model: type[Base]) -> Insert:
-    return insert(model).values({name: bindparam(name) for name in list_column_names(model)})
-
-
-@cache
-def _build_update(model: type[Base], *column_names: str) -> Update:
-    [primary_key] = model.__table__.primary_key
-    values: dict[str, object] = {name: bindparam(name) for name in column_names}
-    return update(model).where(primary_key == bindparam("row_id")).values(values)

@@ -5,8 +5,8 @@ import anyio
 from fastapi import APIRouter, Response
 
 from koupe.auth.dependencies import AnyCaller
-from koupe.downloads.service import get_visible_upload
 from koupe.errors import NotFoundError
+from koupe.file_access.service import get_visible_upload
 from koupe.uploads import storage
 from koupe.uploads.encoding import JPEG_CONTENT_TYPE, PDF_CONTENT_TYPE
 from koupe.uploads.models import Upload, UploadPurpose

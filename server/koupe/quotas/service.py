@@ -1,24 +1,13 @@
 """Sliding-window limits on how often a subject (a user id or an email hash) may do something."""
 
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import timedelta
 
-from sqlalchemy import Index, bindparam, func, select
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import bindparam, func, select
 
 from koupe import errors
-from koupe.models import Base
-from koupe.transaction import NOW, Transaction
-
-
-class QuotaUsage(Base):
-    __tablename__ = "quota_usages"
-    __table_args__ = (Index(None, "subject", "quota", "expires_at"),)
-
-    id: Mapped[int] = mapped_column(primary_key=True)
-    subject: Mapped[str]
-    quota: Mapped[str]
-    expires_at: Mapped[datetime] = mapped_column(index=True)
+from koupe.db.transaction import NOW, Transaction
+from koupe.quotas.models import QuotaUsage
 
 
 @dataclass(frozen=True)

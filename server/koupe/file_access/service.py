@@ -2,6 +2,7 @@
 
 from sqlalchemy import bindparam, select
 
+from koupe.db.transaction import Transaction
 from koupe.enums import Role
 from koupe.errors import NotFoundError
 from koupe.moderation.items import get_visible_item
@@ -10,7 +11,6 @@ from koupe.moderation.reports import select_open_reports
 from koupe.professionals.queries import get_visible_professional
 from koupe.requests.matching import get_visible_request
 from koupe.requests.models import Request
-from koupe.transaction import Transaction
 from koupe.uploads.models import Upload, UploadPurpose
 from koupe.users.models import User
 

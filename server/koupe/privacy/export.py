@@ -9,9 +9,9 @@ from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
 from sqlalchemy import RowMapping
 
-from koupe.accounts.export_sections import SectionQuery
-from koupe.dependencies import AppContext
-from koupe.transaction import Transaction
+from koupe.api.dependencies import AppContext
+from koupe.db.transaction import Transaction
+from koupe.privacy.export_sections import SectionQuery
 from koupe.uploads import storage
 
 

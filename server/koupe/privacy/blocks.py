@@ -2,19 +2,19 @@
 
 from sqlalchemy import bindparam, select
 
-from koupe.accounts.deactivation import withdraw_pending_offers
-from koupe.accounts.schemas import BlockedPerson, BlockedRequest, BlockInput, BlockTargetType
+from koupe.api.pagination import PagedQuery, PageParameters
+from koupe.api.schemas import Page
 from koupe.appointments.models import Appointment
 from koupe.appointments.queries import get_own_appointment
+from koupe.db.transaction import USER_ID, Transaction
 from koupe.enums import Role
 from koupe.errors import ForbiddenError, NotFoundError
 from koupe.offers.models import Offer
-from koupe.pagination import PagedQuery, PageParameters
+from koupe.privacy.deactivation import withdraw_pending_offers
+from koupe.privacy.schemas import BlockedPerson, BlockedRequest, BlockInput, BlockTargetType
 from koupe.professionals.queries import get_visible_professional
 from koupe.requests.matching import get_visible_request
 from koupe.requests.models import Request
-from koupe.schemas import Page
-from koupe.transaction import USER_ID, Transaction
 from koupe.users.models import Block, User
 
 OWN_BLOCKS = (

@@ -3,28 +3,17 @@
 import hashlib
 from collections.abc import Callable
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import timedelta
 from typing import Annotated
 
 from fastapi import Depends, Header, Request
 from sqlalchemy import bindparam, insert, select
-from sqlalchemy.orm import Mapped, mapped_column
 
+from koupe.db.transaction import USER_ID, Transaction
 from koupe.errors import IdempotencyKeyReusedError
-from koupe.models import Base, UserId
-from koupe.transaction import USER_ID, Transaction
+from koupe.idempotency.models import IdempotencyRecord
 
 KEY_LIFETIME = timedelta(hours=24)
-
-
-class IdempotencyRecord(Base):
-    __tablename__ = "idempotency_records"
-
-    user_id: Mapped[UserId] = mapped_column(primary_key=True)
-    key: Mapped[str] = mapped_column(primary_key=True)
-    body_hash: Mapped[str]
-    resource_id: Mapped[str]
-    expires_at: Mapped[datetime] = mapped_column(index=True)
 
 
 RECORD_QUERY = select(IdempotencyRecord).filter_by(user_id=USER_ID, key=bindparam("key"))

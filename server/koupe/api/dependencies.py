@@ -7,7 +7,7 @@ from anyio import CapacityLimiter
 from fastapi import Depends, Request
 from limits.strategies import RateLimiter
 
-from koupe.database import Database
+from koupe.db.database import Database
 from koupe.mailer import Mailer
 from koupe.notifications.push import PushGateway
 from koupe.settings import Settings

@@ -10,15 +10,14 @@ from typing import Concatenate, Literal, ParamSpec, TypeVar
 
 from pydantic_core import from_json
 from sqlalchemy import Connection, Engine, QueuePool, create_engine, event
+from sqlalchemy.orm import Session
 from sqlalchemy.pool import ConnectionPoolEntry
 
 from koupe.clock import Clock
+from koupe.db.storage_errors import translate_storage_errors
+from koupe.db.transaction import Transaction
 from koupe.errors import StorageUnavailableError
 from koupe.settings import Settings
-from koupe.statements import CACHED_STATEMENT_COUNT
-from koupe.storage_errors import translate_storage_errors
-from koupe.transaction import Transaction
-from koupe.write_queue import WriteQueue
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
@@ -33,7 +32,7 @@ PRAGMAS = (
     "synchronous=FULL",
     "foreign_keys=ON",
     "secure_delete=ON",
-    # Keeps the savepoints' journal, which holds erased rows, off the disk.
+    # Keeps statement journals, which hold erased rows, off the disk.
     "temp_store=MEMORY",
 )
 
@@ -48,11 +47,7 @@ def create_sqlite_engine(
         hide_parameters=True,
         json_deserializer=from_json,
         # isolation_level=None stops the driver from deferring BEGIN until the first write.
-        connect_args={
-            "isolation_level": None,
-            "check_same_thread": False,
-            "cached_statements": CACHED_STATEMENT_COUNT,
-        },
+        connect_args={"isolation_level": None, "check_same_thread": False},
     )
 
     @event.listens_for(engine, "connect")
@@ -80,7 +75,6 @@ class Database:
         self.commit_listeners: list[Callable[[Transaction], Awaitable[None]]] = []
         self._readers = ThreadPoolExecutor(READER_COUNT, "reader")
         self._writer = ThreadPoolExecutor(1, "writer")
-        self._write_queue = WriteQueue(self.write_engine, self._writer, self._create_transaction)
 
     async def run_read_transaction(
         self,
@@ -89,13 +83,8 @@ class Database:
         **kwargs: Parameters.kwargs,
     ) -> Result:
         def run() -> Result:
-            with (
-                self.read_engine.connect() as connection,
-                closing(self._create_transaction(connection)) as transaction,
-            ):
-                # Closing the connection rolls this back.
-                connection.begin()
-                return function(transaction, *args, **kwargs)
+            with Session(self.read_engine) as session:
+                return function(Transaction(session, self.clock(), self.settings), *args, **kwargs)
 
         return await asyncio.get_running_loop().run_in_executor(self._readers, run)
 
@@ -105,10 +94,19 @@ class Database:
         *args: Parameters.args,
         **kwargs: Parameters.kwargs,
     ) -> Result:
-        future = self._write_queue.submit(
-            lambda transaction: function(transaction, *args, **kwargs)
-        )
-        transaction, result = await asyncio.wrap_future(future)
+        def run() -> tuple[Transaction, Result]:
+            with (
+                translate_storage_errors(),
+                Session(self.write_engine, expire_on_commit=False) as session,
+                session.begin(),
+            ):
+                transaction = Transaction(session, self.clock(), self.settings)
+                result = function(transaction, *args, **kwargs)
+            for callback in transaction.commit_callbacks:
+                callback()
+            return transaction, result
+
+        transaction, result = await asyncio.get_running_loop().run_in_executor(self._writer, run)
         for listener in self.commit_listeners:
             await listener(transaction)
         return result
@@ -130,9 +128,6 @@ class Database:
                 self._run_checkpoint()
 
         await asyncio.get_running_loop().run_in_executor(self._writer, run)
-
-    def _create_transaction(self, connection: Connection) -> Transaction:
-        return Transaction(connection, self.clock(), self.settings)
 
     @contextmanager
     def _pause_readers(self) -> Iterator[None]:

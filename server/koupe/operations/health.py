@@ -7,9 +7,9 @@ from fastapi.responses import JSONResponse
 from sqlalchemy import select
 from sqlalchemy.exc import SQLAlchemyError
 
-from koupe.database import Database
-from koupe.dependencies import Context
-from koupe.transaction import Transaction
+from koupe.api.dependencies import Context
+from koupe.db.database import Database
+from koupe.db.transaction import Transaction
 from koupe.users.models import User
 
 router = APIRouter(include_in_schema=False)
