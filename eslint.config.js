@@ -1,12 +1,39 @@
+const { readdirSync } = require('node:fs');
+
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+
+/** Highest first. A feature imports only from the layers below its own. */
+const FEATURE_LAYERS = [
+  ['shell'],
+  ['newRequest', 'settings'],
+  ['nearby', 'professionals', 'requests'],
+  ['bookings', 'offers', 'profileEditor'],
+  ['appointments'],
+  ['portfolio', 'reviews'],
+  ['moderation'],
+  ['auth', 'notifications', 'places', 'requestDetails', 'uploads'],
+];
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'src/testing/**', 'e2e/**'];
 const SHARED_LAYERS = ['components', 'api', 'adapters', 'store', 'i18n', 'theme', 'utils'].map(
   (directory) => `./src/${directory}`,
 );
 
+/** A feature that `FEATURE_LAYERS` omits can neither import another nor be imported by one. */
+function createFeatureZone(feature) {
+  const layerIndex = FEATURE_LAYERS.findIndex((layer) => layer.includes(feature));
+  const lowerFeatures = layerIndex === -1 ? [] : FEATURE_LAYERS.slice(layerIndex + 1).flat();
+  return {
+    target: `./src/features/${feature}`,
+    from: './src/features',
+    except: [feature, ...lowerFeatures],
+    message: 'A feature imports only from lower layers. See FEATURE_LAYERS in eslint.config.js.',
+  };
+}
+
 const IMPORT_ZONES = [
+  ...readdirSync(`${__dirname}/src/features`).map(createFeatureZone),
   { target: ['./src', './index.tsx'], from: './dev', message: 'Release code must not use dev/.' },
   {
     target: ['./src/features', ...SHARED_LAYERS],

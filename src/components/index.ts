@@ -15,6 +15,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './Illustration';
 export * from './InfoTile';
+export { LanguageSheet } from './LanguageSheet';
 export * from './ListRow';
 export * from './Logo';
 export * from './marketplaceIcons';

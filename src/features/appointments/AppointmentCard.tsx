@@ -13,7 +13,7 @@ import {
   Text,
   useHasLargeText,
 } from '@/components';
-import { HairBadges } from '@/features/requests/HairBadges';
+import { HairBadges } from '@/features/requestDetails/HairBadges';
 import { useFormatters } from '@/i18n';
 import { useNow } from '@/utils/useNow';
 

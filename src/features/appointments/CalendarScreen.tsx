@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { api, usePagedItems, useRemainingPages, type AppointmentPeriod } from '@/api';
 import { CardsSkeleton, EmptyState, FilterChips, PagedList, Screen, TabHeader } from '@/components';
 import { InboxButton } from '@/features/notifications/InboxButton';
-import { HOME_PATHS } from '@/features/shell/HomeRedirect';
 import { useAccount } from '@/store';
+import { HOME_PATHS } from '@/utils/navigation';
 import { TIME_ZONES, toWallClock } from '@/utils/time';
 import { useNow } from '@/utils/useNow';
 

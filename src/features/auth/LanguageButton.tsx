@@ -2,8 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
-import { Icon, Text } from '@/components';
-import { LanguageSheet } from '@/features/settings/LanguageSheet';
+import { Icon, LanguageSheet, Text } from '@/components';
 import { LANGUAGE_NAMES, useLanguage } from '@/i18n';
 import { preferencesChanged, signInLanguageChosen, useAppDispatch } from '@/store';
 

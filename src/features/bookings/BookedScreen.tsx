@@ -20,8 +20,8 @@ import {
   Text,
 } from '@/components';
 import { AddToCalendarButton } from '@/features/appointments/AddToCalendarButton';
-import { HOME_PATHS } from '@/features/shell/HomeRedirect';
 import { motion } from '@/theme';
+import { HOME_PATHS } from '@/utils/navigation';
 
 import { BookingTerms } from './BookingTerms';
 

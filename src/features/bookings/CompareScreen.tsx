@@ -17,7 +17,7 @@ import {
   ScreenScrollView,
   Text,
 } from '@/components';
-import { useClientRequest } from '@/features/requests/useClientRequest';
+import { useClientRequest } from '@/features/requestDetails/useClientRequest';
 import { goBack } from '@/utils/navigation';
 
 import { AcceptButton } from './AcceptButton';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { ClientRequest, ReceivedOffer } from '@/api';
 import { ScreenFooter, Text, useTimeZoneLabel } from '@/components';
-import { useClientRequest } from '@/features/requests/useClientRequest';
+import { useClientRequest } from '@/features/requestDetails/useClientRequest';
 import { useFormatters } from '@/i18n';
 import { TIME_ZONES } from '@/utils/time';
 

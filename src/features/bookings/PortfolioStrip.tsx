@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { PortfolioImage } from '@/api';
 import { PhotoStrip } from '@/components';
-import { PortfolioViewer } from '@/features/professionals/PortfolioViewer';
+import { PortfolioViewer } from '@/features/portfolio/PortfolioViewer';
 
 type PortfolioStripProps = { photos: PortfolioImage[]; size: number };
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { api, type PendingVerification } from '@/api';
 import { Avatar, Card, Icon, PhotoStrip, Text, type IconName } from '@/components';
-import { DocumentTile } from '@/features/profileEditor/DocumentTile';
+import { DocumentTile } from '@/features/uploads/DocumentTile';
 import { formatPhone } from '@/utils/phone';
 
 import { CardHeading } from './CardHeading';

@@ -5,8 +5,7 @@ import { View } from 'react-native';
 import { useAdapters } from '@/adapters';
 import type { ProfessionalRequest } from '@/api';
 import { Card, Icon, Text } from '@/components';
-
-import { useRequestLabels } from './useRequestLabels';
+import { useRequestLabels } from '@/features/requestDetails/useRequestLabels';
 
 // The server snaps the position to a 500 m grid, so the exact pin lies inside this circle.
 const AREA_RADIUS_KM = 0.5;

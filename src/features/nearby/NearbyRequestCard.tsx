@@ -6,9 +6,11 @@ import { View } from 'react-native';
 import type { ProfessionalRequest } from '@/api';
 import { Badge, Button, Card, CardButton, ServiceThumbnail } from '@/components';
 import { useOpenOfferForm } from '@/features/offers/useOpenOfferForm';
+import {
+  NearbyRequestSummary,
+  SUMMARY_THUMBNAIL_SIZE,
+} from '@/features/requestDetails/NearbyRequestSummary';
 import { useFormatters } from '@/i18n';
-
-import { NearbyRequestSummary, SUMMARY_THUMBNAIL_SIZE } from './NearbyRequestSummary';
 
 export const NearbyRequestCard = memo(function NearbyRequestCard({
   request,

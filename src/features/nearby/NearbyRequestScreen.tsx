@@ -15,14 +15,14 @@ import {
   Text,
 } from '@/components';
 import { OwnOfferCard } from '@/features/offers/OwnOfferCard';
+import { RequestAge } from '@/features/requestDetails/NearbyRequestSummary';
+import { RequestDetails } from '@/features/requestDetails/RequestDetails';
+import { useProfessionalRequest } from '@/features/requestDetails/useProfessionalRequest';
 
 import { ApproximateArea } from './ApproximateArea';
-import { RequestAge } from './NearbyRequestSummary';
 import { PhotoCarousel } from './PhotoCarousel';
-import { RequestDetails } from './RequestDetails';
 import { RequestFooter } from './RequestFooter';
 import { RequestMenu } from './RequestMenu';
-import { useProfessionalRequest } from './useProfessionalRequest';
 
 /** `offerCount` includes the professional's own offer unless it was withdrawn. */
 function countOtherOffers({ offerCount, ownOffer }: ProfessionalRequest): number {

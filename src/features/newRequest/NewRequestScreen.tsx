@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header, QueryContent, Screen } from '@/components';
-import { useClientRequest } from '@/features/requests/useClientRequest';
+import { useClientRequest } from '@/features/requestDetails/useClientRequest';
 import { useAccount } from '@/store';
 
 import { createEmptyDraft, duplicateRequest, type RequestDraft } from './draft';

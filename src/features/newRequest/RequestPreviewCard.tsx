@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { api } from '@/api';
 import { Badge, Card, ServiceThumbnail } from '@/components';
+import { HairBadges } from '@/features/requestDetails/HairBadges';
 import {
   NearbyRequestSummary,
   SUMMARY_THUMBNAIL_SIZE,
-} from '@/features/nearby/NearbyRequestSummary';
-import { HairBadges } from '@/features/requests/HairBadges';
+} from '@/features/requestDetails/NearbyRequestSummary';
 import { useFormatters } from '@/i18n';
 
 import { toRequestInput, type ValidDraft } from './draft';

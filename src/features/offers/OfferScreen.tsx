@@ -13,7 +13,7 @@ import {
   Skeleton,
   SkeletonBlock,
 } from '@/components';
-import { useProfessionalRequest } from '@/features/nearby/useProfessionalRequest';
+import { useProfessionalRequest } from '@/features/requestDetails/useProfessionalRequest';
 import { goBack } from '@/utils/navigation';
 
 import { OfferForm } from './OfferForm';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { ProfessionalRequest } from '@/api';
 import { Card, Icon, PhotoStrip, Sheet } from '@/components';
-import { RequestDetails } from '@/features/nearby/RequestDetails';
-import { useRequestLabels } from '@/features/nearby/useRequestLabels';
+import { RequestDetails } from '@/features/requestDetails/RequestDetails';
+import { useRequestLabels } from '@/features/requestDetails/useRequestLabels';
 import { useFormatters } from '@/i18n';
 
 import { RequestRow } from './RequestRow';

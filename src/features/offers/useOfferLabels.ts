@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { OwnOffer, RequestSummary } from '@/api';
-import { useScheduleLabel } from '@/features/nearby/useRequestLabels';
+import { useScheduleLabel } from '@/features/requestDetails/useRequestLabels';
 import { TIME_ZONES } from '@/utils/time';
 
 import { formatTimeSpan } from './timeSpan';

@@ -4,8 +4,7 @@ import { View } from 'react-native';
 
 import type { PortfolioImage } from '@/api';
 import { Button, Card, Grid, PhotoButton, SectionHeader, Text } from '@/components';
-
-import { PortfolioViewer } from './PortfolioViewer';
+import { PortfolioViewer } from '@/features/portfolio/PortfolioViewer';
 
 const PREVIEW_PHOTO_COUNT = 6;
 

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { api, useAction, type Document, type DocumentKind } from '@/api';
 import { Button, Card, ConfirmDialog, Icon, Notice, OverflowMenu, Text } from '@/components';
+import { DocumentTile } from '@/features/uploads/DocumentTile';
 import { PhotoSourceSheet } from '@/features/uploads/PhotoSourceSheet';
 
-import { DocumentTile } from './DocumentTile';
 import { useDocumentUpload } from './useDocumentUpload';
 
 const KIND_ICONS = { id: 'card-account-details-outline', licence: 'certificate-outline' } as const;

@@ -11,10 +11,10 @@ import {
   ScreenScrollView,
   Text,
 } from '@/components';
+import { DocumentTile } from '@/features/uploads/DocumentTile';
 import { goBack } from '@/utils/navigation';
 
 import { DocumentCard } from './DocumentCard';
-import { DocumentTile } from './DocumentTile';
 import { advanceChecklist } from './navigation';
 import { findNextPart } from './parts';
 import { PartScreen } from './PartScreen';

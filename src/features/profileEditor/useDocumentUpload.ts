@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters';
 import { api, getErrorMessage, LIMITS, type DocumentKind } from '@/api';
 import { compressPhoto } from '@/features/uploads/compressPhoto';
+import { PDF_MIME_TYPE } from '@/features/uploads/DocumentTile';
 import { useUploadFile } from '@/features/uploads/useUploadFile';
-
-import { PDF_MIME_TYPE } from './DocumentTile';
 
 // Checked here too, because sending a file that the server will refuse can outlast the timeout.
 const MAX_DOCUMENT_BYTES = LIMITS.createUpload.maxBytes;

@@ -15,12 +15,12 @@ import {
 } from '@/features/bookings/offerRanking';
 import { OffersToolbar } from '@/features/bookings/OffersToolbar';
 import { useReceivedOffers } from '@/features/bookings/useReceivedOffers';
+import { useClientRequest } from '@/features/requestDetails/useClientRequest';
 
 import { NoOffersAdvice } from './NoOffersAdvice';
 import { RequestMenu } from './RequestMenu';
 import { RequestOutcome } from './RequestOutcome';
 import { RequestSummaryCard } from './RequestSummaryCard';
-import { useClientRequest } from './useClientRequest';
 
 export function RequestDetailScreen(): ReactElement {
   const { t } = useTranslation(['common', 'requests']);

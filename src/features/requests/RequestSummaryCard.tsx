@@ -4,9 +4,9 @@ import { Pressable, View } from 'react-native';
 
 import type { ClientRequest } from '@/api';
 import { Badge, Card, Icon, InfoTile, PhotoStrip, Text } from '@/components';
+import { HairBadges } from '@/features/requestDetails/HairBadges';
 import { useFormatters } from '@/i18n';
 
-import { HairBadges } from './HairBadges';
 import { RequestSchedule } from './RequestSchedule';
 import { getDisplayStatus, STATUS_STYLES } from './requestStatus';
 

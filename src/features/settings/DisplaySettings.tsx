@@ -2,11 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api, TAGS, useAction } from '@/api';
-import { ListGroup, ListRow, OptionSheet } from '@/components';
+import { LanguageSheet, ListGroup, ListRow, OptionSheet } from '@/components';
 import { LANGUAGE_NAMES, useLanguage, type Language } from '@/i18n';
 import { preferencesChanged, useAppDispatch, useAppSelector } from '@/store';
-
-import { LanguageSheet } from './LanguageSheet';
 
 const APPEARANCES = [
   { value: 'system', icon: 'cellphone' },

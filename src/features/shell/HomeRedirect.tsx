@@ -1,14 +1,8 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import type { Role } from '@/api';
 import { useAppSelector } from '@/store';
-
-export const HOME_PATHS: Record<Role, string> = {
-  client: '/client/requests',
-  professional: '/professional/nearby',
-  moderator: '/moderator/queue',
-};
+import { HOME_PATHS } from '@/utils/navigation';
 
 export function HomeRedirect(): ReactElement {
   const role = useAppSelector((state) => state.session.account?.role);

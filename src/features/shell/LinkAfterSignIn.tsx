@@ -3,8 +3,7 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
 import type { Role } from '@/api';
-
-import { HOME_PATHS } from './HomeRedirect';
+import { HOME_PATHS } from '@/utils/navigation';
 
 const DETAIL_PATH_PATTERN = /\/(requests|nearby|appointments|professionals)\/[0-9a-f-]{36}\b/;
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionSheet } from '@/components';
 import { LANGUAGE_NAMES, LANGUAGES, useLanguage, type Language } from '@/i18n';
+
+import { OptionSheet } from './OptionSheet';
 
 const OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 

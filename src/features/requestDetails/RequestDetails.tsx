@@ -4,8 +4,9 @@ import { View } from 'react-native';
 
 import type { RequestSummary } from '@/api';
 import { InfoTile, PLACE_ICONS, ScheduleTiles, Text } from '@/components';
-import { HairBadges } from '@/features/requests/HairBadges';
 import { useFormatters } from '@/i18n';
+
+import { HairBadges } from './HairBadges';
 
 /** What a professional needs to price a request. */
 export function RequestDetails({ request }: { request: RequestSummary }): ReactElement {
