@@ -55,19 +55,23 @@ export async function renderApp({
   return { adapters };
 }
 
+export async function waitForQueries() {
+  await act(async () => {
+    for (const dispatch of dispatchers) {
+      await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+    }
+  });
+}
+
 // Responses and socket events from the real server arrive at times that no act() call can cover.
 beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
 
 afterEach(async () => {
-  await act(async () => {
-    for (const dispatch of dispatchers) {
-      await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
-      // While a session lasts, the cache restores each evicted entry, whose timer keeps Jest running.
-      dispatch(sessionEnded());
-    }
-  });
+  await waitForQueries();
+  // While a session lasts, the cache restores each evicted entry, whose timer keeps Jest running.
+  await act(async () => dispatchers.forEach((dispatch) => dispatch(sessionEnded())));
   dispatchers.clear();
   await AsyncStorage.clear();
   await i18n.changeLanguage('en');

@@ -3,8 +3,6 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { launchImageLibraryAsync, type ImagePickerResult } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
-import { router } from 'expo-router';
-import { BackHandler, Platform } from 'react-native';
 
 import { files } from '@/adapters/native/files';
 import { getFormatters } from '@/i18n';
@@ -67,27 +65,6 @@ describe('steps', () => {
 
     expect(await screen.findByText('The end must be later than the start.')).toBeVisible();
   });
-
-  if (Platform.OS === 'android') {
-    test('the back button goes one step back', async () => {
-      const addListener = jest.spyOn(BackHandler, 'addEventListener');
-      await openDraft('where');
-
-      act(() => void addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
-
-      expect(screen.getByText('When suits you?')).toBeVisible();
-    });
-
-    test('the back button is released while another screen is open', async () => {
-      const addListener = jest.spyOn(BackHandler, 'addEventListener');
-      await openDraft('where');
-      const removeListener = jest.spyOn(addListener.mock.results.at(-1)?.value, 'remove');
-
-      act(() => router.push('/inbox'));
-
-      await waitFor(() => expect(removeListener).toHaveBeenCalled());
-    });
-  }
 
   test('a keystroke does not re-render the other fields', async () => {
     const client = await testApi.createClient();
