@@ -5,6 +5,7 @@ import { useColors, type ColorName } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { usePressGuard } from './usePressGuard';
 
 const VARIANT_STYLES = {
   primary: { container: 'bg-primary', color: 'onPrimary' },
@@ -26,6 +27,7 @@ export type ButtonProps = {
   className?: string;
 };
 
+/** A primary or danger button ignores presses just after it appears or its label changes. */
 export function Button({
   label,
   onPress,
@@ -39,6 +41,8 @@ export function Button({
 }: ButtonProps): ReactElement {
   const colors = useColors();
   const { container, color } = VARIANT_STYLES[variant];
+  const isConfirming = variant === 'primary' || variant === 'danger';
+  const isGuarded = usePressGuard(isConfirming ? `${label} ${accessibilityLabel}` : null);
   const isLarge = size === 'large';
   const padding = variant === 'text' ? 'px-2' : 'px-4';
   const shape = isLarge ? 'min-h-[50px] rounded-card' : 'min-h-11 rounded-xl';
@@ -47,7 +51,7 @@ export function Button({
       role="button"
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
+      disabled={isDisabled || isLoading || isGuarded}
       onPress={() => onPress()}
       className={`max-w-full flex-row items-center justify-center gap-2 py-1.5 active:opacity-70 ${shape} ${padding} ${container} ${isDisabled ? 'opacity-40' : ''} ${className}`}
     >

@@ -8,7 +8,7 @@ import { Text } from './Text';
 
 type ConfirmDialogProps = {
   title: string;
-  /** Says what will happen. */
+  /** States the consequence of confirming. */
   message: string;
   /** Names the action, never "OK". */
   confirmLabel: string;
@@ -22,7 +22,7 @@ type ConfirmDialogProps = {
   children?: ReactNode;
 };
 
-/** Mounting it opens it. */
+/** Open while mounted. */
 export function ConfirmDialog({
   title,
   message,
@@ -38,7 +38,9 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   const buttons = (
     <View className={`gap-1 ${hasDismissButton ? '' : 'mb-2'}`}>
+      {/* The key restarts the press guard when the question changes under the same label. */}
       <Button
+        key={`${title} ${message}`}
         variant={isDestructive ? 'danger' : 'primary'}
         label={confirmLabel}
         isLoading={isLoading}

@@ -16,12 +16,12 @@ type DialogProps = {
   title: string;
   isDismissable?: boolean;
   onDismiss: () => void;
-  /** Stays in view below content that may be long. */
+  /** Fixed below the scrolling content. */
   footer?: ReactNode;
   children: ReactNode;
 };
 
-/** Mounting it opens it. Uses Paper's `Modal`, since its `Dialog` labels the backdrop in English. */
+/** Open while mounted. Uses Paper's `Modal`, since its `Dialog` labels the backdrop in English. */
 export function Dialog({
   title,
   isDismissable = true,

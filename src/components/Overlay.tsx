@@ -7,6 +7,7 @@ import { useAppDispatch, useAppSelector } from '@/store';
 import { overlayClosed, overlayOpened } from '@/store/overlays';
 
 import { useBackHandler } from './useBackHandler';
+import { usePressGuard } from './usePressGuard';
 
 type LayerProps = { overlayId?: string; onEscape?: () => void; children: ReactNode };
 
@@ -39,6 +40,7 @@ type OverlayProps = {
 function OverlayPortal({ onEscape, children }: OverlayProps): ReactElement {
   const dispatch = useAppDispatch();
   const id = useId();
+  const isGuarded = usePressGuard(id);
 
   useBackHandler(() => onEscape?.(), onEscape !== undefined);
 
@@ -53,6 +55,10 @@ function OverlayPortal({ onEscape, children }: OverlayProps): ReactElement {
     <Portal>
       <Layer overlayId={id} onEscape={onEscape}>
         {children}
+        {/* Absorbs the second tap of a double tap, which would hit a row or the backdrop. */}
+        {isGuarded && (
+          <View testID="press-guard" collapsable={false} className="absolute inset-0" />
+        )}
       </Layer>
     </Portal>
   );

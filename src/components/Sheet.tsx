@@ -6,7 +6,15 @@ import BottomSheet, {
   type BottomSheetFooterProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -20,17 +28,24 @@ import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
+const FooterContext = createContext<ReactNode>(null);
+
+// The content arrives by context: a new `footerComponent` would remount it and restart its press guard.
+function SheetFooter(props: BottomSheetFooterProps): ReactElement {
+  return <BottomSheetFooter {...props}>{use(FooterContext)}</BottomSheetFooter>;
+}
+
 type SheetProps = {
   title: string;
   onClose: () => void;
-  /** While true, only the close and back buttons close the sheet, and they ask first. */
+  /** While true, only the close and back buttons close the sheet, after a confirmation. */
   hasUnsavedChanges?: boolean;
-  /** Stays in view below content that may be long. */
+  /** Fixed below the scrolling content. */
   footer?: ReactNode;
   children: ReactNode;
 };
 
-/** A bottom sheet for a short task. Mounting it opens it. It renders outside the navigator. */
+/** A bottom sheet for a short task. Open while mounted, and rendered outside the navigator. */
 export function Sheet({
   title,
   onClose,
@@ -81,64 +96,62 @@ export function Sheet({
     [hasUnsavedChanges],
   );
 
-  function renderFooter(props: BottomSheetFooterProps): ReactElement {
-    return (
-      <BottomSheetFooter {...props}>
-        <View
-          className="border-t border-outline bg-surface px-4 pt-3"
-          style={{ paddingBottom }}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-        >
-          {footer}
-        </View>
-      </BottomSheetFooter>
-    );
-  }
+  const footerContent = (
+    <View
+      className="border-t border-outline bg-surface px-4 pt-3"
+      style={{ paddingBottom }}
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+    >
+      {footer}
+    </View>
+  );
 
   return (
     <Overlay onEscape={requestClose}>
       <View role="dialog" aria-modal aria-label={title} className="flex-1">
-        <BottomSheet
-          ref={sheetRef}
-          onClose={onClose}
-          enablePanDownToClose={!hasUnsavedChanges}
-          topInset={insets.top}
-          maxDynamicContentSize={maxHeight}
-          bottomInset={keyboardHeight}
-          backdropComponent={renderBackdrop}
-          footerComponent={footer ? renderFooter : undefined}
-          backgroundComponent={null}
-          handleComponent={null}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          style={{
-            backgroundColor: colors.surface,
-            borderTopLeftRadius: radii.sheet,
-            borderTopRightRadius: radii.sheet,
-            boxShadow: `0 0 0 1px ${colors.outline}`,
-          }}
-        >
-          <BottomSheetScrollView
-            ref={scrollViewRef}
-            keyboardShouldPersistTaps="handled"
-            onLayout={revealFocusedField}
+        <FooterContext value={footerContent}>
+          <BottomSheet
+            ref={sheetRef}
+            onClose={onClose}
+            enablePanDownToClose={!hasUnsavedChanges}
+            topInset={insets.top}
+            maxDynamicContentSize={maxHeight}
+            bottomInset={keyboardHeight}
+            backdropComponent={renderBackdrop}
+            footerComponent={footer ? SheetFooter : undefined}
+            backgroundComponent={null}
+            handleComponent={null}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            style={{
+              backgroundColor: colors.surface,
+              borderTopLeftRadius: radii.sheet,
+              borderTopRightRadius: radii.sheet,
+              boxShadow: `0 0 0 1px ${colors.outline}`,
+            }}
           >
-            <View
-              className="gap-3 px-4 pt-2"
-              style={{ paddingBottom: footer ? footerHeight : paddingBottom }}
+            <BottomSheetScrollView
+              ref={scrollViewRef}
+              keyboardShouldPersistTaps="handled"
+              onLayout={revealFocusedField}
             >
-              <View className="h-1 w-10 self-center rounded-full bg-outline" />
-              <View className="-mt-1 flex-row items-center gap-3">
-                <Text role="heading" variant="heading" className="flex-1">
-                  {title}
-                </Text>
-                <IconButton icon="close" accessibilityLabel={t('close')} onPress={requestClose} />
+              <View
+                className="gap-3 px-4 pt-2"
+                style={{ paddingBottom: footer ? footerHeight : paddingBottom }}
+              >
+                <View className="h-1 w-10 self-center rounded-full bg-outline" />
+                <View className="-mt-1 flex-row items-center gap-3">
+                  <Text role="heading" variant="heading" className="flex-1">
+                    {title}
+                  </Text>
+                  <IconButton icon="close" accessibilityLabel={t('close')} onPress={requestClose} />
+                </View>
+                {children}
               </View>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </FooterContext>
       </View>
       {isConfirmingDiscard && (
         <DiscardChangesDialog onConfirm={onClose} onDismiss={() => setIsConfirmingDiscard(false)} />

@@ -130,6 +130,7 @@ export function RequestWizard({
           />
         ) : (
           <Button
+            key={step}
             label={t('next')}
             onPress={() => goToStep(isDuplicate ? REVIEW_STEP_INDEX : stepIndex + 1)}
             className="flex-1"

@@ -1,0 +1,3 @@
+// Tests press a control in the frame in which it appears. A test of the guard itself calls
+// `jest.unmock('@/components/usePressGuard')`.
+jest.mock('@/components/usePressGuard', () => ({ usePressGuard: () => false }));
