@@ -11,6 +11,7 @@ import { randomUUID } from 'expo-crypto';
 import { i18n } from '@/i18n';
 import { sessionEnded, type SessionState } from '@/store/session';
 import { toastShown } from '@/store/toast';
+import { synchronizeClock } from '@/utils/clock';
 
 import { isApiError, type ApiError } from './errors';
 
@@ -50,6 +51,7 @@ async function sendRequest(
       }
     },
   })(args, api, {});
+  synchronizeClock(result.meta?.response?.headers.get('Date'));
   return result.error
     ? { error: toApiError(result.error, signal?.aborted === true) }
     : { data: result.data };

@@ -4,6 +4,10 @@ import { getFormatters, i18n, useFormatters } from '.';
 
 const english = getFormatters('en');
 
+beforeAll(() => {
+  jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-01-14T12:00:00Z'));
+});
+
 test.each([
   ['en', 4800, '€48'],
   ['en', 4850, '€48.50'],
@@ -43,6 +47,14 @@ test.each([
   ['formatMonthYear', 'el', 'Ιανουάριος 2027'],
 ] as const)('%s in %s shows %s', (formatterName, language, expected) => {
   expect(getFormatters(language)[formatterName]('2027-01-16')).toBe(expected);
+});
+
+test.each([
+  ['formatDate', 'en', 'Sat 19 Dec 2026'],
+  ['formatLongDate', 'el', 'Σάββατο 19 Δεκεμβρίου 2026'],
+  ['formatLongDate', 'nl', 'Zaterdag 19 december 2026'],
+] as const)('%s in %s shows a date of another year as %s', (formatterName, language, expected) => {
+  expect(getFormatters(language)[formatterName]('2026-12-19')).toBe(expected);
 });
 
 test.each([

@@ -1,3 +1,4 @@
+import { getNow } from '@/utils/clock';
 import { capitalize } from '@/utils/text';
 import { addDays, MS_PER_MINUTE, toWallClock } from '@/utils/time';
 
@@ -18,9 +19,9 @@ export type Formatters = {
   formatDistance: (distanceKm: number) => string;
   /** "1 h 45 min" */
   formatDuration: (totalMinutes: number) => string;
-  /** "Sat 16 Jan" */
+  /** "Sat 16 Jan", and in another year "Sat 19 Dec 2026" */
   formatDate: (date: string) => string;
-  /** "Saturday 16 January" */
+  /** "Saturday 16 January", and in another year "Saturday 19 December 2026" */
   formatLongDate: (date: string) => string;
   /** "Sat" */
   formatWeekday: (date: string) => string;
@@ -37,6 +38,13 @@ export type Formatters = {
 function createDateFormatter(locale: string, options: Intl.DateTimeFormatOptions) {
   const format = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
   return (date: string): string => format.format(new Date(`${date}T00:00:00Z`));
+}
+
+function createDayMonthFormatter(locale: string, month: 'short' | 'long') {
+  const formatWithoutYear = createDateFormatter(locale, { day: 'numeric', month });
+  const formatWithYear = createDateFormatter(locale, { day: 'numeric', month, year: 'numeric' });
+  return (date: string): string =>
+    date.startsWith(`${getNow().getFullYear()}-`) ? formatWithoutYear(date) : formatWithYear(date);
 }
 
 function createNumberFormat(locale: string, digits: number, options?: Intl.NumberFormatOptions) {
@@ -56,11 +64,11 @@ function createFormatters(language: Language): Formatters {
   const oneDecimal = createNumberFormat(locale, 1);
   const plainNumber = new Intl.NumberFormat(locale);
 
-  // The weekday is formatted apart because CLDR versions disagree about a comma after it.
+  // The weekday is formatted separately because CLDR versions disagree about a comma after it.
   const formatWeekday = createDateFormatter(locale, { weekday: 'short' });
   const formatLongWeekday = createDateFormatter(locale, { weekday: 'long' });
-  const formatDayMonth = createDateFormatter(locale, { day: 'numeric', month: 'short' });
-  const formatLongDayMonth = createDateFormatter(locale, { day: 'numeric', month: 'long' });
+  const formatDayMonth = createDayMonthFormatter(locale, 'short');
+  const formatLongDayMonth = createDayMonthFormatter(locale, 'long');
   const formatDate = (date: string): string => `${formatWeekday(date)} ${formatDayMonth(date)}`;
 
   return {

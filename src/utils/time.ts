@@ -1,6 +1,8 @@
 // A `date` is a wall-clock `YYYY-MM-DD`, a `time` is a wall-clock `HH:mm`, and an `instant` is a
 // `Date` or an ISO 8601 string with an offset.
 
+import { getNow } from './clock';
+
 export const TIME_ZONES = { GR: 'Europe/Athens', NL: 'Europe/Amsterdam' } as const;
 
 type WallClock = { date: string; time: string };
@@ -52,7 +54,7 @@ export function toInstant(date: string, time: string, timeZone: string): Date | 
 }
 
 export function getToday(timeZone: string): string {
-  return toWallClock(new Date(), timeZone).date;
+  return toWallClock(getNow(), timeZone).date;
 }
 
 export function addDays(date: string, dayCount: number): string {

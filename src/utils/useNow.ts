@@ -1,13 +1,16 @@
 import { useEffect, useState } from 'react';
 
+import { getNow, subscribeToClockCorrections } from './clock';
 import { MS_PER_MINUTE } from './time';
 
-/** Returns the current time, and re-renders the caller every minute. */
+/** Returns the server's time, and re-renders the caller at each full minute and clock correction. */
 export function useNow(): Date {
-  const [now, setNow] = useState(() => new Date());
+  const [now, setNow] = useState(getNow);
   useEffect(() => {
-    const timer = setInterval(() => setNow(new Date()), MS_PER_MINUTE);
-    return () => clearInterval(timer);
-  }, []);
+    const delayMs = MS_PER_MINUTE - (now.getTime() % MS_PER_MINUTE);
+    const timer = setTimeout(() => setNow(getNow()), delayMs);
+    return () => clearTimeout(timer);
+  }, [now]);
+  useEffect(() => subscribeToClockCorrections(() => setNow(getNow())), []);
   return now;
 }

@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 
 import { getFieldErrorMessage, LIMITS } from '@/api';
 import { i18n } from '@/i18n';
+import { getNow } from '@/utils/clock';
 import { createRequiredTextSchema, createTextSchema } from '@/utils/validation';
 
 import type { RequestDraft, ValidDraft } from './draft';
@@ -26,7 +27,7 @@ function listIssues(draft: RequestDraft): Issue[] {
     .filter((name) => draft[name] === null)
     .map((name) => ({ path: [name], message: i18n.t(`newRequest:required.${name}`) }));
   const issues: Issue[] = [...missingChoices, ...(textSchema.safeParse(draft).error?.issues ?? [])];
-  const scheduleError = findScheduleError(draft, new Date());
+  const scheduleError = findScheduleError(draft, getNow());
   if (scheduleError) {
     issues.push({ path: [scheduleError.field], message: getFieldErrorMessage(scheduleError.code) });
   }
