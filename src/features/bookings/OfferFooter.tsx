@@ -16,29 +16,29 @@ import { useReceivedOffers } from './useReceivedOffers';
 type OfferSummaryProps = { offer: ReceivedOffer; request: ClientRequest };
 
 function OfferSummary({ offer, request }: OfferSummaryProps): ReactElement {
-  const { formatDuration, formatPrice, formatTime, formatWeekday } = useFormatters();
+  const { formatDate, formatDuration, formatPrice, formatTime } = useFormatters();
   const timeZoneLabel = useTimeZoneLabel(request.country, request.date);
   const time = formatTime(offer.proposedStart, TIME_ZONES[request.country]);
   return (
     <View className="flex-1">
       <Text variant="title">{formatPrice(offer.priceCents)}</Text>
       <Text variant="caption" color="textSecondary">
-        {formatWeekday(request.date)} {time}
+        {formatDate(request.date)}, {time}
         {timeZoneLabel && ` (${timeZoneLabel})`} · {formatDuration(offer.durationMin)}
       </Text>
     </View>
   );
 }
 
-type OfferFooterProps = { requestId: string; offerId: string };
+type OfferFooterProps = { requestId: string; professionalId: string };
 
-/** One offer and its Accept button, from the data that the request's screen has loaded. */
-export function OfferFooter({ requestId, offerId }: OfferFooterProps): ReactElement | null {
+/** The professional's latest offer and its Accept button, from the request screen's cache entries. */
+export function OfferFooter({ requestId, professionalId }: OfferFooterProps): ReactElement | null {
   const { t } = useTranslation('errors');
   const request = useClientRequest(requestId, { refetchOnMountOrArgChange: false }).currentData;
   const { query, offers } = useReceivedOffers(requestId, { refetchOnMountOrArgChange: false });
   const [offerToAccept, setOfferToAccept] = useState<ReceivedOffer | null>(null);
-  const offer = offers.find(({ id }) => id === offerId);
+  const offer = offers.filter((item) => item.professionalId === professionalId).at(-1);
   if (!request || !query.currentData) return null;
   return (
     <ScreenFooter>

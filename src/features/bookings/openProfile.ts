@@ -3,6 +3,6 @@ import { router } from 'expo-router';
 import type { ReceivedOffer } from '@/api';
 
 /** Opens the profile of the offer's sender, with the offer in its footer. */
-export function openProfile({ id, requestId, professionalId }: ReceivedOffer): void {
-  router.push(`/professionals/${professionalId}?requestId=${requestId}&offerId=${id}`);
+export function openProfile({ requestId, professionalId }: ReceivedOffer): void {
+  router.push(`/professionals/${professionalId}?requestId=${requestId}`);
 }

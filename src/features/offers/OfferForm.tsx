@@ -5,32 +5,22 @@ import { useTranslation } from 'react-i18next';
 
 import {
   api,
-  LIMITS,
   useFormSubmit,
   useOnlineGuard,
   type OfferOptions,
   type OwnOffer,
   type ProfessionalRequest,
 } from '@/api';
-import {
-  Button,
-  FormTextField,
-  ScreenFooter,
-  ScreenScrollView,
-  UnsavedChangesGuard,
-} from '@/components';
+import { Button, ScreenFooter, UnsavedChangesGuard } from '@/components';
 import { useNotificationPrompt } from '@/features/notifications/useNotificationPrompt';
 import { useFormatters } from '@/i18n';
 import { useToast } from '@/store';
 import { goBack } from '@/utils/navigation';
 import { TIME_ZONES } from '@/utils/time';
 
+import { OfferFields } from './OfferFields';
 import { createOfferSchema, getInitialValues, type OfferFormApi } from './offerSchema';
 import { OfferTotal } from './OfferTotal';
-import { PlaceField } from './PlaceField';
-import { PriceAndDurationFields } from './PriceAndDurationFields';
-import { RequestPreview } from './RequestPreview';
-import { StartField } from './StartField';
 
 type OfferFormProps = {
   request: ProfessionalRequest;
@@ -69,26 +59,7 @@ export function OfferForm({ request, options, editedOffer }: OfferFormProps): Re
 
   return (
     <>
-      <ScreenScrollView>
-        <RequestPreview request={request} />
-        <PriceAndDurationFields
-          control={control}
-          hint={t(isPrefilled ? 'form.prefilledHint' : 'form.priceHint')}
-        />
-        <StartField form={form} request={request} initialOptions={options} />
-        <PlaceField
-          control={control}
-          request={request}
-          premisesDistanceKm={options.premisesDistanceKm}
-        />
-        <FormTextField
-          control={control}
-          name="message"
-          label={t('form.message')}
-          characterLimit={LIMITS.OfferInput.message.maxLength}
-          multiline
-        />
-      </ScreenScrollView>
+      <OfferFields form={form} request={request} options={options} isPrefilled={isPrefilled} />
       <ScreenFooter>
         <OfferTotal control={control} timeZone={TIME_ZONES[request.country]} />
         <Button

@@ -25,7 +25,7 @@ import { ReviewsSection } from './ReviewsSection';
 // The scroll offset at which the bottom of the hero reaches the header.
 const HERO_SCROLL_THRESHOLD = 96;
 
-type RouteParams = { professionalId: string; requestId?: string; offerId?: string };
+type RouteParams = { professionalId: string; requestId?: string };
 
 function ProfileSkeleton(): ReactElement {
   return (
@@ -43,7 +43,7 @@ function ProfileSkeleton(): ReactElement {
 
 export function ProfessionalProfileScreen(): ReactElement {
   const { t } = useTranslation('professionals');
-  const { professionalId, requestId, offerId } = useLocalSearchParams<RouteParams>();
+  const { professionalId, requestId } = useLocalSearchParams<RouteParams>();
   const account = useAccount();
   const query = api.useGetProfessionalQuery({ professionalId });
   const reviewsQuery = api.useListReviewPagesInfiniteQuery({ professionalId });
@@ -92,7 +92,7 @@ export function ProfessionalProfileScreen(): ReactElement {
                 />
               </View>
             </ScrollView>
-            {requestId && offerId && <OfferFooter requestId={requestId} offerId={offerId} />}
+            {requestId && <OfferFooter requestId={requestId} professionalId={professionalId} />}
           </>
         )}
       </QueryContent>
