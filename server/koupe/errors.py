@@ -144,6 +144,10 @@ class OpenRequestLimitError(ApiError):
     status_code, code = 409, "open_request_limit"
 
 
+class StorageLimitError(ApiError):
+    status_code, code = 409, "storage_limit"
+
+
 class BodyTooLargeError(ApiError):
     status_code, code = 413, "body_too_large"
 
@@ -193,3 +197,8 @@ class EmailUnavailableError(ApiError):
 class StorageUnavailableError(ApiError):
     status_code, code = 503, "storage_unavailable"
     message = "The server could not write to its storage. Nothing was saved."
+
+
+class OverloadedError(ApiError):
+    status_code, code = 503, "overloaded"
+    message = "A request queue is full. Nothing was done; repeat the request after Retry-After."

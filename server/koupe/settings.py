@@ -57,6 +57,9 @@ class Settings(BaseSettings):
     requests_per_day: PositiveInt = 20
     offers_per_day: PositiveInt = 200
     uploads_per_day: PositiveInt = 200
+    storage_mb_per_account: PositiveInt = 200
+    # Uploads stop below this, which leaves the remaining space to the database.
+    min_free_disk_mb: int = Field(default=1000, ge=0)
     reports_per_day: PositiveInt = 50
     area_changes_per_30_days: PositiveInt = 5
 

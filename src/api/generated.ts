@@ -812,6 +812,7 @@ export type ErrorResponse = {
     | 'profile_incomplete'
     | 'portfolio_limit'
     | 'open_request_limit'
+    | 'storage_limit'
     | 'body_too_large'
     | 'resend_too_soon'
     | 'sign_in_limit'
@@ -823,7 +824,8 @@ export type ErrorResponse = {
     | 'area_change_limit'
     | 'internal_error'
     | 'email_unavailable'
-    | 'storage_unavailable';
+    | 'storage_unavailable'
+    | 'overloaded';
   message: string;
   fields: {
     [key: string]:
