@@ -5,7 +5,7 @@ import type { ErrorResponse } from './generated';
 export type FieldErrorCode = ErrorResponse['fields'][string];
 export type ErrorCode = ErrorResponse['code'] | 'offline' | 'timeout' | 'unreachable';
 
-/** What every endpoint rejects with: the server's refusal, or a failure to reach it. */
+/** What every endpoint rejects with: the server's error response, or a network failure. */
 export type ApiError = { code: ErrorCode; fields: ErrorResponse['fields'] };
 
 export function isApiError(error: unknown): error is ApiError {
@@ -14,6 +14,20 @@ export function isApiError(error: unknown): error is ApiError {
 
 export function getErrorCode(error: unknown): ErrorCode | undefined {
   return isApiError(error) ? error.code : undefined;
+}
+
+const TRANSIENT_ERROR_CODES: ErrorCode[] = [
+  'offline',
+  'timeout',
+  'unreachable',
+  'internal_error',
+  'email_unavailable',
+  'storage_unavailable',
+];
+
+/** True if the same request can succeed when it is sent again. */
+export function isTransientError(error: unknown): boolean {
+  return !isApiError(error) || TRANSIENT_ERROR_CODES.includes(error.code);
 }
 
 export function getFieldErrorMessage(code: FieldErrorCode): string {

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -7,10 +7,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppDispatch, useAppSelector } from '@/store';
 import { toastDismissed, type Toast } from '@/store/toast';
+import { selectWrites } from '@/store/writes';
 import { motion, SCREEN_GUTTER } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { WriteBanner } from './WriteBanner';
 
 const TOAST_DURATION_MS = 4500;
 // Clears the tab bar with its disc, or a footer.
@@ -23,43 +25,59 @@ const TOAST_ICONS: Record<Toast['tone'], IconName> = {
   info: 'information-outline',
 };
 
-/** Shows the toast that `useToast` set. Its portal mounts last, above any open sheet or dialog. */
-export function ToastHost(): ReactElement | null {
+const styles = StyleSheet.create({
+  stack: {
+    position: 'absolute',
+    left: SCREEN_GUTTER,
+    right: SCREEN_GUTTER,
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
+});
+
+function ToastRow({ toast }: { toast: Toast }): ReactElement {
   const dispatch = useAppDispatch();
-  const toast = useAppSelector((state) => state.toast.current);
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => state.height);
 
   useEffect(() => {
-    if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => dispatch(toastDismissed()), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [dispatch, toast]);
 
-  if (!toast) return null;
   return (
-    <Portal key={toast.message}>
-      <Animated.View
-        entering={FadeInDown.duration(motion.transitionDurationMs)}
-        style={{
-          position: 'absolute',
-          left: SCREEN_GUTTER,
-          right: SCREEN_GUTTER,
-          bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_CLEARANCE,
-          pointerEvents: 'none',
-        }}
+    <Animated.View
+      entering={FadeInDown.duration(motion.transitionDurationMs)}
+      style={{ pointerEvents: 'none' }}
+    >
+      <View
+        role="alert"
+        className="min-h-14 flex-row items-center gap-2.5 rounded-tile bg-text p-3.5"
       >
-        <View
-          role="alert"
-          className="min-h-14 flex-row items-center gap-2.5 rounded-tile bg-text p-3.5"
-        >
-          <Icon name={TOAST_ICONS[toast.tone]} color="surface" />
-          <Text color="surface" className="flex-1">
-            {toast.message}
-          </Text>
-        </View>
-      </Animated.View>
+        <Icon name={TOAST_ICONS[toast.tone]} color="surface" />
+        <Text color="surface" className="flex-1">
+          {toast.message}
+        </Text>
+      </View>
+    </Animated.View>
+  );
+}
+
+/** Shows the toast that `useToast` set, and the write banner. */
+export function ToastHost(): ReactElement | null {
+  const toast = useAppSelector((state) => state.toast.current);
+  const hasWrites = useAppSelector((state) => selectWrites(state).length > 0);
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+
+  if (!toast && !hasWrites) return null;
+  const bottom = Math.max(insets.bottom, keyboardHeight) + BOTTOM_CLEARANCE;
+  return (
+    // A new key mounts the portal last, above any open sheet or dialog.
+    <Portal key={toast?.message}>
+      <View style={[styles.stack, { bottom }]}>
+        {toast && <ToastRow toast={toast} />}
+        <WriteBanner />
+      </View>
     </Portal>
   );
 }

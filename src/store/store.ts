@@ -18,8 +18,16 @@ import { preferencesSlice } from './preferences';
 import { sessionSlice } from './session';
 import { addSessionListeners } from './sessionPersistence';
 import { toastSlice } from './toast';
+import { writesSlice } from './writes';
 
-const rootReducer = combineSlices(api, sessionSlice, preferencesSlice, toastSlice, overlaysSlice);
+const rootReducer = combineSlices(
+  api,
+  sessionSlice,
+  preferencesSlice,
+  toastSlice,
+  overlaysSlice,
+  writesSlice,
+);
 
 export type StoreDependencies = { adapters: DeviceAdapters; apiUrl: string };
 export type RootState = ReturnType<typeof rootReducer>;

@@ -15,6 +15,7 @@ import profileEditor from './profileEditor.json';
 import requests from './requests.json';
 import reviews from './reviews.json';
 import settings from './settings.json';
+import writes from './writes.json';
 
 export const nl = {
   appointments,
@@ -34,4 +35,5 @@ export const nl = {
   requests,
   reviews,
   settings,
+  writes,
 };

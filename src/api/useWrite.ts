@@ -1,0 +1,145 @@
+import { randomUUID } from 'expo-crypto';
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useId, useRef, useState } from 'react';
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import {
+  selectWrite,
+  startWrite,
+  writeDetached,
+  writeRemoved,
+  type WriteRequest,
+} from '@/store/writes';
+
+import { useErrorToast } from './actions';
+import { getErrorCode, getFieldErrorMessage, isApiError } from './errors';
+
+export type WriteOptions<Input, Result> = Pick<WriteRequest, 'label' | 'successMessage'> & {
+  /** Names the changed item, as in `offer:${requestId}`, where a reopened screen could repeat it. */
+  id?: string;
+  /** Runs to its end after the component unmounts, so it must not navigate or close anything. */
+  send: (input: Input, idempotencyKey: string) => Promise<Result>;
+  /** Navigates or closes. Called only while the component is mounted and its route is on top. */
+  onSuccess?: (result: Result) => void;
+  /** Called under the same condition, in place of the error toast. */
+  onError?: (error: unknown) => void;
+};
+
+export type WriteHandle<Input> = {
+  /** Does nothing while the write is running. */
+  run: (input: Input) => Promise<void>;
+  isRunning: boolean;
+  /** True from a success until the next `run`, as while the screen is leaving. */
+  hasSucceeded: boolean;
+};
+
+/**
+ * Connects a component to a write, which outlives it in the write banner. The component stands for
+ * one intent: every attempt sends the same idempotency key, until the server has applied one.
+ */
+export function useWrite<Input = void, Result = unknown>({
+  id: itemId,
+  label,
+  successMessage,
+  send,
+  onSuccess,
+  onError,
+}: WriteOptions<Input, Result>): WriteHandle<Input> {
+  const dispatch = useAppDispatch();
+  const showErrorToast = useErrorToast();
+  const pathname = usePathname();
+  const componentId = useId();
+  const id = itemId ?? componentId;
+  const write = useAppSelector((state) => selectWrite(state, id));
+  const idempotencyKey = useRef<string>(undefined);
+  const [attempt, setAttempt] = useState<WriteRequest>();
+  const [success, setSuccess] = useState<{ result: Result }>();
+  const handledSuccess = useRef(success);
+  const isOnTop = attempt?.pathname === pathname;
+  const failedWrite = write?.send === attempt?.send && write?.status === 'failed' ? write : null;
+
+  const handleSuccess = useEffectEvent((result: Result) => onSuccess?.(result));
+  const handleError = useEffectEvent((error: unknown) => (onError ?? showErrorToast)(error));
+
+  useEffect(() => {
+    if (!isOnTop || !success || success === handledSuccess.current) return;
+    handledSuccess.current = success;
+    handleSuccess(success.result);
+  }, [isOnTop, success]);
+
+  useEffect(() => {
+    if (!isOnTop || !failedWrite) return;
+    dispatch(writeRemoved(failedWrite.id));
+    handleError(failedWrite.error);
+  }, [dispatch, failedWrite, isOnTop]);
+
+  useEffect(() => {
+    if (attempt) return () => void dispatch(writeDetached(attempt.send));
+  }, [attempt, dispatch]);
+
+  async function sendWithKey(input: Input): Promise<void> {
+    idempotencyKey.current ??= randomUUID();
+    try {
+      setSuccess({ result: await send(input, idempotencyKey.current) });
+      idempotencyKey.current = undefined;
+    } catch (error) {
+      // The server applied an earlier attempt with other values, which fulfilled the intent.
+      if (getErrorCode(error) === 'idempotency_key_reused') idempotencyKey.current = undefined;
+      throw error;
+    }
+  }
+
+  async function run(input: Input): Promise<void> {
+    // `write` is from the last render, which a second press can precede.
+    if (dispatch((_, getState) => selectWrite(getState(), id)?.status) === 'running') return;
+    const request = { id, label, successMessage, pathname, send: () => sendWithKey(input) };
+    setAttempt(request);
+    setSuccess(undefined);
+    await dispatch(startWrite(request));
+  }
+
+  return { run, isRunning: write?.status === 'running', hasSucceeded: success !== undefined };
+}
+
+export type FormWriteOptions<Values extends FieldValues, Output, Result> = WriteOptions<
+  Output,
+  Result
+> & {
+  /** Maps a server field to a form field of another name. */
+  fieldAliases?: Record<string, FieldPath<Values>>;
+};
+
+/** `useWrite` for a form: `run` validates it, and the server's field errors appear at its fields. */
+export function useFormWrite<Values extends FieldValues, Output, Result>(
+  form: UseFormReturn<Values, unknown, Output>,
+  { fieldAliases = {}, onError, ...options }: FormWriteOptions<Values, Output, Result>,
+): WriteHandle<void> {
+  const showErrorToast = useErrorToast();
+
+  function showApiError(error: unknown): void {
+    const fieldErrors = Object.entries(isApiError(error) ? error.fields : {})
+      .map(([name, code]) => ({ name: fieldAliases[name] ?? (name as FieldPath<Values>), code }))
+      .filter(({ name }) => name in form.getValues());
+    for (const { name, code } of fieldErrors) {
+      form.setError(name, { type: code, message: getFieldErrorMessage(code) });
+    }
+    if (fieldErrors.length === 0) showErrorToast(error);
+    onError?.(error);
+  }
+
+  const write = useWrite({ ...options, onError: showApiError });
+
+  async function submitForm(): Promise<void> {
+    // handleSubmit resets the form's errors when its callback ends, so the write is not awaited there.
+    let completion: Promise<void> | undefined;
+    await form.handleSubmit((values) => {
+      Keyboard.dismiss();
+      completion = write.run(values);
+    })();
+    await completion;
+  }
+
+  return { ...write, run: submitForm };
+}
