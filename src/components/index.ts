@@ -39,6 +39,7 @@ export * from './Screen';
 export * from './SectionHeader';
 export * from './ServiceThumbnail';
 export * from './Sheet';
+export * from './SheetHost';
 export * from './Skeleton';
 export * from './TabBar';
 export * from './Text';

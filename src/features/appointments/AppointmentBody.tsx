@@ -75,8 +75,6 @@ export function AppointmentBody({ appointment, onRefresh }: AppointmentBodyProps
   const [openSheet, setOpenSheet] = useState<'cancel' | 'review' | null>(null);
   const { actions, review } = appointment;
   const phase = getPhase(appointment, useNow());
-  // A sheet closes when its action is no longer allowed, as after a change on another device.
-  const visibleSheet = openSheet && actions.includes(openSheet) ? openSheet : null;
 
   function runOnline(action: () => void): void {
     guardOnline(t('errors:codes.offline'), action);
@@ -121,10 +119,10 @@ export function AppointmentBody({ appointment, onRefresh }: AppointmentBodyProps
           />
         </ScreenFooter>
       )}
-      {visibleSheet === 'cancel' && (
+      {openSheet === 'cancel' && (
         <CancelSheet appointment={appointment} onClose={() => setOpenSheet(null)} />
       )}
-      {visibleSheet === 'review' && (
+      {openSheet === 'review' && (
         <RatingSheet appointment={appointment} onClose={() => setOpenSheet(null)} />
       )}
     </>

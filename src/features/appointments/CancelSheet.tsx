@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import * as z from 'zod/mini';
 
 import { api, LIMITS, useFormSubmit, type AppointmentDetail } from '@/api';
-import { Button, Chip, FormTextField, Sheet, Text } from '@/components';
+import { Button, Chip, FormTextField, Notice, Sheet, Text } from '@/components';
 import { useToast } from '@/store';
 import { createTextSchema } from '@/utils/validation';
 
@@ -22,7 +22,7 @@ const schema = z.object({
 type CancelSheetProps = { appointment: AppointmentDetail; onClose: () => void };
 
 export function CancelSheet({ appointment, onClose }: CancelSheetProps): ReactElement {
-  const { t } = useTranslation('appointments');
+  const { t } = useTranslation(['appointments', 'common']);
   const role = usePartyRole();
   const showToast = useToast();
   const [cancelAppointment] = api.useCancelAppointmentMutation();
@@ -31,6 +31,7 @@ export function CancelSheet({ appointment, onClose }: CancelSheetProps): ReactEl
     defaultValues: { reasonCode: null, reason: '' },
   });
   const { dirtyFields, isSubmitting } = form.formState;
+  const isClosed = !appointment.actions.includes('cancel') && !isSubmitting;
   const reasonCodes = REASON_CODES.filter(
     (code) => code !== 'no_show' || appointment.actions.includes('report_no_show'),
   );
@@ -72,16 +73,27 @@ export function CancelSheet({ appointment, onClose }: CancelSheetProps): ReactEl
         characterLimit={LIMITS.CancellationInput.reason.maxLength}
         multiline
       />
+      {isClosed && (
+        <Notice
+          isAlert
+          tone="warning"
+          icon="information-outline"
+          message={t(
+            `cancel.closed.${appointment.status === 'cancelled' ? 'cancelled' : 'completed'}`,
+          )}
+        />
+      )}
       <View className="gap-1">
         <Button
           variant="danger"
           label={t('cancel.confirm')}
+          isDisabled={isClosed}
           isLoading={isSubmitting}
           onPress={submitForm}
         />
         <Button
           variant="text"
-          label={t('cancel.keep')}
+          label={t(isClosed ? 'common:close' : 'cancel.keep')}
           isDisabled={isSubmitting}
           onPress={onClose}
         />

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,7 +16,7 @@ import {
   Text,
   useHasLargeText,
 } from '@/components';
-import { ReportSheet } from '@/features/moderation/ReportSheet';
+import { useOpenReportSheet } from '@/features/moderation/useOpenReportSheet';
 import { useFormatters } from '@/i18n';
 import { TIME_ZONES } from '@/utils/time';
 
@@ -71,7 +71,7 @@ export const OfferCard = memo(function OfferCard({
 }: OfferCardProps) {
   const { t } = useTranslation(['requests', 'common']);
   const { formatTime, formatDistance } = useFormatters();
-  const [isReporting, setIsReporting] = useState(false);
+  const openReportSheet = useOpenReportSheet();
   const placeLabel =
     offer.premisesDistanceKm === null
       ? t(`common:places.forClient.${offer.placeType}`)
@@ -111,7 +111,7 @@ export const OfferCard = memo(function OfferCard({
               {
                 icon: 'flag-outline',
                 label: t('offer.report'),
-                onPress: () => setIsReporting(true),
+                onPress: () => openReportSheet('offer', offer.id),
               },
             ]}
           />
@@ -122,9 +122,6 @@ export const OfferCard = memo(function OfferCard({
           )}
         </View>
       </View>
-      {isReporting && (
-        <ReportSheet targetType="offer" targetId={offer.id} onClose={() => setIsReporting(false)} />
-      )}
     </Card>
   );
 });

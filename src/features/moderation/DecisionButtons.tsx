@@ -2,7 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction, type ModeratedUser } from '@/api';
-import { Button, ConfirmDialog, useHasLargeText, type ButtonProps } from '@/components';
+import {
+  Button,
+  ConfirmDialog,
+  useHasLargeText,
+  useOpenSheet,
+  type ButtonProps,
+} from '@/components';
 import { LANGUAGE_NAMES, useLanguage } from '@/i18n';
 import { useToast } from '@/store';
 
@@ -22,7 +28,7 @@ type ConfirmedDecisionButtonProps = {
   onDecide: () => Promise<unknown>;
 };
 
-/** Asks first, because a decided card leaves the list and the next one moves under the finger. */
+/** Requires confirmation, because after a decision the next card's buttons take the same position. */
 export function ConfirmedDecisionButton({
   decision,
   variant,
@@ -75,7 +81,7 @@ export function ReasonedDecisionButton({
   const { t } = useTranslation('moderation');
   const showToast = useToast();
   const isSameLanguage = useLanguage() === recipient.language;
-  const [isOpen, setIsOpen] = useState(false);
+  const openSheet = useOpenSheet();
   const label = t(`decisions.${decision}.label`);
 
   async function sendDecision(preset: ReasonCode | undefined, details: string): Promise<void> {
@@ -84,25 +90,24 @@ export function ReasonedDecisionButton({
     showToast(t(`decisions.${decision}.done`));
   }
 
-  return (
-    <>
-      <DecisionButton variant={variant} label={label} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <ReasonSheet
-          isDestructive
-          title={t(`decisions.${decision}.title`)}
-          message={t(`decisions.${decision}.message`, { name: recipient.displayName })}
-          presets={presets}
-          detailsHint={
-            isSameLanguage
-              ? undefined
-              : t('reason.otherLanguage', { language: LANGUAGE_NAMES[recipient.language] })
-          }
-          submitLabel={label}
-          onSubmit={sendDecision}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
+  function renderSheet(onClose: () => void): ReactElement {
+    return (
+      <ReasonSheet
+        isDestructive
+        title={t(`decisions.${decision}.title`)}
+        message={t(`decisions.${decision}.message`, { name: recipient.displayName })}
+        presets={presets}
+        detailsHint={
+          isSameLanguage
+            ? undefined
+            : t('reason.otherLanguage', { language: LANGUAGE_NAMES[recipient.language] })
+        }
+        submitLabel={label}
+        onSubmit={sendDecision}
+        onClose={onClose}
+      />
+    );
+  }
+
+  return <DecisionButton variant={variant} label={label} onPress={() => openSheet(renderSheet)} />;
 }

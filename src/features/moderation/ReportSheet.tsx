@@ -9,7 +9,6 @@ import { VIOLATIONS } from './reasonCodes';
 
 type ReportSheetProps = {
   targetType: ReportTargetType;
-  /** For a reply, the id of its review. */
   targetId: string;
   onClose: () => void;
 };

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { OverflowMenu } from '@/components';
 import { BlockDialog } from '@/features/moderation/BlockDialog';
-import { ReportSheet } from '@/features/moderation/ReportSheet';
+import { useOpenReportSheet } from '@/features/moderation/useOpenReportSheet';
 import { goBack } from '@/utils/navigation';
 
 export function RequestMenu({ requestId }: { requestId: string }): ReactElement {
   const { t } = useTranslation('nearby');
-  const [openAction, setOpenAction] = useState<'report' | 'block' | null>(null);
-  const closeOverlay = (): void => setOpenAction(null);
+  const openReportSheet = useOpenReportSheet();
+  const [isBlocking, setIsBlocking] = useState(false);
   return (
     <>
       <OverflowMenu
@@ -17,24 +17,21 @@ export function RequestMenu({ requestId }: { requestId: string }): ReactElement 
           {
             icon: 'flag-outline',
             label: t('request.report'),
-            onPress: () => setOpenAction('report'),
+            onPress: () => openReportSheet('request', requestId),
           },
           {
             icon: 'account-cancel-outline',
             label: t('request.block'),
             isDestructive: true,
-            onPress: () => setOpenAction('block'),
+            onPress: () => setIsBlocking(true),
           },
         ]}
       />
-      {openAction === 'report' && (
-        <ReportSheet targetType="request" targetId={requestId} onClose={closeOverlay} />
-      )}
-      {openAction === 'block' && (
+      {isBlocking && (
         <BlockDialog
           targetType="request"
           targetId={requestId}
-          onClose={closeOverlay}
+          onClose={() => setIsBlocking(false)}
           onBlocked={goBack}
         />
       )}

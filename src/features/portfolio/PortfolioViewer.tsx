@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PortfolioImage } from '@/api';
 import { IconButton, PhotoViewer } from '@/components';
-import { ReportSheet } from '@/features/moderation/ReportSheet';
+import { useOpenReportSheet } from '@/features/moderation/useOpenReportSheet';
 
 type PortfolioViewerProps = {
   photos: PortfolioImage[];
@@ -15,29 +15,19 @@ type PortfolioViewerProps = {
 /** Portfolio photos with their captions and a Report button. */
 export function PortfolioViewer({ canReport, ...viewerProps }: PortfolioViewerProps): ReactElement {
   const { t } = useTranslation('professionals');
-  const [reportedId, setReportedId] = useState<string>();
+  const openReportSheet = useOpenReportSheet();
 
   function renderReportButton(index: number): ReactElement {
+    const photo = viewerProps.photos[index];
     return (
       <IconButton
         icon="flag-outline"
         variant="overlay"
         accessibilityLabel={t('reportPhoto')}
-        onPress={() => setReportedId(viewerProps.photos[index]?.id)}
+        onPress={() => photo && openReportSheet('portfolio', photo.id)}
       />
     );
   }
 
-  return (
-    <>
-      <PhotoViewer {...viewerProps} renderAction={canReport ? renderReportButton : undefined} />
-      {reportedId && (
-        <ReportSheet
-          targetType="portfolio"
-          targetId={reportedId}
-          onClose={() => setReportedId(undefined)}
-        />
-      )}
-    </>
-  );
+  return <PhotoViewer {...viewerProps} renderAction={canReport ? renderReportButton : undefined} />;
 }

@@ -1,17 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as z from 'zod/mini';
 
 import { api, LIMITS, useFormSubmit, type AppointmentDetail } from '@/api';
-import { Avatar, Button, FormTextField, Sheet, Text } from '@/components';
+import { Avatar, Button, FormTextField, Notice, Sheet, Text } from '@/components';
 import { i18n } from '@/i18n';
 import { useToast } from '@/store';
 import { createTextSchema } from '@/utils/validation';
 
 import { StarsField } from './StarsField';
+import { useRatingDraft, type RatingDraft, type RatingDraftStorage } from './useRatingDraft';
 
 const schema = z.object({
   stars: z
@@ -24,20 +25,48 @@ const schema = z.object({
 
 type RatingSheetProps = { appointment: AppointmentDetail; onClose: () => void };
 
-export function RatingSheet({ appointment, onClose }: RatingSheetProps): ReactElement {
+type RatingFormProps = RatingSheetProps & RatingDraftStorage & { initialDraft: RatingDraft };
+
+/** Closes without a confirmation, because every change is stored as a draft. */
+export function RatingSheet(props: RatingSheetProps): ReactElement | null {
+  const { initialDraft, ...storage } = useRatingDraft(props.appointment.id);
+  return initialDraft ? <RatingForm {...props} {...storage} initialDraft={initialDraft} /> : null;
+}
+
+function RatingForm({
+  appointment,
+  onClose,
+  initialDraft,
+  saveDraft,
+  deleteDraft,
+}: RatingFormProps): ReactElement {
   const { t } = useTranslation('reviews');
   const showToast = useToast();
   const [createReview] = api.useCreateReviewMutation();
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { stars: 0, text: '' } });
-  const { dirtyFields, isSubmitting } = form.formState;
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: initialDraft });
+  const { isSubmitting } = form.formState;
+  const canRate = appointment.actions.includes('review');
   const { displayName, avatar } = appointment.professional;
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values, name }) => {
+          if (name) void saveDraft(values);
+        },
+      }),
+    [form, saveDraft],
+  );
+
   const submitForm = useFormSubmit(form, async (reviewInput) => {
     await createReview({ appointmentId: appointment.id, reviewInput }).unwrap();
+    await deleteDraft();
     showToast(t('rating.posted'));
     onClose();
   });
   return (
-    <Sheet title={t('rating.title')} hasUnsavedChanges={dirtyFields.text} onClose={onClose}>
+    <Sheet title={t('rating.title')} onClose={onClose}>
       <View className="items-center gap-2">
         <Avatar name={displayName} image={avatar} size={72} shape="circle" />
         <Text variant="heading" className="max-w-full text-center">
@@ -63,7 +92,20 @@ export function RatingSheet({ appointment, onClose }: RatingSheetProps): ReactEl
         characterLimit={LIMITS.ReviewInput.text.maxLength}
         multiline
       />
-      <Button label={t('rating.submit')} isLoading={isSubmitting} onPress={submitForm} />
+      {!canRate && !isSubmitting && (
+        <Notice
+          isAlert
+          tone="warning"
+          icon="information-outline"
+          message={t(appointment.status === 'cancelled' ? 'rating.cancelled' : 'rating.closed')}
+        />
+      )}
+      <Button
+        label={t('rating.submit')}
+        isDisabled={!canRate}
+        isLoading={isSubmitting}
+        onPress={submitForm}
+      />
     </Sheet>
   );
 }

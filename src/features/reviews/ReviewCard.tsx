@@ -1,10 +1,10 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { PublicReview } from '@/api';
-import { Avatar, Button, Card, OverflowMenu, Text } from '@/components';
-import { ReportSheet } from '@/features/moderation/ReportSheet';
+import { Avatar, Button, Card, OverflowMenu, Text, useOpenSheet } from '@/components';
+import { useOpenReportSheet } from '@/features/moderation/useOpenReportSheet';
 import { useFormatters } from '@/i18n';
 import { useAccount } from '@/store';
 import { TIME_ZONES, toWallClock } from '@/utils/time';
@@ -20,8 +20,8 @@ export const ReviewCard = memo(function ReviewCard({
   const { t } = useTranslation(['reviews', 'common']);
   const { formatMonthYear } = useFormatters();
   const account = useAccount();
-  const [isReplying, setIsReplying] = useState(false);
-  const [reportTargetType, setReportTargetType] = useState<'review' | 'reply' | null>(null);
+  const openSheet = useOpenSheet();
+  const openReportSheet = useOpenReportSheet();
   const { actions, reply } = review;
   const { date } = toWallClock(review.createdAt, TIME_ZONES[account.country]);
   return (
@@ -40,12 +40,12 @@ export const ReviewCard = memo(function ReviewCard({
             actions.includes('report') && {
               icon: 'flag-outline',
               label: t('reportReview'),
-              onPress: () => setReportTargetType('review'),
+              onPress: () => openReportSheet('review', review.id),
             },
             actions.includes('report_reply') && {
               icon: 'flag-outline',
               label: t('reportReply'),
-              onPress: () => setReportTargetType('reply'),
+              onPress: () => openReportSheet('reply', review.id),
             },
           ]}
         />
@@ -68,15 +68,7 @@ export const ReviewCard = memo(function ReviewCard({
           label={t('reply.open')}
           accessibilityLabel={t('reply.title', { name: review.authorName })}
           className="self-start"
-          onPress={() => setIsReplying(true)}
-        />
-      )}
-      {isReplying && <ReplySheet review={review} onClose={() => setIsReplying(false)} />}
-      {reportTargetType && (
-        <ReportSheet
-          targetType={reportTargetType}
-          targetId={review.id}
-          onClose={() => setReportTargetType(null)}
+          onPress={() => openSheet((onClose) => <ReplySheet review={review} onClose={onClose} />)}
         />
       )}
     </Card>

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement } from 'react';
 
+import { SheetHost } from '@/components';
 import { useAppSelector } from '@/store';
 import { useColors, useIsDark } from '@/theme';
 
@@ -24,24 +25,26 @@ export function RootLayout(): ReactElement {
   return (
     <ThemeProvider value={navigationTheme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <ScreenStack>
-        <Stack.Screen name="index" />
-        <Stack.Protected guard={role === undefined}>
-          <Stack.Screen name="(auth)" />
-        </Stack.Protected>
-        <Stack.Protected guard={role === 'client'}>
-          <Stack.Screen name="(client)" />
-        </Stack.Protected>
-        <Stack.Protected guard={role === 'professional'}>
-          <Stack.Screen name="(professional)" />
-        </Stack.Protected>
-        <Stack.Protected guard={role === 'moderator'}>
-          <Stack.Screen name="(moderator)" />
-        </Stack.Protected>
-        <Stack.Protected guard={role !== undefined}>
-          <Stack.Screen name="(shared)" />
-        </Stack.Protected>
-      </ScreenStack>
+      <SheetHost>
+        <ScreenStack>
+          <Stack.Screen name="index" />
+          <Stack.Protected guard={role === undefined}>
+            <Stack.Screen name="(auth)" />
+          </Stack.Protected>
+          <Stack.Protected guard={role === 'client'}>
+            <Stack.Screen name="(client)" />
+          </Stack.Protected>
+          <Stack.Protected guard={role === 'professional'}>
+            <Stack.Screen name="(professional)" />
+          </Stack.Protected>
+          <Stack.Protected guard={role === 'moderator'}>
+            <Stack.Screen name="(moderator)" />
+          </Stack.Protected>
+          <Stack.Protected guard={role !== undefined}>
+            <Stack.Screen name="(shared)" />
+          </Stack.Protected>
+        </ScreenStack>
+      </SheetHost>
       <LinkAfterSignIn role={role} />
       {accountId && <SessionEffects key={accountId} />}
     </ThemeProvider>
