@@ -3,7 +3,7 @@
 import math
 from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, Float, SQLColumnExpression, and_, bindparam, func
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func
 
 EARTH_RADIUS_KM = 6371.0088
 KM_PER_DEGREE = math.radians(EARTH_RADIUS_KM)
@@ -14,9 +14,6 @@ MIN_KM_PER_LONGITUDE_DEGREE = KM_PER_DEGREE * math.cos(math.radians(54.5))
 
 SqlNumber = SQLColumnExpression[float | None]
 SqlRadius = SQLColumnExpression[int | None] | int
-
-CENTER_LAT = bindparam("center_lat", type_=Float)
-CENTER_LNG = bindparam("center_lng", type_=Float)
 
 
 class Position(NamedTuple):
@@ -46,32 +43,26 @@ def compute_display_distance_km(first: Position | None, second: Position | None)
 
 
 def build_radius_condition(
-    lat: SqlNumber, lng: SqlNumber, *, radius_km: SqlRadius, max_radius_km: SqlRadius
+    lat: SqlNumber, lng: SqlNumber, *, center: Position, radius_km: SqlRadius, max_radius_km: float
 ) -> ColumnElement[bool]:
-    """Build the SQL condition that `lat` and `lng` lie within `radius_km` of the centre.
+    """Build the SQL condition that `lat` and `lng` lie within `radius_km` of `center`.
 
-    The statement takes `get_center_parameters`. A bounding box rejects most rows before the
-    spherical law of cosines runs; `max_radius_km` must be equal for all rows, to bound an index.
+    A bounding box of `max_radius_km` limits the index range and rejects most rows before the
+    spherical law of cosines is evaluated.
     """
-    lat_margin = max_radius_km * (1 / KM_PER_DEGREE)
-    lng_margin = radius_km * (1 / MIN_KM_PER_LONGITUDE_DEGREE)
-    lat_angle, center_angle = lat * RADIANS_PER_DEGREE, CENTER_LAT * RADIANS_PER_DEGREE
-    lng_cosine = func.cos((lng - CENTER_LNG) * RADIANS_PER_DEGREE)
+    lat_margin = max_radius_km / KM_PER_DEGREE
+    lng_margin = max_radius_km / MIN_KM_PER_LONGITUDE_DEGREE
+    lat_angle, center_angle = lat * RADIANS_PER_DEGREE, math.radians(center.lat)
+    lng_cosine = func.cos((lng - center.lng) * RADIANS_PER_DEGREE)
     distance_cosine = (
-        func.sin(lat_angle) * func.sin(center_angle)
-        + func.cos(lat_angle) * func.cos(center_angle) * lng_cosine
+        func.sin(lat_angle) * math.sin(center_angle)
+        + func.cos(lat_angle) * math.cos(center_angle) * lng_cosine
     )
     return and_(
-        lat.between(CENTER_LAT - lat_margin, CENTER_LAT + lat_margin),
-        lng.between(CENTER_LNG - lng_margin, CENTER_LNG + lng_margin),
+        lat.between(center.lat - lat_margin, center.lat + lat_margin),
+        lng.between(center.lng - lng_margin, center.lng + lng_margin),
         distance_cosine >= func.cos(radius_km * (1 / EARTH_RADIUS_KM)),
     )
-
-
-def get_center_parameters(center: Position | None) -> dict[str, float | None]:
-    """Without a `center`, the radius condition holds for no row."""
-    lat, lng = center or (None, None)
-    return {CENTER_LAT.key: lat, CENTER_LNG.key: lng}
 
 
 def snap_to_grid(position: Position) -> Position:

@@ -1011,13 +1011,13 @@ export type AcceptanceInput = {
   /** The version of the offer that the client saw. */
   version: number;
 };
-export type Bidder = {
+export type OfferAuthor = {
   displayName: string;
   avatar: FileLink | null;
 };
 export type Booking = {
   appointmentId: string;
-  professional: Bidder;
+  professional: OfferAuthor;
   priceCents: number;
   start: string;
   end: string;
@@ -1052,7 +1052,7 @@ export type ClientRequest = {
   notifiedCount: number | null;
   lowestPriceCents: number | null;
   /** The first three with a pending offer. */
-  bidders: Bidder[];
+  bidders: OfferAuthor[];
   booking: Booking | null;
   actions: ('cancel' | 'duplicate')[];
 };

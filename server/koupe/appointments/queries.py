@@ -1,11 +1,9 @@
 """Reads appointments, giving each party only the contact details that are theirs to see."""
 
-from functools import cache
-
-from sqlalchemy import ColumnElement, Select, bindparam, select
+from sqlalchemy import ColumnElement, Select, and_, select
 from sqlalchemy.orm import aliased
 
-from koupe.api.pagination import PagedQuery, PageParameters
+from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
 from koupe.appointments import rules
 from koupe.appointments.models import Appointment, AppointmentStatus
@@ -15,7 +13,7 @@ from koupe.appointments.schemas import (
     AppointmentPeriod,
     AppointmentReview,
 )
-from koupe.db.transaction import NOW, USER_ID, Transaction
+from koupe.db.transaction import Transaction
 from koupe.enums import PlaceType, Role
 from koupe.errors import NotFoundError
 from koupe.professionals.models import ProfessionalProfile
@@ -28,40 +26,23 @@ from koupe.users.models import User
 
 Client = aliased(User)
 
-APPOINTMENT_QUERY = select(Appointment).where(Appointment.id == bindparam("appointment_id"))
-DETAILS_QUERY: Select[Appointment, Request, User, User, ProfessionalProfile, Review] = (
-    select(Appointment, Request, Client, User, ProfessionalProfile, Review)
-    .join_from(Appointment, Request, Request.id == Appointment.request_id)
-    .join(Client, Client.id == Appointment.client_id)
-    .join(User, User.id == Appointment.professional_id)
-    .join(ProfessionalProfile, ProfessionalProfile.user_id == Appointment.professional_id)
-    .outerjoin(Review, Review.appointment_id == Appointment.id)
-)
-PARTY_COLUMNS = {
-    Role.CLIENT: Appointment.client_id,
-    Role.PROFESSIONAL: Appointment.professional_id,
-}
-DETAIL_QUERIES = {
-    role: DETAILS_QUERY.where(Appointment.id == bindparam("appointment_id"), column == USER_ID)
-    for role, column in PARTY_COLUMNS.items()
-}
-
 
 def build_party_condition(user: User) -> ColumnElement[bool]:
-    return PARTY_COLUMNS.get(user.role, Appointment.professional_id) == user.id
+    column = Appointment.client_id if user.role is Role.CLIENT else Appointment.professional_id
+    return column == user.id
 
 
 def get_own_appointment(transaction: Transaction, user: User, appointment_id: str) -> Appointment:
-    appointment = transaction.fetch_first_value(APPOINTMENT_QUERY, appointment_id=appointment_id)
+    appointment = transaction.session.get(Appointment, appointment_id)
     if appointment is None or user.id not in appointment.party_ids:
         raise NotFoundError
     return appointment
 
 
 def get_appointment(transaction: Transaction, user: User, appointment_id: str) -> AppointmentDetail:
-    row = transaction.fetch_first_row(
-        DETAIL_QUERIES[user.role], appointment_id=appointment_id, user_id=user.id
-    )
+    row = transaction.session.execute(
+        _select_details(user).where(Appointment.id == appointment_id)
+    ).first()
     if row is None:
         raise NotFoundError
     return _build_detail(transaction, user, *row)
@@ -71,24 +52,36 @@ def list_appointments(
     transaction: Transaction, user: User, *, period: AppointmentPeriod | None, page: PageParameters
 ) -> Page[AppointmentDetail]:
     """List upcoming appointments soonest first, and past or cancelled ones latest first."""
-    query = _build_list_query(user.role, period)
-    rows, next_cursor = query.fetch_page(transaction, page, user_id=user.id)
+    statement = _select_details(user)
+    if period:
+        is_upcoming = and_(
+            Appointment.status == AppointmentStatus.SCHEDULED, Appointment.end > transaction.now
+        )
+        statement = statement.where(
+            ~is_upcoming if period is AppointmentPeriod.PAST else is_upcoming
+        )
+    rows, next_cursor = fetch_page(
+        transaction,
+        statement,
+        page,
+        sort_key=(Appointment.start, Appointment.id),
+        is_descending=period is not AppointmentPeriod.UPCOMING,
+    )
     items = [_build_detail(transaction, user, *row) for row in rows]
     return Page[AppointmentDetail](items=items, next_cursor=next_cursor)
 
 
-@cache
-def _build_list_query(role: Role, period: AppointmentPeriod | None) -> PagedQuery:
-    statement = DETAILS_QUERY.where(PARTY_COLUMNS[role] == USER_ID)
-    if period:
-        is_upcoming = (Appointment.status == AppointmentStatus.SCHEDULED) & (Appointment.end > NOW)
-        statement = statement.where(
-            ~is_upcoming if period is AppointmentPeriod.PAST else is_upcoming
-        )
-    return PagedQuery(
-        statement,
-        sort_key=(Appointment.start, Appointment.id),
-        is_descending=period is not AppointmentPeriod.UPCOMING,
+def _select_details(
+    user: User,
+) -> Select[Appointment, Request, User, User, ProfessionalProfile, Review]:
+    return (
+        select(Appointment, Request, Client, User, ProfessionalProfile, Review)
+        .join_from(Appointment, Request, Request.id == Appointment.request_id)
+        .join(Client, Client.id == Appointment.client_id)
+        .join(User, User.id == Appointment.professional_id)
+        .join(ProfessionalProfile, ProfessionalProfile.user_id == Appointment.professional_id)
+        .outerjoin(Review, Review.appointment_id == Appointment.id)
+        .where(build_party_condition(user))
     )
 
 

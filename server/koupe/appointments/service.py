@@ -2,8 +2,6 @@
 
 from datetime import datetime
 
-from sqlalchemy import bindparam, update
-
 from koupe.appointments import rules
 from koupe.appointments.models import Appointment, AppointmentStatus, CancellationReason
 from koupe.appointments.queries import get_appointment, get_own_appointment
@@ -16,14 +14,6 @@ from koupe.notifications.models import NotificationKind
 from koupe.notifications.service import create_notification
 from koupe.professionals.models import ProfessionalProfile
 from koupe.users.models import User
-
-PROFILE_UPDATE = update(ProfessionalProfile).filter_by(user_id=bindparam("professional_id"))
-CANCELLED_COUNT_INCREMENT = PROFILE_UPDATE.values(
-    cancelled_count=ProfessionalProfile.cancelled_count + 1
-)
-COMPLETED_COUNT_INCREMENT = PROFILE_UPDATE.values(
-    completed_count=ProfessionalProfile.completed_count + 1
-)
 
 
 def cancel_appointment(
@@ -64,17 +54,14 @@ def mark_cancelled(
     reason: str | None = None,
 ) -> None:
     """Cancel on behalf of the party with `role`, and notify the other. The request stays booked."""
-    transaction.update_row(
-        Appointment,
-        appointment.id,
-        status=AppointmentStatus.CANCELLED,
-        cancelled_by=role,
-        cancellation_reason_code=reason_code,
-        cancellation_reason=reason or None,
-        next_reminder_at=None,
-    )
+    appointment.status = AppointmentStatus.CANCELLED
+    appointment.cancelled_by = role
+    appointment.cancellation_reason_code = reason_code
+    appointment.cancellation_reason = reason or None
+    appointment.next_reminder_at = None
     if role is Role.PROFESSIONAL:
-        transaction.execute(CANCELLED_COUNT_INCREMENT, professional_id=appointment.professional_id)
+        profile = transaction.session.get_one(ProfessionalProfile, appointment.professional_id)
+        profile.cancelled_count += 1
     create_notification(
         transaction,
         user_id=appointment.professional_id if role is Role.CLIENT else appointment.client_id,
@@ -87,10 +74,10 @@ def mark_cancelled(
 def mark_completed(
     transaction: Transaction, appointment: Appointment, *, completed_at: datetime
 ) -> None:
-    transaction.update_row(
-        Appointment, appointment.id, status=AppointmentStatus.COMPLETED, completed_at=completed_at
-    )
-    transaction.execute(COMPLETED_COUNT_INCREMENT, professional_id=appointment.professional_id)
+    appointment.status = AppointmentStatus.COMPLETED
+    appointment.completed_at = completed_at
+    profile = transaction.session.get_one(ProfessionalProfile, appointment.professional_id)
+    profile.completed_count += 1
     transaction.emit("appointment:changed", appointment.party_ids, appointment.event_payload)
 
 

@@ -2,12 +2,12 @@
 
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, bindparam, delete, select
+from sqlalchemy import ColumnElement, delete, select
 
 from koupe.auth import tokens
 from koupe.auth.models import DeletedEmail, DeviceSession
 from koupe.auth.schemas import SignedIn, SignUpInput, SignUpRequired
-from koupe.db.transaction import NOW, Transaction
+from koupe.db.transaction import Transaction
 from koupe.enums import Language
 from koupe.errors import (
     AccountDeletedError,
@@ -20,19 +20,13 @@ from koupe.users.models import User
 
 SESSION_LIFETIME = timedelta(days=90)
 
-SESSION_USER_QUERY = (
-    select(User)
-    .join(DeviceSession, DeviceSession.user_id == User.id)
-    .where(DeviceSession.id == bindparam("session_id"), DeviceSession.expires_at > NOW)
-)
-
 
 def sign_in(
     transaction: Transaction, *, verified_email: str, language: Language | None = None
 ) -> SignedIn | SignUpRequired:
     user = find_user_by_email(transaction, verified_email)
     if user is None:
-        _refuse_deleted_email(transaction, verified_email)
+        _reject_deleted_email(transaction, verified_email)
         return SignUpRequired(
             sign_up_token=tokens.encode_sign_up_token(
                 transaction.settings, email=verified_email, now=transaction.now
@@ -51,7 +45,7 @@ def sign_up(transaction: Transaction, *, body: SignUpInput) -> SignedIn:
     # The account that a token created, or its deletion record, outlives the token.
     if find_user_by_email(transaction, email):
         raise SignUpExpiredError
-    _refuse_deleted_email(transaction, email)
+    _reject_deleted_email(transaction, email)
     user = users.create_user(
         transaction,
         email=email,
@@ -77,8 +71,11 @@ def create_session(transaction: Transaction, user: User) -> SignedIn:
 
 
 def authenticate_session(transaction: Transaction, *, session_id: str) -> User:
-    """Return the session's user as a read-only record."""
-    user = transaction.fetch_first_value(SESSION_USER_QUERY, session_id=session_id)
+    user = transaction.session.scalar(
+        select(User)
+        .join(DeviceSession, DeviceSession.user_id == User.id)
+        .where(DeviceSession.id == session_id, DeviceSession.expires_at > transaction.now)
+    )
     if user is None:
         raise UnauthenticatedError
     return user
@@ -99,7 +96,7 @@ def find_user_by_email(transaction: Transaction, email: str) -> User | None:
     return transaction.session.scalar(select(User).where(User.email == email))
 
 
-def _refuse_deleted_email(transaction: Transaction, email: str) -> None:
+def _reject_deleted_email(transaction: Transaction, email: str) -> None:
     email_hash = tokens.compute_keyed_hash(transaction.settings, email)
     record = transaction.session.get(DeletedEmail, email_hash)
     if record and record.expires_at > transaction.now:

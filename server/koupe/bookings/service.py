@@ -2,12 +2,14 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 
 from koupe.appointments.models import Appointment
 from koupe.appointments.rules import get_first_reminder_time
 from koupe.appointments.service import build_notification_details
-from koupe.db.transaction import NOW, USER_ID, Transaction
+from koupe.availability.intervals import Interval
+from koupe.availability.queries import is_professional_free
+from koupe.db.transaction import Transaction
 from koupe.enums import PlaceType, Role
 from koupe.errors import (
     OfferChangedError,
@@ -20,8 +22,8 @@ from koupe.notifications.models import NotificationKind
 from koupe.notifications.service import create_notification
 from koupe.offers.models import Offer, OfferCloseReason, OfferStatus
 from koupe.offers.queries import get_visible_offer
-from koupe.offers.service import close_offer, has_schedule_conflict
-from koupe.professionals.models import get_profile
+from koupe.offers.service import close_offer
+from koupe.professionals.models import ProfessionalProfile
 from koupe.requests import client_queries
 from koupe.requests.matching import get_visible_request
 from koupe.requests.models import Request, RequestStatus
@@ -36,25 +38,12 @@ DECLINE_REASONS = {
     RequestStatus.EXPIRED: OfferCloseReason.EXPIRED,
 }
 
-PENDING_OFFERS_QUERY = select(Offer).filter_by(
-    request_id=bindparam("request_id"), status=OfferStatus.PENDING
-)
-EARLIER_OFFERS_QUERY = (
-    select(Offer, Request)
-    .join(Request, Request.id == Offer.request_id)
-    .where(
-        Offer.professional_id == USER_ID,
-        Offer.is_pending(NOW),
-        Offer.proposed_start < bindparam("end"),
-    )
-)
-
 
 def accept_offer(transaction: Transaction, user: User, *, offer_id: str, version: int) -> str:
     """Book the offer and return the appointment's id."""
     offer, request = get_visible_offer(transaction, user, offer_id)
     _check_acceptable(transaction, offer, request, version)
-    transaction.update_row(Offer, offer_id, status=OfferStatus.ACCEPTED)
+    offer.status = OfferStatus.ACCEPTED
     appointment = _create_appointment(transaction, offer, request)
     close_request(transaction, request, status=RequestStatus.BOOKED, last_use_time=appointment.end)
     _withdraw_overlapping_offers(transaction, appointment)
@@ -91,12 +80,15 @@ def close_request(
 
     The retention of its location counts from `last_use_time`, or else from its closing.
     """
-    for offer in transaction.fetch_values(PENDING_OFFERS_QUERY, request_id=request.id):
+    pending_offers = transaction.session.scalars(
+        select(Offer).filter_by(request_id=request.id, status=OfferStatus.PENDING)
+    ).all()
+    for offer in pending_offers:
         close_offer(transaction, offer, request, reason=DECLINE_REASONS[status])
-    erase_at = (last_use_time or min(transaction.now, request.expires_at)) + LOCATION_RETENTION
-    transaction.update_row(
-        Request, request.id, status=status, erase_at=erase_at, needs_broadcast=True
-    )
+    retention_start = last_use_time or min(transaction.now, request.expires_at)
+    request.status = status
+    request.erase_at = retention_start + LOCATION_RETENTION
+    request.needs_broadcast = True
     transaction.outbox_kinds.add("broadcast")
     transaction.emit("request:changed", [request.client_id], {"requestId": request.id})
 
@@ -106,9 +98,7 @@ def _check_acceptable(
 ) -> None:
     if not request.is_open(transaction.now):
         raise RequestClosedError
-    if has_schedule_conflict(
-        transaction, offer.professional_id, start=offer.proposed_start, end=offer.proposed_end
-    ):
+    if not is_professional_free(transaction, offer.professional_id, offer.proposed_interval):
         raise ProfessionalUnavailableError
     if offer.status is not OfferStatus.PENDING:
         raise OfferUnavailableError
@@ -120,8 +110,7 @@ def _check_acceptable(
 
 def _create_appointment(transaction: Transaction, offer: Offer, request: Request) -> Appointment:
     start, end = offer.proposed_start, offer.proposed_end
-    return transaction.insert_row(
-        Appointment,
+    appointment = Appointment(
         **_get_location_columns(transaction, offer, request),
         request_id=request.id,
         offer_id=offer.id,
@@ -138,13 +127,14 @@ def _create_appointment(transaction: Transaction, offer: Offer, request: Request
         next_reminder_at=get_first_reminder_time(start, end, after=transaction.now),
         created_at=transaction.now,
     )
+    return transaction.insert(appointment)
 
 
 def _get_location_columns(
     transaction: Transaction, offer: Offer, request: Request
 ) -> dict[str, object]:
     if offer.place_type is PlaceType.PREMISES:
-        profile = get_profile(transaction, offer.professional_id)
+        profile = transaction.session.get_one(ProfessionalProfile, offer.professional_id)
         return {
             "address_text": profile.premises_address,
             "lat": profile.premises_lat,
@@ -161,9 +151,14 @@ def _get_location_columns(
 
 
 def _withdraw_overlapping_offers(transaction: Transaction, appointment: Appointment) -> None:
-    rows = transaction.fetch_rows(
-        EARLIER_OFFERS_QUERY, user_id=appointment.professional_id, end=appointment.end
-    )
+    rows = transaction.session.execute(
+        select(Offer, Request)
+        .join(Request, Request.id == Offer.request_id)
+        .where(
+            Offer.professional_id == appointment.professional_id, Offer.is_pending(transaction.now)
+        )
+    ).all()
+    booked_interval = Interval(appointment.start, appointment.end)
     for offer, request in rows:
-        if offer.proposed_end > appointment.start:
+        if offer.proposed_interval.overlaps(booked_interval):
             close_offer(transaction, offer, request, reason=OfferCloseReason.SCHEDULE_CONFLICT)

@@ -1,6 +1,6 @@
 """Authorises a download by the same rule as the thing that the file belongs to."""
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 
 from koupe.db.transaction import Transaction
 from koupe.enums import Role
@@ -14,11 +14,9 @@ from koupe.requests.models import Request
 from koupe.uploads.models import Upload, UploadPurpose
 from koupe.users.models import User
 
-UPLOAD_QUERY = select(Upload).where(Upload.id == bindparam("upload_id"))
-
 
 def get_visible_upload(transaction: Transaction, user: User, upload_id: str) -> Upload:
-    upload = transaction.fetch_first_value(UPLOAD_QUERY, upload_id=upload_id)
+    upload = transaction.session.get(Upload, upload_id)
     if upload is None:
         raise NotFoundError
     if upload.parent_id is None:

@@ -7,18 +7,12 @@ from datetime import timedelta
 from typing import Annotated
 
 from fastapi import Depends, Header, Request
-from sqlalchemy import bindparam, insert, select
 
-from koupe.db.transaction import USER_ID, Transaction
+from koupe.db.transaction import Transaction
 from koupe.errors import IdempotencyKeyReusedError
 from koupe.idempotency.models import IdempotencyRecord
 
 KEY_LIFETIME = timedelta(hours=24)
-
-
-RECORD_QUERY = select(IdempotencyRecord).filter_by(user_id=USER_ID, key=bindparam("key"))
-# Replaces a record that has expired and is not erased yet.
-RECORD_INSERT = insert(IdempotencyRecord).prefix_with("OR REPLACE")
 
 
 @dataclass(frozen=True)
@@ -51,18 +45,16 @@ def create_resource_once(
     """Return the resource id stored for `key`, or call `create` and store the id it returns."""
     if key is None:
         return create()
-    record = transaction.fetch_first_value(RECORD_QUERY, user_id=user_id, key=key.value)
+    record = transaction.session.get(IdempotencyRecord, (user_id, key.value))
     if record and record.expires_at > transaction.now:
         if record.body_hash != key.body_hash:
             raise IdempotencyKeyReusedError
         return record.resource_id
     resource_id = create()
-    transaction.execute(
-        RECORD_INSERT,
-        user_id=user_id,
-        key=key.value,
-        body_hash=key.body_hash,
-        resource_id=resource_id,
-        expires_at=transaction.now + KEY_LIFETIME,
-    )
+    # An expired record that the retention job has not erased yet is overwritten.
+    record = record or IdempotencyRecord(user_id=user_id, key=key.value)
+    record.body_hash = key.body_hash
+    record.resource_id = resource_id
+    record.expires_at = transaction.now + KEY_LIFETIME
+    transaction.session.add(record)
     return resource_id

@@ -5,29 +5,25 @@ from sqlalchemy import select, true
 from koupe.clock import to_local_time
 from koupe.db.transaction import Transaction
 from koupe.notifications.details import NotificationDetails
-from koupe.notifications.preferences import build_alert_condition, get_alert_parameters
+from koupe.notifications.preferences import build_alert_condition
 from koupe.notifications.service import create_request_alerts
 from koupe.professionals.models import ProfessionalProfile
 from koupe.requests.matching import (
-    MATCHING_PROFESSIONALS_QUERY,
-    get_pin_parameters,
     list_matching_professional_ids,
+    select_matching_professionals,
 )
 from koupe.requests.models import Request
 from koupe.users.models import NotificationPreferences
 
-NEXT_REQUEST_QUERY = select(Request).where(Request.needs_broadcast == true()).limit(1)
-RECIPIENTS_QUERY = MATCHING_PROFESSIONALS_QUERY.join(
-    NotificationPreferences, NotificationPreferences.user_id == ProfessionalProfile.user_id
-).add_columns(build_alert_condition())
-
 
 def broadcast_next_request(transaction: Transaction) -> bool:
     """Broadcast one request, and return whether there was one."""
-    request = transaction.fetch_first_value(NEXT_REQUEST_QUERY)
+    request = transaction.session.scalar(
+        select(Request).where(Request.needs_broadcast == true()).limit(1)
+    )
     if request is None:
         return False
-    transaction.update_row(Request, request.id, needs_broadcast=False)
+    request.needs_broadcast = False
     # Deleting the client's account erases the position, and broadcasts the request itself.
     if request.position is None:
         return True
@@ -51,19 +47,19 @@ def build_request_details(request: Request) -> NotificationDetails:
 def _announce_request(transaction: Transaction, request: Request) -> None:
     # A matching professional shares the request's country, and so its zone.
     local_now = to_local_time(transaction.now, request.country)
-    rows = transaction.fetch_rows(
-        RECIPIENTS_QUERY,
-        **get_pin_parameters(
-            position=request.position, country=request.country, client_id=request.client_id
-        ),
-        **get_alert_parameters(request.service_type, local_now),
-    )
+    rows = transaction.session.execute(
+        select_matching_professionals(request)
+        .join(
+            NotificationPreferences, NotificationPreferences.user_id == ProfessionalProfile.user_id
+        )
+        .add_columns(build_alert_condition(request.service_type, local_now))
+    ).all()
     create_request_alerts(
         transaction,
         user_ids=[user_id for user_id, accepts_alert in rows if accepts_alert],
         details=build_request_details(request),
     )
-    transaction.update_row(Request, request.id, notified_count=len(rows))
+    request.notified_count = len(rows)
     payload = {"requestId": request.id}
     transaction.emit("request:new", [user_id for user_id, _accepts_alert in rows], payload)
     transaction.emit("request:changed", [request.client_id], payload)

@@ -8,7 +8,7 @@ import structlog
 from sqlalchemy import select
 
 from koupe.db.database import Database
-from koupe.db.transaction import NOW, Transaction, build_in_condition
+from koupe.db.transaction import Transaction
 from koupe.errors import EmailUnavailableError
 from koupe.jobs.attempts import commit_attempt
 from koupe.mailer import Email, Mailer
@@ -23,18 +23,6 @@ logger = structlog.get_logger()
 # Also the number of concurrent SMTP connections.
 BATCH_SIZE = 5
 RETRY_DELAYS = tuple(timedelta(minutes=minutes) for minutes in (1, 5, 15, 60, 240, 720))
-
-DUE_ENTRIES_QUERY = (
-    select(Notification, User, IS_EMAIL_ENABLED)
-    .join(User, User.id == Notification.user_id)
-    .outerjoin(NotificationPreferences, NotificationPreferences.user_id == User.id)
-    .where(Notification.email_due_at <= NOW)
-    .order_by(Notification.email_due_at)
-    .limit(BATCH_SIZE)
-)
-ATTEMPT_COUNTS_QUERY = select(Notification.id, Notification.email_attempt_count).where(
-    build_in_condition(Notification.id, "due_ids")
-)
 
 
 async def send_due_emails(database: Database, mailer: Mailer) -> bool:
@@ -60,7 +48,14 @@ async def send_due_emails(database: Database, mailer: Mailer) -> bool:
 
 def _load_due_emails(transaction: Transaction) -> dict[str, Email | None]:
     """Map the ids of a batch of due entries to their emails; None where none is to be sent."""
-    rows = transaction.fetch_rows(DUE_ENTRIES_QUERY)
+    rows = transaction.session.execute(
+        select(Notification, User, IS_EMAIL_ENABLED)
+        .join(User, User.id == Notification.user_id)
+        .outerjoin(NotificationPreferences, NotificationPreferences.user_id == User.id)
+        .where(Notification.email_due_at <= transaction.now)
+        .order_by(Notification.email_due_at)
+        .limit(BATCH_SIZE)
+    )
     return {
         notification.id: _build_email(notification, user) if is_enabled else None
         for notification, user, is_enabled in rows
@@ -77,11 +72,9 @@ def _build_email(notification: Notification, user: User) -> Email | None:
 
 
 def _record_attempt(transaction: Transaction, *, due_ids: list[str], failed_ids: set[str]) -> None:
-    for entry_id, attempt_count in transaction.fetch_rows(ATTEMPT_COUNTS_QUERY, due_ids=due_ids):
-        is_retried = entry_id in failed_ids and attempt_count < len(RETRY_DELAYS)
-        transaction.update_row(
-            Notification,
-            entry_id,
-            email_due_at=transaction.now + RETRY_DELAYS[attempt_count] if is_retried else None,
-            email_attempt_count=attempt_count + 1,
-        )
+    entries = transaction.session.scalars(select(Notification).where(Notification.id.in_(due_ids)))
+    for entry in entries:
+        attempt_count = entry.email_attempt_count
+        is_retried = entry.id in failed_ids and attempt_count < len(RETRY_DELAYS)
+        entry.email_due_at = transaction.now + RETRY_DELAYS[attempt_count] if is_retried else None
+        entry.email_attempt_count += 1

@@ -1,13 +1,13 @@
 """Stores the changes that time alone causes. Each job returns whether more rows may be due."""
 
-from sqlalchemy import bindparam, or_, select
+from sqlalchemy import select
 
 from koupe.appointments.models import AUTO_COMPLETION_DELAY, Appointment, AppointmentStatus
 from koupe.appointments.service import mark_completed
 from koupe.auth.models import DeviceSession
 from koupe.auth.service import revoke_sessions
 from koupe.bookings.service import close_request
-from koupe.db.transaction import NOW, Transaction
+from koupe.db.transaction import Transaction
 from koupe.enums import Country
 from koupe.jobs.broadcasts import build_request_details
 from koupe.notifications.models import NotificationKind
@@ -17,25 +17,15 @@ from koupe.requests.models import Request, RequestStatus
 # Small, because other writers wait while a batch runs.
 BATCH_SIZE = 20
 
-EXPIRED_REQUESTS_QUERY = (
-    select(Request)
-    # The index of open requests begins with the country.
-    .where(or_(*(Request.country == country for country in Country)))
-    .where(Request.status == RequestStatus.OPEN, Request.expires_at <= NOW)
-    .limit(BATCH_SIZE)
-)
-OVERDUE_APPOINTMENTS_QUERY = (
-    select(Appointment)
-    .where(
-        Appointment.status == AppointmentStatus.SCHEDULED,
-        Appointment.end <= bindparam("latest_end"),
-    )
-    .limit(BATCH_SIZE)
-)
-
 
 def expire_requests(transaction: Transaction) -> bool:
-    requests = transaction.fetch_values(EXPIRED_REQUESTS_QUERY)
+    requests = transaction.session.scalars(
+        select(Request)
+        # The index of open requests begins with the country.
+        .where(Request.country.in_(Country))
+        .where(Request.status == RequestStatus.OPEN, Request.expires_at <= transaction.now)
+        .limit(BATCH_SIZE)
+    ).all()
     for request in requests:
         close_request(transaction, request, status=RequestStatus.EXPIRED)
         create_notification(
@@ -48,9 +38,14 @@ def expire_requests(transaction: Transaction) -> bool:
 
 
 def complete_appointments(transaction: Transaction) -> bool:
-    appointments = transaction.fetch_values(
-        OVERDUE_APPOINTMENTS_QUERY, latest_end=transaction.now - AUTO_COMPLETION_DELAY
-    )
+    appointments = transaction.session.scalars(
+        select(Appointment)
+        .where(
+            Appointment.status == AppointmentStatus.SCHEDULED,
+            Appointment.end <= transaction.now - AUTO_COMPLETION_DELAY,
+        )
+        .limit(BATCH_SIZE)
+    ).all()
     for appointment in appointments:
         completed_at = appointment.end + AUTO_COMPLETION_DELAY
         mark_completed(transaction, appointment, completed_at=completed_at)

@@ -5,12 +5,11 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import cache, partial
 
-from sqlalchemy import Boolean, bindparam, case, delete, select, type_coerce, update
+from sqlalchemy import delete, select, update
 
 from koupe.auth.models import DeviceSession
-from koupe.db.base import UtcDateTime
 from koupe.db.database import Database
-from koupe.db.transaction import NOW, Transaction, build_in_condition
+from koupe.db.transaction import Transaction
 from koupe.enums import Language
 from koupe.jobs.attempts import commit_attempt
 from koupe.jobs.reminders import is_reminder_current
@@ -24,53 +23,6 @@ from koupe.users.models import NotificationPreferences, User
 
 BATCH_SIZE = 500
 RETRY_DELAYS = (timedelta(seconds=3), timedelta(seconds=20))
-
-DUE_ENTRIES_QUERY = (
-    select(
-        Notification.id,
-        Notification.user_id,
-        Notification.kind,
-        Notification.details,
-        Notification.created_at,
-        User.language,
-        User.deletion_requested_at.is_(None) & IS_PUSH_ENABLED,
-    )
-    .join(User, User.id == Notification.user_id)
-    .outerjoin(NotificationPreferences, NotificationPreferences.user_id == User.id)
-    .where(Notification.push_due_at <= NOW)
-    .order_by(Notification.push_due_at)
-    .limit(bindparam("batch_size"))
-)
-IS_REQUEST_OPEN_QUERY = select(type_coerce(Request.is_open(NOW), Boolean)).where(
-    Request.id == bindparam("request_id")
-)
-DEVICES_QUERY = select(
-    DeviceSession.user_id, DeviceSession.push_token, DeviceSession.platform
-).where(build_in_condition(DeviceSession.user_id, "user_ids"), DeviceSession.expires_at > NOW)
-
-RETRY_TIME = case(
-    {
-        index: bindparam(f"retry_time_{index}", type_=UtcDateTime)
-        for index in range(len(RETRY_DELAYS))
-    },
-    value=Notification.push_attempt_count,
-)
-# Null, which ends the attempts, after a success or once RETRY_DELAYS is used up.
-NEXT_DUE_TIME = case((build_in_condition(Notification.id, "failed_ids"), RETRY_TIME))
-IS_ATTEMPTED = build_in_condition(Notification.id, "due_ids")
-FINISHED_ALERTS_DELETE = delete(Notification).where(
-    IS_ATTEMPTED, ~IS_INBOX_ENTRY, NEXT_DUE_TIME.is_(None)
-)
-ATTEMPT_UPDATE = (
-    update(Notification)
-    .where(IS_ATTEMPTED)
-    .values(push_due_at=NEXT_DUE_TIME, push_attempt_count=Notification.push_attempt_count + 1)
-)
-DEAD_TOKENS_UPDATE = (
-    update(DeviceSession)
-    .where(build_in_condition(DeviceSession.push_token, "tokens"))
-    .values(push_token=None, platform=None)
-)
 
 
 @dataclass(frozen=True)
@@ -108,7 +60,22 @@ def _load_due_pushes(transaction: Transaction) -> tuple[list[str], list[Push]]:
 
 
 def _list_due_entries(transaction: Transaction) -> list[OutboxEntry]:
-    rows = transaction.fetch_rows(DUE_ENTRIES_QUERY, batch_size=BATCH_SIZE)
+    rows = transaction.session.execute(
+        select(
+            Notification.id,
+            Notification.user_id,
+            Notification.kind,
+            Notification.details,
+            Notification.created_at,
+            User.language,
+            User.deletion_requested_at.is_(None) & IS_PUSH_ENABLED,
+        )
+        .join(User, User.id == Notification.user_id)
+        .outerjoin(NotificationPreferences, NotificationPreferences.user_id == User.id)
+        .where(Notification.push_due_at <= transaction.now)
+        .order_by(Notification.push_due_at)
+        .limit(BATCH_SIZE)
+    )
     return [
         OutboxEntry(
             entry_id,
@@ -126,11 +93,11 @@ def _list_due_entries(transaction: Transaction) -> list[OutboxEntry]:
 def _filter_current_entries(
     transaction: Transaction, entries: list[OutboxEntry]
 ) -> list[OutboxEntry]:
-    """Drop disabled entries, and those that events have overtaken since they were queued."""
+    """Drop disabled entries, alerts for closed requests, and reminders that are no longer due."""
 
     @cache
     def is_request_open(request_id: str) -> bool:
-        return transaction.fetch_only_value(IS_REQUEST_OPEN_QUERY, request_id=request_id)
+        return transaction.session.get_one(Request, request_id).is_open(transaction.now)
 
     def is_current(entry: OutboxEntry) -> bool:
         if entry.kind is NotificationKind.NEW_REQUEST and entry.details.request_id:
@@ -149,7 +116,11 @@ def _filter_current_entries(
 def _load_devices(
     transaction: Transaction, user_ids: set[str]
 ) -> defaultdict[str, list[PushDevice]]:
-    rows = transaction.fetch_rows(DEVICES_QUERY, user_ids=list(user_ids))
+    rows = transaction.session.execute(
+        select(DeviceSession.user_id, DeviceSession.push_token, DeviceSession.platform).where(
+            DeviceSession.user_id.in_(user_ids), DeviceSession.expires_at > transaction.now
+        )
+    )
     devices = defaultdict(list)
     for user_id, token, platform in rows:
         if token and platform:
@@ -176,14 +147,25 @@ def _build_push(entry: OutboxEntry, devices: list[PushDevice]) -> Push:
 
 
 def _record_attempt(transaction: Transaction, *, due_ids: list[str], result: PushResult) -> None:
-    parameters: dict[str, object] = {
-        "due_ids": due_ids,
-        "failed_ids": list(result.failed_push_ids),
-        **{
-            f"retry_time_{index}": transaction.now + delay
-            for index, delay in enumerate(RETRY_DELAYS)
-        },
-    }
-    transaction.execute(FINISHED_ALERTS_DELETE, **parameters)
-    transaction.execute(ATTEMPT_UPDATE, **parameters)
-    transaction.execute(DEAD_TOKENS_UPDATE, tokens=list(result.dead_tokens))
+    session = transaction.session
+    retried_entries = session.scalars(
+        select(Notification).where(
+            Notification.id.in_(result.failed_push_ids),
+            Notification.push_attempt_count < len(RETRY_DELAYS),
+        )
+    ).all()
+    for entry in retried_entries:
+        entry.push_due_at = transaction.now + RETRY_DELAYS[entry.push_attempt_count]
+        entry.push_attempt_count += 1
+    is_finished = Notification.id.in_(set(due_ids) - {entry.id for entry in retried_entries})
+    session.execute(delete(Notification).where(is_finished, ~IS_INBOX_ENTRY))
+    session.execute(
+        update(Notification)
+        .where(is_finished)
+        .values(push_due_at=None, push_attempt_count=Notification.push_attempt_count + 1)
+    )
+    session.execute(
+        update(DeviceSession)
+        .where(DeviceSession.push_token.in_(result.dead_tokens))
+        .values(push_token=None, platform=None)
+    )

@@ -5,9 +5,9 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import Select, select
+from sqlalchemy import select
 
-from koupe.db.transaction import Transaction, build_in_condition
+from koupe.db.transaction import Transaction
 from koupe.enums import ServiceType
 from koupe.errors import NotFoundError
 from koupe.moderation.models import Report, ReportTargetType
@@ -129,22 +129,20 @@ def _build_reply_item(review: Review) -> Item | None:
     )
 
 
-def _select_rows(model: type[Request | Offer | PortfolioItem | Review]) -> Select[Any]:
-    return select(model).where(build_in_condition(model.id, "target_ids"))
+ItemModel = type[Request | Offer | PortfolioItem | Review]
 
-
-ITEM_SOURCES: dict[ReportTargetType, tuple[Select[Any], Callable[[Any], Item | None]]] = {
-    ReportTargetType.REQUEST: (_select_rows(Request), _build_request_item),
-    ReportTargetType.OFFER: (_select_rows(Offer), _build_offer_item),
-    ReportTargetType.PORTFOLIO: (_select_rows(PortfolioItem), _build_portfolio_item),
-    ReportTargetType.REVIEW: (_select_rows(Review), _build_review_item),
-    ReportTargetType.REPLY: (_select_rows(Review), _build_reply_item),
+ITEM_SOURCES: dict[ReportTargetType, tuple[ItemModel, Callable[[Any], Item | None]]] = {
+    ReportTargetType.REQUEST: (Request, _build_request_item),
+    ReportTargetType.OFFER: (Offer, _build_offer_item),
+    ReportTargetType.PORTFOLIO: (PortfolioItem, _build_portfolio_item),
+    ReportTargetType.REVIEW: (Review, _build_review_item),
+    ReportTargetType.REPLY: (Review, _build_reply_item),
 }
 
 
 def _load_items(
     transaction: Transaction, target_type: ReportTargetType, target_ids: list[str]
 ) -> dict[str, Item | None]:
-    statement, build_item = ITEM_SOURCES[target_type]
-    rows = transaction.fetch_values(statement, target_ids=target_ids)
-    return {row.id: build_item(row) for row in rows}
+    model, build_item = ITEM_SOURCES[target_type]
+    rows = transaction.session.execute(select(model.id, model).where(model.id.in_(target_ids)))
+    return {target_id: build_item(row) for target_id, row in rows}

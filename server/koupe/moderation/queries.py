@@ -1,9 +1,9 @@
 """The moderator's lists. Queues are oldest first, and decisions in effect newest first."""
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.orm import aliased
 
-from koupe.api.pagination import PagedQuery, PageParameters
+from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
 from koupe.db.transaction import Transaction
 from koupe.enums import Language
@@ -33,56 +33,25 @@ IS_PENDING = ProfessionalProfile.verification == VerificationStatus.PENDING
 IS_OPEN = Report.status == ReportStatus.OPEN
 DECISION_SORT_KEY = (Decision.created_at, Decision.id)
 
-COUNTS_QUERY = select(
-    select(func.count()).where(IS_PENDING).scalar_subquery(),
-    select(func.count()).where(IS_OPEN).scalar_subquery(),
-)
-VERIFICATIONS_QUERY = PagedQuery(
-    select(User, ProfessionalProfile).join_from(User, ProfessionalProfile).where(IS_PENDING),
-    sort_key=(ProfessionalProfile.submitted_at, ProfessionalProfile.user_id),
-    is_descending=False,
-)
-ITEM_REPORT_COUNT = (
-    select(func.count())
-    .where(
-        ItemReport.target_id == Report.target_id,
-        ItemReport.target_type == Report.target_type,
-        ItemReport.status == Report.status,
-    )
-    .scalar_subquery()
-)
-REPORTS_QUERY = PagedQuery(
-    select(Report, User, ITEM_REPORT_COUNT).join(User, User.id == Report.author_id).where(IS_OPEN),
-    sort_key=(Report.created_at, Report.id),
-    is_descending=False,
-)
-DECISIONS_IN_EFFECT = (
-    select(Decision, User, Moderator)
-    .join_from(Decision, User, User.id == Decision.subject_id)
-    .join(Moderator, Moderator.id == Decision.moderator_id)
-    .where(Decision.is_in_effect)
-)
-HIDDEN_ITEMS_QUERY = PagedQuery(
-    DECISIONS_IN_EFFECT.where(Decision.kind == DecisionKind.HIDE_ITEM)
-    .add_columns(Report)
-    .join(Report, Report.id == Decision.report_id),
-    sort_key=DECISION_SORT_KEY,
-)
-SUSPENSIONS_QUERY = PagedQuery(
-    DECISIONS_IN_EFFECT.where(Decision.kind == DecisionKind.SUSPEND_ACCOUNT),
-    sort_key=DECISION_SORT_KEY,
-)
-
 
 def count_queues(transaction: Transaction, _user: User) -> QueueCounts:
-    [(verification_count, report_count)] = transaction.fetch_rows(COUNTS_QUERY)
-    return QueueCounts(verification_count=verification_count, report_count=report_count)
+    session = transaction.session
+    return QueueCounts(
+        verification_count=session.scalars(select(func.count()).where(IS_PENDING)).one(),
+        report_count=session.scalars(select(func.count()).where(IS_OPEN)).one(),
+    )
 
 
 def list_pending_verifications(
     transaction: Transaction, user: User, *, page: PageParameters
 ) -> Page[PendingVerification]:
-    rows, next_cursor = VERIFICATIONS_QUERY.fetch_page(transaction, page)
+    rows, next_cursor = fetch_page(
+        transaction,
+        select(User, ProfessionalProfile).join_from(User, ProfessionalProfile).where(IS_PENDING),
+        page,
+        sort_key=(ProfessionalProfile.submitted_at, ProfessionalProfile.user_id),
+        is_descending=False,
+    )
     professional_ids = [professional.id for professional, _ in rows]
     images = portfolio.get_images(transaction, professional_ids)
     documents = verification.get_documents(transaction, professional_ids)
@@ -102,7 +71,13 @@ def list_pending_verifications(
 def list_open_reports(
     transaction: Transaction, user: User, *, page: PageParameters
 ) -> Page[OpenReport]:
-    rows, next_cursor = REPORTS_QUERY.fetch_page(transaction, page)
+    rows, next_cursor = fetch_page(
+        transaction,
+        _select_open_reports(),
+        page,
+        sort_key=(Report.created_at, Report.id),
+        is_descending=False,
+    )
     contents = find_reported_items(transaction, [report for report, _, _ in rows])
     items = [
         _build_open_report(user.language, content, *row)
@@ -114,7 +89,12 @@ def list_open_reports(
 def list_hidden_items(
     transaction: Transaction, user: User, *, page: PageParameters
 ) -> Page[HiddenItem]:
-    rows, next_cursor = HIDDEN_ITEMS_QUERY.fetch_page(transaction, page)
+    statement = (
+        _select_decisions_in_effect(DecisionKind.HIDE_ITEM)
+        .add_columns(Report)
+        .join(Report, Report.id == Decision.report_id)
+    )
+    rows, next_cursor = fetch_page(transaction, statement, page, sort_key=DECISION_SORT_KEY)
     contents = find_reported_items(transaction, [report for *_, report in rows])
     items = [
         HiddenItem(
@@ -136,7 +116,8 @@ def list_hidden_items(
 def list_suspended_accounts(
     transaction: Transaction, user: User, *, page: PageParameters
 ) -> Page[SuspendedAccount]:
-    rows, next_cursor = SUSPENSIONS_QUERY.fetch_page(transaction, page)
+    statement = _select_decisions_in_effect(DecisionKind.SUSPEND_ACCOUNT)
+    rows, next_cursor = fetch_page(transaction, statement, page, sort_key=DECISION_SORT_KEY)
     items = [
         SuspendedAccount(
             user=_build_moderated_user(subject, user.language),
@@ -149,6 +130,30 @@ def list_suspended_accounts(
         for decision, subject, moderator in rows
     ]
     return Page[SuspendedAccount](items=items, next_cursor=next_cursor)
+
+
+def _select_open_reports() -> Select[Report, User, int]:
+    """Select each open report, its item's author, and the count of the item's open reports."""
+    report_count = (
+        select(func.count())
+        .where(
+            ItemReport.target_id == Report.target_id,
+            ItemReport.target_type == Report.target_type,
+            ItemReport.status == Report.status,
+        )
+        .scalar_subquery()
+    )
+    return select(Report, User, report_count).join(User, User.id == Report.author_id).where(IS_OPEN)
+
+
+def _select_decisions_in_effect(kind: DecisionKind) -> Select[Decision, User, User]:
+    """Select each decision, its subject and its moderator."""
+    return (
+        select(Decision, User, Moderator)
+        .join_from(Decision, User, User.id == Decision.subject_id)
+        .join(Moderator, Moderator.id == Decision.moderator_id)
+        .where(Decision.is_in_effect, Decision.kind == kind)
+    )
 
 
 def _build_pending_verification(

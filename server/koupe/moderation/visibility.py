@@ -33,8 +33,12 @@ def _set_request_hidden(transaction: Transaction, target_id: str, *, is_hidden: 
     request.hidden = is_hidden
     if request.is_open(transaction.now):
         close_request(transaction, request, status=RequestStatus.CANCELLED)
-    bidder_ids = session.scalars(select(Offer.professional_id).where(Offer.request_id == target_id))
-    transaction.emit("request:changed", {request.client_id, *bidder_ids}, {"requestId": target_id})
+    professional_ids = session.scalars(
+        select(Offer.professional_id).where(Offer.request_id == target_id)
+    )
+    transaction.emit(
+        "request:changed", {request.client_id, *professional_ids}, {"requestId": target_id}
+    )
     if appointment := session.scalar(select(Appointment).filter_by(request_id=target_id)):
         transaction.emit("appointment:changed", appointment.party_ids, appointment.event_payload)
 

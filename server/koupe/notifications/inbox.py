@@ -1,8 +1,8 @@
 """Lists a user's notifications and marks them read."""
 
-from sqlalchemy import bindparam, func, select, tuple_, update
+from sqlalchemy import ColumnElement, func, select, tuple_, update
 
-from koupe.api.pagination import PagedQuery, PageParameters
+from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
 from koupe.db.transaction import Transaction
 from koupe.enums import Language
@@ -14,43 +14,47 @@ from koupe.notifications.schemas import InboxItem, UnreadCount
 from koupe.users.models import User
 
 SORT_KEY = (Notification.created_at, Notification.id)
-# An UPDATE reserves its table's column names, so this parameter cannot be USER_ID.
-IS_IN_INBOX = (Notification.user_id == bindparam("owner_id")) & IS_INBOX_ENTRY
-LIST_QUERY = PagedQuery(select(Notification).where(IS_IN_INBOX), sort_key=SORT_KEY)
-UNREAD_COUNT_QUERY = select(func.count()).where(IS_IN_INBOX, ~Notification.is_read)
-SORT_KEY_QUERY = select(*SORT_KEY).where(
-    IS_IN_INBOX, Notification.id == bindparam("notification_id")
-)
 
 
 def list_notifications(
     transaction: Transaction, user: User, *, page: PageParameters
 ) -> Page[InboxItem]:
-    rows, next_cursor = LIST_QUERY.fetch_page(transaction, page, owner_id=user.id)
+    rows, next_cursor = fetch_page(
+        transaction,
+        select(Notification).where(_build_inbox_condition(user)),
+        page,
+        sort_key=SORT_KEY,
+    )
     items = [_build_item(notification, user.language) for (notification,) in rows]
     return Page[InboxItem](items=items, next_cursor=next_cursor)
 
 
 def count_unread(transaction: Transaction, user: User) -> UnreadCount:
-    unread_count = transaction.fetch_only_value(UNREAD_COUNT_QUERY, owner_id=user.id)
+    unread_count = transaction.session.scalars(
+        select(func.count()).where(_build_inbox_condition(user), ~Notification.is_read)
+    ).one()
     return UnreadCount(unread_count=unread_count)
 
 
 def mark_read(transaction: Transaction, user: User, *, notification_id: str) -> UnreadCount:
     """Mark the notification and all older ones read; one that arrived later stays unread."""
-    last_key = transaction.fetch_first_row(
-        SORT_KEY_QUERY, notification_id=notification_id, owner_id=user.id
-    )
+    is_in_inbox = _build_inbox_condition(user)
+    last_key = transaction.session.execute(
+        select(*SORT_KEY).where(is_in_inbox, Notification.id == notification_id)
+    ).first()
     if last_key is None:
         raise NotFoundError
     transaction.session.execute(
         update(Notification)
-        .where(IS_IN_INBOX, ~Notification.is_read, tuple_(*SORT_KEY) <= tuple(last_key))
+        .where(is_in_inbox, ~Notification.is_read, tuple_(*SORT_KEY) <= tuple(last_key))
         .values(is_read=True),
-        {"owner_id": user.id},
         execution_options={"synchronize_session": False},
     )
     return count_unread(transaction, user)
+
+
+def _build_inbox_condition(user: User) -> ColumnElement[bool]:
+    return (Notification.user_id == user.id) & IS_INBOX_ENTRY
 
 
 def _build_item(notification: Notification, language: Language) -> InboxItem:

@@ -1,16 +1,5 @@
-from typing import Any
-
 from sqlalchemy import (
-    JSON,
-    ColumnElement,
-    Insert,
-    SQLColumnExpression,
-    String,
-    bindparam,
-    func,
     insert,
-    literal,
-    select,
 )
 
 from koupe.db.base import generate_id
@@ -33,28 +22,6 @@ EMAIL_KINDS = {
 }
 
 
-def _build_insert(*conditions: ColumnElement[bool], **columns: SQLColumnExpression[Any]) -> Insert:
-    """Build an INSERT from a SELECT. A column that `columns` omits is the parameter of its name."""
-    names = ("id", "kind", "details", "is_read", "created_at", "push_due_at", "email_due_at")
-    values = {name: bindparam(name, type_=Notification.__table__.c[name].type) for name in names}
-    attempt_counts = dict.fromkeys(("push_attempt_count", "email_attempt_count"), literal(0))
-    selected = {**values, **attempt_counts, **columns}
-    rows = select(*selected.values()).where(*conditions)
-    return insert(Notification).from_select(list(selected), rows)
-
-
-# A deleted account's reviews, reports and ended appointments can still be acted on.
-NOTIFICATION_INSERT = _build_insert(
-    User.id == bindparam("recipient_id"), User.deletion_requested_at.is_(None), user_id=User.id
-)
-RECIPIENTS = func.json_each(bindparam("recipient_ids", type_=JSON)).table_valued("key", "value")
-ALERTS_INSERT = _build_insert(
-    # A common prefix keeps the rows together in the primary key's index.
-    id=bindparam("id_prefix", type_=String) + RECIPIENTS.c.key.cast(String),
-    user_id=RECIPIENTS.c.value,
-)
-
-
 def create_notification(
     transaction: Transaction,
     *,
@@ -66,40 +33,46 @@ def create_notification(
     """Store a notification in the caller's transaction; the outbox sends it after the commit."""
     # Raises for details that have no text, which would otherwise fail the inbox and the outbox.
     render_text(kind, details, Language.EN)
-    row_count = transaction.execute(
-        NOTIFICATION_INSERT,
-        id=generate_id(),
-        recipient_id=user_id,
-        kind=kind,
-        details=details.model_dump(mode="json", exclude_none=True),
-        is_read=not is_pushed,
-        created_at=transaction.now,
-        push_due_at=transaction.now if is_pushed else None,
-        email_due_at=transaction.now if kind in EMAIL_KINDS else None,
+    # A deleted account's reviews, reports and ended appointments can still be acted on.
+    if transaction.session.get_one(User, user_id).deletion_requested_at:
+        return
+    transaction.session.add(
+        Notification(
+            user_id=user_id,
+            kind=kind,
+            details=details.model_dump(mode="json", exclude_none=True),
+            is_read=not is_pushed,
+            created_at=transaction.now,
+            push_due_at=transaction.now if is_pushed else None,
+            email_due_at=transaction.now if kind in EMAIL_KINDS else None,
+        )
     )
-    if row_count:
-        transaction.emit("notification:new", [user_id], {})
-        if is_pushed:
-            transaction.outbox_kinds.add("push")
-        if kind in EMAIL_KINDS:
-            transaction.outbox_kinds.add("email")
+    transaction.emit("notification:new", [user_id], {})
+    if is_pushed:
+        transaction.outbox_kinds.add("push")
+    if kind in EMAIL_KINDS:
+        transaction.outbox_kinds.add("email")
 
 
 def create_request_alerts(
     transaction: Transaction, *, user_ids: list[str], details: NotificationDetails
 ) -> None:
-    """Queue a new-request push for each user, in one statement."""
+    """Queue a new-request push for each user, in one bulk insert."""
     if not user_ids:
         return
-    transaction.execute(
-        ALERTS_INSERT,
-        id_prefix=f"{generate_id()}-",
-        recipient_ids=user_ids,
-        kind=NotificationKind.NEW_REQUEST,
-        details=details.model_dump(mode="json", exclude_none=True),
-        is_read=True,
-        created_at=transaction.now,
-        push_due_at=transaction.now,
-        email_due_at=None,
+    # A common prefix keeps the rows together in the primary key's index.
+    id_prefix = generate_id()
+    transaction.session.execute(
+        insert(Notification).values(
+            kind=NotificationKind.NEW_REQUEST,
+            details=details.model_dump(mode="json", exclude_none=True),
+            is_read=True,
+            created_at=transaction.now,
+            push_due_at=transaction.now,
+        ),
+        [
+            {"id": f"{id_prefix}-{index}", "user_id": user_id}
+            for index, user_id in enumerate(user_ids)
+        ],
     )
     transaction.outbox_kinds.add("push")

@@ -5,6 +5,7 @@ from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.ext.hybrid import hybrid_method
 from sqlalchemy.orm import Mapped, mapped_column
 
+from koupe.availability.intervals import Interval
 from koupe.db.base import Base, PrimaryKey, UserId
 from koupe.enums import PlaceType, ServiceType
 
@@ -82,6 +83,10 @@ class Offer(Base):
     @property
     def proposed_end(self) -> datetime:
         return self.proposed_start + timedelta(minutes=self.duration_min)
+
+    @property
+    def proposed_interval(self) -> Interval:
+        return Interval(self.proposed_start, self.proposed_end)
 
     @property
     def event_payload(self) -> dict[str, str]:

@@ -2,6 +2,14 @@
 
 from datetime import datetime, timedelta
 
+from koupe.availability.queries import get_busy_intervals
+from koupe.availability.schedule_fit import (
+    TRAVEL_SPEED_KMH,
+    DaySchedule,
+    Neighbor,
+    Slot,
+    choose_best_slot,
+)
 from koupe.db.transaction import Transaction
 from koupe.enums import PlaceType
 from koupe.errors import RequestClosedError
@@ -9,17 +17,10 @@ from koupe.geometry import compute_display_distance_km
 from koupe.offers.models import Offer
 from koupe.offers.schemas import OfferDefaults, OfferOptions, SlotNeighbor, StartSlot
 from koupe.offers.service import find_pending_offer
-from koupe.professionals.models import ProfessionalProfile, get_profile
+from koupe.professionals.models import ProfessionalProfile
 from koupe.requests import schedule
-from koupe.requests.matching import get_biddable_request
+from koupe.requests.matching import get_open_request
 from koupe.requests.models import PlacePreference, Request
-from koupe.requests.schedule_fit import (
-    TRAVEL_SPEED_KMH,
-    DaySchedule,
-    Neighbor,
-    Slot,
-    choose_best_slot,
-)
 from koupe.users.models import User
 
 
@@ -37,8 +38,8 @@ def get_offer_options(
     These are each half hour of the window, `extra_start`, and the start of the user's pending
     offer on the request, whose terms are then the defaults.
     """
-    profile = get_profile(transaction, user.id)
-    request = get_biddable_request(transaction, profile, request_id)
+    profile = transaction.session.get_one(ProfessionalProfile, user.id)
+    request = get_open_request(transaction, profile, request_id)
     position = request.grid_position
     if position is None:
         raise RequestClosedError
@@ -51,7 +52,7 @@ def get_offer_options(
     if (place_type or defaults.place_type) is PlaceType.PREMISES:
         position = profile.premises_position or position
     duration = timedelta(minutes=duration_min or defaults.duration_min)
-    intervals = schedule.get_busy_intervals(transaction, profile)[request.date]
+    intervals = get_busy_intervals(transaction, profile)[request.date]
     day = DaySchedule(intervals, profile.area_center or position, transaction.now)
     window_starts = schedule.list_candidate_starts(request)
     extra_starts = [extra_start, pending_offer.proposed_start if pending_offer else None]

@@ -1,11 +1,13 @@
 """Reads offers. Offers are sealed: a professional only ever gets their own."""
 
-from sqlalchemy import Select, bindparam, case, or_, select
+from datetime import datetime
 
-from koupe.api.pagination import PagedQuery, PageParameters
+from sqlalchemy import ColumnElement, Select, case, or_, select
+
+from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
 from koupe.appointments.models import Appointment
-from koupe.db.transaction import NOW, USER_ID, Transaction
+from koupe.db.transaction import Transaction
 from koupe.enums import PlaceType, Role
 from koupe.errors import NotFoundError
 from koupe.geometry import compute_display_distance_km
@@ -28,66 +30,19 @@ STATUS_RANKS = {
     OfferStatus.DECLINED: 1,
     OfferStatus.WITHDRAWN: 0,
 }
-STATUS_RANK = case(
-    (Offer.is_pending(NOW), STATUS_RANKS[OfferStatus.PENDING]),
-    (Offer.status == OfferStatus.ACCEPTED, STATUS_RANKS[OfferStatus.ACCEPTED]),
-    (Offer.status == OfferStatus.WITHDRAWN, STATUS_RANKS[OfferStatus.WITHDRAWN]),
-    else_=STATUS_RANKS[OfferStatus.DECLINED],
-)
-
-
-def _select_visible_offers(role: Role) -> Select[Offer, Request]:
-    """A client sees the offers on their requests, and a professional their own."""
-    own_id, other_id = Offer.professional_id, Request.client_id
-    if role is Role.CLIENT:
-        own_id, other_id = other_id, own_id
-    return (
-        select(Offer, Request)
-        .join(Request, Request.id == Offer.request_id)
-        .where(
-            own_id == USER_ID,
-            ~Offer.hidden,
-            ~Request.hidden,
-            or_(Offer.status == OfferStatus.ACCEPTED, build_unblocked_condition(other_id)),
-        )
-    )
-
-
-HAS_OFFER_ID = Offer.id == bindparam("offer_id")
-OFFER_QUERIES = {role: _select_visible_offers(role).where(HAS_OFFER_ID) for role in Role}
-SENT_OFFERS = (
-    _select_visible_offers(Role.PROFESSIONAL)
-    .with_only_columns(Offer, Request, Appointment.id)
-    .outerjoin(Appointment, Appointment.offer_id == Offer.id)
-)
-SENT_OFFER_QUERY = SENT_OFFERS.where(HAS_OFFER_ID)
-SENT_LIST_QUERIES = {
-    status: PagedQuery(
-        SENT_OFFERS.where(STATUS_RANK.is_(STATUS_RANKS[status])) if status else SENT_OFFERS,
-        sort_key=(STATUS_RANK, Offer.created_at, Offer.id),
-    )
-    for status in (None, *OfferStatus)
-}
-RECEIVED_LIST_QUERY = PagedQuery(
-    _select_visible_offers(Role.CLIENT)
-    .with_only_columns(Offer, User, ProfessionalProfile)
-    .join(User, User.id == Offer.professional_id)
-    .join(ProfessionalProfile, ProfessionalProfile.user_id == User.id)
-    .where(Offer.request_id == bindparam("request_id"), Offer.status != OfferStatus.WITHDRAWN),
-    sort_key=(Offer.created_at, Offer.id),
-    is_descending=False,
-)
 
 
 def get_visible_offer(transaction: Transaction, user: User, offer_id: str) -> tuple[Offer, Request]:
-    row = transaction.fetch_first_row(OFFER_QUERIES[user.role], offer_id=offer_id, user_id=user.id)
+    row = transaction.session.execute(
+        _select_visible_offers(user).where(Offer.id == offer_id)
+    ).first()
     if row is None:
         raise NotFoundError
     return row
 
 
 def get_sent_offer(transaction: Transaction, user: User, offer_id: str) -> SentOffer:
-    row = transaction.fetch_first_row(SENT_OFFER_QUERY, offer_id=offer_id, user_id=user.id)
+    row = transaction.session.execute(_select_sent_offers(user).where(Offer.id == offer_id)).first()
     if row is None:
         raise NotFoundError
     return _build_sent_offer(transaction, user, *row)
@@ -97,7 +52,12 @@ def list_sent_offers(
     transaction: Transaction, user: User, *, status: OfferStatus | None, page: PageParameters
 ) -> Page[SentOffer]:
     """List offers grouped by status (pending, accepted, declined, withdrawn), newest first."""
-    rows, next_cursor = SENT_LIST_QUERIES[status].fetch_page(transaction, page, user_id=user.id)
+    statement, status_rank = _select_sent_offers(user), _build_status_rank(transaction.now)
+    if status:
+        statement = statement.where(status_rank == STATUS_RANKS[status])
+    rows, next_cursor = fetch_page(
+        transaction, statement, page, sort_key=(status_rank, Offer.created_at, Offer.id)
+    )
     items = [_build_sent_offer(transaction, user, *row) for row in rows]
     return Page[SentOffer](items=items, next_cursor=next_cursor)
 
@@ -106,8 +66,15 @@ def list_received_offers(
     transaction: Transaction, user: User, *, request_id: str, page: PageParameters
 ) -> Page[ReceivedOffer]:
     request = get_visible_request(transaction, user, request_id)
-    rows, next_cursor = RECEIVED_LIST_QUERY.fetch_page(
-        transaction, page, request_id=request_id, user_id=user.id
+    statement = (
+        _select_visible_offers(user)
+        .with_only_columns(Offer, User, ProfessionalProfile)
+        .join(User, User.id == Offer.professional_id)
+        .join(ProfessionalProfile, ProfessionalProfile.user_id == User.id)
+        .where(Offer.request_id == request_id, Offer.status != OfferStatus.WITHDRAWN)
+    )
+    rows, next_cursor = fetch_page(
+        transaction, statement, page, sort_key=(Offer.created_at, Offer.id), is_descending=False
     )
     previews = portfolio.get_previews(transaction, {offer.professional_id for offer, _, _ in rows})
     items = [
@@ -117,6 +84,40 @@ def list_received_offers(
         for offer, professional, profile in rows
     ]
     return Page[ReceivedOffer](items=items, next_cursor=next_cursor)
+
+
+def _select_visible_offers(user: User) -> Select[Offer, Request]:
+    """A client sees the offers on their requests, and a professional their own."""
+    own_id, other_id = Offer.professional_id, Request.client_id
+    if user.role is Role.CLIENT:
+        own_id, other_id = other_id, own_id
+    return (
+        select(Offer, Request)
+        .join(Request, Request.id == Offer.request_id)
+        .where(
+            own_id == user.id,
+            ~Offer.hidden,
+            ~Request.hidden,
+            or_(Offer.status == OfferStatus.ACCEPTED, build_unblocked_condition(user.id, other_id)),
+        )
+    )
+
+
+def _select_sent_offers(user: User) -> Select[Offer, Request, str]:
+    return (
+        _select_visible_offers(user)
+        .with_only_columns(Offer, Request, Appointment.id)
+        .outerjoin(Appointment, Appointment.offer_id == Offer.id)
+    )
+
+
+def _build_status_rank(now: datetime) -> ColumnElement[int]:
+    return case(
+        (Offer.is_pending(now), STATUS_RANKS[OfferStatus.PENDING]),
+        (Offer.status == OfferStatus.ACCEPTED, STATUS_RANKS[OfferStatus.ACCEPTED]),
+        (Offer.status == OfferStatus.WITHDRAWN, STATUS_RANKS[OfferStatus.WITHDRAWN]),
+        else_=STATUS_RANKS[OfferStatus.DECLINED],
+    )
 
 
 def _build_sent_offer(

@@ -4,10 +4,10 @@ from typing import Annotated, Literal
 from pydantic import Field
 
 from koupe.api.schemas import Instant, Schema, ShortText
+from koupe.availability.schedule_fit import SlotStatus
 from koupe.enums import PlaceType, ServiceType
 from koupe.offers.models import OfferStatus
 from koupe.professionals.schemas import PortfolioImage, ProfessionalSummary
-from koupe.requests.schedule_fit import SlotStatus
 from koupe.requests.schemas import OwnOffer, RequestSummary
 
 DurationMinutes = Annotated[int, Field(ge=15, le=480, multiple_of=5)]

@@ -1,13 +1,14 @@
 """Sends, edits and closes offers."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import bindparam, func, select, update
+from sqlalchemy import func, select
 
-from koupe.appointments.models import Appointment, AppointmentStatus
+from koupe.availability.intervals import Interval
+from koupe.availability.queries import is_professional_free
 from koupe.clock import to_local_time
-from koupe.db.transaction import USER_ID, Transaction
+from koupe.db.transaction import Transaction
 from koupe.enums import PlaceType
 from koupe.errors import (
     FieldErrorCode,
@@ -22,44 +23,30 @@ from koupe.notifications.service import create_notification
 from koupe.offers.models import WITHDRAWAL_REASONS, Offer, OfferCloseReason, OfferStatus
 from koupe.offers.queries import get_sent_offer, get_visible_offer
 from koupe.offers.schemas import OfferInput, SentOffer
-from koupe.professionals.models import ProfessionalProfile, get_profile
+from koupe.professionals.models import ProfessionalProfile
 from koupe.quotas import service as quotas
-from koupe.requests.matching import get_biddable_request
+from koupe.requests.matching import get_open_request
 from koupe.requests.models import Request
 from koupe.users.models import User
 
-PENDING_OFFER_QUERY = select(Offer).filter_by(
-    request_id=bindparam("request_id"), professional_id=USER_ID, status=OfferStatus.PENDING
-)
-OFFER_COUNT_UPDATE = (
-    update(Request)
-    .where(Request.id == bindparam("request_id"))
-    .values(offer_count=Request.offer_count + bindparam("change"))
-)
-OVERLAPPING_APPOINTMENTS_QUERY = select(Appointment.id).where(
-    Appointment.professional_id == USER_ID,
-    Appointment.status == AppointmentStatus.SCHEDULED,
-    Appointment.start < bindparam("end"),
-    Appointment.end > bindparam("start"),
-)
-
 
 def find_pending_offer(transaction: Transaction, user: User, request_id: str) -> Offer | None:
-    return transaction.fetch_first_value(
-        PENDING_OFFER_QUERY, request_id=request_id, user_id=user.id
+    return transaction.session.scalar(
+        select(Offer).filter_by(
+            request_id=request_id, professional_id=user.id, status=OfferStatus.PENDING
+        )
     )
 
 
 def create_offer(transaction: Transaction, user: User, *, request_id: str, body: OfferInput) -> str:
-    profile = get_profile(transaction, user.id)
-    request = get_biddable_request(transaction, profile, request_id)
+    profile = transaction.session.get_one(ProfessionalProfile, user.id)
+    request = get_open_request(transaction, profile, request_id)
     if find_pending_offer(transaction, user, request_id):
         raise OfferExistsError
     terms = _validate_terms(transaction, profile, request, body)
     quotas.consume_quota(transaction, quotas.OFFERS, user.id)
-    transaction.execute(OFFER_COUNT_UPDATE, request_id=request_id, change=1)
-    offer = transaction.insert_row(
-        Offer,
+    request.offer_count += 1
+    offer = Offer(
         **terms,
         request_id=request_id,
         professional_id=user.id,
@@ -67,6 +54,7 @@ def create_offer(transaction: Transaction, user: User, *, request_id: str, body:
         expires_at=request.expires_at,
         created_at=transaction.now,
     )
+    transaction.insert(offer)
     _notify(transaction, request.client_id, NotificationKind.NEW_OFFER, offer, request)
     transaction.emit("offer:new", [request.client_id, user.id], offer.event_payload)
     return offer.id
@@ -75,14 +63,15 @@ def create_offer(transaction: Transaction, user: User, *, request_id: str, body:
 def update_offer(
     transaction: Transaction, user: User, *, offer_id: str, body: OfferInput
 ) -> SentOffer:
-    profile = get_profile(transaction, user.id)
+    profile = transaction.session.get_one(ProfessionalProfile, user.id)
     offer, request = _get_pending_offer(transaction, user, offer_id)
     terms = _validate_terms(transaction, profile, request, body)
     if any(getattr(offer, name) != value for name, value in terms.items()):
         # An edit notifies the client, so it counts as an offer.
         quotas.consume_quota(transaction, quotas.OFFERS, user.id)
-        transaction.update_row(Offer, offer_id, **terms, version=offer.version + 1)
-        offer, _ = get_visible_offer(transaction, user, offer_id)
+        for name, value in terms.items():
+            setattr(offer, name, value)
+        offer.version += 1
         _notify(transaction, request.client_id, NotificationKind.OFFER_CHANGED, offer, request)
         transaction.emit("offer:changed", [request.client_id, user.id], offer.event_payload)
     return get_sent_offer(transaction, user, offer_id)
@@ -104,13 +93,13 @@ def close_offer(
 ) -> None:
     """Withdraw or decline a pending offer, as `reason` implies, and notify the other party."""
     if reason in WITHDRAWAL_REASONS:
-        status = OfferStatus.WITHDRAWN
-        transaction.execute(OFFER_COUNT_UPDATE, request_id=request.id, change=-1)
+        offer.status = OfferStatus.WITHDRAWN
+        request.offer_count -= 1
         recipient_id, kind = request.client_id, NotificationKind.OFFER_WITHDRAWN
     else:
-        status = OfferStatus.DECLINED
+        offer.status = OfferStatus.DECLINED
         recipient_id, kind = offer.professional_id, NotificationKind.OFFER_DECLINED
-    transaction.update_row(Offer, offer.id, status=status, close_reason=reason)
+    offer.close_reason = reason
     if not is_silent:
         _notify(transaction, recipient_id, kind, offer, request, close_reason=reason)
     user_ids = [request.client_id, offer.professional_id]
@@ -124,16 +113,6 @@ def recount_offers(transaction: Transaction, request: Request) -> None:
             Offer.request_id == request.id, Offer.status != OfferStatus.WITHDRAWN, ~Offer.hidden
         )
     ).scalar_one()
-
-
-def has_schedule_conflict(
-    transaction: Transaction, professional_id: str, *, start: datetime, end: datetime
-) -> bool:
-    """Intervals are half-open, so an appointment may begin when another ends."""
-    overlaps = transaction.fetch_rows(
-        OVERLAPPING_APPOINTMENTS_QUERY, user_id=professional_id, start=start, end=end
-    )
-    return bool(overlaps)
 
 
 def _get_pending_offer(
@@ -158,7 +137,7 @@ def _validate_terms(
         field_errors["proposedStart"] = "not_on_request_date"
     elif start <= transaction.now:
         field_errors["proposedStart"] = "time_passed"
-    elif has_schedule_conflict(transaction, profile.user_id, start=start, end=end):
+    elif not is_professional_free(transaction, profile.user_id, Interval(start, end)):
         field_errors["proposedStart"] = "schedule_conflict"
     if body.place_type is PlaceType.PREMISES and profile.premises_position is None:
         field_errors["placeType"] = "premises_missing"

@@ -1,12 +1,12 @@
 """Blocks between a client and a professional."""
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Select, select
 
-from koupe.api.pagination import PagedQuery, PageParameters
+from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
 from koupe.appointments.models import Appointment
 from koupe.appointments.queries import get_own_appointment
-from koupe.db.transaction import USER_ID, Transaction
+from koupe.db.transaction import Transaction
 from koupe.enums import Role
 from koupe.errors import ForbiddenError, NotFoundError
 from koupe.offers.models import Offer
@@ -16,16 +16,6 @@ from koupe.professionals.queries import get_visible_professional
 from koupe.requests.matching import get_visible_request
 from koupe.requests.models import Request
 from koupe.users.models import Block, User
-
-OWN_BLOCKS = (
-    select(Block, User, Request, Appointment.professional_id)
-    .join_from(Block, User, User.id == Block.blocked_id)
-    .outerjoin(Request, Request.id == Block.request_id)
-    .outerjoin(Appointment, Appointment.request_id == Block.request_id)
-    .where(Block.blocker_id == USER_ID)
-)
-BLOCK_QUERY = OWN_BLOCKS.where(Block.id == bindparam("block_id"))
-LIST_QUERY = PagedQuery(OWN_BLOCKS, sort_key=(Block.created_at, Block.id))
 
 
 def create_block(transaction: Transaction, user: User, *, body: BlockInput) -> str:
@@ -48,7 +38,7 @@ def create_block(transaction: Transaction, user: User, *, body: BlockInput) -> s
 
 
 def get_block(transaction: Transaction, user: User, block_id: str) -> BlockedPerson:
-    row = transaction.fetch_first_row(BLOCK_QUERY, block_id=block_id, user_id=user.id)
+    row = transaction.session.execute(_select_own_blocks(user).where(Block.id == block_id)).first()
     if row is None:
         raise NotFoundError
     return _build_blocked_person(user, *row)
@@ -57,7 +47,9 @@ def get_block(transaction: Transaction, user: User, block_id: str) -> BlockedPer
 def list_blocks(
     transaction: Transaction, user: User, *, page: PageParameters
 ) -> Page[BlockedPerson]:
-    rows, next_cursor = LIST_QUERY.fetch_page(transaction, page, user_id=user.id)
+    rows, next_cursor = fetch_page(
+        transaction, _select_own_blocks(user), page, sort_key=(Block.created_at, Block.id)
+    )
     items = [_build_blocked_person(user, *row) for row in rows]
     return Page[BlockedPerson](items=items, next_cursor=next_cursor)
 
@@ -67,6 +59,16 @@ def delete_block(transaction: Transaction, user: User, *, block_id: str) -> None
     if block is None or block.blocker_id != user.id:
         raise NotFoundError
     transaction.session.delete(block)
+
+
+def _select_own_blocks(user: User) -> Select[Block, User, Request, str]:
+    return (
+        select(Block, User, Request, Appointment.professional_id)
+        .join_from(Block, User, User.id == Block.blocked_id)
+        .outerjoin(Request, Request.id == Block.request_id)
+        .outerjoin(Appointment, Appointment.request_id == Block.request_id)
+        .where(Block.blocker_id == user.id)
+    )
 
 
 def _resolve_target(

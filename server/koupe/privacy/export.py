@@ -52,9 +52,9 @@ async def _iterate_entries(
 ) -> AsyncIterator[tuple[str, bytes]]:
     """Each query has a transaction of its own, so a slow download holds no database thread."""
     for name, query in queries.items():
-        if rows := await context.database.run_read_transaction(_fetch_rows, query):
+        if rows := await context.database.run_read_transaction(_load_section, query):
             yield f"{name}.json", await anyio.to_thread.run_sync(_serialize_rows, rows)
-    for upload in await context.database.run_read_transaction(_fetch_rows, queries["uploads"]):
+    for upload in await context.database.run_read_transaction(_load_section, queries["uploads"]):
         path = anyio.Path(storage.get_file_path(context.settings, upload["id"]))
         try:
             content = await path.read_bytes()
@@ -65,7 +65,7 @@ async def _iterate_entries(
         yield f"files/{upload['purpose']}/{upload['id']}{extension}", content
 
 
-def _fetch_rows(transaction: Transaction, query: SectionQuery) -> Sequence[RowMapping]:
+def _load_section(transaction: Transaction, query: SectionQuery) -> Sequence[RowMapping]:
     return transaction.session.execute(query).mappings().all()
 
 

@@ -1,11 +1,10 @@
 from datetime import datetime, timedelta
 from enum import StrEnum, auto
 
-from sqlalchemy import Index, UniqueConstraint, select
+from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from koupe.db.base import Base, Locality, PrimaryKey, UserId
-from koupe.db.transaction import USER_ID, Transaction
 from koupe.enums import Country
 from koupe.geometry import Position, to_position
 
@@ -77,14 +76,6 @@ class ProfessionalProfile(Base):
     def is_submitted(self) -> bool:
         """Whether a moderator is checking, or has approved, the name and documents."""
         return self.verification in (VerificationStatus.PENDING, VerificationStatus.VERIFIED)
-
-
-PROFILE_QUERY = select(ProfessionalProfile).where(ProfessionalProfile.user_id == USER_ID)
-
-
-def get_profile(transaction: Transaction, user_id: str) -> ProfessionalProfile:
-    """Return a read-only record."""
-    return transaction.fetch_only_value(PROFILE_QUERY, user_id=user_id)
 
 
 class PortfolioItem(Base):

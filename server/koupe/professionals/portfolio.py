@@ -3,11 +3,11 @@
 from collections import defaultdict
 from collections.abc import Collection
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, func, select
 
 from koupe.api.schemas import Page
 from koupe.db.base import generate_id
-from koupe.db.transaction import Transaction, build_in_condition
+from koupe.db.transaction import Transaction
 from koupe.errors import NotFoundError, PortfolioLimitError
 from koupe.professionals.models import PortfolioItem
 from koupe.professionals.schemas import CaptionInput, PortfolioImage, PortfolioInput
@@ -19,12 +19,6 @@ from koupe.users.models import User
 MAX_IMAGE_COUNT = 30
 PREVIEW_IMAGE_COUNT = 3
 
-IS_LISTED = (
-    build_in_condition(PortfolioItem.professional_id, "professional_ids") & ~PortfolioItem.hidden
-)
-IMAGES_QUERY = select(PortfolioItem).where(IS_LISTED).order_by(PortfolioItem.created_at.desc())
-COUNT_QUERY = select(func.count()).where(IS_LISTED)
-
 
 def list_images(transaction: Transaction, professional_id: str) -> list[PortfolioImage]:
     return get_images(transaction, [professional_id])[professional_id]
@@ -35,7 +29,7 @@ def get_images(
 ) -> defaultdict[str, list[PortfolioImage]]:
     """Return each professional's images, newest first, keyed by professional id."""
     images: defaultdict[str, list[PortfolioImage]] = defaultdict(list)
-    for item in transaction.fetch_values(IMAGES_QUERY, professional_ids=professional_ids):
+    for item in transaction.session.scalars(_select_listed_items(professional_ids)):
         images[item.professional_id].append(_build_image(item))
     return images
 
@@ -45,14 +39,18 @@ def list_own_images(transaction: Transaction, user: User) -> Page[PortfolioImage
 
 
 def count_images(transaction: Transaction, professional_id: str) -> int:
-    return transaction.fetch_only_value(COUNT_QUERY, professional_ids=[professional_id])
+    return transaction.session.scalars(
+        select(func.count()).where(
+            PortfolioItem.professional_id == professional_id, ~PortfolioItem.hidden
+        )
+    ).one()
 
 
 def get_previews(
     transaction: Transaction, professional_ids: Collection[str]
 ) -> defaultdict[str, list[PortfolioImage]]:
     """Return each professional's newest images, keyed by professional id."""
-    items = transaction.fetch_values(IMAGES_QUERY, professional_ids=list(professional_ids))
+    items = transaction.session.scalars(_select_listed_items(professional_ids))
     previews: defaultdict[str, list[PortfolioImage]] = defaultdict(list)
     for item in items:
         if len(previews[item.professional_id]) < PREVIEW_IMAGE_COUNT:
@@ -98,6 +96,14 @@ def delete_image(transaction: Transaction, user: User, *, item_id: str) -> None:
     item = _get_own_item(transaction, user, item_id)
     uploads.delete_uploads(transaction, Upload.id == item.upload_id)
     transaction.session.delete(item)
+
+
+def _select_listed_items(professional_ids: Collection[str]) -> Select[PortfolioItem]:
+    return (
+        select(PortfolioItem)
+        .where(PortfolioItem.professional_id.in_(professional_ids), ~PortfolioItem.hidden)
+        .order_by(PortfolioItem.created_at.desc())
+    )
 
 
 def _get_own_item(transaction: Transaction, user: User, item_id: str) -> PortfolioItem:

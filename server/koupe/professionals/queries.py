@@ -1,34 +1,27 @@
 """Reads professionals' profiles."""
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import func, select
 
 from koupe.db.transaction import Transaction
 from koupe.enums import Language, Role
 from koupe.errors import NotFoundError
 from koupe.professionals import portfolio, verification
-from koupe.professionals.models import ProfessionalProfile, get_profile
+from koupe.professionals.models import ProfessionalProfile
 from koupe.professionals.schemas import OwnProfile, ProfessionalSummary, PublicProfile
 from koupe.reviews.models import Review
 from koupe.uploads.schemas import FileLink
 from koupe.users.models import User
-
-PROFESSIONAL_QUERY = (
-    select(User, ProfessionalProfile)
-    .join(ProfessionalProfile, ProfessionalProfile.user_id == User.id)
-    .where(User.id == bindparam("professional_id"), User.deletion_requested_at.is_(None))
-)
-RATING_DISTRIBUTION_QUERY = (
-    select(Review.stars, func.count())
-    .where(Review.professional_id == bindparam("professional_id"), ~Review.hidden)
-    .group_by(Review.stars)
-)
 
 
 def get_visible_professional(
     transaction: Transaction, user: User, professional_id: str
 ) -> tuple[User, ProfessionalProfile]:
     """Everyone sees an active, verified professional; only they and moderators see any other."""
-    row = transaction.fetch_first_row(PROFESSIONAL_QUERY, professional_id=professional_id)
+    row = transaction.session.execute(
+        select(User, ProfessionalProfile)
+        .join(ProfessionalProfile, ProfessionalProfile.user_id == User.id)
+        .where(User.id == professional_id, User.deletion_requested_at.is_(None))
+    ).first()
     if row is None:
         raise NotFoundError
     professional, profile = row
@@ -71,7 +64,7 @@ def get_public_profile(transaction: Transaction, user: User, professional_id: st
 
 
 def get_own_profile(transaction: Transaction, user: User) -> OwnProfile:
-    profile = get_profile(transaction, user.id)
+    profile = transaction.session.get_one(ProfessionalProfile, user.id)
     documents = verification.list_documents(transaction, user.id)
     missing_steps = verification.list_missing_steps(profile, documents)
     return OwnProfile(
@@ -98,6 +91,10 @@ def get_own_profile(transaction: Transaction, user: User) -> OwnProfile:
 
 
 def _get_rating_distribution(transaction: Transaction, professional_id: str) -> list[int]:
-    rows = transaction.fetch_rows(RATING_DISTRIBUTION_QUERY, professional_id=professional_id)
+    rows = transaction.session.execute(
+        select(Review.stars, func.count())
+        .where(Review.professional_id == professional_id, ~Review.hidden)
+        .group_by(Review.stars)
+    ).all()
     review_counts = dict(rows)
     return [review_counts.get(stars, 0) for stars in range(1, 6)]

@@ -5,7 +5,7 @@ from collections import defaultdict
 from sqlalchemy import delete, select, update
 
 from koupe.db.base import generate_id
-from koupe.db.transaction import Transaction, build_in_condition
+from koupe.db.transaction import Transaction
 from koupe.errors import InvalidStateError, ProfileIncompleteError
 from koupe.professionals.models import (
     DOCUMENT_RETENTION,
@@ -21,10 +21,6 @@ from koupe.uploads.schemas import FileLink
 from koupe.users.models import User
 from koupe.users.moderators import emit_moderation_change
 
-DOCUMENTS_QUERY = select(VerificationDocument).where(
-    build_in_condition(VerificationDocument.professional_id, "professional_ids")
-)
-
 
 def list_documents(transaction: Transaction, professional_id: str) -> list[Document]:
     return get_documents(transaction, [professional_id])[professional_id]
@@ -35,7 +31,12 @@ def get_documents(
 ) -> defaultdict[str, list[Document]]:
     """Return each professional's documents, keyed by professional id."""
     documents: defaultdict[str, list[Document]] = defaultdict(list)
-    for row in transaction.fetch_values(DOCUMENTS_QUERY, professional_ids=professional_ids):
+    rows = transaction.session.scalars(
+        select(VerificationDocument).where(
+            VerificationDocument.professional_id.in_(professional_ids)
+        )
+    )
+    for row in rows:
         documents[row.professional_id].append(build_document(row))
     return documents
 

@@ -3,10 +3,10 @@
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import func, select
 
 from koupe import errors
-from koupe.db.transaction import NOW, Transaction
+from koupe.db.transaction import Transaction
 from koupe.quotas.models import QuotaUsage
 
 
@@ -26,26 +26,24 @@ UPLOADS = Quota("uploads_per_day", DAY, errors.DailyUploadLimitError)
 REPORTS = Quota("reports_per_day", DAY, errors.DailyReportLimitError)
 AREA_CHANGES = Quota("area_changes_per_30_days", 30 * DAY, errors.AreaChangeLimitError)
 
-USAGE_COUNT_QUERY = select(func.count()).where(
-    QuotaUsage.subject == bindparam("subject"),
-    QuotaUsage.quota == bindparam("quota"),
-    QuotaUsage.expires_at > NOW,
-)
-
 
 def check_quota(transaction: Transaction, quota: Quota, subject: str) -> None:
     limit: int = getattr(transaction.settings, quota.setting_name)
-    usage_count = transaction.fetch_only_value(
-        USAGE_COUNT_QUERY, subject=subject, quota=quota.setting_name
-    )
+    usage_count = transaction.session.scalars(
+        select(func.count()).where(
+            QuotaUsage.subject == subject,
+            QuotaUsage.quota == quota.setting_name,
+            QuotaUsage.expires_at > transaction.now,
+        )
+    ).one()
     if usage_count >= limit:
         raise quota.error(f"The limit {quota.setting_name}={limit} is reached.")
 
 
 def record_quota_usage(transaction: Transaction, quota: Quota, subject: str) -> None:
     expires_at = transaction.now + quota.window
-    transaction.insert_row(
-        QuotaUsage, subject=subject, quota=quota.setting_name, expires_at=expires_at
+    transaction.session.add(
+        QuotaUsage(subject=subject, quota=quota.setting_name, expires_at=expires_at)
     )
 
 

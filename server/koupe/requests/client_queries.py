@@ -2,58 +2,36 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from datetime import datetime
 
-from sqlalchemy import select, true
+from sqlalchemy import ColumnExpressionArgument, select
 
-from koupe.api.pagination import PagedQuery, PageParameters
+from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
 from koupe.appointments.models import Appointment, AppointmentStatus
-from koupe.db.transaction import NOW, USER_ID, Transaction, build_in_condition
+from koupe.db.transaction import Transaction
 from koupe.offers.models import Offer
 from koupe.professionals.models import ProfessionalProfile
 from koupe.professionals.queries import build_summary
 from koupe.requests.matching import get_visible_request
 from koupe.requests.models import Request, RequestStatus
-from koupe.requests.schemas import Bidder, Booking, ClientRequest, RequestFilter
+from koupe.requests.schemas import Booking, ClientRequest, OfferAuthor, RequestFilter
 from koupe.requests.summaries import get_summary_fields
 from koupe.uploads.schemas import FileLink
 from koupe.users.models import User
 
-PREVIEW_BIDDER_COUNT = 3
-
-IS_BOOKED = Request.status == RequestStatus.BOOKED
-FILTER_CONDITIONS = {
-    None: true(),
-    RequestFilter.OPEN: Request.is_open(NOW),
-    RequestFilter.BOOKED: IS_BOOKED,
-    RequestFilter.CLOSED: ~Request.is_open(NOW) & ~IS_BOOKED,
-}
-LIST_QUERIES = {
-    status: PagedQuery(
-        select(Request).where(Request.client_id == USER_ID, ~Request.hidden, condition),
-        sort_key=(Request.created_at, Request.id),
-    )
-    for status, condition in FILTER_CONDITIONS.items()
-}
-BIDS_QUERY = (
-    select(Offer.request_id, Offer.price_cents, User.display_name, ProfessionalProfile.avatar_id)
-    .join(User, User.id == Offer.professional_id)
-    .join(ProfessionalProfile, ProfessionalProfile.user_id == User.id)
-    .where(build_in_condition(Offer.request_id, "request_ids"), Offer.is_pending(NOW))
-    .order_by(Offer.created_at)
-)
-BOOKINGS_QUERY = (
-    select(Appointment, User, ProfessionalProfile)
-    .join(User, User.id == Appointment.professional_id)
-    .join(ProfessionalProfile, ProfessionalProfile.user_id == User.id)
-    .where(build_in_condition(Appointment.request_id, "request_ids"))
-)
+PREVIEW_OFFER_COUNT = 3
 
 
 def list_requests(
     transaction: Transaction, user: User, *, status: RequestFilter | None, page: PageParameters
 ) -> Page[ClientRequest]:
-    rows, next_cursor = LIST_QUERIES[status].fetch_page(transaction, page, user_id=user.id)
+    statement = select(Request).where(Request.client_id == user.id, ~Request.hidden)
+    if status:
+        statement = statement.where(_build_filter_condition(status, transaction.now))
+    rows, next_cursor = fetch_page(
+        transaction, statement, page, sort_key=(Request.created_at, Request.id)
+    )
     items = _build_views(transaction, user, [request for (request,) in rows])
     return Page[ClientRequest](items=items, next_cursor=next_cursor)
 
@@ -62,11 +40,21 @@ def get_request(transaction: Transaction, user: User, request_id: str) -> Client
     return _build_views(transaction, user, [get_visible_request(transaction, user, request_id)])[0]
 
 
+def _build_filter_condition(status: RequestFilter, now: datetime) -> ColumnExpressionArgument[bool]:
+    match status:
+        case RequestFilter.OPEN:
+            return Request.is_open(now)
+        case RequestFilter.BOOKED:
+            return Request.status == RequestStatus.BOOKED
+        case RequestFilter.CLOSED:
+            return ~Request.is_open(now) & (Request.status != RequestStatus.BOOKED)
+
+
 def _build_views(
     transaction: Transaction, user: User, requests: Sequence[Request]
 ) -> list[ClientRequest]:
     now = transaction.now
-    bids = _get_bids(
+    offers = _get_pending_offers(
         transaction, [row.id for row in requests if row.is_open(now) and row.offer_count]
     )
     bookings = _get_bookings(
@@ -82,8 +70,8 @@ def _build_views(
             address_text=request.address_text,
             address_details=request.address_details,
             notified_count=request.notified_count,
-            lowest_price_cents=min((price for price, _ in bids[request.id]), default=None),
-            bidders=[bidder for _, bidder in bids[request.id][:PREVIEW_BIDDER_COUNT]],
+            lowest_price_cents=min((price for price, _ in offers[request.id]), default=None),
+            bidders=[author for _, author in offers[request.id][:PREVIEW_OFFER_COUNT]],
             booking=bookings.get(request.id),
             actions=["cancel"] if request.is_open(now) else ["duplicate"],
         )
@@ -91,18 +79,28 @@ def _build_views(
     ]
 
 
-def _get_bids(
+def _get_pending_offers(
     transaction: Transaction, request_ids: list[str]
-) -> defaultdict[str, list[tuple[int, Bidder]]]:
-    """Return the price and bidder of each pending offer, keyed by request id."""
-    bids: defaultdict[str, list[tuple[int, Bidder]]] = defaultdict(list)
+) -> defaultdict[str, list[tuple[int, OfferAuthor]]]:
+    """Return the price and author of each pending offer, keyed by request id."""
+    offers: defaultdict[str, list[tuple[int, OfferAuthor]]] = defaultdict(list)
     if not request_ids:
-        return bids
-    rows = transaction.fetch_rows(BIDS_QUERY, request_ids=request_ids)
+        return offers
+    rows = transaction.session.execute(
+        select(
+            Offer.request_id, Offer.price_cents, User.display_name, ProfessionalProfile.avatar_id
+        )
+        .join(User, User.id == Offer.professional_id)
+        .join(ProfessionalProfile, ProfessionalProfile.user_id == User.id)
+        .where(Offer.request_id.in_(request_ids), Offer.is_pending(transaction.now))
+        .order_by(Offer.created_at)
+    )
     for request_id, price_cents, display_name, avatar_id in rows:
         avatar = FileLink.from_upload_id(avatar_id) if avatar_id else None
-        bids[request_id].append((price_cents, Bidder(display_name=display_name, avatar=avatar)))
-    return bids
+        offers[request_id].append(
+            (price_cents, OfferAuthor(display_name=display_name, avatar=avatar))
+        )
+    return offers
 
 
 def _get_bookings(
@@ -110,11 +108,18 @@ def _get_bookings(
 ) -> dict[str, Booking]:
     if not request_ids:
         return {}
-    rows = transaction.fetch_rows(BOOKINGS_QUERY, request_ids=request_ids)
+    rows = transaction.session.execute(
+        select(Appointment, User, ProfessionalProfile)
+        .join(User, User.id == Appointment.professional_id)
+        .join(ProfessionalProfile, ProfessionalProfile.user_id == User.id)
+        .where(Appointment.request_id.in_(request_ids))
+    )
     return {
         appointment.request_id: Booking(
             appointment_id=appointment.id,
-            professional=Bidder.model_validate(build_summary(professional, profile, user.language)),
+            professional=OfferAuthor.model_validate(
+                build_summary(professional, profile, user.language)
+            ),
             price_cents=appointment.price_cents,
             start=appointment.start,
             end=appointment.end,

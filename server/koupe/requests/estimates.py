@@ -3,16 +3,15 @@
 import statistics
 from datetime import timedelta
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import func, select
 
 from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.db.transaction import Transaction
 from koupe.enums import Country, ServiceType
-from koupe.geometry import Position, build_radius_condition, get_center_parameters, snap_to_grid
+from koupe.geometry import Position, build_radius_condition, snap_to_grid
 from koupe.places import service as places
 from koupe.requests.matching import (
-    MATCHING_PROFESSIONALS_QUERY,
-    get_pin_parameters,
+    select_covering_professionals,
 )
 from koupe.requests.schemas import PriceRange, RequestEstimate
 from koupe.requests.service import resolve_country
@@ -24,37 +23,19 @@ MIN_BOOKING_COUNT = 5
 MAX_BOOKING_COUNT = 100
 MIN_PROFESSIONAL_COUNT = 3
 
-PROFESSIONAL_COUNT_QUERY = MATCHING_PROFESSIONALS_QUERY.with_only_columns(
-    func.count(), maintain_column_froms=True
-)
-PRICES_QUERY = (
-    select(Appointment.price_cents, Appointment.professional_id)
-    .where(
-        Appointment.country == bindparam("country"),
-        Appointment.service_type == bindparam("service_type"),
-        Appointment.created_at >= bindparam("earliest_time"),
-        Appointment.status != AppointmentStatus.CANCELLED,
-        build_radius_condition(
-            Appointment.grid_lat,
-            Appointment.grid_lng,
-            radius_km=PRICE_AREA_RADIUS_KM,
-            max_radius_km=PRICE_AREA_RADIUS_KM,
-        ),
-    )
-    .order_by(Appointment.created_at.desc())
-    .limit(bindparam("max_count"))
-)
-
 
 def estimate_request(
     transaction: Transaction, user: User, *, position: Position, service_type: ServiceType
 ) -> RequestEstimate:
     country = resolve_country(position)
-    pin = get_pin_parameters(position=position, country=country, client_id=user.id)
+    professionals = select_covering_professionals(
+        position=position, country=country, client_id=user.id
+    )
+    count_query = select(func.count()).select_from(professionals.subquery())
     cell = snap_to_grid(position)
     return RequestEstimate(
         locality=places.find_locality(lat=cell.lat, lng=cell.lng, country=country)[user.language],
-        matching_professional_count=transaction.fetch_only_value(PROFESSIONAL_COUNT_QUERY, **pin),
+        matching_professional_count=transaction.session.scalars(count_query).one(),
         price_range=_compute_price_range(transaction, position, country, service_type),
     )
 
@@ -63,14 +44,24 @@ def _compute_price_range(
     transaction: Transaction, position: Position, country: Country, service_type: ServiceType
 ) -> PriceRange | None:
     """Return the middle half of the latest prices, unless too few would reveal someone's price."""
-    rows = transaction.fetch_rows(
-        PRICES_QUERY,
-        country=country,
-        service_type=service_type,
-        max_count=MAX_BOOKING_COUNT,
-        earliest_time=transaction.now - PRICE_HISTORY,
-        **get_center_parameters(snap_to_grid(position)),
-    )
+    rows = transaction.session.execute(
+        select(Appointment.price_cents, Appointment.professional_id)
+        .where(
+            Appointment.country == country,
+            Appointment.service_type == service_type,
+            Appointment.created_at >= transaction.now - PRICE_HISTORY,
+            Appointment.status != AppointmentStatus.CANCELLED,
+            build_radius_condition(
+                Appointment.grid_lat,
+                Appointment.grid_lng,
+                center=snap_to_grid(position),
+                radius_km=PRICE_AREA_RADIUS_KM,
+                max_radius_km=PRICE_AREA_RADIUS_KM,
+            ),
+        )
+        .order_by(Appointment.created_at.desc())
+        .limit(MAX_BOOKING_COUNT)
+    ).all()
     professional_ids = {professional_id for _, professional_id in rows}
     if len(rows) < MIN_BOOKING_COUNT or len(professional_ids) < MIN_PROFESSIONAL_COUNT:
         return None

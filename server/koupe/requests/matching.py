@@ -1,111 +1,104 @@
 """The Nearby rule, from both sides, and which requests a user may open."""
 
 from collections.abc import Sequence
+from datetime import datetime
 
-from sqlalchemy import Integer, Select, and_, bindparam, exists, or_, select
+from sqlalchemy import ColumnElement, Select, and_, exists, false, or_, select
 
-from koupe.db.transaction import NOW, USER_ID, Transaction
+from koupe.db.transaction import Transaction
 from koupe.enums import Country, Role
 from koupe.errors import NotFoundError, RequestClosedError
-from koupe.geometry import Position, build_radius_condition, get_center_parameters
+from koupe.geometry import Position, build_radius_condition
 from koupe.offers.models import Offer, OfferStatus
 from koupe.professionals.models import (
     MAX_AREA_RADIUS_KM,
     ProfessionalProfile,
     VerificationStatus,
-    get_profile,
 )
 from koupe.requests.models import Request
 from koupe.users.models import User, build_unblocked_condition
 
-AREA_RADIUS_KM = bindparam("area_radius_km", type_=Integer)
 
-# A request appears to a professional for as long as it is open. Takes `get_area_parameters`.
-IS_IN_AREA = and_(
-    Request.country == bindparam("country"),
-    build_radius_condition(
-        Request.lat, Request.lng, radius_km=AREA_RADIUS_KM, max_radius_km=AREA_RADIUS_KM
-    ),
-    build_unblocked_condition(Request.client_id),
-)
-IS_NEARBY = IS_IN_AREA & Request.is_open(NOW)
+def build_nearby_condition(profile: ProfessionalProfile, now: datetime) -> ColumnElement[bool]:
+    """Build the condition that a request is open and appears to the professional."""
+    return _build_area_condition(profile) & Request.is_open(now)
 
-# The professionals to whom an open request appears. Takes `get_pin_parameters`.
-MATCHING_PROFESSIONALS_QUERY = select(ProfessionalProfile.user_id).where(
-    ProfessionalProfile.verification == VerificationStatus.VERIFIED,
-    ProfessionalProfile.country == bindparam("country"),
-    build_radius_condition(
-        ProfessionalProfile.area_lat,
-        ProfessionalProfile.area_lng,
-        radius_km=ProfessionalProfile.area_radius_km,
-        max_radius_km=MAX_AREA_RADIUS_KM,
-    ),
-    ProfessionalProfile.user_id.not_in(
-        select(User.id).where(User.role == Role.PROFESSIONAL, User.suspended_at.is_not(None))
-    ),
-    build_unblocked_condition(ProfessionalProfile.user_id),
-)
 
-HAS_OWN_OFFER = exists().where(Offer.request_id == Request.id, Offer.professional_id == USER_ID)
-REQUEST_QUERY = select(Request).where(Request.id == bindparam("request_id"), ~Request.hidden)
-CLIENT_REQUEST_QUERY = REQUEST_QUERY.where(Request.client_id == USER_ID)
-PROFESSIONAL_REQUEST_QUERY = REQUEST_QUERY.where(
-    or_(
-        IS_NEARBY,
-        HAS_OWN_OFFER & build_unblocked_condition(Request.client_id),
-        HAS_OWN_OFFER.where(Offer.status == OfferStatus.ACCEPTED),
+def select_matching_professionals(request: Request) -> Select[str]:
+    """Select the ids of the professionals to whom the request appears while it is open."""
+    return select_covering_professionals(
+        position=request.position, country=request.country, client_id=request.client_id
     )
-)
-WAS_NEARBY_QUERY = select(Request.id).where(Request.id == bindparam("request_id"), IS_IN_AREA)
 
 
-def get_area_parameters(profile: ProfessionalProfile) -> dict[str, object]:
-    """An unverified professional's area holds no request."""
-    return {
-        **get_center_parameters(profile.area_center if profile.is_verified else None),
-        "area_radius_km": profile.area_radius_km,
-        "country": profile.country,
-        "user_id": profile.user_id,
-    }
-
-
-def get_pin_parameters(
+def select_covering_professionals(
     *, position: Position | None, country: Country, client_id: str
-) -> dict[str, object]:
-    return {**get_center_parameters(position), "country": country, "user_id": client_id}
+) -> Select[str]:
+    """Select the ids of the professionals whose area contains `position`; none if it is erased."""
+    statement = select(ProfessionalProfile.user_id)
+    if position is None:
+        return statement.where(false())
+    return statement.where(
+        ProfessionalProfile.verification == VerificationStatus.VERIFIED,
+        ProfessionalProfile.country == country,
+        build_radius_condition(
+            ProfessionalProfile.area_lat,
+            ProfessionalProfile.area_lng,
+            center=position,
+            radius_km=ProfessionalProfile.area_radius_km,
+            max_radius_km=MAX_AREA_RADIUS_KM,
+        ),
+        ProfessionalProfile.user_id.not_in(
+            select(User.id).where(User.role == Role.PROFESSIONAL, User.suspended_at.is_not(None))
+        ),
+        build_unblocked_condition(client_id, ProfessionalProfile.user_id),
+    )
 
 
 def list_matching_professional_ids(transaction: Transaction, request: Request) -> Sequence[str]:
-    """A request whose position has been erased matches nobody."""
-    parameters = get_pin_parameters(
-        position=request.position, country=request.country, client_id=request.client_id
-    )
-    return transaction.fetch_values(MATCHING_PROFESSIONALS_QUERY, **parameters)
+    return transaction.session.scalars(select_matching_professionals(request)).all()
 
 
 def get_visible_request(transaction: Transaction, user: User, request_id: str) -> Request:
-    """A client sees their own requests; a professional, nearby ones and those they bid on."""
+    """A client sees their own requests; a professional, nearby ones and those with their offer."""
     if user.role is Role.PROFESSIONAL:
-        return get_professional_request(transaction, get_profile(transaction, user.id), request_id)
-    return _get_request(transaction, CLIENT_REQUEST_QUERY, request_id=request_id, user_id=user.id)
+        return get_professional_request(
+            transaction, transaction.session.get_one(ProfessionalProfile, user.id), request_id
+        )
+    request = transaction.session.get(Request, request_id)
+    if request is None or request.hidden or request.client_id != user.id:
+        raise NotFoundError
+    return request
 
 
 def get_professional_request(
     transaction: Transaction, profile: ProfessionalProfile, request_id: str
 ) -> Request:
-    area = get_area_parameters(profile)
-    return _get_request(transaction, PROFESSIONAL_REQUEST_QUERY, request_id=request_id, **area)
+    has_own_offer = exists().where(
+        Offer.request_id == Request.id, Offer.professional_id == profile.user_id
+    )
+    is_visible = or_(
+        build_nearby_condition(profile, transaction.now),
+        has_own_offer & build_unblocked_condition(profile.user_id, Request.client_id),
+        has_own_offer.where(Offer.status == OfferStatus.ACCEPTED),
+    )
+    request = transaction.session.scalar(
+        select(Request).where(Request.id == request_id, ~Request.hidden, is_visible)
+    )
+    if request is None:
+        raise NotFoundError
+    return request
 
 
-def get_biddable_request(
+def get_open_request(
     transaction: Transaction, profile: ProfessionalProfile, request_id: str
 ) -> Request:
     """Return an open request. One that closed in the professional's area is a conflict, not 404."""
     try:
         request = get_professional_request(transaction, profile, request_id)
     except NotFoundError:
-        area = get_area_parameters(profile)
-        if transaction.fetch_rows(WAS_NEARBY_QUERY, request_id=request_id, **area):
+        was_nearby = exists().where(Request.id == request_id, _build_area_condition(profile))
+        if transaction.session.scalar(select(was_nearby)):
             raise RequestClosedError from None
         raise
     if not request.is_open(transaction.now):
@@ -113,10 +106,14 @@ def get_biddable_request(
     return request
 
 
-def _get_request(
-    transaction: Transaction, statement: Select[Request], **parameters: object
-) -> Request:
-    request = transaction.fetch_first_value(statement, **parameters)
-    if request is None:
-        raise NotFoundError
-    return request
+def _build_area_condition(profile: ProfessionalProfile) -> ColumnElement[bool]:
+    center, radius_km = profile.area_center, profile.area_radius_km
+    if not profile.is_verified or center is None or radius_km is None:
+        return false()
+    return and_(
+        Request.country == profile.country,
+        build_radius_condition(
+            Request.lat, Request.lng, center=center, radius_km=radius_km, max_radius_km=radius_km
+        ),
+        build_unblocked_condition(profile.user_id, Request.client_id),
+    )

@@ -4,19 +4,18 @@ from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import select, true
+from sqlalchemy import select
 
-from koupe.api.pagination import PagedQuery, PageParameters
+from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
 from koupe.appointments.models import Appointment
-from koupe.db.transaction import USER_ID, Transaction, build_in_condition
+from koupe.db.transaction import Transaction
 from koupe.enums import ServiceType
 from koupe.geometry import compute_display_distance_km
 from koupe.offers.models import Offer
-from koupe.professionals.models import ProfessionalProfile, get_profile
+from koupe.professionals.models import ProfessionalProfile
 from koupe.requests.matching import (
-    IS_NEARBY,
-    get_area_parameters,
+    build_nearby_condition,
     get_professional_request,
 )
 from koupe.requests.models import Request
@@ -25,40 +24,23 @@ from koupe.requests.schemas import OwnOffer, ProfessionalRequest
 from koupe.requests.summaries import get_summary_fields
 from koupe.users.models import User
 
-NEARBY_QUERIES = {
-    service_type: PagedQuery(
-        select(Request).where(
-            IS_NEARBY, Request.service_type == service_type if service_type else true()
-        ),
-        sort_key=(Request.created_at, Request.id),
-    )
-    for service_type in (None, *ServiceType)
-}
-OWN_OFFERS_QUERY = (
-    select(Offer, Appointment.id)
-    .outerjoin(Appointment, Appointment.offer_id == Offer.id)
-    .where(
-        build_in_condition(Offer.request_id, "request_ids"),
-        Offer.professional_id == USER_ID,
-        ~Offer.hidden,
-    )
-    .order_by(Offer.created_at)
-)
-
 
 def list_nearby_requests(
     transaction: Transaction, user: User, *, service_type: ServiceType | None, page: PageParameters
 ) -> Page[ProfessionalRequest]:
-    profile = get_profile(transaction, user.id)
-    rows, next_cursor = NEARBY_QUERIES[service_type].fetch_page(
-        transaction, page, **get_area_parameters(profile)
+    profile = transaction.session.get_one(ProfessionalProfile, user.id)
+    statement = select(Request).where(build_nearby_condition(profile, transaction.now))
+    if service_type:
+        statement = statement.where(Request.service_type == service_type)
+    rows, next_cursor = fetch_page(
+        transaction, statement, page, sort_key=(Request.created_at, Request.id)
     )
     items = _build_views(transaction, user, profile, [request for (request,) in rows])
     return Page[ProfessionalRequest](items=items, next_cursor=next_cursor)
 
 
 def get_request(transaction: Transaction, user: User, request_id: str) -> ProfessionalRequest:
-    profile = get_profile(transaction, user.id)
+    profile = transaction.session.get_one(ProfessionalProfile, user.id)
     request = get_professional_request(transaction, profile, request_id)
     return _build_views(transaction, user, profile, [request])[0]
 
@@ -115,7 +97,12 @@ def _build_views(
 def _get_latest_offers(
     transaction: Transaction, user: User, request_ids: list[str]
 ) -> dict[str, OwnOffer]:
-    rows = transaction.fetch_rows(OWN_OFFERS_QUERY, request_ids=request_ids, user_id=user.id)
+    rows = transaction.session.execute(
+        select(Offer, Appointment.id)
+        .outerjoin(Appointment, Appointment.offer_id == Offer.id)
+        .where(Offer.request_id.in_(request_ids), Offer.professional_id == user.id, ~Offer.hidden)
+        .order_by(Offer.created_at)
+    )
     return {
         offer.request_id: OwnOffer(
             **get_own_offer_fields(offer, appointment_id=appointment_id, now=transaction.now)

@@ -1,21 +1,18 @@
-"""Loads what `schedule_fit` needs: a professional's days, usual durations and candidate starts."""
+"""Applies `schedule_fit` to requests, with their candidate starts and default durations."""
 
 import math
-from collections import defaultdict
 from collections.abc import Sequence
-from datetime import date, datetime, timedelta
+from datetime import datetime, timedelta
 
 from sqlalchemy import func, select, tuple_
 
-from koupe.appointments.models import Appointment, AppointmentStatus
-from koupe.clock import to_local_time
-from koupe.db.transaction import USER_ID, Transaction
+from koupe.availability.queries import get_busy_intervals
+from koupe.availability.schedule_fit import DaySchedule, choose_best_slot
+from koupe.db.transaction import Transaction
 from koupe.enums import ServiceType
-from koupe.geometry import Position
 from koupe.offers.models import Offer
 from koupe.professionals.models import ProfessionalProfile
 from koupe.requests.models import Request
-from koupe.requests.schedule_fit import BusyInterval, DaySchedule, choose_best_slot
 
 SLOT_INTERVAL = timedelta(minutes=30)
 
@@ -27,53 +24,26 @@ TYPICAL_DURATIONS_MIN = {
     ServiceType.OTHER: 60,
 }
 
-BUSY_INTERVALS_QUERY = (
-    select(
-        Appointment.start,
-        Appointment.end,
-        Appointment.lat,
-        Appointment.lng,
-        Appointment.service_type,
-    )
-    .where(
-        Appointment.professional_id == USER_ID, Appointment.status == AppointmentStatus.SCHEDULED
-    )
-    # A professional's appointments never overlap, and the index is in the order of their ends.
-    .order_by(Appointment.end)
-)
-LAST_OFFERS_QUERY = select(Offer).where(
-    Offer.professional_id == USER_ID,
-    tuple_(Offer.service_type, Offer.created_at).in_(
-        select(Offer.service_type, func.max(Offer.created_at))
-        .where(Offer.professional_id == USER_ID)
-        .group_by(Offer.service_type)
-        .correlate(None)
-    ),
-)
-
 
 def list_candidate_starts(request: Request) -> list[datetime]:
     slot_count = math.ceil((request.expires_at - request.starts_at) / SLOT_INTERVAL)
     return [request.starts_at + index * SLOT_INTERVAL for index in range(slot_count)]
 
 
-def get_busy_intervals(
-    transaction: Transaction, profile: ProfessionalProfile
-) -> defaultdict[date, list[BusyInterval]]:
-    """Return the professional's scheduled appointments, keyed by each local day they touch."""
-    rows = transaction.fetch_rows(BUSY_INTERVALS_QUERY, user_id=profile.user_id)
-    intervals: defaultdict[date, list[BusyInterval]] = defaultdict(list)
-    for start, end, lat, lng, service_type in rows:
-        if lat is None or lng is None:
-            continue
-        for day in {to_local_time(instant, profile.country).date() for instant in (start, end)}:
-            intervals[day].append(BusyInterval(start, end, Position(lat, lng), service_type))
-    return intervals
-
-
 def get_last_offers(transaction: Transaction, professional_id: str) -> dict[ServiceType, Offer]:
     """Return the professional's most recent offer for each service."""
-    offers = transaction.fetch_values(LAST_OFFERS_QUERY, user_id=professional_id)
+    is_own_offer = Offer.professional_id == professional_id
+    latest_times = (
+        select(Offer.service_type, func.max(Offer.created_at))
+        .where(is_own_offer)
+        .group_by(Offer.service_type)
+        .correlate(None)
+    )
+    offers = transaction.session.scalars(
+        select(Offer).where(
+            is_own_offer, tuple_(Offer.service_type, Offer.created_at).in_(latest_times)
+        )
+    )
     return {offer.service_type: offer for offer in offers}
 
 

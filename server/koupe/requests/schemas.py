@@ -73,14 +73,14 @@ class RequestSummary(Schema):
     created_at: dt.datetime
 
 
-class Bidder(Schema):
+class OfferAuthor(Schema):
     display_name: str
     avatar: FileLink | None
 
 
 class Booking(Schema):
     appointment_id: str
-    professional: Bidder
+    professional: OfferAuthor
     price_cents: int
     start: dt.datetime
     end: dt.datetime
@@ -98,7 +98,7 @@ class ClientRequest(RequestSummary):
     address_details: str | None
     notified_count: int | None = Field(description="Null until professionals have been matched.")
     lowest_price_cents: int | None
-    bidders: list[Bidder] = Field(description="The first three with a pending offer.")
+    bidders: list[OfferAuthor] = Field(description="The first three with a pending offer.")
     booking: Booking | None
     actions: list[Literal["cancel", "duplicate"]]
 

@@ -6,7 +6,7 @@ from sqlalchemy import func, select
 
 from koupe.clock import is_skipped_time, to_instant, to_local_time
 from koupe.db.base import generate_id
-from koupe.db.transaction import NOW, USER_ID, Transaction
+from koupe.db.transaction import Transaction
 from koupe.enums import Country, ServiceType
 from koupe.errors import FieldErrorCode, InvalidInputError, OpenRequestLimitError
 from koupe.geometry import Position, snap_to_grid
@@ -20,8 +20,6 @@ from koupe.users.models import User
 
 MAX_LEAD_TIME = timedelta(days=60)
 
-OPEN_COUNT_QUERY = select(func.count()).where(Request.client_id == USER_ID, Request.is_open(NOW))
-
 
 def create_request(transaction: Transaction, user: User, *, body: RequestInput) -> str:
     position = Position(body.lat, body.lng)
@@ -32,8 +30,7 @@ def create_request(transaction: Transaction, user: User, *, body: RequestInput) 
     quotas.consume_quota(transaction, quotas.REQUESTS, user.id)
     request_id = generate_id()
     grid_position = snap_to_grid(position)
-    transaction.insert_row(
-        Request,
+    request = Request(
         **body.model_dump(exclude={"photo_ids", "address_details", "color_history"}),
         id=request_id,
         client_id=user.id,
@@ -51,6 +48,7 @@ def create_request(transaction: Transaction, user: User, *, body: RequestInput) 
         country=country,
         created_at=transaction.now,
     )
+    transaction.insert(request)
     transaction.outbox_kinds.add("broadcast")
     transaction.emit("request:changed", [user.id], {"requestId": request_id})
     return request_id
@@ -82,7 +80,10 @@ def _find_window_errors(
 
 def _check_open_request_limit(transaction: Transaction, user: User) -> None:
     limit = transaction.settings.max_open_requests
-    if transaction.fetch_only_value(OPEN_COUNT_QUERY, user_id=user.id) >= limit:
+    open_count = transaction.session.scalars(
+        select(func.count()).where(Request.client_id == user.id, Request.is_open(transaction.now))
+    ).one()
+    if open_count >= limit:
         raise OpenRequestLimitError(f"The limit max_open_requests={limit} is reached.")
 
 

@@ -1,8 +1,8 @@
 """Reads reviews."""
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Select, select
 
-from koupe.api.pagination import PagedQuery, PageParameters
+from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
 from koupe.db.transaction import Transaction
 from koupe.enums import Role
@@ -12,30 +12,30 @@ from koupe.reviews.models import Review
 from koupe.reviews.schemas import PublicReview, Reply
 from koupe.users.models import User
 
-VISIBLE_REVIEWS_QUERY = (
-    select(Review, User).join(User, User.id == Review.client_id).where(~Review.hidden)
-)
-REVIEW_QUERY = VISIBLE_REVIEWS_QUERY.where(Review.id == bindparam("review_id"))
-LIST_QUERY = PagedQuery(
-    VISIBLE_REVIEWS_QUERY.where(Review.professional_id == bindparam("professional_id")),
-    sort_key=(Review.created_at, Review.id),
-)
-
 
 def list_reviews(
     transaction: Transaction, user: User, *, professional_id: str, page: PageParameters
 ) -> Page[PublicReview]:
     get_visible_professional(transaction, user, professional_id)
-    rows, next_cursor = LIST_QUERY.fetch_page(transaction, page, professional_id=professional_id)
+    statement = _select_visible_reviews().where(Review.professional_id == professional_id)
+    rows, next_cursor = fetch_page(
+        transaction, statement, page, sort_key=(Review.created_at, Review.id)
+    )
     items = [_build_review(user, review, author) for review, author in rows]
     return Page[PublicReview](items=items, next_cursor=next_cursor)
 
 
 def get_review(transaction: Transaction, user: User, review_id: str) -> PublicReview:
-    row = transaction.fetch_first_row(REVIEW_QUERY, review_id=review_id)
+    row = transaction.session.execute(
+        _select_visible_reviews().where(Review.id == review_id)
+    ).first()
     if row is None:
         raise NotFoundError
     return _build_review(user, *row)
+
+
+def _select_visible_reviews() -> Select[Review, User]:
+    return select(Review, User).join(User, User.id == Review.client_id).where(~Review.hidden)
 
 
 def _build_review(user: User, review: Review, author: User) -> PublicReview:

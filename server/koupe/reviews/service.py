@@ -1,9 +1,9 @@
 """Writes reviews and replies, and keeps each professional's rating current."""
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import func, select
 
 from koupe.appointments import service as appointments
-from koupe.appointments.models import AUTO_COMPLETION_DELAY, Appointment, AppointmentStatus
+from koupe.appointments.models import AUTO_COMPLETION_DELAY, AppointmentStatus
 from koupe.appointments.queries import get_own_appointment
 from koupe.db.transaction import Transaction
 from koupe.errors import AlreadyReviewedError, InvalidStateError, NotFoundError
@@ -15,25 +15,19 @@ from koupe.reviews.models import Review
 from koupe.reviews.schemas import ReplyInput, ReviewInput
 from koupe.users.models import User
 
-REVIEW_ID_QUERY = select(Review.id).where(Review.appointment_id == bindparam("appointment_id"))
-RATING_QUERY = select(func.avg(Review.stars), func.count()).where(
-    Review.professional_id == bindparam("professional_id"), ~Review.hidden
-)
-
 
 def create_review(
     transaction: Transaction, user: User, *, appointment_id: str, body: ReviewInput
 ) -> str:
     appointment = get_own_appointment(transaction, user, appointment_id)
-    if transaction.fetch_first_row(REVIEW_ID_QUERY, appointment_id=appointment_id):
+    if transaction.session.scalar(select(Review.id).filter_by(appointment_id=appointment_id)):
         raise AlreadyReviewedError
     appointments.require_action(transaction, user, appointment, "review")
     if appointment.status is AppointmentStatus.SCHEDULED:
         completed_at = min(transaction.now, appointment.end + AUTO_COMPLETION_DELAY)
         appointments.mark_completed(transaction, appointment, completed_at=completed_at)
-    transaction.update_row(Appointment, appointment_id, next_reminder_at=None)
-    review = transaction.insert_row(
-        Review,
+    appointment.next_reminder_at = None
+    review = Review(
         appointment_id=appointment_id,
         professional_id=appointment.professional_id,
         client_id=user.id,
@@ -42,6 +36,7 @@ def create_review(
         text=body.text or None,
         created_at=transaction.now,
     )
+    transaction.insert(review)
     recompute_rating(transaction, review.professional_id)
     _notify(transaction, review.professional_id, NotificationKind.NEW_REVIEW, review)
     transaction.emit("appointment:changed", appointment.party_ids, appointment.event_payload)
@@ -62,10 +57,12 @@ def create_reply(transaction: Transaction, user: User, *, review_id: str, body: 
 
 
 def recompute_rating(transaction: Transaction, professional_id: str) -> None:
-    [(average, count)] = transaction.fetch_rows(RATING_QUERY, professional_id=professional_id)
-    transaction.update_row(
-        ProfessionalProfile, professional_id, rating_avg=average, rating_count=count
-    )
+    profile = transaction.session.get_one(ProfessionalProfile, professional_id)
+    profile.rating_avg, profile.rating_count = transaction.session.execute(
+        select(func.avg(Review.stars), func.count()).where(
+            Review.professional_id == professional_id, ~Review.hidden
+        )
+    ).one()
     transaction.emit("profile:changed", [professional_id], {"professionalId": professional_id})
 
 

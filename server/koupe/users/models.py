@@ -11,7 +11,6 @@ from sqlalchemy import (
 from sqlalchemy.orm import Mapped, mapped_column
 
 from koupe.db.base import Base, PrimaryKey, UserId
-from koupe.db.transaction import USER_ID
 from koupe.enums import Country, Language, Role
 from koupe.translations import MessageCatalog
 
@@ -73,11 +72,13 @@ class Block(Base):
     created_at: Mapped[datetime]
 
 
-def build_unblocked_condition(other_user_id: SQLColumnExpression[str]) -> ColumnElement[bool]:
-    """Build the condition that neither USER_ID nor the other user has blocked the other."""
+def build_unblocked_condition(
+    user_id: str, other_user_id: SQLColumnExpression[str]
+) -> ColumnElement[bool]:
+    """Build the condition that neither of the two users has blocked the other."""
     return other_user_id.not_in(
         union_all(
-            select(Block.blocked_id).where(Block.blocker_id == USER_ID),
-            select(Block.blocker_id).where(Block.blocked_id == USER_ID),
+            select(Block.blocked_id).where(Block.blocker_id == user_id),
+            select(Block.blocker_id).where(Block.blocked_id == user_id),
         )
     )

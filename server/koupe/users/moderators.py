@@ -4,11 +4,10 @@ from koupe.db.transaction import Transaction
 from koupe.enums import Role
 from koupe.users.models import User
 
-MODERATOR_IDS_QUERY = select(User.id).where(
-    User.role == Role.MODERATOR, User.deletion_requested_at.is_(None)
-)
-
 
 def emit_moderation_change(transaction: Transaction) -> None:
     """Make every moderator's open lists refetch."""
-    transaction.emit("moderation:changed", transaction.fetch_values(MODERATOR_IDS_QUERY), {})
+    moderator_ids = transaction.session.scalars(
+        select(User.id).where(User.role == Role.MODERATOR, User.deletion_requested_at.is_(None))
+    )
+    transaction.emit("moderation:changed", moderator_ids, {})

@@ -1,15 +1,12 @@
 import phonenumbers
-from sqlalchemy import select
 
 from koupe.api.schemas import remove_format_characters
-from koupe.db.transaction import USER_ID, Transaction
+from koupe.db.transaction import Transaction
 from koupe.enums import Country, Language, Role
 from koupe.errors import InvalidInputError
-from koupe.professionals.models import ProfessionalProfile, get_profile
+from koupe.professionals.models import ProfessionalProfile
 from koupe.users.models import NotificationPreferences, User
 from koupe.users.schemas import Account, AccountUpdate, NotificationSettings
-
-PREFERENCES_QUERY = select(NotificationPreferences).filter_by(user_id=USER_ID)
 
 
 def create_user(
@@ -40,7 +37,7 @@ def create_user(
 
 
 def get_account(transaction: Transaction, user: User) -> Account:
-    preferences = transaction.fetch_only_value(PREFERENCES_QUERY, user_id=user.id)
+    preferences = transaction.session.get_one(NotificationPreferences, user.id)
     return Account(
         id=user.id,
         role=user.role,
@@ -56,7 +53,6 @@ def get_account(transaction: Transaction, user: User) -> Account:
 
 
 def update_account(transaction: Transaction, user: User, *, body: AccountUpdate) -> Account:
-    user = transaction.session.get_one(User, user.id)
     if body.display_name and body.display_name != user.display_name:
         if _is_name_locked(transaction, user):
             raise InvalidInputError({"displayName": "name_locked"})
@@ -84,7 +80,7 @@ def normalize_phone(phone: str, country: Country) -> str:
 def _is_name_locked(transaction: Transaction, user: User) -> bool:
     if user.role is not Role.PROFESSIONAL:
         return False
-    return get_profile(transaction, user.id).is_submitted
+    return transaction.session.get_one(ProfessionalProfile, user.id).is_submitted
 
 
 def _save_preferences(transaction: Transaction, user: User, values: NotificationSettings) -> None:

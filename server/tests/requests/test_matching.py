@@ -10,8 +10,7 @@ from koupe.enums import Country
 from koupe.geometry import Position
 from koupe.professionals.models import ProfessionalProfile
 from koupe.requests.matching import (
-    IS_NEARBY,
-    get_area_parameters,
+    build_nearby_condition,
     list_matching_professional_ids,
 )
 from koupe.requests.models import Request
@@ -47,9 +46,9 @@ def evaluate_both_sides(transaction, *, center, radius_km, pin, country=Country.
     profile = session.scalars(select(ProfessionalProfile)).one()
     request.lat, request.lng, request.country = *pin, country
     profile.area_lat, profile.area_lng, profile.area_radius_km = *center, radius_km
-    requests = transaction.fetch_rows(
-        select(Request.id).where(IS_NEARBY), **get_area_parameters(profile)
-    )
+    requests = session.scalars(
+        select(Request.id).where(build_nearby_condition(profile, transaction.now))
+    ).all()
     return [bool(requests), bool(list_matching_professional_ids(transaction, request))]
 
 

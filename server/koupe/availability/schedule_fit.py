@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import StrEnum, auto
 
+from koupe.availability.intervals import Interval
 from koupe.enums import ServiceType
 from koupe.geometry import Position, compute_distance_km
 
@@ -22,9 +23,7 @@ class SlotStatus(StrEnum):
 
 
 @dataclass(frozen=True)
-class BusyInterval:
-    start: datetime
-    end: datetime
+class BusyInterval(Interval):
     position: Position
     service_type: ServiceType
 
@@ -83,7 +82,7 @@ class DaySchedule:
         end = start + duration
         if start <= self.now:
             return Slot(start, SlotStatus.PAST)
-        if any(row.start < end and start < row.end for row in self.intervals):
+        if any(row.overlaps(Interval(start, end)) for row in self.intervals):
             return Slot(start, SlotStatus.CONFLICT)
         before = next((row for row in reversed(self.intervals) if row.end <= start), None)
         after = next((row for row in self.intervals if row.start >= end), None)

@@ -2,9 +2,9 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
+from koupe.availability.schedule_fit import BusyInterval, DaySchedule, choose_best_slot
 from koupe.enums import ServiceType
 from koupe.geometry import KM_PER_DEGREE, Position
-from koupe.requests.schedule_fit import BusyInterval, DaySchedule, choose_best_slot
 
 HOUR = timedelta(hours=1)
 
