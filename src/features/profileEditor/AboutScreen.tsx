@@ -9,8 +9,8 @@ import { FormTextField } from '@/components';
 import { createRequiredTextSchema } from '@/utils/validation';
 
 import { AvatarField } from './AvatarField';
-import { PartForm } from './PartForm';
-import { PartScreen } from './PartScreen';
+import { ProfileSectionForm } from './ProfileSectionForm';
+import { ProfileSectionScreen } from './ProfileSectionScreen';
 
 const schema = z.object({ bio: createRequiredTextSchema(LIMITS.ProfileUpdate.bio) });
 
@@ -18,7 +18,12 @@ function AboutForm({ profile }: { profile: OwnProfile }): ReactElement {
   const { t } = useTranslation('profileEditor');
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { bio: profile.bio } });
   return (
-    <PartForm part="about" profile={profile} form={form} buildUpdate={(values) => values}>
+    <ProfileSectionForm
+      section="about"
+      profile={profile}
+      form={form}
+      buildUpdate={(values) => values}
+    >
       <AvatarField profile={profile} />
       <FormTextField
         multiline
@@ -29,10 +34,14 @@ function AboutForm({ profile }: { profile: OwnProfile }): ReactElement {
         characterLimit={LIMITS.ProfileUpdate.bio.maxLength}
         contentStyle={{ minHeight: 168 }}
       />
-    </PartForm>
+    </ProfileSectionForm>
   );
 }
 
 export function AboutScreen(): ReactElement {
-  return <PartScreen part="about">{(profile) => <AboutForm profile={profile} />}</PartScreen>;
+  return (
+    <ProfileSectionScreen section="about">
+      {(profile) => <AboutForm profile={profile} />}
+    </ProfileSectionScreen>
+  );
 }

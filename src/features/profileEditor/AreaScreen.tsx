@@ -7,8 +7,8 @@ import { Notice } from '@/components';
 import { CAPITALS, LocationPicker } from '@/features/places/LocationPicker';
 import { RadiusField } from '@/features/places/RadiusField';
 
-import { PartForm } from './PartForm';
-import { PartScreen } from './PartScreen';
+import { ProfileSectionForm } from './ProfileSectionForm';
+import { ProfileSectionScreen } from './ProfileSectionScreen';
 
 const DEFAULT_RADIUS_KM = 10;
 const RADIUS_LIMITS = LIMITS.ProfileUpdate.areaRadiusKm;
@@ -29,8 +29,8 @@ function AreaForm({ profile }: { profile: OwnProfile }): ReactElement {
   const center = useController({ control: form.control, name: 'center' });
   const radius = useController({ control: form.control, name: 'radiusKm' });
   return (
-    <PartForm
-      part="area"
+    <ProfileSectionForm
+      section="area"
       profile={profile}
       form={form}
       fieldAliases={{ areaLat: 'center' }}
@@ -58,10 +58,14 @@ function AreaForm({ profile }: { profile: OwnProfile }): ReactElement {
       {profile.isVerified && (
         <Notice tone="info" icon="information-outline" message={t('area.changeLimit')} />
       )}
-    </PartForm>
+    </ProfileSectionForm>
   );
 }
 
 export function AreaScreen(): ReactElement {
-  return <PartScreen part="area">{(profile) => <AreaForm profile={profile} />}</PartScreen>;
+  return (
+    <ProfileSectionScreen section="area">
+      {(profile) => <AreaForm profile={profile} />}
+    </ProfileSectionScreen>
+  );
 }

@@ -16,8 +16,8 @@ import { goBack } from '@/utils/navigation';
 
 import { DocumentCard } from './DocumentCard';
 import { advanceChecklist } from './navigation';
-import { findNextPart } from './parts';
-import { PartScreen } from './PartScreen';
+import { findNextSection } from './sections';
+import { ProfileSectionScreen } from './ProfileSectionScreen';
 import { SubmitButton } from './SubmitButton';
 
 const DOCUMENT_KINDS: DocumentKind[] = ['id', 'licence'];
@@ -29,7 +29,7 @@ function PrivacyNotice(): ReactElement {
 
 function EditableDocuments({ profile }: { profile: OwnProfile }): ReactElement {
   const { t } = useTranslation(['profileEditor', 'common']);
-  const nextPart = findNextPart(profile, 'documents');
+  const nextSection = findNextSection(profile, 'documents');
   return (
     <>
       <ScreenScrollView>
@@ -57,10 +57,10 @@ function EditableDocuments({ profile }: { profile: OwnProfile }): ReactElement {
         </Text>
       </ScreenScrollView>
       <ScreenFooter>
-        {nextPart ? (
+        {nextSection ? (
           <Button
             label={t('common:continue')}
-            onPress={() => advanceChecklist(nextPart)}
+            onPress={() => advanceChecklist(nextSection)}
             className="flex-1"
           />
         ) : (
@@ -106,7 +106,7 @@ function SubmittedDocuments({ profile }: { profile: OwnProfile }): ReactElement 
 
 export function DocumentsScreen(): ReactElement {
   return (
-    <PartScreen part="documents">
+    <ProfileSectionScreen section="documents">
       {(profile) =>
         profile.canEditDocuments ? (
           <EditableDocuments profile={profile} />
@@ -114,6 +114,6 @@ export function DocumentsScreen(): ReactElement {
           <SubmittedDocuments profile={profile} />
         )
       }
-    </PartScreen>
+    </ProfileSectionScreen>
   );
 }

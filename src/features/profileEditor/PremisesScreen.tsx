@@ -12,8 +12,8 @@ import { i18n } from '@/i18n';
 import { goBack } from '@/utils/navigation';
 import { createRequiredTextSchema } from '@/utils/validation';
 
-import { PartForm } from './PartForm';
-import { PartScreen } from './PartScreen';
+import { ProfileSectionForm } from './ProfileSectionForm';
+import { ProfileSectionScreen } from './ProfileSectionScreen';
 
 const NO_PREMISES = { premisesAddress: null, premisesLat: null, premisesLng: null };
 
@@ -52,8 +52,8 @@ function PremisesForm({ profile }: { profile: OwnProfile }): ReactElement {
   });
 
   return (
-    <PartForm
-      part="premises"
+    <ProfileSectionForm
+      section="premises"
       profile={profile}
       form={form}
       isLeaving={removal.isLoading || removal.isSuccess}
@@ -94,10 +94,14 @@ function PremisesForm({ profile }: { profile: OwnProfile }): ReactElement {
           onDismiss={() => setIsConfirmingRemoval(false)}
         />
       )}
-    </PartForm>
+    </ProfileSectionForm>
   );
 }
 
 export function PremisesScreen(): ReactElement {
-  return <PartScreen part="premises">{(profile) => <PremisesForm profile={profile} />}</PartScreen>;
+  return (
+    <ProfileSectionScreen section="premises">
+      {(profile) => <PremisesForm profile={profile} />}
+    </ProfileSectionScreen>
+  );
 }

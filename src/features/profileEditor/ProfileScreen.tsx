@@ -12,9 +12,9 @@ import {
 } from '@/components';
 import { InboxButton } from '@/features/notifications/InboxButton';
 
-import { NextPartButton } from './NextPartButton';
-import { PartList } from './PartList';
-import { listMissingParts, OPTIONAL_PARTS, REQUIRED_PARTS } from './parts';
+import { NextSectionButton } from './NextSectionButton';
+import { ProfileSectionList } from './ProfileSectionList';
+import { listMissingSections, OPTIONAL_SECTIONS, REQUIRED_SECTIONS } from './sections';
 import { PhoneSharingRow } from './PhoneSharingRow';
 import { ProfileHeaderCard } from './ProfileHeaderCard';
 import { SubmitButton } from './SubmitButton';
@@ -22,21 +22,21 @@ import { VerificationCard } from './VerificationCard';
 
 function Checklist({ profile }: { profile: OwnProfile }): ReactElement {
   const { t } = useTranslation('profileEditor');
-  const [nextPart] = listMissingParts(profile);
+  const [nextSection] = listMissingSections(profile);
   return (
     <>
       <VerificationCard profile={profile}>
-        {nextPart && <NextPartButton part={nextPart} />}
+        {nextSection && <NextSectionButton section={nextSection} />}
         {profile.canSubmit && <SubmitButton profile={profile} />}
       </VerificationCard>
       <SectionHeader size="small" title={t('sections.required')} />
-      <PartList
+      <ProfileSectionList
         profile={profile}
-        parts={REQUIRED_PARTS}
+        sections={REQUIRED_SECTIONS}
         isChecklist={profile.verification !== 'rejected'}
       />
       <SectionHeader size="small" title={t('sections.optional')} />
-      <PartList profile={profile} parts={OPTIONAL_PARTS} />
+      <ProfileSectionList profile={profile} sections={OPTIONAL_SECTIONS} />
     </>
   );
 }
@@ -46,13 +46,13 @@ function Editor({ profile }: { profile: OwnProfile }): ReactElement {
   return (
     <>
       <SectionHeader size="small" title={t('sections.work')} />
-      <PartList profile={profile} parts={['about', 'services', 'portfolio']} />
+      <ProfileSectionList profile={profile} sections={['about', 'services', 'portfolio']} />
       <SectionHeader size="small" title={t('sections.location')} />
-      <PartList profile={profile} parts={['area', 'premises']} />
+      <ProfileSectionList profile={profile} sections={['area', 'premises']} />
       <SectionHeader size="small" title={t('sections.privacy')} />
-      <PartList profile={profile} parts={['documents']}>
+      <ProfileSectionList profile={profile} sections={['documents']}>
         <PhoneSharingRow isOn={profile.sharesPhone} />
-      </PartList>
+      </ProfileSectionList>
     </>
   );
 }

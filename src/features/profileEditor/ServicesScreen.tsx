@@ -12,8 +12,8 @@ import {
   useHasLargeText,
 } from '@/components';
 
-import { PartForm } from './PartForm';
-import { PartScreen } from './PartScreen';
+import { ProfileSectionForm } from './ProfileSectionForm';
+import { ProfileSectionScreen } from './ProfileSectionScreen';
 
 function ServicesForm({ profile }: { profile: OwnProfile }): ReactElement {
   const { t } = useTranslation(['profileEditor', 'common']);
@@ -34,7 +34,12 @@ function ServicesForm({ profile }: { profile: OwnProfile }): ReactElement {
 
   const hasLargeText = useHasLargeText();
   return (
-    <PartForm part="services" profile={profile} form={form} buildUpdate={(values) => values}>
+    <ProfileSectionForm
+      section="services"
+      profile={profile}
+      form={form}
+      buildUpdate={(values) => values}
+    >
       <Grid columnCount={hasLargeText ? 1 : 2} gap={10}>
         {SERVICE_TYPES.map((service) => (
           <OptionTile
@@ -49,10 +54,14 @@ function ServicesForm({ profile }: { profile: OwnProfile }): ReactElement {
         ))}
       </Grid>
       <FieldError message={fieldState.error?.message} />
-    </PartForm>
+    </ProfileSectionForm>
   );
 }
 
 export function ServicesScreen(): ReactElement {
-  return <PartScreen part="services">{(profile) => <ServicesForm profile={profile} />}</PartScreen>;
+  return (
+    <ProfileSectionScreen section="services">
+      {(profile) => <ServicesForm profile={profile} />}
+    </ProfileSectionScreen>
+  );
 }

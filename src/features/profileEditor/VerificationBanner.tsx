@@ -5,18 +5,18 @@ import { useTranslation } from 'react-i18next';
 import type { OwnProfile } from '@/api';
 import { Button } from '@/components';
 
-import { NextPartButton } from './NextPartButton';
-import { listMissingParts } from './parts';
+import { NextSectionButton } from './NextSectionButton';
+import { listMissingSections } from './sections';
 import { VerificationCard } from './VerificationCard';
 
 /** For screens other than the Profile tab. Renders nothing once `profile` is verified. */
 export function VerificationBanner({ profile }: { profile: OwnProfile }): ReactElement {
   const { t } = useTranslation('profileEditor');
-  const [nextPart] = listMissingParts(profile);
+  const [nextSection] = listMissingSections(profile);
   return (
     <VerificationCard profile={profile}>
-      {nextPart ? (
-        <NextPartButton part={nextPart} />
+      {nextSection ? (
+        <NextSectionButton section={nextSection} />
       ) : (
         <Button
           variant={profile.canSubmit ? 'primary' : 'secondary'}

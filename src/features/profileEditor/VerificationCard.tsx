@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { OwnProfile } from '@/api';
 import { Card, Icon, Notice, Text, TONE_STYLES } from '@/components';
 
-import { listMissingParts, REQUIRED_PARTS } from './parts';
+import { listMissingSections, REQUIRED_SECTIONS } from './sections';
 import { ProgressBar } from './ProgressBar';
 
 const STAGE_STYLES = {
@@ -28,8 +28,8 @@ export function VerificationCard({
   const isReady = profile.verification === 'unsubmitted' && profile.canSubmit;
   const stage = isReady ? 'ready' : profile.verification;
   const { icon, tone, accent } = STAGE_STYLES[stage];
-  const total = REQUIRED_PARTS.length;
-  const doneCount = total - listMissingParts(profile).length;
+  const total = REQUIRED_SECTIONS.length;
+  const doneCount = total - listMissingSections(profile).length;
   return (
     <Card accent={accent} className="gap-3 p-3">
       <View className="flex-row gap-3">

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
-import type { RequiredPart } from './parts';
+import type { RequiredSection } from './sections';
 
-/** Replaces the current part's route with that of `nextPart`, or else with the Profile tab. */
-export function advanceChecklist(nextPart?: RequiredPart): void {
-  if (nextPart) router.replace(`/profile/${nextPart}`);
+/** Replaces the current section's route with that of `nextSection`, or else with the Profile tab. */
+export function advanceChecklist(nextSection?: RequiredSection): void {
+  if (nextSection) router.replace(`/profile/${nextSection}`);
   else router.dismissTo('/professional/profile');
 }

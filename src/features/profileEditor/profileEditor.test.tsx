@@ -27,7 +27,7 @@ async function createRejectedProfessional(reason: string) {
 }
 
 describe('the checklist', () => {
-  test('counts the required parts that are done', async () => {
+  test('counts the required sections that are done', async () => {
     const actor = await testApi.createProfessional({ verification: 'unsubmitted' });
     await testApi.send(actor, 'PUT', '/v1/me/profile', { bio: 'Curls.', ...PREMISES });
 
@@ -36,7 +36,7 @@ describe('the checklist', () => {
     expect(await screen.findByText('1 of 4 steps done')).toBeVisible();
   });
 
-  test('leads from a saved part to the next missing one', async () => {
+  test('leads from a saved section to the next missing one', async () => {
     await openAsNewProfessional('/profile/about');
     fireEvent.changeText(await screen.findByLabelText('Bio'), 'Curls and colour.');
 

@@ -4,18 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { api, type OwnProfile } from '@/api';
 import { Header, QueryContent, Screen, Skeleton, SkeletonBlock, Text } from '@/components';
 
-import { REQUIRED_PARTS, type ProfilePart } from './parts';
+import { REQUIRED_SECTIONS, type ProfileSection } from './sections';
 
-type PartScreenProps = { part: ProfilePart; children: (profile: OwnProfile) => ReactNode };
+type ProfileSectionScreenProps = {
+  section: ProfileSection;
+  children: (profile: OwnProfile) => ReactNode;
+};
 
-/** The frame of the route that edits one part of the profile. */
-export function PartScreen({ part, children }: PartScreenProps): ReactElement {
+/** The frame of the route that edits one section of the profile. */
+export function ProfileSectionScreen({
+  section,
+  children,
+}: ProfileSectionScreenProps): ReactElement {
   const { t } = useTranslation('profileEditor');
   const query = api.useGetOwnProfileQuery();
-  const position = REQUIRED_PARTS.findIndex((requiredPart) => requiredPart === part) + 1;
+  const position =
+    REQUIRED_SECTIONS.findIndex((requiredSection) => requiredSection === section) + 1;
   const stepLabel = query.currentData?.verification === 'unsubmitted' && position > 0 && (
     <Text variant="captionBold" color="textSecondary">
-      {t('stepPosition', { position, total: REQUIRED_PARTS.length })}
+      {t('stepPosition', { position, total: REQUIRED_SECTIONS.length })}
     </Text>
   );
   const skeleton = (
@@ -27,7 +34,7 @@ export function PartScreen({ part, children }: PartScreenProps): ReactElement {
   );
   return (
     <Screen
-      header={<Header title={t(`${part}.title`)} action={stepLabel} />}
+      header={<Header title={t(`${section}.title`)} action={stepLabel} />}
       updatedAt={query.fulfilledTimeStamp}
     >
       <QueryContent query={query} skeleton={skeleton}>

@@ -13,13 +13,13 @@ import { useToast } from '@/store';
 import { goBack } from '@/utils/navigation';
 
 import { advanceChecklist } from './navigation';
-import { findNextPart, listMissingParts, type ProfilePart } from './parts';
+import { findNextSection, listMissingSections, type ProfileSection } from './sections';
 
-type PartFormProps<Values extends FieldValues, Output> = {
-  part: ProfilePart;
+type ProfileSectionFormProps<Values extends FieldValues, Output> = {
+  section: ProfileSection;
   profile: OwnProfile;
   form: UseFormReturn<Values, unknown, Output>;
-  /** Returns only the fields of this part, so that the others keep their values. */
+  /** Returns only the fields of this section, so that the others keep their values. */
   buildUpdate: (values: Output) => ProfileUpdate;
   fieldAliases?: Record<string, FieldPath<Values>>;
   /** True once the screen has saved by other means and is about to leave. */
@@ -27,27 +27,30 @@ type PartFormProps<Values extends FieldValues, Output> = {
   children: ReactNode;
 };
 
-/** Saving a part that verification lacked leads on to the next one; any other save goes back. */
-export function PartForm<Values extends FieldValues, Output>({
-  part,
+/** Saving a section that verification lacked leads on to the next one; any other save goes back. */
+export function ProfileSectionForm<Values extends FieldValues, Output>({
+  section,
   profile,
   form,
   buildUpdate,
   fieldAliases,
   isLeaving = false,
   children,
-}: PartFormProps<Values, Output>): ReactElement {
+}: ProfileSectionFormProps<Values, Output>): ReactElement {
   const { t } = useTranslation(['profileEditor', 'common']);
   const showToast = useToast();
   const { isDirty } = useFormState({ control: form.control });
   const [updateProfile, { isLoading, isSuccess }] = api.useUpdateProfileMutation();
-  const [checklistPart] = useState(() => listMissingParts(profile).find((name) => name === part));
+  const [checklistSection] = useState(() =>
+    listMissingSections(profile).find((name) => name === section),
+  );
 
   const submitForm = useFormSubmit(
     form,
     async (values) => {
       const savedProfile = await updateProfile({ profileUpdate: buildUpdate(values) }).unwrap();
-      if (checklistPart) return advanceChecklist(findNextPart(savedProfile, checklistPart));
+      if (checklistSection)
+        return advanceChecklist(findNextSection(savedProfile, checklistSection));
       showToast(t('common:saved'));
       goBack();
     },
@@ -58,13 +61,13 @@ export function PartForm<Values extends FieldValues, Output>({
     <>
       <ScreenScrollView>
         <Text variant="bodyLarge" color="textSecondary">
-          {t(`${part}.introduction`)}
+          {t(`${section}.introduction`)}
         </Text>
         {children}
       </ScreenScrollView>
       <ScreenFooter>
         <Button
-          label={checklistPart ? t('saveAndContinue') : t('common:save')}
+          label={checklistSection ? t('saveAndContinue') : t('common:save')}
           isLoading={isLoading || isSuccess}
           onPress={submitForm}
           className="flex-1"

@@ -1,7 +1,7 @@
 import type { OwnProfile } from '@/api';
 import { i18n } from '@/i18n';
 
-import type { ProfilePart } from './parts';
+import type { ProfileSection } from './sections';
 
 const MAX_EXCERPT_LENGTH = 72;
 
@@ -16,10 +16,10 @@ function summarizeDocuments({ documents, isVerified }: OwnProfile): string {
   return documents.map(({ kind }) => i18n.t(`profileEditor:documents.kinds.${kind}`)).join(' · ');
 }
 
-/** Returns what `profile` holds for `part` in a line or two, or '' if it holds nothing. */
-export function summarizePart(profile: OwnProfile, part: ProfilePart): string {
+/** Returns what `profile` holds for `section` in a line or two, or '' if it holds nothing. */
+export function summarizeSection(profile: OwnProfile, section: ProfileSection): string {
   const { areaLocality: locality, areaRadiusKm: radiusKm, portfolioCount: count } = profile;
-  switch (part) {
+  switch (section) {
     case 'about':
       return createExcerpt(profile.bio);
     case 'services':
