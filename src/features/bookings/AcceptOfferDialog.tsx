@@ -1,14 +1,17 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ClientRequest, ReceivedOffer } from '@/api';
-import { ConfirmDialog, Notice } from '@/components';
+import { ConfirmDialog, Text } from '@/components';
 import { useFormatters } from '@/i18n';
 import { MS_PER_MINUTE } from '@/utils/time';
 
 import { BookingTerms } from './BookingTerms';
 import { MismatchBadges } from './OfferBadges';
+import { OfferChanges } from './OfferChanges';
+import { OverlapNotice } from './OverlapNotice';
 import { useOfferAcceptance } from './useOfferAcceptance';
 
 type OfferTermsProps = { offer: ReceivedOffer; request: ClientRequest };
@@ -18,9 +21,12 @@ function OfferTerms({ offer, request }: OfferTermsProps): ReactElement {
   const { formatDistance } = useFormatters();
   const { placeType, premisesDistanceKm: distanceKm } = offer;
   const address = placeType === 'client' ? request.addressText : offer.premisesLocality;
+  const start = new Date(offer.proposedStart);
+  const end = new Date(start.getTime() + offer.durationMin * MS_PER_MINUTE);
   return (
-    <View>
-      <View className="mb-2 flex-row flex-wrap gap-1.5">
+    <View className="gap-2">
+      <OverlapNotice start={start} end={end} />
+      <View className="flex-row flex-wrap gap-1.5">
         <MismatchBadges offer={offer} />
       </View>
       <BookingTerms
@@ -28,7 +34,7 @@ function OfferTerms({ offer, request }: OfferTermsProps): ReactElement {
         country={request.country}
         priceCents={offer.priceCents}
         start={offer.proposedStart}
-        end={new Date(Date.parse(offer.proposedStart) + offer.durationMin * MS_PER_MINUTE)}
+        end={end}
         placeType={placeType}
         address={address ?? request.locality}
         addressDetails={
@@ -37,6 +43,9 @@ function OfferTerms({ offer, request }: OfferTermsProps): ReactElement {
             : t('accept.salonDistance', { distance: formatDistance(distanceKm) })
         }
       />
+      {offer.message ? (
+        <Text color="textSecondary">{t('accept.quotedMessage', { message: offer.message })}</Text>
+      ) : null}
     </View>
   );
 }
@@ -47,7 +56,7 @@ type AcceptOfferDialogProps = {
   onClose: () => void;
 };
 
-/** Mount it outside the list of offers, so that it outlives an offer that leaves the list. */
+/** Mount it outside the list of offers, so that it stays mounted when its offer is removed. */
 export function AcceptOfferDialog({
   initialOffer,
   request,
@@ -55,44 +64,66 @@ export function AcceptOfferDialog({
 }: AcceptOfferDialogProps): ReactElement {
   const { t } = useTranslation(['requests', 'common', 'errors']);
   const { formatPrice } = useFormatters();
-  const { offer, outdatedOffer, refusalCode, acceptOffer, isAccepting } = useOfferAcceptance(
+  const { offer, step, reviewOffer, acceptOffer, isAccepting } = useOfferAcceptance(
     initialOffer,
+    request,
     onClose,
   );
+  const name = offer.professional.displayName;
 
-  if (refusalCode) {
-    return (
-      <ConfirmDialog
-        title={t('accept.refusedTitle')}
-        message={t(`errors:codes.${refusalCode}`)}
-        confirmLabel={t('common:close')}
-        hasDismissButton={false}
-        onConfirm={onClose}
-        onDismiss={onClose}
-      />
-    );
+  function openBooking(appointmentId: string): void {
+    onClose();
+    router.dismissTo(`/booked/${appointmentId}`);
   }
 
-  const price = formatPrice(offer.priceCents);
-  const oldPrice = formatPrice((outdatedOffer ?? offer).priceCents);
-  return (
-    <ConfirmDialog
-      title={t('accept.title')}
-      message={t(`accept.sharing.${offer.placeType}`, { name: offer.professional.displayName })}
-      confirmLabel={t('accept.confirm', { price })}
-      isLoading={isAccepting}
-      onConfirm={acceptOffer}
-      onDismiss={onClose}
-    >
-      {outdatedOffer && (
-        <Notice
-          tone="error"
-          icon="alert-circle-outline"
-          title={price === oldPrice ? undefined : t('accept.priceChanged', { oldPrice, price })}
-          message={t('errors:codes.offer_changed')}
+  switch (step.name) {
+    case 'unavailable':
+      return (
+        <ConfirmDialog
+          title={t('accept.unavailableTitle')}
+          message={t(`errors:codes.${step.errorCode}`)}
+          confirmLabel={t('common:close')}
+          hasDismissButton={false}
+          onConfirm={onClose}
+          onDismiss={onClose}
         />
-      )}
-      <OfferTerms offer={offer} request={request} />
-    </ConfirmDialog>
-  );
+      );
+    case 'booked':
+      return (
+        <ConfirmDialog
+          title={t('accept.bookedTitle')}
+          message={t('accept.bookedMessage', { name })}
+          confirmLabel={t('accept.viewBooking')}
+          hasDismissButton={false}
+          onConfirm={() => openBooking(step.appointmentId)}
+          onDismiss={onClose}
+        />
+      );
+    case 'changed':
+      return (
+        <ConfirmDialog
+          key={step.currentOffer.version}
+          title={t('accept.changedTitle')}
+          message={t('accept.changedMessage', { name })}
+          confirmLabel={t('accept.review')}
+          onConfirm={() => reviewOffer(step.currentOffer)}
+          onDismiss={onClose}
+        >
+          <OfferChanges oldOffer={offer} newOffer={step.currentOffer} country={request.country} />
+        </ConfirmDialog>
+      );
+    case 'confirm':
+      return (
+        <ConfirmDialog
+          title={t('accept.title')}
+          message={t(`accept.sharing.${offer.placeType}`, { name })}
+          confirmLabel={t('accept.confirm', { price: formatPrice(offer.priceCents) })}
+          isLoading={isAccepting}
+          onConfirm={acceptOffer}
+          onDismiss={onClose}
+        >
+          <OfferTerms offer={offer} request={request} />
+        </ConfirmDialog>
+      );
+  }
 }

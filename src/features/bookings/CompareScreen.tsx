@@ -9,7 +9,6 @@ import {
   Button,
   CardButton,
   CompactText,
-  EmptyState,
   Header,
   QueryContent,
   Screen,
@@ -18,12 +17,12 @@ import {
   Text,
 } from '@/components';
 import { useClientRequest } from '@/features/requestDetails/useClientRequest';
-import { goBack } from '@/utils/navigation';
 
 import { AcceptButton } from './AcceptButton';
 import { AcceptOfferDialog } from './AcceptOfferDialog';
 import { ComparisonSkeleton } from './ComparisonSkeleton';
 import { ComparisonTable } from './ComparisonTable';
+import { EmptyComparison } from './EmptyComparison';
 import { OfferPickerSheet } from './OfferPickerSheet';
 import {
   listAcceptableOffers,
@@ -72,15 +71,10 @@ function Comparison({ request, offers, onAccept, onRefresh }: ComparisonProps): 
   const [isPicking, setIsPicking] = useState(false);
   const comparedOffers = selectComparedOffers(offers, selectedIds);
 
-  if (offers.length < MIN_COMPARED_COUNT) {
+  if (request.status !== 'open' || offers.length < MIN_COMPARED_COUNT) {
     return (
       <ScreenScrollView onRefresh={onRefresh}>
-        <EmptyState
-          illustration="tag"
-          title={t('compare.emptyTitle')}
-          message={t('compare.emptyMessage')}
-          action={{ label: t('common:goBack'), onPress: goBack }}
-        />
+        <EmptyComparison request={request} />
       </ScreenScrollView>
     );
   }

@@ -16,7 +16,7 @@ export function MismatchBadges({ offer }: { offer: ReceivedOffer }): ReactElemen
   );
 }
 
-/** Stands in for the Accept button of an offer that cannot be accepted. */
+/** Replaces the Accept button of an offer that cannot be accepted. */
 export function OfferStatusBadge({ offer }: { offer: ReceivedOffer }): ReactElement {
   const { t } = useTranslation('requests');
   if (offer.status === 'accepted') {

@@ -90,7 +90,7 @@ describe('with four offers', () => {
     });
   });
 
-  test('offers that go against the request are labelled', async () => {
+  test('offers that differ from the request are labelled', async () => {
     await renderScreen();
 
     const cards = await screen.findAllByTestId('offer-card');
@@ -158,11 +158,18 @@ describe('accepting', () => {
     expect(notificationAsync).toHaveBeenCalledWith('success');
   });
 
-  test('a changed offer is booked at its new price after a second confirmation', async () => {
+  test('a changed offer shows the old and the new price', async () => {
+    const { professional, offer } = await openConfirmation();
+
+    await changeOfferPrice(testApi, professional, offer, 9000);
+
+    expect(await screen.findByLabelText('Price: was €40, now €90')).toBeOnTheScreen();
+  });
+
+  test('a changed offer is booked at its new price after a review', async () => {
     const { client, professional, offer } = await openConfirmation();
     await changeOfferPrice(testApi, professional, offer, 6000);
-    await pressButton('Book for €40');
-    await screen.findByText('Now €60 instead of €40');
+    await pressButton('Review new offer');
 
     await pressButton('Book for €60');
 
@@ -171,16 +178,35 @@ describe('accepting', () => {
     expect(appointment.priceCents).toBe(6000);
   });
 
-  test('a withdrawn offer is refused', async () => {
+  test('the dialog follows a withdrawal', async () => {
     const { professional, offer } = await openConfirmation();
-    await testApi.send(professional, 'POST', `/v1/offers/${offer.id}/withdraw`);
 
-    await pressButton('Book for €40');
+    await testApi.send(professional, 'POST', `/v1/offers/${offer.id}/withdraw`);
 
     expect(await screen.findByText('This offer is no longer available.')).toBeOnTheScreen();
   });
 
-  test('an offer whose professional was booked meanwhile is refused', async () => {
+  test('the dialog warns of an overlapping appointment', async () => {
+    const { client, path } = await createRequestWithOffers(testApi, [{ displayName: 'Sofia' }]);
+    await testApi.createAppointment(client, await testApi.createProfessional());
+    await renderApp({ actor: client, path });
+
+    await pressButton('Accept offer from Sofia');
+
+    expect(await screen.findByText('You already have an appointment then')).toBeOnTheScreen();
+  });
+
+  test('the comparison follows a booking on another device', async () => {
+    const { client, path, offers } = await createRequestWithOffers(testApi, THREE_OFFERS.slice(1));
+    await renderApp({ actor: client, path: `${path}/compare` });
+    await listAcceptButtonNames();
+
+    await testApi.send(client, 'POST', `/v1/offers/${offers[0].id}/accept`, { version: 1 });
+
+    expect(await screen.findByText(/You booked Sofia Nikolaou/)).toBeVisible();
+  });
+
+  test('an offer whose professional was booked meanwhile is rejected', async () => {
     const { professional } = await openConfirmation();
     await testApi.createAppointment(await testApi.createClient(), professional);
 

@@ -1,13 +1,21 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { api, getErrorCode, useAction, type ErrorCode, type ReceivedOffer } from '@/api';
+import {
+  api,
+  getErrorCode,
+  useAction,
+  type ClientRequest,
+  type ErrorCode,
+  type ReceivedOffer,
+} from '@/api';
 import { useAppDispatch } from '@/store';
 
+import { getAcceptanceStep, type AcceptanceStep } from './acceptanceStep';
 import { useReceivedOffers } from './useReceivedOffers';
 
-/** Refusals that another attempt cannot overcome. */
-const FINAL_REFUSAL_CODES: ErrorCode[] = [
+/** Errors that a retry would return again. */
+const PERMANENT_ERROR_CODES: ErrorCode[] = [
   'request_closed',
   'offer_unavailable',
   'offer_start_passed',
@@ -15,35 +23,25 @@ const FINAL_REFUSAL_CODES: ErrorCode[] = [
   'not_found',
 ];
 
-type AcceptanceState = {
-  /** The version on display. Only a refusal replaces it, never a live update. */
+type OfferAcceptance = {
+  /** The version that `acceptOffer` sends. Only `reviewOffer` replaces it, never a refetch. */
   offer: ReceivedOffer;
-  /** The version that the server refused as outdated. */
-  outdatedOffer?: ReceivedOffer;
-  refusalCode?: ErrorCode;
+  step: AcceptanceStep;
+  reviewOffer: (offer: ReceivedOffer) => void;
+  acceptOffer: () => Promise<void>;
+  isAccepting: boolean;
 };
-
-type OfferAcceptance = AcceptanceState & { acceptOffer: () => Promise<void>; isAccepting: boolean };
 
 export function useOfferAcceptance(
   initialOffer: ReceivedOffer,
+  request: ClientRequest,
   onAccepted: () => void,
 ): OfferAcceptance {
   const dispatch = useAppDispatch();
-  const [state, setState] = useState<AcceptanceState>({ offer: initialOffer });
-  const { offer } = state;
-  const { query } = useReceivedOffers(offer.requestId, { refetchOnMountOrArgChange: false });
+  const [offer, reviewOffer] = useState(initialOffer);
+  const [errorCode, setErrorCode] = useState<ErrorCode>();
+  const { query, offers } = useReceivedOffers(request.id, { refetchOnMountOrArgChange: false });
   const [sendAcceptance] = api.useAcceptOfferMutation();
-
-  async function showCurrentVersion(): Promise<void> {
-    const { pages } = await query.refetch().unwrap();
-    const currentOffer = pages.flatMap((page) => page.items).find(({ id }) => id === offer.id);
-    setState(
-      currentOffer
-        ? { offer: currentOffer, outdatedOffer: offer }
-        : { offer, refusalCode: 'offer_unavailable' },
-    );
-  }
 
   const [acceptOffer, isAccepting] = useAction(async () => {
     const acceptanceInput = { version: offer.version };
@@ -60,13 +58,19 @@ export function useOfferAcceptance(
       onAccepted();
       router.dismissTo(`/booked/${appointment.id}`);
     } else if (code === 'offer_changed') {
-      await showCurrentVersion();
-    } else if (code && FINAL_REFUSAL_CODES.includes(code)) {
-      setState({ offer, refusalCode: code });
+      await query.refetch().unwrap();
+    } else if (code && PERMANENT_ERROR_CODES.includes(code)) {
+      setErrorCode(code);
     } else {
       throw error;
     }
   });
 
-  return { ...state, acceptOffer, isAccepting };
+  function getStep(): AcceptanceStep {
+    if (isAccepting) return { name: 'confirm' };
+    const step = getAcceptanceStep(offer, request, offers);
+    return errorCode && step.name !== 'booked' ? { name: 'unavailable', errorCode } : step;
+  }
+
+  return { offer, step: getStep(), reviewOffer, acceptOffer, isAccepting };
 }

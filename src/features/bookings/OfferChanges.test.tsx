@@ -1,0 +1,23 @@
+import { render, screen } from '@testing-library/react-native';
+
+import type { ReceivedOffer } from '@/api';
+
+import { OfferChanges } from './OfferChanges';
+
+const offer = {
+  priceCents: 4000,
+  proposedStart: '2027-03-20T09:00:00Z',
+  durationMin: 60,
+  placeType: 'client',
+  message: null,
+} as ReceivedOffer;
+
+test.each<[Partial<ReceivedOffer>, string]>([
+  [{ priceCents: 9000 }, 'Price: was €40, now €90'],
+  [{ proposedStart: '2027-03-20T10:00:00Z' }, 'Time: was 11:00, now 12:00'],
+  [{ message: 'Dye costs extra' }, 'Message: was No message, now Dye costs extra'],
+])('%j is the only listed change', (change, expectedLabel) => {
+  render(<OfferChanges oldOffer={offer} newOffer={{ ...offer, ...change }} country="GR" />);
+
+  expect(screen.getByRole('group')).toHaveAccessibleName(expectedLabel);
+});
