@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -64,17 +63,12 @@ export function AcceptOfferDialog({
 }: AcceptOfferDialogProps): ReactElement {
   const { t } = useTranslation(['requests', 'common', 'errors']);
   const { formatPrice } = useFormatters();
-  const { offer, step, reviewOffer, acceptOffer, isAccepting } = useOfferAcceptance(
+  const { offer, step, reviewOffer, acceptOffer, isAccepting, openBooking } = useOfferAcceptance(
     initialOffer,
     request,
     onClose,
   );
   const name = offer.professional.displayName;
-
-  function openBooking(appointmentId: string): void {
-    onClose();
-    router.dismissTo(`/booked/${appointmentId}`);
-  }
 
   switch (step.name) {
     case 'unavailable':

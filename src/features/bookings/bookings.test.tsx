@@ -2,6 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
 import type { AppointmentDetail } from '@/api';
+import { dropResponses, pressTwice, recordRequests } from '@/testing/faults';
 import { pressButton } from '@/testing/interactions';
 import { changeOfferPrice, createRequestWithOffers, THREE_OFFERS } from '@/testing/offers';
 import { renderApp, testApi } from '@/testing/renderApp';
@@ -156,6 +157,25 @@ describe('accepting', () => {
 
     expect(await screen.findByText('You’re booked')).toBeVisible();
     expect(notificationAsync).toHaveBeenCalledWith('success');
+  });
+
+  test('a double press sends one acceptance', async () => {
+    const requests = recordRequests('POST /v1/offers/*/accept');
+    await openConfirmation();
+
+    await pressTwice('Book for €40');
+
+    await screen.findByText('You’re booked');
+    expect(requests).toHaveLength(1);
+  });
+
+  test('an acceptance whose response was lost is reported as booked', async () => {
+    dropResponses('POST /v1/offers/*/accept');
+    await openConfirmation();
+
+    await pressButton('Book for €40');
+
+    expect(await screen.findByText('This offer is booked')).toBeOnTheScreen();
   });
 
   test('a changed offer shows the old and the new price', async () => {

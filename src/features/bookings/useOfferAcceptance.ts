@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import {
   api,
   getErrorCode,
-  useAction,
+  useErrorToast,
+  useWrite,
   type ClientRequest,
   type ErrorCode,
   type ReceivedOffer,
@@ -30,41 +32,52 @@ type OfferAcceptance = {
   reviewOffer: (offer: ReceivedOffer) => void;
   acceptOffer: () => Promise<void>;
   isAccepting: boolean;
+  openBooking: (appointmentId: string) => void;
 };
 
 export function useOfferAcceptance(
   initialOffer: ReceivedOffer,
   request: ClientRequest,
-  onAccepted: () => void,
+  onClose: () => void,
 ): OfferAcceptance {
+  const { t } = useTranslation('requests');
+  const showErrorToast = useErrorToast();
   const dispatch = useAppDispatch();
   const [offer, reviewOffer] = useState(initialOffer);
   const [errorCode, setErrorCode] = useState<ErrorCode>();
   const { query, offers } = useReceivedOffers(request.id, { refetchOnMountOrArgChange: false });
   const [sendAcceptance] = api.useAcceptOfferMutation();
 
-  const [acceptOffer, isAccepting] = useAction(async () => {
-    const acceptanceInput = { version: offer.version };
-    const { data: appointment, error } = await sendAcceptance({
-      offerId: offer.id,
-      acceptanceInput,
-    });
-    const code = getErrorCode(error);
-    if (appointment) {
+  function openBooking(appointmentId: string): void {
+    onClose();
+    router.dismissTo(`/booked/${appointmentId}`);
+  }
+
+  const acceptance = useWrite({
+    id: `acceptance:${request.id}`,
+    label: t('accept.long'),
+    send: async (_input: void, idempotencyKey) => {
+      const appointment = await sendAcceptance({
+        offerId: offer.id,
+        acceptanceInput: { version: offer.version },
+        'Idempotency-Key': idempotencyKey,
+      }).unwrap();
       const arg = { appointmentId: appointment.id };
       dispatch(
         api.util.upsertQueryEntries([{ endpointName: 'getAppointment', arg, value: appointment }]),
       );
-      onAccepted();
-      router.dismissTo(`/booked/${appointment.id}`);
-    } else if (code === 'offer_changed') {
-      await query.refetch().unwrap();
-    } else if (code && PERMANENT_ERROR_CODES.includes(code)) {
-      setErrorCode(code);
-    } else {
-      throw error;
-    }
+      return appointment.id;
+    },
+    onSuccess: openBooking,
+    onError: (error) => {
+      const code = getErrorCode(error);
+      if (code && PERMANENT_ERROR_CODES.includes(code)) return setErrorCode(code);
+      // The `changed` step needs the new version, whose event can be late or lost.
+      if (code === 'offer_changed') void query.refetch();
+      else showErrorToast(error);
+    },
   });
+  const isAccepting = acceptance.isRunning || acceptance.hasSucceeded;
 
   function getStep(): AcceptanceStep {
     if (isAccepting) return { name: 'confirm' };
@@ -72,5 +85,12 @@ export function useOfferAcceptance(
     return errorCode && step.name !== 'booked' ? { name: 'unavailable', errorCode } : step;
   }
 
-  return { offer, step: getStep(), reviewOffer, acceptOffer, isAccepting };
+  return {
+    offer,
+    step: getStep(),
+    reviewOffer,
+    acceptOffer: acceptance.run,
+    isAccepting,
+    openBooking,
+  };
 }
