@@ -1,9 +1,13 @@
+# For gorush 1.23.
 core:
   enabled: true
   # gorush has no authentication, so it listens on loopback only.
   address: 127.0.0.1
   port: '8088'
   max_notification: 100
+  # A worker waits for one provider response at a time. With the default of one worker a CPU, a
+  # batch exceeds the server's timeout and is sent again.
+  worker_num: 100
   # Only in this mode does a response report failures and dead tokens.
   sync: true
   mode: release

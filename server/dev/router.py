@@ -1,5 +1,6 @@
 """The `/dev` routes, which show what the stand-ins recorded and set the clock."""
 
+import asyncio
 from ipaddress import ip_address
 from typing import Annotated
 
@@ -38,6 +39,8 @@ def build_dev_router(
         prefix="/dev", dependencies=[Depends(require_loopback)], include_in_schema=False
     )
 
+    clock_lock = asyncio.Lock()
+
     @router.get("/emails")
     async def list_emails(recipient: str) -> list[Email]:
         return mailer.list_emails(recipient.strip().lower())
@@ -48,8 +51,9 @@ def build_dev_router(
 
     @router.put("/clock")
     async def set_clock(request: Request, body: ClockSetting) -> ClockSetting:
-        clock.set_time(body.now)
-        await request.app.state.scheduler.run_all_jobs()
+        async with clock_lock:
+            clock.set_time(body.now)
+            await request.app.state.scheduler.run_all_jobs()
         return ClockSetting(now=clock())
 
     return router

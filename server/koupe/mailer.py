@@ -1,5 +1,7 @@
 """Outgoing email."""
 
+import re
+from contextlib import closing, suppress
 from dataclasses import dataclass
 from email.headerregistry import Address
 from email.message import EmailMessage
@@ -8,12 +10,17 @@ from typing import Protocol
 
 import aiosmtplib
 import anyio
+from email_validator import validate_email
 
 from koupe.errors import EmailUnavailableError
 from koupe.settings import Settings
 
-# Shorter than the app's 15 s timeout, so that the person sees the server's error.
+# Their sum is below the app's 15 s timeout, so that the app receives the server's response.
 SMTP_TIMEOUT_SECONDS = 10
+QUIT_TIMEOUT_SECONDS = 1
+# RFC 2047 syntax, which header parsers decode into a different address.
+ENCODED_WORD_PATTERN = re.compile(r"=\?.*\?.*\?")
+AUTHENTICATION_REQUIRED_CODE = 530
 
 
 @dataclass(frozen=True)
@@ -23,9 +30,13 @@ class Email:
     text: str
 
 
+class RecipientRejectedError(Exception):
+    """The recipient's address is permanently undeliverable, so a retry cannot succeed."""
+
+
 class Mailer(Protocol):
     async def send(self, email: Email) -> None:
-        """Deliver `email`, or raise EmailUnavailableError."""
+        """Deliver `email`, or raise RecipientRejectedError or EmailUnavailableError."""
 
 
 class SmtpMailer:
@@ -33,29 +44,67 @@ class SmtpMailer:
         self._settings = settings
 
     async def send(self, email: Email) -> None:
+        if ENCODED_WORD_PATTERN.search(email.recipient):
+            raise RecipientRejectedError
+        with closing(self._create_client()) as client:
+            try:
+                # aiosmtplib's own timeout applies to each command, not to the whole exchange.
+                with anyio.fail_after(SMTP_TIMEOUT_SECONDS):
+                    await client.connect()
+                    await _send_message(client, self._build_message(email))
+            except (aiosmtplib.SMTPException, OSError) as error:
+                raise EmailUnavailableError from error
+            # The server has accepted the message, so a failed QUIT is not a failed delivery.
+            with (
+                anyio.move_on_after(QUIT_TIMEOUT_SECONDS),
+                suppress(aiosmtplib.SMTPException, OSError),
+            ):
+                await client.quit()
+
+    def _create_client(self) -> aiosmtplib.SMTP:
         settings, password = self._settings, self._settings.smtp_password
-        try:
-            # aiosmtplib's own timeout applies to each command, not to the whole exchange.
-            with anyio.fail_after(SMTP_TIMEOUT_SECONDS):
-                await aiosmtplib.send(
-                    self._build_message(email),
-                    hostname=settings.smtp_host,
-                    port=settings.smtp_port,
-                    username=settings.smtp_username,
-                    password=password.get_secret_value() if password else None,
-                    use_tls=settings.smtp_security == "tls",
-                    start_tls=settings.smtp_security == "starttls",
-                )
-        except (aiosmtplib.SMTPException, OSError) as error:
-            raise EmailUnavailableError from error
+        return aiosmtplib.SMTP(
+            hostname=settings.smtp_host,
+            port=settings.smtp_port,
+            username=settings.smtp_username,
+            password=password.get_secret_value() if password else None,
+            use_tls=settings.smtp_security == "tls",
+            start_tls=settings.smtp_security == "starttls",
+        )
 
     def _build_message(self, email: Email) -> EmailMessage:
-        sender = Address("Koupé", addr_spec=self._settings.smtp_sender)
+        sender = _build_address(self._settings.smtp_sender, display_name="Koupé")
         message = EmailMessage()
         message["From"] = sender
-        message["To"] = email.recipient
+        message["To"] = _build_address(email.recipient)
         message["Subject"] = email.subject
         message["Date"] = formatdate(usegmt=True)
         message["Message-ID"] = make_msgid(domain=sender.domain)
         message.set_content(email.text)
         return message
+
+
+def _build_address(address: str, *, display_name: str = "") -> Address:
+    """Encode the domain as punycode, so that only a non-ASCII local part needs SMTPUTF8."""
+    parts = validate_email(address, check_deliverability=False)
+    return Address(display_name, parts.local_part, parts.ascii_domain)
+
+
+async def _send_message(client: aiosmtplib.SMTP, message: EmailMessage) -> None:
+    try:
+        await client.send_message(message)
+    except aiosmtplib.SMTPNotSupported as error:
+        # The local part is not ASCII, and the server lacks SMTPUTF8.
+        raise RecipientRejectedError from error
+    except aiosmtplib.SMTPRecipientsRefused as error:
+        if _is_recipient_failure(error.recipients[0]):
+            raise RecipientRejectedError from error
+        raise
+
+
+def _is_recipient_failure(reply: aiosmtplib.SMTPRecipientRefused) -> bool:
+    """530 and the 5.7.x policy codes, such as a denied relay, indicate a configuration error."""
+    is_policy_failure = reply.message.startswith("5.7.")
+    return (
+        reply.code >= 500 and reply.code != AUTHENTICATION_REQUIRED_CODE and not is_policy_failure
+    )

@@ -2,12 +2,15 @@
 
 import asyncio
 import logging
+import time
 from collections.abc import Awaitable, Callable
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from functools import partial
 
+from apscheduler.events import EVENT_JOB_MAX_INSTANCES, JobSubmissionEvent
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from apscheduler.schedulers.base import STATE_RUNNING
 
 from koupe.db.database import Database
 from koupe.db.transaction import OutboxKind, Transaction
@@ -15,11 +18,15 @@ from koupe.jobs import broadcasts, emails, lifecycle, pushes, reminders, retenti
 from koupe.mailer import Mailer
 from koupe.notifications.push import PushGateway
 
-# At the INFO level APScheduler logs every run of every job.
-logging.getLogger("apscheduler").setLevel(logging.WARNING)
+# Below the ERROR level APScheduler logs every run, and every run that max_instances skips.
+logging.getLogger("apscheduler").setLevel(logging.ERROR)
+
+JOB_DEFAULTS = {"max_instances": 1, "coalesce": True, "misfire_grace_time": None}
+SKIPPED_RUN_DELAY = timedelta(milliseconds=100)
+CLOCK_CHECK_INTERVAL_SECONDS = 1
 
 
-@dataclass
+@dataclass(frozen=True)
 class Job:
     """Jobs run independently, so a slow SMTP server or relay delays only its own."""
 
@@ -28,8 +35,6 @@ class Job:
     interval: timedelta
     # A commit that queues work of this kind starts the job at once.
     outbox_kind: OutboxKind | None = None
-    is_queued: bool = False
-    lock: asyncio.Lock = field(default_factory=asyncio.Lock)
 
 
 def build_jobs(database: Database, mailer: Mailer, push_gateway: PushGateway) -> list[Job]:
@@ -51,52 +56,78 @@ def build_jobs(database: Database, mailer: Mailer, push_gateway: PushGateway) ->
 
 class JobScheduler:
     def __init__(self, jobs: list[Job]) -> None:
-        self._jobs = jobs
-        self._is_stopping = False
-        self._scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+        self._jobs = {str(index): job for index, job in enumerate(jobs)}
+        self._running_tasks: set[asyncio.Task[None]] = set()
+        self._scheduler = AsyncIOScheduler(timezone=UTC, job_defaults=JOB_DEFAULTS)
+        self._scheduler.add_listener(self._reschedule_skipped_run, EVENT_JOB_MAX_INSTANCES)
 
     @property
     def is_running(self) -> bool:
         return bool(self._scheduler.running)
 
     def start(self, *, is_paused: bool) -> None:
-        for job in self._jobs:
+        for job_id, job in self._jobs.items():
             self._scheduler.add_job(
-                self._enqueue_job,
+                self._run_job,
                 "interval",
                 args=[job],
+                id=job_id,
                 seconds=job.interval.total_seconds(),
                 next_run_time=datetime.now(UTC),
             )
         self._scheduler.start(paused=is_paused)
+        self._clock_task = asyncio.create_task(self._monitor_clock())
 
     async def stop(self) -> None:
-        """Wait for the batches in flight, which APScheduler's shutdown would cancel."""
-        self._is_stopping = True
-        self._scheduler.pause()
-        for job in self._jobs:
-            await self._run_job(job)
+        """Wait for the running batches, which APScheduler's shutdown would cancel."""
+        self._clock_task.cancel()
+        await self._pause_and_wait()
         self._scheduler.shutdown()
 
     async def wake_outbox(self, transaction: Transaction) -> None:
-        for job in self._jobs:
+        for job_id, job in self._jobs.items():
             if job.outbox_kind in transaction.outbox_kinds:
-                await self._enqueue_job(job)
+                self._schedule_run(job_id)
 
     async def run_all_jobs(self) -> None:
-        """Run every job now, in order, until nothing is due."""
-        for job in self._jobs:
-            await self._run_job(job)
-
-    async def _enqueue_job(self, job: Job) -> None:
-        """Queue one run behind the current one, which may have read the database too early."""
-        if not job.is_queued:
-            job.is_queued = True
-            self._scheduler.add_job(self._run_job, args=[job])
+        """Run every job now, in order, until nothing is due. Calls must not overlap."""
+        was_active = self._scheduler.state == STATE_RUNNING
+        await self._pause_and_wait()
+        try:
+            for job in self._jobs.values():
+                while await job.run_batch():
+                    pass
+        finally:
+            if was_active:
+                self._scheduler.resume()
 
     async def _run_job(self, job: Job) -> None:
-        async with job.lock:
-            job.is_queued = False
-            has_more_work = True
-            while has_more_work and not self._is_stopping:
-                has_more_work = await job.run_batch()
+        task = asyncio.create_task(self._run_batches(job))
+        self._running_tasks.add(task)
+        task.add_done_callback(self._running_tasks.discard)
+        await task
+
+    async def _run_batches(self, job: Job) -> None:
+        while self._scheduler.state == STATE_RUNNING and await job.run_batch():
+            pass
+
+    async def _pause_and_wait(self) -> None:
+        self._scheduler.pause()
+        if self._running_tasks:
+            await asyncio.wait(self._running_tasks)
+
+    def _schedule_run(self, job_id: str, delay: timedelta = timedelta()) -> None:
+        self._scheduler.modify_job(job_id, next_run_time=datetime.now(UTC) + delay)
+
+    def _reschedule_skipped_run(self, event: JobSubmissionEvent) -> None:
+        """The running instance may have read the database before the commit that woke the job."""
+        self._schedule_run(event.job_id, SKIPPED_RUN_DELAY)
+
+    async def _monitor_clock(self) -> None:
+        """APScheduler's run times are wall-clock times, so a backward step would delay all jobs."""
+        while True:
+            previous_time = time.time()
+            await asyncio.sleep(CLOCK_CHECK_INTERVAL_SECONDS)
+            if time.time() < previous_time:
+                for job_id in self._jobs:
+                    self._schedule_run(job_id)

@@ -37,8 +37,12 @@ class PushResult:
 
 
 class PushGateway(ABC):
+    @property
+    def is_healthy(self) -> bool:
+        return True
+
     def register(self, transaction: Transaction, *, session_id: str, device: PushDevice) -> None:
-        """Store the token on the session, and take it from the session that held it before."""
+        """Store the token on the session, and clear it on any other session."""
         transaction.session.execute(
             update(DeviceSession)
             .where(DeviceSession.push_token == device.token)
@@ -56,7 +60,7 @@ class PushGateway(ABC):
 
 
 class SocketPushGateway(PushGateway):
-    """Reaches only running apps. A user who is not connected is no failure."""
+    """Reaches only running apps. A disconnected user does not count as a failure."""
 
     def __init__(self, socket_server: AsyncServer) -> None:
         self._socket_server = socket_server

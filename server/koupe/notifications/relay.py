@@ -1,10 +1,12 @@
 """Pushes through the operator's gorush relay, which reaches apps that are closed."""
 
 import asyncio
+import re
+from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
-from enum import Enum, auto
 
+import anyio
 import httpx
 import structlog
 from pydantic import BaseModel, ValidationError
@@ -16,17 +18,22 @@ from koupe.settings import Settings
 
 logger = structlog.get_logger()
 
-RELAY_TIMEOUT_SECONDS = 5
+# The deadline of a whole call. gorush continues to send after it, so a retry can be a duplicate.
+RELAY_TIMEOUT_SECONDS = 10
+# `core.max_notification` in deploy/gorush.yml.
 MAX_MESSAGES_PER_CALL = 100
 PLATFORM_CODES = {DevicePlatform.IOS: 1, DevicePlatform.ANDROID: 2}
 # The relay reports a dead token only in the text of Apple's or Google's error.
-DEAD_TOKEN_ERRORS = ("Unregistered", "BadDeviceToken", "Requested entity was not found")
-
-
-class DeliveryStatus(Enum):
-    DELIVERED = auto()
-    FAILED = auto()
-    DEAD_TOKEN = auto()
+DEAD_TOKEN_ERRORS = (
+    "BadDeviceToken",
+    "ExpiredToken",
+    "Unregistered",
+    "NotRegistered",
+    "Requested entity was not found",
+    "not a valid FCM registration token",
+)
+# Matches a provider's reason, but not a transport error, whose URL contains the device token.
+LOGGABLE_ERROR_PATTERN = re.compile(r"[A-Za-z .']{1,100}")
 
 
 @dataclass
@@ -36,7 +43,15 @@ class Delivery:
     id: str
     push: Push
     device: PushDevice
-    status: DeliveryStatus = DeliveryStatus.FAILED
+    error: str | None = None
+
+    @property
+    def has_dead_token(self) -> bool:
+        return any(text in (self.error or "") for text in DEAD_TOKEN_ERRORS)
+
+    @property
+    def has_failed(self) -> bool:
+        return self.error is not None and not self.has_dead_token
 
 
 class RelayLogEntry(BaseModel):
@@ -54,6 +69,11 @@ class RelayPushGateway(PushGateway):
         self._url = url
         self._ios_topic = ios_topic
         self._ssl_context = httpx.create_ssl_context()
+        self._failing_platforms: set[DevicePlatform] = set()
+
+    @property
+    def is_healthy(self) -> bool:
+        return not self._failing_platforms
 
     async def send(self, pushes: Sequence[Push]) -> PushResult:
         deliveries = [
@@ -62,43 +82,56 @@ class RelayPushGateway(PushGateway):
             for index, device in enumerate(push.devices)
         ]
         async with (
-            httpx.AsyncClient(
-                base_url=self._url, timeout=RELAY_TIMEOUT_SECONDS, verify=self._ssl_context
-            ) as client,
+            httpx.AsyncClient(base_url=self._url, timeout=None, verify=self._ssl_context) as client,
             asyncio.TaskGroup() as task_group,
         ):
             for batch in _split_into_batches(deliveries):
                 task_group.create_task(self._send_batch(client, batch))
+        self._update_health(deliveries)
+        _log_errors(deliveries)
         return _build_result(deliveries)
 
     async def _send_batch(self, client: httpx.AsyncClient, batch: list[Delivery]) -> None:
-        """Post `batch`, and set the status of each delivery that the relay accepted."""
+        """Post `batch`, and set the `error` of each delivery that failed."""
         body = {"notifications": [self._build_message(delivery) for delivery in batch]}
         try:
-            response = (await client.post("api/push", json=body)).raise_for_status()
+            # httpx's own timeout applies to each read, not to the whole response.
+            with anyio.fail_after(RELAY_TIMEOUT_SECONDS):
+                response = (await client.post("api/push", json=body)).raise_for_status()
             receipt = RelayResponse.model_validate_json(response.content)
-        except (httpx.HTTPError, ValidationError) as error:
+        except (httpx.HTTPError, TimeoutError, ValidationError) as error:
             logger.warning("push_relay_call_failed", error_type=type(error).__name__)
+            _fail_batch(batch, "RelayCallFailed")
             return
         if receipt.counts < len(batch):
-            logger.warning("push_relay_platform_disabled", platform=batch[0].device.platform)
+            _fail_batch(batch, "PlatformDisabled")
             return
         errors = {entry.notif_id: entry.error for entry in receipt.logs or []}
         for delivery in batch:
-            delivery.status = _classify_error(errors.get(delivery.id))
+            delivery.error = errors.get(delivery.id) or None
 
     def _build_message(self, delivery: Delivery) -> dict[str, object]:
+        """With `collapse_id` or `tag`, a device replaces an earlier copy of the same push."""
+        push, device = delivery.push, delivery.device
         message: dict[str, object] = {
             "notif_id": delivery.id,
-            "tokens": [delivery.device.token],
-            "platform": PLATFORM_CODES[delivery.device.platform],
-            "title": delivery.push.title,
-            "message": delivery.push.body,
-            "data": delivery.push.data,
+            "tokens": [device.token],
+            "platform": PLATFORM_CODES[device.platform],
+            "title": push.title,
+            "message": push.body,
+            "data": push.data,
+            "priority": "high",
+            "sound": "default",
         }
-        if delivery.device.platform is DevicePlatform.IOS:
-            message["topic"] = self._ios_topic
-        return message
+        if device.platform is DevicePlatform.IOS:
+            return message | {"topic": self._ios_topic, "collapse_id": push.id}
+        # gorush 1.22 does not copy the top-level `sound` into an explicit `android` block.
+        return message | {"android": {"notification": {"tag": push.id, "sound": "default"}}}
+
+    def _update_health(self, deliveries: list[Delivery]) -> None:
+        """A platform is failing from a send with failures and no success until its next success."""
+        self._failing_platforms |= {item.device.platform for item in deliveries if item.has_failed}
+        self._failing_platforms -= {item.device.platform for item in deliveries if not item.error}
 
 
 def create_push_gateway(settings: Settings, socket_server: AsyncServer) -> PushGateway:
@@ -117,21 +150,29 @@ def _split_into_batches(deliveries: list[Delivery]) -> list[list[Delivery]]:
     return batches
 
 
-def _classify_error(error: str | None) -> DeliveryStatus:
-    if not error:
-        return DeliveryStatus.DELIVERED
-    if any(text in error for text in DEAD_TOKEN_ERRORS):
-        return DeliveryStatus.DEAD_TOKEN
-    return DeliveryStatus.FAILED
+def _fail_batch(batch: list[Delivery], error: str) -> None:
+    for delivery in batch:
+        delivery.error = error
+
+
+def _log_errors(deliveries: list[Delivery]) -> None:
+    counts = Counter(
+        (
+            item.device.platform,
+            item.error if LOGGABLE_ERROR_PATTERN.fullmatch(item.error) else "Other",
+        )
+        for item in deliveries
+        if item.error
+    )
+    for (platform, reason), count in counts.items():
+        logger.warning("push_failed", platform=platform, reason=reason, count=count)
 
 
 def _build_result(deliveries: list[Delivery]) -> PushResult:
     """A push that reached one of its user's devices is not retried, so none shows it twice."""
-    failed_ids = {item.push.id for item in deliveries if item.status is DeliveryStatus.FAILED}
-    sent_ids = {item.push.id for item in deliveries if item.status is DeliveryStatus.DELIVERED}
+    failed_ids = {item.push.id for item in deliveries if item.has_failed}
+    sent_ids = {item.push.id for item in deliveries if not item.error}
     return PushResult(
         failed_push_ids=failed_ids - sent_ids,
-        dead_tokens={
-            item.device.token for item in deliveries if item.status is DeliveryStatus.DEAD_TOKEN
-        },
+        dead_tokens={item.device.token for item in deliveries if item.has_dead_token},
     )

@@ -1,7 +1,9 @@
 import asyncio
+import itertools
 from datetime import timedelta
 from types import SimpleNamespace
 
+from koupe.jobs import scheduler as scheduler_module
 from koupe.jobs.scheduler import Job, JobScheduler
 
 LONG_INTERVAL = timedelta(days=1)
@@ -48,6 +50,8 @@ def test_wake_during_a_batch_runs_the_job_again():
     async def run_scenario():
         scheduler, job = await start_first_batch()
         await scheduler.wake_outbox(TRANSACTION_WITH_WORK)
+        # Lets APScheduler process the wake-up while the batch is still running.
+        await asyncio.sleep(0)
         job.results.put_nowait(False)
         await job.wait_for_start()
         return await finish_batch_and_stop(scheduler, job)
@@ -71,3 +75,17 @@ def test_stop_finishes_the_current_batch_and_starts_no_other():
         return await finish_batch_and_stop(scheduler, job, has_more_work=True)
 
     assert asyncio.run(run_scenario()) == 1
+
+
+def test_backward_clock_step_runs_the_job_again(monkeypatch):
+    timestamps = itertools.chain([3600], itertools.repeat(0))
+    monkeypatch.setattr(scheduler_module, "time", SimpleNamespace(time=lambda: next(timestamps)))
+    monkeypatch.setattr(scheduler_module, "CLOCK_CHECK_INTERVAL_SECONDS", 0.05)
+
+    async def run_scenario():
+        scheduler, job = await start_first_batch()
+        job.results.put_nowait(False)
+        await job.wait_for_start()
+        return await finish_batch_and_stop(scheduler, job)
+
+    assert asyncio.run(run_scenario()) == 2

@@ -3,8 +3,10 @@ import socket
 from datetime import timedelta
 
 import pytest
+from structlog.testing import capture_logs
 
 from koupe.auth.models import DevicePlatform
+from koupe.jobs.pushes import BATCH_SIZE
 from koupe.notifications import relay as relay_module
 from koupe.notifications.push import Push, PushDevice, PushResult, SocketPushGateway
 from koupe.notifications.relay import RelayPushGateway, create_push_gateway
@@ -38,7 +40,13 @@ def send_pushes(url, *pushes):
 
 @pytest.mark.parametrize(
     ("device", "platform_fields"),
-    [(ANDROID, {"platform": 2}), (IPHONE, {"platform": 1, "topic": "app.example"})],
+    [
+        (
+            ANDROID,
+            {"platform": 2, "android": {"notification": {"tag": "push", "sound": "default"}}},
+        ),
+        (IPHONE, {"platform": 1, "topic": "app.example", "collapse_id": "push"}),
+    ],
 )
 def test_push_is_posted_in_the_relays_format(relay, device, platform_fields):
     send_pushes(relay.url, build_push(device))
@@ -50,20 +58,23 @@ def test_push_is_posted_in_the_relays_format(relay, device, platform_fields):
             "title": "Title",
             "message": "Body",
             "data": {"kind": "new_offer"},
+            "priority": "high",
+            "sound": "default",
             **platform_fields,
         }
     ]
 
 
-def test_many_pushes_are_split_into_calls_that_the_relay_accepts(relay):
-    pushes = [build_push(ANDROID, push_id=str(index)) for index in range(250)]
+def test_full_outbox_batch_is_sent_once_despite_provider_latency(relay):
+    relay.provider_latency_seconds = 0.1
+    pushes = [build_push(ANDROID, push_id=str(index)) for index in range(BATCH_SIZE)]
 
     result = send_pushes(relay.url, *pushes)
 
-    assert (result, len(relay.messages)) == (PushResult(), 250)
+    assert (result, len(relay.messages)) == (PushResult(), BATCH_SIZE)
 
 
-def test_user_without_device_is_no_failure(relay):
+def test_user_without_device_is_not_a_failure(relay):
     assert send_pushes(relay.url, build_push()) == PushResult()
 
 
@@ -77,7 +88,14 @@ def test_logged_error_fails_only_its_push(relay):
 
 
 @pytest.mark.parametrize(
-    "error", ["Unregistered", "BadDeviceToken", "Requested entity was not found."]
+    "error",
+    [
+        "Unregistered",
+        "BadDeviceToken",
+        "ExpiredToken",
+        "NotRegistered",
+        "Requested entity was not found.",
+    ],
 )
 def test_dead_token_is_reported_and_not_retried(relay, error):
     relay.errors_by_token[IPHONE.token] = error
@@ -106,13 +124,60 @@ def test_unexpected_response_fails_the_push(relay, response):
     assert send_pushes(relay.url, build_push(ANDROID)).failed_push_ids == {"push"}
 
 
-def test_relay_that_never_answers_fails_the_push(monkeypatch):
+def test_relay_that_never_responds_fails_the_push(monkeypatch):
     monkeypatch.setattr(relay_module, "RELAY_TIMEOUT_SECONDS", 0.05)
 
     with socket.create_server(("127.0.0.1", 0)) as listener:
         result = send_pushes(f"http://127.0.0.1:{listener.getsockname()[1]}", build_push(ANDROID))
 
     assert result.failed_push_ids == {"push"}
+
+
+def test_response_that_arrives_byte_by_byte_times_out(relay, monkeypatch):
+    monkeypatch.setattr(relay_module, "RELAY_TIMEOUT_SECONDS", 0.1)
+    relay.byte_delay_seconds = 0.02
+
+    assert send_pushes(relay.url, build_push(ANDROID)).failed_push_ids == {"push"}
+
+
+@pytest.mark.parametrize(
+    ("error", "expected_reason"),
+    [
+        ("InvalidProviderToken", "InvalidProviderToken"),
+        ("DeviceTokenNotForTopic", "DeviceTokenNotForTopic"),
+        ('Post "https://provider.example/3/device/ios-token": EOF', "Other"),
+    ],
+)
+def test_failures_are_logged_as_counts_by_reason(relay, error, expected_reason):
+    relay.errors_by_token[IPHONE.token] = error
+
+    with capture_logs() as entries:
+        send_pushes(relay.url, build_push(IPHONE), build_push(IPHONE, push_id="second"))
+
+    assert [(entry["reason"], entry["count"]) for entry in entries] == [(expected_reason, 2)]
+
+
+@pytest.mark.parametrize(
+    ("error", "expected"), [("InvalidProviderToken", False), ("Unregistered", True)]
+)
+def test_failing_platform_makes_the_gateway_unhealthy(relay, error, expected):
+    relay.errors_by_token[IPHONE.token] = error
+    gateway = create_gateway(relay.url)
+
+    asyncio.run(gateway.send([build_push(IPHONE, ANDROID)]))
+
+    assert gateway.is_healthy is expected
+
+
+def test_next_success_makes_the_gateway_healthy(relay):
+    gateway = create_gateway(relay.url)
+    relay.response_override = (503, {})
+    asyncio.run(gateway.send([build_push(IPHONE)]))
+    relay.response_override = None
+
+    asyncio.run(gateway.send([build_push(IPHONE)]))
+
+    assert gateway.is_healthy
 
 
 def test_dead_token_gets_no_later_push(relay, tmp_path):

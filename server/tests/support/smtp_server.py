@@ -1,4 +1,4 @@
-"""A loopback SMTP server that can go down and come back on the same port."""
+"""A loopback SMTP server that can stop and restart on the same port."""
 
 import asyncio
 from contextlib import contextmanager
@@ -14,8 +14,13 @@ class SmtpServer:
         self.port = 0
         self._resumed = asyncio.Event()
         self._resumed.set()
-        # aiosmtpd looks the hook up by this name.
+        # Replaces the reply to RCPT.
+        self.recipient_reply = None
+        self.is_quit_stalled = False
+        # aiosmtpd looks the hooks up by these names.
+        self.handle_RCPT = self._check_recipient
         self.handle_DATA = self._record_message
+        self.handle_QUIT = self._reply_to_quit
         self._portal = portal
 
     def start(self):
@@ -38,6 +43,15 @@ class SmtpServer:
     async def _listen(self):
         loop = asyncio.get_running_loop()
         return await loop.create_server(lambda: SMTP(self, hostname="test"), "127.0.0.1", self.port)
+
+    async def _check_recipient(self, _server, _session, envelope, address, _options):
+        envelope.rcpt_tos.append(address)
+        return self.recipient_reply or "250 OK"
+
+    async def _reply_to_quit(self, _server, _session, _envelope):
+        if self.is_quit_stalled:
+            await asyncio.Event().wait()
+        return "221 Bye"
 
     async def _record_message(self, _server, _session, envelope):
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
