@@ -395,6 +395,7 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/v1/requests`,
         params: {
           status: queryArg.status,
+          draftId: queryArg.draftId,
           cursor: queryArg.cursor,
           limit: queryArg.limit,
         },
@@ -720,6 +721,7 @@ export type CreateRequestApiArg = {
 export type ListRequestsApiResponse = /** status 200 Successful Response */ PageClientRequest;
 export type ListRequestsApiArg = {
   status?: RequestFilter | null;
+  draftId?: string | null;
   cursor?: string | null;
   limit?: number;
 };
@@ -1418,11 +1420,14 @@ export type DocumentInput = {
   uploadId: string;
 };
 export type RequestInput = {
+  /** The caller's id for this request. If one of their requests already has it, that request is returned unchanged. */
+  draftId?: string | null;
   serviceType: ServiceType;
   description?: string;
   photoIds?: string[];
   date: string;
   timeFrom: string;
+  /** 00:00 is the end of `date`, and is stored as 23:59. */
   timeTo: string;
   lat: number;
   lng: number;

@@ -115,6 +115,9 @@ export const LIMITS = {
     }
   },
   "RequestInput": {
+    "draftId": {
+      "maxLength": 36
+    },
     "description": {
       "maxLength": 1000
     },

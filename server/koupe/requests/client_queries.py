@@ -24,11 +24,18 @@ PREVIEW_OFFER_COUNT = 3
 
 
 def list_requests(
-    transaction: Transaction, user: User, *, status: RequestFilter | None, page: PageParameters
+    transaction: Transaction,
+    user: User,
+    *,
+    status: RequestFilter | None,
+    draft_id: str | None,
+    page: PageParameters,
 ) -> Page[ClientRequest]:
     statement = select(Request).where(Request.client_id == user.id, ~Request.hidden)
     if status:
         statement = statement.where(_build_filter_condition(status, transaction.now))
+    if draft_id is not None:
+        statement = statement.where(Request.draft_id == draft_id)
     rows, next_cursor = fetch_page(
         transaction, statement, page, sort_key=(Request.created_at, Request.id)
     )

@@ -47,6 +47,10 @@ class Request(Base):
     __tablename__ = "requests"
     __table_args__ = (
         Index(None, "client_id", "created_at", "id"),
+        # Partial, so that the query planner considers it only for a lookup by `draft_id`.
+        Index(
+            None, "draft_id", "client_id", unique=True, sqlite_where=text("draft_id IS NOT NULL")
+        ),
         # With `status` first, SQLite would prefer this index for one client's open requests too.
         Index(
             "ix_requests_nearby",
@@ -58,6 +62,7 @@ class Request(Base):
 
     id: Mapped[PrimaryKey]
     client_id: Mapped[UserId]
+    draft_id: Mapped[str | None]
     service_type: Mapped[ServiceType]
     description: Mapped[str]
     photo_ids: Mapped[list[str]]

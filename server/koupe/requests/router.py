@@ -4,7 +4,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from koupe.api.pagination import PageQuery
-from koupe.api.schemas import Latitude, Longitude, Page
+from koupe.api.schemas import Id, Latitude, Longitude, Page
 from koupe.auth.dependencies import ClientCaller, ClientOrProfessionalCaller, ProfessionalCaller
 from koupe.enums import Role, ServiceType
 from koupe.geometry import Position
@@ -36,9 +36,14 @@ async def create_request(
 
 @router.get("/requests")
 async def list_requests(
-    caller: ClientCaller, page: PageQuery, status: RequestFilter | None = None
+    caller: ClientCaller,
+    page: PageQuery,
+    status: RequestFilter | None = None,
+    draft_id: Annotated[Id | None, Query(alias="draftId")] = None,
 ) -> Page[ClientRequest]:
-    return await caller.run_read_transaction(client_queries.list_requests, status=status, page=page)
+    return await caller.run_read_transaction(
+        client_queries.list_requests, status=status, draft_id=draft_id, page=page
+    )
 
 
 @router.get("/requests/nearby")

@@ -2,7 +2,7 @@ import datetime as dt
 from enum import StrEnum, auto
 from typing import Annotated, Literal
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from koupe.api.schemas import (
     SINGLE_LINE,
@@ -32,13 +32,24 @@ class RequestFilter(StrEnum):
     CLOSED = auto()
 
 
+def _convert_midnight_to_end_of_day(value: dt.time) -> dt.time:
+    return dt.time(23, 59) if value == dt.time.min else value
+
+
 class RequestInput(Schema):
+    draft_id: Annotated[Id, Field(min_length=1)] | None = Field(
+        default=None,
+        description="The caller's id for this request. If one of their requests already has it,"
+        " that request is returned unchanged.",
+    )
     service_type: ServiceType
     description: LongText = ""
     photo_ids: list[Id] = Field(default_factory=list, max_length=5)
     date: dt.date
     time_from: WallClockTime
-    time_to: WallClockTime
+    time_to: Annotated[WallClockTime, AfterValidator(_convert_midnight_to_end_of_day)] = Field(
+        description="00:00 is the end of `date`, and is stored as 23:59."
+    )
     lat: Latitude
     lng: Longitude
     address_text: Address

@@ -22,6 +22,12 @@ MAX_LEAD_TIME = timedelta(days=60)
 
 
 def create_request(transaction: Transaction, user: User, *, body: RequestInput) -> str:
+    if body.draft_id and (
+        posted_id := transaction.session.scalar(
+            select(Request.id).filter_by(client_id=user.id, draft_id=body.draft_id)
+        )
+    ):
+        return posted_id
     position = Position(body.lat, body.lng)
     country = resolve_country(position)
     if field_errors := _find_window_errors(body, country, transaction.now):

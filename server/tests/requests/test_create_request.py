@@ -140,3 +140,9 @@ def test_cancelled_request_counts_against_the_daily_limit(tmp_path):
         client.post(f"/requests/{create_request(client)['id']}/cancel")
 
         assert read_error(send_request(client)) == (429, "daily_request_limit")
+
+
+def test_midnight_as_time_to_is_the_end_of_the_day(module_api):
+    request = create_request(create_client(module_api), timeFrom="20:00", timeTo="00:00")
+
+    assert request["timeTo"] == "23:59"

@@ -104,6 +104,7 @@ export function duplicateRequest(request: ClientRequest): RequestDraft {
 /** Leaves out the choices that the form hides for the draft's service or place preference. */
 export function toRequestInput(draft: ValidDraft): Required<RequestInput> {
   return {
+    draftId: null,
     serviceType: draft.serviceType,
     description: draft.description,
     photoIds: draft.photos.flatMap((photo) => photo.upload?.id ?? []),
