@@ -10,7 +10,7 @@ from typing import Protocol
 
 import aiosmtplib
 import anyio
-from email_validator import validate_email
+from email_validator import EmailNotValidError, ValidatedEmail, validate_email
 
 from koupe.errors import EmailUnavailableError
 from koupe.settings import Settings
@@ -44,14 +44,16 @@ class SmtpMailer:
         self._settings = settings
 
     async def send(self, email: Email) -> None:
-        if ENCODED_WORD_PATTERN.search(email.recipient):
-            raise RecipientRejectedError
+        try:
+            message = self._build_message(email)
+        except EmailNotValidError as error:
+            raise RecipientRejectedError from error
         with closing(self._create_client()) as client:
             try:
                 # aiosmtplib's own timeout applies to each command, not to the whole exchange.
                 with anyio.fail_after(SMTP_TIMEOUT_SECONDS):
                     await client.connect()
-                    await _send_message(client, self._build_message(email))
+                    await _send_message(client, message)
             except (aiosmtplib.SMTPException, OSError) as error:
                 raise EmailUnavailableError from error
             # The server has accepted the message, so a failed QUIT is not a failed delivery.
@@ -84,9 +86,16 @@ class SmtpMailer:
         return message
 
 
+def parse_address(address: str) -> ValidatedEmail:
+    """Raise EmailNotValidError unless `address` can be written to a header unchanged."""
+    if ENCODED_WORD_PATTERN.search(address):
+        raise EmailNotValidError("The address contains an encoded word.")
+    return validate_email(address, check_deliverability=False)
+
+
 def _build_address(address: str, *, display_name: str = "") -> Address:
     """Encode the domain as punycode, so that only a non-ASCII local part needs SMTPUTF8."""
-    parts = validate_email(address, check_deliverability=False)
+    parts = parse_address(address)
     return Address(display_name, parts.local_part, parts.ascii_domain)
 
 
@@ -104,7 +113,6 @@ async def _send_message(client: aiosmtplib.SMTP, message: EmailMessage) -> None:
 
 def _is_recipient_failure(reply: aiosmtplib.SMTPRecipientRefused) -> bool:
     """530 and the 5.7.x policy codes, such as a denied relay, indicate a configuration error."""
-    is_policy_failure = reply.message.startswith("5.7.")
-    return (
-        reply.code >= 500 and reply.code != AUTHENTICATION_REQUIRED_CODE and not is_policy_failure
-    )
+    if reply.code == AUTHENTICATION_REQUIRED_CODE or reply.message.startswith("5.7."):
+        return False
+    return reply.code >= 500

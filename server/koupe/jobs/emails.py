@@ -11,7 +11,7 @@ from koupe.db.database import Database
 from koupe.db.transaction import Transaction
 from koupe.errors import EmailUnavailableError
 from koupe.jobs.attempts import commit_attempt
-from koupe.mailer import Email, Mailer
+from koupe.mailer import Email, Mailer, RecipientRejectedError
 from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import Notification
 from koupe.notifications.preferences import IS_EMAIL_ENABLED
@@ -35,6 +35,8 @@ async def send_due_emails(database: Database, mailer: Mailer) -> bool:
     async def send_email(notification_id: str, email: Email) -> None:
         try:
             await mailer.send(email)
+        except RecipientRejectedError:
+            logger.warning("notification_email_rejected", notification_id=notification_id)
         except EmailUnavailableError:
             logger.warning("notification_email_failed", notification_id=notification_id)
             failed_ids.add(notification_id)

@@ -14,7 +14,7 @@ from apscheduler.schedulers.base import STATE_RUNNING
 
 from koupe.db.database import Database
 from koupe.db.transaction import OutboxKind, Transaction
-from koupe.jobs import broadcasts, emails, lifecycle, pushes, reminders, retention
+from koupe.jobs import broadcasts, due_times, emails, lifecycle, pushes, reminders, retention
 from koupe.mailer import Mailer
 from koupe.notifications.push import PushGateway
 
@@ -42,6 +42,7 @@ def build_jobs(database: Database, mailer: Mailer, push_gateway: PushGateway) ->
     write = database.run_write_transaction
     second, minute = timedelta(seconds=1), timedelta(minutes=1)
     return [
+        Job(partial(write, due_times.clamp_due_times), minute),
         Job(partial(write, lifecycle.revoke_expired_sessions), minute),
         Job(partial(write, lifecycle.expire_requests), minute),
         Job(partial(write, lifecycle.complete_appointments), minute),

@@ -157,15 +157,16 @@ def _fail_batch(batch: list[Delivery], error: str) -> None:
 
 def _log_errors(deliveries: list[Delivery]) -> None:
     counts = Counter(
-        (
-            item.device.platform,
-            item.error if LOGGABLE_ERROR_PATTERN.fullmatch(item.error) else "Other",
-        )
+        (item.device.platform, _get_loggable_reason(item.error))
         for item in deliveries
         if item.error
     )
     for (platform, reason), count in counts.items():
         logger.warning("push_failed", platform=platform, reason=reason, count=count)
+
+
+def _get_loggable_reason(error: str) -> str:
+    return error if LOGGABLE_ERROR_PATTERN.fullmatch(error) else "Other"
 
 
 def _build_result(deliveries: list[Delivery]) -> PushResult:

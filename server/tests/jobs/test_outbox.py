@@ -1,10 +1,12 @@
 import asyncio
 from dataclasses import replace
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
 
 from koupe.jobs import emails, pushes
+from koupe.mailer import RecipientRejectedError
 from koupe.notifications.push import PushGateway, PushResult
 from tests.support.api import start_test_api
 from tests.support.factories import (
@@ -64,6 +66,38 @@ def test_push_retry_waits_for_its_delay(tmp_path):
         assert len(api.push_gateway.pushes) == 1
 
 
+def test_push_retry_is_not_delayed_by_a_backward_clock_step(tmp_path):
+    with start_test_api(tmp_path, push_gateway=FailingPushGateway(1)) as api:
+        notify_actor(create_client(api))
+        api.run_jobs()
+        run_jobs_after(api, -timedelta(hours=1))
+
+        run_jobs_after(api, pushes.RETRY_DELAYS[0])
+
+        assert len(api.push_gateway.pushes) == 2
+
+
+def test_email_retry_is_not_delayed_by_a_backward_clock_step(tmp_path):
+    with start_test_api(tmp_path, mailer=FailingMailer(1)) as api:
+        notify_actor(create_client(api))
+        api.run_jobs()
+        run_jobs_after(api, -timedelta(hours=1))
+
+        run_jobs_after(api, emails.RETRY_DELAYS[0])
+
+        assert len(api.mailer.emails) == 1
+
+
+def test_email_to_a_rejected_recipient_is_not_retried(api):
+    notify_actor(create_client(api))
+
+    with patch.object(api.mailer, "send", side_effect=RecipientRejectedError) as send:
+        api.run_jobs()
+        run_jobs_after(api, timedelta(days=1))
+
+    assert send.call_count == 1
+
+
 def test_backlog_of_several_batches_is_sent_in_one_run(api, monkeypatch):
     monkeypatch.setattr(pushes, "BATCH_SIZE", 2)
     client = create_client(api)
@@ -75,7 +109,7 @@ def test_backlog_of_several_batches_is_sent_in_one_run(api, monkeypatch):
     assert (len(list_push_kinds(client)), len(list_subjects(client))) == (7, 7)
 
 
-def test_booking_push_holds_the_appointments_id(api):
+def test_booking_push_contains_the_appointment_id(api):
     professional = create_professional(api)
     appointment = create_appointment(create_client(api), professional)
 
@@ -85,7 +119,7 @@ def test_booking_push_holds_the_appointments_id(api):
     assert push.data == {"kind": "appointment_booked", "appointmentId": appointment["id"]}
 
 
-def test_disabled_offer_pushes_still_reach_the_inbox(api):
+def test_disabled_offer_pushes_are_still_listed_in_the_inbox(api):
     client = create_client(api)
     set_preferences(client, offers=False)
     create_offer(create_professional(api), create_request(client))
@@ -95,7 +129,7 @@ def test_disabled_offer_pushes_still_reach_the_inbox(api):
     assert (list_push_kinds(client), list_inbox_kinds(client)) == ([], ["new_offer"])
 
 
-def test_alert_controls_do_not_hold_back_a_booking(api):
+def test_alert_preferences_do_not_suppress_a_booking_push(api):
     professional = create_professional(api)
     set_preferences(
         professional, offers=False, quietFrom="09:00", quietTo="11:00", pausedUntil="2027-02-01"
@@ -182,7 +216,7 @@ def test_undeliverable_email_is_dropped_after_the_last_retry(tmp_path):
         assert api.mailer.attempt_count == len(emails.RETRY_DELAYS) + 1
 
 
-def test_restart_sends_what_was_left_in_the_outbox(tmp_path):
+def test_restart_sends_pending_outbox_entries(tmp_path):
     with start_test_api(tmp_path, is_in_memory=False) as api:
         professional = create_professional(api)
         create_request(create_client(api))
