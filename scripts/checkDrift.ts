@@ -5,6 +5,7 @@ import { readFileSync } from 'node:fs';
 const GENERATED_FILES = [
   'server/openapi.json',
   'src/api/generated.ts',
+  'src/api/generatedEvents.ts',
   'src/api/generatedLimits.ts',
 ];
 

@@ -1,57 +1,14 @@
-/** The generated client, plus which queries each mutation makes stale. */
-import type { Tag } from './baseApi';
+/** The generated client, with the options and cache tags that the generator cannot know. */
+import { listRuleNames, listTags } from './cacheRules';
 import { pagedApi } from './pagedEndpoints';
 
 // A 10 MB document needs this long at 1 Mbit/s.
 const UPLOAD_TIMEOUT_MS = 90_000;
 
-const BOOKING_TAGS: Tag[] = ['Request', 'Offer', 'Appointment'];
-
 export const api = pagedApi.enhanceEndpoints({
   endpoints: {
-    getAccount: { providesTags: ['Account'] },
-    getAppointment: { providesTags: ['Appointment'] },
     // The offer form takes its initial values from the first response, which must not be stale.
-    getOfferOptions: { providesTags: ['Appointment', 'Profile'], keepUnusedDataFor: 0 },
-    getOwnProfile: { providesTags: ['Profile'] },
-    getProfessional: { providesTags: ['Profile'] },
-    getQueueCounts: { providesTags: ['Moderation'] },
-    getRequest: { providesTags: ['Request'] },
-    getUnreadCount: { providesTags: ['Notification'] },
-    listPortfolio: { providesTags: ['Profile'] },
-
-    createRequest: { invalidatesTags: ['Request'] },
-    cancelRequest: { invalidatesTags: ['Request', 'Offer'] },
-    createOffer: { invalidatesTags: ['Request', 'Offer'] },
-    updateOffer: { invalidatesTags: ['Request', 'Offer'] },
-    withdrawOffer: { invalidatesTags: ['Request', 'Offer'] },
-    acceptOffer: { invalidatesTags: BOOKING_TAGS },
-    cancelAppointment: { invalidatesTags: BOOKING_TAGS },
-    completeAppointment: { invalidatesTags: ['Appointment', 'Profile'] },
-    createReview: { invalidatesTags: ['Appointment', 'Profile'] },
-    createReply: { invalidatesTags: ['Profile'] },
-
-    updateProfile: { invalidatesTags: ['Profile', 'Request'] },
-    addPortfolioImage: { invalidatesTags: ['Profile'] },
-    updatePortfolioCaption: { invalidatesTags: ['Profile'] },
-    deletePortfolioImage: { invalidatesTags: ['Profile'] },
-    saveDocument: { invalidatesTags: ['Profile'] },
-    deleteDocument: { invalidatesTags: ['Profile'] },
-    submitVerification: { invalidatesTags: ['Profile', 'Account'] },
-
-    createBlock: { invalidatesTags: ['Block', 'Request', 'Offer'] },
-    deleteBlock: { invalidatesTags: ['Block', 'Request', 'Offer'] },
-
-    approveVerification: { invalidatesTags: ['Moderation'] },
-    rejectVerification: { invalidatesTags: ['Moderation'] },
-    hideVerification: { invalidatesTags: ['Moderation'] },
-    approveReportedItem: { invalidatesTags: ['Moderation'] },
-    rejectReport: { invalidatesTags: ['Moderation'] },
-    hideReportedItem: { invalidatesTags: ['Moderation'] },
-    restoreHiddenItem: { invalidatesTags: ['Moderation'] },
-    suspendAccount: { invalidatesTags: ['Moderation'] },
-    liftSuspension: { invalidatesTags: ['Moderation'] },
-
+    getOfferOptions: { keepUnusedDataFor: 0 },
     // The generated endpoint would send its multipart body as JSON.
     createUpload: {
       query: ({ bodyCreateUpload: { file, purpose } }) => {
@@ -63,3 +20,9 @@ export const api = pagedApi.enhanceEndpoints({
     },
   },
 });
+
+for (const name of listRuleNames('queries')) {
+  const providesTags = (data: unknown, _error: unknown, arg: unknown) =>
+    listTags('queries', name, arg, data);
+  api.enhanceEndpoints({ endpoints: { [name]: { providesTags } } });
+}

@@ -6,21 +6,9 @@ import {
 } from '@reduxjs/toolkit/query/react';
 
 import { baseQuery } from './baseQuery';
+import { TAGS, type TagType } from './tags';
 
-export const TAGS = [
-  'Account',
-  'Appointment',
-  'Block',
-  'Moderation',
-  'Notification',
-  'Offer',
-  'Profile',
-  'Request',
-] as const;
-
-export type Tag = (typeof TAGS)[number];
-
-type CacheState = CombinedState<EndpointDefinitions, Tag, 'api'>;
+type CacheState = CombinedState<EndpointDefinitions, TagType, 'api'>;
 export type CachedQueries = CacheState['queries'];
 
 export const cacheRestored = createAction<CachedQueries>('cache/restored');
@@ -30,6 +18,8 @@ export const baseApi = createApi({
   tagTypes: TAGS,
   // Responses stay for the session, so that a screen seen before opens at once, offline too.
   keepUnusedDataFor: Infinity,
+  // The default would defer every invalidation until no request is running, uploads included.
+  invalidationBehavior: 'immediately',
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,

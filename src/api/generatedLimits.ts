@@ -171,6 +171,9 @@ export const LIMITS = {
       "maxLength": 40
     }
   },
+  "getAppointment": {
+    "contactPeriodDays": 30
+  },
   "searchPlaces": {
     "maxQueryLength": 200
   },

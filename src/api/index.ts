@@ -1,9 +1,9 @@
 export * from './actions';
 export { api } from './api';
-export { TAGS, type Tag } from './baseApi';
 export * from './errors';
 export type * from './generated';
 export { LIMITS } from './generatedLimits';
-export { useFormWrite, useWrite, type WriteHandle } from './useWrite';
+export { TAGS, type Tag } from './tags';
 export { useFileAccess } from './useFileAccess';
 export { usePagedItems, useRemainingPages } from './usePagedItems';
+export { useFormWrite, useWrite, type WriteHandle } from './useWrite';

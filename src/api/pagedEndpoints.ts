@@ -1,82 +1,67 @@
 /** The paged lists as infinite queries, which the code generator does not produce. */
 import type { FetchArgs } from '@reduxjs/toolkit/query';
 
-import type { Tag } from './baseApi';
-import type * as Api from './generated';
 import { generatedApi } from './generated';
 
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
 
+const MAX_PAGE_SIZE = 100;
+
+type Endpoints = typeof generatedApi.endpoints;
+type ListName = Extract<keyof Endpoints, `list${string}`>;
+type ListResponse<Name extends ListName> = Endpoints[Name]['Types']['ResultType'];
+type ListArg<Name extends ListName> = Endpoints[Name]['Types']['QueryArg'];
+/** `void` for a list that has only the paging parameters. */
+type PagedArg<Name extends ListName> = keyof ListArg<Name> extends 'cursor' | 'limit'
+  ? void
+  : Omit<ListArg<Name>, 'cursor'>;
+
+/** Returns the generated endpoint's `query` function, which RTK Query exposes only to an enhancer. */
+function getRequestBuilder(name: ListName): (arg: object) => FetchArgs {
+  let buildRequest!: (arg: object) => FetchArgs;
+  generatedApi.enhanceEndpoints({
+    endpoints: { [name]: ({ query }: { query: typeof buildRequest }) => (buildRequest = query) },
+  });
+  return buildRequest;
+}
+
 export const pagedApi = generatedApi.injectEndpoints({
   endpoints: (build) => {
-    function definePagedQuery<Response extends Page<unknown>, Arg>(
-      tags: Tag[],
-      getRequest: (arg: Arg) => FetchArgs,
+    function definePagedQuery<Name extends ListName>(
+      name: Name,
+      getLimit?: (arg: PagedArg<Name>) => number | undefined,
     ) {
-      return build.infiniteQuery<Response, Arg, string | null>({
+      const buildRequest = getRequestBuilder(name);
+      return build.infiniteQuery<ListResponse<Name>, PagedArg<Name>, string | null>({
         infiniteQueryOptions: {
           initialPageParam: null,
           getNextPageParam: (lastPage) => lastPage.nextCursor,
         },
-        query: ({ queryArg, pageParam }) => {
-          const { url, params } = getRequest(queryArg as Arg);
-          return { url, params: { ...params, cursor: pageParam ?? undefined } };
-        },
-        providesTags: tags,
+        query: ({ queryArg, pageParam }) =>
+          buildRequest({
+            limit: getLimit?.(queryArg as PagedArg<Name>),
+            ...queryArg,
+            cursor: pageParam ?? undefined,
+          }),
       });
     }
 
     return {
-      listRequestPages: definePagedQuery<Api.PageClientRequest, Api.ListRequestsApiArg>(
-        ['Request'],
-        (params) => ({ url: '/v1/requests', params }),
+      // Every upcoming appointment is loaded, so the largest page needs the fewest requests.
+      listAppointmentPages: definePagedQuery('listAppointments', ({ period }) =>
+        period === 'upcoming' ? MAX_PAGE_SIZE : undefined,
       ),
-      listNearbyRequestPages: definePagedQuery<
-        Api.PageProfessionalRequest,
-        Api.ListNearbyRequestsApiArg
-      >(['Request'], (params) => ({ url: '/v1/requests/nearby', params })),
-      listReceivedOfferPages: definePagedQuery<Api.PageReceivedOffer, Api.ListReceivedOffersApiArg>(
-        ['Offer'],
-        ({ requestId, ...params }) => ({
-          url: `/v1/requests/${encodeURIComponent(requestId)}/offers`,
-          params,
-        }),
-      ),
-      listSentOfferPages: definePagedQuery<Api.PageSentOffer, Api.ListSentOffersApiArg>(
-        ['Offer'],
-        (params) => ({ url: '/v1/offers', params }),
-      ),
-      listAppointmentPages: definePagedQuery<Api.PageAppointmentDetail, Api.ListAppointmentsApiArg>(
-        ['Appointment'],
-        (params) => ({ url: '/v1/appointments', params }),
-      ),
-      listReviewPages: definePagedQuery<Api.PagePublicReview, Api.ListReviewsApiArg>(
-        ['Profile'],
-        ({ professionalId, ...params }) => ({
-          url: `/v1/professionals/${encodeURIComponent(professionalId)}/reviews`,
-          params,
-        }),
-      ),
-      listNotificationPages: definePagedQuery<Api.PageInboxItem, void>(['Notification'], () => ({
-        url: '/v1/notifications',
-      })),
-      listBlockPages: definePagedQuery<Api.PageBlockedPerson, void>(['Block'], () => ({
-        url: '/v1/me/blocks',
-      })),
-      listPendingVerificationPages: definePagedQuery<Api.PagePendingVerification, void>(
-        ['Moderation'],
-        () => ({ url: '/v1/moderation/verifications' }),
-      ),
-      listOpenReportPages: definePagedQuery<Api.PageOpenReport, void>(['Moderation'], () => ({
-        url: '/v1/moderation/reports',
-      })),
-      listHiddenItemPages: definePagedQuery<Api.PageHiddenItem, void>(['Moderation'], () => ({
-        url: '/v1/moderation/hidden-items',
-      })),
-      listSuspendedAccountPages: definePagedQuery<Api.PageSuspendedAccount, void>(
-        ['Moderation'],
-        () => ({ url: '/v1/moderation/suspended-accounts' }),
-      ),
+      listBlockPages: definePagedQuery('listBlocks'),
+      listHiddenItemPages: definePagedQuery('listHiddenItems'),
+      listNearbyRequestPages: definePagedQuery('listNearbyRequests'),
+      listNotificationPages: definePagedQuery('listNotifications'),
+      listOpenReportPages: definePagedQuery('listOpenReports'),
+      listPendingVerificationPages: definePagedQuery('listPendingVerifications'),
+      listReceivedOfferPages: definePagedQuery('listReceivedOffers'),
+      listRequestPages: definePagedQuery('listRequests'),
+      listReviewPages: definePagedQuery('listReviews'),
+      listSentOfferPages: definePagedQuery('listSentOffers'),
+      listSuspendedAccountPages: definePagedQuery('listSuspendedAccounts'),
     };
   },
 });

@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { readFileSync } from 'node:fs';
 
 import { AppState, type AppStateStatus } from 'react-native';
 import { io, type Socket } from 'socket.io-client';
@@ -7,8 +8,9 @@ import { createStore } from '@/store/store';
 import { createFakeAdapters } from '@/testing/fakeAdapters';
 
 import { api } from './api';
+import { listRuleNames } from './cacheRules';
+import { BATCH_DELAY_MS, MAX_DELAY_MS, tagsOutdated } from './invalidation';
 import { openSocket } from './socket';
-import { MAX_DELAY_MS } from './socketCoalescer';
 
 jest.mock('socket.io-client');
 
@@ -39,7 +41,7 @@ async function setUpSocket(apiUrl = 'https://api.example.com') {
   openSocket({
     apiUrl,
     token: 'token',
-    onStale: (tags) => store.dispatch(api.util.invalidateTags(tags)),
+    onStale: (tags) => store.dispatch(tagsOutdated(tags)),
     onPush: jest.fn(),
   });
   const countRefetches = (path: string) => urls.filter((url) => url.includes(path)).length;
@@ -60,10 +62,10 @@ function changeAppState(status: AppStateStatus) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
-test('a single event refetches the list without a delay', async () => {
+test('a single event refetches the list after BATCH_DELAY_MS', async () => {
   const { socket, countRefetches } = await setUpSocket();
 
-  await emitRepeatedly(socket, 1, 0);
+  await emitRepeatedly(socket, 1, BATCH_DELAY_MS);
 
   expect(countRefetches('/nearby')).toBe(1);
 });
@@ -76,87 +78,64 @@ test('a single event causes no second refetch', async () => {
   expect(countRefetches('/nearby')).toBe(1);
 });
 
-test.each([0, 10, 90])('50 events %i ms apart refetch the list twice', async (intervalMs) => {
-  const { socket, countRefetches } = await setUpSocket();
+test.each([
+  { intervalMs: 10, expectedCount: 1 },
+  { intervalMs: 90, expectedCount: 2 },
+])(
+  '50 events $intervalMs ms apart refetch the list $expectedCount times',
+  async ({ intervalMs, expectedCount }) => {
+    const { socket, countRefetches } = await setUpSocket();
 
-  await emitRepeatedly(socket, 50, intervalMs);
-  await jest.advanceTimersByTimeAsync(MAX_DELAY_MS);
+    await emitRepeatedly(socket, 50, intervalMs);
+    await jest.advanceTimersByTimeAsync(MAX_DELAY_MS);
 
-  expect(countRefetches('/nearby')).toBe(2);
-});
+    expect(countRefetches('/nearby')).toBe(expectedCount);
+  },
+);
 
 test('a burst that does not end still refetches the list', async () => {
   const { socket, countRefetches } = await setUpSocket();
 
-  await emitRepeatedly(socket, 21, MAX_DELAY_MS / 20);
+  await emitRepeatedly(socket, 22, MAX_DELAY_MS / 20);
 
   expect(countRefetches('/nearby')).toBe(2);
 });
 
-describe('a connection that follows a fetch', () => {
-  const CONNECTION_DELAY_MS = 300;
+test('an unknown event refetches nothing', async () => {
+  const { socket, countRefetches } = await setUpSocket();
 
-  async function completeConnection(socket: FakeSocket, idleMs: number) {
-    socket.once('idle-time', (acknowledge) => acknowledge(idleMs));
-    await jest.advanceTimersByTimeAsync(CONNECTION_DELAY_MS);
-    socket.emit('connect');
-    await jest.advanceTimersByTimeAsync(0);
-  }
+  socket.emit('voucher:new', { voucherId: 'voucher' });
+  await jest.advanceTimersByTimeAsync(MAX_DELAY_MS);
 
-  test.each([
-    { lastEvent: 'before', idleMs: CONNECTION_DELAY_MS + 1, expectedCount: 0 },
-    { lastEvent: 'after', idleMs: CONNECTION_DELAY_MS - 1, expectedCount: 1 },
-  ])(
-    'refetches $expectedCount times if the last event came $lastEvent it',
-    async ({ idleMs, expectedCount }) => {
-      const { socket, countRefetches } = await setUpSocket();
-
-      await completeConnection(socket, idleMs);
-
-      expect(countRefetches('/nearby')).toBe(expectedCount);
-    },
-  );
-
-  test('does not refetch after a return to the foreground without events', async () => {
-    const { socket, countRefetches } = await setUpSocket();
-    await completeConnection(socket, Infinity);
-    changeAppState('background');
-    changeAppState('active');
-
-    await completeConnection(socket, Infinity);
-
-    expect(countRefetches('/nearby')).toBe(0);
-  });
-
-  test('refetches if an attempt failed, as the fetch may have', async () => {
-    const { socket, countRefetches } = await setUpSocket();
-    socket.emit('connect_error');
-
-    await completeConnection(socket, Infinity);
-
-    expect(countRefetches('/nearby')).toBe(1);
-  });
+  expect(countRefetches('/v1/')).toBe(0);
 });
 
-test('a reconnection refetches the list', async () => {
+test('every event of the server has a cache rule', () => {
+  const document = JSON.parse(readFileSync('server/openapi.json', 'utf8'));
+
+  expect(new Set(listRuleNames('events'))).toEqual(
+    new Set(Object.keys(document['x-socket-events'])),
+  );
+});
+
+test('connecting refetches the list', async () => {
   const { socket, countRefetches } = await setUpSocket();
-  socket.emit('connect');
 
   socket.emit('connect');
-  await jest.advanceTimersByTimeAsync(0);
+  await jest.advanceTimersByTimeAsync(BATCH_DELAY_MS);
 
   expect(countRefetches('/nearby')).toBe(1);
 });
 
 test.each([
-  { failure: 'a refused handshake', isRetrying: false, expectedCount: 1 },
+  { failure: 'a rejected handshake', isRetrying: false, expectedCount: 1 },
   { failure: 'a network failure', isRetrying: true, expectedCount: 0 },
 ])('$failure refetches the account $expectedCount times', async ({ isRetrying, expectedCount }) => {
   const { socket, countRefetches } = await setUpSocket();
 
   socket.active = isRetrying;
   socket.emit('connect_error');
-  await jest.advanceTimersByTimeAsync(0);
+  await jest.advanceTimersByTimeAsync(BATCH_DELAY_MS);
 
   expect(countRefetches('/v1/me')).toBe(expectedCount);
 });

@@ -4,25 +4,10 @@ import { io } from 'socket.io-client';
 
 import type { LocalNotification } from '@/adapters';
 
-import { TAGS, type Tag } from './baseApi';
-import { createTagCoalescer } from './socketCoalescer';
+import { listRuleNames, listTags } from './cacheRules';
+import { TAGS, type Tag } from './tags';
 
 const MAX_RECONNECTION_DELAY_MS = 15_000;
-
-/** The keys are the server's `EventName`. */
-const TAGS_BY_EVENT: Record<string, Tag[]> = {
-  'request:new': ['Request'],
-  'request:changed': ['Request', 'Offer'],
-  'offer:new': ['Request', 'Offer'],
-  'offer:changed': ['Request', 'Offer'],
-  'appointment:new': ['Appointment', 'Request', 'Offer'],
-  'appointment:changed': ['Appointment', 'Profile'],
-  'appointment:cancelled': ['Appointment', 'Request', 'Offer', 'Profile'],
-  // Verification decides whether the name is locked and what Nearby lists.
-  'profile:changed': ['Profile', 'Account', 'Request'],
-  'notification:new': ['Notification'],
-  'moderation:changed': ['Moderation'],
-};
 
 type SocketOptions = {
   apiUrl: string;
@@ -33,7 +18,6 @@ type SocketOptions = {
 
 /** Stays connected while the app is in the foreground. Returns the function that closes it. */
 export function openSocket({ apiUrl, token, onStale, onPush }: SocketOptions): () => void {
-  const coalescer = createTagCoalescer(onStale);
   // `io` reads a path in its URL as a namespace, so the API's base path goes in `path`.
   const { origin, pathname } = new URL(`${apiUrl}/socket.io`);
   const socket = io(origin, {
@@ -44,32 +28,20 @@ export function openSocket({ apiUrl, token, onStale, onPush }: SocketOptions): (
     reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
   });
 
-  // Socket.IO does not retry after a refusal. The account's refetch gets a 401 and ends the session.
+  // Socket.IO does not retry a rejected handshake. If the token is invalid, the account's refetch
+  // returns 401, which ends the session.
   function verifySession(): void {
     onStale(['Account']);
   }
 
-  // Every open query is fetched when the socket opens and when the app returns to the foreground.
-  // Null once the connection that followed has succeeded or failed.
-  let fetchTime: number | null = performance.now();
-
-  // The server does not replay events, so one may have been missed before this connection.
-  function refetchMissedChanges(): void {
-    const lastFetchTime = fetchTime;
-    fetchTime = null;
-    if (lastFetchTime === null) return onStale([...TAGS]);
-    socket.emit('idle-time', (idleMs: number) => {
-      if (idleMs <= performance.now() - lastFetchTime) onStale([...TAGS]);
-    });
-  }
-
-  for (const [name, tags] of Object.entries(TAGS_BY_EVENT)) {
-    socket.on(name, () => coalescer.addTags(tags));
+  // An event without a rule, as from a newer server, has no listener and is ignored.
+  for (const name of new Set(listRuleNames('events'))) {
+    socket.on(name, (payload: unknown) => onStale(listTags('events', name, payload)));
   }
   socket.on('push', onPush);
-  socket.on('connect', refetchMissedChanges);
+  // The server does not replay the events from before this connection.
+  socket.on('connect', () => onStale([...TAGS]));
   socket.on('connect_error', () => {
-    fetchTime = null;
     if (!socket.active) verifySession();
   });
   socket.on('disconnect', (reason) => {
@@ -78,15 +50,11 @@ export function openSocket({ apiUrl, token, onStale, onPush }: SocketOptions): (
 
   const appStateSubscription = AppState.addEventListener('change', (status) => {
     if (status === 'background') socket.disconnect();
-    if (status === 'active' && !socket.active) {
-      fetchTime = performance.now();
-      socket.connect();
-    }
+    if (status === 'active' && !socket.active) socket.connect();
   });
 
   return () => {
     appStateSubscription.remove();
     socket.disconnect();
-    coalescer.cancelTimers();
   };
 }

@@ -53,7 +53,7 @@ test('a restart restores the cache without the network', async () => {
 test('an invalidated entry stays readable', async () => {
   const store = await startAppWithStoredCache();
 
-  store.dispatch(api.util.invalidateTags(['Notification']));
+  store.dispatch(api.util.invalidateTags(['Inbox']));
 
   expect(selectCachedData(store)).toEqual(UNREAD_COUNT);
 });

@@ -11,6 +11,7 @@ import {
 
 import type { DeviceAdapters } from '@/adapters';
 import { api } from '@/api/api';
+import { addInvalidationListeners } from '@/api/invalidation';
 
 import { addCacheListeners } from './cachePersistence';
 import { overlaysSlice } from './overlays';
@@ -42,6 +43,7 @@ export function createStore(dependencies: StoreDependencies): AppStore {
   });
   addSessionListeners(listeners.startListening);
   addCacheListeners(listeners.startListening);
+  addInvalidationListeners(listeners.startListening);
   return configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>

@@ -3,6 +3,7 @@ from fastapi import APIRouter
 from koupe.api.pagination import PageQuery
 from koupe.api.schemas import Page
 from koupe.appointments import queries, service
+from koupe.appointments.rules import CONTACT_PERIOD
 from koupe.appointments.schemas import AppointmentDetail, AppointmentPeriod, CancellationInput
 from koupe.auth.dependencies import ClientOrProfessionalCaller, ProfessionalCaller
 
@@ -16,7 +17,10 @@ async def list_appointments(
     return await caller.run_read_transaction(queries.list_appointments, period=period, page=page)
 
 
-@router.get("/appointments/{appointment_id}")
+@router.get(
+    "/appointments/{appointment_id}",
+    openapi_extra={"x-limits": {"contactPeriodDays": CONTACT_PERIOD.days}},
+)
 async def get_appointment(
     caller: ClientOrProfessionalCaller, appointment_id: str
 ) -> AppointmentDetail:

@@ -8,33 +8,13 @@ from typing import Literal, TypeVar
 from sqlalchemy.orm import Session
 
 from koupe.db.base import Base
+from koupe.db.events import EventName, SocketEvent
 from koupe.settings import Settings
 
 Model = TypeVar("Model", bound=Base)
 
 
-EventName = Literal[
-    "request:new",
-    "request:changed",
-    "offer:new",
-    "offer:changed",
-    "appointment:new",
-    "appointment:changed",
-    "appointment:cancelled",
-    "profile:changed",
-    "notification:new",
-    "moderation:changed",
-]
 OutboxKind = Literal["broadcast", "push", "email"]
-
-
-@dataclass(frozen=True)
-class SocketEvent:
-    """Carries ids only: the app refetches, so authorisation stays in the HTTP routes."""
-
-    name: EventName
-    user_ids: list[str]
-    payload: dict[str, str]
 
 
 @dataclass

@@ -4,7 +4,7 @@ from typing import get_args
 
 import pytest
 
-from koupe.db.transaction import EventName
+from koupe.db.events import EventName
 from tests.authorization.matrix import ROWS, send_call
 from tests.authorization.private_values import list_leaks
 from tests.support.live_server import connect_socket, flush_events, start_live_api

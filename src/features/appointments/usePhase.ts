@@ -12,7 +12,7 @@ export function usePhase(appointment: AppointmentDetail, now: Date): Phase {
   const previousPhase = useRef(phase);
   useEffect(() => {
     if (phase !== previousPhase.current && (phase === 'inProgress' || phase === 'ended')) {
-      dispatch(api.util.invalidateTags(['Appointment']));
+      dispatch(api.util.invalidateTags(['Appointment', 'AppointmentList']));
     }
     previousPhase.current = phase;
   }, [dispatch, phase]);

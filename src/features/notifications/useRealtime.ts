@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useAdapters, useApiUrl, type LocalNotification } from '@/adapters';
-import { api } from '@/api';
+import { tagsOutdated } from '@/api/invalidation';
 import { openSocket } from '@/api/socket';
 import { useAppDispatch, useAppSelector, useIsOnline } from '@/store';
 
@@ -28,7 +28,7 @@ export function useRealtime(): void {
     return openSocket({
       apiUrl,
       token,
-      onStale: (tags) => dispatch(api.util.invalidateTags(tags)),
+      onStale: (tags) => dispatch(tagsOutdated(tags)),
       onPush: showPush,
     });
   }, [apiUrl, dispatch, isOnline, notifications, receivedPushIds, token]);

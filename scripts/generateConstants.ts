@@ -1,4 +1,4 @@
-// Writes the limits of the server's input fields and operations, so that the app declares none.
+// Writes what the client generator omits: the limits of fields and operations, and the socket events.
 import { readFileSync, writeFileSync } from 'node:fs';
 
 type JsonSchema = {
@@ -15,6 +15,8 @@ type Operation = { operationId: string; 'x-limits'?: Record<string, number> };
 type OpenApiDocument = {
   components: { schemas: Record<string, JsonSchema> };
   paths: Record<string, Record<string, Operation>>;
+  /** The payload keys of each event. */
+  'x-socket-events': Record<string, string[]>;
 };
 
 const LIMIT_KEYWORDS = ['minimum', 'maximum', 'multipleOf', 'maxLength', 'maxItems'];
@@ -38,9 +40,13 @@ function convertToCamelCase(name: string): string {
   return name.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase());
 }
 
-const { components, paths }: OpenApiDocument = JSON.parse(
-  readFileSync('server/openapi.json', 'utf8'),
-);
+function writeModule(path: string, source: string): void {
+  const header = '// Generated from server/openapi.json by `npm run generate:api`.';
+  writeFileSync(path, `${header}\n${source}\n`);
+}
+
+const document: OpenApiDocument = JSON.parse(readFileSync('server/openapi.json', 'utf8'));
+const { components, paths, 'x-socket-events': events } = document;
 const fieldLimits = mapToNonEmptyObjects(components.schemas, (schema) =>
   mapToNonEmptyObjects(schema.properties ?? {}, getFieldLimits),
 );
@@ -50,9 +56,15 @@ const operationLimits = Object.values(paths)
   .map((operation) => [convertToCamelCase(operation.operationId), operation['x-limits']]);
 const limits = { ...fieldLimits, ...Object.fromEntries(operationLimits) };
 
-writeFileSync(
+writeModule(
   'src/api/generatedLimits.ts',
-  `// Generated from server/openapi.json by \`npm run generate:api\`.
-export const LIMITS = ${JSON.stringify(limits, null, 2)} as const;
-`,
+  `export const LIMITS = ${JSON.stringify(limits, null, 2)} as const;`,
+);
+
+const eventMembers = Object.entries(events).map(
+  ([name, keys]) => `  '${name}': {${keys.map((key) => ` ${key}: string;`).join('')} };\n`,
+);
+writeModule(
+  'src/api/generatedEvents.ts',
+  `export type EventPayloads = {\n${eventMembers.join('')}};`.replaceAll('{ }', 'object'),
 );

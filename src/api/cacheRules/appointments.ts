@@ -1,0 +1,43 @@
+import type { Tag } from '../tags';
+
+import { listRequestTags } from './requests';
+import type { CacheRules } from './types';
+
+type AppointmentIds = { appointmentId: string; requestId?: string };
+
+function listBookingTags(requestId: string | undefined): Tag[] {
+  return [...listRequestTags(requestId), { type: 'AppointmentList', id: 'upcoming' }, 'Schedule'];
+}
+
+/** A change can move the appointment between the periods, and shows on its request and offer. */
+function listAppointmentTags({ appointmentId, requestId }: AppointmentIds): Tag[] {
+  return [
+    ...listRequestTags(requestId),
+    { type: 'Appointment', id: appointmentId },
+    'AppointmentList',
+    'Schedule',
+  ];
+}
+
+export const appointmentRules: CacheRules = {
+  queries: {
+    getAppointment: ({ appointmentId }) => [{ type: 'Appointment', id: appointmentId }],
+    listAppointmentPages: ({ period }) => [{ type: 'AppointmentList', id: period ?? undefined }],
+  },
+  mutations: {
+    acceptOffer: (_arg, appointment) => listBookingTags(appointment?.requestId),
+    cancelAppointment: ({ appointmentId }, appointment) =>
+      listAppointmentTags({ appointmentId, requestId: appointment?.requestId }),
+    completeAppointment: ({ appointmentId }, appointment) =>
+      listAppointmentTags({ appointmentId, requestId: appointment?.requestId }),
+    createReview: ({ appointmentId }) => [
+      { type: 'Appointment', id: appointmentId },
+      { type: 'AppointmentList', id: 'past' },
+    ],
+  },
+  events: {
+    'appointment:new': ({ requestId }) => listBookingTags(requestId),
+    'appointment:changed': listAppointmentTags,
+    'appointment:cancelled': listAppointmentTags,
+  },
+};

@@ -1,0 +1,34 @@
+/** Each feature has one file of rules. Rules for the same endpoint or event add up. */
+import type { Tag } from '../tags';
+
+import { accountRules } from './account';
+import { appointmentRules } from './appointments';
+import { moderationRules } from './moderation';
+import { offerRules } from './offers';
+import { profileRules } from './profiles';
+import { requestRules } from './requests';
+import type { CacheRules } from './types';
+
+const FEATURE_RULES: CacheRules[] = [
+  accountRules,
+  appointmentRules,
+  moderationRules,
+  offerRules,
+  profileRules,
+  requestRules,
+];
+
+type RuleKind = keyof CacheRules;
+type RulesByName = Record<string, Tag[] | ((arg: unknown, data: unknown) => Tag[]) | undefined>;
+
+export function listRuleNames(kind: RuleKind): string[] {
+  return FEATURE_RULES.flatMap((rules) => Object.keys(rules[kind] ?? {}));
+}
+
+/** `arg` is the endpoint's argument or the event's payload. */
+export function listTags(kind: RuleKind, name: string, arg: unknown, data?: unknown): Tag[] {
+  return FEATURE_RULES.flatMap((rules) => {
+    const rule = (rules[kind] as RulesByName | undefined)?.[name] ?? [];
+    return typeof rule === 'function' ? rule(arg, data) : rule;
+  });
+}

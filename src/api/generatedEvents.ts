@@ -1,0 +1,13 @@
+// Generated from server/openapi.json by `npm run generate:api`.
+export type EventPayloads = {
+  'request:new': { requestId: string; };
+  'request:changed': { requestId: string; };
+  'offer:new': { offerId: string; requestId: string; };
+  'offer:changed': { offerId: string; requestId: string; };
+  'appointment:new': { appointmentId: string; requestId: string; };
+  'appointment:changed': { appointmentId: string; requestId: string; };
+  'appointment:cancelled': { appointmentId: string; requestId: string; };
+  'profile:changed': { professionalId: string; };
+  'notification:new': object;
+  'moderation:changed': object;
+};
