@@ -9,10 +9,13 @@ EARTH_RADIUS_KM = 6371.0088
 KM_PER_DEGREE = math.radians(EARTH_RADIUS_KM)
 RADIANS_PER_DEGREE = math.radians(1)
 GRID_CELL_KM = 0.5
+GRID_LAT_STEP = GRID_CELL_KM / KM_PER_DEGREE
 # A degree of longitude is shortest at the northern edge of the Netherlands.
 MIN_KM_PER_LONGITUDE_DEGREE = KM_PER_DEGREE * math.cos(math.radians(54.5))
 
 SqlNumber = SQLColumnExpression[float | None]
+# A latitude and a longitude.
+SqlPosition = tuple[SqlNumber, SqlNumber]
 SqlRadius = SQLColumnExpression[int | None] | int
 
 
@@ -42,34 +45,45 @@ def compute_display_distance_km(first: Position | None, second: Position | None)
     return round(compute_distance_km(*first, *second), 1)
 
 
-def build_radius_condition(
-    lat: SqlNumber, lng: SqlNumber, *, center: Position, radius_km: SqlRadius, max_radius_km: float
+def build_box_condition(
+    position: SqlPosition, *, center: Position, radius_km: float
 ) -> ColumnElement[bool]:
-    """Build the SQL condition that `lat` and `lng` lie within `radius_km` of `center`.
+    """Build a bounding box around a circle, which an index can evaluate before any distance."""
+    lat, lng = position
+    lat_margin = radius_km / KM_PER_DEGREE
+    lng_margin = radius_km / MIN_KM_PER_LONGITUDE_DEGREE
+    return and_(
+        lat.between(center.lat - lat_margin, center.lat + lat_margin),
+        lng.between(center.lng - lng_margin, center.lng + lng_margin),
+    )
 
-    A bounding box of `max_radius_km` limits the index range and rejects most rows before the
-    spherical law of cosines is evaluated.
-    """
-    lat_margin = max_radius_km / KM_PER_DEGREE
-    lng_margin = max_radius_km / MIN_KM_PER_LONGITUDE_DEGREE
+
+def build_radius_condition(
+    position: SqlPosition, *, center: Position, radius_km: SqlRadius
+) -> ColumnElement[bool]:
+    """Build the test that `position` is within `radius_km`, by the spherical law of cosines."""
+    lat, lng = position
     lat_angle, center_angle = lat * RADIANS_PER_DEGREE, math.radians(center.lat)
     lng_cosine = func.cos((lng - center.lng) * RADIANS_PER_DEGREE)
     distance_cosine = (
         func.sin(lat_angle) * math.sin(center_angle)
         + func.cos(lat_angle) * math.cos(center_angle) * lng_cosine
     )
-    return and_(
-        lat.between(center.lat - lat_margin, center.lat + lat_margin),
-        lng.between(center.lng - lng_margin, center.lng + lng_margin),
-        distance_cosine >= func.cos(radius_km * (1 / EARTH_RADIUS_KM)),
-    )
+    return distance_cosine >= func.cos(radius_km * (1 / EARTH_RADIUS_KM))
 
 
 def snap_to_grid(position: Position) -> Position:
     """Return the centre of the grid cell, about `GRID_CELL_KM` wide, that contains `position`."""
-    lat_step = GRID_CELL_KM / KM_PER_DEGREE
-    lat = round(position.lat / lat_step) * lat_step
+    lat = round(position.lat / GRID_LAT_STEP) * GRID_LAT_STEP
     # The step depends on the snapped latitude, so the result reveals nothing of the exact one.
-    lng_step = lat_step / math.cos(math.radians(lat))
+    lng_step = GRID_LAT_STEP / math.cos(math.radians(lat))
     lng = round(position.lng / lng_step) * lng_step
     return Position(round(lat, 5), round(lng, 5))
+
+
+def build_grid_position(position: SqlPosition) -> SqlPosition:
+    """Build the SQL equivalent of `snap_to_grid`."""
+    lat, lng = position
+    grid_lat = func.round(lat / GRID_LAT_STEP) * GRID_LAT_STEP
+    lng_step = GRID_LAT_STEP / func.cos(grid_lat * RADIANS_PER_DEGREE)
+    return grid_lat, func.round(lng / lng_step) * lng_step

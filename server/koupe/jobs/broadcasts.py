@@ -9,6 +9,7 @@ from koupe.notifications.preferences import build_alert_condition
 from koupe.notifications.service import create_request_alerts
 from koupe.professionals.models import ProfessionalProfile
 from koupe.requests.matching import (
+    count_covering_professionals,
     list_matching_professional_ids,
     select_matching_professionals,
 )
@@ -25,10 +26,14 @@ def broadcast_next_request(transaction: Transaction) -> bool:
         return False
     request.needs_broadcast = False
     # Deleting the client's account erases the position, and broadcasts the request itself.
-    if request.position is None:
+    position = request.position
+    if position is None:
         return True
     if request.is_open(transaction.now) and not request.hidden and request.notified_count is None:
         _announce_request(transaction, request)
+        request.notified_count = count_covering_professionals(
+            transaction, position, country=request.country, client_id=request.client_id
+        )
     else:
         user_ids = list_matching_professional_ids(transaction, request)
         transaction.emit("request:changed", user_ids, {"requestId": request.id})
@@ -59,7 +64,6 @@ def _announce_request(transaction: Transaction, request: Request) -> None:
         user_ids=[user_id for user_id, accepts_alert in rows if accepts_alert],
         details=build_request_details(request),
     )
-    request.notified_count = len(rows)
     payload = {"requestId": request.id}
     transaction.emit("request:new", [user_id for user_id, _accepts_alert in rows], payload)
     transaction.emit("request:changed", [request.client_id], payload)

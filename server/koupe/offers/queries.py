@@ -10,7 +10,7 @@ from koupe.appointments.models import Appointment
 from koupe.db.transaction import Transaction
 from koupe.enums import PlaceType, Role
 from koupe.errors import NotFoundError
-from koupe.geometry import compute_display_distance_km
+from koupe.geometry import compute_display_distance_km, snap_to_grid
 from koupe.offers.models import Offer, OfferStatus
 from koupe.offers.schemas import ReceivedOffer, SentOffer
 from koupe.professionals import portfolio
@@ -143,7 +143,8 @@ def _build_received_offer(
     is_at_premises = offer.place_type is PlaceType.PREMISES
     premises = profile.premises_position if is_at_premises else None
     locality = profile.premises_locality if is_at_premises else None
-    distance_km = compute_display_distance_km(premises, request.position)
+    # Distances from the exact premises would locate them from three requests.
+    distance_km = compute_display_distance_km(premises and snap_to_grid(premises), request.position)
     radius_km = request.travel_radius_km
     return ReceivedOffer(
         id=offer.id,

@@ -29,7 +29,8 @@ class ProfessionalProfile(Base):
     __table_args__ = (
         Index(
             "ix_professional_profiles_area",
-            *("verification", "country", "area_lat", "area_lng", "area_radius_km", "user_id"),
+            *("verification", "country", "area_lat", "area_lng", "area_radius_km"),
+            *("area_saved_at", "user_id"),
         ),
         Index(None, "verification", "submitted_at", "user_id"),
     )
@@ -50,6 +51,8 @@ class ProfessionalProfile(Base):
     area_lng: Mapped[float | None]
     area_radius_km: Mapped[int | None]
     area_locality: Mapped[Locality | None]
+    # When the area last changed; the time of signing up until one is saved.
+    area_saved_at: Mapped[datetime]
 
     verification: Mapped[VerificationStatus] = mapped_column(default=VerificationStatus.UNSUBMITTED)
     submitted_at: Mapped[datetime | None]

@@ -72,10 +72,11 @@ def _update_area(
     if radius_km is None:
         raise InvalidInputError({"areaRadiusKm": "required"})
     profile.area_locality = _resolve_locality(profile, lat, lng, field_name="areaLat")
-    # Moving the area's edge back and forth could locate a client's exact pin.
+    # Each new area is compared with the exact pin of later requests from the same address.
     if profile.is_verified:
         quotas.consume_quota(transaction, quotas.AREA_CHANGES, profile.user_id)
     profile.area_lat, profile.area_lng, profile.area_radius_km = lat, lng, radius_km
+    profile.area_saved_at = transaction.now
 
 
 def _update_premises(

@@ -1,17 +1,17 @@
-"""What a client can expect at a spot: how many professionals cover it, and the usual prices."""
+"""Estimates the professional count and the price range for a position."""
 
 import statistics
 from datetime import timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.db.transaction import Transaction
 from koupe.enums import Country, ServiceType
-from koupe.geometry import Position, build_radius_condition, snap_to_grid
+from koupe.geometry import Position, build_box_condition, build_radius_condition, snap_to_grid
 from koupe.places import service as places
 from koupe.requests.matching import (
-    select_covering_professionals,
+    count_covering_professionals,
 )
 from koupe.requests.schemas import PriceRange, RequestEstimate
 from koupe.requests.service import resolve_country
@@ -28,22 +28,21 @@ def estimate_request(
     transaction: Transaction, user: User, *, position: Position, service_type: ServiceType
 ) -> RequestEstimate:
     country = resolve_country(position)
-    professionals = select_covering_professionals(
-        position=position, country=country, client_id=user.id
-    )
-    count_query = select(func.count()).select_from(professionals.subquery())
     cell = snap_to_grid(position)
     return RequestEstimate(
         locality=places.find_locality(lat=cell.lat, lng=cell.lng, country=country)[user.language],
-        matching_professional_count=transaction.session.scalars(count_query).one(),
-        price_range=_compute_price_range(transaction, position, country, service_type),
+        matching_professional_count=count_covering_professionals(
+            transaction, position, country=country, client_id=user.id
+        ),
+        price_range=_compute_price_range(transaction, cell, country, service_type),
     )
 
 
 def _compute_price_range(
-    transaction: Transaction, position: Position, country: Country, service_type: ServiceType
+    transaction: Transaction, cell: Position, country: Country, service_type: ServiceType
 ) -> PriceRange | None:
     """Return the middle half of the latest prices, unless too few would reveal someone's price."""
+    booked_cell = (Appointment.grid_lat, Appointment.grid_lng)
     rows = transaction.session.execute(
         select(Appointment.price_cents, Appointment.professional_id)
         .where(
@@ -51,13 +50,8 @@ def _compute_price_range(
             Appointment.service_type == service_type,
             Appointment.created_at >= transaction.now - PRICE_HISTORY,
             Appointment.status != AppointmentStatus.CANCELLED,
-            build_radius_condition(
-                Appointment.grid_lat,
-                Appointment.grid_lng,
-                center=snap_to_grid(position),
-                radius_km=PRICE_AREA_RADIUS_KM,
-                max_radius_km=PRICE_AREA_RADIUS_KM,
-            ),
+            build_box_condition(booked_cell, center=cell, radius_km=PRICE_AREA_RADIUS_KM),
+            build_radius_condition(booked_cell, center=cell, radius_km=PRICE_AREA_RADIUS_KM),
         )
         .order_by(Appointment.created_at.desc())
         .limit(MAX_BOOKING_COUNT)

@@ -1,14 +1,24 @@
-"""The Nearby rule, from both sides, and which requests a user may open."""
+"""The Nearby rule, from both sides, and which requests a user may open.
+
+The exact pin is compared only with an area that was saved before the request was posted. A later
+area is compared with the grid position, so moving an area reveals no more than the grid cell.
+"""
 
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, Select, and_, exists, false, or_, select
+from sqlalchemy import ColumnElement, Select, and_, case, exists, false, func, or_, select
 
 from koupe.db.transaction import Transaction
 from koupe.enums import Country, Role
 from koupe.errors import NotFoundError, RequestClosedError
-from koupe.geometry import Position, build_radius_condition
+from koupe.geometry import (
+    GRID_CELL_KM,
+    Position,
+    build_box_condition,
+    build_grid_position,
+    build_radius_condition,
+)
 from koupe.offers.models import Offer, OfferStatus
 from koupe.professionals.models import (
     MAX_AREA_RADIUS_KM,
@@ -18,41 +28,66 @@ from koupe.professionals.models import (
 from koupe.requests.models import Request
 from koupe.users.models import User, build_unblocked_condition
 
+AREA_CENTER = (ProfessionalProfile.area_lat, ProfessionalProfile.area_lng)
+
 
 def build_nearby_condition(profile: ProfessionalProfile, now: datetime) -> ColumnElement[bool]:
     """Build the condition that a request is open and appears to the professional."""
-    return _build_area_condition(profile) & Request.is_open(now)
+    center, radius_km = profile.area_center, profile.area_radius_km
+    if not profile.is_verified or center is None or radius_km is None:
+        return false()
+    is_area_older = Request.created_at >= profile.area_saved_at
+    position = (
+        case((is_area_older, Request.lat), else_=Request.grid_lat),
+        case((is_area_older, Request.lng), else_=Request.grid_lng),
+    )
+    return and_(
+        Request.country == profile.country,
+        Request.is_open(now),
+        # The margin of one cell keeps the box from deciding by the exact pin.
+        build_box_condition(
+            (Request.lat, Request.lng), center=center, radius_km=radius_km + GRID_CELL_KM
+        ),
+        build_radius_condition(position, center=center, radius_km=radius_km),
+        build_unblocked_condition(profile.user_id, Request.client_id),
+    )
 
 
 def select_matching_professionals(request: Request) -> Select[str]:
     """Select the ids of the professionals to whom the request appears while it is open."""
-    return select_covering_professionals(
-        position=request.position, country=request.country, client_id=request.client_id
+    statement = select(ProfessionalProfile.user_id)
+    pin, grid_position = request.position, request.grid_position
+    if pin is None or grid_position is None:
+        return statement.where(false())
+    radius_km = ProfessionalProfile.area_radius_km
+    return statement.where(
+        _build_candidate_condition(pin, country=request.country, client_id=request.client_id),
+        case(
+            (
+                ProfessionalProfile.area_saved_at <= request.created_at,
+                build_radius_condition(AREA_CENTER, center=pin, radius_km=radius_km),
+            ),
+            else_=build_radius_condition(AREA_CENTER, center=grid_position, radius_km=radius_km),
+        ),
     )
 
 
-def select_covering_professionals(
-    *, position: Position | None, country: Country, client_id: str
-) -> Select[str]:
-    """Select the ids of the professionals whose area contains `position`; none if it is erased."""
-    statement = select(ProfessionalProfile.user_id)
-    if position is None:
-        return statement.where(false())
-    return statement.where(
-        ProfessionalProfile.verification == VerificationStatus.VERIFIED,
-        ProfessionalProfile.country == country,
+def count_covering_professionals(
+    transaction: Transaction, position: Position, *, country: Country, client_id: str
+) -> int:
+    """Count the areas that contain `position`, for display to a client.
+
+    Each area is centred on its grid position, so counts at many positions reveal only its cell.
+    """
+    statement = select(func.count()).where(
+        _build_candidate_condition(position, country=country, client_id=client_id),
         build_radius_condition(
-            ProfessionalProfile.area_lat,
-            ProfessionalProfile.area_lng,
+            build_grid_position(AREA_CENTER),
             center=position,
             radius_km=ProfessionalProfile.area_radius_km,
-            max_radius_km=MAX_AREA_RADIUS_KM,
         ),
-        ProfessionalProfile.user_id.not_in(
-            select(User.id).where(User.role == Role.PROFESSIONAL, User.suspended_at.is_not(None))
-        ),
-        build_unblocked_condition(client_id, ProfessionalProfile.user_id),
     )
+    return transaction.session.scalars(statement).one()
 
 
 def list_matching_professional_ids(transaction: Transaction, request: Request) -> Sequence[str]:
@@ -93,27 +128,25 @@ def get_professional_request(
 def get_open_request(
     transaction: Transaction, profile: ProfessionalProfile, request_id: str
 ) -> Request:
-    """Return an open request. One that closed in the professional's area is a conflict, not 404."""
-    try:
-        request = get_professional_request(transaction, profile, request_id)
-    except NotFoundError:
-        was_nearby = exists().where(Request.id == request_id, _build_area_condition(profile))
-        if transaction.session.scalar(select(was_nearby)):
-            raise RequestClosedError from None
-        raise
-    if not request.is_open(transaction.now):
+    """A closed request is a conflict for every professional, wherever their area is."""
+    request = transaction.session.get(Request, request_id)
+    if request and not request.is_open(transaction.now):
         raise RequestClosedError
-    return request
+    return get_professional_request(transaction, profile, request_id)
 
 
-def _build_area_condition(profile: ProfessionalProfile) -> ColumnElement[bool]:
-    center, radius_km = profile.area_center, profile.area_radius_km
-    if not profile.is_verified or center is None or radius_km is None:
-        return false()
+def _build_candidate_condition(
+    position: Position, *, country: Country, client_id: str
+) -> ColumnElement[bool]:
+    """Build every condition of the Nearby rule on a professional, except for the distance."""
     return and_(
-        Request.country == profile.country,
-        build_radius_condition(
-            Request.lat, Request.lng, center=center, radius_km=radius_km, max_radius_km=radius_km
+        ProfessionalProfile.verification == VerificationStatus.VERIFIED,
+        ProfessionalProfile.country == country,
+        build_box_condition(
+            AREA_CENTER, center=position, radius_km=MAX_AREA_RADIUS_KM + GRID_CELL_KM
         ),
-        build_unblocked_condition(profile.user_id, Request.client_id),
+        ProfessionalProfile.user_id.not_in(
+            select(User.id).where(User.role == Role.PROFESSIONAL, User.suspended_at.is_not(None))
+        ),
+        build_unblocked_condition(client_id, ProfessionalProfile.user_id),
     )

@@ -32,7 +32,9 @@ def create_user(
     )
     transaction.insert(NotificationPreferences(user_id=user.id))
     if role is Role.PROFESSIONAL:
-        transaction.insert(ProfessionalProfile(user_id=user.id, country=country))
+        transaction.insert(
+            ProfessionalProfile(user_id=user.id, country=country, area_saved_at=transaction.now)
+        )
     return user
 
 
