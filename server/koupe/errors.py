@@ -19,6 +19,7 @@ FieldErrorCode = Literal[
     "time_passed",
     "time_skipped",
     "window_reversed",
+    "empty_period",
     "outside_service_countries",
     "outside_own_country",
     "not_on_request_date",

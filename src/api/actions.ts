@@ -1,5 +1,5 @@
-/** Hooks that run a user's action and show its failure. */
-import { useState } from 'react';
+/** Error toasts, and actions that change nothing on the server. Writes use `useWrite`. */
+import { useRef, useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -22,20 +22,25 @@ export function useOnlineGuard(): (message: string, action: () => void) => void 
   return (message, action) => (isOnline ? action() : showToast(message, 'offline'));
 }
 
-/** Returns `action` with its failure shown as a toast, and whether it is running. */
+/** Wraps a device action, such as sharing: one call runs at a time, and a failure shows a toast. */
 export function useAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
 ): [runAction: (...args: Args) => Promise<void>, isRunning: boolean] {
   const showError = useErrorToast();
   const [isRunning, setIsRunning] = useState(false);
+  // `isRunning` is from the last render, which a second press can precede.
+  const isLocked = useRef(false);
 
   async function runAction(...args: Args): Promise<void> {
+    if (isLocked.current) return;
+    isLocked.current = true;
     setIsRunning(true);
     try {
       await action(...args);
     } catch (error) {
       showError(error);
     } finally {
+      isLocked.current = false;
       setIsRunning(false);
     }
   }

@@ -17,13 +17,13 @@ const server = createServer((request, response) => {
   respond(response);
 });
 
-function sendReply(text: string) {
-  const arg = { reviewId: 'review', replyInput: { text } };
+function sendReply(idempotencyKey?: string) {
+  const arg = {
+    reviewId: 'review',
+    replyInput: { text: 'Thank you' },
+    'Idempotency-Key': idempotencyKey,
+  };
   return store.dispatch(api.endpoints.createReply.initiate(arg, { track: false }));
-}
-
-function countIdempotencyKeys() {
-  return new Set(requests.map(({ headers }) => headers['idempotency-key'])).size;
 }
 
 beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
@@ -39,7 +39,7 @@ test('a request without a response times out after 15 seconds', async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
   respond = () => jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
 
-  const { error } = await sendReply('slow');
+  const { error } = await sendReply();
 
   expect(error).toEqual({ code: 'timeout', fields: {} });
 });
@@ -47,34 +47,66 @@ test('a request without a response times out after 15 seconds', async () => {
 test('an error page from a proxy counts as unreachable', async () => {
   respond = (response) => response.writeHead(502).end('<h1>Bad Gateway</h1>');
 
-  const { error } = await sendReply('proxy');
+  const { error } = await sendReply();
 
   expect(error).toEqual({ code: 'unreachable', fields: {} });
 });
 
-test('a retry after a lost response reuses the idempotency key', async () => {
+test('a request with an idempotency key is repeated once after a lost response', async () => {
   respond = (response) => response.destroy();
 
-  await sendReply('same');
-  await sendReply('same');
+  await sendReply('key');
 
-  expect([requests.length, countIdempotencyKeys()]).toEqual([2, 1]);
+  expect(requests.map(({ headers }) => headers['idempotency-key'])).toEqual(['key', 'key']);
 });
 
-test('a changed body gets a new idempotency key', async () => {
+test('a request without an idempotency key is not repeated after a lost response', async () => {
   respond = (response) => response.destroy();
 
-  await sendReply('first');
-  await sendReply('second');
+  await sendReply();
 
-  expect(countIdempotencyKeys()).toBe(2);
+  expect(requests).toHaveLength(1);
 });
 
-test('repeating a successful post gets a new idempotency key', async () => {
-  respond = (response) => response.end('{}');
+describe('a 503 with Retry-After', () => {
+  let delays: number[];
 
-  await sendReply('twice');
-  await sendReply('twice');
+  function respondOverloaded(response: ServerResponse, seconds: number) {
+    const body = JSON.stringify({ code: 'overloaded', fields: {} });
+    response.writeHead(503, { 'Retry-After': seconds }).end(body);
+  }
 
-  expect(countIdempotencyKeys()).toBe(2);
+  // Records the waits between attempts and skips them.
+  beforeEach(() => {
+    delays = [];
+    const realSetTimeout = setTimeout;
+    jest.spyOn(globalThis, 'setTimeout').mockImplementation((callback, delay = 0, ...args) => {
+      const isRetryDelay = delay >= 1000 && delay < REQUEST_TIMEOUT_MS;
+      if (isRetryDelay) delays.push(delay);
+      return realSetTimeout(callback, isRetryDelay ? 0 : delay, ...args);
+    });
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  test('is repeated no sooner than the header allows', async () => {
+    respond = (response) =>
+      requests.length === 1 ? respondOverloaded(response, 2) : response.end('{}');
+
+    const { data } = await sendReply();
+
+    expect(data).toEqual({});
+    expect(delays[0]).toBeGreaterThanOrEqual(2000);
+  });
+
+  test.each([
+    { seconds: 1, attemptCount: 3 },
+    { seconds: 60, attemptCount: 1 },
+  ])('of $seconds s fails after $attemptCount attempts', async ({ seconds, attemptCount }) => {
+    respond = (response) => respondOverloaded(response, seconds);
+
+    const { error } = await sendReply();
+
+    expect(error).toMatchObject({ code: 'overloaded' });
+    expect(requests).toHaveLength(attemptCount);
+  });
 });

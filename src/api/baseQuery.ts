@@ -6,21 +6,22 @@ import {
   type FetchArgs,
   type FetchBaseQueryError,
 } from '@reduxjs/toolkit/query';
-import { randomUUID } from 'expo-crypto';
 
 import { i18n } from '@/i18n';
 import { sessionEnded, type SessionState } from '@/store/session';
 import { toastShown } from '@/store/toast';
 import { synchronizeClock } from '@/utils/clock';
 
-import { isApiError, type ApiError } from './errors';
+import { hasUnknownOutcome, isApiError, type ApiError } from './errors';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+const MAX_ATTEMPT_COUNT = 3;
+// A longer Retry-After is shown as an error instead of a wait.
+const MAX_RETRY_AFTER_MS = 10_000;
 
 type State = { session: SessionState; api: { config: { online: boolean } } };
 
-/** The key of each POST whose outcome is unknown, by URL and body, so that a retry reuses it. */
-const unresolvedIdempotencyKeys = new Map<string, string>();
+type Result = { data: unknown; error?: undefined } | { error: ApiError };
 
 export function getAuthorizationHeaders(token: string | null): Record<string, string> {
   return token ? { Authorization: `Bearer ${token}` } : {};
@@ -35,7 +36,7 @@ async function sendRequest(
   args: FetchArgs,
   api: BaseQueryApi,
   headers: Record<string, string>,
-): Promise<{ data: unknown; error?: undefined } | { error: ApiError }> {
+): Promise<{ result: Result; retryAfterMs?: number }> {
   // expo/fetch drops the abort reason, so a timeout is recognised by the request's signal.
   let signal: AbortSignal | undefined;
   const result = await fetchBaseQuery({
@@ -52,26 +53,35 @@ async function sendRequest(
     },
   })(args, api, {});
   synchronizeClock(result.meta?.response?.headers.get('Date'));
-  return result.error
-    ? { error: toApiError(result.error, signal?.aborted === true) }
-    : { data: result.data };
+  if (!result.error) return { result: { data: result.data } };
+  const response = result.meta?.response;
+  return {
+    result: { error: toApiError(result.error, signal?.aborted === true) },
+    retryAfterMs: response?.status === 503 ? Number(response.headers.get('Retry-After')) * 1000 : 0,
+  };
 }
 
-async function sendPost(
+function hasIdempotencyKey({ headers }: FetchArgs): boolean {
+  return Boolean((headers as Record<string, string | undefined> | undefined)?.['Idempotency-Key']);
+}
+
+/** Repeats a request after a 503's Retry-After, and one with an idempotency key once if it is lost. */
+async function sendWithRetries(
   args: FetchArgs,
   api: BaseQueryApi,
   headers: Record<string, string>,
-): ReturnType<typeof sendRequest> {
-  const identity = `${args.url} ${JSON.stringify(args.body)}`;
-  const key = unresolvedIdempotencyKeys.get(identity) ?? randomUUID();
-  unresolvedIdempotencyKeys.set(identity, key);
-  const result = await sendRequest(args, api, { ...headers, 'Idempotency-Key': key });
-  if (!hasUnknownOutcome(result.error)) unresolvedIdempotencyKeys.delete(identity);
-  return result;
-}
-
-function hasUnknownOutcome(error: ApiError | undefined): boolean {
-  return error?.code === 'timeout' || error?.code === 'unreachable';
+): Promise<Result> {
+  for (let attemptCount = 1; ; attemptCount++) {
+    const { result, retryAfterMs } = await sendRequest(args, api, headers);
+    const isLost = result.error?.code === 'unreachable' && hasIdempotencyKey(args);
+    if (retryAfterMs && retryAfterMs <= MAX_RETRY_AFTER_MS && attemptCount < MAX_ATTEMPT_COUNT) {
+      // The jitter keeps the clients of an overloaded server from returning together.
+      await new Promise((resolve) => setTimeout(resolve, retryAfterMs * (1 + Math.random() / 2)));
+    } else if (!isLost || attemptCount > 1) {
+      return result;
+    }
+    if (api.signal.aborted) return result;
+  }
 }
 
 export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (args, api) => {
@@ -81,9 +91,7 @@ export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (args,
   if (api.type === 'mutation' && token && !getState().api.config.online) {
     return { error: { code: 'offline', fields: {} } };
   }
-  const isJsonPost = args.method === 'POST' && !(args.body instanceof FormData);
-  const send = isJsonPost ? sendPost : sendRequest;
-  const result = await send(args, api, getAuthorizationHeaders(token));
+  const result = await sendWithRetries(args, api, getAuthorizationHeaders(token));
   if (hasUnknownOutcome(result.error)) void NetInfo.refresh();
   if (result.error?.code === 'unauthenticated' && token && token === getState().session.token) {
     api.dispatch(sessionEnded());

@@ -16,11 +16,18 @@ export function getErrorCode(error: unknown): ErrorCode | undefined {
   return isApiError(error) ? error.code : undefined;
 }
 
+/** True if no response arrived, so that the server may have applied the request. */
+export function hasUnknownOutcome(error: unknown): boolean {
+  const code = getErrorCode(error);
+  return code === 'timeout' || code === 'unreachable';
+}
+
 const TRANSIENT_ERROR_CODES: ErrorCode[] = [
   'offline',
   'timeout',
   'unreachable',
   'internal_error',
+  'overloaded',
   'email_unavailable',
   'storage_unavailable',
 ];
@@ -35,7 +42,7 @@ export function getFieldErrorMessage(code: FieldErrorCode): string {
 }
 
 export function getErrorMessage(error: unknown): string {
-  if (!isApiError(error)) return i18n.t('errors:codes.internal_error');
+  if (!isApiError(error)) return i18n.t('writes:deviceError');
   const [fieldErrorCode] = Object.values(error.fields);
   return fieldErrorCode
     ? getFieldErrorMessage(fieldErrorCode)

@@ -847,6 +847,7 @@ export type ErrorResponse = {
       | 'time_passed'
       | 'time_skipped'
       | 'window_reversed'
+      | 'empty_period'
       | 'outside_service_countries'
       | 'outside_own_country'
       | 'not_on_request_date'
@@ -858,11 +859,21 @@ export type ErrorResponse = {
       | 'too_many_pixels';
   };
 };
+export type NotificationSettingsUpdate = {
+  newRequests?: boolean | null;
+  offers?: boolean | null;
+  reminders?: boolean | null;
+  email?: boolean | null;
+  onlyMyServices?: boolean | null;
+  quietFrom?: string | null;
+  quietTo?: string | null;
+  pausedUntil?: string | null;
+};
 export type AccountUpdate = {
   displayName?: string | null;
   phone?: string | null;
   language?: Language | null;
-  notificationPreferences?: NotificationSettings | null;
+  notificationPreferences?: NotificationSettingsUpdate | null;
 };
 export type ServiceType = 'cut' | 'colour' | 'styling' | 'treatment' | 'other';
 export type BlockedRequest = {

@@ -4,6 +4,7 @@ export * from './errors';
 export type * from './generated';
 export { LIMITS } from './generatedLimits';
 export { TAGS, type Tag } from './tags';
+export { useSettingsWrite } from './useSettingsWrite';
+export { useFormWrite, useWrite, type WriteHandle } from './useWrite';
 export { useFileAccess } from './useFileAccess';
 export { usePagedItems, useRemainingPages } from './usePagedItems';
-export { useFormWrite, useWrite, type WriteHandle } from './useWrite';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { getErrorMessage, isTransientError } from '@/api';
+import { getErrorMessage, hasUnknownOutcome, isTransientError } from '@/api';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { selectWrites, startWrite, writeRemoved, type Write } from '@/store/writes';
 import { useColors } from '@/theme';
@@ -55,7 +55,7 @@ function FailedRow({ writes }: RowProps): ReactElement {
   const { t } = useTranslation(['writes', 'common']);
   const dispatch = useAppDispatch();
   const { error } = writes[0];
-  const title = t('failed', { label: getTitle(writes) });
+  const title = t(hasUnknownOutcome(error) ? 'unconfirmed' : 'failed', { label: getTitle(writes) });
   const message = getErrorMessage(error);
   useAnnouncement(`${title}. ${message}`);
   return (

@@ -38,13 +38,15 @@ export const writesSlice = createSlice({
       const write = state.find(({ id }) => id === payload.id);
       if (write) Object.assign(write, { status: 'failed', error: payload.error });
     },
-    /** The component that showed the write with this `send` has unmounted. */
+    /** Moves the write with this `send` to the write banner, as when its component unmounts. */
     writeDetached: (state, { payload }: PayloadAction<WriteRequest['send']>) => {
       const write = state.find(({ send }) => send === payload);
       if (write) write.pathname = null;
     },
     writeRemoved: (state, { payload }: PayloadAction<string>) =>
       state.filter(({ id }) => id !== payload),
+    failedWritesRemoved: (state, { payload }: PayloadAction<WriteRequest['queueName']>) =>
+      state.filter(({ queueName, status }) => queueName !== payload || status !== 'failed'),
   },
   extraReducers: (builder) =>
     builder.addMatcher(isAnyOf(sessionStarted, sessionEnded), () => initialState),
@@ -55,7 +57,7 @@ export const writesSlice = createSlice({
 });
 
 const { writeStarted, writeFailed } = writesSlice.actions;
-export const { writeDetached, writeRemoved } = writesSlice.actions;
+export const { writeDetached, writeRemoved, failedWritesRemoved } = writesSlice.actions;
 export const { selectWrites, selectWrite } = writesSlice.selectors;
 
 const queueTails = new Map<string, Promise<void>>();

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Annotated
 
 from email_validator import EmailNotValidError, validate_email
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, field_validator
 from pydantic_core import PydanticCustomError
 
 from koupe.api.schemas import SINGLE_LINE, Schema, WallClockTime, remove_format_characters
@@ -33,6 +33,26 @@ class NotificationSettings(Schema):
     paused_until: date | None = Field(description="The day on which alerts resume.")
 
 
+class NotificationSettingsUpdate(Schema):
+    """Omitted fields keep their values. Null removes the quiet hours or the pause."""
+
+    new_requests: bool | None = None
+    offers: bool | None = None
+    reminders: bool | None = None
+    email: bool | None = None
+    only_my_services: bool | None = None
+    quiet_from: WallClockTime | None = None
+    quiet_to: WallClockTime | None = None
+    paused_until: date | None = None
+
+    @field_validator("new_requests", "offers", "reminders", "email", "only_my_services")
+    @classmethod
+    def reject_null(cls, value: bool | None) -> bool:
+        if value is None:
+            raise ValueError("expected true or false")
+        return value
+
+
 class Account(Schema):
     id: str
     role: Role
@@ -52,4 +72,4 @@ class AccountUpdate(Schema):
     display_name: DisplayName | None = None
     phone: PhoneNumber | None = None
     language: Language | None = None
-    notification_preferences: NotificationSettings | None = None
+    notification_preferences: NotificationSettingsUpdate | None = None

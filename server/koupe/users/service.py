@@ -1,3 +1,5 @@
+from datetime import time
+
 import phonenumbers
 
 from koupe.api.schemas import remove_format_characters
@@ -6,7 +8,12 @@ from koupe.enums import Country, Language, Role
 from koupe.errors import InvalidInputError
 from koupe.professionals.models import ProfessionalProfile
 from koupe.users.models import NotificationPreferences, User
-from koupe.users.schemas import Account, AccountUpdate, NotificationSettings
+from koupe.users.schemas import (
+    Account,
+    AccountUpdate,
+    NotificationSettings,
+    NotificationSettingsUpdate,
+)
 
 
 def create_user(
@@ -64,7 +71,7 @@ def update_account(transaction: Transaction, user: User, *, body: AccountUpdate)
     if body.language:
         user.language = body.language
     if body.notification_preferences:
-        _save_preferences(transaction, user, body.notification_preferences)
+        _update_preferences(transaction, user, body.notification_preferences)
     return get_account(transaction, user)
 
 
@@ -85,7 +92,20 @@ def _is_name_locked(transaction: Transaction, user: User) -> bool:
     return transaction.session.get_one(ProfessionalProfile, user.id).is_submitted
 
 
-def _save_preferences(transaction: Transaction, user: User, values: NotificationSettings) -> None:
-    if (values.quiet_from is None) != (values.quiet_to is None):
-        raise InvalidInputError({"quietTo" if values.quiet_from else "quietFrom": "required"})
-    transaction.session.merge(NotificationPreferences(user_id=user.id, **values.model_dump()))
+def _update_preferences(
+    transaction: Transaction, user: User, changes: NotificationSettingsUpdate
+) -> None:
+    preferences = transaction.session.get_one(NotificationPreferences, user.id)
+    previous_quiet_hours = (preferences.quiet_from, preferences.quiet_to)
+    for name, value in changes.model_dump(exclude_unset=True).items():
+        setattr(preferences, name, value)
+    # Stored quiet hours may have equal bounds, which must not block a change of another field.
+    if (preferences.quiet_from, preferences.quiet_to) != previous_quiet_hours:
+        _validate_quiet_hours(preferences.quiet_from, preferences.quiet_to)
+
+
+def _validate_quiet_hours(quiet_from: time | None, quiet_to: time | None) -> None:
+    if (quiet_from is None) != (quiet_to is None):
+        raise InvalidInputError({"quietFrom" if quiet_from is None else "quietTo": "required"})
+    if quiet_from is not None and quiet_from == quiet_to:
+        raise InvalidInputError({"quietTo": "empty_period"})

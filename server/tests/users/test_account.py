@@ -127,3 +127,37 @@ def test_quiet_hours_need_both_ends(module_api):
     assert read_field_errors(create_client(module_api).patch("/me", body)) == {
         "quietTo": "required"
     }
+
+
+def update_preferences(actor, **changes):
+    return actor.patch("/me", {"notificationPreferences": changes})
+
+
+def test_omitted_preferences_keep_their_values(module_api):
+    client = create_client(module_api)
+    update_preferences(client, offers=False)
+
+    account = read_json(update_preferences(client, email=False))
+
+    expected = DEFAULT_PREFERENCES | {"offers": False, "email": False}
+    assert account["notificationPreferences"] == expected
+
+
+def test_one_bound_of_quiet_hours_can_be_updated(module_api):
+    client = create_client(module_api)
+    update_preferences(client, quietFrom="22:00", quietTo="08:00")
+
+    account = read_json(update_preferences(client, quietTo="07:00"))
+
+    expected = DEFAULT_PREFERENCES | {"quietFrom": "22:00", "quietTo": "07:00"}
+    assert account["notificationPreferences"] == expected
+
+
+def test_quiet_hours_with_equal_bounds_are_rejected(module_api):
+    response = update_preferences(create_client(module_api), quietFrom="15:00", quietTo="15:00")
+
+    assert read_field_errors(response) == {"quietTo": "empty_period"}
+
+
+def test_null_for_a_boolean_preference_is_rejected(module_api):
+    assert update_preferences(create_client(module_api), offers=None).status_code == 422

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import {
   api,
-  useAction,
+  useWrite,
   useOnlineGuard,
   type AppointmentDetail,
   type AppointmentReview,
@@ -13,7 +13,6 @@ import {
 import { Button, Card, ScreenFooter, ScreenScrollView, Text } from '@/components';
 import { RatingSheet } from '@/features/reviews/RatingSheet';
 import { Stars } from '@/features/reviews/Stars';
-import { useToast } from '@/store';
 import { useNow } from '@/utils/useNow';
 
 import { AddToCalendarButton } from './AddToCalendarButton';
@@ -50,19 +49,20 @@ function GivenReview({ review, professional }: GivenReviewProps): ReactElement {
 
 function CompleteButton({ appointmentId }: { appointmentId: string }): ReactElement {
   const { t } = useTranslation('appointments');
-  const showToast = useToast();
   const [completeAppointment] = api.useCompleteAppointmentMutation();
-  const [markCompleted, isCompleting] = useAction(async () => {
-    await completeAppointment({ appointmentId }).unwrap();
-    showToast(t('completed'));
+  const completion = useWrite({
+    id: `completion:${appointmentId}`,
+    label: t('complete'),
+    successMessage: t('completed'),
+    send: () => completeAppointment({ appointmentId }).unwrap(),
   });
   return (
     <Button
       className="flex-1"
       icon="check"
       label={t('complete')}
-      isLoading={isCompleting}
-      onPress={markCompleted}
+      isLoading={completion.isRunning}
+      onPress={completion.run}
     />
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   api,
-  useFormSubmit,
+  useFormWrite,
   useOnlineGuard,
   type OfferOptions,
   type OwnOffer,
@@ -14,13 +14,13 @@ import {
 import { Button, ScreenFooter, UnsavedChangesGuard } from '@/components';
 import { useNotificationPrompt } from '@/features/notifications/useNotificationPrompt';
 import { useFormatters } from '@/i18n';
-import { useToast } from '@/store';
 import { goBack } from '@/utils/navigation';
 import { TIME_ZONES } from '@/utils/time';
 
 import { OfferFields } from './OfferFields';
 import { createOfferSchema, getInitialValues, type OfferFormApi } from './offerSchema';
 import { OfferTotal } from './OfferTotal';
+import { getOfferWriteId } from './offerWriteId';
 
 type OfferFormProps = {
   request: ProfessionalRequest;
@@ -31,31 +31,39 @@ type OfferFormProps = {
 export function OfferForm({ request, options, editedOffer }: OfferFormProps): ReactElement {
   const { t } = useTranslation('offers');
   const formatters = useFormatters();
-  const showToast = useToast();
   const guardOnline = useOnlineGuard();
   const askForPermission = useNotificationPrompt();
-  const [createOffer, creation] = api.useCreateOfferMutation();
-  const [updateOffer, update] = api.useUpdateOfferMutation();
+  const [createOffer] = api.useCreateOfferMutation();
+  const [updateOffer] = api.useUpdateOfferMutation();
   const schema = useMemo(() => createOfferSchema(formatters), [formatters]);
   const form: OfferFormApi = useForm({
     resolver: zodResolver(schema),
     defaultValues: getInitialValues(options, editedOffer, formatters),
   });
   const { control } = form;
-  const isSaving = [creation, update].some(({ isLoading, isSuccess }) => isLoading || isSuccess);
   const isPrefilled = !editedOffer && options.offerDefaults.priceCents !== null;
+  const label = t(editedOffer ? 'form.saveChanges' : 'form.send');
 
-  const submitForm = useFormSubmit(form, async (offerInput) => {
-    if (editedOffer) {
-      await updateOffer({ offerId: editedOffer.id, offerInput }).unwrap();
-      showToast(t('form.updated'));
-    } else {
-      await createOffer({ requestId: request.id, offerInput }).unwrap();
-      showToast(t('form.sent'));
-      void askForPermission();
-    }
-    goBack();
+  const write = useFormWrite(form, {
+    id: getOfferWriteId(request.id),
+    label,
+    successMessage: t(editedOffer ? 'form.updated' : 'form.sent'),
+    send: async (offerInput, idempotencyKey) => {
+      if (editedOffer) await updateOffer({ offerId: editedOffer.id, offerInput }).unwrap();
+      else
+        await createOffer({
+          requestId: request.id,
+          offerInput,
+          'Idempotency-Key': idempotencyKey,
+        }).unwrap();
+      return { isNew: !editedOffer };
+    },
+    onSuccess: ({ isNew }) => {
+      if (isNew) void askForPermission();
+      goBack();
+    },
   });
+  const isSaving = write.isRunning || write.hasSucceeded;
 
   return (
     <>
@@ -63,9 +71,9 @@ export function OfferForm({ request, options, editedOffer }: OfferFormProps): Re
       <ScreenFooter>
         <OfferTotal control={control} timeZone={TIME_ZONES[request.country]} />
         <Button
-          label={t(editedOffer ? 'form.saveChanges' : 'form.send')}
+          label={label}
           isLoading={isSaving}
-          onPress={() => guardOnline(t('offline'), submitForm)}
+          onPress={() => guardOnline(t('offline'), write.run)}
           className="flex-1"
         />
       </ScreenFooter>

@@ -1,19 +1,23 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api, useAction } from '@/api';
+import { api, useWrite } from '@/api';
 import { Button, ConfirmDialog } from '@/components';
-import { useToast } from '@/store';
+
+import { getOfferWriteId } from './offerWriteId';
 
 export function WithdrawButton({ offerId }: { offerId: string }): ReactElement {
   const { t } = useTranslation('offers');
-  const showToast = useToast();
+  const { requestId } = useLocalSearchParams<{ requestId: string }>();
   const [isConfirming, setIsConfirming] = useState(false);
   const [withdrawOffer] = api.useWithdrawOfferMutation();
-  const [confirmWithdrawal, isWithdrawing] = useAction(async () => {
-    await withdrawOffer({ offerId }).unwrap();
-    setIsConfirming(false);
-    showToast(t('withdraw.done'));
+  const withdrawal = useWrite({
+    id: getOfferWriteId(requestId),
+    label: t('withdraw.confirm'),
+    successMessage: t('withdraw.done'),
+    send: () => withdrawOffer({ offerId }).unwrap(),
+    onSuccess: () => setIsConfirming(false),
   });
   return (
     <>
@@ -30,8 +34,8 @@ export function WithdrawButton({ offerId }: { offerId: string }): ReactElement {
           message={t('withdraw.message')}
           confirmLabel={t('withdraw.confirm')}
           dismissLabel={t('withdraw.keep')}
-          isLoading={isWithdrawing}
-          onConfirm={confirmWithdrawal}
+          isLoading={withdrawal.isRunning}
+          onConfirm={withdrawal.run}
           onDismiss={() => setIsConfirming(false)}
         />
       )}

@@ -2,20 +2,24 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { api, useAction, type OwnProfile } from '@/api';
+import { api, useWrite, type OwnProfile } from '@/api';
 import { Avatar, Button, Card, IconButton, Text } from '@/components';
 import { PhotoSourceSheet } from '@/features/uploads/PhotoSourceSheet';
 import { useUploadFile } from '@/features/uploads/useUploadFile';
 
-/** Saves at once, apart from the form around it. */
+/** Saves each change immediately, independently of the enclosing form. */
 export function AvatarField({ profile }: { profile: OwnProfile }): ReactElement {
   const { t } = useTranslation('profileEditor');
   const uploadFile = useUploadFile();
   const [updateProfile] = api.useUpdateProfileMutation();
   const [isPicking, setIsPicking] = useState(false);
-  const [saveAvatar, isSaving] = useAction(async (uri: string | null) => {
-    const avatarId = uri && (await uploadFile(uri, 'avatar')).id;
-    await updateProfile({ profileUpdate: { avatarId } }).unwrap();
+  const write = useWrite({
+    id: 'profile:avatar',
+    label: t('about.photo'),
+    send: async (uri: string | null) => {
+      const avatarId = uri && (await uploadFile(uri, 'avatar')).id;
+      await updateProfile({ profileUpdate: { avatarId } }).unwrap();
+    },
   });
 
   return (
@@ -33,7 +37,7 @@ export function AvatarField({ profile }: { profile: OwnProfile }): ReactElement 
             variant="secondary"
             size="small"
             label={t(profile.avatar ? 'replace' : 'about.addPhoto')}
-            isLoading={isSaving}
+            isLoading={write.isRunning}
             onPress={() => setIsPicking(true)}
             className="shrink"
           />
@@ -41,8 +45,8 @@ export function AvatarField({ profile }: { profile: OwnProfile }): ReactElement 
             <IconButton
               icon="trash-can-outline"
               accessibilityLabel={t('about.removePhoto')}
-              isDisabled={isSaving}
-              onPress={() => saveAvatar(null)}
+              isDisabled={write.isRunning}
+              onPress={() => write.run(null)}
             />
           )}
         </View>
@@ -50,7 +54,7 @@ export function AvatarField({ profile }: { profile: OwnProfile }): ReactElement 
       {isPicking && (
         <PhotoSourceSheet
           maxCount={1}
-          onPhoto={(uri) => void saveAvatar(uri)}
+          onPhoto={(uri) => void write.run(uri)}
           onClose={() => setIsPicking(false)}
         />
       )}

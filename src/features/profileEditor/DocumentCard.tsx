@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { api, useAction, type Document, type DocumentKind } from '@/api';
+import { api, useWrite, type Document, type DocumentKind } from '@/api';
 import { Button, Card, ConfirmDialog, Icon, Notice, OverflowMenu, Text } from '@/components';
 import { DocumentTile } from '@/features/uploads/DocumentTile';
 import { PhotoSourceSheet } from '@/features/uploads/PhotoSourceSheet';
@@ -19,12 +19,12 @@ export function DocumentCard({ kind, document }: DocumentCardProps): ReactElemen
   const { pickFile, uploadDocument, isUploading, failure } = useDocumentUpload(kind);
   const [deleteDocument] = api.useDeleteDocumentMutation();
   const [overlay, setOverlay] = useState<'photo' | 'removal' | null>(null);
-  const [removeDocument, isRemoving] = useAction(async () => {
-    await deleteDocument({ kind }).unwrap();
-    setOverlay(null);
+  const removal = useWrite({
+    label: t('documents.remove'),
+    send: () => deleteDocument({ kind }).unwrap(),
+    onSuccess: () => setOverlay(null),
   });
   const title = t(`documents.kinds.${kind}`);
-  const failedUri = failure?.uri;
 
   const sourceButtons = (
     <View className="flex-row flex-wrap gap-2">
@@ -87,13 +87,13 @@ export function DocumentCard({ kind, document }: DocumentCardProps): ReactElemen
       </View>
       {failure && (
         <Notice tone="error" icon="alert-circle-outline" message={failure.message}>
-          {failedUri && (
+          {failure.retry && (
             <Button
               variant="secondary"
               size="small"
               icon="refresh"
               label={t('common:retry')}
-              onPress={() => uploadDocument(failedUri)}
+              onPress={failure.retry}
             />
           )}
         </Notice>
@@ -110,11 +110,7 @@ export function DocumentCard({ kind, document }: DocumentCardProps): ReactElemen
         content
       )}
       {overlay === 'photo' && (
-        <PhotoSourceSheet
-          maxCount={1}
-          onPhoto={(uri) => void uploadDocument(uri)}
-          onClose={() => setOverlay(null)}
-        />
+        <PhotoSourceSheet maxCount={1} onPhoto={uploadDocument} onClose={() => setOverlay(null)} />
       )}
       {overlay === 'removal' && (
         <ConfirmDialog
@@ -122,8 +118,8 @@ export function DocumentCard({ kind, document }: DocumentCardProps): ReactElemen
           title={t('documents.removalTitle')}
           message={t('documents.removalMessage')}
           confirmLabel={t('documents.remove')}
-          isLoading={isRemoving}
-          onConfirm={removeDocument}
+          isLoading={removal.isRunning}
+          onConfirm={removal.run}
           onDismiss={() => setOverlay(null)}
         />
       )}

@@ -1,35 +1,32 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api, useErrorToast } from '@/api';
+import { api, useSettingsWrite } from '@/api';
 import { SwitchRow } from '@/components';
 import { useAppDispatch } from '@/store';
 
 export function PhoneSharingRow({ isOn }: { isOn: boolean }): ReactElement {
   const { t } = useTranslation('profileEditor');
   const dispatch = useAppDispatch();
-  const showError = useErrorToast();
   const [updateProfile] = api.useUpdateProfileMutation();
 
-  async function savePhoneSharing(sharesPhone: boolean): Promise<void> {
-    const optimisticUpdate = dispatch(
-      api.util.updateQueryData('getOwnProfile', undefined, (profile) => {
-        profile.sharesPhone = sharesPhone;
-      }),
-    );
-    const { error } = await updateProfile({ profileUpdate: { sharesPhone } });
-    if (!error) return;
-    optimisticUpdate.undo();
-    showError(error);
-  }
+  const [values, saveChanges] = useSettingsWrite({
+    label: t('phoneSharing.label'),
+    queueName: 'phoneSharing',
+    savedValues: { sharesPhone: isOn },
+    send: async (profileUpdate) => {
+      const savedProfile = await updateProfile({ profileUpdate }).unwrap();
+      dispatch(api.util.updateQueryData('getOwnProfile', undefined, () => savedProfile));
+    },
+  });
 
   return (
     <SwitchRow
       icon="phone-outline"
       label={t('phoneSharing.label')}
       description={t('phoneSharing.description')}
-      isOn={isOn}
-      onChange={savePhoneSharing}
+      isOn={values.sharesPhone}
+      onChange={(sharesPhone) => saveChanges({ sharesPhone })}
     />
   );
 }

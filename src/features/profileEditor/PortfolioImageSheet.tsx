@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as z from 'zod/mini';
 
-import { api, LIMITS, useAction, useFormSubmit, type PortfolioImage } from '@/api';
+import { api, LIMITS, useFormWrite, useWrite, type PortfolioImage } from '@/api';
 import { Button, ConfirmDialog, FormTextField, PhotoStrip, Sheet } from '@/components';
 import { createTextSchema } from '@/utils/validation';
 
@@ -16,7 +16,7 @@ type PortfolioImageSheetProps = { item: PortfolioImage; onClose: () => void };
 /** Edits the caption of one image, or deletes the image. */
 export function PortfolioImageSheet({ item, onClose }: PortfolioImageSheetProps): ReactElement {
   const { t } = useTranslation(['profileEditor', 'common']);
-  const [updateCaption, { isLoading }] = api.useUpdatePortfolioCaptionMutation();
+  const [updateCaption] = api.useUpdatePortfolioCaptionMutation();
   const [deletePortfolioImage] = api.useDeletePortfolioImageMutation();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const form = useForm({
@@ -24,13 +24,15 @@ export function PortfolioImageSheet({ item, onClose }: PortfolioImageSheetProps)
     defaultValues: { caption: item.caption ?? '' },
   });
 
-  const submitForm = useFormSubmit(form, async (captionInput) => {
-    await updateCaption({ itemId: item.id, captionInput }).unwrap();
-    onClose();
+  const captionWrite = useFormWrite(form, {
+    label: t('portfolio.caption'),
+    send: (captionInput) => updateCaption({ itemId: item.id, captionInput }).unwrap(),
+    onSuccess: onClose,
   });
-  const [deleteImage, isDeleting] = useAction(async () => {
-    await deletePortfolioImage({ itemId: item.id }).unwrap();
-    onClose();
+  const deletion = useWrite({
+    label: t('portfolio.delete'),
+    send: () => deletePortfolioImage({ itemId: item.id }).unwrap(),
+    onSuccess: onClose,
   });
 
   return (
@@ -50,9 +52,13 @@ export function PortfolioImageSheet({ item, onClose }: PortfolioImageSheetProps)
           hint={t('portfolio.captionHint')}
           characterLimit={LIMITS.CaptionInput.caption.maxLength}
           enterKeyHint="done"
-          onSubmitEditing={submitForm}
+          onSubmitEditing={() => captionWrite.run()}
         />
-        <Button label={t('common:save')} isLoading={isLoading} onPress={submitForm} />
+        <Button
+          label={t('common:save')}
+          isLoading={captionWrite.isRunning}
+          onPress={captionWrite.run}
+        />
         <Button
           variant="danger"
           label={t('portfolio.delete')}
@@ -66,8 +72,8 @@ export function PortfolioImageSheet({ item, onClose }: PortfolioImageSheetProps)
           message={t('portfolio.deletionMessage')}
           confirmLabel={t('portfolio.confirmDeletion')}
           dismissLabel={t('portfolio.keep')}
-          isLoading={isDeleting}
-          onConfirm={deleteImage}
+          isLoading={deletion.isRunning}
+          onConfirm={deletion.run}
           onDismiss={() => setIsConfirmingDeletion(false)}
         />
       )}

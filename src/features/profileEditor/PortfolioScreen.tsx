@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api, LIMITS, type PortfolioImage } from '@/api';
+import { api, getErrorMessage, LIMITS, type PortfolioImage } from '@/api';
 import {
   EmptyState,
   Grid,
@@ -14,7 +14,6 @@ import {
   Skeleton,
   SkeletonBlock,
   Text,
-  UnsavedChangesGuard,
 } from '@/components';
 import { AddPhotoTile } from '@/features/uploads/AddPhotoTile';
 import { PhotoSourceSheet } from '@/features/uploads/PhotoSourceSheet';
@@ -31,16 +30,22 @@ type PortfolioEditorProps = { items: PortfolioImage[]; onRefresh: () => unknown 
 
 function PortfolioEditor({ items, onRefresh }: PortfolioEditorProps): ReactElement {
   const { t } = useTranslation(['profileEditor', 'common', 'errors']);
-  const { uploads, enqueueUpload, discardUpload, resetProgress } = usePortfolioUploads();
+  const { uploads, startUpload } = usePortfolioUploads();
   const [isPicking, setIsPicking] = useState(false);
   const [openItem, setOpenItem] = useState<PortfolioImage | null>(null);
-  const unfinishedUploads = uploads.filter(({ status }) => status !== 'done');
-  const progress = { doneCount: uploads.length - unfinishedUploads.length, total: uploads.length };
-  const remainingCount = MAX_IMAGE_COUNT - items.length - unfinishedUploads.length;
+  const [batchSize, setBatchSize] = useState(uploads.length);
+  const progress = { doneCount: Math.max(0, batchSize - uploads.length), total: batchSize };
+  const failedUpload = uploads.find(({ status }) => status === 'failed');
+  const remainingCount = MAX_IMAGE_COUNT - items.length - uploads.length;
 
   function startPicking(): void {
-    resetProgress();
+    setBatchSize(uploads.length);
     setIsPicking(true);
+  }
+
+  function addPhoto(uri: string): void {
+    setBatchSize((size) => size + 1);
+    startUpload(uri);
   }
 
   return (
@@ -61,11 +66,19 @@ function PortfolioEditor({ items, onRefresh }: PortfolioEditorProps): ReactEleme
             title={t('common:photos')}
             detail={`${items.length} / ${MAX_IMAGE_COUNT}`}
           />
-          {uploads.some(({ status }) => status === 'pending') && (
+          {uploads.some(({ status }) => status === 'running') && (
             <ProgressBar
               value={progress.doneCount}
               total={progress.total}
               label={t('portfolio.progress', progress)}
+            />
+          )}
+          {failedUpload && (
+            <Notice
+              isAlert
+              tone="error"
+              icon="alert-circle-outline"
+              message={getErrorMessage(failedUpload.error)}
             />
           )}
           {items.length >= MAX_IMAGE_COUNT && (
@@ -77,13 +90,8 @@ function PortfolioEditor({ items, onRefresh }: PortfolioEditorProps): ReactEleme
           )}
           <Grid isSquare columnCount={COLUMN_COUNT}>
             {remainingCount > 0 && <AddPhotoTile onPress={startPicking} />}
-            {unfinishedUploads.reverse().map((upload) => (
-              <UploadTile
-                key={upload.uri}
-                upload={upload}
-                onRetry={() => enqueueUpload(upload)}
-                onDiscard={() => discardUpload(upload.uri)}
-              />
+            {[...uploads].reverse().map((upload) => (
+              <UploadTile key={upload.uri} upload={upload} />
             ))}
             {items.map((item, index) => (
               <ImageTile
@@ -99,15 +107,11 @@ function PortfolioEditor({ items, onRefresh }: PortfolioEditorProps): ReactEleme
       {isPicking && (
         <PhotoSourceSheet
           maxCount={remainingCount}
-          onPhoto={(uri) => enqueueUpload({ uri })}
+          onPhoto={addPhoto}
           onClose={() => setIsPicking(false)}
         />
       )}
       {openItem && <PortfolioImageSheet item={openItem} onClose={() => setOpenItem(null)} />}
-      <UnsavedChangesGuard
-        isDirty={uploads.some(({ status }) => status === 'failed')}
-        isSaving={false}
-      />
     </ScreenScrollView>
   );
 }

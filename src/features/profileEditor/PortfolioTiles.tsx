@@ -31,9 +31,7 @@ export function ImageTile({ item, label, onPress }: ImageTileProps): ReactElemen
   );
 }
 
-type UploadTileProps = { upload: PortfolioUpload; onRetry: () => void; onDiscard: () => void };
-
-export function UploadTile({ upload, onRetry, onDiscard }: UploadTileProps): ReactElement {
+export function UploadTile({ upload }: { upload: PortfolioUpload }): ReactElement {
   const { t } = useTranslation(['profileEditor', 'common']);
   const colors = useColors();
   return (
@@ -55,13 +53,13 @@ export function UploadTile({ upload, onRetry, onDiscard }: UploadTileProps): Rea
                 icon="refresh"
                 variant="overlay"
                 accessibilityLabel={t('common:retry')}
-                onPress={onRetry}
+                onPress={upload.retry}
               />
               <IconButton
                 icon="close"
                 variant="overlay"
                 accessibilityLabel={t('portfolio.discard')}
-                onPress={onDiscard}
+                onPress={upload.discard}
               />
             </View>
           </>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
 import type { Coordinates } from '@/adapters';
-import { api, LIMITS, useAction, type OwnProfile } from '@/api';
+import { api, LIMITS, useErrorToast, useWrite, type OwnProfile } from '@/api';
 import { Button, ConfirmDialog } from '@/components';
 import { LocationPicker } from '@/features/places/LocationPicker';
 import { i18n } from '@/i18n';
@@ -42,13 +42,18 @@ function PremisesForm({ profile }: { profile: OwnProfile }): ReactElement {
     field: { ref: addressInputRef, value: addressText, onChange: setAddressText },
     fieldState: addressState,
   } = useController({ control: form.control, name: 'premisesAddress' });
-  const [updateProfile, removal] = api.useUpdateProfileMutation();
+  const showErrorToast = useErrorToast();
+  const [updateProfile] = api.useUpdateProfileMutation();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
-  const [removePremises] = useAction(async () => {
-    await updateProfile({ profileUpdate: NO_PREMISES })
-      .unwrap()
-      .finally(() => setIsConfirmingRemoval(false));
-    goBack();
+  const removal = useWrite({
+    id: 'profile:premises',
+    label: t('premises.remove'),
+    send: () => updateProfile({ profileUpdate: NO_PREMISES }).unwrap(),
+    onSuccess: goBack,
+    onError: (error) => {
+      setIsConfirmingRemoval(false);
+      showErrorToast(error);
+    },
   });
 
   return (
@@ -56,7 +61,7 @@ function PremisesForm({ profile }: { profile: OwnProfile }): ReactElement {
       section="premises"
       profile={profile}
       form={form}
-      isLeaving={removal.isLoading || removal.isSuccess}
+      isLeaving={removal.isRunning || removal.hasSucceeded}
       fieldAliases={{ premisesLat: 'position' }}
       buildUpdate={(values) => ({
         premisesAddress: values.premisesAddress,
@@ -89,8 +94,8 @@ function PremisesForm({ profile }: { profile: OwnProfile }): ReactElement {
           title={t('premises.removalTitle')}
           message={t('premises.removalMessage')}
           confirmLabel={t('premises.confirmRemoval')}
-          isLoading={removal.isLoading}
-          onConfirm={removePremises}
+          isLoading={removal.isRunning}
+          onConfirm={removal.run}
           onDismiss={() => setIsConfirmingRemoval(false)}
         />
       )}

@@ -7,9 +7,8 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { api, useFormSubmit, type OwnProfile, type ProfileUpdate } from '@/api';
+import { api, useFormWrite, type OwnProfile, type ProfileUpdate } from '@/api';
 import { Button, ScreenFooter, ScreenScrollView, Text, UnsavedChangesGuard } from '@/components';
-import { useToast } from '@/store';
 import { goBack } from '@/utils/navigation';
 
 import { advanceChecklist } from './navigation';
@@ -27,7 +26,7 @@ type ProfileSectionFormProps<Values extends FieldValues, Output> = {
   children: ReactNode;
 };
 
-/** Saving a section that verification lacked leads on to the next one; any other save goes back. */
+/** Saving a section that was missing for verification opens the next one. Other saves go back. */
 export function ProfileSectionForm<Values extends FieldValues, Output>({
   section,
   profile,
@@ -38,24 +37,24 @@ export function ProfileSectionForm<Values extends FieldValues, Output>({
   children,
 }: ProfileSectionFormProps<Values, Output>): ReactElement {
   const { t } = useTranslation(['profileEditor', 'common']);
-  const showToast = useToast();
   const { isDirty } = useFormState({ control: form.control });
-  const [updateProfile, { isLoading, isSuccess }] = api.useUpdateProfileMutation();
+  const [updateProfile] = api.useUpdateProfileMutation();
   const [checklistSection] = useState(() =>
     listMissingSections(profile).find((name) => name === section),
   );
 
-  const submitForm = useFormSubmit(
-    form,
-    async (values) => {
-      const savedProfile = await updateProfile({ profileUpdate: buildUpdate(values) }).unwrap();
-      if (checklistSection)
-        return advanceChecklist(findNextSection(savedProfile, checklistSection));
-      showToast(t('common:saved'));
-      goBack();
-    },
+  const write = useFormWrite(form, {
+    id: `profile:${section}`,
+    label: t(`${section}.title`),
+    successMessage: checklistSection ? undefined : t('common:saved'),
     fieldAliases,
-  );
+    send: (values) => updateProfile({ profileUpdate: buildUpdate(values) }).unwrap(),
+    onSuccess: (savedProfile) =>
+      checklistSection
+        ? advanceChecklist(findNextSection(savedProfile, checklistSection))
+        : goBack(),
+  });
+  const isSaving = write.isRunning || write.hasSucceeded;
 
   return (
     <>
@@ -68,12 +67,12 @@ export function ProfileSectionForm<Values extends FieldValues, Output>({
       <ScreenFooter>
         <Button
           label={checklistSection ? t('saveAndContinue') : t('common:save')}
-          isLoading={isLoading || isSuccess}
-          onPress={submitForm}
+          isLoading={isSaving}
+          onPress={write.run}
           className="flex-1"
         />
       </ScreenFooter>
-      <UnsavedChangesGuard isDirty={isDirty} isSaving={isLoading || isSuccess || isLeaving} />
+      <UnsavedChangesGuard isDirty={isDirty} isSaving={isSaving || isLeaving} />
     </>
   );
 }

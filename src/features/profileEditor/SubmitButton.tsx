@@ -1,30 +1,32 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api, useAction, type OwnProfile } from '@/api';
+import { api, useWrite, type OwnProfile } from '@/api';
 import { Button } from '@/components';
 import { useNotificationPrompt } from '@/features/notifications/useNotificationPrompt';
-import { useToast } from '@/store';
 
 type SubmitButtonProps = { profile: OwnProfile; onSubmitted?: () => void; className?: string };
 
 export function SubmitButton({ profile, onSubmitted, className }: SubmitButtonProps): ReactElement {
   const { t } = useTranslation('profileEditor');
-  const showToast = useToast();
   const askForPermission = useNotificationPrompt();
   const [submitVerification] = api.useSubmitVerificationMutation();
-  const [submitProfile, isSubmitting] = useAction(async () => {
-    await submitVerification().unwrap();
-    showToast(t('verification.submitted'));
-    onSubmitted?.();
-    void askForPermission();
+  const submission = useWrite({
+    id: 'verification',
+    label: t('verification.submit'),
+    successMessage: t('verification.submitted'),
+    send: () => submitVerification().unwrap(),
+    onSuccess: () => {
+      onSubmitted?.();
+      void askForPermission();
+    },
   });
   return (
     <Button
       label={t('verification.submit')}
       isDisabled={!profile.canSubmit}
-      isLoading={isSubmitting}
-      onPress={submitProfile}
+      isLoading={submission.isRunning}
+      onPress={submission.run}
       className={className}
     />
   );

@@ -71,7 +71,7 @@ describe('documents', () => {
     expect(await screen.findByText('View the photo')).toBeVisible();
   });
 
-  test('an unsupported file is refused beside its card', async () => {
+  test('an unsupported file shows an error in its card', async () => {
     await openDocuments();
 
     await chooseLicence(createFile(UNSUPPORTED_CONTENT), 'application/pdf');
@@ -79,7 +79,7 @@ describe('documents', () => {
     expect(await screen.findByText(/That kind of file isn’t supported/)).toBeVisible();
   });
 
-  test('a PDF over 10 MB is refused', async () => {
+  test('a PDF over 10 MB is rejected', async () => {
     await openDocuments();
 
     await chooseLicence(createFile(PDF), 'application/pdf', 11_000_000);
@@ -141,11 +141,11 @@ describe('the portfolio', () => {
     expect(await screen.findByText('2 / 30')).toBeVisible();
   });
 
-  test('stops taking photos at 30', async () => {
+  test('offers no further photo at 30', async () => {
     await openPortfolio(29);
     await pressButton('Add photo');
 
-    await choosePhotos([createFile(PHOTO), createFile(PHOTO)]);
+    await choosePhotos([createFile(PHOTO)]);
 
     expect(await screen.findByText(/A portfolio holds 30 photos/)).toBeVisible();
     expect(screen.queryByText('Add photo')).toBeNull();

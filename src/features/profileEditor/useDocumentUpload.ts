@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { usePathname } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,54 +8,66 @@ import { api, getErrorMessage, LIMITS, type DocumentKind } from '@/api';
 import { compressPhoto } from '@/features/uploads/compressPhoto';
 import { PDF_MIME_TYPE } from '@/features/uploads/DocumentTile';
 import { useUploadFile } from '@/features/uploads/useUploadFile';
+import { useAppDispatch, useAppSelector } from '@/store';
+import { selectWrite, startWrite } from '@/store/writes';
 
-// Checked here too, because sending a file that the server will refuse can outlast the timeout.
+// Checked here too, because sending a file that the server will reject can exceed the timeout.
 const MAX_DOCUMENT_BYTES = LIMITS.createUpload.maxBytes;
 
 type DocumentUpload = {
   pickFile: () => Promise<void>;
-  uploadDocument: (uri: string) => Promise<void>;
+  uploadDocument: (uri: string) => void;
   isUploading: boolean;
-  /** `uri` is set when the file was readable, so that it can be sent again. */
-  failure: { message: string; uri?: string } | null;
+  /** `retry` is set if the file was readable. */
+  failure: { message: string; retry?: () => void } | null;
 };
 
+/** The upload continues after the screen closes, and is shown again when it reopens. */
 export function useDocumentUpload(kind: DocumentKind): DocumentUpload {
   const { t } = useTranslation(['profileEditor', 'errors']);
+  const dispatch = useAppDispatch();
+  const pathname = usePathname();
   const { files } = useAdapters();
   const uploadFile = useUploadFile();
   const [saveDocument] = api.useSaveDocumentMutation();
-  const [isUploading, setIsUploading] = useState(false);
-  const [failure, setFailure] = useState<DocumentUpload['failure']>(null);
+  const id = `document:${kind}`;
+  const write = useAppSelector((state) => selectWrite(state, id));
+  const [isPreparing, setIsPreparing] = useState(false);
+  const [fileError, setFileError] = useState<string>();
 
-  async function uploadDocument(uri: string): Promise<void> {
-    setFailure(null);
-    setIsUploading(true);
-    try {
+  function uploadDocument(uri: string): void {
+    async function send(): Promise<void> {
       const { id: uploadId } = await uploadFile(uri, 'document');
       await saveDocument({ kind, documentInput: { uploadId } }).unwrap();
-    } catch (error) {
-      setFailure({ message: getErrorMessage(error), uri });
-    } finally {
-      setIsUploading(false);
     }
+    const label = t(`documents.kinds.${kind}`);
+    const successMessage = t('documents.uploaded');
+    setFileError(undefined);
+    void dispatch(startWrite({ id, label, successMessage, pathname, send }));
   }
 
   async function pickFile(): Promise<void> {
     try {
       const { assets } = await getDocumentAsync({ type: [PDF_MIME_TYPE, 'image/*'] });
       if (!assets?.[0]) return;
-      setIsUploading(true);
+      setIsPreparing(true);
       const { uri, mimeType, size = 0 } = assets[0];
-      if (mimeType?.startsWith('image/')) await uploadDocument(await compressPhoto(uri, files));
-      else if (size > MAX_DOCUMENT_BYTES) setFailure({ message: t('errors:codes.body_too_large') });
-      else await uploadDocument(uri);
+      if (mimeType?.startsWith('image/')) uploadDocument(await compressPhoto(uri, files));
+      else if (size > MAX_DOCUMENT_BYTES) setFileError(t('errors:codes.body_too_large'));
+      else uploadDocument(uri);
     } catch {
-      setFailure({ message: t('documents.unreadable') });
+      setFileError(t('documents.unreadable'));
     } finally {
-      setIsUploading(false);
+      setIsPreparing(false);
     }
   }
 
-  return { pickFile, uploadDocument, isUploading, failure };
+  function getFailure(): DocumentUpload['failure'] {
+    if (fileError) return { message: fileError };
+    if (write?.status !== 'failed') return null;
+    return { message: getErrorMessage(write.error), retry: () => void dispatch(startWrite(write)) };
+  }
+
+  const isUploading = isPreparing || write?.status === 'running';
+  return { pickFile, uploadDocument, isUploading, failure: getFailure() };
 }

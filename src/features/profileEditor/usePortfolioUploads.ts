@@ -1,39 +1,35 @@
-import { useRef, useState } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { usePathname } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 
-import { api, useErrorToast, type PortfolioImage } from '@/api';
+import { api, type PortfolioImage } from '@/api';
 import { useUploadFile } from '@/features/uploads/useUploadFile';
-import { useAppDispatch } from '@/store';
+import { useAppDispatch, useAppSelector } from '@/store';
+import { selectWrites, startWrite, writeRemoved, type Write } from '@/store/writes';
 
-export type PortfolioUpload = {
+// One photo is sent at a time, so that none times out on a slow connection.
+const QUEUE_NAME = 'portfolio';
+const ID_PREFIX = 'portfolio:';
+
+export type PortfolioUpload = Pick<Write, 'status' | 'error'> & {
   uri: string;
-  status: 'pending' | 'failed' | 'done';
-  /** Kept after a failure, so that a retry repeats the same request and adds no duplicate. */
-  uploadId?: string;
+  retry: () => void;
+  discard: () => void;
 };
 
 type PortfolioUploads = {
+  /** The unfinished uploads, oldest first, including those of an earlier visit to the screen. */
   uploads: PortfolioUpload[];
-  /** Queues a new photo, or a failed one again. */
-  enqueueUpload: (upload: Omit<PortfolioUpload, 'status'>) => void;
-  discardUpload: (uri: string) => void;
-  /** Removes finished uploads, so that the progress of the next batch starts at zero. */
-  resetProgress: () => void;
+  startUpload: (uri: string) => void;
 };
 
-/** Sends one photo at a time, so that a slow connection times none of them out. */
 export function usePortfolioUploads(): PortfolioUploads {
+  const { t } = useTranslation('profileEditor');
   const dispatch = useAppDispatch();
-  const showError = useErrorToast();
+  const pathname = usePathname();
   const uploadFile = useUploadFile();
   const [addPortfolioImage] = api.useAddPortfolioImageMutation();
-  const [uploads, setUploads] = useState<PortfolioUpload[]>([]);
-  const queue = useRef(Promise.resolve());
-
-  function updateUpload(uri: string, changes: Partial<PortfolioUpload>): void {
-    setUploads((current) =>
-      current.map((upload) => (upload.uri === uri ? { ...upload, ...changes } : upload)),
-    );
-  }
+  const writes = useAppSelector(selectWrites).filter(({ queueName }) => queueName === QUEUE_NAME);
 
   function addToCachedList(image: PortfolioImage): void {
     dispatch(
@@ -43,28 +39,38 @@ export function usePortfolioUploads(): PortfolioUploads {
     );
   }
 
-  async function sendUpload(uri: string, knownUploadId?: string): Promise<void> {
-    try {
-      const uploadId = knownUploadId ?? (await uploadFile(uri, 'portfolio')).id;
-      updateUpload(uri, { uploadId });
-      addToCachedList(await addPortfolioImage({ portfolioInput: { uploadId } }).unwrap());
-      updateUpload(uri, { status: 'done' });
-    } catch (error) {
-      updateUpload(uri, { status: 'failed' });
-      showError(error);
+  function startUpload(uri: string): void {
+    const idempotencyKey = randomUUID();
+    // Kept for a retry, which must send the same body with `idempotencyKey`.
+    let uploadId: string | undefined;
+
+    async function send(): Promise<void> {
+      uploadId ??= (await uploadFile(uri, 'portfolio')).id;
+      const addition = addPortfolioImage({
+        portfolioInput: { uploadId },
+        'Idempotency-Key': idempotencyKey,
+      });
+      addToCachedList(await addition.unwrap());
     }
+
+    void dispatch(
+      startWrite({
+        id: ID_PREFIX + uri,
+        label: t('portfolio.add'),
+        successMessage: t('portfolio.uploaded'),
+        pathname,
+        queueName: QUEUE_NAME,
+        send,
+      }),
+    );
   }
 
-  return {
-    uploads,
-    enqueueUpload({ uri, uploadId }) {
-      setUploads((current) => [
-        ...current.filter((upload) => upload.uri !== uri),
-        { uri, uploadId, status: 'pending' },
-      ]);
-      queue.current = queue.current.then(() => sendUpload(uri, uploadId));
-    },
-    discardUpload: (uri) => setUploads((current) => current.filter((upload) => upload.uri !== uri)),
-    resetProgress: () => setUploads((current) => current.filter(({ status }) => status !== 'done')),
-  };
+  const uploads = writes.map((write) => ({
+    uri: write.id.slice(ID_PREFIX.length),
+    status: write.status,
+    error: write.error,
+    retry: () => void dispatch(startWrite(write)),
+    discard: () => void dispatch(writeRemoved(write.id)),
+  }));
+  return { uploads, startUpload };
 }

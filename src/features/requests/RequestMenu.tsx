@@ -1,23 +1,23 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api, useAction, useOnlineGuard, type ClientRequest } from '@/api';
+import { api, useOnlineGuard, useWrite, type ClientRequest } from '@/api';
 import { ConfirmDialog, OverflowMenu } from '@/components';
-import { useToast } from '@/store';
 
 import { useOpenRequestForm } from './useOpenRequestForm';
 
 export function RequestMenu({ request }: { request: ClientRequest }): ReactElement {
   const { t } = useTranslation(['requests', 'common']);
-  const showToast = useToast();
   const guardOnline = useOnlineGuard();
   const openRequestForm = useOpenRequestForm();
   const [isConfirming, setIsConfirming] = useState(false);
   const [cancelRequest] = api.useCancelRequestMutation();
-  const [confirmCancellation, isCancelling] = useAction(async () => {
-    await cancelRequest({ requestId: request.id }).unwrap();
-    setIsConfirming(false);
-    showToast(t('cancel.done'));
+  const cancellation = useWrite({
+    id: `request:${request.id}`,
+    label: t('cancel.action'),
+    successMessage: t('cancel.done'),
+    send: () => cancelRequest({ requestId: request.id }).unwrap(),
+    onSuccess: () => setIsConfirming(false),
   });
   const canCancel = request.actions.includes('cancel');
 
@@ -45,8 +45,8 @@ export function RequestMenu({ request }: { request: ClientRequest }): ReactEleme
           message={t(request.offerCount > 0 ? 'cancel.messageWithOffers' : 'cancel.message')}
           confirmLabel={t('cancel.action')}
           dismissLabel={t('cancel.keep')}
-          isLoading={isCancelling}
-          onConfirm={confirmCancellation}
+          isLoading={cancellation.isRunning}
+          onConfirm={cancellation.run}
           onDismiss={() => setIsConfirming(false)}
         />
       )}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { api, useFormSubmit } from '@/api';
+import { api, useFormWrite } from '@/api';
 import {
   Button,
   Header,
@@ -13,25 +13,35 @@ import {
   UnsavedChangesGuard,
 } from '@/components';
 import { ContactFields, contactSchema } from '@/features/auth/ContactFields';
-import { useAccount, useToast } from '@/store';
+import { useAccount } from '@/store';
 import { goBack } from '@/utils/navigation';
 import { formatPhone } from '@/utils/phone';
 
 export function AccountDetailsScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const account = useAccount();
-  const showToast = useToast();
-  const [updateAccount, { isLoading, isSuccess }] = api.useUpdateAccountMutation();
+  const [updateAccount] = api.useUpdateAccountMutation();
   const form = useForm({
     resolver: zodResolver(contactSchema),
     defaultValues: { displayName: account.displayName, phone: formatPhone(account.phone ?? '') },
   });
+  const { dirtyFields, isDirty } = form.formState;
 
-  const submitForm = useFormSubmit(form, async (accountUpdate) => {
-    await updateAccount({ accountUpdate }).unwrap();
-    showToast(t('common:saved'));
-    goBack();
+  const write = useFormWrite(form, {
+    id: 'accountDetails',
+    label: t('details.title'),
+    successMessage: t('common:saved'),
+    // Only edited fields are sent, so that a change of the other on another device is kept.
+    send: ({ displayName, phone }) =>
+      updateAccount({
+        accountUpdate: {
+          ...(dirtyFields.displayName && { displayName }),
+          ...(dirtyFields.phone && { phone }),
+        },
+      }).unwrap(),
+    onSuccess: goBack,
   });
+  const isSaving = write.isRunning || write.hasSucceeded;
 
   return (
     <Screen header={<Header title={t('details.title')} navigation="close" />}>
@@ -40,19 +50,19 @@ export function AccountDetailsScreen(): ReactElement {
           <ContactFields
             isProfessional={account.role === 'professional'}
             isNameLocked={account.isNameLocked}
-            onSubmit={submitForm}
+            onSubmit={write.run}
           />
         </FormProvider>
       </ScreenScrollView>
       <ScreenFooter>
         <Button
           label={t('common:save')}
-          isLoading={isLoading}
-          onPress={submitForm}
+          isLoading={isSaving}
+          onPress={write.run}
           className="flex-1"
         />
       </ScreenFooter>
-      <UnsavedChangesGuard isDirty={form.formState.isDirty} isSaving={isLoading || isSuccess} />
+      <UnsavedChangesGuard isDirty={isDirty} isSaving={isSaving} />
     </Screen>
   );
 }

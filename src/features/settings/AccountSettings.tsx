@@ -2,22 +2,15 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api, useAction } from '@/api';
-import { ConfirmDialog, ListGroup, ListRow, SectionHeader } from '@/components';
-import { sessionEnded, useAccount, useAppDispatch } from '@/store';
+import { ListGroup, ListRow, SectionHeader } from '@/components';
+import { useAccount } from '@/store';
+
+import { SignOutDialog } from './SignOutDialog';
 
 export function AccountSettings(): ReactElement {
   const { t } = useTranslation('settings');
-  const dispatch = useAppDispatch();
   const { role } = useAccount();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
-  const [revokeSession] = api.useSignOutMutation();
-
-  // The server must confirm, or this device would keep receiving the account's pushes.
-  const [signOut, isSigningOut] = useAction(async () => {
-    await revokeSession().unwrap();
-    dispatch(sessionEnded());
-  });
 
   return (
     <>
@@ -49,17 +42,7 @@ export function AccountSettings(): ReactElement {
           onPress={() => router.push('/account/delete')}
         />
       </ListGroup>
-      {isConfirmingSignOut && (
-        <ConfirmDialog
-          title={t('signOut.title')}
-          message={t('signOut.message')}
-          confirmLabel={t('signOut.action')}
-          dismissLabel={t('signOut.dismiss')}
-          isLoading={isSigningOut}
-          onConfirm={signOut}
-          onDismiss={() => setIsConfirmingSignOut(false)}
-        />
-      )}
+      {isConfirmingSignOut && <SignOutDialog onDismiss={() => setIsConfirmingSignOut(false)} />}
     </>
   );
 }

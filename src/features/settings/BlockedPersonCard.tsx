@@ -2,10 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { api, useAction, type BlockedPerson } from '@/api';
+import { api, useWrite, type BlockedPerson } from '@/api';
 import { Avatar, Button, Card, ServiceThumbnail, Text } from '@/components';
 import { useFormatters } from '@/i18n';
-import { useToast } from '@/store';
 
 export const BlockedPersonCard = memo(function BlockedPersonCard({
   person,
@@ -14,14 +13,15 @@ export const BlockedPersonCard = memo(function BlockedPersonCard({
 }): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const { formatDate } = useFormatters();
-  const showToast = useToast();
   const [deleteBlock] = api.useDeleteBlockMutation();
   const { request } = person;
   const name = person.displayName ?? t('blocks.unnamedClient');
 
-  const [unblockPerson, isUnblocking] = useAction(async () => {
-    await deleteBlock({ blockId: person.id }).unwrap();
-    showToast(t('blocks.unblocked'));
+  const write = useWrite({
+    id: `block:${person.id}`,
+    label: t('blocks.unblock'),
+    successMessage: t('blocks.unblocked'),
+    send: () => deleteBlock({ blockId: person.id }).unwrap(),
   });
 
   return (
@@ -50,8 +50,8 @@ export const BlockedPersonCard = memo(function BlockedPersonCard({
         size="small"
         label={t('blocks.unblock')}
         accessibilityLabel={`${t('blocks.unblock')}: ${name}`}
-        isLoading={isUnblocking}
-        onPress={unblockPerson}
+        isLoading={write.isRunning}
+        onPress={write.run}
       />
     </Card>
   );

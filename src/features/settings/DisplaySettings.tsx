@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api, TAGS, useAction } from '@/api';
+import { api, TAGS, useSettingsWrite } from '@/api';
 import { LanguageSheet, ListGroup, ListRow, OptionSheet } from '@/components';
-import { LANGUAGE_NAMES, useLanguage, type Language } from '@/i18n';
+import { LANGUAGE_NAMES, useLanguage } from '@/i18n';
 import { preferencesChanged, useAppDispatch, useAppSelector } from '@/store';
 
 const APPEARANCES = [
@@ -15,15 +15,19 @@ const APPEARANCES = [
 export function DisplaySettings(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const dispatch = useAppDispatch();
-  const language = useLanguage();
   const appearance = useAppSelector((state) => state.preferences.appearance);
   const [openSheet, setOpenSheet] = useState<'language' | 'appearance' | null>(null);
   const [updateAccount] = api.useUpdateAccountMutation();
 
-  // The server writes localities, notifications and emails in the account's language.
-  const [changeLanguage] = useAction(async (value: Language) => {
-    await updateAccount({ accountUpdate: { language: value } }).unwrap();
-    dispatch(api.util.invalidateTags([...TAGS]));
+  const [{ language }, saveChanges] = useSettingsWrite({
+    label: t('common:language'),
+    queueName: 'account',
+    savedValues: { language: useLanguage() },
+    send: async (accountUpdate) => {
+      await updateAccount({ accountUpdate }).unwrap();
+      // The server writes localities, notifications and emails in the account's language.
+      dispatch(api.util.invalidateTags([...TAGS]));
+    },
   });
 
   return (
@@ -43,7 +47,10 @@ export function DisplaySettings(): ReactElement {
         />
       </ListGroup>
       {openSheet === 'language' && (
-        <LanguageSheet onChange={changeLanguage} onClose={() => setOpenSheet(null)} />
+        <LanguageSheet
+          onChange={(value) => saveChanges({ language: value })}
+          onClose={() => setOpenSheet(null)}
+        />
       )}
       {openSheet === 'appearance' && (
         <OptionSheet

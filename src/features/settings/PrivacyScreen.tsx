@@ -2,8 +2,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAdapters } from '@/adapters';
-import { useAction, useFileAccess, useOnlineGuard } from '@/api';
 import {
   Button,
   Card,
@@ -17,6 +15,7 @@ import {
   Text,
 } from '@/components';
 import { useLegalPage } from '@/features/auth/useLegalPage';
+import { useShareRemoteFile } from '@/features/uploads/useShareRemoteFile';
 
 const LEGAL_PAGES = [
   { page: 'privacy', icon: 'shield-lock-outline' },
@@ -25,20 +24,13 @@ const LEGAL_PAGES = [
 ] as const;
 
 export function PrivacyScreen(): ReactElement {
-  const { t } = useTranslation(['settings', 'errors']);
-  const { files } = useAdapters();
-  const { apiUrl, headers } = useFileAccess();
+  const { t } = useTranslation('settings');
   const openLegalPage = useLegalPage();
-  const guardOnline = useOnlineGuard();
-
-  const [downloadData, isDownloading] = useAction(() =>
-    files.shareRemoteFile({
-      url: `${apiUrl}/v1/me/export`,
-      headers,
-      fileName: 'koupe-data.zip',
-      mimeType: 'application/zip',
-    }),
-  );
+  const [downloadData, isDownloading] = useShareRemoteFile({
+    path: '/v1/me/export',
+    fileName: 'koupe-data.zip',
+    mimeType: 'application/zip',
+  });
 
   return (
     <Screen header={<Header title={t('privacy.title')} />}>
@@ -50,7 +42,7 @@ export function PrivacyScreen(): ReactElement {
             icon="download-outline"
             label={t('privacy.export')}
             isLoading={isDownloading}
-            onPress={() => guardOnline(t('errors:codes.offline'), downloadData)}
+            onPress={downloadData}
             className="mt-1"
           />
         </Card>

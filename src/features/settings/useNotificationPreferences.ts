@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { api, useAction, type NotificationSettings } from '@/api';
+import { api, useSettingsWrite, type NotificationSettings } from '@/api';
 import { useAccount } from '@/store';
 
 export type PreferencesProps = {
@@ -8,19 +8,16 @@ export type PreferencesProps = {
   onChange: (changes: Partial<NotificationSettings>) => void;
 };
 
-/** Shows a change at once, and goes back to the saved value if the server refuses it. */
+/** Sends only the changed preferences, so that changes from another device are kept. */
 export function useNotificationPreferences(): PreferencesProps {
-  const { notificationPreferences } = useAccount();
-  const [unsavedPreferences, setUnsavedPreferences] = useState<NotificationSettings | null>(null);
+  const { t } = useTranslation('settings');
   const [updateAccount] = api.useUpdateAccountMutation();
-  const preferences = unsavedPreferences ?? notificationPreferences;
-
-  const [onChange] = useAction(async (changes: Partial<NotificationSettings>) => {
-    const next = { ...preferences, ...changes };
-    setUnsavedPreferences(next);
-    await updateAccount({ accountUpdate: { notificationPreferences: next } })
-      .unwrap()
-      .finally(() => setUnsavedPreferences((current) => (current === next ? null : current)));
+  const [preferences, onChange] = useSettingsWrite({
+    label: t('notifications.title'),
+    queueName: 'account',
+    savedValues: useAccount().notificationPreferences,
+    send: (notificationPreferences) =>
+      updateAccount({ accountUpdate: { notificationPreferences } }).unwrap(),
   });
 
   return { preferences, onChange };

@@ -9,6 +9,7 @@ import { Layer, ToastHost } from '@/components';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { subscribeToConnectivity } from '@/store/connectivity';
 import { restoreStoredState } from '@/store/sessionPersistence';
+import { subscribeToRevocationRetries } from '@/store/signOut';
 import { createStore, type StoreDependencies } from '@/store/store';
 import { ThemeProvider, useAppFonts } from '@/theme';
 
@@ -26,6 +27,8 @@ function StartupGate({ children }: { children: ReactNode }): ReactElement | null
     void dispatch(restoreStoredState()).finally(() => setIsRestored(true));
     return subscribeToConnectivity(dispatch, apiUrl);
   }, [apiUrl, dispatch]);
+
+  useEffect(() => subscribeToRevocationRetries(dispatch), [dispatch]);
 
   useEffect(() => {
     if (isReady) hideSplashScreen();

@@ -2,10 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { useAdapters } from '@/adapters';
-import { useAction, useFileAccess, type Document } from '@/api';
+import type { Document } from '@/api';
 import { CardButton, Icon, PhotoViewer, RemoteImage, Text } from '@/components';
 import { useColors } from '@/theme';
+
+import { useShareRemoteFile } from './useShareRemoteFile';
 
 export const PDF_MIME_TYPE = 'application/pdf';
 
@@ -15,18 +16,13 @@ type DocumentTileProps = { document: Document; label: string };
 export function DocumentTile({ document, label }: DocumentTileProps): ReactElement {
   const { t } = useTranslation('profileEditor');
   const colors = useColors();
-  const { files } = useAdapters();
-  const { apiUrl, headers } = useFileAccess();
   const [isViewing, setIsViewing] = useState(false);
   const isPdf = document.contentType === PDF_MIME_TYPE;
-  const [openPdf, isDownloading] = useAction(() =>
-    files.shareRemoteFile({
-      url: apiUrl + document.file.url,
-      headers,
-      fileName: `${document.kind}.pdf`,
-      mimeType: PDF_MIME_TYPE,
-    }),
-  );
+  const [openPdf, isDownloading] = useShareRemoteFile({
+    path: document.file.url,
+    fileName: `${document.kind}.pdf`,
+    mimeType: PDF_MIME_TYPE,
+  });
 
   return (
     <>

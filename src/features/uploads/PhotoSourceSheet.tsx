@@ -9,7 +9,14 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useAdapters } from '@/adapters';
-import { ListRow, PermissionDialog, Sheet, Text, useAnnouncement } from '@/components';
+import {
+  ConfirmDialog,
+  ListRow,
+  PermissionDialog,
+  Sheet,
+  Text,
+  useAnnouncement,
+} from '@/components';
 import { useToast } from '@/store';
 import { useColors } from '@/theme';
 
@@ -19,7 +26,7 @@ function ProgressRow({ label }: { label: string }): ReactElement {
   const colors = useColors();
   useAnnouncement(label);
   return (
-    // As high as the two rows that it replaces, so that the sheet does not move.
+    // The height equals that of the two rows it replaces, so the sheet keeps its size.
     <View
       accessible
       role="progressbar"
@@ -52,12 +59,15 @@ export function PhotoSourceSheet({
   const showToast = useToast();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const [progressLabel, setProgressLabel] = useState<string>();
+  // Set if more than `maxCount` photos were picked: not every picker applies `selectionLimit`.
+  const [keptCount, setKeptCount] = useState<number>();
 
   async function deliverPhotos(picking: Promise<ImagePickerResult>): Promise<void> {
     const showFailure = (): void => showToast(t('photoSource.unreadable'), 'error');
     setProgressLabel(t('photoSource.preparing'));
     const result = await picking.catch(showFailure);
-    const assets = result?.assets?.slice(0, maxCount) ?? [];
+    const pickedAssets = result?.assets ?? [];
+    const assets = pickedAssets.slice(0, maxCount);
     for (const [index, asset] of assets.entries()) {
       if (assets.length > 1) {
         setProgressLabel(
@@ -66,7 +76,8 @@ export function PhotoSourceSheet({
       }
       await compressPhoto(asset.uri, files).then(onPhoto).catch(showFailure);
     }
-    onClose();
+    if (assets.length < pickedAssets.length) setKeptCount(assets.length);
+    else onClose();
   }
 
   function chooseFromLibrary(): Promise<void> {
@@ -81,6 +92,18 @@ export function PhotoSourceSheet({
     else setIsCameraDenied(true);
   }
 
+  if (keptCount !== undefined) {
+    return (
+      <ConfirmDialog
+        title={t('photoSource.tooManyTitle')}
+        message={t('photoSource.tooMany', { count: keptCount })}
+        confirmLabel={t('photoSource.tooManyConfirm')}
+        hasDismissButton={false}
+        onConfirm={onClose}
+        onDismiss={onClose}
+      />
+    );
+  }
   if (isCameraDenied) {
     return (
       <PermissionDialog
