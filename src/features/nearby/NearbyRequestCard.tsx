@@ -5,12 +5,14 @@ import { View } from 'react-native';
 
 import type { ProfessionalRequest } from '@/api';
 import { Badge, Button, Card, CardButton, ServiceThumbnail } from '@/components';
+import { hasStartPassed } from '@/features/offers/offerStatus';
 import { useOpenOfferForm } from '@/features/offers/useOpenOfferForm';
 import {
   NearbyRequestSummary,
   SUMMARY_THUMBNAIL_SIZE,
 } from '@/features/requestDetails/NearbyRequestSummary';
 import { useFormatters } from '@/i18n';
+import { useNow } from '@/utils/useNow';
 
 export const NearbyRequestCard = memo(function NearbyRequestCard({
   request,
@@ -21,6 +23,8 @@ export const NearbyRequestCard = memo(function NearbyRequestCard({
   const { formatPrice } = useFormatters();
   const { id, serviceType, ownOffer, offerCount } = request;
   const openOfferForm = useOpenOfferForm(id);
+  const now = useNow();
+  const needsNewTime = ownOffer !== null && hasStartPassed(ownOffer, now);
   return (
     <Card testID={`request-${id}`}>
       <CardButton onPress={() => router.push(`/nearby/${id}`)}>
@@ -40,7 +44,14 @@ export const NearbyRequestCard = memo(function NearbyRequestCard({
           {request.hasScheduleFit && (
             <Badge tone="success" icon="calendar-check-outline" label={t('scheduleFit')} />
           )}
-          {ownOffer?.status === 'pending' && (
+          {needsNewTime && (
+            <Badge
+              tone="error"
+              icon="clock-alert-outline"
+              label={t('offers:statuses.startPassed')}
+            />
+          )}
+          {ownOffer?.status === 'pending' && !needsNewTime && (
             <Badge
               tone="info"
               icon="tag-outline"
@@ -53,6 +64,9 @@ export const NearbyRequestCard = memo(function NearbyRequestCard({
         </View>
         {request.actions.includes('offer') && (
           <Button size="small" label={t('offers:make')} onPress={openOfferForm} />
+        )}
+        {needsNewTime && (
+          <Button size="small" label={t('offers:pickNewTime')} onPress={openOfferForm} />
         )}
       </View>
     </Card>

@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import type { ProfessionalRequest } from '@/api';
 import { Button, ScreenFooter } from '@/components';
+import { hasStartPassed } from '@/features/offers/offerStatus';
 import { useOpenOfferForm } from '@/features/offers/useOpenOfferForm';
 import { WithdrawButton } from '@/features/offers/WithdrawButton';
+import { useNow } from '@/utils/useNow';
 
 export function RequestFooter({ request }: { request: ProfessionalRequest }): ReactElement | null {
   const { t } = useTranslation(['offers', 'common']);
   const openOfferForm = useOpenOfferForm(request.id);
+  const now = useNow();
   const { ownOffer } = request;
   if (ownOffer?.appointmentId) {
     return (
@@ -25,11 +28,12 @@ export function RequestFooter({ request }: { request: ProfessionalRequest }): Re
   }
   const canEdit = ownOffer?.actions.includes('edit');
   if (!canEdit && !request.actions.includes('offer')) return null;
+  const editLabel = t(ownOffer && hasStartPassed(ownOffer, now) ? 'pickNewTime' : 'editAction');
   return (
     <ScreenFooter>
       {ownOffer?.actions.includes('withdraw') && <WithdrawButton offerId={ownOffer.id} />}
       <Button
-        label={t(canEdit ? 'editAction' : 'make')}
+        label={canEdit ? editLabel : t('make')}
         onPress={openOfferForm}
         className="shrink grow"
       />

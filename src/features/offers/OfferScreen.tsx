@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { api } from '@/api';
 import {
-  EmptyState,
   Header,
   QueryContent,
   Screen,
@@ -14,9 +13,9 @@ import {
   SkeletonBlock,
 } from '@/components';
 import { useProfessionalRequest } from '@/features/requestDetails/useProfessionalRequest';
-import { goBack } from '@/utils/navigation';
 
 import { OfferForm } from './OfferForm';
+import { RequestClosedState } from './RequestClosedState';
 
 function OfferFormSkeleton(): ReactElement {
   return (
@@ -34,20 +33,6 @@ function OfferFormSkeleton(): ReactElement {
   );
 }
 
-function RequestClosedState(): ReactElement {
-  const { t } = useTranslation(['offers', 'common']);
-  return (
-    <ScreenScrollView>
-      <EmptyState
-        illustration="hourglass"
-        title={t('form.closed.title')}
-        message={t('form.closed.message')}
-        action={{ label: t('common:goBack'), onPress: goBack }}
-      />
-    </ScreenScrollView>
-  );
-}
-
 /** Makes an offer, or edits the pending one. */
 export function OfferScreen(): ReactElement {
   const { t } = useTranslation('offers');
@@ -56,7 +41,8 @@ export function OfferScreen(): ReactElement {
   const optionsQuery = api.useGetOfferOptionsQuery({ requestId });
   const ownOffer = requestQuery.currentData?.ownOffer;
   const editedOffer = ownOffer?.actions.includes('edit') ? ownOffer : null;
-  const title = t(editedOffer ? 'edit' : 'form.title');
+  const defaultTitle = t(ownOffer?.appointmentId ? 'yourOffer' : 'form.title');
+  const title = editedOffer ? t('edit') : defaultTitle;
   return (
     <Screen header={<Header navigation="close" title={title} />}>
       <QueryContent query={requestQuery} skeleton={<OfferFormSkeleton />}>
@@ -68,7 +54,9 @@ export function OfferScreen(): ReactElement {
               )}
             </QueryContent>
           ) : (
-            <RequestClosedState />
+            <ScreenScrollView>
+              <RequestClosedState request={request} />
+            </ScreenScrollView>
           )
         }
       </QueryContent>

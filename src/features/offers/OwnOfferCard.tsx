@@ -14,8 +14,8 @@ type OwnOfferCardProps = { offer: OwnOffer; request: RequestSummary };
 export function OwnOfferCard({ offer, request }: OwnOfferCardProps): ReactElement {
   const { t } = useTranslation(['offers', 'common']);
   const { formatDuration, formatPrice } = useFormatters();
-  const { scheduleLabel, statusMessage } = useOfferLabels(offer, request);
-  const { accent, tone, icon } = OFFER_STATUS_STYLES[offer.status];
+  const { scheduleLabel, status, statusMessage } = useOfferLabels(offer, request);
+  const { accent, tone, icon } = OFFER_STATUS_STYLES[status];
   return (
     <Card accent={accent}>
       <View className="flex-row items-start gap-3">
@@ -41,8 +41,9 @@ export function OwnOfferCard({ offer, request }: OwnOfferCardProps): ReactElemen
       <Notice
         tone={tone}
         icon={icon}
-        title={t(`statuses.${offer.status}`)}
+        title={t(`statuses.${status}`)}
         message={statusMessage}
+        isAlert={false}
       />
     </Card>
   );

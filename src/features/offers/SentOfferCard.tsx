@@ -17,8 +17,8 @@ export const SentOfferCard = memo(function SentOfferCard({
 }): ReactElement {
   const { formatPrice } = useFormatters();
   const { request, appointmentId } = offer;
-  const { scheduleLabel, statusMessage } = useOfferLabels(offer, request);
-  const { accent, tone, icon } = OFFER_STATUS_STYLES[offer.status];
+  const { scheduleLabel, status, statusMessage } = useOfferLabels(offer, request);
+  const { accent, tone, icon } = OFFER_STATUS_STYLES[status];
   const { background, color } = TONE_STYLES[tone];
   const path = appointmentId ? `/appointments/${appointmentId}` : `/nearby/${request.id}`;
   return (

@@ -19,7 +19,7 @@ import { TIME_ZONES, toInstant } from '@/utils/time';
 
 import type { OfferFormApi } from './offerSchema';
 import { SlotNotice } from './SlotNotice';
-import { findSlot, getRefusalCode, listStarts } from './slots';
+import { findSlot, getSlotErrorCode, listStarts } from './slots';
 import { StartTile } from './StartTile';
 import { useOfferOptions } from './useOfferOptions';
 
@@ -30,7 +30,7 @@ type StartFieldProps = {
 };
 
 export function StartField({ form, request, initialOptions }: StartFieldProps): ReactElement {
-  const { t } = useTranslation('offers');
+  const { t } = useTranslation(['offers', 'common']);
   const { formatTime } = useFormatters();
   const { DateTimePicker } = useAdapters();
   const hasLargeText = useHasLargeText();
@@ -41,14 +41,21 @@ export function StartField({ form, request, initialOptions }: StartFieldProps): 
   const { field, fieldState } = useController({ control, name: 'proposedStart' });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [extraStart, setExtraStart] = useState<number | null>(null);
-  const options = useOfferOptions({ requestId, control, initialOptions, extraStart });
+  const { options, isCurrent, hasFailed, refetch } = useOfferOptions({
+    requestId,
+    control,
+    initialOptions,
+    extraStart,
+  });
+  // While a response loads, the tiles keep their previous ratings, which avoids flicker.
+  const ratedSlots = hasFailed ? [] : options.slots;
 
-  const selectedSlot = findSlot(options.slots, field.value);
+  const selectedSlot = isCurrent ? findSlot(options.slots, field.value) : undefined;
   const selectedTime = field.value === null ? null : formatTime(new Date(field.value), timeZone);
   const isOutsideWindow =
     selectedTime !== null && (selectedTime < timeFrom || selectedTime > timeTo);
-  const refusalCode = getRefusalCode(selectedSlot);
-  const refusalMessage = refusalCode ? getFieldErrorMessage(refusalCode) : undefined;
+  const slotErrorCode = getSlotErrorCode(selectedSlot);
+  const slotErrorMessage = slotErrorCode ? getFieldErrorMessage(slotErrorCode) : undefined;
 
   function selectStart(start: number): void {
     form.clearErrors('proposedStart');
@@ -89,14 +96,14 @@ export function StartField({ form, request, initialOptions }: StartFieldProps): 
               <StartTile
                 key={start}
                 time={formatTime(new Date(start), timeZone)}
-                slot={findSlot(options.slots, start)}
+                slot={findSlot(ratedSlots, start)}
                 isSelected={start === field.value}
                 onPress={() => selectStart(start)}
               />
             ))}
           </Grid>
         </View>
-        <FieldError message={fieldState.error?.message ?? refusalMessage} />
+        <FieldError message={fieldState.error?.message ?? slotErrorMessage} />
         {selectedSlot && (
           <SlotNotice
             slot={selectedSlot}
@@ -104,7 +111,18 @@ export function StartField({ form, request, initialOptions }: StartFieldProps): 
             travelSpeedKmh={options.travelSpeedKmh}
           />
         )}
-        {field.value === null && options.suggestedStart === null && (
+        {hasFailed && (
+          <Notice tone="warning" icon="calendar-question" message={t('form.scheduleUnknown')}>
+            <Button
+              variant="secondary"
+              size="small"
+              icon="refresh"
+              label={t('common:retry')}
+              onPress={refetch}
+            />
+          </Notice>
+        )}
+        {isCurrent && field.value === null && options.suggestedStart === null && (
           <Notice tone="info" icon="calendar-remove-outline" message={t('form.noFreeStart')} />
         )}
         {isOutsideWindow && (

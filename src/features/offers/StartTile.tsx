@@ -5,7 +5,7 @@ import { Pressable } from 'react-native';
 import type { StartSlot } from '@/api';
 import { getSelectionClasses, Icon, Text } from '@/components';
 
-import { getRefusalCode } from './slots';
+import { getSlotErrorCode } from './slots';
 
 type StartTileProps = {
   time: string;
@@ -18,7 +18,7 @@ type StartTileProps = {
 export function StartTile({ time, slot, isSelected, onPress }: StartTileProps): ReactElement {
   const { t } = useTranslation('offers');
   const status = slot?.status ?? 'free';
-  const isDisabled = getRefusalCode(slot) !== null;
+  const isDisabled = getSlotErrorCode(slot) !== null;
   const disabledClasses = isSelected ? 'border-error bg-error-container' : 'border-outline/60';
   return (
     <Pressable

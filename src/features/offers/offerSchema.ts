@@ -3,9 +3,11 @@ import * as z from 'zod/mini';
 
 import { LIMITS, type OfferInput, type OfferOptions, type OwnOffer } from '@/api';
 import { i18n, type Formatters } from '@/i18n';
+import { getNow } from '@/utils/clock';
 import { createTextSchema } from '@/utils/validation';
 
 import { DURATION_LIMITS, isValidDuration, parseDuration } from './duration';
+import { hasStartPassed } from './offerStatus';
 import { parsePrice } from './parsePrice';
 
 const PRICE_LIMITS = LIMITS.OfferInput.priceCents;
@@ -68,7 +70,8 @@ export function getInitialValues(
   { formatPrice }: Formatters,
 ): OfferValues {
   const { priceCents, durationMin, placeType } = options.offerDefaults;
-  const start = editedOffer?.proposedStart ?? options.suggestedStart;
+  const keepsStart = editedOffer !== null && !hasStartPassed(editedOffer, getNow());
+  const start = keepsStart ? editedOffer.proposedStart : options.suggestedStart;
   return {
     price: priceCents === null ? '' : formatPrice(priceCents).replace(/[€\s]/g, ''),
     duration: String(durationMin),

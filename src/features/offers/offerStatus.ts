@@ -1,14 +1,28 @@
-import type { OfferStatus } from '@/api';
+import type { OfferStatus, OwnOffer } from '@/api';
 import type { CardAccent, IconName, Tone } from '@/components';
 
+export const OFFER_STATUSES: OfferStatus[] = ['pending', 'accepted', 'declined', 'withdrawn'];
+
+/** The status, with `pending` split by the time. */
+export type OfferDisplayStatus = OfferStatus | 'startPassed';
+
 export const OFFER_STATUS_STYLES: Record<
-  OfferStatus,
+  OfferDisplayStatus,
   { accent: CardAccent; tone: Tone; icon: IconName }
 > = {
   pending: { accent: 'primary', tone: 'warning', icon: 'clock-outline' },
+  startPassed: { accent: 'error', tone: 'error', icon: 'clock-alert-outline' },
   accepted: { accent: 'success', tone: 'success', icon: 'check-circle-outline' },
   declined: { accent: 'neutral', tone: 'neutral', icon: 'close-circle-outline' },
   withdrawn: { accent: 'neutral', tone: 'neutral', icon: 'undo-variant' },
 };
 
-export const OFFER_STATUSES = Object.keys(OFFER_STATUS_STYLES) as OfferStatus[];
+/** Such an offer stays pending, but cannot be accepted until its `proposedStart` is edited. */
+export function hasStartPassed({ status, proposedStart }: OwnOffer, now: Date): boolean {
+  return status === 'pending' && new Date(proposedStart) <= now;
+}
+
+export function getOfferDisplayStatus(offer: OwnOffer, now: Date): OfferDisplayStatus {
+  if (hasStartPassed(offer, now)) return 'startPassed';
+  return offer.status;
+}

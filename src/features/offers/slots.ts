@@ -1,15 +1,17 @@
 import type { SlotStatus, StartSlot } from '@/api';
 
-/** The server's field error for each status that it refuses. */
-const REFUSAL_CODES = {
+/** The field error that the server returns for a start with each status. */
+const SLOT_ERROR_CODES = {
   free: null,
   unreachable: null,
   past: 'time_passed',
   conflict: 'schedule_conflict',
 } as const satisfies Record<SlotStatus, string | null>;
 
-export function getRefusalCode(slot: StartSlot | undefined): (typeof REFUSAL_CODES)[SlotStatus] {
-  return slot ? REFUSAL_CODES[slot.status] : null;
+export function getSlotErrorCode(
+  slot: StartSlot | undefined,
+): (typeof SLOT_ERROR_CODES)[SlotStatus] {
+  return slot ? SLOT_ERROR_CODES[slot.status] : null;
 }
 
 export function findSlot(slots: StartSlot[], start: number | null): StartSlot | undefined {

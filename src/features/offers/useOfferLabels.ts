@@ -3,20 +3,28 @@ import { useTranslation } from 'react-i18next';
 import type { OwnOffer, RequestSummary } from '@/api';
 import { useScheduleLabel } from '@/features/requestDetails/useRequestLabels';
 import { TIME_ZONES } from '@/utils/time';
+import { useNow } from '@/utils/useNow';
 
+import { getOfferDisplayStatus, type OfferDisplayStatus } from './offerStatus';
 import { formatTimeSpan } from './timeSpan';
 
-/** Returns "Sat 16 Jan, 11:00–12:45", and a sentence that explains the offer's status. */
-export function useOfferLabels(
-  offer: OwnOffer,
-  { country, date }: RequestSummary,
-): { scheduleLabel: string; statusMessage: string } {
+type OfferLabels = {
+  /** "Sat 16 Jan, 11:00–12:45" */
+  scheduleLabel: string;
+  status: OfferDisplayStatus;
+  /** A sentence that explains `status`. */
+  statusMessage: string;
+};
+
+export function useOfferLabels(offer: OwnOffer, { country, date }: RequestSummary): OfferLabels {
   const { t } = useTranslation('offers');
-  const { proposedStart, durationMin, closeReason, status } = offer;
+  const { proposedStart, durationMin, closeReason } = offer;
   const timeSpan = formatTimeSpan(new Date(proposedStart), durationMin, TIME_ZONES[country]);
-  const reason = closeReason ?? (status === 'accepted' ? 'accepted' : 'pending');
+  const status = getOfferDisplayStatus(offer, useNow());
+  const isClosed = status === 'declined' || status === 'withdrawn';
   return {
     scheduleLabel: useScheduleLabel(country, date, timeSpan),
-    statusMessage: t(`statusMessages.${reason}`),
+    status,
+    statusMessage: t(`statusMessages.${isClosed ? (closeReason ?? 'unavailable') : status}`),
   };
 }

@@ -15,18 +15,28 @@ type OfferOptionsParameters = {
   extraStart: number | null;
 };
 
-/** Returns the options for the form's duration and place, and the previous ones while those load. */
+type OfferOptionsResult = {
+  /** The latest response, which may be for a previous duration or place. */
+  options: OfferOptions;
+  /** Whether `options` are for the form's current values. */
+  isCurrent: boolean;
+  hasFailed: boolean;
+  refetch: () => unknown;
+};
+
+/** Loads the ratings of the starts for the form's duration and place. */
 export function useOfferOptions({
   requestId,
   control,
   initialOptions,
   extraStart,
-}: OfferOptionsParameters): OfferOptions {
+}: OfferOptionsParameters): OfferOptionsResult {
   const [duration, placeType] = useWatch({ control, name: ['duration', 'placeType'] });
-  const durationMin = useDebouncedValue(parseDuration(duration), DURATION_DEBOUNCE_MS);
+  const typedDurationMin = parseDuration(duration);
+  const durationMin = useDebouncedValue(typedDurationMin, DURATION_DEBOUNCE_MS);
   const { offerDefaults } = initialOptions;
-  // A default is left out of the arguments, so that the screen's cache entry answers for it.
-  const { data } = api.useGetOfferOptionsQuery(
+  // Default values are omitted from the arguments, so that the query shares OfferScreen's cache entry.
+  const { data, currentData, isError, refetch } = api.useGetOfferOptionsQuery(
     {
       requestId,
       durationMin: durationMin === offerDefaults.durationMin ? undefined : durationMin,
@@ -35,5 +45,10 @@ export function useOfferOptions({
     },
     { skip: !isValidDuration(durationMin), refetchOnMountOrArgChange: false },
   );
-  return data ?? initialOptions;
+  return {
+    options: data ?? initialOptions,
+    isCurrent: currentData !== undefined && !isError && durationMin === typedDurationMin,
+    hasFailed: isError,
+    refetch,
+  };
 }

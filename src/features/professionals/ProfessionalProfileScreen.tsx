@@ -85,11 +85,7 @@ export function ProfessionalProfileScreen(): ReactElement {
               >
                 <ProfileOverview profile={profile} />
                 <PortfolioSection portfolio={profile.portfolio} canReport={canReport} />
-                <ReviewsSection
-                  profile={profile}
-                  reviews={reviews}
-                  isLoading={reviewsQuery.isLoading}
-                />
+                <ReviewsSection profile={profile} reviews={reviews} query={reviewsQuery} />
               </View>
             </ScrollView>
             {requestId && <OfferFooter requestId={requestId} professionalId={professionalId} />}

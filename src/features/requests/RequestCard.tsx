@@ -16,6 +16,7 @@ import {
   Text,
 } from '@/components';
 import { useFormatters } from '@/i18n';
+import { useNow } from '@/utils/useNow';
 
 import { RequestSchedule } from './RequestSchedule';
 import { getDisplayStatus, STATUS_STYLES } from './requestStatus';
@@ -33,7 +34,9 @@ function OffersRow({ request }: { request: ClientRequest }): ReactElement {
         <>
           <Icon name="tag-outline" size={18} color="textSecondary" />
           <Text color="textSecondary" className="flex-1">
-            {t('noOffersYet')}
+            {offerCount === 0
+              ? t('noOffersYet')
+              : t('requests:noAcceptableOffers', { count: offerCount })}
           </Text>
         </>
       ) : (
@@ -78,7 +81,7 @@ function BookingRow({ booking }: { booking: Booking }): ReactElement {
 export const RequestCard = memo(function RequestCard({ request }: { request: ClientRequest }) {
   const { t } = useTranslation(['common', 'requests']);
   const openRequestForm = useOpenRequestForm();
-  const status = getDisplayStatus(request);
+  const status = getDisplayStatus(request, useNow());
   const { accent, tone, icon } = STATUS_STYLES[status];
   return (
     <Card accent={accent} testID="request-card">
@@ -95,7 +98,7 @@ export const RequestCard = memo(function RequestCard({ request }: { request: Cli
         </View>
         <RequestSchedule request={request} />
         {status === 'open' && <OffersRow request={request} />}
-        {status === 'booked' && request.booking && <BookingRow booking={request.booking} />}
+        {request.booking?.isCancelled === false && <BookingRow booking={request.booking} />}
       </CardButton>
       {status !== 'booked' && request.actions.includes('duplicate') && (
         <Button

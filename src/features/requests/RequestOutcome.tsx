@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import type { ClientRequest } from '@/api';
 import { Button, Card, Text } from '@/components';
+import { useNow } from '@/utils/useNow';
 
 import { getDisplayStatus } from './requestStatus';
 import { useOpenRequestForm } from './useOpenRequestForm';
 
-/** Says how a request ended, and leads to its appointment or to posting it again. */
+/** The final status of a closed request, with buttons for its appointment and for duplicating it. */
 export function RequestOutcome({ request }: { request: ClientRequest }): ReactElement | null {
   const { t } = useTranslation(['requests', 'common']);
   const openRequestForm = useOpenRequestForm();
-  const status = getDisplayStatus(request);
+  const status = getDisplayStatus(request, useNow());
   const { booking } = request;
   if (status === 'open') return null;
   return (
@@ -29,7 +30,7 @@ export function RequestOutcome({ request }: { request: ClientRequest }): ReactEl
       )}
       {booking && (
         <Button
-          variant={booking.isCancelled ? 'secondary' : 'primary'}
+          variant={status === 'booked' ? 'primary' : 'secondary'}
           icon="calendar-check"
           label={t('common:viewAppointment')}
           onPress={() => router.push(`/appointments/${booking.appointmentId}`)}

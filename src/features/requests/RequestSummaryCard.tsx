@@ -6,6 +6,7 @@ import type { ClientRequest } from '@/api';
 import { Badge, Card, Icon, InfoTile, PhotoStrip, Text } from '@/components';
 import { HairBadges } from '@/features/requestDetails/HairBadges';
 import { useFormatters } from '@/i18n';
+import { useNow } from '@/utils/useNow';
 
 import { RequestSchedule } from './RequestSchedule';
 import { getDisplayStatus, STATUS_STYLES } from './requestStatus';
@@ -14,12 +15,12 @@ type RequestProps = { request: ClientRequest };
 
 function StatusRow({ request }: RequestProps): ReactElement {
   const { t } = useTranslation('requests');
-  const { formatWeekday } = useFormatters();
-  const status = getDisplayStatus(request);
+  const { formatDate } = useFormatters();
+  const status = getDisplayStatus(request, useNow());
   const { tone, icon } = STATUS_STYLES[status];
   const label =
     status === 'open'
-      ? t('openUntil', { day: formatWeekday(request.date), time: request.timeTo })
+      ? t('openUntil', { day: formatDate(request.date), time: request.timeTo })
       : t(`statuses.${status}`);
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
@@ -54,8 +55,9 @@ export function RequestSummaryCard({ request }: RequestProps): ReactElement {
   const { t } = useTranslation('requests');
   const [isExpanded, setIsExpanded] = useState(request.offerCount === 0);
   const { photos, description } = request;
+  const { accent } = STATUS_STYLES[getDisplayStatus(request, useNow())];
   return (
-    <Card accent={STATUS_STYLES[getDisplayStatus(request)].accent}>
+    <Card accent={accent}>
       <StatusRow request={request} />
       <RequestSchedule request={request} />
       {(photos.length > 0 || description !== '') && (
