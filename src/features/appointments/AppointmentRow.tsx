@@ -22,11 +22,16 @@ import { isAwaitingAction } from './calendarSections';
 import { PHASE_STYLES } from './phases';
 import { usePhase } from './usePhase';
 
+type AppointmentRowProps = {
+  appointment: AppointmentDetail;
+  /** Replaces the address with the date, for a section that spans several days. */
+  showsDate?: boolean;
+};
+
 export const AppointmentRow = memo(function AppointmentRow({
   appointment,
-}: {
-  appointment: AppointmentDetail;
-}): ReactElement {
+  showsDate = false,
+}: AppointmentRowProps): ReactElement {
   const { t } = useTranslation('appointments');
   const { formatDate, formatPrice } = useFormatters();
   const { role } = useAccount();
@@ -76,12 +81,12 @@ export const AppointmentRow = memo(function AppointmentRow({
         </Text>
         <View className="flex-row items-center gap-1">
           <Icon
-            name={isPending ? 'calendar-outline' : PLACE_ICONS[appointment.placeType]}
+            name={showsDate ? 'calendar-outline' : PLACE_ICONS[appointment.placeType]}
             size={15}
             color="textSecondary"
           />
           <Text variant="caption" color="textSecondary" numberOfLines={1} className="flex-1">
-            {isPending ? formatDate(date) : formatAddress(appointment)}
+            {showsDate ? formatDate(date) : formatAddress(appointment)}
           </Text>
         </View>
         {badges.length > 0 && <View className="flex-row flex-wrap gap-1.5">{badges}</View>}

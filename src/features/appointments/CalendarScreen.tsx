@@ -58,8 +58,8 @@ export function CalendarScreen(): ReactElement {
   const pending = past.filter(isAwaitingAction);
   const sections = useMemo(() => {
     if (hasStrip) return buildUpcomingSections(upcoming, selectedDate);
-    return isUpcoming ? [] : buildPastSections(past);
-  }, [hasStrip, isUpcoming, past, selectedDate, upcoming]);
+    return isUpcoming ? [] : buildPastSections(past, today);
+  }, [hasStrip, isUpcoming, past, selectedDate, today, upcoming]);
 
   return (
     <Screen

@@ -7,13 +7,20 @@ import { useFormatters } from '@/i18n';
 
 import { AppointmentRow } from './AppointmentRow';
 import type { CalendarSection } from './calendarSections';
+import { CancelledAheadSection } from './CancelledAheadSection';
 import { usePartyRole } from './usePartyRole';
 
 export function CalendarSectionView({ section }: { section: CalendarSection }): ReactElement {
   const { t } = useTranslation('appointments');
   const { formatLongDate } = useFormatters();
   const role = usePartyRole();
-  const { date, appointments } = section;
+  const { appointments } = section;
+  if (section.kind === 'cancelledAhead') {
+    return (
+      <CancelledAheadSection appointments={appointments} startsExpanded={section.isOnlySection} />
+    );
+  }
+  const date = section.kind === 'day' ? section.date : null;
   const count = appointments.length;
   return (
     <View className="gap-2.5 pb-1">
@@ -22,7 +29,7 @@ export function CalendarSectionView({ section }: { section: CalendarSection }): 
         detail={count > 0 ? t('calendar.count', { count }) : undefined}
       />
       {appointments.map((appointment) => (
-        <AppointmentRow key={appointment.id} appointment={appointment} />
+        <AppointmentRow key={appointment.id} appointment={appointment} showsDate={date === null} />
       ))}
       {count === 0 && (
         <View className="rounded-card border border-dashed border-neutral-accent/60 p-4">

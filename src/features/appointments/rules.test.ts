@@ -12,15 +12,15 @@ function createAppointment(start: string, actions: AppointmentDetail['actions'] 
   return { id: start, start, end: start, country: 'GR', actions } as AppointmentDetail;
 }
 
-test('an appointment falls on the day of its own zone', () => {
+test('an appointment is grouped by its date in its own time zone', () => {
   const appointment = createAppointment('2027-01-15T22:30:00Z');
 
   expect(buildUpcomingSections([appointment], '2027-01-16')).toEqual([
-    { id: '2027-01-16', date: '2027-01-16', appointments: [appointment] },
+    { kind: 'day', id: '2027-01-16', date: '2027-01-16', appointments: [appointment] },
   ]);
 });
 
-test('a selected free day comes first, followed by the later days', () => {
+test('sections start at the selected date, even if it has no appointments', () => {
   const appointments = ['2027-01-15T10:00:00Z', '2027-01-18T10:00:00Z'].map((start) =>
     createAppointment(start),
   );
@@ -30,24 +30,40 @@ test('a selected free day comes first, followed by the later days', () => {
   expect(sections.map(({ date }) => date)).toEqual(['2027-01-16', '2027-01-18']);
 });
 
-test('past appointments that await an action come first', () => {
+test('past appointments that await an action are listed first', () => {
   const rated = createAppointment('2027-01-08T10:00:00Z');
   const unrated = createAppointment('2027-01-02T10:00:00Z', ['review']);
 
-  const sections = buildPastSections([rated, unrated]);
+  const sections = buildPastSections([rated, unrated], '2027-01-10');
 
   expect(sections.map(({ appointments }) => appointments)).toEqual([[unrated], [rated]]);
+});
+
+test('cancelled appointments on future dates form one section, soonest first', () => {
+  const [later, sooner, past] = ['03-01', '01-20', '01-08'].map((day) =>
+    createAppointment(`2027-${day}T10:00:00Z`),
+  );
+
+  const sections = buildPastSections([later!, sooner!, past!], '2027-01-10');
+
+  expect(sections).toMatchObject([
+    { kind: 'cancelledAhead', appointments: [sooner, later], isOnlySection: false },
+    { kind: 'day', date: '2027-01-08' },
+  ]);
 });
 
 test.each([
   [[], '2027-01-10', '2027-01-23'],
   [['2027-03-11'], '2027-01-10', '2027-03-11'],
   [['2027-01-09'], '2027-01-09', '2027-01-23'],
-])('with bookings on %j the strip runs from %s to %s', (bookedDates, firstDate, lastDate) => {
-  const dates = listStripDates(bookedDates, '2027-01-10');
+])(
+  'with bookings on %j the dates of the strip range from %s to %s',
+  (bookedDates, firstDate, lastDate) => {
+    const dates = listStripDates(bookedDates, '2027-01-10');
 
-  expect([dates.at(0), dates.at(-1)]).toEqual([firstDate, lastDate]);
-});
+    expect([dates.at(0), dates.at(-1)]).toEqual([firstDate, lastDate]);
+  },
+);
 
 test.each([
   ['09:59', 'scheduled'],
@@ -83,7 +99,7 @@ test.each([
 test.each([
   ['ios', 'https://maps.apple.com/?ll=37.9,23.7&q=A%26B%20rear%2C%20Pangrati'],
   ['android', 'geo:37.9,23.7?q=37.9,23.7(A%26B%20rear%2C%20Pangrati)'],
-])('the maps URL on %s holds the pin and an escaped label', (platform, expectedUrl) => {
+])('the maps URL on %s contains the pin and an escaped label', (platform, expectedUrl) => {
   expect(getMapsUrl({ ...LOCATION, addressText: 'A&B (rear)' }, platform)).toBe(expectedUrl);
 });
 
