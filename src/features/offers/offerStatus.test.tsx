@@ -1,0 +1,51 @@
+import { screen } from '@testing-library/react-native';
+
+import type { OfferOptions, SentOffer } from '@/api';
+import { getFormatters } from '@/i18n';
+import { freezeClock, renderComponent } from '@/testing/renderComponent';
+import { buildProfessionalRequest, buildSentOffer, END, START } from '@/testing/responses';
+
+import { getInitialValues } from './offerSchema';
+import { RequestClosedState } from './RequestClosedState';
+import { SentOfferCard } from './SentOfferCard';
+
+const SUGGESTED_START = '2027-01-16T10:00:00Z';
+
+freezeClock(START);
+
+test.each<[Partial<SentOffer>, string | RegExp]>([
+  [{ proposedStart: END }, 'Waiting for the client to choose'],
+  [{ proposedStart: START }, /^Your start time has passed/],
+  [{ status: 'accepted' }, 'The client chose you'],
+  [{ status: 'declined', closeReason: 'other_offer_chosen' }, 'The client chose another offer'],
+])('the card of an offer with %j shows "%s"', (overrides, expectedText) => {
+  renderComponent(<SentOfferCard offer={buildSentOffer(overrides)} />, 'professional');
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+test.each([
+  [END, END],
+  [START, SUGGESTED_START],
+])('the form for an offer that starts at %s preselects %s', (proposedStart, expectedStart) => {
+  const options = {
+    offerDefaults: { priceCents: 4000, durationMin: 60, placeType: 'client' },
+    suggestedStart: SUGGESTED_START,
+  } as OfferOptions;
+
+  const values = getInitialValues(options, buildSentOffer({ proposedStart }), getFormatters('en'));
+
+  expect(values.proposedStart).toBe(Date.parse(expectedStart));
+});
+
+test.each([
+  ['booked', 'The client booked another stylist.'],
+  ['cancelled', 'It was cancelled, so it takes no more offers.'],
+  ['expired', 'Its time passed without a booking.'],
+] as const)('the form of a request that is %s shows "%s"', (status, expectedText) => {
+  const request = buildProfessionalRequest({ status });
+
+  renderComponent(<RequestClosedState request={request} />, 'professional');
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
