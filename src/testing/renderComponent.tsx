@@ -1,3 +1,4 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { configureStore } from '@reduxjs/toolkit';
 import { render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
@@ -13,6 +14,9 @@ import { createFakeAdapters } from './fakeAdapters';
 
 const API_URL = 'http://127.0.0.1';
 const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+
+// An icon that loads its own font updates its state after the test has ended.
+beforeAll(() => MaterialCommunityIcons.loadFont());
 
 /** Renders `element` without routes or a server. The store is read-only, and signed in as `role`. */
 export function renderComponent(element: ReactElement, role: Role = 'client') {

@@ -33,7 +33,7 @@ export function AddToCalendarButton({
       end: new Date(appointment.end),
       timeZone: TIME_ZONES[appointment.country],
       location: formatAddress(appointment),
-      // Contact details stay in the app, which withdraws them at cancellation.
+      // Contact details are omitted, because the app could not erase them after a cancellation.
       notes: t('deviceCalendar.notes', { price: formatPrice(appointment.priceCents) }),
     });
     if (outcome === 'saved') showToast(t('deviceCalendar.saved'));

@@ -18,7 +18,7 @@ export function AppointmentMenu({ appointment }: { appointment: AppointmentDetai
   const name = getOtherPartyName(appointment, role);
   const otherParty = role === 'client' ? appointment.professional : appointment.client;
 
-  // The recipient's zone is unknown, so the text always names the appointment's.
+  // The recipient's time zone is unknown, so the text always includes that of the appointment.
   const [shareAppointment] = useAction(() => {
     const { date, timeFrom, timeTo } = getSchedule(appointment);
     const timeZoneLabel = t(`common:timeZones.${appointment.country}`);

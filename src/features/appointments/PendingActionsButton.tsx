@@ -10,7 +10,7 @@ import { usePartyRole } from './usePartyRole';
 
 type PendingActionsButtonProps = { appointments: AppointmentDetail[]; onShowAll: () => void };
 
-/** Leads to the ended appointments that await a rating or completion; to a single one directly. */
+/** Opens the only appointment that awaits a rating or completion, or calls `onShowAll` for several. */
 export function PendingActionsButton({
   appointments,
   onShowAll,

@@ -28,13 +28,17 @@ test('the client sees a phone number that the professional shares', () => {
 });
 
 test('the collapsed cancellations show only their count', () => {
-  renderComponent(<CancelledAheadSection appointments={CANCELLED_APPOINTMENTS} startsExpanded={false} />);
+  renderComponent(
+    <CancelledAheadSection appointments={CANCELLED_APPOINTMENTS} startsExpanded={false} />,
+  );
 
   expect(screen.getByRole('button')).toHaveTextContent(/1 cancellation for a later date/);
 });
 
 test('the expanded cancellations show their dates', () => {
-  renderComponent(<CancelledAheadSection appointments={CANCELLED_APPOINTMENTS} startsExpanded={false} />);
+  renderComponent(
+    <CancelledAheadSection appointments={CANCELLED_APPOINTMENTS} startsExpanded={false} />,
+  );
 
   fireEvent.press(screen.getByRole('button'));
 

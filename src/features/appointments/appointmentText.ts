@@ -1,4 +1,4 @@
-/** The wording of an appointment that the screens, the calendar event and the share text have in common. */
+/** Formats an appointment for the screens, the calendar event and the shared text. */
 import type { AppointmentDetail, Role } from '@/api';
 import { i18n } from '@/i18n';
 import { TIME_ZONES, toWallClock } from '@/utils/time';
@@ -11,7 +11,7 @@ export function getSchedule({ start, end, country }: AppointmentDetail): Schedul
   return { date, timeFrom: time, timeTo: toWallClock(end, TIME_ZONES[country]).time };
 }
 
-/** `addressText` is null once erased or no longer shared, and may already name the locality. */
+/** `addressText` is null once erased or no longer shared, and may already contain the locality. */
 export function formatAddress({
   addressText,
   locality,
@@ -27,7 +27,7 @@ export function getOtherPartyName(appointment: AppointmentDetail, role: Role): s
   return role === 'client' ? appointment.professional.displayName : appointment.client.shortName;
 }
 
-/** "Colour · Sofia Nikolaou" */
+/** Returns the service and the other party, as in "Colour · Sofia Nikolaou". */
 export function formatTitle(appointment: AppointmentDetail, role: Role): string {
   const service = i18n.t(`services.${appointment.serviceType}`);
   return `${service} · ${getOtherPartyName(appointment, role)}`;

@@ -8,7 +8,7 @@ import { formatAddress } from './appointmentText';
 
 type Location = Pick<AppointmentDetail, 'lat' | 'lng' | 'addressText' | 'locality'>;
 
-/** Points at the pin, which a maps app need not look up. Null once the pin is no longer shared. */
+/** Returns a URL with the coordinates, which need no geocoding, or null if `lat` or `lng` is. */
 export function getMapsUrl(location: Location, platform: string): string | null {
   if (location.lat === null || location.lng === null) return null;
   const position = `${location.lat},${location.lng}`;

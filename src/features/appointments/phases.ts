@@ -3,7 +3,7 @@ import type { CardAccent, IconName, Tone } from '@/components';
 import { i18n, type Formatters } from '@/i18n';
 import { MS_PER_DAY, MS_PER_MINUTE, TIME_ZONES, toWallClock } from '@/utils/time';
 
-/** The status, with `scheduled` split by the time. For display only: `actions` says what is allowed. */
+/** The status, with `scheduled` split by the time. For display only: `actions` lists the allowed actions. */
 export type Phase = 'scheduled' | 'inProgress' | 'ended' | 'completed' | 'cancelled';
 
 export const PHASE_STYLES: Record<Phase, { tone: Tone; icon: IconName; accent: CardAccent }> = {

@@ -16,14 +16,17 @@ afterEach(() => jest.useRealTimers());
 test.each([
   [PHONE_LEAD_MS - 1000, 0],
   [PHONE_LEAD_MS, 1],
-])('%i ms after the end by a phone that is 100 s ahead, there are %i refetches', (elapsedMs, expectedCount) => {
-  jest.useFakeTimers({ now: new Date(END) });
-  synchronizeClock(new Date(Date.parse(END) - PHONE_LEAD_MS).toUTCString());
-  renderHook(() => usePhase(buildAppointment(), useNow()));
+])(
+  '%i ms after the end by a phone that is 100 s ahead, there are %i refetches',
+  (elapsedMs, expectedCount) => {
+    jest.useFakeTimers({ now: new Date(END) });
+    synchronizeClock(new Date(Date.parse(END) - PHONE_LEAD_MS).toUTCString());
+    renderHook(() => usePhase(buildAppointment(), useNow()));
 
-  for (let timeMs = 0; timeMs < elapsedMs; timeMs += 1000) {
-    act(() => jest.advanceTimersByTime(1000));
-  }
+    for (let timeMs = 0; timeMs < elapsedMs; timeMs += 1000) {
+      act(() => jest.advanceTimersByTime(1000));
+    }
 
-  expect(mockDispatch).toHaveBeenCalledTimes(expectedCount);
-});
+    expect(mockDispatch).toHaveBeenCalledTimes(expectedCount);
+  },
+);

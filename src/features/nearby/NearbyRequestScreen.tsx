@@ -58,7 +58,7 @@ function RequestCard({ request }: { request: ProfessionalRequest }): ReactElemen
   );
 }
 
-/** A request as a professional sees it. */
+/** The professional's view of a request. */
 export function NearbyRequestScreen(): ReactElement {
   const { t } = useTranslation('nearby');
   const { requestId } = useLocalSearchParams<{ requestId: string }>();

@@ -54,7 +54,7 @@ export function NearbyScreen(): ReactElement {
   const { t } = useTranslation(['nearby', 'common']);
   const [serviceType, setServiceType] = useState<ServiceType>();
   const profileQuery = api.useGetOwnProfileQuery();
-  // Both queries start together; the list stops once the profile proves to be unverified.
+  // Both queries run in parallel; the list query is skipped once `isVerified` is known to be false.
   const listQuery = api.useListNearbyRequestPagesInfiniteQuery(
     { serviceType },
     { skip: profileQuery.data?.isVerified === false },

@@ -7,7 +7,7 @@ import { radii, SCREEN_GUTTER } from '@/theme';
 
 const PHOTO_HEIGHT = 240;
 const PHOTO_GAP = 8;
-// Narrower than the screen, so that the edge of the next photo shows that there are more.
+// Narrower than the screen, so that the next photo is partly visible.
 const PHOTO_WIDTH_RATIO = 0.64;
 
 export function PhotoCarousel({ photos }: { photos: FileLink[] }): ReactElement | null {

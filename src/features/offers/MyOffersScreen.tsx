@@ -19,7 +19,7 @@ import { SentOfferCard } from './SentOfferCard';
 
 type Row = SentOffer | { id: string; sectionStatus: OfferStatus };
 
-/** `offers` arrive grouped by status. */
+/** `offers` must be sorted by status. */
 function insertSectionHeaders(offers: SentOffer[]): Row[] {
   return offers.flatMap((offer, index) =>
     offer.status === offers[index - 1]?.status

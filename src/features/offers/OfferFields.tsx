@@ -34,7 +34,7 @@ export function OfferFields({
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const fieldOffsets = useRef({ proposedStart: 0, placeType: 0 });
 
-  // An invalid text input scrolls into view when it takes the focus; the tile fields take none.
+  // An invalid text input scrolls into view when it is focused; the tile fields are not focusable.
   const invalidTileField = (['proposedStart', 'placeType'] as const).find((name) => errors[name]);
   const scrollTarget = errors.price || errors.duration ? undefined : invalidTileField;
   useEffect(() => {

@@ -33,7 +33,7 @@ function OfferFormSkeleton(): ReactElement {
   );
 }
 
-/** Makes an offer, or edits the pending one. */
+/** The form that creates an offer, or updates the pending one. */
 export function OfferScreen(): ReactElement {
   const { t } = useTranslation('offers');
   const { requestId } = useLocalSearchParams<{ requestId: string }>();

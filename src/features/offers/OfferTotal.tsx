@@ -12,7 +12,7 @@ import { formatTimeSpan } from './timeSpan';
 
 type OfferTotalProps = { control: OfferFormApi['control']; timeZone: string };
 
-/** The price and time span as they will be sent, so that a misread input shows before sending. */
+/** The parsed price and time span, so that a parsing mistake is visible before submitting. */
 export function OfferTotal({ control, timeZone }: OfferTotalProps): ReactElement {
   const { formatPrice } = useFormatters();
   const [price, duration, start] = useWatch({

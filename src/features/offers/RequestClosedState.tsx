@@ -29,7 +29,7 @@ function OfferAcceptedState({ offer, request }: RequestProps & { offer: OwnOffer
   );
 }
 
-/** Replaces the offer form once the request takes no more offers or edits. */
+/** Replaces the offer form once the request is closed to new offers and edits. */
 export function RequestClosedState({ request }: RequestProps): ReactElement {
   const { t } = useTranslation(['offers', 'common']);
   const { ownOffer, status } = request;

@@ -9,7 +9,7 @@ import { useFormatters } from '@/i18n';
 
 import { RequestRow } from './RequestRow';
 
-/** The request above the offer form. It opens in a sheet, so that the form keeps its input. */
+/** The request's summary row. Its details open in a sheet, so that the form stays mounted. */
 export function RequestPreview({ request }: { request: ProfessionalRequest }): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();

@@ -66,7 +66,7 @@ test('the form opens with the last offer for the service', async () => {
   expect(screen.getByText('10:00–11:45')).toBeVisible();
 });
 
-test('a longer duration disables the starts that now clash', async () => {
+test('a longer duration disables the starts that then overlap an appointment', async () => {
   const professional = await testApi.createProfessional();
   await createAppointment(professional, { timeFrom: '12:00' });
   await openForm(professional);
@@ -98,7 +98,7 @@ test('an unreachable start warns with the assumed travel speed', async () => {
   expect(screen.getByText(/may not arrive in time from your 09:00 cut.+ 20 km\/h/)).toBeVisible();
 });
 
-test('a time outside the window announces the label', async () => {
+test('a start outside the window shows a notice about the Different time label', async () => {
   await openForm(await testApi.createProfessional());
 
   pickTime('14:05');
@@ -106,7 +106,7 @@ test('a time outside the window announces the label', async () => {
   expect(await screen.findByText(/will be labelled “Different time”/)).toBeVisible();
 });
 
-test('a picked time that clashes gets a field error', async () => {
+test('a picked start that overlaps an appointment gets a field error', async () => {
   const professional = await testApi.createProfessional();
   await createAppointment(professional, { timeFrom: '16:00', timeTo: '17:00' });
   await openForm(professional);
@@ -116,14 +116,14 @@ test('a picked time that clashes gets a field error', async () => {
   expect(await screen.findByText('You already have an appointment then.')).toBeVisible();
 });
 
-test('the salon tile is disabled without premises', async () => {
+test('the premises option is disabled without premises', async () => {
   await openForm(await testApi.createProfessional());
 
   expect(screen.getByRole('radio', { name: 'At my salon' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Add my salon’s address' })).toBeVisible();
 });
 
-test('a place against the client’s preference gets a note', async () => {
+test('a place type other than the client’s preference shows a notice', async () => {
   const professional = await testApi.createProfessional({ profile: PREMISES });
   await openForm(professional, { placePreference: 'client' });
 
@@ -132,7 +132,7 @@ test('a place against the client’s preference gets a note', async () => {
   expect(screen.getByText(/The client prefers their own place/)).toBeVisible();
 });
 
-test('a salon beyond the client’s travel radius gets a warning', async () => {
+test('premises beyond the client’s travel radius show a warning', async () => {
   const professional = await testApi.createProfessional({ profile: PREMISES });
 
   await openForm(professional, {

@@ -17,7 +17,7 @@ export const OFFER_STATUS_STYLES: Record<
   withdrawn: { accent: 'neutral', tone: 'neutral', icon: 'undo-variant' },
 };
 
-/** Such an offer stays pending, but cannot be accepted until its `proposedStart` is edited. */
+/** An offer stays pending after `proposedStart`, but cannot be accepted until that is edited. */
 export function hasStartPassed({ status, proposedStart }: OwnOffer, now: Date): boolean {
   return status === 'pending' && new Date(proposedStart) <= now;
 }

@@ -55,6 +55,7 @@ test('a start that the server rejects is scrolled into view', async () => {
   const { client, professional, path } = await createParties();
   await renderApp({ path, actor: professional });
   const startField = await screen.findByLabelText('Start time');
+  fireEvent.changeText(screen.getByLabelText('Price in euros'), '40');
   fireEvent(startField, 'layout', { nativeEvent: { layout: { y: 240 } } });
   await testApi.createAppointment(client, professional);
 

@@ -1,7 +1,7 @@
 const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u2060\ufeff]/g;
 const CURRENCY = /^(?:€|euro?|ευρ[ωώ])\s*|\s*(?:€|euros?|eur|ευρ[ωώ])$/i;
 // Groups: the whole euros, their thousands separator, the decimal separator, the cents.
-// Dutch prices write a dash for zero cents.
+// In Dutch, a dash after the decimal separator denotes zero cents.
 const AMOUNT = /^(\d+|[1-9]\d{0,2}([.,\s])\d{3}(?:\2\d{3})*)(?:([.,])(?:(\d{1,2})|[-–—]{1,2}))?$/;
 
 /**

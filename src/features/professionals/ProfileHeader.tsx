@@ -11,7 +11,7 @@ import { goBack } from '@/utils/navigation';
 
 type ProfileHeaderProps = { profile: PublicProfile; isHeroVisible: boolean };
 
-/** Floats over the hero, except offline, where the banner needs a header above it. */
+/** Positioned absolutely over ProfileHero, except offline, when it would cover OfflineBanner. */
 export function ProfileHeader({ profile, isHeroVisible }: ProfileHeaderProps): ReactElement {
   const { t } = useTranslation(['professionals', 'common']);
   const insets = useSafeAreaInsets();

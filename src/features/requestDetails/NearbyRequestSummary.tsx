@@ -31,7 +31,7 @@ export function RequestAge({ createdAt }: { createdAt: string }): ReactElement {
   );
 }
 
-/** The top of a Nearby card. A client sees it too, as a preview before posting. */
+/** The upper part of NearbyRequestCard, also used in the preview of the request form. */
 export function NearbyRequestSummary(props: NearbyRequestSummaryProps): ReactElement {
   const { serviceType, description, thumbnail, createdAt } = props;
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { useFormatters } from '@/i18n';
 
 import { HairBadges } from './HairBadges';
 
-/** What a professional needs to price a request. */
+/** A request's schedule, place preference, description and hair details. */
 export function RequestDetails({ request }: { request: RequestSummary }): ReactElement {
   const { t } = useTranslation('nearby');
   const { formatDistance } = useFormatters();

@@ -9,7 +9,7 @@ function findListedRequest(state: RootState, requestId: string): ProfessionalReq
   return pages?.flatMap((page) => page.items).find(({ id }) => id === requestId);
 }
 
-/** Until the request has loaded, and offline, its item in the Nearby list stands in. */
+/** Until the request has loaded, returns its item from the cached Nearby list. */
 export function useProfessionalRequest(requestId: string): ScreenQuery<ProfessionalRequest> {
   const query = api.useGetRequestQuery({ requestId });
   const listedRequest = useAppSelector((state) => findListedRequest(state, requestId));

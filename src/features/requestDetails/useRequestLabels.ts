@@ -21,7 +21,7 @@ export function useRequestLabels(request: LabelSource): {
   };
 }
 
-/** Returns the day and `timeSpan`, with the zone's name when the device's differs. */
+/** Returns the day and `timeSpan`, with the time zone's name if it differs from the device's. */
 export function useScheduleLabel(
   country: RequestSummary['country'],
   date: string,

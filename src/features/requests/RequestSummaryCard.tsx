@@ -50,7 +50,7 @@ function AddressTile({ request }: RequestProps): ReactElement {
   );
 }
 
-/** Starts collapsed when there are offers, so that the first of them fit on the screen. */
+/** Initially collapsed if `offerCount` is positive, so that the first offers need no scrolling. */
 export function RequestSummaryCard({ request }: RequestProps): ReactElement {
   const { t } = useTranslation('requests');
   const [isExpanded, setIsExpanded] = useState(request.offerCount === 0);

@@ -15,16 +15,23 @@ describe('before the requested date', () => {
     [0, null, 'No offers yet'],
     [3, 4000, '3 offers from €40'],
     [1, null, '1 offer, but its time has passed'],
-  ])('%i offers with the lowest price %j are shown as "%s"', (offerCount, lowestPriceCents, text) => {
-    renderComponent(<RequestCard request={buildClientRequest({ offerCount, lowestPriceCents })} />);
+  ])(
+    '%i offers with the lowest price %j are shown as "%s"',
+    (offerCount, lowestPriceCents, text) => {
+      renderComponent(
+        <RequestCard request={buildClientRequest({ offerCount, lowestPriceCents })} />,
+      );
 
-    expect(screen.getByText(text)).toBeVisible();
-  });
+      expect(screen.getByText(text)).toBeVisible();
+    },
+  );
 
   test('a booked request shows its booked times and professional', () => {
     renderComponent(<RequestCard request={buildBookedRequest()} />);
 
-    expect(screen.getByTestId('request-card')).toHaveTextContent(/Booked.*10:00–11:00.*Sofia Nikolaou/);
+    expect(screen.getByTestId('request-card')).toHaveTextContent(
+      /Booked.*10:00–11:00.*Sofia Nikolaou/,
+    );
   });
 
   test('a request whose appointment was cancelled can be posted again', () => {
@@ -39,11 +46,16 @@ describe('before the requested date', () => {
     expect(screen.getByText('Open until Thu 11 Mar, 14:00')).toBeVisible();
   });
 
-  test.each(['Curly', 'Filolaou 84'])('the summary of a request without offers shows "%s"', (text) => {
-    renderComponent(<RequestSummaryCard request={buildClientRequest({ hairTexture: 'curly' })} />);
+  test.each(['Curly', 'Filolaou 84'])(
+    'the summary of a request without offers shows "%s"',
+    (text) => {
+      renderComponent(
+        <RequestSummaryCard request={buildClientRequest({ hairTexture: 'curly' })} />,
+      );
 
-    expect(screen.getByText(text)).toBeVisible();
-  });
+      expect(screen.getByText(text)).toBeVisible();
+    },
+  );
 
   test('the advice states that no professional was notified', () => {
     renderComponent(<NoOffersAdvice request={buildClientRequest({ notifiedCount: 0 })} />);

@@ -13,7 +13,7 @@ function toMinutes(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
-/** Returns the changes that would make a copy of `request` likelier to get an offer. */
+/** Returns the changes that raise the probability of an offer on a duplicate of `request`. */
 export function listTips(request: TipInput): Tip[] {
   if (request.notifiedCount === 0) return ['nearestTown'];
   const tips: Tip[] = [];
