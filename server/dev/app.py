@@ -1,4 +1,4 @@
-"""The production application with the stand-ins handed in, and the `/dev` routes."""
+"""The production application with the fakes injected, and the `/dev` routes."""
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware

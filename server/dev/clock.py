@@ -4,7 +4,7 @@ from koupe.clock import Clock, get_current_time
 
 
 class FakeClock:
-    """Runs at the pace of `source`, from a time that can be set."""
+    """Returns `source` plus an adjustable offset."""
 
     def __init__(self, source: Clock = get_current_time) -> None:
         self._source = source

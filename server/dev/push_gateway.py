@@ -6,7 +6,7 @@ from koupe.notifications.push import Push, PushResult, SocketPushGateway
 
 
 class FakePushGateway(SocketPushGateway):
-    """Records each push, and passes it on over Socket.IO."""
+    """Records each push, and forwards it over Socket.IO."""
 
     def __init__(self, socket_server: AsyncServer) -> None:
         super().__init__(socket_server)

@@ -1,4 +1,4 @@
-"""The `/dev` routes, which show what the stand-ins recorded and set the clock."""
+"""The `/dev` routes, which list the recorded emails and pushes, and set the clock."""
 
 import asyncio
 from ipaddress import ip_address

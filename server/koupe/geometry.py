@@ -61,7 +61,7 @@ def build_box_condition(
 def build_radius_condition(
     position: SqlPosition, *, center: Position, radius_km: SqlRadius
 ) -> ColumnElement[bool]:
-    """Build the test that `position` is within `radius_km`, by the spherical law of cosines."""
+    """Build `distance(position, center) <= radius_km` with the spherical law of cosines."""
     lat, lng = position
     lat_angle, center_angle = lat * RADIANS_PER_DEGREE, math.radians(center.lat)
     lng_cosine = func.cos((lng - center.lng) * RADIANS_PER_DEGREE)
@@ -75,7 +75,7 @@ def build_radius_condition(
 def snap_to_grid(position: Position) -> Position:
     """Return the centre of the grid cell, about `GRID_CELL_KM` wide, that contains `position`."""
     lat = round(position.lat / GRID_LAT_STEP) * GRID_LAT_STEP
-    # The step depends on the snapped latitude, so the result reveals nothing of the exact one.
+    # The step depends on the snapped latitude, so the result does not leak the exact one.
     lng_step = GRID_LAT_STEP / math.cos(math.radians(lat))
     lng = round(position.lng / lng_step) * lng_step
     return Position(round(lat, 5), round(lng, 5))

@@ -17,7 +17,7 @@ from pydantic import (
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
-# Any random value of MIN_SECRET_LENGTH hexadecimal digits has more of both.
+# A random value of MIN_SECRET_LENGTH hexadecimal digits exceeds both minimums.
 MIN_DISTINCT_CHARACTERS = 8
 MIN_DISTINCT_TRIGRAMS = 20
 
@@ -29,7 +29,7 @@ class Settings(BaseSettings):
 
     data_directory: Path
     secret_key: SecretStr
-    # The only peer whose X-Forwarded-For is believed.
+    # The only peer whose X-Forwarded-For header is trusted.
     trusted_proxy: IPvAnyNetwork = IPv4Network("127.0.0.1")
     log_level: Literal["info", "warning", "error"] = "info"
 

@@ -1,4 +1,4 @@
-"""User-facing text. Each feature keeps a `messages.toml` with one table of translations a key."""
+"""User-facing text. Each feature keeps a `messages.toml` with one table for each key."""
 
 import tomllib
 from importlib import resources

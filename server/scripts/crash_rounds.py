@@ -10,7 +10,7 @@ from tests.support.durability import VIOLATION_CHECKS, run_crash_rounds
 from tests.support.server_process import start_server_process
 from tests.support.write_load import RAISED_LIMITS, WriteLoad
 
-# More rounds could use up the appointment slots of the 60 days that a request may lie ahead.
+# More rounds could exhaust the appointment slots within a request's 60-day lead time.
 MAX_ROUND_COUNT = 30
 
 

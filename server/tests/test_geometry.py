@@ -17,7 +17,7 @@ def test_snapping_moves_a_pin_at_most_half_a_cell_diagonal(position):
 
 
 @given(POSITIONS)
-def test_pin_and_its_cell_center_snap_alike(position):
+def test_pin_and_its_cell_center_snap_to_one_position(position):
     center = snap_to_grid(position)
 
     assert snap_to_grid(center) == center

@@ -69,7 +69,7 @@ def test_keys_of_different_users_are_separate(module_api):
     assert first["id"] != second["id"]
 
 
-def test_refusal_does_not_use_up_the_key(module_api):
+def test_error_response_does_not_consume_the_key(module_api):
     client = create_client(module_api)
     send_request(client, date="2020-01-01")
 

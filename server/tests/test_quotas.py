@@ -16,7 +16,7 @@ DAILY_SIZES = [
 
 
 def consume_all(transaction, quota, subject="user"):
-    """Return how many uses succeed before the quota refuses one."""
+    """Return how many uses succeed before the quota raises."""
     for use_count in range(MAX_USE_COUNT):
         try:
             quotas.consume_quota(transaction, quota, subject)
@@ -39,7 +39,7 @@ def test_daily_quota_is_renewed_after_24_hours(api, minutes, expected):
     assert api.run_transaction(consume_all, quotas.REQUESTS) == expected
 
 
-def test_each_subject_has_its_own_quota(api):
+def test_quota_is_counted_per_subject(api):
     api.run_transaction(consume_all, quotas.REQUESTS)
 
     assert api.run_transaction(consume_all, quotas.REQUESTS, "another user") == 20

@@ -1,4 +1,4 @@
-"""Generates the past bookings behind the ratings and the price ranges."""
+"""Generates the past bookings from which ratings and price ranges are computed."""
 
 import random
 from datetime import time

@@ -46,7 +46,7 @@ def create_market(transaction: Transaction, country: Country, *, present: dateti
         if is_pending:
             _submit_verification(transaction, user)
         else:
-            # A verified professional's documents would have been erased long ago.
+            # A verified professional's documents are past their retention period.
             profile = transaction.session.get_one(ProfessionalProfile, user.id)
             profile.verification = VerificationStatus.VERIFIED
     return market

@@ -1,4 +1,4 @@
-"""Leaves the seeded history as the background jobs would have, with nothing left to send."""
+"""Marks the seeded history as processed, so that the background jobs send nothing."""
 
 from collections import Counter
 

@@ -1,4 +1,4 @@
-"""Takes one demo request from posting to its outcome, through the service functions."""
+"""Creates one demo request and its outcome through the service functions."""
 
 from datetime import datetime, time, timedelta
 
@@ -48,8 +48,8 @@ def _resolve_local_time(market: Market, content: RequestContent, time_of_day: ti
     present = to_local_time(market.present, market.country)
     day = present.date() + timedelta(days=content.day)
     local_time = datetime.combine(day, time_of_day, TIME_ZONES[market.country])
-    # An appointment completes by itself 24 hours after its end, so from 13:00 on,
-    # yesterday afternoon's move to this morning.
+    # An appointment is auto-completed 24 hours after its end, so from 13:00 on,
+    # yesterday afternoon's appointments are rescheduled to this morning.
     if content.has_recently_ended and present.hour >= 13:
         return local_time + timedelta(hours=17)
     return local_time

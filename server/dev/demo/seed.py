@@ -30,7 +30,7 @@ DEMO_LOGINS = (
 
 
 async def seed_demo_data(database: Database, clock: FakeClock) -> None:
-    """Write everything in one transaction. History moves that transaction's time, not `clock`."""
+    """Write everything in one transaction. Past rows set `transaction.now`, not `clock`."""
     await database.run_write_transaction(_seed_markets, present=clock())
 
 

@@ -43,7 +43,7 @@ def normalize_text(value: object) -> object:
         for character in text
         if character in "\n\t" or unicodedata.category(character) not in ("Cc", "Cs")
     ).strip()
-    # Zero-width characters join emoji, so they stay unless the text has nothing else.
+    # Zero-width characters join emoji, so they are removed only from otherwise empty text.
     return text if remove_format_characters(text).strip() else ""
 
 
@@ -53,7 +53,7 @@ def normalize_line(value: object) -> object:
 
 
 def remove_format_characters(value: str) -> str:
-    """Drop the zero-width and direction characters that pasted values carry."""
+    """Drop the zero-width and direction characters that pasted values contain."""
     return "".join(character for character in value if unicodedata.category(character) != "Cf")
 
 

@@ -24,7 +24,7 @@ class CancellationReason(StrEnum):
 
 
 class Appointment(Base):
-    """Keeps its own copy of the price, service and location that were agreed."""
+    """Stores a copy of the price, service and location at the time of booking."""
 
     __tablename__ = "appointments"
     __table_args__ = (
@@ -58,7 +58,7 @@ class Appointment(Base):
     lng: Mapped[float | None]
     locality: Mapped[Locality]
     country: Mapped[Country]
-    # The request's grid cell, which places the price in an area's price range.
+    # The request's grid cell, by which price estimates select appointments.
     grid_lat: Mapped[float | None]
     grid_lng: Mapped[float | None]
 

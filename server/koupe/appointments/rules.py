@@ -1,4 +1,4 @@
-"""What each party may do with, and see of, an appointment at a given time."""
+"""The allowed actions, contact visibility and reminder times of an appointment."""
 
 from datetime import datetime, timedelta
 
@@ -40,7 +40,7 @@ def get_next_reminder_time(appointment: Appointment, *, after: datetime) -> date
 
 
 def get_first_reminder_time(start: datetime, end: datetime, *, after: datetime) -> datetime | None:
-    """Return when the first reminder, or the prompt to rate, later than `after` is due."""
+    """Return the earliest due time of a reminder or review prompt that is later than `after`."""
     due_times = [start - lead_time for lead_time in REMINDER_LEAD_TIMES]
     due_times.append(end + REVIEW_PROMPT_DELAY)
     return next((due_time for due_time in due_times if due_time > after), None)

@@ -1,4 +1,4 @@
-"""Rates a start time against a professional's other appointments. No database access."""
+"""Evaluates a start time against a professional's other appointments. No database access."""
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
@@ -9,7 +9,7 @@ from koupe.availability.intervals import Interval
 from koupe.enums import ServiceType
 from koupe.geometry import Position, compute_distance_km
 
-# Door to door in a city, over the straight-line distance.
+# The average urban speed, measured over the great-circle distance.
 TRAVEL_SPEED_KMH = 20
 MAX_FIT_DISTANCE_KM = 5
 MAX_FIT_IDLE_TIME = timedelta(minutes=90)

@@ -26,7 +26,7 @@ class UtcDateTime(TypeDecorator[datetime]):
         return value and value.astimezone(UTC).replace(tzinfo=None)
 
     def process_result_value(self, value: datetime | None, dialect: Dialect) -> datetime | None:
-        # Several times as fast as `replace(tzinfo=UTC)`, and a page holds a hundred of these.
+        # Several times as fast as `replace(tzinfo=UTC)`; a page converts about 100 values.
         return value and datetime.combine(value, value.time(), UTC)
 
 

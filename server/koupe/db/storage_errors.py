@@ -1,4 +1,4 @@
-"""Recognises the failures of a disk that is full or otherwise refuses writes."""
+"""Translates the errors of a full or unwritable disk into StorageUnavailableError."""
 
 import errno
 import sqlite3
@@ -13,7 +13,7 @@ SQLITE_ERROR_PREFIXES = ("SQLITE_FULL", "SQLITE_IOERR", "SQLITE_READONLY")
 
 
 def _is_storage_error(error: BaseException | None) -> bool:
-    """Return whether `error`, or an exception that led to it, is a storage failure."""
+    """Return whether `error`, or an exception in its chain, is a storage failure."""
     if error is None:
         return False
     if isinstance(error, OSError):

@@ -24,7 +24,7 @@ class OfferCloseReason(StrEnum):
     HIDDEN = auto()
     WITHDRAWN = auto()
     SCHEDULE_CONFLICT = auto()
-    # A block, a suspension or a deletion; the other party is not told which.
+    # A block, a suspension or a deletion; the response does not distinguish them.
     UNAVAILABLE = auto()
 
 
@@ -71,7 +71,7 @@ class Offer(Base):
 
     @hybrid_method
     def is_pending(self, now: datetime) -> bool:
-        """Works on a row and in SQL. Expiry holds from `expires_at`, before the job has run."""
+        """False from `expires_at` on, even before the expiry job has updated `status`."""
         return (self.status == OfferStatus.PENDING) & (self.expires_at > now)
 
     def get_status(self, now: datetime) -> OfferStatus:

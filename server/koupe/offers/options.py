@@ -1,4 +1,4 @@
-"""What the offer form opens with: the default values and the request's start times."""
+"""Builds the offer form's default values and candidate start times."""
 
 from datetime import datetime, timedelta
 
@@ -33,7 +33,7 @@ def get_offer_options(
     place_type: PlaceType | None,
     extra_start: datetime | None,
 ) -> OfferOptions:
-    """Rate the starts for a duration and place.
+    """Evaluate the candidate starts for `duration_min` and `place_type`.
 
     These are each half hour of the window, `extra_start`, and the start of the user's pending
     offer on the request, whose terms are then the defaults.

@@ -1,4 +1,4 @@
-"""The ways to read the start or the end of a query as a locality or a region."""
+"""Lists the localities and regions that a prefix or suffix of the query may name."""
 
 import heapq
 import math
@@ -21,7 +21,7 @@ MIN_REGION_NAME_LENGTH = 4
 MAX_NAME_WORD_COUNT = 5
 MAX_AREAS_PER_RUN = 24
 
-# Words that people put beside a town's name: "Corfu Town", "Δήμος Χανίων", "Tilburg centrum".
+# Generic words that accompany a town's name: "Corfu Town", "Δήμος Χανίων", "Tilburg centrum".
 _GENERIC_KEYS = frozenset(
     {"center", "centre", "city", "town", "chora", "dimos", "kentro", "nomos", "nomou", "poli"}
     | {"binnenstad", "centrum", "gemeente", "noord", "oost", "provincie", "stad", "west", "zuid"}
@@ -34,20 +34,20 @@ RunMatches = dict[Run, dict[Area, float]]
 
 
 @dataclass(frozen=True, slots=True)
-class AreaReading:
+class AreaCandidate:
     area: Area
     run: Run
-    """The words that name the area and what it lies in: "Νέα Ιωνία Βόλου"."""
+    """The words that name the area and its parents: "Νέα Ιωνία Βόλου"."""
     spelling_cost: float
     cost: float
-    """`spelling_cost` with the area's size and country counted in."""
+    """`spelling_cost` plus the area's population and country costs."""
 
 
-def list_area_readings(words: tuple[Word, ...], country: Country) -> list[AreaReading]:
-    """Return the readings, cheapest first. The words that a reading leaves are consecutive."""
+def list_area_candidates(words: tuple[Word, ...], country: Country) -> list[AreaCandidate]:
+    """Return the candidates by ascending cost. The words outside a `run` are consecutive."""
     matches = _match_runs(words, country)
-    readings = [
-        AreaReading(
+    candidates = [
+        AreaCandidate(
             area=area,
             run=(start, end),
             spelling_cost=name_cost + qualifier_cost,
@@ -59,7 +59,7 @@ def list_area_readings(words: tuple[Word, ...], country: Country) -> list[AreaRe
         for (start, end), qualifier_cost in _extend_run(area, name_run, words, matches)
         if start == 0 or end == len(words)
     ]
-    return sorted(readings, key=lambda reading: reading.cost)
+    return sorted(candidates, key=lambda candidate: candidate.cost)
 
 
 def compute_area_cost(area: Area, country: Country) -> float:
@@ -72,16 +72,16 @@ def compute_area_cost(area: Area, country: Country) -> float:
 
 
 def compute_containment_cost(area: Area, place: Locality | Postcode) -> float | None:
-    """Return 0 if `place` lies in `area`, a cost if people may say that it does, or None."""
+    """Return 0 if `area` contains `place`, a cost if it is within `radius_km`, or None."""
     locality = place.locality if isinstance(place, Postcode) else place
     if isinstance(area, Region):
         return 0 if area in (locality.region, locality.region.parent) else None
     if area in (locality, locality.parent):
         return 0
-    # Suburbs go by their city's name: the reach is 18 km for Athens and 4 km for 10,000 people.
-    reach_km = 1.5 if area.parent else 2 + math.sqrt(area.population) / 50
+    # A city's name also matches its suburbs: within 18 km for Athens and 4 km for 10,000 people.
+    radius_km = 1.5 if area.parent else 2 + math.sqrt(area.population) / 50
     distance_km = compute_distance_km(area.lat, area.lng, place.lat, place.lng)
-    return NEARBY_CITY_COST * (1 + distance_km / reach_km) if distance_km < reach_km else None
+    return NEARBY_CITY_COST * (1 + distance_km / radius_km) if distance_km < radius_km else None
 
 
 def _match_runs(words: tuple[Word, ...], country: Country) -> RunMatches:
@@ -119,7 +119,7 @@ def _extend_run(
 def _list_qualifiers(
     area: Area, run: Run, words: tuple[Word, ...], matches: RunMatches
 ) -> Iterator[tuple[Run, float]]:
-    """Yield each run beside `run` that is a generic word or names what `area` lies in."""
+    """Yield each run adjacent to `run` that is a generic word or a parent of `area`."""
     for index in (run[0] - 1, run[1]):
         if 0 <= index < len(words) and words[index].key in _GENERIC_KEYS:
             yield (index, index + 1), GENERIC_WORD_COST

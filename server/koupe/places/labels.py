@@ -9,7 +9,7 @@ from koupe.places.schemas import Place, PlacePrecision
 from koupe.places.search import Match
 from koupe.places.spelling import romanize_name
 
-MIN_LANDMARK_POPULATION = 2_000
+MIN_REFERENCE_POPULATION = 2_000
 
 _COUNTRY_NAMES = {
     Country.GR: {Language.EN: "Greece", Language.EL: "Ελλάδα", Language.NL: "Griekenland"},
@@ -23,7 +23,7 @@ def describe_matches(*, matches: list[Match], language: Language) -> list[Place]
     text_counts = Counter((place.label, place.detail) for place in places)
     for place, match in zip(places, matches, strict=True):
         if text_counts[place.label, place.detail] > 1:
-            landmark_name = _find_landmark(match.locality).get_name(language)
+            landmark_name = _find_reference_town(match.locality).get_name(language)
             place.detail = f"{_NEAR_TEMPLATES[language].format(landmark_name)}, {place.detail}"
     distinct_places: dict[tuple[str, str], Place] = {}
     for place in places:
@@ -36,7 +36,7 @@ def _describe_match(match: Match, language: Language) -> Place:
     position = match.postcode or locality
     street_line = _format_street_line(match, language)
     town_name = locality.town.get_name(language)
-    wider_names = _list_wider_names(locality, language)
+    parent_names = _list_parent_names(locality, language)
 
     if match.postcode:
         area_name = area_line = f"{_format_postcode(match, match.postcode.code)} {town_name}"
@@ -45,11 +45,11 @@ def _describe_match(match: Match, language: Language) -> Place:
         area_name, area_line = locality.get_name(language), locality.format_full_name(language)
         area_details = [town_name] if locality.parent else []
 
-    # An unknown street stays out of the label, which says only where the position is.
+    # The label describes the position, so it omits a street that is not in the dataset.
     if match.street:
-        label, details = street_line, [*area_details, area_line, wider_names[0]]
+        label, details = street_line, [*area_details, area_line, parent_names[0]]
     else:
-        label, details = area_name, [*area_details, *wider_names]
+        label, details = area_name, [*area_details, *parent_names]
     return Place(
         label=label,
         detail=", ".join(details),
@@ -61,8 +61,8 @@ def _describe_match(match: Match, language: Language) -> Place:
     )
 
 
-def _list_wider_names(locality: Locality, language: Language) -> list[str]:
-    """Return the region and the country. A region named after the town gives way to its parent."""
+def _list_parent_names(locality: Locality, language: Language) -> list[str]:
+    """Return the region, or its parent if it has the town's name, and the country."""
     regions = filter(None, [locality.region, locality.region.parent])
     names = [
         region.get_name(language) for region in regions if region.name_en != locality.town.name_en
@@ -98,15 +98,15 @@ def _format_postcode(match: Match, code: str) -> str:
     return f"{code} {match.postcode_letters}".strip()
 
 
-def _find_landmark(locality: Locality) -> Locality:
-    """Return the nearest town that tells `locality` from a namesake in the same region."""
+def _find_reference_town(locality: Locality) -> Locality:
+    """Return the nearest town that distinguishes `locality` from a homonym in its region."""
     return min(
         (
             town
             for town in load_localities().values()
             if town.parent is None
             and town.region is locality.region
-            and town.population >= MIN_LANDMARK_POPULATION
+            and town.population >= MIN_REFERENCE_POPULATION
             and town.name_en != locality.name_en
         ),
         key=lambda town: compute_distance_km(locality.lat, locality.lng, town.lat, town.lng),

@@ -24,7 +24,7 @@ from koupe.places.vocabulary import Vocabulary
 ALIAS_COST = 0.2
 JOINED_WORDS_COST = 0.1
 MISSING_WORD_COST = 0.6
-# People leave out the given name in a street's name.
+# Queries often omit the given name in a street's name.
 MISSING_STREET_WORD_COST = 0.2
 MISSING_PARTICLE_COST = 0.05
 MIN_ERROR_LENGTH = 4

@@ -46,7 +46,7 @@ class Word:
     """The end of a contraction: "dam" in A'dam, "niki" in Θεσ/νίκη."""
     is_abbreviated: bool = False
     is_last: bool = False
-    """Whether the person may still be typing the word."""
+    """Whether the word ends the query, and so may be a prefix."""
     segment: int = 0
     """Increases at each comma, number and postcode. A name lies within one segment."""
     start: int = 0
@@ -99,7 +99,7 @@ def _build_query(text: str, postcode: Postcode | None, postcode_letters: str) ->
 
 
 def _extract_postcode(text: str) -> tuple[str, Postcode | None, str]:
-    """Replace the postcode with a comma. Of several candidates the last with letters wins."""
+    """Replace the postcode with a comma. The last candidate with letters has priority."""
     matches = sorted(
         _POSTCODE.finditer(text), key=lambda match: (not match["letters"], -match.start())
     )

@@ -31,7 +31,7 @@ async def search_places(
 
 @router.get("/places/reverse")
 async def get_pin_location(caller: AnyCaller, lat: Latitude, lng: Longitude) -> PinLocation:
-    """Name the country and the locality of a pin, in the caller's language."""
+    """Return the country and the locality of a pin, in the caller's language."""
     language = await caller.run_read_transaction(lambda _transaction, user: user.language)
     country = service.find_country(lat=lat, lng=lng)
     if country is None:

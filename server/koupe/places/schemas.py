@@ -7,7 +7,7 @@ from koupe.enums import Country
 
 
 class PlacePrecision(StrEnum):
-    """The area whose centre a result's position is. None of them is the position of a door."""
+    """The area whose centre is a result's position. No result locates a building."""
 
     STREET = "street"
     POSTCODE = "postcode"

@@ -1,4 +1,4 @@
-"""Address search: the places that each reading of a query leads to, cheapest first."""
+"""Address search: the matches of each parse candidate, in ascending order of cost."""
 
 import heapq
 import math
@@ -8,9 +8,9 @@ from functools import cache
 
 from koupe.enums import Country
 from koupe.places.areas import compute_area_cost, compute_containment_cost
+from koupe.places.candidates import ParseCandidate, list_candidates
 from koupe.places.dataset import Locality, Postcode, Region, Street, load_localities, load_postcodes
 from koupe.places.query import parse_query
-from koupe.places.readings import Reading, list_readings
 from koupe.places.streets import (
     find_greek_postcodes,
     locate_streets,
@@ -47,9 +47,11 @@ def find_matches(*, text: str, country: Country) -> list[Match]:
     """Return the best matches of `text` for a user who lives in `country`."""
     if prefix := _POSTCODE_PREFIX.fullmatch(text):
         return _complete_postcode("".join(prefix[1].split()), country)
-    readings = [reading for query in parse_query(text) for reading in list_readings(query, country)]
+    candidates = [
+        candidate for query in parse_query(text) for candidate in list_candidates(query, country)
+    ]
     distinct_matches: dict[object, Match] = {}
-    for match in _list_best_matches(readings, country):
+    for match in _list_best_matches(candidates, country):
         place = match.locality.town if match.street else match.postcode or match.locality
         distinct_matches.setdefault((match.street, place), match)
     return list(distinct_matches.values())[:MAX_RESULT_COUNT]
@@ -64,39 +66,41 @@ def _complete_postcode(prefix: str, country: Country) -> list[Match]:
     return [Match(postcode.locality, 0, postcode) for postcode in postcodes]
 
 
-def _list_best_matches(readings: list[Reading], country: Country) -> list[Match]:
+def _list_best_matches(candidates: list[ParseCandidate], country: Country) -> list[Match]:
     match_streets = cache(match_street_names)
     matches: list[Match] = []
     max_cost = math.inf
-    for reading in sorted(readings, key=lambda reading: reading.cost):
-        # The cost of a reading without an area still lacks its town's size, which is negative.
-        if reading.cost > max_cost and isinstance(reading.area, Locality):
+    for candidate in sorted(candidates, key=lambda candidate: candidate.cost):
+        # Without a locality, `cost` excludes the negative population term and is no lower bound.
+        if candidate.cost > max_cost and isinstance(candidate.area, Locality):
             continue
-        street_costs = match_streets(reading.street_words) if _may_lie_in_greece(reading) else {}
-        street_matches = _list_street_matches(reading, street_costs, country)
-        new_matches = street_matches + _list_area_matches(reading, street_matches, country)
+        street_costs = (
+            match_streets(candidate.street_words) if _may_lie_in_greece(candidate) else {}
+        )
+        street_matches = _list_street_matches(candidate, street_costs, country)
+        new_matches = street_matches + _list_area_matches(candidate, street_matches, country)
         matches += new_matches
         max_cost = min([max_cost, *(match.cost + MAX_COST_ABOVE_BEST for match in new_matches)])
     return sorted((match for match in matches if match.cost <= max_cost), key=lambda m: m.cost)
 
 
-def _may_lie_in_greece(reading: Reading) -> bool:
-    place = reading.postcode.locality if reading.postcode else reading.area
+def _may_lie_in_greece(candidate: ParseCandidate) -> bool:
+    place = candidate.postcode.locality if candidate.postcode else candidate.area
     return not isinstance(place, Locality) or place.country is Country.GR
 
 
 def _list_street_matches(
-    reading: Reading, street_costs: dict[Street, float], country: Country
+    candidate: ParseCandidate, street_costs: dict[Street, float], country: Country
 ) -> list[Match]:
     if not street_costs:
         return []
-    area = reading.postcode or reading.area
-    digits = re.match(r"\d+", reading.query.house_number)
+    area = candidate.postcode or candidate.area
+    digits = re.match(r"\d+", candidate.query.house_number)
     house_number = int(digits[0]) if digits else None
     matches = []
     for found in locate_streets(street_costs, find_greek_postcodes(area), house_number):
         locality = found.postcode.locality
-        cost = reading.cost + STREET_COST + found.cost
+        cost = candidate.cost + STREET_COST + found.cost
         if area is None or isinstance(area, Region):
             cost += compute_area_cost(locality.town, country)
         if area is None:
@@ -107,46 +111,46 @@ def _list_street_matches(
                 cost=cost,
                 postcode=found.postcode,
                 street=found.street,
-                house_number=reading.query.house_number,
+                house_number=candidate.query.house_number,
             )
         )
     return matches
 
 
 def _list_area_matches(
-    reading: Reading, street_matches: list[Match], country: Country
+    candidate: ParseCandidate, street_matches: list[Match], country: Country
 ) -> list[Match]:
-    """Return the reading's postcode or area itself, with any street kept as typed."""
-    if reading.street_words and not reading.allows_unknown_street:
+    """Return the candidate's postcode or area itself, with any street kept as typed."""
+    if candidate.street_words and not candidate.allows_unknown_street:
         return []
-    cost = reading.cost + _compute_unknown_street_cost(reading, street_matches)
-    address = reading.typed_address
-    if postcode := reading.postcode:
+    cost = candidate.cost + _compute_unknown_street_cost(candidate, street_matches)
+    address = candidate.typed_address
+    if postcode := candidate.postcode:
         return [
             Match(
                 locality=postcode.locality,
                 cost=cost,
                 postcode=postcode,
-                postcode_letters=reading.query.postcode_letters,
-                house_number=reading.query.house_number,
+                postcode_letters=candidate.query.postcode_letters,
+                house_number=candidate.query.house_number,
                 typed_address=address,
             )
         ]
-    if isinstance(reading.area, Region):
+    if isinstance(candidate.area, Region):
         return [
             Match(town, cost + compute_area_cost(town, country), typed_address=address)
-            for town in _list_main_towns(reading.area)
+            for town in _list_main_towns(candidate.area)
         ]
-    return [Match(reading.area, cost, typed_address=address)] if reading.area else []
+    return [Match(candidate.area, cost, typed_address=address)] if candidate.area else []
 
 
-def _compute_unknown_street_cost(reading: Reading, street_matches: list[Match]) -> float:
-    if not reading.street_words:
+def _compute_unknown_street_cost(candidate: ParseCandidate, street_matches: list[Match]) -> float:
+    if not candidate.street_words:
         return 0
-    if not (isinstance(reading.area, Locality) and reading.query.house_number):
+    if not (isinstance(candidate.area, Locality) and candidate.query.house_number):
         return UNKNOWN_STREET_COST
-    # A street in a suburb counts for the city, but a street in the city not for the suburb.
-    population = reading.area.town.population
+    # A suburb's street matches a query for the city, but not the reverse.
+    population = candidate.area.town.population
     is_listed = any(match.locality.town.population <= population for match in street_matches)
     return UNKNOWN_STREET_COST if is_listed else UNLISTED_STREET_COST
 
@@ -159,5 +163,5 @@ def _list_main_towns(region: Region) -> list[Locality]:
         for locality in load_localities().values()
         if locality.parent is None and compute_containment_cost(region, locality) is not None
     ]
-    namesakes = [town for town in towns if town.name_en == region.name_en]
-    return heapq.nlargest(MAX_TOWNS_PER_REGION, namesakes or towns, key=lambda t: t.population)
+    homonyms = [town for town in towns if town.name_en == region.name_en]
+    return heapq.nlargest(MAX_TOWNS_PER_REGION, homonyms or towns, key=lambda t: t.population)

@@ -45,7 +45,7 @@ def search_places(*, query: str, country: Country, language: Language) -> list[P
 
 
 def find_country(*, lat: float, lng: float) -> Country | None:
-    """Return the country whose land or territorial sea holds the pin."""
+    """Return the country whose land or territorial sea contains the pin."""
     for country, border in _load_borders().items():
         if shapely.contains_xy(border, lng, lat):
             return country
@@ -79,7 +79,7 @@ def _load_borders() -> dict[Country, BaseGeometry]:
 
 @cache
 def _load_anchor_index(country: Country) -> _AnchorIndex:
-    # Postcodes mark a town's extent: its outskirts are often nearer to a village's centre.
+    # Postcodes are anchors too, since a town's edge is often nearer to a village's centre.
     anchors = [
         (postcode.lat, postcode.lng, postcode.locality)
         for postcode in load_postcodes().values()

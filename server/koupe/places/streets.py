@@ -13,7 +13,7 @@ from koupe.places.query import Word
 
 MISSING_NUMBER_COST = 0.15
 NOT_AN_AVENUE_COST = 0.2
-# Of two streets of one name, the one that crosses more postcodes is the better known.
+# Among streets of one name, the one that crosses more postcodes ranks higher.
 COST_PER_SECTION = -0.03
 MAX_COUNTED_SECTIONS = 5
 MIN_STREET_NAME_LENGTH = 3
@@ -49,7 +49,7 @@ def match_street_names(words: tuple[Word, ...]) -> dict[Street, float]:
 def locate_streets(
     name_costs: dict[Street, float], postcode_costs: dict[Postcode, float], house_number: int | None
 ) -> list[StreetMatch]:
-    """Return the best-named streets that cross `postcode_costs`, once for each town."""
+    """Return the lowest-cost streets that cross `postcode_costs`, once for each town."""
     postcodes = postcode_costs.keys()
     streets = heapq.nsmallest(
         MAX_STREET_COUNT,
@@ -70,7 +70,7 @@ def locate_streets(
 
 @lru_cache(maxsize=64)
 def find_greek_postcodes(area: Area | Postcode | None) -> dict[Postcode, float]:
-    """Return the containment cost of each Greek postcode in `area`; None means everywhere."""
+    """Return the containment cost of each Greek postcode in `area`; None means all areas."""
     if isinstance(area, Postcode):
         return {area: 0}
     postcodes = _list_greek_postcodes()

@@ -45,7 +45,7 @@ class _SortedKeys:
         order = sorted(range(len(words)), key=unsorted_keys.__getitem__)
         self._keys = [unsorted_keys[index] for index in order]
         self._words = [words[index] for index in order]
-        # The first letters that can precede three others, which rules out most corrections.
+        # The first letters that can precede three others, which excludes most candidates.
         self._initials: dict[str, str] = {}
         for head in dict.fromkeys(key[:4] for key in self._keys):
             rest = sys.intern(head[1:])
@@ -94,7 +94,7 @@ class Vocabulary:
             self._keystrokes = _SortedKeys(compute_keystroke_key(literal_text).splitlines(), words)
 
     def match_word(self, word: Word, *, allow_prefix: bool, allow_error: bool) -> dict[str, float]:
-        """Return the lowest cost of each vocabulary word that `word` may mean."""
+        """Return the lowest cost of each vocabulary word that matches `word`."""
         phonetic_keys = list_phonetic_keys(word.key)
         if word.ending:
             matches = self._match_contraction(word, phonetic_keys)

@@ -102,7 +102,7 @@ def _update_premises(
 def _revise_premises_offers(
     transaction: Transaction, profile: ProfessionalProfile, *, is_removal: bool
 ) -> None:
-    """Raise the version of offers at the premises, so that no client accepts an unseen place."""
+    """Increment `version` of pending premises offers, so that accepting the old terms fails."""
     rows = transaction.session.execute(
         select(Offer, Request.client_id)
         .join(Request, Request.id == Offer.request_id)

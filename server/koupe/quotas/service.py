@@ -1,4 +1,4 @@
-"""Sliding-window limits on how often a subject (a user id or an email hash) may do something."""
+"""Sliding-window limits on an action's count for a subject (a user id or an email hash)."""
 
 from dataclasses import dataclass
 from datetime import timedelta

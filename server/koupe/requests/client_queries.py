@@ -1,4 +1,4 @@
-"""Reads requests as their client sees them."""
+"""Builds the client's view of requests."""
 
 from collections import defaultdict
 from collections.abc import Sequence

@@ -41,7 +41,7 @@ def estimate_request(
 def _compute_price_range(
     transaction: Transaction, cell: Position, country: Country, service_type: ServiceType
 ) -> PriceRange | None:
-    """Return the middle half of the latest prices, unless too few would reveal someone's price."""
+    """Return the interquartile range of the latest prices, or None for an identifying sample."""
     booked_cell = (Appointment.grid_lat, Appointment.grid_lng)
     rows = transaction.session.execute(
         select(Appointment.price_cents, Appointment.professional_id)

@@ -1,4 +1,4 @@
-"""The Nearby rule, from both sides, and which requests a user may open.
+"""The Nearby rule as a query on requests and on professionals, and access to a request.
 
 The exact pin is compared only with an area that was saved before the request was posted. A later
 area is compared with the grid position, so moving an area reveals no more than the grid cell.
@@ -44,7 +44,7 @@ def build_nearby_condition(profile: ProfessionalProfile, now: datetime) -> Colum
     return and_(
         Request.country == profile.country,
         Request.is_open(now),
-        # The margin of one cell keeps the box from deciding by the exact pin.
+        # With a margin of one cell, the box never excludes a matching grid position.
         build_box_condition(
             (Request.lat, Request.lng), center=center, radius_km=radius_km + GRID_CELL_KM
         ),
@@ -95,7 +95,7 @@ def list_matching_professional_ids(transaction: Transaction, request: Request) -
 
 
 def get_visible_request(transaction: Transaction, user: User, request_id: str) -> Request:
-    """A client sees their own requests; a professional, nearby ones and those with their offer."""
+    """Return a client's own request, or one that is nearby or has the professional's offer."""
     if user.role is Role.PROFESSIONAL:
         return get_professional_request(
             transaction, transaction.session.get_one(ProfessionalProfile, user.id), request_id
@@ -128,7 +128,7 @@ def get_professional_request(
 def get_open_request(
     transaction: Transaction, profile: ProfessionalProfile, request_id: str
 ) -> Request:
-    """A closed request is a conflict for every professional, wherever their area is."""
+    """Raise RequestClosedError for any closed request, regardless of the service area."""
     request = transaction.session.get(Request, request_id)
     if request and not request.is_open(transaction.now):
         raise RequestClosedError

@@ -92,7 +92,7 @@ class Request(Base):
     status: Mapped[RequestStatus] = mapped_column(default=RequestStatus.OPEN)
     offer_count: Mapped[int] = mapped_column(default=0)
     hidden: Mapped[bool] = mapped_column(default=False)
-    # Set when the request opens or closes, until the outbox has told the matching professionals.
+    # Set when the request opens or closes, until the broadcast job has processed it.
     needs_broadcast: Mapped[bool] = mapped_column(default=True)
     notified_count: Mapped[int | None]
     created_at: Mapped[dt.datetime]
@@ -101,7 +101,7 @@ class Request(Base):
 
     @hybrid_method
     def is_open(self, now: dt.datetime) -> bool:
-        """Works on a row and in SQL. Expiry holds from `expires_at`, before the job has run."""
+        """False from `expires_at` on, even before the expiry job has updated `status`."""
         return (self.status == RequestStatus.OPEN) & (self.expires_at > now)
 
     def get_status(self, now: dt.datetime) -> RequestStatus:

@@ -54,7 +54,7 @@ def get_default_duration_min(last_offer: Offer | None, service_type: ServiceType
 def find_fitting_request_ids(
     transaction: Transaction, profile: ProfessionalProfile, requests: Sequence[Request]
 ) -> set[str]:
-    """Return the requests whose suggested start lies beside one of the appointments."""
+    """Return the ids of the requests whose suggested start is adjacent to an appointment."""
     if not requests:
         return set()
     intervals = get_busy_intervals(transaction, profile)

@@ -47,7 +47,7 @@ def create_request(transaction: Transaction, user: User, *, body: RequestInput) 
         expires_at=to_instant(body.date, body.time_to, country),
         grid_lat=grid_position.lat,
         grid_lng=grid_position.lng,
-        # A locality of the exact pin would narrow it down within a cell that spans two.
+        # In a cell that spans two localities, the exact pin's locality would leak its position.
         locality=places.find_locality(
             lat=grid_position.lat, lng=grid_position.lng, country=country
         ),

@@ -67,7 +67,7 @@ def build_greek_postcodes(
         for area in areas
     }
     _correct_towns(postcodes, towns)
-    # A city that was divided into codes from xx131 on still goes by its former code, xx100.
+    # A city that was divided into codes from xx131 on is still addressed by its former code, xx100.
     for code, postcode in postcodes.items():
         if code.endswith("100") and (successor := postcodes.get(f"{code[:2]}131")):
             postcode.locality = successor.locality
@@ -107,7 +107,7 @@ def _read_areas(database: sqlite3.Connection) -> list[PostalArea]:
 
 
 def _is_misplaced(area: PostalArea, areas: list[PostalArea]) -> bool:
-    """Whether the source puts `area` far from every area whose code starts alike."""
+    """Whether the source locates `area` far from every area with the same code prefix."""
     is_metropolitan = _METROPOLITAN_CODE.fullmatch(area.code) is not None
     prefix = area.code[:3] if is_metropolitan else area.code[:2]
     max_spacing_km = MAX_METROPOLITAN_SPACING_KM if is_metropolitan else MAX_RURAL_SPACING_KM
@@ -144,7 +144,7 @@ def _find_town_areas(
 
 
 def _assign_islands(towns: list[LocalityRecord]) -> None:
-    """A small island's regional unit bears a larger island's name, which would mislead."""
+    """A small island's regional unit has a larger island's name, so use the island's own."""
     for row in read_table(TABLE_DIRECTORY / "islands.tsv"):
         centre = Position(lat=float(row["lat"]), lng=float(row["lng"]))
         for town in towns:
@@ -179,16 +179,16 @@ def _find_post_offices(
 
     post_offices = {}
     for area in areas:
-        namesakes = [
+        homonyms = [
             town
             for name in filter(is_post_office_name, area.names)
             for town in towns_by_stem[compute_name_stem(name)]
         ]
         candidates = [
             town
-            for town in namesakes
+            for town in homonyms
             if area.compute_distance_km(town) < MAX_LISTED_TOWN_DISTANCE_KM
-        ] or [town for town in namesakes if find_nearest(town, areas).code[:2] == area.code[:2]]
+        ] or [town for town in homonyms if find_nearest(town, areas).code[:2] == area.code[:2]]
         if candidates:
             post_offices[area.code] = candidates[0]
     return post_offices
@@ -197,7 +197,7 @@ def _find_post_offices(
 def _move_area(
     area: PostalArea, post_office: LocalityRecord | None, areas: list[PostalArea]
 ) -> PostalArea:
-    """Centre `area` on its post office. If that is far off, the source's region is wrong too."""
+    """Centre `area` on its post office. If that is distant, also correct its region."""
     if post_office is None:
         return area
     is_far = area.compute_distance_km(post_office) > MAX_LISTED_TOWN_DISTANCE_KM
@@ -210,7 +210,7 @@ def _move_area(
 def _find_surrounding_town(
     area: PostalArea, areas_by_town: dict[LocalityRecord, PostalArea]
 ) -> LocalityRecord:
-    """Return the nearest town of the area's municipality that is not dwarfed by its main town."""
+    """Return the nearest town of the area's municipality whose size is near its main town's."""
     towns = [
         town
         for town, town_area in areas_by_town.items()

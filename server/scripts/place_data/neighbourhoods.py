@@ -54,7 +54,7 @@ def _build_neighbourhood(
         aliases=list(filter(None, row["aliases"].split("|"))),
         lat=centre.lat,
         lng=centre.lng,
-        # An estimate that only ranks the neighbourhood among its namesakes.
+        # An estimate that only ranks the neighbourhood among its homonyms.
         population=min(15_000 + 1_000 * len(postcodes), town.population // 4),
         region_id=town.region_id,
         parent=town,

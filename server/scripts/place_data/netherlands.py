@@ -1,4 +1,4 @@
-"""Dutch postcodes, and the towns and neighbourhoods that they reveal."""
+"""Dutch postcodes, and the towns and neighbourhoods derived from them."""
 
 import re
 from collections import defaultdict
@@ -20,7 +20,7 @@ MAX_NEIGHBOUR_DISTANCE_KM = 25
 # Estimates the size of a town that GeoNames lacks, for ranking only.
 POPULATION_PER_FURTHER_POSTCODE = 3_000
 
-# The post office tells namesakes apart by a province code: "Bergen (NH)", "Elst Ut".
+# The source distinguishes homonyms by a province code: "Bergen (NH)", "Elst Ut".
 _PROVINCE_SUFFIX = re.compile(r" \(?(?:AC|GLD|Gld|GN|Gn|L|NB|NH|Ut)\)?$")
 
 
@@ -36,18 +36,16 @@ def build_dutch_postcodes(
     postcodes = []
     for city_rows in _group_by_city(_choose_rows(rows, towns)):
         centre = _find_median_position(city_rows)
-        all_namesakes = towns_by_name[compute_name_key(city_rows[0]["city"])]
-        namesakes = [
-            town
-            for town in all_namesakes
-            if town.compute_distance_km(centre) < MAX_TOWN_DISTANCE_KM
+        all_homonyms = towns_by_name[compute_name_key(city_rows[0]["city"])]
+        homonyms = [
+            town for town in all_homonyms if town.compute_distance_km(centre) < MAX_TOWN_DISTANCE_KM
         ]
-        namesakes.sort(key=lambda town: town.name_en != city_rows[0]["city"])
-        if not namesakes:
-            namesakes.append(_build_postal_town(city_rows, centre, towns))
-            all_namesakes.append(namesakes[0])
-            towns.append(namesakes[0])
-        postcodes += [_build_postcode(row, city_rows, namesakes[0]) for row in city_rows]
+        homonyms.sort(key=lambda town: town.name_en != city_rows[0]["city"])
+        if not homonyms:
+            homonyms.append(_build_postal_town(city_rows, centre, towns))
+            all_homonyms.append(homonyms[0])
+            towns.append(homonyms[0])
+        postcodes += [_build_postcode(row, city_rows, homonyms[0]) for row in city_rows]
     return postcodes
 
 
@@ -95,7 +93,7 @@ def _group_by_city(best_rows: dict[str, JsonObject]) -> list[list[JsonObject]]:
 
 
 def _is_misfiled(row: JsonObject, rows_by_code: dict[str, JsonObject]) -> bool:
-    """Whether the source gives the code to a town far from all numerically close codes."""
+    """Whether the source assigns the code to a town far from all numerically close codes."""
     code = int(row["postal_code"])
     neighbours = [rows_by_code.get(str(other)) for other in range(code - 50, code + 51)]
     return all(

@@ -12,7 +12,7 @@ from scripts.place_data.records import LocalityRecord, PostcodeRecord, compute_n
 from scripts.place_data.sources import JsonObject
 
 COUNTRY_CODES = {"GRC": "GR", "NLD": "NL"}
-# West, south, east, north. Leaves out the Caribbean part of the Netherlands.
+# West, south, east, north. Excludes the Caribbean part of the Netherlands.
 EUROPE_BOUNDS = (0, 30, 35, 60)
 BORDER_TOLERANCE_DEGREES = 0.0001
 

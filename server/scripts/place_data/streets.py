@@ -19,7 +19,7 @@ LAST_HOUSE_NUMBER = 9999
 
 _GIVEN_NAMES = frozenset((TABLE_DIRECTORY / "given_names.txt").read_text(encoding="utf-8").split())
 _STREET_TYPES = ("Λεωφ.", "Πλατεία", "Πάροδος", "Στοά", "Ακτή")
-# After one of these, a given name is already in its place: Αγίου Δημητρίου.
+# After one of these, a given name needs no reordering: Αγίου Δημητρίου.
 _TITLE = re.compile(
     r"Αγί(ου|ας|ων)|Οσί(ου|ας)|Βασιλ(έως|ίσσης)|Μεγάλου|Μον[ήη]ς?|Μητροπολίτ(ου|η)|Πατριάρχ(ου|η)"
     r"|(Αρχιε|Ε)πισκόπου|Προφήτ(ου|η)|Αποστόλου|Καπετάν|Αδελφών|Στρατηγού|Αυτοκράτορ(ος|α)|Ιερέως"

@@ -13,7 +13,7 @@ from scripts.place_data.sources import JsonObject
 # Excludes other scripts, their lower-case romanisations, and airport codes.
 _USEFUL_ALIAS = re.compile(r"(?![a-z]|[A-Z]{3}$)[A-Za-zÀ-ž\u0386-\u03ce'’ .-]{3,}")
 
-# Some Greek aliases hold a Latin letter that looks the same.
+# Some Greek aliases contain a Latin homoglyph.
 _LATIN_TO_GREEK_LOOKALIKES = str.maketrans("ABEHIKMNOPTXYZo", "ΑΒΕΗΙΚΜΝΟΡΤΧΥΖο")
 MAX_DUPLICATE_DISTANCE_KM = 3
 
@@ -48,9 +48,9 @@ def _remove_duplicates(towns: list[LocalityRecord]) -> list[LocalityRecord]:
     towns_by_name: dict[str, list[LocalityRecord]] = defaultdict(list)
     distinct_towns = []
     for town in sorted(towns, key=lambda town: (-town.population, town.id)):
-        namesakes = towns_by_name[town.name_en]
-        if all(town.compute_distance_km(other) > MAX_DUPLICATE_DISTANCE_KM for other in namesakes):
-            namesakes.append(town)
+        homonyms = towns_by_name[town.name_en]
+        if all(town.compute_distance_km(other) > MAX_DUPLICATE_DISTANCE_KM for other in homonyms):
+            homonyms.append(town)
             distinct_towns.append(town)
     return distinct_towns
 

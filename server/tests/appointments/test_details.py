@@ -89,7 +89,7 @@ def test_contacts_are_shared_until_30_days_after_the_end(api, offset_seconds, ex
 
 
 @pytest.mark.parametrize(("profile", "expected"), [({}, None), ({"sharesPhone": True}, PHONE)])
-def test_phone_of_the_professional_is_shared_only_by_choice(module_api, profile, expected):
+def test_phone_of_the_professional_requires_shares_phone(module_api, profile, expected):
     professional = create_professional(module_api, **profile)
 
     appointment = create_appointment(create_client(module_api), professional)

@@ -23,7 +23,7 @@ def parties(module_api):
 @pytest.mark.parametrize(
     ("role", "other_role"), [("client", "professional"), ("professional", "client")]
 )
-def test_cancellation_reaches_the_other_party_with_its_reason(parties, role, other_role):
+def test_cancellation_and_its_reason_are_visible_to_the_other_party(parties, role, other_role):
     send_cancellation(parties[role], create_appointment(**parties), reason="I am ill.")
 
     [detail] = parties[other_role].list_items("/appointments")
@@ -45,7 +45,7 @@ def test_cancellation_does_not_reopen_the_request(parties):
     assert (request["status"], request["booking"]["isCancelled"]) == ("booked", True)
 
 
-def test_second_cancellation_is_refused(parties):
+def test_second_cancellation_is_rejected(parties):
     appointment = create_appointment(**parties)
     send_cancellation(parties["client"], appointment)
 
@@ -61,7 +61,7 @@ def test_third_party_cannot_cancel(module_api, parties):
 
 
 @pytest.mark.parametrize(("offset_seconds", "expected_status"), [(-1, 409), (0, 200)])
-def test_no_show_is_a_reason_from_the_start(api, offset_seconds, expected_status):
+def test_no_show_reason_is_allowed_from_the_start_time(api, offset_seconds, expected_status):
     client = create_client(api)
     appointment = create_appointment(client, create_professional(api))
     move_clock_to(api, appointment["start"], seconds=offset_seconds)
@@ -71,7 +71,7 @@ def test_no_show_is_a_reason_from_the_start(api, offset_seconds, expected_status
     assert response.status_code == expected_status
 
 
-def test_completion_before_the_end_is_refused(parties):
+def test_completion_before_the_end_is_rejected(parties):
     appointment = create_appointment(**parties)
 
     response = parties["professional"].post(f"/appointments/{appointment['id']}/complete")
@@ -79,7 +79,7 @@ def test_completion_before_the_end_is_refused(parties):
     assert read_error(response) == (409, "invalid_state")
 
 
-def test_completion_counts_on_the_profile(api):
+def test_completion_increments_completed_count(api):
     professional = create_professional(api)
     appointment = create_appointment(create_client(api), professional)
     move_clock_to(api, appointment["end"])

@@ -18,7 +18,7 @@ def build_position(north_km):
 
 
 def evaluate_start(start, *, north_km=0, appointments=(("12:00", 0),)):
-    """Rate one hour at `north_km`. `appointments` are (start, north_km) and last an hour."""
+    """Evaluate one hour at `north_km`. `appointments` are (start, north_km) and last an hour."""
     intervals = [
         BusyInterval(
             build_instant(time), build_instant(time) + HOUR, build_position(km), ServiceType.CUT
@@ -45,7 +45,7 @@ def evaluate_start(start, *, north_km=0, appointments=(("12:00", 0),)):
         ("10:30", 10, "free"),
     ],
 )
-def test_slot_status_allows_for_travel_at_20_kmh(start, north_km, expected):
+def test_slot_status_accounts_for_travel_at_20_kmh(start, north_km, expected):
     assert evaluate_start(start, north_km=north_km).status == expected
 
 
@@ -57,7 +57,7 @@ def test_slot_fits_within_5_km_and_90_idle_minutes(start, north_km, expected):
     assert evaluate_start(start, north_km=north_km).has_schedule_fit is expected
 
 
-def test_best_slot_needs_the_least_extra_travel():
+def test_best_slot_has_the_least_extra_travel():
     appointments = [("10:00", -3), ("14:00", 6)]
     slots = [
         evaluate_start(start, north_km=5, appointments=appointments) for start in ("08:30", "16:00")
@@ -72,5 +72,5 @@ def test_best_slot_has_the_least_idle_time_among_equal_routes():
     assert choose_best_slot(slots).start == build_instant("10:30")
 
 
-def test_there_is_no_best_slot_without_a_free_one():
+def test_best_slot_is_none_without_a_free_slot():
     assert choose_best_slot([evaluate_start("12:00")]) is None

@@ -65,9 +65,7 @@ def test_accepted_professional_is_notified(client, professional):
     assert list_notification_kinds(professional) == ["appointment_booked"]
 
 
-def test_declined_professional_learns_that_another_offer_was_chosen(
-    module_api, client, professional
-):
+def test_declined_offer_has_the_reason_other_offer_chosen(module_api, client, professional):
     request = create_request(client)
     create_offer(professional, request)
 
@@ -77,7 +75,7 @@ def test_declined_professional_learns_that_another_offer_was_chosen(
     assert list_notification_kinds(professional) == ["offer_declined"]
 
 
-def test_second_acceptance_is_refused_and_changes_nothing(module_api, client):
+def test_second_acceptance_is_rejected_and_changes_nothing(module_api, client):
     request = create_request(client)
     first, second = (create_offer(create_professional(module_api), request) for _ in range(2))
     send_acceptance(client, first)
@@ -98,7 +96,7 @@ def test_edited_offer_is_accepted_only_at_its_new_version(client, professional):
     assert read_json(send_acceptance(client, edited))["priceCents"] == 6000
 
 
-def test_withdrawn_offer_is_refused(client, professional):
+def test_withdrawn_offer_is_rejected(client, professional):
     offer = create_offer(professional, create_request(client))
     professional.post(f"/offers/{offer['id']}/withdraw")
 
@@ -115,7 +113,7 @@ def test_offer_to_another_client_is_not_found(module_api, client, professional):
     ("start", "now", "expected_code"),
     [("10:00", "10:00", "offer_start_passed"), ("16:00", "14:00", "request_closed")],
 )
-def test_offer_is_refused_after_its_start_or_the_window(api, start, now, expected_code):
+def test_offer_is_rejected_after_its_start_or_the_window(api, start, now, expected_code):
     client = create_client(api)
     offer = create_offer(
         create_professional(api), create_request(client), proposedStart=f"{TOMORROW}T{start}+02:00"
@@ -144,7 +142,7 @@ def test_booking_withdraws_only_overlapping_offers(client, professional, start, 
     assert own_offer["closeReason"] == expected_reason
 
 
-def test_client_of_an_overlapping_offer_is_told(module_api, client, professional):
+def test_client_of_an_overlapping_offer_is_notified(module_api, client, professional):
     offer = create_offer(professional, create_request(client))
 
     create_appointment(create_client(module_api), professional)

@@ -18,7 +18,7 @@ def test_cancelled_request_can_be_duplicated(module_api):
     assert (request["status"], request["actions"]) == ("cancelled", ["duplicate"])
 
 
-def test_cancel_request_declines_pending_offers_and_notifies(module_api):
+def test_cancel_request_declines_pending_offers(module_api):
     client, professional = create_client(module_api), create_professional(module_api)
     offer = create_offer(professional, create_request(client))
 
@@ -26,6 +26,14 @@ def test_cancel_request_declines_pending_offers_and_notifies(module_api):
 
     [offer] = professional.list_items("/offers")
     assert (offer["status"], offer["closeReason"]) == ("declined", "request_cancelled")
+
+
+def test_cancel_request_notifies_professionals_with_pending_offers(module_api):
+    client, professional = create_client(module_api), create_professional(module_api)
+    offer = create_offer(professional, create_request(client))
+
+    client.post(f"/requests/{offer['requestId']}/cancel")
+
     assert list_notification_kinds(professional) == ["offer_declined"]
 
 

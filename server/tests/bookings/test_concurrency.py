@@ -71,13 +71,13 @@ def test_concurrent_overlapping_acceptances_book_the_professional_once(live_api,
 
     results = [read_error(response) for response in responses]
     assert sorted(results) == [(201, None), (409, "professional_unavailable")]
-    refused_client = clients[1 - results.index((201, None))]
-    assert refused_client.list_items("/requests")[0]["status"] == "open"
-    assert list_notification_kinds(refused_client)[-1] == "offer_withdrawn"
+    rejected_client = clients[1 - results.index((201, None))]
+    assert rejected_client.list_items("/requests")[0]["status"] == "open"
+    assert list_notification_kinds(rejected_client)[-1] == "offer_withdrawn"
 
 
 @pytest.mark.parametrize("_round", range(ROUND_COUNT))
-def test_concurrent_price_change_never_books_the_unseen_price(live_api, _round):
+def test_acceptance_concurrent_with_an_edit_never_books_the_new_price(live_api, _round):
     client, professional = create_client(live_api), create_professional(live_api)
     request = create_request(client)
     offer = create_offer(professional, request, priceCents=4000)

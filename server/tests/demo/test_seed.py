@@ -59,7 +59,7 @@ def test_professional_has_an_offer_in_every_status(actors, country):
 
 
 @EACH_COUNTRY
-def test_appointments_wait_to_be_completed_and_rated(actors, country):
+def test_appointments_allow_completion_and_review(actors, country):
     assert "complete" in collect_actions(actors[f"professional.{country}"])
     assert "review" in collect_actions(actors[f"client.{country}"])
 

@@ -37,10 +37,15 @@ def send_withdrawal(professional, offer):
     return professional.post(f"/offers/{offer['id']}/withdraw")
 
 
-def test_edit_raises_the_version_and_notifies_the_client(client, professional, offer):
+def test_edit_increments_the_version(professional, offer):
     edited = read_json(send_edit(professional, offer, priceCents=6000))
 
     assert (edited["priceCents"], edited["version"]) == (6000, 2)
+
+
+def test_edit_notifies_the_client(client, professional, offer):
+    send_edit(professional, offer, priceCents=6000)
+
     assert list_notification_kinds(client) == ["new_offer", "offer_changed"]
 
 
@@ -56,7 +61,7 @@ def test_edit_is_validated_like_a_new_offer(professional, offer):
     assert read_field_errors(response) == {"proposedStart": "not_on_request_date"}
 
 
-def test_withdrawn_offer_leaves_the_list_of_the_client(client, professional, offer):
+def test_withdrawn_offer_is_excluded_from_received_offers(client, professional, offer):
     withdrawn = read_json(send_withdrawal(professional, offer))
 
     assert (withdrawn["status"], withdrawn["actions"]) == ("withdrawn", [])

@@ -22,7 +22,7 @@ def receive_offer(professional, *, place_type="client", **request_overrides):
     return client.list_items(f"/requests/{request['id']}/offers")[0]
 
 
-def test_professional_sees_how_many_offers_there_are_but_no_price(module_api):
+def test_professional_view_has_the_offer_count_but_no_price(module_api):
     request = create_request(create_client(module_api))
     create_offer(create_professional(module_api), request, priceCents=123_456)
 
@@ -38,10 +38,15 @@ def test_offers_on_the_request_of_another_client_are_not_found(module_api):
     assert create_client(module_api).get(f"/requests/{request['id']}/offers").status_code == 404
 
 
-def test_premises_offer_shows_locality_and_distance_but_no_address(module_api):
+def test_premises_offer_has_the_locality_and_distance(module_api):
     offer = receive_offer(create_professional(module_api, **PREMISES), place_type="premises")
 
     assert (bool(offer["premisesLocality"]), offer["premisesDistanceKm"]) == (True, 0.4)
+
+
+def test_premises_offer_omits_the_address(module_api):
+    offer = receive_offer(create_professional(module_api, **PREMISES), place_type="premises")
+
     assert PREMISES["premisesAddress"] not in str(offer)
 
 

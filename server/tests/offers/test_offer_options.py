@@ -87,7 +87,7 @@ def test_suggested_start_on_an_empty_day_is_the_first_future_slot(module_api):
     assert options["suggestedStart"] == "2027-01-11T08:30:00Z"
 
 
-def test_slots_mark_clashes_and_starts_that_cannot_be_reached(module_api):
+def test_slots_report_conflicting_and_unreachable_starts(module_api):
     client, professional = create_client(module_api), create_professional(module_api)
     create_appointment(client, professional)
     request = create_request(client, timeTo="12:00", **offset_north(ATHENS, 8))
@@ -103,7 +103,7 @@ def test_slots_mark_clashes_and_starts_that_cannot_be_reached(module_api):
     assert options["suggestedStart"] == "2027-01-12T09:30:00Z"
 
 
-def test_extra_start_is_rated_for_the_given_duration(module_api):
+def test_extra_start_is_evaluated_for_the_given_duration(module_api):
     client, professional = create_client(module_api), create_professional(module_api)
     create_appointment(client, professional)
 
@@ -123,7 +123,7 @@ def test_extra_start_is_rated_for_the_given_duration(module_api):
         ({"date": "2027-01-13"}, False),
     ],
 )
-def test_nearby_marks_a_request_beside_an_appointment(module_api, overrides, expected):
+def test_request_adjacent_to_an_appointment_has_schedule_fit(module_api, overrides, expected):
     client, professional = create_client(module_api), create_professional(module_api)
     create_appointment(client, professional)
     create_request(client, **overrides)

@@ -15,7 +15,7 @@ from tests.support.places import find_first_place
         "Ερμού 25",
     ],
 )
-def test_address_is_read_in_any_usual_order(query):
+def test_address_is_parsed_in_any_usual_order(query):
     assert find_first_place(query, language="el").address_text == "Ερμού 25, 105 63 Αθήνα"
 
 
@@ -38,7 +38,7 @@ def test_house_number_selects_the_postcode(number, expected_postcode):
         ("Αγίας Παρασκευής 40 Χαλάνδρι", "Αγίας Παρασκευής 40"),
     ],
 )
-def test_street_is_found_by_its_everyday_name(query, expected_label):
+def test_street_is_found_by_its_short_name(query, expected_label):
     assert find_first_place(query, language="el").label == expected_label
 
 
@@ -54,11 +54,11 @@ def test_street_is_found_by_its_everyday_name(query, expected_label):
         ("Ανύπαρκτη 12 Χαλάνδρι", "GR", "Ανύπαρκτη 12, Chalandri"),
     ],
 )
-def test_unknown_street_stays_in_the_address(query, country, expected_address):
+def test_address_text_includes_an_unknown_street(query, country, expected_address):
     assert find_first_place(query, country).address_text == expected_address
 
 
-def test_unknown_street_stays_out_of_the_label():
+def test_label_omits_an_unknown_street():
     assert find_first_place("Coolsingel 40 Rotterdam", "NL").label == "Rotterdam"
 
 

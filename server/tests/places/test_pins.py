@@ -15,7 +15,7 @@ from koupe.places.service import find_country, find_locality, list_towns
         pytest.param(12.150, -68.270, None, id="Bonaire"),
     ],
 )
-def test_borders_give_the_country(lat, lng, expected_country):
+def test_country_is_resolved_from_the_borders(lat, lng, expected_country):
     assert find_country(lat=lat, lng=lng) is expected_country
 
 
@@ -40,14 +40,14 @@ def test_locality_is_named_in_each_language():
         (50.771, 6.018, Country.NL, "Vaals"),
     ],
 )
-def test_nearest_locality_names_the_pin(lat, lng, country, expected_name):
+def test_pin_resolves_to_the_nearest_locality(lat, lng, country, expected_name):
     assert find_locality(lat=lat, lng=lng, country=country)["en"] == expected_name
 
 
-def test_city_outskirts_keep_the_citys_name():
+def test_pin_on_the_outskirts_resolves_to_the_city():
     assert find_locality(lat=52.352, lng=4.790, country=Country.NL)["en"].endswith("Amsterdam")
 
 
-def test_town_list_holds_no_neighbourhoods():
+def test_town_list_excludes_neighbourhoods():
     names = {town.name_en for town in list_towns(country=Country.NL)}
     assert names & {"Amsterdam", "Jordaan", "Athens"} == {"Amsterdam"}

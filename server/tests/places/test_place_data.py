@@ -58,5 +58,5 @@ def test_katharevousa_name_is_modernized(name, expected_name):
         ("Δημοσθένους (Κολωνός)", "Δημοσθένους"),
     ],
 )
-def test_street_name_is_put_in_spoken_order(source_name, expected_name):
+def test_street_name_is_reordered(source_name, expected_name):
     assert format_street_name(source_name) == expected_name

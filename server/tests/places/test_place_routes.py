@@ -48,17 +48,17 @@ def test_pin_abroad_has_no_country_or_locality(api):
 
 
 @pytest.mark.parametrize("lat", ["91", "nan", "inf", "north"])
-def test_invalid_latitude_is_refused(api, lat):
+def test_invalid_latitude_is_rejected(api, lat):
     assert create_client(api).get("/places/reverse", lat=lat, lng=6).status_code == 422
 
 
 @pytest.mark.parametrize("path", PATHS)
-def test_anonymous_caller_is_refused(api, path):
+def test_anonymous_caller_is_rejected(api, path):
     assert api.client.get(f"/v1{path}").status_code == 401
 
 
 @pytest.mark.parametrize("path", PATHS)
-def test_revoked_session_is_refused(api, path):
+def test_revoked_session_is_rejected(api, path):
     client = create_client(api)
     client.delete("/auth/sessions/current")
 

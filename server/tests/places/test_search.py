@@ -21,14 +21,14 @@ from tests.support.places import find_first_place, list_places
         ("'s-Gravenhage", "NL", "nl", "Den Haag"),
     ],
 )
-def test_first_label_is_in_todays_spelling(query, country, language, expected_label):
+def test_first_label_has_the_modern_spelling(query, country, language, expected_label):
     assert find_first_place(query, country, language).label == expected_label
 
 
 @pytest.mark.parametrize(
     "query", ["Βόλος", "βολος", "βολοσ", "ΒΟΛΟΣ", "Βο\u0301λος", " Βό\u200bλος "]
 )
-def test_accents_case_and_sigma_do_not_matter(query):
+def test_search_ignores_accents_case_and_final_sigma(query):
     assert find_first_place(query).label == "Volos"
 
 
@@ -129,7 +129,7 @@ def test_any_apostrophe_matches(apostrophe):
         ("1072 De Pijp", "1072 Amsterdam"),
     ],
 )
-def test_postcode_is_read_in_any_form(query, expected_label):
+def test_postcode_is_parsed_in_any_format(query, expected_label):
     assert find_first_place(query).label == expected_label
 
 
@@ -150,11 +150,11 @@ def test_postcode_prefix_is_completed_in_the_users_country(country, expected_lab
         ("Gelderland, Hengelo", "NL", "Gelderland, Netherlands"),
     ],
 )
-def test_region_selects_among_namesakes(query, country, expected_detail):
+def test_region_selects_among_homonyms(query, country, expected_detail):
     assert find_first_place(query, country).detail == expected_detail
 
 
-def test_larger_namesake_ranks_first():
+def test_larger_homonym_ranks_first():
     details = [place.detail for place in list_places("Ηράκλειο")]
     assert details[:2] == ["Crete, Greece", "Attica, Greece"]
 
@@ -168,7 +168,7 @@ def test_other_country_is_still_found():
     assert find_first_place("Rotterdam", "GR").country == "NL"
 
 
-def test_namesakes_in_one_region_have_different_details():
+def test_homonyms_in_one_region_have_different_details():
     details = [place.detail for place in list_places("Serooskerke", "NL")]
     assert details == [
         "Near Middelburg, Zeeland, Netherlands",
@@ -176,7 +176,7 @@ def test_namesakes_in_one_region_have_different_details():
     ]
 
 
-def test_island_gives_its_main_town():
+def test_island_query_returns_its_main_town():
     assert find_first_place("Σύρος").label == "Ermoupoli"
 
 
@@ -194,17 +194,17 @@ def test_neighbourhood_is_found_in_its_own_town(query, country, expected_address
 
 
 @pytest.mark.parametrize("query", ["", "   ", '"', "*", "%", "\x00", "99999", "東京"])
-def test_query_without_a_name_gives_no_results(query):
+def test_query_without_a_name_returns_no_results(query):
     assert list_places(query) == []
 
 
-def test_operator_word_is_read_as_text():
+def test_operator_word_is_treated_as_text():
     assert list_places("a OR") == list_places("a or")
 
 
 @settings(max_examples=150)
 @given(st.text(max_size=200) | st.text("aeinrs αγθου0123459.,'/-ΤΚ", max_size=30))
-def test_any_query_gives_a_short_list_of_distinct_results(query):
+def test_any_query_returns_a_bounded_list_of_distinct_results(query):
     texts = [(place.label, place.detail) for place in list_places(query)]
     assert len(set(texts)) == len(texts) <= 8
 

@@ -26,7 +26,7 @@ def test_public_portfolio_lists_newest_first(module_api):
     assert [image["caption"] for image in profile["portfolio"]] == ["Balayage", "Bob"]
 
 
-def test_portfolio_holds_30_images(module_api):
+def test_portfolio_is_limited_to_30_images(module_api):
     professional = create_professional(module_api)
     for _ in range(30):
         read_json(send_image(professional))

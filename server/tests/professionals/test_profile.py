@@ -86,7 +86,7 @@ def test_premises_with_a_pending_offer_cannot_be_removed(module_api):
     assert read_field_errors(response) == {"premisesAddress": "premises_in_use"}
 
 
-def test_moving_the_premises_makes_offers_there_stale(module_api):
+def test_premises_change_invalidates_the_version_of_premises_offers(module_api):
     client, professional = create_client(module_api), create_professional(module_api, **PREMISES)
     offer = create_offer(professional, create_request(client), placeType="premises")
 

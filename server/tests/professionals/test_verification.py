@@ -16,13 +16,13 @@ def send_document(professional, kind):
     return professional.put(f"/me/verification/documents/{kind}", body)
 
 
-def test_new_professional_has_every_step_to_do(module_api):
+def test_new_professional_has_all_steps_missing(module_api):
     profile = read_json(create_actor(module_api, Role.PROFESSIONAL).get("/me/profile"))
 
     assert profile["missingSteps"] == ["bio", "services", "area", "id", "licence"]
 
 
-def test_submission_without_a_licence_is_refused(module_api):
+def test_submission_without_a_licence_is_rejected(module_api):
     professional = create_professional(module_api, verification="unsubmitted")
     send_document(professional, "id")
 

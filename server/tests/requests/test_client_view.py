@@ -48,7 +48,7 @@ def test_request_expires_at_the_end_of_its_window(api, offset_seconds, expected)
     assert (request["status"], request["actions"]) == expected
 
 
-def test_offer_count_and_lowest_price_leave_out_withdrawn_offers(module_api):
+def test_offer_count_and_lowest_price_exclude_withdrawn_offers(module_api):
     client, withdrawer = create_client(module_api), create_professional(module_api)
     request = create_request(client)
     for price_cents in (4800, 6200):
@@ -60,7 +60,7 @@ def test_offer_count_and_lowest_price_leave_out_withdrawn_offers(module_api):
     assert (request["offerCount"], request["lowestPriceCents"]) == (2, 4800)
 
 
-def test_booked_request_names_its_appointment(module_api):
+def test_booked_request_includes_its_appointment(module_api):
     client = create_client(module_api)
     appointment = create_appointment(client, create_professional(module_api))
 

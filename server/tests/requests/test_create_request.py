@@ -117,7 +117,7 @@ def test_color_history_is_dropped_for_other_services(module_api):
     assert request["colorHistory"] is None
 
 
-def test_eleventh_open_request_is_refused(module_api):
+def test_eleventh_open_request_is_rejected(module_api):
     client = create_client(module_api)
     for _ in range(10):
         create_request(client)

@@ -37,7 +37,7 @@ def book_prices(client, prices, *, professional_count=3):
     ]
 
 
-def test_locality_is_the_one_that_the_request_gets(api):
+def test_estimated_locality_equals_the_request_locality(api):
     client = create_client(api)
     # The pin lies in Syntagma, and the centre of its grid cell does not.
     pin = {"lat": 37.9762, "lng": 23.7315}
@@ -55,14 +55,14 @@ def test_count_includes_only_professionals_who_would_see_the_request(api):
     assert get_estimate(client)["matchingProfessionalCount"] == 1
 
 
-def test_price_range_is_the_middle_half_of_booked_prices(api):
+def test_price_range_is_the_interquartile_range_of_booked_prices(api):
     client = create_client(api)
     book_prices(client, PRICES)
 
     assert get_estimate(client)["priceRange"] == {"lowCents": 3000, "highCents": 5000}
 
 
-def test_price_range_follows_the_latest_bookings(api, monkeypatch):
+def test_price_range_uses_the_latest_bookings(api, monkeypatch):
     monkeypatch.setattr(estimates, "MAX_BOOKING_COUNT", len(PRICES))
     client = create_client(api)
     book_prices(client, [100_000] * 3)
@@ -90,12 +90,12 @@ def test_price_range_ignores_pending_offers_and_cancelled_appointments(api):
     assert get_estimate(client)["priceRange"] is None
 
 
-def test_price_range_is_for_one_service_and_area(api):
+@pytest.mark.parametrize("overrides", [{"serviceType": "colour"}, offset_north(ATHENS, 16)])
+def test_price_range_excludes_other_services_and_areas(api, overrides):
     client = create_client(api)
     book_prices(client, PRICES)
 
-    assert get_estimate(client, serviceType="colour")["priceRange"] is None
-    assert get_estimate(client, **offset_north(ATHENS, 16))["priceRange"] is None
+    assert get_estimate(client, **overrides)["priceRange"] is None
 
 
 def test_price_range_covers_180_days(api):

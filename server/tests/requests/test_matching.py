@@ -1,4 +1,4 @@
-"""Checks both sides of the Nearby query against a plain haversine."""
+"""Checks both directions of the Nearby query against a reference haversine."""
 
 from math import asin, cos, degrees, radians, sin, sqrt
 
@@ -39,8 +39,8 @@ def draw_area_and_pin(draw):
     return center, radius_km, pin
 
 
-def evaluate_both_sides(transaction, *, center, radius_km, pin, country=Country.GR):
-    """Move the only request and area, and return whether each side's query finds the other."""
+def evaluate_both_directions(transaction, *, center, radius_km, pin, country=Country.GR):
+    """Set the pin and the area, and return whether each direction of the query matches."""
     session = transaction.session
     request = session.scalars(select(Request)).one()
     profile = session.scalars(select(ProfessionalProfile)).one()
@@ -52,7 +52,7 @@ def evaluate_both_sides(transaction, *, center, radius_km, pin, country=Country.
     return [bool(requests), bool(list_matching_professional_ids(transaction, request))]
 
 
-def test_both_sides_agree_with_the_reference_distance(api):
+def test_both_directions_agree_with_the_reference_distance(api):
     create_professional(api)
     create_request(create_client(api))
 
@@ -64,7 +64,7 @@ def test_both_sides_agree_with_the_reference_distance(api):
         assume(abs(distance_km - radius_km) > 1e-6)
 
         results = api.run_transaction(
-            evaluate_both_sides, center=center, radius_km=radius_km, pin=pin
+            evaluate_both_directions, center=center, radius_km=radius_km, pin=pin
         )
 
         assert results == [distance_km <= radius_km] * 2
@@ -72,13 +72,13 @@ def test_both_sides_agree_with_the_reference_distance(api):
     check_case()
 
 
-def test_neither_side_matches_across_countries(api):
+def test_neither_direction_matches_across_countries(api):
     create_professional(api, country="GR")
     create_request(create_client(api))
     position = Position(38, 23)
 
     results = api.run_transaction(
-        evaluate_both_sides, center=position, radius_km=10, pin=position, country=Country.NL
+        evaluate_both_directions, center=position, radius_km=10, pin=position, country=Country.NL
     )
 
     assert results == [False, False]

@@ -72,7 +72,7 @@ def test_services_and_client_preferences_do_not_filter(module_api):
     assert is_listed(create_professional(module_api, services=["cut"]), request)
 
 
-def test_service_filter_keeps_one_service(module_api):
+def test_service_filter_excludes_other_services(module_api):
     professional = create_professional(module_api)
     request = create_request(create_client(module_api), serviceType="colour")
 
@@ -126,7 +126,7 @@ def test_professional_gets_no_personal_data_before_booking(module_api, path):
     assert [value for value in private_values if value in response.text] == []
 
 
-def test_pins_in_one_grid_cell_look_alike(module_api):
+def test_pins_in_one_grid_cell_have_equal_responses(module_api):
     client, professional = create_client(module_api), create_professional(module_api)
     cell_center = snap_to_grid(Position(**offset_north(ATHENS, 3)))._asdict()
     requests = [create_request(client, **offset_north(cell_center, km)) for km in (-0.2, 0.2)]
@@ -137,12 +137,12 @@ def test_pins_in_one_grid_cell_look_alike(module_api):
         assert first[name] == second[name]
 
 
-def test_only_bidders_can_open_a_closed_request(module_api):
+def test_closed_request_is_readable_only_with_an_own_offer(module_api):
     client = create_client(module_api)
-    winner, loser, bystander = (create_professional(module_api) for _ in range(3))
+    accepted, declined, unrelated = (create_professional(module_api) for _ in range(3))
     request = create_request(client)
-    create_offer(loser, request)
-    send_acceptance(client, create_offer(winner, request))
+    create_offer(declined, request)
+    send_acceptance(client, create_offer(accepted, request))
 
-    assert read_json(loser.get(f"/requests/{request['id']}"))["status"] == "booked"
-    assert bystander.get(f"/requests/{request['id']}").status_code == 404
+    assert read_json(declined.get(f"/requests/{request['id']}"))["status"] == "booked"
+    assert unrelated.get(f"/requests/{request['id']}").status_code == 404

@@ -43,7 +43,7 @@ def test_duplicated_request_gets_its_own_copy_of_a_photo(module_api):
     )
 
 
-def test_refused_duplicate_leaves_no_copied_file(api):
+def test_rejected_duplicate_stores_no_copied_file(api):
     client = create_client(api)
     photo_id = create_used_photo_id(client)
 
