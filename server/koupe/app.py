@@ -9,7 +9,7 @@ import anyio
 from fastapi import FastAPI
 from limits.storage import MemoryStorage
 from limits.strategies import MovingWindowRateLimiter
-from socketio import ASGIApp, AsyncServer
+from socketio import ASGIApp
 
 from koupe.api.dependencies import AppContext
 from koupe.api.error_handlers import ERROR_RESPONSES, add_error_handlers
@@ -19,11 +19,13 @@ from koupe.jobs.scheduler import JobScheduler, build_jobs
 from koupe.legal.router import router as legal_router
 from koupe.mailer import Mailer
 from koupe.middleware.body_limits import BodyLimitMiddleware
+from koupe.middleware.overload import OverloadMiddleware
+from koupe.middleware.upload_limits import UploadLimitMiddleware
 from koupe.notifications.push import PushGateway
 from koupe.operations.health import router as health_router
 from koupe.places.service import load_place_data
+from koupe.realtime.guarded_server import GuardedServer
 from koupe.realtime.handshake import add_handshake_handler
-from koupe.realtime.idle_time import EventHistory, add_idle_time_handler
 from koupe.realtime.sockets import publish_transaction
 from koupe.routes import API_ROUTERS
 from koupe.settings import Settings
@@ -36,7 +38,7 @@ def create_app(
     *,
     settings: Settings,
     mailer: Mailer,
-    socket_server: AsyncServer,
+    socket_server: GuardedServer,
     push_gateway: PushGateway,
     clock: Clock,
     is_scheduler_paused: bool = False,
@@ -44,12 +46,9 @@ def create_app(
     """While `is_scheduler_paused`, jobs run only on `app.state.scheduler.run_all_jobs()`."""
     database = Database(settings, clock)
     scheduler = JobScheduler(build_jobs(database, mailer, push_gateway))
-    event_history = EventHistory()
-    database.commit_listeners.append(event_history.record_events)
     database.commit_listeners.append(partial(publish_transaction, socket_server))
     database.commit_listeners.append(scheduler.wake_outbox)
     add_handshake_handler(socket_server, database)
-    add_idle_time_handler(socket_server, event_history)
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
@@ -78,11 +77,15 @@ def create_app(
         mailer=mailer,
         push_gateway=push_gateway,
         rate_limiter=MovingWindowRateLimiter(MemoryStorage()),
-        image_limiter=anyio.CapacityLimiter(1),
+        small_image_limiter=anyio.CapacityLimiter(1),
+        large_image_limiter=anyio.CapacityLimiter(1),
     )
     app.state.scheduler = scheduler
     add_error_handlers(app)
+    # The last one added runs first.
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(UploadLimitMiddleware)
+    app.add_middleware(OverloadMiddleware, database=database)
     for router in API_ROUTERS:
         app.include_router(router, prefix="/v1")
     app.include_router(health_router)

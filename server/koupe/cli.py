@@ -20,7 +20,7 @@ from koupe.errors import ApiError
 from koupe.mailer import SmtpMailer
 from koupe.moderation import moderators
 from koupe.notifications.relay import create_push_gateway
-from koupe.operations import backups
+from koupe.operations import backups, recovery
 from koupe.operations.logs import RequestLogMiddleware, configure_logging
 from koupe.operations.migration import migrate_database, require_migrated_database
 from koupe.operations.server import run_server
@@ -52,7 +52,7 @@ app = typer.Typer(
 
 @contextmanager
 def prepare_command() -> Iterator[Settings]:
-    """Make new files private, and report what the operator can correct without a traceback."""
+    """Make new files private, and print OPERATOR_ERRORS without a traceback."""
     previous_umask = os.umask(0o077)
     try:
         yield load_settings()
@@ -63,11 +63,18 @@ def prepare_command() -> Iterator[Settings]:
         os.umask(previous_umask)
 
 
+@contextmanager
+def prepare_exclusive_command() -> Iterator[Settings]:
+    with prepare_command() as settings, lock_data_directory(settings):
+        recovery.delete_restore_directories(settings)
+        yield settings
+
+
 def parse_display_name(value: str) -> str:
     return TypeAdapter(DisplayName).validate_python(value)
 
 
-def warn_of_missing_files(settings: Settings, backup_path: Path) -> None:
+def warn_about_missing_files(settings: Settings, backup_path: Path) -> None:
     if missing_count := backups.count_missing_files(settings, backup_path):
         typer.echo(f"Warning: {backup_path} lacks {missing_count} uploaded files.", err=True)
 
@@ -75,7 +82,7 @@ def warn_of_missing_files(settings: Settings, backup_path: Path) -> None:
 @app.command("migrate")
 def apply_migrations() -> None:
     """Create the database, or bring its schema up to date. The server must be stopped."""
-    with prepare_command() as settings, lock_data_directory(settings):
+    with prepare_exclusive_command() as settings:
         migrate_database(settings)
         typer.echo(f"{settings.database_path} is up to date.")
 
@@ -85,9 +92,10 @@ def serve_api(
     host: str = "127.0.0.1", port: Annotated[int, typer.Option(min=0, max=65535)] = 8000
 ) -> None:
     """Serve the API over plain HTTP, for a proxy that terminates TLS."""
-    with prepare_command() as settings, lock_data_directory(settings):
+    with prepare_exclusive_command() as settings:
         require_migrated_database(settings)
         configure_logging(settings.log_level)
+        asyncio.run(recovery.finish_interrupted_erasures(settings))
         socket_server = create_socket_server()
         api = create_app(
             settings=settings,
@@ -131,12 +139,14 @@ def create_backup(
     """Delete expired backups, then back up the database and uploads. The server may be running."""
     with prepare_command() as settings:
         now = get_current_time()
-        # First, so that erased data leaves the old backups even when the new one fails.
+        # First, so that expired backups are deleted even when the new one fails.
         backups.prune_backups(output_directory, retention_days=retention_days, now=now)
         if not settings.database_path.exists():
             raise StartupError(f"KOUPE_DATA_DIRECTORY={settings.data_directory} has no database.")
         backup_path = backups.create_backup(settings, output_directory, now=now)
-        warn_of_missing_files(settings, backup_path)
+        # Again, since the first call kept the previous backup even if it had expired.
+        backups.prune_backups(output_directory, retention_days=retention_days, now=now)
+        warn_about_missing_files(settings, backup_path)
         typer.echo(backup_path)
 
 
@@ -148,7 +158,7 @@ def restore_backup(
     ] = False,
 ) -> None:
     """Restore a backup into the data directory. The server must be stopped."""
-    with prepare_command() as settings, lock_data_directory(settings):
+    with prepare_exclusive_command() as settings:
         backups.restore_backup(settings, backup_path, is_replacing=is_replacing)
-        warn_of_missing_files(settings, backup_path)
+        warn_about_missing_files(settings, backup_path)
         typer.echo(f"Restored {backup_path} into {settings.data_directory}.")

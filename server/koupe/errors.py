@@ -87,6 +87,11 @@ class MethodNotAllowedError(ApiError):
     message = "The path does not support this HTTP method."
 
 
+class RequestTimeoutError(ApiError):
+    status_code, code = 408, "timeout"
+    message = "The request's body did not arrive within the timeout."
+
+
 class InvalidStateError(ApiError):
     status_code, code = 409, "invalid_state"
     message = "The resource's current state does not allow this action."

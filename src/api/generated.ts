@@ -802,6 +802,7 @@ export type ErrorResponse = {
     | 'account_suspended'
     | 'not_found'
     | 'method_not_allowed'
+    | 'timeout'
     | 'invalid_state'
     | 'idempotency_key_reused'
     | 'request_closed'

@@ -45,6 +45,4 @@ def _store_file(
 ) -> str:
     upload_id = generate_id()
     storage.write_files(transaction.settings, upload_id, encoded)
-    return create_upload(
-        transaction, user, upload_id=upload_id, purpose=purpose, content_type=encoded.content_type
-    )
+    return create_upload(transaction, user, upload_id=upload_id, purpose=purpose, encoded=encoded)

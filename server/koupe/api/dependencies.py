@@ -20,8 +20,9 @@ class AppContext:
     mailer: Mailer
     push_gateway: PushGateway
     rate_limiter: RateLimiter
-    # Bounds the memory and cores that image decoding takes.
-    image_limiter: CapacityLimiter
+    # These bound the memory and cores that image decoding takes.
+    small_image_limiter: CapacityLimiter
+    large_image_limiter: CapacityLimiter
 
 
 async def get_app_context(request: Request) -> AppContext:

@@ -3,11 +3,12 @@
 from collections.abc import Mapping
 from typing import Any, get_args
 
-from fastapi import FastAPI, Request
+from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import Field
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from koupe.api.schemas import Schema
 from koupe.errors import (
@@ -18,8 +19,12 @@ from koupe.errors import (
     InvalidInputError,
     MethodNotAllowedError,
     NotFoundError,
+    RequestTimeoutError,
     StorageUnavailableError,
 )
+
+# nginx's status for a request whose client disconnected before the response.
+CLIENT_CLOSED_STATUS = 499
 
 FIELD_ERROR_CODES: dict[str, FieldErrorCode] = {
     "missing": "required",
@@ -72,14 +77,21 @@ def add_error_handlers(app: FastAPI) -> None:
         }
         return build_error_response(InvalidInputError(fields))
 
+    @app.exception_handler(ClientDisconnect)
+    async def handle_disconnect(_request: Request, _error: ClientDisconnect) -> Response:
+        return Response(status_code=CLIENT_CLOSED_STATUS)
+
     @app.exception_handler(HTTPException)
-    async def handle_framework_error(request: Request, error: HTTPException) -> JSONResponse:
+    async def handle_framework_error(request: Request, error: HTTPException) -> Response:
+        if isinstance(error.__cause__, ClientDisconnect):
+            return await handle_disconnect(request, error.__cause__)
         # A large upload is spooled to a temporary file while it is parsed.
         if isinstance(error.__cause__, OSError):
             return await handle_api_error(request, StorageUnavailableError())
         errors = {
             404: NotFoundError(),
             405: MethodNotAllowedError(),
+            408: RequestTimeoutError(),
             413: BodyTooLargeError(error.detail),
         }
         unparsable_body = InvalidInputError({"body": "invalid"})

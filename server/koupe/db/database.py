@@ -3,11 +3,14 @@
 import asyncio
 import sqlite3
 import threading
+from collections import Counter
 from collections.abc import Awaitable, Callable, Iterator
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing, contextmanager, suppress
 from typing import Concatenate, Literal, ParamSpec, TypeVar
 
+import anyio
+import structlog
 from pydantic_core import from_json
 from sqlalchemy import Connection, Engine, QueuePool, create_engine, event
 from sqlalchemy.orm import Session
@@ -19,8 +22,11 @@ from koupe.db.transaction import Transaction
 from koupe.errors import StorageUnavailableError
 from koupe.settings import Settings
 
+logger = structlog.get_logger()
+
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
+QueueName = Literal["read", "write"]
 
 # More reader threads only contend for the GIL; two keep one slow read from blocking the rest.
 READER_COUNT = 2
@@ -62,6 +68,15 @@ def create_sqlite_engine(
     return engine
 
 
+@contextmanager
+def _log_effect_failure() -> Iterator[None]:
+    """The transaction has committed, so a failed effect must fail neither it nor the others."""
+    try:
+        yield
+    except Exception as error:
+        logger.error("commit_effect_failed", exc_info=error)
+
+
 class Database:
     """Reads and writes have separate queues and threads, so no reader waits for a writer."""
 
@@ -73,6 +88,8 @@ class Database:
         )
         self.write_engine = create_sqlite_engine(settings.database_url, begin_mode="IMMEDIATE")
         self.commit_listeners: list[Callable[[Transaction], Awaitable[None]]] = []
+        # The transactions that are queued or running.
+        self.pending_counts: Counter[QueueName] = Counter()
         self._readers = ThreadPoolExecutor(READER_COUNT, "reader")
         self._writer = ThreadPoolExecutor(1, "writer")
 
@@ -86,7 +103,8 @@ class Database:
             with Session(self.read_engine) as session:
                 return function(Transaction(session, self.clock(), self.settings), *args, **kwargs)
 
-        return await asyncio.get_running_loop().run_in_executor(self._readers, run)
+        with self._count_pending("read"):
+            return await asyncio.get_running_loop().run_in_executor(self._readers, run)
 
     async def run_write_transaction(
         self,
@@ -103,13 +121,27 @@ class Database:
                 transaction = Transaction(session, self.clock(), self.settings)
                 result = function(transaction, *args, **kwargs)
             for callback in transaction.commit_callbacks:
-                callback()
+                with _log_effect_failure():
+                    callback()
             return transaction, result
 
-        transaction, result = await asyncio.get_running_loop().run_in_executor(self._writer, run)
-        for listener in self.commit_listeners:
-            await listener(transaction)
+        loop = asyncio.get_running_loop()
+        # Shielded, because cancellation would not stop the commit but would skip its effects.
+        with anyio.CancelScope(shield=True):
+            with self._count_pending("write"):
+                transaction, result = await loop.run_in_executor(self._writer, run)
+            for listener in self.commit_listeners:
+                with _log_effect_failure():
+                    await listener(transaction)
         return result
+
+    @contextmanager
+    def _count_pending(self, queue_name: QueueName) -> Iterator[None]:
+        self.pending_counts[queue_name] += 1
+        try:
+            yield
+        finally:
+            self.pending_counts[queue_name] -= 1
 
     async def truncate_wal(self) -> None:
         """Empty the WAL, which otherwise keeps the bytes of erased rows.

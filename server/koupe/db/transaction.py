@@ -14,7 +14,7 @@ from koupe.settings import Settings
 Model = TypeVar("Model", bound=Base)
 
 
-OutboxKind = Literal["broadcast", "push", "email"]
+OutboxKind = Literal["broadcast", "push", "email", "deactivation"]
 
 
 @dataclass

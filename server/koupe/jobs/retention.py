@@ -1,4 +1,4 @@
-"""Erases what has outlived its retention period."""
+"""Erases data whose retention period has ended."""
 
 import time
 from contextlib import suppress
@@ -6,17 +6,16 @@ from datetime import datetime, timedelta
 from pathlib import Path
 
 import anyio.to_thread
-from sqlalchemy import ColumnElement, Integer, delete, literal_column, select, update
+from sqlalchemy import ColumnElement, Integer, delete, literal_column, select
 
-from koupe.appointments.models import Appointment
 from koupe.auth.codes import CODE_HISTORY_WINDOW
 from koupe.auth.models import DeletedEmail, SignInCode
 from koupe.db.base import Base
 from koupe.db.database import Database
 from koupe.db.transaction import Transaction
-from koupe.enums import PlaceType
 from koupe.idempotency.models import IdempotencyRecord
 from koupe.notifications.models import Notification
+from koupe.privacy.erasure import erase_request_addresses
 from koupe.professionals.models import VerificationDocument
 from koupe.quotas.models import QuotaUsage
 from koupe.requests.models import Request
@@ -42,12 +41,12 @@ async def erase_expired_data(database: Database) -> bool:
     return erased_count > 0
 
 
-async def erase_orphaned_files(database: Database) -> bool:
+async def erase_orphaned_files(database: Database, *, min_age: timedelta = MIN_ORPHAN_AGE) -> bool:
     """Erase the files that a crash left without a row. One call covers every directory."""
     settings = database.settings
     directories = await anyio.to_thread.run_sync(_list_directories, settings.upload_directory)
     for directory in directories:
-        upload_ids = await anyio.to_thread.run_sync(_list_old_upload_ids, directory)
+        upload_ids = await anyio.to_thread.run_sync(_list_old_upload_ids, directory, min_age)
         stored_ids = await database.run_read_transaction(_list_stored_ids, prefix=directory.name)
         await anyio.to_thread.run_sync(storage.delete_files, settings, upload_ids - stored_ids)
     return False
@@ -58,17 +57,7 @@ def _erase_requests(transaction: Transaction) -> int:
     request_ids = transaction.session.scalars(
         select(Request.id).where(Request.erase_at <= transaction.now).limit(BATCH_SIZE)
     ).all()
-    location = dict.fromkeys(("lat", "lng", "address_text", "address_details"))
-    transaction.session.execute(
-        update(Request)
-        .where(Request.id.in_(request_ids))
-        .values(**location, photo_ids=[], erase_at=None)
-    )
-    transaction.session.execute(
-        update(Appointment)
-        .where(Appointment.request_id.in_(request_ids), Appointment.place_type == PlaceType.CLIENT)
-        .values(**location)
-    )
+    erase_request_addresses(transaction, Request.id.in_(request_ids))
     delete_uploads(transaction, Upload.parent_id.in_(request_ids))
     return len(request_ids)
 
@@ -122,9 +111,9 @@ def _list_directories(upload_directory: Path) -> list[Path]:
     return list(upload_directory.glob("??/"))
 
 
-def _list_old_upload_ids(directory: Path) -> set[str]:
+def _list_old_upload_ids(directory: Path, min_age: timedelta) -> set[str]:
     # Modification times come from the system clock, not from the injected one.
-    threshold = time.time() - MIN_ORPHAN_AGE.total_seconds()
+    threshold = time.time() - min_age.total_seconds()
     upload_ids = set()
     for path in directory.iterdir():
         # Another transaction may erase the file after it was listed.

@@ -17,6 +17,7 @@ from koupe.db.transaction import OutboxKind, Transaction
 from koupe.jobs import broadcasts, due_times, emails, lifecycle, pushes, reminders, retention
 from koupe.mailer import Mailer
 from koupe.notifications.push import PushGateway
+from koupe.privacy.deactivation import continue_deactivation
 
 # Below the ERROR level APScheduler logs every run, and every run that max_instances skips.
 logging.getLogger("apscheduler").setLevel(logging.ERROR)
@@ -44,6 +45,7 @@ def build_jobs(database: Database, mailer: Mailer, push_gateway: PushGateway) ->
     return [
         Job(partial(write, due_times.clamp_due_times), minute),
         Job(partial(write, lifecycle.revoke_expired_sessions), minute),
+        Job(partial(write, continue_deactivation), minute, "deactivation"),
         Job(partial(write, lifecycle.expire_requests), minute),
         Job(partial(write, lifecycle.complete_appointments), minute),
         Job(partial(write, reminders.create_reminders), minute),

@@ -1,16 +1,11 @@
-"""Bounds what a caller can make the server read."""
+"""Limits the size of request bodies."""
 
-from fastapi import Request
 from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from koupe.api.error_handlers import build_error_response
-from koupe.auth.dependencies import RoleBearer
-from koupe.enums import Role
-from koupe.errors import ApiError, BodyTooLargeError
+from koupe.errors import BodyTooLargeError
 from koupe.uploads.router import MAX_UPLOAD_BYTES
-from koupe.uploads.service import check_upload_quota
 
 UPLOAD_PATH = "/v1/uploads"
 MAX_BODY_BYTES = 64 * 1024
@@ -18,33 +13,21 @@ MAX_BODY_BYTES = 64 * 1024
 MAX_UPLOAD_BODY_BYTES = MAX_UPLOAD_BYTES + MAX_BODY_BYTES
 
 
+def is_upload(scope: Scope) -> bool:
+    return (scope.get("method"), scope.get("path")) == ("POST", UPLOAD_PATH)
+
+
 class BodyLimitMiddleware:
-    """Starlette's own limit answers in plain text, which the app cannot translate."""
+    """Starlette's own limit responds in plain text, which the app cannot translate."""
 
     def __init__(self, app: ASGIApp) -> None:
         self._app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] != "http":
-            await self._app(scope, receive, send)
-        elif scope["method"] == "POST" and scope["path"] == UPLOAD_PATH:
-            await self._handle_upload(scope, receive, send)
-        else:
-            await self._app(scope, _limit_body(scope, receive, MAX_BODY_BYTES), send)
-
-    async def _handle_upload(self, scope: Scope, receive: Receive, send: Send) -> None:
-        """Authorise the caller here, because FastAPI reads a body before any dependency runs."""
-        try:
-            await _authorize_upload(Request(scope))
-        except ApiError as error:
-            await build_error_response(error)(scope, receive, send)
-        else:
-            await self._app(scope, _limit_body(scope, receive, MAX_UPLOAD_BODY_BYTES), send)
-
-
-async def _authorize_upload(request: Request) -> None:
-    caller = await RoleBearer(Role.CLIENT, Role.PROFESSIONAL)(request)
-    await caller.run_read_transaction(check_upload_quota)
+        if scope["type"] == "http":
+            max_bytes = MAX_UPLOAD_BODY_BYTES if is_upload(scope) else MAX_BODY_BYTES
+            receive = _limit_body(scope, receive, max_bytes)
+        await self._app(scope, receive, send)
 
 
 def _limit_body(scope: Scope, receive: Receive, max_bytes: int) -> Receive:

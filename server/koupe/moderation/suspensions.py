@@ -8,7 +8,8 @@ from koupe.errors import InvalidStateError, NotFoundError
 from koupe.moderation.decisions import notify_user, record_decision
 from koupe.moderation.models import Decision, DecisionKind
 from koupe.notifications.models import NotificationKind
-from koupe.privacy.deactivation import deactivate_account
+from koupe.privacy.account_log import log_account_state
+from koupe.privacy.deactivation import deactivate_account, stop_deactivation
 from koupe.users.models import User
 
 
@@ -17,7 +18,7 @@ def can_suspend(user: User) -> bool:
 
 
 def suspend_account(
-    transaction: Transaction, moderator: User, *, user_id: str, reason: str
+    transaction: Transaction, moderator: User, *, user_id: str, reason: str | None
 ) -> None:
     user = _get_moderated_user(transaction, user_id)
     if not can_suspend(user):
@@ -29,6 +30,7 @@ def suspend_account(
         kind=DecisionKind.SUSPEND_ACCOUNT, subject_id=user_id, note=reason, is_in_effect=True
     )
     record_decision(transaction, moderator, decision)
+    log_account_state(transaction, user)
 
 
 def lift_suspension(transaction: Transaction, moderator: User, *, user_id: str) -> None:
@@ -36,6 +38,7 @@ def lift_suspension(transaction: Transaction, moderator: User, *, user_id: str) 
     if user.suspended_at is None:
         raise InvalidStateError("The account is not suspended.")
     user.suspended_at = None
+    stop_deactivation(transaction, user)
     transaction.session.execute(
         update(Decision)
         .filter_by(subject_id=user_id, kind=DecisionKind.SUSPEND_ACCOUNT)
@@ -44,6 +47,7 @@ def lift_suspension(transaction: Transaction, moderator: User, *, user_id: str) 
     notify_user(transaction, user_id, NotificationKind.SUSPENSION_LIFTED)
     decision = Decision(kind=DecisionKind.LIFT_SUSPENSION, subject_id=user_id)
     record_decision(transaction, moderator, decision)
+    log_account_state(transaction, user)
 
 
 def _get_moderated_user(transaction: Transaction, user_id: str) -> User:

@@ -1,5 +1,6 @@
 """A backup is a directory with the layout of the data directory."""
 
+import asyncio
 import os
 import shutil
 import sqlite3
@@ -8,13 +9,16 @@ from datetime import UTC, datetime, timedelta
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
+from koupe.operations import recovery
+from koupe.operations.migration import migrate_database
+from koupe.privacy import account_log
 from koupe.settings import Settings
 from koupe.uploads import storage
 from koupe.uploads.encoding import JPEG_CONTENT_TYPE
 
 NAME_FORMAT = "koupe-%Y%m%dT%H%M%SZ"
-# Also matches the temporary directory of a run that was killed.
-NAME_PATTERN = f"koupe-{'[0-9]' * 8}T{'[0-9]' * 6}Z*"
+# The temporary directory of a run that was killed has a suffix after this.
+NAME_PATTERN = f"koupe-{'[0-9]' * 8}T{'[0-9]' * 6}Z"
 # With a daily run, no backup reaches the 30 days within which personal data must be erased.
 MAX_RETENTION_DAYS = 28
 
@@ -32,15 +36,20 @@ def create_backup(settings: Settings, output_directory: Path, *, now: datetime) 
     with TemporaryDirectory(".partial", backup_path.name, output_directory) as staging_directory:
         target = _relocate_settings(settings, Path(staging_directory, "data"))
         _copy_data(settings, target)
+        entries = account_log.read_latest_entries([settings.data_directory])
+        account_log.append_entries(target.data_directory, entries)
         target.data_directory.rename(backup_path)
     return backup_path
 
 
 def prune_backups(output_directory: Path, *, retention_days: int, now: datetime) -> None:
-    for path in output_directory.glob(NAME_PATTERN):
+    """The newest complete backup is kept for MAX_RETENTION_DAYS, in case later runs fail."""
+    newest_paths = _list_backups(output_directory)[-1:]
+    for path in output_directory.glob(f"{NAME_PATTERN}*"):
+        max_age = timedelta(days=MAX_RETENTION_DAYS if path in newest_paths else retention_days)
         name = path.name[: path.name.index("Z") + 1]
         created_at = datetime.strptime(name, NAME_FORMAT).replace(tzinfo=UTC)
-        if path.is_dir() and now - created_at >= timedelta(days=retention_days):
+        if path.is_dir() and now - created_at >= max_age:
             shutil.rmtree(path)
 
 
@@ -54,12 +63,21 @@ def restore_backup(settings: Settings, backup_path: Path, *, is_replacing: bool)
             f"KOUPE_DATA_DIRECTORY={settings.data_directory} already holds data. "
             "Use an empty directory, or pass --replace to delete that data."
         )
-    with TemporaryDirectory(prefix="restore-", dir=settings.data_directory) as staging_directory:
+    # The other backups' logs hold the later entries when the data directory's own log is lost.
+    entries = account_log.read_latest_entries(
+        [backup_path, *_list_backups(source.data_directory.parent), settings.data_directory]
+    )
+    with TemporaryDirectory(
+        prefix=recovery.RESTORE_DIRECTORY_PREFIX, dir=settings.data_directory
+    ) as staging_directory:
         staged = _relocate_settings(settings, Path(staging_directory))
         _copy_data(source, staged)
+        migrate_database(staged)
+        asyncio.run(recovery.update_restored_data(staged, entries))
+        account_log.append_entries(settings.data_directory, entries)
         _delete_data(settings)
         staged.upload_directory.rename(settings.upload_directory)
-        # Last, so that the server refuses to start after an interrupted restore.
+        # Last, so that the server does not start after an interrupted restore.
         staged.database_path.rename(settings.database_path)
 
 
@@ -67,6 +85,11 @@ def count_missing_files(settings: Settings, data_directory: Path) -> int:
     """Count the files that the database in `data_directory` names and its uploads lack."""
     located = _relocate_settings(settings, data_directory)
     return sum(not (data_directory / path).exists() for path in _list_upload_paths(located))
+
+
+def _list_backups(output_directory: Path) -> list[Path]:
+    """Return the complete backups, oldest first."""
+    return sorted(output_directory.glob(f"{NAME_PATTERN}/"))
 
 
 def _relocate_settings(settings: Settings, data_directory: Path) -> Settings:
@@ -134,7 +157,7 @@ def _copy_file(source_path: Path, target_path: Path) -> bool:
 
 
 def _delete_data(settings: Settings) -> None:
-    # The WAL goes too, or SQLite would apply it to the restored database.
+    # The WAL is deleted too, or SQLite would apply it to the restored database.
     for suffix in ("", "-wal", "-shm"):
         Path(f"{settings.database_path}{suffix}").unlink(missing_ok=True)
     if settings.upload_directory.exists():

@@ -10,6 +10,7 @@ from sqlalchemy.exc import SQLAlchemyError
 from koupe.api.dependencies import Context
 from koupe.db.database import Database
 from koupe.db.transaction import Transaction
+from koupe.uploads.storage import is_disk_space_low
 from koupe.users.models import User
 
 router = APIRouter(include_in_schema=False)
@@ -21,9 +22,11 @@ async def get_health(request: Request, context: Context) -> JSONResponse:
         "database": await _is_database_readable(context.database),
         "scheduler": request.app.state.scheduler.is_running,
     }
+    states = {name: "ok" if is_healthy else "failed" for name, is_healthy in checks.items()}
+    states["disk"] = "low" if is_disk_space_low(context.settings) else "ok"
     return JSONResponse(
-        {name: "ok" if is_healthy else "failed" for name, is_healthy in checks.items()},
-        status_code=200 if all(checks.values()) else 503,
+        states,
+        status_code=200 if set(states.values()) == {"ok"} else 503,
         headers={"Cache-Control": "no-store"},
     )
 

@@ -12,13 +12,20 @@ import traceback
 
 import structlog
 from aiosmtplib import SMTPResponseException
+from limits import RateLimitItemPerMinute
+from limits.storage import MemoryStorage
+from limits.strategies import FixedWindowRateLimiter
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from structlog.typing import EventDict, Processor, WrappedLogger
+
+from koupe.api.error_handlers import CLIENT_CLOSED_STATUS
 
 logger = structlog.get_logger()
 
 # Each of these adds a plain-text handler of its own unless it already has a level.
 SOCKET_LOGGER_NAMES = ("engineio.server", "socketio.server")
+# For each line of a library's source, since a peer can trigger some of them with every packet.
+LIBRARY_RECORD_LIMIT = RateLimitItemPerMinute(10)
 
 
 def configure_logging(level: str) -> None:
@@ -30,6 +37,7 @@ def configure_logging(level: str) -> None:
     )
     handler = logging.StreamHandler(sys.stdout)
     handler.setFormatter(build_library_formatter())
+    handler.addFilter(LibraryRateFilter())
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
     logging.captureWarnings(True)
     for name in SOCKET_LOGGER_NAMES:
@@ -42,6 +50,15 @@ def build_library_formatter() -> logging.Formatter:
     )
 
 
+class LibraryRateFilter(logging.Filter):
+    def __init__(self) -> None:
+        super().__init__()
+        self._limiter = FixedWindowRateLimiter(MemoryStorage())
+
+    def filter(self, record: logging.LogRecord) -> bool:
+        return self._limiter.hit(LIBRARY_RECORD_LIMIT, record.pathname, str(record.lineno))
+
+
 class RequestLogMiddleware:
     """Logs one line for each HTTP request, under the id that `X-Request-ID` returns."""
 
@@ -52,7 +69,8 @@ class RequestLogMiddleware:
         if scope["type"] != "http":
             await self._app(scope, receive, send)
             return
-        request_id, start_time, status = _generate_request_id(), time.perf_counter(), 500
+        request_id, start_time = _generate_request_id(), time.perf_counter()
+        status = CLIENT_CLOSED_STATUS
 
         async def send_with_request_id(message: Message) -> None:
             nonlocal status
@@ -80,7 +98,7 @@ class RequestLogMiddleware:
 
 
 def _generate_request_id() -> str:
-    """The id is no secret, so it needs no system call for randomness."""
+    """The id is not a secret, so a non-cryptographic generator suffices."""
     return random.randbytes(8).hex()
 
 
@@ -94,7 +112,7 @@ def _build_processors() -> list[Processor]:
 
 
 def _redact_library_record(_logger: WrappedLogger, _method: str, event: EventDict) -> EventDict:
-    """Keep where a library logged from. Only uvicorn's templates are known to hold no input."""
+    """Keep the record's source location. Only uvicorn's templates are known to hold no input."""
     record: logging.LogRecord = event["_record"]
     is_uvicorn = record.name.startswith("uvicorn")
     return {

@@ -9,12 +9,13 @@ from types import FrameType
 import structlog
 import uvicorn
 from starlette.types import ASGIApp
+from uvicorn.protocols.websockets.websockets_sansio_impl import WebSocketsSansIOProtocol
 
 from koupe.realtime.sockets import MAX_MESSAGE_BYTES
 
 logger = structlog.get_logger()
 
-# Longer than the app's 15 s timeout, after which nobody waits for the response.
+# Longer than the app's 15 s timeout, after which the client has disconnected.
 REQUEST_SHUTDOWN_TIMEOUT_SECONDS = 20
 # Longer than nginx's `keepalive_timeout`, so that it never reuses a connection that is closing.
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
@@ -22,10 +23,16 @@ KEEP_ALIVE_TIMEOUT_SECONDS = 75
 GC_ALLOCATION_THRESHOLD = 10_000
 
 
+class BoundedWebSocketProtocol(WebSocketsSansIOProtocol):
+    def pause_writing(self) -> None:
+        """Abort when the send buffer is full, since uvicorn would still buffer a pong per ping."""
+        self.transport.abort()
+
+
 class Server(uvicorn.Server):
     async def startup(self, sockets: list[socket.socket] | None = None) -> None:
         await super().startup(sockets)
-        # Modules and place data last as long as the process, so no collection needs to visit them.
+        # Modules and place data are never freed, so garbage collections can skip them.
         gc.freeze()
         gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         logger.info("server_started", port=self.servers[0].sockets[0].getsockname()[1])
@@ -43,8 +50,8 @@ def build_server_config(
         host=host,
         port=port,
         lifespan="on",
-        # Together these two more than halve the memory that a socket takes.
-        ws="websockets-sansio",
+        # The sans-I/O protocol without compression more than halves the memory per socket.
+        ws=BoundedWebSocketProtocol,
         ws_per_message_deflate=False,
         ws_max_size=MAX_MESSAGE_BYTES,
         forwarded_allow_ips=list(trusted_proxies),

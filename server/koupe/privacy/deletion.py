@@ -1,4 +1,4 @@
-"""Deletes an account: closes what is open, then erases every copy of the person's data.
+"""Deletes an account: deactivates it, then erases every copy of the user's personal data.
 
 The caller runs `Database.truncate_wal` after the commit, which removes the bytes from the WAL.
 """
@@ -19,7 +19,9 @@ from koupe.idempotency.models import IdempotencyRecord
 from koupe.moderation.models import Decision, Report, ReportStatus, ReportTargetType
 from koupe.notifications.models import IS_INBOX_ENTRY, Notification
 from koupe.offers.models import Offer
+from koupe.privacy.account_log import log_account_state
 from koupe.privacy.deactivation import deactivate_account, list_open_requests
+from koupe.privacy.erasure import ERASED_ADDRESS, erase_request_addresses
 from koupe.professionals.models import (
     PortfolioItem,
     ProfessionalProfile,
@@ -37,7 +39,6 @@ from koupe.users.moderators import emit_moderation_change
 
 DELETED_EMAIL_RETENTION = timedelta(days=30)
 
-ERASED_ADDRESS = dict.fromkeys(["address_text", "address_details", "lat", "lng"])
 ERASED_GRID_CELL = dict.fromkeys(["grid_lat", "grid_lng"])
 
 
@@ -55,7 +56,8 @@ def delete_account(transaction: Transaction, user: User) -> None:
     )
     _erase_moderation_data(transaction, user)
     _delete_owned_rows(transaction, user)
-    _erase_identity(transaction, transaction.session.get_one(User, user.id))
+    _erase_identity(transaction, user)
+    log_account_state(transaction, user)
 
 
 def delete_account_by_email(transaction: Transaction, *, verified_email: str) -> None:
@@ -73,29 +75,27 @@ def _broadcast_closing_requests(transaction: Transaction, user: User) -> None:
 
 
 def _erase_client_data(transaction: Transaction, user: User) -> None:
+    erase_request_addresses(transaction, Request.client_id == user.id)
     transaction.session.execute(
         update(Request)
         .filter_by(client_id=user.id)
         .values(
-            **ERASED_ADDRESS,
             **ERASED_GRID_CELL,
             description="",
-            photo_ids=[],
             hair_length=None,
             hair_texture=None,
             color_history=None,
-            erase_at=None,
         )
     )
-    appointments = update(Appointment).filter_by(client_id=user.id)
-    transaction.session.execute(appointments.values(**ERASED_GRID_CELL, next_reminder_at=None))
     transaction.session.execute(
-        appointments.filter_by(place_type=PlaceType.CLIENT).values(ERASED_ADDRESS)
+        update(Appointment)
+        .filter_by(client_id=user.id)
+        .values(**ERASED_GRID_CELL, next_reminder_at=None)
     )
 
 
 def _erase_profile(transaction: Transaction, user: User) -> None:
-    """Resetting `verification` takes the professional out of matching and the moderation queue."""
+    """Resetting `verification` excludes the professional from matching and the moderation queue."""
     profile = transaction.session.get_one(ProfessionalProfile, user.id)
     profile.verification = VerificationStatus.UNSUBMITTED
     profile.bio, profile.services, profile.shares_phone = "", [], False
@@ -120,7 +120,7 @@ def _erase_professional_history(transaction: Transaction, user: User) -> None:
 
 
 def _erase_moderation_data(transaction: Transaction, user: User) -> None:
-    """Erase the text by and about the person. Only their reviews stay, and can be moderated."""
+    """Erase report and decision text by or about `user`. Reports on their reviews stay open."""
     session = transaction.session
     reports_without_reason = update(Report).values(reason_code=None, reason=None)
     session.execute(reports_without_reason.filter_by(reporter_id=user.id))

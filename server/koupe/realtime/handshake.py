@@ -44,4 +44,3 @@ async def _join_rooms(server: AsyncServer, database: Database, socket_id: str, t
     if socket_id not in list_socket_ids(server, session_room):
         raise UnauthenticatedError
     await server.enter_room(socket_id, get_user_room(user_id))
-    await server.save_session(socket_id, {"user_id": user_id})

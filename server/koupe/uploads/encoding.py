@@ -1,34 +1,42 @@
-"""Turns uploaded bytes into what is stored: an upright sRGB JPEG without metadata, or a PDF."""
+"""Turns uploaded bytes into what is stored: an upright sRGB JPEG without metadata, or a PDF.
 
-import io
+libvips scales an image while it decodes, so memory does not grow with most images' pixel count.
+"""
+
+import logging
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 
-from PIL import ExifTags, Image, ImageCms
+import pyvips
 
 from koupe.errors import InvalidInputError
 from koupe.uploads.models import UploadPurpose
 
 JPEG_CONTENT_TYPE = "image/jpeg"
 PDF_CONTENT_TYPE = "application/pdf"
+# PDF readers accept a prefix, such as a byte order mark, before the signature.
+PDF_SIGNATURE_SEARCH_BYTES = 1024
 
 MAX_PIXEL_COUNT = 50_000_000
+MAX_SINGLE_SCAN_JPEG_PIXEL_COUNT = 110_000_000
+# libjpeg holds all coefficients of a progressive JPEG. A "50-megapixel" sensor has 8160 × 6144.
+MAX_MULTI_SCAN_JPEG_PIXEL_COUNT = 51_000_000
 MAX_IMAGE_SIDE = 1600
 MAX_IMAGE_BYTES = 1_000_000
 THUMBNAIL_SIDE = 400
 MAX_THUMBNAIL_BYTES = 35_000
 JPEG_QUALITIES = (85, 75, 60, 45, 30, 15, 5)
+WHITE = 255
 
-# Keyed by EXIF orientation. ImageOps.exif_transpose also rewrites the other tags, and so fails
-# on a valid photo in which one of those is malformed.
-TRANSPOSITIONS = {
-    2: Image.Transpose.FLIP_LEFT_RIGHT,
-    3: Image.Transpose.ROTATE_180,
-    4: Image.Transpose.FLIP_TOP_BOTTOM,
-    5: Image.Transpose.TRANSPOSE,
-    6: Image.Transpose.ROTATE_270,
-    7: Image.Transpose.TRANSVERSE,
-    8: Image.Transpose.ROTATE_90,
-}
+pyvips.operation_block_set("VipsForeignLoad", True)
+for loader in ("VipsForeignLoadJpeg", "VipsForeignLoadPng", "VipsForeignLoadWebp"):
+    pyvips.operation_block_set(loader, False)
+# The cache would keep uploaded images in memory.
+pyvips.cache_set_max(0)
+pyvips.concurrency_set(1)
+# Its warnings describe defects of uploaded files.
+logging.getLogger("pyvips").setLevel(logging.ERROR)
 
 
 @dataclass(frozen=True)
@@ -37,57 +45,76 @@ class EncodedFile:
     content: bytes
     thumbnail: bytes | None
 
+    @property
+    def byte_count(self) -> int:
+        return len(self.content) + len(self.thumbnail or b"")
+
 
 def encode_upload(content: bytes, purpose: UploadPurpose) -> EncodedFile:
-    if purpose is UploadPurpose.DOCUMENT and content.startswith(b"%PDF-"):
+    if _is_pdf_document(content, purpose):
         return EncodedFile(PDF_CONTENT_TYPE, content, None)
-    try:
+    with _translate_decoding_errors():
+        _check_pixel_count(content)
         image = _decode_image(content)
-    except Image.DecompressionBombError as error:
-        raise InvalidInputError({"file": "too_many_pixels"}) from error
-    except (OSError, ValueError, IndexError, SyntaxError, ImageCms.PyCMSError) as error:
+    thumbnail = image.thumbnail_image(THUMBNAIL_SIDE, size="down").copy_memory()
+    return EncodedFile(
+        JPEG_CONTENT_TYPE,
+        _encode_jpeg(image, MAX_IMAGE_BYTES),
+        _encode_jpeg(thumbnail, MAX_THUMBNAIL_BYTES),
+    )
+
+
+def read_pixel_count(content: bytes, purpose: UploadPurpose) -> int:
+    """Read the header only. A PDF has no pixels."""
+    if _is_pdf_document(content, purpose):
+        return 0
+    with _translate_decoding_errors():
+        header = pyvips.Image.new_from_buffer(content, "")
+    return int(header.width * header.height)
+
+
+def _is_pdf_document(content: bytes, purpose: UploadPurpose) -> bool:
+    # An image's metadata may hold the signature too, and an image must lose its metadata.
+    return (
+        purpose is UploadPurpose.DOCUMENT
+        and b"%PDF-" in content[:PDF_SIGNATURE_SEARCH_BYTES]
+        and not content.startswith((b"\xff\xd8", b"\x89PNG", b"RIFF"))
+    )
+
+
+@contextmanager
+def _translate_decoding_errors() -> Iterator[None]:
+    try:
+        yield
+    except pyvips.Error as error:
         raise InvalidInputError({"file": "unsupported_file"}) from error
-    full_size = _encode_jpeg(image, MAX_IMAGE_BYTES)
-    image.thumbnail((THUMBNAIL_SIDE, THUMBNAIL_SIDE))
-    return EncodedFile(JPEG_CONTENT_TYPE, full_size, _encode_jpeg(image, MAX_THUMBNAIL_BYTES))
 
 
-def _decode_image(content: bytes) -> Image.Image:
-    # Image.open reads the header only, so the pixel limit applies before any decoding.
-    image: Image.Image = Image.open(io.BytesIO(content), formats=["JPEG", "PNG", "WEBP"])
-    if image.width * image.height > MAX_PIXEL_COUNT:
-        raise Image.DecompressionBombError(f"size={image.size} exceeds {MAX_PIXEL_COUNT} pixels")
-    if image.mode == "I;16":
-        # convert() clips 16-bit values instead of scaling them.
-        image = image.point(lambda value: value / 256).convert("L")
-    if image.mode == "P" or "transparency" in image.info:
-        image = image.convert("RGBA")
-    image.thumbnail((MAX_IMAGE_SIDE, MAX_IMAGE_SIDE))
-    orientation = image.getexif().get(ExifTags.Base.Orientation)
-    if orientation in TRANSPOSITIONS:
-        image = image.transpose(TRANSPOSITIONS[orientation])
-    pixels = _convert_to_srgb(image)
-    # A new image has no metadata, and gives transparent pixels a white background.
-    result = Image.new("RGB", pixels.size, "white")
-    result.paste(pixels, mask=pixels)
-    return result
+def _check_pixel_count(content: bytes) -> None:
+    header = pyvips.Image.new_from_buffer(content, "")
+    if header.get("vips-loader") != "jpegload_buffer":
+        max_pixel_count = MAX_PIXEL_COUNT
+    elif header.get("jpeg-multiscan"):
+        max_pixel_count = MAX_MULTI_SCAN_JPEG_PIXEL_COUNT
+    else:
+        max_pixel_count = MAX_SINGLE_SCAN_JPEG_PIXEL_COUNT
+    if header.width * header.height > max_pixel_count:
+        raise InvalidInputError({"file": "too_many_pixels"})
 
 
-def _convert_to_srgb(image: Image.Image) -> Image.Image:
-    profile = image.info.get("icc_profile")
-    if profile and image.mode in ("RGB", "RGBA", "CMYK"):
-        output_mode = "RGBA" if image.mode == "RGBA" else "RGB"
-        transform = ImageCms.buildTransform(
-            io.BytesIO(profile), ImageCms.createProfile("sRGB"), image.mode, output_mode
-        )
-        image = transform.apply(image)
-    return image.convert("RGBA")
+def _decode_image(content: bytes) -> pyvips.Image:
+    """Applies the EXIF orientation and the ICC profile; an unreadable profile is ignored."""
+    image = pyvips.Image.thumbnail_buffer(
+        content, MAX_IMAGE_SIDE, size="down", output_profile="srgb", option_string="fail_on=error"
+    ).colourspace("srgb")
+    if image.hasalpha():
+        image = image.flatten(background=WHITE)
+    return image.copy_memory()
 
 
-def _encode_jpeg(image: Image.Image, max_bytes: int) -> bytes:
+def _encode_jpeg(image: pyvips.Image, max_bytes: int) -> bytes:
     for quality in JPEG_QUALITIES:
-        buffer = io.BytesIO()
-        image.save(buffer, "JPEG", quality=quality)
-        if buffer.tell() <= max_bytes:
+        content: bytes = image.jpegsave_buffer(Q=quality, keep="none")
+        if len(content) <= max_bytes:
             break
-    return buffer.getvalue()
+    return content

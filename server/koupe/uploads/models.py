@@ -22,6 +22,8 @@ class Upload(Base):
     owner_id: Mapped[UserId] = mapped_column(index=True)
     purpose: Mapped[UploadPurpose]
     content_type: Mapped[str]
+    # The size of the file and its thumbnail, which counts towards the owner's storage limit.
+    byte_count: Mapped[int] = mapped_column(server_default="0")
     # The request, portfolio item, profile or document that uses the file; null while unused.
     parent_id: Mapped[str | None]
     created_at: Mapped[datetime]

@@ -2,14 +2,11 @@ from sqlalchemy import ColumnElement, delete
 
 from koupe.db.transaction import Transaction
 from koupe.errors import InvalidInputError
-from koupe.quotas import service as quotas
 from koupe.uploads import storage
+from koupe.uploads.encoding import EncodedFile
+from koupe.uploads.limits import check_storage
 from koupe.uploads.models import Upload, UploadPurpose
 from koupe.users.models import User
-
-
-def check_upload_quota(transaction: Transaction, user: User) -> None:
-    quotas.check_quota(transaction, quotas.UPLOADS, user.id)
 
 
 def create_upload(
@@ -18,15 +15,16 @@ def create_upload(
     *,
     upload_id: str,
     purpose: UploadPurpose,
-    content_type: str,
+    encoded: EncodedFile,
 ) -> str:
     """Record the files that are already stored under `upload_id`."""
-    quotas.consume_quota(transaction, quotas.UPLOADS, user.id)
+    check_storage(transaction, owner_id=user.id, added_byte_count=encoded.byte_count)
     upload = Upload(
         id=upload_id,
         owner_id=user.id,
         purpose=purpose,
-        content_type=content_type,
+        content_type=encoded.content_type,
+        byte_count=encoded.byte_count,
         created_at=transaction.now,
     )
     return transaction.insert(upload).id
@@ -50,7 +48,7 @@ def attach_upload(
     parent_id: str,
     field_name: str,
 ) -> Upload:
-    """Give the user's upload to `parent_id`, or raise a field error for `field_name`.
+    """Attach the user's upload to `parent_id`, or raise a field error for `field_name`.
 
     A request photo that is already in use is copied, so that each request erases its own files.
     """
@@ -74,11 +72,13 @@ def delete_uploads(transaction: Transaction, *conditions: ColumnElement[bool]) -
 
 
 def _copy_upload(transaction: Transaction, source: Upload) -> Upload:
+    check_storage(transaction, owner_id=source.owner_id, added_byte_count=source.byte_count)
     copy = transaction.insert(
         Upload(
             owner_id=source.owner_id,
             purpose=source.purpose,
             content_type=source.content_type,
+            byte_count=source.byte_count,
             created_at=transaction.now,
         )
     )

@@ -1,12 +1,24 @@
 """Uploaded files on disk, named by their upload id."""
 
 import os
+import shutil
 from collections.abc import Iterable
 from pathlib import Path
+
+import structlog
 
 from koupe.db.storage_errors import translate_storage_errors
 from koupe.settings import Settings
 from koupe.uploads.encoding import EncodedFile
+
+logger = structlog.get_logger()
+
+BYTES_PER_MB = 1024 * 1024
+
+
+def is_disk_space_low(settings: Settings) -> bool:
+    free_bytes = shutil.disk_usage(settings.data_directory).free
+    return free_bytes < settings.min_free_disk_mb * BYTES_PER_MB
 
 
 def get_file_path(settings: Settings, upload_id: str) -> Path:
@@ -29,9 +41,13 @@ def copy_image_files(settings: Settings, *, source_id: str, target_id: str) -> N
 
 
 def delete_files(settings: Settings, upload_ids: Iterable[str]) -> None:
+    """Log a failure and continue. The job that erases orphaned files retries it."""
     for upload_id in upload_ids:
-        get_file_path(settings, upload_id).unlink(missing_ok=True)
-        get_thumbnail_path(settings, upload_id).unlink(missing_ok=True)
+        for get_path in (get_file_path, get_thumbnail_path):
+            try:
+                get_path(settings, upload_id).unlink(missing_ok=True)
+            except OSError as error:
+                logger.error("file_deletion_failed", exc_info=error)
 
 
 @translate_storage_errors()

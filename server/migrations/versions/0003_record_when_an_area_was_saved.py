@@ -11,8 +11,7 @@ def upgrade() -> None:
     op.add_column("professional_profiles", sa.Column("area_saved_at", sa.DateTime()))
     # An existing area was already compared with the exact pin of every existing request.
     op.execute(
-        "UPDATE professional_profiles"
-        " SET area_saved_at = (SELECT min(created_at) FROM users)"
+        "UPDATE professional_profiles SET area_saved_at = (SELECT min(created_at) FROM users)"
     )
     with op.batch_alter_table("professional_profiles") as batch_op:
         batch_op.alter_column("area_saved_at", nullable=False)

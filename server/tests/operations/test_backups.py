@@ -6,17 +6,19 @@ from pathlib import Path
 import pytest
 
 from koupe.operations import backups
+from koupe.operations.migration import migrate_database
 from koupe.uploads.models import Upload
 from koupe.uploads.service import delete_uploads
 from koupe.uploads.storage import get_file_path
 from tests.support.api import start_test_api
 from tests.support.factories import create_client, create_request, create_upload
+from tests.support.notifications import create_second_session
 
 
 @pytest.fixture
 def api(settings):
     """A running application, whose commits are still in the WAL."""
-    settings.data_directory.mkdir()
+    migrate_database(settings)
     with start_test_api(settings.data_directory, is_in_memory=False) as test_api:
         yield test_api
 
@@ -49,7 +51,8 @@ def test_restored_backup_serves_the_request_and_its_photo(
     run_command("restore-backup", create_backup(), KOUPE_DATA_DIRECTORY=str(tmp_path / "restored"))
 
     with start_test_api(tmp_path / "restored", is_in_memory=False) as restored_api:
-        responses = [replace(client, api=restored_api).get(path) for path in paths]
+        restored_client = create_second_session(replace(client, api=restored_api))
+        responses = [restored_client.get(path) for path in paths]
     assert [(response.status_code, response.content) for response in responses] == expected
 
 
@@ -102,11 +105,29 @@ def test_only_expired_backups_are_pruned_even_if_the_backup_fails(run_command, t
     assert set(tmp_path.iterdir()) == {recent_path, tmp_path / "koupe-notes"}
 
 
+@pytest.mark.parametrize(("days", "is_kept"), [(27, True), (28, False)])
+def test_newest_backup_is_kept_for_28_days_while_backups_fail(run_command, tmp_path, days, is_kept):
+    newest_path = create_old_directory(tmp_path, days=days)
+    create_old_directory(tmp_path, days=1, suffix="abcd.partial")
+
+    run_command("create-backup", tmp_path)
+
+    assert newest_path.exists() is is_kept
+
+
+def test_expired_newest_backup_is_pruned_after_a_successful_backup(api, run_command, tmp_path):
+    expired_path = create_old_directory(tmp_path, days=20)
+
+    run_command("create-backup", tmp_path)
+
+    assert not expired_path.exists()
+
+
 def test_retention_that_could_reach_30_days_is_refused(run_command, tmp_path):
     assert run_command("create-backup", tmp_path, "--retention-days", 29).exit_code == 2
 
 
-def test_restore_refuses_to_overwrite_data(api, create_backup, run_command, settings):
+def test_restore_without_replace_keeps_existing_data(api, create_backup, run_command, settings):
     backup_path = create_backup()
     upload = create_upload(create_client(api))
 

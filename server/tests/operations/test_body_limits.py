@@ -6,7 +6,12 @@ import pytest
 
 from koupe.middleware.body_limits import MAX_BODY_BYTES, MAX_UPLOAD_BODY_BYTES
 from koupe.uploads.router import MAX_UPLOAD_BYTES
-from tests.support.factories import create_client, create_moderator, send_upload
+from tests.support.factories import (
+    create_client,
+    create_moderator,
+    create_professional,
+    send_upload,
+)
 from tests.support.live_server import TIMEOUT_SECONDS, start_live_api
 
 JSON = "Content-Type: application/json"
@@ -80,7 +85,7 @@ def test_streamed_socket_message_is_refused_at_the_limit(api):
 def test_file_at_the_limit_is_accepted(api):
     content = b"%PDF-".ljust(MAX_UPLOAD_BYTES)
 
-    assert send_upload(create_client(api), content, "document").status_code == 201
+    assert send_upload(create_professional(api), content, "document").status_code == 201
 
 
 def test_streamed_upload_is_refused_at_the_limit(api):

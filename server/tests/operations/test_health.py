@@ -6,10 +6,11 @@ from tests.support.api import start_test_api
 def test_running_server_is_healthy(module_api):
     response = module_api.client.get("/health")
 
-    assert (response.status_code, response.json()) == (200, {"database": "ok", "scheduler": "ok"})
+    assert response.status_code == 200
+    assert response.json() == {"database": "ok", "scheduler": "ok", "disk": "ok"}
 
 
-def test_health_answers_a_head_request(module_api):
+def test_head_request_returns_200(module_api):
     assert module_api.client.head("/health").status_code == 200
 
 
@@ -22,3 +23,10 @@ def test_unreadable_database_fails_the_check(tmp_path):
         response = api.client.get("/health")
 
     assert (response.status_code, response.json()["database"]) == (503, "failed")
+
+
+def test_low_disk_space_fails_the_check(tmp_path):
+    with start_test_api(tmp_path, min_free_disk_mb=10**9) as api:
+        response = api.client.get("/health")
+
+    assert (response.status_code, response.json()["disk"]) == (503, "low")

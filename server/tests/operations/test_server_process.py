@@ -17,6 +17,7 @@ from tests.support.durability import wait_for_empty_outbox
 from tests.support.factories import (
     build_jpeg,
     create_client,
+    create_professional,
     create_upload,
     read_error,
     read_json,
@@ -146,10 +147,11 @@ def test_full_disk_refuses_a_write_and_still_serves_reads(server):
     "content", [build_jpeg(), b"%PDF-".ljust(2_000_000)], ids=["in-memory", "spooled"]
 )
 def test_full_disk_refuses_an_upload_and_keeps_no_file(server, content):
-    client, expected = create_client(server), set(server.settings.upload_directory.glob("*/*"))
+    professional = create_professional(server)
+    expected = set(server.settings.upload_directory.glob("*/*"))
 
     with fill_disk(server):
-        response = send_upload(client, content, "document")
+        response = send_upload(professional, content, "document")
 
     assert read_error(response) == (503, "storage_unavailable")
     assert set(server.settings.upload_directory.glob("*/*")) == expected

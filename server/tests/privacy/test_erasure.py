@@ -34,10 +34,10 @@ NAME = "Xenia Vlachopoulou"
 PHONE = "+306987654321"
 ADDRESS = "Archimidous 177"
 LAT, LNG = 37.968123, 23.741456
-# Stands in every free-text field that the person writes, or that is written about them.
+# The value of every free-text field that is written by or about the user.
 NOTE = "Private note of Xenia"
 # The first bytes of every stored image.
-JPEG_SIGNATURE = b"\xff\xd8\xff\xe0\x00\x10JFIF"
+JPEG_SIGNATURE = b"\xff\xd8\xff\xdb\x00\x43"
 
 
 @pytest.fixture

@@ -87,6 +87,7 @@ def build_test_settings(data_directory, *, is_in_memory=False, **overrides):
     values = {
         "data_directory": data_directory,
         "secret_key": "test-secret-key-that-is-long-enough",
+        "min_free_disk_mb": 0,
         "smtp_host": "localhost",
         "smtp_sender": "koupe@example.com",
         "operator_name": "Example Operator B.V.",

@@ -1,5 +1,6 @@
 import io
 import random
+import struct
 
 import pytest
 from PIL import ExifTags, Image, ImageCms, ImageOps
@@ -82,7 +83,8 @@ def test_photo_and_thumbnail_have_no_metadata():
         ("P", 0, "PNG", {"transparency": 0}, (255, 255, 255)),
         ("RGB", 0, "PNG", {"transparency": (0, 0, 0), "icc_profile": SRGB_PROFILE}, (255,) * 3),
         ("I;16", 32768, "PNG", {}, (128, 128, 128)),
-        ("CMYK", (0, 255, 255, 0), "JPEG", {}, (255, 0, 0)),
+        # CMYK without a profile is converted through libvips's generic press profile.
+        ("CMYK", (0, 255, 255, 0), "JPEG", {}, (232, 30, 42)),
         ("L", 128, "JPEG", {}, (128, 128, 128)),
         ("RGB", (0, 0, 255), "WEBP", {}, (0, 0, 255)),
     ],
@@ -110,7 +112,7 @@ def test_incompressible_photo_fits_in_one_megabyte():
     assert len(encode_photo(save_image(noise, "JPEG", quality=95)).content) <= 1_000_000
 
 
-def test_image_over_50_megapixels_is_refused():
+def test_png_over_50_megapixels_is_rejected():
     with pytest.raises(InvalidInputError) as error:
         encode_photo(save_image(Image.new("1", (10_000, 5_001)), "PNG"))
 
@@ -133,3 +135,53 @@ def test_pdf_document_is_stored_unchanged():
     encoded = encode_upload(PDF, UploadPurpose.DOCUMENT)
 
     assert (encoded.content_type, encoded.content) == ("application/pdf", PDF)
+
+
+@pytest.mark.parametrize("prefix", [b"\xef\xbb\xbf", b" " * 1019], ids=["bom", "longest"])
+def test_pdf_with_a_prefix_before_its_signature_is_accepted(prefix):
+    assert encode_upload(prefix + PDF, UploadPurpose.DOCUMENT).content_type == "application/pdf"
+
+
+def test_photo_with_the_pdf_signature_in_a_comment_is_stored_as_a_jpeg():
+    content = save_image(Image.new("RGB", (8, 8)), "JPEG", comment="%PDF-1.7")
+
+    assert encode_upload(content, UploadPurpose.DOCUMENT).content_type == "image/jpeg"
+
+
+@pytest.mark.parametrize("is_progressive", [False, True])
+def test_jpeg_of_a_50_megapixel_sensor_is_accepted(is_progressive):
+    content = save_image(Image.new("L", (8160, 6144)), "JPEG", progressive=is_progressive)
+
+    assert open_encoded_photo(content).size == (1600, 1205)
+
+
+def build_jpeg_header(size, **options):
+    """Return a small JPEG whose frame header declares `size`."""
+    content = save_image(Image.new("L", (0x123, 0x45)), "JPEG", **options)
+    return content.replace(b"\x00\x45\x01\x23", struct.pack(">HH", size[1], size[0]), 1)
+
+
+@pytest.mark.parametrize(
+    ("size", "is_progressive"), [((11_000, 10_001), False), ((10_000, 5_101), True)]
+)
+def test_jpeg_over_its_pixel_limit_is_rejected(size, is_progressive):
+    with pytest.raises(InvalidInputError) as error:
+        encode_photo(build_jpeg_header(size, progressive=is_progressive))
+
+    assert error.value.fields == {"file": "too_many_pixels"}
+
+
+@pytest.mark.parametrize("file_format", ["JPEG", "PNG", "WEBP"])
+@pytest.mark.parametrize("profile", [b"not a profile", SRGB_PROFILE[:200]], ids=["text", "cut"])
+def test_unreadable_color_profile_is_ignored(file_format, profile):
+    content = save_image(Image.new("RGB", (32, 32), "red"), file_format, icc_profile=profile)
+
+    assert open_encoded_photo(content).getpixel((16, 16)) == pytest.approx((255, 0, 0), abs=8)
+
+
+@pytest.mark.parametrize("file_format", ["JPEG", "PNG", "WEBP"])
+@pytest.mark.parametrize(
+    ("size", "expected"), [((801, 1), (801, 1)), ((1, 801), (1, 801)), ((9000, 1), (1600, 1))]
+)
+def test_image_one_pixel_wide_or_high_is_accepted(file_format, size, expected):
+    assert open_encoded_photo(save_image(Image.new("RGB", size), file_format)).size == expected
