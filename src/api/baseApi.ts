@@ -11,7 +11,10 @@ import { TAGS, type TagType } from './tags';
 type CacheState = CombinedState<EndpointDefinitions, TagType, 'api'>;
 export type CachedQueries = CacheState['queries'];
 
-export const cacheRestored = createAction<CachedQueries>('cache/restored');
+export const cacheRestored = createAction<{
+  queries: CachedQueries;
+  tagsByKey: CacheState['provided']['keys'];
+}>('cache/restored');
 
 export const baseApi = createApi({
   baseQuery,
@@ -23,9 +26,10 @@ export const baseApi = createApi({
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,
-  extractRehydrationInfo: (action) =>
-    cacheRestored.match(action)
-      ? ({ queries: action.payload, mutations: {}, provided: { tags: {}, keys: {} } } as CacheState)
-      : undefined,
+  extractRehydrationInfo: (action) => {
+    if (!cacheRestored.match(action)) return undefined;
+    const { queries, tagsByKey } = action.payload;
+    return { queries, mutations: {}, provided: { tags: {}, keys: tagsByKey } } as CacheState;
+  },
   endpoints: () => ({}),
 });

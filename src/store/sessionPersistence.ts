@@ -7,7 +7,8 @@ import { api } from '@/api/api';
 import type { Account } from '@/api/generated';
 import { i18n } from '@/i18n';
 
-import { restoreCache } from './cachePersistence';
+import { migrateAccount } from './offlineCopy/migration';
+import { restoreCache } from './offlineCopy/persistence';
 import { preferencesChanged, type Preferences } from './preferences';
 import { accountUpdated, sessionEnded, sessionStarted } from './session';
 import { deleteAccountStorage, readStoredJson, writeStoredJson } from './storage';
@@ -27,7 +28,7 @@ export function restoreStoredState(): AppThunk<Promise<void>> {
     if (preferences) dispatch(preferencesChanged(preferences));
     if (account && token) {
       await dispatch(restoreCache(account.id));
-      dispatch(sessionStarted({ token, user: account }));
+      dispatch(sessionStarted({ token, user: migrateAccount(account) }));
     } else {
       // The iOS keychain survives a reinstall, which must not sign the previous user back in.
       await adapters.secureStore.deleteItem(TOKEN_KEY);

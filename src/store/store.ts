@@ -13,7 +13,7 @@ import type { DeviceAdapters } from '@/adapters';
 import { api } from '@/api/api';
 import { addInvalidationListeners } from '@/api/invalidation';
 
-import { addCacheListeners } from './cachePersistence';
+import { addCacheListeners } from './offlineCopy/persistence';
 import { overlaysSlice } from './overlays';
 import { preferencesSlice } from './preferences';
 import { sessionSlice } from './session';

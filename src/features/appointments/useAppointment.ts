@@ -1,10 +1,12 @@
 import { api, type AppointmentDetail, type AppointmentPeriod } from '@/api';
+import { selectNewestSnapshot, type Snapshot } from '@/api/snapshots';
 import type { ScreenQuery } from '@/components';
 import { useAppSelector } from '@/store';
 
-type Snapshot = { currentData?: AppointmentDetail; fulfilledTimeStamp?: number };
-
-function useListedAppointment(period: AppointmentPeriod, appointmentId: string): Snapshot {
+function useListedAppointment(
+  period: AppointmentPeriod,
+  appointmentId: string,
+): Snapshot<AppointmentDetail> {
   const selectList = api.endpoints.listAppointmentPages.select({ period });
   const pages = useAppSelector((state) => selectList(state).data?.pages);
   const fulfilledTimeStamp = useAppSelector((state) => selectList(state).fulfilledTimeStamp);
@@ -17,13 +19,5 @@ export function useAppointment(appointmentId: string): ScreenQuery<AppointmentDe
   const query = api.useGetAppointmentQuery({ appointmentId });
   const upcoming = useListedAppointment('upcoming', appointmentId);
   const past = useListedAppointment('past', appointmentId);
-  const newest = [query, upcoming, past]
-    .filter(({ currentData }) => currentData !== undefined)
-    .sort((a, b) => (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0))
-    .at(0);
-  return {
-    ...query,
-    currentData: newest?.currentData,
-    fulfilledTimeStamp: newest?.fulfilledTimeStamp,
-  };
+  return { ...query, ...selectNewestSnapshot([query, upcoming, past]) };
 }

@@ -1,9 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
 import { api, usePagedItems, type ClientRequest } from '@/api';
+import { selectNewestSnapshot } from '@/api/snapshots';
 import type { ScreenQuery } from '@/components';
 
-/** Until the request has loaded, returns its item from the cached list of all requests. */
+/** Returns the request's item in the cached list of all requests when that is newer. */
 export function useClientRequest(
   requestId: string | undefined,
   { refetchOnMountOrArgChange = true } = {},
@@ -13,7 +14,12 @@ export function useClientRequest(
   });
   const listQuery = api.endpoints.listRequestPages.useInfiniteQueryState({});
   const listItem = usePagedItems(listQuery).find(({ id }) => id === requestId);
-  return query.currentData?.view === 'client'
-    ? { ...query, currentData: query.currentData }
-    : { ...query, currentData: listItem, fulfilledTimeStamp: listQuery.fulfilledTimeStamp };
+  const request = query.currentData?.view === 'client' ? query.currentData : undefined;
+  return {
+    ...query,
+    ...selectNewestSnapshot([
+      { ...query, currentData: request },
+      { ...listQuery, currentData: listItem },
+    ]),
+  };
 }

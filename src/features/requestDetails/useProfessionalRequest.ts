@@ -1,18 +1,18 @@
-import { api, type ProfessionalRequest } from '@/api';
+import { api, usePagedItems, type ProfessionalRequest } from '@/api';
+import { selectNewestSnapshot } from '@/api/snapshots';
 import type { ScreenQuery } from '@/components';
-import { useAppSelector, type RootState } from '@/store';
 
-const selectNearbyPages = api.endpoints.listNearbyRequestPages.select({});
-
-function findListedRequest(state: RootState, requestId: string): ProfessionalRequest | undefined {
-  const pages = selectNearbyPages(state).data?.pages;
-  return pages?.flatMap((page) => page.items).find(({ id }) => id === requestId);
-}
-
-/** Until the request has loaded, returns its item from the cached Nearby list. */
+/** Returns the request's item in the cached Nearby list when that is newer. */
 export function useProfessionalRequest(requestId: string): ScreenQuery<ProfessionalRequest> {
   const query = api.useGetRequestQuery({ requestId });
-  const listedRequest = useAppSelector((state) => findListedRequest(state, requestId));
-  const request = query.currentData;
-  return { ...query, currentData: request?.view === 'professional' ? request : listedRequest };
+  const listQuery = api.endpoints.listNearbyRequestPages.useInfiniteQueryState({});
+  const listItem = usePagedItems(listQuery).find(({ id }) => id === requestId);
+  const request = query.currentData?.view === 'professional' ? query.currentData : undefined;
+  return {
+    ...query,
+    ...selectNewestSnapshot([
+      { ...query, currentData: request },
+      { ...listQuery, currentData: listItem },
+    ]),
+  };
 }

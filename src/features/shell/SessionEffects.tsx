@@ -6,13 +6,13 @@ import {
 import { useRealtime } from '@/features/notifications/useRealtime';
 import { useAccount } from '@/store';
 
-import { useTabPrefetch } from './useTabPrefetch';
+import { useOfflineLists } from './useOfflineLists';
 
 /** Runs for as long as one account is signed in. */
 export function SessionEffects(): null {
   api.useGetAccountQuery();
   api.useGetUnreadCountQuery(undefined, { skip: useAccount().role === 'moderator' });
-  useTabPrefetch();
+  useOfflineLists();
   useRealtime();
   usePushRegistration();
   useNotificationTaps();

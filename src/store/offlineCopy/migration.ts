@@ -1,0 +1,105 @@
+/**
+ * Converts the responses that version 1 of the offline copy stored to the current types. A response
+ * that gains a required field fails the type check here until its function supplies a value.
+ */
+import type { InfiniteData } from '@reduxjs/toolkit/query';
+
+import type { CachedData, EndpointName } from '@/api/cacheRules/types';
+import type * as Api from '@/api/generated';
+import type { Page } from '@/api/pagedEndpoints';
+
+import type * as V1 from './version1Types';
+
+/** The signed-in account is stored without a version, so put each default before the spread. */
+export function migrateAccount(account: V1.Account): Api.Account {
+  return { ...account, notificationPreferences: { ...account.notificationPreferences } };
+}
+
+function migrateProfessionalSummary(summary: V1.ProfessionalSummary): Api.ProfessionalSummary {
+  return { ...summary };
+}
+
+function migrateOwnProfile(profile: V1.OwnProfile): Api.OwnProfile {
+  return { ...profile, ...migrateProfessionalSummary(profile) };
+}
+
+function migratePublicProfile(profile: V1.PublicProfile): Api.PublicProfile {
+  return { ...profile, ...migrateProfessionalSummary(profile) };
+}
+
+function migrateRequestSummary(request: V1.RequestSummary): Api.RequestSummary {
+  return { ...request };
+}
+
+function migrateClientRequest(request: V1.ClientRequest): Api.ClientRequest {
+  return { ...request, ...migrateRequestSummary(request) };
+}
+
+function migrateProfessionalRequest(request: V1.ProfessionalRequest): Api.ProfessionalRequest {
+  return {
+    ...request,
+    ...migrateRequestSummary(request),
+    ownOffer: request.ownOffer && migrateOwnOffer(request.ownOffer),
+  };
+}
+
+function migrateOwnOffer(offer: V1.OwnOffer): Api.OwnOffer {
+  return { ...offer };
+}
+
+function migrateSentOffer(offer: V1.SentOffer): Api.SentOffer {
+  return { ...migrateOwnOffer(offer), request: migrateRequestSummary(offer.request) };
+}
+
+function migrateReceivedOffer(offer: V1.ReceivedOffer): Api.ReceivedOffer {
+  return { ...offer, professional: migrateProfessionalSummary(offer.professional) };
+}
+
+function migrateAppointment(appointment: V1.AppointmentDetail): Api.AppointmentDetail {
+  return {
+    ...appointment,
+    professional: migrateProfessionalSummary(appointment.professional),
+    request: appointment.request && migrateRequestSummary(appointment.request),
+  };
+}
+
+function migrateInboxItem(item: V1.InboxItem): Api.InboxItem {
+  return { ...item };
+}
+
+function migrateReview(review: V1.PublicReview): Api.PublicReview {
+  return { ...review };
+}
+
+type Pages<Item> = InfiniteData<Page<Item>, string | null>;
+
+function createPagesMigration<Old, New>(migrateItem: (item: Old) => New) {
+  return (data: Pages<Old>): Pages<New> => ({
+    ...data,
+    pages: data.pages.map((page) => ({ ...page, items: page.items.map(migrateItem) })),
+  });
+}
+
+/** Has every endpoint that version 1 stored. */
+const MIGRATIONS: { [Name in EndpointName]?: (data: never) => CachedData<Name> } = {
+  getAccount: migrateAccount,
+  getAppointment: migrateAppointment,
+  getOwnProfile: migrateOwnProfile,
+  getProfessional: migratePublicProfile,
+  getRequest: (request: V1.ClientRequest | V1.ProfessionalRequest) =>
+    request.view === 'client' ? migrateClientRequest(request) : migrateProfessionalRequest(request),
+  getUnreadCount: (count: V1.UnreadCount) => count,
+  listAppointmentPages: createPagesMigration(migrateAppointment),
+  listBlockPages: createPagesMigration((person: V1.BlockedPerson) => person),
+  listNearbyRequestPages: createPagesMigration(migrateProfessionalRequest),
+  listNotificationPages: createPagesMigration(migrateInboxItem),
+  listPortfolio: (page: Page<V1.PortfolioImage>) => page,
+  listReceivedOfferPages: createPagesMigration(migrateReceivedOffer),
+  listRequestPages: createPagesMigration(migrateClientRequest),
+  listReviewPages: createPagesMigration(migrateReview),
+  listSentOfferPages: createPagesMigration(migrateSentOffer),
+};
+
+export function migrateVersion1Data(endpointName: string, data: unknown): unknown {
+  return MIGRATIONS[endpointName as EndpointName]?.(data as never);
+}

@@ -1,0 +1,95 @@
+/** Converts between RTK Query's entries and the value in AsyncStorage. */
+import { QueryStatus, type InfiniteData } from '@reduxjs/toolkit/query';
+
+import type { CachedQueries } from '@/api/baseApi';
+import type { EndpointName } from '@/api/cacheRules/types';
+import { getErrorCode } from '@/api/errors';
+
+import { migrateVersion1Data } from './migration';
+
+/** Increase it, and add a migration, when a stored response changes its shape after a release. */
+const VERSION = 2;
+// Android's AsyncStorage cannot read a value over about 2 MB, and Greek takes 2 bytes a letter.
+export const MAX_STORED_LENGTH = 900_000;
+
+const PERSISTED_ENDPOINTS = new Set<string>([
+  'getAccount',
+  'getAppointment',
+  'getOwnProfile',
+  'getProfessional',
+  'getRequest',
+  'getUnreadCount',
+  'listAppointmentPages',
+  'listBlockPages',
+  'listNearbyRequestPages',
+  'listNotificationPages',
+  'listPortfolio',
+  'listReceivedOfferPages',
+  'listRequestPages',
+  'listReviewPages',
+  'listSentOfferPages',
+] satisfies EndpointName[]);
+
+export type Entry = NonNullable<CachedQueries[string]> & { endpointName: string };
+export type KeyedEntry = [cacheKey: string, entry: Entry];
+
+type VersionedCopy = { version: number; queries: Record<string, Entry> };
+/** Version 1 stored the entries alone. */
+export type StoredCopy = VersionedCopy | VersionedCopy['queries'];
+
+/** Rehydration skips entries that are loading or failed, so each is marked as fulfilled. */
+export function listPersistedEntries(queries: CachedQueries): KeyedEntry[] {
+  return Object.entries(queries).flatMap(([key, entry]): KeyedEntry[] => {
+    const isPersisted =
+      entry?.data !== undefined &&
+      PERSISTED_ENDPOINTS.has(entry.endpointName ?? '') &&
+      getErrorCode(entry.error) !== 'not_found';
+    return isPersisted
+      ? [[key, { ...entry, status: QueryStatus.fulfilled, error: undefined } as Entry]]
+      : [];
+  });
+}
+
+/** The upcoming appointments come first, then the most recently fetched entries. */
+function getPriority({ endpointName, originalArgs, fulfilledTimeStamp = 0 }: Entry): number {
+  const isUpcomingList =
+    endpointName === 'listAppointmentPages' &&
+    (originalArgs as { period?: string }).period === 'upcoming';
+  return isUpcomingList ? Number.MAX_SAFE_INTEGER : fulfilledTimeStamp;
+}
+
+/** Drops a list's last pages until the entry fits. Its `nextCursor` then shows that it is partial. */
+function truncateEntry(entry: Entry, maxLength: number): Entry | null {
+  if (JSON.stringify(entry).length <= maxLength) return entry;
+  const { pages = [], pageParams = [] } = entry.data as Partial<InfiniteData<unknown, unknown>>;
+  if (pages.length <= 1) return null;
+  const data = { pages: pages.slice(0, -1), pageParams: pageParams.slice(0, -1) };
+  return truncateEntry({ ...entry, data } as Entry, maxLength);
+}
+
+export function buildStoredCopy(cachedQueries: CachedQueries): VersionedCopy {
+  const entries = listPersistedEntries(cachedQueries);
+  entries.sort(([, a], [, b]) => getPriority(b) - getPriority(a));
+  const queries: VersionedCopy['queries'] = {};
+  let remainingLength = MAX_STORED_LENGTH;
+  for (const [key, fullEntry] of entries) {
+    const entry = truncateEntry(fullEntry, remainingLength);
+    if (!entry) continue;
+    queries[key] = entry;
+    remainingLength -= JSON.stringify(entry).length;
+  }
+  return { version: VERSION, queries };
+}
+
+function isVersioned(copy: StoredCopy): copy is VersionedCopy {
+  return 'version' in copy;
+}
+
+/** Returns no entries for a copy that a newer app stored, because their shapes are unknown. */
+export function parseStoredCopy(copy: StoredCopy): KeyedEntry[] {
+  if (isVersioned(copy)) return copy.version === VERSION ? Object.entries(copy.queries) : [];
+  return Object.entries(copy).map(([key, entry]) => [
+    key,
+    { ...entry, data: migrateVersion1Data(entry.endpointName, entry.data) } as Entry,
+  ]);
+}
