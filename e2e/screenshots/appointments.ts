@@ -140,3 +140,21 @@ test('error and offline states', async ({ app, page, testApi, t, capture }) => {
   await app.getButton(t('appointments:cancel.action')).click();
   await capture('appointment-offline');
 });
+
+test('a calendar whose second page is not loaded', async ({ app, page, testApi, t, capture }) => {
+  const client = await testApi.createClient();
+  const professional = await testApi.createProfessional();
+  await testApi.createAppointment(client, professional);
+  await testApi.createAppointment(client, professional, { timeFrom: '12:00' });
+  await page.route('**/v1/appointments?period=upcoming*', (route) => {
+    const url = route.request().url();
+    if (url.includes('cursor')) return route.abort();
+    return route.continue({ url: url.replace('limit=100', 'limit=1') });
+  });
+  await app.open('/client/calendar', client);
+  await expect(app.getText(t('restNotLoaded'))).toBeVisible();
+  await capture('calendar-partial');
+  const dayStrip = page.getByRole('radiogroup', { name: t('appointments:calendar.day') });
+  await dayStrip.getByRole('radio').nth(3).click();
+  await capture('calendar-day-not-loaded');
+});

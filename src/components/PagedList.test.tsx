@@ -11,9 +11,10 @@ jest.mock('expo-router', () => ({ useScrollToTop: jest.fn() }));
 
 const fetchNextPage = jest.fn();
 
-function List({ isFetching }: { isFetching: boolean }) {
+function List({ isFetching, error }: { isFetching: boolean; error?: object }) {
   const query = {
     currentData: {},
+    error,
     isFetching,
     hasNextPage: true,
     isFetchingNextPage: false,
@@ -53,4 +54,10 @@ test('an end that was reached during a refetch loads the next page afterwards', 
   screen.rerender(<List isFetching={false} />);
 
   expect(fetchNextPage).toHaveBeenCalledTimes(1);
+});
+
+test('a list whose next page failed to load says that it is partial', () => {
+  render(<List isFetching={false} error={{ code: 'unreachable', fields: {} }} />);
+
+  expect(screen.getByText('The rest of this list hasn’t loaded yet.')).toBeVisible();
 });

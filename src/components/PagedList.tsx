@@ -8,6 +8,7 @@ import { motion, SCREEN_GUTTER } from '@/theme';
 
 import { Button } from './Button';
 import { ErrorState } from './ErrorState';
+import { Notice } from './Notice';
 import { useBottomPadding } from './Screen';
 import { CardsSkeleton } from './Skeleton';
 import { useRefreshControl } from './useRefreshControl';
@@ -83,7 +84,11 @@ export function PagedList<Item extends { id: string; createdAt?: string }>({
   function renderFooter(): ReactElement | null {
     if (query.isFetchingNextPage) return <CardsSkeleton count={1} hasTiles={false} />;
     if (!query.hasNextPage || !hasFailed) return null;
-    return <Button variant="secondary" label={t('loadMore')} onPress={query.fetchNextPage} />;
+    return (
+      <Notice tone="neutral" icon="cloud-off-outline" message={t('restNotLoaded')}>
+        <Button variant="secondary" label={t('loadMore')} onPress={query.fetchNextPage} />
+      </Notice>
+    );
   }
 
   return (

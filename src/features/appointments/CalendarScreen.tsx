@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { api, usePagedItems, useRemainingPages, type AppointmentPeriod } from '@/api';
+import { api, usePagedItems, type AppointmentPeriod } from '@/api';
 import { CardsSkeleton, EmptyState, FilterChips, PagedList, Screen, TabHeader } from '@/components';
 import { InboxButton } from '@/features/notifications/InboxButton';
 import { useAccount } from '@/store';
@@ -42,19 +42,18 @@ export function CalendarScreen(): ReactElement {
   const today = toWallClock(useNow(), TIME_ZONES[useAccount().country]).date;
   const [period, setPeriod] = useState<AppointmentPeriod>('upcoming');
   const [chosenDate, setChosenDate] = useState<string | null>(null);
+  // `useOfflineLists` loads the remaining pages.
   const upcomingQuery = api.useListAppointmentPagesInfiniteQuery({ period: 'upcoming' });
   const pastQuery = api.useListAppointmentPagesInfiniteQuery({ period: 'past' });
   const upcoming = usePagedItems(upcomingQuery);
   const past = usePagedItems(pastQuery);
-
-  // The dots and the offline copy need every upcoming appointment, which is 60 days at most.
-  useRemainingPages(upcomingQuery);
 
   const bookedDates = useMemo(() => upcoming.map((item) => getSchedule(item).date), [upcoming]);
   const selectedDate = chosenDate && chosenDate >= today ? chosenDate : bookedDates.at(0);
   const isUpcoming = period === 'upcoming';
   const hasStrip = isUpcoming && selectedDate !== undefined && upcoming.length > 0;
   const query = isUpcoming ? upcomingQuery : pastQuery;
+  const firstPartialDate = isUpcoming && query.hasNextPage ? bookedDates.at(-1) : undefined;
   const pending = past.filter(isAwaitingAction);
   const sections = useMemo(() => {
     if (hasStrip) return buildUpcomingSections(upcoming, selectedDate);
@@ -87,7 +86,9 @@ export function CalendarScreen(): ReactElement {
         key={`${period} ${chosenDate}`}
         query={query}
         items={sections}
-        renderItem={(section) => <CalendarSectionView section={section} />}
+        renderItem={(section) => (
+          <CalendarSectionView section={section} firstPartialDate={firstPartialDate} />
+        )}
         header={
           isUpcoming && pending.length > 0 ? (
             <PendingActionsButton appointments={pending} onShowAll={() => setPeriod('past')} />

@@ -10,7 +10,16 @@ import type { CalendarSection } from './calendarSections';
 import { CancelledAheadSection } from './CancelledAheadSection';
 import { usePartyRole } from './usePartyRole';
 
-export function CalendarSectionView({ section }: { section: CalendarSection }): ReactElement {
+type CalendarSectionViewProps = {
+  section: CalendarSection;
+  /** From this date on, a day may have appointments in pages that are not loaded. */
+  firstPartialDate?: string;
+};
+
+export function CalendarSectionView({
+  section,
+  firstPartialDate,
+}: CalendarSectionViewProps): ReactElement {
   const { t } = useTranslation('appointments');
   const { formatLongDate } = useFormatters();
   const role = usePartyRole();
@@ -22,11 +31,12 @@ export function CalendarSectionView({ section }: { section: CalendarSection }): 
   }
   const date = section.kind === 'day' ? section.date : null;
   const count = appointments.length;
+  const isPartial = date !== null && firstPartialDate !== undefined && date >= firstPartialDate;
   return (
     <View className="gap-2.5 pb-1">
       <SectionHeader
         title={date ? formatLongDate(date) : t(`calendar.${role}.pendingTitle`)}
-        detail={count > 0 ? t('calendar.count', { count }) : undefined}
+        detail={count > 0 && !isPartial ? t('calendar.count', { count }) : undefined}
       />
       {appointments.map((appointment) => (
         <AppointmentRow key={appointment.id} appointment={appointment} showsDate={date === null} />
@@ -34,7 +44,7 @@ export function CalendarSectionView({ section }: { section: CalendarSection }): 
       {count === 0 && (
         <View className="rounded-card border border-dashed border-neutral-accent/60 p-4">
           <Text color="textSecondary" className="text-center">
-            {t('calendar.emptyDay')}
+            {t(isPartial ? 'calendar.dayNotLoaded' : 'calendar.emptyDay')}
           </Text>
         </View>
       )}
