@@ -6,9 +6,9 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 /** Highest first. A feature imports only from the layers below its own. */
 const FEATURE_LAYERS = [
   ['shell'],
-  ['newRequest', 'settings'],
+  ['settings'],
   ['nearby', 'professionals', 'requests'],
-  ['bookings', 'offers', 'profileEditor'],
+  ['bookings', 'newRequest', 'offers', 'profileEditor'],
   ['appointments'],
   ['portfolio', 'reviews'],
   ['moderation'],

@@ -46,6 +46,7 @@ test('new request', async ({ app, page, testApi, t, capture }) => {
   await capture('new-request-where-denied');
   await searchField.fill('Qqqqqqq 1');
   await expect(app.getText(t('places:search.noResults'))).toBeVisible();
+  await nextButton.click();
   await capture('new-request-search-empty');
   await searchField.fill('Filolaou 84');
   await expect(app.getText(t('places:search.sources'))).toBeVisible();
@@ -66,7 +67,7 @@ test('new request', async ({ app, page, testApi, t, capture }) => {
 
   await page.route('**/v1/uploads', (route) => route.abort(), { times: 1 });
   await app.getButton(t('newRequest:post')).click();
-  await expect(app.getText(t('newRequest:upload.notPosted'))).toBeVisible();
+  await expect(app.getText(t('newRequest:upload.failed', { position: 1 }))).toBeVisible();
   await capture('new-request-upload-failed');
   await app.getButton(t('newRequest:upload.retry', { position: 1 })).click();
   await expect(app.getButton(t('newRequest:upload.retry', { position: 1 }))).toBeHidden();
@@ -74,6 +75,16 @@ test('new request', async ({ app, page, testApi, t, capture }) => {
   await expect(app.getText(t('offline.banner'))).toBeVisible();
   await app.getButton(t('newRequest:post')).click();
   await capture('new-request-offline');
+  await app.goOnline();
+  await app.open('/client/requests');
+  await expect(page.getByTestId('draft-card')).toBeVisible();
+  await capture('requests-draft');
+
+  await page.getByTestId('draft-card').click();
+  await page.route(/\/v1\/requests(\?draftId.*)?$/, (route) => route.abort());
+  await app.getButton(t('newRequest:post')).click();
+  await expect(app.getButton(t('newRequest:submission.check'))).toBeEnabled();
+  await capture('new-request-outcome-unknown');
 });
 
 test('post again', async ({ app, testApi, t, capture }) => {

@@ -1,5 +1,10 @@
 export * from './hooks';
 export { preferencesChanged } from './preferences';
 export { sessionEnded, sessionStarted, signInLanguageChosen } from './session';
-export { getAccountStorageKey, readStoredJson, writeStoredJson } from './storage';
+export {
+  getAccountStorageKey,
+  getDraftKeyPrefix,
+  readStoredJson,
+  writeStoredJson,
+} from './storage';
 export type { AppDispatch, AppThunk, RootState } from './store';

@@ -7,6 +7,11 @@ export function getAccountStorageKey(accountId: string, name: string): string {
   return `${ACCOUNT_KEY_PREFIX}${accountId}:${name}`;
 }
 
+/** The keys of an account's request drafts, which outlast the expiry of its session. */
+export function getDraftKeyPrefix(accountId: string): string {
+  return getAccountStorageKey(accountId, 'requestDraft:');
+}
+
 export async function readStoredJson<Value>(key: string): Promise<Value | null> {
   const json = await AsyncStorage.getItem(key);
   return json === null ? null : JSON.parse(json);

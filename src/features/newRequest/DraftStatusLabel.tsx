@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Icon, Text, useHasLargeText } from '@/components';
 
-import type { DraftStatus } from './draftStorage';
+import type { DraftStatus } from './useDraftStorage';
 
 export function DraftStatusLabel({ status }: { status: DraftStatus }): ReactElement | null {
   const { t } = useTranslation('newRequest');

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header, QueryContent, Screen } from '@/components';
@@ -7,8 +7,9 @@ import { useClientRequest } from '@/features/requestDetails/useClientRequest';
 import { useAccount } from '@/store';
 
 import { createEmptyDraft, duplicateRequest, type RequestDraft } from './draft';
-import { getDraftKey, useStoredDraft } from './draftStorage';
+import { getDraftKey, readDraft } from './draftStorage';
 import { RequestWizard } from './RequestWizard';
+import { SubmissionStatus } from './SubmissionStatus';
 
 /** With the `duplicateOf` parameter, the form starts from the request of that id. */
 export function NewRequestScreen(): ReactElement {
@@ -16,10 +17,15 @@ export function NewRequestScreen(): ReactElement {
   const account = useAccount();
   const { duplicateOf } = useLocalSearchParams<{ duplicateOf?: string }>();
   const draftKey = getDraftKey(account.id, duplicateOf);
-  const storedDraft = useStoredDraft(draftKey);
+  // Undefined while reading, and null when there is no readable draft.
+  const [storedDraft, setStoredDraft] = useState<RequestDraft | null>();
   const sourceQuery = useClientRequest(duplicateOf);
   const source = sourceQuery.currentData;
   const title = duplicateOf ? t('common:postAgain') : t('title');
+
+  useEffect(() => {
+    readDraft(draftKey).then(setStoredDraft, () => setStoredDraft(null));
+  }, [draftKey]);
 
   function getInitialDraft(): RequestDraft | undefined {
     if (storedDraft !== null) return storedDraft;
@@ -28,9 +34,17 @@ export function NewRequestScreen(): ReactElement {
   }
 
   const initialDraft = getInitialDraft();
+  const header = <Header title={title} navigation="close" />;
+  if (initialDraft?.submission) {
+    return (
+      <Screen header={header}>
+        <SubmissionStatus draftKey={draftKey} draft={initialDraft} onNotPosted={setStoredDraft} />
+      </Screen>
+    );
+  }
   if (!initialDraft) {
     return (
-      <Screen header={<Header title={title} navigation="close" />}>
+      <Screen header={header}>
         {duplicateOf && <QueryContent query={sourceQuery}>{() => null}</QueryContent>}
       </Screen>
     );
@@ -42,6 +56,7 @@ export function NewRequestScreen(): ReactElement {
       initialDraft={initialDraft}
       isRestored={storedDraft !== null}
       isDuplicate={duplicateOf !== undefined}
+      onOutcomeUnknown={setStoredDraft}
     />
   );
 }

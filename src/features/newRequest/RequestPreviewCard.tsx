@@ -19,9 +19,9 @@ import { PREFERENCE_ICONS } from './WhereStep';
 export function RequestPreviewCard({ draft }: { draft: ValidDraft }): ReactElement {
   const { t } = useTranslation(['newRequest', 'common']);
   const { formatDistance } = useFormatters();
-  const { position, serviceType } = draft;
-  const locality = api.useEstimateRequestQuery({ ...position, serviceType }).currentData?.locality;
   const request = toRequestInput(draft);
+  const { lat, lng, serviceType } = request;
+  const locality = api.useEstimateRequestQuery({ lat, lng, serviceType }).currentData?.locality;
   const [firstPhoto, ...otherPhotos] = draft.photos;
   return (
     <Card accent="primary">

@@ -22,12 +22,12 @@ import {
 import { DiscardDraftButton } from './DiscardDraftButton';
 import type { RequestDraft } from './draft';
 import { DraftStatusLabel } from './DraftStatusLabel';
-import { useDraftStorage } from './draftStorage';
 import { ReviewStep } from './ReviewStep';
 import { StepIndicator } from './StepIndicator';
 import { getStep, REVIEW_STEP_INDEX, STEP_FIELDS } from './steps';
 import { StepSlide } from './StepSlide';
 import { useDraftPhotos } from './useDraftPhotos';
+import { useDraftStorage } from './useDraftStorage';
 import { usePinCountry } from './usePinCountry';
 import { usePostRequest } from './usePostRequest';
 import { draftSchema, findReachableStepIndex, type RequestForm } from './validation';
@@ -44,6 +44,7 @@ type RequestWizardProps = {
   isRestored: boolean;
   /** Makes Next skip the steps that are already filled in. */
   isDuplicate: boolean;
+  onOutcomeUnknown: (draft: RequestDraft) => void;
 };
 
 export function RequestWizard({
@@ -52,6 +53,7 @@ export function RequestWizard({
   initialDraft,
   isRestored,
   isDuplicate,
+  onOutcomeUnknown,
 }: RequestWizardProps): ReactElement {
   const { t } = useTranslation(['newRequest', 'common']);
   const isFocused = useIsFocused();
@@ -64,12 +66,13 @@ export function RequestWizard({
   });
   const storage = useDraftStorage(form, draftKey, isRestored);
   const draftPhotos = useDraftPhotos(form);
-  const [postRequest, isPosting] = usePostRequest(form, storage, draftPhotos);
+  const post = usePostRequest({ form, storage, photos: draftPhotos, onOutcomeUnknown });
+  const isPosting = post.isRunning || post.hasSucceeded;
   const stepIndex = useWatch({ control: form.control, name: 'stepIndex' });
   const step = getStep(stepIndex);
   const StepComponent = STEP_COMPONENTS[step];
 
-  /** Going forward stops at the first incomplete step, whose errors show only if it was seen. */
+  /** Stops at the first incomplete step, and shows its errors unless it is after `stepIndex`. */
   function goToStep(targetIndex: number): void {
     if (isPosting) return;
     Keyboard.dismiss();
@@ -125,7 +128,7 @@ export function RequestWizard({
           <Button
             label={t('post')}
             isLoading={isPosting}
-            onPress={() => guardOnline(t('offline'), postRequest)}
+            onPress={() => guardOnline(t('offline'), post.run)}
             className="flex-1"
           />
         ) : (

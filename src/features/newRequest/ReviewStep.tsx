@@ -15,8 +15,9 @@ type ReviewStepProps = { form: RequestForm; draftPhotos: DraftPhotos };
 export function ReviewStep({ form, draftPhotos }: ReviewStepProps): ReactElement | null {
   const { t } = useTranslation('newRequest');
   const draft = useWatch({ control: form.control, compute: (values) => values });
-  const { serviceType, date, position } = draft;
-  if (!serviceType || !date || !position) return null;
+  const { serviceType, date, location } = draft;
+  const { pin } = location;
+  if (!serviceType || !date || !pin) return null;
   return (
     <>
       {draft.photos.map(
@@ -31,16 +32,16 @@ export function ReviewStep({ form, draftPhotos }: ReviewStepProps): ReactElement
           ),
       )}
       <SectionHeader size="small" title={t('review.preview')} />
-      <RequestPreviewCard draft={{ ...draft, serviceType, date, position }} />
+      <RequestPreviewCard draft={{ ...draft, serviceType, date, location: { ...location, pin } }} />
       <SectionHeader size="small" title={t('estimate.title')} />
-      <EstimateCard {...position} serviceType={serviceType} />
+      <EstimateCard lat={pin.lat} lng={pin.lng} serviceType={serviceType} />
       <SectionHeader size="small" title={t('review.private')} />
       <Card>
         <InfoTile
           icon="lock-outline"
           label={t('review.address')}
-          value={draft.addressText}
-          detail={draft.addressDetails}
+          value={location.addressText}
+          detail={location.addressDetails}
         />
         <Text color="textSecondary">{t('review.privacy')}</Text>
       </Card>

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { LIMITS } from '@/api';
 import {
-  FormTextField,
   ListGroup,
   OptionRow,
   OptionTile,
@@ -51,19 +50,10 @@ function TravelRadiusField({ form }: { form: RequestForm }): ReactElement {
 
 export function WhereStep({ form }: { form: RequestForm }): ReactElement {
   const { t } = useTranslation('newRequest');
-  const position = useWatch({ control: form.control, name: 'position' });
   const { field } = useController({ control: form.control, name: 'placePreference' });
   return (
     <>
       <LocationField form={form} />
-      {position && (
-        <FormTextField
-          control={form.control}
-          name="addressDetails"
-          label={t('where.addressDetails')}
-          hint={t('where.addressDetailsHint')}
-        />
-      )}
       <SectionHeader size="small" title={t('where.preference')} />
       <OptionRow accessibilityLabel={t('where.preference')}>
         {PLACE_PREFERENCES.map((preference) => (

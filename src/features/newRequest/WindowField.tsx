@@ -7,7 +7,7 @@ import { useAdapters } from '@/adapters';
 import { FieldError, FilterChips, Icon, SectionHeader, Text, useTimeZoneLabel } from '@/components';
 import { getToday, TIME_ZONES } from '@/utils/time';
 
-import { WINDOW_PRESETS } from './schedule';
+import { normalizeWindowEnd, WINDOW_PRESETS } from './schedule';
 import type { RequestForm } from './validation';
 
 const PRESET_NAMES = Object.keys(WINDOW_PRESETS) as (keyof typeof WINDOW_PRESETS)[];
@@ -49,7 +49,7 @@ function TimeField({ form, name }: TimeFieldProps): ReactElement {
           value={field.value}
           onConfirm={(time) => {
             setIsPicking(false);
-            field.onChange(time);
+            field.onChange(name === 'timeTo' ? normalizeWindowEnd(time) : time);
           }}
           onDismiss={() => setIsPicking(false)}
         />

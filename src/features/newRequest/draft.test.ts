@@ -1,4 +1,6 @@
 import type { ClientRequest } from '@/api';
+import type { ValidLocation } from '@/features/places/locationValidation';
+import { fromSavedLocation } from '@/features/places/pickedLocation';
 import { getTomorrow } from '@/testing/TestApi';
 
 import { createEmptyDraft, duplicateRequest, toRequestInput, type ValidDraft } from './draft';
@@ -9,8 +11,11 @@ const draft: ValidDraft = {
   ...createEmptyDraft('GR'),
   serviceType: 'cut',
   date: getTomorrow(),
-  position: { lat: 37.9755, lng: 23.7348 },
-  addressText: 'Filolaou 84',
+  location: fromSavedLocation({
+    lat: 37.9755,
+    lng: 23.7348,
+    addressText: 'Filolaou 84',
+  }) as ValidLocation,
 };
 
 test('the colour history is sent only for colour', () => {

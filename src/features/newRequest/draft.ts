@@ -1,5 +1,6 @@
 /** The form's values, which are stored whole as the draft, and their conversions to and from the API. */
-import type { Coordinates } from '@/adapters';
+import { randomUUID } from 'expo-crypto';
+
 import type {
   ClientRequest,
   ColorHistory,
@@ -11,6 +12,12 @@ import type {
   RequestInput,
   ServiceType,
 } from '@/api';
+import type { ValidLocation } from '@/features/places/locationValidation';
+import {
+  EMPTY_LOCATION,
+  fromSavedLocation,
+  type PickedLocation,
+} from '@/features/places/pickedLocation';
 
 import { WINDOW_PRESETS } from './schedule';
 import { getStepIndex } from './steps';
@@ -21,6 +28,10 @@ export type DraftPhoto =
   | { id: string; fileName: null; upload: FileLink };
 
 export type RequestDraft = {
+  /** A change of this type needs a new version and a conversion in `migrateDraft`. */
+  version: 2;
+  /** Sent as `draftId`, for which the server creates at most one request. */
+  id: string;
   stepIndex: number;
   serviceType: ServiceType | null;
   description: string;
@@ -31,28 +42,29 @@ export type RequestDraft = {
   date: string | null;
   timeFrom: string;
   timeTo: string;
-  position: Coordinates | null;
+  location: PickedLocation;
   /** The pin's country, or the account's until that is known. It sets the time zone. */
   country: Country;
   isOutsideCountries: boolean;
-  addressText: string;
-  addressDetails: string;
   placePreference: PlacePreference;
   travelRadiusKm: number | null;
-  /** The last body sent and its Idempotency-Key, so that sending it again creates one request. */
-  lastSubmission: { body: string; idempotencyKey: string } | null;
+  /** Non-null from a press of Post until the server confirms that no request was created. */
+  submission: {
+    /** Identifies the request of a version 1 draft, which was sent without a `draftId`. */
+    inputWithoutDraftId?: RequestInput;
+  } | null;
 };
 
 export type ValidDraft = RequestDraft & {
   serviceType: ServiceType;
   date: string;
-  position: Coordinates;
+  location: ValidLocation;
 };
-
-type DraftLocation = Pick<RequestDraft, 'position' | 'addressText' | 'addressDetails'>;
 
 export function createEmptyDraft(country: Country): RequestDraft {
   return {
+    version: 2,
+    id: randomUUID(),
     stepIndex: 0,
     serviceType: null,
     description: '',
@@ -62,31 +74,19 @@ export function createEmptyDraft(country: Country): RequestDraft {
     colorHistory: null,
     date: null,
     ...WINDOW_PRESETS.anyTime,
-    position: null,
+    location: EMPTY_LOCATION,
     country,
     isOutsideCountries: false,
-    addressText: '',
-    addressDetails: '',
     placePreference: 'either',
     travelRadiusKm: null,
-    lastSubmission: null,
-  };
-}
-
-/** `position` is null once the server has erased the request's location. */
-export function getDraftLocation(request: ClientRequest): DraftLocation {
-  const { lat, lng } = request;
-  return {
-    position: lat === null || lng === null ? null : { lat, lng },
-    addressText: request.addressText ?? '',
-    addressDetails: request.addressDetails ?? '',
+    submission: null,
   };
 }
 
 export function duplicateRequest(request: ClientRequest): RequestDraft {
   return {
     ...createEmptyDraft(request.country),
-    ...getDraftLocation(request),
+    location: fromSavedLocation(request),
     stepIndex: getStepIndex('when'),
     serviceType: request.serviceType,
     description: request.description,
@@ -101,10 +101,10 @@ export function duplicateRequest(request: ClientRequest): RequestDraft {
   };
 }
 
-/** Leaves out the choices that the form hides for the draft's service or place preference. */
+/** Omits the choices that the form hides for the draft's service or place preference. */
 export function toRequestInput(draft: ValidDraft): Required<RequestInput> {
   return {
-    draftId: null,
+    draftId: draft.id,
     serviceType: draft.serviceType,
     description: draft.description,
     photoIds: draft.photos.flatMap((photo) => photo.upload?.id ?? []),
@@ -114,10 +114,10 @@ export function toRequestInput(draft: ValidDraft): Required<RequestInput> {
     date: draft.date,
     timeFrom: draft.timeFrom,
     timeTo: draft.timeTo,
-    lat: draft.position.lat,
-    lng: draft.position.lng,
-    addressText: draft.addressText,
-    addressDetails: draft.addressDetails,
+    lat: draft.location.pin.lat,
+    lng: draft.location.pin.lng,
+    addressText: draft.location.addressText,
+    addressDetails: draft.location.addressDetails,
     placePreference: draft.placePreference,
     travelRadiusKm: draft.placePreference === 'client' ? null : draft.travelRadiusKm,
   };

@@ -1,68 +1,52 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useEffect, useRef, useState } from 'react';
 
-import { useAdapters } from '@/adapters';
-import { getAccountStorageKey, readStoredJson, writeStoredJson } from '@/store';
+import { getDraftKeyPrefix, readStoredJson, writeStoredJson, type AppThunk } from '@/store';
 
 import type { RequestDraft } from './draft';
-import type { RequestForm } from './validation';
+import { migrateDraft, type StoredDraft } from './draftMigration';
 
-export type DraftStatus = 'unchanged' | 'saved' | 'failed';
+const NEW_DRAFT_NAME = 'new';
 
-export type DraftStorage = {
-  status: DraftStatus;
-  saveDraft: () => Promise<void>;
-  /** Deletes the stored draft with its photo files, and stops saving. */
-  deleteDraft: () => Promise<void>;
-};
+export type DraftEntry = { key: string; duplicateOf?: string; draft: RequestDraft };
 
-/** Each duplicated request has a key of its own, so posting one again leaves other drafts alone. */
-export function getDraftKey(accountId: string, duplicateOf = 'new'): string {
-  return getAccountStorageKey(accountId, `requestDraft:${duplicateOf}`);
+/** Each duplicated request has its own key, so its draft does not overwrite another. */
+export function getDraftKey(accountId: string, duplicateOf = NEW_DRAFT_NAME): string {
+  return getDraftKeyPrefix(accountId) + duplicateOf;
 }
 
-/** Returns undefined while reading, and null when there is no readable draft. */
-export function useStoredDraft(draftKey: string): RequestDraft | null | undefined {
-  const [draft, setDraft] = useState<RequestDraft | null>();
-  useEffect(() => {
-    readStoredJson<RequestDraft>(draftKey).then(setDraft, () => setDraft(null));
-  }, [draftKey]);
-  return draft;
+export async function readDraft(draftKey: string): Promise<RequestDraft | null> {
+  const storedDraft = await readStoredJson<StoredDraft>(draftKey);
+  return storedDraft && migrateDraft(storedDraft);
 }
 
-/** Writes the form's values on every change, without a delay in which the app could be killed. */
-export function useDraftStorage(
-  form: RequestForm,
-  draftKey: string,
-  isRestored: boolean,
-): DraftStorage {
-  const { files } = useAdapters();
-  const [status, setStatus] = useState<DraftStatus>(isRestored ? 'saved' : 'unchanged');
-  const isDeleted = useRef(false);
-
-  useEffect(() => {
-    // The form also reports its values when a field mounts.
-    let lastJson = JSON.stringify(form.getValues());
-    return form.subscribe({
-      formState: { values: true },
-      callback: ({ values }) => {
-        const json = JSON.stringify(values);
-        if (json === lastJson || isDeleted.current) return;
-        lastJson = json;
-        writeStoredJson(draftKey, values).then(
-          () => setStatus('saved'),
-          () => setStatus('failed'),
-        );
-      },
-    });
-  }, [draftKey, form]);
-
-  async function deleteDraft(): Promise<void> {
-    isDeleted.current = true;
-    await AsyncStorage.removeItem(draftKey);
-    const fileNames = form.getValues('photos').flatMap((photo) => photo.fileName ?? []);
-    await Promise.all(fileNames.map(files.deleteDraftFile));
+export async function listDrafts(accountId: string): Promise<DraftEntry[]> {
+  const prefix = getDraftKeyPrefix(accountId);
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  const entries: DraftEntry[] = [];
+  for (const key of keys) {
+    const name = key.slice(prefix.length);
+    const draft = await readDraft(key);
+    if (draft)
+      entries.push({ key, draft, duplicateOf: name === NEW_DRAFT_NAME ? undefined : name });
   }
+  return entries;
+}
 
-  return { status, deleteDraft, saveDraft: () => writeStoredJson(draftKey, form.getValues()) };
+/** Rejects after the draft's account has signed out, so a running post cannot store it again. */
+export function saveDraft(draftKey: string, draft: RequestDraft): AppThunk<Promise<void>> {
+  return async (_dispatch, getState) => {
+    const { account } = getState().session;
+    if (!account || !draftKey.startsWith(getDraftKeyPrefix(account.id))) {
+      throw new Error(`draftKey=${draftKey} does not belong to the signed-in account`);
+    }
+    await writeStoredJson(draftKey, draft);
+  };
+}
+
+export function deleteDraft(draftKey: string, draft: RequestDraft): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { adapters }) => {
+    await AsyncStorage.removeItem(draftKey);
+    const fileNames = draft.photos.flatMap((photo) => photo.fileName ?? []);
+    await Promise.all(fileNames.map(adapters.files.deleteDraftFile));
+  };
 }

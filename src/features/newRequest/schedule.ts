@@ -10,10 +10,15 @@ export const WINDOW_PRESETS = {
   evening: { timeFrom: '17:00', timeTo: '21:00' },
 };
 
+/** Midnight as a window's end is the end of the same day, which the server also stores as 23:59. */
+export function normalizeWindowEnd(time: string): string {
+  return time === '00:00' ? '23:59' : time;
+}
+
 type Schedule = { country: Country; date: string | null; timeFrom: string; timeTo: string };
 type ScheduleError = { field: 'date' | 'timeFrom' | 'timeTo'; code: FieldErrorCode };
 
-/** The server applies the same rules. Here they stop a mistake on its own step, offline too. */
+/** Repeats the server's rules, so that an error appears on its own step and also offline. */
 export function findScheduleError(
   { country, date, timeFrom, timeTo }: Schedule,
   now: Date,

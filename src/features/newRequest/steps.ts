@@ -9,7 +9,7 @@ export type Step = (typeof STEPS)[number];
 export const STEP_FIELDS: Record<Step, (keyof RequestDraft)[]> = {
   what: ['serviceType', 'description', 'photos'],
   when: ['date', 'timeFrom', 'timeTo'],
-  where: ['position', 'addressText', 'addressDetails'],
+  where: ['location'],
   review: [],
 };
 

@@ -14,10 +14,9 @@ export type DraftPhotos = {
   uploadErrors: Record<string, string | undefined>;
   addPhoto: (uri: string) => Promise<void>;
   removePhoto: (photo: DraftPhoto) => Promise<void>;
+  /** Rejects with the upload's error, after recording it in `uploadErrors`. */
   uploadPhoto: (photo: DraftPhoto) => Promise<void>;
-  /** Resolves to whether every photo now has an upload. */
-  uploadRemainingPhotos: () => Promise<boolean>;
-  /** Forgets the upload of each photo that has a file to upload again. */
+  /** Clears the upload of each photo that has a file to upload again. */
   resetUploads: () => void;
 };
 
@@ -52,13 +51,8 @@ export function useDraftPhotos(form: RequestForm): DraftPhotos {
       setUploadErrors((errors) => ({ ...errors, [id]: undefined }));
     } catch (error) {
       setUploadErrors((errors) => ({ ...errors, [id]: getErrorMessage(error) }));
+      throw error;
     }
-  }
-
-  async function uploadRemainingPhotos(): Promise<boolean> {
-    // One at a time: on a slow connection, parallel uploads would all reach the timeout together.
-    for (const photo of form.getValues('photos')) await uploadPhoto(photo);
-    return form.getValues('photos').every((photo) => photo.upload !== null);
   }
 
   function resetUploads(): void {
@@ -67,5 +61,5 @@ export function useDraftPhotos(form: RequestForm): DraftPhotos {
     );
   }
 
-  return { uploadErrors, addPhoto, removePhoto, uploadPhoto, uploadRemainingPhotos, resetUploads };
+  return { uploadErrors, addPhoto, removePhoto, uploadPhoto, resetUploads };
 }

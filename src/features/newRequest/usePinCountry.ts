@@ -5,13 +5,16 @@ import { usePinLocation } from '@/features/places/usePinLocation';
 
 import type { RequestForm } from './validation';
 
-/** Copies the pin's country into the draft, where validation reads it and it survives offline. */
+/** Copies the pin's country into the draft, so that validation can read it offline. */
 export function usePinCountry(form: RequestForm): void {
-  const position = useWatch({ control: form.control, name: 'position' });
-  const country = usePinLocation(position)?.country;
+  const pin = useWatch({
+    control: form.control,
+    name: 'location',
+    compute: (location) => location.pin,
+  });
+  const country = usePinLocation(pin)?.country;
   useEffect(() => {
     if (country) form.setValue('country', country);
     form.setValue('isOutsideCountries', country === null);
-    if (position) void form.trigger('position');
-  }, [country, form, position]);
+  }, [country, form]);
 }

@@ -1,68 +1,120 @@
-import { randomUUID } from 'expo-crypto';
-import { router, useNavigation } from 'expo-router';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api, isApiError, useAction, useFormSubmit, type ClientRequest } from '@/api';
+import { api, isApiError, useFormWrite, type ClientRequest, type WriteHandle } from '@/api';
 import { useNotificationPrompt } from '@/features/notifications/useNotificationPrompt';
-import { useToast } from '@/store';
+import { useAppDispatch } from '@/store';
+import { writeRemoved } from '@/store/writes';
 
-import { toRequestInput, type ValidDraft } from './draft';
-import type { DraftStorage } from './draftStorage';
+import { toRequestInput, type RequestDraft, type ValidDraft } from './draft';
 import { findIncompleteStepIndex } from './steps';
+import { findPostedRequest, getPostWriteId } from './submission';
 import type { DraftPhotos } from './useDraftPhotos';
+import type { DraftStorage } from './useDraftStorage';
 import type { RequestForm } from './validation';
 
-const FIELD_ALIASES = { lat: 'position', lng: 'position', photoIds: 'photos' } as const;
+const FIELD_ALIASES = {
+  lat: 'location',
+  lng: 'location',
+  addressText: 'location',
+  addressDetails: 'location',
+  photoIds: 'photos',
+} as const;
+
+type PostRequestOptions = {
+  form: RequestForm;
+  storage: DraftStorage;
+  photos: DraftPhotos;
+  /** Called when neither the POST nor the lookup after it got a response. */
+  onOutcomeUnknown: (draft: RequestDraft) => void;
+};
 
 /** Uploads the photos, creates the request and opens it. A field error opens its step instead. */
-export function usePostRequest(
-  form: RequestForm,
-  storage: DraftStorage,
-  photos: DraftPhotos,
-): [postRequest: () => Promise<void>, isPosting: boolean] {
+export function usePostRequest({
+  form,
+  storage,
+  photos,
+  onOutcomeUnknown,
+}: PostRequestOptions): WriteHandle<void> {
   const { t } = useTranslation('newRequest');
-  const navigation = useNavigation();
-  const showToast = useToast();
+  const dispatch = useAppDispatch();
   const askForPermission = useNotificationPrompt();
   const [createRequest] = api.useCreateRequestMutation();
+  const writeId = getPostWriteId(form.getValues());
 
-  async function storeIdempotencyKey(body: string): Promise<string> {
-    const lastSubmission = form.getValues('lastSubmission');
-    const idempotencyKey =
-      lastSubmission?.body === body ? lastSubmission.idempotencyKey : randomUUID();
-    form.setValue('lastSubmission', { body, idempotencyKey });
-    await storage.saveDraft();
-    return idempotencyKey;
+  // A retry from the write banner would send the values from before this form's edits.
+  useEffect(() => void dispatch(writeRemoved(writeId)), [dispatch, writeId]);
+
+  function saveSubmission(submission: RequestDraft['submission']): Promise<void> {
+    form.setValue('submission', submission);
+    return storage.saveDraft();
   }
 
-  /** Resolves to null when a photo failed to upload. */
-  async function sendDraft(draft: ValidDraft): Promise<ClientRequest | null> {
-    if (!(await photos.uploadRemainingPhotos())) return null;
+  async function uploadPhotos(): Promise<void> {
+    const errors: unknown[] = [];
+    // Sequential: on a slow connection, parallel uploads would all reach the timeout together.
+    for (const photo of form.getValues('photos')) {
+      await photos.uploadPhoto(photo).catch((error: unknown) => errors.push(error));
+      await storage.saveDraft();
+    }
+    if (errors.length === 0) return;
+    await saveSubmission(null);
+    throw errors[0];
+  }
+
+  async function sendDraft(draft: ValidDraft, idempotencyKey: string): Promise<ClientRequest> {
+    await saveSubmission({});
+    await uploadPhotos();
     const requestInput = toRequestInput({ ...draft, photos: form.getValues('photos') });
-    const idempotencyKey = await storeIdempotencyKey(JSON.stringify(requestInput));
-    return createRequest({ requestInput, 'Idempotency-Key': idempotencyKey }).unwrap();
+    try {
+      return await createRequest({ requestInput, 'Idempotency-Key': idempotencyKey }).unwrap();
+    } catch (error) {
+      const request = await dispatch(findPostedRequest(draft));
+      if (request) return request;
+      await saveSubmission(null);
+      throw error;
+    }
   }
 
-  async function postDraft(draft: ValidDraft): Promise<void> {
-    const request = await sendDraft(draft).catch((error: unknown) => {
+  async function postDraft(draft: ValidDraft, idempotencyKey: string): Promise<ClientRequest> {
+    const request = await sendDraft(draft, idempotencyKey).catch((error: unknown) => {
       // The server erases an unused upload after 24 hours.
       if (!isApiError(error) || error.fields.photoIds !== 'upload_missing') throw error;
       photos.resetUploads();
-      return sendDraft(draft);
+      return sendDraft(draft, idempotencyKey);
     });
-    if (!request) return showToast(t('upload.notPosted'), 'error');
     await storage.deleteDraft();
-    showToast(t('posted'));
-    if (!navigation.isFocused()) return;
-    router.replace(`/requests/${request.id}`);
-    void askForPermission();
+    return request;
   }
 
-  const submitForm = useFormSubmit(form, postDraft, FIELD_ALIASES);
+  function showIncompleteStep(): void {
+    form.setValue(
+      'stepIndex',
+      findIncompleteStepIndex((name) => form.getFieldState(name).invalid),
+    );
+  }
 
-  return useAction(async () => {
-    await submitForm();
-    const stepIndex = findIncompleteStepIndex((name) => form.getFieldState(name).invalid);
-    form.setValue('stepIndex', stepIndex);
+  const write = useFormWrite(form, {
+    id: writeId,
+    label: t('post'),
+    successMessage: t('posted'),
+    fieldAliases: FIELD_ALIASES,
+    send: postDraft,
+    onSuccess: (request) => {
+      router.replace(`/requests/${request.id}`);
+      void askForPermission();
+    },
+    onError: () => {
+      if (form.getValues('submission')) onOutcomeUnknown(form.getValues());
+      else showIncompleteStep();
+    },
   });
+
+  async function postRequest(): Promise<void> {
+    if (await form.trigger()) await write.run();
+    else showIncompleteStep();
+  }
+
+  return { ...write, run: postRequest };
 }

@@ -2,9 +2,10 @@ import type { UseFormReturn } from 'react-hook-form';
 import * as z from 'zod/mini';
 
 import { getFieldErrorMessage, LIMITS } from '@/api';
+import { findLocationIssue } from '@/features/places/locationValidation';
 import { i18n } from '@/i18n';
 import { getNow } from '@/utils/clock';
-import { createRequiredTextSchema, createTextSchema } from '@/utils/validation';
+import { createTextSchema } from '@/utils/validation';
 
 import type { RequestDraft, ValidDraft } from './draft';
 import { findScheduleError } from './schedule';
@@ -12,18 +13,12 @@ import { findIncompleteStepIndex } from './steps';
 
 export type RequestForm = UseFormReturn<RequestDraft, unknown, ValidDraft>;
 
-const limits = LIMITS.RequestInput;
-
-const textSchema = z.object({
-  description: createTextSchema(limits.description),
-  addressText: createRequiredTextSchema(limits.addressText),
-  addressDetails: createTextSchema(limits.addressDetails),
-});
+const textSchema = z.object({ description: createTextSchema(LIMITS.RequestInput.description) });
 
 type Issue = { path: PropertyKey[]; message: string };
 
 function listIssues(draft: RequestDraft): Issue[] {
-  const missingChoices = (['serviceType', 'date', 'position'] as const)
+  const missingChoices = (['serviceType', 'date'] as const)
     .filter((name) => draft[name] === null)
     .map((name) => ({ path: [name], message: i18n.t(`newRequest:required.${name}`) }));
   const issues: Issue[] = [...missingChoices, ...(textSchema.safeParse(draft).error?.issues ?? [])];
@@ -31,8 +26,11 @@ function listIssues(draft: RequestDraft): Issue[] {
   if (scheduleError) {
     issues.push({ path: [scheduleError.field], message: getFieldErrorMessage(scheduleError.code) });
   }
-  if (draft.isOutsideCountries) {
-    issues.push({ path: ['position'], message: getFieldErrorMessage('outside_service_countries') });
+  const locationIssue = findLocationIssue(draft.location, 'addressWithDetails');
+  if (locationIssue) {
+    issues.push({ path: ['location'], message: locationIssue.message });
+  } else if (draft.isOutsideCountries) {
+    issues.push({ path: ['location'], message: getFieldErrorMessage('outside_service_countries') });
   }
   return issues;
 }

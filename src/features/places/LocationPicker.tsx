@@ -1,143 +1,121 @@
-import { useEffect, useRef, useState, type ReactElement, type Ref } from 'react';
+import { useCallback, type ReactElement } from 'react';
+import {
+  useController,
+  type FieldPathByValue,
+  type FieldValues,
+  type PathValue,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View, type TextInput } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
-import { useAdapters, type Coordinates } from '@/adapters';
-import { getFieldErrorMessage, type Country, type Place } from '@/api';
-import { FieldError, Icon, Text, TextField } from '@/components';
+import type { Coordinates } from '@/adapters';
+import type { Country } from '@/api';
+import { TextField } from '@/components';
 
 import { DeviceLocationButton } from './DeviceLocationButton';
+import { findLocationIssue, type LocationKind } from './locationValidation';
+import { editAddress, fromPlace, movePin, type PickedLocation } from './pickedLocation';
+import { PinMap } from './PinMap';
 import { PlaceSearch } from './PlaceSearch';
-import { usePinLocation } from './usePinLocation';
 
 export const CAPITALS: Record<Country, Coordinates> = {
   GR: { lat: 37.9755, lng: 23.7348 },
   NL: { lat: 52.3731, lng: 4.8922 },
 };
 
-export type PickedLocation = Coordinates & { addressText: string };
-
-type PinCaptionProps = { title: string; isApproximate: boolean };
-
-/** Sits below the map, so that a change of its height does not move the pin under the finger. */
-function PinCaption({ title, isApproximate }: PinCaptionProps): ReactElement {
-  const { t } = useTranslation('places');
-  return (
-    <View
-      aria-live="polite"
-      className={`flex-row items-center gap-2 px-3 py-2 ${isApproximate ? 'bg-info-container' : 'bg-surface'}`}
-    >
-      <Icon name={isApproximate ? 'gesture-tap' : 'map-marker-outline'} />
-      <View className="flex-1">
-        <Text variant="label">{title}</Text>
-        {isApproximate ? (
-          <Text color="info">{t('map.movePin')}</Text>
-        ) : (
-          <Text variant="caption" color="textSecondary">
-            {t('map.instructions')}
-          </Text>
-        )}
-      </View>
-    </View>
-  );
-}
-
-type LocationPickerProps = {
-  /** Ranks search results, and centres the map on its capital while `value` is null. */
+type LocationPickerProps<Values extends FieldValues, Output> = {
+  form: UseFormReturn<Values, unknown, Output>;
+  name: FieldPathByValue<Values, PickedLocation>;
+  kind: LocationKind;
+  /** Ranks search results, and centres the map on its capital while there is no pin. */
   country: Country;
-  value: PickedLocation | null;
-  onChange: (value: PickedLocation) => void;
   radiusKm?: number;
-  /** True for a door, false for the centre of an area. */
-  hasAddress: boolean;
-  error?: string;
-  addressError?: string;
-  addressInputRef?: Ref<TextInput>;
 };
 
-export function LocationPicker({
+/** Edits one `PickedLocation` field of `form`, and shows its error at the input that caused it. */
+export function LocationPicker<Values extends FieldValues, Output>({
+  form,
+  name,
+  kind,
   country,
-  value,
-  onChange,
   radiusKm,
-  hasAddress,
-  error,
-  addressError,
-  addressInputRef,
-}: LocationPickerProps): ReactElement {
+}: LocationPickerProps<Values, Output>): ReactElement {
   const { t } = useTranslation('places');
-  const { Map } = useAdapters();
-  const [query, setQuery] = useState('');
-  const [isApproximate, setIsApproximate] = useState(false);
-  const pinLocation = usePinLocation(value);
-  const isOutsideCountries = pinLocation?.country === null;
+  const {
+    field: { value, ref: focusRef },
+    fieldState,
+  } = useController({ control: form.control, name });
+  const location: PickedLocation = value;
+  const { pin } = location;
+  const position = pin ?? CAPITALS[country];
+  const errorField = findLocationIssue(location, kind)?.field ?? 'pin';
 
-  // Text that search could not resolve is still the address. A GPS fix can arrive after more
-  // typing, hence the ref.
-  const addressText = value?.addressText || query.trim();
-  const addressTextRef = useRef(addressText);
-  useEffect(() => {
-    addressTextRef.current = addressText;
-  }, [addressText]);
+  // Not validated on change: search text is invalid until a result is chosen.
+  const setLocation = useCallback(
+    (newLocation: PickedLocation) => {
+      form.clearErrors(name);
+      form.setValue(name, newLocation as PathValue<Values, typeof name>, { shouldDirty: true });
+    },
+    [form, name],
+  );
 
-  function changeLocation(location: PickedLocation, isSearchResult: boolean): void {
-    Keyboard.dismiss();
-    setQuery('');
-    setIsApproximate(isSearchResult);
-    onChange(location);
-  }
+  // Reads the form's current value, because a GPS fix can arrive after more typing.
+  const placePin = useCallback(
+    (newPosition: Coordinates) => {
+      Keyboard.dismiss();
+      setLocation(movePin(form.getValues(name), newPosition));
+    },
+    [form, name, setLocation],
+  );
 
-  function selectPlace(place: Place): void {
-    changeLocation({ lat: place.lat, lng: place.lng, addressText: place.addressText }, true);
-  }
-
-  function movePin(position: Coordinates): void {
-    changeLocation({ ...position, addressText: addressTextRef.current }, false);
+  function getError(field: keyof PickedLocation): string | undefined {
+    return field === errorField ? fieldState.error?.message : undefined;
   }
 
   return (
     <View className="gap-2.5">
       <PlaceSearch
         country={country}
-        query={query}
-        onQueryChange={setQuery}
-        onSelect={selectPlace}
+        query={location.searchText}
+        error={getError('searchText')}
+        onQueryChange={(searchText) => setLocation({ ...location, searchText })}
+        onSelect={(place) => {
+          Keyboard.dismiss();
+          setLocation(fromPlace(place));
+        }}
       />
-      {/* The key clears a permission notice once the person has chosen another way. */}
-      <DeviceLocationButton key={value?.lat} onLocate={movePin} />
-      <FieldError
-        message={
-          error ??
-          (isOutsideCountries ? getFieldErrorMessage('outside_service_countries') : undefined)
-        }
+      {/* The key clears a permission notice when the pin moves. */}
+      <DeviceLocationButton key={pin?.lat} onLocate={placePin} />
+      <PinMap
+        lat={position.lat}
+        lng={position.lng}
+        isPlaced={pin !== null}
+        isApproximate={kind !== 'area' && pin?.source === 'estimate'}
+        radiusKm={radiusKm}
+        error={getError('pin')}
+        onMove={placePin}
       />
-      <View
-        className={`overflow-hidden rounded-card border bg-surface ${error || isOutsideCountries ? 'border-error' : 'border-outline'}`}
-      >
-        <View className="h-52">
-          <Map
-            showsPin
-            position={value ?? CAPITALS[country]}
-            radiusKm={radiusKm}
-            onPositionChange={movePin}
-            accessibilityLabel={t('map.label')}
-          />
-        </View>
-        <PinCaption
-          title={value ? (pinLocation?.locality ?? t('map.pinPlaced')) : t('map.noPin')}
-          isApproximate={hasAddress && isApproximate}
-        />
-      </View>
-      {hasAddress && value && (
+      {pin && kind !== 'area' && (
         <TextField
-          ref={addressInputRef}
+          ref={errorField === 'addressText' ? focusRef : undefined}
           label={t('address.label')}
           hint={t('address.hint')}
-          value={value.addressText}
-          onChangeText={(text) => onChange({ ...value, addressText: text })}
-          error={addressError}
+          value={location.addressText}
+          onChangeText={(addressText) => setLocation(editAddress(location, addressText))}
+          error={getError('addressText')}
           autoComplete="street-address"
           autoCorrect={false}
+        />
+      )}
+      {pin && kind === 'addressWithDetails' && (
+        <TextField
+          ref={errorField === 'addressDetails' ? focusRef : undefined}
+          label={t('details.label')}
+          hint={t('details.hint')}
+          value={location.addressDetails}
+          onChangeText={(addressDetails) => setLocation({ ...location, addressDetails })}
+          error={getError('addressDetails')}
         />
       )}
     </View>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { api, LIMITS, type Country, type Place } from '@/api';
 import {
   Button,
+  FieldError,
   IconButton,
   ListGroup,
   ListRow,
@@ -33,7 +34,7 @@ function PlaceResults({ country, query, onSelect }: PlaceResultsProps): ReactEle
   const { t } = useTranslation(['places', 'common']);
   const language = useLanguage();
   const debouncedQuery = useDebouncedValue(query, SEARCH_DELAY_MS);
-  // `data` keeps the previous results in view while the next ones load.
+  // `data` holds the previous results while the next ones load.
   const { data, isError, refetch } = api.useSearchPlacesQuery({
     query: debouncedQuery,
     country,
@@ -85,9 +86,17 @@ function PlaceResults({ country, query, onSelect }: PlaceResultsProps): ReactEle
   );
 }
 
-type PlaceSearchProps = PlaceResultsProps & { onQueryChange: (query: string) => void };
+type PlaceSearchProps = PlaceResultsProps & {
+  error?: string;
+  onQueryChange: (query: string) => void;
+};
 
-export function PlaceSearch({ query, onQueryChange, ...props }: PlaceSearchProps): ReactElement {
+export function PlaceSearch({
+  query,
+  error,
+  onQueryChange,
+  ...props
+}: PlaceSearchProps): ReactElement {
   const { t } = useTranslation('places');
   return (
     <>
@@ -114,6 +123,7 @@ export function PlaceSearch({ query, onQueryChange, ...props }: PlaceSearchProps
           </View>
         )}
       </View>
+      <FieldError message={error} />
       {query.trim().length >= MIN_QUERY_LENGTH && <PlaceResults query={query.trim()} {...props} />}
     </>
   );

@@ -1,10 +1,14 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
 
 import { LIMITS, type OwnProfile } from '@/api';
 import { Notice } from '@/components';
 import { CAPITALS, LocationPicker } from '@/features/places/LocationPicker';
+import { createLocationSchema } from '@/features/places/locationValidation';
+import { fromSavedLocation } from '@/features/places/pickedLocation';
 import { RadiusField } from '@/features/places/RadiusField';
 
 import { ProfileSectionForm } from './ProfileSectionForm';
@@ -13,20 +17,21 @@ import { ProfileSectionScreen } from './ProfileSectionScreen';
 const DEFAULT_RADIUS_KM = 10;
 const RADIUS_LIMITS = LIMITS.ProfileUpdate.areaRadiusKm;
 
+const schema = z.object({ center: createLocationSchema('area'), radiusKm: z.number() });
+
 function AreaForm({ profile }: { profile: OwnProfile }): ReactElement {
   const { t } = useTranslation('profileEditor');
   const capital = CAPITALS[profile.country];
   const form = useForm({
+    resolver: zodResolver(schema),
     defaultValues: {
-      center: {
+      center: fromSavedLocation({
         lat: profile.areaLat ?? capital.lat,
         lng: profile.areaLng ?? capital.lng,
-        addressText: '',
-      },
+      }),
       radiusKm: profile.areaRadiusKm ?? DEFAULT_RADIUS_KM,
     },
   });
-  const center = useController({ control: form.control, name: 'center' });
   const radius = useController({ control: form.control, name: 'radiusKm' });
   return (
     <ProfileSectionForm
@@ -35,18 +40,17 @@ function AreaForm({ profile }: { profile: OwnProfile }): ReactElement {
       form={form}
       fieldAliases={{ areaLat: 'center' }}
       buildUpdate={(values) => ({
-        areaLat: values.center.lat,
-        areaLng: values.center.lng,
+        areaLat: values.center.pin.lat,
+        areaLng: values.center.pin.lng,
         areaRadiusKm: values.radiusKm,
       })}
     >
       <LocationPicker
+        form={form}
+        name="center"
+        kind="area"
         country={profile.country}
-        hasAddress={false}
-        value={center.field.value}
-        onChange={center.field.onChange}
         radiusKm={radius.field.value}
-        error={center.fieldState.error?.message}
       />
       <RadiusField
         label={t('area.radius')}

@@ -1,47 +1,30 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
-import type { Coordinates } from '@/adapters';
-import { api, LIMITS, useErrorToast, useWrite, type OwnProfile } from '@/api';
+import { api, useErrorToast, useWrite, type OwnProfile } from '@/api';
 import { Button, ConfirmDialog } from '@/components';
 import { LocationPicker } from '@/features/places/LocationPicker';
-import { i18n } from '@/i18n';
+import { createLocationSchema } from '@/features/places/locationValidation';
+import { fromSavedLocation } from '@/features/places/pickedLocation';
 import { goBack } from '@/utils/navigation';
-import { createRequiredTextSchema } from '@/utils/validation';
 
 import { ProfileSectionForm } from './ProfileSectionForm';
 import { ProfileSectionScreen } from './ProfileSectionScreen';
 
 const NO_PREMISES = { premisesAddress: null, premisesLat: null, premisesLng: null };
 
-const schema = z.object({
-  position: z.custom<Coordinates | null>(Boolean, {
-    error: () => i18n.t('profileEditor:premises.required'),
-  }),
-  premisesAddress: createRequiredTextSchema(LIMITS.ProfileUpdate.premisesAddress),
-});
+const schema = z.object({ location: createLocationSchema('address') });
 
 function PremisesForm({ profile }: { profile: OwnProfile }): ReactElement {
   const { t } = useTranslation('profileEditor');
-  const { premisesLat: lat, premisesLng: lng } = profile;
+  const { premisesLat: lat, premisesLng: lng, premisesAddress: addressText } = profile;
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: {
-      position: lat === null || lng === null ? null : { lat, lng },
-      premisesAddress: profile.premisesAddress ?? '',
-    },
+    defaultValues: { location: fromSavedLocation({ lat, lng, addressText }) },
   });
-  const { field: position, fieldState: positionState } = useController({
-    control: form.control,
-    name: 'position',
-  });
-  const {
-    field: { ref: addressInputRef, value: addressText, onChange: setAddressText },
-    fieldState: addressState,
-  } = useController({ control: form.control, name: 'premisesAddress' });
   const showErrorToast = useErrorToast();
   const [updateProfile] = api.useUpdateProfileMutation();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
@@ -62,25 +45,14 @@ function PremisesForm({ profile }: { profile: OwnProfile }): ReactElement {
       profile={profile}
       form={form}
       isLeaving={removal.isRunning || removal.hasSucceeded}
-      fieldAliases={{ premisesLat: 'position' }}
-      buildUpdate={(values) => ({
-        premisesAddress: values.premisesAddress,
-        premisesLat: values.position?.lat,
-        premisesLng: values.position?.lng,
+      fieldAliases={{ premisesLat: 'location', premisesAddress: 'location' }}
+      buildUpdate={({ location }) => ({
+        premisesAddress: location.addressText,
+        premisesLat: location.pin.lat,
+        premisesLng: location.pin.lng,
       })}
     >
-      <LocationPicker
-        hasAddress
-        country={profile.country}
-        value={position.value && { ...position.value, addressText }}
-        onChange={(location) => {
-          position.onChange({ lat: location.lat, lng: location.lng });
-          setAddressText(location.addressText);
-        }}
-        error={positionState.error?.message}
-        addressError={addressState.error?.message}
-        addressInputRef={addressInputRef}
-      />
+      <LocationPicker form={form} name="location" kind="address" country={profile.country} />
       {profile.premisesAddress && (
         <Button
           variant="danger"

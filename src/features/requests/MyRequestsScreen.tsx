@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { api, usePagedItems, type RequestFilter } from '@/api';
 import {
@@ -13,6 +13,8 @@ import {
   TabHeader,
   Text,
 } from '@/components';
+import { DraftCard } from '@/features/newRequest/DraftCard';
+import { useSavedDrafts } from '@/features/newRequest/useSavedDrafts';
 import { InboxButton } from '@/features/notifications/InboxButton';
 import { useAccount } from '@/store';
 import { applyOpacity, useColors } from '@/theme';
@@ -63,17 +65,24 @@ export function MyRequestsScreen(): ReactElement {
   const [status, setStatus] = useState<RequestFilter>();
   const query = api.useListRequestPagesInfiniteQuery({ status });
   const requests = usePagedItems(query);
+  const savedDrafts = useSavedDrafts();
   const openRequestForm = useOpenRequestForm();
   const isEmpty = query.currentData !== undefined && requests.length === 0;
   const postAction = { label: t('post'), onPress: () => openRequestForm() };
 
-  const filterChips = (
-    <FilterChips
-      accessibilityLabel={t('filterLabel')}
-      options={FILTERS.map((value) => ({ value, label: t(`filters.${value ?? 'all'}`) }))}
-      value={status}
-      onChange={setStatus}
-    />
+  const listHeader = (
+    <View className="gap-2.5">
+      {(!isEmpty || status) && (
+        <FilterChips
+          accessibilityLabel={t('filterLabel')}
+          options={FILTERS.map((value) => ({ value, label: t(`filters.${value ?? 'all'}`) }))}
+          value={status}
+          onChange={setStatus}
+        />
+      )}
+      {!status &&
+        savedDrafts.map((savedDraft) => <DraftCard key={savedDraft.key} savedDraft={savedDraft} />)}
+    </View>
   );
 
   return (
@@ -82,7 +91,7 @@ export function MyRequestsScreen(): ReactElement {
         query={query}
         items={requests}
         renderItem={(request) => <RequestCard request={request} />}
-        header={isEmpty && !status ? undefined : filterChips}
+        header={listHeader}
         bottomSpace={isEmpty ? 0 : FLOATING_BUTTON_SPACE}
         emptyState={
           <EmptyState

@@ -1,0 +1,47 @@
+import * as z from 'zod/mini';
+
+import { LIMITS } from '@/api';
+import { i18n } from '@/i18n';
+import { createRequiredTextSchema, createTextSchema } from '@/utils/validation';
+
+import type { PickedLocation, Pin } from './pickedLocation';
+
+/** The inputs of a picker: the pin alone, with an address, or with an address and its details. */
+export type LocationKind = 'area' | 'address' | 'addressWithDetails';
+export type ValidLocation = PickedLocation & { pin: Pin };
+export type LocationIssue = { field: keyof PickedLocation; message: string };
+
+const TEXT_SCHEMAS = {
+  addressText: createRequiredTextSchema(LIMITS.RequestInput.addressText),
+  addressDetails: createTextSchema(LIMITS.RequestInput.addressDetails),
+};
+
+export function findLocationIssue(
+  location: PickedLocation,
+  kind: LocationKind,
+): LocationIssue | null {
+  if (location.searchText.trim() !== '') {
+    return { field: 'searchText', message: i18n.t('places:search.unresolved') };
+  }
+  if (!location.pin) return { field: 'pin', message: i18n.t('places:map.required') };
+  if (kind === 'area') return null;
+  for (const field of ['addressText', 'addressDetails'] as const) {
+    const issue = TEXT_SCHEMAS[field].safeParse(location[field]).error?.issues[0];
+    if (issue) return { field, message: issue.message };
+  }
+  return null;
+}
+
+export function createLocationSchema(
+  kind: LocationKind,
+): z.ZodMiniType<ValidLocation, PickedLocation> {
+  return z.pipe(
+    z.custom<PickedLocation>(),
+    z.custom<ValidLocation>().check(
+      z.superRefine((location, context) => {
+        const issue = findLocationIssue(location, kind);
+        if (issue) context.addIssue({ code: 'custom', message: issue.message });
+      }),
+    ),
+  );
+}
