@@ -39,10 +39,10 @@ export function DemoLoginPanel(): ReactElement | null {
   const [createSession] = api.useSignInMutation();
 
   const [signIn] = useAction(async (email: string) => {
-    await sendCode({ codeInput: { email, language } }).unwrap();
+    const { challengeId } = await sendCode({ codeInput: { email, language } }).unwrap();
     const code = await fetchLatestCode(email);
     const result = await createSession({
-      signInInput: { email, code, language: signInLanguage },
+      signInInput: { challengeId, email, code, language: signInLanguage },
     }).unwrap();
     setIsOpen(false);
     if ('token' in result) dispatch(sessionStarted(result));

@@ -16,5 +16,6 @@ def build_dev_settings(data_directory: Path) -> Settings:
         operator_email="support@example.com",
         code_resend_seconds=0,
         codes_per_hour=RAISED_LIMIT,
+        codes_per_mailbox_per_hour=RAISED_LIMIT,
         sign_in_calls_per_ip_per_hour=RAISED_LIMIT,
     )

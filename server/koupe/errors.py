@@ -10,10 +10,12 @@ FieldErrorCode = Literal[
     "too_high",
     "not_multiple",
     "invalid_email",
+    "undeliverable_email",
     "invalid_phone",
     "wrong_code",
     "expired_code",
     "superseded_code",
+    "account_deleted",
     "name_locked",
     "date_out_of_range",
     "time_passed",
@@ -57,9 +59,20 @@ class UnauthenticatedError(ApiError):
     message = "The bearer token is missing, invalid, expired or revoked."
 
 
+class DeletedAccountTokenError(UnauthenticatedError):
+    def __init__(self) -> None:
+        super().__init__("The bearer token's account was deleted.")
+        self.fields = {"token": "account_deleted"}
+
+
+class AccountExistsError(ApiError):
+    status_code, code = 409, "account_exists"
+    message = "The address of signUpToken already has an account."
+
+
 class SignUpExpiredError(ApiError):
     status_code, code = 409, "sign_up_expired"
-    message = "signUpToken is invalid, expired or already used."
+    message = "signUpToken is invalid or expired."
 
 
 class ForbiddenError(ApiError):

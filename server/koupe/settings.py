@@ -51,6 +51,7 @@ class Settings(BaseSettings):
 
     code_resend_seconds: int = Field(default=30, ge=0)
     codes_per_hour: PositiveInt = 5
+    codes_per_mailbox_per_hour: PositiveInt = 20
     wrong_codes_per_hour: PositiveInt = 10
     sign_in_calls_per_ip_per_hour: PositiveInt = 120
     max_open_requests: PositiveInt = 10

@@ -7,12 +7,11 @@ import {
   type FetchBaseQueryError,
 } from '@reduxjs/toolkit/query';
 
-import { i18n } from '@/i18n';
 import { sessionEnded, type SessionState } from '@/store/session';
 import { toastShown } from '@/store/toast';
 import { synchronizeClock } from '@/utils/clock';
 
-import { hasUnknownOutcome, isApiError, type ApiError } from './errors';
+import { getErrorMessage, hasUnknownOutcome, isApiError, type ApiError } from './errors';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 const MAX_ATTEMPT_COUNT = 3;
@@ -95,7 +94,7 @@ export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (args,
   if (hasUnknownOutcome(result.error)) void NetInfo.refresh();
   if (result.error?.code === 'unauthenticated' && token && token === getState().session.token) {
     api.dispatch(sessionEnded());
-    api.dispatch(toastShown({ message: i18n.t('errors:codes.unauthenticated'), tone: 'info' }));
+    api.dispatch(toastShown({ message: getErrorMessage(result.error), tone: 'info' }));
   }
   return result;
 };

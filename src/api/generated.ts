@@ -67,17 +67,34 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     sendCode: build.mutation<SendCodeApiResponse, SendCodeApiArg>({
-      query: (queryArg) => ({ url: `/v1/auth/codes`, method: 'POST', body: queryArg.codeInput }),
+      query: (queryArg) => ({
+        url: `/v1/auth/codes`,
+        method: 'POST',
+        body: queryArg.codeInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
     }),
     signIn: build.mutation<SignInApiResponse, SignInApiArg>({
       query: (queryArg) => ({
         url: `/v1/auth/sessions`,
         method: 'POST',
         body: queryArg.signInInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
-      query: (queryArg) => ({ url: `/v1/users`, method: 'POST', body: queryArg.signUpInput }),
+      query: (queryArg) => ({
+        url: `/v1/users`,
+        method: 'POST',
+        body: queryArg.signUpInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
     }),
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
       query: () => ({ url: `/v1/auth/sessions/current`, method: 'DELETE' }),
@@ -516,14 +533,17 @@ export type CompleteAppointmentApiArg = {
 };
 export type SendCodeApiResponse = /** status 200 Successful Response */ CodeReceipt;
 export type SendCodeApiArg = {
+  'Idempotency-Key'?: string;
   codeInput: CodeInput;
 };
 export type SignInApiResponse = /** status 200 Successful Response */ SignedIn | SignUpRequired;
 export type SignInApiArg = {
+  'Idempotency-Key'?: string;
   signInInput: SignInInput;
 };
 export type SignUpApiResponse = /** status 201 Successful Response */ SignedIn;
 export type SignUpApiArg = {
+  'Idempotency-Key'?: string;
   signUpInput: SignUpInput;
 };
 export type SignOutApiResponse = unknown;
@@ -796,6 +816,7 @@ export type ErrorResponse = {
   code:
     | 'invalid_input'
     | 'unauthenticated'
+    | 'account_exists'
     | 'sign_up_expired'
     | 'forbidden'
     | 'account_deleted'
@@ -839,10 +860,12 @@ export type ErrorResponse = {
       | 'too_high'
       | 'not_multiple'
       | 'invalid_email'
+      | 'undeliverable_email'
       | 'invalid_phone'
       | 'wrong_code'
       | 'expired_code'
       | 'superseded_code'
+      | 'account_deleted'
       | 'name_locked'
       | 'date_out_of_range'
       | 'time_passed'
@@ -994,11 +1017,15 @@ export type CancellationInput = {
   reason?: string | null;
 };
 export type CodeReceipt = {
+  /** Differs from the given one if that one has ended. */
+  challengeId: string;
   resendAfterSeconds: number;
 };
 export type CodeInput = {
   email: string;
   language: Language;
+  /** For a resend: the new code supersedes this challenge's earlier codes. */
+  challengeId?: string | null;
 };
 export type SignedIn = {
   token: string;
@@ -1008,6 +1035,7 @@ export type SignUpRequired = {
   signUpToken: string;
 };
 export type SignInInput = {
+  challengeId: string;
   email: string;
   code: string;
   /** Replaces the account's language. */

@@ -26,6 +26,9 @@ export const LIMITS = {
   "CodeInput": {
     "email": {
       "maxLength": 254
+    },
+    "challengeId": {
+      "maxLength": 36
     }
   },
   "DecisionInput": {
@@ -153,6 +156,9 @@ export const LIMITS = {
     }
   },
   "SignInInput": {
+    "challengeId": {
+      "maxLength": 36
+    },
     "email": {
       "maxLength": 254
     },

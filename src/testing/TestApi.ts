@@ -72,9 +72,12 @@ export class TestApi {
   }
 
   async signIn<Result = Api.SignedIn>(email: string) {
-    await this.send(null, 'POST', '/v1/auth/codes', { email, language: 'en' });
+    const { challengeId } = await this.send<Api.CodeReceipt>(null, 'POST', '/v1/auth/codes', {
+      email,
+      language: 'en',
+    });
     const code = await this.getLatestCode(email);
-    return this.send<Result>(null, 'POST', '/v1/auth/sessions', { email, code });
+    return this.send<Result>(null, 'POST', '/v1/auth/sessions', { challengeId, email, code });
   }
 
   createClient(options: AccountOptions = {}) {

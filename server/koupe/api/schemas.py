@@ -1,5 +1,6 @@
 """Base classes and field types of the JSON API."""
 
+import re
 import unicodedata
 from datetime import UTC, datetime, time
 from typing import Annotated, Generic, TypeVar
@@ -17,6 +18,12 @@ from pydantic import (
 from pydantic.alias_generators import to_camel
 
 Item = TypeVar("Item")
+
+# Unicode's assigned default-ignorable code points outside category Cf: variation selectors, fillers
+# and the combining grapheme joiner.
+INVISIBLE_MARK_PATTERN = re.compile(
+    r"[\u034f\u115f\u1160\u17b4\u17b5\u180b-\u180f\u3164\ufe00-\ufe0f\uffa0\U000e0100-\U000e01ef]"
+)
 
 
 class Schema(BaseModel):
@@ -53,8 +60,12 @@ def normalize_line(value: object) -> object:
 
 
 def remove_format_characters(value: str) -> str:
-    """Drop the zero-width and direction characters that pasted values contain."""
-    return "".join(character for character in value if unicodedata.category(character) != "Cf")
+    """Drop the invisible characters that pasted values contain."""
+    return "".join(
+        character
+        for character in INVISIBLE_MARK_PATTERN.sub("", value)
+        if unicodedata.category(character) != "Cf"
+    )
 
 
 def _require_whole_minute(value: time) -> time:

@@ -10,6 +10,7 @@ from fastapi.security.base import SecurityBase
 from limits import RateLimitItemPerHour
 
 from koupe.api.dependencies import AppContext, Context, get_app_context
+from koupe.auth.send_limits import get_network
 from koupe.auth.service import authenticate_session
 from koupe.auth.tokens import decode_session_token
 from koupe.db.database import Parameters, Result
@@ -32,6 +33,7 @@ class Caller:
     context: AppContext
     session_id: str
     role: Role
+    user_id: str | None
 
     async def run_read_transaction(
         self,
@@ -71,11 +73,11 @@ class Caller:
         return await self.run_write_transaction(create_and_load)
 
     def _get_user(self, transaction: Transaction) -> User:
-        return authenticate_session(transaction, session_id=self.session_id)
+        return authenticate_session(transaction, session_id=self.session_id, user_id=self.user_id)
 
 
 class RoleBearer(SecurityBase):
-    """Declares the bearer scheme and checks the role in one dependency, since each costs time."""
+    """Declares the bearer scheme and checks the role in one dependency, to save CPU time."""
 
     def __init__(self, *roles: Role) -> None:
         self.model, self.scheme_name = BEARER.model, BEARER.scheme_name
@@ -89,7 +91,7 @@ class RoleBearer(SecurityBase):
         claims = decode_session_token(context.settings, credentials.credentials)
         if claims.role not in self._roles:
             raise ForbiddenError
-        return Caller(context, claims.session_id, claims.role)
+        return Caller(context, claims.session_id, claims.role, claims.user_id)
 
 
 AnyCaller = Annotated[Caller, Depends(RoleBearer(*Role))]
@@ -99,8 +101,11 @@ ClientOrProfessionalCaller = Annotated[Caller, Depends(RoleBearer(Role.CLIENT, R
 ModeratorCaller = Annotated[Caller, Depends(RoleBearer(Role.MODERATOR))]
 
 
+def get_caller_network(request: Request) -> str:
+    return get_network(request.client.host if request.client else "")
+
+
 async def limit_sign_in_calls(request: Request, context: Context) -> None:
     limit = context.settings.sign_in_calls_per_ip_per_hour
-    ip_address = request.client.host if request.client else ""
-    if not context.rate_limiter.hit(RateLimitItemPerHour(limit), ip_address):
+    if not context.rate_limiter.hit(RateLimitItemPerHour(limit), get_caller_network(request)):
         raise SignInLimitError(f"The limit sign_in_calls_per_ip_per_hour={limit} is reached.")

@@ -15,9 +15,16 @@ class SignInCode(Base):
     __tablename__ = "sign_in_codes"
 
     id: Mapped[int] = mapped_column(primary_key=True)
-    email_hash: Mapped[str] = mapped_column(index=True)
+    challenge_id: Mapped[str] = mapped_column(index=True)
+    email_hash: Mapped[str]
+    mailbox_hash: Mapped[str] = mapped_column(index=True)
+    network_tag: Mapped[str]
     code_hash: Mapped[str]
+    wrong_attempt_count: Mapped[int] = mapped_column(default=0)
     is_used: Mapped[bool] = mapped_column(default=False)
+    # The Idempotency-Key of the call that sent the code, and of the call that consumed it.
+    send_key_hash: Mapped[str | None]
+    use_key_hash: Mapped[str | None]
     created_at: Mapped[datetime] = mapped_column(index=True)
 
 
@@ -35,7 +42,7 @@ class DeviceSession(Base):
 
 
 class DeletedEmail(Base):
-    """Makes signing in to a recently deleted account fail with a clear message."""
+    """Until `expires_at`, sign-in with a deleted account's address raises AccountDeletedError."""
 
     __tablename__ = "deleted_emails"
 

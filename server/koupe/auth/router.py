@@ -1,8 +1,8 @@
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, Depends, Request
 
 from koupe.api.dependencies import Context
 from koupe.auth import codes, service
-from koupe.auth.dependencies import AnyCaller, limit_sign_in_calls
+from koupe.auth.dependencies import AnyCaller, get_caller_network, limit_sign_in_calls
 from koupe.auth.schemas import (
     CodeInput,
     CodeReceipt,
@@ -11,27 +11,44 @@ from koupe.auth.schemas import (
     SignUpInput,
     SignUpRequired,
 )
+from koupe.idempotency.service import IdempotencyHeader
 
 router = APIRouter(tags=["auth"])
 
 
 @router.post("/auth/codes", dependencies=[Depends(limit_sign_in_calls)])
-async def send_code(context: Context, body: CodeInput) -> CodeReceipt:
-    await codes.send_code(context, email=body.email, language=body.language)
-    return CodeReceipt(resend_after_seconds=context.settings.code_resend_seconds)
+async def send_code(
+    request: Request, context: Context, body: CodeInput, key: IdempotencyHeader = ""
+) -> CodeReceipt:
+    challenge_id = await codes.send_code(
+        context, body, network=get_caller_network(request), idempotency_key=key
+    )
+    return CodeReceipt(
+        challenge_id=challenge_id, resend_after_seconds=context.settings.code_resend_seconds
+    )
 
 
 @router.post("/auth/sessions", dependencies=[Depends(limit_sign_in_calls)])
-async def sign_in(context: Context, body: SignInInput) -> SignedIn | SignUpRequired:
-    await codes.verify_code(context, email=body.email, code=body.code)
+async def sign_in(
+    context: Context, body: SignInInput, key: IdempotencyHeader = ""
+) -> SignedIn | SignUpRequired:
+    await codes.verify_code(
+        context,
+        challenge_id=body.challenge_id,
+        email=body.email,
+        code=body.code,
+        idempotency_key=key,
+    )
     return await context.database.run_write_transaction(
         service.sign_in, verified_email=body.email, language=body.language
     )
 
 
 @router.post("/users", status_code=201)
-async def sign_up(context: Context, body: SignUpInput) -> SignedIn:
-    return await context.database.run_write_transaction(service.sign_up, body=body)
+async def sign_up(context: Context, body: SignUpInput, key: IdempotencyHeader = "") -> SignedIn:
+    return await context.database.run_write_transaction(
+        service.sign_up, body=body, idempotency_key=key
+    )
 
 
 @router.delete("/auth/sessions/current", status_code=204)

@@ -2,7 +2,7 @@ from typing import Annotated, Literal
 
 from pydantic import AfterValidator, Field
 
-from koupe.api.schemas import Schema, remove_format_characters
+from koupe.api.schemas import Id, Schema, remove_format_characters
 from koupe.enums import Country, Language, Role
 from koupe.users.schemas import Account, DisplayName, EmailAddress, PhoneNumber
 
@@ -17,13 +17,18 @@ Code = Annotated[str, Field(min_length=1, max_length=40), AfterValidator(normali
 class CodeInput(Schema):
     email: EmailAddress
     language: Language
+    challenge_id: Id | None = Field(
+        None, description="For a resend: the new code supersedes this challenge's earlier codes."
+    )
 
 
 class CodeReceipt(Schema):
+    challenge_id: str = Field(description="Differs from the given one if that one has ended.")
     resend_after_seconds: int
 
 
 class SignInInput(Schema):
+    challenge_id: Id
     email: EmailAddress
     code: Code
     language: Language | None = Field(None, description="Replaces the account's language.")

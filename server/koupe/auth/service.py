@@ -1,17 +1,21 @@
 """Device sessions: signing in, signing up, authenticating and revoking."""
 
 from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, select
 
 from koupe.auth import tokens
 from koupe.auth.models import DeletedEmail, DeviceSession
 from koupe.auth.schemas import SignedIn, SignUpInput, SignUpRequired
+from koupe.db.base import generate_id
 from koupe.db.transaction import Transaction
 from koupe.enums import Language
 from koupe.errors import (
     AccountDeletedError,
+    AccountExistsError,
     AccountSuspendedError,
+    DeletedAccountTokenError,
     SignUpExpiredError,
     UnauthenticatedError,
 )
@@ -38,13 +42,18 @@ def sign_in(
     return create_session(transaction, user)
 
 
-def sign_up(transaction: Transaction, *, body: SignUpInput) -> SignedIn:
-    email = tokens.decode_sign_up_token(
-        transaction.settings, body.sign_up_token, now=transaction.now
-    )
-    # The account that a token created, or its deletion record, outlives the token.
-    if find_user_by_email(transaction, email):
+def sign_up(transaction: Transaction, *, body: SignUpInput, idempotency_key: str) -> SignedIn:
+    """A retry with the same token and key returns the first call's session, unless it has ended."""
+    claims = tokens.decode_sign_up_token(transaction.settings, body.sign_up_token)
+    email = claims.verified_email
+    session_id = _derive_session_id(transaction, body.sign_up_token, idempotency_key)
+    if user := find_user_by_email(transaction, email):
+        if _find_session_user(transaction, session_id) is None:
+            raise AccountExistsError
+        return _build_signed_in(transaction, user, session_id)
+    if claims.expires_at <= transaction.now:
         raise SignUpExpiredError
+    # The deletion record outlives the token, so a token creates at most one account.
     _reject_deleted_email(transaction, email)
     user = users.create_user(
         transaction,
@@ -55,30 +64,31 @@ def sign_up(transaction: Transaction, *, body: SignUpInput) -> SignedIn:
         display_name=body.display_name,
         phone=body.phone,
     )
-    return create_session(transaction, user)
+    return create_session(transaction, user, session_id=session_id)
 
 
-def create_session(transaction: Transaction, user: User) -> SignedIn:
-    now = transaction.now
-    device_session = transaction.insert(
-        DeviceSession(user_id=user.id, created_at=now, expires_at=now + SESSION_LIFETIME)
+def create_session(
+    transaction: Transaction, user: User, *, session_id: str | None = None
+) -> SignedIn:
+    device_session = DeviceSession(
+        id=session_id or generate_id(),
+        user_id=user.id,
+        created_at=transaction.now,
+        expires_at=transaction.now + SESSION_LIFETIME,
     )
-    claims = tokens.SessionClaims(device_session.id, user.role)
-    return SignedIn(
-        token=tokens.encode_session_token(transaction.settings, claims),
-        user=users.get_account(transaction, user),
-    )
+    return _build_signed_in(transaction, user, transaction.insert(device_session).id)
 
 
-def authenticate_session(transaction: Transaction, *, session_id: str) -> User:
-    user = transaction.session.scalar(
-        select(User)
-        .join(DeviceSession, DeviceSession.user_id == User.id)
-        .where(DeviceSession.id == session_id, DeviceSession.expires_at > transaction.now)
-    )
-    if user is None:
-        raise UnauthenticatedError
-    return user
+def authenticate_session(
+    transaction: Transaction, *, session_id: str, user_id: str | None = None
+) -> User:
+    """Given the token's `user_id`, the error states whether that account was deleted."""
+    if user := _find_session_user(transaction, session_id):
+        return user
+    owner = transaction.session.get(User, user_id) if user_id else None
+    if owner and owner.deletion_requested_at:
+        raise DeletedAccountTokenError
+    raise UnauthenticatedError
 
 
 def sign_out(transaction: Transaction, user: User, *, session_id: str) -> None:
@@ -96,8 +106,35 @@ def find_user_by_email(transaction: Transaction, email: str) -> User | None:
     return transaction.session.scalar(select(User).where(User.email == email))
 
 
-def _reject_deleted_email(transaction: Transaction, email: str) -> None:
+def is_email_deleted(transaction: Transaction, email: str) -> bool:
     email_hash = tokens.compute_keyed_hash(transaction.settings, email)
     record = transaction.session.get(DeletedEmail, email_hash)
-    if record and record.expires_at > transaction.now:
+    return record is not None and record.expires_at > transaction.now
+
+
+def _find_session_user(transaction: Transaction, session_id: str) -> User | None:
+    return transaction.session.scalar(
+        select(User)
+        .join(DeviceSession, DeviceSession.user_id == User.id)
+        .where(DeviceSession.id == session_id, DeviceSession.expires_at > transaction.now)
+    )
+
+
+def _derive_session_id(transaction: Transaction, sign_up_token: str, idempotency_key: str) -> str:
+    if not idempotency_key:
+        return generate_id()
+    digest = tokens.compute_keyed_hash(transaction.settings, f"{sign_up_token} {idempotency_key}")
+    return str(UUID(digest[:32]))
+
+
+def _build_signed_in(transaction: Transaction, user: User, session_id: str) -> SignedIn:
+    claims = tokens.SessionClaims(session_id, user.role, user.id)
+    return SignedIn(
+        token=tokens.encode_session_token(transaction.settings, claims),
+        user=users.get_account(transaction, user),
+    )
+
+
+def _reject_deleted_email(transaction: Transaction, email: str) -> None:
+    if is_email_deleted(transaction, email):
         raise AccountDeletedError

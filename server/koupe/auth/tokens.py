@@ -2,7 +2,7 @@
 
 import hmac
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from functools import lru_cache
 from typing import Any
 
@@ -21,6 +21,14 @@ SIGN_UP_TOKEN_LIFETIME = timedelta(minutes=30)
 class SessionClaims:
     session_id: str
     role: Role
+    # None in the tokens of version 1.0.0.
+    user_id: str | None
+
+
+@dataclass(frozen=True)
+class SignUpClaims:
+    verified_email: str
+    expires_at: datetime
 
 
 def compute_keyed_hash(settings: Settings, value: str) -> str:
@@ -31,9 +39,8 @@ def compute_keyed_hash(settings: Settings, value: str) -> str:
 
 def encode_session_token(settings: Settings, claims: SessionClaims) -> str:
     """The token has no `exp` claim, because the session row that it names holds the expiry."""
-    return _encode_token(
-        settings, {"aud": "session", "sid": claims.session_id, "role": claims.role}
-    )
+    payload = {"sid": claims.session_id, "role": claims.role, "uid": claims.user_id}
+    return _encode_token(settings, {"aud": "session", **payload})
 
 
 def decode_session_token(settings: Settings, token: str) -> SessionClaims:
@@ -45,21 +52,19 @@ def encode_sign_up_token(settings: Settings, *, email: str, now: datetime) -> st
     return _encode_token(settings, payload)
 
 
-def decode_sign_up_token(settings: Settings, token: str, *, now: datetime) -> str:
-    """Return the verified email address."""
+def decode_sign_up_token(settings: Settings, token: str) -> SignUpClaims:
+    """The caller checks `expires_at`."""
     payload = _decode_token(
         settings.secret_key, token, audience="sign-up", error=SignUpExpiredError
     )
-    if payload["exp"] <= now.timestamp():
-        raise SignUpExpiredError
-    return str(payload["sub"])
+    return SignUpClaims(payload["sub"], datetime.fromtimestamp(payload["exp"], UTC))
 
 
 # Safe to cache: the claims never change, and every transaction still looks up the session's row.
 @lru_cache(maxsize=5000)
 def _decode_session_token(secret_key: SecretStr, token: str) -> SessionClaims:
     payload = _decode_token(secret_key, token, audience="session", error=UnauthenticatedError)
-    return SessionClaims(payload["sid"], Role(payload["role"]))
+    return SessionClaims(payload["sid"], Role(payload["role"]), payload.get("uid"))
 
 
 @lru_cache(maxsize=1)

@@ -1,4 +1,4 @@
-"""Records a delivery attempt, which a rollback cannot undo."""
+"""Commits the record of a delivery attempt."""
 
 from collections.abc import Callable
 

@@ -1,4 +1,4 @@
-"""Tells the matching professionals that a request opened or closed."""
+"""Notifies the matching professionals that a request opened or closed."""
 
 from sqlalchemy import select, true
 

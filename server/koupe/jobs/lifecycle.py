@@ -1,4 +1,4 @@
-"""Stores the changes that time alone causes. Each job returns whether more rows may be due."""
+"""Applies time-based status changes. Each job returns whether more rows may be due."""
 
 from sqlalchemy import select
 
@@ -21,7 +21,7 @@ BATCH_SIZE = 20
 def expire_requests(transaction: Transaction) -> bool:
     requests = transaction.session.scalars(
         select(Request)
-        # The index of open requests begins with the country.
+        # `country` is the first column of the index of open requests.
         .where(Request.country.in_(Country))
         .where(Request.status == RequestStatus.OPEN, Request.expires_at <= transaction.now)
         .limit(BATCH_SIZE)

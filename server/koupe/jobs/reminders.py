@@ -13,7 +13,7 @@ from koupe.notifications.models import NotificationKind
 from koupe.notifications.service import create_notification
 from koupe.reviews.models import Review
 
-# How long after its due time each may still be sent, after downtime or in a retry.
+# The maximum time between the due time and the send, after downtime or in a retry.
 MAX_REMINDER_DELAY = timedelta(hours=1)
 MAX_REVIEW_PROMPT_DELAY = timedelta(hours=24)
 

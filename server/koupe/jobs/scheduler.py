@@ -1,4 +1,4 @@
-"""Runs the background jobs. All their state is in the database, so each catches up at start-up."""
+"""Runs the background jobs. Their state is in the database, so overdue work runs at start-up."""
 
 import asyncio
 import logging

@@ -42,7 +42,7 @@ ENVIRONMENT = Environment(
 
 
 async def _parse_language(language: str = Language.EN) -> Language:
-    """An unknown language gives English, because a JSON refusal is of no use in a browser."""
+    """An unknown language falls back to English, because a browser cannot show a JSON error."""
     return Language(language) if language in CONTENT else Language.EN
 
 

@@ -1,23 +1,30 @@
 """The pages that a browser opens: terms, privacy notice, contact and account deletion."""
 
+from functools import partial
 from typing import Annotated, Literal
 
 from fastapi import APIRouter, Form, Request
 from fastapi.responses import HTMLResponse
 
 from koupe.api.dependencies import AppContext, Context
+from koupe.api.schemas import Id
 from koupe.auth import codes
-from koupe.auth.dependencies import limit_sign_in_calls
-from koupe.auth.schemas import normalize_code
+from koupe.auth.dependencies import get_caller_network, limit_sign_in_calls
+from koupe.auth.schemas import CodeInput, normalize_code
+from koupe.auth.service import is_email_deleted
+from koupe.db.transaction import Transaction
 from koupe.enums import Language
-from koupe.errors import ApiError, InvalidInputError, NotFoundError, ResendTooSoonError
+from koupe.errors import ApiError, InvalidInputError, NotFoundError
 from koupe.legal.pages import PageLanguage, render_page
 from koupe.privacy.deletion import delete_account_by_email
 from koupe.users.schemas import normalize_email
 
 DOCUMENT_NAMES = ("terms", "privacy", "contact")
+# A form that the browser submits again is a retry of the same deletion.
+DELETION_IDEMPOTENCY_KEY = "web-deletion"
 
 FormField = Annotated[str, Form()]
+ChallengeField = Annotated[Id, Form()]
 DeletionStep = Literal["email", "code", "done"]
 
 router = APIRouter(include_in_schema=False)
@@ -41,17 +48,22 @@ async def show_deletion_form(context: Context, language: PageLanguage) -> HTMLRe
 
 @router.post("/account/delete")
 async def send_deletion_code(
-    request: Request, context: Context, language: PageLanguage, email: FormField = ""
+    request: Request,
+    context: Context,
+    language: PageLanguage,
+    email: FormField = "",
+    challenge_id: ChallengeField = "",
 ) -> HTMLResponse:
+    render_step = partial(_render_deletion_step, context, language, email=email)
     try:
         await limit_sign_in_calls(request, context)
-        email = _parse_email(email)
-        await codes.send_code(context, email=email, language=language)
+        body = CodeInput(email=_parse_email(email), language=language, challenge_id=challenge_id)
+        challenge_id = await codes.send_code(context, body, network=get_caller_network(request))
     except ApiError as error:
-        # The code that was sent moments ago still works.
-        step: DeletionStep = "code" if isinstance(error, ResendTooSoonError) else "email"
-        return _render_deletion_step(context, language, step, email=email, error=error)
-    return _render_deletion_step(context, language, "code", email=email)
+        # After a failed resend, the challenge's previous code is still valid.
+        step: DeletionStep = "code" if challenge_id else "email"
+        return render_step(step, challenge_id=challenge_id, error=error)
+    return render_step("code", email=body.email, challenge_id=challenge_id)
 
 
 @router.post("/account/delete/confirm")
@@ -61,17 +73,30 @@ async def confirm_deletion(
     language: PageLanguage,
     email: FormField = "",
     code: FormField = "",
+    challenge_id: ChallengeField = "",
 ) -> HTMLResponse:
+    render_step = partial(_render_deletion_step, context, language, email=email)
     try:
         await limit_sign_in_calls(request, context)
         email = _parse_email(email)
-        await codes.verify_code(context, email=email, code=normalize_code(code))
-        await context.database.run_write_transaction(delete_account_by_email, verified_email=email)
+        await codes.verify_code(
+            context,
+            challenge_id=challenge_id,
+            email=email,
+            code=normalize_code(code),
+            idempotency_key=DELETION_IDEMPOTENCY_KEY,
+        )
+        await context.database.run_write_transaction(_delete_account_once, verified_email=email)
     except ApiError as error:
         step: DeletionStep = "email" if isinstance(error, NotFoundError) else "code"
-        return _render_deletion_step(context, language, step, email=email, error=error)
+        return render_step(step, challenge_id=challenge_id, error=error)
     await context.database.truncate_wal()
-    return _render_deletion_step(context, language, "done")
+    return render_step("done")
+
+
+def _delete_account_once(transaction: Transaction, *, verified_email: str) -> None:
+    if not is_email_deleted(transaction, verified_email):
+        delete_account_by_email(transaction, verified_email=verified_email)
 
 
 def _parse_email(value: str) -> str:
@@ -87,6 +112,7 @@ def _render_deletion_step(
     step: DeletionStep,
     *,
     email: str = "",
+    challenge_id: str = "",
     error: ApiError | None = None,
 ) -> HTMLResponse:
     return render_page(
@@ -97,5 +123,6 @@ def _render_deletion_step(
         status_code=error.status_code if error else 200,
         step=step,
         email=email,
+        challenge_id=challenge_id,
         error_code=next(iter(error.fields.values()), error.code) if error else None,
     )

@@ -24,8 +24,10 @@ async def get_health(request: Request, context: Context) -> JSONResponse:
     }
     states = {name: "ok" if is_healthy else "failed" for name, is_healthy in checks.items()}
     states["disk"] = "low" if is_disk_space_low(context.settings) else "ok"
+    # A failing relay does not affect the API, so it does not affect the status code either.
+    push_state = "ok" if context.push_gateway.is_healthy else "failed"
     return JSONResponse(
-        states,
+        {**states, "push": push_state},
         status_code=200 if set(states.values()) == {"ok"} else 503,
         headers={"Cache-Control": "no-store"},
     )

@@ -1,4 +1,4 @@
-"""Sliding-window limits on an action's count for a subject (a user id or an email hash)."""
+"""Sliding-window limits on an action's count for a subject (a user id)."""
 
 from dataclasses import dataclass
 from datetime import timedelta
@@ -19,7 +19,6 @@ class Quota:
 
 DAY = timedelta(days=1)
 
-WRONG_CODES = Quota("wrong_codes_per_hour", timedelta(hours=1), errors.WrongCodeLimitError)
 REQUESTS = Quota("requests_per_day", DAY, errors.DailyRequestLimitError)
 OFFERS = Quota("offers_per_day", DAY, errors.DailyOfferLimitError)
 UPLOADS = Quota("uploads_per_day", DAY, errors.DailyUploadLimitError)

@@ -1,20 +1,34 @@
+import unicodedata
 from datetime import date, datetime
 from typing import Annotated
 
-from email_validator import EmailNotValidError, validate_email
+from email_validator import EmailNotValidError
 from pydantic import AfterValidator, Field, field_validator
 from pydantic_core import PydanticCustomError
 
 from koupe.api.schemas import SINGLE_LINE, Schema, WallClockTime, remove_format_characters
 from koupe.enums import Country, Language, Role
+from koupe.mailer import parse_address
+
+CONFUSABLE_SCRIPTS = {"LATIN", "GREEK", "CYRILLIC"}
 
 
 def normalize_email(value: str) -> str:
-    address = remove_format_characters(value).strip()
     try:
-        return validate_email(address, check_deliverability=False).normalized.lower()
+        address = parse_address(remove_format_characters(value).strip())
     except EmailNotValidError as error:
         raise PydanticCustomError("invalid_email", "expected an email address") from error
+    if any(_has_mixed_scripts(part) for part in [address.local_part, *address.domain.split(".")]):
+        raise PydanticCustomError(
+            "invalid_email", "expected one script in each part of the address"
+        )
+    return address.normalized.lower()
+
+
+def _has_mixed_scripts(text: str) -> bool:
+    """Detect a look-alike letter from another keyboard layout, such as a Greek omicron."""
+    scripts = {unicodedata.name(character, "").partition(" ")[0] for character in text}
+    return len(scripts & CONFUSABLE_SCRIPTS) > 1
 
 
 EmailAddress = Annotated[str, Field(max_length=254), AfterValidator(normalize_email)]

@@ -38,10 +38,46 @@ def test_sign_up_token_is_single_use(api):
     sign_up_token = sign_in(api)["signUpToken"]
     read_json(send_sign_up(api, sign_up_token))
 
-    assert read_error(send_sign_up(api, sign_up_token)) == (409, "sign_up_expired")
+    assert read_error(send_sign_up(api, sign_up_token)) == (409, "account_exists")
 
 
-def test_sign_up_token_survives_a_field_error(api):
+def test_retried_sign_up_returns_the_first_result(api):
+    sign_up_token = sign_in(api)["signUpToken"]
+    expected = read_json(send_sign_up(api, sign_up_token, key="key"))
+
+    response = send_sign_up(api, sign_up_token, key="key", displayName="Edited Name")
+
+    assert read_json(response) == expected
+
+
+def test_retried_sign_up_does_not_restore_a_revoked_session(api):
+    sign_up_token = sign_in(api)["signUpToken"]
+    token = read_json(send_sign_up(api, sign_up_token, key="key"))["token"]
+    replace(create_client(api), token=token).delete("/auth/sessions/current")
+
+    assert read_error(send_sign_up(api, sign_up_token, key="key")) == (409, "account_exists")
+
+
+def test_phone_number_with_a_variation_selector_is_accepted(api):
+    response = send_sign_up(api, sign_in(api)["signUpToken"], phone="691\ufe0d 234 5678")
+
+    assert read_json(response)["user"]["phone"] == "+306912345678"
+
+
+@pytest.mark.parametrize(
+    ("path", "expected_fields"),
+    [("/me", {"token": "account_deleted"}), ("/auth/sessions/current", {})],
+)
+def test_revoked_token_reports_whether_its_account_was_deleted(api, path, expected_fields):
+    client = create_client(api)
+    client.delete(path)
+
+    response = client.delete("/me")
+
+    assert (response.status_code, response.json()["fields"]) == (401, expected_fields)
+
+
+def test_sign_up_token_is_valid_after_a_field_error(api):
     sign_up_token = sign_in(api)["signUpToken"]
     assert read_field_errors(send_sign_up(api, sign_up_token, phone="12")) == {
         "phone": "invalid_phone"
@@ -51,14 +87,14 @@ def test_sign_up_token_survives_a_field_error(api):
 
 
 @pytest.mark.parametrize(("age_minutes", "expected_status"), [(29, 201), (30, 409)])
-def test_sign_up_token_lasts_30_minutes(api, age_minutes, expected_status):
+def test_sign_up_token_expires_after_30_minutes(api, age_minutes, expected_status):
     sign_up_token = sign_in(api)["signUpToken"]
     api.clock.advance(timedelta(minutes=age_minutes))
 
     assert send_sign_up(api, sign_up_token).status_code == expected_status
 
 
-def test_sign_up_token_is_no_session_token(api):
+def test_sign_up_token_is_not_a_session_token(api):
     actor = replace(create_client(api), token=sign_in(api)["signUpToken"])
 
     assert read_error(actor.get("/me")) == (401, "unauthenticated")
@@ -70,7 +106,7 @@ def test_call_without_a_valid_token_is_unauthenticated(module_api, headers):
 
 
 @pytest.mark.parametrize(("age_days", "expected_status"), [(89, 200), (90, 401)])
-def test_session_lasts_90_days(api, age_days, expected_status):
+def test_session_expires_after_90_days(api, age_days, expected_status):
     client = create_client(api)
     api.clock.advance(timedelta(days=age_days))
 

@@ -91,7 +91,7 @@ def build_body(scenario, row):
     offer = build_offer_body(proposedStart=f"{UPCOMING_DAY}T12:00+02:00")
     bodies = {
         "send_code": {"email": "visitor@example.com", "language": "en"},
-        "sign_in": {"email": EMAIL, "code": target_id},
+        "sign_in": {"challengeId": scenario.ids["challenge"], "email": EMAIL, "code": target_id},
         "sign_up": {
             "signUpToken": target_id,
             "role": "client",

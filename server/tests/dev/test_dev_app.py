@@ -36,11 +36,11 @@ def set_clock(api, now):
 
 def test_moderator_signs_in_with_the_recorded_code(dev_api):
     email = "moderator@example.com"
-    dev_api.client.post("/v1/auth/codes", json={"email": email, "language": "en"})
+    receipt = dev_api.client.post("/v1/auth/codes", json={"email": email, "language": "en"}).json()
 
     [recorded] = dev_api.client.get("/dev/emails", params={"recipient": email}).json()
 
-    body = {"email": email, "code": recorded["subject"][:6]}
+    body = {"challengeId": receipt["challengeId"], "email": email, "code": recorded["subject"][:6]}
     assert dev_api.client.post("/v1/auth/sessions", json=body).json()["user"]["role"] == "moderator"
 
 

@@ -61,7 +61,7 @@ def test_booked_request_does_not_expire(api):
     assert load_row(api, Request, request_id).status == "booked"
 
 
-def test_expiry_catches_up_on_several_batches(api, monkeypatch):
+def test_expiry_processes_several_batches_in_one_run(api, monkeypatch):
     monkeypatch.setattr(lifecycle, "BATCH_SIZE", 2)
     client = create_client(api)
     for _ in range(5):
@@ -83,7 +83,7 @@ def test_appointment_completes_24_hours_after_its_end(api, time, expected):
     assert load_row(api, Appointment, appointment["id"]).status == expected
 
 
-def test_completion_after_downtime_is_dated_when_it_was_due(api):
+def test_completion_after_downtime_is_recorded_at_its_due_time(api):
     appointment = create_appointment(create_client(api), create_professional(api))
 
     run_jobs_at(api, NEXT_WEEK)

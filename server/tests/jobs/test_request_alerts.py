@@ -77,7 +77,7 @@ def test_alert_is_sent_once(api):
     assert list_push_kinds(professional) == ["new_request"]
 
 
-def test_sent_alert_leaves_no_row(api):
+def test_sent_alert_is_deleted(api):
     create_professional(api)
 
     post_and_broadcast(api)

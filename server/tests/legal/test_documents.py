@@ -46,7 +46,7 @@ def test_document_names_operator(api, path):
     assert [detail for detail in details if detail not in html] == []
 
 
-def test_operator_name_stays_text(tmp_path):
+def test_operator_name_is_escaped(tmp_path):
     with start_test_api(tmp_path, operator_name="<b>Cut & Co</b>") as api:
         html = api.client.get("/legal/contact").text
 

@@ -38,10 +38,7 @@ def test_suspension_revokes_sessions_and_refuses_sign_in(api, moderator, client)
     apply_decision(moderator, f"accounts/{client.id}/suspend")
 
     assert client.get("/me").status_code == 401
-    assert (
-        send_code(api, request_code(api, client.email), client.email).json()["code"]
-        == "account_suspended"
-    )
+    assert send_code(api, request_code(api, client.email)).json()["code"] == "account_suspended"
 
 
 def test_suspension_emails_reason(api, moderator, client):

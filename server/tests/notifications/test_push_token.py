@@ -11,7 +11,7 @@ def list_pushed_tokens(actor):
     return sorted(device.token for device in push.devices)
 
 
-def test_push_goes_to_every_device(api):
+def test_push_is_sent_to_every_device(api):
     client = create_client(api)
 
     register_push_token(client, "phone")

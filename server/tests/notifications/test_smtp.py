@@ -7,6 +7,7 @@ from koupe.mailer import SmtpMailer
 from tests.support.api import build_test_settings, start_test_api
 from tests.support.factories import create_client
 from tests.support.notifications import notify_actor
+from tests.support.sign_in import Challenge, send_code
 from tests.support.smtp_server import start_smtp_server
 
 EMAIL = "eleni@example.com"
@@ -48,12 +49,12 @@ def test_sign_in_email_arrives_in_the_chosen_language(tmp_path, smtp_server, lan
     assert re.fullmatch(expected, message["Subject"])
 
 
-def test_code_from_the_emails_text_is_accepted(tmp_path, smtp_server):
+def test_code_from_the_email_body_is_accepted(tmp_path, smtp_server):
     with start_api_with_smtp(tmp_path, smtp_server) as api:
-        request_code(api, "el")
+        challenge_id = request_code(api, "el").json()["challengeId"]
         code = re.search(r"\d{6}", smtp_server.messages[0].get_content()).group()
 
-        response = api.client.post("/v1/auth/sessions", json={"email": EMAIL, "code": code})
+        response = send_code(api, Challenge(challenge_id, EMAIL, code))
 
     assert "signUpToken" in response.json()
 

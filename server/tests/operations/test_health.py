@@ -7,7 +7,7 @@ def test_running_server_is_healthy(module_api):
     response = module_api.client.get("/health")
 
     assert response.status_code == 200
-    assert response.json() == {"database": "ok", "scheduler": "ok", "disk": "ok"}
+    assert response.json() == {"database": "ok", "scheduler": "ok", "disk": "ok", "push": "ok"}
 
 
 def test_head_request_returns_200(module_api):

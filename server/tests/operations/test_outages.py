@@ -44,7 +44,7 @@ def smtp_api(tmp_path, smtp_mailer):
 
 @pytest.fixture
 def relay_socket():
-    """The relay's port. It refuses connections until `listen`, and after that never answers."""
+    """The relay's port. It refuses connections until `listen`, and after that never responds."""
     with socket.socket() as bound_socket:
         bound_socket.bind(("127.0.0.1", 0))
         bound_socket.settimeout(TIMEOUT_SECONDS)
@@ -80,7 +80,7 @@ def test_sign_in_reports_that_smtp_is_down(smtp_api, smtp_server):
     assert read_error(send_code_request(smtp_api)) == (503, "email_unavailable")
 
 
-def test_sign_in_works_as_soon_as_smtp_is_back(smtp_api, smtp_server):
+def test_sign_in_succeeds_after_smtp_recovers(smtp_api, smtp_server):
     smtp_server.stop()
     send_code_request(smtp_api)
     smtp_server.start()
@@ -95,7 +95,7 @@ def test_sign_in_times_out_on_a_stalled_smtp_server(smtp_api, smtp_server, monke
     assert read_error(send_code_request(smtp_api)) == (503, "email_unavailable")
 
 
-def test_stalled_smtp_server_delays_no_booking(smtp_api, smtp_server):
+def test_stalled_smtp_server_does_not_block_a_booking(smtp_api, smtp_server):
     smtp_server.stall()
     with ThreadPoolExecutor() as executor:
         pending_response = executor.submit(send_code_request, smtp_api)
@@ -107,7 +107,7 @@ def test_stalled_smtp_server_delays_no_booking(smtp_api, smtp_server):
         smtp_server.resume()
 
 
-def test_booking_emails_are_sent_once_smtp_is_back(smtp_api, smtp_server):
+def test_booking_emails_are_sent_after_smtp_recovers(smtp_api, smtp_server):
     smtp_server.stop()
     book_appointment(smtp_api)
     smtp_api.run_jobs()
@@ -135,7 +135,7 @@ def test_email_that_shutdown_interrupts_is_sent_after_the_restart(
 
 
 @pytest.mark.parametrize("is_listening", [False, True], ids=["down", "stalled"])
-def test_push_is_sent_once_the_relay_is_back(relay_api, relay_socket, monkeypatch, is_listening):
+def test_push_is_sent_after_the_relay_recovers(relay_api, relay_socket, monkeypatch, is_listening):
     if is_listening:
         relay_socket.listen()
     queue_push(relay_api)
@@ -151,7 +151,16 @@ def test_push_is_sent_once_the_relay_is_back(relay_api, relay_socket, monkeypatc
     assert len(relay_server.messages) == 1
 
 
-def test_stalled_relay_delays_no_booking(relay_api, relay_socket):
+def test_health_reports_a_failing_relay_with_status_200(relay_api):
+    queue_push(relay_api)
+    relay_api.run_jobs()
+
+    response = relay_api.client.get("/health")
+
+    assert (response.status_code, response.json()["push"]) == (200, "failed")
+
+
+def test_stalled_relay_does_not_block_a_booking(relay_api, relay_socket):
     relay_socket.listen()
     queue_push(relay_api)
     with ThreadPoolExecutor() as executor:

@@ -26,7 +26,7 @@ from tests.support.factories import (
 from tests.support.live_server import wait_until
 from tests.support.notifications import notify_actor, register_push_token
 from tests.support.server_process import TIMEOUT_SECONDS, start_server_process
-from tests.support.sign_in import send_code, send_code_request, send_sign_up
+from tests.support.sign_in import Challenge, send_code, send_code_request, send_sign_up
 
 SIGN_IN_CALL_LIMIT = 8
 NAME_CHANGE = {"displayName": "Maria Georgiou"}
@@ -68,7 +68,7 @@ def exceed_sign_in_limit_with_distinct_addresses(server, *, peer_address):
     transport = httpx.HTTPTransport(local_address=peer_address)
     with httpx.Client(base_url=server.client.base_url, transport=transport) as client:
         for index in range(SIGN_IN_CALL_LIMIT + 1):
-            body = {"email": generate_email(), "code": "000000"}
+            body = Challenge("unknown", generate_email(), "000000").build_body()
             headers = {"X-Forwarded-For": f"192.0.2.{index}"}
             response = client.post("/v1/auth/sessions", json=body, headers=headers)
     return response
@@ -82,9 +82,11 @@ def test_request_is_logged_under_its_id(server):
 
 def test_log_holds_no_code_token_or_personal_data(server):
     email = generate_email()
-    send_code_request(server, email)
+    challenge_id = read_json(send_code_request(server, email))["challengeId"]
     code = re.search(r"\d{6}", server.smtp_server.list_messages(email)[0]["Subject"]).group()
-    sign_up_token = read_json(send_code(server, code, email))["signUpToken"]
+    sign_up_token = read_json(send_code(server, Challenge(challenge_id, email, code)))[
+        "signUpToken"
+    ]
     token = read_json(send_sign_up(server, sign_up_token))["token"]
     server.client.get(f"/socket.io/?EIO=4&transport=polling&sid={email}")
     server.client.get(f"/{email}")

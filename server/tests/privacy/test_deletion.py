@@ -38,10 +38,7 @@ def test_acceptance_check_12_account_deletion(api, client, professional):
 
     assert [entry["status"] for entry in professional.list_items("/appointments")] == ["cancelled"]
     assert len(list_notification_details(professional, "appointment_cancelled")) == 1
-    assert (
-        send_code(api, request_code(api, client.email), client.email).json()["code"]
-        == "account_deleted"
-    )
+    assert send_code(api, request_code(api, client.email)).json()["code"] == "account_deleted"
 
 
 def test_deletion_revokes_session(client):

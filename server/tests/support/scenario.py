@@ -171,11 +171,13 @@ def _create_moderation_cases(actors):
 def _create_account_resources(actors):
     owner = actors["owner"]
     block = {"targetType": "professional", "targetId": create_professional(owner.api).id}
+    challenge = request_code(owner.api)
     return {
         "block": read_json(owner.post("/me/blocks", block))["id"],
         "notification": owner.list_items("/notifications")[0]["id"],
         "sign_up_token": sign_in(owner.api, "newcomer@example.com")["signUpToken"],
-        "code": request_code(owner.api),
+        "challenge": challenge.id,
+        "code": challenge.code,
     }
 
 

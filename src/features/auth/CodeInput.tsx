@@ -6,14 +6,14 @@ import { Text } from '@/components';
 
 export const CODE_LENGTH = 6;
 
-/** Keeps the digits of a pasted code, which may carry spaces, line breaks or hidden characters. */
+/** Keeps the digits of a pasted code, which may contain spaces, line breaks or hidden characters. */
 function extractCode(text: string): string {
   return text.replace(/\D/g, '').slice(0, CODE_LENGTH);
 }
 
 type CodeInputProps = { value: string; hasError: boolean; onChange: (code: string) => void };
 
-/** One invisible input over a row of cells, so that screen readers meet a single named field. */
+/** One invisible input over a row of cells, so that screen readers get a single labelled field. */
 export function CodeInput({ value, hasError, onChange }: CodeInputProps): ReactElement {
   const { t } = useTranslation('auth');
   const [isFocused, setIsFocused] = useState(false);

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { api, getErrorCode, getErrorMessage, useAction } from '@/api';
+import { api, getErrorMessage, isTransientError, useWrite } from '@/api';
 import {
   Button,
   FieldError,
@@ -15,7 +15,7 @@ import {
   Text,
 } from '@/components';
 import { useLanguage } from '@/i18n';
-import { sessionStarted, useAppDispatch, useAppSelector, useToast } from '@/store';
+import { sessionStarted, useAppDispatch, useAppSelector } from '@/store';
 import { goBack } from '@/utils/navigation';
 
 import { CODE_LENGTH, CodeInput } from './CodeInput';
@@ -23,43 +23,72 @@ import { useCountdown } from './useCountdown';
 
 export function CodeScreen(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
-  const { email = '', resendAfterSeconds = '0' } = useLocalSearchParams<{
+  const params = useLocalSearchParams<{
     email?: string;
+    challengeId?: string;
     resendAfterSeconds?: string;
   }>();
+  const { email = '', challengeId = '' } = params;
   const dispatch = useAppDispatch();
   const language = useLanguage();
   const signInLanguage = useAppSelector((state) => state.session.signInLanguage);
-  const showToast = useToast();
   const [code, setCode] = useState('');
-  const [resendSeconds, restartCountdown] = useCountdown(Number(resendAfterSeconds) || 0);
+  const [error, setError] = useState<unknown>();
+  const [resendSeconds, restartCountdown] = useCountdown(Number(params.resendAfterSeconds) || 0);
   const [sendCode] = api.useSendCodeMutation();
-  const [signIn, { error, isLoading, reset }] = api.useSignInMutation();
+  const [signIn] = api.useSignInMutation();
 
-  async function submitCode(value: string): Promise<void> {
-    const result = await signIn({ signInInput: { email, code: value, language: signInLanguage } });
-    if (getErrorCode(result.error) === 'invalid_input') setCode('');
-    if (!result.data) return;
-    if ('token' in result.data) dispatch(sessionStarted(result.data));
-    else router.replace({ pathname: '/sign-up', params: { token: result.data.signUpToken } });
+  const verification = useWrite({
+    label: t('welcome.title'),
+    send: async (value: string, idempotencyKey) => {
+      const result = await signIn({
+        signInInput: { challengeId, email, code: value, language: signInLanguage },
+        'Idempotency-Key': idempotencyKey,
+      }).unwrap();
+      if ('token' in result) dispatch(sessionStarted(result));
+      return result;
+    },
+    onSuccess: (result) => {
+      if ('token' in result) return;
+      router.replace({ pathname: '/sign-up', params: { token: result.signUpToken } });
+    },
+    onError: (apiError) => {
+      setError(apiError);
+      if (!isTransientError(apiError)) setCode('');
+    },
+  });
+
+  const resend = useWrite({
+    label: t('code.resend'),
+    successMessage: t('code.resent'),
+    send: (_: void, idempotencyKey) =>
+      sendCode({
+        codeInput: { email, language, challengeId },
+        'Idempotency-Key': idempotencyKey,
+      }).unwrap(),
+    onSuccess: (receipt) => {
+      router.setParams({ challengeId: receipt.challengeId });
+      restartCountdown(receipt.resendAfterSeconds);
+      setCode('');
+      setError(undefined);
+    },
+  });
+
+  function submitCode(value: string): void {
+    setError(undefined);
+    void verification.run(value);
   }
 
   function changeCode(value: string): void {
-    if (isLoading || value === code) return;
-    reset();
+    if (verification.isRunning || value === code) return;
+    setError(undefined);
     setCode(value);
-    if (value.length === CODE_LENGTH) void submitCode(value);
+    if (value.length === CODE_LENGTH) submitCode(value);
   }
 
-  const [resendCode, isResending] = useAction(async () => {
-    const receipt = await sendCode({ codeInput: { email, language } }).unwrap();
-    restartCountdown(receipt.resendAfterSeconds);
-    changeCode('');
-    showToast(t('code.resent'));
-  });
-
-  if (!email) return <Redirect href="/welcome" />;
-  const canRetry = error !== undefined && code.length === CODE_LENGTH;
+  if (!email || !challengeId) return <Redirect href="/welcome" />;
+  const hasError = error !== undefined;
+  const canRetry = hasError && code.length === CODE_LENGTH;
   return (
     <Screen header={<Header title={t('welcome.title')} />}>
       <ScreenScrollView>
@@ -73,8 +102,8 @@ export function CodeScreen(): ReactElement {
           </RowBody>
           <Button variant="secondary" size="small" label={t('code.change')} onPress={goBack} />
         </View>
-        <CodeInput value={code} hasError={error !== undefined} onChange={changeCode} />
-        <FieldError message={error && getErrorMessage(error)} />
+        <CodeInput value={code} hasError={hasError} onChange={changeCode} />
+        <FieldError message={hasError ? getErrorMessage(error) : undefined} />
         {resendSeconds > 0 ? (
           <Text color="textSecondary" className="py-3 text-center">
             {t('code.resendIn', { seconds: resendSeconds })}
@@ -85,15 +114,15 @@ export function CodeScreen(): ReactElement {
             size="small"
             icon="refresh"
             label={t('code.resend')}
-            isLoading={isResending}
-            onPress={resendCode}
+            isLoading={resend.isRunning}
+            onPress={() => resend.run()}
           />
         )}
       </ScreenScrollView>
       <ScreenFooter>
         <Button
           label={canRetry ? t('common:retry') : t('common:continue')}
-          isLoading={isLoading}
+          isLoading={verification.isRunning}
           isDisabled={code.length < CODE_LENGTH}
           onPress={() => submitCode(code)}
           className="flex-1"

@@ -6,7 +6,7 @@ import { Text } from '@/components';
 
 import { useLegalPage } from './useLegalPage';
 
-/** `introduction` stands above the links to the terms and the privacy notice. */
+/** `introduction` is rendered above the links to the terms and the privacy notice. */
 export function LegalLinks({ introduction }: { introduction: string }): ReactElement {
   const { t } = useTranslation('auth');
   const openLegalPage = useLegalPage();

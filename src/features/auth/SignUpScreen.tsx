@@ -1,13 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { getLocales } from 'expo-localization';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import * as z from 'zod/mini';
 
-import { api, getErrorCode, useFormSubmit, type Country } from '@/api';
+import { api, getErrorCode, hasUnknownOutcome, useFormWrite, type Country } from '@/api';
 import {
   Button,
   Header,
@@ -21,7 +22,7 @@ import {
   UnsavedChangesGuard,
 } from '@/components';
 import { useLanguage, type Language } from '@/i18n';
-import { sessionStarted, useAppDispatch } from '@/store';
+import { sessionStarted, useAppDispatch, useToast } from '@/store';
 
 import { ContactFields, contactSchema } from './ContactFields';
 import { LegalLinks } from './LegalLinks';
@@ -37,12 +38,18 @@ function guessCountry(language: Language): Country {
   return deviceCountry ?? (language === 'nl' ? 'NL' : 'GR');
 }
 
+function isTokenUnusable(error: unknown): boolean {
+  const code = getErrorCode(error);
+  return code === 'sign_up_expired' || code === 'account_exists';
+}
+
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const { token: signUpToken = '' } = useLocalSearchParams<{ token?: string }>();
   const dispatch = useAppDispatch();
   const language = useLanguage();
-  const [signUp, { isLoading, isSuccess, error }] = api.useSignUpMutation();
+  const showToast = useToast();
+  const [signUp, { error }] = api.useSignUpMutation();
   const form = useForm<z.infer<typeof schema>>({
     resolver: zodResolver(schema),
     defaultValues: { role: 'client', country: guessCountry(language), displayName: '', phone: '' },
@@ -50,11 +57,25 @@ export function SignUpScreen(): ReactElement {
   const role = useController({ control: form.control, name: 'role' }).field;
   const country = useController({ control: form.control, name: 'country' }).field;
 
-  const submitForm = useFormSubmit(form, async (values) => {
-    const result = await signUp({ signUpInput: { ...values, language, signUpToken } });
-    if (getErrorCode(result.error) === 'sign_up_expired') router.dismissTo('/welcome');
-    if (result.error) throw result.error;
-    dispatch(sessionStarted(result.data));
+  const lostAttempt = useRef<z.infer<typeof schema>>(undefined);
+
+  const creation = useFormWrite(form, {
+    label: t('signUp.submit'),
+    send: async (values, idempotencyKey) => {
+      const signedIn = await signUp({
+        signUpInput: { ...values, language, signUpToken },
+        'Idempotency-Key': idempotencyKey,
+      }).unwrap();
+      dispatch(sessionStarted(signedIn));
+      // A retry returns the account that an earlier attempt created, with that attempt's values.
+      if (lostAttempt.current && !shallowEqual(lostAttempt.current, form.getValues())) {
+        showToast(t('signUp.alreadyCreated'), 'info');
+      }
+    },
+    onError: (apiError) => {
+      if (hasUnknownOutcome(apiError)) lostAttempt.current ??= form.getValues();
+      if (isTokenUnusable(apiError)) router.dismissTo('/welcome');
+    },
   });
 
   if (!signUpToken) return <Redirect href="/welcome" />;
@@ -91,7 +112,10 @@ export function SignUpScreen(): ReactElement {
         </Text>
         <SectionHeader title={t('signUp.details')} />
         <FormProvider {...form}>
-          <ContactFields isProfessional={role.value === 'professional'} onSubmit={submitForm} />
+          <ContactFields
+            isProfessional={role.value === 'professional'}
+            onSubmit={() => creation.run()}
+          />
         </FormProvider>
         <View className="mt-2">
           <LegalLinks introduction={t('signUp.acceptance')} />
@@ -100,14 +124,14 @@ export function SignUpScreen(): ReactElement {
       <ScreenFooter>
         <Button
           label={t('signUp.submit')}
-          isLoading={isLoading}
-          onPress={submitForm}
+          isLoading={creation.isRunning}
+          onPress={() => creation.run()}
           className="flex-1"
         />
       </ScreenFooter>
       <UnsavedChangesGuard
-        isDirty={form.formState.isDirty && getErrorCode(error) !== 'sign_up_expired'}
-        isSaving={isLoading || isSuccess}
+        isDirty={form.formState.isDirty && !isTokenUnusable(error)}
+        isSaving={creation.isRunning || creation.hasSucceeded}
       />
     </Screen>
   );

@@ -1,15 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import * as z from 'zod/mini';
 
-import { api, getErrorCode, getErrorMessage, LIMITS, useFormSubmit } from '@/api';
+import { api, getErrorCode, getErrorMessage, LIMITS, useWrite, type CodeReceipt } from '@/api';
 import { Button, FormTextField, Notice, Text } from '@/components';
 import { useLanguage } from '@/i18n';
 import { createRequiredTextSchema } from '@/utils/validation';
@@ -20,27 +20,54 @@ import { WelcomeHero } from './WelcomeHero';
 
 const schema = z.object({ email: createRequiredTextSchema(LIMITS.CodeInput.email) });
 
+type Challenge = { email: string; challengeId: string };
+
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const insets = useSafeAreaInsets();
   const language = useLanguage();
   const isFocused = useIsFocused();
-  const [sendCode, { error, isLoading }] = api.useSendCodeMutation();
+  const [sendCode] = api.useSendCodeMutation();
+  const [lastChallenge, setLastChallenge] = useState<Challenge>();
+  const [failureMessage, setFailureMessage] = useState<string>();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { email: '' } });
 
-  const submitForm = useFormSubmit(form, async ({ email }) => {
-    const result = await sendCode({ codeInput: { email, language } });
-    const errorCode = getErrorCode(result.error);
-    if (errorCode === 'invalid_input') throw result.error;
-    // After `resend_too_soon` the code that was just sent still works.
-    if (result.data || errorCode === 'resend_too_soon') {
-      const resendAfterSeconds = result.data?.resendAfterSeconds ?? 0;
-      router.push({ pathname: '/code', params: { email: email.trim(), resendAfterSeconds } });
+  async function requestChallenge(
+    email: string,
+    idempotencyKey: string,
+  ): Promise<Challenge & CodeReceipt> {
+    const challengeId = lastChallenge?.email === email ? lastChallenge.challengeId : undefined;
+    const { data, error } = await sendCode({
+      codeInput: { email, language, challengeId },
+      'Idempotency-Key': idempotencyKey,
+    });
+    if (data) return { email, ...data };
+    // The challenge's previous code is still valid.
+    if (challengeId && getErrorCode(error) === 'resend_too_soon') {
+      return { email, challengeId, resendAfterSeconds: 0 };
     }
+    throw error;
+  }
+
+  const codeRequest = useWrite({
+    label: t('welcome.sendCode'),
+    send: requestChallenge,
+    onSuccess: (challenge) => {
+      setLastChallenge(challenge);
+      router.push({ pathname: '/code', params: challenge });
+    },
+    onError: (error) => {
+      const message = getErrorMessage(error);
+      if (getErrorCode(error) === 'invalid_input') form.setError('email', { message });
+      else setFailureMessage(message);
+    },
   });
 
-  const errorCode = getErrorCode(error);
-  const hasFailed = errorCode && errorCode !== 'invalid_input' && errorCode !== 'resend_too_soon';
+  const submitForm = form.handleSubmit(({ email }) => {
+    Keyboard.dismiss();
+    setFailureMessage(undefined);
+    void codeRequest.run(email.trim());
+  });
 
   return (
     <View className="flex-1 bg-surface">
@@ -76,15 +103,15 @@ export function WelcomeScreen(): ReactElement {
               autoCapitalize="none"
               autoCorrect={false}
               enterKeyHint="send"
-              onSubmitEditing={submitForm}
+              onSubmitEditing={() => submitForm()}
             />
-            {hasFailed && (
-              <Notice tone="error" icon="alert-circle-outline" message={getErrorMessage(error)} />
+            {failureMessage && (
+              <Notice tone="error" icon="alert-circle-outline" message={failureMessage} />
             )}
             <Button
-              label={hasFailed ? t('common:retry') : t('welcome.sendCode')}
-              isLoading={isLoading}
-              onPress={submitForm}
+              label={failureMessage ? t('common:retry') : t('welcome.sendCode')}
+              isLoading={codeRequest.isRunning}
+              onPress={() => submitForm()}
             />
           </View>
           <LegalLinks introduction={t('welcome.footer')} />

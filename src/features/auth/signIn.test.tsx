@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { dropResponses, pressTwice, recordRequests, restoreNetwork } from '@/testing/faults';
 import { renderApp, testApi } from '@/testing/renderApp';
 import { createEmailAddress } from '@/testing/TestApi';
 
@@ -19,6 +20,20 @@ async function reachSignUp() {
   await screen.findByText('Enter your code');
   await enterCode(await testApi.getLatestCode(email));
   await screen.findByText('Create your account');
+}
+
+function fillSignUpForm() {
+  fireEvent.changeText(screen.getByLabelText('Full name'), 'Eleni Papadaki');
+  fireEvent.changeText(screen.getByLabelText('Phone number'), '691 234 5678');
+}
+
+function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+async function waitForNetworkErrorAndRestore() {
+  await screen.findByText(/We can’t reach Koupé/);
+  restoreNetwork();
 }
 
 test('an invalid address gets a field error', async () => {
@@ -61,7 +76,7 @@ test('a code pasted with spaces and hidden characters is accepted', async () => 
   expect(await screen.findByText('Create your account')).toBeVisible();
 });
 
-test('screen readers meet the code as one field, without its cells', async () => {
+test('the code is one accessible field, and its cells are hidden', async () => {
   await renderApp();
   requestCode(createEmailAddress());
 
@@ -71,7 +86,7 @@ test('screen readers meet the code as one field, without its cells', async () =>
   expect(screen.queryByText('1')).toBeNull();
 });
 
-test('leaving sign-up with a typed name asks first', async () => {
+test('leaving sign-up with a typed name asks for confirmation', async () => {
   await reachSignUp();
   fireEvent.changeText(screen.getByLabelText('Full name'), 'Eleni Papadaki');
 
@@ -97,7 +112,7 @@ test('an invalid phone number gets a field error and keeps the name', async () =
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Eleni Papadaki');
 });
 
-test('a language picked on the welcome screen stays after signing in', async () => {
+test('a language picked on the welcome screen persists after signing in', async () => {
   const { email } = (await testApi.createClient({ language: 'en' })).user;
   await renderApp();
   fireEvent.press(screen.getByRole('button', { name: 'Language: English' }));
@@ -109,4 +124,81 @@ test('a language picked on the welcome screen stays after signing in', async () 
   fireEvent.changeText(codeField, await testApi.getLatestCode(email));
 
   expect(await screen.findByText('Nog geen aanvragen')).toBeOnTheScreen();
+});
+
+test('a double press on Send code sends one request', async () => {
+  await renderApp();
+  const requests = recordRequests('POST /v1/auth/codes');
+  fireEvent.changeText(screen.getByLabelText('Email'), createEmailAddress());
+
+  await pressTwice('Send code');
+
+  await screen.findByText('Enter your code');
+  expect(requests).toHaveLength(1);
+});
+
+test('a resent code is accepted', async () => {
+  const email = createEmailAddress();
+  await renderApp();
+  requestCode(email);
+  fireEvent.press(await screen.findByRole('button', { name: 'Send a new code' }));
+  await screen.findByText('We sent you a new code.');
+
+  await enterCode(await testApi.getLatestCode(email));
+
+  expect(await screen.findByText('Create your account')).toBeVisible();
+});
+
+describe('after a lost response', () => {
+  test('the first emailed code is accepted', async () => {
+    const email = createEmailAddress();
+    await renderApp();
+    dropResponses('POST /v1/auth/codes');
+    requestCode(email);
+    await waitForNetworkErrorAndRestore();
+    const code = await testApi.getLatestCode(email);
+
+    pressButton('Try again');
+    await enterCode(code);
+
+    expect(await screen.findByText('Create your account')).toBeVisible();
+  });
+
+  test('a retry of the right code signs in', async () => {
+    const { email } = (await testApi.createClient()).user;
+    await renderApp();
+    requestCode(email);
+    await screen.findByText('Enter your code');
+    dropResponses('POST /v1/auth/sessions');
+    await enterCode(await testApi.getLatestCode(email));
+    await waitForNetworkErrorAndRestore();
+
+    pressButton('Try again');
+
+    expect(await screen.findByText('No requests yet')).toBeOnTheScreen();
+  });
+
+  describe('to sign-up', () => {
+    beforeEach(async () => {
+      await reachSignUp();
+      fillSignUpForm();
+      dropResponses('POST /v1/users');
+      pressButton('Create account');
+      await waitForNetworkErrorAndRestore();
+    });
+
+    test('a retry signs in to the created account', async () => {
+      pressButton('Create account');
+
+      expect(await screen.findByText('No requests yet')).toBeOnTheScreen();
+    });
+
+    test('a retry with edited values says that the first values apply', async () => {
+      fireEvent.changeText(screen.getByLabelText('Full name'), 'Eleni Dimou');
+
+      pressButton('Create account');
+
+      expect(await screen.findByText(/with the details that you sent first/)).toBeOnTheScreen();
+    });
+  });
 });

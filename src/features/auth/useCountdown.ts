@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 /** Returns the seconds left, and a function that restarts the countdown. */
 export function useCountdown(initialSeconds: number): [number, (seconds: number) => void] {
   const [now, setNow] = useState(Date.now);
-  // A deadline stays right while the app is in the background and its timers are paused.
+  // Timers are paused in the background, so the remaining time is derived from a deadline.
   const [deadline, setDeadline] = useState(now + initialSeconds * 1000);
   const remainingSeconds = Math.max(0, Math.ceil((deadline - now) / 1000));
 

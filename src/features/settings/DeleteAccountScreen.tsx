@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { api, useAction, type Role } from '@/api';
+import { api, useWrite, type Role } from '@/api';
 import {
   Button,
   ConfirmDialog,
@@ -41,10 +41,14 @@ export function DeleteAccountScreen(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const [requestDeletion] = api.useDeleteAccountMutation();
 
-  const [deleteAccount, isDeleting] = useAction(async () => {
-    await requestDeletion().unwrap();
-    dispatch(sessionEnded());
-    showToast(t('deletion.done'));
+  const deletion = useWrite({
+    id: 'accountDeletion',
+    label: t('deletion.title'),
+    send: async () => {
+      await requestDeletion().unwrap();
+      dispatch(sessionEnded());
+      showToast(t('deletion.done'));
+    },
   });
 
   return (
@@ -80,8 +84,8 @@ export function DeleteAccountScreen(): ReactElement {
           message={t('deletion.confirmMessage')}
           confirmLabel={t('deletion.confirm')}
           dismissLabel={t('deletion.dismiss')}
-          isLoading={isDeleting}
-          onConfirm={deleteAccount}
+          isLoading={deletion.isRunning}
+          onConfirm={() => deletion.run()}
           onDismiss={() => setIsConfirming(false)}
         />
       )}

@@ -21,7 +21,7 @@ const ROUTES = getMockContext('src/app')
 
 // Without these parameters the screen redirects.
 const QUERY_STRINGS: Record<string, string> = {
-  '/code': '?email=eleni@example.com',
+  '/code': '?email=eleni@example.com&challengeId=challenge',
   '/sign-up': '?token=token',
 };
 

@@ -26,6 +26,7 @@
 <p class="lead">{{ page.code_lead }} <strong>{{ email }}</strong></p>
 <form class="card" method="post" action="/account/delete/confirm?language={{ language }}">
   <input name="email" type="hidden" value="{{ email }}">
+  <input name="challenge_id" type="hidden" value="{{ challenge_id }}">
   <label for="code">{{ page.code_label }}</label>
   <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code"
     maxlength="40" required{{ error_attributes | xmlattr }}>
