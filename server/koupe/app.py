@@ -1,4 +1,4 @@
-"""Assembles the ASGI application from the parts that an entry point hands in."""
+"""Assembles the ASGI application from the dependencies that an entry point injects."""
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -30,7 +30,7 @@ from koupe.realtime.sockets import publish_transaction
 from koupe.routes import API_ROUTERS
 from koupe.settings import Settings
 
-# An interrupted batch loses nothing: its job repeats it after the next start.
+# A job repeats an interrupted batch after the next start.
 JOB_SHUTDOWN_TIMEOUT_SECONDS = 15
 
 

@@ -81,7 +81,7 @@ def warn_about_missing_files(settings: Settings, backup_path: Path) -> None:
 
 @app.command("migrate")
 def apply_migrations() -> None:
-    """Create the database, or bring its schema up to date. The server must be stopped."""
+    """Create the database, or migrate its schema. The server must be stopped."""
     with prepare_exclusive_command() as settings:
         migrate_database(settings)
         typer.echo(f"{settings.database_path} is up to date.")

@@ -1,4 +1,4 @@
-"""Every refusal of the API. The app translates `code`; `message` is for developers."""
+"""The API's error types. The app translates `code`; `message` is for developers."""
 
 from typing import ClassVar, Literal
 

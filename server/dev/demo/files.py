@@ -27,7 +27,7 @@ def upload_photo(transaction: Transaction, user: User, name: str, purpose: Uploa
 def upload_document(
     transaction: Transaction, user: User, *, title: str, file_format: Literal["JPEG", "PDF"]
 ) -> str:
-    """Upload a drawn specimen that bears `title` and the user's name."""
+    """Upload a generated image that shows `title` and the user's name."""
     image = Image.new("RGB", (640, 400), "#DBEAFE")
     canvas = ImageDraw.Draw(image)
     canvas.rectangle((0, 0, 640, 90), fill="#173D61")

@@ -1,4 +1,4 @@
-"""Gives routes the long-lived objects that `create_app` assembled."""
+"""Injects the application-scoped objects of `create_app` into routes."""
 
 from dataclasses import dataclass
 from typing import Annotated
