@@ -31,3 +31,19 @@ class ServiceType(StrEnum):
 class PlaceType(StrEnum):
     CLIENT = auto()
     PREMISES = auto()
+
+
+class DecisionReason(StrEnum):
+    """A reason that a moderator picks from a list."""
+
+    SPAM = auto()
+    OFFENSIVE = auto()
+    OFF_TOPIC = auto()
+    MISLEADING = auto()
+    COPIED = auto()
+    PERSONAL_DATA = auto()
+    REPEATED = auto()
+    FORGED = auto()
+    UNREADABLE = auto()
+    NAME_MISMATCH = auto()
+    INVALID_LICENCE = auto()

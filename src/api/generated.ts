@@ -974,9 +974,14 @@ export type RequestSummary = {
   offerCount: number;
   createdAt: string;
 };
+export type Reply = {
+  text: string;
+  createdAt: string;
+};
 export type AppointmentReview = {
   stars: number;
   text: string | null;
+  reply: Reply | null;
 };
 export type AppointmentDetail = {
   id: string;
@@ -1005,6 +1010,8 @@ export type AppointmentDetail = {
   /** Null when a moderator has hidden it. */
   request: RequestSummary | null;
   review: AppointmentReview | null;
+  /** The caller's block of the other party. */
+  blockId: string | null;
   actions: ('cancel' | 'report_no_show' | 'complete' | 'review' | 'duplicate')[];
 };
 export type PageAppointmentDetail = {
@@ -1154,9 +1161,22 @@ export type PagePendingVerification = {
   items: PendingVerification[];
   nextCursor: string | null;
 };
+export type DecisionReason =
+  | 'spam'
+  | 'offensive'
+  | 'off_topic'
+  | 'misleading'
+  | 'copied'
+  | 'personal_data'
+  | 'repeated'
+  | 'forged'
+  | 'unreadable'
+  | 'name_mismatch'
+  | 'invalid_licence';
 export type DecisionInput = {
-  /** Shown to the person whom the decision affects. */
-  reason: string;
+  reasonCode?: DecisionReason | null;
+  /** Required without `reasonCode`. */
+  reason?: string | null;
 };
 export type ItemContent = {
   text: string | null;
@@ -1185,7 +1205,7 @@ export type OpenReport = {
   reasonCode: Violation | null;
   /** An account deletion erases this and `reasonCode`. */
   reason: string | null;
-  /** The item's open reports, this one included. */
+  /** The users with an open report on the item. */
   reportCount: number;
   createdAt: string;
   actions: ('approve' | 'reject' | 'hide' | 'suspend')[];
@@ -1200,6 +1220,7 @@ export type HiddenItem = {
   targetId: string;
   content: ItemContent;
   author: ModeratedUser;
+  /** The listed reason in the caller's language, then the typed text. */
   reason: string | null;
   moderatorName: string;
   hiddenAt: string;
@@ -1212,6 +1233,7 @@ export type PageHiddenItem = {
 export type SuspendedAccount = {
   user: ModeratedUser;
   email: string;
+  /** The listed reason in the caller's language, then the typed text. */
   reason: string | null;
   moderatorName: string;
   suspendedAt: string;
@@ -1260,8 +1282,10 @@ export type UnreadCount = {
   unreadCount: number;
 };
 export type MarkReadInput = {
-  /** The newest notification that the user has seen. */
+  /** The notification that the user has seen. */
   notificationId: string;
+  /** Also mark every older one read. */
+  includesOlder?: boolean;
 };
 export type DevicePlatform = 'ios' | 'android';
 export type PushTokenInput = {
@@ -1286,6 +1310,8 @@ export type SentOffer = {
   proposedStart: string;
   placeType: PlaceType;
   message: string | null;
+  /** A moderator has hidden the offer and its message. */
+  isHidden: boolean;
   status: OfferStatus;
   closeReason: OfferCloseReason | null;
   version: number;
@@ -1400,6 +1426,8 @@ export type PublicProfile = {
   /** Review counts for 1 to 5 stars. */
   ratingDistribution: number[];
   createdAt: string;
+  /** The caller's block of this professional. */
+  blockId: string | null;
 };
 export type VerificationStatus = 'unsubmitted' | 'pending' | 'verified' | 'rejected';
 export type VerificationStep = 'bio' | 'services' | 'area' | 'id' | 'licence';
@@ -1428,6 +1456,7 @@ export type OwnProfile = {
   portfolioCount: number;
   documents: Document[];
   verification: VerificationStatus;
+  /** The listed reason in the caller's language, then the typed text. */
   rejectionReason: string | null;
   missingSteps: VerificationStep[];
   canSubmit: boolean;
@@ -1493,6 +1522,8 @@ export type OwnOffer = {
   proposedStart: string;
   placeType: PlaceType;
   message: string | null;
+  /** A moderator has hidden the offer and its message. */
+  isHidden: boolean;
   status: OfferStatus;
   closeReason: OfferCloseReason | null;
   version: number;
@@ -1542,10 +1573,6 @@ export type RequestEstimate = {
   locality: string;
   matchingProfessionalCount: number;
   priceRange: PriceRange | null;
-};
-export type Reply = {
-  text: string;
-  createdAt: string;
 };
 export type PublicReview = {
   id: string;

@@ -5,6 +5,6 @@ export type * from './generated';
 export { LIMITS } from './generatedLimits';
 export { TAGS, type Tag } from './tags';
 export { useSettingsWrite } from './useSettingsWrite';
-export { useFormWrite, useWrite, type WriteHandle } from './useWrite';
+export { useFormWrite, useWrite, type WriteHandle, type WriteOptions } from './useWrite';
 export { useFileAccess } from './useFileAccess';
 export { usePagedItems, useRemainingPages } from './usePagedItems';

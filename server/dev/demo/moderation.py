@@ -6,9 +6,10 @@ from sqlalchemy import Select, select
 
 from dev.demo.content import MODERATION_REASONS
 from dev.demo.market import Market
+from koupe.enums import DecisionReason
 from koupe.moderation.models import ReportTargetType
 from koupe.moderation.reports import create_report, hide_item
-from koupe.moderation.schemas import ReportInput
+from koupe.moderation.schemas import DecisionInput, ReportInput
 from koupe.moderation.suspensions import suspend_account
 from koupe.offers.models import Offer
 from koupe.privacy.blocks import create_block
@@ -34,10 +35,10 @@ def _suspend_spammer(market: Market, moderator: User) -> None:
     report_id = _report_item(
         market, market.clients["expat"], ReportTargetType.OFFER, offers, reason_key="spam"
     )
-    hide_item(transaction, moderator, report_id=report_id, reason=_get_reason(market, "hiding"))
-    suspend_account(
-        transaction, moderator, user_id=spammer.id, reason=_get_reason(market, "suspension")
-    )
+    hiding = DecisionInput(reason_code=DecisionReason.SPAM, reason=_get_reason(market, "hiding"))
+    hide_item(transaction, moderator, report_id=report_id, body=hiding)
+    suspension = DecisionInput(reason=_get_reason(market, "suspension"))
+    suspend_account(transaction, moderator, user_id=spammer.id, body=suspension)
 
 
 def _create_open_reports(market: Market) -> None:

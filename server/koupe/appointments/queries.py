@@ -1,6 +1,6 @@
 """Reads appointments, giving each party only the contact details that are theirs to see."""
 
-from sqlalchemy import ColumnElement, Select, and_, select
+from sqlalchemy import ColumnElement, Select, and_, exists, select
 from sqlalchemy.orm import aliased
 
 from koupe.api.pagination import PageParameters, fetch_page
@@ -12,6 +12,7 @@ from koupe.appointments.schemas import (
     AppointmentDetail,
     AppointmentPeriod,
     AppointmentReview,
+    Reply,
 )
 from koupe.db.transaction import Transaction
 from koupe.enums import PlaceType, Role
@@ -22,9 +23,10 @@ from koupe.requests.models import Request
 from koupe.requests.schemas import RequestSummary
 from koupe.requests.summaries import get_summary_fields
 from koupe.reviews.models import Review
-from koupe.users.models import User
+from koupe.users.models import Block, User
 
 Client = aliased(User)
+BlockAppointment = aliased(Appointment)
 
 
 def build_party_condition(user: User) -> ColumnElement[bool]:
@@ -71,18 +73,35 @@ def list_appointments(
     return Page[AppointmentDetail](items=items, next_cursor=next_cursor)
 
 
+def build_reply(review: Review) -> Reply | None:
+    if not review.has_visible_reply:
+        return None
+    return Reply(text=review.reply_text, created_at=review.replied_at)
+
+
 def _select_details(
     user: User,
-) -> Select[Appointment, Request, User, User, ProfessionalProfile, Review]:
+) -> Select[Appointment, Request, User, User, ProfessionalProfile, Review, str]:
     return (
-        select(Appointment, Request, Client, User, ProfessionalProfile, Review)
+        select(Appointment, Request, Client, User, ProfessionalProfile, Review, Block.id)
         .join_from(Appointment, Request, Request.id == Appointment.request_id)
         .join(Client, Client.id == Appointment.client_id)
         .join(User, User.id == Appointment.professional_id)
         .join(ProfessionalProfile, ProfessionalProfile.user_id == Appointment.professional_id)
         .outerjoin(Review, Review.appointment_id == Appointment.id)
+        .outerjoin(Block, _build_block_condition(user))
         .where(build_party_condition(user))
     )
+
+
+def _build_block_condition(user: User) -> ColumnElement[bool]:
+    if user.role is Role.CLIENT:
+        return and_(Block.blocker_id == user.id, Block.blocked_id == Appointment.professional_id)
+    # A block from a request that was not booked with `user` would identify its anonymous client.
+    is_named = exists().where(
+        BlockAppointment.request_id == Block.request_id, BlockAppointment.professional_id == user.id
+    )
+    return and_(Block.blocker_id == user.id, Block.blocked_id == Appointment.client_id, is_named)
 
 
 def _build_detail(
@@ -94,6 +113,7 @@ def _build_detail(
     professional: User,
     profile: ProfessionalProfile,
     review: Review | None,
+    block_id: str | None,
 ) -> AppointmentDetail:
     now, language = transaction.now, user.language
     is_shared = rules.are_contacts_shared(appointment, now)
@@ -135,6 +155,11 @@ def _build_detail(
         request=None
         if request.hidden
         else RequestSummary(**get_summary_fields(request, language, now)),
-        review=AppointmentReview.model_validate(review) if review and not review.hidden else None,
+        review=_build_review(review) if review and not review.hidden else None,
+        block_id=block_id,
         actions=rules.list_actions(appointment, user.role, has_review=review is not None, now=now),
     )
+
+
+def _build_review(review: Review) -> AppointmentReview:
+    return AppointmentReview(stars=review.stars, text=review.text, reply=build_reply(review))

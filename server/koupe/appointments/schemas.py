@@ -36,9 +36,15 @@ class AppointmentClient(Schema):
     email: str | None
 
 
+class Reply(Schema):
+    text: str
+    created_at: datetime
+
+
 class AppointmentReview(Schema):
     stars: int
     text: str | None
+    reply: Reply | None
 
 
 class AppointmentDetail(Schema):
@@ -69,4 +75,5 @@ class AppointmentDetail(Schema):
     professional_phone: str | None
     request: RequestSummary | None = Field(description="Null when a moderator has hidden it.")
     review: AppointmentReview | None
+    block_id: str | None = Field(description="The caller's block of the other party.")
     actions: list[AppointmentAction]

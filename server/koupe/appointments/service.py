@@ -65,6 +65,7 @@ def mark_cancelled(
     create_notification(
         transaction,
         user_id=appointment.professional_id if role is Role.CLIENT else appointment.client_id,
+        sender_id=appointment.client_id if role is Role.CLIENT else appointment.professional_id,
         kind=NotificationKind.APPOINTMENT_CANCELLED,
         details=build_notification_details(appointment, variant=role),
     )

@@ -52,6 +52,7 @@ def accept_offer(transaction: Transaction, user: User, *, offer_id: str, version
         create_notification(
             transaction,
             user_id=user_id,
+            sender_id=appointment.client_id,
             kind=NotificationKind.APPOINTMENT_BOOKED,
             details=build_notification_details(appointment, variant=role),
             is_pushed=role is Role.PROFESSIONAL,

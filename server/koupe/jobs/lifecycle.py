@@ -31,6 +31,7 @@ def expire_requests(transaction: Transaction) -> bool:
         create_notification(
             transaction,
             user_id=request.client_id,
+            sender_id=None,
             kind=NotificationKind.REQUEST_EXPIRED,
             details=build_request_details(request),
         )

@@ -132,6 +132,8 @@ def _build_push(entry: OutboxEntry, devices: list[PushDevice]) -> Push:
     text = render_push_text(entry.kind, entry.details, entry.language)
     data = {
         "kind": entry.kind.value,
+        # A NEW_REQUEST row is not in the inbox, so it cannot be marked read.
+        "notificationId": None if entry.kind is NotificationKind.NEW_REQUEST else entry.id,
         "requestId": entry.details.request_id,
         "appointmentId": entry.details.appointment_id,
         "professionalId": entry.details.professional_id,

@@ -63,4 +63,6 @@ def _notify_parties(transaction: Transaction, appointment: Appointment) -> None:
         kind, user_ids = NotificationKind.APPOINTMENT_REMINDER, appointment.party_ids
     details = build_notification_details(appointment)
     for user_id in user_ids:
-        create_notification(transaction, user_id=user_id, kind=kind, details=details)
+        create_notification(
+            transaction, user_id=user_id, sender_id=None, kind=kind, details=details
+        )

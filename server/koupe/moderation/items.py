@@ -1,21 +1,22 @@
-"""One view of the five kinds of item that can be reported."""
+"""Loads each type of reportable item as a common `Item`."""
 
 from collections.abc import Callable, Sequence
+from contextlib import suppress
 from dataclasses import dataclass, field
-from datetime import datetime
+from datetime import date, datetime
 from typing import Any
 
 from sqlalchemy import select
 
 from koupe.db.transaction import Transaction
-from koupe.enums import ServiceType
-from koupe.errors import NotFoundError
+from koupe.enums import Role, ServiceType
+from koupe.errors import NotFoundError, RequestClosedError
 from koupe.moderation.models import Report, ReportTargetType
 from koupe.offers.models import Offer
 from koupe.offers.queries import get_visible_offer
-from koupe.professionals.models import PortfolioItem
+from koupe.professionals.models import PortfolioItem, ProfessionalProfile
 from koupe.professionals.queries import get_visible_professional
-from koupe.requests.matching import get_visible_request
+from koupe.requests.matching import get_open_request, get_visible_request
 from koupe.requests.models import Request
 from koupe.reviews.models import Review
 from koupe.uploads.schemas import FileLink
@@ -32,6 +33,10 @@ class Item:
     service_type: ServiceType | None = None
     price_cents: int | None = None
     stars: int | None = None
+    request_date: date | None = None
+    start: datetime | None = None
+    request_id: str | None = None
+    appointment_id: str | None = None
 
 
 def find_item(
@@ -57,9 +62,7 @@ def find_reported_items(transaction: Transaction, reports: Sequence[Report]) -> 
 def get_visible_item(
     transaction: Transaction, user: User, target_type: ReportTargetType, target_id: str
 ) -> Item:
-    item = find_item(transaction, target_type, target_id)
-    if item is None or item.is_hidden:
-        raise NotFoundError
+    item = _get_unhidden_item(transaction, target_type, target_id)
     match target_type:
         case ReportTargetType.REQUEST:
             get_visible_request(transaction, user, target_id)
@@ -75,6 +78,28 @@ def get_visible_item(
     return item
 
 
+def get_reportable_item(
+    transaction: Transaction, user: User, target_type: ReportTargetType, target_id: str
+) -> Item:
+    """Also accept a request in the professional's area that closed while the report was typed."""
+    if target_type is ReportTargetType.REQUEST and user.role is Role.PROFESSIONAL:
+        item = _get_unhidden_item(transaction, target_type, target_id)
+        profile = transaction.session.get_one(ProfessionalProfile, user.id)
+        with suppress(RequestClosedError):
+            get_open_request(transaction, profile, target_id)
+        return item
+    return get_visible_item(transaction, user, target_type, target_id)
+
+
+def _get_unhidden_item(
+    transaction: Transaction, target_type: ReportTargetType, target_id: str
+) -> Item:
+    item = find_item(transaction, target_type, target_id)
+    if item is None or item.is_hidden:
+        raise NotFoundError
+    return item
+
+
 def _build_request_item(request: Request) -> Item:
     return Item(
         author_id=request.client_id,
@@ -83,6 +108,8 @@ def _build_request_item(request: Request) -> Item:
         created_at=request.created_at,
         images=[FileLink.from_upload_id(photo_id) for photo_id in request.photo_ids],
         service_type=request.service_type,
+        request_date=request.date,
+        request_id=request.id,
     )
 
 
@@ -94,6 +121,8 @@ def _build_offer_item(offer: Offer) -> Item:
         created_at=offer.created_at,
         service_type=offer.service_type,
         price_cents=offer.price_cents,
+        start=offer.proposed_start,
+        request_id=offer.request_id,
     )
 
 
@@ -115,6 +144,7 @@ def _build_review_item(review: Review) -> Item:
         created_at=review.created_at,
         service_type=review.service_type,
         stars=review.stars,
+        appointment_id=review.appointment_id,
     )
 
 
@@ -126,6 +156,7 @@ def _build_reply_item(review: Review) -> Item | None:
         is_hidden=review.reply_hidden,
         text=review.reply_text,
         created_at=review.replied_at,
+        appointment_id=review.appointment_id,
     )
 
 

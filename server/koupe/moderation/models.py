@@ -5,6 +5,7 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from koupe.db.base import Base, PrimaryKey, UserId
+from koupe.enums import DecisionReason
 
 
 class ReportTargetType(StrEnum):
@@ -32,7 +33,7 @@ class ReportStatus(StrEnum):
 class DecisionKind(StrEnum):
     APPROVE_VERIFICATION = auto()
     REJECT_VERIFICATION = auto()
-    KEEP_ITEM = auto()
+    APPROVE_REPORTED_ITEM = auto()
     DISMISS_REPORT = auto()
     HIDE_ITEM = auto()
     RESTORE_ITEM = auto()
@@ -51,7 +52,7 @@ class Report(Base):
     reporter_id: Mapped[UserId] = mapped_column(index=True)
     author_id: Mapped[UserId] = mapped_column(index=True)
     target_type: Mapped[ReportTargetType]
-    # Not a foreign key: the report outlives its item. A reply has the id of its review.
+    # Not a foreign key: the author can delete the item. A reply has the id of its review.
     target_id: Mapped[str]
     # Both are null once the reporter or the author has deleted their account.
     reason_code: Mapped[Violation | None]
@@ -63,7 +64,7 @@ class Report(Base):
 
 
 class Decision(Base):
-    """The record of what a moderator decided about the user `subject_id` or one of their items."""
+    """A moderator's decision on the user `subject_id` or one of their items."""
 
     __tablename__ = "decisions"
     __table_args__ = (Index(None, "kind", "is_in_effect", "created_at", "id"),)
@@ -73,6 +74,7 @@ class Decision(Base):
     moderator_id: Mapped[UserId]
     subject_id: Mapped[UserId] = mapped_column(index=True)
     report_id: Mapped[str | None] = mapped_column(ForeignKey("reports.id"))
+    reason_code: Mapped[DecisionReason | None]
     note: Mapped[str | None]
     # True while a hiding or a suspension can be reverted.
     is_in_effect: Mapped[bool] = mapped_column(default=False)

@@ -20,6 +20,7 @@ from koupe.moderation.schemas import (
     SuspendedAccount,
 )
 from koupe.moderation.suspensions import can_suspend
+from koupe.notifications.rendering import render_reason
 from koupe.professionals import portfolio, verification
 from koupe.professionals.models import ProfessionalProfile, VerificationStatus
 from koupe.professionals.queries import build_summary
@@ -103,7 +104,7 @@ def list_hidden_items(
             target_id=report.target_id,
             content=content,
             author=_build_moderated_user(author, user.language),
-            reason=decision.note,
+            reason=render_reason(decision.reason_code, decision.note, user.language),
             moderator_name=moderator.get_full_name(user.language),
             hidden_at=decision.created_at,
             actions=["restore", "suspend"] if can_suspend(author) else ["restore"],
@@ -122,7 +123,7 @@ def list_suspended_accounts(
         SuspendedAccount(
             user=_build_moderated_user(subject, user.language),
             email=subject.email,
-            reason=decision.note,
+            reason=render_reason(decision.reason_code, decision.note, user.language),
             moderator_name=moderator.get_full_name(user.language),
             suspended_at=decision.created_at,
             actions=["lift"],
@@ -135,7 +136,7 @@ def list_suspended_accounts(
 def _select_open_reports() -> Select[Report, User, int]:
     """Select each open report, its item's author, and the count of the item's open reports."""
     report_count = (
-        select(func.count())
+        select(func.count(ItemReport.reporter_id.distinct()))
         .where(
             ItemReport.target_id == Report.target_id,
             ItemReport.target_type == Report.target_type,

@@ -1,20 +1,26 @@
-"""Reports an item, decides on a report, and restores a hidden item."""
+"""Creates and resolves reports, and restores a hidden item."""
 
 from collections.abc import Sequence
+from typing import Literal
 
 from sqlalchemy import Select, select
 
 from koupe.db.transaction import Transaction
-from koupe.errors import ForbiddenError, InvalidInputError, InvalidStateError, NotFoundError
-from koupe.moderation.decisions import notify_user, record_decision
-from koupe.moderation.items import find_item, get_visible_item
+from koupe.errors import ForbiddenError, InvalidStateError, NotFoundError
+from koupe.moderation.decisions import notify_subject, record_decision, require_reason
+from koupe.moderation.items import Item, find_item, get_reportable_item
 from koupe.moderation.models import Decision, DecisionKind, Report, ReportStatus, ReportTargetType
-from koupe.moderation.schemas import ReportInput, ReportReceipt
+from koupe.moderation.notices import build_author_details, build_item_details
+from koupe.moderation.schemas import DecisionInput, ReportInput, ReportReceipt
 from koupe.moderation.visibility import set_item_hidden
+from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import NotificationKind
+from koupe.notifications.service import create_notification
 from koupe.quotas import service as quotas
 from koupe.users.models import User
 from koupe.users.moderators import emit_moderation_change
+
+REMOVED_ITEM_DETAILS = NotificationDetails(variant="removed")
 
 
 def select_open_reports(target_type: ReportTargetType, target_id: str) -> Select[Report]:
@@ -24,25 +30,27 @@ def select_open_reports(target_type: ReportTargetType, target_id: str) -> Select
 
 
 def create_report(transaction: Transaction, user: User, *, body: ReportInput) -> str:
-    """Return the id of the user's open report on the item, so that each person counts once."""
-    if not (body.reason_code or body.reason):
-        raise InvalidInputError({"reason": "required"})
-    item = get_visible_item(transaction, user, body.target_type, body.target_id)
+    """Return the id of a new report, or of the user's open one with the same reason and text."""
+    require_reason(body)
+    item = get_reportable_item(transaction, user, body.target_type, body.target_id)
     if item.author_id == user.id:
         raise ForbiddenError("targetId names an item that the caller wrote.")
+    values = {
+        "reporter_id": user.id,
+        "reason_code": body.reason_code,
+        "reason": body.reason or None,
+        "reported_text": item.text,
+    }
     open_reports = select_open_reports(body.target_type, body.target_id)
-    if existing_report := transaction.session.scalar(open_reports.filter_by(reporter_id=user.id)):
-        return existing_report.id
+    if identical_report := transaction.session.scalar(open_reports.filter_by(**values)):
+        return identical_report.id
     quotas.consume_quota(transaction, quotas.REPORTS, user.id)
     emit_moderation_change(transaction)
     report = Report(
+        **values,
         target_type=body.target_type,
         target_id=body.target_id,
-        reason_code=body.reason_code,
-        reason=body.reason or None,
-        reporter_id=user.id,
         author_id=item.author_id,
-        reported_text=item.text,
         created_at=transaction.now,
     )
     return transaction.insert(report).id
@@ -52,33 +60,30 @@ def get_receipt(transaction: Transaction, _user: User, report_id: str) -> Report
     return ReportReceipt.model_validate(transaction.session.get_one(Report, report_id))
 
 
-def keep_item(transaction: Transaction, moderator: User, *, report_id: str) -> None:
+def approve_reported_item(transaction: Transaction, moderator: User, *, report_id: str) -> None:
     report = _get_open_report(transaction, report_id)
-    _resolve_reports(transaction, _list_item_reports(transaction, report), is_item_visible=True)
-    record_decision(transaction, moderator, _build_decision(DecisionKind.KEEP_ITEM, report))
+    _resolve_item_reports(transaction, report, outcome="kept")
+    _record_report_decision(transaction, moderator, DecisionKind.APPROVE_REPORTED_ITEM, report)
 
 
 def dismiss_report(transaction: Transaction, moderator: User, *, report_id: str) -> None:
     report = _get_open_report(transaction, report_id)
-    item = find_item(transaction, report.target_type, report.target_id)
-    _resolve_reports(transaction, [report], is_item_visible=item is not None)
-    record_decision(transaction, moderator, _build_decision(DecisionKind.DISMISS_REPORT, report))
+    details = REMOVED_ITEM_DETAILS
+    if item := find_item(transaction, report.target_type, report.target_id):
+        details = build_item_details(transaction, report.target_type, item, variant="kept")
+    _resolve_reports(transaction, [report], details)
+    _record_report_decision(transaction, moderator, DecisionKind.DISMISS_REPORT, report)
 
 
-def hide_item(transaction: Transaction, moderator: User, *, report_id: str, reason: str) -> None:
+def hide_item(
+    transaction: Transaction, moderator: User, *, report_id: str, body: DecisionInput
+) -> None:
     report = _get_open_report(transaction, report_id)
-    _resolve_reports(transaction, _list_item_reports(transaction, report), is_item_visible=False)
+    _resolve_item_reports(transaction, report, outcome="hidden")
     set_item_hidden(transaction, report.target_type, report.target_id, is_hidden=True)
-    notify_user(
-        transaction,
-        report.author_id,
-        NotificationKind.ITEM_HIDDEN,
-        variant=report.target_type,
-        note=reason,
-    )
-    decision = _build_decision(DecisionKind.HIDE_ITEM, report)
-    decision.note, decision.is_in_effect = reason, True
-    record_decision(transaction, moderator, decision)
+    decision = _record_report_decision(transaction, moderator, DecisionKind.HIDE_ITEM, report, body)
+    details = build_author_details(transaction, report.target_type, _get_item(transaction, report))
+    notify_subject(transaction, decision, NotificationKind.ITEM_HIDDEN, details)
 
 
 def restore_item(transaction: Transaction, moderator: User, *, decision_id: str) -> None:
@@ -89,15 +94,24 @@ def restore_item(transaction: Transaction, moderator: User, *, decision_id: str)
     ).first()
     if row is None:
         raise NotFoundError
-    decision, report = row
-    if not decision.is_in_effect:
+    hiding, report = row
+    if not hiding.is_in_effect:
         raise InvalidStateError("The item was already restored or erased.")
-    decision.is_in_effect = False
+    hiding.is_in_effect = False
     set_item_hidden(transaction, report.target_type, report.target_id, is_hidden=False)
-    notify_user(
-        transaction, report.author_id, NotificationKind.ITEM_RESTORED, variant=report.target_type
-    )
-    record_decision(transaction, moderator, _build_decision(DecisionKind.RESTORE_ITEM, report))
+    decision = _record_report_decision(transaction, moderator, DecisionKind.RESTORE_ITEM, report)
+    details = build_author_details(transaction, report.target_type, _get_item(transaction, report))
+    notify_subject(transaction, decision, NotificationKind.ITEM_RESTORED, details)
+
+
+def resolve_reports_on_deleted_account(transaction: Transaction, author_id: str) -> None:
+    """Reports on the author's reviews stay open, because deletion keeps reviews."""
+    reports = transaction.session.scalars(
+        select(Report)
+        .filter_by(author_id=author_id, status=ReportStatus.OPEN)
+        .where(Report.target_type != ReportTargetType.REVIEW)
+    ).all()
+    _resolve_reports(transaction, reports, REMOVED_ITEM_DETAILS)
 
 
 def _get_open_report(transaction: Transaction, report_id: str) -> Report:
@@ -109,25 +123,47 @@ def _get_open_report(transaction: Transaction, report_id: str) -> Report:
     return report
 
 
-def _list_item_reports(transaction: Transaction, report: Report) -> Sequence[Report]:
-    """Return every open report on the item of `report`. The item must still exist."""
-    if find_item(transaction, report.target_type, report.target_id) is None:
+def _get_item(transaction: Transaction, report: Report) -> Item:
+    item = find_item(transaction, report.target_type, report.target_id)
+    if item is None:
         raise InvalidStateError("The author has deleted the reported item.")
+    return item
+
+
+def _resolve_item_reports(
+    transaction: Transaction, report: Report, *, outcome: Literal["kept", "hidden"]
+) -> None:
+    """Resolve every open report on the item of `report`."""
+    item = _get_item(transaction, report)
     open_reports = select_open_reports(report.target_type, report.target_id)
-    return transaction.session.scalars(open_reports).all()
+    details = build_item_details(transaction, report.target_type, item, variant=outcome)
+    _resolve_reports(transaction, transaction.session.scalars(open_reports).all(), details)
 
 
 def _resolve_reports(
-    transaction: Transaction, reports: Sequence[Report], *, is_item_visible: bool
+    transaction: Transaction, reports: Sequence[Report], details: NotificationDetails
 ) -> None:
-    outcome = "kept" if is_item_visible else "hidden"
+    """Notify each reporter once, whatever the number of their reports."""
     for report in reports:
         report.status = ReportStatus.RESOLVED
         report.reported_text = None
-        notify_user(
-            transaction, report.reporter_id, NotificationKind.REPORT_RESOLVED, variant=outcome
+    for reporter_id in {report.reporter_id for report in reports}:
+        create_notification(
+            transaction,
+            user_id=reporter_id,
+            sender_id=None,
+            kind=NotificationKind.REPORT_RESOLVED,
+            details=details,
         )
 
 
-def _build_decision(kind: DecisionKind, report: Report) -> Decision:
-    return Decision(kind=kind, subject_id=report.author_id, report_id=report.id)
+def _record_report_decision(
+    transaction: Transaction,
+    moderator: User,
+    kind: DecisionKind,
+    report: Report,
+    body: DecisionInput | None = None,
+) -> Decision:
+    return record_decision(
+        transaction, moderator, kind, subject_id=report.author_id, report_id=report.id, body=body
+    )

@@ -55,7 +55,7 @@ async def reject_verification(
 ) -> None:
     """The professional may submit again."""
     await caller.run_write_transaction(
-        verifications.reject_verification, professional_id=professional_id, reason=body.reason
+        verifications.reject_verification, professional_id=professional_id, body=body
     )
 
 
@@ -65,7 +65,7 @@ async def hide_verification(
 ) -> None:
     """Reject the verification and suspend the account."""
     await caller.run_write_transaction(
-        verifications.hide_verification, professional_id=professional_id, reason=body.reason
+        verifications.hide_verification, professional_id=professional_id, body=body
     )
 
 
@@ -77,7 +77,7 @@ async def list_open_reports(caller: ModeratorCaller, page: PageQuery) -> Page[Op
 @router.post("/moderation/reports/{report_id}/approve", status_code=204)
 async def approve_reported_item(caller: ModeratorCaller, report_id: str) -> None:
     """Keep the item and resolve all its reports."""
-    await caller.run_write_transaction(reports.keep_item, report_id=report_id)
+    await caller.run_write_transaction(reports.approve_reported_item, report_id=report_id)
 
 
 @router.post("/moderation/reports/{report_id}/reject", status_code=204)
@@ -89,7 +89,7 @@ async def reject_report(caller: ModeratorCaller, report_id: str) -> None:
 @router.post("/moderation/reports/{report_id}/hide", status_code=204)
 async def hide_reported_item(caller: ModeratorCaller, report_id: str, body: DecisionInput) -> None:
     """Hide the item and resolve all its reports."""
-    await caller.run_write_transaction(reports.hide_item, report_id=report_id, reason=body.reason)
+    await caller.run_write_transaction(reports.hide_item, report_id=report_id, body=body)
 
 
 @router.get("/moderation/hidden-items")
@@ -112,9 +112,7 @@ async def list_suspended_accounts(
 @router.post("/moderation/accounts/{user_id}/suspend", status_code=204)
 async def suspend_account(caller: ModeratorCaller, user_id: str, body: DecisionInput) -> None:
     """Reports on the account's items stay open."""
-    await caller.run_write_transaction(
-        suspensions.suspend_account, user_id=user_id, reason=body.reason
-    )
+    await caller.run_write_transaction(suspensions.suspend_account, user_id=user_id, body=body)
 
 
 @router.post("/moderation/accounts/{user_id}/lift", status_code=204)

@@ -1,15 +1,15 @@
 from datetime import datetime
-from typing import Annotated, Literal
+from typing import Literal
 
 from pydantic import Field
 
-from koupe.api.schemas import MULTILINE, Id, Schema, ShortText
-from koupe.enums import Country, Language, Role, ServiceType
+from koupe.api.schemas import Id, Schema, ShortText
+from koupe.enums import Country, DecisionReason, Language, Role, ServiceType
 from koupe.moderation.models import ReportStatus, ReportTargetType, Violation
 from koupe.professionals.schemas import Document, PortfolioImage
 from koupe.uploads.schemas import FileLink
 
-Reason = Annotated[str, Field(min_length=1, max_length=500), MULTILINE]
+RENDERED_REASON = "The listed reason in the caller's language, then the typed text."
 
 VerificationAction = Literal["approve", "reject", "hide"]
 ReportAction = Literal["approve", "reject", "hide", "suspend"]
@@ -28,7 +28,10 @@ class ReportReceipt(Schema):
 
 
 class DecisionInput(Schema):
-    reason: Reason = Field(description="Shown to the person whom the decision affects.")
+    """The reason that is shown to the person whom the decision affects."""
+
+    reason_code: DecisionReason | None = None
+    reason: ShortText | None = Field(None, description="Required without `reasonCode`.")
 
 
 class PendingVerification(Schema):
@@ -78,7 +81,7 @@ class OpenReport(Schema):
     author: ModeratedUser
     reason_code: Violation | None
     reason: str | None = Field(description="An account deletion erases this and `reasonCode`.")
-    report_count: int = Field(description="The item's open reports, this one included.")
+    report_count: int = Field(description="The users with an open report on the item.")
     created_at: datetime
     actions: list[ReportAction]
 
@@ -89,7 +92,7 @@ class HiddenItem(Schema):
     target_id: str
     content: ItemContent
     author: ModeratedUser
-    reason: str | None
+    reason: str | None = Field(description=RENDERED_REASON)
     moderator_name: str
     hidden_at: datetime
     actions: list[Literal["restore", "suspend"]]
@@ -98,7 +101,7 @@ class HiddenItem(Schema):
 class SuspendedAccount(Schema):
     user: ModeratedUser
     email: str
-    reason: str | None
+    reason: str | None = Field(description=RENDERED_REASON)
     moderator_name: str
     suspended_at: datetime
     actions: list[Literal["lift"]]

@@ -5,8 +5,9 @@ from sqlalchemy import update
 from koupe.db.transaction import Transaction
 from koupe.enums import Role
 from koupe.errors import InvalidStateError, NotFoundError
-from koupe.moderation.decisions import notify_user, record_decision
+from koupe.moderation.decisions import notify_subject, record_decision
 from koupe.moderation.models import Decision, DecisionKind
+from koupe.moderation.schemas import DecisionInput
 from koupe.notifications.models import NotificationKind
 from koupe.privacy.account_log import log_account_state
 from koupe.privacy.deactivation import deactivate_account, stop_deactivation
@@ -18,18 +19,17 @@ def can_suspend(user: User) -> bool:
 
 
 def suspend_account(
-    transaction: Transaction, moderator: User, *, user_id: str, reason: str | None
+    transaction: Transaction, moderator: User, *, user_id: str, body: DecisionInput | None
 ) -> None:
     user = _get_moderated_user(transaction, user_id)
     if not can_suspend(user):
         raise InvalidStateError("The account is already suspended or deleted.")
     user.suspended_at = transaction.now
     deactivate_account(transaction, user)
-    notify_user(transaction, user_id, NotificationKind.ACCOUNT_SUSPENDED, note=reason)
-    decision = Decision(
-        kind=DecisionKind.SUSPEND_ACCOUNT, subject_id=user_id, note=reason, is_in_effect=True
+    decision = record_decision(
+        transaction, moderator, DecisionKind.SUSPEND_ACCOUNT, subject_id=user_id, body=body
     )
-    record_decision(transaction, moderator, decision)
+    notify_subject(transaction, decision, NotificationKind.ACCOUNT_SUSPENDED)
     log_account_state(transaction, user)
 
 
@@ -44,9 +44,10 @@ def lift_suspension(transaction: Transaction, moderator: User, *, user_id: str) 
         .filter_by(subject_id=user_id, kind=DecisionKind.SUSPEND_ACCOUNT)
         .values(is_in_effect=False)
     )
-    notify_user(transaction, user_id, NotificationKind.SUSPENSION_LIFTED)
-    decision = Decision(kind=DecisionKind.LIFT_SUSPENSION, subject_id=user_id)
-    record_decision(transaction, moderator, decision)
+    decision = record_decision(
+        transaction, moderator, DecisionKind.LIFT_SUSPENSION, subject_id=user_id
+    )
+    notify_subject(transaction, decision, NotificationKind.SUSPENSION_LIFTED)
     log_account_state(transaction, user)
 
 

@@ -1,11 +1,12 @@
-"""The moderator's side of verification."""
+"""Approves or rejects a pending verification."""
 
 from sqlalchemy import update
 
 from koupe.db.transaction import Transaction
 from koupe.errors import InvalidStateError, NotFoundError
-from koupe.moderation.decisions import notify_user, record_decision
+from koupe.moderation.decisions import notify_subject, record_decision
 from koupe.moderation.models import Decision, DecisionKind
+from koupe.moderation.schemas import DecisionInput
 from koupe.moderation.suspensions import suspend_account
 from koupe.notifications.models import NotificationKind
 from koupe.professionals.models import (
@@ -21,35 +22,39 @@ def approve_verification(
     transaction: Transaction, moderator: User, *, professional_id: str
 ) -> None:
     _close_submission(transaction, professional_id, VerificationStatus.VERIFIED)
-    notify_user(transaction, professional_id, NotificationKind.VERIFICATION_APPROVED)
-    decision = Decision(kind=DecisionKind.APPROVE_VERIFICATION, subject_id=professional_id)
-    record_decision(transaction, moderator, decision)
+    decision = record_decision(
+        transaction, moderator, DecisionKind.APPROVE_VERIFICATION, subject_id=professional_id
+    )
+    notify_subject(transaction, decision, NotificationKind.VERIFICATION_APPROVED)
 
 
 def reject_verification(
-    transaction: Transaction, moderator: User, *, professional_id: str, reason: str
+    transaction: Transaction, moderator: User, *, professional_id: str, body: DecisionInput
 ) -> None:
-    _record_rejection(transaction, moderator, professional_id, reason)
-    notify_user(transaction, professional_id, NotificationKind.VERIFICATION_REJECTED, note=reason)
+    decision = _record_rejection(transaction, moderator, professional_id, body)
+    notify_subject(transaction, decision, NotificationKind.VERIFICATION_REJECTED)
 
 
 def hide_verification(
-    transaction: Transaction, moderator: User, *, professional_id: str, reason: str
+    transaction: Transaction, moderator: User, *, professional_id: str, body: DecisionInput
 ) -> None:
-    """Reject and suspend. Only the suspension is notified: a rejection invites resubmitting."""
-    _record_rejection(transaction, moderator, professional_id, reason)
-    suspend_account(transaction, moderator, user_id=professional_id, reason=reason)
+    """Reject and suspend. Only the suspension is notified, since resubmission is impossible."""
+    _record_rejection(transaction, moderator, professional_id, body)
+    suspend_account(transaction, moderator, user_id=professional_id, body=body)
 
 
 def _record_rejection(
-    transaction: Transaction, moderator: User, professional_id: str, reason: str
-) -> None:
+    transaction: Transaction, moderator: User, professional_id: str, body: DecisionInput
+) -> Decision:
     profile = _close_submission(transaction, professional_id, VerificationStatus.REJECTED)
-    profile.rejection_reason = reason
-    decision = Decision(
-        kind=DecisionKind.REJECT_VERIFICATION, subject_id=professional_id, note=reason
+    profile.rejection_reason_code, profile.rejection_reason = body.reason_code, body.reason or None
+    return record_decision(
+        transaction,
+        moderator,
+        DecisionKind.REJECT_VERIFICATION,
+        subject_id=professional_id,
+        body=body,
     )
-    record_decision(transaction, moderator, decision)
 
 
 def _close_submission(

@@ -1,4 +1,4 @@
-"""Hides or restores an item. Restoring brings back visibility, never status."""
+"""Hides or restores an item. Restoring does not change the item's status."""
 
 from sqlalchemy import select
 
@@ -11,7 +11,7 @@ from koupe.offers.service import close_offer, recount_offers
 from koupe.professionals.models import PortfolioItem
 from koupe.requests.models import Request, RequestStatus
 from koupe.reviews.models import Review
-from koupe.reviews.service import recompute_rating
+from koupe.reviews.service import emit_reply_change, recompute_rating
 
 
 def set_item_hidden(
@@ -75,5 +75,4 @@ def _set_review_hidden(transaction: Transaction, target_id: str, *, is_hidden: b
 def _set_reply_hidden(transaction: Transaction, target_id: str, *, is_hidden: bool) -> None:
     review = transaction.session.get_one(Review, target_id)
     review.reply_hidden = is_hidden
-    user_ids = [review.client_id, review.professional_id]
-    transaction.emit("profile:changed", user_ids, {"professionalId": review.professional_id})
+    emit_reply_change(transaction, review)

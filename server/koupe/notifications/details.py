@@ -2,11 +2,11 @@ import datetime as dt
 
 from pydantic import BaseModel, ConfigDict
 
-from koupe.enums import Country, ServiceType
+from koupe.enums import Country, DecisionReason, ServiceType
 
 
 class NotificationDetails(BaseModel):
-    """What a notification's text and link are built from. It holds no name, contact or address."""
+    """The inputs of a notification's text and link. No field is a name, contact or address."""
 
     model_config = ConfigDict(frozen=True)
 
@@ -21,4 +21,8 @@ class NotificationDetails(BaseModel):
     stars: int | None = None
     # Selects a wording within the kind, such as an offer's close reason.
     variant: str | None = None
+    # The type of a reported item, and the start of its text for its author.
+    item_type: str | None = None
+    item_excerpt: str | None = None
+    reason_code: DecisionReason | None = None
     moderator_note: str | None = None

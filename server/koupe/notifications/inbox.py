@@ -1,6 +1,6 @@
-"""Lists a user's notifications and marks them read."""
+"""Lists a user's notifications, marks them read and deletes them."""
 
-from sqlalchemy import ColumnElement, func, select, tuple_, update
+from sqlalchemy import ColumnElement, delete, func, select, tuple_, update
 
 from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
@@ -8,9 +8,9 @@ from koupe.db.transaction import Transaction
 from koupe.enums import Language
 from koupe.errors import NotFoundError
 from koupe.notifications.details import NotificationDetails
-from koupe.notifications.models import IS_INBOX_ENTRY, Notification
+from koupe.notifications.models import APPOINTMENT_CHANGE_KINDS, IS_INBOX_ENTRY, Notification
 from koupe.notifications.rendering import render_text
-from koupe.notifications.schemas import InboxItem, UnreadCount
+from koupe.notifications.schemas import InboxItem, MarkReadInput, UnreadCount
 from koupe.users.models import User
 
 SORT_KEY = (Notification.created_at, Notification.id)
@@ -36,21 +36,40 @@ def count_unread(transaction: Transaction, user: User) -> UnreadCount:
     return UnreadCount(unread_count=unread_count)
 
 
-def mark_read(transaction: Transaction, user: User, *, notification_id: str) -> UnreadCount:
-    """Mark the notification and all older ones read; one that arrived later stays unread."""
+def mark_read(transaction: Transaction, user: User, *, body: MarkReadInput) -> UnreadCount:
     is_in_inbox = _build_inbox_condition(user)
     last_key = transaction.session.execute(
-        select(*SORT_KEY).where(is_in_inbox, Notification.id == notification_id)
+        select(*SORT_KEY).where(is_in_inbox, Notification.id == body.notification_id)
     ).first()
     if last_key is None:
         raise NotFoundError
+    is_marked = (
+        tuple_(*SORT_KEY) <= tuple(last_key)
+        if body.includes_older
+        else Notification.id == body.notification_id
+    )
     transaction.session.execute(
         update(Notification)
-        .where(is_in_inbox, ~Notification.is_read, tuple_(*SORT_KEY) <= tuple(last_key))
+        .where(is_in_inbox, ~Notification.is_read, is_marked)
         .values(is_read=True),
         execution_options={"synchronize_session": False},
     )
     return count_unread(transaction, user)
+
+
+def delete_notifications_from(
+    transaction: Transaction, user: User, sender_id: str, *conditions: ColumnElement[bool]
+) -> None:
+    """Delete the sender's notifications to `user` and their unsent pushes, as after a block."""
+    transaction.session.execute(
+        delete(Notification).where(
+            _build_inbox_condition(user),
+            Notification.sender_id == sender_id,
+            Notification.kind.not_in(APPOINTMENT_CHANGE_KINDS),
+            *conditions,
+        )
+    )
+    transaction.emit("notification:new", [user.id], {})
 
 
 def _build_inbox_condition(user: User) -> ColumnElement[bool]:

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from typing import Any
 
-from sqlalchemy import JSON, Index, literal_column, text
+from sqlalchemy import JSON, ForeignKey, Index, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from koupe.db.base import Base, PrimaryKey, UserId
@@ -30,6 +30,13 @@ class NotificationKind(StrEnum):
     SUSPENSION_LIFTED = auto()
 
 
+# The only kinds that are delivered between users with a block, whose appointments stay booked.
+APPOINTMENT_CHANGE_KINDS = {
+    NotificationKind.APPOINTMENT_BOOKED,
+    NotificationKind.APPOINTMENT_CANCELLED,
+}
+
+
 class Notification(Base):
     """An inbox entry, and an outbox entry while `push_due_at` or `email_due_at` is set.
 
@@ -38,7 +45,7 @@ class Notification(Base):
 
     __tablename__ = "notifications"
     __table_args__ = (
-        # Without alerts, since thousands at once would each change another page of the index.
+        # Excludes NEW_REQUEST rows: a bulk insert would write one index page for each recipient.
         Index(None, "user_id", "created_at", "id", sqlite_where=text("kind != 'new_request'")),
         Index(None, "user_id", "is_read", "kind", sqlite_where=text("is_read = 0")),
         Index(None, "push_due_at", sqlite_where=text("push_due_at IS NOT NULL")),
@@ -47,6 +54,8 @@ class Notification(Base):
 
     id: Mapped[PrimaryKey]
     user_id: Mapped[UserId]
+    # The user whose action it reports. Null for the server's and moderators' notifications.
+    sender_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"))
     kind: Mapped[NotificationKind]
     # A NotificationDetails, rendered in the recipient's language when it is read or sent.
     details: Mapped[dict[str, Any]] = mapped_column(JSON)

@@ -1,4 +1,4 @@
-"""Turns a notification into text, in the recipient's language and the request's zone."""
+"""Renders a notification's text, in the recipient's language and the request's zone."""
 
 from dataclasses import dataclass
 from datetime import date
@@ -10,7 +10,7 @@ from babel.dates import format_skeleton
 from babel.numbers import format_currency
 
 from koupe.clock import to_local_time
-from koupe.enums import Language
+from koupe.enums import DecisionReason, Language
 from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import NotificationKind
 from koupe.translations import MessageCatalog
@@ -33,12 +33,20 @@ class NotificationText:
 def render_text(
     kind: NotificationKind, details: NotificationDetails, language: Language
 ) -> NotificationText:
-    """Render the text of the inbox and of emails, which includes the moderator's note."""
-    text = render_push_text(kind, details.model_copy(update={"moderator_note": None}), language)
-    if not details.moderator_note:
-        return text
-    note = MESSAGES.translate("moderator_note", language, note=details.moderator_note)
-    return NotificationText(text.title, f"{text.body}\n{note}")
+    """Render the text of the inbox and of emails, which adds the item's excerpt and the reason."""
+    text = render_push_text(kind, details, language)
+    lines = [text.body]
+    if details.item_excerpt:
+        lines.append(MESSAGES.translate("item_excerpt", language, text=details.item_excerpt))
+    if reason := render_reason(details.reason_code, details.moderator_note, language):
+        lines.append(MESSAGES.translate("moderator_note", language, note=reason))
+    return NotificationText(text.title, "\n".join(lines))
+
+
+def render_reason(code: DecisionReason | None, note: str | None, language: Language) -> str | None:
+    """Return the label of `code` and the moderator's typed `note`, each on its own line."""
+    label = MESSAGES.translate(f"reason_{code}", language) if code else None
+    return "\n".join(filter(None, (label, note))) or None
 
 
 # One new request is rendered for thousands of recipients.
@@ -46,13 +54,14 @@ def render_text(
 def render_push_text(
     kind: NotificationKind, details: NotificationDetails, language: Language
 ) -> NotificationText:
-    """Render the text without the moderator's note, since a lock screen may show it."""
+    """Render the text without typed text, since a lock screen may show it."""
     key = f"{kind}_{details.variant}" if details.variant else kind
     values = _format_values(details, language)
-    return NotificationText(
-        title=MESSAGES.translate(f"{key}_title", language, **values),
-        body=MESSAGES.translate(f"{key}_body", language, **values),
-    )
+    body = MESSAGES.translate(f"{key}_body", language, **values)
+    if details.item_type:
+        item_label = MESSAGES.translate(f"item_{details.item_type}", language, **values)
+        body = f"{body}\n{item_label}"
+    return NotificationText(MESSAGES.translate(f"{key}_title", language, **values), body)
 
 
 def _format_values(details: NotificationDetails, language: Language) -> dict[str, object]:

@@ -22,7 +22,7 @@ async def get_unread_count(caller: AnyCaller) -> UnreadCount:
 
 @router.post("/notifications/read")
 async def mark_notifications_read(caller: AnyCaller, body: MarkReadInput) -> UnreadCount:
-    return await caller.run_write_transaction(inbox.mark_read, notification_id=body.notification_id)
+    return await caller.run_write_transaction(inbox.mark_read, body=body)
 
 
 @router.put("/me/push-token", status_code=204)

@@ -24,7 +24,8 @@ class UnreadCount(Schema):
 
 
 class MarkReadInput(Schema):
-    notification_id: Id = Field(description="The newest notification that the user has seen.")
+    notification_id: Id = Field(description="The notification that the user has seen.")
+    includes_older: bool = Field(default=True, description="Also mark every older one read.")
 
 
 class PushTokenInput(Schema):

@@ -1,14 +1,12 @@
-from sqlalchemy import (
-    insert,
-)
+from sqlalchemy import insert, literal, select
 
 from koupe.db.base import generate_id
 from koupe.db.transaction import Transaction
 from koupe.enums import Language
 from koupe.notifications.details import NotificationDetails
-from koupe.notifications.models import Notification, NotificationKind
+from koupe.notifications.models import APPOINTMENT_CHANGE_KINDS, Notification, NotificationKind
 from koupe.notifications.rendering import render_text
-from koupe.users.models import User
+from koupe.users.models import User, build_unblocked_condition
 
 EMAIL_KINDS = {
     NotificationKind.APPOINTMENT_BOOKED,
@@ -26,19 +24,29 @@ def create_notification(
     transaction: Transaction,
     *,
     user_id: str,
+    sender_id: str | None,
     kind: NotificationKind,
     details: NotificationDetails,
     is_pushed: bool = True,
 ) -> None:
-    """Store a notification in the caller's transaction; the outbox sends it after the commit."""
+    """Store a notification in the caller's transaction; the outbox sends it after the commit.
+
+    `sender_id` is the user whose action it reports. While either user blocks the other, only
+    APPOINTMENT_CHANGE_KINDS are stored.
+    """
     # Raises for details that have no text, which would otherwise fail the inbox and the outbox.
     render_text(kind, details, Language.EN)
-    # A deleted account's reviews, reports and ended appointments can still be acted on.
+    # The recipient can be deleted, since its reviews, reports and ended appointments remain.
     if transaction.session.get_one(User, user_id).deletion_requested_at:
         return
+    if sender_id and kind not in APPOINTMENT_CHANGE_KINDS:
+        is_unblocked = build_unblocked_condition(user_id, literal(sender_id))
+        if not transaction.session.scalar(select(is_unblocked)):
+            return
     transaction.session.add(
         Notification(
             user_id=user_id,
+            sender_id=sender_id,
             kind=kind,
             details=details.model_dump(mode="json", exclude_none=True),
             is_read=not is_pushed,

@@ -34,7 +34,7 @@ STATUS_RANKS = {
 
 def get_visible_offer(transaction: Transaction, user: User, offer_id: str) -> tuple[Offer, Request]:
     row = transaction.session.execute(
-        _select_visible_offers(user).where(Offer.id == offer_id)
+        _select_party_offers(user).where(Offer.id == offer_id, ~Offer.hidden)
     ).first()
     if row is None:
         raise NotFoundError
@@ -67,11 +67,11 @@ def list_received_offers(
 ) -> Page[ReceivedOffer]:
     request = get_visible_request(transaction, user, request_id)
     statement = (
-        _select_visible_offers(user)
+        _select_party_offers(user)
         .with_only_columns(Offer, User, ProfessionalProfile)
         .join(User, User.id == Offer.professional_id)
         .join(ProfessionalProfile, ProfessionalProfile.user_id == User.id)
-        .where(Offer.request_id == request_id, Offer.status != OfferStatus.WITHDRAWN)
+        .where(Offer.request_id == request_id, Offer.status != OfferStatus.WITHDRAWN, ~Offer.hidden)
     )
     rows, next_cursor = fetch_page(
         transaction, statement, page, sort_key=(Offer.created_at, Offer.id), is_descending=False
@@ -86,8 +86,8 @@ def list_received_offers(
     return Page[ReceivedOffer](items=items, next_cursor=next_cursor)
 
 
-def _select_visible_offers(user: User) -> Select[Offer, Request]:
-    """A client sees the offers on their requests, and a professional their own."""
+def _select_party_offers(user: User) -> Select[Offer, Request]:
+    """Select the offers on a client's requests, or a professional's own, hidden ones included."""
     own_id, other_id = Offer.professional_id, Request.client_id
     if user.role is Role.CLIENT:
         own_id, other_id = other_id, own_id
@@ -96,7 +96,6 @@ def _select_visible_offers(user: User) -> Select[Offer, Request]:
         .join(Request, Request.id == Offer.request_id)
         .where(
             own_id == user.id,
-            ~Offer.hidden,
             ~Request.hidden,
             or_(Offer.status == OfferStatus.ACCEPTED, build_unblocked_condition(user.id, other_id)),
         )
@@ -105,7 +104,7 @@ def _select_visible_offers(user: User) -> Select[Offer, Request]:
 
 def _select_sent_offers(user: User) -> Select[Offer, Request, str]:
     return (
-        _select_visible_offers(user)
+        _select_party_offers(user)
         .with_only_columns(Offer, Request, Appointment.id)
         .outerjoin(Appointment, Appointment.offer_id == Offer.id)
     )

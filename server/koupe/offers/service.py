@@ -166,4 +166,7 @@ def _notify(
         price_cents=offer.price_cents,
         variant=close_reason,
     )
-    create_notification(transaction, user_id=user_id, kind=kind, details=details)
+    sender_id = offer.professional_id if user_id == request.client_id else request.client_id
+    create_notification(
+        transaction, user_id=user_id, sender_id=sender_id, kind=kind, details=details
+    )

@@ -63,9 +63,7 @@ def _apply_entry(transaction: Transaction, entry: LogEntry) -> None:
     if entry.state == "deleted":
         delete_account(transaction, user)
     elif entry.state == "suspended":
-        suspend_account(
-            transaction, _get_moderator(transaction, entry), user_id=user.id, reason=None
-        )
+        suspend_account(transaction, _get_moderator(transaction, entry), user_id=user.id, body=None)
     else:
         lift_suspension(transaction, _get_moderator(transaction, entry), user_id=user.id)
 

@@ -9,6 +9,8 @@ from koupe.appointments.queries import get_own_appointment
 from koupe.db.transaction import Transaction
 from koupe.enums import Role
 from koupe.errors import ForbiddenError, NotFoundError
+from koupe.notifications.inbox import delete_notifications_from
+from koupe.notifications.models import Notification, NotificationKind
 from koupe.offers.models import Offer
 from koupe.privacy.deactivation import withdraw_pending_offers
 from koupe.privacy.schemas import BlockedPerson, BlockedRequest, BlockInput, BlockTargetType
@@ -19,7 +21,7 @@ from koupe.users.models import Block, User
 
 
 def create_block(transaction: Transaction, user: User, *, body: BlockInput) -> str:
-    """Block the person behind the target. The pair's appointments stay."""
+    """Block the user that the target identifies. The pair's appointments stay."""
     blocked_id, request_id = _resolve_target(transaction, user, body)
     if transaction.session.get_one(User, blocked_id).role is user.role:
         raise ForbiddenError(f"targetId names a {user.role}, which is the caller's own role.")
@@ -30,6 +32,12 @@ def create_block(transaction: Transaction, user: User, *, body: BlockInput) -> s
         Request.client_id.in_(pair_ids),
         is_silent=True,
     )
+    if _is_anonymous_client(transaction, user, request_id):
+        # Deleting a review's notification would link the anonymous request to the review's author.
+        is_anonymous_kind = Notification.kind != NotificationKind.NEW_REVIEW
+        delete_notifications_from(transaction, user, blocked_id, is_anonymous_kind)
+    else:
+        delete_notifications_from(transaction, user, blocked_id)
     block = transaction.session.scalar(
         select(Block).filter_by(blocker_id=user.id, blocked_id=blocked_id)
     ) or Block(blocker_id=user.id, blocked_id=blocked_id, created_at=transaction.now)
@@ -74,7 +82,7 @@ def _select_own_blocks(user: User) -> Select[Block, User, Request, str]:
 def _resolve_target(
     transaction: Transaction, user: User, body: BlockInput
 ) -> tuple[str, str | None]:
-    """Return the id of the person behind the target, and of the target's request if it has one."""
+    """Return the ids of the user to block and of the target's request, if it has one."""
     match body.target_type:
         case BlockTargetType.REQUEST:
             request = get_visible_request(transaction, user, body.target_id)
@@ -87,6 +95,11 @@ def _resolve_target(
             is_client = user.role is Role.CLIENT
             other_id = appointment.professional_id if is_client else appointment.client_id
             return other_id, appointment.request_id
+
+
+def _is_anonymous_client(transaction: Transaction, user: User, request_id: str | None) -> bool:
+    booking = select(Appointment.id).filter_by(request_id=request_id, professional_id=user.id)
+    return user.role is Role.PROFESSIONAL and transaction.session.scalar(booking) is None
 
 
 def _build_blocked_person(

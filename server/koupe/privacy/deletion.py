@@ -16,7 +16,8 @@ from koupe.db.transaction import Transaction
 from koupe.enums import PlaceType, Role
 from koupe.errors import NotFoundError
 from koupe.idempotency.models import IdempotencyRecord
-from koupe.moderation.models import Decision, Report, ReportStatus, ReportTargetType
+from koupe.moderation.models import Decision, Report, ReportTargetType
+from koupe.moderation.reports import resolve_reports_on_deleted_account
 from koupe.notifications.models import IS_INBOX_ENTRY, Notification
 from koupe.offers.models import Offer
 from koupe.privacy.account_log import log_account_state
@@ -99,7 +100,8 @@ def _erase_profile(transaction: Transaction, user: User) -> None:
     profile = transaction.session.get_one(ProfessionalProfile, user.id)
     profile.verification = VerificationStatus.UNSUBMITTED
     profile.bio, profile.services, profile.shares_phone = "", [], False
-    profile.avatar_id = profile.submitted_at = profile.rejection_reason = None
+    profile.avatar_id = profile.submitted_at = None
+    profile.rejection_reason_code = profile.rejection_reason = None
     profile.premises_address = profile.premises_lat = profile.premises_lng = None
     profile.area_lat = profile.area_lng = profile.area_radius_km = None
     profile.premises_locality = profile.area_locality = None
@@ -127,10 +129,10 @@ def _erase_moderation_data(transaction: Transaction, user: User) -> None:
     reports = reports_without_reason.filter_by(author_id=user.id)
     is_on_review = Report.target_type == ReportTargetType.REVIEW
     session.execute(reports.values(reported_text=None))
-    session.execute(reports.where(~is_on_review).values(status=ReportStatus.RESOLVED))
+    resolve_reports_on_deleted_account(transaction, user.id)
     decisions = update(Decision).filter_by(subject_id=user.id)
     review_report = select(Report).where(Report.id == Decision.report_id, is_on_review)
-    session.execute(decisions.values(note=None))
+    session.execute(decisions.values(reason_code=None, note=None))
     session.execute(decisions.where(~review_report.exists()).values(is_in_effect=False))
     emit_moderation_change(transaction)
 

@@ -40,7 +40,9 @@ def _select_own_tables(user: User) -> dict[str, SectionQuery]:
         name: select(column.table).where(column == user.id)
         for name, column in owner_columns.items()
     }
-    inbox = select(Notification.__table__).where(Notification.user_id == user.id, IS_INBOX_ENTRY)
+    # `sender_id` would link an anonymous client's requests.
+    columns = [column for column in Notification.__table__.c if column.name != "sender_id"]
+    inbox = select(*columns).where(Notification.user_id == user.id, IS_INBOX_ENTRY)
     return queries | {"notifications": inbox}
 
 
@@ -76,9 +78,9 @@ def _select_shared_tables(user: User) -> dict[str, SectionQuery]:
             Report.status,
             Report.created_at,
         ).filter_by(reporter_id=user.id),
-        "moderation-decisions": select(Decision.kind, Decision.note, Decision.created_at).where(
-            Decision.subject_id == user.id
-        ),
+        "moderation-decisions": select(
+            Decision.kind, Decision.reason_code, Decision.note, Decision.created_at
+        ).where(Decision.subject_id == user.id),
         "blocks": select(Block.id, Block.request_id, Block.created_at).filter_by(
             blocker_id=user.id
         ),

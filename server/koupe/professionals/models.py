@@ -5,7 +5,7 @@ from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from koupe.db.base import Base, Locality, PrimaryKey, UserId
-from koupe.enums import Country
+from koupe.enums import Country, DecisionReason
 from koupe.geometry import Position, to_position
 
 MAX_AREA_RADIUS_KM = 50
@@ -56,6 +56,7 @@ class ProfessionalProfile(Base):
 
     verification: Mapped[VerificationStatus] = mapped_column(default=VerificationStatus.UNSUBMITTED)
     submitted_at: Mapped[datetime | None]
+    rejection_reason_code: Mapped[DecisionReason | None]
     rejection_reason: Mapped[str | None]
 
     rating_avg: Mapped[float | None]

@@ -5,12 +5,13 @@ from sqlalchemy import func, select
 from koupe.db.transaction import Transaction
 from koupe.enums import Language, Role
 from koupe.errors import NotFoundError
+from koupe.notifications.rendering import render_reason
 from koupe.professionals import portfolio, verification
 from koupe.professionals.models import ProfessionalProfile
 from koupe.professionals.schemas import OwnProfile, ProfessionalSummary, PublicProfile
 from koupe.reviews.models import Review
 from koupe.uploads.schemas import FileLink
-from koupe.users.models import User
+from koupe.users.models import Block, User
 
 
 def get_visible_professional(
@@ -60,6 +61,9 @@ def get_public_profile(transaction: Transaction, user: User, professional_id: st
         portfolio=portfolio.list_images(transaction, professional_id),
         rating_distribution=_get_rating_distribution(transaction, professional_id),
         created_at=professional.created_at,
+        block_id=transaction.session.scalar(
+            select(Block.id).filter_by(blocker_id=user.id, blocked_id=professional_id)
+        ),
     )
 
 
@@ -83,7 +87,9 @@ def get_own_profile(transaction: Transaction, user: User) -> OwnProfile:
         portfolio_count=portfolio.count_images(transaction, user.id),
         documents=documents,
         verification=profile.verification,
-        rejection_reason=profile.rejection_reason,
+        rejection_reason=render_reason(
+            profile.rejection_reason_code, profile.rejection_reason, user.language
+        ),
         missing_steps=missing_steps,
         can_submit=not profile.is_submitted and not missing_steps,
         can_edit_documents=not profile.is_submitted,

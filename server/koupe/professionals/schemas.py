@@ -83,6 +83,7 @@ class PublicProfile(ProfessionalSummary):
     portfolio: list[PortfolioImage]
     rating_distribution: list[int] = Field(description="Review counts for 1 to 5 stars.")
     created_at: datetime
+    block_id: str | None = Field(description="The caller's block of this professional.")
 
 
 class OwnProfile(ProfessionalSummary):
@@ -100,7 +101,9 @@ class OwnProfile(ProfessionalSummary):
     portfolio_count: int
     documents: list[Document]
     verification: VerificationStatus
-    rejection_reason: str | None
+    rejection_reason: str | None = Field(
+        description="The listed reason in the caller's language, then the typed text."
+    )
     missing_steps: list[VerificationStep]
     can_submit: bool
     can_edit_documents: bool

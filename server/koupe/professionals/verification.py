@@ -112,7 +112,7 @@ def submit_verification(transaction: Transaction, user: User) -> None:
         raise ProfileIncompleteError
     profile.verification = VerificationStatus.PENDING
     profile.submitted_at = transaction.now
-    profile.rejection_reason = None
+    profile.rejection_reason_code = profile.rejection_reason = None
     # The documents must last until the decision, however long it takes.
     transaction.session.execute(
         update(VerificationDocument)

@@ -57,7 +57,8 @@ def get_own_offer_fields(
         "duration_min": offer.duration_min,
         "proposed_start": offer.proposed_start,
         "place_type": offer.place_type,
-        "message": offer.message,
+        "message": None if offer.hidden else offer.message,
+        "is_hidden": offer.hidden,
         "status": offer.get_status(now),
         "close_reason": offer.get_close_reason(now),
         "version": offer.version,
@@ -100,7 +101,7 @@ def _get_latest_offers(
     rows = transaction.session.execute(
         select(Offer, Appointment.id)
         .outerjoin(Appointment, Appointment.offer_id == Offer.id)
-        .where(Offer.request_id.in_(request_ids), Offer.professional_id == user.id, ~Offer.hidden)
+        .where(Offer.request_id.in_(request_ids), Offer.professional_id == user.id)
         .order_by(Offer.created_at)
     )
     return {

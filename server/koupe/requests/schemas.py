@@ -123,6 +123,7 @@ class OwnOffer(Schema):
     proposed_start: dt.datetime
     place_type: PlaceType
     message: str | None
+    is_hidden: bool = Field(description="A moderator has hidden the offer and its message.")
     status: OfferStatus
     close_reason: OfferCloseReason | None
     version: int

@@ -26,3 +26,7 @@ class Review(Base):
     reply_text: Mapped[str | None]
     replied_at: Mapped[datetime | None]
     reply_hidden: Mapped[bool] = mapped_column(default=False)
+
+    @property
+    def has_visible_reply(self) -> bool:
+        return self.reply_text is not None and not self.reply_hidden

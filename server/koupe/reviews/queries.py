@@ -4,12 +4,13 @@ from sqlalchemy import Select, select
 
 from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
+from koupe.appointments.queries import build_reply
 from koupe.db.transaction import Transaction
 from koupe.enums import Role
 from koupe.errors import NotFoundError
 from koupe.professionals.queries import get_visible_professional
 from koupe.reviews.models import Review
-from koupe.reviews.schemas import PublicReview, Reply
+from koupe.reviews.schemas import PublicReview
 from koupe.users.models import User
 
 
@@ -39,12 +40,13 @@ def _select_visible_reviews() -> Select[Review, User]:
 
 
 def _build_review(user: User, review: Review, author: User) -> PublicReview:
-    has_visible_reply = review.reply_text is not None and not review.reply_hidden
     can_report = user.role is not Role.MODERATOR
     is_allowed = {
         "reply": user.id == review.professional_id and review.replied_at is None,
         "report": can_report and user.id != review.client_id,
-        "report_reply": can_report and has_visible_reply and user.id != review.professional_id,
+        "report_reply": can_report
+        and review.has_visible_reply
+        and user.id != review.professional_id,
     }
     return PublicReview(
         id=review.id,
@@ -54,8 +56,6 @@ def _build_review(user: User, review: Review, author: User) -> PublicReview:
         stars=review.stars,
         text=review.text,
         created_at=review.created_at,
-        reply=Reply(text=review.reply_text, created_at=review.replied_at)
-        if has_visible_reply
-        else None,
+        reply=build_reply(review),
         actions=[action for action in is_allowed if is_allowed[action]],
     )

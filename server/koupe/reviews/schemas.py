@@ -4,6 +4,7 @@ from typing import Annotated, Literal
 from pydantic import Field
 
 from koupe.api.schemas import MULTILINE, LongText, Schema
+from koupe.appointments.schemas import Reply
 from koupe.enums import ServiceType
 
 
@@ -14,11 +15,6 @@ class ReviewInput(Schema):
 
 class ReplyInput(Schema):
     text: Annotated[str, Field(min_length=1, max_length=1000), MULTILINE]
-
-
-class Reply(Schema):
-    text: str
-    created_at: datetime
 
 
 class PublicReview(Schema):

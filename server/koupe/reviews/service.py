@@ -3,7 +3,7 @@
 from sqlalchemy import func, select
 
 from koupe.appointments import service as appointments
-from koupe.appointments.models import AUTO_COMPLETION_DELAY, AppointmentStatus
+from koupe.appointments.models import AUTO_COMPLETION_DELAY, Appointment, AppointmentStatus
 from koupe.appointments.queries import get_own_appointment
 from koupe.db.transaction import Transaction
 from koupe.errors import AlreadyReviewedError, InvalidStateError, NotFoundError
@@ -38,7 +38,13 @@ def create_review(
     )
     transaction.insert(review)
     recompute_rating(transaction, review.professional_id)
-    _notify(transaction, review.professional_id, NotificationKind.NEW_REVIEW, review)
+    create_notification(
+        transaction,
+        user_id=review.professional_id,
+        sender_id=user.id,
+        kind=NotificationKind.NEW_REVIEW,
+        details=_build_details(review),
+    )
     transaction.emit("appointment:changed", appointment.party_ids, appointment.event_payload)
     return review.id
 
@@ -51,9 +57,23 @@ def create_reply(transaction: Transaction, user: User, *, review_id: str, body: 
         raise InvalidStateError("The review already has a reply.")
     review.reply_text = body.text
     review.replied_at = transaction.now
-    _notify(transaction, review.client_id, NotificationKind.REVIEW_REPLY, review)
-    transaction.emit("profile:changed", [review.client_id, user.id], {"professionalId": user.id})
+    create_notification(
+        transaction,
+        user_id=review.client_id,
+        sender_id=user.id,
+        kind=NotificationKind.REVIEW_REPLY,
+        details=_build_details(review, appointment_id=review.appointment_id),
+    )
+    emit_reply_change(transaction, review)
     return review.id
+
+
+def emit_reply_change(transaction: Transaction, review: Review) -> None:
+    """Both the professional's profile and the appointment show the reply."""
+    appointment = transaction.session.get_one(Appointment, review.appointment_id)
+    party_ids = appointment.party_ids
+    transaction.emit("profile:changed", party_ids, {"professionalId": review.professional_id})
+    transaction.emit("appointment:changed", party_ids, appointment.event_payload)
 
 
 def recompute_rating(transaction: Transaction, professional_id: str) -> None:
@@ -66,10 +86,10 @@ def recompute_rating(transaction: Transaction, professional_id: str) -> None:
     transaction.emit("profile:changed", [professional_id], {"professionalId": professional_id})
 
 
-def _notify(transaction: Transaction, user_id: str, kind: NotificationKind, review: Review) -> None:
-    details = NotificationDetails(
+def _build_details(review: Review, *, appointment_id: str | None = None) -> NotificationDetails:
+    return NotificationDetails(
+        appointment_id=appointment_id,
         professional_id=review.professional_id,
         service_type=review.service_type,
         stars=review.stars,
     )
-    create_notification(transaction, user_id=user_id, kind=kind, details=details)

@@ -116,7 +116,11 @@ def test_booking_push_contains_the_appointment_id(api):
     api.run_jobs()
 
     [push] = api.push_gateway.list_pushes(professional.id)
-    assert push.data == {"kind": "appointment_booked", "appointmentId": appointment["id"]}
+    assert push.data == {
+        "kind": "appointment_booked",
+        "notificationId": push.id,
+        "appointmentId": appointment["id"],
+    }
 
 
 def test_disabled_offer_pushes_are_still_listed_in_the_inbox(api):

@@ -153,3 +153,23 @@ def test_report_emits_event_to_moderators_only(api):
     report_item(item)
 
     assert [user_id for name, user_id in events if name == "moderation:changed"] == [moderator.id]
+
+
+def test_second_report_with_new_reason_reaches_queue(api):
+    item = create_item(api, "portfolio")
+
+    for reason in ("Spam.", "Stolen."):
+        send_report(item.viewer, "portfolio", item.id, reason=reason)
+
+    reports = create_moderator(api).list_items("/moderation/reports")
+    assert [(report["reason"], report["reportCount"]) for report in reports] == [
+        ("Spam.", 1),
+        ("Stolen.", 1),
+    ]
+
+
+def test_request_that_closed_in_area_can_be_reported(api):
+    item = create_item(api, "request")
+    item.author.post(f"/requests/{item.id}/cancel")
+
+    assert send_report(item.viewer, "request", item.id).status_code == 201

@@ -207,3 +207,12 @@ def test_hidden_reply_leaves_its_review_visible(api, moderator):
     hide_item(moderator, item)
 
     assert [review["reply"] for review in item.viewer.list_items(item.path)] == [None]
+
+
+def test_hidden_offer_is_listed_for_its_author_without_message(api, moderator):
+    item = create_item(api, "offer")
+
+    hide_item(moderator, item)
+
+    [offer] = item.author.list_items("/offers")
+    assert (offer["isHidden"], offer["closeReason"], offer["message"]) == (True, "hidden", None)

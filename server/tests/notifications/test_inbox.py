@@ -125,3 +125,15 @@ def test_notification_without_text_is_not_stored(api):
         notify_actor(client, "item_hidden", variant="unknown")
 
     assert list_inbox_kinds(client) == []
+
+
+def test_notification_id_of_push_marks_only_that_notification_read(api):
+    client = create_client(api)
+    notify_actor(client)
+    notify_actor(client)
+    api.run_jobs()
+    notification_id = api.push_gateway.list_pushes(client.id)[-1].data["notificationId"]
+
+    client.post("/notifications/read", {"notificationId": notification_id, "includesOlder": False})
+
+    assert [item["isRead"] for item in client.list_items("/notifications")] == [True, False]

@@ -16,7 +16,7 @@ VARIANTS = {
     NotificationKind.APPOINTMENT_CANCELLED: ["client", "professional"],
     NotificationKind.ITEM_HIDDEN: ITEM_TYPES,
     NotificationKind.ITEM_RESTORED: ITEM_TYPES,
-    NotificationKind.REPORT_RESOLVED: ["hidden", "kept"],
+    NotificationKind.REPORT_RESOLVED: ["hidden", "kept", "removed"],
 }
 
 

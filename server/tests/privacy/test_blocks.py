@@ -10,15 +10,7 @@ from tests.support.factories import (
     create_request,
     read_json,
 )
-from tests.support.moderation import list_notification_details
-
-
-def send_block(actor, target_type, target_id, **kwargs):
-    return actor.post("/me/blocks", {"targetType": target_type, "targetId": target_id}, **kwargs)
-
-
-def create_block(actor, target_type, target_id):
-    return read_json(send_block(actor, target_type, target_id))
+from tests.support.moderation import create_block, list_notification_details, send_block
 
 
 def test_blocked_professional_does_not_see_requests(client, professional):
@@ -162,3 +154,28 @@ def test_other_peoples_appointment_cannot_be_blocked(api, client, professional):
 @pytest.mark.parametrize("target_type", ["request", "professional", "appointment"])
 def test_unknown_target_is_not_found(client, target_type):
     assert send_block(client, target_type, "unknown").status_code == 404
+
+
+def test_profile_has_callers_block_id(client, professional):
+    block = create_block(client, "professional", professional.id)
+
+    assert read_json(client.get(f"/professionals/{professional.id}"))["blockId"] == block["id"]
+
+
+@pytest.mark.parametrize("is_client_blocking", [True, False])
+def test_appointment_has_block_id_only_for_blocker(client, professional, is_client_blocking):
+    blocker, blocked = (client, professional) if is_client_blocking else (professional, client)
+    appointment = create_appointment(client, professional)
+
+    block = create_block(blocker, "appointment", appointment["id"])
+
+    block_ids = [actor.list_items("/appointments")[0]["blockId"] for actor in (blocker, blocked)]
+    assert block_ids == [block["id"], None]
+
+
+def test_appointment_omits_block_of_anonymous_request(client, professional):
+    create_appointment(client, professional)
+
+    create_block(professional, "request", create_request(client)["id"])
+
+    assert professional.list_items("/appointments")[0]["blockId"] is None

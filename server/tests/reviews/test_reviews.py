@@ -139,3 +139,19 @@ def test_only_the_reviewed_professional_can_reply(api, client, professional):
     review = create_review(client, professional)
 
     assert send_reply(create_professional(api), review).status_code == 404
+
+
+def test_appointment_shows_reply(client, professional):
+    send_reply(professional, create_review(client, professional))
+
+    [appointment] = client.list_items("/appointments")
+
+    assert appointment["review"]["reply"]["text"] == "Thank you!"
+
+
+def test_reply_notification_links_to_appointment(client, professional):
+    send_reply(professional, create_review(client, professional))
+
+    [appointment] = client.list_items("/appointments")
+
+    assert client.list_items("/notifications")[0]["appointmentId"] == appointment["id"]

@@ -85,8 +85,8 @@ def apply_decision(moderator, path, body=DECISION):
     assert response.status_code == 204, response.text
 
 
-def hide_item(moderator, item):
-    apply_decision(moderator, f"reports/{report_item(item)['id']}/hide")
+def hide_item(moderator, item, body=DECISION):
+    apply_decision(moderator, f"reports/{report_item(item)['id']}/hide", body)
 
 
 def restore_item(moderator):
@@ -103,6 +103,14 @@ def create_applicant(api, **options):
         professional.put(f"/me/verification/documents/{kind}", body)
     assert professional.post("/me/verification").status_code == 204
     return professional
+
+
+def send_block(actor, target_type, target_id, **kwargs):
+    return actor.post("/me/blocks", {"targetType": target_type, "targetId": target_id}, **kwargs)
+
+
+def create_block(actor, target_type, target_id):
+    return read_json(send_block(actor, target_type, target_id))
 
 
 def list_rows(api, model, **filters):

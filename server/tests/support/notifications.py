@@ -46,9 +46,13 @@ class FailingMailer:
         self.emails.append(email)
 
 
-def notify_actor(actor, kind="verification_approved", **details):
+def notify_actor(actor, kind="verification_approved", *, sender=None, **details):
     actor.api.run_transaction(
-        create_notification, user_id=actor.id, kind=kind, details=NotificationDetails(**details)
+        create_notification,
+        user_id=actor.id,
+        sender_id=sender and sender.id,
+        kind=kind,
+        details=NotificationDetails(**details),
     )
 
 

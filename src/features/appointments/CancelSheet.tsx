@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as z from 'zod/mini';
 
-import { api, LIMITS, useFormSubmit, type AppointmentDetail } from '@/api';
+import { api, LIMITS, useFormWrite, type AppointmentDetail } from '@/api';
 import { Button, Chip, FormTextField, Notice, Sheet, Text } from '@/components';
-import { useToast } from '@/store';
 import { createTextSchema } from '@/utils/validation';
 
 import { usePartyRole } from './usePartyRole';
@@ -24,22 +23,26 @@ type CancelSheetProps = { appointment: AppointmentDetail; onClose: () => void };
 export function CancelSheet({ appointment, onClose }: CancelSheetProps): ReactElement {
   const { t } = useTranslation(['appointments', 'common']);
   const role = usePartyRole();
-  const showToast = useToast();
   const [cancelAppointment] = api.useCancelAppointmentMutation();
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { reasonCode: null, reason: '' },
   });
-  const { dirtyFields, isSubmitting } = form.formState;
-  const isClosed = !appointment.actions.includes('cancel') && !isSubmitting;
+  const { dirtyFields } = form.formState;
   const reasonCodes = REASON_CODES.filter(
     (code) => code !== 'no_show' || appointment.actions.includes('report_no_show'),
   );
-  const submitForm = useFormSubmit(form, async (body) => {
-    await cancelAppointment({ appointmentId: appointment.id, body }).unwrap();
-    showToast(t('cancel.done'));
-    onClose();
+  const cancellation = useFormWrite(form, {
+    id: `cancellation:${appointment.id}`,
+    label: t('cancel.action'),
+    successMessage: t('cancel.done'),
+    send: (body) => cancelAppointment({ appointmentId: appointment.id, body }).unwrap(),
+    onSuccess: onClose,
   });
+  const isClosed =
+    !appointment.actions.includes('cancel') &&
+    !cancellation.isRunning &&
+    !cancellation.hasSucceeded;
   return (
     <Sheet title={t('cancel.title')} hasUnsavedChanges={dirtyFields.reason} onClose={onClose}>
       <Text color="textSecondary">{t(`cancel.message.${role}`)}</Text>
@@ -88,13 +91,13 @@ export function CancelSheet({ appointment, onClose }: CancelSheetProps): ReactEl
           variant="danger"
           label={t('cancel.confirm')}
           isDisabled={isClosed}
-          isLoading={isSubmitting}
-          onPress={submitForm}
+          isLoading={cancellation.isRunning}
+          onPress={cancellation.run}
         />
         <Button
           variant="text"
           label={t(isClosed ? 'common:close' : 'cancel.keep')}
-          isDisabled={isSubmitting}
+          isDisabled={cancellation.isRunning}
           onPress={onClose}
         />
       </View>

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { api, useAction, type BlockTargetType } from '@/api';
+import { api, useWrite, type BlockTargetType } from '@/api';
 import { ConfirmDialog, Icon, Text } from '@/components';
-import { useAccount, useToast } from '@/store';
+import { useAccount } from '@/store';
 
 const EFFECTS = [
   { name: 'offers', icon: 'tag-off-outline' },
@@ -30,13 +30,20 @@ export function BlockDialog({
 }: BlockDialogProps): ReactElement {
   const { t } = useTranslation('moderation');
   const blockedRole = useAccount().role === 'client' ? 'professional' : 'client';
-  const showToast = useToast();
   const [createBlock] = api.useCreateBlockMutation();
-  const [blockPerson, isBlocking] = useAction(async () => {
-    await createBlock({ blockInput: { targetType, targetId } }).unwrap();
-    showToast(t('block.done'));
-    onClose();
-    onBlocked?.();
+  const blocking = useWrite({
+    id: `block:${targetId}`,
+    label: t('block.confirm'),
+    successMessage: t('block.done'),
+    send: (_input: void, idempotencyKey) =>
+      createBlock({
+        blockInput: { targetType, targetId },
+        'Idempotency-Key': idempotencyKey,
+      }).unwrap(),
+    onSuccess: () => {
+      onClose();
+      onBlocked?.();
+    },
   });
 
   return (
@@ -45,8 +52,8 @@ export function BlockDialog({
       title={name ? t('block.namedTitle', { name }) : t(`block.titles.${blockedRole}`)}
       message={t(`block.messages.${blockedRole}`)}
       confirmLabel={t('block.confirm')}
-      isLoading={isBlocking}
-      onConfirm={blockPerson}
+      isLoading={blocking.isRunning}
+      onConfirm={blocking.run}
       onDismiss={onClose}
     >
       <View className="gap-2.5 rounded-tile bg-surface-variant p-3">

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAction, type ModeratedUser } from '@/api';
+import { useWrite, type DecisionInput, type DecisionReason, type ModeratedUser } from '@/api';
 import {
   Button,
   ConfirmDialog,
@@ -10,9 +10,7 @@ import {
   type ButtonProps,
 } from '@/components';
 import { LANGUAGE_NAMES, useLanguage } from '@/i18n';
-import { useToast } from '@/store';
 
-import type { ReasonCode } from './reasonCodes';
 import { ReasonSheet } from './ReasonSheet';
 
 function DecisionButton(props: Pick<ButtonProps, 'label' | 'variant' | 'onPress'>): ReactElement {
@@ -36,14 +34,14 @@ export function ConfirmedDecisionButton({
   onDecide,
 }: ConfirmedDecisionButtonProps): ReactElement {
   const { t } = useTranslation('moderation');
-  const showToast = useToast();
   const [isOpen, setIsOpen] = useState(false);
-  const [sendDecision, isSending] = useAction(async () => {
-    await onDecide();
-    showToast(t(`decisions.${decision}.done`));
-    setIsOpen(false);
-  });
   const label = t(`decisions.${decision}.label`);
+  const write = useWrite({
+    label,
+    successMessage: t(`decisions.${decision}.done`),
+    send: onDecide,
+    onSuccess: () => setIsOpen(false),
+  });
 
   return (
     <>
@@ -53,8 +51,8 @@ export function ConfirmedDecisionButton({
           title={t(`decisions.${decision}.title`)}
           message={t(`decisions.${decision}.message`, { name })}
           confirmLabel={label}
-          isLoading={isSending}
-          onConfirm={sendDecision}
+          isLoading={write.isRunning}
+          onConfirm={write.run}
           onDismiss={() => setIsOpen(false)}
         />
       )}
@@ -66,11 +64,11 @@ type ReasonedDecisionButtonProps = {
   decision: 'reject' | 'rejectAndSuspend' | 'hide' | 'suspend';
   variant: ButtonProps['variant'];
   recipient: Pick<ModeratedUser, 'displayName' | 'language'>;
-  presets: ReasonCode[];
-  onDecide: (reason: string) => Promise<unknown>;
+  presets: DecisionReason[];
+  onDecide: (decisionInput: DecisionInput) => Promise<unknown>;
 };
 
-/** Asks for the reason that `recipient` is told, and writes its preset in their language. */
+/** Asks for the reason that `recipient` is told. */
 export function ReasonedDecisionButton({
   decision,
   variant,
@@ -79,16 +77,9 @@ export function ReasonedDecisionButton({
   onDecide,
 }: ReasonedDecisionButtonProps): ReactElement {
   const { t } = useTranslation('moderation');
-  const showToast = useToast();
   const isSameLanguage = useLanguage() === recipient.language;
   const openSheet = useOpenSheet();
   const label = t(`decisions.${decision}.label`);
-
-  async function sendDecision(preset: ReasonCode | undefined, details: string): Promise<void> {
-    const presetText = preset ? t(`reasons.${preset}`, { lng: recipient.language }) : '';
-    await onDecide(`${presetText}\n${details}`.trim());
-    showToast(t(`decisions.${decision}.done`));
-  }
 
   function renderSheet(onClose: () => void): ReactElement {
     return (
@@ -103,7 +94,8 @@ export function ReasonedDecisionButton({
             : t('reason.otherLanguage', { language: LANGUAGE_NAMES[recipient.language] })
         }
         submitLabel={label}
-        onSubmit={sendDecision}
+        successMessage={t(`decisions.${decision}.done`)}
+        onSubmit={onDecide}
         onClose={onClose}
       />
     );

@@ -17,7 +17,7 @@ export const OpenReportCard = memo(function OpenReportCard({
 }): ReactElement {
   const { t } = useTranslation('moderation');
   const { id: reportId, author, actions } = report;
-  const [keepItem] = api.useApproveReportedItemMutation();
+  const [approveItem] = api.useApproveReportedItemMutation();
   const [dismissReport] = api.useRejectReportMutation();
   const [hideItem] = api.useHideReportedItemMutation();
   const reasonLines = [report.reasonCode && t(`reasons.${report.reasonCode}`), report.reason];
@@ -44,7 +44,7 @@ export const OpenReportCard = memo(function OpenReportCard({
             decision="keep"
             variant="secondary"
             name={author.displayName}
-            onDecide={() => keepItem({ reportId }).unwrap()}
+            onDecide={() => approveItem({ reportId }).unwrap()}
           />
         )}
         {actions.includes('hide') && (
@@ -53,7 +53,7 @@ export const OpenReportCard = memo(function OpenReportCard({
             variant="danger"
             recipient={author}
             presets={VIOLATIONS[report.targetType]}
-            onDecide={(reason) => hideItem({ reportId, decisionInput: { reason } }).unwrap()}
+            onDecide={(decisionInput) => hideItem({ reportId, decisionInput }).unwrap()}
           />
         )}
         {actions.includes('reject') && (

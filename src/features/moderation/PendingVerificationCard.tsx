@@ -35,8 +35,8 @@ function VerificationDecisions({ verification }: VerificationProps): ReactElemen
           variant="secondary"
           recipient={verification}
           presets={['unreadable', 'name_mismatch', 'invalid_licence']}
-          onDecide={(reason) =>
-            rejectVerification({ professionalId, decisionInput: { reason } }).unwrap()
+          onDecide={(decisionInput) =>
+            rejectVerification({ professionalId, decisionInput }).unwrap()
           }
         />
       )}
@@ -54,9 +54,7 @@ function VerificationDecisions({ verification }: VerificationProps): ReactElemen
           variant="text"
           recipient={verification}
           presets={['forged', 'spam', 'offensive']}
-          onDecide={(reason) =>
-            hideVerification({ professionalId, decisionInput: { reason } }).unwrap()
-          }
+          onDecide={(decisionInput) => hideVerification({ professionalId, decisionInput }).unwrap()}
         />
       )}
     </View>

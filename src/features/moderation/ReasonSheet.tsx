@@ -5,25 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as z from 'zod/mini';
 
-import { LIMITS, useFormSubmit } from '@/api';
+import { LIMITS, useFormWrite, type DecisionReason, type WriteOptions } from '@/api';
 import { Button, FormTextField, ListRow, Sheet, Text } from '@/components';
 import { i18n } from '@/i18n';
 import { createTextSchema } from '@/utils/validation';
 
-import type { ReasonCode } from './reasonCodes';
+const REASON_LIMITS = LIMITS.DecisionInput.reason;
 
-// A decision sends the preset and the details as one text, so the details leave room for the preset.
-const MAX_PRESET_LENGTH = 100;
-const MAX_DETAILS_LENGTH = LIMITS.DecisionInput.reason.maxLength - MAX_PRESET_LENGTH;
+const schema = z.object({ preset: z.string(), reason: createTextSchema(REASON_LIMITS) }).check(
+  z.refine(({ preset, reason }) => Boolean(preset || reason.trim()), {
+    path: ['reason'],
+    error: () => i18n.t('moderation:reason.required'),
+  }),
+);
 
-const schema = z
-  .object({ preset: z.string(), details: createTextSchema({ maxLength: MAX_DETAILS_LENGTH }) })
-  .check(
-    z.refine(({ preset, details }) => Boolean(preset || details.trim()), {
-      path: ['details'],
-      error: () => i18n.t('moderation:reason.required'),
-    }),
-  );
+export type ReasonInput<Code> = { reasonCode: Code | undefined; reason: string };
 
 type ReasonSheetProps<Code> = {
   title: string;
@@ -33,51 +29,49 @@ type ReasonSheetProps<Code> = {
   detailsHint?: string;
   submitLabel: string;
   isDestructive?: boolean;
+  successMessage: string;
   /** The sheet closes when this resolves, and keeps its input when it rejects. */
-  onSubmit: (preset: Code | undefined, details: string) => Promise<unknown>;
+  onSubmit: WriteOptions<ReasonInput<Code>, unknown>['send'];
   onClose: () => void;
 };
 
 /** Asks for a reason: one of `presets`, free text, or both. */
-export function ReasonSheet<Code extends ReasonCode>({
+export function ReasonSheet<Code extends DecisionReason>({
   title,
   message,
   presets,
   detailsHint,
   submitLabel,
   isDestructive = false,
+  successMessage,
   onSubmit,
   onClose,
 }: ReasonSheetProps<Code>): ReactElement {
   const { t } = useTranslation('moderation');
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { preset: '', details: '' },
+    defaultValues: { preset: '', reason: '' },
   });
   const { field } = useController({
     control: form.control,
     name: 'preset',
-    rules: { deps: 'details' },
+    rules: { deps: 'reason' },
   });
-  const { dirtyFields, isSubmitting } = form.formState;
+  const { dirtyFields } = form.formState;
 
-  const submitForm = useFormSubmit(
-    form,
-    async ({ preset, details }) => {
-      await onSubmit(
-        presets.find((code) => code === preset),
-        details,
-      );
-      onClose();
-    },
-    { reason: 'details' },
-  );
+  const submission = useFormWrite(form, {
+    label: submitLabel,
+    successMessage,
+    send: ({ preset, reason }, idempotencyKey) =>
+      onSubmit({ reasonCode: presets.find((code) => code === preset), reason }, idempotencyKey),
+    onSuccess: onClose,
+  });
 
   return (
-    <Sheet title={title} hasUnsavedChanges={dirtyFields.details} onClose={onClose}>
+    <Sheet title={title} hasUnsavedChanges={dirtyFields.reason} onClose={onClose}>
       <Text color="textSecondary">{message}</Text>
       <View role="radiogroup" aria-label={t('reason.label')}>
-        {presets.map((preset: ReasonCode) => (
+        {presets.map((preset: DecisionReason) => (
           <ListRow
             key={preset}
             label={t(`reasons.${preset}`)}
@@ -89,16 +83,16 @@ export function ReasonSheet<Code extends ReasonCode>({
       <FormTextField
         multiline
         control={form.control}
-        name="details"
+        name="reason"
         label={t('reason.details')}
         hint={detailsHint}
-        characterLimit={MAX_DETAILS_LENGTH}
+        characterLimit={REASON_LIMITS.maxLength}
       />
       <Button
         variant={isDestructive ? 'danger' : 'primary'}
         label={submitLabel}
-        isLoading={isSubmitting}
-        onPress={submitForm}
+        isLoading={submission.isRunning}
+        onPress={submission.run}
       />
     </Sheet>
   );

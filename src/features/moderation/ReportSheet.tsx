@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api, type ReportTargetType, type Violation } from '@/api';
-import { useToast } from '@/store';
 
-import { ReasonSheet } from './ReasonSheet';
+import { ReasonSheet, type ReasonInput } from './ReasonSheet';
 import { VIOLATIONS } from './reasonCodes';
 
 type ReportSheetProps = {
@@ -15,12 +14,11 @@ type ReportSheetProps = {
 
 export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps): ReactElement {
   const { t } = useTranslation('moderation');
-  const showToast = useToast();
   const [createReport] = api.useCreateReportMutation();
 
-  async function sendReport(reasonCode: Violation | undefined, reason: string): Promise<void> {
-    await createReport({ reportInput: { targetType, targetId, reasonCode, reason } }).unwrap();
-    showToast(t('report.sent'));
+  function sendReport(input: ReasonInput<Violation>, idempotencyKey: string): Promise<unknown> {
+    const reportInput = { targetType, targetId, ...input };
+    return createReport({ reportInput, 'Idempotency-Key': idempotencyKey }).unwrap();
   }
 
   return (
@@ -29,6 +27,7 @@ export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps)
       message={t('report.message')}
       presets={VIOLATIONS[targetType]}
       submitLabel={t('report.submit')}
+      successMessage={t('report.sent')}
       onSubmit={sendReport}
       onClose={onClose}
     />

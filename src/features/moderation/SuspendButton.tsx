@@ -12,7 +12,7 @@ export function SuspendButton({ user }: { user: ModeratedUser }): ReactElement {
       variant="text"
       recipient={user}
       presets={['spam', 'offensive', 'repeated']}
-      onDecide={(reason) => suspendAccount({ userId: user.id, decisionInput: { reason } }).unwrap()}
+      onDecide={(decisionInput) => suspendAccount({ userId: user.id, decisionInput }).unwrap()}
     />
   );
 }

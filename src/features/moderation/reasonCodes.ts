@@ -8,7 +8,3 @@ export const VIOLATIONS: Record<ReportTargetType, Violation[]> = {
   review: ['spam', 'offensive', 'misleading', 'personal_data'],
   reply: ['spam', 'offensive', 'misleading', 'personal_data'],
 };
-
-/** The keys of `moderation:reasons`. */
-export type ReasonCode =
-  Violation | 'repeated' | 'forged' | 'unreadable' | 'name_mismatch' | 'invalid_licence';

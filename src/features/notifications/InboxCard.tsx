@@ -32,17 +32,29 @@ const KIND_STYLES: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   suspension_lifted: { icon: 'account-check-outline', tone: 'success' },
 };
 
-export const InboxCard = memo(function InboxCard({ item }: { item: InboxItem }): ReactElement {
+type InboxCardProps = {
+  item: InboxItem;
+  /** Called when an unread item is pressed. */
+  onOpen: (notificationId: string) => void;
+};
+
+export const InboxCard = memo(function InboxCard({ item, onOpen }: InboxCardProps): ReactElement {
   const { t } = useTranslation('notifications');
   const { formatTimeAgo } = useFormatters();
   const now = useNow();
   const target = getNotificationTarget(item, useAccount().role);
   const { icon, tone } = KIND_STYLES[item.kind];
   const { background, color } = TONE_STYLES[tone];
+
+  function openItem(): void {
+    if (!item.isRead) onOpen(item.id);
+    if (target) openNotificationTarget(target);
+  }
+
   return (
     <Card
       accent={item.isRead ? undefined : 'primary'}
-      onPress={target ? () => openNotificationTarget(target) : undefined}
+      onPress={target || !item.isRead ? openItem : undefined}
       className="flex-row gap-3 p-3"
     >
       <View className={`h-10 w-10 items-center justify-center rounded-tile ${background}`}>

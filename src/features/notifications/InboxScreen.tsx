@@ -12,13 +12,13 @@ import { useReadTracking } from './useReadTracking';
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation(['notifications', 'common']);
   const query = api.useListNotificationPagesInfiniteQuery();
-  const items = useReadTracking(usePagedItems(query), query.fulfilledTimeStamp);
+  const { items, markOpened } = useReadTracking(usePagedItems(query), query.fulfilledTimeStamp);
   return (
     <Screen header={<Header title={t('inbox')} />} updatedAt={query.fulfilledTimeStamp}>
       <PagedList
         query={query}
         items={items}
-        renderItem={(item) => <InboxCard item={item} />}
+        renderItem={(item) => <InboxCard item={item} onOpen={markOpened} />}
         header={<PermissionNotice placement="inbox" />}
         skeleton={<CardsSkeleton count={6} hasTiles={false} />}
         emptyState={

@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 
 import type { Role } from '@/api';
 
-/** An inbox item, or the data of a push, which the system hands over untyped. */
+/** An inbox item, or the data of a push, which has no static type. */
 type NotificationLink = Partial<
   Record<'kind' | 'requestId' | 'appointmentId' | 'professionalId', unknown>
 >;
 
 type NotificationTarget = { path: string; isTab?: boolean };
 
-/** Returns null for a notification whose text is all there is to see. */
+/** Returns null for a notification that has no related screen. */
 export function getNotificationTarget(
   { kind, requestId, appointmentId, professionalId }: NotificationLink,
   role: Role,

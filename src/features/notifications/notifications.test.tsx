@@ -53,7 +53,9 @@ test('a push from the server is shown', async () => {
 
   await waitFor(() =>
     expect(adapters.notifications.showNotification).toHaveBeenCalledWith(
-      expect.objectContaining({ data: { kind: 'new_offer', requestId: request.id } }),
+      expect.objectContaining({
+        data: { kind: 'new_offer', notificationId: expect.any(String), requestId: request.id },
+      }),
     ),
   );
 });

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useAdapters } from '@/adapters';
 import { useAccount, useAppDispatch, useAppSelector, useIsOnline } from '@/store';
 
+import { markRead } from './markRead';
 import { getNotificationTarget, openNotificationTarget } from './notificationTargets';
 import { registerPushToken } from './pushRegistration';
 
@@ -18,6 +19,7 @@ export function usePushRegistration(): void {
 }
 
 export function useNotificationTaps(): void {
+  const dispatch = useAppDispatch();
   const { notifications } = useAdapters();
   const { role } = useAccount();
   // At a cold start, the redirect to the home tab would replace a screen opened before it.
@@ -25,8 +27,12 @@ export function useNotificationTaps(): void {
   const hasRedirected = routeGroup !== undefined && routeGroup !== '(auth)';
   useEffect(() => {
     if (!hasRedirected) return;
-    return notifications.subscribeToTaps((data) =>
-      openNotificationTarget(getNotificationTarget(data, role) ?? { path: '/inbox' }),
-    );
-  }, [hasRedirected, notifications, role]);
+    return notifications.subscribeToTaps((data) => {
+      const { notificationId } = data;
+      if (typeof notificationId === 'string') {
+        void dispatch(markRead({ notificationId, includesOlder: false }));
+      }
+      openNotificationTarget(getNotificationTarget(data, role) ?? { path: '/inbox' });
+    });
+  }, [dispatch, hasRedirected, notifications, role]);
 }

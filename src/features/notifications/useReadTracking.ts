@@ -1,54 +1,56 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
-import { api, type InboxItem } from '@/api';
-import { useAppDispatch, useIsOnline, type AppThunk } from '@/store';
+import type { InboxItem } from '@/api';
+import { useAppDispatch, useIsOnline } from '@/store';
 
-/** Marks `notificationId` and every older notification read, and updates the cache without a refetch. */
-function markReadFrom(notificationId: string): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    const { data: count } = await dispatch(
-      api.endpoints.markNotificationsRead.initiate({ markReadInput: { notificationId } }),
-    );
-    if (!count) return;
-    dispatch(api.util.updateQueryData('getUnreadCount', undefined, () => count));
-    dispatch(
-      api.util.updateQueryData('listNotificationPages', undefined, ({ pages }) => {
-        const items = pages.flatMap((page) => page.items);
-        const index = items.findIndex(({ id }) => id === notificationId);
-        for (const item of items.slice(index)) item.isRead = true;
-      }),
-    );
-  };
-}
+import { markRead } from './markRead';
+
+type ReadTracking = { items: InboxItem[]; markOpened: (notificationId: string) => void };
 
 /**
- * Marks `items` read on the server once they are fresh, and returns them as unread for the rest of
- * this visit. `fetchTime` is the `fulfilledTimeStamp` of their query.
+ * Marks `items` read on the server once they are fresh, and returns each as unread until it is
+ * opened or the screen unmounts. `fetchTime` is the `fulfilledTimeStamp` of their query.
  */
-export function useReadTracking(items: InboxItem[], fetchTime = 0): InboxItem[] {
+export function useReadTracking(items: InboxItem[], fetchTime = 0): ReadTracking {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const [mountTime] = useState(Date.now);
-  const [unreadIds, setUnreadIds] = useState<ReadonlySet<string>>(new Set());
+  // Overrides `isRead` for the items that were unread at some time since the screen mounted.
+  const [readStates, setReadStates] = useState<Record<string, boolean>>({});
 
-  const addedIds = items
-    .filter(({ id, isRead }) => !isRead && !unreadIds.has(id))
-    .map(({ id }) => id);
-  if (addedIds.length > 0) setUnreadIds(new Set([...unreadIds, ...addedIds]));
+  const addedItems = items.filter(({ id, isRead }) => !isRead && !(id in readStates));
+  if (addedItems.length > 0) {
+    setReadStates({
+      ...readStates,
+      ...Object.fromEntries(addedItems.map(({ id }) => [id, false])),
+    });
+  }
 
-  const notificationId =
+  const newestUnreadId =
     fetchTime >= mountTime ? items.find((item) => !item.isRead)?.id : undefined;
   useEffect(() => {
-    if (notificationId && isFocused && isOnline) void dispatch(markReadFrom(notificationId));
-  }, [dispatch, isFocused, isOnline, notificationId]);
+    if (newestUnreadId && isFocused && isOnline) {
+      void dispatch(markRead({ notificationId: newestUnreadId, includesOlder: true }));
+    }
+  }, [dispatch, isFocused, isOnline, newestUnreadId]);
 
-  return useMemo(
-    () =>
-      items.map((item) =>
-        item.isRead && unreadIds.has(item.id) ? { ...item, isRead: false } : item,
-      ),
-    [items, unreadIds],
+  const markOpened = useCallback(
+    (notificationId: string) => {
+      setReadStates((current) => ({ ...current, [notificationId]: true }));
+      void dispatch(markRead({ notificationId, includesOlder: false }));
+    },
+    [dispatch],
   );
+
+  const trackedItems = useMemo(
+    () =>
+      items.map((item) => {
+        const isRead = readStates[item.id] ?? item.isRead;
+        return isRead === item.isRead ? item : { ...item, isRead };
+      }),
+    [items, readStates],
+  );
+  return { items: trackedItems, markOpened };
 }

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as z from 'zod/mini';
 
-import { api, LIMITS, useFormSubmit, type AppointmentDetail } from '@/api';
+import { api, LIMITS, useFormWrite, type AppointmentDetail } from '@/api';
 import { Avatar, Button, FormTextField, Notice, Sheet, Text } from '@/components';
 import { i18n } from '@/i18n';
-import { useToast } from '@/store';
 import { createTextSchema } from '@/utils/validation';
 
 import { StarsField } from './StarsField';
@@ -27,6 +26,11 @@ type RatingSheetProps = { appointment: AppointmentDetail; onClose: () => void };
 
 type RatingFormProps = RatingSheetProps & RatingDraftStorage & { initialDraft: RatingDraft };
 
+function getClosedReason({ status, review }: AppointmentDetail): 'cancelled' | 'rated' | 'closed' {
+  if (status === 'cancelled') return 'cancelled';
+  return review ? 'rated' : 'closed';
+}
+
 /** Closes without a confirmation, because every change is stored as a draft. */
 export function RatingSheet(props: RatingSheetProps): ReactElement | null {
   const { initialDraft, ...storage } = useRatingDraft(props.appointment.id);
@@ -41,10 +45,8 @@ function RatingForm({
   deleteDraft,
 }: RatingFormProps): ReactElement {
   const { t } = useTranslation('reviews');
-  const showToast = useToast();
   const [createReview] = api.useCreateReviewMutation();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: initialDraft });
-  const { isSubmitting } = form.formState;
   const canRate = appointment.actions.includes('review');
   const { displayName, avatar } = appointment.professional;
 
@@ -59,11 +61,19 @@ function RatingForm({
     [form, saveDraft],
   );
 
-  const submitForm = useFormSubmit(form, async (reviewInput) => {
-    await createReview({ appointmentId: appointment.id, reviewInput }).unwrap();
-    await deleteDraft();
-    showToast(t('rating.posted'));
-    onClose();
+  const posting = useFormWrite(form, {
+    id: `review:${appointment.id}`,
+    label: t('rating.submit'),
+    successMessage: t('rating.posted'),
+    send: async (reviewInput, idempotencyKey) => {
+      await createReview({
+        appointmentId: appointment.id,
+        reviewInput,
+        'Idempotency-Key': idempotencyKey,
+      }).unwrap();
+      await deleteDraft();
+    },
+    onSuccess: onClose,
   });
   return (
     <Sheet title={t('rating.title')} onClose={onClose}>
@@ -92,19 +102,19 @@ function RatingForm({
         characterLimit={LIMITS.ReviewInput.text.maxLength}
         multiline
       />
-      {!canRate && !isSubmitting && (
+      {!canRate && !posting.isRunning && !posting.hasSucceeded && (
         <Notice
           isAlert
           tone="warning"
           icon="information-outline"
-          message={t(appointment.status === 'cancelled' ? 'rating.cancelled' : 'rating.closed')}
+          message={t(`rating.${getClosedReason(appointment)}`)}
         />
       )}
       <Button
         label={t('rating.submit')}
         isDisabled={!canRate}
-        isLoading={isSubmitting}
-        onPress={submitForm}
+        isLoading={posting.isRunning}
+        onPress={posting.run}
       />
     </Sheet>
   );

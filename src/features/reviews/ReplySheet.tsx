@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as z from 'zod/mini';
 
-import { api, LIMITS, useFormSubmit, type PublicReview } from '@/api';
+import { api, LIMITS, useFormWrite, type PublicReview } from '@/api';
 import { Button, FormTextField, Sheet, Text } from '@/components';
-import { useToast } from '@/store';
 import { createRequiredTextSchema } from '@/utils/validation';
 
 import { Stars } from './Stars';
@@ -18,14 +17,16 @@ type ReplySheetProps = { review: PublicReview; onClose: () => void };
 
 export function ReplySheet({ review, onClose }: ReplySheetProps): ReactElement {
   const { t } = useTranslation('reviews');
-  const showToast = useToast();
   const [createReply] = api.useCreateReplyMutation();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { text: '' } });
-  const { isDirty, isSubmitting } = form.formState;
-  const submitForm = useFormSubmit(form, async (replyInput) => {
-    await createReply({ reviewId: review.id, replyInput }).unwrap();
-    showToast(t('reply.posted'));
-    onClose();
+  const { isDirty } = form.formState;
+  const posting = useFormWrite(form, {
+    id: `reply:${review.id}`,
+    label: t('reply.submit'),
+    successMessage: t('reply.posted'),
+    send: (replyInput, idempotencyKey) =>
+      createReply({ reviewId: review.id, replyInput, 'Idempotency-Key': idempotencyKey }).unwrap(),
+    onSuccess: onClose,
   });
   return (
     <Sheet
@@ -49,7 +50,7 @@ export function ReplySheet({ review, onClose }: ReplySheetProps): ReactElement {
         characterLimit={LIMITS.ReplyInput.text.maxLength}
         multiline
       />
-      <Button label={t('reply.submit')} isLoading={isSubmitting} onPress={submitForm} />
+      <Button label={t('reply.submit')} isLoading={posting.isRunning} onPress={posting.run} />
     </Sheet>
   );
 }

@@ -10,6 +10,7 @@ import { useAccount } from '@/store';
 import { TIME_ZONES, toWallClock } from '@/utils/time';
 
 import { ReplySheet } from './ReplySheet';
+import { ReplyTile } from './ReplyTile';
 import { Stars } from './Stars';
 
 export const ReviewCard = memo(function ReviewCard({
@@ -52,14 +53,7 @@ export const ReviewCard = memo(function ReviewCard({
       </View>
       <Stars value={review.stars} size={18} />
       {review.text && <Text>{review.text}</Text>}
-      {reply && (
-        <View className="gap-0.5 rounded-tile bg-surface-variant p-2.5">
-          <Text variant="captionBold">
-            {t(account.id === review.professionalId ? 'reply.label' : 'reply.fromProfessional')}
-          </Text>
-          <Text color="textSecondary">{reply.text}</Text>
-        </View>
-      )}
+      {reply && <ReplyTile reply={reply} isOwn={account.id === review.professionalId} />}
       {actions.includes('reply') && (
         <Button
           variant="secondary"

@@ -24,7 +24,7 @@ function migrateOwnProfile(profile: V1.OwnProfile): Api.OwnProfile {
 }
 
 function migratePublicProfile(profile: V1.PublicProfile): Api.PublicProfile {
-  return { ...profile, ...migrateProfessionalSummary(profile) };
+  return { ...profile, ...migrateProfessionalSummary(profile), blockId: null };
 }
 
 function migrateRequestSummary(request: V1.RequestSummary): Api.RequestSummary {
@@ -44,7 +44,7 @@ function migrateProfessionalRequest(request: V1.ProfessionalRequest): Api.Profes
 }
 
 function migrateOwnOffer(offer: V1.OwnOffer): Api.OwnOffer {
-  return { ...offer };
+  return { ...offer, isHidden: false };
 }
 
 function migrateSentOffer(offer: V1.SentOffer): Api.SentOffer {
@@ -60,6 +60,8 @@ function migrateAppointment(appointment: V1.AppointmentDetail): Api.AppointmentD
     ...appointment,
     professional: migrateProfessionalSummary(appointment.professional),
     request: appointment.request && migrateRequestSummary(appointment.request),
+    review: appointment.review && { ...appointment.review, reply: null },
+    blockId: null,
   };
 }
 
