@@ -1,4 +1,4 @@
-"""Reads appointments, giving each party only the contact details that are theirs to see."""
+"""Reads appointments, omitting the contact details that the caller may not read."""
 
 from sqlalchemy import ColumnElement, Select, and_, exists, select
 from sqlalchemy.orm import aliased

@@ -51,7 +51,7 @@ class ProfessionalProfile(Base):
     area_lng: Mapped[float | None]
     area_radius_km: Mapped[int | None]
     area_locality: Mapped[Locality | None]
-    # When the area last changed; the time of signing up until one is saved.
+    # The time of the last area change, initially the sign-up time.
     area_saved_at: Mapped[datetime]
 
     verification: Mapped[VerificationStatus] = mapped_column(default=VerificationStatus.UNSUBMITTED)
@@ -78,7 +78,7 @@ class ProfessionalProfile(Base):
 
     @property
     def is_submitted(self) -> bool:
-        """Whether a moderator is checking, or has approved, the name and documents."""
+        """Whether `verification` is pending or verified, which locks the name and documents."""
         return self.verification in (VerificationStatus.PENDING, VerificationStatus.VERIFIED)
 
 
@@ -104,5 +104,5 @@ class VerificationDocument(Base):
     upload_id: Mapped[str]
     content_type: Mapped[str]
     submitted_at: Mapped[datetime]
-    # Counts from the upload or the moderator's decision; null while a decision is pending.
+    # DOCUMENT_RETENTION after the upload or the decision; null while a decision is pending.
     erase_at: Mapped[datetime | None] = mapped_column(index=True)

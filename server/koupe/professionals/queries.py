@@ -17,7 +17,7 @@ from koupe.users.models import Block, User
 def get_visible_professional(
     transaction: Transaction, user: User, professional_id: str
 ) -> tuple[User, ProfessionalProfile]:
-    """Everyone sees an active, verified professional; only they and moderators see any other."""
+    """A suspended or unverified professional is visible only to themselves and moderators."""
     row = transaction.session.execute(
         select(User, ProfessionalProfile)
         .join(ProfessionalProfile, ProfessionalProfile.user_id == User.id)

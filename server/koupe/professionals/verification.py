@@ -1,4 +1,4 @@
-"""The professional's side of verification: documents and submission."""
+"""Stores a professional's verification documents, and submits them for review."""
 
 from collections import defaultdict
 
@@ -113,7 +113,7 @@ def submit_verification(transaction: Transaction, user: User) -> None:
     profile.verification = VerificationStatus.PENDING
     profile.submitted_at = transaction.now
     profile.rejection_reason_code = profile.rejection_reason = None
-    # The documents must last until the decision, however long it takes.
+    # Clearing `erase_at` retains the documents until the moderator's decision.
     transaction.session.execute(
         update(VerificationDocument)
         .where(VerificationDocument.professional_id == user.id)

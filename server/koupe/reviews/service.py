@@ -1,4 +1,4 @@
-"""Writes reviews and replies, and keeps each professional's rating current."""
+"""Writes reviews and replies, and recomputes the professional's rating."""
 
 from sqlalchemy import func, select
 

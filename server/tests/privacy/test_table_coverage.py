@@ -16,6 +16,8 @@ from tests.support.factories import create_appointment, create_moderator
 from tests.support.moderation import apply_decision, create_applicant
 from tests.support.statements import record_statements
 
+# These hold nothing about a person beyond an id.
+WITHOUT_PERSONAL_DATA = {"pending_deactivations"}
 NOT_ERASED_ON_DELETION = {
     "sign_in_codes": "Keyed hashes that expire within an hour.",
     "deleted_emails": "The keyed hash that the deletion itself stores.",
@@ -41,12 +43,12 @@ KEPT_UNTIL_DELETION = {
 
 
 def list_tables_except(exempt_tables):
-    return Base.metadata.tables.keys() - exempt_tables
+    return Base.metadata.tables.keys() - WITHOUT_PERSONAL_DATA - set(exempt_tables)
 
 
 def list_modified_tables(statements):
     matches = (re.match(r"(?:UPDATE|DELETE FROM) (\w+)", statement) for statement in statements)
-    return {match[1] for match in matches if match}
+    return {match[1] for match in matches if match} - WITHOUT_PERSONAL_DATA
 
 
 def test_deletion_covers_every_table(api, client, professional):

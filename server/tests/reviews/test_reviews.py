@@ -75,19 +75,19 @@ def test_reviewed_appointment_is_completed_once(
     assert (detail["status"], detail["professional"]["completedCount"]) == ("completed", 1)
 
 
-def test_second_review_is_refused(client, ended_appointment):
+def test_second_review_is_rejected(client, ended_appointment):
     send_review(client, ended_appointment)
 
     assert read_error(send_review(client, ended_appointment)) == (409, "already_reviewed")
 
 
-def test_review_before_the_end_is_refused(client, professional):
+def test_review_before_the_end_is_rejected(client, professional):
     response = send_review(client, create_appointment(client, professional))
 
     assert read_error(response) == (409, "invalid_state")
 
 
-def test_review_more_than_30_days_after_completion_is_refused(
+def test_review_more_than_30_days_after_completion_is_rejected(
     api, client, professional, ended_appointment
 ):
     professional.post(f"/appointments/{ended_appointment['id']}/complete")
@@ -121,14 +121,19 @@ def test_reply_is_public(api, client, professional):
     assert review["reply"]["text"] == "Thank you!"
 
 
-def test_review_and_reply_notify_the_other_party(client, professional):
-    send_reply(professional, create_review(client, professional))
+def test_review_notifies_the_professional(client, professional):
+    create_review(client, professional)
 
     assert list_notification_kinds(professional)[-1] == "new_review"
+
+
+def test_reply_notifies_the_client(client, professional):
+    send_reply(professional, create_review(client, professional))
+
     assert list_notification_kinds(client)[-1] == "review_reply"
 
 
-def test_second_reply_is_refused(client, professional):
+def test_second_reply_is_rejected(client, professional):
     review = create_review(client, professional)
     send_reply(professional, review)
 
