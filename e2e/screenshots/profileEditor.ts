@@ -60,10 +60,10 @@ test('a verified professional’s profile', async ({ app, testApi, t, capture })
   await app.open('/professional/profile', await testApi.signIn('professional.gr@example.com'));
   await expect(app.getButton(t('profileEditor:viewAsClient'))).toBeVisible();
   await capture('profile-verified');
-  for (const part of ['about', 'area', 'premises', 'documents', 'portfolio']) {
-    await app.getButton(new RegExp(`^${t(`profileEditor:${part}.title`)}`)).click();
-    await capture(`profile-${part}-verified`);
-    if (part !== 'portfolio') await app.getButton(t('back')).click();
+  for (const section of ['about', 'area', 'premises', 'documents', 'portfolio']) {
+    await app.getButton(new RegExp(`^${t(`profileEditor:${section}.title`)}`)).click();
+    await capture(`profile-${section}-verified`);
+    if (section !== 'portfolio') await app.getButton(t('back')).click();
   }
 
   await app.getButton(new RegExp(`^${t('photoPosition', { position: 1, total: '' })}`)).click();

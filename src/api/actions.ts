@@ -15,7 +15,7 @@ export function useErrorToast(): (error: unknown) => void {
   };
 }
 
-/** Wraps the entry to a write: offline, it shows `message` instead of calling `action`. */
+/** Returns a function that calls `action` when online, and shows `message` when offline. */
 export function useOnlineGuard(): (message: string, action: () => void) => void {
   const isOnline = useIsOnline();
   const showToast = useToast();

@@ -6,7 +6,7 @@ from koupe.users.models import User
 
 
 def emit_moderation_change(transaction: Transaction) -> None:
-    """Make every moderator's open lists refetch."""
+    """Emit `moderation:changed` to every moderator."""
     moderator_ids = transaction.session.scalars(
         select(User.id).where(User.role == Role.MODERATOR, User.deletion_requested_at.is_(None))
     )

@@ -35,7 +35,7 @@ def test_phone_is_normalized_to_e164(country, phone, expected):
 
 
 @pytest.mark.parametrize("phone", [" ", "12", "call me", "06-12345678"])
-def test_invalid_greek_phone_is_refused(phone):
+def test_invalid_greek_phone_is_rejected(phone):
     with pytest.raises(InvalidInputError):
         normalize_phone(phone, Country.GR)
 
@@ -98,7 +98,7 @@ def test_update_changes_only_the_given_editable_fields(module_api):
     assert read_json(client.get("/me")) == before | {"language": "el"}
 
 
-def test_refused_update_saves_nothing(module_api):
+def test_rejected_update_saves_nothing(module_api):
     client = create_client(module_api, name="Eleni")
 
     client.patch("/me", {"displayName": "Other", "phone": "12"})
@@ -121,7 +121,7 @@ def test_notification_preferences_are_saved(module_api):
     assert read_json(client.get("/me"))["notificationPreferences"] == preferences
 
 
-def test_quiet_hours_need_both_ends(module_api):
+def test_quiet_hours_require_both_bounds(module_api):
     body = {"notificationPreferences": DEFAULT_PREFERENCES | {"quietFrom": "22:00"}}
 
     assert read_field_errors(create_client(module_api).patch("/me", body)) == {

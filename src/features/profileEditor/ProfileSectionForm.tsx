@@ -21,7 +21,7 @@ type ProfileSectionFormProps<Values extends FieldValues, Output> = {
   /** Returns only the fields of this section, so that the others keep their values. */
   buildUpdate: (values: Output) => ProfileUpdate;
   fieldAliases?: Record<string, FieldPath<Values>>;
-  /** True once the screen has saved by other means and is about to leave. */
+  /** Disables the unsaved-changes guard, while another write of the screen runs or has succeeded. */
   isLeaving?: boolean;
   children: ReactNode;
 };

@@ -20,7 +20,7 @@ const SECTION_ICONS: Record<ProfileSection, IconName> = {
 type ProfileSectionListProps = {
   profile: OwnProfile;
   sections: readonly ProfileSection[];
-  /** Marks each section that verification no longer lacks. */
+  /** Shows a check mark on each section without missing verification steps. */
   isChecklist?: boolean;
   /** Rows to show above the sections. */
   children?: ReactNode;

@@ -11,7 +11,7 @@ type ProfileSectionScreenProps = {
   children: (profile: OwnProfile) => ReactNode;
 };
 
-/** The frame of the route that edits one section of the profile. */
+/** The header and the profile query of a route that edits one section. */
 export function ProfileSectionScreen({
   section,
   children,

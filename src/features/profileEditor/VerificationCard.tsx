@@ -17,7 +17,7 @@ const STAGE_STYLES = {
 
 type VerificationCardProps = { profile: OwnProfile; children: ReactNode };
 
-/** Explains where an unverified professional stands. `children` is the next step's button. */
+/** Shows the verification status of an unverified professional. `children` is the next step's button. */
 export function VerificationCard({
   profile,
   children,

@@ -36,7 +36,7 @@ describe('the checklist', () => {
     expect(await screen.findByText('1 of 4 steps done')).toBeVisible();
   });
 
-  test('leads from a saved section to the next missing one', async () => {
+  test('opens the next missing section after a save', async () => {
     await openAsNewProfessional('/profile/about');
     fireEvent.changeText(await screen.findByLabelText('Bio'), 'Curls and colour.');
 
@@ -152,7 +152,7 @@ describe('a verified professional', () => {
     expect(await screen.findByText('Add it if clients can come to you')).toBeVisible();
   });
 
-  test('keeps the salon while an offer needs it', async () => {
+  test('cannot remove the salon while a pending offer uses it', async () => {
     const actor = await testApi.createProfessional({ profile: PREMISES });
     const request = await testApi.createRequest(await testApi.createClient());
     await testApi.createOffer(actor, request, { placeType: 'premises' });

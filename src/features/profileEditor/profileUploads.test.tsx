@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync, type DocumentPickerResult } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync, type ImagePickerResult } from 'expo-image-picker';
+import { router } from 'expo-router';
 
 import { compressPhoto } from '@/features/uploads/compressPhoto';
 import { createFakeAdapters } from '@/testing/fakeAdapters';
+import { delayRoute, dropRequests, dropResponses, restoreNetwork } from '@/testing/faults';
 import { pressButton } from '@/testing/interactions';
 import { renderApp, testApi } from '@/testing/renderApp';
 import { PHOTO_PATHS } from '@/testing/TestApi';
@@ -47,12 +49,12 @@ async function openDocuments(country: 'GR' | 'NL' = 'GR') {
 
 async function openPortfolio(imageCount: number) {
   const actor = await testApi.createProfessional();
-  const additions = Array.from({ length: imageCount }, async () => {
+  for (let index = 0; index < imageCount; index++) {
     const { id: uploadId } = await testApi.upload(actor, 'portfolio');
     await testApi.send(actor, 'POST', '/v1/me/portfolio', { uploadId });
-  });
-  await Promise.all(additions);
+  }
   await renderApp({ path: '/profile/portfolio', actor });
+  return actor;
 }
 
 describe('documents', () => {
@@ -119,7 +121,7 @@ describe('documents', () => {
 });
 
 describe('the portfolio', () => {
-  test('takes several photos at once', async () => {
+  test('uploads several photos from one selection', async () => {
     await openPortfolio(0);
     await pressButton('Add photos');
 
@@ -183,12 +185,64 @@ test('an added profile photo can be removed', async () => {
   expect(await screen.findByRole('button', { name: 'Add photo' })).toBeVisible();
 });
 
-test('the sheet shows which of the picked photos is being compressed', async () => {
-  await openPortfolio(0);
-  jest.mocked(compressPhoto).mockReturnValueOnce(new Promise(() => {}));
-  await pressButton('Add photos');
+describe('an upload', () => {
+  async function startPortfolioUpload(photoCount: number) {
+    const actor = await openPortfolio(0);
+    await pressButton('Add photos');
+    await choosePhotos(Array.from({ length: photoCount }, () => createFile(PHOTO)));
+    return actor;
+  }
 
-  await choosePhotos([createFile(PHOTO), createFile(PHOTO)]);
+  async function leaveScreen() {
+    await screen.findAllByLabelText('Uploading');
+    act(() => router.replace('/professional/settings'));
+  }
 
-  expect(await screen.findByLabelText('Preparing photo 1 of 2…')).toBeOnTheScreen();
+  test('of portfolio photos continues after its screen closes', async () => {
+    const { release } = delayRoute('POST /v1/uploads');
+    const actor = await startPortfolioUpload(2);
+    await leaveScreen();
+    await screen.findByRole('progressbar', { name: 'Add photos (2)' });
+
+    release();
+
+    await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+    expect(await testApi.listItems(actor, '/v1/me/portfolio')).toHaveLength(2);
+  });
+
+  test('of a portfolio photo adds it once when retried after a lost response', async () => {
+    dropResponses('POST /v1/me/portfolio');
+    const actor = await startPortfolioUpload(1);
+    await screen.findByText(/We can’t reach Koupé/);
+    restoreNetwork();
+
+    await pressButton('Try again');
+
+    await screen.findByText('Photo added to your portfolio.');
+    expect(await testApi.listItems(actor, '/v1/me/portfolio')).toHaveLength(1);
+  });
+
+  test('of a document that fails after its screen closes can be retried there', async () => {
+    dropRequests('PUT /v1/me/verification/documents/*', 1);
+    const { release } = delayRoute('POST /v1/uploads');
+    await openDocuments();
+    await chooseLicence(createFile(PDF), 'application/pdf');
+    await leaveScreen();
+    release();
+    await screen.findByText('Licence: not confirmed');
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Document uploaded.')).toBeOnTheScreen();
+  });
+
+  test('is named in the sign-out dialog', async () => {
+    delayRoute('POST /v1/uploads');
+    await startPortfolioUpload(1);
+    await leaveScreen();
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/cancels what isn’t finished/)).toBeOnTheScreen();
+  });
 });

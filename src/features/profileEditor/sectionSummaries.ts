@@ -16,7 +16,7 @@ function summarizeDocuments({ documents, isVerified }: OwnProfile): string {
   return documents.map(({ kind }) => i18n.t(`profileEditor:documents.kinds.${kind}`)).join(' · ');
 }
 
-/** Returns what `profile` holds for `section` in a line or two, or '' if it holds nothing. */
+/** Returns a summary of the `section` fields of `profile`, or '' if they are empty. */
 export function summarizeSection(profile: OwnProfile, section: ProfileSection): string {
   const { areaLocality: locality, areaRadiusKm: radiusKm, portfolioCount: count } = profile;
   switch (section) {
