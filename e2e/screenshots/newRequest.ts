@@ -61,6 +61,8 @@ test('new request', async ({ app, page, testApi, t, capture }) => {
   await nextButton.click();
   await expect(app.getText(t('newRequest:estimate.price'))).toBeVisible();
   await capture('new-request-review');
+  await app.getText(t('newRequest:review.privacy')).scrollIntoViewIfNeeded();
+  await capture('new-request-review-address');
   await app.getButton(t('newRequest:draft.discard')).click();
   await capture('new-request-discard');
   await app.getButton(t('unsavedChanges.keepEditing')).click();

@@ -93,7 +93,9 @@ export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (args,
   const result = await sendWithRetries(args, api, getAuthorizationHeaders(token));
   if (hasUnknownOutcome(result.error)) void NetInfo.refresh();
   if (result.error?.code === 'unauthenticated' && token && token === getState().session.token) {
-    api.dispatch(sessionEnded());
+    const isAccountDeleted = result.error.fields.token === 'account_deleted';
+    const expiredAccountId = isAccountDeleted ? undefined : getState().session.account?.id;
+    api.dispatch(sessionEnded({ expiredAccountId }));
     api.dispatch(toastShown({ message: getErrorMessage(result.error), tone: 'info' }));
   }
   return result;

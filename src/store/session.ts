@@ -26,7 +26,9 @@ export const sessionSlice = createSlice({
       // A response for the previous user can arrive after the next one has signed in.
       if (state.account?.id === payload.id) state.account = payload;
     },
-    sessionEnded: () => initialState,
+    /** The request drafts of `expiredAccountId` are kept for its next sign-in. */
+    sessionEnded: (_state, _action: PayloadAction<{ expiredAccountId?: string } | undefined>) =>
+      initialState,
   },
 });
 

@@ -11,7 +11,12 @@ import { migrateAccount } from './offlineCopy/migration';
 import { restoreCache } from './offlineCopy/persistence';
 import { preferencesChanged, type Preferences } from './preferences';
 import { accountUpdated, sessionEnded, sessionStarted } from './session';
-import { deleteAccountStorage, readStoredJson, writeStoredJson } from './storage';
+import {
+  deleteAccountStorage,
+  deleteOtherAccountsDrafts,
+  readStoredJson,
+  writeStoredJson,
+} from './storage';
 import type { AppThunk, StartListening } from './store';
 
 export const TOKEN_KEY = 'sessionToken';
@@ -79,14 +84,22 @@ export function addSessionListeners(startListening: StartListening): void {
   });
 
   startListening({
+    actionCreator: sessionStarted,
+    effect: async ({ payload }, { extra: { adapters } }) => {
+      const deletedKeys = await deleteOtherAccountsDrafts(payload.user.id);
+      if (deletedKeys.length > 0) await adapters.files.deleteAllDraftFiles();
+    },
+  });
+
+  startListening({
     actionCreator: sessionEnded,
-    effect: async (_action, { dispatch, extra: { adapters } }) => {
+    effect: async ({ payload }, { dispatch, extra: { adapters } }) => {
       dispatch(api.util.resetApiState());
       await Promise.all([
         adapters.secureStore.deleteItem(TOKEN_KEY),
         AsyncStorage.removeItem(ACCOUNT_KEY),
-        deleteAccountStorage(),
-        adapters.files.deleteAllDraftFiles(),
+        deleteAccountStorage(payload?.expiredAccountId),
+        !payload?.expiredAccountId && adapters.files.deleteAllDraftFiles(),
         adapters.notifications.dismissAllNotifications(),
         Image.clearMemoryCache(),
         Image.clearDiskCache(),

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const ACCOUNT_KEY_PREFIX = 'account:';
+const DRAFT_NAME_PREFIX = 'requestDraft:';
 
 /** Returns an AsyncStorage key for data of one account. Signing out deletes all such keys. */
 export function getAccountStorageKey(accountId: string, name: string): string {
@@ -9,7 +10,7 @@ export function getAccountStorageKey(accountId: string, name: string): string {
 
 /** The keys of an account's request drafts, which outlast the expiry of its session. */
 export function getDraftKeyPrefix(accountId: string): string {
-  return getAccountStorageKey(accountId, 'requestDraft:');
+  return getAccountStorageKey(accountId, DRAFT_NAME_PREFIX);
 }
 
 export async function readStoredJson<Value>(key: string): Promise<Value | null> {
@@ -21,7 +22,24 @@ export function writeStoredJson(key: string, value: unknown): Promise<void> {
   return AsyncStorage.setItem(key, JSON.stringify(value));
 }
 
-export async function deleteAccountStorage(): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(ACCOUNT_KEY_PREFIX)));
+async function deleteKeys(shouldDelete: (key: string) => boolean): Promise<string[]> {
+  const keys = (await AsyncStorage.getAllKeys()).filter(shouldDelete);
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  return keys;
+}
+
+/** Deletes the data of every account, except the request drafts of `draftOwnerId`. */
+export async function deleteAccountStorage(draftOwnerId?: string): Promise<void> {
+  await deleteKeys(
+    (key) =>
+      key.startsWith(ACCOUNT_KEY_PREFIX) &&
+      !(draftOwnerId && key.startsWith(getDraftKeyPrefix(draftOwnerId))),
+  );
+}
+
+/** Deletes the request drafts of accounts other than `accountId`, and returns their keys. */
+export function deleteOtherAccountsDrafts(accountId: string): Promise<string[]> {
+  return deleteKeys(
+    (key) => key.includes(`:${DRAFT_NAME_PREFIX}`) && !key.startsWith(getDraftKeyPrefix(accountId)),
+  );
 }

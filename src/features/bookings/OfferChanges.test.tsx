@@ -9,12 +9,18 @@ const offer = {
   proposedStart: '2027-03-20T09:00:00Z',
   durationMin: 60,
   placeType: 'client',
+  premisesLocality: null,
+  premisesDistanceKm: null,
   message: null,
 } as ReceivedOffer;
 
 test.each<[Partial<ReceivedOffer>, string]>([
   [{ priceCents: 9000 }, 'Price: was €40, now €90'],
   [{ proposedStart: '2027-03-20T10:00:00Z' }, 'Time: was 11:00, now 12:00'],
+  [
+    { placeType: 'premises', premisesLocality: 'Kolonaki' },
+    'Place: was At your place, now At the salon · Kolonaki',
+  ],
   [{ message: 'Dye costs extra' }, 'Message: was No message, now Dye costs extra'],
 ])('%j is the only listed change', (change, expectedLabel) => {
   render(<OfferChanges oldOffer={offer} newOffer={{ ...offer, ...change }} country="GR" />);

@@ -12,12 +12,24 @@ type OfferChangesProps = { oldOffer: ReceivedOffer; newOffer: ReceivedOffer; cou
 /** The old and the new value of each term that differs between two versions of an offer. */
 export function OfferChanges({ oldOffer, newOffer, country }: OfferChangesProps): ReactElement {
   const { t } = useTranslation(['requests', 'common']);
-  const { formatDuration, formatPrice, formatTime } = useFormatters();
+  const { formatDistance, formatDuration, formatPrice, formatTime } = useFormatters();
+
+  function formatPlace(offer: ReceivedOffer): string {
+    const distanceKm = offer.premisesDistanceKm;
+    return [
+      t(`common:places.forClient.${offer.placeType}`),
+      offer.premisesLocality,
+      distanceKm !== null && formatDistance(distanceKm),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  }
+
   const terms: [label: string, formatValue: (offer: ReceivedOffer) => string][] = [
     [t('metrics.price'), (offer) => formatPrice(offer.priceCents)],
     [t('metrics.time'), (offer) => formatTime(offer.proposedStart, TIME_ZONES[country])],
     [t('metrics.duration'), (offer) => formatDuration(offer.durationMin)],
-    [t('metrics.place'), (offer) => t(`common:places.forClient.${offer.placeType}`)],
+    [t('metrics.place'), formatPlace],
     [t('accept.message'), (offer) => offer.message || t('accept.noMessage')],
   ];
   const changes = terms

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { useAdapters } from '@/adapters';
 import { Card, InfoTile, SectionHeader, Text } from '@/components';
 
 import { EstimateCard } from './EstimateCard';
@@ -14,6 +16,7 @@ type ReviewStepProps = { form: RequestForm; draftPhotos: DraftPhotos };
 
 export function ReviewStep({ form, draftPhotos }: ReviewStepProps): ReactElement | null {
   const { t } = useTranslation('newRequest');
+  const { Map } = useAdapters();
   const draft = useWatch({ control: form.control, compute: (values) => values });
   const { serviceType, date, location } = draft;
   const { pin } = location;
@@ -43,6 +46,9 @@ export function ReviewStep({ form, draftPhotos }: ReviewStepProps): ReactElement
           value={location.addressText}
           detail={location.addressDetails}
         />
+        <View className="h-28 overflow-hidden rounded-tile">
+          <Map showsPin position={pin} accessibilityLabel={t('review.map')} />
+        </View>
         <Text color="textSecondary">{t('review.privacy')}</Text>
       </Card>
     </>
