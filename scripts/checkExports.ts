@@ -1,4 +1,4 @@
-// Checks that the iOS and Android exports hold no development code, and prints their sizes.
+// Checks that the iOS and Android exports contain no development code, and prints their sizes.
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 

@@ -15,6 +15,6 @@ test.each([
   ['http://api.example.com', 'must use https'],
   ['api.example.com', 'must be an HTTP(S) base URL'],
   ['https://api.example.com?key=1', 'must be an HTTP(S) base URL'],
-])('a release build refuses URL %s', (configuredUrl, expectedMessage) => {
+])('a release build throws for URL %s', (configuredUrl, expectedMessage) => {
   expect(() => resolveApiUrl({ configuredUrl, hostUri: undefined })).toThrow(expectedMessage);
 });

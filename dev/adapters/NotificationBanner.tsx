@@ -9,7 +9,7 @@ import { openNotification, setVisibleNotification, useVisibleNotification } from
 
 const VISIBLE_DURATION_MS = 6000;
 
-/** Stands in for the system's banner, so it is outside the app's theme. */
+/** Simulates the system's notification banner, so it does not use the app's theme. */
 export function NotificationBanner(): ReactElement | null {
   const notification = useVisibleNotification();
 
@@ -22,7 +22,7 @@ export function NotificationBanner(): ReactElement | null {
   if (notification === null) return null;
 
   return (
-    // A portal that mounts last is drawn over open sheets, as the system's banner is.
+    // A portal that mounts last renders above open sheets, like the system's banner.
     <Portal key={notification.id}>
       <Pressable
         role="button"

@@ -3,7 +3,7 @@ import { useSyncExternalStore } from 'react';
 
 import type { LocalNotification, NotificationAdapter } from '@/adapters';
 
-/** Set this localStorage key to `denied` to preview a refused permission. */
+/** Set this localStorage key to `denied` to preview a denied permission. */
 const PERMISSION_KEY = 'preview:notification-permission';
 const PUSH_TOKEN_KEY = 'preview:push-token';
 

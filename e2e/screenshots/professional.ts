@@ -5,7 +5,7 @@ import { PHOTO_PATHS, PREMISES, type TestApi } from '@/testing/TestApi';
 
 import { expect, test } from '../support/screenshotFixtures';
 
-// Away from the demo data in Athens.
+// Outside the service areas of the demo data in Athens.
 const PATRAS = { lat: 38.2466, lng: 21.7346 };
 const PATRAS_AREA = { areaLat: PATRAS.lat, areaLng: PATRAS.lng };
 

@@ -39,7 +39,7 @@ export type FileAdapter = {
   deleteAllDraftFiles: () => Promise<void>;
   /** Returns the local file at `uri` as a value that `FormData.append` accepts. */
   createUploadPart: (uri: string) => Promise<Blob>;
-  /** Downloads `url` and hands the file to the system's viewer or share sheet. */
+  /** Downloads `url` and passes the file to the system's viewer or share sheet. */
   shareRemoteFile: (options: {
     url: string;
     headers: Record<string, string>;
@@ -82,7 +82,7 @@ export type NotificationAdapter = {
   subscribeToTaps: (listener: (data: Record<string, unknown>) => void) => () => void;
 };
 
-/** The device capabilities that a browser lacks. Each entry point hands its own set to `Root`. */
+/** The device capabilities that a browser lacks. Each entry point passes its own set to `Root`. */
 export type DeviceAdapters = {
   Map: ComponentType<MapProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -19,7 +19,7 @@ export const cacheRestored = createAction<{
 export const baseApi = createApi({
   baseQuery,
   tagTypes: TAGS,
-  // Responses stay for the session, so that a screen seen before opens at once, offline too.
+  // Entries are kept until sign-out, so that a visited screen renders from the cache, also offline.
   keepUnusedDataFor: Infinity,
   // The default would defer every invalidation until no request is running, uploads included.
   invalidationBehavior: 'immediately',

@@ -44,7 +44,7 @@ test('a request without a response times out after 15 seconds', async () => {
   expect(error).toEqual({ code: 'timeout', fields: {} });
 });
 
-test('an error page from a proxy counts as unreachable', async () => {
+test('an error page from a proxy maps to the code unreachable', async () => {
   respond = (response) => response.writeHead(502).end('<h1>Bad Gateway</h1>');
 
   const { error } = await sendReply();

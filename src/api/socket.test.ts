@@ -93,7 +93,7 @@ test.each([
   },
 );
 
-test('a burst that does not end still refetches the list', async () => {
+test('continuous events refetch the list after MAX_DELAY_MS', async () => {
   const { socket, countRefetches } = await setUpSocket();
 
   await emitRepeatedly(socket, 22, MAX_DELAY_MS / 20);

@@ -1,4 +1,4 @@
-/** The Socket.IO connection. Its events carry no data to show; they say which queries are stale. */
+/** The Socket.IO connection. Event payloads contain only ids, which select the tags to invalidate. */
 import { AppState } from 'react-native';
 import { io } from 'socket.io-client';
 

@@ -1,4 +1,4 @@
-/** The cache tags. `cacheRules/` says which queries have each, and what makes it stale. */
+/** The cache tags. `cacheRules/` declares which queries provide each, and what invalidates it. */
 export const TAGS = [
   'Account',
   'Appointment', // id: the appointment
@@ -12,7 +12,7 @@ export const TAGS = [
   'ReceivedOfferList', // id: the request
   'Request', // id: the request
   'RequestList',
-  'Schedule', // Whatever depends on the times at which the signed-in professional is free.
+  'Schedule', // Queries that depend on the signed-in professional's availability.
   'SentOfferList',
 ] as const;
 

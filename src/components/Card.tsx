@@ -54,7 +54,7 @@ export function Card({
 
 type CardButtonProps = { children: ReactNode; onPress: () => void; className?: string };
 
-/** A tappable region of a card. Screen readers cannot reach a button inside another button. */
+/** A tappable region of a card. Screen readers cannot focus a button inside another button. */
 export function CardButton({
   children,
   onPress,

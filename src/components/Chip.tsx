@@ -47,7 +47,7 @@ type FilterChipsProps<Value> = {
   accessibilityLabel: string;
 };
 
-/** One choice among a few, in a row that scrolls across the screen's gutters. */
+/** A radio group of chips, in a horizontal scroll view that extends into the screen's gutters. */
 export function FilterChips<Value>({
   options,
   value,

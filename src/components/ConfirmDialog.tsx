@@ -13,7 +13,7 @@ type ConfirmDialogProps = {
   /** Names the action, never "OK". */
   confirmLabel: string;
   dismissLabel?: string;
-  /** False for a dialog that only informs. */
+  /** False for an informational dialog, which has no cancel button. */
   hasDismissButton?: boolean;
   isDestructive?: boolean;
   isLoading?: boolean;

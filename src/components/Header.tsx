@@ -53,7 +53,7 @@ export function Header({
 
 type TabHeaderProps = {
   title: string;
-  /** A line above the title. The home tab has one, and with it the logo. */
+  /** Text above the title. When it is set, the logo is shown too. */
   subtitle?: string;
   action?: ReactNode;
 };

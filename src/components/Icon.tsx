@@ -7,7 +7,7 @@ export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
 type IconProps = { name: IconName; size?: number; color?: ColorName };
 
-/** Decorative: the control or text beside an icon carries its meaning. */
+/** Hidden from screen readers: the adjacent control or text provides the accessible name. */
 export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
   return <MaterialCommunityIcons name={name} size={size} color={useColors()[color]} aria-hidden />;
 }

@@ -39,7 +39,7 @@ type ListRowProps = RowContentProps & {
   value?: string;
   /** Replaces the chevron; null shows nothing. */
   trailing?: ReactNode;
-  /** Makes the row one of a set of choices. */
+  /** When set, the row is a radio button. */
   isSelected?: boolean;
 };
 

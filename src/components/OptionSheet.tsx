@@ -13,7 +13,7 @@ type OptionSheetProps<Value> = {
   onClose: () => void;
 };
 
-/** Picks one value and closes. */
+/** A single-select list that closes on selection. */
 export function OptionSheet<Value>({
   title,
   options,

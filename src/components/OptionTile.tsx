@@ -52,7 +52,7 @@ export function OptionTile({
 
 type OptionRowProps = { accessibilityLabel: string; children: ReactNode };
 
-/** One choice among a few `OptionTile`s, which stack under large text. */
+/** A radio button shown as a tile. Sibling tiles stack vertically at large font scales. */
 export function OptionRow({ accessibilityLabel, children }: OptionRowProps): ReactElement {
   const columnCount = useHasLargeText() ? 1 : Children.count(children);
   return (

@@ -65,7 +65,7 @@ function OverlayPortal({ onEscape, children }: OverlayProps): ReactElement {
 }
 
 /**
- * Draws `children` over the whole app, outside the navigator, while the route that opened it is on
+ * Renders `children` above the whole app, outside the navigator, while the route that opened it is on
  * top. A notification can open another route; the caller's form state survives until the return.
  */
 export function Overlay(props: OverlayProps): ReactElement | null {

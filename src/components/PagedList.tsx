@@ -32,7 +32,7 @@ type PagedListProps<Item> = {
   emptyState: ReactElement;
   header?: ReactElement;
   skeleton?: ReactElement;
-  /** Room under the last item, for a floating button. */
+  /** Additional bottom padding, for a floating button. */
   bottomSpace?: number;
   onRefresh?: () => unknown;
 };
@@ -58,7 +58,7 @@ export function PagedList<Item extends { id: string; createdAt?: string }>({
   useScrollToTop(listRef);
   const hasFailed = query.error !== undefined && !query.isFetching;
 
-  // FlatList reports its end only once per content length, and that can be during a refetch.
+  // FlatList calls `onEndReached` only once per content length, possibly during a refetch.
   const [itemCountAtEnd, setItemCountAtEnd] = useState<number>();
   const { hasNextPage, isFetching, fetchNextPage } = query;
   const needsNextPage = itemCountAtEnd === items.length && hasNextPage && !isFetching && !hasFailed;

@@ -6,7 +6,7 @@ import { ConfirmDialog } from './ConfirmDialog';
 
 type PermissionDialogProps = { title: string; message: string; onDismiss: () => void };
 
-/** Explains a denied permission and leads to the system settings. */
+/** Explains a denied permission and links to the system settings. */
 export function PermissionDialog(props: PermissionDialogProps): ReactElement {
   const { t } = useTranslation();
   return (

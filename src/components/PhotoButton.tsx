@@ -11,7 +11,7 @@ type PhotoButtonProps = ComponentProps<typeof RemoteImage> & {
   className?: string;
 };
 
-/** One of `total` photos, named by its position. */
+/** One of `total` photos. Its accessible name contains its 1-based index. */
 export function PhotoButton({
   index,
   total,

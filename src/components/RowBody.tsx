@@ -5,7 +5,7 @@ import { useHasLargeText } from './useHasLargeText';
 
 type RowBodyProps = { children: ReactNode; className?: string };
 
-/** The flexible part of a `flex-wrap` row. Under large text, what follows it moves to the next line. */
+/** The growing child of a `flex-wrap` row. At large font scales, its next sibling wraps. */
 export function RowBody({ children, className = '' }: RowBodyProps): ReactElement {
   const minWidth = useHasLargeText() ? 'min-w-[70%]' : '';
   return <View className={`flex-1 ${minWidth} ${className}`}>{children}</View>;

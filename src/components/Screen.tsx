@@ -14,7 +14,7 @@ import { OfflineBanner } from './OfflineBanner';
 import { CompactText } from './Text';
 import { useRefreshControl } from './useRefreshControl';
 
-// Keeps the focused field, its counter and its error clear of a footer that rides on the keyboard.
+// The offset between the focused field and the keyboard, for its counter, its error and the footer.
 const KEYBOARD_CLEARANCE = 120;
 
 type ScreenProps = { header?: ReactNode; updatedAt?: number; children: ReactNode };
@@ -29,7 +29,7 @@ export function Screen({ header, updatedAt, children }: ScreenProps): ReactEleme
   );
 }
 
-/** Returns the padding that keeps scrolled content clear of the tab disc or the home indicator. */
+/** Returns the padding that keeps scrolled content above the tab bar's disc or the home indicator. */
 export function useBottomPadding(): number {
   const isInTab = use(BottomTabBarHeightContext) !== undefined;
   const insets = useSafeAreaInsets();
@@ -66,7 +66,7 @@ export function ScreenScrollView({
   );
 }
 
-/** Holds a screen's main action above the keyboard and the home indicator. */
+/** Positions a screen's main action above the keyboard and the home indicator. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   return (

@@ -14,7 +14,7 @@ type Tab = { name: string; label: string; icon: IconName; activeIcon: IconName }
 const NOTCH_SIZE = 54;
 const NOTCH_TOP = -18;
 
-/** The active tab's disc slides along the bar inside a notch of the background colour. */
+/** Marks the active tab with an animated disc, inside a notch of the background colour. */
 export function TabBar({
   tabs,
   state,

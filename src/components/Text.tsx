@@ -19,7 +19,7 @@ const VARIANT_CLASSES = {
 
 type TextVariant = keyof typeof VARIANT_CLASSES;
 
-// Large type grows less, as in both platforms' own scales. It stays above body text at 200%.
+// Large variants scale less, as on both platforms, and still exceed body text at 200%.
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.25,
   title: 1.5,
@@ -29,14 +29,14 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
 const COMPACT_MAX_FONT_SCALE = 1.4;
 const IsCompactContext = createContext(false);
 
-/** Limits the text size inside a part that cannot grow: a bar or a table. */
+/** Limits the text size inside a container of fixed size, such as a bar or a table. */
 export function CompactText({ children }: { children: ReactNode }): ReactElement {
   return <IsCompactContext value>{children}</IsCompactContext>;
 }
 
 type TextProps = NativeTextProps & { variant?: TextVariant; color?: ColorName };
 
-/** `variant` and `color` set the type; `className` is for layout only. */
+/** `variant` and `color` set the typography; `className` is for layout only. */
 export function Text({
   variant = 'body',
   color = 'text',

@@ -15,7 +15,7 @@ import { Text } from './Text';
 import { WriteBanner } from './WriteBanner';
 
 const TOAST_DURATION_MS = 4500;
-// Clears the tab bar with its disc, or a footer.
+// Exceeds the height of a footer, and of the tab bar with its disc.
 const BOTTOM_CLEARANCE = 92;
 
 const TOAST_ICONS: Record<Toast['tone'], IconName> = {

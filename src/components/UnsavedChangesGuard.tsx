@@ -6,11 +6,11 @@ import { DiscardChangesDialog } from './DiscardChangesDialog';
 
 type UnsavedChangesGuardProps = {
   isDirty: boolean;
-  /** True while a save is running or done, so that the screen can leave after it. */
+  /** True while a save is running or done, which allows the navigation that follows it. */
   isSaving: boolean;
 };
 
-/** Asks before any way of leaving the screen discards what was typed. */
+/** Requires a confirmation before navigation removes a screen with unsaved changes. */
 export function UnsavedChangesGuard({
   isDirty,
   isSaving,

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak each new `message`. On a phone, `role="alert"` alone is silent. */
+/** Announces each new `message` to screen readers, which `role="alert"` alone does not on a phone. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);

@@ -5,7 +5,7 @@ export type Language = (typeof LANGUAGES)[number];
 
 export const DEFAULT_LANGUAGE: Language = 'en';
 
-/** Each name is in its own language, so that a person can find theirs from any other. */
+/** Each name is in its own language, so it is readable whatever the current language. */
 export const LANGUAGE_NAMES: Record<Language, string> = {
   en: 'English',
   el: 'Ελληνικά',

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { getDeviceLanguage, type Language } from '@/i18n';
 import type { Appearance } from '@/theme';
 
-/** Choices that belong to the device and outlive a session. */
+/** Per-device preferences, which sign-out does not erase. */
 export type Preferences = { appearance: Appearance; language: Language };
 
 export const preferencesSlice = createSlice({

@@ -49,7 +49,7 @@ export function createStore(dependencies: StoreDependencies): AppStore {
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: dependencies },
-        // Both checks walk the whole API cache on every action.
+        // Both checks traverse the whole API cache on every action.
         immutableCheck: false,
         serializableCheck: false,
       })

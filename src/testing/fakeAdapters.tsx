@@ -3,9 +3,9 @@ import { TextInput, View } from 'react-native';
 import type { DeviceAdapters } from '@/adapters';
 import { files } from '@/adapters/native/files';
 
-/** Stand-ins for the native adapters, which have tests of their own. Files use the real one. */
+/** Fakes of the native adapters, which have their own tests. `files` is the real adapter. */
 export function createFakeAdapters(): DeviceAdapters {
-  const secrets = new Map<string, string>();
+  const secureValues = new Map<string, string>();
   return {
     // Move the pin with `fireEvent(screen.getByTestId('map'), 'positionChange', position)`.
     Map: (props) => <View testID="map" {...props} />,
@@ -14,9 +14,9 @@ export function createFakeAdapters(): DeviceAdapters {
     ),
     files,
     secureStore: {
-      getItem: async (key) => secrets.get(key) ?? null,
-      setItem: async (key, value) => void secrets.set(key, value),
-      deleteItem: async (key) => void secrets.delete(key),
+      getItem: async (key) => secureValues.get(key) ?? null,
+      setItem: async (key, value) => void secureValues.set(key, value),
+      deleteItem: async (key) => void secureValues.delete(key),
     },
     calendar: { addEvent: jest.fn(async () => 'saved') },
     notifications: {

@@ -16,7 +16,7 @@ type ThemeProviderProps = { appearance: Appearance; children: ReactNode };
 const lightVariables = vars(createColorVariables(lightColors));
 const darkVariables = vars(createColorVariables(darkColors));
 
-/** Paper's portals render here, so they see only the providers above this one. */
+/** Paper's portals render here, so they receive only the contexts provided above this one. */
 export function ThemeProvider({ appearance, children }: ThemeProviderProps): ReactElement {
   const systemColorScheme = useColorScheme();
   const isDark = (appearance === 'system' ? systemColorScheme : appearance) === 'dark';

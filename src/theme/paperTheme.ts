@@ -3,7 +3,7 @@ import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'reac
 import { applyOpacity } from './colorVariables';
 import { darkColors, fontFamilies, lightColors, type Colors } from './tokens';
 
-// Each family has a single weight, and Android drops a custom font for any weight but the normal one.
+// Each family has a single weight, and Android ignores a custom font unless its weight is normal.
 function createFont(fontFamily: string, fontSize: number, lineHeight: number) {
   return { fontFamily, fontSize, lineHeight, fontWeight: '400', letterSpacing: 0 } as const;
 }

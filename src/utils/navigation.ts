@@ -8,7 +8,7 @@ export const HOME_PATHS: Record<Role, string> = {
   moderator: '/moderator/queue',
 };
 
-/** Goes home when there is no screen to return to, as after opening a link or a notification. */
+/** Navigates to the home route when the stack has no previous screen, as after a deep link. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');

@@ -25,7 +25,7 @@ describe('toWallClock', () => {
     ['2027-03-29T07:00:00Z', TIME_ZONES.GR, { date: '2027-03-29', time: '10:00' }],
     ['2027-01-16T17:00:00Z', TIME_ZONES.GR, { date: '2027-01-16', time: '19:00' }],
     ['2027-01-15T23:00:00Z', TIME_ZONES.NL, { date: '2027-01-16', time: '00:00' }],
-  ])('reads %s on the clock of %s', (instant, timeZone, expected) => {
+  ])('converts %s to the wall-clock time of %s', (instant, timeZone, expected) => {
     expect(toWallClock(instant, timeZone)).toEqual(expected);
   });
 });
@@ -67,11 +67,11 @@ describe('addDays', () => {
     ['2027-03-27', 2, '2027-03-29'],
     ['2028-02-28', 1, '2028-02-29'],
     ['2027-01-01', -1, '2026-12-31'],
-  ])('moves %s by %i days to %s', (date, dayCount, expected) => {
+  ])('%s plus %i days is %s', (date, dayCount, expected) => {
     expect(addDays(date, dayCount)).toBe(expected);
   });
 
-  test('is undone by the opposite day count', () => {
+  test('is inverted by the negated day count', () => {
     const property = fc.property(instants, fc.integer({ min: 0, max: 400 }), (instant, count) => {
       const { date } = toWallClock(instant, 'UTC');
       expect(addDays(addDays(date, count), -count)).toBe(date);

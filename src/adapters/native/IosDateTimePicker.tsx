@@ -12,7 +12,7 @@ import { formatPickerValue, getPickerLimits, parsePickerValue } from './pickerVa
 
 const BUTTON_CONTENT_STYLE = { minHeight: MIN_TOUCH_TARGET_SIZE };
 
-/** The iOS picker is an inline view without buttons, so it gets a modal of its own. */
+/** The iOS picker is an inline view without buttons, so this wraps it in a modal. */
 export function IosDateTimePicker(props: DateTimePickerProps): ReactElement {
   const { mode, title, value, onConfirm, onDismiss } = props;
   const { t } = useTranslation('pickers');

@@ -52,7 +52,7 @@ test('asks for no permission when the editor needs none', async () => {
   expect(requestCalendarPermissionsAsync).not.toHaveBeenCalled();
 });
 
-test('a refused permission blocks the editor only on iOS 16', async () => {
+test('a denied permission blocks the editor only on iOS 16', async () => {
   setSystemVersion('16.4');
 
   expect(await calendar.addEvent(event)).toBe(Platform.OS === 'ios' ? 'denied' : 'saved');

@@ -19,7 +19,7 @@ function getDraftFile(name: string): File {
   return new File(files.getDraftFileUri(name));
 }
 
-test('a draft file outlives its source', async () => {
+test('a draft file remains after its source is deleted', async () => {
   const photo = createPhoto();
   const name = await files.saveDraftFile(photo.uri);
 
@@ -28,7 +28,7 @@ test('a draft file outlives its source', async () => {
   expect(await getDraftFile(name).text()).toBe('photo bytes');
 });
 
-test('the name of a draft file holds no directory', async () => {
+test('the name of a draft file contains no directory', async () => {
   expect(await files.saveDraftFile(createPhoto().uri)).toMatch(/^[\w-]+\.jpg$/);
 });
 
@@ -63,17 +63,29 @@ test("the phone's fetch sends an upload part as a multipart file", async () => {
   expect(await response.text()).toMatch(/filename="photo\.jpg".*photo bytes/s);
 });
 
-test('shareRemoteFile downloads with the headers and shares the local copy', async () => {
-  const download = jest
-    .spyOn(File, 'downloadFileAsync')
-    .mockImplementation(async (_url, destination) => destination as File);
+describe('shareRemoteFile', () => {
   const url = 'https://api.example.com/v1/me/export';
   const headers = { Authorization: 'Bearer token' };
 
-  await files.shareRemoteFile({ url, headers, fileName: 'data.zip', mimeType: 'application/zip' });
+  beforeEach(() => {
+    jest
+      .spyOn(File, 'downloadFileAsync')
+      .mockImplementation(async (_url, destination) => destination as File);
+    return files.shareRemoteFile({
+      url,
+      headers,
+      fileName: 'data.zip',
+      mimeType: 'application/zip',
+    });
+  });
 
-  expect(download).toHaveBeenCalledWith(url, expect.any(File), { headers });
-  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/^file:.*\/data\.zip$/), {
-    mimeType: 'application/zip',
+  test('downloads with the headers', () => {
+    expect(File.downloadFileAsync).toHaveBeenCalledWith(url, expect.any(File), { headers });
+  });
+
+  test('shares the local copy', () => {
+    expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/^file:.*\/data\.zip$/), {
+      mimeType: 'application/zip',
+    });
   });
 });

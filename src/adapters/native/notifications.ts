@@ -28,7 +28,7 @@ async function createAndroidChannel(): Promise<void> {
   }
 }
 
-// Android 13 reports `denied` before the first prompt, so `canAskAgain` decides.
+// Android 13 reports `denied` before the first prompt, so the status is derived from `canAskAgain`.
 function toPermissionStatus({
   granted,
   canAskAgain,

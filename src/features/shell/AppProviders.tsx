@@ -15,7 +15,7 @@ import { ThemeProvider, useAppFonts } from '@/theme';
 
 void preventAutoHideAsync();
 
-/** Keeps the splash screen up until the fonts, the session and the cache are read from the device. */
+/** Shows the splash screen until the fonts, the session and the cache are read from the device. */
 function StartupGate({ children }: { children: ReactNode }): ReactElement | null {
   const dispatch = useAppDispatch();
   const apiUrl = useApiUrl();

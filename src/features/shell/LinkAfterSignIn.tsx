@@ -7,7 +7,7 @@ import { HOME_PATHS } from '@/utils/navigation';
 
 const DETAIL_PATH_PATTERN = /\/(requests|nearby|appointments|professionals)\/[0-9a-f-]{36}\b/;
 
-/** The route guards drop a link that opens the signed-out app. This follows it after sign-in. */
+/** Navigates after sign-in to the deep link that the route guards discarded while signed out. */
 export function LinkAfterSignIn({ role }: { role: Role | undefined }): null {
   const url = useLinkingURL();
   const pathname = usePathname();
@@ -19,7 +19,7 @@ export function LinkAfterSignIn({ role }: { role: Role | undefined }): null {
       pendingPath.current = url?.match(DETAIL_PATH_PATTERN)?.[0] ?? pendingPath.current;
     }
     handledUrl.current = url;
-    // Waiting for the home screen leaves it under the link's screen in the stack.
+    // Waits for the home route, so that it is below the linked screen in the stack.
     if (role && pathname === HOME_PATHS[role] && pendingPath.current) {
       router.push(pendingPath.current);
       pendingPath.current = undefined;

@@ -16,7 +16,7 @@ export function RootLayout(): ReactElement {
   const accountId = useAppSelector((state) => state.session.account?.id);
   const isDark = useIsDark();
   const { background } = useColors();
-  // The native stack paints the theme's background, which shows between screens in a transition.
+  // The native stack renders the theme's background, which is visible between screens in a transition.
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background } };

@@ -119,13 +119,13 @@ export type AppointmentDetail = {
   review: AppointmentReview | null;
   actions: ('cancel' | 'report_no_show' | 'complete' | 'review' | 'duplicate')[];
 };
-export type Bidder = {
+export type OfferAuthor = {
   displayName: string;
   avatar: FileLink | null;
 };
 export type Booking = {
   appointmentId: string;
-  professional: Bidder;
+  professional: OfferAuthor;
   priceCents: number;
   start: string;
   end: string;
@@ -140,7 +140,7 @@ export type ClientRequest = RequestSummary & {
   addressDetails: string | null;
   notifiedCount: number | null;
   lowestPriceCents: number | null;
-  bidders: Bidder[];
+  bidders: OfferAuthor[];
   booking: Booking | null;
   actions: ('cancel' | 'duplicate')[];
 };

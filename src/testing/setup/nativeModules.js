@@ -1,4 +1,4 @@
-// Each of these libraries publishes its own replacement for its native half.
+// Each of these libraries publishes a mock of its native module.
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

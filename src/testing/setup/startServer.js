@@ -1,7 +1,7 @@
 const { startDevServer } = require('../devServer');
 const { TestApi } = require('../TestApi');
 
-// One moderator session serves every worker, because only an address's newest code works.
+// All workers share one moderator session, because sign-in codes are rate-limited per address.
 module.exports = async function startServer() {
   globalThis.devServer = await startDevServer({ hasDemoData: false });
   process.env.TEST_API = JSON.stringify(await TestApi.connect(globalThis.devServer.url));

@@ -9,7 +9,7 @@ const LONG_DESCRIPTION = 'Dark brown with old highlights, and dry at the ends. '
 const FIRST_NAMES = ['Sofia', 'Nikos', 'Anna', 'Giorgos', 'Maria', 'Dimitris'];
 const LAST_NAMES = ['Nikolaou', 'Pappas', 'Vlachou', 'Ioannou', 'Georgiou'];
 
-// Away from the demo data in Athens.
+// Outside the service areas of the demo data in Athens.
 const LARISSA = { lat: 39.639, lng: 22.4191 };
 
 test('a request with 30 offers', async ({ app, page, testApi, t, capture }) => {
@@ -31,7 +31,7 @@ test('a request with 30 offers', async ({ app, page, testApi, t, capture }) => {
   await page.goto('/inbox');
   await expect(app.getButton(/\d\d:\d\d/).first()).toBeVisible();
   await page.mouse.move(180, 400);
-  // The list renders its rows in batches, so its end moves while scrolling.
+  // The list renders its rows in batches, so its content height grows while scrolling.
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
     await expect(page.getByRole('progressbar')).toBeInViewport({ ratio: 1, timeout: 500 });
