@@ -76,3 +76,19 @@ def test_full_disk_fails_only_the_write_that_does_not_fit(database):
 
     assert isinstance(results[1], StorageUnavailableError)
     assert list_committed_keys(database) == ["a", "c"]
+
+
+def test_failed_commit_callback_does_not_skip_later_effects(database):
+    effects = []
+
+    async def record_commit(_transaction):
+        effects.append("listener")
+
+    def add_callbacks(transaction):
+        transaction.commit_callbacks += [lambda: 1 / 0, lambda: effects.append("callback")]
+
+    database.commit_listeners.append(record_commit)
+
+    run_writes(database, add_callbacks)
+
+    assert effects == ["callback", "listener"]

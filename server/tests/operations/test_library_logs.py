@@ -3,7 +3,7 @@ import logging
 
 import pytest
 
-from koupe.operations.logs import build_library_formatter
+from koupe.operations.logs import LibraryRateFilter, build_library_formatter
 
 EMAIL = "eleni@example.com"
 
@@ -26,3 +26,12 @@ def test_exception_of_a_job_is_logged_by_its_type():
 )
 def test_library_message_holds_no_input(logger_name, message, arguments):
     assert EMAIL not in format_record(logger_name, message, *arguments, error=ValueError(EMAIL))
+
+
+def test_one_source_line_logs_at_most_10_records_a_minute():
+    rate_filter = LibraryRateFilter()
+    records = [
+        logging.makeLogRecord({"pathname": "a.py", "lineno": line}) for line in [1] * 11 + [2]
+    ]
+
+    assert [rate_filter.filter(record) for record in records] == [True] * 10 + [False, True]
