@@ -21,9 +21,28 @@ REQUEST_SHUTDOWN_TIMEOUT_SECONDS = 20
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
 # With the default of 700, each list response starts several collections of live objects.
 GC_ALLOCATION_THRESHOLD = 10_000
+# A client sends one handshake, then a few bytes of heartbeat in each window.
+MAX_SOCKET_INPUT_BYTES = 32 * 1024
+SOCKET_INPUT_WINDOW_SECONDS = 10
 
 
 class BoundedWebSocketProtocol(WebSocketsSansIOProtocol):
+    """Aborts the connection of a peer that floods the server or does not read."""
+
+    _window_end = 0.0
+    _window_byte_count = 0
+
+    def data_received(self, data: bytes) -> None:
+        """Count before parsing, which blocks the event loop and continues after a close frame."""
+        if self.loop.time() >= self._window_end:
+            self._window_end = self.loop.time() + SOCKET_INPUT_WINDOW_SECONDS
+            self._window_byte_count = 0
+        self._window_byte_count += len(data)
+        if self._window_byte_count > MAX_SOCKET_INPUT_BYTES:
+            self.transport.abort()
+        else:
+            super().data_received(data)
+
     def pause_writing(self) -> None:
         """Abort when the send buffer is full, since uvicorn would still buffer a pong per ping."""
         self.transport.abort()

@@ -21,10 +21,12 @@ WITHOUT_PERSONAL_DATA = {"pending_deactivations"}
 NOT_ERASED_ON_DELETION = {
     "sign_in_codes": "Keyed hashes that expire within an hour.",
     "deleted_emails": "The keyed hash that the deletion itself stores.",
+    "pending_deactivations": "A user id, until the deletion's last batch has run.",
 }
 NOT_EXPORTED = {
     "sign_in_codes": "Keyed hashes.",
     "deleted_emails": "Keyed hashes, of accounts that can no longer export.",
+    "pending_deactivations": "Ids of accounts that can no longer export.",
     "quota_usages": "Counters of actions whose own rows are exported.",
     "idempotency_records": "Hashes of calls whose own rows are exported.",
 }
@@ -39,6 +41,7 @@ KEPT_UNTIL_DELETION = {
     "reviews",
     "reports",
     "decisions",
+    "pending_deactivations",
 }
 
 

@@ -5,6 +5,7 @@ import pytest
 from websockets.exceptions import ConnectionClosed
 from websockets.sync.client import connect
 
+from koupe.operations.server import MAX_SOCKET_INPUT_BYTES
 from koupe.realtime import guarded_server
 from tests.support.factories import create_client
 from tests.support.live_server import TIMEOUT_SECONDS, start_live_api
@@ -85,6 +86,16 @@ def test_event_of_an_authenticated_socket_is_ignored(api):
         notify_actor(client)
 
         assert "notification:new" in websocket.recv(TIMEOUT_SECONDS)
+
+
+def test_input_over_the_rate_limit_aborts_the_connection(api):
+    event = "42" + json.dumps(["event", "x" * 4096])
+    with open_websocket(api, create_client(api).token) as websocket:
+        with suppress(ConnectionClosed):
+            for _ in range(MAX_SOCKET_INPUT_BYTES // 4096):
+                websocket.send(event)
+
+        assert_closed_by_server(websocket)
 
 
 def test_revocation_closes_the_transport(api):
