@@ -5,8 +5,8 @@ from dataclasses import dataclass, field
 
 from tests.support.scenario import (
     ACCEPTED_PRICE_CENTS,
-    BIDDER_PRICE_CENTS,
     BOOKED_LOCATION,
+    OFFERER_PRICE_CENTS,
     OPEN_LOCATION,
     OWNER_PHONE,
     OWNER_SURNAME,
@@ -51,7 +51,9 @@ def build_private_values(scenario):
             _build_pattern(*BOOKED_LOCATION.values()), {"owner"}, after_booking
         ),
         "open location": PrivateValue(_build_pattern(*OPEN_LOCATION.values()), {"owner"}),
-        "bidder price": PrivateValue(_build_price_pattern(BIDDER_PRICE_CENTS), {"owner", "bidder"}),
+        "offerer price": PrivateValue(
+            _build_price_pattern(OFFERER_PRICE_CENTS), {"owner", "offerer"}
+        ),
         "accepted price": PrivateValue(
             _build_price_pattern(ACCEPTED_PRICE_CENTS), {"owner", "accepted"}
         ),

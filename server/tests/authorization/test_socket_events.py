@@ -11,20 +11,20 @@ from tests.support.live_server import connect_socket, flush_events, start_live_a
 from tests.support.notifications import create_second_session
 from tests.support.scenario import SCENARIO_SETTINGS, create_scenario
 
-USERS = ["owner", "other", "bidder", "accepted", "distant", "unverified", "moderator"]
+USERS = ["owner", "other", "offerer", "accepted", "distant", "unverified", "moderator"]
 
 # Who receives each event after the first allowed user has made the call of a row in matrix.txt.
 RECIPIENTS = {
     "create_request-unused_photo": {
-        "request:new": {"bidder", "accepted"},
+        "request:new": {"offerer", "accepted"},
         "request:changed": {"owner"},
-        "push": {"bidder", "accepted"},
+        "push": {"offerer", "accepted"},
     },
     "cancel_request-open_request": {
-        "request:changed": {"owner", "bidder", "accepted"},
-        "offer:changed": {"owner", "bidder"},
-        "notification:new": {"bidder"},
-        "push": {"bidder"},
+        "request:changed": {"owner", "offerer", "accepted"},
+        "offer:changed": {"owner", "offerer"},
+        "notification:new": {"offerer"},
+        "push": {"offerer"},
     },
     "create_offer-open_request": {
         "offer:new": {"owner", "accepted"},
@@ -32,16 +32,16 @@ RECIPIENTS = {
         "push": {"owner"},
     },
     "update_offer-pending_offer": {
-        "offer:changed": {"owner", "bidder"},
+        "offer:changed": {"owner", "offerer"},
         "notification:new": {"owner"},
         "push": {"owner"},
     },
     "accept_offer-pending_offer": {
-        "request:changed": {"owner", "bidder", "accepted"},
-        "offer:changed": {"owner", "bidder"},
-        "appointment:new": {"owner", "bidder"},
-        "notification:new": {"owner", "bidder"},
-        "push": {"bidder"},
+        "request:changed": {"owner", "offerer", "accepted"},
+        "offer:changed": {"owner", "offerer"},
+        "appointment:new": {"owner", "offerer"},
+        "notification:new": {"owner", "offerer"},
+        "push": {"offerer"},
     },
     "cancel_appointment-appointment": {
         "appointment:cancelled": {"owner", "accepted"},
@@ -61,7 +61,7 @@ RECIPIENTS = {
     },
     "create_report-open_request": {"moderation:changed": {"moderator"}},
     "hide_reported_item-report": {
-        "request:changed": {"owner", "bidder", "accepted"},
+        "request:changed": {"owner", "offerer", "accepted"},
         "moderation:changed": {"moderator"},
         "notification:new": {"owner"},
         "push": {"owner"},

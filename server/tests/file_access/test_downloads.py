@@ -76,13 +76,13 @@ def test_request_photo_goes_to_client_and_nearby_professionals(api):
     assert permitted == ["client", "nearby"]
 
 
-def test_booked_request_photo_goes_to_bidders_only(api):
+def test_booked_request_photo_is_downloadable_only_with_an_offer(api):
     item = create_item(api, "request")
     send_acceptance(item.author, create_offer(item.viewer, {"id": item.id}))
 
-    permitted = list_permitted(item.image, bidder=item.viewer, nearby=create_professional(api))
+    permitted = list_permitted(item.image, offerer=item.viewer, nearby=create_professional(api))
 
-    assert permitted == ["bidder"]
+    assert permitted == ["offerer"]
 
 
 def test_request_photo_is_refused_after_block(api):

@@ -55,7 +55,7 @@ def test_address_can_sign_up_again_after_30_days(api, client):
     assert "signUpToken" in sign_in(api, client.email)
 
 
-def test_deletion_cancels_open_request_and_tells_bidders(client, professional):
+def test_deletion_cancels_open_request_and_notifies_offerers(client, professional):
     create_offer(professional, create_request(client))
 
     delete_account(client)
@@ -74,7 +74,7 @@ def test_deletion_takes_request_off_open_nearby_lists(api, client, professional)
     assert professional.list_items("/requests/nearby") == []
 
 
-def test_bidder_can_still_open_erased_request(client, professional):
+def test_offerer_can_still_open_erased_request(client, professional):
     offer = create_offer(professional, create_request(client))
 
     delete_account(client)

@@ -48,7 +48,7 @@ OPEN_LOCATION = {
     "lat": 37.978419,
     "lng": 23.743611,
 }
-BIDDER_PRICE_CENTS, ACCEPTED_PRICE_CENTS = 73_317, 58_129
+OFFERER_PRICE_CENTS, ACCEPTED_PRICE_CENTS = 73_317, 58_129
 REPORTER_SURNAME = "Karagianni"
 
 
@@ -83,7 +83,7 @@ def _create_actors(api):
     return {
         "owner": owner,
         "other": create_client(api),
-        "bidder": create_professional(api),
+        "offerer": create_professional(api),
         "accepted": create_professional(api, **PREMISES),
         "distant": create_professional(api, areaLat=offset_north(ATHENS, 40)["lat"]),
         "unverified": create_professional(api, verification="unsubmitted"),
@@ -104,20 +104,20 @@ def _create_past_appointments(owner, accepted):
 
 def _create_requests(actors):
     owner, start = actors["owner"], f"{UPCOMING_DAY}T10:00+02:00"
-    bid = {"proposedStart": start, "priceCents": BIDDER_PRICE_CENTS}
+    terms = {"proposedStart": start, "priceCents": OFFERER_PRICE_CENTS}
     booked_request = _create_request_with_photo(owner, BOOKED_LOCATION)
     open_request = _create_request_with_photo(owner, OPEN_LOCATION)
     accepted_offer = create_offer(
         actors["accepted"], booked_request, proposedStart=start, priceCents=ACCEPTED_PRICE_CENTS
     )
-    create_offer(actors["bidder"], booked_request, **bid)
+    create_offer(actors["offerer"], booked_request, **terms)
     return {
         "booked_request": booked_request["id"],
         "booked_photo": booked_request["photos"][0]["id"],
         "appointment": read_json(send_acceptance(owner, accepted_offer))["id"],
         "open_request": open_request["id"],
         "open_photo": open_request["photos"][0]["id"],
-        "pending_offer": create_offer(actors["bidder"], open_request, **bid)["id"],
+        "pending_offer": create_offer(actors["offerer"], open_request, **terms)["id"],
     }
 
 
