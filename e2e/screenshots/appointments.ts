@@ -95,6 +95,42 @@ test('rating an appointment with awkward data', async ({ app, page, testApi, t, 
   await app.getButton(t('reviews:rating.submit')).click();
   await app.getButton(t('appointments:review.seeAll')).scrollIntoViewIfNeeded();
   await capture('appointment-rated');
+
+  const reviewsPath = `/v1/professionals/${professional.user.id}/reviews`;
+  const [review] = await testApi.listItems<{ id: string }>(client, reviewsPath);
+  const text = 'Thank you! See you in six weeks.';
+  await testApi.send(professional, 'POST', `/v1/reviews/${review!.id}/reply`, { text });
+  await expect(app.getText(text)).toBeVisible();
+  await capture('appointment-replied');
+});
+
+test('a hidden offer and its notice', async ({ app, page, testApi, t, capture }) => {
+  const client = await testApi.createClient();
+  const professional = await testApi.createProfessional();
+  const request = await testApi.createRequest(client);
+  const offer = await testApi.createOffer(professional, request, { message: 'Pay me in advance.' });
+  const reportInput = { targetType: 'offer', targetId: offer.id, reasonCode: 'spam' };
+  const report = await testApi.send<{ id: string }>(client, 'POST', '/v1/reports', reportInput);
+  const path = `/v1/moderation/reports/${report.id}/hide`;
+  await testApi.send(testApi.moderator, 'POST', path, { reasonCode: 'spam' });
+  await app.open('/professional/offers', professional);
+  await expect(app.getText(t('offers:statusMessages.hidden_now'))).toBeVisible();
+  await capture('offers-hidden');
+  await app.getButton(new RegExp(`^${t('notifications:inbox')}`)).click();
+  await expect(page.getByText(/Pay me in advance/)).toBeVisible();
+  await capture('inbox-hidden-offer');
+});
+
+test('a cancellation after the other party cancelled', async ({ app, testApi, t, capture }) => {
+  const client = await testApi.createClient();
+  const professional = await testApi.createProfessional();
+  const { id } = await testApi.createAppointment(client, professional);
+  await app.open(`/appointments/${id}`, client);
+  await app.getButton(t('appointments:cancel.action')).click();
+  await app.getField(t('appointments:cancel.note')).fill('I’m so sorry, I have the flu.');
+  await testApi.send(professional, 'POST', `/v1/appointments/${id}/cancel`, {});
+  await expect(app.getText(t('appointments:cancel.closed.cancelled'))).toBeVisible();
+  await capture('cancel-sheet-closed');
 });
 
 test('empty, loading and unavailable states', async ({ app, page, testApi, t, capture }) => {

@@ -66,7 +66,7 @@ export class TestApi {
     );
   }
 
-  /** Moves the server's clock for every account, so only Playwright tests may call it. */
+  /** Moves the server's clock for every account, so Jest's shared server must not get this call. */
   async setClock(now: Date | string) {
     await this.send(null, 'PUT', '/dev/clock', { now });
   }

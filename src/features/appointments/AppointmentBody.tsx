@@ -1,51 +1,17 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import {
-  api,
-  useWrite,
-  useOnlineGuard,
-  type AppointmentDetail,
-  type AppointmentReview,
-} from '@/api';
-import { Button, Card, ScreenFooter, ScreenScrollView, Text } from '@/components';
+import { api, useWrite, useOnlineGuard, type AppointmentDetail } from '@/api';
+import { Button, ScreenFooter, ScreenScrollView } from '@/components';
 import { RatingSheet } from '@/features/reviews/RatingSheet';
-import { Stars } from '@/features/reviews/Stars';
 import { useNow } from '@/utils/useNow';
 
 import { AddToCalendarButton } from './AddToCalendarButton';
 import { AppointmentCard } from './AppointmentCard';
 import { CancelSheet } from './CancelSheet';
+import { GivenReview } from './GivenReview';
 import { getPhase } from './phases';
-import { usePartyRole } from './usePartyRole';
-
-type GivenReviewProps = Pick<AppointmentDetail, 'professional'> & { review: AppointmentReview };
-
-function GivenReview({ review, professional }: GivenReviewProps): ReactElement {
-  const { t } = useTranslation('appointments');
-  const role = usePartyRole();
-  return (
-    <Card className="gap-2 p-3">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text role="heading" variant="subheading">
-          {t(`review.${role}`)}
-        </Text>
-        <Stars value={review.stars} size={20} />
-      </View>
-      {review.text && <Text color="textSecondary">{review.text}</Text>}
-      {professional.isActive && (
-        <Button
-          variant="secondary"
-          size="small"
-          label={t('review.seeAll')}
-          onPress={() => router.push(`/professionals/${professional.id}/reviews`)}
-        />
-      )}
-    </Card>
-  );
-}
 
 function CompleteButton({ appointmentId }: { appointmentId: string }): ReactElement {
   const { t } = useTranslation('appointments');
@@ -83,8 +49,9 @@ export function AppointmentBody({ appointment, onRefresh }: AppointmentBodyProps
   return (
     <>
       <ScreenScrollView onRefresh={onRefresh}>
-        <AppointmentCard appointment={appointment} />
+        {/* First, so that a reply's notification opens with the reply in view. */}
         {review && <GivenReview review={review} professional={appointment.professional} />}
+        <AppointmentCard appointment={appointment} />
         {phase === 'scheduled' && <AddToCalendarButton appointment={appointment} />}
         {actions.includes('duplicate') && (
           <Button

@@ -5,16 +5,19 @@ import { Share } from 'react-native';
 import { useAction, type AppointmentDetail } from '@/api';
 import { OverflowMenu } from '@/components';
 import { BlockDialog } from '@/features/moderation/BlockDialog';
+import { useUnblock } from '@/features/moderation/useUnblock';
 import { useFormatters } from '@/i18n';
 
 import { formatAddress, formatTitle, getOtherPartyName, getSchedule } from './appointmentText';
 import { usePartyRole } from './usePartyRole';
 
 export function AppointmentMenu({ appointment }: { appointment: AppointmentDetail }): ReactElement {
-  const { t } = useTranslation(['appointments', 'common']);
+  const { t } = useTranslation(['appointments', 'common', 'moderation']);
   const { formatLongDate } = useFormatters();
   const role = usePartyRole();
   const [isBlocking, setIsBlocking] = useState(false);
+  const unblocking = useUnblock();
+  const { blockId } = appointment;
   const name = getOtherPartyName(appointment, role);
   const otherParty = role === 'client' ? appointment.professional : appointment.client;
 
@@ -40,12 +43,18 @@ export function AppointmentMenu({ appointment }: { appointment: AppointmentDetai
             label: t('share'),
             onPress: shareAppointment,
           },
-          otherParty.isActive && {
-            icon: 'cancel',
-            label: t('block', { name }),
-            isDestructive: true,
-            onPress: () => setIsBlocking(true),
+          blockId !== null && {
+            icon: 'account-check-outline',
+            label: t('moderation:unblock.namedLabel', { name }),
+            onPress: () => unblocking.run(blockId),
           },
+          blockId === null &&
+            otherParty.isActive && {
+              icon: 'account-cancel-outline',
+              label: t('block', { name }),
+              isDestructive: true,
+              onPress: () => setIsBlocking(true),
+            },
         ]}
       />
       {isBlocking && (

@@ -1,15 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { dropResponses } from '@/testing/faults';
 import { pressButton } from '@/testing/interactions';
 import { renderApp, testApi } from '@/testing/renderApp';
 
 const REASON = 'She asked me to pay in advance.';
 
-async function typeReason() {
-  fireEvent.changeText(await screen.findByLabelText('In your own words'), REASON);
-}
-
-test('a report keeps its text when the offer is withdrawn', async () => {
+async function typeOfferReport() {
   const client = await testApi.createClient();
   const professional = await testApi.createProfessional();
   const request = await testApi.createRequest(client);
@@ -18,7 +15,12 @@ test('a report keeps its text when the offer is withdrawn', async () => {
   await screen.findByText('Sofia Nikolaou');
   fireEvent.press(screen.getAllByRole('button', { name: 'More options' }).at(-1)!);
   await pressButton('Report offer');
-  await typeReason();
+  fireEvent.changeText(await screen.findByLabelText('In your own words'), REASON);
+  return { professional, offer };
+}
+
+test('a report keeps its text when the offer is withdrawn', async () => {
+  const { professional, offer } = await typeOfferReport();
 
   await testApi.send(professional, 'POST', `/v1/offers/${offer.id}/withdraw`);
 
@@ -26,6 +28,15 @@ test('a report keeps its text when the offer is withdrawn', async () => {
     expect(screen.queryByText('Sofia Nikolaou', { includeHiddenElements: true })).toBeNull(),
   );
   expect(screen.getByDisplayValue(REASON)).toBeOnTheScreen();
+});
+
+test('a report succeeds after a lost response', async () => {
+  await typeOfferReport();
+  dropResponses('POST /v1/reports', 1);
+
+  await pressButton('Send report');
+
+  expect(await screen.findByText('Thank you. We’ll look into it.')).toBeOnTheScreen();
 });
 
 test('a cancellation keeps its text when the other party cancels first', async () => {

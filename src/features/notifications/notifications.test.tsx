@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { io, type Socket } from 'socket.io-client';
 
 import type { PermissionStatus } from '@/adapters';
-import type { SignedIn, UnreadCount } from '@/api';
+import type { InboxItem, SignedIn, UnreadCount } from '@/api';
 import { createFakeAdapters } from '@/testing/fakeAdapters';
 import { renderApp, testApi } from '@/testing/renderApp';
 
@@ -86,6 +86,21 @@ test('the tap that launched the app opens its screen above the home tab', async 
   expect(router.canGoBack()).toBe(true);
 });
 
+test('a tapped push is marked read', async () => {
+  const client = await testApi.createClient();
+  const request = await sendOffer(client);
+  const [item] = await testApi.listItems<InboxItem>(client, '/v1/notifications');
+  const { adapters } = await renderApp({ path: '/client/calendar', actor: client });
+  await screen.findByRole('button', { name: 'Notifications, 1 unread' });
+  const [reportTap] = jest.mocked(adapters.notifications.subscribeToTaps).mock.lastCall!;
+  act(() => reportTap({ kind: 'new_offer', notificationId: item!.id, requestId: request.id }));
+  await screen.findByText('Sofia Nikolaou');
+
+  act(() => router.back());
+
+  expect(await screen.findByRole('button', { name: 'Notifications' })).toBeVisible();
+});
+
 test('allowing alerts on Nearby registers the push token', async () => {
   const adapters = createAdaptersWithPermission('undetermined');
   await renderApp({ actor: await testApi.createProfessional(), adapters });
@@ -128,6 +143,17 @@ describe('the inbox', () => {
     act(() => router.back());
 
     expect(await screen.findByRole('button', { name: 'Notifications' })).toBeVisible();
+  });
+
+  test('shows an opened item as read after the return', async () => {
+    await openInbox();
+    fireEvent.press(screen.getByLabelText('Unread'));
+    await screen.findByText('Sofia Nikolaou');
+
+    act(() => router.back());
+
+    await screen.findByText('You have a new offer');
+    expect(screen.queryByLabelText('Unread')).toBeNull();
   });
 
   test('keeps showing its items as unread during the visit', async () => {

@@ -18,6 +18,7 @@ test.each<[Partial<SentOffer>, string | RegExp]>([
   [{ proposedStart: START }, /^Your start time has passed/],
   [{ status: 'accepted' }, 'The client chose you'],
   [{ status: 'declined', closeReason: 'other_offer_chosen' }, 'The client chose another offer'],
+  [{ status: 'declined', closeReason: 'hidden', isHidden: true }, 'A moderator hid this offer'],
 ])('the card of an offer with %j shows "%s"', (overrides, expectedText) => {
   renderComponent(<SentOfferCard offer={buildSentOffer(overrides)} />, 'professional');
 

@@ -22,9 +22,10 @@ export function useOfferLabels(offer: OwnOffer, { country, date }: RequestSummar
   const timeSpan = formatTimeSpan(new Date(proposedStart), durationMin, TIME_ZONES[country]);
   const status = getOfferDisplayStatus(offer, useNow());
   const isClosed = status === 'declined' || status === 'withdrawn';
+  const closedReason = offer.isHidden ? 'hidden_now' : (closeReason ?? 'unavailable');
   return {
     scheduleLabel: useScheduleLabel(country, date, timeSpan),
     status,
-    statusMessage: t(`statusMessages.${isClosed ? (closeReason ?? 'unavailable') : status}`),
+    statusMessage: t(`statusMessages.${isClosed ? closedReason : status}`),
   };
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PublicProfile } from '@/api';
 import { Header, IconButton, OverflowMenu } from '@/components';
 import { BlockDialog } from '@/features/moderation/BlockDialog';
+import { useUnblock } from '@/features/moderation/useUnblock';
 import { useAccount, useIsOnline } from '@/store';
 import { goBack } from '@/utils/navigation';
 
@@ -13,18 +14,25 @@ type ProfileHeaderProps = { profile: PublicProfile; isHeroVisible: boolean };
 
 /** Positioned absolutely over ProfileHero, except offline, when it would cover OfflineBanner. */
 export function ProfileHeader({ profile, isHeroVisible }: ProfileHeaderProps): ReactElement {
-  const { t } = useTranslation(['professionals', 'common']);
+  const { t } = useTranslation(['professionals', 'common', 'moderation']);
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const canBlock = useAccount().role === 'client';
   const [isBlocking, setIsBlocking] = useState(false);
+  const unblocking = useUnblock();
+  const { blockId } = profile;
   const isTransparent = isOnline && isHeroVisible;
 
   const menu = canBlock && (
     <OverflowMenu
       variant={isTransparent ? 'overlay' : 'tonal'}
       items={[
-        {
+        blockId !== null && {
+          icon: 'account-check-outline',
+          label: t('moderation:unblock.namedLabel', { name: profile.displayName }),
+          onPress: () => unblocking.run(blockId),
+        },
+        blockId === null && {
           icon: 'account-cancel-outline',
           label: t('block'),
           isDestructive: true,

@@ -2,8 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { api, useWrite, type BlockedPerson } from '@/api';
+import type { BlockedPerson } from '@/api';
 import { Avatar, Button, Card, ServiceThumbnail, Text } from '@/components';
+import { useUnblock } from '@/features/moderation/useUnblock';
 import { useFormatters } from '@/i18n';
 
 export const BlockedPersonCard = memo(function BlockedPersonCard({
@@ -13,16 +14,9 @@ export const BlockedPersonCard = memo(function BlockedPersonCard({
 }): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const { formatDate } = useFormatters();
-  const [deleteBlock] = api.useDeleteBlockMutation();
+  const unblocking = useUnblock();
   const { request } = person;
   const name = person.displayName ?? t('blocks.unnamedClient');
-
-  const write = useWrite({
-    id: `block:${person.id}`,
-    label: t('blocks.unblock'),
-    successMessage: t('blocks.unblocked'),
-    send: () => deleteBlock({ blockId: person.id }).unwrap(),
-  });
 
   return (
     <Card className="flex-row flex-wrap items-center justify-end gap-3 p-3">
@@ -50,8 +44,8 @@ export const BlockedPersonCard = memo(function BlockedPersonCard({
         size="small"
         label={t('blocks.unblock')}
         accessibilityLabel={`${t('blocks.unblock')}: ${name}`}
-        isLoading={write.isRunning}
-        onPress={write.run}
+        isLoading={unblocking.isRunning}
+        onPress={() => unblocking.run(person.id)}
       />
     </Card>
   );
