@@ -77,7 +77,7 @@ export function addSessionListeners(startListening: StartListening): void {
   startListening({
     matcher: api.endpoints.updateAccount.matchFulfilled,
     effect: ({ payload }, { dispatch }) => {
-      // A read that began before the update would bring the old values back.
+      // A `getAccount` request that started before the update would overwrite it with stale values.
       dispatch(api.util.getRunningQueryThunk('getAccount', undefined))?.abort();
       dispatch(accountUpdated(payload));
     },
