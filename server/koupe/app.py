@@ -19,6 +19,7 @@ from koupe.jobs.scheduler import JobScheduler, build_jobs
 from koupe.legal.router import router as legal_router
 from koupe.mailer import Mailer
 from koupe.middleware.body_limits import BodyLimitMiddleware
+from koupe.middleware.date_header import DateHeaderMiddleware
 from koupe.middleware.overload import OverloadMiddleware
 from koupe.middleware.upload_limits import UploadLimitMiddleware
 from koupe.notifications.push import PushGateway
@@ -86,6 +87,7 @@ def create_app(
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(UploadLimitMiddleware)
     app.add_middleware(OverloadMiddleware, database=database)
+    app.add_middleware(DateHeaderMiddleware, clock=clock)
     for router in API_ROUTERS:
         app.include_router(router, prefix="/v1")
     app.include_router(health_router)

@@ -33,11 +33,15 @@ FieldErrorCode = Literal[
     "too_many_pixels",
 ]
 
+# Refines a `code` that has several causes.
+ErrorReason = Literal["expired"]
+
 
 class ApiError(Exception):
     status_code: ClassVar[int]
     code: ClassVar[str]
     message: str
+    reason: ErrorReason | None = None
 
     def __init__(self, message: str | None = None) -> None:
         self.message = message or self.message
@@ -118,6 +122,10 @@ class IdempotencyKeyReusedError(ApiError):
 class RequestClosedError(ApiError):
     status_code, code = 409, "request_closed"
     message = "This request has already been booked or cancelled."
+
+    def __init__(self, *, has_expired: bool) -> None:
+        super().__init__("This request has expired." if has_expired else None)
+        self.reason = "expired" if has_expired else None
 
 
 class OfferExistsError(ApiError):

@@ -6,7 +6,7 @@ export type FieldErrorCode = ErrorResponse['fields'][string];
 export type ErrorCode = ErrorResponse['code'] | 'offline' | 'timeout' | 'unreachable';
 
 /** What every endpoint rejects with: the server's error response, or a network failure. */
-export type ApiError = { code: ErrorCode; fields: ErrorResponse['fields'] };
+export type ApiError = { code: ErrorCode } & Pick<ErrorResponse, 'fields' | 'reason'>;
 
 export function isApiError(error: unknown): error is ApiError {
   return typeof error === 'object' && error !== null && 'code' in error && 'fields' in error;
@@ -43,6 +43,7 @@ export function getFieldErrorMessage(code: FieldErrorCode): string {
 
 export function getErrorMessage(error: unknown): string {
   if (!isApiError(error)) return i18n.t('writes:deviceError');
+  if (error.reason) return i18n.t(`errors:reasons.${error.reason}`);
   const [fieldErrorCode] = Object.values(error.fields);
   return fieldErrorCode
     ? getFieldErrorMessage(fieldErrorCode)

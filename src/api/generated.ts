@@ -882,6 +882,8 @@ export type ErrorResponse = {
       | 'unsupported_file'
       | 'too_many_pixels';
   };
+  /** Present only where it refines `code`. */
+  reason?: 'expired' | null;
 };
 export type NotificationSettingsUpdate = {
   newRequests?: boolean | null;
@@ -1099,8 +1101,9 @@ export type ClientRequest = {
   addressDetails: string | null;
   /** Null until professionals have been matched. */
   notifiedCount: number | null;
+  /** Of the offers that can be accepted. */
   lowestPriceCents: number | null;
-  /** The first three with a pending offer. */
+  /** The first three whose offer can be accepted. */
   bidders: OfferAuthor[];
   booking: Booking | null;
   actions: ('cancel' | 'duplicate')[];
@@ -1250,8 +1253,10 @@ export type NotificationKind =
   | 'offer_changed'
   | 'offer_withdrawn'
   | 'offer_declined'
+  | 'offer_start_passed'
   | 'appointment_booked'
   | 'appointment_cancelled'
+  | 'appointment_address_changed'
   | 'appointment_reminder'
   | 'review_prompt'
   | 'new_review'
@@ -1317,6 +1322,7 @@ export type SentOffer = {
   version: number;
   isDifferentTime: boolean;
   appointmentId: string | null;
+  appointmentStatus: AppointmentStatus | null;
   createdAt: string;
   actions: ('edit' | 'withdraw')[];
   request: RequestSummary;
@@ -1372,6 +1378,8 @@ export type StartSlot = {
   start: string;
   status: SlotStatus;
   hasScheduleFit: boolean;
+  /** Less than 30 minutes plus the travel time away, and so never suggested. */
+  isShortNotice: boolean;
   previous: SlotNeighbor | null;
   next: SlotNeighbor | null;
 };
@@ -1449,6 +1457,8 @@ export type OwnProfile = {
   premisesAddress: string | null;
   premisesLat: number | null;
   premisesLng: number | null;
+  /** Appointments that have not started and are at a previous premises address. */
+  movableAppointmentCount: number;
   areaLat: number | null;
   areaLng: number | null;
   areaRadiusKm: number | null;
@@ -1470,6 +1480,8 @@ export type ProfileUpdate = {
   premisesAddress?: string | null;
   premisesLat?: number | null;
   premisesLng?: number | null;
+  /** True moves the appointments of `movableAppointmentCount` to the premises, and notifies their clients. */
+  movesAppointments?: boolean | null;
   areaLat?: number | null;
   areaLng?: number | null;
   areaRadiusKm?: number | null;
@@ -1529,6 +1541,7 @@ export type OwnOffer = {
   version: number;
   isDifferentTime: boolean;
   appointmentId: string | null;
+  appointmentStatus: AppointmentStatus | null;
   createdAt: string;
   actions: ('edit' | 'withdraw')[];
 };

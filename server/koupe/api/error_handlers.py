@@ -14,6 +14,7 @@ from koupe.api.schemas import Schema
 from koupe.errors import (
     ApiError,
     BodyTooLargeError,
+    ErrorReason,
     FieldErrorCode,
     InternalError,
     InvalidInputError,
@@ -46,6 +47,9 @@ class ErrorResponse(Schema):
     )
     message: str
     fields: dict[str, FieldErrorCode]
+    reason: ErrorReason | None = Field(
+        default=None, description="Present only where it refines `code`."
+    )
 
 
 ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
@@ -55,8 +59,12 @@ ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
 
 
 def build_error_response(error: ApiError, headers: Mapping[str, str] | None = None) -> JSONResponse:
-    body = ErrorResponse(code=error.code, message=error.message, fields=error.fields)
-    return JSONResponse(body.model_dump(), status_code=error.status_code, headers=headers)
+    body = ErrorResponse(
+        code=error.code, message=error.message, fields=error.fields, reason=error.reason
+    )
+    return JSONResponse(
+        body.model_dump(exclude_none=True), status_code=error.status_code, headers=headers
+    )
 
 
 def add_error_handlers(app: FastAPI) -> None:

@@ -13,6 +13,12 @@ from koupe.geometry import Position, compute_distance_km
 TRAVEL_SPEED_KMH = 20
 MAX_FIT_DISTANCE_KM = 5
 MAX_FIT_IDLE_TIME = timedelta(minutes=90)
+# Time for the client to accept an offer before anybody has to travel.
+MIN_NOTICE = timedelta(minutes=30)
+
+
+def compute_travel_time(distance_km: float) -> timedelta:
+    return timedelta(minutes=round(distance_km / TRAVEL_SPEED_KMH * 60))
 
 
 class SlotStatus(StrEnum):
@@ -38,7 +44,7 @@ class Neighbor:
 
     @property
     def travel_time(self) -> timedelta:
-        return timedelta(minutes=round(self.distance_km / TRAVEL_SPEED_KMH * 60))
+        return compute_travel_time(self.distance_km)
 
     @property
     def idle_time(self) -> timedelta:
@@ -60,6 +66,8 @@ class Slot:
     previous: Neighbor | None = None
     next: Neighbor | None = None
     extra_travel_km: float = 0
+    # Whether `start` is less than MIN_NOTICE plus the travel time away.
+    is_short_notice: bool = False
 
     @property
     def neighbors(self) -> list[Neighbor]:
@@ -78,7 +86,15 @@ class DaySchedule:
     base: Position
     now: datetime
 
-    def evaluate_slot(self, *, start: datetime, duration: timedelta, position: Position) -> Slot:
+    def evaluate_slot(
+        self,
+        *,
+        start: datetime,
+        duration: timedelta,
+        position: Position,
+        client_travel_km: float = 0,
+    ) -> Slot:
+        """`client_travel_km` is the client's distance from `position`."""
         end = start + duration
         if start <= self.now:
             return Slot(start, SlotStatus.PAST)
@@ -93,19 +109,24 @@ class DaySchedule:
         previous = Neighbor(before, inbound_km, start - before.end) if before else None
         following = Neighbor(after, outbound_km, after.start - end) if after else None
         is_reachable = all(neighbor.is_reachable for neighbor in (previous, following) if neighbor)
+        travel_time = compute_travel_time(max(inbound_km, client_travel_km))
         return Slot(
             start,
             SlotStatus.FREE if is_reachable else SlotStatus.UNREACHABLE,
             previous,
             following,
             extra_travel_km=inbound_km + outbound_km - compute_distance_km(*origin, *destination),
+            is_short_notice=start < self.now + MIN_NOTICE + travel_time,
         )
 
 
 def choose_best_slot(slots: Iterable[Slot]) -> Slot | None:
-    """Return the free slot with the least extra travel, then the least idle time, then earliest."""
+    """Return the free slot with the least extra travel, then the least idle time, then earliest.
+
+    Slots at short notice are excluded.
+    """
     return min(
-        (slot for slot in slots if slot.status is SlotStatus.FREE),
+        (slot for slot in slots if slot.status is SlotStatus.FREE and not slot.is_short_notice),
         key=lambda slot: (
             round(slot.extra_travel_km, 1),
             min((neighbor.idle_time for neighbor in slot.neighbors), default=timedelta()),

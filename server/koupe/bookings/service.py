@@ -16,7 +16,6 @@ from koupe.errors import (
     OfferStartPassedError,
     OfferUnavailableError,
     ProfessionalUnavailableError,
-    RequestClosedError,
 )
 from koupe.notifications.models import NotificationKind
 from koupe.notifications.service import create_notification
@@ -28,6 +27,7 @@ from koupe.requests import client_queries
 from koupe.requests.matching import get_visible_request
 from koupe.requests.models import Request, RequestStatus
 from koupe.requests.schemas import ClientRequest
+from koupe.requests.status import require_open_request
 from koupe.users.models import User
 
 LOCATION_RETENTION = timedelta(days=90)
@@ -64,8 +64,7 @@ def accept_offer(transaction: Transaction, user: User, *, offer_id: str, version
 
 def cancel_request(transaction: Transaction, user: User, *, request_id: str) -> ClientRequest:
     request = get_visible_request(transaction, user, request_id)
-    if not request.is_open(transaction.now):
-        raise RequestClosedError
+    require_open_request(request, transaction.now)
     close_request(transaction, request, status=RequestStatus.CANCELLED)
     return client_queries.get_request(transaction, user, request_id)
 
@@ -97,8 +96,7 @@ def close_request(
 def _check_acceptable(
     transaction: Transaction, offer: Offer, request: Request, version: int
 ) -> None:
-    if not request.is_open(transaction.now):
-        raise RequestClosedError
+    require_open_request(request, transaction.now)
     if not is_professional_free(transaction, offer.professional_id, offer.proposed_interval):
         raise ProfessionalUnavailableError
     if offer.status is not OfferStatus.PENDING:

@@ -14,7 +14,16 @@ from apscheduler.schedulers.base import STATE_RUNNING
 
 from koupe.db.database import Database
 from koupe.db.transaction import OutboxKind, Transaction
-from koupe.jobs import broadcasts, due_times, emails, lifecycle, pushes, reminders, retention
+from koupe.jobs import (
+    broadcasts,
+    due_times,
+    emails,
+    lifecycle,
+    passed_starts,
+    pushes,
+    reminders,
+    retention,
+)
 from koupe.mailer import Mailer
 from koupe.notifications.push import PushGateway
 from koupe.privacy.deactivation import continue_deactivation
@@ -47,6 +56,7 @@ def build_jobs(database: Database, mailer: Mailer, push_gateway: PushGateway) ->
         Job(partial(write, lifecycle.revoke_expired_sessions), minute),
         Job(partial(write, continue_deactivation), minute, "deactivation"),
         Job(partial(write, lifecycle.expire_requests), minute),
+        Job(partial(write, passed_starts.notify_passed_starts), minute),
         Job(partial(write, lifecycle.complete_appointments), minute),
         Job(partial(write, reminders.create_reminders), minute),
         Job(partial(write, broadcasts.broadcast_next_request), 5 * second, "broadcast"),

@@ -15,8 +15,10 @@ class NotificationKind(StrEnum):
     OFFER_CHANGED = auto()
     OFFER_WITHDRAWN = auto()
     OFFER_DECLINED = auto()
+    OFFER_START_PASSED = auto()
     APPOINTMENT_BOOKED = auto()
     APPOINTMENT_CANCELLED = auto()
+    APPOINTMENT_ADDRESS_CHANGED = auto()
     APPOINTMENT_REMINDER = auto()
     REVIEW_PROMPT = auto()
     NEW_REVIEW = auto()
@@ -34,6 +36,7 @@ class NotificationKind(StrEnum):
 APPOINTMENT_CHANGE_KINDS = {
     NotificationKind.APPOINTMENT_BOOKED,
     NotificationKind.APPOINTMENT_CANCELLED,
+    NotificationKind.APPOINTMENT_ADDRESS_CHANGED,
 }
 
 

@@ -14,6 +14,7 @@ OFFER_KINDS = (
     NotificationKind.OFFER_CHANGED,
     NotificationKind.OFFER_WITHDRAWN,
     NotificationKind.OFFER_DECLINED,
+    NotificationKind.OFFER_START_PASSED,
 )
 REMINDER_KINDS = (NotificationKind.APPOINTMENT_REMINDER, NotificationKind.REVIEW_PROMPT)
 ACCOUNT_DECISION_KINDS = (

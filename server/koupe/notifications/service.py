@@ -11,6 +11,7 @@ from koupe.users.models import User, build_unblocked_condition
 EMAIL_KINDS = {
     NotificationKind.APPOINTMENT_BOOKED,
     NotificationKind.APPOINTMENT_CANCELLED,
+    NotificationKind.APPOINTMENT_ADDRESS_CHANGED,
     NotificationKind.VERIFICATION_APPROVED,
     NotificationKind.VERIFICATION_REJECTED,
     NotificationKind.ITEM_HIDDEN,

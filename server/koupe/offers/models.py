@@ -9,6 +9,8 @@ from koupe.availability.intervals import Interval
 from koupe.db.base import Base, PrimaryKey, UserId
 from koupe.enums import PlaceType, ServiceType
 
+MAX_DURATION_MIN = 480
+
 
 class OfferStatus(StrEnum):
     PENDING = auto()
@@ -41,6 +43,7 @@ class Offer(Base):
         Index(None, "request_id", "professional_id", "status"),
         Index(None, "professional_id", "service_type", "created_at"),
         Index(None, "professional_id", "status"),
+        Index(None, "start_notice_due_at", sqlite_where=text("start_notice_due_at IS NOT NULL")),
         # Covers pending and accepted offers. A condition on `status` would make SQLite compile
         # every statement that compares `status` with a parameter again at each execution.
         Index(
@@ -57,6 +60,8 @@ class Offer(Base):
     price_cents: Mapped[int]
     duration_min: Mapped[int]
     proposed_start: Mapped[datetime]
+    # Equals `proposed_start` until the job `notify_passed_starts` has processed it.
+    start_notice_due_at: Mapped[datetime | None]
     place_type: Mapped[PlaceType]
     message: Mapped[str | None]
     is_different_time: Mapped[bool]
@@ -73,6 +78,11 @@ class Offer(Base):
     def is_pending(self, now: datetime) -> bool:
         """False from `expires_at` on, even before the expiry job has updated `status`."""
         return (self.status == OfferStatus.PENDING) & (self.expires_at > now)
+
+    @hybrid_method
+    def is_acceptable(self, now: datetime) -> bool:
+        """An offer stays pending after `proposed_start`, so that its start can be edited."""
+        return self.is_pending(now) & (self.proposed_start > now)
 
     def get_status(self, now: datetime) -> OfferStatus:
         return OfferStatus.DECLINED if self._has_expired(now) else self.status

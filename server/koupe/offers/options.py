@@ -5,14 +5,12 @@ from datetime import datetime, timedelta
 from koupe.availability.queries import get_busy_intervals
 from koupe.availability.schedule_fit import (
     TRAVEL_SPEED_KMH,
-    DaySchedule,
     Neighbor,
     Slot,
     choose_best_slot,
 )
 from koupe.db.transaction import Transaction
 from koupe.enums import PlaceType
-from koupe.errors import RequestClosedError
 from koupe.geometry import compute_display_distance_km
 from koupe.offers.models import Offer
 from koupe.offers.schemas import OfferDefaults, OfferOptions, SlotNeighbor, StartSlot
@@ -20,7 +18,7 @@ from koupe.offers.service import find_pending_offer
 from koupe.professionals.models import ProfessionalProfile
 from koupe.requests import schedule
 from koupe.requests.matching import get_open_request
-from koupe.requests.models import PlacePreference, Request
+from koupe.requests.models import Request
 from koupe.users.models import User
 
 
@@ -40,26 +38,25 @@ def get_offer_options(
     """
     profile = transaction.session.get_one(ProfessionalProfile, user.id)
     request = get_open_request(transaction, profile, request_id)
-    position = request.grid_position
-    if position is None:
-        raise RequestClosedError
     pending_offer = find_pending_offer(transaction, user, request_id)
     if pending_offer:
         defaults = OfferDefaults.model_validate(pending_offer)
     else:
         last_offer = schedule.get_last_offers(transaction, user.id).get(request.service_type)
         defaults = _build_offer_defaults(profile, request, last_offer)
-    if (place_type or defaults.place_type) is PlaceType.PREMISES:
-        position = profile.premises_position or position
-    duration = timedelta(minutes=duration_min or defaults.duration_min)
-    intervals = get_busy_intervals(transaction, profile)[request.date]
-    day = DaySchedule(intervals, profile.area_center or position, transaction.now)
     window_starts = schedule.list_candidate_starts(request)
     extra_starts = [extra_start, pending_offer.proposed_start if pending_offer else None]
     starts = sorted({*window_starts, *filter(None, extra_starts)})
-    slots = [
-        day.evaluate_slot(start=start, duration=duration, position=position) for start in starts
-    ]
+    slots = schedule.evaluate_starts(
+        starts,
+        profile=profile,
+        request=request,
+        terms=schedule.SlotTerms(
+            duration_min or defaults.duration_min, place_type or defaults.place_type
+        ),
+        busy_intervals=get_busy_intervals(transaction, user.id),
+        now=transaction.now,
+    )
     best_slot = choose_best_slot(slot for slot in slots if slot.start in window_starts)
     return OfferOptions(
         offer_defaults=defaults,
@@ -75,16 +72,11 @@ def get_offer_options(
 def _build_offer_defaults(
     profile: ProfessionalProfile, request: Request, last_offer: Offer | None
 ) -> OfferDefaults:
-    if profile.premises_position is None:
-        place_type = PlaceType.CLIENT
-    elif request.place_preference is not PlacePreference.EITHER:
-        place_type = PlaceType(request.place_preference)
-    else:
-        place_type = last_offer.place_type if last_offer else PlaceType.CLIENT
+    terms = schedule.get_default_terms(profile, request, last_offer)
     return OfferDefaults(
         price_cents=last_offer and last_offer.price_cents,
-        duration_min=schedule.get_default_duration_min(last_offer, request.service_type),
-        place_type=place_type,
+        duration_min=terms.duration_min,
+        place_type=terms.place_type,
     )
 
 
@@ -93,6 +85,7 @@ def _build_start_slot(slot: Slot) -> StartSlot:
         start=slot.start,
         status=slot.status,
         has_schedule_fit=slot.has_schedule_fit,
+        is_short_notice=slot.is_short_notice,
         previous=slot.previous and _build_neighbor(slot.previous),
         next=slot.next and _build_neighbor(slot.next),
     )

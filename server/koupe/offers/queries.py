@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, Select, case, or_, select
 
 from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
-from koupe.appointments.models import Appointment
+from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.db.transaction import Transaction
 from koupe.enums import PlaceType, Role
 from koupe.errors import NotFoundError
@@ -102,10 +102,10 @@ def _select_party_offers(user: User) -> Select[Offer, Request]:
     )
 
 
-def _select_sent_offers(user: User) -> Select[Offer, Request, str]:
+def _select_sent_offers(user: User) -> Select[Offer, Request, str, AppointmentStatus]:
     return (
         _select_party_offers(user)
-        .with_only_columns(Offer, Request, Appointment.id)
+        .with_only_columns(Offer, Request, Appointment.id, Appointment.status)
         .outerjoin(Appointment, Appointment.offer_id == Offer.id)
     )
 
@@ -120,10 +120,15 @@ def _build_status_rank(now: datetime) -> ColumnElement[int]:
 
 
 def _build_sent_offer(
-    transaction: Transaction, user: User, offer: Offer, request: Request, appointment_id: str | None
+    transaction: Transaction,
+    user: User,
+    offer: Offer,
+    request: Request,
+    appointment_id: str | None,
+    appointment_status: AppointmentStatus | None,
 ) -> SentOffer:
     return SentOffer(
-        **get_own_offer_fields(offer, appointment_id=appointment_id, now=transaction.now),
+        **get_own_offer_fields(offer, appointment_id, appointment_status, now=transaction.now),
         request=RequestSummary(**get_summary_fields(request, user.language, transaction.now)),
     )
 
@@ -165,5 +170,5 @@ def _build_received_offer(
         not in (PlacePreference.EITHER, offer.place_type),
         exceeds_travel_radius=bool(distance_km and radius_km and distance_km > radius_km),
         created_at=offer.created_at,
-        actions=["accept"] if offer.is_pending(now) and offer.proposed_start > now else [],
+        actions=["accept"] if offer.is_acceptable(now) else [],
     )

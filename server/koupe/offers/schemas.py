@@ -6,11 +6,11 @@ from pydantic import Field
 from koupe.api.schemas import Instant, Schema, ShortText
 from koupe.availability.schedule_fit import SlotStatus
 from koupe.enums import PlaceType, ServiceType
-from koupe.offers.models import OfferStatus
+from koupe.offers.models import MAX_DURATION_MIN, OfferStatus
 from koupe.professionals.schemas import PortfolioImage, ProfessionalSummary
 from koupe.requests.schemas import OwnOffer, RequestSummary
 
-DurationMinutes = Annotated[int, Field(ge=15, le=480, multiple_of=5)]
+DurationMinutes = Annotated[int, Field(ge=15, le=MAX_DURATION_MIN, multiple_of=5)]
 
 
 class OfferInput(Schema):
@@ -66,6 +66,9 @@ class StartSlot(Schema):
     start: datetime
     status: SlotStatus
     has_schedule_fit: bool
+    is_short_notice: bool = Field(
+        description="Less than 30 minutes plus the travel time away, and so never suggested."
+    )
     previous: SlotNeighbor | None
     next: SlotNeighbor | None
 

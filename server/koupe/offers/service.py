@@ -15,7 +15,6 @@ from koupe.errors import (
     InvalidInputError,
     OfferExistsError,
     OfferUnavailableError,
-    RequestClosedError,
 )
 from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import NotificationKind
@@ -27,6 +26,7 @@ from koupe.professionals.models import ProfessionalProfile
 from koupe.quotas import service as quotas
 from koupe.requests.matching import get_open_request
 from koupe.requests.models import Request
+from koupe.requests.status import require_open_request
 from koupe.users.models import User
 
 
@@ -106,6 +106,12 @@ def close_offer(
     transaction.emit("offer:changed", user_ids, offer.event_payload)
 
 
+def notify_start_passed(transaction: Transaction, offer: Offer, request: Request) -> None:
+    _notify(transaction, offer.professional_id, NotificationKind.OFFER_START_PASSED, offer, request)
+    user_ids = [request.client_id, offer.professional_id]
+    transaction.emit("offer:changed", user_ids, offer.event_payload)
+
+
 def recount_offers(transaction: Transaction, request: Request) -> None:
     """Recompute `offer_count` after an offer was hidden or restored."""
     request.offer_count = transaction.session.execute(
@@ -119,8 +125,7 @@ def _get_pending_offer(
     transaction: Transaction, user: User, offer_id: str
 ) -> tuple[Offer, Request]:
     offer, request = get_visible_offer(transaction, user, offer_id)
-    if not request.is_open(transaction.now):
-        raise RequestClosedError
+    require_open_request(request, transaction.now)
     if not offer.is_pending(transaction.now):
         raise OfferUnavailableError
     return offer, request
@@ -145,6 +150,7 @@ def _validate_terms(
         raise InvalidInputError(field_errors)
     return body.model_dump() | {
         "message": body.message or None,
+        "start_notice_due_at": start,
         "is_different_time": not request.starts_at <= start <= request.expires_at,
     }
 

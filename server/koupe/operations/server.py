@@ -77,6 +77,8 @@ def build_server_config(
         timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         timeout_graceful_shutdown=REQUEST_SHUTDOWN_TIMEOUT_SECONDS,
         server_header=False,
+        # DateHeaderMiddleware sets it.
+        date_header=False,
         # uvicorn's access log and INFO messages hold addresses and query strings.
         access_log=False,
         log_level="warning",

@@ -8,6 +8,7 @@ from koupe.errors import NotFoundError
 from koupe.notifications.rendering import render_reason
 from koupe.professionals import portfolio, verification
 from koupe.professionals.models import ProfessionalProfile
+from koupe.professionals.premises_appointments import count_movable_appointments
 from koupe.professionals.schemas import OwnProfile, ProfessionalSummary, PublicProfile
 from koupe.reviews.models import Review
 from koupe.uploads.schemas import FileLink
@@ -80,6 +81,7 @@ def get_own_profile(transaction: Transaction, user: User) -> OwnProfile:
         premises_address=profile.premises_address,
         premises_lat=profile.premises_lat,
         premises_lng=profile.premises_lng,
+        movable_appointment_count=count_movable_appointments(transaction, profile),
         area_lat=profile.area_lat,
         area_lng=profile.area_lng,
         area_radius_km=profile.area_radius_km,

@@ -30,6 +30,11 @@ class ProfileUpdate(Schema):
     premises_address: Address | None = None
     premises_lat: Latitude | None = None
     premises_lng: Longitude | None = None
+    moves_appointments: bool | None = Field(
+        default=None,
+        description="True moves the appointments of `movableAppointmentCount` to the premises, "
+        "and notifies their clients.",
+    )
     area_lat: Latitude | None = None
     area_lng: Longitude | None = None
     area_radius_km: Annotated[int, Field(ge=1, le=MAX_AREA_RADIUS_KM)] | None = None
@@ -94,6 +99,9 @@ class OwnProfile(ProfessionalSummary):
     premises_address: str | None
     premises_lat: float | None
     premises_lng: float | None
+    movable_appointment_count: int = Field(
+        description="Appointments that have not started and are at a previous premises address."
+    )
     area_lat: float | None
     area_lng: float | None
     area_radius_km: int | None

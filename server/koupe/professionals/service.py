@@ -9,6 +9,7 @@ from koupe.errors import InvalidInputError
 from koupe.offers.models import Offer
 from koupe.places import service as places
 from koupe.professionals.models import ProfessionalProfile
+from koupe.professionals.premises_appointments import move_appointments
 from koupe.professionals.queries import get_own_profile
 from koupe.professionals.schemas import OwnProfile, ProfileUpdate
 from koupe.quotas import service as quotas
@@ -29,6 +30,8 @@ def update_profile(transaction: Transaction, user: User, *, body: ProfileUpdate)
         _update_area(transaction, profile, body)
     if body.model_fields_set & {"premises_address", "premises_lat", "premises_lng"}:
         _update_premises(transaction, profile, body)
+    if body.moves_appointments:
+        move_appointments(transaction, profile)
     transaction.emit("profile:changed", [user.id], {"professionalId": user.id})
     return get_own_profile(transaction, user)
 

@@ -61,7 +61,7 @@ def _build_views(
     transaction: Transaction, user: User, requests: Sequence[Request]
 ) -> list[ClientRequest]:
     now = transaction.now
-    offers = _get_pending_offers(
+    offers = _get_acceptable_offers(
         transaction, [row.id for row in requests if row.is_open(now) and row.offer_count]
     )
     bookings = _get_bookings(
@@ -86,10 +86,10 @@ def _build_views(
     ]
 
 
-def _get_pending_offers(
+def _get_acceptable_offers(
     transaction: Transaction, request_ids: list[str]
 ) -> defaultdict[str, list[tuple[int, OfferAuthor]]]:
-    """Return the price and author of each pending offer, keyed by request id."""
+    """Return the price and author of each acceptable offer, keyed by request id."""
     offers: defaultdict[str, list[tuple[int, OfferAuthor]]] = defaultdict(list)
     if not request_ids:
         return offers
@@ -99,7 +99,7 @@ def _get_pending_offers(
         )
         .join(User, User.id == Offer.professional_id)
         .join(ProfessionalProfile, ProfessionalProfile.user_id == User.id)
-        .where(Offer.request_id.in_(request_ids), Offer.is_pending(transaction.now))
+        .where(Offer.request_id.in_(request_ids), Offer.is_acceptable(transaction.now))
         .order_by(Offer.created_at)
     )
     for request_id, price_cents, display_name, avatar_id in rows:

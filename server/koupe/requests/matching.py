@@ -11,7 +11,7 @@ from sqlalchemy import ColumnElement, Select, and_, case, exists, false, func, o
 
 from koupe.db.transaction import Transaction
 from koupe.enums import Country, Role
-from koupe.errors import NotFoundError, RequestClosedError
+from koupe.errors import NotFoundError
 from koupe.geometry import (
     GRID_CELL_KM,
     Position,
@@ -26,6 +26,7 @@ from koupe.professionals.models import (
     VerificationStatus,
 )
 from koupe.requests.models import Request
+from koupe.requests.status import require_open_request
 from koupe.users.models import User, build_unblocked_condition
 
 AREA_CENTER = (ProfessionalProfile.area_lat, ProfessionalProfile.area_lng)
@@ -130,8 +131,8 @@ def get_open_request(
 ) -> Request:
     """Raise RequestClosedError for any closed request, regardless of the service area."""
     request = transaction.session.get(Request, request_id)
-    if request and not request.is_open(transaction.now):
-        raise RequestClosedError
+    if request:
+        require_open_request(request, transaction.now)
     return get_professional_request(transaction, profile, request_id)
 
 

@@ -8,7 +8,7 @@ from sqlalchemy import select
 
 from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
-from koupe.appointments.models import Appointment
+from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.db.transaction import Transaction
 from koupe.enums import ServiceType
 from koupe.geometry import compute_display_distance_km
@@ -46,7 +46,11 @@ def get_request(transaction: Transaction, user: User, request_id: str) -> Profes
 
 
 def get_own_offer_fields(
-    offer: Offer, *, appointment_id: str | None, now: datetime
+    offer: Offer,
+    appointment_id: str | None,
+    appointment_status: AppointmentStatus | None,
+    *,
+    now: datetime,
 ) -> dict[str, Any]:
     """Return the fields of OwnOffer, which SentOffer extends."""
     return {
@@ -64,6 +68,7 @@ def get_own_offer_fields(
         "version": offer.version,
         "is_different_time": offer.is_different_time,
         "appointment_id": appointment_id,
+        "appointment_status": appointment_status,
         "created_at": offer.created_at,
         "actions": ["edit", "withdraw"] if offer.is_pending(now) else [],
     }
@@ -99,14 +104,14 @@ def _get_latest_offers(
     transaction: Transaction, user: User, request_ids: list[str]
 ) -> dict[str, OwnOffer]:
     rows = transaction.session.execute(
-        select(Offer, Appointment.id)
+        select(Offer, Appointment.id, Appointment.status)
         .outerjoin(Appointment, Appointment.offer_id == Offer.id)
         .where(Offer.request_id.in_(request_ids), Offer.professional_id == user.id)
         .order_by(Offer.created_at)
     )
     return {
         offer.request_id: OwnOffer(
-            **get_own_offer_fields(offer, appointment_id=appointment_id, now=transaction.now)
+            **get_own_offer_fields(offer, appointment_id, appointment_status, now=transaction.now)
         )
-        for offer, appointment_id in rows
+        for offer, appointment_id, appointment_status in rows
     }

@@ -14,6 +14,7 @@ from koupe.api.schemas import (
     Schema,
     WallClockTime,
 )
+from koupe.appointments.models import AppointmentStatus
 from koupe.enums import Country, PlaceType, ServiceType
 from koupe.offers.models import OfferCloseReason, OfferStatus
 from koupe.requests.models import (
@@ -108,8 +109,8 @@ class ClientRequest(RequestSummary):
     address_text: str | None
     address_details: str | None
     notified_count: int | None = Field(description="Null until professionals have been matched.")
-    lowest_price_cents: int | None
-    bidders: list[OfferAuthor] = Field(description="The first three with a pending offer.")
+    lowest_price_cents: int | None = Field(description="Of the offers that can be accepted.")
+    bidders: list[OfferAuthor] = Field(description="The first three whose offer can be accepted.")
     booking: Booking | None
     actions: list[Literal["cancel", "duplicate"]]
 
@@ -129,6 +130,7 @@ class OwnOffer(Schema):
     version: int
     is_different_time: bool
     appointment_id: str | None
+    appointment_status: AppointmentStatus | None
     created_at: dt.datetime
     actions: list[Literal["edit", "withdraw"]]
 

@@ -16,6 +16,7 @@ import pytest
 from koupe.operations.migration import migrate_database
 from tests.support.api import build_test_settings, start_test_api
 from tests.support.factories import Actor, move_clock_to, read_json, send_acceptance
+from tests.support.notifications import list_inbox_kinds, run_jobs_at
 
 RELEASE_DIRECTORY = Path(__file__).parent / "release_1_0_0"
 RECORDING = json.loads((RELEASE_DIRECTORY / "recording.json").read_text(encoding="utf-8"))
@@ -113,3 +114,14 @@ def test_pending_offer_can_be_accepted(tmp_path):
         response = send_acceptance(resume_session(api, "client"), offer)
 
     assert response.status_code == 201
+
+
+def test_pending_offer_gets_the_notice_of_its_passed_start(tmp_path):
+    sent_offers = USERS["offering_professional"]["responses"]["/offers"]["items"]
+    [offer] = [offer for offer in sent_offers if offer["status"] == "pending"]
+
+    with start_upgraded_api(tmp_path) as api:
+        run_jobs_at(api, offer["proposedStart"])
+        kinds = list_inbox_kinds(resume_session(api, "offering_professional"))
+
+    assert "offer_start_passed" in kinds

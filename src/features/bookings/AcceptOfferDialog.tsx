@@ -75,7 +75,9 @@ export function AcceptOfferDialog({
       return (
         <ConfirmDialog
           title={t('accept.unavailableTitle')}
-          message={t(`errors:codes.${step.errorCode}`)}
+          message={t(
+            step.reason ? `errors:reasons.${step.reason}` : `errors:codes.${step.errorCode}`,
+          )}
           confirmLabel={t('common:close')}
           hasDismissButton={false}
           onConfirm={onClose}

@@ -29,11 +29,16 @@ test('an accepted offer leads to its appointment', () => {
 test.each<[string, ClientRequest['status'], ReceivedOffer[], string]>([
   ['a withdrawn offer', 'open', [], 'offer_unavailable'],
   ['a passed start', 'open', [{ ...offer, actions: [] }], 'offer_start_passed'],
-  ['an expired request', 'expired', [offer], 'offer_start_passed'],
   ['a cancelled request', 'cancelled', [offer], 'request_closed'],
   ['another accepted offer', 'open', [{ ...offer, id: 'b', status: 'accepted' }], 'request_closed'],
 ])('%s is unavailable', (_name, status, offers, errorCode) => {
   const step = getAcceptanceStep(offer, { ...request, status }, offers);
 
   expect(step).toEqual({ name: 'unavailable', errorCode });
+});
+
+test('an expired request is unavailable with the reason', () => {
+  const step = getAcceptanceStep(offer, { ...request, status: 'expired' }, [offer]);
+
+  expect(step).toEqual({ name: 'unavailable', errorCode: 'request_closed', reason: 'expired' });
 });

@@ -1,10 +1,10 @@
-import type { ClientRequest, ErrorCode, ReceivedOffer } from '@/api';
+import type { ApiError, ClientRequest, ErrorCode, ReceivedOffer } from '@/api';
 
 export type AcceptanceStep =
   | { name: 'confirm' }
   | { name: 'changed'; currentOffer: ReceivedOffer }
   | { name: 'booked'; appointmentId: string }
-  | { name: 'unavailable'; errorCode: ErrorCode };
+  | { name: 'unavailable'; errorCode: ErrorCode; reason?: ApiError['reason'] };
 
 /** Compares `reviewedOffer`, the version that the client has seen, with the server's latest data. */
 export function getAcceptanceStep(
@@ -18,7 +18,9 @@ export function getAcceptanceStep(
     const appointmentId = request.booking?.appointmentId;
     return appointmentId ? { name: 'booked', appointmentId } : { name: 'confirm' };
   }
-  if (request.status === 'expired') return { name: 'unavailable', errorCode: 'offer_start_passed' };
+  if (request.status === 'expired') {
+    return { name: 'unavailable', errorCode: 'request_closed', reason: 'expired' };
+  }
   if (request.status !== 'open' || offers.some(({ status }) => status === 'accepted')) {
     return { name: 'unavailable', errorCode: 'request_closed' };
   }

@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 import {
   api,
   getErrorCode,
+  isApiError,
   useErrorToast,
   useWrite,
+  type ApiError,
   type ClientRequest,
   type ErrorCode,
   type ReceivedOffer,
@@ -44,7 +46,7 @@ export function useOfferAcceptance(
   const showErrorToast = useErrorToast();
   const dispatch = useAppDispatch();
   const [offer, reviewOffer] = useState(initialOffer);
-  const [errorCode, setErrorCode] = useState<ErrorCode>();
+  const [permanentError, setPermanentError] = useState<ApiError>();
   const { query, offers } = useReceivedOffers(request.id, { refetchOnMountOrArgChange: false });
   const [sendAcceptance] = api.useAcceptOfferMutation();
 
@@ -70,10 +72,11 @@ export function useOfferAcceptance(
     },
     onSuccess: openBooking,
     onError: (error) => {
-      const code = getErrorCode(error);
-      if (code && PERMANENT_ERROR_CODES.includes(code)) return setErrorCode(code);
+      if (isApiError(error) && PERMANENT_ERROR_CODES.includes(error.code)) {
+        return setPermanentError(error);
+      }
       // The `changed` step needs the new version, whose event can be late or lost.
-      if (code === 'offer_changed') void query.refetch();
+      if (getErrorCode(error) === 'offer_changed') void query.refetch();
       else showErrorToast(error);
     },
   });
@@ -82,7 +85,8 @@ export function useOfferAcceptance(
   function getStep(): AcceptanceStep {
     if (isAccepting) return { name: 'confirm' };
     const step = getAcceptanceStep(offer, request, offers);
-    return errorCode && step.name !== 'booked' ? { name: 'unavailable', errorCode } : step;
+    if (!permanentError || step.name === 'booked') return step;
+    return { name: 'unavailable', errorCode: permanentError.code, reason: permanentError.reason };
   }
 
   return {

@@ -7,7 +7,7 @@ import { useFormatters } from '@/i18n';
 
 type SlotNoticeProps = { slot: StartSlot; timeZone: string; travelSpeedKmh: number };
 
-/** Says how a start relates to the professional's other appointments that day. */
+/** The travel warning, short-notice warning or schedule fit of the selected start. */
 export function SlotNotice({
   slot,
   timeZone,
@@ -46,6 +46,9 @@ export function SlotNotice({
 
   if (slot.status === 'unreachable') {
     return <Notice tone="warning" icon="car-clock" message={getTravelWarning()} />;
+  }
+  if (slot.isShortNotice) {
+    return <Notice tone="warning" icon="timer-sand" message={t('slot.shortNotice', { time })} />;
   }
   const fitMessage = slot.hasScheduleFit && getFitMessage();
   return fitMessage ? <Notice tone="success" icon="calendar-check" message={fitMessage} /> : null;

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import type { OfferOptions, SentOffer } from '@/api';
+import { getErrorMessage, type OfferOptions, type SentOffer, type StartSlot } from '@/api';
 import { getFormatters } from '@/i18n';
 import { freezeClock, renderComponent } from '@/testing/renderComponent';
 import { buildProfessionalRequest, buildSentOffer, END, START } from '@/testing/responses';
@@ -8,6 +8,7 @@ import { buildProfessionalRequest, buildSentOffer, END, START } from '@/testing/
 import { getInitialValues } from './offerSchema';
 import { RequestClosedState } from './RequestClosedState';
 import { SentOfferCard } from './SentOfferCard';
+import { SlotNotice } from './SlotNotice';
 
 const SUGGESTED_START = '2027-01-16T10:00:00Z';
 
@@ -17,6 +18,8 @@ test.each<[Partial<SentOffer>, string | RegExp]>([
   [{ proposedStart: END }, 'Waiting for the client to choose'],
   [{ proposedStart: START }, /^Your start time has passed/],
   [{ status: 'accepted' }, 'The client chose you'],
+  [{ status: 'accepted', appointmentStatus: 'cancelled' }, 'The appointment was cancelled'],
+  [{ status: 'accepted', appointmentStatus: 'completed' }, 'The appointment is completed'],
   [{ status: 'declined', closeReason: 'other_offer_chosen' }, 'The client chose another offer'],
   [{ status: 'declined', closeReason: 'hidden', isHidden: true }, 'A moderator hid this offer'],
 ])('the card of an offer with %j shows "%s"', (overrides, expectedText) => {
@@ -49,4 +52,18 @@ test.each([
   renderComponent(<RequestClosedState request={request} />, 'professional');
 
   expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+test('the error for an expired request states that it has expired', () => {
+  const error = { code: 'request_closed', fields: {}, reason: 'expired' };
+
+  expect(getErrorMessage(error)).toBe('This request has expired.');
+});
+
+test('a start at short notice shows a warning', () => {
+  const slot = { start: END, status: 'free', isShortNotice: true } as StartSlot;
+
+  renderComponent(<SlotNotice slot={slot} timeZone="Europe/Athens" travelSpeedKmh={20} />);
+
+  expect(screen.getByText(/^11:00 is very soon/)).toBeVisible();
 });

@@ -3,8 +3,9 @@ import type { CardAccent, IconName, Tone } from '@/components';
 
 export const OFFER_STATUSES: OfferStatus[] = ['pending', 'accepted', 'declined', 'withdrawn'];
 
-/** The status, with `pending` split by the time. */
-export type OfferDisplayStatus = OfferStatus | 'startPassed';
+/** The status, with `pending` split by the time and `accepted` by the appointment's status. */
+export type OfferDisplayStatus =
+  OfferStatus | 'startPassed' | 'appointmentCompleted' | 'appointmentCancelled';
 
 export const OFFER_STATUS_STYLES: Record<
   OfferDisplayStatus,
@@ -13,6 +14,8 @@ export const OFFER_STATUS_STYLES: Record<
   pending: { accent: 'primary', tone: 'warning', icon: 'clock-outline' },
   startPassed: { accent: 'error', tone: 'error', icon: 'clock-alert-outline' },
   accepted: { accent: 'success', tone: 'success', icon: 'check-circle-outline' },
+  appointmentCompleted: { accent: 'neutral', tone: 'neutral', icon: 'check-all' },
+  appointmentCancelled: { accent: 'neutral', tone: 'neutral', icon: 'calendar-remove-outline' },
   declined: { accent: 'neutral', tone: 'neutral', icon: 'close-circle-outline' },
   withdrawn: { accent: 'neutral', tone: 'neutral', icon: 'undo-variant' },
 };
@@ -24,5 +27,7 @@ export function hasStartPassed({ status, proposedStart }: OwnOffer, now: Date): 
 
 export function getOfferDisplayStatus(offer: OwnOffer, now: Date): OfferDisplayStatus {
   if (hasStartPassed(offer, now)) return 'startPassed';
+  if (offer.appointmentStatus === 'completed') return 'appointmentCompleted';
+  if (offer.appointmentStatus === 'cancelled') return 'appointmentCancelled';
   return offer.status;
 }

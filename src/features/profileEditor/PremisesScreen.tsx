@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
 import { api, useErrorToast, useWrite, type OwnProfile } from '@/api';
-import { Button, ConfirmDialog } from '@/components';
+import { Button, ConfirmDialog, Notice } from '@/components';
 import { LocationPicker } from '@/features/places/LocationPicker';
 import { createLocationSchema } from '@/features/places/locationValidation';
 import { fromSavedLocation } from '@/features/places/pickedLocation';
 import { goBack } from '@/utils/navigation';
 
+import { MoveAppointmentsDialog } from './MoveAppointmentsDialog';
 import { ProfileSectionForm } from './ProfileSectionForm';
 import { ProfileSectionScreen } from './ProfileSectionScreen';
 
@@ -28,6 +29,8 @@ function PremisesForm({ profile }: { profile: OwnProfile }): ReactElement {
   const showErrorToast = useErrorToast();
   const [updateProfile] = api.useUpdateProfileMutation();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  // A snapshot, because the count in `profile` becomes 0 before the dialog has closed.
+  const [movePrompt, setMovePrompt] = useState<{ profile: OwnProfile; onClose: () => void }>();
   const removal = useWrite({
     id: 'profile:premises',
     label: t('premises.remove'),
@@ -39,12 +42,18 @@ function PremisesForm({ profile }: { profile: OwnProfile }): ReactElement {
     },
   });
 
+  function handleSaved(savedProfile: OwnProfile): void {
+    if (savedProfile.movableAppointmentCount === 0) return goBack();
+    setMovePrompt({ profile: savedProfile, onClose: goBack });
+  }
+
   return (
     <ProfileSectionForm
       section="premises"
       profile={profile}
       form={form}
       isLeaving={removal.isRunning || removal.hasSucceeded}
+      onSaved={handleSaved}
       fieldAliases={{ premisesLat: 'location', premisesAddress: 'location' }}
       buildUpdate={({ location }) => ({
         premisesAddress: location.addressText,
@@ -52,6 +61,20 @@ function PremisesForm({ profile }: { profile: OwnProfile }): ReactElement {
         premisesLng: location.pin.lng,
       })}
     >
+      {profile.movableAppointmentCount > 0 && !form.formState.isDirty && (
+        <Notice
+          tone="warning"
+          icon="map-marker-alert-outline"
+          message={t('premises.move.notice', { count: profile.movableAppointmentCount })}
+        >
+          <Button
+            variant="secondary"
+            size="small"
+            label={t('premises.move.action')}
+            onPress={() => setMovePrompt({ profile, onClose: () => setMovePrompt(undefined) })}
+          />
+        </Notice>
+      )}
       <LocationPicker form={form} name="location" kind="address" country={profile.country} />
       {profile.premisesAddress && (
         <Button
@@ -60,6 +83,7 @@ function PremisesForm({ profile }: { profile: OwnProfile }): ReactElement {
           onPress={() => setIsConfirmingRemoval(true)}
         />
       )}
+      {movePrompt && <MoveAppointmentsDialog {...movePrompt} />}
       {isConfirmingRemoval && (
         <ConfirmDialog
           isDestructive

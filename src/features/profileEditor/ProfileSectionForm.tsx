@@ -23,6 +23,8 @@ type ProfileSectionFormProps<Values extends FieldValues, Output> = {
   fieldAliases?: Record<string, FieldPath<Values>>;
   /** Disables the unsaved-changes guard, while another write of the screen runs or has succeeded. */
   isLeaving?: boolean;
+  /** Replaces the back navigation after a save. */
+  onSaved?: (savedProfile: OwnProfile) => void;
   children: ReactNode;
 };
 
@@ -34,6 +36,7 @@ export function ProfileSectionForm<Values extends FieldValues, Output>({
   buildUpdate,
   fieldAliases,
   isLeaving = false,
+  onSaved = goBack,
   children,
 }: ProfileSectionFormProps<Values, Output>): ReactElement {
   const { t } = useTranslation(['profileEditor', 'common']);
@@ -52,7 +55,7 @@ export function ProfileSectionForm<Values extends FieldValues, Output>({
     onSuccess: (savedProfile) =>
       checklistSection
         ? advanceChecklist(findNextSection(savedProfile, checklistSection))
-        : goBack(),
+        : onSaved(savedProfile),
   });
   const isSaving = write.isRunning || write.hasSucceeded;
 

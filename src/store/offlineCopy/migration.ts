@@ -20,7 +20,7 @@ function migrateProfessionalSummary(summary: V1.ProfessionalSummary): Api.Profes
 }
 
 function migrateOwnProfile(profile: V1.OwnProfile): Api.OwnProfile {
-  return { ...profile, ...migrateProfessionalSummary(profile) };
+  return { ...profile, ...migrateProfessionalSummary(profile), movableAppointmentCount: 0 };
 }
 
 function migratePublicProfile(profile: V1.PublicProfile): Api.PublicProfile {
@@ -44,7 +44,7 @@ function migrateProfessionalRequest(request: V1.ProfessionalRequest): Api.Profes
 }
 
 function migrateOwnOffer(offer: V1.OwnOffer): Api.OwnOffer {
-  return { ...offer, isHidden: false };
+  return { ...offer, isHidden: false, appointmentStatus: null };
 }
 
 function migrateSentOffer(offer: V1.SentOffer): Api.SentOffer {

@@ -1,0 +1,9 @@
+from datetime import datetime
+
+from koupe.errors import RequestClosedError
+from koupe.requests.models import Request, RequestStatus
+
+
+def require_open_request(request: Request, now: datetime) -> None:
+    if not request.is_open(now):
+        raise RequestClosedError(has_expired=request.get_status(now) is RequestStatus.EXPIRED)
