@@ -10,6 +10,7 @@ FieldErrorCode = Literal[
     "too_high",
     "not_multiple",
     "invalid_email",
+    "mixed_alphabets",
     "undeliverable_email",
     "invalid_phone",
     "wrong_code",

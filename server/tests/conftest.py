@@ -4,6 +4,7 @@ import pytest
 from hypothesis import settings
 
 from tests.support.api import start_test_api
+from tests.support.smtp_server import start_smtp_server
 
 settings.register_profile("default", derandomize=True, deadline=None, database=None)
 # `pytest --hypothesis-profile thorough` runs a hundred times as many examples.
@@ -35,3 +36,9 @@ def module_api(tmp_path_factory):
     """An `api` that is not reset, for tests that share the data of a module-scoped fixture."""
     with start_test_api(tmp_path_factory.mktemp("api")) as test_api:
         yield test_api
+
+
+@pytest.fixture
+def smtp_server():
+    with start_smtp_server() as server:
+        yield server

@@ -860,6 +860,7 @@ export type ErrorResponse = {
       | 'too_high'
       | 'not_multiple'
       | 'invalid_email'
+      | 'mixed_alphabets'
       | 'undeliverable_email'
       | 'invalid_phone'
       | 'wrong_code'

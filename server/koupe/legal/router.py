@@ -5,8 +5,10 @@ from typing import Annotated, Literal
 
 from fastapi import APIRouter, Form, Request
 from fastapi.responses import HTMLResponse
+from pydantic_core import PydanticCustomError
 
 from koupe.api.dependencies import AppContext, Context
+from koupe.api.error_handlers import FIELD_ERROR_CODES
 from koupe.api.schemas import Id
 from koupe.auth import codes
 from koupe.auth.dependencies import get_caller_network, limit_sign_in_calls
@@ -102,8 +104,8 @@ def _delete_account_once(transaction: Transaction, *, verified_email: str) -> No
 def _parse_email(value: str) -> str:
     try:
         return normalize_email(value)
-    except ValueError as error:
-        raise InvalidInputError({"email": "invalid_email"}) from error
+    except PydanticCustomError as error:
+        raise InvalidInputError({"email": FIELD_ERROR_CODES[error.type]}) from error
 
 
 def _render_deletion_step(

@@ -20,7 +20,7 @@ def normalize_email(value: str) -> str:
         raise PydanticCustomError("invalid_email", "expected an email address") from error
     if any(_has_mixed_scripts(part) for part in [address.local_part, *address.domain.split(".")]):
         raise PydanticCustomError(
-            "invalid_email", "expected one script in each part of the address"
+            "mixed_alphabets", "expected one script in each part of the address"
         )
     return address.normalized.lower()
 

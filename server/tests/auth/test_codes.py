@@ -50,12 +50,21 @@ def test_code_request_does_not_reveal_whether_the_account_exists(api):
         "a@b.com\r\nBcc: c@example.com",
         "=?utf-8?q?other?=@example.com",
         "=?utf-8?q?a=0D=0Ab?=@example.com",
-        "s\N{GREEK SMALL LETTER OMICRON}fia@example.com",
-        "sofia@example.c\N{GREEK SMALL LETTER OMICRON}m",
     ],
 )
 def test_invalid_email_is_a_field_error(module_api, email):
     assert read_field_errors(send_code_request(module_api, email)) == {"email": "invalid_email"}
+
+
+@pytest.mark.parametrize(
+    "email",
+    [
+        "s\N{GREEK SMALL LETTER OMICRON}fia@example.com",
+        "sofia@example.c\N{GREEK SMALL LETTER OMICRON}m",
+    ],
+)
+def test_greek_letter_among_latin_letters_is_a_field_error(module_api, email):
+    assert read_field_errors(send_code_request(module_api, email)) == {"email": "mixed_alphabets"}
 
 
 def test_email_is_trimmed_and_lower_cased(api):

@@ -6,13 +6,6 @@ from koupe import mailer
 from koupe.errors import EmailUnavailableError
 from koupe.mailer import Email, RecipientRejectedError, SmtpMailer
 from tests.support.api import build_test_settings
-from tests.support.smtp_server import start_smtp_server
-
-
-@pytest.fixture
-def smtp_server():
-    with start_smtp_server() as server:
-        yield server
 
 
 @pytest.fixture

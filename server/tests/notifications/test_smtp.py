@@ -8,15 +8,8 @@ from tests.support.api import build_test_settings, start_test_api
 from tests.support.factories import create_client
 from tests.support.notifications import notify_actor
 from tests.support.sign_in import Challenge, send_code
-from tests.support.smtp_server import start_smtp_server
 
 EMAIL = "eleni@example.com"
-
-
-@pytest.fixture
-def smtp_server():
-    with start_smtp_server() as server:
-        yield server
 
 
 @contextmanager

@@ -19,13 +19,6 @@ from tests.support.live_server import TIMEOUT_SECONDS, start_live_api, wait_unti
 from tests.support.notifications import notify_actor, register_push_token
 from tests.support.push_relay import start_push_relay
 from tests.support.sign_in import send_code_request
-from tests.support.smtp_server import start_smtp_server
-
-
-@pytest.fixture
-def smtp_server():
-    with start_smtp_server() as server:
-        yield server
 
 
 @pytest.fixture
