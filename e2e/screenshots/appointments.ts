@@ -63,7 +63,7 @@ test('a scheduled appointment', async ({ app, page, testApi, t, capture }) => {
   await capture('appointment-cancelled');
 });
 
-test('rating an appointment with awkward data', async ({ app, page, testApi, t, capture }) => {
+test('rating an appointment with extreme values', async ({ app, page, testApi, t, capture }) => {
   const client = await testApi.createClient();
   const professional = await testApi.createProfessional({
     displayName: LONG_NAME,
@@ -81,7 +81,7 @@ test('rating an appointment with awkward data', async ({ app, page, testApi, t, 
   await app.open('/client/calendar', client);
   const pendingButton = app.getButton(t('appointments:calendar.client.pendingCount', { count: 1 }));
   await expect(pendingButton).toBeVisible();
-  await capture('calendar-awkward');
+  await capture('calendar-extreme-values');
   await pendingButton.click();
   await capture('appointment-ended-client');
 
