@@ -138,6 +138,9 @@ test('accepting', async ({ app, page, testApi, t, capture }) => {
 
   await getAcceptButton('Sofia Nikolaou').click();
   await capture('accept');
+  await testApi.createAppointment(client, await testApi.createProfessional());
+  await expect(app.getText(t('requests:accept.overlapTitle'))).toBeVisible();
+  await capture('accept-overlap');
   await changeOfferPrice(testApi, professionals[0], offers[0], 6000);
   await expect(app.getText(t('requests:accept.changedTitle'))).toBeVisible();
   await capture('accept-changed');
@@ -146,6 +149,6 @@ test('accepting', async ({ app, page, testApi, t, capture }) => {
   await expect(app.getText(t('requests:booked.title'))).toBeVisible();
   await capture('booked');
   await app.getButton(t('requests:booked.done')).click();
-  await page.getByTestId('request-card').click();
+  await page.getByTestId('request-card').filter({ hasText: 'Sofia Nikolaou' }).last().click();
   await capture('request-booked');
 });

@@ -30,7 +30,7 @@ import { useAnnouncement } from './useAnnouncement';
 
 const FooterContext = createContext<ReactNode>(null);
 
-// The content arrives by context: a new `footerComponent` would remount it and restart its press guard.
+// Reads a context, because a new `footerComponent` would remount and restart its press guard.
 function SheetFooter(props: BottomSheetFooterProps): ReactElement {
   return <BottomSheetFooter {...props}>{use(FooterContext)}</BottomSheetFooter>;
 }

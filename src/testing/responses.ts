@@ -125,3 +125,21 @@ export function buildPublicProfile(overrides: Partial<Api.PublicProfile> = {}) {
     ...overrides,
   } as Api.PublicProfile;
 }
+
+export function buildReceivedOffer(overrides: Partial<Api.ReceivedOffer> = {}) {
+  return {
+    id: 'offer',
+    professional: buildPublicProfile() as Api.ProfessionalSummary,
+    portfolioPreview: [],
+    priceCents: 4000,
+    durationMin: 60,
+    proposedStart: START,
+    placeType: 'client',
+    premisesLocality: null,
+    premisesDistanceKm: null,
+    message: null,
+    status: 'pending',
+    actions: ['accept'],
+    ...overrides,
+  } as Api.ReceivedOffer;
+}

@@ -66,7 +66,7 @@ function MetricValue({ metric, offer, request }: MetricValueProps): ReactElement
   }
 }
 
-/** The label stands above the cells, which leaves three columns the full width of a small phone. */
+/** Renders the label above the cells, so that three columns get the full width of a small screen. */
 function Row({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
     <View className="gap-1">

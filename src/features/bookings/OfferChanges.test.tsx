@@ -1,22 +1,15 @@
 import { render, screen } from '@testing-library/react-native';
 
 import type { ReceivedOffer } from '@/api';
+import { buildReceivedOffer } from '@/testing/responses';
 
 import { OfferChanges } from './OfferChanges';
 
-const offer = {
-  priceCents: 4000,
-  proposedStart: '2027-03-20T09:00:00Z',
-  durationMin: 60,
-  placeType: 'client',
-  premisesLocality: null,
-  premisesDistanceKm: null,
-  message: null,
-} as ReceivedOffer;
+const offer = buildReceivedOffer();
 
 test.each<[Partial<ReceivedOffer>, string]>([
   [{ priceCents: 9000 }, 'Price: was €40, now €90'],
-  [{ proposedStart: '2027-03-20T10:00:00Z' }, 'Time: was 11:00, now 12:00'],
+  [{ proposedStart: '2027-01-16T10:00:00Z' }, 'Time: was 10:00, now 12:00'],
   [
     { placeType: 'premises', premisesLocality: 'Kolonaki' },
     'Place: was At your place, now At the salon · Kolonaki',

@@ -6,7 +6,7 @@ import { PortfolioViewer } from '@/features/portfolio/PortfolioViewer';
 
 type PortfolioStripProps = { photos: PortfolioImage[]; size: number };
 
-/** Thumbnails of the work of an offer's sender, which open as they do on the profile. */
+/** Thumbnails of the offer's `portfolioPreview`. A press opens the portfolio viewer. */
 export function PortfolioStrip({ photos, size }: PortfolioStripProps): ReactElement {
   return (
     <PhotoStrip

@@ -5,6 +5,6 @@ test.each([
   [10, 9, 15],
   [12, 10, 15],
   [15, 10, 20],
-])('the steps beside %d km are %d km and %d km', (radiusKm, smaller, larger) => {
+])('the steps adjacent to %d km are %d km and %d km', (radiusKm, smaller, larger) => {
   expect([decreaseRadius(radiusKm), increaseRadius(radiusKm)]).toEqual([smaller, larger]);
 });

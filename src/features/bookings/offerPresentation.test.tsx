@@ -1,0 +1,43 @@
+import { screen } from '@testing-library/react-native';
+
+import type { ClientRequest, ReceivedOffer } from '@/api';
+import { renderComponent } from '@/testing/renderComponent';
+import { buildBookedRequest, buildClientRequest, buildReceivedOffer } from '@/testing/responses';
+
+import { ComparisonTable } from './ComparisonTable';
+import { EmptyComparison } from './EmptyComparison';
+import { MismatchBadges } from './OfferBadges';
+
+test.each<[keyof ReceivedOffer, string]>([
+  ['isDifferentTime', 'Different time'],
+  ['isDifferentPlace', 'Different place'],
+  ['exceedsTravelRadius', 'Further than you asked'],
+])('an offer with %s has the badge "%s"', (field, expectedLabel) => {
+  renderComponent(<MismatchBadges offer={buildReceivedOffer({ [field]: true })} />);
+
+  expect(screen.getByText(expectedLabel)).toBeVisible();
+});
+
+test('the comparison marks only the best value of a row', () => {
+  const offers = [
+    buildReceivedOffer({ id: 'later', proposedStart: '2027-01-16T09:00:00Z' }),
+    buildReceivedOffer({ id: 'earlier', proposedStart: '2027-01-16T08:00:00Z' }),
+  ];
+  renderComponent(<ComparisonTable offers={offers} request={buildClientRequest()} />);
+
+  const cells = screen.getAllByTestId('time-cell');
+
+  expect(cells[0]).toHaveTextContent('11:00');
+  expect(cells[1]).toHaveTextContent('10:00Earliest');
+});
+
+test.each<[string, ClientRequest]>([
+  ['Nothing to compare', buildClientRequest()],
+  ['This request is booked', buildBookedRequest()],
+  ['This request was cancelled', buildClientRequest({ status: 'cancelled' })],
+  ['This request has expired', buildClientRequest({ status: 'expired' })],
+])('an empty comparison has the title "%s"', (expectedTitle, request) => {
+  renderComponent(<EmptyComparison request={request} />);
+
+  expect(screen.getByRole('heading')).toHaveTextContent(expectedTitle);
+});
