@@ -19,6 +19,10 @@ MAX_QUEUED_READS = 256
 MAX_QUEUED_WRITES = 256
 RETRY_AFTER_SECONDS = 2
 
+# The event loop iterations from an end of stream that is already in the kernel to the cancellation.
+# Without this delay, a connection that was closed in the listen backlog would still run its query.
+DISCONNECT_LATENCY_ITERATIONS = 4
+
 READ_METHODS = ("GET", "HEAD")
 
 
@@ -69,6 +73,8 @@ class OverloadMiddleware:
 
         try:
             with cancel_scope:
+                for _ in range(DISCONNECT_LATENCY_ITERATIONS):
+                    await asyncio.sleep(0)
                 await self._run_in_caller_queue(scope, receive, stop_watcher_and_send)
         finally:
             watcher.cancel()

@@ -54,8 +54,9 @@ def encode_upload(content: bytes, purpose: UploadPurpose) -> EncodedFile:
     if _is_pdf_document(content, purpose):
         return EncodedFile(PDF_CONTENT_TYPE, content, None)
     with _translate_decoding_errors():
-        _check_pixel_count(content)
-        image = _decode_image(content)
+        header = pyvips.Image.new_from_buffer(content, "")
+        _check_pixel_count(header)
+        image = _decode_image(content, has_profile="icc-profile-data" in header.get_fields())
     thumbnail = image.thumbnail_image(THUMBNAIL_SIDE, size="down").copy_memory()
     return EncodedFile(
         JPEG_CONTENT_TYPE,
@@ -90,8 +91,7 @@ def _translate_decoding_errors() -> Iterator[None]:
         raise InvalidInputError({"file": "unsupported_file"}) from error
 
 
-def _check_pixel_count(content: bytes) -> None:
-    header = pyvips.Image.new_from_buffer(content, "")
+def _check_pixel_count(header: pyvips.Image) -> None:
     if header.get("vips-loader") != "jpegload_buffer":
         max_pixel_count = MAX_PIXEL_COUNT
     elif header.get("jpeg-multiscan"):
@@ -102,10 +102,12 @@ def _check_pixel_count(content: bytes) -> None:
         raise InvalidInputError({"file": "too_many_pixels"})
 
 
-def _decode_image(content: bytes) -> pyvips.Image:
+def _decode_image(content: bytes, *, has_profile: bool) -> pyvips.Image:
     """Applies the EXIF orientation and the ICC profile; an unreadable profile is ignored."""
+    # Without an input profile, `output_profile` converts through XYZ, which takes 0.3 s.
+    options = {"output_profile": "srgb"} if has_profile else {}
     image = pyvips.Image.thumbnail_buffer(
-        content, MAX_IMAGE_SIDE, size="down", output_profile="srgb", option_string="fail_on=error"
+        content, MAX_IMAGE_SIDE, size="down", option_string="fail_on=error", **options
     ).colourspace("srgb")
     if image.hasalpha():
         image = image.flatten(background=WHITE)
