@@ -1,4 +1,4 @@
-"""Authorises a download by the same rule as the thing that the file belongs to."""
+"""Authorises a download by the visibility rule of the file's parent resource."""
 
 from sqlalchemy import select
 
@@ -36,7 +36,7 @@ def _check_owner(user: User, upload: Upload) -> None:
 def _check_moderator_access(
     transaction: Transaction, purpose: UploadPurpose, parent_id: str
 ) -> None:
-    """A moderator sees every profile's files, and a request's while it is reported or hidden."""
+    """Allow all profile files, and a request's photos while it is reported or hidden."""
     if purpose is not UploadPurpose.REQUEST:
         return
     is_reported = select_open_reports(ReportTargetType.REQUEST, parent_id).exists()

@@ -1,4 +1,4 @@
-"""The checks that a command makes before it touches any data."""
+"""Validates the settings and locks the data directory at the start of a command."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager

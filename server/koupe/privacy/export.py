@@ -1,4 +1,4 @@
-"""Streams a person's data as a ZIP archive, with one entry in memory at a time."""
+"""Streams a user's data as a ZIP archive, with one entry in memory at a time."""
 
 import mimetypes
 from collections.abc import AsyncIterator, Sequence

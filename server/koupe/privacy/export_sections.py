@@ -1,4 +1,4 @@
-"""What a data export holds: one query for each JSON file of the archive."""
+"""The queries of a data export, one for each JSON file of the archive."""
 
 from typing import Any
 
@@ -25,7 +25,7 @@ def build_section_queries(_transaction: Transaction, user: User) -> dict[str, Se
 
 
 def _select_own_tables(user: User) -> dict[str, SectionQuery]:
-    """Select whole rows, from tables whose rows hold nobody else's data."""
+    """Select whole rows, from tables whose rows contain no other user's data."""
     owner_columns = {
         "account": User.id,
         "notification-preferences": NotificationPreferences.user_id,
@@ -47,7 +47,7 @@ def _select_own_tables(user: User) -> dict[str, SectionQuery]:
 
 
 def _select_shared_tables(user: User) -> dict[str, SectionQuery]:
-    """Name each column, from tables whose rows also hold credentials or other people's data."""
+    """Select explicit columns, from tables that also contain credentials or other users' data."""
     reviews = select(Review.appointment_id, Review.stars, Review.text, Review.created_at)
     return {
         "appointments": select(

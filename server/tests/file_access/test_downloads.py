@@ -27,8 +27,8 @@ from tests.support.moderation import (
 PDF_CONTENT = b"%PDF-1.7 licence"
 
 
-def list_permitted(link, **actors):
-    """Return the names of the actors who get the file. Its thumbnail must follow the same rule."""
+def list_permitted_actors(link, **actors):
+    """Return the names of the actors who can download the file, and check its thumbnail too."""
     names = []
     for name, actor in actors.items():
         status_codes = {
@@ -50,20 +50,20 @@ def test_unknown_upload_is_not_found(api):
     assert create_client(api).get("/uploads/unknown").status_code == 404
 
 
-def test_unused_upload_goes_to_owner_only(api):
+def test_unused_upload_is_downloadable_only_by_owner(api):
     owner = create_client(api)
 
-    permitted = list_permitted(
+    permitted = list_permitted_actors(
         create_upload(owner), owner=owner, other=create_client(api), moderator=create_moderator(api)
     )
 
     assert permitted == ["owner"]
 
 
-def test_request_photo_goes_to_client_and_nearby_professionals(api):
+def test_request_photo_is_downloadable_by_client_and_nearby_professionals(api):
     item = create_item(api, "request")
 
-    permitted = list_permitted(
+    permitted = list_permitted_actors(
         item.image,
         client=item.author,
         nearby=item.viewer,
@@ -80,36 +80,36 @@ def test_booked_request_photo_is_downloadable_only_with_an_offer(api):
     item = create_item(api, "request")
     send_acceptance(item.author, create_offer(item.viewer, {"id": item.id}))
 
-    permitted = list_permitted(item.image, offerer=item.viewer, nearby=create_professional(api))
+    permitted = list_permitted_actors(item.image, offerer=item.viewer, nearby=create_professional(api))
 
     assert permitted == ["offerer"]
 
 
-def test_request_photo_is_refused_after_block(api):
+def test_request_photo_is_not_downloadable_after_block(api):
     item = create_item(api, "request")
 
     item.author.post("/me/blocks", {"targetType": "professional", "targetId": item.viewer.id})
 
-    assert list_permitted(item.image, blocked=item.viewer) == []
+    assert list_permitted_actors(item.image, blocked=item.viewer) == []
 
 
-def test_moderator_gets_request_photo_only_while_report_is_open(api):
+def test_moderator_can_download_request_photo_only_while_report_is_open(api):
     moderator, item = create_moderator(api), create_item(api, "request")
     report = report_item(item)
-    assert list_permitted(item.image, moderator=moderator) == ["moderator"]
+    assert list_permitted_actors(item.image, moderator=moderator) == ["moderator"]
 
     apply_decision(moderator, f"reports/{report['id']}/approve")
 
-    assert list_permitted(item.image, moderator=moderator) == []
+    assert list_permitted_actors(item.image, moderator=moderator) == []
 
 
 @pytest.mark.parametrize("target_type", ["request", "portfolio"])
-def test_hidden_items_file_goes_to_moderators_only(api, target_type):
+def test_file_of_hidden_item_is_downloadable_only_by_moderators(api, target_type):
     moderator, item = create_moderator(api), create_item(api, target_type)
 
     hide_item(moderator, item)
 
-    permitted = list_permitted(
+    permitted = list_permitted_actors(
         item.image, author=item.author, viewer=item.viewer, moderator=moderator
     )
     assert permitted == ["moderator"]
@@ -121,7 +121,7 @@ def test_restored_image_is_served_again(api):
 
     restore_item(moderator)
 
-    assert list_permitted(item.image, viewer=item.viewer) == ["viewer"]
+    assert list_permitted_actors(item.image, viewer=item.viewer) == ["viewer"]
 
 
 def add_profile_image(professional, purpose):
@@ -140,18 +140,18 @@ def test_profile_image_follows_profile_visibility(api, purpose, verification, ex
     owner = create_professional(api, verification=verification)
     link = add_profile_image(owner, purpose)
 
-    permitted = list_permitted(
+    permitted = list_permitted_actors(
         link, owner=owner, client=create_client(api), moderator=create_moderator(api)
     )
 
     assert permitted == expected
 
 
-def test_document_goes_to_owner_and_moderators_only(api):
+def test_document_is_downloadable_only_by_owner_and_moderators(api):
     owner, moderator = create_applicant(api), create_moderator(api)
     apply_decision(moderator, f"verifications/{owner.id}/approve")
 
-    permitted = list_permitted(
+    permitted = list_permitted_actors(
         owner.get("/me/profile").json()["documents"][0]["file"],
         owner=owner,
         moderator=moderator,
@@ -174,12 +174,19 @@ def test_route_serves_its_image_size(api, suffix, expected_size):
     assert Image.open(io.BytesIO(response.content)).size == expected_size
 
 
-def test_image_is_cached_privately_and_not_sniffed(api):
+def test_image_is_cached_privately(api):
     client = create_client(api)
 
     headers = client.get(f"/uploads/{create_upload(client)['id']}").headers
 
     assert headers["Cache-Control"] == "private, max-age=86400"
+
+
+def test_image_content_type_is_not_sniffed(api):
+    client = create_client(api)
+
+    headers = client.get(f"/uploads/{create_upload(client)['id']}").headers
+
     assert (headers["Content-Type"], headers["X-Content-Type-Options"]) == ("image/jpeg", "nosniff")
 
 

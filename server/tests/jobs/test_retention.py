@@ -100,7 +100,7 @@ def test_row_is_erased_at_the_end_of_its_lifetime(api, model, create_row, lifeti
     assert (count_before, count_rows(api, model)) == (1, 0)
 
 
-def test_erasure_catches_up_on_several_batches(api, monkeypatch):
+def test_erasure_processes_several_batches(api, monkeypatch):
     monkeypatch.setattr(retention, "BATCH_SIZE", 2)
     client = create_client(api)
     for _ in range(5):
@@ -146,7 +146,7 @@ def test_closed_request_keeps_photos_and_location_for_90_days(api):
     assert len(list_files(api)) == 2
 
 
-def test_closed_request_loses_its_photos_after_90_days(api):
+def test_photos_of_closed_request_are_erased_after_90_days(api):
     request = create_cancelled_request(api)
 
     run_jobs_after(api, 90 * DAY)
@@ -182,7 +182,7 @@ def test_booked_location_is_kept_until_90_days_after_the_appointment(api):
     assert load_row(api, Appointment, appointment["id"]).address_text == "Filolaou 84"
 
 
-def test_expired_requests_period_runs_from_its_window_despite_downtime(api):
+def test_retention_of_expired_request_starts_at_its_window_end(api):
     request = create_request(create_client(api))
 
     run_jobs_at(api, "2027-04-12T12:00Z")
@@ -208,7 +208,7 @@ def test_documents_are_erased_30_days_after_the_decision(api):
     assert (count_rows(api, VerificationDocument), list_files(api)) == (0, [])
 
 
-def test_resubmitted_documents_outlive_the_rejections_period(api):
+def test_resubmission_cancels_the_erasure_of_documents(api):
     professional = submit_documents(api)
     apply_decision(create_moderator(api), f"verifications/{professional.id}/reject")
     assert professional.post("/me/verification").is_success
@@ -236,7 +236,7 @@ def test_undecided_documents_are_kept(api):
     assert (count_rows(api, VerificationDocument), count_rows(api, Upload)) == (2, 2)
 
 
-def test_erased_address_leaves_the_database_file_and_wal(tmp_path):
+def test_erased_address_is_removed_from_the_database_file_and_wal(tmp_path):
     with start_test_api(tmp_path, is_in_memory=False) as api:
         create_appointment(create_client(api), create_professional(api))
 

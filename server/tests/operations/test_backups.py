@@ -123,7 +123,7 @@ def test_expired_newest_backup_is_pruned_after_a_successful_backup(api, run_comm
     assert not expired_path.exists()
 
 
-def test_retention_that_could_reach_30_days_is_refused(run_command, tmp_path):
+def test_retention_that_could_reach_30_days_is_rejected(run_command, tmp_path):
     assert run_command("create-backup", tmp_path, "--retention-days", 29).exit_code == 2
 
 

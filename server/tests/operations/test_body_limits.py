@@ -47,7 +47,7 @@ def test_json_body_at_the_limit_is_accepted(api):
     assert response.status_code == 200
 
 
-def test_declared_length_over_the_limit_is_refused_before_the_body(api):
+def test_declared_length_over_the_limit_is_rejected_before_the_body(api):
     length = f"Content-Length: {MAX_BODY_BYTES + 1}"
 
     assert send_unfinished_post(api, "/v1/auth/codes", JSON, length) == (413, "body_too_large")
@@ -57,22 +57,22 @@ def test_declared_length_over_the_limit_is_refused_before_the_body(api):
     ("path", "content_type"),
     [("/v1/auth/codes", JSON), ("/account/delete", FORM)],
 )
-def test_streamed_body_is_refused_at_the_limit(api, path, content_type):
+def test_streamed_body_is_rejected_at_the_limit(api, path, content_type):
     chunk = b"x" * (MAX_BODY_BYTES + 1)
 
-    refusal = send_unfinished_post(api, path, content_type, CHUNKED, chunk=chunk)
+    error = send_unfinished_post(api, path, content_type, CHUNKED, chunk=chunk)
 
-    assert refusal == (413, "body_too_large")
+    assert error == (413, "body_too_large")
 
 
-def test_streamed_socket_message_is_refused_at_the_limit(api):
+def test_streamed_socket_message_is_rejected_at_the_limit(api):
     path = "/socket.io/?EIO=4&transport=polling"
     session_id = json.loads(api.client.get(path).text.removeprefix("0"))["sid"]
     chunk = b"x" * (MAX_BODY_BYTES + 1)
 
-    refusal = send_unfinished_post(api, f"{path}&sid={session_id}", CHUNKED, chunk=chunk)
+    error = send_unfinished_post(api, f"{path}&sid={session_id}", CHUNKED, chunk=chunk)
 
-    assert refusal == (413, "body_too_large")
+    assert error == (413, "body_too_large")
 
 
 def test_file_at_the_limit_is_accepted(api):
@@ -81,31 +81,31 @@ def test_file_at_the_limit_is_accepted(api):
     assert send_upload(create_professional(api), content, "document").status_code == 201
 
 
-def test_streamed_upload_is_refused_at_the_limit(api):
+def test_streamed_upload_is_rejected_at_the_limit(api):
     headers = (build_bearer_header(create_client(api)), MULTIPART, CHUNKED)
     chunk = FILE_PART_HEAD.ljust(MAX_UPLOAD_BODY_BYTES + 1)
 
-    refusal = send_unfinished_post(api, "/v1/uploads", *headers, chunk=chunk)
+    error = send_unfinished_post(api, "/v1/uploads", *headers, chunk=chunk)
 
-    assert refusal == (413, "body_too_large")
+    assert error == (413, "body_too_large")
 
 
-def test_anonymous_upload_is_refused_before_the_body(api):
+def test_anonymous_upload_is_rejected_before_the_body(api):
     assert send_unfinished_post(api, "/v1/uploads", MULTIPART, CHUNKED) == (401, "unauthenticated")
 
 
-def test_upload_of_a_revoked_session_is_refused_before_the_body(api):
+def test_upload_of_a_revoked_session_is_rejected_before_the_body(api):
     client = create_client(api)
     client.delete("/auth/sessions/current")
 
-    refusal = send_unfinished_post(
+    error = send_unfinished_post(
         api, "/v1/uploads", build_bearer_header(client), MULTIPART, CHUNKED
     )
 
-    assert refusal == (401, "unauthenticated")
+    assert error == (401, "unauthenticated")
 
 
-def test_upload_of_a_moderator_is_refused_before_the_body(api):
+def test_upload_of_a_moderator_is_rejected_before_the_body(api):
     header = build_bearer_header(create_moderator(api))
 
     assert send_unfinished_post(api, "/v1/uploads", header, MULTIPART, CHUNKED) == (

@@ -27,25 +27,25 @@ def execute_sql(settings, statement):
         ("KOUPE_TRUSTED_PROXY", "*"),
     ],
 )
-def test_invalid_setting_is_refused_by_name(run_command, variable, value):
+def test_invalid_setting_is_rejected_by_name(run_command, variable, value):
     result = run_command("serve", **{variable: value})
 
     assert result.exit_code == 1
     assert f"{variable}: " in result.stderr
 
 
-def test_refused_secret_is_not_printed(run_command):
+def test_rejected_secret_is_not_printed(run_command):
     assert "hunter2" not in run_command("serve", KOUPE_SECRET_KEY="hunter2").output
 
 
-def test_serve_refuses_a_missing_database(run_command):
+def test_serve_rejects_a_missing_database(run_command):
     result = run_command("serve")
 
     assert result.exit_code == 1
     assert "Run `koupe migrate`" in result.stderr
 
 
-def test_serve_refuses_another_schema_version(run_command, settings):
+def test_serve_rejects_another_schema_version(run_command, settings):
     run_command("migrate")
     execute_sql(settings, "UPDATE alembic_version SET version_num = 'other'")
 
@@ -53,7 +53,7 @@ def test_serve_refuses_another_schema_version(run_command, settings):
 
 
 @pytest.mark.parametrize("arguments", [["serve"], ["migrate"], ["restore-backup", "backup"]])
-def test_locked_data_directory_is_refused(run_command, settings, arguments):
+def test_locked_data_directory_is_rejected(run_command, settings, arguments):
     with lock_data_directory(settings):
         result = run_command(*arguments)
 
@@ -78,7 +78,7 @@ def test_moderator_is_created_while_the_directory_is_locked(run_command, setting
     assert users == [("anna@example.com", "moderator")]
 
 
-def test_moderator_with_a_used_address_is_refused(run_command):
+def test_moderator_with_a_used_address_is_rejected(run_command):
     run_command("migrate")
     run_command("create-moderator", *MODERATOR_OPTIONS)
 

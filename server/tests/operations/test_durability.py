@@ -25,7 +25,7 @@ def list_violations(load):
     ]
 
 
-def test_killed_server_loses_nothing(load):
+def test_sigkill_loses_no_acknowledged_write(load):
     durability.run_crash_rounds(load, round_count=CRASH_ROUND_COUNT)
 
     assert load.open_request_ids

@@ -24,7 +24,7 @@ def test_exception_of_a_job_is_logged_by_its_type():
     ("logger_name", "message", "arguments"),
     [("engineio.server", f"Invalid session {EMAIL}", ()), ("uvicorn.error", "Got %s", (EMAIL,))],
 )
-def test_library_message_holds_no_input(logger_name, message, arguments):
+def test_library_message_contains_no_input(logger_name, message, arguments):
     assert EMAIL not in format_record(logger_name, message, *arguments, error=ValueError(EMAIL))
 
 

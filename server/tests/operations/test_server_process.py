@@ -80,7 +80,7 @@ def test_request_is_logged_under_its_id(server):
     assert (entry["method"], entry["operation"], entry["status"]) == ("GET", "list_requests", 401)
 
 
-def test_log_holds_no_code_token_or_personal_data(server):
+def test_log_contains_no_code_token_or_personal_data(server):
     email = generate_email()
     challenge_id = read_json(send_code_request(server, email))["challengeId"]
     code = re.search(r"\d{6}", server.smtp_server.list_messages(email)[0]["Subject"]).group()
@@ -136,11 +136,20 @@ def test_forwarded_address_from_another_peer_is_ignored(server):
 
 
 @requires_linux
-def test_full_disk_refuses_a_write_and_still_serves_reads(server):
+def test_full_disk_rejects_a_write(server):
     client = create_client(server)
 
     with fill_disk(server):
         assert read_error(client.patch("/me", NAME_CHANGE)) == (503, "storage_unavailable")
+
+
+@requires_linux
+def test_full_disk_still_serves_reads(server):
+    client = create_client(server)
+
+    with fill_disk(server):
+        client.patch("/me", NAME_CHANGE)
+
         assert read_json(client.get("/me"))["displayName"] == "Eleni Papadaki"
 
 
@@ -148,7 +157,7 @@ def test_full_disk_refuses_a_write_and_still_serves_reads(server):
 @pytest.mark.parametrize(
     "content", [build_jpeg(), b"%PDF-".ljust(2_000_000)], ids=["in-memory", "spooled"]
 )
-def test_full_disk_refuses_an_upload_and_keeps_no_file(server, content):
+def test_full_disk_rejects_an_upload_and_keeps_no_file(server, content):
     professional = create_professional(server)
     expected = set(server.settings.upload_directory.glob("*/*"))
 

@@ -26,14 +26,14 @@ def wheel_paths(tmp_path_factory):
         "koupe/legal/templates/*",
     ],
 )
-def test_wheel_holds_the_runtime_files(wheel_paths, pattern):
+def test_wheel_contains_the_runtime_files(wheel_paths, pattern):
     expected = {path.relative_to(SERVER_DIRECTORY) for path in SERVER_DIRECTORY.glob(pattern)}
 
     assert expected
     assert expected <= wheel_paths
 
 
-def test_wheel_holds_no_development_code(wheel_paths):
+def test_wheel_contains_no_development_code(wheel_paths):
     directories = {path.parts[0] for path in wheel_paths if ".dist-info" not in path.parts[0]}
 
     assert directories == {"koupe", "migrations"}

@@ -64,7 +64,7 @@ def test_deletion_cancels_open_request_and_notifies_offerers(client, professiona
     assert details["variant"] == "request_cancelled"
 
 
-def test_deletion_takes_request_off_open_nearby_lists(api, client, professional):
+def test_deletion_emits_request_changed_to_matching_professionals(api, client, professional):
     create_request(client)
     events = record_events(api)
 
@@ -83,12 +83,19 @@ def test_offerer_can_still_open_erased_request(client, professional):
     assert (request["description"], request["lat"], request["distanceKm"]) == ("", None, None)
 
 
-def test_deletion_withdraws_pending_offer_and_tells_client(client, professional):
+def test_deletion_withdraws_pending_offer(client, professional):
     create_offer(professional, create_request(client))
 
     delete_account(professional)
 
     assert [request["offerCount"] for request in client.list_items("/requests")] == [0]
+
+
+def test_deletion_notifies_client_of_withdrawn_offer(client, professional):
+    create_offer(professional, create_request(client))
+
+    delete_account(professional)
+
     assert len(list_notification_details(client, "offer_withdrawn")) == 1
 
 
@@ -109,7 +116,7 @@ def test_deletion_cancels_appointment_until_its_end(
     ]
 
 
-def test_review_stays_as_former_client(client, professional):
+def test_review_is_attributed_to_former_client(client, professional):
     create_review(client, professional, text="Lovely cut.")
 
     delete_account(client)
@@ -135,7 +142,7 @@ def test_professionals_deletion_keeps_clients_address(client, professional):
     assert [entry["addressText"] for entry in client.list_items("/appointments")] == ["Filolaou 84"]
 
 
-def test_deleted_professional_leaves_matching(client, professional):
+def test_deleted_professional_is_excluded_from_matching(client, professional):
     delete_account(professional)
 
     estimate = client.get("/requests/estimate", serviceType="cut", **ATHENS).json()
@@ -149,7 +156,7 @@ def test_deleted_professional_has_no_profile(client, professional):
     assert client.get(f"/professionals/{professional.id}").status_code == 404
 
 
-def test_deleted_applicant_leaves_queue(api):
+def test_deleted_applicant_is_removed_from_verification_queue(api):
     delete_account(create_applicant(api))
 
     assert create_moderator(api).list_items("/moderation/verifications") == []
@@ -169,7 +176,7 @@ def test_deletion_leaves_other_accounts_unchanged(api, client):
     ("target_type", "report_count"),
     [("request", 0), ("offer", 0), ("portfolio", 0), ("reply", 0), ("review", 1)],
 )
-def test_only_reports_on_reviews_outlive_their_author(api, target_type, report_count):
+def test_only_reports_on_reviews_stay_open_after_author_deletion(api, target_type, report_count):
     item = create_item(api, target_type)
     report_item(item)
 
@@ -179,7 +186,7 @@ def test_only_reports_on_reviews_outlive_their_author(api, target_type, report_c
 
 
 @pytest.mark.parametrize("target_type", ["request", "offer", "portfolio", "reply"])
-def test_erased_item_leaves_hidden_items(api, target_type):
+def test_erased_item_is_removed_from_hidden_items(api, target_type):
     moderator, item = create_moderator(api), create_item(api, target_type)
     hide_item(moderator, item)
 
@@ -210,7 +217,7 @@ def test_report_can_be_decided_after_reporters_deletion(api):
     apply_decision(moderator, f"reports/{report['id']}/hide")
 
 
-def test_decision_outlives_its_moderator(api):
+def test_decision_is_kept_after_moderator_deletion(api):
     moderator = create_moderator(api)
     hide_item(moderator, create_item(api, "request"))
 

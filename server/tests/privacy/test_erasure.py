@@ -46,10 +46,10 @@ def api(tmp_path):
         yield test_api
 
 
-def list_stored_markers(api, person):
+def list_stored_markers(api, user):
     markers = {
         "name": NAME.encode(),
-        "email": person.email.encode(),
+        "email": user.email.encode(),
         "phone": PHONE.encode(),
         "address": ADDRESS.encode(),
         "note": NOTE.encode(),
@@ -117,13 +117,13 @@ def build_professional_history(api):
 
 @pytest.mark.parametrize("build_history", [build_client_history, build_professional_history])
 def test_deletion_leaves_no_personal_bytes_on_disk(api, build_history):
-    person = build_history(api)
+    user = build_history(api)
     api.run_jobs()
-    assert len(list_stored_markers(api, person)) == 8
+    assert len(list_stored_markers(api, user)) == 8
 
-    person.delete("/me")
+    user.delete("/me")
 
-    assert list_stored_markers(api, person) == []
+    assert list_stored_markers(api, user) == []
 
 
 def get_wal_size(api):

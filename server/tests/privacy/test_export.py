@@ -33,13 +33,13 @@ def list_exported_values(actor, values):
     return [value for value in values if value.encode() in content]
 
 
-def test_export_holds_account(client):
+def test_export_contains_account(client):
     [account] = json.loads(download_export(client)["account.json"])
 
     assert (account["displayName"], account["email"]) == ("Eleni Papadaki", client.email)
 
 
-def test_export_holds_only_own_requests(api, client):
+def test_export_contains_only_own_requests(api, client):
     create_request(client, addressText="Φιλολάου 84")
     create_request(create_client(api))
 
@@ -48,7 +48,7 @@ def test_export_holds_only_own_requests(api, client):
     assert [request["addressText"] for request in requests] == ["Φιλολάου 84"]
 
 
-def test_export_holds_professionals_history(api):
+def test_export_contains_professionals_history(api):
     professional = create_item(api, "reply").author
 
     names = {"profile.json", "offers.json", "appointments.json", "replies.json"}
@@ -56,7 +56,7 @@ def test_export_holds_professionals_history(api):
     assert names <= set(download_export(professional))
 
 
-def test_export_holds_only_own_files(client, professional):
+def test_export_contains_only_own_files(client, professional):
     document = read_json(send_upload(professional, b"%PDF-1.7 licence", "document"))
     image = create_upload(professional, "portfolio")
     create_upload(client)

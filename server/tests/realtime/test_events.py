@@ -60,7 +60,7 @@ def test_request_without_matches_reaches_no_professional(live_api, profile):
     assert socket.events == []
 
 
-def test_client_is_told_of_the_post_and_of_its_broadcast(live_api):
+def test_client_receives_events_for_creation_and_broadcast(live_api):
     client = create_client(live_api)
 
     with connect_socket(live_api, client.token) as socket:
@@ -70,7 +70,7 @@ def test_client_is_told_of_the_post_and_of_its_broadcast(live_api):
     assert socket.events == [("request:changed", {"requestId": request["id"]})] * 2
 
 
-def test_matching_professional_is_told_of_a_cancelled_request(live_api):
+def test_matching_professional_receives_request_cancellation(live_api):
     client = create_client(live_api)
     request = create_request(client)
 
@@ -80,7 +80,7 @@ def test_matching_professional_is_told_of_a_cancelled_request(live_api):
         assert socket.wait_for_event("request:changed") == {"requestId": request["id"]}
 
 
-def test_matching_professional_is_told_of_a_deleted_clients_request(live_api):
+def test_matching_professional_receives_request_change_on_client_deletion(live_api):
     client = create_client(live_api)
     request = create_request(client)
 

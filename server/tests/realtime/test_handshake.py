@@ -9,7 +9,7 @@ from tests.support.factories import create_client
 from tests.support.live_server import connect_socket, start_live_api, wait_until
 from tests.support.notifications import create_second_session, notify_actor, run_jobs_after
 
-REFUSAL = {"message": "unauthenticated"}
+CONNECT_ERROR = {"message": "unauthenticated"}
 CONNECT_PACKET_TYPE = "40"
 
 
@@ -45,24 +45,24 @@ def test_origin_header_of_a_phone_behind_a_proxy_is_accepted(live_api):
     headers = {"Origin": "https://api.example.com"}
 
     with connect_socket(live_api, create_client(live_api).token, headers=headers) as socket:
-        assert socket.refusal is None
+        assert socket.connect_error is None
 
 
 @pytest.mark.parametrize("token", [None, "not-a-token", 7, "\ud800"], ids=ascii)
-def test_missing_or_malformed_token_is_refused(live_api, token):
+def test_missing_or_malformed_token_is_rejected(live_api, token):
     with connect_socket(live_api, token) as socket:
-        assert socket.refusal == REFUSAL
+        assert socket.connect_error == CONNECT_ERROR
 
 
-def test_signed_out_session_is_refused(live_api):
+def test_signed_out_session_is_rejected(live_api):
     client = create_client(live_api)
     client.delete("/auth/sessions/current")
 
     with connect_socket(live_api, client.token) as socket:
-        assert socket.refusal == REFUSAL
+        assert socket.connect_error == CONNECT_ERROR
 
 
-def test_session_revoked_during_the_handshake_is_refused(tmp_path, monkeypatch):
+def test_session_revoked_during_the_handshake_is_rejected(tmp_path, monkeypatch):
     with start_live_api(tmp_path, is_scheduler_paused=True) as api:
         client, database = create_client(api), api.context.database
         run_read_transaction = database.run_read_transaction
@@ -77,7 +77,7 @@ def test_session_revoked_during_the_handshake_is_refused(tmp_path, monkeypatch):
         monkeypatch.setattr(database, "run_read_transaction", read_then_revoke)
 
         with connect_socket(api, client.token) as socket:
-            assert socket.refusal == REFUSAL
+            assert socket.connect_error == CONNECT_ERROR
 
 
 @pytest.mark.parametrize("path", ["/auth/sessions/current", "/me"])

@@ -23,7 +23,7 @@ def test_disconnect_removes_only_that_socket_from_its_rooms():
     asyncio.run(run_scenario())
 
 
-def test_rooms_that_a_disconnect_visits_do_not_grow_with_the_sockets():
+def test_library_room_count_is_independent_of_socket_count():
     async def run_scenario():
         server = create_socket_server()
         for index in range(3):

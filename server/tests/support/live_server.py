@@ -47,11 +47,11 @@ class SocketClient:
 
     def __init__(self):
         self.events = []
-        self.refusal = None
+        self.error = None
         self.disconnect_reason = None
         self.client = socketio.AsyncClient(reconnection=False, handle_sigint=False)
         self.client.on("*", lambda name, payload: self.events.append((name, payload)))
-        self.client.on("connect_error", lambda refusal: setattr(self, "refusal", refusal))
+        self.client.on("connect_error", lambda error: setattr(self, "connect_error", error))
         self.client.on("disconnect", lambda reason: setattr(self, "disconnect_reason", reason))
 
     def list_payloads(self, name):
@@ -64,7 +64,7 @@ class SocketClient:
 
 @contextmanager
 def connect_socket(api, token=None, *, headers=None):
-    """Yield a SocketClient once the server has accepted or refused its handshake."""
+    """Yield a SocketClient once the server has accepted or rejected its handshake."""
     socket = SocketClient()
     api.portal.call(
         lambda: socket.client.connect(
@@ -76,7 +76,7 @@ def connect_socket(api, token=None, *, headers=None):
         )
     )
     try:
-        wait_until(lambda: socket.client.namespaces or socket.refusal)
+        wait_until(lambda: socket.client.namespaces or socket.connect_error)
         yield socket
     finally:
         api.portal.call(socket.client.disconnect)

@@ -11,7 +11,7 @@ from tests.support.factories import (
 )
 
 
-def test_server_names_the_stored_file(api):
+def test_stored_file_name_is_the_upload_id(api):
     files = {"file": ("../../photo.jpg", build_jpeg())}
 
     upload = read_json(
@@ -21,13 +21,13 @@ def test_server_names_the_stored_file(api):
     assert list_stored_upload_ids(api) == {upload["id"]}
 
 
-def test_file_over_10_megabytes_is_refused(api):
+def test_file_over_10_megabytes_is_rejected(api):
     response = send_upload(create_client(api), bytes(10 * 1024 * 1024 + 1))
 
     assert read_error(response) == (413, "body_too_large")
 
 
-def test_refused_file_is_not_stored(api):
+def test_rejected_file_is_not_stored(api):
     response = send_upload(create_client(api), b"not an image")
 
     assert read_field_errors(response) == {"file": "unsupported_file"}

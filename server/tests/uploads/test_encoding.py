@@ -28,7 +28,7 @@ def open_encoded_photo(content):
     return Image.open(io.BytesIO(encode_photo(content).content))
 
 
-def build_sideways_geotagged_photo():
+def build_rotated_geotagged_photo():
     """Upright, the photo is a portrait that is red above and blue below."""
     image = Image.new("RGB", (80, 40), "blue")
     image.paste("red", (0, 0, 40, 40))
@@ -38,8 +38,8 @@ def build_sideways_geotagged_photo():
     return save_image(image, "JPEG", exif=exif, comment="secret", icc_profile=SRGB_PROFILE)
 
 
-def test_sideways_photo_is_stored_upright():
-    image = open_encoded_photo(build_sideways_geotagged_photo())
+def test_rotated_photo_is_stored_upright():
+    image = open_encoded_photo(build_rotated_geotagged_photo())
 
     assert image.size == (40, 80)
     assert image.getpixel((20, 10)) == pytest.approx((255, 0, 0), abs=8)
@@ -63,13 +63,13 @@ def test_every_orientation_matches_the_reference_transposition(orientation):
 
 def test_photo_with_a_malformed_gps_tag_is_stored_upright():
     # Renumbers the entry of three rationals from GPSLatitude (2) to GPSStatus (9), a string.
-    content = build_sideways_geotagged_photo().replace(b"\0\x02\0\x05", b"\0\x09\0\x05", 1)
+    content = build_rotated_geotagged_photo().replace(b"\0\x02\0\x05", b"\0\x09\0\x05", 1)
 
     assert open_encoded_photo(content).size == (40, 80)
 
 
 def test_photo_and_thumbnail_have_no_metadata():
-    encoded = encode_photo(build_sideways_geotagged_photo())
+    encoded = encode_photo(build_rotated_geotagged_photo())
 
     for content in (encoded.content, encoded.thumbnail):
         assert [name for name in Image.open(io.BytesIO(content)).info if "jfif" not in name] == []
@@ -89,7 +89,7 @@ def test_photo_and_thumbnail_have_no_metadata():
         ("RGB", (0, 0, 255), "WEBP", {}, (0, 0, 255)),
     ],
 )
-def test_image_becomes_an_rgb_jpeg_with_the_right_color(
+def test_image_becomes_an_rgb_jpeg_with_the_expected_color(
     mode, color, file_format, options, expected
 ):
     image = open_encoded_photo(save_image(Image.new(mode, (32, 32), color), file_format, **options))
@@ -124,7 +124,7 @@ def test_png_over_50_megapixels_is_rejected():
     [b"", b"<svg/>", PDF, save_image(Image.new("P", (8, 8)), "GIF"), build_jpeg((640, 480))[:900]],
     ids=["empty", "svg", "pdf", "gif", "truncated"],
 )
-def test_unsupported_photo_is_refused(content):
+def test_unsupported_photo_is_rejected(content):
     with pytest.raises(InvalidInputError) as error:
         encode_photo(content)
 
