@@ -78,7 +78,7 @@ def close_request(
 ) -> None:
     """Give an open request its final `status`, and decline its pending offers.
 
-    The retention of its location counts from `last_use_time`, or else from its closing.
+    The location's retention period starts at `last_use_time`, or else when the request closes.
     """
     pending_offers = transaction.session.scalars(
         select(Offer).filter_by(request_id=request.id, status=OfferStatus.PENDING)

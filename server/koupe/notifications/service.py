@@ -37,13 +37,9 @@ def create_notification(
     """
     # Raises for details that have no text, which would otherwise fail the inbox and the outbox.
     render_text(kind, details, Language.EN)
-    # The recipient can be deleted, since its reviews, reports and ended appointments remain.
-    if transaction.session.get_one(User, user_id).deletion_requested_at:
+    is_blockable = kind not in APPOINTMENT_CHANGE_KINDS
+    if not _accepts_notification(transaction, user_id, sender_id if is_blockable else None):
         return
-    if sender_id and kind not in APPOINTMENT_CHANGE_KINDS:
-        is_unblocked = build_unblocked_condition(user_id, literal(sender_id))
-        if not transaction.session.scalar(select(is_unblocked)):
-            return
     transaction.session.add(
         Notification(
             user_id=user_id,
@@ -61,6 +57,18 @@ def create_notification(
         transaction.outbox_kinds.add("push")
     if kind in EMAIL_KINDS:
         transaction.outbox_kinds.add("email")
+
+
+def _accepts_notification(transaction: Transaction, user_id: str, sender_id: str | None) -> bool:
+    session = transaction.session
+    # Otherwise a caller that closes many offers would flush once for each notification.
+    with session.no_autoflush:
+        # The recipient can be deleted, since its reviews, reports and ended appointments remain.
+        if session.get_one(User, user_id).deletion_requested_at:
+            return False
+        if sender_id is None:
+            return True
+        return session.scalars(select(build_unblocked_condition(user_id, literal(sender_id)))).one()
 
 
 def create_request_alerts(

@@ -1,4 +1,4 @@
-"""Reads offers. Offers are sealed: a professional only ever gets their own."""
+"""Reads offers. A professional can read only their own."""
 
 from datetime import datetime
 
@@ -147,7 +147,7 @@ def _build_received_offer(
     is_at_premises = offer.place_type is PlaceType.PREMISES
     premises = profile.premises_position if is_at_premises else None
     locality = profile.premises_locality if is_at_premises else None
-    # Distances from the exact premises would locate them from three requests.
+    # Three distances to the exact premises would allow trilateration.
     distance_km = compute_display_distance_km(premises and snap_to_grid(premises), request.position)
     radius_km = request.travel_radius_km
     return ReceivedOffer(

@@ -67,7 +67,7 @@ def update_offer(
     offer, request = _get_pending_offer(transaction, user, offer_id)
     terms = _validate_terms(transaction, profile, request, body)
     if any(getattr(offer, name) != value for name, value in terms.items()):
-        # An edit notifies the client, so it counts as an offer.
+        # An edit notifies the client, so it consumes the offer quota.
         quotas.consume_quota(transaction, quotas.OFFERS, user.id)
         for name, value in terms.items():
             setattr(offer, name, value)

@@ -1,4 +1,4 @@
-"""Reads requests as a professional sees them."""
+"""Builds the professional's view of requests."""
 
 from collections.abc import Sequence
 from datetime import datetime

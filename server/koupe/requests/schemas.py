@@ -63,7 +63,7 @@ class RequestInput(Schema):
 
 
 class RequestSummary(Schema):
-    """What both the client and professionals may see."""
+    """The fields that are visible to both the client and professionals."""
 
     id: str
     service_type: ServiceType

@@ -24,6 +24,8 @@ BOUNDED_SEARCHES = (
     # Reads the moderators.
     "ix_users_role_suspended_at_id (role=?)",
 )
+# A job reads the first row of these, and deletes each row when it is processed.
+QUEUE_TABLES = {"pending_deactivations"}
 
 
 def list_plan_steps(database, statements):
@@ -37,7 +39,9 @@ def list_plan_steps(database, statements):
 def is_table_scan(step):
     # An alias is its table's name with a number.
     scan = re.match(r"SCAN (\w+?)(_\d+)?\b", step)
-    return bool(scan and scan[1] in Base.metadata.tables) or "AUTOMATIC" in step
+    return (
+        bool(scan and scan[1] in Base.metadata.tables.keys() - QUEUE_TABLES) or "AUTOMATIC" in step
+    )
 
 
 def is_broad_search(step):
