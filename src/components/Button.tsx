@@ -10,6 +10,8 @@ import { usePressGuard } from './usePressGuard';
 const VARIANT_STYLES = {
   primary: { container: 'bg-primary', color: 'onPrimary' },
   secondary: { container: 'border border-outline bg-surface', color: 'text' },
+  tonal: { container: 'bg-surface-variant', color: 'text' },
+  onHero: { container: 'bg-on-secondary/15', color: 'onSecondary' },
   danger: { container: 'bg-error-container', color: 'error' },
   text: { container: '', color: 'text' },
 } satisfies Record<string, { container: string; color: ColorName }>;

@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/utils/navigation';
 
 import { IconButton } from './IconButton';
-import { Logo } from './Logo';
 import { CompactText, Text } from './Text';
 
 function HeaderBar({ children }: { children: ReactNode }): ReactElement {
@@ -22,6 +21,9 @@ function HeaderBar({ children }: { children: ReactNode }): ReactElement {
 
 type HeaderProps = {
   title: string;
+  subtitle?: string;
+  /** Shown before the title, such as an avatar. */
+  leading?: ReactNode;
   /** `close` is for forms, `back` for everything else. */
   navigation?: 'back' | 'close';
   onNavigate?: () => void;
@@ -31,6 +33,8 @@ type HeaderProps = {
 /** The header of a screen that was opened from another. */
 export function Header({
   title,
+  subtitle,
+  leading,
   navigation = 'back',
   onNavigate = goBack,
   action,
@@ -43,9 +47,17 @@ export function Header({
         accessibilityLabel={t(navigation)}
         onPress={onNavigate}
       />
-      <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
-        {title}
-      </Text>
+      {leading}
+      <View className="flex-1">
+        <Text role="heading" variant="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle && (
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
       {action}
     </HeaderBar>
   );
@@ -53,15 +65,17 @@ export function Header({
 
 type TabHeaderProps = {
   title: string;
-  /** Text above the title. When it is set, the logo is shown too. */
+  /** Text above the title. */
   subtitle?: string;
+  /** Shown before the title, such as the logo or an avatar. */
+  leading?: ReactNode;
   action?: ReactNode;
 };
 
-export function TabHeader({ title, subtitle, action }: TabHeaderProps): ReactElement {
+export function TabHeader({ title, subtitle, leading, action }: TabHeaderProps): ReactElement {
   return (
     <HeaderBar>
-      {subtitle && <Logo />}
+      {leading}
       <View className="flex-1">
         {subtitle && (
           <Text variant="caption" color="textSecondary" numberOfLines={1}>

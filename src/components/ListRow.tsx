@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import type { ColorName } from '@/theme';
 
 import { Card } from './Card';
+import { Divider } from './Divider';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useHasLargeText } from './useHasLargeText';
@@ -104,7 +105,7 @@ export function ListGroup({ children }: { children: ReactNode }): ReactElement {
     <Card className="px-3">
       {Children.toArray(children).map((child, index) => (
         <Fragment key={index}>
-          {index > 0 && <View className="h-px bg-outline" />}
+          {index > 0 && <Divider />}
           {child}
         </Fragment>
       ))}

@@ -7,6 +7,7 @@ import { api, usePagedItems, type OwnProfile, type ServiceType } from '@/api';
 import {
   EmptyState,
   FilterChips,
+  Logo,
   PagedList,
   QueryContent,
   Screen,
@@ -29,7 +30,9 @@ function NearbyHeader({ profile }: { profile: OwnProfile | undefined }): ReactEl
     profile?.areaRadiusKm && profile.areaLocality
       ? t('area', { radius: formatDistance(profile.areaRadiusKm), locality: profile.areaLocality })
       : t('unknownArea');
-  return <TabHeader title={t('title')} subtitle={subtitle} action={<InboxButton />} />;
+  return (
+    <TabHeader leading={<Logo />} title={t('title')} subtitle={subtitle} action={<InboxButton />} />
+  );
 }
 
 type NearbyEmptyStateProps = { isFiltered: boolean; onClearFilter: () => void };

@@ -8,6 +8,7 @@ import {
   EmptyState,
   FilterChips,
   Icon,
+  Logo,
   PagedList,
   Screen,
   TabHeader,
@@ -33,6 +34,7 @@ function GreetingHeader(): ReactElement {
   const period = getDayPeriod(useNow().getHours());
   return (
     <TabHeader
+      leading={<Logo />}
       title={t('title')}
       subtitle={t(`greetings.${period}`, { name })}
       action={<InboxButton />}
