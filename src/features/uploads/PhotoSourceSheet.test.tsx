@@ -15,7 +15,7 @@ async function choosePhotos(uris: string[], onPhoto: (uri: string) => unknown) {
   const result = { assets: uris.map((uri) => ({ uri })) } as ImagePickerResult;
   jest.mocked(launchImageLibraryAsync).mockResolvedValueOnce(result);
   renderComponent(<PhotoSourceSheet maxCount={2} onPhoto={onPhoto} onClose={jest.fn()} />);
-  await act(async () => fireEvent.press(screen.getByText('Choose from library')));
+  await act(async () => void fireEvent.press(screen.getByText('Choose from library')));
 }
 
 test('photos beyond maxCount are left out with a message', async () => {
