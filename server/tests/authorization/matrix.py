@@ -43,7 +43,7 @@ class Row:
 
     @property
     def allowed_user(self):
-        """The first signed-in caller who gets a success, or `owner` when none does."""
+        """The first signed-in caller with a 2xx status, or `owner` when there is none."""
         allowed = [name for name, status in self.statuses.items() if status < 400]
         return next((name for name in allowed if name != "anonymous"), "owner")
 

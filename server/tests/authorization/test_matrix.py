@@ -57,17 +57,17 @@ def test_every_operation_has_a_row(scenario):
     assert {row.operation_id for row in ROWS} == operation_ids
 
 
-def test_each_caller_gets_the_status_of_the_matrix(row, outcomes):
+def test_each_caller_receives_the_expected_status(row, outcomes):
     assert {caller: outcome.status for caller, outcome in outcomes.items()} == row.statuses
 
 
-def test_refusal_changes_no_row_or_file(outcomes):
-    refusals = {caller: outcome for caller, outcome in outcomes.items() if outcome.status >= 400}
+def test_error_response_changes_no_row_or_file(outcomes):
+    errors = {caller: outcome for caller, outcome in outcomes.items() if outcome.status >= 400}
 
-    assert [caller for caller, outcome in refusals.items() if outcome.has_changes] == []
+    assert [caller for caller, outcome in errors.items() if outcome.has_changes] == []
 
 
-def test_private_values_reach_only_entitled_callers(scenario, row, outcomes):
+def test_private_values_are_returned_only_to_authorized_callers(scenario, row, outcomes):
     leaks = [
         leak
         for caller, outcome in outcomes.items()

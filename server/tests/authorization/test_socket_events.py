@@ -13,7 +13,7 @@ from tests.support.scenario import SCENARIO_SETTINGS, create_scenario
 
 USERS = ["owner", "other", "offerer", "accepted", "distant", "unverified", "moderator"]
 
-# Who receives each event after the first allowed user has made the call of a row in matrix.txt.
+# The recipients of each event that a row of matrix.txt emits when its first allowed user calls it.
 RECIPIENTS = {
     "create_request-unused_photo": {
         "request:new": {"offerer", "accepted"},
@@ -101,7 +101,7 @@ def row(request):
 
 @pytest.fixture(scope="module")
 def deliveries(scenario, sockets, row):
-    """The (recipient, event name, payload) of everything that the row's call caused."""
+    """The (recipient, event name, payload) of each event that the row's call emitted."""
     scenario.snapshot.restore()
     for socket in sockets.values():
         socket.events.clear()
@@ -118,7 +118,7 @@ def test_every_event_has_expected_recipients():
     assert event_names == {*get_args(EventName), "push"}
 
 
-def test_each_event_reaches_only_its_recipients(row, deliveries):
+def test_each_event_is_delivered_only_to_its_recipients(row, deliveries):
     recipients = defaultdict(set)
     for recipient, event_name, _payload in deliveries:
         recipients[event_name].add(recipient)
@@ -126,13 +126,13 @@ def test_each_event_reaches_only_its_recipients(row, deliveries):
     assert recipients == RECIPIENTS[str(row)]
 
 
-def test_events_hold_only_ids(deliveries):
+def test_events_contain_only_ids(deliveries):
     keys = {key for _recipient, name, payload in deliveries if name != "push" for key in payload}
 
     assert keys <= {"requestId", "offerId", "appointmentId", "professionalId"}
 
 
-def test_payloads_hold_no_private_value_of_another_user(scenario, deliveries):
+def test_payloads_contain_no_private_value_of_another_user(scenario, deliveries):
     leaks = [
         leak
         for recipient, name, payload in deliveries

@@ -55,13 +55,13 @@ def get_operation(operation_id):
 
 
 def list_callers(row):
-    """Return a user of each role, except the roles that get a 403 whatever their input is."""
+    """Return a user of each role, except the roles that receive 403 for any input."""
     callers = {name for name in ROLE_USERS if row.statuses[name] != 403}
     return sorted({*callers, row.allowed_user})
 
 
 def draw_mixed_fields(data, generated, valid):
-    """Replace some generated fields with valid ones, so that the rest reach the service."""
+    """Replace some generated fields with valid ones, so that the call passes validation."""
     if not (isinstance(generated, dict) and valid):
         return generated
     generated_names = data.draw(st.sets(st.sampled_from(sorted(valid))), label="generated_names")

@@ -1,4 +1,4 @@
-"""What must hold after every step, whether or not the jobs have run."""
+"""The invariants that are checked after every step, whether or not the jobs have run."""
 
 from itertools import combinations
 from statistics import fmean
@@ -13,7 +13,7 @@ def check_appointments_do_not_overlap(state):
             assert first.end <= second.start or second.end <= first.start
 
 
-def check_pending_offers_avoid_appointments(state):
+def check_pending_offers_do_not_overlap_appointments(state):
     for offer in state.pending_offers:
         for row in state.scheduled_appointments:
             if row.professional_id == offer.professional_id:
@@ -96,7 +96,7 @@ def check_inactive_users_have_nothing_open(state):
     )
 
 
-def check_deleted_users_leave_no_data(state):
+def check_deleted_users_have_no_personal_data(state):
     deleted_ids = {user.id for user in state.users.values() if user.deletion_requested_at}
     assert deleted_ids.isdisjoint(
         {
@@ -109,7 +109,7 @@ def check_deleted_users_leave_no_data(state):
     )
 
 
-def check_final_statuses_are_kept(previous_state, state):
+def check_terminal_statuses_do_not_change(previous_state, state):
     statuses = _get_statuses(state)
     for row_id, previous_status in _get_statuses(previous_state).items():
         if previous_status not in ("open", "pending", "scheduled"):
@@ -126,7 +126,7 @@ def _get_statuses(state):
 
 STATE_CHECKS = (
     check_appointments_do_not_overlap,
-    check_pending_offers_avoid_appointments,
+    check_pending_offers_do_not_overlap_appointments,
     check_only_booked_requests_have_one_accepted_offer,
     check_appointments_equal_accepted_offers,
     check_pending_offers_have_open_requests,
@@ -137,5 +137,5 @@ STATE_CHECKS = (
     check_reviewed_appointments_are_completed,
     check_blocked_pairs_have_no_pending_offer,
     check_inactive_users_have_nothing_open,
-    check_deleted_users_leave_no_data,
+    check_deleted_users_have_no_personal_data,
 )

@@ -1,4 +1,4 @@
-"""Random sequences of marketplace calls. The server may refuse any; a 500 raises in the client."""
+"""Random sequences of marketplace calls. Any may return 4xx; a 500 raises in the client."""
 
 from datetime import timedelta
 
@@ -7,13 +7,13 @@ from hypothesis.stateful import RuleBasedStateMachine, invariant, precondition, 
 
 from koupe.clock import to_local_time
 from koupe.enums import Country
-from tests.invariants.checks import STATE_CHECKS, check_final_statuses_are_kept
+from tests.invariants.checks import STATE_CHECKS, check_terminal_statuses_do_not_change
 from tests.invariants.state import load_state
 from tests.support.factories import build_offer_body, build_request_body, read_json
 from tests.support.moderation import DECISION, send_report
 from tests.support.notifications import create_second_session
 
-# Few starts and long durations, so that offers often overlap or touch.
+# Few starts and long durations, so that offers often overlap or are adjacent.
 TERMS = st.fixed_dictionaries(
     {
         "start": st.sampled_from(["11:00", "12:00", "11:30", "15:00"]),
@@ -22,7 +22,7 @@ TERMS = st.fixed_dictionaries(
     }
 )
 DURATIONS = st.sampled_from([timedelta(hours=hours) for hours in (1, 3, 26, 49, 31 * 24)])
-# Leaves at least one client and one professional, without whom every call is refused.
+# Leaves at least one client and one professional, without which every call returns 4xx.
 MAX_INACTIVE_USER_COUNT = 2
 LIST_PATHS = {
     "client": ["/requests", "/appointments", "/notifications", "/me/blocks"],
@@ -32,7 +32,7 @@ LIST_PATHS = {
 
 
 def draw_row(data, actionable_rows, all_rows):
-    """Mostly draw a row that the action applies to, and sometimes any row, as a stale app would."""
+    """Usually draw a row that allows the action, and otherwise any row, like a stale client."""
     is_stale = data.draw(st.sampled_from([False, False, False, True]), label="is_stale")
     rows = list(all_rows if is_stale or not actionable_rows else actionable_rows)
     return rows[data.draw(st.integers(0, len(rows) - 1), label="index")]
@@ -74,7 +74,7 @@ class MarketplaceMachine(RuleBasedStateMachine):
 
     @rule(data=st.data(), day_offset=st.integers(0, 1), offer_terms=st.lists(TERMS, max_size=3))
     def post_request(self, data, day_offset, offer_terms):
-        """Offers follow at once, since most other rules use one up."""
+        """Also create offers, since most other rules consume a pending one."""
         day = to_local_time(self.state.now, Country.GR).date() + timedelta(days=day_offset)
         body = build_request_body(date=day.isoformat())
         response = self.draw_actor(data, "client").post("/requests", body)
@@ -201,6 +201,6 @@ class MarketplaceMachine(RuleBasedStateMachine):
     @invariant()
     def check_state(self):
         previous_state, self.state = self.state, self.api.run_transaction(load_state)
-        check_final_statuses_are_kept(previous_state, self.state)
+        check_terminal_statuses_do_not_change(previous_state, self.state)
         for check in STATE_CHECKS:
             check(self.state)

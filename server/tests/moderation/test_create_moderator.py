@@ -15,11 +15,11 @@ def test_moderator_signs_in_with_normalized_email(api):
     assert sign_in(api, "nikos@example.com")["user"]["role"] == "moderator"
 
 
-def test_email_in_use_is_refused(api):
+def test_email_in_use_raises(api):
     with pytest.raises(InvalidStateError, match="already has a client account"):
         api.run_transaction(create_moderator, email=create_client(api).email, **DETAILS)
 
 
-def test_malformed_email_is_refused(api):
+def test_malformed_email_raises(api):
     with pytest.raises(ValueError, match="expected an email address"):
         api.run_transaction(create_moderator, email="nikos", **DETAILS)

@@ -23,7 +23,7 @@ from tests.support.moderation import (
 
 
 @pytest.mark.parametrize("target_type", TARGET_TYPES)
-def test_report_reaches_queue_with_content_and_author(api, target_type):
+def test_report_is_queued_with_content_and_author(api, target_type):
     item = create_item(api, target_type)
 
     report_item(item)
@@ -105,7 +105,7 @@ def test_invalid_reason_is_field_error(api, reason, code):
     assert response.json()["fields"] == {"reason": code}
 
 
-def test_reason_code_reaches_queue_without_text(api):
+def test_reason_code_is_queued_without_text(api):
     item = create_item(api, "request")
 
     item.viewer.post(
@@ -136,7 +136,7 @@ def test_retry_with_idempotency_key_returns_resolved_report(api):
     assert retry.json() == {"id": report["id"], "status": "resolved"}
 
 
-def test_report_past_daily_limit_is_refused(tmp_path):
+def test_report_over_daily_limit_returns_429(tmp_path):
     with start_test_api(tmp_path, reports_per_day=1) as api:
         first, second = create_item(api, "portfolio"), create_item(api, "portfolio")
         report_item(first)
@@ -155,7 +155,7 @@ def test_report_emits_event_to_moderators_only(api):
     assert [user_id for name, user_id in events if name == "moderation:changed"] == [moderator.id]
 
 
-def test_second_report_with_new_reason_reaches_queue(api):
+def test_second_report_with_new_reason_is_queued(api):
     item = create_item(api, "portfolio")
 
     for reason in ("Spam.", "Stolen."):

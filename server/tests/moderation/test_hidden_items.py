@@ -43,7 +43,7 @@ def list_paths_showing_text(item):
 
 
 @pytest.mark.parametrize("target_type", TARGET_TYPES)
-def test_hidden_item_leaves_every_list(api, moderator, target_type):
+def test_hidden_item_is_excluded_from_every_list(api, moderator, target_type):
     item = create_item(api, target_type)
     assert list_paths_showing_text(item) != []
 
@@ -60,6 +60,13 @@ def test_restored_item_is_visible_again(api, moderator, target_type):
     restore_item(moderator)
 
     assert list_paths_showing_text(item) != []
+
+
+def test_restored_item_is_removed_from_hidden_items(api, moderator):
+    hide_item(moderator, create_item(api, "request"))
+
+    restore_item(moderator)
+
     assert moderator.list_items("/moderation/hidden-items") == []
 
 
@@ -111,7 +118,7 @@ def test_restored_request_stays_cancelled_with_declined_offers(api, moderator):
     assert (offer["request"]["status"], offer["status"]) == ("cancelled", "declined")
 
 
-def test_appointment_survives_hiding_of_its_request(api, moderator):
+def test_appointment_stays_scheduled_when_its_request_is_hidden(api, moderator):
     item = create_item(api, "request")
     read_json(send_acceptance(item.author, create_offer(item.viewer, {"id": item.id})))
 
@@ -121,7 +128,7 @@ def test_appointment_survives_hiding_of_its_request(api, moderator):
     assert (appointment["status"], appointment["request"]) == ("scheduled", None)
 
 
-def test_appointment_survives_hiding_of_its_offer(api, moderator):
+def test_appointment_stays_scheduled_when_its_offer_is_hidden(api, moderator):
     item = create_item(api, "offer")
     read_json(send_acceptance(item.viewer, {"id": item.id, "version": 1}))
 
@@ -130,7 +137,7 @@ def test_appointment_survives_hiding_of_its_offer(api, moderator):
     assert [entry["status"] for entry in item.author.list_items("/appointments")] == ["scheduled"]
 
 
-def test_hidden_offer_leaves_request_summary(api, moderator):
+def test_hidden_offer_is_excluded_from_request_summary(api, moderator):
     item = create_item(api, "offer")
 
     hide_item(moderator, item)
@@ -147,7 +154,7 @@ def test_hidden_offer_cannot_be_accepted(api, moderator):
     assert send_acceptance(item.viewer, {"id": item.id, "version": 1}).status_code == 404
 
 
-def test_restored_offer_is_counted_and_stays_declined(api, moderator):
+def test_restored_offer_stays_declined(api, moderator):
     item = create_item(api, "offer")
     hide_item(moderator, item)
 
@@ -155,7 +162,15 @@ def test_restored_offer_is_counted_and_stays_declined(api, moderator):
 
     [offer] = item.author.list_items("/offers")
     assert (offer["status"], offer["closeReason"]) == ("declined", "hidden")
-    assert offer["request"]["offerCount"] == 1
+
+
+def test_restored_offer_is_included_in_offer_count(api, moderator):
+    item = create_item(api, "offer")
+    hide_item(moderator, item)
+
+    restore_item(moderator)
+
+    assert item.viewer.list_items("/requests")[0]["offerCount"] == 1
 
 
 def test_hiding_offer_keeps_other_offers_pending(api, moderator):
@@ -167,7 +182,7 @@ def test_hiding_offer_keeps_other_offers_pending(api, moderator):
     assert [offer["status"] for offer in item.viewer.list_items(item.path)] == ["pending"]
 
 
-def test_hidden_image_leaves_offer_preview_and_count(api, moderator):
+def test_hidden_image_is_excluded_from_offer_preview(api, moderator):
     item = create_item(api, "portfolio")
     request = create_request(item.viewer)
     create_offer(item.author, request)
@@ -176,6 +191,13 @@ def test_hidden_image_leaves_offer_preview_and_count(api, moderator):
 
     [offer] = item.viewer.list_items(f"/requests/{request['id']}/offers")
     assert offer["portfolioPreview"] == []
+
+
+def test_hidden_image_is_excluded_from_portfolio_count(api, moderator):
+    item = create_item(api, "portfolio")
+
+    hide_item(moderator, item)
+
     assert item.author.get("/me/profile").json()["portfolioCount"] == 0
 
 
@@ -184,7 +206,7 @@ def get_rating(professional):
     return profile["ratingAvg"], profile["ratingCount"], profile["ratingDistribution"]
 
 
-def test_hidden_review_leaves_rating(api, moderator):
+def test_hidden_review_is_excluded_from_rating(api, moderator):
     item = create_item(api, "review")
 
     hide_item(moderator, item)
@@ -192,7 +214,7 @@ def test_hidden_review_leaves_rating(api, moderator):
     assert get_rating(item.viewer) == (None, 0, [0, 0, 0, 0, 0])
 
 
-def test_restored_review_counts_in_rating(api, moderator):
+def test_restored_review_is_included_in_rating(api, moderator):
     item = create_item(api, "review")
     hide_item(moderator, item)
 
@@ -201,7 +223,7 @@ def test_restored_review_counts_in_rating(api, moderator):
     assert get_rating(item.viewer) == (4, 1, [0, 0, 0, 1, 0])
 
 
-def test_hidden_reply_leaves_its_review_visible(api, moderator):
+def test_hidden_reply_is_omitted_from_its_review(api, moderator):
     item = create_item(api, "reply")
 
     hide_item(moderator, item)

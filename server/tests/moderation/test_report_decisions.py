@@ -22,7 +22,7 @@ from tests.support.moderation import (
 
 
 @pytest.mark.parametrize(("action", "open_count"), [("approve", 0), ("reject", 1), ("hide", 0)])
-def test_only_rejection_leaves_other_reports_open(api, action, open_count):
+def test_only_rejection_keeps_other_reports_open(api, action, open_count):
     moderator, item = create_moderator(api), create_item(api, "portfolio")
     report = report_item(item)
     report_item(item, create_client(api))
@@ -84,7 +84,7 @@ def test_decision_emits_event_to_other_moderators(api):
     assert ("moderation:changed", other_moderator.id) in events
 
 
-def test_concurrent_decisions_have_one_winner(tmp_path):
+def test_only_one_concurrent_decision_succeeds(tmp_path):
     with start_test_api(tmp_path, is_in_memory=False) as api, ThreadPoolExecutor() as executor:
         report = report_item(create_item(api, "offer"))
         paths = [f"reports/{report['id']}/{action}" for action in ("approve", "reject", "hide")]

@@ -43,7 +43,7 @@ def test_queue_is_paged_oldest_first(api, moderator):
     assert [entry["professionalId"] for entry in first_page["items"] + last_items] == applicant_ids
 
 
-def test_counts_cover_both_queues(api, moderator, applicant):
+def test_counts_include_both_queues(api, moderator, applicant):
     for _ in range(2):
         report_item(create_item(api, "portfolio"))
 
@@ -58,7 +58,7 @@ def test_submission_emits_event_to_moderators(api, moderator):
     assert ("moderation:changed", moderator.id) in events
 
 
-def test_approval_opens_nearby_requests(api, moderator, applicant):
+def test_approval_grants_access_to_nearby_requests(api, moderator, applicant):
     create_request(create_client(api))
 
     apply_decision(moderator, f"verifications/{applicant.id}/approve")
@@ -66,19 +66,29 @@ def test_approval_opens_nearby_requests(api, moderator, applicant):
     assert len(applicant.list_items("/requests/nearby")) == 1
 
 
-def test_rejection_shows_reason_and_allows_resubmission(moderator, applicant):
+def test_rejected_profile_has_reason(moderator, applicant):
     apply_decision(moderator, f"verifications/{applicant.id}/reject")
 
     profile = applicant.get("/me/profile").json()
     assert (profile["verification"], profile["rejectionReason"]) == ("rejected", DECISION["reason"])
+
+
+def test_rejection_allows_resubmission(moderator, applicant):
+    apply_decision(moderator, f"verifications/{applicant.id}/reject")
+
     assert applicant.post("/me/verification").status_code == 204
 
 
-def test_hiding_rejects_and_suspends(api, moderator, applicant):
+def test_hiding_records_rejection_and_suspension(api, moderator, applicant):
     apply_decision(moderator, f"verifications/{applicant.id}/hide")
 
     kinds = {decision.kind for decision in list_rows(api, Decision, moderator_id=moderator.id)}
     assert kinds == {"reject_verification", "suspend_account"}
+
+
+def test_hiding_revokes_sessions(moderator, applicant):
+    apply_decision(moderator, f"verifications/{applicant.id}/hide")
+
     assert applicant.get("/me").status_code == 401
 
 
@@ -90,7 +100,7 @@ def test_hiding_rejects_and_suspends(api, moderator, applicant):
         ("hide", "account_suspended", {"moderator_note": DECISION["reason"]}),
     ],
 )
-def test_applicant_is_told_decision(moderator, applicant, action, kind, expected_details):
+def test_applicant_is_notified_of_decision(moderator, applicant, action, kind, expected_details):
     apply_decision(moderator, f"verifications/{applicant.id}/{action}")
 
     assert list_notification_details(applicant, kind) == [expected_details]
@@ -121,7 +131,7 @@ def test_second_decision_is_conflict(api, moderator, applicant):
 
 
 @pytest.mark.parametrize(("day_count", "document_count"), [(29, 2), (30, 0)])
-def test_documents_last_30_days_after_decision(
+def test_documents_are_retained_for_30_days_after_decision(
     api, moderator, applicant, day_count, document_count
 ):
     apply_decision(moderator, f"verifications/{applicant.id}/approve")

@@ -73,7 +73,7 @@ def test_own_booking_is_listed_as_read(api):
     assert (item["kind"], item["isRead"]) == ("appointment_booked", True)
 
 
-def test_mark_read_covers_older_notifications(api):
+def test_mark_read_includes_older_notifications(api):
     client = create_client(api)
     notify_actor(client)
     notify_actor(client)
@@ -85,7 +85,7 @@ def test_mark_read_covers_older_notifications(api):
     assert get_unread_count(client) == 0
 
 
-def test_mark_read_leaves_later_notification_unread(api):
+def test_mark_read_excludes_later_notification(api):
     client = create_client(api)
     notify_actor(client)
     [seen_item] = client.list_items("/notifications")
@@ -97,7 +97,7 @@ def test_mark_read_leaves_later_notification_unread(api):
     assert [item["isRead"] for item in client.list_items("/notifications")] == [False, True]
 
 
-def test_mark_read_leaves_other_users_notifications_unread(api):
+def test_mark_read_excludes_other_users_notifications(api):
     client, other_client = create_client(api), create_client(api)
     notify_actor(other_client)
     notify_actor(client)
@@ -108,7 +108,7 @@ def test_mark_read_leaves_other_users_notifications_unread(api):
     assert get_unread_count(other_client) == 1
 
 
-def test_mark_read_refuses_other_users_notification(api):
+def test_mark_read_returns_404_for_other_users_notification(api):
     owner = create_client(api)
     notify_actor(owner)
     [item] = owner.list_items("/notifications")

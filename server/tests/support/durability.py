@@ -1,4 +1,4 @@
-"""Kills a server under load, then compares its database and deliveries with what it promised."""
+"""Kills a server under load, then compares its database and deliveries with its 2xx responses."""
 
 import asyncio
 import random
@@ -17,7 +17,7 @@ PARTIAL_BOOKING_QUERIES = (
     """SELECT request_id FROM offers JOIN appointments USING (request_id)
        WHERE offers.status = 'pending'""",
 )
-# The id that each notification of a kind must open. A booking notifies both parties.
+# The id that each notification of a kind must link to. A booking notifies both parties.
 NOTIFICATION_CAUSES = {
     "new_offer": "SELECT request_id FROM offers",
     "offer_declined": "SELECT request_id FROM offers WHERE status = 'declined'",
@@ -80,7 +80,7 @@ def list_mismatched_notification_kinds(load):
 
 
 def list_lost_pushes(load):
-    # A notification that is not meant to be pushed is stored as read.
+    # A notification with `is_pushed=False` is stored as read.
     expected_ids = select_values(load.server, "SELECT id FROM notifications WHERE NOT is_read")
     pushed_ids = {message["notif_id"].split(":")[0] for message in load.server.relay.messages}
     return sorted(set(expected_ids) - pushed_ids)

@@ -202,7 +202,7 @@ def offset_north(position, distance_km):
 
 
 def read_error(response):
-    """Return the status and the error code of a refusal."""
+    """Return the status and the error code of an error response."""
     return response.status_code, response.json().get("code")
 
 

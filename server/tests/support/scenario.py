@@ -1,4 +1,4 @@
-"""One marketplace that has every kind of user and a real id for every kind of resource."""
+"""A data set with every kind of user and an existing id for every kind of resource."""
 
 from contextlib import closing, contextmanager
 from dataclasses import dataclass

@@ -31,7 +31,7 @@ class WriteLoad:
         for actor in self.clients + self.professionals:
             register_push_token(actor, token=actor.id)
         self.acknowledged_ids = {"requests": set(), "offers": set(), "appointments": set()}
-        # Requests that get no offer, so that their alerts are still due whenever they are sent.
+        # Requests without offers stay open, so the outbox never drops their alerts.
         self.open_request_ids = set()
         self.read_count = 0
         self._slot_indexes = itertools.count()

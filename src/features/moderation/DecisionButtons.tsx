@@ -68,7 +68,7 @@ type ReasonedDecisionButtonProps = {
   onDecide: (decisionInput: DecisionInput) => Promise<unknown>;
 };
 
-/** Asks for the reason that `recipient` is told. */
+/** Opens a `ReasonSheet`, whose reason is sent to `recipient`. */
 export function ReasonedDecisionButton({
   decision,
   variant,

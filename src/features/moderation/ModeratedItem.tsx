@@ -42,7 +42,7 @@ type ModeratedItemProps = {
   time: string;
 };
 
-/** The top of a card about a reported or hidden item: what it is, whose it is, and its content. */
+/** The type, author and content of a reported or hidden item. */
 export function ModeratedItem({ item, time }: ModeratedItemProps): ReactElement {
   const { t } = useTranslation('moderation');
   const { targetType, author, content } = item;

@@ -12,7 +12,7 @@ type ModerationScreenProps<ListName> = {
   children: ReactNode;
 };
 
-/** A moderator's tab: chips that choose among its lists, above the chosen list. */
+/** A moderator's tab: a row of filter chips above the selected list. */
 export function ModerationScreen<ListName>({
   title,
   options,

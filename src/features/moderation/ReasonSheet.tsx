@@ -23,7 +23,7 @@ export type ReasonInput<Code> = { reasonCode: Code | undefined; reason: string }
 
 type ReasonSheetProps<Code> = {
   title: string;
-  /** Says what will happen, and who reads the reason. */
+  /** Describes the effect of submitting, and the recipient of the reason. */
   message: string;
   presets: Code[];
   detailsHint?: string;
@@ -35,7 +35,7 @@ type ReasonSheetProps<Code> = {
   onClose: () => void;
 };
 
-/** Asks for a reason: one of `presets`, free text, or both. */
+/** A form for a reason: one of `presets`, free text, or both. */
 export function ReasonSheet<Code extends DecisionReason>({
   title,
   message,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { api } from '@/api';
 import { IconButton } from '@/components';
 
-/** The bell of a tab's header. */
+/** The header button that opens the inbox and shows the unread count. */
 export function InboxButton(): ReactElement {
   const { t } = useTranslation('notifications');
   // `SessionEffects` holds the subscription, so that opening a tab makes no call for the count.

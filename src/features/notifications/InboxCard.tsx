@@ -47,6 +47,8 @@ export const InboxCard = memo(function InboxCard({ item, onOpen }: InboxCardProp
   const target = getNotificationTarget(item, useAccount().role);
   const { icon, tone } = KIND_STYLES[item.kind];
   const { background, color } = TONE_STYLES[tone];
+  // Further lines identify a moderated item and give the moderator's reason.
+  const [summary, ...detailLines] = item.body.split('\n');
 
   function openItem(): void {
     if (!item.isRead) onOpen(item.id);
@@ -76,7 +78,16 @@ export const InboxCard = memo(function InboxCard({ item, onOpen }: InboxCardProp
             )}
           </View>
         </View>
-        <Text color="textSecondary">{item.body}</Text>
+        <Text color="textSecondary">{summary}</Text>
+        {detailLines.length > 0 && (
+          <View className="mt-1.5 gap-1 rounded-tile bg-surface-variant p-2.5">
+            {detailLines.map((line, index) => (
+              <Text key={index} variant="caption">
+                {line}
+              </Text>
+            ))}
+          </View>
+        )}
       </View>
     </Card>
   );

@@ -19,7 +19,7 @@ import { useNotificationPrompt } from './useNotificationPrompt';
 type NoticeState = { status: PermissionStatus; isDismissed: boolean };
 
 /**
- * Explains what alerts are for while they are off. Each `placement` remembers its own dismissal,
+ * Shown while the push permission is not granted. Each `placement` stores its own dismissal,
  * except `settings`, whose toggles have no effect without the permission.
  */
 export function PermissionNotice({

@@ -4,7 +4,7 @@ import { useAppDispatch } from '@/store';
 
 import { requestPushPermission } from './pushRegistration';
 
-/** Call the result after an action that the person expects an answer to. It outlives the screen. */
+/** Returns a function that requests the push permission, and that also works after an unmount. */
 export function useNotificationPrompt(): () => Promise<void> {
   const dispatch = useAppDispatch();
   return useCallback(() => dispatch(requestPushPermission()), [dispatch]);

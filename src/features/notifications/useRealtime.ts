@@ -5,7 +5,7 @@ import { tagsOutdated } from '@/api/invalidation';
 import { openSocket } from '@/api/socket';
 import { useAppDispatch, useAppSelector, useIsOnline } from '@/store';
 
-/** Keeps open screens current, and shows the pushes that arrive over the socket. */
+/** Invalidates cache tags on socket events, and shows the pushes that arrive over the socket. */
 export function useRealtime(): void {
   const dispatch = useAppDispatch();
   const apiUrl = useApiUrl();
