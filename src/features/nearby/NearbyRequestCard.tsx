@@ -45,11 +45,7 @@ export const NearbyRequestCard = memo(function NearbyRequestCard({
             <Badge tone="success" icon="calendar-check-outline" label={t('scheduleFit')} />
           )}
           {needsNewTime && (
-            <Badge
-              tone="error"
-              icon="clock-alert-outline"
-              label={t('offers:statuses.startPassed')}
-            />
+            <Badge tone="error" icon="clock-alert-outline" label={t('startPassed')} />
           )}
           {ownOffer?.status === 'pending' && !needsNewTime && (
             <Badge

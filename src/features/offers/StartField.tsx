@@ -16,10 +16,11 @@ import {
 } from '@/components';
 import { useFormatters } from '@/i18n';
 import { TIME_ZONES, toInstant } from '@/utils/time';
+import { useNow } from '@/utils/useNow';
 
 import type { OfferFormApi } from './offerSchema';
 import { SlotNotice } from './SlotNotice';
-import { findSlot, getSlotErrorCode, listStarts } from './slots';
+import { findSlot, getSlotStatus, listStarts, SLOT_ERROR_CODES } from './slots';
 import { StartTile } from './StartTile';
 import { useOfferOptions } from './useOfferOptions';
 
@@ -34,6 +35,7 @@ export function StartField({ form, request, initialOptions }: StartFieldProps): 
   const { formatTime } = useFormatters();
   const { DateTimePicker } = useAdapters();
   const hasLargeText = useHasLargeText();
+  const now = useNow();
   const { id: requestId, country, date, timeFrom, timeTo } = request;
   const timeZone = TIME_ZONES[country];
   const timeZoneLabel = useTimeZoneLabel(country, date);
@@ -54,7 +56,8 @@ export function StartField({ form, request, initialOptions }: StartFieldProps): 
   const selectedTime = field.value === null ? null : formatTime(new Date(field.value), timeZone);
   const isOutsideWindow =
     selectedTime !== null && (selectedTime < timeFrom || selectedTime > timeTo);
-  const slotErrorCode = getSlotErrorCode(selectedSlot);
+  const slotErrorCode =
+    field.value === null ? null : SLOT_ERROR_CODES[getSlotStatus(field.value, selectedSlot, now)];
   const slotErrorMessage = slotErrorCode ? getFieldErrorMessage(slotErrorCode) : undefined;
 
   function selectStart(start: number): void {
@@ -95,7 +98,8 @@ export function StartField({ form, request, initialOptions }: StartFieldProps): 
             {listStarts(options.slots, extraStart).map((start) => (
               <StartTile
                 key={start}
-                time={formatTime(new Date(start), timeZone)}
+                start={start}
+                timeZone={timeZone}
                 slot={findSlot(ratedSlots, start)}
                 isSelected={start === field.value}
                 onPress={() => selectStart(start)}
@@ -104,7 +108,7 @@ export function StartField({ form, request, initialOptions }: StartFieldProps): 
           </Grid>
         </View>
         <FieldError message={fieldState.error?.message ?? slotErrorMessage} />
-        {selectedSlot && (
+        {selectedSlot && !slotErrorCode && (
           <SlotNotice
             slot={selectedSlot}
             timeZone={timeZone}

@@ -4,21 +4,31 @@ import { Pressable } from 'react-native';
 
 import type { StartSlot } from '@/api';
 import { getSelectionClasses, Icon, Text } from '@/components';
+import { useFormatters } from '@/i18n';
+import { useNow } from '@/utils/useNow';
 
-import { getSlotErrorCode } from './slots';
+import { getSlotStatus, SLOT_ERROR_CODES } from './slots';
 
 type StartTileProps = {
-  time: string;
+  start: number;
+  timeZone: string;
   /** Undefined until the server has rated this start. */
   slot: StartSlot | undefined;
   isSelected: boolean;
   onPress: () => void;
 };
 
-export function StartTile({ time, slot, isSelected, onPress }: StartTileProps): ReactElement {
+export function StartTile({
+  start,
+  timeZone,
+  slot,
+  isSelected,
+  onPress,
+}: StartTileProps): ReactElement {
   const { t } = useTranslation('offers');
-  const status = slot?.status ?? 'free';
-  const isDisabled = getSlotErrorCode(slot) !== null;
+  const time = useFormatters().formatTime(new Date(start), timeZone);
+  const status = getSlotStatus(start, slot, useNow());
+  const isDisabled = SLOT_ERROR_CODES[status] !== null;
   const disabledClasses = isSelected ? 'border-error bg-error-container' : 'border-outline/60';
   return (
     <Pressable

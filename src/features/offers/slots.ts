@@ -1,17 +1,16 @@
 import type { SlotStatus, StartSlot } from '@/api';
 
 /** The field error that the server returns for a start with each status. */
-const SLOT_ERROR_CODES = {
+export const SLOT_ERROR_CODES = {
   free: null,
   unreachable: null,
   past: 'time_passed',
   conflict: 'schedule_conflict',
 } as const satisfies Record<SlotStatus, string | null>;
 
-export function getSlotErrorCode(
-  slot: StartSlot | undefined,
-): (typeof SLOT_ERROR_CODES)[SlotStatus] {
-  return slot ? SLOT_ERROR_CODES[slot.status] : null;
+/** `start` can pass after the server has rated it, and `slot` is undefined until it has. */
+export function getSlotStatus(start: number, slot: StartSlot | undefined, now: Date): SlotStatus {
+  return start <= now.getTime() ? 'past' : (slot?.status ?? 'free');
 }
 
 export function findSlot(slots: StartSlot[], start: number | null): StartSlot | undefined {

@@ -1,0 +1,96 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useForm } from 'react-hook-form';
+
+import type { OfferInput, ProfessionalRequest, SlotNeighbor, StartSlot } from '@/api';
+import { freezeClock, renderComponent } from '@/testing/renderComponent';
+import { buildProfessionalRequest, END, START } from '@/testing/responses';
+
+import type { OfferValues } from './offerSchema';
+import { PlaceField } from './PlaceField';
+import { SlotNotice } from './SlotNotice';
+import { StartTile } from './StartTile';
+
+const NEIGHBOR: SlotNeighbor = {
+  start: START,
+  end: END,
+  serviceType: 'cut',
+  distanceKm: 1,
+  travelMin: 3,
+  isReachable: true,
+};
+const FREE_SLOT: StartSlot = {
+  start: END,
+  status: 'free',
+  hasScheduleFit: false,
+  isShortNotice: false,
+  previous: null,
+  next: null,
+};
+
+function renderPlaceField(distanceKm: number | null, overrides: Partial<ProfessionalRequest> = {}) {
+  const request = buildProfessionalRequest(overrides);
+  function Form() {
+    const { control } = useForm<OfferValues, unknown, OfferInput>({
+      defaultValues: { placeType: 'client' },
+    });
+    return <PlaceField control={control} request={request} premisesDistanceKm={distanceKm} />;
+  }
+  renderComponent(<Form />, 'professional');
+}
+
+describe('PlaceField', () => {
+  test('disables the premises option without premises', () => {
+    renderPlaceField(null);
+
+    expect(screen.getByRole('radio', { name: 'At my salon' })).toBeDisabled();
+  });
+
+  test('has a button to add premises', () => {
+    renderPlaceField(null);
+
+    expect(screen.getByRole('button', { name: 'Add my salon’s address' })).toBeVisible();
+  });
+
+  test.each<[Partial<ProfessionalRequest>, RegExp]>([
+    [{ placePreference: 'client' }, /The client prefers their own place/],
+    [{ travelRadiusKm: 2 }, /the client will only travel 2.km/],
+  ])('with premises 8 km from a request with %j shows %s', (overrides, expectedText) => {
+    renderPlaceField(8, overrides);
+
+    fireEvent.press(screen.getByRole('radio', { name: 'At my salon' }));
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  });
+});
+
+test.each<[string, Partial<StartSlot>, RegExp]>([
+  [
+    'between two appointments',
+    { hasScheduleFit: true, previous: NEIGHBOR, next: { ...NEIGHBOR, serviceType: 'styling' } },
+    /^11:00 fits between your 10:00 cut, 1.km away, and your .+ styling/,
+  ],
+  [
+    'that is unreachable',
+    { status: 'unreachable', previous: { ...NEIGHBOR, isReachable: false } },
+    /may not arrive in time from your 10:00 cut.+ 20 km\/h/,
+  ],
+  ['at short notice', { isShortNotice: true }, /^11:00 is very soon/],
+])('SlotNotice describes a start %s', (_name, overrides, expectedText) => {
+  const slot = { ...FREE_SLOT, ...overrides };
+
+  renderComponent(<SlotNotice slot={slot} timeZone="Europe/Athens" travelSpeedKmh={20} />);
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+describe('StartTile', () => {
+  freezeClock(END);
+
+  test.each([FREE_SLOT, undefined])('is disabled once its start has passed, for %j', (slot) => {
+    const props = { start: Date.parse(END), timeZone: 'Europe/Athens', slot };
+
+    renderComponent(<StartTile {...props} isSelected={false} onPress={jest.fn()} />);
+
+    expect(screen.getByRole('radio', { name: '11:00, already passed' })).toBeDisabled();
+  });
+});
