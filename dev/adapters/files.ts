@@ -46,4 +46,6 @@ export const files: FileAdapter = {
   async shareRemoteFile({ url, headers, fileName }) {
     downloadBlob(await fetchBlob(url, headers), fileName);
   },
+  // A download belongs to the browser, which lets no page delete it.
+  deleteSharedFile: async () => {},
 };

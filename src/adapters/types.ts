@@ -46,6 +46,8 @@ export type FileAdapter = {
     fileName: string;
     mimeType: string;
   }) => Promise<void>;
+  /** Deletes the local copy that `shareRemoteFile` left. */
+  deleteSharedFile: () => Promise<void>;
 };
 
 export type CalendarEvent = {

@@ -1,11 +1,9 @@
 /** Error toasts, and actions that change nothing on the server. Writes use `useWrite`. */
 import { useRef, useState } from 'react';
-import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import { useIsOnline, useToast } from '@/store/hooks';
 
-import { getErrorCode, getErrorMessage, getFieldErrorMessage, isApiError } from './errors';
+import { getErrorCode, getErrorMessage, isApiError } from './errors';
 
 export function useErrorToast(): (error: unknown) => void {
   const showToast = useToast();
@@ -46,32 +44,4 @@ export function useAction<Args extends unknown[]>(
   }
 
   return [runAction, isRunning];
-}
-
-/**
- * Returns the form's submit handler. A refusal appears beside the field that it names, or else as
- * a toast. `fieldAliases` maps a server field to a form field of another name.
- */
-export function useFormSubmit<Values extends FieldValues, Output>(
-  form: UseFormReturn<Values, unknown, Output>,
-  sendValues: (values: Output) => Promise<unknown>,
-  fieldAliases: Record<string, FieldPath<Values>> = {},
-): () => Promise<void> {
-  const showError = useErrorToast();
-
-  function showRefusal(error: unknown): void {
-    const fieldErrors = Object.entries(isApiError(error) ? error.fields : {})
-      .map(([name, code]) => ({ name: fieldAliases[name] ?? (name as FieldPath<Values>), code }))
-      .filter(({ name }) => name in form.getValues());
-    if (fieldErrors.length === 0) showError(error);
-    for (const { name, code } of fieldErrors) {
-      form.setError(name, { type: code, message: getFieldErrorMessage(code) });
-    }
-  }
-
-  return () =>
-    form.handleSubmit(async (values) => {
-      Keyboard.dismiss();
-      await sendValues(values).catch(showRefusal);
-    })();
 }

@@ -61,12 +61,12 @@ function FailedRow({ writes }: RowProps): ReactElement {
   return (
     <View
       role="alert"
-      className="flex-row gap-2.5 rounded-tile border border-error bg-surface py-3 pl-3.5 pr-2"
+      className="flex-row gap-2.5 rounded-tile border border-error bg-error-container py-3 pl-3.5 pr-2"
     >
       <Icon name="alert-circle-outline" color="error" />
       <View className="flex-1 items-start gap-0.5">
         <Text variant="label">{title}</Text>
-        <Text color="textSecondary">{message}</Text>
+        <Text>{message}</Text>
         {isTransientError(error) && (
           <Button
             size="small"

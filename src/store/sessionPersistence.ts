@@ -100,6 +100,7 @@ export function addSessionListeners(startListening: StartListening): void {
         AsyncStorage.removeItem(ACCOUNT_KEY),
         deleteAccountStorage(payload?.expiredAccountId),
         !payload?.expiredAccountId && adapters.files.deleteAllDraftFiles(),
+        adapters.files.deleteSharedFile(),
         adapters.notifications.dismissAllNotifications(),
         Image.clearMemoryCache(),
         Image.clearDiskCache(),

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
 
 import { api } from '@/api';
 import { createFakeAdapters } from '@/testing/fakeAdapters';
@@ -48,6 +49,16 @@ test('local data is erased before the server responds', async () => {
   void store.dispatch(signOut());
 
   await waitFor(async () => expect(await AsyncStorage.getItem(storageKey)).toBeNull());
+});
+
+test('a downloaded export is deleted', async () => {
+  const { store } = await createSession();
+  const file = new File(Paths.cache, 'shared', 'koupe-data.zip');
+  file.create({ intermediates: true });
+
+  await store.dispatch(signOut());
+
+  expect(file.exists).toBe(false);
 });
 
 test.each([

@@ -8,7 +8,7 @@ import { sessionEnded } from './session';
 import type { AppDispatch, AppThunk, StoreDependencies } from './store';
 
 const UNREVOKED_TOKENS_KEY = 'unrevokedSessionTokens';
-export const REVOCATION_INTERVAL_MS = 30_000;
+const REVOCATION_INTERVAL_MS = 30_000;
 
 type SecureStore = StoreDependencies['adapters']['secureStore'];
 
@@ -58,7 +58,7 @@ export function signOut(): AppThunk<Promise<void>> {
   };
 }
 
-/** Revokes stored tokens now, on each network change and periodically. Returns the unsubscribe function. */
+/** Retries on each network change and periodically. Returns the unsubscribe function. */
 export function subscribeToRevocationRetries(dispatch: AppDispatch): () => void {
   // The iOS keychain rejects reads while the phone is locked. A later attempt succeeds.
   const retryRevocation = (): void => void dispatch(revokeStoredTokens()).catch(console.warn);

@@ -9,6 +9,10 @@ function getDraftDirectory(): Directory {
   return new Directory(Paths.document, 'drafts');
 }
 
+function getSharedDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared');
+}
+
 function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
@@ -29,12 +33,13 @@ export const files: FileAdapter = {
   createUploadPart: async (uri) => new File(uri),
   async shareRemoteFile({ url, headers, fileName, mimeType }) {
     // The receiving app may read the file after `shareAsync` resolves, so it is deleted only when
-    // the next one is shared.
-    const directory = new Directory(Paths.cache, 'shared');
+    // the next one is shared or the session ends.
+    const directory = getSharedDirectory();
     deleteIfExists(directory);
     directory.create({ intermediates: true });
     const destination = new File(directory, Paths.basename(fileName));
     const file = await File.downloadFileAsync(url, destination, { headers });
     await shareAsync(file.uri, { mimeType });
   },
+  deleteSharedFile: async () => deleteIfExists(getSharedDirectory()),
 };
