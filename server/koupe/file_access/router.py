@@ -3,6 +3,7 @@ from typing import Any
 
 import anyio
 from fastapi import APIRouter, Response
+from fastapi.responses import FileResponse
 
 from koupe.auth.dependencies import AnyCaller
 from koupe.errors import NotFoundError
@@ -36,17 +37,24 @@ async def download_thumbnail(caller: AnyCaller, upload_id: str) -> Response:
 
 
 async def _build_file_response(upload: Upload, path: Path) -> Response:
-    try:
-        content = await anyio.Path(path).read_bytes()
-    except FileNotFoundError as error:
-        # A PDF has no thumbnail, and any file can be erased right after its authorisation.
-        raise NotFoundError from error
     is_document = upload.purpose is UploadPurpose.DOCUMENT
     headers = {
         "Cache-Control": DOCUMENT_CACHE_CONTROL if is_document else IMAGE_CACHE_CONTROL,
         "Vary": "Authorization",
         "X-Content-Type-Options": "nosniff",
     }
-    if upload.content_type == PDF_CONTENT_TYPE:
-        headers["Content-Disposition"] = f'attachment; filename="{upload.id}.pdf"'
+    try:
+        if upload.content_type == PDF_CONTENT_TYPE:
+            # Streamed, since a client that stops reading would keep up to 10 MB in memory.
+            return FileResponse(
+                path,
+                headers=headers,
+                media_type=PDF_CONTENT_TYPE,
+                filename=f"{upload.id}.pdf",
+                stat_result=await anyio.Path(path).stat(),
+            )
+        content = await anyio.Path(path).read_bytes()
+    except FileNotFoundError as error:
+        # A PDF has no thumbnail, and any file can be erased right after its authorisation.
+        raise NotFoundError from error
     return Response(content, media_type=upload.content_type, headers=headers)

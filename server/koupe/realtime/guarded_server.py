@@ -66,7 +66,8 @@ class GuardedServer(AsyncServer):
         is_authenticated = eio_sid not in self._authentication_timers
         if packet_type == packet.CONNECT and not is_authenticated:
             await super()._handle_eio_message(eio_sid, data)
-            if self.manager.sid_from_eio_sid(eio_sid, NAMESPACE):
+            socket_id = self.manager.sid_from_eio_sid(eio_sid, NAMESPACE)
+            if self.manager.is_connected(socket_id, NAMESPACE):
                 self._cancel_timer(eio_sid)
             else:
                 await self.close_transport(eio_sid)

@@ -80,7 +80,9 @@ def test_booked_request_photo_is_downloadable_only_with_an_offer(api):
     item = create_item(api, "request")
     send_acceptance(item.author, create_offer(item.viewer, {"id": item.id}))
 
-    permitted = list_permitted_actors(item.image, offerer=item.viewer, nearby=create_professional(api))
+    permitted = list_permitted_actors(
+        item.image, offerer=item.viewer, nearby=create_professional(api)
+    )
 
     assert permitted == ["offerer"]
 

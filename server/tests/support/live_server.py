@@ -47,7 +47,7 @@ class SocketClient:
 
     def __init__(self):
         self.events = []
-        self.error = None
+        self.connect_error = None
         self.disconnect_reason = None
         self.client = socketio.AsyncClient(reconnection=False, handle_sigint=False)
         self.client.on("*", lambda name, payload: self.events.append((name, payload)))
