@@ -275,8 +275,10 @@ describe('posting', () => {
 
   test('posting offline is blocked with a toast', async () => {
     await openDraft('review');
-    const [notifyNetworkChange] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
-    act(() => notifyNetworkChange({ isConnected: false } as NetInfoState));
+    const listeners = jest
+      .mocked(NetInfo.addEventListener)
+      .mock.calls.map(([listener]) => listener);
+    act(() => listeners.forEach((listener) => listener({ isConnected: false } as NetInfoState)));
 
     await pressControl('Post request');
 
