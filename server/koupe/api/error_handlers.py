@@ -53,7 +53,7 @@ class ErrorResponse(Schema):
 
 
 ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
-    "4XX": {"model": ErrorResponse, "description": "The request was refused."},
+    "4XX": {"model": ErrorResponse, "description": "A client error."},
     "5XX": {"model": ErrorResponse, "description": "The server or a service it needs failed."},
 }
 
