@@ -121,12 +121,19 @@ test('a hidden offer and its notice', async ({ app, page, testApi, t, capture })
   await capture('inbox-hidden-offer');
 });
 
-test('a cancellation after the other party cancelled', async ({ app, testApi, t, capture }) => {
+test('a cancellation after the other party cancelled', async ({
+  app,
+  page,
+  testApi,
+  t,
+  capture,
+}) => {
   const client = await testApi.createClient();
   const professional = await testApi.createProfessional();
   const { id } = await testApi.createAppointment(client, professional);
   await app.open(`/appointments/${id}`, client);
   await app.getButton(t('appointments:cancel.action')).click();
+  await page.getByRole('radio', { name: t('appointments:reasons.illness') }).click();
   await app.getField(t('appointments:cancel.note')).fill('I’m so sorry, I have the flu.');
   await testApi.send(professional, 'POST', `/v1/appointments/${id}/cancel`, {});
   await expect(app.getText(t('appointments:cancel.closed.cancelled'))).toBeVisible();
