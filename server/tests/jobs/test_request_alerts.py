@@ -64,7 +64,7 @@ def test_alert_is_in_each_recipients_language(api):
 
     assert [api.push_gateway.list_pushes(actor.id)[0].body for actor in professionals] == [
         "Κούρεμα · Τρί 12 Ιαν. Στείλε την προσφορά σου.",
-        "Knippen · di 12 jan. Doe een aanbod.",
+        "Knippen · di 12 jan. Doe een voorstel.",
     ]
 
 
