@@ -159,6 +159,15 @@ class AlreadyReviewedError(ApiError):
     message = "The appointment already has a review."
 
 
+class ConversationClosedError(ApiError):
+    status_code, code = 409, "conversation_closed"
+
+
+class UnansweredMessageLimitError(ApiError):
+    status_code, code = 409, "unanswered_message_limit"
+    message = "The client must answer or book before the professional can send another message."
+
+
 class ProfileIncompleteError(ApiError):
     status_code, code = 409, "profile_incomplete"
     message = "Verification needs a bio, services, an area, an identity document and a licence."
@@ -198,6 +207,14 @@ class DailyRequestLimitError(ApiError):
 
 class DailyOfferLimitError(ApiError):
     status_code, code = 429, "daily_offer_limit"
+
+
+class DailyConversationLimitError(ApiError):
+    status_code, code = 429, "daily_conversation_limit"
+
+
+class DailyMessageLimitError(ApiError):
+    status_code, code = 429, "daily_message_limit"
 
 
 class DailyUploadLimitError(ApiError):

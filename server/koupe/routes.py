@@ -3,6 +3,7 @@
 from koupe.appointments.router import router as appointments_router
 from koupe.auth.router import router as auth_router
 from koupe.bookings.router import router as bookings_router
+from koupe.conversations.router import router as conversations_router
 from koupe.file_access.router import router as file_access_router
 from koupe.moderation.router import router as moderation_router
 from koupe.notifications.router import router as notifications_router
@@ -20,6 +21,7 @@ API_ROUTERS = [
     appointments_router,
     auth_router,
     bookings_router,
+    conversations_router,
     file_access_router,
     moderation_router,
     notifications_router,

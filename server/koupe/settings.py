@@ -57,6 +57,8 @@ class Settings(BaseSettings):
     max_open_requests: PositiveInt = 10
     requests_per_day: PositiveInt = 20
     offers_per_day: PositiveInt = 200
+    conversations_per_day: PositiveInt = 100
+    messages_per_day: PositiveInt = 500
     uploads_per_day: PositiveInt = 200
     storage_mb_per_account: PositiveInt = 200
     # Uploads stop below this, which leaves the remaining space to the database.

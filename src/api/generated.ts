@@ -115,6 +115,53 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'POST',
       }),
     }),
+    openConversation: build.mutation<OpenConversationApiResponse, OpenConversationApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/conversations`,
+        method: 'POST',
+        body: queryArg.conversationInput,
+      }),
+    }),
+    listConversations: build.query<ListConversationsApiResponse, ListConversationsApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/conversations`,
+        params: {
+          requestId: queryArg.requestId,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/conversations/${encodeURIComponent(String(queryArg.conversationId))}/messages`,
+        params: {
+          after: queryArg.after,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/conversations/${encodeURIComponent(String(queryArg.conversationId))}/messages`,
+        method: 'POST',
+        body: queryArg.messageInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    markConversationRead: build.mutation<
+      MarkConversationReadApiResponse,
+      MarkConversationReadApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/conversations/${encodeURIComponent(String(queryArg.conversationId))}/read`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
     downloadFile: build.query<DownloadFileApiResponse, DownloadFileApiArg>({
       query: (queryArg) => ({
         url: `/v1/uploads/${encodeURIComponent(String(queryArg.uploadId))}`,
@@ -558,6 +605,34 @@ export type CancelRequestApiResponse = /** status 200 Successful Response */ Cli
 export type CancelRequestApiArg = {
   requestId: string;
 };
+export type OpenConversationApiResponse = /** status 200 Successful Response */ ConversationDetail;
+export type OpenConversationApiArg = {
+  conversationInput: ConversationInput;
+};
+export type ListConversationsApiResponse = /** status 200 Successful Response */ ConversationPage;
+export type ListConversationsApiArg = {
+  requestId?: string | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListMessagesApiResponse = /** status 200 Successful Response */ MessagePage;
+export type ListMessagesApiArg = {
+  conversationId: string;
+  after?: number;
+  cursor?: string | null;
+  limit?: number;
+};
+export type SendMessageApiResponse = /** status 201 Successful Response */ MessageDetail;
+export type SendMessageApiArg = {
+  conversationId: string;
+  'Idempotency-Key'?: string;
+  messageInput: MessageInput;
+};
+export type MarkConversationReadApiResponse = unknown;
+export type MarkConversationReadApiArg = {
+  conversationId: string;
+  body: ReadInput | null;
+};
 export type DownloadFileApiResponse = /** status 200 Successful Response */ Blob;
 export type DownloadFileApiArg = {
   uploadId: string;
@@ -792,6 +867,7 @@ export type Language = 'en' | 'el' | 'nl';
 export type NotificationSettings = {
   newRequests: boolean;
   offers: boolean;
+  messages: boolean;
   reminders: boolean;
   email: boolean;
   onlyMyServices: boolean;
@@ -833,6 +909,8 @@ export type ErrorResponse = {
     | 'offer_start_passed'
     | 'professional_unavailable'
     | 'already_reviewed'
+    | 'conversation_closed'
+    | 'unanswered_message_limit'
     | 'profile_incomplete'
     | 'portfolio_limit'
     | 'open_request_limit'
@@ -843,6 +921,8 @@ export type ErrorResponse = {
     | 'wrong_code_limit'
     | 'daily_request_limit'
     | 'daily_offer_limit'
+    | 'daily_conversation_limit'
+    | 'daily_message_limit'
     | 'daily_upload_limit'
     | 'daily_report_limit'
     | 'area_change_limit'
@@ -889,6 +969,7 @@ export type ErrorResponse = {
 export type NotificationSettingsUpdate = {
   newRequests?: boolean | null;
   offers?: boolean | null;
+  messages?: boolean | null;
   reminders?: boolean | null;
   email?: boolean | null;
   onlyMyServices?: boolean | null;
@@ -1109,6 +1190,116 @@ export type ClientRequest = {
   booking: Booking | null;
   actions: ('cancel' | 'duplicate')[];
 };
+export type ConversationOffer = {
+  id: string;
+  priceCents: number;
+  /** Before its last price change. */
+  previousPriceCents: number | null;
+  durationMin: number;
+  proposedStart: string;
+  placeType: PlaceType;
+};
+export type ConversationAppointment = {
+  id: string;
+  priceCents: number;
+  start: string;
+  placeType: PlaceType;
+  status: AppointmentStatus;
+};
+export type QuickReply = 'ask_photo' | 'ask_included' | 'on_my_way' | 'running_late' | 'arrived';
+export type LineKind =
+  | 'offer_sent'
+  | 'offer_changed'
+  | 'offer_withdrawn'
+  | 'booked'
+  | 'reschedule_proposed'
+  | 'reschedule_accepted'
+  | 'reschedule_declined'
+  | 'reschedule_withdrawn'
+  | 'cancelled';
+export type MessageLine = {
+  kind: LineKind;
+  priceCents: number;
+  previousPriceCents: number | null;
+  start: string;
+};
+export type MessageDetail = {
+  id: string;
+  /** Counts from 1 in each conversation, without gaps. */
+  sequence: number;
+  senderRole: Role;
+  text: string | null;
+  photo: FileLink | null;
+  quickReply: QuickReply | null;
+  /** Set for a change to the offer or appointment. */
+  line: MessageLine | null;
+  /** A moderator has hidden the content. */
+  isHidden: boolean;
+  /** Of the caller's own messages only. */
+  idempotencyKey: string | null;
+  createdAt: string;
+};
+export type ClosedReason =
+  | 'other_offer_chosen'
+  | 'request_cancelled'
+  | 'request_expired'
+  | 'appointment_cancelled'
+  | 'contact_ended'
+  | 'unavailable';
+export type ConversationDetail = {
+  id: string;
+  requestId: string;
+  professionalId: string;
+  /** Null while the other party is anonymous. */
+  partyName: string | null;
+  /** The professional's avatar or the request's photo. */
+  image: FileLink | null;
+  serviceType: ServiceType;
+  date: string;
+  locality: string;
+  country: Country;
+  /** The pending offer. */
+  offer: ConversationOffer | null;
+  appointment: ConversationAppointment | null;
+  lastMessage: MessageDetail | null;
+  unreadCount: number;
+  /** The last message that the other party has read. */
+  seenSequence: number;
+  seenAt: string | null;
+  /** Changes when a stored message changes. */
+  historyVersion: number;
+  closedReason: ClosedReason | null;
+  /** What a professional may still send until the client answers or books. */
+  remainingMessageCount: number | null;
+  quickReplies: QuickReply[];
+  actions: ('send' | 'offer' | 'edit_offer' | 'accept_offer')[];
+};
+export type ConversationInput = {
+  requestId: string;
+  /** For a client. Defaults to the booked professional. */
+  professionalId?: string | null;
+};
+export type ConversationPage = {
+  items: ConversationDetail[];
+  nextCursor: string | null;
+  /** The unread messages of all the caller's conversations. */
+  unreadCount: number;
+};
+export type MessagePage = {
+  items: MessageDetail[];
+  nextCursor: string | null;
+  conversation: ConversationDetail;
+};
+export type MessageInput = {
+  text?: string | null;
+  /** An upload with `purpose=message`. */
+  photoId?: string | null;
+  quickReply?: QuickReply | null;
+};
+export type ReadInput = {
+  /** The last message that was shown. Defaults to the newest. */
+  sequence?: number | null;
+};
 export type ReportStatus = 'open' | 'resolved';
 export type ReportReceipt = {
   id: string;
@@ -1255,6 +1446,7 @@ export type NotificationKind =
   | 'offer_withdrawn'
   | 'offer_declined'
   | 'offer_start_passed'
+  | 'new_message'
   | 'appointment_booked'
   | 'appointment_cancelled'
   | 'appointment_address_changed'
@@ -1610,7 +1802,7 @@ export type ReviewInput = {
 export type ReplyInput = {
   text: string;
 };
-export type UploadPurpose = 'request' | 'portfolio' | 'avatar' | 'document';
+export type UploadPurpose = 'request' | 'portfolio' | 'avatar' | 'document' | 'message';
 export type BodyCreateUpload = {
   file: Blob;
   purpose: UploadPurpose;
@@ -1638,6 +1830,13 @@ export const {
   useSignOutMutation,
   useAcceptOfferMutation,
   useCancelRequestMutation,
+  useOpenConversationMutation,
+  useListConversationsQuery,
+  useLazyListConversationsQuery,
+  useListMessagesQuery,
+  useLazyListMessagesQuery,
+  useSendMessageMutation,
+  useMarkConversationReadMutation,
   useDownloadFileQuery,
   useLazyDownloadFileQuery,
   useDownloadThumbnailQuery,

@@ -10,4 +10,6 @@ export type EventPayloads = {
   'profile:changed': { professionalId: string; };
   'notification:new': object;
   'moderation:changed': object;
+  'message:new': { messageId: string; conversationId: string; requestId: string; };
+  'conversation:changed': { conversationId: string; requestId: string; };
 };

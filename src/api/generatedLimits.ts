@@ -31,6 +31,14 @@ export const LIMITS = {
       "maxLength": 36
     }
   },
+  "ConversationInput": {
+    "requestId": {
+      "maxLength": 36
+    },
+    "professionalId": {
+      "maxLength": 36
+    }
+  },
   "DecisionInput": {
     "reason": {
       "maxLength": 500
@@ -43,6 +51,14 @@ export const LIMITS = {
   },
   "MarkReadInput": {
     "notificationId": {
+      "maxLength": 36
+    }
+  },
+  "MessageInput": {
+    "text": {
+      "maxLength": 1000
+    },
+    "photoId": {
       "maxLength": 36
     }
   },
@@ -102,6 +118,11 @@ export const LIMITS = {
   "PushTokenInput": {
     "token": {
       "maxLength": 4096
+    }
+  },
+  "ReadInput": {
+    "sequence": {
+      "minimum": 0
     }
   },
   "ReplyInput": {

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import type { Role } from '@/api';
+import type { ConversationInput, Role } from '@/api';
 
 export const HOME_PATHS: Record<Role, string> = {
   client: '/client/requests',
@@ -12,4 +12,9 @@ export const HOME_PATHS: Record<Role, string> = {
 export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
+}
+
+/** Opens the conversation about a request, and starts it if needed. A client names the professional. */
+export function openConversation(params: ConversationInput): void {
+  router.navigate({ pathname: '/conversations/open', params });
 }

@@ -64,6 +64,8 @@ class Appointment(Base):
 
     status: Mapped[AppointmentStatus] = mapped_column(default=AppointmentStatus.SCHEDULED)
     completed_at: Mapped[datetime | None]
+    # Null for a cancellation made with release 1.0.0.
+    cancelled_at: Mapped[datetime | None]
     cancelled_by: Mapped[Role | None]
     cancellation_reason_code: Mapped[CancellationReason | None]
     cancellation_reason: Mapped[str | None]

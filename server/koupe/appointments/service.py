@@ -6,6 +6,8 @@ from koupe.appointments import rules
 from koupe.appointments.models import Appointment, AppointmentStatus, CancellationReason
 from koupe.appointments.queries import get_appointment, get_own_appointment
 from koupe.appointments.schemas import AppointmentAction, AppointmentDetail, CancellationInput
+from koupe.conversations.lines import add_appointment_line
+from koupe.conversations.models import LineKind
 from koupe.db.transaction import Transaction
 from koupe.enums import Role
 from koupe.errors import InvalidStateError
@@ -55,6 +57,7 @@ def mark_cancelled(
 ) -> None:
     """Cancel on behalf of the party with `role`, and notify the other. The request stays booked."""
     appointment.status = AppointmentStatus.CANCELLED
+    appointment.cancelled_at = transaction.now
     appointment.cancelled_by = role
     appointment.cancellation_reason_code = reason_code
     appointment.cancellation_reason = reason or None
@@ -69,6 +72,7 @@ def mark_cancelled(
         kind=NotificationKind.APPOINTMENT_CANCELLED,
         details=build_notification_details(appointment, variant=role),
     )
+    add_appointment_line(transaction, appointment, LineKind.CANCELLED, role=role)
     transaction.emit("appointment:cancelled", appointment.party_ids, appointment.event_payload)
 
 

@@ -9,6 +9,8 @@ from koupe.appointments.rules import get_first_reminder_time
 from koupe.appointments.service import build_notification_details
 from koupe.availability.intervals import Interval
 from koupe.availability.queries import is_professional_free
+from koupe.conversations.lines import add_appointment_line
+from koupe.conversations.models import LineKind
 from koupe.db.transaction import Transaction
 from koupe.enums import PlaceType, Role
 from koupe.errors import (
@@ -45,6 +47,7 @@ def accept_offer(transaction: Transaction, user: User, *, offer_id: str, version
     _check_acceptable(transaction, offer, request, version)
     offer.status = OfferStatus.ACCEPTED
     appointment = _create_appointment(transaction, offer, request)
+    add_appointment_line(transaction, appointment, LineKind.BOOKED, role=Role.CLIENT)
     close_request(transaction, request, status=RequestStatus.BOOKED, last_use_time=appointment.end)
     _withdraw_overlapping_offers(transaction, appointment)
     parties = {Role.CLIENT: request.client_id, Role.PROFESSIONAL: offer.professional_id}

@@ -14,6 +14,8 @@ EventName = Literal[
     "profile:changed",
     "notification:new",
     "moderation:changed",
+    "message:new",
+    "conversation:changed",
 ]
 
 # An event is named `<resource>:<change>`. One whose resource is not listed has an empty payload.
@@ -22,6 +24,8 @@ PAYLOAD_KEYS_BY_RESOURCE = {
     "offer": ["offerId", "requestId"],
     "appointment": ["appointmentId", "requestId"],
     "profile": ["professionalId"],
+    "message": ["messageId", "conversationId", "requestId"],
+    "conversation": ["conversationId", "requestId"],
 }
 
 

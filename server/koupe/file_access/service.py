@@ -2,6 +2,7 @@
 
 from sqlalchemy import select
 
+from koupe.conversations.access import get_visible_message
 from koupe.db.transaction import Transaction
 from koupe.enums import Role
 from koupe.errors import NotFoundError
@@ -37,6 +38,8 @@ def _check_moderator_access(
     transaction: Transaction, purpose: UploadPurpose, parent_id: str
 ) -> None:
     """Allow all profile files, and a request's photos while it is reported or hidden."""
+    if purpose is UploadPurpose.MESSAGE:
+        raise NotFoundError
     if purpose is not UploadPurpose.REQUEST:
         return
     is_reported = select_open_reports(ReportTargetType.REQUEST, parent_id).exists()
@@ -55,5 +58,7 @@ def _check_parent_visible(
             get_visible_item(transaction, user, ReportTargetType.PORTFOLIO, parent_id)
         case UploadPurpose.AVATAR:
             get_visible_professional(transaction, user, parent_id)
+        case UploadPurpose.MESSAGE:
+            get_visible_message(transaction, user, parent_id)
         case UploadPurpose.DOCUMENT:
             _check_owner(user, upload)

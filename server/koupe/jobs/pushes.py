@@ -14,7 +14,12 @@ from koupe.enums import Language
 from koupe.jobs.attempts import commit_attempt
 from koupe.jobs.reminders import is_reminder_current
 from koupe.notifications.details import NotificationDetails
-from koupe.notifications.models import IS_INBOX_ENTRY, Notification, NotificationKind
+from koupe.notifications.models import (
+    IS_INBOX_ENTRY,
+    OUTBOX_ONLY_KINDS,
+    Notification,
+    NotificationKind,
+)
 from koupe.notifications.preferences import IS_PUSH_ENABLED, REMINDER_KINDS
 from koupe.notifications.push import Push, PushDevice, PushGateway, PushResult
 from koupe.notifications.rendering import render_push_text
@@ -132,11 +137,12 @@ def _build_push(entry: OutboxEntry, devices: list[PushDevice]) -> Push:
     text = render_push_text(entry.kind, entry.details, entry.language)
     data = {
         "kind": entry.kind.value,
-        # A NEW_REQUEST row is not in the inbox, so it cannot be marked read.
-        "notificationId": None if entry.kind is NotificationKind.NEW_REQUEST else entry.id,
+        # Only an inbox entry can be marked read.
+        "notificationId": None if entry.kind in OUTBOX_ONLY_KINDS else entry.id,
         "requestId": entry.details.request_id,
         "appointmentId": entry.details.appointment_id,
         "professionalId": entry.details.professional_id,
+        "conversationId": entry.details.conversation_id,
     }
     return Push(
         id=entry.id,

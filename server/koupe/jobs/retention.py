@@ -10,6 +10,7 @@ from sqlalchemy import ColumnElement, Integer, delete, literal_column, select
 
 from koupe.auth.codes import CODE_HISTORY_WINDOW
 from koupe.auth.models import DeletedEmail, SignInCode
+from koupe.conversations.erasure import erase_request_conversations
 from koupe.db.base import Base
 from koupe.db.database import Database
 from koupe.db.transaction import Transaction
@@ -53,12 +54,13 @@ async def erase_orphaned_files(database: Database, *, min_age: timedelta = MIN_O
 
 
 def _erase_requests(transaction: Transaction) -> int:
-    """Erase the photos and exact location; the locality and the grid cell stay."""
+    """Erase the photos, conversations and exact location; the locality and the grid cell stay."""
     request_ids = transaction.session.scalars(
         select(Request.id).where(Request.erase_at <= transaction.now).limit(BATCH_SIZE)
     ).all()
     erase_request_addresses(transaction, Request.id.in_(request_ids))
     delete_uploads(transaction, Upload.parent_id.in_(request_ids))
+    erase_request_conversations(transaction, request_ids)
     return len(request_ids)
 
 

@@ -13,6 +13,7 @@ class NotificationDetails(BaseModel):
     request_id: str | None = None
     appointment_id: str | None = None
     professional_id: str | None = None
+    conversation_id: str | None = None
     service_type: ServiceType | None = None
     country: Country | None = None
     date: dt.date | None = None

@@ -16,6 +16,7 @@ class NotificationKind(StrEnum):
     OFFER_WITHDRAWN = auto()
     OFFER_DECLINED = auto()
     OFFER_START_PASSED = auto()
+    NEW_MESSAGE = auto()
     APPOINTMENT_BOOKED = auto()
     APPOINTMENT_CANCELLED = auto()
     APPOINTMENT_ADDRESS_CHANGED = auto()
@@ -32,6 +33,8 @@ class NotificationKind(StrEnum):
     SUSPENSION_LIFTED = auto()
 
 
+OUTBOX_ONLY_KINDS = (NotificationKind.NEW_REQUEST, NotificationKind.NEW_MESSAGE)
+
 # The only kinds that are delivered between users with a block, whose appointments stay booked.
 APPOINTMENT_CHANGE_KINDS = {
     NotificationKind.APPOINTMENT_BOOKED,
@@ -43,7 +46,7 @@ APPOINTMENT_CHANGE_KINDS = {
 class Notification(Base):
     """An inbox entry, and an outbox entry while `push_due_at` or `email_due_at` is set.
 
-    A NEW_REQUEST row is an outbox entry only, and is deleted once it has been pushed.
+    A row of OUTBOX_ONLY_KINDS is not in the inbox, and is deleted once it has been pushed.
     """
 
     __tablename__ = "notifications"
@@ -72,4 +75,5 @@ class Notification(Base):
 
 # A literal, because with a parameter SQLite compiles the statement again at each execution to see
 # whether the partial index applies.
-IS_INBOX_ENTRY = Notification.kind != literal_column("'new_request'")
+IS_INDEXED_BY_USER = Notification.kind != literal_column("'new_request'")
+IS_INBOX_ENTRY = IS_INDEXED_BY_USER & (Notification.kind != literal_column("'new_message'"))

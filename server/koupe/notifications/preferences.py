@@ -27,6 +27,7 @@ ACCOUNT_DECISION_KINDS = (
 
 IS_PUSH_ENABLED = case(
     (Notification.kind.in_(OFFER_KINDS), NotificationPreferences.offers),
+    (Notification.kind == NotificationKind.NEW_MESSAGE, NotificationPreferences.messages),
     (Notification.kind.in_(REMINDER_KINDS), NotificationPreferences.reminders),
     else_=True,
 )

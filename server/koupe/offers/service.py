@@ -8,6 +8,8 @@ from sqlalchemy import func, select
 from koupe.availability.intervals import Interval
 from koupe.availability.queries import is_professional_free
 from koupe.clock import to_local_time
+from koupe.conversations.lines import add_offer_line
+from koupe.conversations.models import LineKind
 from koupe.db.transaction import Transaction
 from koupe.enums import PlaceType
 from koupe.errors import (
@@ -55,6 +57,7 @@ def create_offer(transaction: Transaction, user: User, *, request_id: str, body:
         created_at=transaction.now,
     )
     transaction.insert(offer)
+    add_offer_line(transaction, offer, LineKind.OFFER_SENT)
     _notify(transaction, request.client_id, NotificationKind.NEW_OFFER, offer, request)
     transaction.emit("offer:new", [request.client_id, user.id], offer.event_payload)
     return offer.id
@@ -69,9 +72,13 @@ def update_offer(
     if any(getattr(offer, name) != value for name, value in terms.items()):
         # An edit notifies the client, so it consumes the offer quota.
         quotas.consume_quota(transaction, quotas.OFFERS, user.id)
+        previous_price_cents = offer.price_cents
         for name, value in terms.items():
             setattr(offer, name, value)
         offer.version += 1
+        add_offer_line(
+            transaction, offer, LineKind.OFFER_CHANGED, previous_price_cents=previous_price_cents
+        )
         _notify(transaction, request.client_id, NotificationKind.OFFER_CHANGED, offer, request)
         transaction.emit("offer:changed", [request.client_id, user.id], offer.event_payload)
     return get_sent_offer(transaction, user, offer_id)
@@ -100,6 +107,8 @@ def close_offer(
         offer.status = OfferStatus.DECLINED
         recipient_id, kind = offer.professional_id, NotificationKind.OFFER_DECLINED
     offer.close_reason = reason
+    if reason in WITHDRAWAL_REASONS and not is_silent:
+        add_offer_line(transaction, offer, LineKind.OFFER_WITHDRAWN)
     if not is_silent:
         _notify(transaction, recipient_id, kind, offer, request, close_reason=reason)
     user_ids = [request.client_id, offer.professional_id]

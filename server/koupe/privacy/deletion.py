@@ -12,13 +12,14 @@ from koupe.appointments.queries import build_party_condition
 from koupe.auth.models import DeletedEmail
 from koupe.auth.service import find_user_by_email
 from koupe.auth.tokens import compute_keyed_hash
+from koupe.conversations.erasure import erase_user_conversations
 from koupe.db.transaction import Transaction
 from koupe.enums import PlaceType, Role
 from koupe.errors import NotFoundError
 from koupe.idempotency.models import IdempotencyRecord
 from koupe.moderation.models import Decision, Report, ReportTargetType
 from koupe.moderation.reports import resolve_reports_on_deleted_account
-from koupe.notifications.models import IS_INBOX_ENTRY, Notification
+from koupe.notifications.models import IS_INDEXED_BY_USER, Notification
 from koupe.offers.models import Offer
 from koupe.privacy.account_log import log_account_state
 from koupe.privacy.deactivation import deactivate_account, list_open_requests
@@ -55,6 +56,7 @@ def delete_account(transaction: Transaction, user: User) -> None:
     transaction.session.execute(
         update(Appointment).where(build_party_condition(user)).values(cancellation_reason=None)
     )
+    erase_user_conversations(transaction, user.id)
     _erase_moderation_data(transaction, user)
     _delete_owned_rows(transaction, user)
     _erase_identity(transaction, user)
@@ -141,7 +143,7 @@ def _delete_owned_rows(transaction: Transaction, user: User) -> None:
     session = transaction.session
     delete_uploads(transaction, Upload.owner_id == user.id)
     # An index covers each of these two groups, and every notification is in one of them.
-    for is_in_group in (IS_INBOX_ENTRY, Notification.push_due_at.is_not(None)):
+    for is_in_group in (IS_INDEXED_BY_USER, Notification.push_due_at.is_not(None)):
         session.execute(delete(Notification).where(Notification.user_id == user.id, is_in_group))
     for model in (NotificationPreferences, IdempotencyRecord):
         session.execute(delete(model).filter_by(user_id=user.id))

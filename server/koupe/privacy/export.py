@@ -14,6 +14,8 @@ from koupe.db.transaction import Transaction
 from koupe.privacy.export_sections import SectionQuery
 from koupe.uploads import storage
 
+FILE_SECTIONS = ("uploads", "received-photos")
+
 
 class ChunkWriter:
     """An unseekable stream, which makes ZipFile write sequentially and never revisit a chunk."""
@@ -54,7 +56,12 @@ async def _iterate_entries(
     for name, query in queries.items():
         if rows := await context.database.run_read_transaction(_load_section, query):
             yield f"{name}.json", await anyio.to_thread.run_sync(_serialize_rows, rows)
-    for upload in await context.database.run_read_transaction(_load_section, queries["uploads"]):
+    uploads = [
+        upload
+        for name in FILE_SECTIONS
+        for upload in await context.database.run_read_transaction(_load_section, queries[name])
+    ]
+    for upload in uploads:
         path = anyio.Path(storage.get_file_path(context.settings, upload["id"]))
         try:
             content = await path.read_bytes()

@@ -7,6 +7,7 @@ from sqlalchemy import Select, select
 from koupe.appointments.models import Appointment
 from koupe.appointments.queries import build_party_condition
 from koupe.auth.models import DeviceSession
+from koupe.conversations.export import select_conversation_sections
 from koupe.db.transaction import Transaction
 from koupe.moderation.models import Decision, Report
 from koupe.notifications.models import IS_INBOX_ENTRY, Notification
@@ -21,7 +22,9 @@ SectionQuery = Select[*tuple[Any, ...]]
 
 
 def build_section_queries(_transaction: Transaction, user: User) -> dict[str, SectionQuery]:
-    return _select_own_tables(user) | _select_shared_tables(user)
+    return (
+        _select_own_tables(user) | _select_shared_tables(user) | select_conversation_sections(user)
+    )
 
 
 def _select_own_tables(user: User) -> dict[str, SectionQuery]:

@@ -21,6 +21,8 @@ DAY = timedelta(days=1)
 
 REQUESTS = Quota("requests_per_day", DAY, errors.DailyRequestLimitError)
 OFFERS = Quota("offers_per_day", DAY, errors.DailyOfferLimitError)
+CONVERSATIONS = Quota("conversations_per_day", DAY, errors.DailyConversationLimitError)
+MESSAGES = Quota("messages_per_day", DAY, errors.DailyMessageLimitError)
 UPLOADS = Quota("uploads_per_day", DAY, errors.DailyUploadLimitError)
 REPORTS = Quota("reports_per_day", DAY, errors.DailyReportLimitError)
 AREA_CHANGES = Quota("area_changes_per_30_days", 30 * DAY, errors.AreaChangeLimitError)

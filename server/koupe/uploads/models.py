@@ -12,6 +12,7 @@ class UploadPurpose(StrEnum):
     PORTFOLIO = auto()
     AVATAR = auto()
     DOCUMENT = auto()
+    MESSAGE = auto()
 
 
 class Upload(Base):
@@ -24,6 +25,6 @@ class Upload(Base):
     content_type: Mapped[str]
     # The size of the file and its thumbnail, which counts towards the owner's storage limit.
     byte_count: Mapped[int] = mapped_column(server_default="0")
-    # The request, portfolio item, profile or document that uses the file; null while unused.
+    # The request, portfolio item, profile, document or message that uses it; null while unused.
     parent_id: Mapped[str | None]
     created_at: Mapped[datetime]

@@ -51,6 +51,7 @@ class NotificationPreferences(Base):
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
     new_requests: Mapped[bool] = mapped_column(default=True)
     offers: Mapped[bool] = mapped_column(default=True)
+    messages: Mapped[bool] = mapped_column(default=True, server_default="1")
     reminders: Mapped[bool] = mapped_column(default=True)
     email: Mapped[bool] = mapped_column(default=True)
     only_my_services: Mapped[bool] = mapped_column(default=False)

@@ -39,6 +39,7 @@ PhoneNumber = Annotated[str, Field(min_length=1, max_length=40)]
 class NotificationSettings(Schema):
     new_requests: bool
     offers: bool
+    messages: bool
     reminders: bool
     email: bool
     only_my_services: bool
@@ -52,6 +53,7 @@ class NotificationSettingsUpdate(Schema):
 
     new_requests: bool | None = None
     offers: bool | None = None
+    messages: bool | None = None
     reminders: bool | None = None
     email: bool | None = None
     only_my_services: bool | None = None
@@ -59,7 +61,7 @@ class NotificationSettingsUpdate(Schema):
     quiet_to: WallClockTime | None = None
     paused_until: date | None = None
 
-    @field_validator("new_requests", "offers", "reminders", "email", "only_my_services")
+    @field_validator("new_requests", "offers", "messages", "reminders", "email", "only_my_services")
     @classmethod
     def reject_null(cls, value: bool | None) -> bool:
         if value is None:

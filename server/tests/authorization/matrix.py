@@ -111,6 +111,8 @@ def build_body(scenario, row):
         "cancel_appointment": {"reasonCode": "illness"},
         "create_review": {"stars": 4},
         "create_reply": {"text": "Thank you."},
+        "open_conversation": {"requestId": target_id, "professionalId": scenario.ids["offerer"]},
+        "send_message": {"text": "Is it dyed?"},
         "update_profile": {"bio": "Barber since 2015."},
         "add_portfolio_image": {"uploadId": target_id},
         "update_portfolio_caption": {"caption": "Balayage"},

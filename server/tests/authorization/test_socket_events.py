@@ -32,17 +32,21 @@ RECIPIENTS = {
         "push": {"owner"},
     },
     "update_offer-pending_offer": {
+        "message:new": {"owner", "offerer"},
         "offer:changed": {"owner", "offerer"},
         "notification:new": {"owner"},
         "push": {"owner"},
     },
     "accept_offer-pending_offer": {
+        "message:new": {"owner", "offerer"},
         "request:changed": {"owner", "offerer", "accepted"},
         "offer:changed": {"owner", "offerer"},
         "appointment:new": {"owner", "offerer"},
         "notification:new": {"owner", "offerer"},
         "push": {"offerer"},
     },
+    "send_message-conversation": {"message:new": {"owner", "offerer"}},
+    "mark_conversation_read-conversation": {"conversation:changed": {"owner", "offerer"}},
     "cancel_appointment-appointment": {
         "appointment:cancelled": {"owner", "accepted"},
         "notification:new": {"accepted"},
@@ -129,7 +133,14 @@ def test_each_event_is_delivered_only_to_its_recipients(row, deliveries):
 def test_events_contain_only_ids(deliveries):
     keys = {key for _recipient, name, payload in deliveries if name != "push" for key in payload}
 
-    assert keys <= {"requestId", "offerId", "appointmentId", "professionalId"}
+    assert keys <= {
+        "requestId",
+        "offerId",
+        "appointmentId",
+        "professionalId",
+        "conversationId",
+        "messageId",
+    }
 
 
 def test_payloads_contain_no_private_value_of_another_user(scenario, deliveries):

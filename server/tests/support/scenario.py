@@ -4,6 +4,7 @@ from contextlib import closing, contextmanager
 from dataclasses import dataclass
 
 from tests.support.api import Api
+from tests.support.conversations import create_message, open_conversation
 from tests.support.factories import (
     ATHENS,
     PREMISES,
@@ -68,6 +69,7 @@ def create_scenario(api):
     ids = {name: actor.id for name, actor in actors.items()}
     ids |= _create_past_appointments(actors["owner"], actors["accepted"])
     ids |= _create_requests(actors)
+    ids |= _create_conversation(actors, ids["open_request"])
     ids |= _create_profile_files(actors)
     ids |= _create_moderation_cases(actors)
     ids |= _create_account_resources(actors)
@@ -124,6 +126,18 @@ def _create_requests(actors):
 def _create_request_with_photo(client, location):
     photo_ids = [create_upload(client)["id"]]
     return create_request(client, date=UPCOMING_DAY, photoIds=photo_ids, **location)
+
+
+def _create_conversation(actors, request_id):
+    owner = actors["owner"]
+    conversation = open_conversation(actors["offerer"], request_id)
+    create_message(actors["offerer"], conversation)
+    message = create_message(owner, conversation, photoId=create_upload(owner, "message")["id"])
+    return {
+        "conversation": conversation["id"],
+        "message": message["id"],
+        "message_photo": message["photo"]["id"],
+    }
 
 
 def _create_profile_files(actors):

@@ -9,6 +9,7 @@ from tests.support.factories import create_client, create_professional, read_fie
 DEFAULT_PREFERENCES = {
     "newRequests": True,
     "offers": True,
+    "messages": True,
     "reminders": True,
     "email": True,
     "onlyMyServices": False,

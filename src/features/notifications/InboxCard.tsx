@@ -13,6 +13,7 @@ import { getNotificationTarget, openNotificationTarget } from './notificationTar
 const KIND_STYLES: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   new_request: { icon: 'map-marker-radius-outline', tone: 'info' },
   request_expired: { icon: 'timer-sand-complete', tone: 'neutral' },
+  new_message: { icon: 'message-text-outline', tone: 'info' },
   new_offer: { icon: 'tag-outline', tone: 'info' },
   offer_changed: { icon: 'tag-edit-outline', tone: 'info' },
   offer_withdrawn: { icon: 'tag-off-outline', tone: 'neutral' },

@@ -12,7 +12,10 @@ import type * as V1 from './version1Types';
 
 /** The signed-in account is stored without a version, so put each default before the spread. */
 export function migrateAccount(account: V1.Account): Api.Account {
-  return { ...account, notificationPreferences: { ...account.notificationPreferences } };
+  return {
+    ...account,
+    notificationPreferences: { messages: true, ...account.notificationPreferences },
+  };
 }
 
 function migrateProfessionalSummary(summary: V1.ProfessionalSummary): Api.ProfessionalSummary {

@@ -3,6 +3,7 @@ import auth from './auth.json';
 import common from './common.json';
 import errors from './errors.json';
 import formats from './formats.json';
+import messages from './messages.json';
 import moderation from './moderation.json';
 import nearby from './nearby.json';
 import newRequest from './newRequest.json';
@@ -23,6 +24,7 @@ export const el = {
   common,
   errors,
   formats,
+  messages,
   moderation,
   nearby,
   newRequest,
