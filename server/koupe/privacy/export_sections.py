@@ -1,4 +1,7 @@
-"""The queries of a data export, one for each JSON file of the archive."""
+"""The queries of a data export, one for each JSON file of the archive.
+
+Each names its columns, so a column that a model gains is exported only once it is listed here.
+"""
 
 from typing import Any
 
@@ -9,6 +12,7 @@ from koupe.appointments.queries import build_party_condition
 from koupe.auth.models import DeviceSession
 from koupe.conversations.export import select_conversation_sections
 from koupe.db.transaction import Transaction
+from koupe.enums import Role
 from koupe.moderation.models import Decision, Report
 from koupe.notifications.models import IS_INBOX_ENTRY, Notification
 from koupe.offers.models import Offer
@@ -23,40 +27,140 @@ SectionQuery = Select[*tuple[Any, ...]]
 
 def build_section_queries(_transaction: Transaction, user: User) -> dict[str, SectionQuery]:
     return (
-        _select_own_tables(user) | _select_shared_tables(user) | select_conversation_sections(user)
+        _select_account_sections(user)
+        | _select_client_sections(user)
+        | _select_professional_sections(user)
+        | _select_shared_sections(user)
+        | select_conversation_sections(user)
     )
 
 
-def _select_own_tables(user: User) -> dict[str, SectionQuery]:
-    """Select whole rows, from tables whose rows contain no other user's data."""
-    owner_columns = {
-        "account": User.id,
-        "notification-preferences": NotificationPreferences.user_id,
-        "uploads": Upload.owner_id,
-        "requests": Request.client_id,
-        "offers": Offer.professional_id,
-        "profile": ProfessionalProfile.user_id,
-        "portfolio": PortfolioItem.professional_id,
-        "documents": VerificationDocument.professional_id,
+def _select_account_sections(user: User) -> dict[str, SectionQuery]:
+    preferences = NotificationPreferences
+    return {
+        "account": select(
+            User.id,
+            User.role,
+            User.email,
+            User.display_name,
+            User.phone,
+            User.country,
+            User.language,
+            User.created_at,
+        ).filter_by(id=user.id),
+        "notification-preferences": select(
+            preferences.new_requests,
+            preferences.offers,
+            preferences.messages,
+            preferences.reminders,
+            preferences.email,
+            preferences.only_my_services,
+            preferences.quiet_from,
+            preferences.quiet_to,
+            preferences.paused_until,
+        ).filter_by(user_id=user.id),
+        # `sender_id` would link an anonymous client's requests.
+        "notifications": select(
+            Notification.kind, Notification.details, Notification.is_read, Notification.created_at
+        ).where(Notification.user_id == user.id, IS_INBOX_ENTRY),
+        "uploads": select(
+            Upload.id, Upload.purpose, Upload.content_type, Upload.created_at
+        ).filter_by(owner_id=user.id),
     }
-    queries: dict[str, SectionQuery] = {
-        name: select(column.table).where(column == user.id)
-        for name, column in owner_columns.items()
-    }
-    # `sender_id` would link an anonymous client's requests.
-    columns = [column for column in Notification.__table__.c if column.name != "sender_id"]
-    inbox = select(*columns).where(Notification.user_id == user.id, IS_INBOX_ENTRY)
-    return queries | {"notifications": inbox}
 
 
-def _select_shared_tables(user: User) -> dict[str, SectionQuery]:
-    """Select explicit columns, from tables that also contain credentials or other users' data."""
+def _select_client_sections(user: User) -> dict[str, SectionQuery]:
+    return {
+        "requests": select(
+            Request.id,
+            Request.service_type,
+            Request.description,
+            Request.photo_ids,
+            Request.hair_length,
+            Request.hair_texture,
+            Request.color_history,
+            Request.date,
+            Request.time_from,
+            Request.time_to,
+            Request.lat,
+            Request.lng,
+            Request.address_text,
+            Request.address_details,
+            Request.locality,
+            Request.country,
+            Request.place_preference,
+            Request.travel_radius_km,
+            Request.status,
+            Request.offer_count,
+            Request.hidden,
+            Request.created_at,
+        ).filter_by(client_id=user.id),
+    }
+
+
+def _select_professional_sections(user: User) -> dict[str, SectionQuery]:
+    profile = ProfessionalProfile
+    return {
+        "profile": select(
+            profile.bio,
+            profile.avatar_id,
+            profile.services,
+            profile.shares_phone,
+            profile.premises_address,
+            profile.premises_lat,
+            profile.premises_lng,
+            profile.area_lat,
+            profile.area_lng,
+            profile.area_radius_km,
+            profile.area_locality,
+            profile.verification,
+            profile.submitted_at,
+            profile.rejection_reason_code,
+            profile.rejection_reason,
+            profile.rating_avg,
+            profile.rating_count,
+            profile.completed_count,
+            profile.cancelled_count,
+        ).filter_by(user_id=user.id),
+        "offers": select(
+            Offer.id,
+            Offer.request_id,
+            Offer.service_type,
+            Offer.price_cents,
+            Offer.duration_min,
+            Offer.proposed_start,
+            Offer.place_type,
+            Offer.message,
+            Offer.status,
+            Offer.hidden,
+            Offer.created_at,
+        ).filter_by(professional_id=user.id),
+        "portfolio": select(
+            PortfolioItem.upload_id,
+            PortfolioItem.caption,
+            PortfolioItem.hidden,
+            PortfolioItem.created_at,
+        ).filter_by(professional_id=user.id),
+        "documents": select(
+            VerificationDocument.kind,
+            VerificationDocument.upload_id,
+            VerificationDocument.submitted_at,
+        ).filter_by(professional_id=user.id),
+    }
+
+
+def _select_shared_sections(user: User) -> dict[str, SectionQuery]:
+    """Select from tables that also contain credentials or other users' data."""
+    other_party_id = (
+        Appointment.professional_id if user.role is Role.CLIENT else Appointment.client_id
+    )
     reviews = select(Review.appointment_id, Review.stars, Review.text, Review.created_at)
     return {
         "appointments": select(
             Appointment.id,
             Appointment.request_id,
             Appointment.offer_id,
+            User.display_name.label("other_party_name"),
             Appointment.service_type,
             Appointment.price_cents,
             Appointment.start,
@@ -67,7 +171,9 @@ def _select_shared_tables(user: User) -> dict[str, SectionQuery]:
             Appointment.cancelled_by,
             Appointment.cancellation_reason_code,
             Appointment.cancellation_reason,
-        ).where(build_party_condition(user)),
+        )
+        .join(User, User.id == other_party_id)
+        .where(build_party_condition(user)),
         "reviews-written": reviews.filter_by(client_id=user.id),
         "reviews-received": reviews.filter_by(professional_id=user.id, hidden=False),
         "replies": select(Review.appointment_id, Review.reply_text, Review.replied_at).where(

@@ -56,6 +56,25 @@ def test_export_contains_professionals_history(api):
     assert names <= set(download_export(professional))
 
 
+def list_other_party_names(actor):
+    appointments = json.loads(download_export(actor)["appointments.json"])
+    return [appointment["otherPartyName"] for appointment in appointments]
+
+
+def test_export_names_other_party_of_appointment(client, professional):
+    create_appointment(client, professional)
+
+    assert list_other_party_names(professional) == ["Eleni Papadaki"]
+    assert list_other_party_names(client) == [read_json(professional.get("/me"))["displayName"]]
+
+
+def test_export_does_not_name_deleted_party(client, professional):
+    create_appointment(client, professional)
+    client.delete("/me")
+
+    assert list_other_party_names(professional) == [None]
+
+
 def test_export_contains_only_own_files(client, professional):
     document = read_json(send_upload(professional, b"%PDF-1.7 licence", "document"))
     image = create_upload(professional, "portfolio")
@@ -79,7 +98,7 @@ def test_professionals_export_omits_clients_contact_details(client, professional
     client.patch("/me", {"phone": "+306987654321"})
     create_review(client, professional)
 
-    values = [client.email, "+306987654321", "Papadaki", "Filolaou"]
+    values = [client.email, "+306987654321", "Filolaou"]
 
     assert list_exported_values(professional, values) == []
 

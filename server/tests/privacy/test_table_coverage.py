@@ -16,6 +16,7 @@ from tests.support.factories import create_appointment, create_moderator
 from tests.support.moderation import apply_decision, create_applicant
 from tests.support.statements import record_statements
 
+INTERNAL_COLUMN_PATTERN = re.compile(r"attempt|due_at|erase_at|grid_|hash|needs_|token|version")
 # These hold nothing about a person beyond an id.
 WITHOUT_PERSONAL_DATA = {"pending_deactivations"}
 NOT_ERASED_ON_DELETION = {
@@ -62,17 +63,28 @@ def test_deletion_covers_every_table(api, client, professional):
     assert list_modified_tables(statements) == list_tables_except(NOT_ERASED_ON_DELETION)
 
 
+def list_exported_columns(transaction, *users):
+    return [
+        base_column
+        for user in users
+        for query in build_section_queries(
+            transaction, transaction.session.get_one(User, user.id)
+        ).values()
+        for column in query.selected_columns
+        for base_column in column.base_columns
+    ]
+
+
 def test_export_covers_every_table(api, client, professional):
-    def list_exported_tables(transaction, user_id):
-        queries = build_section_queries(transaction, transaction.session.get_one(User, user_id))
-        return {
-            column.table.name for query in queries.values() for column in query.selected_columns
-        }
+    columns = api.run_transaction(list_exported_columns, client, professional)
 
-    client_tables = api.run_transaction(list_exported_tables, client.id)
-    professional_tables = api.run_transaction(list_exported_tables, professional.id)
+    assert {column.table.name for column in columns} == list_tables_except(NOT_EXPORTED)
 
-    assert client_tables | professional_tables == list_tables_except(NOT_EXPORTED)
+
+def test_export_omits_internal_columns(api, client, professional):
+    columns = api.run_transaction(list_exported_columns, client, professional)
+
+    assert [str(column) for column in columns if INTERNAL_COLUMN_PATTERN.search(column.name)] == []
 
 
 def test_retention_covers_every_table(api, client, professional):
