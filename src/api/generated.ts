@@ -1305,12 +1305,22 @@ export type ReportReceipt = {
   id: string;
   status: ReportStatus;
 };
-export type ReportTargetType = 'request' | 'offer' | 'portfolio' | 'review' | 'reply';
+export type ReportTargetType =
+  'request' | 'offer' | 'portfolio' | 'review' | 'reply' | 'person' | 'appointment';
 export type Violation =
-  'spam' | 'offensive' | 'off_topic' | 'misleading' | 'copied' | 'personal_data';
+  | 'spam'
+  | 'offensive'
+  | 'off_topic'
+  | 'misleading'
+  | 'copied'
+  | 'personal_data'
+  | 'harassment'
+  | 'impersonation'
+  | 'unsafe'
+  | 'overcharged';
 export type ReportInput = {
   targetType: ReportTargetType;
-  /** For a reply, the id of its review. */
+  /** For a reply, the id of its review. For a person, the id of a professional, or of the caller's conversation or appointment with them. */
   targetId: string;
   reasonCode?: Violation | null;
   /** Required without `reasonCode`. */
@@ -1319,6 +1329,8 @@ export type ReportInput = {
 export type QueueCounts = {
   verificationCount: number;
   reportCount: number;
+  totalCount: number;
+  oldestQueuedAt: string | null;
 };
 export type PortfolioImage = {
   id: string;
@@ -1363,6 +1375,10 @@ export type DecisionReason =
   | 'misleading'
   | 'copied'
   | 'personal_data'
+  | 'harassment'
+  | 'impersonation'
+  | 'unsafe'
+  | 'overcharged'
   | 'repeated'
   | 'forged'
   | 'unreadable'
@@ -1379,6 +1395,9 @@ export type ItemContent = {
   serviceType: ServiceType | null;
   priceCents: number | null;
   stars: number | null;
+  start: string | null;
+  /** The zone of an appointment's `start`. */
+  country: Country | null;
   createdAt: string;
 };
 export type ModeratedUser = {
@@ -1397,6 +1416,8 @@ export type OpenReport = {
   /** The text when it was reported, if the author has since edited or deleted it. */
   originalText: string | null;
   author: ModeratedUser;
+  /** From the word list; `reason` has the matched words. */
+  isAutomatic: boolean;
   reasonCode: Violation | null;
   /** An account deletion erases this and `reasonCode`. */
   reason: string | null;
@@ -1460,7 +1481,9 @@ export type NotificationKind =
   | 'item_restored'
   | 'report_resolved'
   | 'account_suspended'
-  | 'suspension_lifted';
+  | 'suspension_lifted'
+  | 'queue_alert'
+  | 'queue_digest';
 export type InboxItem = {
   id: string;
   kind: NotificationKind;

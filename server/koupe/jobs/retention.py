@@ -15,6 +15,7 @@ from koupe.db.base import Base
 from koupe.db.database import Database
 from koupe.db.transaction import Transaction
 from koupe.idempotency.models import IdempotencyRecord
+from koupe.moderation.models import AccountLookup
 from koupe.notifications.models import Notification
 from koupe.privacy.erasure import erase_request_addresses
 from koupe.professionals.models import VerificationDocument
@@ -27,6 +28,7 @@ from koupe.uploads.service import delete_uploads
 BATCH_SIZE = 100
 UNUSED_UPLOAD_RETENTION = timedelta(hours=24)
 NOTIFICATION_RETENTION = timedelta(days=90)
+LOOKUP_RETENTION = timedelta(days=365)
 # A file is written before its row, so a recent one may belong to an upload in flight.
 MIN_ORPHAN_AGE = timedelta(hours=1)
 
@@ -105,6 +107,7 @@ def _build_expiry_conditions(now: datetime) -> dict[type[Base], ColumnElement[bo
         DeletedEmail: DeletedEmail.expires_at <= now,
         QuotaUsage: QuotaUsage.expires_at <= now,
         IdempotencyRecord: IdempotencyRecord.expires_at <= now,
+        AccountLookup: AccountLookup.created_at <= now - LOOKUP_RETENTION,
         Notification: Notification.created_at <= now - NOTIFICATION_RETENTION,
     }
 

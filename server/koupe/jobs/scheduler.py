@@ -22,6 +22,7 @@ from koupe.jobs import (
     message_alerts,
     passed_starts,
     pushes,
+    queue_alerts,
     reminders,
     retention,
 )
@@ -60,6 +61,7 @@ def build_jobs(database: Database, mailer: Mailer, push_gateway: PushGateway) ->
         Job(partial(write, passed_starts.notify_passed_starts), minute),
         Job(partial(write, lifecycle.complete_appointments), minute),
         Job(partial(write, reminders.create_reminders), minute),
+        Job(partial(write, queue_alerts.notify_moderators), minute),
         Job(partial(write, broadcasts.broadcast_next_request), 5 * second, "broadcast"),
         Job(partial(write, message_alerts.queue_message_alerts), second),
         Job(partial(pushes.send_due_pushes, database, push_gateway), second, "push"),

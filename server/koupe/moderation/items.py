@@ -2,16 +2,18 @@
 
 from collections.abc import Callable, Sequence
 from contextlib import suppress
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from datetime import date, datetime
 from typing import Any
 
 from sqlalchemy import select
 
+from koupe.appointments.models import Appointment
 from koupe.db.transaction import Transaction
-from koupe.enums import Role, ServiceType
+from koupe.enums import Country, Role, ServiceType
 from koupe.errors import NotFoundError, RequestClosedError
 from koupe.moderation.models import Report, ReportTargetType
+from koupe.moderation.people import get_other_party_id, resolve_person_id
 from koupe.offers.models import Offer
 from koupe.offers.queries import get_visible_offer
 from koupe.professionals.models import PortfolioItem, ProfessionalProfile
@@ -37,6 +39,8 @@ class Item:
     start: datetime | None = None
     request_id: str | None = None
     appointment_id: str | None = None
+    # The zone of `start`.
+    country: Country | None = None
 
 
 def find_item(
@@ -52,11 +56,11 @@ def find_reported_items(transaction: Transaction, reports: Sequence[Report]) -> 
         target_type: _load_items(
             transaction,
             target_type,
-            [report.target_id for report in reports if report.target_type is target_type],
+            [report.item_id for report in reports if report.target_type is target_type],
         )
         for target_type in {report.target_type for report in reports}
     }
-    return [items[report.target_type].get(report.target_id) for report in reports]
+    return [items[report.target_type].get(report.item_id) for report in reports]
 
 
 def get_visible_item(
@@ -82,6 +86,13 @@ def get_reportable_item(
     transaction: Transaction, user: User, target_type: ReportTargetType, target_id: str
 ) -> Item:
     """Also accept a request in the professional's area that closed while the report was typed."""
+    if target_type is ReportTargetType.PERSON:
+        person_id = resolve_person_id(transaction, user, target_id)
+        return _get_unhidden_item(transaction, target_type, person_id)
+    if target_type is ReportTargetType.APPOINTMENT:
+        other_party_id = get_other_party_id(transaction, user, target_id)
+        item = _get_unhidden_item(transaction, target_type, target_id)
+        return replace(item, author_id=other_party_id)
     if target_type is ReportTargetType.REQUEST and user.role is Role.PROFESSIONAL:
         item = _get_unhidden_item(transaction, target_type, target_id)
         profile = transaction.session.get_one(ProfessionalProfile, user.id)
@@ -160,7 +171,32 @@ def _build_reply_item(review: Review) -> Item | None:
     )
 
 
-ItemModel = type[Request | Offer | PortfolioItem | Review]
+def _build_appointment_item(appointment: Appointment) -> Item:
+    return Item(
+        author_id=appointment.professional_id,
+        is_hidden=False,
+        text=None,
+        created_at=appointment.created_at,
+        service_type=appointment.service_type,
+        price_cents=appointment.price_cents,
+        start=appointment.start,
+        country=appointment.country,
+    )
+
+
+def _build_person_item(user: User, profile: ProfessionalProfile | None) -> Item:
+    lines = [user.display_name, profile.bio] if profile else [user.display_name]
+    avatar_id = profile.avatar_id if profile else None
+    return Item(
+        author_id=user.id,
+        is_hidden=False,
+        text="\n".join(filter(None, lines)),
+        created_at=user.created_at,
+        images=[FileLink.from_upload_id(avatar_id)] if avatar_id else [],
+    )
+
+
+ItemModel = type[Request | Offer | PortfolioItem | Review | Appointment]
 
 ITEM_SOURCES: dict[ReportTargetType, tuple[ItemModel, Callable[[Any], Item | None]]] = {
     ReportTargetType.REQUEST: (Request, _build_request_item),
@@ -168,12 +204,24 @@ ITEM_SOURCES: dict[ReportTargetType, tuple[ItemModel, Callable[[Any], Item | Non
     ReportTargetType.PORTFOLIO: (PortfolioItem, _build_portfolio_item),
     ReportTargetType.REVIEW: (Review, _build_review_item),
     ReportTargetType.REPLY: (Review, _build_reply_item),
+    ReportTargetType.APPOINTMENT: (Appointment, _build_appointment_item),
 }
 
 
 def _load_items(
     transaction: Transaction, target_type: ReportTargetType, target_ids: list[str]
 ) -> dict[str, Item | None]:
+    if target_type is ReportTargetType.PERSON:
+        return _load_people(transaction, target_ids)
     model, build_item = ITEM_SOURCES[target_type]
     rows = transaction.session.execute(select(model.id, model).where(model.id.in_(target_ids)))
     return {target_id: build_item(row) for target_id, row in rows}
+
+
+def _load_people(transaction: Transaction, user_ids: list[str]) -> dict[str, Item | None]:
+    rows = transaction.session.execute(
+        select(User, ProfessionalProfile)
+        .outerjoin(ProfessionalProfile, ProfessionalProfile.user_id == User.id)
+        .where(User.id.in_(user_ids), User.deletion_requested_at.is_(None))
+    )
+    return {user.id: _build_person_item(user, profile) for user, profile in rows}

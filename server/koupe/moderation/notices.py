@@ -14,6 +14,9 @@ def build_item_details(
     transaction: Transaction, target_type: ReportTargetType, item: Item, *, variant: str
 ) -> NotificationDetails:
     """The details hold no text of the item, so any recipient may store them."""
+    if target_type is ReportTargetType.PERSON:
+        # The date of the sign-up would link an anonymous client's requests.
+        return NotificationDetails(variant=variant, item_type=target_type)
     country = transaction.session.get_one(User, item.author_id).country
     return NotificationDetails(
         variant=variant,

@@ -8,21 +8,21 @@ from koupe.api.schemas import Page
 from koupe.db.transaction import Transaction
 from koupe.enums import Language
 from koupe.moderation.items import Item, find_reported_items
-from koupe.moderation.models import Decision, DecisionKind, Report, ReportStatus
+from koupe.moderation.models import CONDUCT_TARGET_TYPES, Decision, DecisionKind, Report
+from koupe.moderation.queue import IS_OPEN, IS_PENDING
 from koupe.moderation.schemas import (
     HiddenItem,
     ItemContent,
     ModeratedUser,
     OpenReport,
     PendingVerification,
-    QueueCounts,
     ReportAction,
     SuspendedAccount,
 )
 from koupe.moderation.suspensions import can_suspend
 from koupe.notifications.rendering import render_reason
 from koupe.professionals import portfolio, verification
-from koupe.professionals.models import ProfessionalProfile, VerificationStatus
+from koupe.professionals.models import ProfessionalProfile
 from koupe.professionals.queries import build_summary
 from koupe.professionals.schemas import Document, PortfolioImage
 from koupe.users.models import User
@@ -30,17 +30,7 @@ from koupe.users.models import User
 Moderator = aliased(User)
 ItemReport = aliased(Report)
 
-IS_PENDING = ProfessionalProfile.verification == VerificationStatus.PENDING
-IS_OPEN = Report.status == ReportStatus.OPEN
 DECISION_SORT_KEY = (Decision.created_at, Decision.id)
-
-
-def count_queues(transaction: Transaction, _user: User) -> QueueCounts:
-    session = transaction.session
-    return QueueCounts(
-        verification_count=session.scalars(select(func.count()).where(IS_PENDING)).one(),
-        report_count=session.scalars(select(func.count()).where(IS_OPEN)).one(),
-    )
 
 
 def list_pending_verifications(
@@ -140,6 +130,7 @@ def _select_open_reports() -> Select[Report, User, int]:
         .where(
             ItemReport.target_id == Report.target_id,
             ItemReport.target_type == Report.target_type,
+            ItemReport.author_id == Report.author_id,
             ItemReport.status == Report.status,
         )
         .scalar_subquery()
@@ -194,7 +185,7 @@ def _build_open_report(
     is_allowed: dict[ReportAction, bool] = {
         "approve": item is not None,
         "reject": True,
-        "hide": item is not None,
+        "hide": item is not None and report.target_type not in CONDUCT_TARGET_TYPES,
         "suspend": can_suspend(author),
     }
     return OpenReport(
@@ -204,6 +195,7 @@ def _build_open_report(
         content=item and ItemContent.model_validate(item),
         original_text=None if is_text_unchanged else report.reported_text,
         author=_build_moderated_user(author, language),
+        is_automatic=report.reporter_id is None,
         reason_code=report.reason_code,
         reason=report.reason,
         report_count=report_count,

@@ -6,10 +6,18 @@ from typing import Literal
 from sqlalchemy import Select, select
 
 from koupe.db.transaction import Transaction
+from koupe.enums import Role
 from koupe.errors import ForbiddenError, InvalidStateError, NotFoundError
 from koupe.moderation.decisions import notify_subject, record_decision, require_reason
 from koupe.moderation.items import Item, find_item, get_reportable_item
-from koupe.moderation.models import Decision, DecisionKind, Report, ReportStatus, ReportTargetType
+from koupe.moderation.models import (
+    CONDUCT_TARGET_TYPES,
+    Decision,
+    DecisionKind,
+    Report,
+    ReportStatus,
+    ReportTargetType,
+)
 from koupe.moderation.notices import build_author_details, build_item_details
 from koupe.moderation.schemas import DecisionInput, ReportInput, ReportReceipt
 from koupe.moderation.visibility import set_item_hidden
@@ -41,7 +49,10 @@ def create_report(transaction: Transaction, user: User, *, body: ReportInput) ->
         "reason": body.reason or None,
         "reported_text": item.text,
     }
-    open_reports = select_open_reports(body.target_type, body.target_id)
+    # A client's reports on one professional are counted together, from whichever screen.
+    names_professional = body.target_type is ReportTargetType.PERSON and user.role is Role.CLIENT
+    target_id = item.author_id if names_professional else body.target_id
+    open_reports = select_open_reports(body.target_type, target_id)
     if identical_report := transaction.session.scalar(open_reports.filter_by(**values)):
         return identical_report.id
     quotas.consume_quota(transaction, quotas.REPORTS, user.id)
@@ -49,7 +60,7 @@ def create_report(transaction: Transaction, user: User, *, body: ReportInput) ->
     report = Report(
         **values,
         target_type=body.target_type,
-        target_id=body.target_id,
+        target_id=target_id,
         author_id=item.author_id,
         created_at=transaction.now,
     )
@@ -62,14 +73,15 @@ def get_receipt(transaction: Transaction, _user: User, report_id: str) -> Report
 
 def approve_reported_item(transaction: Transaction, moderator: User, *, report_id: str) -> None:
     report = _get_open_report(transaction, report_id)
-    _resolve_item_reports(transaction, report, outcome="kept")
+    is_appointment = report.target_type is ReportTargetType.APPOINTMENT
+    _resolve_item_reports(transaction, report, outcome="handled" if is_appointment else "kept")
     _record_report_decision(transaction, moderator, DecisionKind.APPROVE_REPORTED_ITEM, report)
 
 
 def dismiss_report(transaction: Transaction, moderator: User, *, report_id: str) -> None:
     report = _get_open_report(transaction, report_id)
     details = REMOVED_ITEM_DETAILS
-    if item := find_item(transaction, report.target_type, report.target_id):
+    if item := find_item(transaction, report.target_type, report.item_id):
         details = build_item_details(transaction, report.target_type, item, variant="kept")
     _resolve_reports(transaction, [report], details)
     _record_report_decision(transaction, moderator, DecisionKind.DISMISS_REPORT, report)
@@ -79,6 +91,8 @@ def hide_item(
     transaction: Transaction, moderator: User, *, report_id: str, body: DecisionInput
 ) -> None:
     report = _get_open_report(transaction, report_id)
+    if report.target_type in CONDUCT_TARGET_TYPES:
+        raise InvalidStateError(f"target_type={report.target_type} cannot be hidden.")
     _resolve_item_reports(transaction, report, outcome="hidden")
     set_item_hidden(transaction, report.target_type, report.target_id, is_hidden=True)
     decision = _record_report_decision(transaction, moderator, DecisionKind.HIDE_ITEM, report, body)
@@ -114,6 +128,16 @@ def resolve_reports_on_deleted_account(transaction: Transaction, author_id: str)
     _resolve_reports(transaction, reports, REMOVED_ITEM_DETAILS)
 
 
+def resolve_conduct_reports(transaction: Transaction, author_id: str) -> None:
+    """Resolve the reports on a person and their appointments, after a decision on the account."""
+    reports = transaction.session.scalars(
+        select(Report)
+        .filter_by(author_id=author_id, status=ReportStatus.OPEN)
+        .where(Report.target_type.in_(CONDUCT_TARGET_TYPES))
+    ).all()
+    _resolve_reports(transaction, reports, NotificationDetails(variant="handled"))
+
+
 def _get_open_report(transaction: Transaction, report_id: str) -> Report:
     report = transaction.session.get(Report, report_id)
     if report is None:
@@ -124,18 +148,21 @@ def _get_open_report(transaction: Transaction, report_id: str) -> Report:
 
 
 def _get_item(transaction: Transaction, report: Report) -> Item:
-    item = find_item(transaction, report.target_type, report.target_id)
+    item = find_item(transaction, report.target_type, report.item_id)
     if item is None:
         raise InvalidStateError("The author has deleted the reported item.")
     return item
 
 
 def _resolve_item_reports(
-    transaction: Transaction, report: Report, *, outcome: Literal["kept", "hidden"]
+    transaction: Transaction, report: Report, *, outcome: Literal["kept", "hidden", "handled"]
 ) -> None:
     """Resolve every open report on the item of `report`."""
     item = _get_item(transaction, report)
-    open_reports = select_open_reports(report.target_type, report.target_id)
+    # Each party can report the other on the same appointment or conversation.
+    open_reports = select_open_reports(report.target_type, report.target_id).filter_by(
+        author_id=report.author_id
+    )
     details = build_item_details(transaction, report.target_type, item, variant=outcome)
     _resolve_reports(transaction, transaction.session.scalars(open_reports).all(), details)
 
@@ -147,7 +174,7 @@ def _resolve_reports(
     for report in reports:
         report.status = ReportStatus.RESOLVED
         report.reported_text = None
-    for reporter_id in {report.reporter_id for report in reports}:
+    for reporter_id in {report.reporter_id for report in reports if report.reporter_id}:
         create_notification(
             transaction,
             user_id=reporter_id,

@@ -6,7 +6,7 @@ from koupe.api.pagination import PageQuery
 from koupe.api.schemas import Page
 from koupe.auth.dependencies import ClientOrProfessionalCaller, ModeratorCaller
 from koupe.idempotency.service import OptionalIdempotencyKey
-from koupe.moderation import queries, reports, suspensions, verifications
+from koupe.moderation import queries, queue, reports, suspensions, verifications
 from koupe.moderation.schemas import (
     DecisionInput,
     HiddenItem,
@@ -32,7 +32,7 @@ async def create_report(
 
 @router.get("/moderation/counts")
 async def get_queue_counts(caller: ModeratorCaller) -> QueueCounts:
-    return await caller.run_read_transaction(queries.count_queues)
+    return await caller.run_read_transaction(queue.count_queues)
 
 
 @router.get("/moderation/verifications")
@@ -111,7 +111,7 @@ async def list_suspended_accounts(
 
 @router.post("/moderation/accounts/{user_id}/suspend", status_code=204)
 async def suspend_account(caller: ModeratorCaller, user_id: str, body: DecisionInput) -> None:
-    """Reports on the account's items stay open."""
+    """Resolves the reports on the person and their appointments; those on items stay open."""
     await caller.run_write_transaction(suspensions.suspend_account, user_id=user_id, body=body)
 
 

@@ -17,7 +17,10 @@ ReportAction = Literal["approve", "reject", "hide", "suspend"]
 
 class ReportInput(Schema):
     target_type: ReportTargetType
-    target_id: Id = Field(description="For a reply, the id of its review.")
+    target_id: Id = Field(
+        description="For a reply, the id of its review. For a person, the id of a professional, or "
+        "of the caller's conversation or appointment with them."
+    )
     reason_code: Violation | None = None
     reason: ShortText | None = Field(None, description="Required without `reasonCode`.")
 
@@ -67,6 +70,8 @@ class ItemContent(Schema):
     service_type: ServiceType | None
     price_cents: int | None
     stars: int | None
+    start: datetime | None
+    country: Country | None = Field(description="The zone of an appointment's `start`.")
     created_at: datetime
 
 
@@ -79,6 +84,7 @@ class OpenReport(Schema):
         description="The text when it was reported, if the author has since edited or deleted it."
     )
     author: ModeratedUser
+    is_automatic: bool = Field(description="From the word list; `reason` has the matched words.")
     reason_code: Violation | None
     reason: str | None = Field(description="An account deletion erases this and `reasonCode`.")
     report_count: int = Field(description="The users with an open report on the item.")
@@ -110,3 +116,5 @@ class SuspendedAccount(Schema):
 class QueueCounts(Schema):
     verification_count: int
     report_count: int
+    total_count: int
+    oldest_queued_at: datetime | None

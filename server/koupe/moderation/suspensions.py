@@ -7,6 +7,7 @@ from koupe.enums import Role
 from koupe.errors import InvalidStateError, NotFoundError
 from koupe.moderation.decisions import notify_subject, record_decision
 from koupe.moderation.models import Decision, DecisionKind
+from koupe.moderation.reports import resolve_conduct_reports
 from koupe.moderation.schemas import DecisionInput
 from koupe.notifications.models import NotificationKind
 from koupe.privacy.account_log import log_account_state
@@ -26,6 +27,7 @@ def suspend_account(
         raise InvalidStateError("The account is already suspended or deleted.")
     user.suspended_at = transaction.now
     deactivate_account(transaction, user)
+    resolve_conduct_reports(transaction, user_id)
     decision = record_decision(
         transaction, moderator, DecisionKind.SUSPEND_ACCOUNT, subject_id=user_id, body=body
     )

@@ -31,6 +31,8 @@ class NotificationKind(StrEnum):
     REPORT_RESOLVED = auto()
     ACCOUNT_SUSPENDED = auto()
     SUSPENSION_LIFTED = auto()
+    QUEUE_ALERT = auto()
+    QUEUE_DIGEST = auto()
 
 
 OUTBOX_ONLY_KINDS = (NotificationKind.NEW_REQUEST, NotificationKind.NEW_MESSAGE)

@@ -18,6 +18,7 @@ EMAIL_KINDS = {
     NotificationKind.ITEM_RESTORED,
     NotificationKind.ACCOUNT_SUSPENDED,
     NotificationKind.SUSPENSION_LIFTED,
+    NotificationKind.QUEUE_DIGEST,
 }
 
 

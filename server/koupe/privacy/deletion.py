@@ -17,7 +17,7 @@ from koupe.db.transaction import Transaction
 from koupe.enums import PlaceType, Role
 from koupe.errors import NotFoundError
 from koupe.idempotency.models import IdempotencyRecord
-from koupe.moderation.models import Decision, Report, ReportTargetType
+from koupe.moderation.models import AccountLookup, Decision, Report, ReportTargetType
 from koupe.moderation.reports import resolve_reports_on_deleted_account
 from koupe.notifications.models import IS_INDEXED_BY_USER, Notification
 from koupe.offers.models import Offer
@@ -136,6 +136,7 @@ def _erase_moderation_data(transaction: Transaction, user: User) -> None:
     review_report = select(Report).where(Report.id == Decision.report_id, is_on_review)
     session.execute(decisions.values(reason_code=None, note=None))
     session.execute(decisions.where(~review_report.exists()).values(is_in_effect=False))
+    session.execute(update(AccountLookup).filter_by(subject_id=user.id).values(subject_id=None))
     emit_moderation_change(transaction)
 
 

@@ -95,7 +95,7 @@ class Request(Base):
     # Set when the request opens or closes, until the broadcast job has processed it.
     needs_broadcast: Mapped[bool] = mapped_column(default=True)
     notified_count: Mapped[int | None]
-    created_at: Mapped[dt.datetime]
+    created_at: Mapped[dt.datetime] = mapped_column(index=True)
     # When the photos and the exact location are due for erasure.
     erase_at: Mapped[dt.datetime | None]
 

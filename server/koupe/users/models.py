@@ -27,7 +27,7 @@ class User(Base):
     role: Mapped[Role]
     email: Mapped[str | None] = mapped_column(unique=True)
     display_name: Mapped[str | None]
-    phone: Mapped[str | None]
+    phone: Mapped[str | None] = mapped_column(index=True)
     country: Mapped[Country]
     language: Mapped[Language]
     created_at: Mapped[datetime]

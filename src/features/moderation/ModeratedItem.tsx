@@ -14,6 +14,8 @@ const TARGET_ICONS: Record<ReportTargetType, IconName> = {
   portfolio: 'image-outline',
   review: 'star-outline',
   reply: 'reply-outline',
+  person: 'account-outline',
+  appointment: 'calendar-outline',
 };
 
 function ContentTile({ content }: { content: ItemContent }): ReactElement {

@@ -18,6 +18,7 @@ const REPORT: OpenReport = {
     language: 'el',
     isSuspended: false,
   },
+  isAutomatic: false,
   reasonCode: null,
   reason: null,
   reportCount: 1,

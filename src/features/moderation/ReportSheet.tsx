@@ -24,7 +24,7 @@ export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps)
   return (
     <ReasonSheet
       title={t(`report.titles.${targetType}`)}
-      message={t('report.message')}
+      message={t(targetType === 'appointment' ? 'report.appointmentMessage' : 'report.message')}
       presets={VIOLATIONS[targetType]}
       submitLabel={t('report.submit')}
       successMessage={t('report.sent')}

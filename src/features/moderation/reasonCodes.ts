@@ -7,4 +7,6 @@ export const VIOLATIONS: Record<ReportTargetType, Violation[]> = {
   portfolio: ['spam', 'offensive', 'copied', 'personal_data'],
   review: ['spam', 'offensive', 'misleading', 'personal_data'],
   reply: ['spam', 'offensive', 'misleading', 'personal_data'],
+  person: ['harassment', 'offensive', 'impersonation', 'spam'],
+  appointment: ['harassment', 'unsafe', 'overcharged'],
 };

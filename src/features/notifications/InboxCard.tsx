@@ -33,6 +33,8 @@ const KIND_STYLES: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   report_resolved: { icon: 'flag-outline', tone: 'neutral' },
   account_suspended: { icon: 'account-lock-outline', tone: 'error' },
   suspension_lifted: { icon: 'account-check-outline', tone: 'success' },
+  queue_alert: { icon: 'inbox-outline', tone: 'warning' },
+  queue_digest: { icon: 'inbox-outline', tone: 'warning' },
 };
 
 type InboxCardProps = {

@@ -1,0 +1,132 @@
+"""Reports on a person, and on a problem with an appointment."""
+
+import io
+import zipfile
+
+import pytest
+
+from tests.support.factories import (
+    create_appointment,
+    create_client,
+    create_professional,
+    create_request,
+    read_error,
+    read_json,
+)
+from tests.support.moderation import (
+    apply_decision,
+    list_notification_details,
+    send_decision,
+    send_report,
+)
+
+
+def open_conversation(client, professional):
+    body = {"requestId": create_request(client)["id"]}
+    return read_json(professional.post("/conversations", body))
+
+
+def list_reports(moderator):
+    return moderator.list_items("/moderation/reports")
+
+
+def test_report_on_a_professional_shows_name_and_bio(api, client, moderator):
+    professional = create_professional(api, bio="Cheapest in town.")
+
+    send_report(client, "person", professional.id)
+
+    [report] = list_reports(moderator)
+    assert report["content"]["text"] == "Sofia Nikolaou\nCheapest in town."
+
+
+def test_person_is_reported_from_an_appointment(client, professional, moderator):
+    send_report(professional, "person", create_appointment(client, professional)["id"])
+
+    assert [report["author"]["id"] for report in list_reports(moderator)] == [client.id]
+
+
+def test_person_is_reported_from_a_conversation(client, professional, moderator):
+    send_report(professional, "person", open_conversation(client, professional)["id"])
+
+    assert [report["author"]["id"] for report in list_reports(moderator)] == [client.id]
+
+
+def test_client_cannot_be_reported_by_user_id(client, professional):
+    assert read_error(send_report(professional, "person", client.id)) == (404, "not_found")
+
+
+@pytest.mark.parametrize("target_type", ["person", "appointment"])
+def test_only_a_party_reports_from_an_appointment(api, client, professional, target_type):
+    appointment = create_appointment(client, professional)
+
+    assert send_report(create_client(api), target_type, appointment["id"]).status_code == 404
+
+
+def test_reports_do_not_link_two_conversations_of_one_client(client, professional):
+    conversations = [open_conversation(client, professional) for _ in range(2)]
+
+    first, second = (read_json(send_report(professional, "person", c["id"])) for c in conversations)
+
+    assert first["id"] != second["id"]
+
+
+@pytest.mark.parametrize("private_value", ["id", "name"])
+def test_reporter_learns_nothing_about_an_unbooked_client(
+    api, professional, moderator, private_value
+):
+    client = create_client(api, name="Katerina Dimou")
+    conversation = open_conversation(client, professional)
+    report = read_json(send_report(professional, "person", conversation["id"]))
+    apply_decision(moderator, f"reports/{report['id']}/approve")
+
+    archive = zipfile.ZipFile(io.BytesIO(professional.get("/me/export").content))
+
+    exported = b"".join(archive.read(name) for name in archive.namelist())
+    assert {"id": client.id, "name": "Katerina"}[private_value].encode() not in exported
+
+
+def test_notice_about_a_person_holds_no_sign_up_date(client, professional, moderator):
+    report = read_json(send_report(client, "person", professional.id))
+
+    apply_decision(moderator, f"reports/{report['id']}/approve")
+
+    assert list_notification_details(client, "report_resolved") == [
+        {"variant": "kept", "item_type": "person"}
+    ]
+
+
+def test_problem_with_an_appointment_reaches_the_queue(client, professional, moderator):
+    appointment = create_appointment(client, professional)
+
+    send_report(client, "appointment", appointment["id"])
+
+    [report] = list_reports(moderator)
+    assert report["author"]["id"] == professional.id
+    assert report["content"]["start"] == appointment["start"]
+
+
+def test_handling_a_problem_keeps_the_report_of_the_other_party(client, professional, moderator):
+    appointment = create_appointment(client, professional)
+    report = read_json(send_report(client, "appointment", appointment["id"]))
+    send_report(professional, "appointment", appointment["id"])
+
+    apply_decision(moderator, f"reports/{report['id']}/approve")
+
+    assert [report["author"]["id"] for report in list_reports(moderator)] == [client.id]
+
+
+def test_person_cannot_be_hidden(client, professional, moderator):
+    report = read_json(send_report(client, "person", professional.id))
+
+    response = send_decision(moderator, f"reports/{report['id']}/hide")
+
+    assert read_error(response) == (409, "invalid_state")
+
+
+def test_suspension_resolves_reports_on_the_person(client, professional, moderator):
+    send_report(client, "person", professional.id)
+
+    apply_decision(moderator, f"accounts/{professional.id}/suspend")
+
+    assert list_reports(moderator) == []
+    assert list_notification_details(client, "report_resolved") == [{"variant": "handled"}]
