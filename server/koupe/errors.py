@@ -27,6 +27,7 @@ FieldErrorCode = Literal[
     "outside_own_country",
     "not_on_request_date",
     "schedule_conflict",
+    "start_unchanged",
     "premises_missing",
     "premises_in_use",
     "upload_missing",
@@ -151,7 +152,7 @@ class OfferStartPassedError(ApiError):
 
 class ProfessionalUnavailableError(ApiError):
     status_code, code = 409, "professional_unavailable"
-    message = "The professional has another appointment at the offer's time."
+    message = "The professional is not free at the proposed time."
 
 
 class AlreadyReviewedError(ApiError):
@@ -223,6 +224,10 @@ class DailyUploadLimitError(ApiError):
 
 class DailyReportLimitError(ApiError):
     status_code, code = 429, "daily_report_limit"
+
+
+class RescheduleLimitError(ApiError):
+    status_code, code = 429, "reschedule_limit"
 
 
 class AreaChangeLimitError(ApiError):

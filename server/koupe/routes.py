@@ -4,6 +4,7 @@ from koupe.appointments.router import router as appointments_router
 from koupe.auth.router import router as auth_router
 from koupe.bookings.router import router as bookings_router
 from koupe.conversations.router import router as conversations_router
+from koupe.disputes.router import router as disputes_router
 from koupe.file_access.router import router as file_access_router
 from koupe.moderation.router import router as moderation_router
 from koupe.notifications.router import router as notifications_router
@@ -12,6 +13,7 @@ from koupe.places.router import router as places_router
 from koupe.privacy.router import router as privacy_router
 from koupe.professionals.router import router as professionals_router
 from koupe.requests.router import router as requests_router
+from koupe.reschedules.router import router as reschedules_router
 from koupe.reviews.router import router as reviews_router
 from koupe.uploads.router import router as uploads_router
 from koupe.users.router import router as users_router
@@ -22,6 +24,7 @@ API_ROUTERS = [
     auth_router,
     bookings_router,
     conversations_router,
+    disputes_router,
     file_access_router,
     moderation_router,
     notifications_router,
@@ -29,6 +32,7 @@ API_ROUTERS = [
     places_router,
     professionals_router,
     requests_router,
+    reschedules_router,
     reviews_router,
     uploads_router,
     users_router,

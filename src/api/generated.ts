@@ -162,6 +162,41 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.body,
       }),
     }),
+    createDispute: build.mutation<CreateDisputeApiResponse, CreateDisputeApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/dispute`,
+        method: 'POST',
+        body: queryArg.disputeInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listOpenDisputes: build.query<ListOpenDisputesApiResponse, ListOpenDisputesApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/moderation/disputes`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listDisputeMessages: build.query<ListDisputeMessagesApiResponse, ListDisputeMessagesApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/moderation/disputes/${encodeURIComponent(String(queryArg.disputeId))}/messages`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    decideDispute: build.mutation<DecideDisputeApiResponse, DecideDisputeApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/moderation/disputes/${encodeURIComponent(String(queryArg.disputeId))}/decide`,
+        method: 'POST',
+        body: queryArg.disputeDecisionInput,
+      }),
+    }),
     downloadFile: build.query<DownloadFileApiResponse, DownloadFileApiArg>({
       query: (queryArg) => ({
         url: `/v1/uploads/${encodeURIComponent(String(queryArg.uploadId))}`,
@@ -490,6 +525,48 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/v1/requests/${encodeURIComponent(String(queryArg.requestId))}`,
       }),
     }),
+    getRescheduleOptions: build.query<GetRescheduleOptionsApiResponse, GetRescheduleOptionsApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/reschedule-options`,
+      }),
+    }),
+    proposeReschedule: build.mutation<ProposeRescheduleApiResponse, ProposeRescheduleApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/reschedule-proposals`,
+        method: 'POST',
+        body: queryArg.proposalInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    acceptReschedule: build.mutation<AcceptRescheduleApiResponse, AcceptRescheduleApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/reschedule-proposals/${encodeURIComponent(String(queryArg.proposalId))}/accept`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    declineReschedule: build.mutation<DeclineRescheduleApiResponse, DeclineRescheduleApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/reschedule-proposals/${encodeURIComponent(String(queryArg.proposalId))}/decline`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    withdrawReschedule: build.mutation<WithdrawRescheduleApiResponse, WithdrawRescheduleApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/reschedule-proposals/${encodeURIComponent(String(queryArg.proposalId))}/withdraw`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
     listReviews: build.query<ListReviewsApiResponse, ListReviewsApiArg>({
       query: (queryArg) => ({
         url: `/v1/professionals/${encodeURIComponent(String(queryArg.professionalId))}/reviews`,
@@ -632,6 +709,29 @@ export type MarkConversationReadApiResponse = unknown;
 export type MarkConversationReadApiArg = {
   conversationId: string;
   body: ReadInput | null;
+};
+export type CreateDisputeApiResponse = /** status 201 Successful Response */ AppointmentDetail;
+export type CreateDisputeApiArg = {
+  appointmentId: string;
+  'Idempotency-Key'?: string;
+  disputeInput: DisputeInput;
+};
+export type ListOpenDisputesApiResponse = /** status 200 Successful Response */ PageOpenDispute;
+export type ListOpenDisputesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListDisputeMessagesApiResponse =
+  /** status 200 Successful Response */ PageMessageDetail;
+export type ListDisputeMessagesApiArg = {
+  disputeId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type DecideDisputeApiResponse = unknown;
+export type DecideDisputeApiArg = {
+  disputeId: string;
+  disputeDecisionInput: DisputeDecisionInput;
 };
 export type DownloadFileApiResponse = /** status 200 Successful Response */ Blob;
 export type DownloadFileApiArg = {
@@ -838,6 +938,32 @@ export type GetRequestApiResponse =
 export type GetRequestApiArg = {
   requestId: string;
 };
+export type GetRescheduleOptionsApiResponse =
+  /** status 200 Successful Response */ RescheduleOptions;
+export type GetRescheduleOptionsApiArg = {
+  appointmentId: string;
+};
+export type ProposeRescheduleApiResponse = /** status 201 Successful Response */ ProposalDetail;
+export type ProposeRescheduleApiArg = {
+  appointmentId: string;
+  'Idempotency-Key'?: string;
+  proposalInput: ProposalInput;
+};
+export type AcceptRescheduleApiResponse = /** status 200 Successful Response */ AppointmentDetail;
+export type AcceptRescheduleApiArg = {
+  proposalId: string;
+  'Idempotency-Key'?: string;
+};
+export type DeclineRescheduleApiResponse = /** status 200 Successful Response */ ProposalDetail;
+export type DeclineRescheduleApiArg = {
+  proposalId: string;
+  'Idempotency-Key'?: string;
+};
+export type WithdrawRescheduleApiResponse = /** status 200 Successful Response */ ProposalDetail;
+export type WithdrawRescheduleApiArg = {
+  proposalId: string;
+  'Idempotency-Key'?: string;
+};
 export type ListReviewsApiResponse = /** status 200 Successful Response */ PagePublicReview;
 export type ListReviewsApiArg = {
   professionalId: string;
@@ -925,6 +1051,7 @@ export type ErrorResponse = {
     | 'daily_message_limit'
     | 'daily_upload_limit'
     | 'daily_report_limit'
+    | 'reschedule_limit'
     | 'area_change_limit'
     | 'internal_error'
     | 'email_unavailable'
@@ -957,6 +1084,7 @@ export type ErrorResponse = {
       | 'outside_own_country'
       | 'not_on_request_date'
       | 'schedule_conflict'
+      | 'start_unchanged'
       | 'premises_missing'
       | 'premises_in_use'
       | 'upload_missing'
@@ -1006,9 +1134,32 @@ export type PageBlockedPerson = {
   items: BlockedPerson[];
   nextCursor: string | null;
 };
+export type ProposalStatus =
+  'pending' | 'accepted' | 'declined' | 'withdrawn' | 'superseded' | 'expired' | 'cancelled';
+export type ProposalDetail = {
+  id: string;
+  appointmentId: string;
+  proposedBy: Role;
+  start: string;
+  end: string;
+  message: string | null;
+  status: ProposalStatus;
+  expiresAt: string;
+  actions: ('accept' | 'decline' | 'withdraw')[];
+};
 export type PlaceType = 'client' | 'premises';
 export type AppointmentStatus = 'scheduled' | 'completed' | 'cancelled';
-export type CancellationReason = 'plans_changed' | 'illness' | 'no_show' | 'account_closed';
+export type CancellationReason =
+  'plans_changed' | 'illness' | 'no_show' | 'could_not_attend' | 'agreed' | 'account_closed';
+export type DisputeOutcome = 'took_place' | 'client_absent' | 'professional_absent' | 'no_fault';
+export type AppointmentDispute = {
+  id: string;
+  openedBy: Role;
+  /** Only its author and moderators can read it. */
+  text: string | null;
+  /** Null until a moderator has decided. */
+  outcome: DisputeOutcome | null;
+};
 export type AppointmentClient = {
   displayName: string;
   shortName: string;
@@ -1075,8 +1226,14 @@ export type AppointmentDetail = {
   professionalId: string;
   serviceType: ServiceType;
   priceCents: number;
+  /** The message of the accepted offer. */
+  message: string | null;
   start: string;
   end: string;
+  /** The start before the latest reschedule. */
+  previousStart: string | null;
+  /** The pending proposal. */
+  rescheduleProposal: ProposalDetail | null;
   placeType: PlaceType;
   addressText: string | null;
   addressDetails: string | null;
@@ -1088,6 +1245,8 @@ export type AppointmentDetail = {
   cancelledBy: Role | null;
   cancellationReasonCode: CancellationReason | null;
   cancellationReason: string | null;
+  disputeDeadline: string | null;
+  dispute: AppointmentDispute | null;
   client: AppointmentClient;
   professional: ProfessionalSummary;
   professionalPhone: string | null;
@@ -1096,7 +1255,9 @@ export type AppointmentDetail = {
   review: AppointmentReview | null;
   /** The caller's block of the other party. */
   blockId: string | null;
-  actions: ('cancel' | 'report_no_show' | 'complete' | 'review' | 'duplicate')[];
+  actions: (
+    'cancel' | 'reschedule' | 'report_no_show' | 'dispute' | 'complete' | 'review' | 'duplicate'
+  )[];
 };
 export type PageAppointmentDetail = {
   items: AppointmentDetail[];
@@ -1104,7 +1265,8 @@ export type PageAppointmentDetail = {
 };
 export type AppointmentPeriod = 'upcoming' | 'past';
 export type CancellationInput = {
-  reasonCode?: ('plans_changed' | 'illness' | 'no_show') | null;
+  /** `no_show` (the other party was absent), `could_not_attend` and `agreed` apply from the start time on. */
+  reasonCode?: ('plans_changed' | 'illness' | 'no_show' | 'could_not_attend' | 'agreed') | null;
   reason?: string | null;
 };
 export type CodeReceipt = {
@@ -1300,6 +1462,45 @@ export type ReadInput = {
   /** The last message that was shown. Defaults to the newest. */
   sequence?: number | null;
 };
+export type DisputeInput = {
+  text: string;
+};
+export type DisputeParty = {
+  id: string;
+  displayName: string;
+  /** The party's undisputed or upheld no-shows. */
+  noShowCount: number;
+};
+export type OpenDispute = {
+  id: string;
+  appointmentId: string;
+  serviceType: ServiceType;
+  priceCents: number;
+  start: string;
+  placeType: PlaceType;
+  country: Country;
+  client: DisputeParty;
+  professional: DisputeParty;
+  cancelledAt: string;
+  cancellationReasonCode: CancellationReason | null;
+  cancellationReason: string | null;
+  /** The other party cancelled. */
+  openedBy: Role;
+  /** An account deletion erases this and `cancellationReason`. */
+  text: string | null;
+  createdAt: string;
+};
+export type PageOpenDispute = {
+  items: OpenDispute[];
+  nextCursor: string | null;
+};
+export type PageMessageDetail = {
+  items: MessageDetail[];
+  nextCursor: string | null;
+};
+export type DisputeDecisionInput = {
+  outcome: DisputeOutcome;
+};
 export type ReportStatus = 'open' | 'resolved';
 export type ReportReceipt = {
   id: string;
@@ -1472,6 +1673,13 @@ export type NotificationKind =
   | 'appointment_cancelled'
   | 'appointment_address_changed'
   | 'appointment_reminder'
+  | 'appointment_rescheduled'
+  | 'reschedule_proposed'
+  | 'reschedule_declined'
+  | 'reschedule_withdrawn'
+  | 'reschedule_expired'
+  | 'dispute_opened'
+  | 'dispute_decided'
   | 'review_prompt'
   | 'new_review'
   | 'review_reply'
@@ -1803,6 +2011,19 @@ export type RequestEstimate = {
   matchingProfessionalCount: number;
   priceRange: PriceRange | null;
 };
+export type RescheduleDay = {
+  date: string;
+  /** When the professional is free and working. */
+  starts: string[];
+};
+export type RescheduleOptions = {
+  /** Every day that a proposal may name. */
+  days: RescheduleDay[];
+};
+export type ProposalInput = {
+  start: string;
+  message?: string | null;
+};
 export type PublicReview = {
   id: string;
   professionalId: string;
@@ -1860,6 +2081,12 @@ export const {
   useLazyListMessagesQuery,
   useSendMessageMutation,
   useMarkConversationReadMutation,
+  useCreateDisputeMutation,
+  useListOpenDisputesQuery,
+  useLazyListOpenDisputesQuery,
+  useListDisputeMessagesQuery,
+  useLazyListDisputeMessagesQuery,
+  useDecideDisputeMutation,
   useDownloadFileQuery,
   useLazyDownloadFileQuery,
   useDownloadThumbnailQuery,
@@ -1925,6 +2152,12 @@ export const {
   useLazyEstimateRequestQuery,
   useGetRequestQuery,
   useLazyGetRequestQuery,
+  useGetRescheduleOptionsQuery,
+  useLazyGetRescheduleOptionsQuery,
+  useProposeRescheduleMutation,
+  useAcceptRescheduleMutation,
+  useDeclineRescheduleMutation,
+  useWithdrawRescheduleMutation,
   useListReviewsQuery,
   useLazyListReviewsQuery,
   useCreateReviewMutation,

@@ -44,6 +44,11 @@ export const LIMITS = {
       "maxLength": 500
     }
   },
+  "DisputeInput": {
+    "text": {
+      "maxLength": 1000
+    }
+  },
   "DocumentInput": {
     "uploadId": {
       "maxLength": 36
@@ -113,6 +118,11 @@ export const LIMITS = {
     "areaRadiusKm": {
       "maximum": 50,
       "minimum": 1
+    }
+  },
+  "ProposalInput": {
+    "message": {
+      "maxLength": 500
     }
   },
   "PushTokenInput": {

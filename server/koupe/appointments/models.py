@@ -9,6 +9,8 @@ from koupe.enums import Country, PlaceType, Role, ServiceType
 
 AUTO_COMPLETION_DELAY = timedelta(hours=24)
 
+OTHER_PARTY = {Role.CLIENT: Role.PROFESSIONAL, Role.PROFESSIONAL: Role.CLIENT}
+
 
 class AppointmentStatus(StrEnum):
     SCHEDULED = auto()
@@ -19,12 +21,15 @@ class AppointmentStatus(StrEnum):
 class CancellationReason(StrEnum):
     PLANS_CHANGED = auto()
     ILLNESS = auto()
+    # The other party was absent.
     NO_SHOW = auto()
+    COULD_NOT_ATTEND = auto()
+    AGREED = auto()
     ACCOUNT_CLOSED = auto()
 
 
 class Appointment(Base):
-    """Stores a copy of the price, service and location at the time of booking."""
+    """Stores a copy of the price, service, message and location at the time of booking."""
 
     __tablename__ = "appointments"
     __table_args__ = (
@@ -39,6 +44,7 @@ class Appointment(Base):
             *("status", "price_cents", "professional_id"),
         ),
         Index(None, "next_reminder_at", sqlite_where=text("next_reminder_at IS NOT NULL")),
+        Index(None, "dispute_deadline", sqlite_where=text("dispute_deadline IS NOT NULL")),
     )
 
     id: Mapped[PrimaryKey]
@@ -48,8 +54,12 @@ class Appointment(Base):
     professional_id: Mapped[UserId]
     service_type: Mapped[ServiceType]
     price_cents: Mapped[int]
+    message: Mapped[str | None]
     start: Mapped[datetime]
     end: Mapped[datetime]
+    # The start before the latest reschedule.
+    previous_start: Mapped[datetime | None]
+    reschedule_count: Mapped[int] = mapped_column(default=0, server_default="0")
 
     place_type: Mapped[PlaceType]
     address_text: Mapped[str | None]
@@ -69,12 +79,28 @@ class Appointment(Base):
     cancelled_by: Mapped[Role | None]
     cancellation_reason_code: Mapped[CancellationReason | None]
     cancellation_reason: Mapped[str | None]
+    # Replaces `cancellation_reason` during a block. Its author and moderators can read it.
+    withheld_reason: Mapped[str | None]
+    # Set while the other party can dispute the cancellation.
+    dispute_deadline: Mapped[datetime | None]
+    is_disputed: Mapped[bool] = mapped_column(default=False, server_default="0")
+    # The party of a no-show that was undisputed or upheld.
+    absent_role: Mapped[Role | None]
+    # Whether the professional's `cancelled_count` includes this appointment.
+    is_counted_as_cancelled: Mapped[bool] = mapped_column(default=False, server_default="0")
     next_reminder_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
 
     @property
     def party_ids(self) -> list[str]:
         return [self.client_id, self.professional_id]
+
+    @property
+    def duration(self) -> timedelta:
+        return self.end - self.start
+
+    def get_party_id(self, role: Role) -> str:
+        return self.client_id if role is Role.CLIENT else self.professional_id
 
     @property
     def event_payload(self) -> dict[str, str]:

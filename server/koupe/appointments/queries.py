@@ -1,6 +1,8 @@
 """Reads appointments, omitting the contact details that the caller may not read."""
 
-from sqlalchemy import ColumnElement, Select, and_, exists, select
+from datetime import datetime
+
+from sqlalchemy import ColumnElement, Select, and_, exists, literal, select
 from sqlalchemy.orm import aliased
 
 from koupe.api.pagination import PageParameters, fetch_page
@@ -10,23 +12,41 @@ from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.appointments.schemas import (
     AppointmentClient,
     AppointmentDetail,
+    AppointmentDispute,
     AppointmentPeriod,
     AppointmentReview,
+    ProposalDetail,
     Reply,
 )
 from koupe.db.transaction import Transaction
+from koupe.disputes.models import Dispute
 from koupe.enums import PlaceType, Role
 from koupe.errors import NotFoundError
+from koupe.offers.models import Offer
 from koupe.professionals.models import ProfessionalProfile
 from koupe.professionals.queries import build_summary
 from koupe.requests.models import Request
 from koupe.requests.schemas import RequestSummary
 from koupe.requests.summaries import get_summary_fields
+from koupe.reschedules.models import RescheduleProposal
 from koupe.reviews.models import Review
-from koupe.users.models import Block, User
+from koupe.users.models import Block, User, build_unblocked_condition
 
 Client = aliased(User)
 BlockAppointment = aliased(Appointment)
+
+DetailRow = tuple[
+    Appointment,
+    Request,
+    User,
+    User,
+    ProfessionalProfile,
+    Review,
+    RescheduleProposal,
+    Dispute,
+    str,
+    bool,
+]
 
 
 def build_party_condition(user: User) -> ColumnElement[bool]:
@@ -43,7 +63,7 @@ def get_own_appointment(transaction: Transaction, user: User, appointment_id: st
 
 def get_appointment(transaction: Transaction, user: User, appointment_id: str) -> AppointmentDetail:
     row = transaction.session.execute(
-        _select_details(user).where(Appointment.id == appointment_id)
+        _select_details(user, transaction.now).where(Appointment.id == appointment_id)
     ).first()
     if row is None:
         raise NotFoundError
@@ -54,7 +74,7 @@ def list_appointments(
     transaction: Transaction, user: User, *, period: AppointmentPeriod | None, page: PageParameters
 ) -> Page[AppointmentDetail]:
     """List upcoming appointments soonest first, and past or cancelled ones latest first."""
-    statement = _select_details(user)
+    statement = _select_details(user, transaction.now)
     if period:
         is_upcoming = and_(
             Appointment.status == AppointmentStatus.SCHEDULED, Appointment.end > transaction.now
@@ -73,22 +93,61 @@ def list_appointments(
     return Page[AppointmentDetail](items=items, next_cursor=next_cursor)
 
 
+def has_block(transaction: Transaction, appointment: Appointment) -> bool:
+    """Return whether either party has blocked the other."""
+    is_unblocked = build_unblocked_condition(
+        appointment.client_id, literal(appointment.professional_id)
+    )
+    return not transaction.session.scalar(select(is_unblocked))
+
+
 def build_reply(review: Review) -> Reply | None:
     if not review.has_visible_reply:
         return None
     return Reply(text=review.reply_text, created_at=review.replied_at)
 
 
-def _select_details(
-    user: User,
-) -> Select[Appointment, Request, User, User, ProfessionalProfile, Review, str]:
+def build_proposal(
+    proposal: RescheduleProposal, appointment: Appointment, role: Role, now: datetime
+) -> ProposalDetail:
+    return ProposalDetail(
+        id=proposal.id,
+        appointment_id=appointment.id,
+        proposed_by=proposal.proposed_by,
+        start=proposal.start,
+        end=proposal.start + appointment.duration,
+        message=proposal.message,
+        status=proposal.get_status(now),
+        expires_at=proposal.expires_at,
+        actions=rules.list_proposal_actions(proposal, role, now),
+    )
+
+
+def _select_details(user: User, now: datetime) -> Select[*DetailRow]:
+    is_pending_proposal = and_(
+        RescheduleProposal.appointment_id == Appointment.id, RescheduleProposal.is_pending(now)
+    )
     return (
-        select(Appointment, Request, Client, User, ProfessionalProfile, Review, Block.id)
+        select(
+            Appointment,
+            Request,
+            Client,
+            User,
+            ProfessionalProfile,
+            Review,
+            RescheduleProposal,
+            Dispute,
+            Block.id,
+            Offer.hidden,
+        )
         .join_from(Appointment, Request, Request.id == Appointment.request_id)
+        .join(Offer, Offer.id == Appointment.offer_id)
         .join(Client, Client.id == Appointment.client_id)
         .join(User, User.id == Appointment.professional_id)
         .join(ProfessionalProfile, ProfessionalProfile.user_id == Appointment.professional_id)
         .outerjoin(Review, Review.appointment_id == Appointment.id)
+        .outerjoin(RescheduleProposal, is_pending_proposal)
+        .outerjoin(Dispute, Dispute.appointment_id == Appointment.id)
         .outerjoin(Block, _build_block_condition(user))
         .where(build_party_condition(user))
     )
@@ -113,7 +172,10 @@ def _build_detail(
     professional: User,
     profile: ProfessionalProfile,
     review: Review | None,
+    proposal: RescheduleProposal | None,
+    dispute: Dispute | None,
     block_id: str | None,
+    is_offer_hidden: bool,
 ) -> AppointmentDetail:
     now, language = transaction.now, user.language
     is_shared = rules.are_contacts_shared(appointment, now)
@@ -121,6 +183,9 @@ def _build_detail(
     shows_professional_phone = is_shared and user.role is Role.CLIENT and profile.shares_phone
     shows_address = (
         is_shared or user.role is Role.CLIENT or appointment.place_type is PlaceType.PREMISES
+    )
+    own_withheld_reason = (
+        appointment.withheld_reason if user.role is appointment.cancelled_by else None
     )
     return AppointmentDetail(
         id=appointment.id,
@@ -130,8 +195,11 @@ def _build_detail(
         professional_id=appointment.professional_id,
         service_type=appointment.service_type,
         price_cents=appointment.price_cents,
+        message=None if is_offer_hidden else appointment.message,
         start=appointment.start,
         end=appointment.end,
+        previous_start=appointment.previous_start,
+        reschedule_proposal=proposal and build_proposal(proposal, appointment, user.role, now),
         place_type=appointment.place_type,
         address_text=appointment.address_text if shows_address else None,
         address_details=appointment.address_details if shows_address else None,
@@ -142,7 +210,9 @@ def _build_detail(
         status=appointment.status,
         cancelled_by=appointment.cancelled_by,
         cancellation_reason_code=appointment.cancellation_reason_code,
-        cancellation_reason=appointment.cancellation_reason,
+        cancellation_reason=appointment.cancellation_reason or own_withheld_reason,
+        dispute_deadline=appointment.dispute_deadline,
+        dispute=dispute and _build_dispute(dispute, user.role),
         client=AppointmentClient(
             display_name=client.get_full_name(language),
             short_name=client.get_short_name(language),
@@ -163,3 +233,12 @@ def _build_detail(
 
 def _build_review(review: Review) -> AppointmentReview:
     return AppointmentReview(stars=review.stars, text=review.text, reply=build_reply(review))
+
+
+def _build_dispute(dispute: Dispute, role: Role) -> AppointmentDispute:
+    return AppointmentDispute(
+        id=dispute.id,
+        opened_by=dispute.opened_by,
+        text=dispute.text if role is dispute.opened_by else None,
+        outcome=dispute.outcome,
+    )

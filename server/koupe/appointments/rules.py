@@ -3,11 +3,14 @@
 from datetime import datetime, timedelta
 
 from koupe.appointments.models import AUTO_COMPLETION_DELAY, Appointment, AppointmentStatus
-from koupe.appointments.schemas import AppointmentAction
+from koupe.appointments.schemas import AppointmentAction, ProposalAction
 from koupe.enums import Role
+from koupe.reschedules.models import ProposalStatus, RescheduleProposal
 
 REVIEW_PERIOD = timedelta(days=30)
 CONTACT_PERIOD = timedelta(days=30)
+NO_SHOW_REPORT_PERIOD = timedelta(hours=48)
+DISPUTE_PERIOD = timedelta(hours=48)
 REMINDER_LEAD_TIMES = (timedelta(hours=24), timedelta(hours=2))
 REVIEW_PROMPT_DELAY = timedelta(hours=1)
 
@@ -20,14 +23,30 @@ def list_actions(
     is_scheduled = appointment.status is AppointmentStatus.SCHEDULED and now < completed_at
     has_ended = now >= appointment.end
     is_reviewable = has_ended and not is_cancelled and now <= completed_at + REVIEW_PERIOD
+    is_reportable = is_scheduled or (
+        role is Role.CLIENT
+        and not (is_cancelled or has_review or appointment.is_disputed)
+        and now <= appointment.end + NO_SHOW_REPORT_PERIOD
+    )
+    is_disputable = appointment.dispute_deadline is not None and now <= appointment.dispute_deadline
     is_allowed: dict[AppointmentAction, bool] = {
         "cancel": is_scheduled,
-        "report_no_show": is_scheduled and now >= appointment.start,
+        "reschedule": is_scheduled and now < appointment.start,
+        "report_no_show": is_reportable and now >= appointment.start,
+        "dispute": is_disputable and role is not appointment.cancelled_by,
         "complete": role is Role.PROFESSIONAL and is_scheduled and has_ended,
         "review": role is Role.CLIENT and is_reviewable and not has_review,
         "duplicate": role is Role.CLIENT and (has_ended or is_cancelled),
     }
     return [action for action in is_allowed if is_allowed[action]]
+
+
+def list_proposal_actions(
+    proposal: RescheduleProposal, role: Role, now: datetime
+) -> list[ProposalAction]:
+    if proposal.get_status(now) is not ProposalStatus.PENDING:
+        return []
+    return ["withdraw"] if role is proposal.proposed_by else ["accept", "decline"]
 
 
 def are_contacts_shared(appointment: Appointment, now: datetime) -> bool:

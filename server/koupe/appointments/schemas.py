@@ -6,11 +6,16 @@ from pydantic import Field
 
 from koupe.api.schemas import Schema, ShortText
 from koupe.appointments.models import AppointmentStatus, CancellationReason
+from koupe.disputes.models import DisputeOutcome
 from koupe.enums import Country, PlaceType, Role, ServiceType
 from koupe.professionals.schemas import ProfessionalSummary
 from koupe.requests.schemas import RequestSummary
+from koupe.reschedules.models import ProposalStatus
 
-AppointmentAction = Literal["cancel", "report_no_show", "complete", "review", "duplicate"]
+AppointmentAction = Literal[
+    "cancel", "reschedule", "report_no_show", "dispute", "complete", "review", "duplicate"
+]
+ProposalAction = Literal["accept", "decline", "withdraw"]
 
 
 class AppointmentPeriod(StrEnum):
@@ -21,10 +26,18 @@ class AppointmentPeriod(StrEnum):
 class CancellationInput(Schema):
     reason_code: (
         Literal[
-            CancellationReason.PLANS_CHANGED, CancellationReason.ILLNESS, CancellationReason.NO_SHOW
+            CancellationReason.PLANS_CHANGED,
+            CancellationReason.ILLNESS,
+            CancellationReason.NO_SHOW,
+            CancellationReason.COULD_NOT_ATTEND,
+            CancellationReason.AGREED,
         ]
         | None
-    ) = None
+    ) = Field(
+        default=None,
+        description="`no_show` (the other party was absent), `could_not_attend` and `agreed` "
+        "apply from the start time on.",
+    )
     reason: ShortText | None = None
 
 
@@ -47,6 +60,25 @@ class AppointmentReview(Schema):
     reply: Reply | None
 
 
+class ProposalDetail(Schema):
+    id: str
+    appointment_id: str
+    proposed_by: Role
+    start: datetime
+    end: datetime
+    message: str | None
+    status: ProposalStatus
+    expires_at: datetime
+    actions: list[ProposalAction]
+
+
+class AppointmentDispute(Schema):
+    id: str
+    opened_by: Role
+    text: str | None = Field(description="Only its author and moderators can read it.")
+    outcome: DisputeOutcome | None = Field(description="Null until a moderator has decided.")
+
+
 class AppointmentDetail(Schema):
     """Contact details and the address are null where the caller may not see them."""
 
@@ -57,8 +89,11 @@ class AppointmentDetail(Schema):
     professional_id: str
     service_type: ServiceType
     price_cents: int
+    message: str | None = Field(description="The message of the accepted offer.")
     start: datetime
     end: datetime
+    previous_start: datetime | None = Field(description="The start before the latest reschedule.")
+    reschedule_proposal: ProposalDetail | None = Field(description="The pending proposal.")
     place_type: PlaceType
     address_text: str | None
     address_details: str | None
@@ -70,6 +105,8 @@ class AppointmentDetail(Schema):
     cancelled_by: Role | None
     cancellation_reason_code: CancellationReason | None
     cancellation_reason: str | None
+    dispute_deadline: datetime | None
+    dispute: AppointmentDispute | None
     client: AppointmentClient
     professional: ProfessionalSummary
     professional_phone: str | None

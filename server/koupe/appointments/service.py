@@ -2,9 +2,16 @@
 
 from datetime import datetime
 
+from sqlalchemy import select, update
+
 from koupe.appointments import rules
-from koupe.appointments.models import Appointment, AppointmentStatus, CancellationReason
-from koupe.appointments.queries import get_appointment, get_own_appointment
+from koupe.appointments.models import (
+    OTHER_PARTY,
+    Appointment,
+    AppointmentStatus,
+    CancellationReason,
+)
+from koupe.appointments.queries import get_appointment, get_own_appointment, has_block
 from koupe.appointments.schemas import AppointmentAction, AppointmentDetail, CancellationInput
 from koupe.conversations.lines import add_appointment_line
 from koupe.conversations.models import LineKind
@@ -15,15 +22,26 @@ from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import NotificationKind
 from koupe.notifications.service import create_notification
 from koupe.professionals.models import ProfessionalProfile
+from koupe.reschedules.models import ProposalStatus, RescheduleProposal
+from koupe.reviews.models import Review
 from koupe.users.models import User
+
+# The accounts of what happened that a party can give from the start time on.
+POST_START_REASONS = (
+    CancellationReason.NO_SHOW,
+    CancellationReason.COULD_NOT_ATTEND,
+    CancellationReason.AGREED,
+)
 
 
 def cancel_appointment(
     transaction: Transaction, user: User, *, appointment_id: str, body: CancellationInput
 ) -> AppointmentDetail:
     appointment = get_own_appointment(transaction, user, appointment_id)
-    is_no_show = body.reason_code is CancellationReason.NO_SHOW
-    require_action(transaction, user, appointment, "report_no_show" if is_no_show else "cancel")
+    if body.reason_code in POST_START_REASONS:
+        require_action(transaction, user, appointment, "report_no_show")
+    if body.reason_code is not CancellationReason.NO_SHOW:
+        require_action(transaction, user, appointment, "cancel")
     mark_cancelled(
         transaction, appointment, role=user.role, reason_code=body.reason_code, reason=body.reason
     )
@@ -42,7 +60,12 @@ def complete_appointment(
 def require_action(
     transaction: Transaction, user: User, appointment: Appointment, action: AppointmentAction
 ) -> None:
-    actions = rules.list_actions(appointment, user.role, has_review=False, now=transaction.now)
+    review_id = transaction.session.scalar(
+        select(Review.id).filter_by(appointment_id=appointment.id)
+    )
+    actions = rules.list_actions(
+        appointment, user.role, has_review=review_id is not None, now=transaction.now
+    )
     if action not in actions:
         raise InvalidStateError(f"action={action} is not among the allowed actions {actions}.")
 
@@ -56,21 +79,33 @@ def mark_cancelled(
     reason: str | None = None,
 ) -> None:
     """Cancel on behalf of the party with `role`, and notify the other. The request stays booked."""
+    if appointment.status is AppointmentStatus.COMPLETED:
+        _get_profile(transaction, appointment).completed_count -= 1
+        appointment.completed_at = None
     appointment.status = AppointmentStatus.CANCELLED
     appointment.cancelled_at = transaction.now
     appointment.cancelled_by = role
     appointment.cancellation_reason_code = reason_code
-    appointment.cancellation_reason = reason or None
+    if reason and has_block(transaction, appointment):
+        appointment.withheld_reason = reason
+    else:
+        appointment.cancellation_reason = reason or None
     appointment.next_reminder_at = None
-    if role is Role.PROFESSIONAL:
-        profile = transaction.session.get_one(ProfessionalProfile, appointment.professional_id)
-        profile.cancelled_count += 1
-    create_notification(
+    if transaction.now >= appointment.start:
+        appointment.dispute_deadline = transaction.now + rules.DISPUTE_PERIOD
+    is_own_cancellation = reason_code not in (CancellationReason.NO_SHOW, CancellationReason.AGREED)
+    set_counted_as_cancelled(
+        transaction, appointment, role is Role.PROFESSIONAL and is_own_cancellation
+    )
+    close_pending_proposal(transaction, appointment, ProposalStatus.CANCELLED)
+    notify_other_party(
         transaction,
-        user_id=appointment.professional_id if role is Role.CLIENT else appointment.client_id,
-        sender_id=appointment.client_id if role is Role.CLIENT else appointment.professional_id,
+        appointment,
+        role=role,
         kind=NotificationKind.APPOINTMENT_CANCELLED,
-        details=build_notification_details(appointment, variant=role),
+        details=build_notification_details(
+            appointment, variant=_get_cancellation_variant(appointment, role)
+        ),
     )
     add_appointment_line(transaction, appointment, LineKind.CANCELLED, role=role)
     transaction.emit("appointment:cancelled", appointment.party_ids, appointment.event_payload)
@@ -81,9 +116,45 @@ def mark_completed(
 ) -> None:
     appointment.status = AppointmentStatus.COMPLETED
     appointment.completed_at = completed_at
-    profile = transaction.session.get_one(ProfessionalProfile, appointment.professional_id)
-    profile.completed_count += 1
+    _get_profile(transaction, appointment).completed_count += 1
     transaction.emit("appointment:changed", appointment.party_ids, appointment.event_payload)
+
+
+def set_counted_as_cancelled(
+    transaction: Transaction, appointment: Appointment, is_counted: bool
+) -> None:
+    """Add the appointment to the professional's public `cancelled_count`, or remove it."""
+    if is_counted != appointment.is_counted_as_cancelled:
+        appointment.is_counted_as_cancelled = is_counted
+        _get_profile(transaction, appointment).cancelled_count += 1 if is_counted else -1
+
+
+def close_pending_proposal(
+    transaction: Transaction, appointment: Appointment, status: ProposalStatus
+) -> None:
+    transaction.session.execute(
+        update(RescheduleProposal)
+        .filter_by(appointment_id=appointment.id, status=ProposalStatus.PENDING)
+        .values(status=status)
+    )
+
+
+def notify_other_party(
+    transaction: Transaction,
+    appointment: Appointment,
+    *,
+    role: Role,
+    kind: NotificationKind,
+    details: NotificationDetails,
+) -> None:
+    """Notify of an action by the party with `role`."""
+    create_notification(
+        transaction,
+        user_id=appointment.get_party_id(OTHER_PARTY[role]),
+        sender_id=appointment.get_party_id(role),
+        kind=kind,
+        details=details,
+    )
 
 
 def build_notification_details(
@@ -97,3 +168,13 @@ def build_notification_details(
         price_cents=appointment.price_cents,
         variant=variant,
     )
+
+
+def _get_cancellation_variant(appointment: Appointment, role: Role) -> str:
+    if appointment.cancellation_reason_code in POST_START_REASONS:
+        return f"{role}_{appointment.cancellation_reason_code}"
+    return f"{role}_after_start" if appointment.dispute_deadline else role
+
+
+def _get_profile(transaction: Transaction, appointment: Appointment) -> ProfessionalProfile:
+    return transaction.session.get_one(ProfessionalProfile, appointment.professional_id)

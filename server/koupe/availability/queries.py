@@ -10,10 +10,15 @@ from koupe.geometry import Position
 
 
 def is_professional_free(
-    transaction: Transaction, professional_id: str, interval: Interval
+    transaction: Transaction,
+    professional_id: str,
+    interval: Interval,
+    *,
+    ignored_appointment_id: str | None = None,
 ) -> bool:
     has_overlap = exists().where(
         _build_scheduled_condition(professional_id),
+        Appointment.id.is_distinct_from(ignored_appointment_id),
         interval.build_overlap_condition(Appointment.start, Appointment.end),
     )
     return not transaction.session.scalar(select(has_overlap))

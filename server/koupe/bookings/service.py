@@ -49,7 +49,7 @@ def accept_offer(transaction: Transaction, user: User, *, offer_id: str, version
     appointment = _create_appointment(transaction, offer, request)
     add_appointment_line(transaction, appointment, LineKind.BOOKED, role=Role.CLIENT)
     close_request(transaction, request, status=RequestStatus.BOOKED, last_use_time=appointment.end)
-    _withdraw_overlapping_offers(transaction, appointment)
+    withdraw_overlapping_offers(transaction, appointment)
     parties = {Role.CLIENT: request.client_id, Role.PROFESSIONAL: offer.professional_id}
     for role, user_id in parties.items():
         create_notification(
@@ -96,6 +96,20 @@ def close_request(
     transaction.emit("request:changed", [request.client_id], {"requestId": request.id})
 
 
+def withdraw_overlapping_offers(transaction: Transaction, appointment: Appointment) -> None:
+    rows = transaction.session.execute(
+        select(Offer, Request)
+        .join(Request, Request.id == Offer.request_id)
+        .where(
+            Offer.professional_id == appointment.professional_id, Offer.is_pending(transaction.now)
+        )
+    ).all()
+    booked_interval = Interval(appointment.start, appointment.end)
+    for offer, request in rows:
+        if offer.proposed_interval.overlaps(booked_interval):
+            close_offer(transaction, offer, request, reason=OfferCloseReason.SCHEDULE_CONFLICT)
+
+
 def _check_acceptable(
     transaction: Transaction, offer: Offer, request: Request, version: int
 ) -> None:
@@ -120,6 +134,7 @@ def _create_appointment(transaction: Transaction, offer: Offer, request: Request
         professional_id=offer.professional_id,
         service_type=request.service_type,
         price_cents=offer.price_cents,
+        message=offer.message,
         start=start,
         end=end,
         place_type=offer.place_type,
@@ -150,17 +165,3 @@ def _get_location_columns(
         "lng": request.lng,
         "locality": request.locality,
     }
-
-
-def _withdraw_overlapping_offers(transaction: Transaction, appointment: Appointment) -> None:
-    rows = transaction.session.execute(
-        select(Offer, Request)
-        .join(Request, Request.id == Offer.request_id)
-        .where(
-            Offer.professional_id == appointment.professional_id, Offer.is_pending(transaction.now)
-        )
-    ).all()
-    booked_interval = Interval(appointment.start, appointment.end)
-    for offer, request in rows:
-        if offer.proposed_interval.overlaps(booked_interval):
-            close_offer(transaction, offer, request, reason=OfferCloseReason.SCHEDULE_CONFLICT)

@@ -16,6 +16,7 @@ from koupe.db.database import Database
 from koupe.db.transaction import OutboxKind, Transaction
 from koupe.jobs import (
     broadcasts,
+    deadlines,
     due_times,
     emails,
     lifecycle,
@@ -60,6 +61,8 @@ def build_jobs(database: Database, mailer: Mailer, push_gateway: PushGateway) ->
         Job(partial(write, lifecycle.expire_requests), minute),
         Job(partial(write, passed_starts.notify_passed_starts), minute),
         Job(partial(write, lifecycle.complete_appointments), minute),
+        Job(partial(write, deadlines.expire_proposals), minute),
+        Job(partial(write, deadlines.end_dispute_periods), minute),
         Job(partial(write, reminders.create_reminders), minute),
         Job(partial(write, queue_alerts.notify_moderators), minute),
         Job(partial(write, broadcasts.broadcast_next_request), 5 * second, "broadcast"),

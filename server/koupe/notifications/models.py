@@ -21,6 +21,13 @@ class NotificationKind(StrEnum):
     APPOINTMENT_CANCELLED = auto()
     APPOINTMENT_ADDRESS_CHANGED = auto()
     APPOINTMENT_REMINDER = auto()
+    APPOINTMENT_RESCHEDULED = auto()
+    RESCHEDULE_PROPOSED = auto()
+    RESCHEDULE_DECLINED = auto()
+    RESCHEDULE_WITHDRAWN = auto()
+    RESCHEDULE_EXPIRED = auto()
+    DISPUTE_OPENED = auto()
+    DISPUTE_DECIDED = auto()
     REVIEW_PROMPT = auto()
     NEW_REVIEW = auto()
     REVIEW_REPLY = auto()
@@ -42,6 +49,10 @@ APPOINTMENT_CHANGE_KINDS = {
     NotificationKind.APPOINTMENT_BOOKED,
     NotificationKind.APPOINTMENT_CANCELLED,
     NotificationKind.APPOINTMENT_ADDRESS_CHANGED,
+    NotificationKind.APPOINTMENT_RESCHEDULED,
+    NotificationKind.RESCHEDULE_PROPOSED,
+    NotificationKind.RESCHEDULE_DECLINED,
+    NotificationKind.RESCHEDULE_WITHDRAWN,
 }
 
 

@@ -14,6 +14,7 @@ from koupe.auth.service import find_user_by_email
 from koupe.auth.tokens import compute_keyed_hash
 from koupe.conversations.erasure import erase_user_conversations
 from koupe.db.transaction import Transaction
+from koupe.disputes.models import Dispute
 from koupe.enums import PlaceType, Role
 from koupe.errors import NotFoundError
 from koupe.idempotency.models import IdempotencyRecord
@@ -33,6 +34,7 @@ from koupe.professionals.models import (
 from koupe.quotas.models import QuotaUsage
 from koupe.requests.matching import list_matching_professional_ids
 from koupe.requests.models import Request
+from koupe.reschedules.models import RescheduleProposal
 from koupe.reviews.models import Review
 from koupe.uploads.models import Upload
 from koupe.uploads.service import delete_uploads
@@ -52,10 +54,7 @@ def delete_account(transaction: Transaction, user: User) -> None:
     if user.role is Role.PROFESSIONAL:
         _erase_profile(transaction, user)
         _erase_professional_history(transaction, user)
-    # Either party's cancellation reason can describe the person.
-    transaction.session.execute(
-        update(Appointment).where(build_party_condition(user)).values(cancellation_reason=None)
-    )
+    _erase_appointment_texts(transaction, user)
     erase_user_conversations(transaction, user.id)
     _erase_moderation_data(transaction, user)
     _delete_owned_rows(transaction, user)
@@ -114,12 +113,30 @@ def _erase_profile(transaction: Transaction, user: User) -> None:
 def _erase_professional_history(transaction: Transaction, user: User) -> None:
     session = transaction.session
     session.execute(update(Offer).filter_by(professional_id=user.id).values(message=None))
+    session.execute(update(Appointment).filter_by(professional_id=user.id).values(message=None))
     session.execute(update(Review).filter_by(professional_id=user.id).values(reply_text=None))
     request_locality = select(Request.locality).where(Request.id == Appointment.request_id)
     session.execute(
         update(Appointment)
         .filter_by(professional_id=user.id, place_type=PlaceType.PREMISES)
         .values(**ERASED_ADDRESS, locality=request_locality.scalar_subquery())
+    )
+
+
+def _erase_appointment_texts(transaction: Transaction, user: User) -> None:
+    """Erase what either party wrote about an appointment, since it can describe the person."""
+    session, is_party = transaction.session, build_party_condition(user)
+    session.execute(
+        update(Appointment).where(is_party).values(cancellation_reason=None, withheld_reason=None)
+    )
+    appointment_ids = select(Appointment.id).where(is_party)
+    session.execute(
+        update(RescheduleProposal)
+        .where(RescheduleProposal.appointment_id.in_(appointment_ids))
+        .values(message=None)
+    )
+    session.execute(
+        update(Dispute).where(Dispute.appointment_id.in_(appointment_ids)).values(text=None)
     )
 
 

@@ -12,12 +12,14 @@ from koupe.appointments.queries import build_party_condition
 from koupe.auth.models import DeviceSession
 from koupe.conversations.export import select_conversation_sections
 from koupe.db.transaction import Transaction
+from koupe.disputes.models import Dispute
 from koupe.enums import Role
 from koupe.moderation.models import Decision, Report
 from koupe.notifications.models import IS_INBOX_ENTRY, Notification
 from koupe.offers.models import Offer
 from koupe.professionals.models import PortfolioItem, ProfessionalProfile, VerificationDocument
 from koupe.requests.models import Request
+from koupe.reschedules.models import RescheduleProposal
 from koupe.reviews.models import Review
 from koupe.uploads.models import Upload
 from koupe.users.models import Block, NotificationPreferences, User
@@ -163,6 +165,7 @@ def _select_shared_sections(user: User) -> dict[str, SectionQuery]:
             User.display_name.label("other_party_name"),
             Appointment.service_type,
             Appointment.price_cents,
+            Appointment.message,
             Appointment.start,
             Appointment.end,
             Appointment.place_type,
@@ -171,9 +174,31 @@ def _select_shared_sections(user: User) -> dict[str, SectionQuery]:
             Appointment.cancelled_by,
             Appointment.cancellation_reason_code,
             Appointment.cancellation_reason,
+            Appointment.absent_role,
         )
         .join(User, User.id == other_party_id)
         .where(build_party_condition(user)),
+        "undelivered-cancellation-reasons": select(
+            Appointment.id, Appointment.withheld_reason
+        ).where(
+            build_party_condition(user),
+            Appointment.cancelled_by == user.role,
+            Appointment.withheld_reason.is_not(None),
+        ),
+        "reschedule-proposals": select(
+            RescheduleProposal.appointment_id,
+            RescheduleProposal.start,
+            RescheduleProposal.message,
+            RescheduleProposal.status,
+            RescheduleProposal.created_at,
+        )
+        .join(Appointment)
+        .where(build_party_condition(user), RescheduleProposal.proposed_by == user.role),
+        "disputes": select(
+            Dispute.appointment_id, Dispute.text, Dispute.outcome, Dispute.created_at
+        )
+        .join(Appointment)
+        .where(build_party_condition(user), Dispute.opened_by == user.role),
         "reviews-written": reviews.filter_by(client_id=user.id),
         "reviews-received": reviews.filter_by(professional_id=user.id, hidden=False),
         "replies": select(Review.appointment_id, Review.reply_text, Review.replied_at).where(

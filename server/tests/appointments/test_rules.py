@@ -23,10 +23,12 @@ def build_appointment(status="scheduled"):
 @pytest.mark.parametrize(
     ("status", "role", "now", "expected"),
     [
-        ("scheduled", "client", START - SECOND, ["cancel"]),
+        ("scheduled", "client", START - SECOND, ["cancel", "reschedule"]),
         ("scheduled", "client", START, ["cancel", "report_no_show"]),
         ("scheduled", "client", END, ["cancel", "report_no_show", "review", "duplicate"]),
-        ("scheduled", "client", END + DAY, ["review", "duplicate"]),
+        ("scheduled", "client", END + DAY, ["report_no_show", "review", "duplicate"]),
+        ("completed", "client", END + 2 * DAY, ["report_no_show", "review", "duplicate"]),
+        ("completed", "client", END + 2 * DAY + SECOND, ["review", "duplicate"]),
         ("scheduled", "client", END + 31 * DAY + SECOND, ["duplicate"]),
         ("scheduled", "professional", END - SECOND, ["cancel", "report_no_show"]),
         ("scheduled", "professional", END, ["cancel", "report_no_show", "complete"]),

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.appointments import send_cancellation
 from tests.support.factories import (
     create_appointment,
     create_client,
@@ -9,10 +10,6 @@ from tests.support.factories import (
     read_error,
     read_json,
 )
-
-
-def send_cancellation(actor, appointment, **body):
-    return actor.post(f"/appointments/{appointment['id']}/cancel", body)
 
 
 @pytest.fixture
@@ -61,12 +58,15 @@ def test_third_party_cannot_cancel(module_api, parties):
 
 
 @pytest.mark.parametrize(("offset_seconds", "expected_status"), [(-1, 409), (0, 200)])
-def test_no_show_reason_is_allowed_from_the_start_time(api, offset_seconds, expected_status):
+@pytest.mark.parametrize("reason_code", ["no_show", "could_not_attend", "agreed"])
+def test_account_of_what_happened_is_allowed_from_the_start_time(
+    api, reason_code, offset_seconds, expected_status
+):
     client = create_client(api)
     appointment = create_appointment(client, create_professional(api))
     move_clock_to(api, appointment["start"], seconds=offset_seconds)
 
-    response = send_cancellation(client, appointment, reasonCode="no_show")
+    response = send_cancellation(client, appointment, reasonCode=reason_code)
 
     assert response.status_code == expected_status
 

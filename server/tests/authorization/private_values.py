@@ -18,6 +18,7 @@ APPOINTMENT_OPERATIONS = {
     "list_appointments",
     "cancel_appointment",
     "complete_appointment",
+    "accept_reschedule",
 }
 
 
@@ -41,7 +42,7 @@ def build_private_values(scenario):
     after_booking = {"accepted": APPOINTMENT_OPERATIONS}
     name_grants = {
         "accepted": {*APPOINTMENT_OPERATIONS, "create_block"},
-        "moderator": {"list_open_reports", "list_hidden_items"},
+        "moderator": {"list_open_reports", "list_hidden_items", "list_open_disputes"},
     }
     return {
         "client name": PrivateValue(OWNER_SURNAME, {"owner"}, name_grants),

@@ -7,7 +7,10 @@ import pytest
 
 
 def check_appointments_do_not_overlap(state):
-    appointments = [row for row in state.appointments if row.status != "cancelled"]
+    # A disputed cancellation freed its time, even if a moderator later completed the appointment.
+    appointments = [
+        row for row in state.appointments if row.status != "cancelled" and not row.is_disputed
+    ]
     for first, second in combinations(appointments, 2):
         if first.professional_id == second.professional_id:
             assert first.end <= second.start or second.end <= first.start
@@ -59,7 +62,27 @@ def check_appointment_counts(state):
     for profile in state.profiles:
         rows = [row for row in state.appointments if row.professional_id == profile.user_id]
         assert profile.completed_count == sum(row.status == "completed" for row in rows)
-        assert profile.cancelled_count == sum(row.cancelled_by == "professional" for row in rows)
+        assert profile.cancelled_count == sum(_is_professionals_fault(state, row) for row in rows)
+
+
+def _is_professionals_fault(state, appointment):
+    outcomes = {dispute.appointment_id: dispute.outcome for dispute in state.disputes}
+    if outcome := outcomes.get(appointment.id):
+        return outcome == "professional_absent"
+    if appointment.cancellation_reason_code == "no_show":
+        is_undisputed = appointment.dispute_deadline is None and not appointment.is_disputed
+        return appointment.cancelled_by == "client" and is_undisputed
+    return (
+        appointment.cancelled_by == "professional"
+        and appointment.cancellation_reason_code != "agreed"
+    )
+
+
+def check_appointments_have_at_most_one_pending_proposal(state):
+    pending_ids = [proposal.appointment_id for proposal in state.pending_proposals]
+    upcoming_ids = {row.id for row in state.scheduled_appointments if row.start > state.now}
+    assert len(pending_ids) == len(set(pending_ids))
+    assert set(pending_ids) <= upcoming_ids
 
 
 def check_ratings(state):
@@ -111,8 +134,14 @@ def check_deleted_users_have_no_personal_data(state):
 
 def check_terminal_statuses_do_not_change(previous_state, state):
     statuses = _get_statuses(state)
+    # A client's no-show report can cancel a completed appointment, and a dispute can complete it.
+    reopenable_ids = {
+        row.id
+        for row in state.appointments
+        if row.is_disputed or row.cancellation_reason_code == "no_show"
+    }
     for row_id, previous_status in _get_statuses(previous_state).items():
-        if previous_status not in ("open", "pending", "scheduled"):
+        if previous_status not in ("open", "pending", "scheduled") and row_id not in reopenable_ids:
             assert statuses[row_id] == previous_status
 
 
@@ -120,6 +149,7 @@ def _get_statuses(state):
     """Include expiry that the job has not stored yet."""
     return {
         **{row.id: row.get_status(state.now) for row in [*state.requests.values(), *state.offers]},
+        **{row.id: row.get_status(state.now) for row in state.proposals},
         **{row.id: row.status for row in state.appointments},
     }
 
@@ -133,6 +163,7 @@ STATE_CHECKS = (
     check_hidden_items_are_closed,
     check_offer_counts,
     check_appointment_counts,
+    check_appointments_have_at_most_one_pending_proposal,
     check_ratings,
     check_reviewed_appointments_are_completed,
     check_blocked_pairs_have_no_pending_offer,

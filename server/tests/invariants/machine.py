@@ -5,10 +5,18 @@ from datetime import timedelta
 from hypothesis import strategies as st
 from hypothesis.stateful import RuleBasedStateMachine, invariant, precondition, rule
 
+from koupe.appointments.models import OTHER_PARTY
 from koupe.clock import to_local_time
+from koupe.disputes.models import DisputeOutcome
 from koupe.enums import Country
 from tests.invariants.checks import STATE_CHECKS, check_terminal_statuses_do_not_change
 from tests.invariants.state import load_state
+from tests.support.appointments import (
+    answer_proposal,
+    send_dispute,
+    send_dispute_decision,
+    send_proposal,
+)
 from tests.support.factories import build_offer_body, build_request_body, read_json
 from tests.support.moderation import DECISION, send_report
 from tests.support.notifications import create_second_session
@@ -21,13 +29,18 @@ TERMS = st.fixed_dictionaries(
         "priceCents": st.sampled_from([3000, 4500]),
     }
 )
+REASON_CODES = st.sampled_from(["no_show", None, "could_not_attend", "agreed"])
 DURATIONS = st.sampled_from([timedelta(hours=hours) for hours in (1, 3, 26, 49, 31 * 24)])
 # Leaves at least one client and one professional, without which every call returns 4xx.
 MAX_INACTIVE_USER_COUNT = 2
 LIST_PATHS = {
     "client": ["/requests", "/appointments", "/notifications", "/me/blocks"],
     "professional": ["/requests/nearby", "/offers", "/appointments", "/notifications"],
-    "moderator": ["/moderation/hidden-items", "/moderation/suspended-accounts"],
+    "moderator": [
+        "/moderation/disputes",
+        "/moderation/hidden-items",
+        "/moderation/suspended-accounts",
+    ],
 }
 
 
@@ -110,11 +123,44 @@ class MarketplaceMachine(RuleBasedStateMachine):
         request = self.draw_request(data)
         self.actors[request.client_id].post(f"/requests/{request.id}/cancel")
 
-    @rule(data=st.data(), party_index=st.integers(0, 1))
-    def cancel_appointment(self, data, party_index):
+    @rule(data=st.data(), party_index=st.integers(0, 1), reason_code=REASON_CODES)
+    def cancel_appointment(self, data, party_index, reason_code):
         appointment = draw_row(data, self.state.scheduled_appointments, self.state.appointments)
         party = self.actors[appointment.party_ids[party_index]]
-        party.post(f"/appointments/{appointment.id}/cancel")
+        party.post(f"/appointments/{appointment.id}/cancel", {"reasonCode": reason_code})
+
+    @rule(data=st.data(), party_index=st.integers(0, 1), day_offset=st.integers(0, 1), terms=TERMS)
+    def propose_reschedule(self, data, party_index, day_offset, terms):
+        upcoming = [row for row in self.state.scheduled_appointments if row.start > self.state.now]
+        appointment = draw_row(data, upcoming, self.state.appointments)
+        day = to_local_time(self.state.now, Country.GR).date() + timedelta(days=day_offset)
+        party = self.actors[appointment.party_ids[party_index]]
+        send_proposal(party, {"id": appointment.id}, f"{day}T{terms['start']}+02:00")
+
+    @precondition(lambda self: self.state.proposals)
+    @rule(data=st.data(), action=st.sampled_from(["accept", "accept", "decline", "withdraw"]))
+    def answer_reschedule(self, data, action):
+        proposal = draw_row(data, self.state.pending_proposals, self.state.proposals)
+        [appointment] = [
+            row for row in self.state.appointments if row.id == proposal.appointment_id
+        ]
+        role = proposal.proposed_by if action == "withdraw" else OTHER_PARTY[proposal.proposed_by]
+        answer_proposal(self.actors[appointment.get_party_id(role)], {"id": proposal.id}, action)
+
+    @rule(data=st.data())
+    def dispute_cancellation(self, data):
+        disputable = [row for row in self.state.appointments if row.dispute_deadline]
+        appointment = draw_row(data, disputable, self.state.appointments)
+        party_id = appointment.get_party_id(OTHER_PARTY.get(appointment.cancelled_by))
+        send_dispute(self.actors[party_id], {"id": appointment.id})
+
+    @precondition(lambda self: self.state.disputes)
+    @rule(data=st.data(), outcome=st.sampled_from(DisputeOutcome))
+    def decide_dispute(self, data, outcome):
+        dispute = draw_row(
+            data, [row for row in self.state.disputes if not row.outcome], self.state.disputes
+        )
+        send_dispute_decision(self.moderator, {"id": dispute.id}, outcome)
 
     @rule(data=st.data())
     def complete_appointment(self, data):

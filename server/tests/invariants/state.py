@@ -7,11 +7,13 @@ from sqlalchemy import literal_column, select
 
 from koupe.appointments.models import Appointment
 from koupe.auth.models import DeviceSession
+from koupe.disputes.models import Dispute
 from koupe.moderation.models import Decision
 from koupe.notifications.models import Notification
 from koupe.offers.models import Offer
 from koupe.professionals.models import ProfessionalProfile
 from koupe.requests.models import Request
+from koupe.reschedules.models import RescheduleProposal
 from koupe.reviews.models import Review
 from koupe.users.models import Block, User
 
@@ -24,6 +26,8 @@ class State:
     profiles: list[ProfessionalProfile]
     offers: list[Offer]
     appointments: list[Appointment]
+    proposals: list[RescheduleProposal]
+    disputes: list[Dispute]
     reviews: list[Review]
     blocks: list[Block]
     decisions: list[Decision]
@@ -41,6 +45,10 @@ class State:
     @property
     def scheduled_appointments(self):
         return [row for row in self.appointments if row.status == "scheduled"]
+
+    @property
+    def pending_proposals(self):
+        return [row for row in self.proposals if row.get_status(self.now) == "pending"]
 
     @property
     def inactive_user_ids(self):
@@ -65,6 +73,8 @@ def load_state(transaction):
         profiles=list_rows(ProfessionalProfile),
         offers=list_rows(Offer),
         appointments=list_rows(Appointment),
+        proposals=list_rows(RescheduleProposal),
+        disputes=list_rows(Dispute),
         reviews=list_rows(Review),
         blocks=list_rows(Block),
         decisions=list_rows(Decision),

@@ -4,6 +4,7 @@ from hypothesis import settings
 from hypothesis.stateful import run_state_machine_as_test
 
 from tests.invariants.machine import MarketplaceMachine
+from tests.support.appointments import create_dispute, create_proposal, send_cancellation
 from tests.support.factories import (
     create_client,
     create_moderator,
@@ -31,11 +32,25 @@ def send_offers(client, professionals, *, day, start):
 def create_history(clients, professionals):
     """Start from every stage of a booking, which a short run would rarely reach by itself."""
     create_review(clients[0], professionals[0])
+    appointments = []
     for client, start in zip(clients, ["10:00", "11:00", "13:00"], strict=True):
         offers = send_offers(client, professionals, day="2027-01-13", start=start)
-        read_json(send_acceptance(client, offers[0]))
+        appointments.append(read_json(send_acceptance(client, offers[0])))
         send_offers(client, professionals[:2], day="2027-01-14", start="11:00")
+    create_proposal(clients[2], appointments[2], "2027-01-14T11:30+02:00")
+    no_shows = [
+        read_json(
+            send_acceptance(
+                clients[0],
+                *send_offers(clients[0], [professional], day="2027-01-13", start="10:00"),
+            )
+        )
+        for professional in professionals[1:]
+    ]
     move_clock_to(clients[0].api, "2027-01-13T12:05+02:00")
+    for appointment in no_shows:
+        read_json(send_cancellation(clients[0], appointment, reasonCode="no_show"))
+    create_dispute(professionals[1], no_shows[0])
 
 
 def test_invariants_hold_after_every_step(api):

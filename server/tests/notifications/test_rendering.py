@@ -13,7 +13,16 @@ VARIANTS = {
     NotificationKind.OFFER_WITHDRAWN: sorted(WITHDRAWAL_REASONS),
     NotificationKind.OFFER_DECLINED: sorted(set(OfferCloseReason) - WITHDRAWAL_REASONS),
     NotificationKind.APPOINTMENT_BOOKED: ["client", "professional"],
-    NotificationKind.APPOINTMENT_CANCELLED: ["client", "professional"],
+    NotificationKind.APPOINTMENT_CANCELLED: [
+        f"{role}{suffix}"
+        for role in ("client", "professional")
+        for suffix in ("", "_no_show", "_could_not_attend", "_agreed", "_after_start")
+    ],
+    NotificationKind.RESCHEDULE_PROPOSED: ["client", "professional"],
+    NotificationKind.DISPUTE_DECIDED: [
+        *("took_place_client", "took_place_professional", "no_fault"),
+        *("recipient_absent", "client_absent", "professional_absent"),
+    ],
     NotificationKind.ITEM_HIDDEN: ITEM_TYPES,
     NotificationKind.ITEM_RESTORED: ITEM_TYPES,
     NotificationKind.REPORT_RESOLVED: ["hidden", "kept", "removed"],

@@ -40,6 +40,8 @@ KEPT_UNTIL_DELETION = {
     "professional_profiles",
     "portfolio_items",
     "offers",
+    "reschedule_proposals",
+    "disputes",
     "reviews",
     "reports",
     "decisions",

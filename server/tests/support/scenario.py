@@ -4,6 +4,7 @@ from contextlib import closing, contextmanager
 from dataclasses import dataclass
 
 from tests.support.api import Api
+from tests.support.appointments import create_dispute, create_proposal, send_cancellation
 from tests.support.conversations import create_message, open_conversation
 from tests.support.factories import (
     ATHENS,
@@ -68,7 +69,10 @@ def create_scenario(api):
     actors = _create_actors(api)
     ids = {name: actor.id for name, actor in actors.items()}
     ids |= _create_past_appointments(actors["owner"], actors["accepted"])
+    ids |= _create_no_shows(actors["owner"], actors["accepted"])
     ids |= _create_requests(actors)
+    start = f"{UPCOMING_DAY}T15:00+02:00"
+    ids["proposal"] = create_proposal(actors["accepted"], {"id": ids["appointment"]}, start)["id"]
     ids |= _create_conversation(actors, ids["open_request"])
     ids |= _create_profile_files(actors)
     ids |= _create_moderation_cases(actors)
@@ -102,6 +106,20 @@ def _create_past_appointments(owner, accepted):
     appointment = read_json(send_acceptance(owner, offer))
     move_clock_to(owner.api, appointment["end"], minutes=5)
     return {"review": review["id"], "ended_appointment": appointment["id"]}
+
+
+def _create_no_shows(owner, accepted):
+    def report_no_show(start_time):
+        request = create_request(owner, date=ENDED_DAY, **BOOKED_LOCATION)
+        offer = create_offer(accepted, request, proposedStart=f"{ENDED_DAY}T{start_time}+02:00")
+        appointment = read_json(send_acceptance(owner, offer))
+        move_clock_to(owner.api, appointment["start"])
+        return read_json(send_cancellation(accepted, appointment, reasonCode="no_show"))
+
+    return {
+        "no_show": report_no_show("11:10")["id"],
+        "dispute": create_dispute(owner, report_no_show("11:15"))["id"],
+    }
 
 
 def _create_requests(actors):

@@ -64,6 +64,11 @@ function migrateAppointment(appointment: V1.AppointmentDetail): Api.AppointmentD
     professional: migrateProfessionalSummary(appointment.professional),
     request: appointment.request && migrateRequestSummary(appointment.request),
     review: appointment.review && { ...appointment.review, reply: null },
+    message: null,
+    previousStart: null,
+    rescheduleProposal: null,
+    disputeDeadline: null,
+    dispute: null,
     blockId: null,
   };
 }
