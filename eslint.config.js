@@ -8,11 +8,12 @@ const FEATURE_LAYERS = [
   ['shell'],
   ['settings'],
   ['nearby', 'professionals', 'requests'],
+  ['messages'],
   ['bookings', 'newRequest', 'offers', 'profileEditor'],
   ['appointments'],
   ['portfolio', 'reviews'],
   ['moderation'],
-  ['auth', 'notifications', 'places', 'requestDetails', 'uploads'],
+  ['auth', 'messageContent', 'notifications', 'places', 'requestDetails', 'uploads'],
 ];
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'src/testing/**', 'e2e/**'];

@@ -20,7 +20,7 @@ const SCREEN_PATHS = {
     'nearby-request': `/nearby/${ID}`,
     'offer-form': `/nearby/${ID}/offer`,
     'my-offers': '/professional/offers',
-    profile: '/professional/profile',
+    profile: '/profile',
     'profile-about': '/profile/about',
     'profile-area': '/profile/area',
     'profile-portfolio': '/profile/portfolio',

@@ -9,7 +9,7 @@ test('a new professional’s checklist', async ({ app, testApi, t, capture }) =>
     displayName: 'Anne-Marie van der Heijden tot Oudegein-van Zuylen Nijevelt',
   });
   const saveButton = app.getButton(t('profileEditor:saveAndContinue'));
-  await app.open('/professional/profile', professional);
+  await app.open('/profile', professional);
   await expect(app.getText(t('profileEditor:sections.required'))).toBeVisible();
   await capture('profile-unsubmitted');
 
@@ -57,7 +57,7 @@ test('a new professional’s checklist', async ({ app, testApi, t, capture }) =>
 });
 
 test('a verified professional’s profile', async ({ app, testApi, t, capture }) => {
-  await app.open('/professional/profile', await testApi.signIn('professional.gr@example.com'));
+  await app.open('/profile', await testApi.signIn('professional.gr@example.com'));
   await expect(app.getButton(t('profileEditor:viewAsClient'))).toBeVisible();
   await capture('profile-verified');
   for (const section of ['about', 'area', 'premises', 'documents', 'portfolio']) {

@@ -3,7 +3,7 @@ import { PHOTO_PATHS } from '@/testing/TestApi';
 import { expect, test } from '../support/screenshotFixtures';
 
 test('uploads after leaving their screen', async ({ app, page, testApi, t, capture }) => {
-  await app.open('/professional/profile', await testApi.createProfessional());
+  await app.open('/profile', await testApi.createProfessional());
   // The first upload fails and the rest stay pending.
   await page.route('**/v1/uploads', () => {});
   await page.route('**/v1/uploads', (route) => route.abort(), { times: 1 });
@@ -18,6 +18,7 @@ test('uploads after leaving their screen', async ({ app, page, testApi, t, captu
   await capture('write-banner');
 
   await app.getButton(t('writes:dismiss')).click();
+  await app.getButton(t('back')).click();
   await page.getByRole('tab').last().click();
   await app.getButton(t('settings:signOut.action')).click();
   await capture('sign-out-unfinished-writes');

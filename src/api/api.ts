@@ -1,14 +1,16 @@
 /** The generated client, with the options and cache tags that the generator cannot know. */
 import { listRuleNames, listTags } from './cacheRules';
-import { pagedApi } from './pagedEndpoints';
+import { historyApi } from './messageHistory';
 
 // A 10 MB document needs this long at 1 Mbit/s.
 const UPLOAD_TIMEOUT_MS = 90_000;
 
-export const api = pagedApi.enhanceEndpoints({
+export const api = historyApi.enhanceEndpoints({
   endpoints: {
     // The offer form takes its initial values from the first response, which must not be stale.
     getOfferOptions: { keepUnusedDataFor: 0 },
+    // Each page is copied into `getMessageHistory`.
+    listMessages: { keepUnusedDataFor: 0 },
     // The generated endpoint would send its multipart body as JSON.
     createUpload: {
       query: ({ bodyCreateUpload: { file, purpose } }) => {

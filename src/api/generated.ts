@@ -137,6 +137,7 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/v1/conversations/${encodeURIComponent(String(queryArg.conversationId))}/messages`,
         params: {
           after: queryArg.after,
+          before: queryArg.before,
           cursor: queryArg.cursor,
           limit: queryArg.limit,
         },
@@ -696,6 +697,7 @@ export type ListMessagesApiResponse = /** status 200 Successful Response */ Mess
 export type ListMessagesApiArg = {
   conversationId: string;
   after?: number;
+  before?: number;
   cursor?: string | null;
   limit?: number;
 };
@@ -1125,7 +1127,7 @@ export type BlockedPerson = {
   request: BlockedRequest | null;
   createdAt: string;
 };
-export type BlockTargetType = 'request' | 'professional' | 'appointment';
+export type BlockTargetType = 'request' | 'professional' | 'appointment' | 'conversation';
 export type BlockInput = {
   targetType: BlockTargetType;
   targetId: string;

@@ -52,6 +52,7 @@ export const pagedApi = generatedApi.injectEndpoints({
         period === 'upcoming' ? MAX_PAGE_SIZE : undefined,
       ),
       listBlockPages: definePagedQuery('listBlocks'),
+      listConversationPages: definePagedQuery('listConversations'),
       listHiddenItemPages: definePagedQuery('listHiddenItems'),
       listNearbyRequestPages: definePagedQuery('listNearbyRequests'),
       listNotificationPages: definePagedQuery('listNotifications'),

@@ -4,6 +4,8 @@ export const TAGS = [
   'Appointment', // id: the appointment
   'AppointmentList', // id: the period
   'BlockList',
+  'Conversation', // id: the conversation
+  'ConversationList',
   'Inbox',
   'Moderation',
   'NearbyList',

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
+import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 
-const MAX_BADGE_COUNT = 99;
-
-const VARIANT_CLASSES = { tonal: 'bg-surface-variant', overlay: 'bg-surface/90', plain: '' };
+const VARIANT_CLASSES = {
+  primary: 'bg-primary',
+  tonal: 'bg-surface-variant',
+  overlay: 'bg-surface/90',
+  plain: '',
+};
 
 type IconButtonProps = {
   icon: IconName;
@@ -33,14 +36,8 @@ export function IconButton({
       onPress={() => onPress()}
       className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${VARIANT_CLASSES[variant]} ${isDisabled ? 'opacity-40' : ''}`}
     >
-      <Icon name={icon} size={22} />
-      {badgeCount > 0 && (
-        <View className="absolute -right-0.5 -top-0.5 min-w-[18px] items-center rounded-full bg-badge px-1">
-          <Text variant="captionBold" color="onBadge" maxFontSizeMultiplier={1.3}>
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-          </Text>
-        </View>
-      )}
+      <Icon name={icon} size={22} color={variant === 'primary' ? 'onPrimary' : 'text'} />
+      <CountBadge count={badgeCount} className="absolute -right-0.5 -top-0.5" />
     </Pressable>
   );
 }

@@ -6,10 +6,17 @@ import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 
 import { motion } from '@/theme';
 
+import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-type Tab = { name: string; label: string; icon: IconName; activeIcon: IconName };
+type Tab = {
+  name: string;
+  label: string;
+  icon: IconName;
+  activeIcon: IconName;
+  badge?: { count: number; accessibilityLabel: string };
+};
 
 const NOTCH_SIZE = 54;
 const NOTCH_TOP = -18;
@@ -61,12 +68,15 @@ export function TabBar({
               key={tab.name}
               role="tab"
               aria-selected={isActive}
-              aria-label={tab.label}
+              aria-label={tab.badge?.accessibilityLabel ?? tab.label}
               onPress={() => selectTab(index)}
               className="flex-1 items-center gap-1 pb-1 pt-3 active:opacity-60"
             >
               <View className="h-6">
                 {!isActive && <Icon name={tab.icon} size={24} color="textSecondary" />}
+                {!isActive && tab.badge && (
+                  <CountBadge count={tab.badge.count} className="absolute -top-1.5 left-3.5" />
+                )}
               </View>
               <Text
                 variant="captionBold"

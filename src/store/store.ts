@@ -19,6 +19,7 @@ import { preferencesSlice } from './preferences';
 import { sessionSlice } from './session';
 import { addSessionListeners } from './sessionPersistence';
 import { toastSlice } from './toast';
+import { addUnsentMessageListeners, unsentMessagesSlice } from './unsentMessages';
 import { writesSlice } from './writes';
 
 const rootReducer = combineSlices(
@@ -27,6 +28,7 @@ const rootReducer = combineSlices(
   preferencesSlice,
   toastSlice,
   overlaysSlice,
+  unsentMessagesSlice,
   writesSlice,
 );
 
@@ -44,6 +46,7 @@ export function createStore(dependencies: StoreDependencies): AppStore {
   addSessionListeners(listeners.startListening);
   addCacheListeners(listeners.startListening);
   addInvalidationListeners(listeners.startListening);
+  addUnsentMessageListeners(listeners.startListening);
   return configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>

@@ -54,10 +54,20 @@ def get_conversation(
 
 
 def list_messages(
-    transaction: Transaction, user: User, *, conversation_id: str, after: int, page: PageParameters
+    transaction: Transaction,
+    user: User,
+    *,
+    conversation_id: str,
+    after: int,
+    before: int,
+    page: PageParameters,
 ) -> MessagePage:
     conversation = get_conversation(transaction, user, conversation_id)
-    condition = and_(Message.conversation_id == conversation_id, Message.sequence > after)
+    condition = and_(
+        Message.conversation_id == conversation_id,
+        Message.sequence > after,
+        Message.sequence < before,
+    )
     messages = _fetch_messages(transaction, condition, page, reader_role=user.role)
     return MessagePage(
         items=messages.items, next_cursor=messages.next_cursor, conversation=conversation

@@ -17,6 +17,8 @@ from koupe.conversations.schemas import (
 )
 from koupe.idempotency.service import OptionalIdempotencyKey
 
+MAX_SEQUENCE = 2**31
+
 router = APIRouter(tags=["conversations"])
 
 
@@ -44,11 +46,16 @@ async def list_messages(
     caller: ClientOrProfessionalCaller,
     conversation_id: str,
     page: PageQuery,
-    after: Annotated[int, Query(ge=0, le=2**31)] = 0,
+    after: Annotated[int, Query(ge=0, le=MAX_SEQUENCE)] = 0,
+    before: Annotated[int, Query(ge=1, le=MAX_SEQUENCE)] = MAX_SEQUENCE,
 ) -> MessagePage:
-    """List the messages whose `sequence` exceeds `after`, newest first."""
+    """List the messages whose `sequence` is between `after` and `before`, newest first."""
     return await caller.run_read_transaction(
-        queries.list_messages, conversation_id=conversation_id, after=after, page=page
+        queries.list_messages,
+        conversation_id=conversation_id,
+        after=after,
+        before=before,
+        page=page,
     )
 
 

@@ -6,6 +6,7 @@ from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
 from koupe.appointments.models import Appointment
 from koupe.appointments.queries import get_own_appointment
+from koupe.conversations.access import get_state
 from koupe.db.transaction import Transaction
 from koupe.enums import Role
 from koupe.errors import ForbiddenError, NotFoundError
@@ -95,6 +96,9 @@ def _resolve_target(
             is_client = user.role is Role.CLIENT
             other_id = appointment.professional_id if is_client else appointment.client_id
             return other_id, appointment.request_id
+        case BlockTargetType.CONVERSATION:
+            state = get_state(transaction, user, body.target_id)
+            return state.other_user.id, state.request.id
 
 
 def _is_anonymous_client(transaction: Transaction, user: User, request_id: str | None) -> bool:

@@ -11,6 +11,7 @@ class BlockTargetType(StrEnum):
     REQUEST = auto()
     PROFESSIONAL = auto()
     APPOINTMENT = auto()
+    CONVERSATION = auto()
 
 
 class BlockInput(Schema):

@@ -3,6 +3,7 @@ import type { Tag } from '../tags';
 
 import { accountRules } from './account';
 import { appointmentRules } from './appointments';
+import { conversationRules } from './conversations';
 import { moderationRules } from './moderation';
 import { offerRules } from './offers';
 import { profileRules } from './profiles';
@@ -12,6 +13,7 @@ import type { CacheRules } from './types';
 const FEATURE_RULES: CacheRules[] = [
   accountRules,
   appointmentRules,
+  conversationRules,
   moderationRules,
   offerRules,
   profileRules,

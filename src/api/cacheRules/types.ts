@@ -1,10 +1,10 @@
 import type { InfiniteData } from '@reduxjs/toolkit/query';
 
 import type { EventPayloads } from '../generatedEvents';
-import type { pagedApi } from '../pagedEndpoints';
+import type { historyApi } from '../messageHistory';
 import type { Tag } from '../tags';
 
-type Endpoints = typeof pagedApi.endpoints;
+type Endpoints = typeof historyApi.endpoints;
 type Arg<Name extends keyof Endpoints> = Endpoints[Name]['Types']['QueryArg'];
 type Response<Name extends keyof Endpoints> = Endpoints[Name]['Types']['ResultType'];
 

@@ -7,7 +7,7 @@ import { api, usePagedItems, type OwnProfile, type ServiceType } from '@/api';
 import {
   EmptyState,
   FilterChips,
-  Logo,
+  ProfileButton,
   PagedList,
   QueryContent,
   Screen,
@@ -31,7 +31,12 @@ function NearbyHeader({ profile }: { profile: OwnProfile | undefined }): ReactEl
       ? t('area', { radius: formatDistance(profile.areaRadiusKm), locality: profile.areaLocality })
       : t('unknownArea');
   return (
-    <TabHeader leading={<Logo />} title={t('title')} subtitle={subtitle} action={<InboxButton />} />
+    <TabHeader
+      leading={<ProfileButton />}
+      title={t('title')}
+      subtitle={subtitle}
+      action={<InboxButton />}
+    />
   );
 }
 

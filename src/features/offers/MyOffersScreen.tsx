@@ -8,6 +8,7 @@ import {
   EmptyState,
   FilterChips,
   PagedList,
+  ProfileButton,
   Screen,
   SectionHeader,
   TabHeader,
@@ -40,7 +41,9 @@ export function MyOffersScreen(): ReactElement {
   ];
   return (
     <Screen
-      header={<TabHeader title={t('list.title')} action={<InboxButton />} />}
+      header={
+        <TabHeader leading={<ProfileButton />} title={t('list.title')} action={<InboxButton />} />
+      }
       updatedAt={query.fulfilledTimeStamp}
     >
       <PagedList

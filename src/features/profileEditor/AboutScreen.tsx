@@ -9,6 +9,7 @@ import { FormTextField } from '@/components';
 import { createRequiredTextSchema } from '@/utils/validation';
 
 import { AvatarField } from './AvatarField';
+import { CallQuestion } from './CallQuestion';
 import { ProfileSectionForm } from './ProfileSectionForm';
 import { ProfileSectionScreen } from './ProfileSectionScreen';
 
@@ -34,6 +35,7 @@ function AboutForm({ profile }: { profile: OwnProfile }): ReactElement {
         characterLimit={LIMITS.ProfileUpdate.bio.maxLength}
         contentStyle={{ minHeight: 168 }}
       />
+      {!profile.isVerified && <CallQuestion profile={profile} />}
     </ProfileSectionForm>
   );
 }

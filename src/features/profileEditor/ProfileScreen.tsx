@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { api, type OwnProfile } from '@/api';
 import {
   CardsSkeleton,
+  Header,
   QueryContent,
   Screen,
   ScreenScrollView,
   SectionHeader,
-  TabHeader,
 } from '@/components';
-import { InboxButton } from '@/features/notifications/InboxButton';
 
+import { CallQuestion } from './CallQuestion';
 import { NextSectionButton } from './NextSectionButton';
 import { ProfileSectionList } from './ProfileSectionList';
 import { listMissingSections, OPTIONAL_SECTIONS, REQUIRED_SECTIONS } from './sections';
@@ -35,6 +35,7 @@ function Checklist({ profile }: { profile: OwnProfile }): ReactElement {
         sections={REQUIRED_SECTIONS}
         isChecklist={profile.verification !== 'rejected'}
       />
+      <CallQuestion profile={profile} />
       <SectionHeader size="small" title={t('sections.optional')} />
       <ProfileSectionList profile={profile} sections={OPTIONAL_SECTIONS} />
     </>
@@ -58,13 +59,10 @@ function Editor({ profile }: { profile: OwnProfile }): ReactElement {
 }
 
 export function ProfileScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation('profileEditor');
   const query = api.useGetOwnProfileQuery();
   return (
-    <Screen
-      header={<TabHeader title={t('tabs.profile')} action={<InboxButton />} />}
-      updatedAt={query.fulfilledTimeStamp}
-    >
+    <Screen header={<Header title={t('title')} />} updatedAt={query.fulfilledTimeStamp}>
       <QueryContent query={query} skeleton={<CardsSkeleton count={5} hasTiles={false} />}>
         {(profile) => (
           <ScreenScrollView onRefresh={query.refetch}>

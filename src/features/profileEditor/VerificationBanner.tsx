@@ -9,7 +9,7 @@ import { NextSectionButton } from './NextSectionButton';
 import { listMissingSections } from './sections';
 import { VerificationCard } from './VerificationCard';
 
-/** For screens other than the Profile tab. Renders nothing once `profile` is verified. */
+/** For screens other than the profile editor. Renders nothing once `profile` is verified. */
 export function VerificationBanner({ profile }: { profile: OwnProfile }): ReactElement {
   const { t } = useTranslation('profileEditor');
   const [nextSection] = listMissingSections(profile);
@@ -21,7 +21,7 @@ export function VerificationBanner({ profile }: { profile: OwnProfile }): ReactE
         <Button
           variant={profile.canSubmit ? 'primary' : 'secondary'}
           label={profile.canSubmit ? t('verification.review') : t('verification.openProfile')}
-          onPress={() => router.navigate('/professional/profile')}
+          onPress={() => router.navigate('/profile')}
         />
       )}
     </VerificationCard>

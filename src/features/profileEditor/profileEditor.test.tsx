@@ -31,7 +31,7 @@ describe('the checklist', () => {
     const actor = await testApi.createProfessional({ verification: 'unsubmitted' });
     await testApi.send(actor, 'PUT', '/v1/me/profile', { bio: 'Curls.', ...PREMISES });
 
-    await renderApp({ path: '/professional/profile', actor });
+    await renderApp({ path: '/profile', actor });
 
     expect(await screen.findByText('1 of 4 steps done')).toBeVisible();
   });
@@ -48,14 +48,14 @@ describe('the checklist', () => {
   test('shows the reason of a rejection', async () => {
     const actor = await createRejectedProfessional('The licence is blurred.');
 
-    await renderApp({ path: '/professional/profile', actor });
+    await renderApp({ path: '/profile', actor });
 
     expect(await screen.findByText('The licence is blurred.')).toBeVisible();
   });
 
   test('can be submitted again after a rejection', async () => {
     const actor = await createRejectedProfessional('The licence is blurred.');
-    await renderApp({ path: '/professional/profile', actor });
+    await renderApp({ path: '/profile', actor });
 
     await pressButton('Submit for verification');
 
@@ -102,7 +102,7 @@ describe('a field error appears for', () => {
 
 describe('a verified professional', () => {
   test('sees a saved service in the summary', async () => {
-    await renderApp({ path: '/professional/profile', actor: await testApi.createProfessional() });
+    await renderApp({ path: '/profile', actor: await testApi.createProfessional() });
     await pressButton(/^Services/);
     fireEvent.press(await screen.findByRole('checkbox', { name: /^Styling/ }));
 
@@ -112,7 +112,7 @@ describe('a verified professional', () => {
   });
 
   test('is asked before an edit is discarded', async () => {
-    await renderApp({ path: '/professional/profile', actor: await testApi.createProfessional() });
+    await renderApp({ path: '/profile', actor: await testApi.createProfessional() });
     await pressButton(/^About you/);
     fireEvent.changeText(await screen.findByLabelText('Bio'), 'A new bio.');
 
@@ -123,7 +123,7 @@ describe('a verified professional', () => {
 
   test('shares the phone number with a switch', async () => {
     const actor = await testApi.createProfessional();
-    await renderApp({ path: '/professional/profile', actor });
+    await renderApp({ path: '/profile', actor });
 
     fireEvent.press(await screen.findByRole('switch', { name: /^Share my phone number/ }));
 
@@ -131,7 +131,7 @@ describe('a verified professional', () => {
   });
 
   test('saves a salon', async () => {
-    await renderApp({ path: '/professional/profile', actor: await testApi.createProfessional() });
+    await renderApp({ path: '/profile', actor: await testApi.createProfessional() });
     await pressButton(/^Your salon/);
     await movePin(CITY_CENTERS.GR);
     fireEvent.changeText(await screen.findByLabelText('Street and number'), 'Ermou 25');
@@ -143,7 +143,7 @@ describe('a verified professional', () => {
 
   test('removes the salon', async () => {
     const actor = await testApi.createProfessional({ profile: PREMISES });
-    await renderApp({ path: '/professional/profile', actor });
+    await renderApp({ path: '/profile', actor });
     await pressButton(/^Your salon/);
 
     await pressButton('Remove salon');

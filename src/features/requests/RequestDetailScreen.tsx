@@ -15,6 +15,7 @@ import {
 } from '@/features/bookings/offerRanking';
 import { OffersToolbar } from '@/features/bookings/OffersToolbar';
 import { useReceivedOffers } from '@/features/bookings/useReceivedOffers';
+import { RequestQuestions } from '@/features/messages/RequestQuestions';
 import { useClientRequest } from '@/features/requestDetails/useClientRequest';
 
 import { NoOffersAdvice } from './NoOffersAdvice';
@@ -56,6 +57,7 @@ export function RequestDetailScreen(): ReactElement {
                 <View className="gap-2.5">
                   <RequestSummaryCard request={request} />
                   <RequestOutcome request={request} />
+                  <RequestQuestions requestId={requestId} />
                   <OffersToolbar
                     requestId={requestId}
                     offers={offers}

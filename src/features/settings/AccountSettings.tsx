@@ -8,7 +8,7 @@ import { useAccount } from '@/store';
 import { SignOutDialog } from './SignOutDialog';
 
 export function AccountSettings(): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'profileEditor']);
   const { role } = useAccount();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
@@ -16,6 +16,13 @@ export function AccountSettings(): ReactElement {
     <>
       <SectionHeader size="small" title={t('account')} />
       <ListGroup>
+        {role === 'professional' && (
+          <ListRow
+            icon="account-outline"
+            label={t('profileEditor:title')}
+            onPress={() => router.push('/profile')}
+          />
+        )}
         {role !== 'moderator' && (
           <ListRow
             icon="account-cancel-outline"

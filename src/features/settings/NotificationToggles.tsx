@@ -8,7 +8,7 @@ import { useAccount } from '@/store';
 
 import { useNotificationPreferences } from './useNotificationPreferences';
 
-type ToggleName = 'newRequests' | 'offers' | 'reminders' | 'email';
+type ToggleName = 'newRequests' | 'offers' | 'messages' | 'reminders' | 'email';
 
 export function NotificationToggles(): ReactElement {
   const { t } = useTranslation('settings');
@@ -46,6 +46,7 @@ export function NotificationToggles(): ReactElement {
           'tag-outline',
           t(isProfessional ? 'notifications.offerUpdates' : 'notifications.newOffers'),
         )}
+        {renderToggle('messages', 'message-text-outline', t('notifications.messages'))}
         {renderToggle('reminders', 'calendar-outline', t('notifications.reminders'))}
         {renderToggle('email', 'email-outline', t('notifications.email'))}
       </ListGroup>

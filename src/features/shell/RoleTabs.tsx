@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Role } from '@/api';
 import { TabBar, type IconName } from '@/components';
+import { useUnreadMessageCount } from '@/features/messages/useConversations';
 import { useAccount } from '@/store';
 
 const TAB_ICONS = {
@@ -11,25 +12,28 @@ const TAB_ICONS = {
   nearby: { icon: 'map-marker-radius-outline', activeIcon: 'map-marker-radius' },
   offers: { icon: 'tag-outline', activeIcon: 'tag' },
   calendar: { icon: 'calendar-outline', activeIcon: 'calendar' },
-  profile: { icon: 'account-outline', activeIcon: 'account' },
+  messages: { icon: 'message-text-outline', activeIcon: 'message-text' },
   queue: { icon: 'shield-check-outline', activeIcon: 'shield-check' },
   hidden: { icon: 'eye-off-outline', activeIcon: 'eye-off' },
   settings: { icon: 'cog-outline', activeIcon: 'cog' },
 } satisfies Record<string, { icon: IconName; activeIcon: IconName }>;
 
 const TAB_NAMES: Record<Role, (keyof typeof TAB_ICONS)[]> = {
-  client: ['requests', 'calendar', 'settings'],
-  professional: ['nearby', 'offers', 'calendar', 'profile', 'settings'],
+  client: ['requests', 'messages', 'calendar', 'settings'],
+  professional: ['nearby', 'offers', 'messages', 'calendar', 'settings'],
   moderator: ['queue', 'hidden', 'settings'],
 };
 
 export function RoleTabs(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'messages']);
   const { role } = useAccount();
+  const count = useUnreadMessageCount();
+  const unreadBadge = { count, accessibilityLabel: t('messages:tabWithUnread', { count }) };
   const tabs = TAB_NAMES[role].map((name) => ({
     name,
     label: t(`tabs.${name}`),
     ...TAB_ICONS[name],
+    badge: name === 'messages' && count > 0 ? unreadBadge : undefined,
   }));
   return (
     <Tabs

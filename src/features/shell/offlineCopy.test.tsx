@@ -112,7 +112,7 @@ describe('the copy that version 1 stored, offline', () => {
     ['professional', '/professional/offers', /€65/],
     ['professional', '/professional/calendar', /Cut · Eleni P/],
     ['professional', `/appointments/${upcomingAppointment}`, /Eleni Papadaki/],
-    ['professional', '/professional/profile', /Sofia Nikolaou/],
+    ['professional', '/profile', /Sofia Nikolaou/],
     ['professional', '/profile/portfolio', /Copper balayage/],
     ['professional', '/account/blocks', /Treatment/],
     ['professional', '/account/alerts', /Quiet hours/],

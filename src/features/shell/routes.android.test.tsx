@@ -3,6 +3,7 @@ import { getMockContext } from 'expo-router/testing-library';
 import { screen } from '@testing-library/react-native';
 
 import type { SignedIn } from '@/api';
+import { openConversation } from '@/testing/conversations';
 import { renderApp, testApi, waitForQueries } from '@/testing/renderApp';
 
 // An error boundary would replace a screen that throws, and the render would seem to succeed.
@@ -35,9 +36,12 @@ beforeAll(async () => {
   const request = await testApi.createRequest(client);
   await testApi.createOffer(professional, request, { time: '12:00' });
   await testApi.createOffer(await testApi.createProfessional(), request);
+  const conversation = await openConversation(testApi, professional, request.id);
+  QUERY_STRINGS['/conversations/open'] = `?requestId=${appointment.requestId}`;
   actorsByGroup = { client, professional, shared: client, moderator: testApi.moderator };
   parameters = {
     appointmentId: appointment.id,
+    conversationId: conversation.id,
     professionalId: professional.user.id,
     requestId: request.id,
   };

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { api, useRemainingPages } from '@/api';
+import { useRecentConversations } from '@/features/messages/useConversations';
 import { useAccount } from '@/store';
 
 // The first screen's own requests are sent before these.
@@ -15,6 +16,7 @@ export function useOfflineLists(): void {
   useRemainingPages(api.useListAppointmentPagesInfiniteQuery({ period: 'upcoming' }, { skip }));
   api.useListAppointmentPagesInfiniteQuery({ period: 'past' }, { skip });
   api.useListNotificationPagesInfiniteQuery(undefined, { skip });
+  useRecentConversations({ skip });
   api.useListRequestPagesInfiniteQuery({}, { skip: skip || role !== 'client' });
   api.useListSentOfferPagesInfiniteQuery({}, { skip: skip || role !== 'professional' });
 

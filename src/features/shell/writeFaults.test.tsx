@@ -229,7 +229,7 @@ const UNKEYED_WRITES: WriteCase[] = [
     async arrange() {
       const actor = await testApi.createProfessional({ verification: 'pending' });
       await sendDecision(`verifications/${actor.user.id}/reject`);
-      await openScreen(actor, '/professional/profile');
+      await openScreen(actor, '/profile');
     },
   },
   // Every decision of a moderator is sent by one of two buttons: with a confirmation or a reason.

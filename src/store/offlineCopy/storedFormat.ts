@@ -4,6 +4,7 @@ import { QueryStatus, type InfiniteData } from '@reduxjs/toolkit/query';
 import type { CachedQueries } from '@/api/baseApi';
 import type { EndpointName } from '@/api/cacheRules/types';
 import { getErrorCode } from '@/api/errors';
+import { MESSAGE_PAGE_SIZE, type MessageHistory } from '@/api/messageHistory';
 
 import { migrateVersion1Data } from './migration';
 
@@ -15,12 +16,14 @@ export const MAX_STORED_LENGTH = 900_000;
 const PERSISTED_ENDPOINTS = new Set<string>([
   'getAccount',
   'getAppointment',
+  'getMessageHistory',
   'getOwnProfile',
   'getProfessional',
   'getRequest',
   'getUnreadCount',
   'listAppointmentPages',
   'listBlockPages',
+  'listConversationPages',
   'listNearbyRequestPages',
   'listNotificationPages',
   'listPortfolio',
@@ -67,13 +70,23 @@ function truncateEntry(entry: Entry, maxLength: number): Entry | null {
   return truncateEntry({ ...entry, data } as Entry, maxLength);
 }
 
+/** Keeps a conversation's newest page, so that a long one does not displace other entries. */
+function dropOlderMessages(entry: Entry): Entry {
+  if (entry.endpointName !== 'getMessageHistory') return entry;
+  const { conversation, messages } = entry.data as MessageHistory;
+  return {
+    ...entry,
+    data: { conversation, messages: messages.slice(0, MESSAGE_PAGE_SIZE) },
+  } as Entry;
+}
+
 export function buildStoredCopy(cachedQueries: CachedQueries): VersionedCopy {
   const entries = listPersistedEntries(cachedQueries);
   entries.sort(([, a], [, b]) => getPriority(b) - getPriority(a));
   const queries: VersionedCopy['queries'] = {};
   let remainingLength = MAX_STORED_LENGTH;
   for (const [key, fullEntry] of entries) {
-    const entry = truncateEntry(fullEntry, remainingLength);
+    const entry = truncateEntry(dropOlderMessages(fullEntry), remainingLength);
     if (!entry) continue;
     queries[key] = entry;
     remainingLength -= JSON.stringify(entry).length;

@@ -1,0 +1,1 @@
+export { OpenConversationScreen as default } from '@/features/messages/OpenConversationScreen';

@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import type { ConversationDetail } from '@/api';
+import { CountBadge, Text } from '@/components';
+import { LinePill } from '@/features/messageContent/LinePill';
+import { summarizeMessage } from '@/features/messageContent/messageText';
+import { useLanguage } from '@/i18n';
+import { useAccount, useAppSelector } from '@/store';
+import { selectWrite } from '@/store/writes';
+import { TIME_ZONES, toWallClock } from '@/utils/time';
+import { useNow } from '@/utils/useNow';
+
+import { ConversationImage } from './ConversationImage';
+import {
+  describeClosure,
+  describeSubject,
+  formatActivityTime,
+  getPartyName,
+} from './conversationText';
+
+function Preview({ conversation }: { conversation: ConversationDetail }): ReactElement | null {
+  const { t } = useTranslation('messages');
+  const language = useLanguage();
+  const { role } = useAccount();
+  const hasFailedMessage = useAppSelector((state) =>
+    state.unsentMessages.some(
+      ({ conversationId, idempotencyKey }) =>
+        conversationId === conversation.id &&
+        selectWrite(state, idempotencyKey)?.status !== 'running',
+    ),
+  );
+  const { lastMessage, unreadCount, country } = conversation;
+  const closure = unreadCount === 0 && describeClosure(conversation, role, language);
+  if (closure || hasFailedMessage) {
+    return (
+      <Text color={closure ? 'textSecondary' : 'error'} numberOfLines={1} className="flex-1">
+        {closure || t('status.failed')}
+      </Text>
+    );
+  }
+  if (!lastMessage) return null;
+  const isOwn = lastMessage.senderRole === role;
+  if (lastMessage.line) {
+    const { line } = lastMessage;
+    return <LinePill line={line} isOwn={isOwn} country={country} className="flex-1 items-start" />;
+  }
+  const text = summarizeMessage(lastMessage, language);
+  return (
+    <Text variant={unreadCount > 0 ? 'label' : 'body'} numberOfLines={1} className="flex-1">
+      {isOwn ? t('ownPreview', { text }) : text}
+    </Text>
+  );
+}
+
+type ConversationRowProps = { conversation: ConversationDetail; hasSubject?: boolean };
+
+export const ConversationRow = memo(function ConversationRow({
+  conversation,
+  hasSubject = true,
+}: ConversationRowProps): ReactElement {
+  const { t } = useTranslation('messages');
+  const language = useLanguage();
+  const { role } = useAccount();
+  const { id, lastMessage, unreadCount, country } = conversation;
+  const timeZone = TIME_ZONES[country];
+  const today = toWallClock(useNow(), timeZone).date;
+  const isUnread = unreadCount > 0;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => router.navigate(`/conversations/${id}`)}
+      className="flex-row gap-3 py-1.5 active:opacity-60"
+    >
+      <ConversationImage conversation={conversation} size={48} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-2">
+          <Text variant="subheading" numberOfLines={1} className="flex-1">
+            {getPartyName(conversation, language)}
+          </Text>
+          {lastMessage && (
+            <Text
+              variant={isUnread ? 'captionBold' : 'caption'}
+              color={isUnread ? 'text' : 'textSecondary'}
+            >
+              {formatActivityTime(toWallClock(lastMessage.createdAt, timeZone), today, language)}
+            </Text>
+          )}
+        </View>
+        {hasSubject && (
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {describeSubject(conversation, role, language)}
+          </Text>
+        )}
+        <View className="flex-row items-center gap-2">
+          <Preview conversation={conversation} />
+          {isUnread && (
+            <View role="img" aria-label={t('unreadCount', { count: unreadCount })}>
+              <CountBadge variant="primary" count={unreadCount} />
+            </View>
+          )}
+        </View>
+      </View>
+    </Pressable>
+  );
+});

@@ -1,0 +1,86 @@
+import { Image } from 'expo-image';
+import { usePathname } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAdapters } from '@/adapters';
+import { getErrorMessage, isTransientError } from '@/api';
+import { Button, Text, useAnnouncement } from '@/components';
+import { PHOTO_STYLE } from '@/features/messageContent/MessageBubble';
+import { getMessageText } from '@/features/messageContent/messageText';
+import { TextBubble } from '@/features/messageContent/TextBubble';
+import { useLanguage } from '@/i18n';
+import { useAppDispatch, useAppSelector, useIsOnline } from '@/store';
+import type { UnsentMessage } from '@/store/unsentMessages';
+import { selectWrite } from '@/store/writes';
+
+import { removeUnsentMessage, sendMessage } from './sending';
+
+type FailureProps = { message: UnsentMessage; error: unknown };
+
+function Failure({ message, error }: FailureProps): ReactElement {
+  const { t } = useTranslation(['messages', 'common']);
+  const dispatch = useAppDispatch();
+  const pathname = usePathname();
+  const isOnline = useIsOnline();
+  useAnnouncement(t('status.failed'));
+  return (
+    <View className="items-end px-1 pt-0.5">
+      {!isTransientError(error) && (
+        <Text variant="caption" color="error" className="text-right">
+          {getErrorMessage(error)}
+        </Text>
+      )}
+      <View className="flex-row flex-wrap items-center justify-end gap-x-1">
+        <Text role="alert" variant="captionBold" color="error" className="pr-1">
+          {t('status.failed')}
+        </Text>
+        <Button
+          variant="text"
+          size="small"
+          label={t('status.discard')}
+          onPress={() => dispatch(removeUnsentMessage(message))}
+        />
+        <Button
+          variant="text"
+          size="small"
+          icon="refresh"
+          label={t('common:retry')}
+          isDisabled={!isOnline}
+          onPress={() => dispatch(sendMessage(message, pathname))}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** A message that is being sent, or has failed. After a restart it has no write and counts as failed. */
+export function UnsentMessageRow({ message }: { message: UnsentMessage }): ReactElement {
+  const { t } = useTranslation('messages');
+  const { files } = useAdapters();
+  const text = getMessageText(message, useLanguage());
+  const write = useAppSelector((state) => selectWrite(state, message.idempotencyKey));
+  return (
+    <View className="pt-2">
+      <View className="max-w-[82%] items-end gap-0.5 self-end opacity-80">
+        {message.photoFileName && (
+          <Image
+            accessible
+            accessibilityLabel={t('photo')}
+            source={{ uri: files.getDraftFileUri(message.photoFileName) }}
+            style={PHOTO_STYLE}
+          />
+        )}
+        {text !== '' && <TextBubble isOwn isSelectable text={text} />}
+      </View>
+      {write?.status === 'running' ? (
+        <Text variant="caption" color="textSecondary" className="self-end px-1 pt-0.5">
+          {t('status.sending')}
+        </Text>
+      ) : (
+        <Failure message={message} error={write?.error} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,86 @@
+/** Sends messages as writes, one at a time in each conversation, so that they keep their order. */
+import { api, isApiError, type MessageDetail } from '@/api';
+import { mergeMessages } from '@/api/messageHistory';
+import { i18n } from '@/i18n';
+import type { AppThunk } from '@/store';
+import {
+  unsentMessageRemoved,
+  unsentMessageSaved,
+  type UnsentMessage,
+} from '@/store/unsentMessages';
+import { selectWrite, startWrite, writeRemoved } from '@/store/writes';
+
+export function addToHistory(conversationId: string, messages: MessageDetail[]): AppThunk<void> {
+  return (dispatch) => {
+    dispatch(
+      api.util.updateQueryData('getMessageHistory', conversationId, (history) => {
+        history.messages = mergeMessages(history.messages, messages);
+      }),
+    );
+  };
+}
+
+export function removeUnsentMessage(message: UnsentMessage): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { adapters }) => {
+    dispatch(unsentMessageRemoved(message.idempotencyKey));
+    dispatch(writeRemoved(message.idempotencyKey));
+    if (message.photoFileName) await adapters.files.deleteDraftFile(message.photoFileName);
+  };
+}
+
+function uploadPhoto(fileName: string): AppThunk<Promise<string>> {
+  return async (dispatch, _getState, { adapters: { files } }) => {
+    const file = await files.createUploadPart(files.getDraftFileUri(fileName));
+    const bodyCreateUpload = { file, purpose: 'message' as const };
+    const upload = api.endpoints.createUpload.initiate({ bodyCreateUpload }, { track: false });
+    return (await dispatch(upload).unwrap()).id;
+  };
+}
+
+function deliverMessage(idempotencyKey: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const findMessage = (): UnsentMessage | undefined =>
+      getState().unsentMessages.find((other) => other.idempotencyKey === idempotencyKey);
+    const message = findMessage();
+    if (!message) return;
+    const { conversationId, text, quickReply, photoFileName } = message;
+    let { photoId } = message;
+    if (photoFileName && !photoId) {
+      photoId = await dispatch(uploadPhoto(photoFileName));
+      // The account can sign out during the upload.
+      if (!findMessage()) return;
+      dispatch(unsentMessageSaved({ ...message, photoId }));
+    }
+    const request = api.endpoints.sendMessage.initiate(
+      { conversationId, messageInput: { text, photoId, quickReply }, 'Idempotency-Key': idempotencyKey },
+      { track: false },
+    );
+    try {
+      dispatch(addToHistory(conversationId, [await dispatch(request).unwrap()]));
+    } catch (error) {
+      // The server erases an unused upload after a day, so the next attempt uploads it again.
+      const isUploadErased = isApiError(error) && error.fields.photoId === 'upload_missing';
+      if (isUploadErased) dispatch(unsentMessageSaved({ ...message, photoId: undefined }));
+      throw error;
+    }
+    await dispatch(removeUnsentMessage(message));
+  };
+}
+
+/** Sends `message`, or retries it. `pathname` is the route that shows its status. */
+export function sendMessage(message: UnsentMessage, pathname: string): AppThunk<void> {
+  return (dispatch, getState) => {
+    const id = message.idempotencyKey;
+    if (selectWrite(getState(), id)?.status === 'running') return;
+    dispatch(unsentMessageSaved(message));
+    void dispatch(
+      startWrite({
+        id,
+        label: i18n.t('messages:composer.writeLabel'),
+        pathname,
+        queueName: `conversation:${message.conversationId}`,
+        send: () => dispatch(deliverMessage(id)),
+      }),
+    );
+  };
+}
