@@ -22,6 +22,8 @@ from koupe.middleware.body_limits import BodyLimitMiddleware
 from koupe.middleware.date_header import DateHeaderMiddleware
 from koupe.middleware.overload import OverloadMiddleware
 from koupe.middleware.upload_limits import UploadLimitMiddleware
+from koupe.moderation.screening import screen_transaction
+from koupe.moderation.word_list import load_word_list
 from koupe.notifications.push import PushGateway
 from koupe.operations.health import router as health_router
 from koupe.places.service import load_place_data
@@ -47,6 +49,8 @@ def create_app(
     """While `is_scheduler_paused`, jobs run only on `app.state.scheduler.run_all_jobs()`."""
     database = Database(settings, clock)
     scheduler = JobScheduler(build_jobs(database, mailer, push_gateway))
+    word_list = load_word_list(settings.word_list_path)
+    database.begin_listeners.append(partial(screen_transaction, word_list))
     database.commit_listeners.append(partial(publish_transaction, socket_server))
     database.commit_listeners.append(scheduler.wake_outbox)
     add_handshake_handler(socket_server, database)
@@ -80,6 +84,7 @@ def create_app(
         rate_limiter=MovingWindowRateLimiter(MemoryStorage()),
         small_image_limiter=anyio.CapacityLimiter(1),
         large_image_limiter=anyio.CapacityLimiter(1),
+        overview_limiter=anyio.CapacityLimiter(1),
     )
     app.state.scheduler = scheduler
     add_error_handlers(app)

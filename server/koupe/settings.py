@@ -7,6 +7,7 @@ from typing import Literal
 from pydantic import (
     EmailStr,
     Field,
+    FilePath,
     HttpUrl,
     IPvAnyNetwork,
     PositiveInt,
@@ -44,6 +45,9 @@ class Settings(BaseSettings):
     operator_name: str = Field(min_length=1)
     operator_address: str = Field(min_length=1)
     operator_email: EmailStr
+
+    # Replaces the bundled moderation/word_list.txt.
+    word_list_path: FilePath | None = None
 
     push_relay_url: HttpUrl | None = None
     # The iOS app's bundle identifier.

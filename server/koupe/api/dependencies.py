@@ -23,6 +23,8 @@ class AppContext:
     # These bound the memory and cores that image decoding takes.
     small_image_limiter: CapacityLimiter
     large_image_limiter: CapacityLimiter
+    # Keeps the moderators' overview from occupying every reader thread.
+    overview_limiter: CapacityLimiter
 
 
 async def get_app_context(request: Request) -> AppContext:

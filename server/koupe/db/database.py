@@ -87,6 +87,8 @@ class Database:
             settings.database_url, begin_mode="DEFERRED", pool_size=READER_COUNT
         )
         self.write_engine = create_sqlite_engine(settings.database_url, begin_mode="IMMEDIATE")
+        # Called on the writer thread, at the start of each write transaction.
+        self.begin_listeners: list[Callable[[Transaction], None]] = []
         self.commit_listeners: list[Callable[[Transaction], Awaitable[None]]] = []
         # The transactions that are queued or running.
         self.pending_counts: Counter[QueueName] = Counter()
@@ -119,6 +121,8 @@ class Database:
                 session.begin(),
             ):
                 transaction = Transaction(session, self.clock(), self.settings)
+                for listener in self.begin_listeners:
+                    listener(transaction)
                 result = function(transaction, *args, **kwargs)
             for callback in transaction.commit_callbacks:
                 with _log_effect_failure():
