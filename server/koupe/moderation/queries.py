@@ -93,7 +93,7 @@ def list_hidden_items(
             target_type=report.target_type,
             target_id=report.target_id,
             content=content,
-            author=_build_moderated_user(author, user.language),
+            author=build_moderated_user(author, user.language),
             reason=render_reason(decision.reason_code, decision.note, user.language),
             moderator_name=moderator.get_full_name(user.language),
             hidden_at=decision.created_at,
@@ -111,7 +111,7 @@ def list_suspended_accounts(
     rows, next_cursor = fetch_page(transaction, statement, page, sort_key=DECISION_SORT_KEY)
     items = [
         SuspendedAccount(
-            user=_build_moderated_user(subject, user.language),
+            user=build_moderated_user(subject, user.language),
             email=subject.email,
             reason=render_reason(decision.reason_code, decision.note, user.language),
             moderator_name=moderator.get_full_name(user.language),
@@ -194,7 +194,7 @@ def _build_open_report(
         target_id=report.target_id,
         content=item and ItemContent.model_validate(item),
         original_text=None if is_text_unchanged else report.reported_text,
-        author=_build_moderated_user(author, language),
+        author=build_moderated_user(author, language),
         is_automatic=report.reporter_id is None,
         reason_code=report.reason_code,
         reason=report.reason,
@@ -204,7 +204,7 @@ def _build_open_report(
     )
 
 
-def _build_moderated_user(user: User, language: Language) -> ModeratedUser:
+def build_moderated_user(user: User, language: Language) -> ModeratedUser:
     return ModeratedUser(
         id=user.id,
         role=user.role,

@@ -22,7 +22,7 @@ def can_suspend(user: User) -> bool:
 def suspend_account(
     transaction: Transaction, moderator: User, *, user_id: str, body: DecisionInput | None
 ) -> None:
-    user = _get_moderated_user(transaction, user_id)
+    user = get_moderated_user(transaction, user_id)
     if not can_suspend(user):
         raise InvalidStateError("The account is already suspended or deleted.")
     user.suspended_at = transaction.now
@@ -36,7 +36,7 @@ def suspend_account(
 
 
 def lift_suspension(transaction: Transaction, moderator: User, *, user_id: str) -> None:
-    user = _get_moderated_user(transaction, user_id)
+    user = get_moderated_user(transaction, user_id)
     if user.suspended_at is None:
         raise InvalidStateError("The account is not suspended.")
     user.suspended_at = None
@@ -53,7 +53,7 @@ def lift_suspension(transaction: Transaction, moderator: User, *, user_id: str) 
     log_account_state(transaction, user)
 
 
-def _get_moderated_user(transaction: Transaction, user_id: str) -> User:
+def get_moderated_user(transaction: Transaction, user_id: str) -> User:
     user = transaction.session.get(User, user_id)
     if user is None or user.role is Role.MODERATOR:
         raise NotFoundError

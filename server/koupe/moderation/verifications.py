@@ -1,4 +1,4 @@
-"""Approves or rejects a pending verification."""
+"""Approves or rejects a pending verification, or withdraws an approved one."""
 
 from sqlalchemy import update
 
@@ -6,9 +6,13 @@ from koupe.db.transaction import Transaction
 from koupe.errors import InvalidStateError, NotFoundError
 from koupe.moderation.decisions import notify_subject, record_decision
 from koupe.moderation.models import Decision, DecisionKind
+from koupe.moderation.reports import resolve_conduct_reports
 from koupe.moderation.schemas import DecisionInput
 from koupe.moderation.suspensions import suspend_account
+from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import NotificationKind
+from koupe.offers.models import Offer
+from koupe.privacy.deactivation import withdraw_pending_offers
 from koupe.professionals.models import (
     DOCUMENT_RETENTION,
     ProfessionalProfile,
@@ -43,6 +47,37 @@ def hide_verification(
     suspend_account(transaction, moderator, user_id=professional_id, body=body)
 
 
+def withdraw_verification(
+    transaction: Transaction, moderator: User, *, professional_id: str, body: DecisionInput
+) -> None:
+    profile = _get_profile(transaction, professional_id, expected=VerificationStatus.VERIFIED)
+    profile.verification = VerificationStatus.REJECTED
+    profile.rejection_reason_code, profile.rejection_reason = body.reason_code, body.reason or None
+    withdraw_pending_offers(transaction, Offer.professional_id == professional_id, is_silent=False)
+    resolve_conduct_reports(transaction, professional_id)
+    transaction.emit("profile:changed", [professional_id], {"professionalId": professional_id})
+    decision = record_decision(
+        transaction,
+        moderator,
+        DecisionKind.WITHDRAW_VERIFICATION,
+        subject_id=professional_id,
+        body=body,
+    )
+    details = NotificationDetails(variant="withdrawn")
+    notify_subject(transaction, decision, NotificationKind.VERIFICATION_REJECTED, details)
+
+
+def _get_profile(
+    transaction: Transaction, professional_id: str, *, expected: VerificationStatus
+) -> ProfessionalProfile:
+    profile = transaction.session.get(ProfessionalProfile, professional_id)
+    if profile is None:
+        raise NotFoundError
+    if profile.verification is not expected:
+        raise InvalidStateError(f"verification={profile.verification}, expected {expected}.")
+    return profile
+
+
 def _record_rejection(
     transaction: Transaction, moderator: User, professional_id: str, body: DecisionInput
 ) -> Decision:
@@ -60,11 +95,7 @@ def _record_rejection(
 def _close_submission(
     transaction: Transaction, professional_id: str, status: VerificationStatus
 ) -> ProfessionalProfile:
-    profile = transaction.session.get(ProfessionalProfile, professional_id)
-    if profile is None:
-        raise NotFoundError
-    if profile.verification is not VerificationStatus.PENDING:
-        raise InvalidStateError(f"verification={profile.verification} awaits no decision.")
+    profile = _get_profile(transaction, professional_id, expected=VerificationStatus.PENDING)
     profile.verification = status
     transaction.session.execute(
         update(VerificationDocument)
