@@ -29,6 +29,8 @@ from koupe.operations.startup import (
     load_settings,
     lock_data_directory,
 )
+from koupe.places.register import importer
+from koupe.places.register.csv_rows import AddressFileError
 from koupe.realtime.sockets import create_socket_server
 from koupe.settings import Settings
 from koupe.users.schemas import DisplayName, normalize_email
@@ -36,6 +38,7 @@ from koupe.users.schemas import DisplayName, normalize_email
 OPERATOR_ERRORS = (
     StartupError,
     backups.BackupError,
+    AddressFileError,
     ApiError,
     OSError,
     DatabaseError,
@@ -51,14 +54,22 @@ app = typer.Typer(
 
 
 @contextmanager
-def prepare_command() -> Iterator[Settings]:
-    """Make new files private, and print OPERATOR_ERRORS without a traceback."""
-    previous_umask = os.umask(0o077)
+def report_operator_errors() -> Iterator[None]:
+    """Print OPERATOR_ERRORS without a traceback, and exit with status 1."""
     try:
-        yield load_settings()
+        yield
     except OPERATOR_ERRORS as error:
         typer.echo(f"Error: {error}", err=True)
         raise typer.Exit(1) from error
+
+
+@contextmanager
+def prepare_command() -> Iterator[Settings]:
+    """Load the settings, make new files private, and report errors."""
+    previous_umask = os.umask(0o077)
+    try:
+        with report_operator_errors():
+            yield load_settings()
     finally:
         os.umask(previous_umask)
 
@@ -129,6 +140,14 @@ def create_moderator(
                 )
             )
         typer.echo(f"Created the moderator {email}.")
+
+
+@app.command()
+def import_addresses(file: Path) -> None:
+    """Load the Dutch address register from a CSV or .csv.zst file. The server may be running."""
+    with prepare_command() as settings:
+        address_count = importer.import_addresses(file, settings.address_register_path)
+        typer.echo(f"Imported {address_count:,} addresses into {settings.address_register_path}.")
 
 
 @app.command()

@@ -72,6 +72,14 @@ def build_radius_condition(
     return distance_cosine >= func.cos(radius_km * (1 / EARTH_RADIUS_KM))
 
 
+def build_distance_order(position: SqlPosition, *, center: Position) -> SqlNumber:
+    """Build a value that sorts by distance within one country, without trigonometry in SQL."""
+    lat, lng = position
+    lat_offset = lat - center.lat
+    lng_offset = (lng - center.lng) * math.cos(math.radians(center.lat))
+    return lat_offset * lat_offset + lng_offset * lng_offset
+
+
 def snap_to_grid(position: Position) -> Position:
     """Return the centre of the grid cell, about `GRID_CELL_KM` wide, that contains `position`."""
     lat = round(position.lat / GRID_LAT_STEP) * GRID_LAT_STEP

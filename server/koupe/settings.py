@@ -106,3 +106,7 @@ class Settings(BaseSettings):
     @property
     def upload_directory(self) -> Path:
         return self.data_directory / "uploads"
+
+    @property
+    def address_register_path(self) -> Path:
+        return self.data_directory / "addresses.sqlite3"

@@ -409,6 +409,8 @@ const injectedRtkApi = api.injectEndpoints({
           query: queryArg.query,
           country: queryArg.country,
           language: queryArg.language,
+          lat: queryArg.lat,
+          lng: queryArg.lng,
         },
       }),
     }),
@@ -866,6 +868,8 @@ export type SearchPlacesApiArg = {
   query: string;
   country: Country;
   language?: Language | null;
+  lat?: number | null;
+  lng?: number | null;
 };
 export type GetPinLocationApiResponse = /** status 200 Successful Response */ PinLocation;
 export type GetPinLocationApiArg = {
@@ -1821,13 +1825,20 @@ export type PageSentOffer = {
   items: SentOffer[];
   nextCursor: string | null;
 };
-export type PlacePrecision = 'street' | 'postcode' | 'locality';
+export type PlacePrecision = 'address' | 'street' | 'postcode' | 'locality';
 export type Place = {
   label: string;
   /** A second line that tells results apart. */
   detail: string;
   /** The address to keep, with the street and number. */
   addressText: string;
+  /** Null when neither the data nor the query has one. */
+  street: string | null;
+  houseNumber: string | null;
+  /** The postcode and town, which follow the house number. */
+  areaText: string;
+  /** False when the query names no town or postcode. */
+  isAreaTyped: boolean;
   lat: number;
   lng: number;
   country: Country;
@@ -1840,6 +1851,8 @@ export type PagePlace = {
 export type PinLocation = {
   country: Country | null;
   locality: string | null;
+  /** Within 100 m, from the Dutch register. */
+  nearestAddress: string | null;
 };
 export type PublicProfile = {
   id: string;

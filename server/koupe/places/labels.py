@@ -5,6 +5,7 @@ from collections import Counter
 from koupe.enums import Country, Language
 from koupe.geometry import compute_distance_km
 from koupe.places.dataset import Locality, load_localities
+from koupe.places.query import NUMBER_LABEL
 from koupe.places.schemas import Place, PlacePrecision
 from koupe.places.search import Match
 from koupe.places.spelling import romanize_name
@@ -54,6 +55,10 @@ def _describe_match(match: Match, language: Language) -> Place:
         label=label,
         detail=", ".join(details),
         address_text=_format_address(match, street_line, area_line),
+        street=_remove_house_number(street_line, match.house_number) or None,
+        house_number=match.house_number or None,
+        area_text=area_line,
+        is_area_typed=match.is_area_typed,
         lat=position.lat,
         lng=position.lng,
         country=locality.country,
@@ -83,6 +88,12 @@ def _format_street_line(match: Match, language: Language) -> str:
         return match.typed_address[:1].upper() + match.typed_address[1:]
     name = match.street.name if language is Language.EL else romanize_name(match.street.name)
     return f"{name} {match.house_number}".strip()
+
+
+def _remove_house_number(street_line: str, house_number: str) -> str:
+    return " ".join(NUMBER_LABEL.sub("", street_line).replace(house_number, "", 1).split()).strip(
+        ", "
+    )
 
 
 def _format_address(match: Match, street_line: str, area_line: str) -> str:

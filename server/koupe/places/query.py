@@ -9,6 +9,9 @@ from koupe.places.spelling import split_literal_words
 
 MAX_WORD_COUNT = 12
 
+NUMBER_LABEL = re.compile(
+    r"\b(?:nr|no|nummer|huisnummer|huisnr|αρ)\b\.?(?=\s*[0-9])", re.IGNORECASE
+)
 _POSTCODE = re.compile(
     r"""
     (?:\b(?i:[τt]\.?\s?[κk]\.?:?|gr-|nl-)\s*|\b)
@@ -65,11 +68,16 @@ class Query:
     """The segment that the house number ends."""
 
 
-def parse_query(typed_text: str) -> list[Query]:
-    """Return the query, and again without its postcode if that may be a house number or a year."""
+def normalize_query(typed_text: str) -> str:
+    """Unify look-alike characters, and remove invisible ones and a trailing country."""
     text = unicodedata.normalize("NFKC", typed_text.translate(_APOSTROPHES))
     text = "".join(letter for letter in text if unicodedata.category(letter) != "Cf")
-    text = _COUNTRY_SUFFIX.sub("", text).strip()
+    return _COUNTRY_SUFFIX.sub("", text).strip()
+
+
+def parse_query(typed_text: str) -> list[Query]:
+    """Return the query, and again without its postcode if that may be a house number or a year."""
+    text = normalize_query(typed_text)
     query = _build_query(*_extract_postcode(text))
     is_ambiguous = query.postcode and len(query.postcode.code + query.postcode_letters) == 4
     return [query, _build_query(text, None, "")] if is_ambiguous and query.words else [query]

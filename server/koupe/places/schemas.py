@@ -7,8 +7,9 @@ from koupe.enums import Country
 
 
 class PlacePrecision(StrEnum):
-    """The area whose centre is a result's position. No result locates a building."""
+    """What a result's position is the centre of. Only `address` locates a building."""
 
+    ADDRESS = "address"
     STREET = "street"
     POSTCODE = "postcode"
     LOCALITY = "locality"
@@ -18,6 +19,10 @@ class Place(Schema):
     label: str
     detail: str = Field(description="A second line that tells results apart.")
     address_text: str = Field(description="The address to keep, with the street and number.")
+    street: str | None = Field(description="Null when neither the data nor the query has one.")
+    house_number: str | None
+    area_text: str = Field(description="The postcode and town, which follow the house number.")
+    is_area_typed: bool = Field(description="False when the query names no town or postcode.")
     lat: float
     lng: float
     country: Country
@@ -25,7 +30,8 @@ class Place(Schema):
 
 
 class PinLocation(Schema):
-    """Both fields are null for a pin outside Greece and the Netherlands."""
+    """All fields are null for a pin outside Greece and the Netherlands."""
 
     country: Country | None
     locality: str | None
+    nearest_address: str | None = Field(description="Within 100 m, from the Dutch register.")

@@ -41,6 +41,7 @@ class Match:
     house_number: str = ""
     typed_address: str = ""
     """The street and number as typed, when the data has no such street."""
+    is_area_typed: bool = True
 
 
 def find_matches(*, text: str, country: Country) -> list[Match]:
@@ -112,6 +113,7 @@ def _list_street_matches(
                 postcode=found.postcode,
                 street=found.street,
                 house_number=candidate.query.house_number,
+                is_area_typed=area is not None,
             )
         )
     return matches
@@ -124,7 +126,7 @@ def _list_area_matches(
     if candidate.street_words and not candidate.allows_unknown_street:
         return []
     cost = candidate.cost + _compute_unknown_street_cost(candidate, street_matches)
-    address = candidate.typed_address
+    address, number = candidate.typed_address, candidate.query.house_number
     if postcode := candidate.postcode:
         return [
             Match(
@@ -132,16 +134,19 @@ def _list_area_matches(
                 cost=cost,
                 postcode=postcode,
                 postcode_letters=candidate.query.postcode_letters,
-                house_number=candidate.query.house_number,
+                house_number=number,
                 typed_address=address,
             )
         ]
     if isinstance(candidate.area, Region):
-        return [
-            Match(town, cost + compute_area_cost(town, country), typed_address=address)
-            for town in _list_main_towns(candidate.area)
-        ]
-    return [Match(candidate.area, cost, typed_address=address)] if candidate.area else []
+        towns = _list_main_towns(candidate.area)
+        costs = {town: cost + compute_area_cost(town, country) for town in towns}
+    else:
+        costs = {candidate.area: cost} if candidate.area else {}
+    return [
+        Match(locality, locality_cost, house_number=number, typed_address=address)
+        for locality, locality_cost in costs.items()
+    ]
 
 
 def _compute_unknown_street_cost(candidate: ParseCandidate, street_matches: list[Match]) -> float:

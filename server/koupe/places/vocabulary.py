@@ -34,7 +34,7 @@ _SAINT_WORDS = ("sint", "agios", "agia", "agiou", "agias", "agioi")
 _SYNONYMS = {"st": _SAINT_WORDS, "saint": _SAINT_WORDS, "sint": ("st",), "ad": ("aan",)}
 
 
-class _SortedKeys:
+class SortedKeys:
     """A map from a key to the words that have it, with look-up by prefix."""
 
     def __init__(self, keys: Iterable[str], words: list[str]) -> None:
@@ -85,13 +85,13 @@ class Vocabulary:
     def __init__(self, words: list[str], *, is_greek: bool) -> None:
         literal_text = "\n".join(words)
         phonetic_text = compute_phonetic_key(literal_text)
-        self._literal = _SortedKeys(words, words)
-        self._phonetic = _SortedKeys(phonetic_text.splitlines(), words)
+        self._literal = SortedKeys(words, words)
+        self._phonetic = SortedKeys(phonetic_text.splitlines(), words)
         self._phonetic_cost = GREEK_PHONETIC_COST if is_greek else DUTCH_PHONETIC_COST
-        self._stems = self._keystrokes = _SortedKeys([], [])
+        self._stems = self._keystrokes = SortedKeys([], [])
         if is_greek:
-            self._stems = _SortedKeys(compute_stem_key(phonetic_text).splitlines(), words)
-            self._keystrokes = _SortedKeys(compute_keystroke_key(literal_text).splitlines(), words)
+            self._stems = SortedKeys(compute_stem_key(phonetic_text).splitlines(), words)
+            self._keystrokes = SortedKeys(compute_keystroke_key(literal_text).splitlines(), words)
 
     def match_word(self, word: Word, *, allow_prefix: bool, allow_error: bool) -> dict[str, float]:
         """Return the lowest cost of each vocabulary word that matches `word`."""

@@ -82,3 +82,22 @@ def test_precision_names_the_area_of_the_position(query, expected_precision):
 def test_address_text_fits_the_address_field():
     place = find_first_place(f"{'Lange' * 37} 1 Amsterdam", "NL")
     assert len(place.address_text) <= 200
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_parts"),
+    [
+        ("9991 BR nr. 24", (None, "24", "9991 BR Middelstum")),
+        ("Coolsingel Rotterdam", ("Coolsingel", None, "Rotterdam")),
+        ("Coolsingel 40 Rotterdam", ("Coolsingel", "40", "Rotterdam")),
+        ("Rotterdam", (None, None, "Rotterdam")),
+    ],
+)
+def test_result_names_the_parts_of_the_address_that_it_has(query, expected_parts):
+    place = find_first_place(query, "NL")
+    assert (place.street, place.house_number, place.area_text) == expected_parts
+
+
+@pytest.mark.parametrize(("query", "expected"), [("Ermou 25", False), ("Ermou 25 Volos", True)])
+def test_result_tells_whether_the_query_names_its_area(query, expected):
+    assert find_first_place(query).is_area_typed is expected

@@ -2,6 +2,7 @@ import pytest
 
 from koupe.enums import Country
 from koupe.places.service import find_country, find_locality, list_towns
+from tests.support.places import find_first_place
 
 
 @pytest.mark.parametrize(
@@ -30,7 +31,7 @@ def test_locality_is_named_in_each_language():
 @pytest.mark.parametrize(
     ("lat", "lng", "country", "expected_name"),
     [
-        (37.963, 23.724, Country.GR, "Koukaki, Athens"),
+        (37.964, 23.722, Country.GR, "Koukaki, Athens"),
         (37.978, 23.742, Country.GR, "Kolonaki, Athens"),
         (38.020, 23.800, Country.GR, "Chalandri"),
         (36.149, 29.593, Country.GR, "Kastellorizo"),
@@ -51,3 +52,9 @@ def test_pin_on_the_outskirts_resolves_to_the_city():
 def test_town_list_excludes_neighbourhoods():
     names = {town.name_en for town in list_towns(country=Country.NL)}
     assert names & {"Amsterdam", "Jordaan", "Athens"} == {"Amsterdam"}
+
+
+@pytest.mark.parametrize("name", ["Galatsi", "Bunschoten"])
+def test_pin_of_a_search_result_has_its_name(name):
+    place = find_first_place(name)
+    assert find_locality(lat=place.lat, lng=place.lng, country=place.country)["en"] == name

@@ -13,6 +13,10 @@ def test_search_returns_a_page_of_places(api):
         "label": "Ermou 25",
         "detail": "Syntagma, 105 63 Athens, Attica",
         "addressText": "Ermou 25, 105 63 Athens",
+        "street": "Ermou",
+        "houseNumber": "25",
+        "areaText": "105 63 Athens",
+        "isAreaTyped": True,
         "lat": pytest.approx(37.976, abs=0.005),
         "lng": pytest.approx(23.731, abs=0.005),
         "country": "GR",
@@ -39,12 +43,16 @@ def test_query_length_is_limited(api, length, expected_status):
 
 def test_pin_is_named_in_the_callers_language(api):
     response = create_client(api, language="el").get("/places/reverse", lat=37.968, lng=23.745)
-    assert read_json(response) == {"country": "GR", "locality": "Παγκράτι, Αθήνα"}
+    assert read_json(response) == {
+        "country": "GR",
+        "locality": "Παγκράτι, Αθήνα",
+        "nearestAddress": None,
+    }
 
 
 def test_pin_abroad_has_no_country_or_locality(api):
     response = create_client(api).get("/places/reverse", lat=50.776, lng=6.084)
-    assert read_json(response) == {"country": None, "locality": None}
+    assert read_json(response) == {"country": None, "locality": None, "nearestAddress": None}
 
 
 @pytest.mark.parametrize("lat", ["91", "nan", "inf", "north"])

@@ -23,7 +23,8 @@ const SEARCH_DELAY_MS = 250;
 const MIN_QUERY_LENGTH = 2;
 
 const PRECISION_ICONS: Record<Place['precision'], IconName> = {
-  street: 'map-marker-outline',
+  address: 'home-outline',
+  street: 'road-variant',
   postcode: 'mailbox-outline',
   locality: 'city-variant-outline',
 };

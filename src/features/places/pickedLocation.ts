@@ -18,7 +18,14 @@ export type PickedLocation = {
   searchText: string;
 };
 
-const ADDRESS_RADII_KM = { saved: 0.3, user: 1, street: 3, postcode: 10, locality: 15 };
+const ADDRESS_RADII_KM = {
+  saved: 0.3,
+  address: 0.3,
+  user: 1,
+  street: 3,
+  postcode: 10,
+  locality: 15,
+};
 
 export const EMPTY_LOCATION: PickedLocation = {
   pin: null,

@@ -1,0 +1,1 @@
+"""The Dutch address register: an optional SQLite file that locates each door."""
