@@ -11,7 +11,7 @@ const FEATURE_LAYERS = [
   ['messages'],
   ['bookings', 'newRequest', 'offers', 'profileEditor'],
   ['appointments'],
-  ['portfolio', 'reviews'],
+  ['calendarFeed', 'portfolio', 'results', 'reviews'],
   ['moderation'],
   ['auth', 'messageContent', 'notifications', 'places', 'requestDetails', 'uploads'],
 ];

@@ -24,10 +24,19 @@ AUTHENTICATION_REQUIRED_CODE = 530
 
 
 @dataclass(frozen=True)
+class CalendarInvitation:
+    # The METHOD property of `content`, which its media type must repeat (RFC 6047).
+    method: str
+    content: bytes
+
+
+@dataclass(frozen=True)
 class Email:
     recipient: str
     subject: str
     text: str
+    html: str | None = None
+    invitation: CalendarInvitation | None = None
 
 
 class RecipientRejectedError(Exception):
@@ -83,7 +92,18 @@ class SmtpMailer:
         message["Date"] = formatdate(usegmt=True)
         message["Message-ID"] = make_msgid(domain=sender.domain)
         message.set_content(email.text)
+        if email.html:
+            message.add_alternative(email.html, subtype="html")
+        if email.invitation:
+            _add_invitation(message, email.invitation)
         return message
+
+
+def _add_invitation(message: EmailMessage, invitation: CalendarInvitation) -> None:
+    """Mail programs with a calendar process the alternative; others offer the attachment."""
+    parameters = {"method": invitation.method, "charset": "utf-8"}
+    message.add_alternative(invitation.content, "text", "calendar", params=parameters)
+    message.add_attachment(invitation.content, "application", "ics", filename="koupe.ics")
 
 
 def parse_address(address: str) -> ValidatedEmail:

@@ -3,6 +3,7 @@
 from koupe.appointments.router import router as appointments_router
 from koupe.auth.router import router as auth_router
 from koupe.bookings.router import router as bookings_router
+from koupe.calendars.router import router as calendars_router
 from koupe.conversations.router import router as conversations_router
 from koupe.disputes.router import router as disputes_router
 from koupe.file_access.router import router as file_access_router
@@ -15,6 +16,7 @@ from koupe.professionals.router import router as professionals_router
 from koupe.requests.router import router as requests_router
 from koupe.reschedules.router import router as reschedules_router
 from koupe.reviews.router import router as reviews_router
+from koupe.statistics.router import router as statistics_router
 from koupe.uploads.router import router as uploads_router
 from koupe.users.router import router as users_router
 
@@ -23,6 +25,7 @@ API_ROUTERS = [
     appointments_router,
     auth_router,
     bookings_router,
+    calendars_router,
     conversations_router,
     disputes_router,
     file_access_router,
@@ -34,6 +37,7 @@ API_ROUTERS = [
     requests_router,
     reschedules_router,
     reviews_router,
+    statistics_router,
     uploads_router,
     users_router,
 ]

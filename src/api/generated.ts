@@ -115,6 +115,20 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'POST',
       }),
     }),
+    getCalendarFeed: build.query<GetCalendarFeedApiResponse, GetCalendarFeedApiArg>({
+      query: () => ({ url: `/v1/me/calendar-feed` }),
+    }),
+    createCalendarFeed: build.mutation<CreateCalendarFeedApiResponse, CreateCalendarFeedApiArg>({
+      query: () => ({ url: `/v1/me/calendar-feed`, method: 'PUT' }),
+    }),
+    deleteCalendarFeed: build.mutation<DeleteCalendarFeedApiResponse, DeleteCalendarFeedApiArg>({
+      query: () => ({ url: `/v1/me/calendar-feed`, method: 'DELETE' }),
+    }),
+    downloadCalendarFeed: build.query<DownloadCalendarFeedApiResponse, DownloadCalendarFeedApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/calendar-feeds/${encodeURIComponent(String(queryArg.token))}.ics`,
+      }),
+    }),
     openConversation: build.mutation<OpenConversationApiResponse, OpenConversationApiArg>({
       query: (queryArg) => ({
         url: `/v1/conversations`,
@@ -599,6 +613,34 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getStatistics: build.query<GetStatisticsApiResponse, GetStatisticsApiArg>({
+      query: () => ({ url: `/v1/me/statistics` }),
+    }),
+    exportEarnings: build.query<ExportEarningsApiResponse, ExportEarningsApiArg>({
+      query: () => ({ url: `/v1/me/statistics/export` }),
+    }),
+    estimateAreaDemand: build.query<EstimateAreaDemandApiResponse, EstimateAreaDemandApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/me/area-demand`,
+        params: {
+          lat: queryArg.lat,
+          lng: queryArg.lng,
+          radiusKm: queryArg.radiusKm,
+        },
+      }),
+    }),
+    getDecidingFactor: build.query<GetDecidingFactorApiResponse, GetDecidingFactorApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/deciding-factor`,
+      }),
+    }),
+    saveDecidingFactor: build.mutation<SaveDecidingFactorApiResponse, SaveDecidingFactorApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/deciding-factor`,
+        method: 'PUT',
+        body: queryArg.factorInput,
+      }),
+    }),
     createUpload: build.mutation<CreateUploadApiResponse, CreateUploadApiArg>({
       query: (queryArg) => ({
         url: `/v1/uploads`,
@@ -684,6 +726,16 @@ export type AcceptOfferApiArg = {
 export type CancelRequestApiResponse = /** status 200 Successful Response */ ClientRequest;
 export type CancelRequestApiArg = {
   requestId: string;
+};
+export type GetCalendarFeedApiResponse = /** status 200 Successful Response */ CalendarFeedLink;
+export type GetCalendarFeedApiArg = void;
+export type CreateCalendarFeedApiResponse = /** status 200 Successful Response */ CalendarFeedLink;
+export type CreateCalendarFeedApiArg = void;
+export type DeleteCalendarFeedApiResponse = unknown;
+export type DeleteCalendarFeedApiArg = void;
+export type DownloadCalendarFeedApiResponse = /** status 200 Successful Response */ string;
+export type DownloadCalendarFeedApiArg = {
+  token: string;
 };
 export type OpenConversationApiResponse = /** status 200 Successful Response */ ConversationDetail;
 export type OpenConversationApiArg = {
@@ -988,6 +1040,25 @@ export type CreateReplyApiArg = {
   'Idempotency-Key'?: string;
   replyInput: ReplyInput;
 };
+export type GetStatisticsApiResponse = /** status 200 Successful Response */ Statistics;
+export type GetStatisticsApiArg = void;
+export type ExportEarningsApiResponse = /** status 200 Successful Response */ string;
+export type ExportEarningsApiArg = void;
+export type EstimateAreaDemandApiResponse = /** status 200 Successful Response */ AreaDemand;
+export type EstimateAreaDemandApiArg = {
+  lat: number;
+  lng: number;
+  radiusKm: number;
+};
+export type GetDecidingFactorApiResponse = /** status 200 Successful Response */ FactorQuestion;
+export type GetDecidingFactorApiArg = {
+  appointmentId: string;
+};
+export type SaveDecidingFactorApiResponse = unknown;
+export type SaveDecidingFactorApiArg = {
+  appointmentId: string;
+  factorInput: FactorInput;
+};
 export type CreateUploadApiResponse = /** status 201 Successful Response */ FileLink;
 export type CreateUploadApiArg = {
   'Idempotency-Key'?: string;
@@ -1178,6 +1249,28 @@ export type FileLink = {
   url: string;
   thumbnailUrl: string;
 };
+export type SpokenLanguage =
+  | 'el'
+  | 'nl'
+  | 'en'
+  | 'de'
+  | 'fr'
+  | 'es'
+  | 'it'
+  | 'pt'
+  | 'sq'
+  | 'bg'
+  | 'ro'
+  | 'pl'
+  | 'ru'
+  | 'uk'
+  | 'tr'
+  | 'ar';
+export type PriceRecord = {
+  /** Clients who say that they paid the agreed price. */
+  keptCount: number;
+  answerCount: number;
+};
 export type ProfessionalSummary = {
   id: string;
   displayName: string;
@@ -1189,6 +1282,10 @@ export type ProfessionalSummary = {
   ratingCount: number;
   completedCount: number;
   cancelledCount: number;
+  salonName: string | null;
+  spokenLanguages: SpokenLanguage[];
+  /** Null below 5 answers. */
+  priceRecord: PriceRecord | null;
 };
 export type HairLength = 'short' | 'medium' | 'long' | 'very_long';
 export type HairTexture = 'straight' | 'wavy' | 'curly' | 'coily';
@@ -1357,6 +1454,10 @@ export type ClientRequest = {
   bidders: OfferAuthor[];
   booking: Booking | null;
   actions: ('cancel' | 'duplicate')[];
+};
+export type CalendarFeedLink = {
+  /** Relative, and readable without a session. Null while there is no feed. */
+  url: string | null;
 };
 export type ConversationOffer = {
   id: string;
@@ -1865,11 +1966,16 @@ export type PublicProfile = {
   ratingCount: number;
   completedCount: number;
   cancelledCount: number;
+  salonName: string | null;
+  spokenLanguages: SpokenLanguage[];
+  /** Null below 5 answers. */
+  priceRecord: PriceRecord | null;
   bio: string;
   services: ServiceType[];
   areaLocality: string | null;
   premisesLocality: string | null;
   portfolio: PortfolioImage[];
+  returningClientCount: number;
   /** Review counts for 1 to 5 stars. */
   ratingDistribution: number[];
   createdAt: string;
@@ -1889,6 +1995,10 @@ export type OwnProfile = {
   ratingCount: number;
   completedCount: number;
   cancelledCount: number;
+  salonName: string | null;
+  spokenLanguages: SpokenLanguage[];
+  /** Null below 5 answers. */
+  priceRecord: PriceRecord | null;
   country: Country;
   bio: string;
   services: ServiceType[];
@@ -1915,6 +2025,8 @@ export type ProfileUpdate = {
   bio?: string | null;
   avatarId?: string | null;
   services?: ServiceType[] | null;
+  salonName?: string | null;
+  spokenLanguages?: SpokenLanguage[] | null;
   sharesPhone?: boolean | null;
   premisesAddress?: string | null;
   premisesLat?: number | null;
@@ -2057,9 +2169,50 @@ export type PagePublicReview = {
 export type ReviewInput = {
   stars: number;
   text?: string | null;
+  /** Published only in the total of the professional's `priceRecord`. */
+  paidAgreedPrice?: boolean | null;
 };
 export type ReplyInput = {
   text: string;
+};
+export type MonthlyEarnings = {
+  /** YYYY-MM, in the zone of the professional's country. */
+  month: string;
+  /** The agreed prices of completed appointments. */
+  earnedCents: number;
+  completedCount: number;
+};
+export type DecidingFactor = 'price' | 'time' | 'reviews' | 'portfolio' | 'place';
+export type FactorCount = {
+  factor: DecidingFactor;
+  count: number;
+};
+export type Statistics = {
+  /** Twelve months, ending with the current one. */
+  months: MonthlyEarnings[];
+  /** The agreed prices of all scheduled appointments. */
+  bookedCents: number;
+  bookedCount: number;
+  wonOfferCount: number;
+  /** Accepted and declined offers. */
+  decidedOfferCount: number;
+  /** Over the latest completed appointments. */
+  hourlyRateCents: number | null;
+  returningClientCount: number;
+  /** What decided the bookings that went to others, most frequent first. Empty below 5 answers, and updated once for each 5 further answers. */
+  lostOfferFactors: FactorCount[];
+};
+export type AreaDemand = {
+  /** Requests posted in the 30 days before today, rounded down to a multiple of 5. */
+  requestCount: number;
+};
+export type FactorQuestion = {
+  /** False for a booking without competing offers. */
+  isApplicable: boolean;
+  factor: DecidingFactor | null;
+};
+export type FactorInput = {
+  factor: DecidingFactor;
 };
 export type UploadPurpose = 'request' | 'portfolio' | 'avatar' | 'document' | 'message';
 export type BodyCreateUpload = {
@@ -2089,6 +2242,12 @@ export const {
   useSignOutMutation,
   useAcceptOfferMutation,
   useCancelRequestMutation,
+  useGetCalendarFeedQuery,
+  useLazyGetCalendarFeedQuery,
+  useCreateCalendarFeedMutation,
+  useDeleteCalendarFeedMutation,
+  useDownloadCalendarFeedQuery,
+  useLazyDownloadCalendarFeedQuery,
   useOpenConversationMutation,
   useListConversationsQuery,
   useLazyListConversationsQuery,
@@ -2177,5 +2336,14 @@ export const {
   useLazyListReviewsQuery,
   useCreateReviewMutation,
   useCreateReplyMutation,
+  useGetStatisticsQuery,
+  useLazyGetStatisticsQuery,
+  useExportEarningsQuery,
+  useLazyExportEarningsQuery,
+  useEstimateAreaDemandQuery,
+  useLazyEstimateAreaDemandQuery,
+  useGetDecidingFactorQuery,
+  useLazyGetDecidingFactorQuery,
+  useSaveDecidingFactorMutation,
   useCreateUploadMutation,
 } = injectedRtkApi;

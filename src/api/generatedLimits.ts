@@ -96,6 +96,9 @@ export const LIMITS = {
     "avatarId": {
       "maxLength": 36
     },
+    "salonName": {
+      "maxLength": 80
+    },
     "premisesAddress": {
       "maxLength": 200
     },
@@ -219,6 +222,12 @@ export const LIMITS = {
   },
   "createRequest": {
     "maxLeadDays": 60
+  },
+  "getStatistics": {
+    "factorStep": 5
+  },
+  "estimateAreaDemand": {
+    "countStep": 5
   },
   "createUpload": {
     "maxBytes": 10485760

@@ -4,8 +4,10 @@ export const TAGS = [
   'Appointment', // id: the appointment
   'AppointmentList', // id: the period
   'BlockList',
+  'CalendarFeed',
   'Conversation', // id: the conversation
   'ConversationList',
+  'DecidingFactor', // id: the appointment
   'Inbox',
   'Moderation',
   'NearbyList',

@@ -25,6 +25,8 @@ export type Formatters = {
   formatLongDate: (date: string) => string;
   /** "Sat" */
   formatWeekday: (date: string) => string;
+  /** "Jan" */
+  formatShortMonth: (date: string) => string;
   /** "January 2027" */
   formatMonthYear: (date: string) => string;
   /** "Today", "Tomorrow", "Sat 16 Jan" */
@@ -91,6 +93,7 @@ function createFormatters(language: Language): Formatters {
     formatDate,
     formatLongDate: (date) => capitalize(`${formatLongWeekday(date)} ${formatLongDayMonth(date)}`),
     formatWeekday,
+    formatShortMonth: createDateFormatter(locale, { month: 'short' }),
     formatMonthYear: createDateFormatter(locale, { month: 'long', year: 'numeric' }),
     formatRelativeDate: (date, today) => {
       if (date === today) return t('today');

@@ -35,6 +35,9 @@ const PROFESSIONAL: Partial<Api.ProfessionalSummary> = {
   ratingCount: 0,
   completedCount: 0,
   cancelledCount: 0,
+  salonName: null,
+  spokenLanguages: [],
+  priceRecord: null,
 };
 
 export function buildClientRequest(overrides: Partial<Api.ClientRequest> = {}) {

@@ -38,6 +38,8 @@ class Appointment(Base):
         Index(None, "client_id", "status", "end"),
         Index(None, "professional_id", "status", "end"),
         Index(None, "status", "end"),
+        Index("ix_appointments_earnings", "professional_id", "status", "start", "price_cents"),
+        Index("ix_appointments_visits", "professional_id", "client_id", "status", "end"),
         Index(
             "ix_appointments_prices",
             *("country", "service_type", "created_at", "grid_lat", "grid_lng"),

@@ -107,8 +107,22 @@ def mark_cancelled(
             appointment, variant=_get_cancellation_variant(appointment, role)
         ),
     )
+    if transaction.now < appointment.start and reason_code is not CancellationReason.ACCOUNT_CLOSED:
+        _confirm_cancellation(transaction, appointment, role)
     add_appointment_line(transaction, appointment, LineKind.CANCELLED, role=role)
     transaction.emit("appointment:cancelled", appointment.party_ids, appointment.event_payload)
+
+
+def _confirm_cancellation(transaction: Transaction, appointment: Appointment, role: Role) -> None:
+    """Its email removes the event from the calendar of the party who cancelled."""
+    create_notification(
+        transaction,
+        user_id=appointment.client_id if role is Role.CLIENT else appointment.professional_id,
+        sender_id=None,
+        kind=NotificationKind.APPOINTMENT_CANCELLED,
+        details=build_notification_details(appointment, variant="own"),
+        is_pushed=False,
+    )
 
 
 def mark_completed(

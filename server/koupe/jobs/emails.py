@@ -9,13 +9,12 @@ from sqlalchemy import select
 
 from koupe.db.database import Database
 from koupe.db.transaction import Transaction
+from koupe.emails.rendering import build_email
 from koupe.errors import EmailUnavailableError
 from koupe.jobs.attempts import commit_attempt
 from koupe.mailer import Email, Mailer, RecipientRejectedError
-from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import Notification
 from koupe.notifications.preferences import IS_EMAIL_ENABLED
-from koupe.notifications.rendering import MESSAGES, render_text
 from koupe.users.models import NotificationPreferences, User
 
 logger = structlog.get_logger()
@@ -59,18 +58,13 @@ def _load_due_emails(transaction: Transaction) -> dict[str, Email | None]:
         .limit(BATCH_SIZE)
     )
     return {
-        notification.id: _build_email(notification, user) if is_enabled else None
+        notification.id: (
+            build_email(transaction, notification, recipient=user.email, language=user.language)
+            if is_enabled and user.email
+            else None
+        )
         for notification, user, is_enabled in rows
     }
-
-
-def _build_email(notification: Notification, user: User) -> Email | None:
-    if user.email is None:
-        return None
-    details = NotificationDetails.model_validate(notification.details)
-    text = render_text(notification.kind, details, user.language)
-    content = MESSAGES.translate("email_text", user.language, title=text.title, body=text.body)
-    return Email(user.email, text.title, content)
 
 
 def _record_attempt(transaction: Transaction, *, due_ids: list[str], failed_ids: set[str]) -> None:

@@ -10,7 +10,7 @@ from babel.dates import format_skeleton
 from babel.numbers import format_currency
 
 from koupe.clock import to_local_time
-from koupe.enums import DecisionReason, Language
+from koupe.enums import DecisionReason, Language, ServiceType
 from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import NotificationKind
 from koupe.translations import MessageCatalog
@@ -49,6 +49,10 @@ def render_reason(code: DecisionReason | None, note: str | None, language: Langu
     return "\n".join(filter(None, (label, note))) or None
 
 
+def render_service_name(service_type: ServiceType, language: Language) -> str:
+    return MESSAGES.translate(f"service_{service_type}", language)
+
+
 # One new request is rendered for thousands of recipients.
 @lru_cache(maxsize=128)
 def render_push_text(
@@ -67,30 +71,30 @@ def render_push_text(
 def _format_values(details: NotificationDetails, language: Language) -> dict[str, object]:
     values: dict[str, object] = {}
     if details.service_type:
-        values["service"] = MESSAGES.translate(f"service_{details.service_type}", language)
+        values["service"] = render_service_name(details.service_type, language)
     if details.date:
-        values["date"] = _format_date(details.date, language)
+        values["date"] = format_date(details.date, language)
     if details.start and details.country:
         start = to_local_time(details.start, details.country)
-        values["date"] = _format_date(start.date(), language)
+        values["date"] = format_date(start.date(), language)
         # The server does not know the device's zone, so a time always names its own.
         values["start"] = MESSAGES.translate(
             f"start_{details.country.lower()}", language, date=values["date"], time=f"{start:%H:%M}"
         )
     if details.price_cents:
-        values["price"] = _format_price(details.price_cents, language)
+        values["price"] = format_price(details.price_cents, language)
     if details.stars:
         values["stars"] = details.stars
     return values
 
 
 @lru_cache(maxsize=1024)
-def _format_date(day: date, language: Language) -> str:
+def format_date(day: date, language: Language) -> str:
     return format_skeleton("MMMEd", day, locale=LOCALES[language])
 
 
 @lru_cache(maxsize=1024)
-def _format_price(price_cents: int, language: Language) -> str:
+def format_price(price_cents: int, language: Language) -> str:
     """Format an amount in euros; a whole amount has no decimals."""
     locale = LOCALES[language]
     pattern = locale.currency_formats["standard"].pattern

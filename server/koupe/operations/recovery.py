@@ -8,6 +8,7 @@ from datetime import timedelta
 from sqlalchemy import delete, select
 
 from koupe.auth.models import DeviceSession, SignInCode
+from koupe.calendars.models import CalendarFeed
 from koupe.clock import get_current_time
 from koupe.db.database import Database
 from koupe.db.storage_errors import translate_storage_errors
@@ -51,7 +52,7 @@ async def update_restored_data(settings: Settings, entries: list[LogEntry]) -> N
 
 
 def _revoke_credentials(transaction: Transaction) -> None:
-    for model in (DeviceSession, SignInCode):
+    for model in (DeviceSession, SignInCode, CalendarFeed):
         transaction.session.execute(delete(model))
 
 

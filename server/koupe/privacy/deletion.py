@@ -12,6 +12,7 @@ from koupe.appointments.queries import build_party_condition
 from koupe.auth.models import DeletedEmail
 from koupe.auth.service import find_user_by_email
 from koupe.auth.tokens import compute_keyed_hash
+from koupe.calendars.models import CalendarFeed
 from koupe.conversations.erasure import erase_user_conversations
 from koupe.db.transaction import Transaction
 from koupe.disputes.models import Dispute
@@ -36,6 +37,7 @@ from koupe.requests.matching import list_matching_professional_ids
 from koupe.requests.models import Request
 from koupe.reschedules.models import RescheduleProposal
 from koupe.reviews.models import Review
+from koupe.statistics.models import FactorAnswer, FactorTotal
 from koupe.uploads.models import Upload
 from koupe.uploads.service import delete_uploads
 from koupe.users.models import Block, NotificationPreferences, User
@@ -94,6 +96,7 @@ def _erase_client_data(transaction: Transaction, user: User) -> None:
         .filter_by(client_id=user.id)
         .values(**ERASED_GRID_CELL, next_reminder_at=None)
     )
+    transaction.session.execute(delete(FactorAnswer).filter_by(client_id=user.id))
 
 
 def _erase_profile(transaction: Transaction, user: User) -> None:
@@ -101,12 +104,13 @@ def _erase_profile(transaction: Transaction, user: User) -> None:
     profile = transaction.session.get_one(ProfessionalProfile, user.id)
     profile.verification = VerificationStatus.UNSUBMITTED
     profile.bio, profile.services, profile.shares_phone = "", [], False
+    profile.salon_name, profile.spoken_languages = None, []
     profile.avatar_id = profile.submitted_at = None
     profile.rejection_reason_code = profile.rejection_reason = None
     profile.premises_address = profile.premises_lat = profile.premises_lng = None
     profile.area_lat = profile.area_lng = profile.area_radius_km = None
     profile.premises_locality = profile.area_locality = None
-    for model in (PortfolioItem, VerificationDocument):
+    for model in (PortfolioItem, VerificationDocument, CalendarFeed, FactorTotal):
         transaction.session.execute(delete(model).filter_by(professional_id=user.id))
 
 

@@ -10,6 +10,7 @@ from sqlalchemy import Select, select
 from koupe.appointments.models import Appointment
 from koupe.appointments.queries import build_party_condition
 from koupe.auth.models import DeviceSession
+from koupe.calendars.models import CalendarFeed
 from koupe.conversations.export import select_conversation_sections
 from koupe.db.transaction import Transaction
 from koupe.disputes.models import Dispute
@@ -21,6 +22,8 @@ from koupe.professionals.models import PortfolioItem, ProfessionalProfile, Verif
 from koupe.requests.models import Request
 from koupe.reschedules.models import RescheduleProposal
 from koupe.reviews.models import Review
+from koupe.statistics.factors import select_published_counts
+from koupe.statistics.models import FactorAnswer
 from koupe.uploads.models import Upload
 from koupe.users.models import Block, NotificationPreferences, User
 
@@ -97,6 +100,9 @@ def _select_client_sections(user: User) -> dict[str, SectionQuery]:
             Request.hidden,
             Request.created_at,
         ).filter_by(client_id=user.id),
+        "deciding-factors": select(FactorAnswer.appointment_id, FactorAnswer.factor).filter_by(
+            client_id=user.id
+        ),
     }
 
 
@@ -107,6 +113,8 @@ def _select_professional_sections(user: User) -> dict[str, SectionQuery]:
             profile.bio,
             profile.avatar_id,
             profile.services,
+            profile.salon_name,
+            profile.spoken_languages,
             profile.shares_phone,
             profile.premises_address,
             profile.premises_lat,
@@ -143,6 +151,8 @@ def _select_professional_sections(user: User) -> dict[str, SectionQuery]:
             PortfolioItem.hidden,
             PortfolioItem.created_at,
         ).filter_by(professional_id=user.id),
+        "lost-offer-factors": select_published_counts(user.id),
+        "calendar-feed": select(CalendarFeed.created_at).filter_by(professional_id=user.id),
         "documents": select(
             VerificationDocument.kind,
             VerificationDocument.upload_id,
@@ -199,7 +209,9 @@ def _select_shared_sections(user: User) -> dict[str, SectionQuery]:
         )
         .join(Appointment)
         .where(build_party_condition(user), Dispute.opened_by == user.role),
-        "reviews-written": reviews.filter_by(client_id=user.id),
+        "reviews-written": reviews.add_columns(Review.paid_agreed_price).filter_by(
+            client_id=user.id
+        ),
         "reviews-received": reviews.filter_by(professional_id=user.id, hidden=False),
         "replies": select(Review.appointment_id, Review.reply_text, Review.replied_at).where(
             Review.professional_id == user.id, Review.reply_text.is_not(None)

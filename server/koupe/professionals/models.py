@@ -24,6 +24,27 @@ class DocumentKind(StrEnum):
     LICENCE = auto()
 
 
+class SpokenLanguage(StrEnum):
+    """ISO 639-1 codes of the languages most spoken in Greece and the Netherlands."""
+
+    EL = auto()
+    NL = auto()
+    EN = auto()
+    DE = auto()
+    FR = auto()
+    ES = auto()
+    IT = auto()
+    PT = auto()
+    SQ = auto()
+    BG = auto()
+    RO = auto()
+    PL = auto()
+    RU = auto()
+    UK = auto()
+    TR = auto()
+    AR = auto()
+
+
 class ProfessionalProfile(Base):
     __tablename__ = "professional_profiles"
     __table_args__ = (
@@ -40,6 +61,8 @@ class ProfessionalProfile(Base):
     bio: Mapped[str] = mapped_column(default="")
     avatar_id: Mapped[str | None]
     services: Mapped[list[str]] = mapped_column(default=list)
+    salon_name: Mapped[str | None]
+    spoken_languages: Mapped[list[str]] = mapped_column(server_default="[]")
     shares_phone: Mapped[bool] = mapped_column(default=False)
 
     premises_address: Mapped[str | None]
@@ -61,6 +84,9 @@ class ProfessionalProfile(Base):
 
     rating_avg: Mapped[float | None]
     rating_count: Mapped[int] = mapped_column(default=0)
+    # The visible reviews that say whether the agreed price was paid, and those that say it was.
+    price_answer_count: Mapped[int] = mapped_column(server_default="0")
+    price_kept_count: Mapped[int] = mapped_column(server_default="0")
     completed_count: Mapped[int] = mapped_column(default=0)
     cancelled_count: Mapped[int] = mapped_column(default=0)
 

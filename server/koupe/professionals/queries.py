@@ -9,10 +9,13 @@ from koupe.notifications.rendering import render_reason
 from koupe.professionals import portfolio, verification
 from koupe.professionals.models import ProfessionalProfile
 from koupe.professionals.premises_appointments import count_movable_appointments
-from koupe.professionals.schemas import OwnProfile, ProfessionalSummary, PublicProfile
+from koupe.professionals.schemas import OwnProfile, PriceRecord, ProfessionalSummary, PublicProfile
+from koupe.professionals.visits import count_returning_clients
 from koupe.reviews.models import Review
 from koupe.uploads.schemas import FileLink
 from koupe.users.models import Block, User
+
+MIN_PRICE_ANSWER_COUNT = 5
 
 
 def get_visible_professional(
@@ -48,7 +51,16 @@ def build_summary(
         rating_count=profile.rating_count,
         completed_count=profile.completed_count,
         cancelled_count=profile.cancelled_count,
+        salon_name=profile.salon_name if is_active else None,
+        spoken_languages=profile.spoken_languages,
+        price_record=_build_price_record(profile),
     )
+
+
+def _build_price_record(profile: ProfessionalProfile) -> PriceRecord | None:
+    if profile.price_answer_count < MIN_PRICE_ANSWER_COUNT:
+        return None
+    return PriceRecord(kept_count=profile.price_kept_count, answer_count=profile.price_answer_count)
 
 
 def get_public_profile(transaction: Transaction, user: User, professional_id: str) -> PublicProfile:
@@ -60,6 +72,7 @@ def get_public_profile(transaction: Transaction, user: User, professional_id: st
         area_locality=profile.area_locality and profile.area_locality[user.language],
         premises_locality=profile.premises_locality and profile.premises_locality[user.language],
         portfolio=portfolio.list_images(transaction, professional_id),
+        returning_client_count=count_returning_clients(transaction, professional_id),
         rating_distribution=_get_rating_distribution(transaction, professional_id),
         created_at=professional.created_at,
         block_id=transaction.session.scalar(

@@ -6,10 +6,16 @@ from pydantic import Field
 
 from koupe.api.schemas import SINGLE_LINE, Address, Id, Latitude, Longitude, LongText, Schema
 from koupe.enums import Country, ServiceType
-from koupe.professionals.models import MAX_AREA_RADIUS_KM, DocumentKind, VerificationStatus
+from koupe.professionals.models import (
+    MAX_AREA_RADIUS_KM,
+    DocumentKind,
+    SpokenLanguage,
+    VerificationStatus,
+)
 from koupe.uploads.schemas import FileLink
 
 Caption = Annotated[str, Field(max_length=200), SINGLE_LINE]
+SalonName = Annotated[str, Field(max_length=80), SINGLE_LINE]
 
 
 class VerificationStep(StrEnum):
@@ -21,11 +27,13 @@ class VerificationStep(StrEnum):
 
 
 class ProfileUpdate(Schema):
-    """Omitted fields keep their values. Null removes the avatar or the premises."""
+    """Omitted fields keep their values. Null removes the avatar, salon name or premises."""
 
     bio: LongText | None = None
     avatar_id: Id | None = None
     services: list[ServiceType] | None = None
+    salon_name: SalonName | None = None
+    spoken_languages: list[SpokenLanguage] | None = None
     shares_phone: bool | None = None
     premises_address: Address | None = None
     premises_lat: Latitude | None = None
@@ -68,6 +76,11 @@ class PortfolioImage(Schema):
     created_at: datetime
 
 
+class PriceRecord(Schema):
+    kept_count: int = Field(description="Clients who say that they paid the agreed price.")
+    answer_count: int
+
+
 class ProfessionalSummary(Schema):
     id: str
     display_name: str
@@ -78,6 +91,9 @@ class ProfessionalSummary(Schema):
     rating_count: int
     completed_count: int
     cancelled_count: int
+    salon_name: str | None
+    spoken_languages: list[SpokenLanguage]
+    price_record: PriceRecord | None = Field(description="Null below 5 answers.")
 
 
 class PublicProfile(ProfessionalSummary):
@@ -86,6 +102,7 @@ class PublicProfile(ProfessionalSummary):
     area_locality: str | None
     premises_locality: str | None
     portfolio: list[PortfolioImage]
+    returning_client_count: int
     rating_distribution: list[int] = Field(description="Review counts for 1 to 5 stars.")
     created_at: datetime
     block_id: str | None = Field(description="The caller's block of this professional.")

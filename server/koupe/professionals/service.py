@@ -45,6 +45,10 @@ def _update_description(profile: ProfessionalProfile, body: ProfileUpdate) -> No
         profile.bio = body.bio
     if body.services is not None:
         profile.services = list(dict.fromkeys(body.services))
+    if "salon_name" in body.model_fields_set:
+        profile.salon_name = body.salon_name or None
+    if body.spoken_languages is not None:
+        profile.spoken_languages = list(dict.fromkeys(body.spoken_languages))
 
 
 def _replace_avatar(

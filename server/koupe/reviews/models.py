@@ -21,6 +21,8 @@ class Review(Base):
     service_type: Mapped[ServiceType]
     stars: Mapped[int]
     text: Mapped[str | None]
+    # Null where the client did not answer.
+    paid_agreed_price: Mapped[bool | None]
     hidden: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]
     reply_text: Mapped[str | None]

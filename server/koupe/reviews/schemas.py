@@ -11,6 +11,9 @@ from koupe.enums import ServiceType
 class ReviewInput(Schema):
     stars: int = Field(ge=1, le=5)
     text: LongText | None = None
+    paid_agreed_price: bool | None = Field(
+        default=None, description="Published only in the total of the professional's `priceRecord`."
+    )
 
 
 class ReplyInput(Schema):

@@ -34,6 +34,7 @@ def create_review(
         service_type=appointment.service_type,
         stars=body.stars,
         text=body.text or None,
+        paid_agreed_price=body.paid_agreed_price,
         created_at=transaction.now,
     )
     transaction.insert(review)
@@ -78,9 +79,15 @@ def emit_reply_change(transaction: Transaction, review: Review) -> None:
 
 def recompute_rating(transaction: Transaction, professional_id: str) -> None:
     profile = transaction.session.get_one(ProfessionalProfile, professional_id)
+    visible_reviews = select(Review).where(
+        Review.professional_id == professional_id, ~Review.hidden
+    )
     profile.rating_avg, profile.rating_count = transaction.session.execute(
-        select(func.avg(Review.stars), func.count()).where(
-            Review.professional_id == professional_id, ~Review.hidden
+        visible_reviews.with_only_columns(func.avg(Review.stars), func.count())
+    ).one()
+    profile.price_answer_count, profile.price_kept_count = transaction.session.execute(
+        visible_reviews.with_only_columns(
+            func.count(Review.paid_agreed_price), func.count().filter(Review.paid_agreed_price)
         )
     ).one()
     transaction.emit("profile:changed", [professional_id], {"professionalId": professional_id})

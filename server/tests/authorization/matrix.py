@@ -28,6 +28,7 @@ TARGET_TYPES = {
 QUERIES = {
     "search_places": {"query": "Athens", "country": "GR"},
     "get_pin_location": ATHENS,
+    "estimate_area_demand": {**ATHENS, "radiusKm": 5},
     "estimate_request": {**ATHENS, "serviceType": "cut"},
 }
 
@@ -112,6 +113,7 @@ def build_body(scenario, row):
         "propose_reschedule": {"start": f"{UPCOMING_DAY}T17:00+02:00"},
         "create_dispute": {"text": "I was at home."},
         "decide_dispute": {"outcome": "no_fault"},
+        "save_deciding_factor": {"factor": "time"},
         "create_review": {"stars": 4},
         "create_reply": {"text": "Thank you."},
         "open_conversation": {"requestId": target_id, "professionalId": scenario.ids["offerer"]},

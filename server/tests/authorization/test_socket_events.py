@@ -49,7 +49,7 @@ RECIPIENTS = {
     "mark_conversation_read-conversation": {"conversation:changed": {"owner", "offerer"}},
     "cancel_appointment-appointment": {
         "appointment:cancelled": {"owner", "accepted"},
-        "notification:new": {"accepted"},
+        "notification:new": {"owner", "accepted"},
         "push": {"accepted"},
     },
     "complete_appointment-ended_appointment": {"appointment:changed": {"owner", "accepted"}},

@@ -5,7 +5,7 @@ import pytest
 
 from koupe.mailer import SmtpMailer
 from tests.support.api import build_test_settings, start_test_api
-from tests.support.factories import create_client
+from tests.support.factories import create_appointment, create_client, create_professional
 from tests.support.notifications import notify_actor
 from tests.support.sign_in import Challenge, send_code
 
@@ -66,5 +66,33 @@ def test_notification_email_keeps_the_note_as_plain_text(tmp_path, smtp_server):
         api.run_jobs()
 
     [message] = smtp_server.messages
-    assert message.get_content_type() == "text/plain"
-    assert "Λόγος: <b>Ψεύτικο προφίλ</b>" in message.get_content()
+    assert "Λόγος: <b>Ψεύτικο προφίλ</b>" in message.get_body(["plain"]).get_content()
+
+
+@pytest.fixture
+def booking_message(tmp_path, smtp_server):
+    with start_api_with_smtp(tmp_path, smtp_server) as api:
+        client = create_client(api)
+        create_appointment(client, create_professional(api))
+        api.run_jobs()
+    return smtp_server.list_messages(client.email)[0]
+
+
+def test_booking_email_has_text_html_and_an_ics_file(booking_message):
+    parts = [(part.get_content_type(), part.get_filename()) for part in booking_message.walk()]
+
+    assert parts == [
+        ("multipart/mixed", None),
+        ("multipart/alternative", None),
+        ("text/plain", None),
+        ("text/html", None),
+        ("text/calendar", None),
+        ("application/ics", "koupe.ics"),
+    ]
+
+
+def test_calendar_part_names_its_method(booking_message):
+    [part] = [part for part in booking_message.walk() if part.get_content_subtype() == "calendar"]
+
+    assert part.get_param("method") == "REQUEST"
+    assert "METHOD:REQUEST\r\n" in part.get_content()

@@ -11,7 +11,12 @@ from koupe.operations.migration import migrate_database
 from koupe.privacy import account_log
 from koupe.users.models import User
 from tests.support.api import START_TIME, build_test_settings, start_test_api
-from tests.support.factories import create_client, create_moderator, create_upload
+from tests.support.factories import (
+    create_client,
+    create_moderator,
+    create_professional,
+    create_upload,
+)
 from tests.support.moderation import apply_decision
 from tests.support.notifications import load_row
 
@@ -58,6 +63,13 @@ def test_restore_ends_all_sessions(api, create_backup, restore_backup):
 
     with restore_backup(create_backup()) as restored_api:
         assert replace(client, api=restored_api).get("/me").status_code == 401
+
+
+def test_restore_revokes_calendar_feeds(api, create_backup, restore_backup):
+    url = create_professional(api).put("/me/calendar-feed").json()["url"]
+
+    with restore_backup(create_backup()) as restored_api:
+        assert restored_api.client.get(url).status_code == 404
 
 
 def test_restore_erases_an_account_deleted_after_the_backup(

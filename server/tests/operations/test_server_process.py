@@ -100,6 +100,15 @@ def test_log_contains_no_code_token_or_personal_data(server):
     assert [value for value in private_values if value in log] == []
 
 
+def test_log_contains_no_calendar_feed_token(server):
+    token = "feed-id_private-signature"
+
+    entry = wait_for_log_entry(server, server.client.get(f"/v1/calendar-feeds/{token}.ics"))
+
+    assert entry["operation"] == "download_calendar_feed"
+    assert token not in "".join(server.log_lines)
+
+
 def test_exception_is_logged_without_its_message(server):
     client = create_client(server)
     corruption = text("UPDATE users SET language = 'private' WHERE id = :id")

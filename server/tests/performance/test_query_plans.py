@@ -21,6 +21,8 @@ BOUNDED_SEARCHES = (
     "ix_professional_profiles_verification_submitted_at_user_id (verification=?)",
     "ix_decisions_kind_is_in_effect_created_at_id (kind=? AND is_in_effect=?)",
     "ix_appointments_prices (country=? AND service_type=? AND created_at>?)",
+    # Reads the index entries of 30 days.
+    "ix_requests_demand (country=? AND created_at>? AND created_at<?)",
     # Reads the moderators.
     "ix_users_role_suspended_at_id (role=?)",
 )

@@ -94,6 +94,7 @@ def build_professional_history(api):
     premises = {"premisesAddress": ADDRESS, "premisesLat": LAT, "premisesLng": LNG}
     professional = create_applicant(api, name=NAME, bio=NOTE, areaLat=LAT, areaLng=LNG, **premises)
     professional.patch("/me", {"phone": PHONE})
+    read_json(professional.put("/me/profile", {"salonName": NOTE}))
     apply_decision(moderator, f"verifications/{professional.id}/reject", {"reason": NOTE})
     professional.post("/me/verification")
     apply_decision(moderator, f"verifications/{professional.id}/approve")

@@ -2,6 +2,7 @@
 
 from contextlib import closing, contextmanager
 from dataclasses import dataclass
+from pathlib import PurePosixPath
 
 from tests.support.api import Api
 from tests.support.appointments import create_dispute, create_proposal, send_cancellation
@@ -204,7 +205,9 @@ def _create_account_resources(actors):
     owner = actors["owner"]
     block = {"targetType": "professional", "targetId": create_professional(owner.api).id}
     challenge = request_code(owner.api)
+    feed_url = read_json(actors["accepted"].put("/me/calendar-feed"))["url"]
     return {
+        "feed_token": PurePosixPath(feed_url).stem,
         "block": read_json(owner.post("/me/blocks", block))["id"],
         "notification": owner.list_items("/notifications")[0]["id"],
         "sign_up_token": sign_in(owner.api, "newcomer@example.com")["signUpToken"],

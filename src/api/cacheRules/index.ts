@@ -8,6 +8,7 @@ import { moderationRules } from './moderation';
 import { offerRules } from './offers';
 import { profileRules } from './profiles';
 import { requestRules } from './requests';
+import { resultRules } from './results';
 import type { CacheRules } from './types';
 
 const FEATURE_RULES: CacheRules[] = [
@@ -18,6 +19,7 @@ const FEATURE_RULES: CacheRules[] = [
   offerRules,
   profileRules,
   requestRules,
+  resultRules,
 ];
 
 type RuleKind = keyof CacheRules;

@@ -14,29 +14,36 @@ import {
   useRefreshControl,
 } from '@/components';
 import { OfferFooter } from '@/features/bookings/OfferFooter';
+import { PortfolioViewer } from '@/features/portfolio/PortfolioViewer';
 import { useAccount } from '@/store';
 
 import { PortfolioSection } from './PortfolioSection';
+import { getCoverHeight, ProfileCover } from './ProfileCover';
 import { ProfileHeader } from './ProfileHeader';
-import { ProfileHero } from './ProfileHero';
 import { ProfileOverview } from './ProfileOverview';
 import { ReviewsSection } from './ReviewsSection';
 
-// The scroll offset at which the bottom of the hero reaches the header.
-const HERO_SCROLL_THRESHOLD = 96;
+// The height of the header, plus the content's overlap with the cover.
+const COVER_SCROLL_MARGIN = 82;
 
 type RouteParams = { professionalId: string; requestId?: string };
 
 function ProfileSkeleton(): ReactElement {
   return (
     <Skeleton>
-      <SkeletonBlock className="h-24" />
-      <View className="flex-row items-center gap-3">
-        <SkeletonBlock className="h-16 w-16" />
-        <SkeletonBlock className="h-6 w-1/2" />
+      <SkeletonBlock className="h-52" />
+      <View className="flex-row items-center justify-between">
+        <SkeletonBlock className="h-7 w-1/2" />
+        <SkeletonBlock className="h-12 w-12" />
       </View>
-      <SkeletonBlock className="h-32" />
-      <SkeletonBlock className="h-56" />
+      <SkeletonBlock className="h-14" />
+      <SkeletonBlock className="h-4" />
+      <SkeletonBlock className="h-4 w-2/3" />
+      <View className="flex-row gap-1.5">
+        <SkeletonBlock className="aspect-square flex-1" />
+        <SkeletonBlock className="aspect-square flex-1" />
+        <SkeletonBlock className="aspect-square flex-1" />
+      </View>
     </Skeleton>
   );
 }
@@ -48,7 +55,8 @@ export function ProfessionalProfileScreen(): ReactElement {
   const query = api.useGetProfessionalQuery({ professionalId });
   const reviewsQuery = api.useListReviewPagesInfiniteQuery({ professionalId });
   const reviews = usePagedItems(reviewsQuery);
-  const [isHeroVisible, setIsHeroVisible] = useState(true);
+  const [isCoverVisible, setIsCoverVisible] = useState(true);
+  const [openPhotoIndex, setOpenPhotoIndex] = useState<number | null>(null);
   const paddingBottom = useBottomPadding();
   const refreshControl = useRefreshControl(() =>
     Promise.all([query.refetch(), reviewsQuery.refetch()]),
@@ -61,7 +69,7 @@ export function ProfessionalProfileScreen(): ReactElement {
       updatedAt={query.fulfilledTimeStamp}
       header={
         loadedProfile ? (
-          <ProfileHeader profile={loadedProfile} isHeroVisible={isHeroVisible} />
+          <ProfileHeader profile={loadedProfile} isCoverVisible={isCoverVisible} />
         ) : (
           <Header title={t('title')} />
         )
@@ -72,23 +80,35 @@ export function ProfessionalProfileScreen(): ReactElement {
           <>
             <ScrollView
               tabIndex={0}
+              className="bg-surface"
               refreshControl={refreshControl}
               scrollEventThrottle={32}
               onScroll={({ nativeEvent }) =>
-                setIsHeroVisible(nativeEvent.contentOffset.y < HERO_SCROLL_THRESHOLD)
+                setIsCoverVisible(
+                  nativeEvent.contentOffset.y <
+                    getCoverHeight(profile.portfolio) - COVER_SCROLL_MARGIN,
+                )
               }
             >
-              <ProfileHero portfolio={profile.portfolio} />
+              <ProfileCover portfolio={profile.portfolio} onOpenPhoto={setOpenPhotoIndex} />
               <View
-                className="-mt-4 gap-4 rounded-t-[20px] bg-background px-4 pt-4"
+                className="-mt-5 gap-5 rounded-t-[20px] bg-surface px-4 pt-4"
                 style={{ paddingBottom }}
               >
                 <ProfileOverview profile={profile} />
-                <PortfolioSection portfolio={profile.portfolio} canReport={canReport} />
+                <PortfolioSection portfolio={profile.portfolio} onOpenPhoto={setOpenPhotoIndex} />
                 <ReviewsSection profile={profile} reviews={reviews} query={reviewsQuery} />
               </View>
             </ScrollView>
             {requestId && <OfferFooter requestId={requestId} professionalId={professionalId} />}
+            {openPhotoIndex !== null && (
+              <PortfolioViewer
+                photos={profile.portfolio}
+                initialIndex={openPhotoIndex}
+                canReport={canReport}
+                onClose={() => setOpenPhotoIndex(null)}
+              />
+            )}
           </>
         )}
       </QueryContent>

@@ -10,10 +10,10 @@ import { useUnblock } from '@/features/moderation/useUnblock';
 import { useAccount, useIsOnline } from '@/store';
 import { goBack } from '@/utils/navigation';
 
-type ProfileHeaderProps = { profile: PublicProfile; isHeroVisible: boolean };
+type ProfileHeaderProps = { profile: PublicProfile; isCoverVisible: boolean };
 
-/** Positioned absolutely over ProfileHero, except offline, when it would cover OfflineBanner. */
-export function ProfileHeader({ profile, isHeroVisible }: ProfileHeaderProps): ReactElement {
+/** Positioned absolutely over ProfileCover, except offline, when it would cover OfflineBanner. */
+export function ProfileHeader({ profile, isCoverVisible }: ProfileHeaderProps): ReactElement {
   const { t } = useTranslation(['professionals', 'common', 'moderation']);
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
@@ -21,7 +21,7 @@ export function ProfileHeader({ profile, isHeroVisible }: ProfileHeaderProps): R
   const [isBlocking, setIsBlocking] = useState(false);
   const unblocking = useUnblock();
   const { blockId } = profile;
-  const isTransparent = isOnline && isHeroVisible;
+  const isTransparent = isOnline && isCoverVisible;
 
   const menu = canBlock && (
     <OverflowMenu

@@ -1,20 +1,18 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { PublicProfile, PublicReview } from '@/api';
 import {
   Button,
-  Card,
   CardsSkeleton,
+  Divider,
   Notice,
   SectionHeader,
-  Text,
   type ScreenQuery,
 } from '@/components';
-import { RatingSummary } from '@/features/reviews/RatingSummary';
-import { ReviewCard } from '@/features/reviews/ReviewCard';
+import { ReviewBody } from '@/features/reviews/ReviewBody';
 
 const PREVIEW_REVIEW_COUNT = 3;
 
@@ -24,43 +22,47 @@ type ReviewsSectionProps = {
   query: ScreenQuery<unknown>;
 };
 
-export function ReviewsSection({ profile, reviews, query }: ReviewsSectionProps): ReactElement {
+export function ReviewsSection({
+  profile,
+  reviews,
+  query,
+}: ReviewsSectionProps): ReactElement | null {
   const { t } = useTranslation(['professionals', 'common']);
   const isMissing = query.currentData === undefined;
   const hasFailed = query.error !== undefined && !query.isFetching;
+  if (profile.ratingCount === 0) return null;
   return (
-    <View className="gap-2.5">
-      <SectionHeader title={t('reviews')} />
-      {profile.ratingCount === 0 ? (
-        <Card>
-          <Text color="textSecondary">{t('noReviews')}</Text>
-        </Card>
-      ) : (
-        <>
-          <RatingSummary profile={profile} />
-          {isMissing && !hasFailed && <CardsSkeleton count={1} hasTiles={false} />}
-          {isMissing && hasFailed && (
-            <Notice tone="warning" icon="alert-circle-outline" message={t('reviewsFailed')} isAlert>
-              <Button
-                variant="secondary"
-                size="small"
-                icon="refresh"
-                label={t('common:retry')}
-                onPress={query.refetch}
-              />
-            </Notice>
-          )}
-          {reviews.slice(0, PREVIEW_REVIEW_COUNT).map((review) => (
-            <ReviewCard key={review.id} review={review} />
-          ))}
+    <View className="gap-3">
+      <SectionHeader
+        title={t('reviews')}
+        action={
           <Button
-            variant="secondary"
+            variant="text"
             size="small"
             label={t('allReviews')}
             onPress={() => router.push(`/professionals/${profile.id}/reviews`)}
+            className="-my-2 -mr-2"
           />
-        </>
+        }
+      />
+      {isMissing && !hasFailed && <CardsSkeleton count={1} hasTiles={false} />}
+      {isMissing && hasFailed && (
+        <Notice tone="warning" icon="alert-circle-outline" message={t('reviewsFailed')} isAlert>
+          <Button
+            variant="secondary"
+            size="small"
+            icon="refresh"
+            label={t('common:retry')}
+            onPress={query.refetch}
+          />
+        </Notice>
       )}
+      {reviews.slice(0, PREVIEW_REVIEW_COUNT).map((review, index) => (
+        <Fragment key={review.id}>
+          {index > 0 && <Divider />}
+          <ReviewBody review={review} />
+        </Fragment>
+      ))}
     </View>
   );
 }

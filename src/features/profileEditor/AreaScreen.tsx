@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
@@ -10,6 +10,7 @@ import { CAPITALS, LocationPicker } from '@/features/places/LocationPicker';
 import { createLocationSchema } from '@/features/places/locationValidation';
 import { fromSavedLocation } from '@/features/places/pickedLocation';
 import { RadiusField } from '@/features/places/RadiusField';
+import { AreaDemandSummary } from '@/features/results/AreaDemandSummary';
 
 import { ProfileSectionForm } from './ProfileSectionForm';
 import { ProfileSectionScreen } from './ProfileSectionScreen';
@@ -33,6 +34,7 @@ function AreaForm({ profile }: { profile: OwnProfile }): ReactElement {
     },
   });
   const radius = useController({ control: form.control, name: 'radiusKm' });
+  const { pin } = useWatch({ control: form.control, name: 'center' });
   return (
     <ProfileSectionForm
       section="area"
@@ -59,6 +61,7 @@ function AreaForm({ profile }: { profile: OwnProfile }): ReactElement {
         max={RADIUS_LIMITS.maximum}
         onChange={radius.field.onChange}
       />
+      {pin && <AreaDemandSummary lat={pin.lat} lng={pin.lng} radiusKm={radius.field.value} />}
       {profile.isVerified && (
         <Notice tone="info" icon="information-outline" message={t('area.changeLimit')} />
       )}

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { OwnProfile } from '@/api';
-import { Avatar, Badge, Button, Card, Rating, Text } from '@/components';
+import { Avatar, Badge, Button, HeroCard, Icon, Text } from '@/components';
+import { useFormatters } from '@/i18n';
 
 const BADGE_STYLES = {
   unsubmitted: { tone: 'neutral', icon: 'shield-outline' },
@@ -14,20 +15,29 @@ const BADGE_STYLES = {
 } as const;
 
 export function ProfileHeaderCard({ profile }: { profile: OwnProfile }): ReactElement {
-  const { t } = useTranslation('profileEditor');
+  const { t } = useTranslation(['profileEditor', 'common']);
+  const { formatRating } = useFormatters();
   return (
-    <Card className="gap-3 p-3">
+    <HeroCard>
       <View className="flex-row items-center gap-3">
-        <Avatar name={profile.displayName} image={profile.avatar} size={64} />
+        <Avatar name={profile.displayName} image={profile.avatar} size={56} />
         <View className="flex-1 gap-1">
-          <Text variant="heading">{profile.displayName}</Text>
+          <Text variant="title" color="onSecondary">
+            {profile.displayName}
+          </Text>
           <View className="flex-row flex-wrap items-center gap-2">
             <Badge
               label={t(`badges.${profile.verification}`)}
               {...BADGE_STYLES[profile.verification]}
             />
-            {profile.isVerified && (
-              <Rating isVerbose average={profile.ratingAvg} count={profile.ratingCount} />
+            {profile.ratingAvg !== null && (
+              <View accessible className="shrink flex-row items-center gap-1">
+                <Icon name="star" size={16} color="star" />
+                <Text color="onSecondaryMuted" className="shrink">
+                  {formatRating(profile.ratingAvg)} ·{' '}
+                  {t('common:reviewCount', { count: profile.ratingCount })}
+                </Text>
+              </View>
             )}
           </View>
         </View>
@@ -35,7 +45,7 @@ export function ProfileHeaderCard({ profile }: { profile: OwnProfile }): ReactEl
       {profile.isVerified && (
         <View className="flex-row flex-wrap gap-2">
           <Button
-            variant="secondary"
+            variant="onHero"
             size="small"
             icon="eye-outline"
             label={t('viewAsClient')}
@@ -43,7 +53,7 @@ export function ProfileHeaderCard({ profile }: { profile: OwnProfile }): ReactEl
             className="grow"
           />
           <Button
-            variant="secondary"
+            variant="onHero"
             size="small"
             icon="star-outline"
             label={t('myReviews')}
@@ -52,6 +62,6 @@ export function ProfileHeaderCard({ profile }: { profile: OwnProfile }): ReactEl
           />
         </View>
       )}
-    </Card>
+    </HeroCard>
   );
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,6 +6,8 @@ import { api, type OwnProfile } from '@/api';
 import {
   CardsSkeleton,
   Header,
+  ListGroup,
+  ListRow,
   QueryContent,
   Screen,
   ScreenScrollView,
@@ -43,9 +46,23 @@ function Checklist({ profile }: { profile: OwnProfile }): ReactElement {
 }
 
 function Editor({ profile }: { profile: OwnProfile }): ReactElement {
-  const { t } = useTranslation('profileEditor');
+  const { t } = useTranslation(['profileEditor', 'results', 'calendarFeed']);
   return (
     <>
+      <ListGroup>
+        <ListRow
+          icon="chart-bar"
+          label={t('results:title')}
+          description={t('results:summary')}
+          onPress={() => router.push('/results')}
+        />
+        <ListRow
+          icon="calendar-sync-outline"
+          label={t('calendarFeed:title')}
+          description={t('calendarFeed:summary')}
+          onPress={() => router.push('/account/calendar-feed')}
+        />
+      </ListGroup>
       <SectionHeader size="small" title={t('sections.work')} />
       <ProfileSectionList profile={profile} sections={['about', 'services', 'portfolio']} />
       <SectionHeader size="small" title={t('sections.location')} />

@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { OwnProfile } from '@/api';
-import { Card, Icon, Notice, Text, TONE_STYLES } from '@/components';
+import { Card, Divider, Icon, Notice, Text, TONE_STYLES } from '@/components';
+import { AreaDemandSummary } from '@/features/results/AreaDemandSummary';
 
 import { listMissingSections, REQUIRED_SECTIONS } from './sections';
 import { ProgressBar } from './ProgressBar';
 
 const STAGE_STYLES = {
-  unsubmitted: { icon: 'shield-account-outline', tone: 'info', accent: 'primary' },
-  ready: { icon: 'shield-check-outline', tone: 'success', accent: 'success' },
-  pending: { icon: 'timer-sand', tone: 'warning', accent: 'primary' },
-  rejected: { icon: 'shield-alert-outline', tone: 'error', accent: 'error' },
+  unsubmitted: { icon: 'shield-account-outline', tone: 'info' },
+  ready: { icon: 'shield-check-outline', tone: 'success' },
+  pending: { icon: 'timer-sand', tone: 'warning' },
+  rejected: { icon: 'shield-alert-outline', tone: 'error' },
 } as const;
 
 type VerificationCardProps = { profile: OwnProfile; children: ReactNode };
@@ -27,11 +28,12 @@ export function VerificationCard({
 
   const isReady = profile.verification === 'unsubmitted' && profile.canSubmit;
   const stage = isReady ? 'ready' : profile.verification;
-  const { icon, tone, accent } = STAGE_STYLES[stage];
+  const { icon, tone } = STAGE_STYLES[stage];
+  const { areaLat: lat, areaLng: lng, areaRadiusKm: radiusKm } = profile;
   const total = REQUIRED_SECTIONS.length;
   const doneCount = total - listMissingSections(profile).length;
   return (
-    <Card accent={accent} className="gap-3 p-3">
+    <Card className="gap-3 p-4">
       <View className="flex-row gap-3">
         <View
           className={`h-11 w-11 items-center justify-center rounded-xl ${TONE_STYLES[tone].background}`}
@@ -59,6 +61,12 @@ export function VerificationCard({
           total={total}
           label={t('verification.progress', { doneCount, total })}
         />
+      )}
+      {stage === 'pending' && lat !== null && lng !== null && radiusKm !== null && (
+        <>
+          <Divider />
+          <AreaDemandSummary lat={lat} lng={lng} radiusKm={radiusKm} />
+        </>
       )}
       {children}
     </Card>

@@ -7,9 +7,11 @@ import * as z from 'zod/mini';
 
 import { api, LIMITS, useFormWrite, type AppointmentDetail } from '@/api';
 import { Avatar, Button, FormTextField, Notice, Sheet, Text } from '@/components';
-import { i18n } from '@/i18n';
+import { i18n, useFormatters } from '@/i18n';
+import { TIME_ZONES, toWallClock } from '@/utils/time';
 import { createTextSchema } from '@/utils/validation';
 
+import { AgreedPriceField } from './AgreedPriceField';
 import { StarsField } from './StarsField';
 import { useRatingDraft, type RatingDraft, type RatingDraftStorage } from './useRatingDraft';
 
@@ -20,6 +22,7 @@ const schema = z.object({
       z.gte(LIMITS.ReviewInput.stars.minimum, { error: () => i18n.t('reviews:rating.required') }),
     ),
   text: createTextSchema(LIMITS.ReviewInput.text),
+  paidAgreedPrice: z.nullable(z.boolean()),
 });
 
 type RatingSheetProps = { appointment: AppointmentDetail; onClose: () => void };
@@ -44,11 +47,13 @@ function RatingForm({
   saveDraft,
   deleteDraft,
 }: RatingFormProps): ReactElement {
-  const { t } = useTranslation('reviews');
+  const { t } = useTranslation(['reviews', 'common']);
+  const { formatDate } = useFormatters();
   const [createReview] = api.useCreateReviewMutation();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: initialDraft });
   const canRate = appointment.actions.includes('review');
   const { displayName, avatar } = appointment.professional;
+  const { date } = toWallClock(appointment.start, TIME_ZONES[appointment.country]);
 
   useEffect(
     () =>
@@ -77,11 +82,14 @@ function RatingForm({
   });
   return (
     <Sheet title={t('rating.title')} onClose={onClose}>
-      <View className="items-center gap-2">
-        <Avatar name={displayName} image={avatar} size={72} shape="circle" />
-        <Text variant="heading" className="max-w-full text-center">
-          {displayName}
-        </Text>
+      <View className="flex-row items-center gap-3">
+        <Avatar name={displayName} image={avatar} size={44} />
+        <View className="flex-1">
+          <Text variant="subheading">{displayName}</Text>
+          <Text variant="caption" color="textSecondary">
+            {t(`common:services.${appointment.serviceType}`)} · {formatDate(date)}
+          </Text>
+        </View>
       </View>
       <Controller
         control={form.control}
@@ -91,6 +99,17 @@ function RatingForm({
             value={field.value}
             onChange={field.onChange}
             error={fieldState.error?.message}
+          />
+        )}
+      />
+      <Controller
+        control={form.control}
+        name="paidAgreedPrice"
+        render={({ field }) => (
+          <AgreedPriceField
+            priceCents={appointment.priceCents}
+            value={field.value}
+            onChange={field.onChange}
           />
         )}
       />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { PublicProfile } from '@/api';
-import { Card, RowBody, Text } from '@/components';
+import { HeroCard, RowBody, Text } from '@/components';
 import { useFormatters } from '@/i18n';
 
 import { STAR_VALUES, Stars } from './Stars';
@@ -19,10 +19,10 @@ function DistributionBar({ stars, count, totalCount }: DistributionBarProps): Re
       aria-label={`${t('starCount', { count: stars })}: ${t('common:reviewCount', { count })}`}
       className="flex-row items-center gap-2"
     >
-      <Text variant="caption" color="textSecondary" className="min-w-2.5 text-center">
+      <Text variant="caption" color="onSecondaryMuted" className="min-w-2.5 text-center">
         {stars}
       </Text>
-      <View className="h-1.5 flex-1 overflow-hidden rounded-full bg-outline/60">
+      <View className="h-1.5 flex-1 overflow-hidden rounded-full bg-on-secondary/15">
         <View
           className="h-full rounded-full bg-primary"
           style={{ width: `${(100 * count) / totalCount}%` }}
@@ -39,11 +39,13 @@ export function RatingSummary({ profile }: { profile: PublicProfile }): ReactEle
   const { ratingAvg, ratingCount, ratingDistribution } = profile;
   if (ratingAvg === null) return null;
   return (
-    <Card className="flex-row flex-wrap items-center justify-center gap-4 p-3">
+    <HeroCard className="flex-row flex-wrap items-center justify-center gap-5 p-4">
       <View className="items-center gap-0.5">
-        <Text variant="display">{formatRating(ratingAvg)}</Text>
+        <Text variant="display" color="onSecondary">
+          {formatRating(ratingAvg)}
+        </Text>
         <Stars value={ratingAvg} size={14} />
-        <Text variant="caption" color="textSecondary" className="text-center">
+        <Text variant="caption" color="onSecondaryMuted" className="text-center">
           {t('reviewCount', { count: ratingCount })}
         </Text>
       </View>
@@ -57,6 +59,6 @@ export function RatingSummary({ profile }: { profile: PublicProfile }): ReactEle
           />
         ))}
       </RowBody>
-    </Card>
+    </HeroCard>
   );
 }

@@ -8,7 +8,7 @@ import { Text } from '@/components';
 export function ReplyTile({ reply, isOwn }: { reply: Reply; isOwn: boolean }): ReactElement {
   const { t } = useTranslation('reviews');
   return (
-    <View className="gap-0.5 rounded-tile bg-surface-variant p-2.5">
+    <View className="mt-1 gap-0.5 border-l-2 border-outline pl-3">
       <Text variant="captionBold">{t(isOwn ? 'reply.label' : 'reply.fromProfessional')}</Text>
       <Text color="textSecondary">{reply.text}</Text>
     </View>

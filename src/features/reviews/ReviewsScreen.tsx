@@ -1,11 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { api, getErrorCode, usePagedItems } from '@/api';
 import {
-  Avatar,
+  Card,
   CardsSkeleton,
   EmptyState,
   ErrorState,
@@ -13,12 +12,11 @@ import {
   PagedList,
   Screen,
   ScreenScrollView,
-  Text,
 } from '@/components';
 import { goBack } from '@/utils/navigation';
 
 import { RatingSummary } from './RatingSummary';
-import { ReviewCard } from './ReviewCard';
+import { ReviewBody } from './ReviewBody';
 
 export function ReviewsScreen(): ReactElement {
   const { t } = useTranslation(['reviews', 'common']);
@@ -28,20 +26,11 @@ export function ReviewsScreen(): ReactElement {
   const reviews = usePagedItems(query);
   const profile = profileQuery.currentData;
 
-  const header = profile && (
-    <View className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <Avatar name={profile.displayName} image={profile.avatar} size={44} />
-        <Text variant="heading" className="flex-1">
-          {profile.displayName}
-        </Text>
-      </View>
-      <RatingSummary profile={profile} />
-    </View>
-  );
-
   return (
-    <Screen header={<Header title={t('title')} />} updatedAt={query.fulfilledTimeStamp}>
+    <Screen
+      header={<Header title={t('title')} subtitle={profile?.displayName} />}
+      updatedAt={query.fulfilledTimeStamp}
+    >
       {getErrorCode(query.error) === 'not_found' ? (
         <ScreenScrollView>
           <ErrorState error={query.error} onRetry={query.refetch} />
@@ -50,8 +39,12 @@ export function ReviewsScreen(): ReactElement {
         <PagedList
           query={query}
           items={reviews}
-          renderItem={(review) => <ReviewCard review={review} />}
-          header={header}
+          renderItem={(review) => (
+            <Card>
+              <ReviewBody review={review} />
+            </Card>
+          )}
+          header={profile && <RatingSummary profile={profile} />}
           skeleton={<CardsSkeleton count={4} hasTiles={false} />}
           onRefresh={() => Promise.all([query.refetch(), profileQuery.refetch()])}
           emptyState={

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { getAccountStorageKey, readStoredJson, useAccount, writeStoredJson } from '@/store';
 
-export type RatingDraft = { stars: number; text: string };
+export type RatingDraft = { stars: number; text: string; paidAgreedPrice: boolean | null };
 
 export type RatingDraftStorage = {
   /** Undefined while it is being read. */
@@ -12,7 +12,7 @@ export type RatingDraftStorage = {
   deleteDraft: () => Promise<void>;
 };
 
-const EMPTY_DRAFT: RatingDraft = { stars: 0, text: '' };
+const EMPTY_DRAFT: RatingDraft = { stars: 0, text: '', paidAgreedPrice: null };
 
 /** Stores an appointment's unsent rating on the device until it is posted or the account signs out. */
 export function useRatingDraft(appointmentId: string): RatingDraftStorage {

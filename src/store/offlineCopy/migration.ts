@@ -19,7 +19,7 @@ export function migrateAccount(account: V1.Account): Api.Account {
 }
 
 function migrateProfessionalSummary(summary: V1.ProfessionalSummary): Api.ProfessionalSummary {
-  return { ...summary };
+  return { ...summary, salonName: null, spokenLanguages: [], priceRecord: null };
 }
 
 function migrateOwnProfile(profile: V1.OwnProfile): Api.OwnProfile {
@@ -27,7 +27,12 @@ function migrateOwnProfile(profile: V1.OwnProfile): Api.OwnProfile {
 }
 
 function migratePublicProfile(profile: V1.PublicProfile): Api.PublicProfile {
-  return { ...profile, ...migrateProfessionalSummary(profile), blockId: null };
+  return {
+    ...profile,
+    ...migrateProfessionalSummary(profile),
+    blockId: null,
+    returningClientCount: 0,
+  };
 }
 
 function migrateRequestSummary(request: V1.RequestSummary): Api.RequestSummary {

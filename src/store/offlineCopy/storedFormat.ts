@@ -20,6 +20,7 @@ const PERSISTED_ENDPOINTS = new Set<string>([
   'getOwnProfile',
   'getProfessional',
   'getRequest',
+  'getStatistics',
   'getUnreadCount',
   'listAppointmentPages',
   'listBlockPages',

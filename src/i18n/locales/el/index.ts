@@ -1,5 +1,6 @@
 import appointments from './appointments.json';
 import auth from './auth.json';
+import calendarFeed from './calendarFeed.json';
 import common from './common.json';
 import errors from './errors.json';
 import formats from './formats.json';
@@ -14,6 +15,7 @@ import places from './places.json';
 import professionals from './professionals.json';
 import profileEditor from './profileEditor.json';
 import requests from './requests.json';
+import results from './results.json';
 import reviews from './reviews.json';
 import settings from './settings.json';
 import writes from './writes.json';
@@ -21,6 +23,7 @@ import writes from './writes.json';
 export const el = {
   appointments,
   auth,
+  calendarFeed,
   common,
   errors,
   formats,
@@ -35,6 +38,7 @@ export const el = {
   professionals,
   profileEditor,
   requests,
+  results,
   reviews,
   settings,
   writes,

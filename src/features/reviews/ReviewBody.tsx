@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { PublicReview } from '@/api';
-import { Avatar, Button, Card, OverflowMenu, Text, useOpenSheet } from '@/components';
+import { Button, OverflowMenu, Text, useOpenSheet } from '@/components';
 import { useOpenReportSheet } from '@/features/moderation/useOpenReportSheet';
 import { useFormatters } from '@/i18n';
 import { useAccount } from '@/store';
@@ -13,7 +13,7 @@ import { ReplySheet } from './ReplySheet';
 import { ReplyTile } from './ReplyTile';
 import { Stars } from './Stars';
 
-export const ReviewCard = memo(function ReviewCard({
+export const ReviewBody = memo(function ReviewBody({
   review,
 }: {
   review: PublicReview;
@@ -26,15 +26,15 @@ export const ReviewCard = memo(function ReviewCard({
   const { actions, reply } = review;
   const { date } = toWallClock(review.createdAt, TIME_ZONES[account.country]);
   return (
-    <Card className="gap-2 p-3">
-      <View className="flex-row items-center gap-2.5">
-        <Avatar name={review.authorName} size={40} shape="circle" />
+    <View className="gap-1.5">
+      <View className="flex-row items-center gap-1">
         <View className="flex-1">
           <Text variant="subheading">{review.authorName}</Text>
           <Text variant="caption" color="textSecondary">
             {t(`common:services.${review.serviceType}`)} · {formatMonthYear(date)}
           </Text>
         </View>
+        <Stars value={review.stars} />
         <OverflowMenu
           variant="plain"
           items={[
@@ -51,12 +51,11 @@ export const ReviewCard = memo(function ReviewCard({
           ]}
         />
       </View>
-      <Stars value={review.stars} size={18} />
       {review.text && <Text>{review.text}</Text>}
       {reply && <ReplyTile reply={reply} isOwn={account.id === review.professionalId} />}
       {actions.includes('reply') && (
         <Button
-          variant="secondary"
+          variant="tonal"
           size="small"
           icon="reply-outline"
           label={t('reply.open')}
@@ -65,6 +64,6 @@ export const ReviewCard = memo(function ReviewCard({
           onPress={() => openSheet((onClose) => <ReplySheet review={review} onClose={onClose} />)}
         />
       )}
-    </Card>
+    </View>
   );
 });

@@ -1,0 +1,1 @@
+export { CalendarFeedScreen as default } from '@/features/calendarFeed/CalendarFeedScreen';
