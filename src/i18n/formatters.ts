@@ -1,6 +1,6 @@
 import { getNow } from '@/utils/clock';
 import { capitalize } from '@/utils/text';
-import { addDays, MS_PER_MINUTE, toWallClock } from '@/utils/time';
+import { addDays, MS_PER_MINUTE, TIME_ZONES, toWallClock } from '@/utils/time';
 
 import { i18n } from './instance';
 import { LOCALES, type Language } from './languages';
@@ -33,6 +33,8 @@ export type Formatters = {
   formatRelativeDate: (date: string, today: string) => string;
   /** "19:00" */
   formatTime: (instant: Date | string, timeZone: string) => string;
+  /** "Sat 16 Jan, 19:00", in the zone of `country` */
+  formatInstant: (instant: Date | string, country: keyof typeof TIME_ZONES) => string;
   /** "Just now", "12 min", "1 h", "3 d" */
   formatTimeAgo: (instant: Date | string, now: Date) => string;
 };
@@ -101,6 +103,10 @@ function createFormatters(language: Language): Formatters {
       return formatDate(date);
     },
     formatTime: (instant, timeZone) => toWallClock(instant, timeZone).time,
+    formatInstant: (instant, country) => {
+      const { date, time } = toWallClock(instant, TIME_ZONES[country]);
+      return `${formatDate(date)}, ${time}`;
+    },
     formatTimeAgo: (instant, now) => {
       const minutes = Math.floor((now.getTime() - new Date(instant).getTime()) / MS_PER_MINUTE);
       if (minutes < 1) return t('justNow');

@@ -19,9 +19,15 @@ function listAppointmentTags({ appointmentId, requestId }: AppointmentIds): Tag[
   ];
 }
 
+/** Without `appointmentId`, as after a failed call, it covers every appointment. */
+function listDetailTags(appointmentId: string | undefined): Tag[] {
+  return [{ type: 'Appointment', id: appointmentId }, 'AppointmentList'];
+}
+
 export const appointmentRules: CacheRules = {
   queries: {
     getAppointment: ({ appointmentId }) => [{ type: 'Appointment', id: appointmentId }],
+    getRescheduleOptions: ({ appointmentId }) => [{ type: 'Appointment', id: appointmentId }],
     listAppointmentPages: ({ period }) => [{ type: 'AppointmentList', id: period ?? undefined }],
   },
   mutations: {
@@ -30,6 +36,14 @@ export const appointmentRules: CacheRules = {
       listAppointmentTags({ appointmentId, requestId: appointment?.requestId }),
     completeAppointment: ({ appointmentId }, appointment) =>
       listAppointmentTags({ appointmentId, requestId: appointment?.requestId }),
+    proposeReschedule: ({ appointmentId }) => listDetailTags(appointmentId),
+    acceptReschedule: (_arg, appointment) => [
+      ...listBookingTags(appointment?.requestId),
+      ...listDetailTags(appointment?.id),
+    ],
+    declineReschedule: (_arg, proposal) => listDetailTags(proposal?.appointmentId),
+    withdrawReschedule: (_arg, proposal) => listDetailTags(proposal?.appointmentId),
+    createDispute: ({ appointmentId }) => listDetailTags(appointmentId),
     createReview: ({ appointmentId }) => [
       { type: 'Appointment', id: appointmentId },
       { type: 'AppointmentList', id: 'past' },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/adapters';
 import { useAction, type AppointmentDetail } from '@/api';
-import { Button, PermissionDialog, type ButtonProps } from '@/components';
+import { ActionRow, Button, PermissionDialog, type ButtonProps } from '@/components';
 import { useFormatters } from '@/i18n';
 import { useAccount, useToast } from '@/store';
 import { TIME_ZONES } from '@/utils/time';
@@ -12,7 +12,7 @@ import { formatAddress, formatTitle } from './appointmentText';
 
 type AddToCalendarButtonProps = {
   appointment: AppointmentDetail;
-  variant?: ButtonProps['variant'];
+  variant?: ButtonProps['variant'] | 'row';
 };
 
 export function AddToCalendarButton({
@@ -42,13 +42,17 @@ export function AddToCalendarButton({
 
   return (
     <>
-      <Button
-        variant={variant}
-        icon="calendar-plus"
-        label={t('deviceCalendar.add')}
-        isLoading={isAdding}
-        onPress={addEvent}
-      />
+      {variant === 'row' ? (
+        <ActionRow icon="calendar-plus" label={t('deviceCalendar.add')} onPress={addEvent} />
+      ) : (
+        <Button
+          variant={variant}
+          icon="calendar-plus"
+          label={t('deviceCalendar.add')}
+          isLoading={isAdding}
+          onPress={addEvent}
+        />
+      )}
       {isDenied && (
         <PermissionDialog
           title={t('deviceCalendar.deniedTitle')}

@@ -1,91 +1,106 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { api, useWrite, useOnlineGuard, type AppointmentDetail } from '@/api';
-import { Button, ScreenFooter, ScreenScrollView } from '@/components';
+import { useOnlineGuard, type AppointmentDetail } from '@/api';
+import { ActionRow, Button, ScreenScrollView } from '@/components';
 import { RatingSheet } from '@/features/reviews/RatingSheet';
 import { useNow } from '@/utils/useNow';
 
 import { AddToCalendarButton } from './AddToCalendarButton';
-import { AppointmentCard } from './AppointmentCard';
-import { CancelSheet } from './CancelSheet';
+import { AgreementCard } from './AgreementCard';
+import { AppointmentHero } from './AppointmentHero';
+import { CancellationCard } from './cancellation/CancellationCard';
+import { CancelSheet } from './cancellation/CancelSheet';
+import { CompleteButton } from './CompleteButton';
+import { ContactCard } from './ContactCard';
 import { GivenReview } from './GivenReview';
-import { getPhase } from './phases';
-
-function CompleteButton({ appointmentId }: { appointmentId: string }): ReactElement {
-  const { t } = useTranslation('appointments');
-  const [completeAppointment] = api.useCompleteAppointmentMutation();
-  const completion = useWrite({
-    id: `completion:${appointmentId}`,
-    label: t('complete'),
-    successMessage: t('completed'),
-    send: () => completeAppointment({ appointmentId }).unwrap(),
-  });
-  return (
-    <Button
-      className="flex-1"
-      icon="check"
-      label={t('complete')}
-      isLoading={completion.isRunning}
-      onPress={completion.run}
-    />
-  );
-}
+import { HeroActions } from './HeroActions';
+import { LocationCard } from './LocationCard';
+import { ProposalCard } from './reschedule/ProposalCard';
+import { RescheduledCard } from './reschedule/RescheduledCard';
+import { usePartyRole } from './usePartyRole';
+import { usePhase } from './usePhase';
 
 type AppointmentBodyProps = { appointment: AppointmentDetail; onRefresh: () => unknown };
 
 export function AppointmentBody({ appointment, onRefresh }: AppointmentBodyProps): ReactElement {
   const { t } = useTranslation(['appointments', 'common', 'errors']);
   const guardOnline = useOnlineGuard();
+  const role = usePartyRole();
+  const now = useNow();
+  const phase = usePhase(appointment, now);
   const [openSheet, setOpenSheet] = useState<'cancel' | 'review' | null>(null);
-  const { actions, review } = appointment;
-  const phase = getPhase(appointment, useNow());
+  const { actions, review, rescheduleProposal: proposal, previousStart } = appointment;
+  const isUpcoming = phase === 'scheduled';
+  const awaitsAnswer = proposal?.actions.includes('accept') ?? false;
 
   function runOnline(action: () => void): void {
     guardOnline(t('errors:codes.offline'), action);
   }
 
+  function postAgain(): void {
+    runOnline(() => router.push(`/new-request?duplicateOf=${appointment.requestId}`));
+  }
+
+  function renderLeadingAction(): ReactElement | null {
+    if (actions.includes('complete')) return <CompleteButton appointmentId={appointment.id} />;
+    if (actions.includes('review')) {
+      return (
+        <Button
+          icon="star-outline"
+          label={t('rate')}
+          onPress={() => runOnline(() => setOpenSheet('review'))}
+        />
+      );
+    }
+    if (actions.includes('duplicate')) {
+      return <Button icon="refresh" label={t('common:postAgain')} onPress={postAgain} />;
+    }
+    return null;
+  }
+
   return (
     <>
       <ScreenScrollView onRefresh={onRefresh}>
-        {/* First, so that a reply's notification opens with the reply in view. */}
+        <AppointmentHero appointment={appointment} now={now}>
+          {renderLeadingAction()}
+          <HeroActions
+            appointment={appointment}
+            isMessagePrimary={(isUpcoming || phase === 'inProgress') && !awaitsAnswer}
+          />
+        </AppointmentHero>
+        {proposal && (
+          <ProposalCard key={proposal.id} appointment={appointment} proposal={proposal} />
+        )}
+        {isUpcoming && previousStart && !proposal && (
+          <RescheduledCard appointment={appointment} previousStart={previousStart} />
+        )}
         {review && <GivenReview review={review} professional={appointment.professional} />}
-        <AppointmentCard appointment={appointment} />
-        {phase === 'scheduled' && <AddToCalendarButton appointment={appointment} />}
-        {actions.includes('duplicate') && (
-          <Button
-            variant={actions.includes('review') ? 'secondary' : 'primary'}
-            icon="refresh"
-            label={t('common:postAgain')}
-            onPress={() =>
-              runOnline(() => router.push(`/new-request?duplicateOf=${appointment.requestId}`))
-            }
-          />
+        {(phase === 'cancelled' || appointment.dispute) && (
+          <CancellationCard appointment={appointment} />
         )}
-        {actions.includes('cancel') && (
-          <Button
-            variant={phase === 'ended' ? 'secondary' : 'danger'}
-            label={t(phase === 'ended' ? 'cancel.afterEnd' : 'cancel.action')}
-            onPress={() => runOnline(() => setOpenSheet('cancel'))}
-          />
-        )}
+        <LocationCard appointment={appointment} />
+        <AgreementCard appointment={appointment} />
+        {role === 'professional' && <ContactCard client={appointment.client} />}
+        <View>
+          {isUpcoming && (!previousStart || proposal) && (
+            <AddToCalendarButton appointment={appointment} variant="row" />
+          )}
+          {actions.includes('duplicate') && actions.includes('review') && (
+            <ActionRow icon="refresh" label={t('common:postAgain')} onPress={postAgain} />
+          )}
+          {(actions.includes('cancel') || actions.includes('report_no_show')) && (
+            <ActionRow
+              isDestructive
+              icon="close-circle-outline"
+              label={t(isUpcoming || phase === 'inProgress' ? 'cancel.action' : 'cancel.afterEnd')}
+              onPress={() => runOnline(() => setOpenSheet('cancel'))}
+            />
+          )}
+        </View>
       </ScreenScrollView>
-      {actions.includes('complete') && (
-        <ScreenFooter>
-          <CompleteButton appointmentId={appointment.id} />
-        </ScreenFooter>
-      )}
-      {actions.includes('review') && (
-        <ScreenFooter>
-          <Button
-            className="flex-1"
-            icon="star-outline"
-            label={t('rate')}
-            onPress={() => runOnline(() => setOpenSheet('review'))}
-          />
-        </ScreenFooter>
-      )}
       {openSheet === 'cancel' && (
         <CancelSheet appointment={appointment} onClose={() => setOpenSheet(null)} />
       )}

@@ -5,6 +5,7 @@ import { Share } from 'react-native';
 import { useAction, type AppointmentDetail } from '@/api';
 import { OverflowMenu } from '@/components';
 import { BlockDialog } from '@/features/moderation/BlockDialog';
+import { useOpenReportSheet } from '@/features/moderation/useOpenReportSheet';
 import { useUnblock } from '@/features/moderation/useUnblock';
 import { useFormatters } from '@/i18n';
 
@@ -17,6 +18,7 @@ export function AppointmentMenu({ appointment }: { appointment: AppointmentDetai
   const role = usePartyRole();
   const [isBlocking, setIsBlocking] = useState(false);
   const unblocking = useUnblock();
+  const openReportSheet = useOpenReportSheet();
   const { blockId } = appointment;
   const name = getOtherPartyName(appointment, role);
   const otherParty = role === 'client' ? appointment.professional : appointment.client;
@@ -42,6 +44,16 @@ export function AppointmentMenu({ appointment }: { appointment: AppointmentDetai
             icon: 'share-variant-outline',
             label: t('share'),
             onPress: shareAppointment,
+          },
+          otherParty.isActive && {
+            icon: 'alert-circle-outline',
+            label: t('moderation:report.problem'),
+            onPress: () => openReportSheet('appointment', appointment.id),
+          },
+          otherParty.isActive && {
+            icon: 'flag-outline',
+            label: t('moderation:report.person'),
+            onPress: () => openReportSheet('person', appointment.id),
           },
           blockId !== null && {
             icon: 'account-check-outline',

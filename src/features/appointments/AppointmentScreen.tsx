@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card, Header, QueryContent, Screen, Skeleton, SkeletonBlock } from '@/components';
 
@@ -12,17 +11,16 @@ import { useAppointment } from './useAppointment';
 function AppointmentSkeleton(): ReactElement {
   return (
     <Skeleton>
-      <Card>
-        <SkeletonBlock className="h-9" />
-        <View className="flex-row gap-2">
-          <SkeletonBlock className="h-[52px] flex-1" />
-          <SkeletonBlock className="h-[52px] flex-1" />
-        </View>
-        <SkeletonBlock className="h-28" />
-        <SkeletonBlock className="h-16" />
-        <SkeletonBlock className="h-11" />
+      <SkeletonBlock className="h-56" />
+      <Card className="gap-2 p-4">
+        <SkeletonBlock className="h-24" />
+        <SkeletonBlock className="h-4 w-2/3" />
+        <SkeletonBlock className="h-3 w-1/3" />
       </Card>
-      <SkeletonBlock className="h-[50px]" />
+      <Card className="gap-2 p-4">
+        <SkeletonBlock className="h-5 w-1/2" />
+        <SkeletonBlock className="h-3 w-3/4" />
+      </Card>
     </Skeleton>
   );
 }

@@ -16,9 +16,9 @@ export function GivenReview({ review, professional }: GivenReviewProps): ReactEl
   const { t } = useTranslation('appointments');
   const role = usePartyRole();
   return (
-    <Card className="gap-2 p-3">
+    <Card className="gap-2 px-4 py-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text role="heading" variant="subheading">
+        <Text role="heading" variant="heading">
           {t(`review.${role}`)}
         </Text>
         <Stars value={review.stars} size={20} />
@@ -27,7 +27,7 @@ export function GivenReview({ review, professional }: GivenReviewProps): ReactEl
       {review.reply && <ReplyTile reply={review.reply} isOwn={role === 'professional'} />}
       {professional.isActive && (
         <Button
-          variant="secondary"
+          variant="tonal"
           size="small"
           label={t('review.seeAll')}
           onPress={() => router.push(`/professionals/${professional.id}/reviews`)}

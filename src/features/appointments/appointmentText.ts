@@ -27,6 +27,13 @@ export function getOtherPartyName(appointment: AppointmentDetail, role: Role): s
   return role === 'client' ? appointment.professional.displayName : appointment.client.shortName;
 }
 
+export function getOtherPartyFirstName(appointment: AppointmentDetail, role: Role): string {
+  const { isActive, displayName } =
+    role === 'client' ? appointment.professional : appointment.client;
+  const [firstName = displayName] = displayName.split(' ');
+  return isActive ? firstName : displayName;
+}
+
 /** Returns the service and the other party, as in "Colour · Sofia Nikolaou". */
 export function formatTitle(appointment: AppointmentDetail, role: Role): string {
   const service = i18n.t(`services.${appointment.serviceType}`);

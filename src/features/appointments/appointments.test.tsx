@@ -117,14 +117,14 @@ test('cancelling shows the reason and the message', async () => {
   expect(screen.getByText('“I have the flu.”')).toBeVisible();
 });
 
-test('"Did not show up" is not offered before the start', async () => {
+test('reporting an absence is not offered before the start', async () => {
   const { client, path } = await createBooking();
   await renderApp({ path, actor: client });
 
   await pressButton('Cancel appointment');
 
   await screen.findByRole('radio', { name: 'Illness' });
-  expect(screen.queryByRole('radio', { name: 'Did not show up' })).not.toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'The stylist didn’t come' })).not.toBeOnTheScreen();
 });
 
 test('a cancellation by the client removes their contact details from the open screen', async () => {

@@ -23,7 +23,7 @@ export function getPhase(
   return now >= new Date(start) ? 'inProgress' : 'scheduled';
 }
 
-/** "In 6 days", counting calendar days in the appointment's zone, or "In 2 h 15 min" on the day. */
+/** "in 6 days", counting calendar days in the appointment's zone, or "in 2 h 15 min" on the day. */
 export function formatCountdown(
   { start, country }: Pick<AppointmentDetail, 'start' | 'country'>,
   now: Date,

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 
 import type { ClientRequest, ReceivedOffer } from '@/api';
 import { ConfirmDialog, Text } from '@/components';
+import { OverlapNotice } from '@/features/appointments/OverlapNotice';
 import { useFormatters } from '@/i18n';
 import { MS_PER_MINUTE } from '@/utils/time';
 
 import { BookingTerms } from './BookingTerms';
 import { MismatchBadges } from './OfferBadges';
 import { OfferChanges } from './OfferChanges';
-import { OverlapNotice } from './OverlapNotice';
 import { useOfferAcceptance } from './useOfferAcceptance';
 
 type OfferTermsProps = { offer: ReceivedOffer; request: ClientRequest };

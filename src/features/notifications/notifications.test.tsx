@@ -82,7 +82,7 @@ test('the tap that launched the app opens its screen above the home tab', async 
 
   await renderApp({ actor: client, adapters });
 
-  expect(await screen.findByText('Scheduled')).toBeVisible();
+  expect(await screen.findByText(/^Booked · /)).toBeVisible();
   expect(router.canGoBack()).toBe(true);
 });
 

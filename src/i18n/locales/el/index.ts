@@ -2,6 +2,7 @@ import appointments from './appointments.json';
 import auth from './auth.json';
 import calendarFeed from './calendarFeed.json';
 import common from './common.json';
+import disputes from './disputes.json';
 import errors from './errors.json';
 import formats from './formats.json';
 import messages from './messages.json';
@@ -16,6 +17,7 @@ import professionals from './professionals.json';
 import profileEditor from './profileEditor.json';
 import requests from './requests.json';
 import results from './results.json';
+import reschedules from './reschedules.json';
 import reviews from './reviews.json';
 import settings from './settings.json';
 import writes from './writes.json';
@@ -25,6 +27,7 @@ export const el = {
   auth,
   calendarFeed,
   common,
+  disputes,
   errors,
   formats,
   messages,
@@ -39,6 +42,7 @@ export const el = {
   profileEditor,
   requests,
   results,
+  reschedules,
   reviews,
   settings,
   writes,

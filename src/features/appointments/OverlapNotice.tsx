@@ -6,15 +6,20 @@ import { Notice } from '@/components';
 import { useFormatters } from '@/i18n';
 import { TIME_ZONES } from '@/utils/time';
 
+type OverlapNoticeProps = { start: Date; end: Date; ignoredId?: string };
+
 /** Warns of the client's first appointment that overlaps the interval from `start` to `end`. */
-export function OverlapNotice({ start, end }: { start: Date; end: Date }): ReactElement | null {
+export function OverlapNotice({ start, end, ignoredId }: OverlapNoticeProps): ReactElement | null {
   const { t } = useTranslation('requests');
   const { formatTime } = useFormatters();
   const query = api.useListAppointmentPagesInfiniteQuery({ period: 'upcoming' });
   useRemainingPages(query);
   const appointment = usePagedItems(query).find(
     (item) =>
-      item.status === 'scheduled' && new Date(item.start) < end && start < new Date(item.end),
+      item.id !== ignoredId &&
+      item.status === 'scheduled' &&
+      new Date(item.start) < end &&
+      start < new Date(item.end),
   );
   if (!appointment) return null;
   const timeZone = TIME_ZONES[appointment.country];
