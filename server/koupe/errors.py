@@ -130,6 +130,16 @@ class RequestClosedError(ApiError):
         self.reason = "expired" if has_expired else None
 
 
+class RequestChangedError(ApiError):
+    status_code, code = 409, "request_changed"
+    message = "The request was edited after requestVersion."
+
+
+class RequestHasOffersError(ApiError):
+    status_code, code = 409, "request_has_offers"
+    message = "A request with offers accepts only additions to notes and photoIds."
+
+
 class OfferExistsError(ApiError):
     status_code, code = 409, "offer_exists"
     message = "The professional already has a pending offer on this request."

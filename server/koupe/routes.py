@@ -6,6 +6,7 @@ from koupe.bookings.router import router as bookings_router
 from koupe.calendars.router import router as calendars_router
 from koupe.conversations.router import router as conversations_router
 from koupe.disputes.router import router as disputes_router
+from koupe.favourites.router import router as favourites_router
 from koupe.file_access.router import router as file_access_router
 from koupe.moderation.router import router as moderation_router
 from koupe.notifications.router import router as notifications_router
@@ -28,6 +29,7 @@ API_ROUTERS = [
     calendars_router,
     conversations_router,
     disputes_router,
+    favourites_router,
     file_access_router,
     moderation_router,
     notifications_router,

@@ -4,6 +4,7 @@ import pytest
 from hypothesis import settings
 
 from tests.support.api import start_test_api
+from tests.support.factories import create_client, create_professional
 from tests.support.smtp_server import start_smtp_server
 
 settings.register_profile("default", derandomize=True, deadline=None, database=None)
@@ -24,6 +25,16 @@ def api(session_api):
     """The real application over an empty in-memory database, at START_TIME."""
     session_api.reset()
     return session_api
+
+
+@pytest.fixture
+def client(api):
+    return create_client(api)
+
+
+@pytest.fixture
+def professional(api):
+    return create_professional(api)
 
 
 def pytest_collection_finish():

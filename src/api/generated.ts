@@ -212,6 +212,51 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.disputeDecisionInput,
       }),
     }),
+    listStylists: build.query<ListStylistsApiResponse, ListStylistsApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/me/stylists`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getStylist: build.query<GetStylistApiResponse, GetStylistApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/me/stylists/${encodeURIComponent(String(queryArg.professionalId))}`,
+      }),
+    }),
+    addFavourite: build.mutation<AddFavouriteApiResponse, AddFavouriteApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/me/stylists/${encodeURIComponent(String(queryArg.professionalId))}/favourite`,
+        method: 'PUT',
+      }),
+    }),
+    removeFavourite: build.mutation<RemoveFavouriteApiResponse, RemoveFavouriteApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/me/stylists/${encodeURIComponent(String(queryArg.professionalId))}/favourite`,
+        method: 'DELETE',
+      }),
+    }),
+    setRebookingReminder: build.mutation<
+      SetRebookingReminderApiResponse,
+      SetRebookingReminderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/me/stylists/${encodeURIComponent(String(queryArg.professionalId))}/reminder`,
+        method: 'PUT',
+        body: queryArg.reminderInput,
+      }),
+    }),
+    removeRebookingReminder: build.mutation<
+      RemoveRebookingReminderApiResponse,
+      RemoveRebookingReminderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/me/stylists/${encodeURIComponent(String(queryArg.professionalId))}/reminder`,
+        method: 'DELETE',
+      }),
+    }),
     downloadFile: build.query<DownloadFileApiResponse, DownloadFileApiArg>({
       query: (queryArg) => ({
         url: `/v1/uploads/${encodeURIComponent(String(queryArg.uploadId))}`,
@@ -542,6 +587,40 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/v1/requests/${encodeURIComponent(String(queryArg.requestId))}`,
       }),
     }),
+    updateRequest: build.mutation<UpdateRequestApiResponse, UpdateRequestApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/requests/${encodeURIComponent(String(queryArg.requestId))}`,
+        method: 'PATCH',
+        body: queryArg.requestUpdate,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    publishRequest: build.mutation<PublishRequestApiResponse, PublishRequestApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/requests/${encodeURIComponent(String(queryArg.requestId))}/publish`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    declineRequest: build.mutation<DeclineRequestApiResponse, DeclineRequestApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/requests/${encodeURIComponent(String(queryArg.requestId))}/decline`,
+        method: 'POST',
+      }),
+    }),
+    repostRequest: build.mutation<RepostRequestApiResponse, RepostRequestApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/requests/${encodeURIComponent(String(queryArg.requestId))}/repost`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
     getRescheduleOptions: build.query<GetRescheduleOptionsApiResponse, GetRescheduleOptionsApiArg>({
       query: (queryArg) => ({
         url: `/v1/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/reschedule-options`,
@@ -789,6 +868,32 @@ export type DecideDisputeApiArg = {
   disputeId: string;
   disputeDecisionInput: DisputeDecisionInput;
 };
+export type ListStylistsApiResponse = /** status 200 Successful Response */ PageStylist;
+export type ListStylistsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetStylistApiResponse = /** status 200 Successful Response */ StylistDetail;
+export type GetStylistApiArg = {
+  professionalId: string;
+};
+export type AddFavouriteApiResponse = unknown;
+export type AddFavouriteApiArg = {
+  professionalId: string;
+};
+export type RemoveFavouriteApiResponse = unknown;
+export type RemoveFavouriteApiArg = {
+  professionalId: string;
+};
+export type SetRebookingReminderApiResponse = unknown;
+export type SetRebookingReminderApiArg = {
+  professionalId: string;
+  reminderInput: ReminderInput;
+};
+export type RemoveRebookingReminderApiResponse = unknown;
+export type RemoveRebookingReminderApiArg = {
+  professionalId: string;
+};
 export type DownloadFileApiResponse = /** status 200 Successful Response */ Blob;
 export type DownloadFileApiArg = {
   uploadId: string;
@@ -996,6 +1101,26 @@ export type GetRequestApiResponse =
 export type GetRequestApiArg = {
   requestId: string;
 };
+export type UpdateRequestApiResponse = /** status 200 Successful Response */ ClientRequest;
+export type UpdateRequestApiArg = {
+  requestId: string;
+  'Idempotency-Key'?: string;
+  requestUpdate: RequestUpdate;
+};
+export type PublishRequestApiResponse = /** status 200 Successful Response */ ClientRequest;
+export type PublishRequestApiArg = {
+  requestId: string;
+  'Idempotency-Key'?: string;
+};
+export type DeclineRequestApiResponse = unknown;
+export type DeclineRequestApiArg = {
+  requestId: string;
+};
+export type RepostRequestApiResponse = /** status 201 Successful Response */ ClientRequest;
+export type RepostRequestApiArg = {
+  requestId: string;
+  'Idempotency-Key'?: string;
+};
 export type GetRescheduleOptionsApiResponse =
   /** status 200 Successful Response */ RescheduleOptions;
 export type GetRescheduleOptionsApiArg = {
@@ -1106,6 +1231,8 @@ export type ErrorResponse = {
     | 'invalid_state'
     | 'idempotency_key_reused'
     | 'request_closed'
+    | 'request_changed'
+    | 'request_has_offers'
     | 'offer_exists'
     | 'offer_changed'
     | 'offer_unavailable'
@@ -1294,8 +1421,12 @@ export type PlacePreference = 'client' | 'premises' | 'either';
 export type RequestStatus = 'open' | 'booked' | 'cancelled' | 'expired';
 export type RequestSummary = {
   id: string;
+  /** Raised by each edit. */
+  version: number;
   serviceType: ServiceType;
   description: string;
+  notes: string[];
+  personCount: number | null;
   photos: FileLink[];
   photoUrls: string[];
   hairLength: HairLength | null;
@@ -1421,10 +1552,19 @@ export type Booking = {
   end: string;
   isCancelled: boolean;
 };
+export type InvitationStatus = 'pending' | 'unanswered' | 'offered' | 'declined';
+export type Invitation = {
+  professional: OfferAuthor;
+  status: InvitationStatus;
+};
 export type ClientRequest = {
   id: string;
+  /** Raised by each edit. */
+  version: number;
   serviceType: ServiceType;
   description: string;
+  notes: string[];
+  personCount: number | null;
   photos: FileLink[];
   photoUrls: string[];
   hairLength: HairLength | null;
@@ -1453,7 +1593,12 @@ export type ClientRequest = {
   /** The first three whose offer can be accepted. */
   bidders: OfferAuthor[];
   booking: Booking | null;
-  actions: ('cancel' | 'duplicate')[];
+  /** Null unless the request is direct. */
+  invitedProfessionalId: string | null;
+  /** Null unless it is direct and open. */
+  invitation: Invitation | null;
+  /** `edit` allows any change, and `amend` only more notes and photos. */
+  actions: ('edit' | 'amend' | 'publish' | 'cancel' | 'duplicate' | 'repost')[];
 };
 export type CalendarFeedLink = {
   /** Relative, and readable without a session. Null while there is no feed. */
@@ -1607,6 +1752,34 @@ export type PageMessageDetail = {
 };
 export type DisputeDecisionInput = {
   outcome: DisputeOutcome;
+};
+export type Visit = {
+  serviceType: ServiceType;
+  start: string;
+};
+export type Stylist = {
+  professional: ProfessionalSummary;
+  isFavourite: boolean;
+  lastVisit: Visit | null;
+};
+export type PageStylist = {
+  items: Stylist[];
+  nextCursor: string | null;
+};
+export type Reminder = {
+  weekCount: number;
+  dueAt: string;
+};
+export type StylistDetail = {
+  professional: ProfessionalSummary;
+  isFavourite: boolean;
+  lastVisit: Visit | null;
+  reminder: Reminder | null;
+  /** The request to prefill a direct one from: that of the last visit, or else the caller's latest. If its location has been erased, it has that of the latest request. */
+  template: ClientRequest | null;
+};
+export type ReminderInput = {
+  weekCount: 4 | 6 | 8;
 };
 export type ReportStatus = 'open' | 'resolved';
 export type ReportReceipt = {
@@ -1770,6 +1943,11 @@ export type PageSuspendedAccount = {
 export type NotificationKind =
   | 'new_request'
   | 'request_expired'
+  | 'request_amended'
+  | 'request_reposted'
+  | 'invitation'
+  | 'publish_prompt'
+  | 'rebooking_reminder'
   | 'new_offer'
   | 'offer_changed'
   | 'offer_withdrawn'
@@ -2054,9 +2232,12 @@ export type DocumentInput = {
 export type RequestInput = {
   /** The caller's id for this request. If one of their requests already has it, that request is returned unchanged. */
   draftId?: string | null;
+  /** Only this professional sees the request, until it is published. */
+  invitedProfessionalId?: string | null;
   serviceType: ServiceType;
   description?: string;
   photoIds?: string[];
+  personCount?: number | null;
   date: string;
   timeFrom: string;
   /** 00:00 is the end of `date`, and is stored as 23:59. */
@@ -2098,8 +2279,12 @@ export type OwnOffer = {
 };
 export type ProfessionalRequest = {
   id: string;
+  /** Raised by each edit. */
+  version: number;
   serviceType: ServiceType;
   description: string;
+  notes: string[];
+  personCount: number | null;
   photos: FileLink[];
   photoUrls: string[];
   hairLength: HairLength | null;
@@ -2122,7 +2307,11 @@ export type ProfessionalRequest = {
   /** The caller's latest offer. */
   ownOffer: OwnOffer | null;
   hasScheduleFit: boolean;
-  actions: 'offer'[];
+  /** Only the caller sees the request. */
+  isDirect: boolean;
+  /** The short name of a client who has visited the caller and invited them. */
+  returningClientName: string | null;
+  actions: ('offer' | 'decline')[];
 };
 export type PageProfessionalRequest = {
   items: ProfessionalRequest[];
@@ -2137,6 +2326,25 @@ export type RequestEstimate = {
   locality: string;
   matchingProfessionalCount: number;
   priceRange: PriceRange | null;
+};
+export type RequestUpdate = {
+  serviceType?: ServiceType | null;
+  description?: string | null;
+  notes?: string[] | null;
+  photoIds?: string[] | null;
+  personCount?: number | null;
+  date?: string | null;
+  timeFrom?: string | null;
+  timeTo?: string | null;
+  lat?: number | null;
+  lng?: number | null;
+  addressText?: string | null;
+  addressDetails?: string | null;
+  placePreference?: PlacePreference | null;
+  travelRadiusKm?: number | null;
+  hairLength?: HairLength | null;
+  hairTexture?: HairTexture | null;
+  colorHistory?: ColorHistory | null;
 };
 export type RescheduleDay = {
   date: string;
@@ -2261,6 +2469,14 @@ export const {
   useListDisputeMessagesQuery,
   useLazyListDisputeMessagesQuery,
   useDecideDisputeMutation,
+  useListStylistsQuery,
+  useLazyListStylistsQuery,
+  useGetStylistQuery,
+  useLazyGetStylistQuery,
+  useAddFavouriteMutation,
+  useRemoveFavouriteMutation,
+  useSetRebookingReminderMutation,
+  useRemoveRebookingReminderMutation,
   useDownloadFileQuery,
   useLazyDownloadFileQuery,
   useDownloadThumbnailQuery,
@@ -2326,6 +2542,10 @@ export const {
   useLazyEstimateRequestQuery,
   useGetRequestQuery,
   useLazyGetRequestQuery,
+  useUpdateRequestMutation,
+  usePublishRequestMutation,
+  useDeclineRequestMutation,
+  useRepostRequestMutation,
   useGetRescheduleOptionsQuery,
   useLazyGetRescheduleOptionsQuery,
   useProposeRescheduleMutation,

@@ -155,11 +155,51 @@ export const LIMITS = {
     "draftId": {
       "maxLength": 36
     },
+    "invitedProfessionalId": {
+      "maxLength": 36
+    },
     "description": {
       "maxLength": 1000
     },
     "photoIds": {
       "maxItems": 5
+    },
+    "personCount": {
+      "maximum": 6,
+      "minimum": 1
+    },
+    "lat": {
+      "maximum": 90,
+      "minimum": -90
+    },
+    "lng": {
+      "maximum": 180,
+      "minimum": -180
+    },
+    "addressText": {
+      "maxLength": 200
+    },
+    "addressDetails": {
+      "maxLength": 200
+    },
+    "travelRadiusKm": {
+      "maximum": 30,
+      "minimum": 2
+    }
+  },
+  "RequestUpdate": {
+    "description": {
+      "maxLength": 1000
+    },
+    "notes": {
+      "maxItems": 5
+    },
+    "photoIds": {
+      "maxItems": 5
+    },
+    "personCount": {
+      "maximum": 6,
+      "minimum": 1
     },
     "lat": {
       "maximum": 90,
@@ -222,6 +262,9 @@ export const LIMITS = {
   },
   "createRequest": {
     "maxLeadDays": 60
+  },
+  "updateRequest": {
+    "maxNoteLength": 500
   },
   "getStatistics": {
     "factorStep": 5

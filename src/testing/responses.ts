@@ -12,6 +12,8 @@ const REQUEST_SUMMARY: Partial<Api.RequestSummary> = {
   id: 'request',
   serviceType: 'cut',
   description: 'Shoulder length, please.',
+  notes: [],
+  personCount: null,
   photos: [],
   date: '2027-01-16',
   timeFrom: '10:00',
@@ -49,6 +51,7 @@ export function buildClientRequest(overrides: Partial<Api.ClientRequest> = {}) {
     lowestPriceCents: null,
     bidders: [],
     booking: null,
+    invitation: null,
     actions: ['cancel'],
     ...overrides,
   } as Api.ClientRequest;

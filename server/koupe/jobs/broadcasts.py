@@ -1,19 +1,20 @@
-"""Notifies the matching professionals that a request opened or closed."""
+"""Notifies the matching professionals that a request opened, changed or closed."""
 
 from sqlalchemy import select, true
 
 from koupe.clock import to_local_time
 from koupe.db.transaction import Transaction
-from koupe.notifications.details import NotificationDetails
 from koupe.notifications.preferences import build_alert_condition
 from koupe.notifications.service import create_request_alerts
 from koupe.professionals.models import ProfessionalProfile
+from koupe.requests import announcements
 from koupe.requests.matching import (
     count_covering_professionals,
     list_matching_professional_ids,
     select_matching_professionals,
 )
 from koupe.requests.models import Request
+from koupe.requests.summaries import build_request_details
 from koupe.users.models import NotificationPreferences
 
 
@@ -25,28 +26,18 @@ def broadcast_next_request(transaction: Transaction) -> bool:
     if request is None:
         return False
     request.needs_broadcast = False
-    # Deleting the client's account erases the position, and broadcasts the request itself.
     position = request.position
-    if position is None:
-        return True
-    if request.is_open(transaction.now) and not request.hidden and request.notified_count is None:
+    if not request.is_open(transaction.now):
+        announcements.delete_announcement(transaction, request)
+        # Deleting the client's account erases the position, and broadcasts the request itself.
+        user_ids = list_matching_professional_ids(transaction, request) if position else []
+        transaction.emit("request:changed", user_ids, request.event_payload)
+    elif position and not request.is_direct:
         _announce_request(transaction, request)
         request.notified_count = count_covering_professionals(
             transaction, position, country=request.country, client_id=request.client_id
         )
-    else:
-        user_ids = list_matching_professional_ids(transaction, request)
-        transaction.emit("request:changed", user_ids, {"requestId": request.id})
     return True
-
-
-def build_request_details(request: Request) -> NotificationDetails:
-    return NotificationDetails(
-        request_id=request.id,
-        service_type=request.service_type,
-        country=request.country,
-        date=request.date,
-    )
 
 
 def _announce_request(transaction: Transaction, request: Request) -> None:
@@ -59,11 +50,13 @@ def _announce_request(transaction: Transaction, request: Request) -> None:
         )
         .add_columns(build_alert_condition(request.service_type, local_now))
     ).all()
+    accepts_alert: dict[str, bool] = {row[0]: row[1] for row in rows}
+    new_ids = announcements.add_recipients(transaction, request, list(accepts_alert))
     create_request_alerts(
         transaction,
-        user_ids=[user_id for user_id, accepts_alert in rows if accepts_alert],
+        user_ids=[user_id for user_id in new_ids if accepts_alert[user_id]],
         details=build_request_details(request),
     )
-    payload = {"requestId": request.id}
-    transaction.emit("request:new", [user_id for user_id, _accepts_alert in rows], payload)
-    transaction.emit("request:changed", [request.client_id], payload)
+    earlier_ids = accepts_alert.keys() - set(new_ids)
+    transaction.emit("request:new", new_ids, request.event_payload)
+    transaction.emit("request:changed", [request.client_id, *earlier_ids], request.event_payload)

@@ -9,10 +9,10 @@ from koupe.auth.service import revoke_sessions
 from koupe.bookings.service import close_request
 from koupe.db.transaction import Transaction
 from koupe.enums import Country
-from koupe.jobs.broadcasts import build_request_details
 from koupe.notifications.models import NotificationKind
 from koupe.notifications.service import create_notification
 from koupe.requests.models import Request, RequestStatus
+from koupe.requests.summaries import build_request_details
 
 # Small, because other writers wait while a batch runs.
 BATCH_SIZE = 20

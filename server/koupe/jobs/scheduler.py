@@ -24,6 +24,7 @@ from koupe.jobs import (
     passed_starts,
     pushes,
     queue_alerts,
+    rebooking,
     reminders,
     retention,
 )
@@ -65,6 +66,8 @@ def build_jobs(database: Database, mailer: Mailer, push_gateway: PushGateway) ->
         Job(partial(write, deadlines.end_dispute_periods), minute),
         Job(partial(write, reminders.create_reminders), minute),
         Job(partial(write, queue_alerts.notify_moderators), minute),
+        Job(partial(write, rebooking.prompt_unanswered_invitations), minute),
+        Job(partial(write, rebooking.send_rebooking_reminders), minute),
         Job(partial(write, broadcasts.broadcast_next_request), 5 * second, "broadcast"),
         Job(partial(write, message_alerts.queue_message_alerts), second),
         Job(partial(pushes.send_due_pushes, database, push_gateway), second, "push"),

@@ -115,7 +115,7 @@ def _build_request_item(request: Request) -> Item:
     return Item(
         author_id=request.client_id,
         is_hidden=request.hidden,
-        text=request.description or None,
+        text="\n\n".join(filter(None, [request.description, *request.notes])) or None,
         created_at=request.created_at,
         images=[FileLink.from_upload_id(photo_id) for photo_id in request.photo_ids],
         service_type=request.service_type,

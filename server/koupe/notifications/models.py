@@ -11,6 +11,11 @@ from koupe.db.base import Base, PrimaryKey, UserId
 class NotificationKind(StrEnum):
     NEW_REQUEST = auto()
     REQUEST_EXPIRED = auto()
+    REQUEST_AMENDED = auto()
+    REQUEST_REPOSTED = auto()
+    INVITATION = auto()
+    PUBLISH_PROMPT = auto()
+    REBOOKING_REMINDER = auto()
     NEW_OFFER = auto()
     OFFER_CHANGED = auto()
     OFFER_WITHDRAWN = auto()

@@ -15,6 +15,8 @@ OFFER_KINDS = (
     NotificationKind.OFFER_WITHDRAWN,
     NotificationKind.OFFER_DECLINED,
     NotificationKind.OFFER_START_PASSED,
+    NotificationKind.REQUEST_AMENDED,
+    NotificationKind.REQUEST_REPOSTED,
 )
 REMINDER_KINDS = (NotificationKind.APPOINTMENT_REMINDER, NotificationKind.REVIEW_PROMPT)
 ACCOUNT_DECISION_KINDS = (

@@ -16,6 +16,7 @@ from koupe.offers.models import Offer
 from koupe.privacy.deactivation import withdraw_pending_offers
 from koupe.privacy.schemas import BlockedPerson, BlockedRequest, BlockInput, BlockTargetType
 from koupe.professionals.queries import get_visible_professional
+from koupe.requests.invitations import decline_open_invitations
 from koupe.requests.matching import get_visible_request
 from koupe.requests.models import Request
 from koupe.users.models import Block, User
@@ -32,6 +33,9 @@ def create_block(transaction: Transaction, user: User, *, body: BlockInput) -> s
         Offer.professional_id.in_(pair_ids),
         Request.client_id.in_(pair_ids),
         is_silent=True,
+    )
+    decline_open_invitations(
+        transaction, Request.invited_professional_id.in_(pair_ids), Request.client_id.in_(pair_ids)
     )
     if _is_anonymous_client(transaction, user, request_id):
         # Deleting a review's notification would link the anonymous request to the review's author.

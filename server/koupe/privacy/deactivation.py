@@ -12,6 +12,7 @@ from koupe.db.transaction import Transaction
 from koupe.offers.models import Offer, OfferCloseReason
 from koupe.offers.service import close_offer
 from koupe.privacy.models import PendingDeactivation
+from koupe.requests.invitations import decline_open_invitations
 from koupe.requests.models import Request, RequestStatus
 from koupe.users.models import User
 
@@ -27,6 +28,7 @@ def deactivate_account(transaction: Transaction, user: User) -> None:
     revoke_sessions(transaction, DeviceSession.user_id == user.id)
     for request in list_open_requests(transaction, user):
         close_request(transaction, request, status=RequestStatus.CANCELLED)
+    decline_open_invitations(transaction, Request.invited_professional_id == user.id)
     if _close_batch(transaction, user):
         transaction.session.merge(PendingDeactivation(user_id=user.id))
         transaction.outbox_kinds.add("deactivation")

@@ -18,6 +18,7 @@ from koupe.db.transaction import Transaction
 from koupe.disputes.models import Dispute
 from koupe.enums import PlaceType, Role
 from koupe.errors import NotFoundError
+from koupe.favourites.models import Favourite, RebookingReminder
 from koupe.idempotency.models import IdempotencyRecord
 from koupe.moderation.models import AccountLookup, Decision, Report, ReportTargetType
 from koupe.moderation.reports import resolve_reports_on_deleted_account
@@ -86,6 +87,7 @@ def _erase_client_data(transaction: Transaction, user: User) -> None:
         .values(
             **ERASED_GRID_CELL,
             description="",
+            notes=[],
             hair_length=None,
             hair_texture=None,
             color_history=None,
@@ -169,6 +171,9 @@ def _delete_owned_rows(transaction: Transaction, user: User) -> None:
         session.execute(delete(Notification).where(Notification.user_id == user.id, is_in_group))
     for model in (NotificationPreferences, IdempotencyRecord):
         session.execute(delete(model).filter_by(user_id=user.id))
+    for table in (Favourite, RebookingReminder):
+        is_own = (table.client_id == user.id) | (table.professional_id == user.id)
+        session.execute(delete(table).where(is_own))
     session.execute(delete(QuotaUsage).filter_by(subject=user.id))
     session.execute(
         delete(Block).where((Block.blocker_id == user.id) | (Block.blocked_id == user.id))

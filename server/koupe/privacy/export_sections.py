@@ -15,6 +15,7 @@ from koupe.conversations.export import select_conversation_sections
 from koupe.db.transaction import Transaction
 from koupe.disputes.models import Dispute
 from koupe.enums import Role
+from koupe.favourites.models import Favourite, RebookingReminder
 from koupe.moderation.models import Decision, Report
 from koupe.notifications.models import IS_INBOX_ENTRY, Notification
 from koupe.offers.models import Offer
@@ -80,6 +81,9 @@ def _select_client_sections(user: User) -> dict[str, SectionQuery]:
             Request.id,
             Request.service_type,
             Request.description,
+            Request.notes,
+            Request.person_count,
+            Request.invited_professional_id,
             Request.photo_ids,
             Request.hair_length,
             Request.hair_texture,
@@ -230,6 +234,12 @@ def _select_shared_sections(user: User) -> dict[str, SectionQuery]:
         "blocks": select(Block.id, Block.request_id, Block.created_at).filter_by(
             blocker_id=user.id
         ),
+        "favourites": select(Favourite.professional_id, Favourite.created_at).filter_by(
+            client_id=user.id
+        ),
+        "rebooking-reminders": select(
+            RebookingReminder.professional_id, RebookingReminder.week_count
+        ).filter_by(client_id=user.id),
         "devices": select(
             DeviceSession.platform, DeviceSession.created_at, DeviceSession.expires_at
         ).filter_by(user_id=user.id),

@@ -13,9 +13,18 @@ from koupe.db.transaction import Transaction
 from koupe.offers.models import Offer
 from koupe.professionals.models import ProfessionalProfile
 from koupe.professionals.queries import build_summary
+from koupe.requests.invitations import get_invitation_status
 from koupe.requests.matching import get_visible_request
 from koupe.requests.models import Request, RequestStatus
-from koupe.requests.schemas import Booking, ClientRequest, OfferAuthor, RequestFilter
+from koupe.requests.reposts import find_repostable_ids
+from koupe.requests.schemas import (
+    Booking,
+    ClientAction,
+    ClientRequest,
+    Invitation,
+    OfferAuthor,
+    RequestFilter,
+)
 from koupe.requests.summaries import get_summary_fields
 from koupe.uploads.schemas import FileLink
 from koupe.users.models import User
@@ -67,6 +76,12 @@ def _build_views(
     bookings = _get_bookings(
         transaction, user, [row.id for row in requests if row.status is RequestStatus.BOOKED]
     )
+    invitations = _get_invitations(
+        transaction, user, [row for row in requests if row.is_direct and row.is_open(now)]
+    )
+    repostable_ids = find_repostable_ids(
+        transaction, [request_id for request_id, row in bookings.items() if row.is_cancelled]
+    )
     return [
         ClientRequest(
             **get_summary_fields(request, user.language, now),
@@ -80,10 +95,47 @@ def _build_views(
             lowest_price_cents=min((price for price, _ in offers[request.id]), default=None),
             bidders=[author for _, author in offers[request.id][:PREVIEW_OFFER_COUNT]],
             booking=bookings.get(request.id),
-            actions=["cancel"] if request.is_open(now) else ["duplicate"],
+            invited_professional_id=request.invited_professional_id if request.is_direct else None,
+            invitation=invitations.get(request.id),
+            actions=_list_actions(request, now, is_repostable=request.id in repostable_ids),
         )
         for request in requests
     ]
+
+
+def _list_actions(request: Request, now: datetime, *, is_repostable: bool) -> list[ClientAction]:
+    is_open = request.is_open(now)
+    is_allowed: dict[ClientAction, bool] = {
+        "edit": is_open and request.offer_count == 0,
+        "amend": is_open and request.offer_count > 0,
+        "publish": is_open and request.is_direct,
+        "cancel": is_open,
+        "duplicate": not is_open,
+        "repost": is_repostable,
+    }
+    return [action for action in is_allowed if is_allowed[action]]
+
+
+def _get_invitations(
+    transaction: Transaction, user: User, requests: Sequence[Request]
+) -> dict[str, Invitation]:
+    if not requests:
+        return {}
+    rows = transaction.session.execute(
+        select(Request, User, ProfessionalProfile)
+        .join(User, User.id == Request.invited_professional_id)
+        .join(ProfessionalProfile, ProfessionalProfile.user_id == User.id)
+        .where(Request.id.in_([request.id for request in requests]))
+    )
+    return {
+        request.id: Invitation(
+            professional=OfferAuthor.model_validate(
+                build_summary(professional, profile, user.language)
+            ),
+            status=get_invitation_status(request, transaction.now),
+        )
+        for request, professional, profile in rows
+    }
 
 
 def _get_acceptable_offers(

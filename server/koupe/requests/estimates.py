@@ -3,7 +3,7 @@
 import statistics
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 
 from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.db.transaction import Transaction
@@ -13,8 +13,9 @@ from koupe.places import service as places
 from koupe.requests.matching import (
     count_covering_professionals,
 )
+from koupe.requests.models import Request
 from koupe.requests.schemas import PriceRange, RequestEstimate
-from koupe.requests.service import resolve_country
+from koupe.requests.terms import resolve_country
 from koupe.users.models import User
 
 PRICE_AREA_RADIUS_KM = 15
@@ -52,6 +53,7 @@ def _compute_price_range(
             Appointment.status != AppointmentStatus.CANCELLED,
             build_box_condition(booked_cell, center=cell, radius_km=PRICE_AREA_RADIUS_KM),
             build_radius_condition(booked_cell, center=cell, radius_km=PRICE_AREA_RADIUS_KM),
+            ~exists().where(Request.id == Appointment.request_id, Request.person_count > 1),
         )
         .order_by(Appointment.created_at.desc())
         .limit(MAX_BOOKING_COUNT)

@@ -1,10 +1,9 @@
 """The Nearby rule as a query on requests and on professionals, and access to a request.
 
-The exact pin is compared only with an area that was saved before the request was posted. A later
+The exact pin is compared only with an area that was saved before that pin was set. A later
 area is compared with the grid position, so moving an area reveals no more than the grid cell.
 """
 
-from collections.abc import Sequence
 from datetime import datetime
 
 from sqlalchemy import ColumnElement, Select, and_, case, exists, false, func, or_, select
@@ -33,11 +32,14 @@ AREA_CENTER = (ProfessionalProfile.area_lat, ProfessionalProfile.area_lng)
 
 
 def build_nearby_condition(profile: ProfessionalProfile, now: datetime) -> ColumnElement[bool]:
-    """Build the condition that a request is open and appears to the professional."""
+    """Build the condition that a request is open and in the professional's area.
+
+    It excludes the requests that invite the professional: see `build_invited_condition`.
+    """
     center, radius_km = profile.area_center, profile.area_radius_km
     if not profile.is_verified or center is None or radius_km is None:
         return false()
-    is_area_older = Request.created_at >= profile.area_saved_at
+    is_area_older = Request.pin_saved_at >= profile.area_saved_at
     position = (
         case((is_area_older, Request.lat), else_=Request.grid_lat),
         case((is_area_older, Request.lng), else_=Request.grid_lng),
@@ -50,26 +52,41 @@ def build_nearby_condition(profile: ProfessionalProfile, now: datetime) -> Colum
             (Request.lat, Request.lng), center=center, radius_km=radius_km + GRID_CELL_KM
         ),
         build_radius_condition(position, center=center, radius_km=radius_km),
+        ~Request.is_direct,
+        Request.invited_professional_id.is_distinct_from(profile.user_id),
+        build_unblocked_condition(profile.user_id, Request.client_id),
+    )
+
+
+def build_invited_condition(profile: ProfessionalProfile, now: datetime) -> ColumnElement[bool]:
+    """Build the condition that a request is open and invites the professional, at any distance."""
+    if not profile.is_verified:
+        return false()
+    return and_(
+        Request.invited_professional_id == profile.user_id,
+        Request.is_open(now),
+        ~Request.is_invitation_declined,
         build_unblocked_condition(profile.user_id, Request.client_id),
     )
 
 
 def select_matching_professionals(request: Request) -> Select[str]:
-    """Select the ids of the professionals to whom the request appears while it is open."""
+    """Select the ids of the professionals for whom the request is nearby while it is open."""
     statement = select(ProfessionalProfile.user_id)
     pin, grid_position = request.position, request.grid_position
-    if pin is None or grid_position is None:
+    if request.is_direct or pin is None or grid_position is None:
         return statement.where(false())
     radius_km = ProfessionalProfile.area_radius_km
     return statement.where(
         _build_candidate_condition(pin, country=request.country, client_id=request.client_id),
         case(
             (
-                ProfessionalProfile.area_saved_at <= request.created_at,
+                ProfessionalProfile.area_saved_at <= request.pin_saved_at,
                 build_radius_condition(AREA_CENTER, center=pin, radius_km=radius_km),
             ),
             else_=build_radius_condition(AREA_CENTER, center=grid_position, radius_km=radius_km),
         ),
+        ProfessionalProfile.user_id.is_distinct_from(request.invited_professional_id),
     )
 
 
@@ -91,12 +108,18 @@ def count_covering_professionals(
     return transaction.session.scalars(statement).one()
 
 
-def list_matching_professional_ids(transaction: Transaction, request: Request) -> Sequence[str]:
-    return transaction.session.scalars(select_matching_professionals(request)).all()
+def list_matching_professional_ids(transaction: Transaction, request: Request) -> list[str]:
+    """List the professionals to whom the request appears while it is open."""
+    user_ids: list[str] = []
+    if not request.is_direct:
+        user_ids += transaction.session.scalars(select_matching_professionals(request))
+    if request.invited_professional_id and not request.is_invitation_declined:
+        user_ids.append(request.invited_professional_id)
+    return user_ids
 
 
 def get_visible_request(transaction: Transaction, user: User, request_id: str) -> Request:
-    """Return a client's own request, or one that is nearby or has the professional's offer."""
+    """Return a client's own request, or one that is nearby, invited or has the caller's offer."""
     if user.role is Role.PROFESSIONAL:
         return get_professional_request(
             transaction, transaction.session.get_one(ProfessionalProfile, user.id), request_id
@@ -115,6 +138,7 @@ def get_professional_request(
     )
     is_visible = or_(
         build_nearby_condition(profile, transaction.now),
+        build_invited_condition(profile, transaction.now),
         has_own_offer & build_unblocked_condition(profile.user_id, Request.client_id),
         has_own_offer.where(Offer.status == OfferStatus.ACCEPTED),
     )
@@ -129,10 +153,15 @@ def get_professional_request(
 def get_open_request(
     transaction: Transaction, profile: ProfessionalProfile, request_id: str
 ) -> Request:
-    """Raise RequestClosedError for any closed request, regardless of the service area."""
+    """Raise RequestClosedError for a closed request, regardless of the service area.
+
+    A direct request does not exist for anyone but the invited professional, even when closed.
+    """
     request = transaction.session.get(Request, request_id)
-    if request:
+    if request and (not request.is_direct or request.invited_professional_id == profile.user_id):
         require_open_request(request, transaction.now)
+        if request.is_invitation_declined and request.invited_professional_id == profile.user_id:
+            raise NotFoundError
     return get_professional_request(transaction, profile, request_id)
 
 

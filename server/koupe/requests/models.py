@@ -1,7 +1,7 @@
 import datetime as dt
 from enum import StrEnum, auto
 
-from sqlalchemy import Index, text
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.ext.hybrid import hybrid_method
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -58,6 +58,15 @@ class Request(Base):
         ),
         Index(None, "needs_broadcast", sqlite_where=text("needs_broadcast = 1")),
         Index(None, "erase_at", sqlite_where=text("erase_at IS NOT NULL")),
+        Index(
+            None,
+            *("invited_professional_id", "status"),
+            sqlite_where=text("invited_professional_id IS NOT NULL"),
+        ),
+        Index(None, "prompt_due_at", sqlite_where=text("prompt_due_at IS NOT NULL")),
+        Index(
+            None, "reposted_from_id", unique=True, sqlite_where=text("reposted_from_id IS NOT NULL")
+        ),
     )
 
     id: Mapped[PrimaryKey]
@@ -65,7 +74,10 @@ class Request(Base):
     draft_id: Mapped[str | None]
     service_type: Mapped[ServiceType]
     description: Mapped[str]
+    # Additions to `description`, which cannot change once an offer has priced it.
+    notes: Mapped[list[str]] = mapped_column(default=list)
     photo_ids: Mapped[list[str]]
+    person_count: Mapped[int | None]
     hair_length: Mapped[HairLength | None]
     hair_texture: Mapped[HairTexture | None]
     color_history: Mapped[ColorHistory | None]
@@ -80,6 +92,7 @@ class Request(Base):
     # The exact location is for the client and the Nearby rule; professionals get the grid cell.
     lat: Mapped[float | None]
     lng: Mapped[float | None]
+    pin_saved_at: Mapped[dt.datetime]
     address_text: Mapped[str | None]
     address_details: Mapped[str | None]
     grid_lat: Mapped[float | None]
@@ -89,10 +102,22 @@ class Request(Base):
     place_preference: Mapped[PlacePreference]
     travel_radius_km: Mapped[int | None]
 
+    # While `is_direct`, only the invited professional sees the request. They keep their access
+    # after it is published, unless the invitation is declined.
+    invited_professional_id: Mapped[str | None]
+    is_direct: Mapped[bool] = mapped_column(default=False)
+    is_invitation_declined: Mapped[bool] = mapped_column(default=False)
+    # Decided at posting, when the form tells the client that their name will be shown.
+    is_returning_client: Mapped[bool] = mapped_column(default=False)
+    # When to prompt the client to publish an unanswered direct request.
+    prompt_due_at: Mapped[dt.datetime | None]
+    reposted_from_id: Mapped[str | None]
+
+    version: Mapped[int] = mapped_column(default=1)
     status: Mapped[RequestStatus] = mapped_column(default=RequestStatus.OPEN)
     offer_count: Mapped[int] = mapped_column(default=0)
     hidden: Mapped[bool] = mapped_column(default=False)
-    # Set when the request opens or closes, until the broadcast job has processed it.
+    # Set when the request opens, changes or closes, until the broadcast job has processed it.
     needs_broadcast: Mapped[bool] = mapped_column(default=True)
     notified_count: Mapped[int | None]
     created_at: Mapped[dt.datetime] = mapped_column(index=True)
@@ -115,3 +140,17 @@ class Request(Base):
     @property
     def grid_position(self) -> Position | None:
         return to_position(self.grid_lat, self.grid_lng)
+
+    @property
+    def event_payload(self) -> dict[str, str]:
+        return {"requestId": self.id}
+
+
+class Announcement(Base):
+    """The professionals who have been told of an open request, so that none is told twice."""
+
+    __tablename__ = "request_announcements"
+
+    request_id: Mapped[str] = mapped_column(ForeignKey("requests.id"), primary_key=True)
+    # One value, because a row for each of thousands of professionals would delay the pushes.
+    professional_ids: Mapped[list[str]]

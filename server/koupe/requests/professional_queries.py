@@ -6,7 +6,7 @@ from typing import Any
 
 from sqlalchemy import select
 
-from koupe.api.pagination import PageParameters, fetch_page
+from koupe.api.pagination import MAX_PAGE_SIZE, PageParameters, fetch_page
 from koupe.api.schemas import Page
 from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.db.transaction import Transaction
@@ -15,12 +15,13 @@ from koupe.geometry import compute_display_distance_km
 from koupe.offers.models import Offer
 from koupe.professionals.models import ProfessionalProfile
 from koupe.requests.matching import (
+    build_invited_condition,
     build_nearby_condition,
     get_professional_request,
 )
 from koupe.requests.models import Request
 from koupe.requests.schedule import find_fitting_request_ids
-from koupe.requests.schemas import OwnOffer, ProfessionalRequest
+from koupe.requests.schemas import OwnOffer, ProfessionalAction, ProfessionalRequest
 from koupe.requests.summaries import get_summary_fields
 from koupe.users.models import User
 
@@ -28,14 +29,26 @@ from koupe.users.models import User
 def list_nearby_requests(
     transaction: Transaction, user: User, *, service_type: ServiceType | None, page: PageParameters
 ) -> Page[ProfessionalRequest]:
+    """List newest first. The first page also starts with the requests that invite the user."""
     profile = transaction.session.get_one(ProfessionalProfile, user.id)
-    statement = select(Request).where(build_nearby_condition(profile, transaction.now))
+    statement = select(Request)
     if service_type:
         statement = statement.where(Request.service_type == service_type)
     rows, next_cursor = fetch_page(
-        transaction, statement, page, sort_key=(Request.created_at, Request.id)
+        transaction,
+        statement.where(build_nearby_condition(profile, transaction.now)),
+        page,
+        sort_key=(Request.created_at, Request.id),
     )
-    items = _build_views(transaction, user, profile, [request for (request,) in rows])
+    requests = [request for (request,) in rows]
+    if page.cursor is None:
+        invitations = transaction.session.scalars(
+            statement.where(build_invited_condition(profile, transaction.now))
+            .order_by(Request.created_at.desc())
+            .limit(MAX_PAGE_SIZE)
+        )
+        requests = [*invitations, *requests]
+    items = _build_views(transaction, user, profile, requests)
     return Page[ProfessionalRequest](items=items, next_cursor=next_cursor)
 
 
@@ -85,6 +98,7 @@ def _build_views(
     available = [row for row in requests if row.is_open(now) and row.id not in offered_ids]
     available_ids = {request.id for request in available}
     fitting_ids = find_fitting_request_ids(transaction, profile, available)
+    client_names = _get_returning_client_names(transaction, user, requests)
     return [
         ProfessionalRequest(
             **get_summary_fields(request, user.language, now),
@@ -94,10 +108,37 @@ def _build_views(
             distance_km=compute_display_distance_km(profile.area_center, request.grid_position),
             own_offer=own_offers.get(request.id),
             has_schedule_fit=request.id in fitting_ids,
-            actions=["offer"] if request.id in available_ids else [],
+            is_direct=request.is_direct,
+            returning_client_name=client_names.get(request.id),
+            actions=_list_actions(request, user) if request.id in available_ids else [],
         )
         for request in requests
     ]
+
+
+def _list_actions(request: Request, user: User) -> list[ProfessionalAction]:
+    """List the actions on an open request that has no pending offer of `user`."""
+    if request.invited_professional_id != user.id:
+        return ["offer"]
+    return [] if request.is_invitation_declined else ["offer", "decline"]
+
+
+def _get_returning_client_names(
+    transaction: Transaction, user: User, requests: Sequence[Request]
+) -> dict[str, str]:
+    request_ids = [
+        request.id
+        for request in requests
+        if request.is_returning_client and request.invited_professional_id == user.id
+    ]
+    if not request_ids:
+        return {}
+    rows = transaction.session.execute(
+        select(Request.id, User)
+        .join(User, User.id == Request.client_id)
+        .where(Request.id.in_(request_ids))
+    )
+    return {request_id: client.get_short_name(user.language) for request_id, client in rows}
 
 
 def _get_latest_offers(

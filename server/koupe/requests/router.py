@@ -9,13 +9,24 @@ from koupe.auth.dependencies import ClientCaller, ClientOrProfessionalCaller, Pr
 from koupe.enums import Role, ServiceType
 from koupe.geometry import Position
 from koupe.idempotency.service import OptionalIdempotencyKey
-from koupe.requests import client_queries, estimates, professional_queries, service
+from koupe.requests import (
+    client_queries,
+    edits,
+    estimates,
+    invitations,
+    professional_queries,
+    reposts,
+    service,
+    terms,
+)
 from koupe.requests.schemas import (
+    MAX_NOTE_LENGTH,
     ClientRequest,
     ProfessionalRequest,
     RequestEstimate,
     RequestFilter,
     RequestInput,
+    RequestUpdate,
 )
 
 router = APIRouter(tags=["requests"])
@@ -24,7 +35,7 @@ router = APIRouter(tags=["requests"])
 @router.post(
     "/requests",
     status_code=201,
-    openapi_extra={"x-limits": {"maxLeadDays": service.MAX_LEAD_TIME.days}},
+    openapi_extra={"x-limits": {"maxLeadDays": terms.MAX_LEAD_TIME.days}},
 )
 async def create_request(
     caller: ClientCaller, body: RequestInput, key: OptionalIdempotencyKey
@@ -76,3 +87,46 @@ async def get_request(
     if caller.role is Role.CLIENT:
         return await caller.run_read_transaction(client_queries.get_request, request_id)
     return await caller.run_read_transaction(professional_queries.get_request, request_id)
+
+
+@router.patch(
+    "/requests/{request_id}", openapi_extra={"x-limits": {"maxNoteLength": MAX_NOTE_LENGTH}}
+)
+async def update_request(
+    caller: ClientCaller, request_id: str, body: RequestUpdate, key: OptionalIdempotencyKey
+) -> ClientRequest:
+    return await caller.run_idempotent_transaction(
+        key,
+        create=partial(edits.update_request, request_id=request_id, body=body),
+        load=client_queries.get_request,
+    )
+
+
+@router.post("/requests/{request_id}/publish")
+async def publish_request(
+    caller: ClientCaller, request_id: str, key: OptionalIdempotencyKey
+) -> ClientRequest:
+    """Open a direct request to every professional nearby."""
+    return await caller.run_idempotent_transaction(
+        key,
+        create=partial(invitations.publish_request, request_id=request_id),
+        load=client_queries.get_request,
+    )
+
+
+@router.post("/requests/{request_id}/decline", status_code=204)
+async def decline_request(caller: ProfessionalCaller, request_id: str) -> None:
+    """Decline a request that invites the caller."""
+    await caller.run_write_transaction(invitations.decline_request, request_id=request_id)
+
+
+@router.post("/requests/{request_id}/repost", status_code=201)
+async def repost_request(
+    caller: ClientCaller, request_id: str, key: OptionalIdempotencyKey
+) -> ClientRequest:
+    """Post a copy of a request whose appointment the professional cancelled, at most once."""
+    return await caller.run_idempotent_transaction(
+        key,
+        create=partial(reposts.repost_request, request_id=request_id),
+        load=client_queries.get_request,
+    )

@@ -27,6 +27,7 @@ def estimate_area_demand(
             Request.country == user.country,
             Request.created_at.between(period_end - DEMAND_PERIOD, period_end),
             ~Request.hidden,
+            ~Request.is_direct,
             build_box_condition(request_cell, center=center_cell, radius_km=radius_km),
             build_radius_condition(request_cell, center=center_cell, radius_km=radius_km),
         )

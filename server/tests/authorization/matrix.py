@@ -106,6 +106,8 @@ def build_body(scenario, row):
         "create_block": target,
         "mark_notifications_read": {"notificationId": target_id},
         "create_request": build_request_body(date=UPCOMING_DAY, photoIds=[target_id]),
+        "update_request": {"notes": ["It was bleached in May."]},
+        "set_rebooking_reminder": {"weekCount": 6},
         "create_offer": offer,
         "update_offer": offer,
         "accept_offer": {"version": 1},

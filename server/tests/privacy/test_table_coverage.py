@@ -18,7 +18,7 @@ from tests.support.statements import record_statements
 
 INTERNAL_COLUMN_PATTERN = re.compile(r"attempt|due_at|erase_at|grid_|hash|needs_|token|version")
 # These hold nothing about a person beyond an id.
-WITHOUT_PERSONAL_DATA = {"pending_deactivations"}
+WITHOUT_PERSONAL_DATA = {"request_announcements", "pending_deactivations"}
 NOT_ERASED_ON_DELETION = {
     "sign_in_codes": "Keyed hashes that expire within an hour.",
     "deleted_emails": "The keyed hash that the deletion itself stores.",
@@ -37,6 +37,8 @@ KEPT_UNTIL_DELETION = {
     "users",
     "notification_preferences",
     "blocks",
+    "favourites",
+    "rebooking_reminders",
     "professional_profiles",
     "portfolio_items",
     "offers",

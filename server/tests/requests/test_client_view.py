@@ -36,7 +36,8 @@ def test_status_filter_splits_open_booked_and_closed(api):
 
 
 @pytest.mark.parametrize(
-    ("offset_seconds", "expected"), [(-1, ("open", ["cancel"])), (0, ("expired", ["duplicate"]))]
+    ("offset_seconds", "expected"),
+    [(-1, ("open", ["edit", "cancel"])), (0, ("expired", ["duplicate"]))],
 )
 def test_request_expires_at_the_end_of_its_window(api, offset_seconds, expected):
     client = create_client(api)

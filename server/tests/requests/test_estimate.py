@@ -13,6 +13,7 @@ from tests.support.factories import (
     create_request,
     offset_north,
     read_json,
+    send_acceptance,
 )
 
 PRICES = (2000, 3000, 4000, 5000, 9000)
@@ -105,3 +106,13 @@ def test_price_range_covers_180_days(api):
     assert get_estimate(create_client(api))["priceRange"] is not None
     api.clock.advance(timedelta(days=1))
     assert get_estimate(create_client(api))["priceRange"] is None
+
+
+def test_booking_for_several_people_is_left_out_of_the_price_range(client, professional):
+    book_prices(client, PRICES)
+    expected = get_estimate(client)["priceRange"]
+
+    offer = create_offer(professional, create_request(client, personCount=2), priceCents=20_000)
+    read_json(send_acceptance(client, offer))
+
+    assert get_estimate(client)["priceRange"] == expected

@@ -167,3 +167,34 @@ def test_grid_position_is_equal_in_sql_and_python(api, position):
     )
 
     assert tuple(row) == pytest.approx(snap_to_grid(Position(**position)), abs=1e-5)
+
+
+@pytest.mark.parametrize(
+    ("is_pin_moved", "expected"), [(False, [True, True]), (True, [False, True])]
+)
+def test_edit_exposes_the_exact_pin_to_an_earlier_area_only_if_it_moves(
+    api, client, is_pin_moved, expected
+):
+    pins = (SOUTH_POSITION, NORTH_POSITION)
+    request_ids = [
+        create_request(client, **(ATHENS if is_pin_moved else pin))["id"] for pin in pins
+    ]
+    professional = create_professional(api, **AREA_WITH_CELL_CENTER)
+
+    for request_id, pin in zip(request_ids, pins, strict=True):
+        read_json(client.patch(f"/requests/{request_id}", {**pin, "personCount": 2}))
+
+    assert check_listed(professional, request_ids) == expected
+
+
+@LATER_AREAS
+def test_area_saved_after_the_pin_moved_is_compared_with_its_grid_position(
+    api, client, area, expected
+):
+    request_ids = [create_request(client, **AMSTERDAM)["id"] for _ in range(2)]
+    for request_id, pin in zip(request_ids, (SOUTH_POSITION, NORTH_POSITION), strict=True):
+        read_json(client.patch(f"/requests/{request_id}", pin))
+
+    professional = create_professional(api, **area)
+
+    assert check_listed(professional, request_ids) == [expected] * 2

@@ -75,6 +75,7 @@ def create_scenario(api):
     start = f"{UPCOMING_DAY}T15:00+02:00"
     ids["proposal"] = create_proposal(actors["accepted"], {"id": ids["appointment"]}, start)["id"]
     ids |= _create_conversation(actors, ids["open_request"])
+    ids |= _create_direct_request(actors)
     ids |= _create_profile_files(actors)
     ids |= _create_moderation_cases(actors)
     ids |= _create_account_resources(actors)
@@ -140,6 +141,12 @@ def _create_requests(actors):
         "open_photo": open_request["photos"][0]["id"],
         "pending_offer": create_offer(actors["offerer"], open_request, **terms)["id"],
     }
+
+
+def _create_direct_request(actors):
+    fields = OPEN_LOCATION | {"invitedProfessionalId": actors["distant"].id}
+    request = _create_request_with_photo(actors["owner"], fields)
+    return {"direct_request": request["id"], "direct_photo": request["photos"][0]["id"]}
 
 
 def _create_request_with_photo(client, location):

@@ -33,9 +33,12 @@ export type RequestDraft = {
   /** Sent as `draftId`, for which the server creates at most one request. */
   id: string;
   stepIndex: number;
+  /** The only professional who will see the request, if it is direct. */
+  invitedProfessionalId: string | null;
   serviceType: ServiceType | null;
   description: string;
   photos: DraftPhoto[];
+  personCount: number | null;
   hairLength: HairLength | null;
   hairTexture: HairTexture | null;
   colorHistory: ColorHistory | null;
@@ -66,9 +69,11 @@ export function createEmptyDraft(country: Country): RequestDraft {
     version: 2,
     id: randomUUID(),
     stepIndex: 0,
+    invitedProfessionalId: null,
     serviceType: null,
     description: '',
     photos: [],
+    personCount: null,
     hairLength: null,
     hairTexture: null,
     colorHistory: null,
@@ -91,6 +96,7 @@ export function duplicateRequest(request: ClientRequest): RequestDraft {
     serviceType: request.serviceType,
     description: request.description,
     photos: request.photos.map((upload) => ({ id: upload.id, fileName: null, upload })),
+    personCount: request.personCount,
     hairLength: request.hairLength,
     hairTexture: request.hairTexture,
     colorHistory: request.colorHistory,
@@ -105,9 +111,11 @@ export function duplicateRequest(request: ClientRequest): RequestDraft {
 export function toRequestInput(draft: ValidDraft): Required<RequestInput> {
   return {
     draftId: draft.id,
+    invitedProfessionalId: draft.invitedProfessionalId,
     serviceType: draft.serviceType,
     description: draft.description,
     photoIds: draft.photos.flatMap((photo) => photo.upload?.id ?? []),
+    personCount: draft.personCount,
     hairLength: draft.hairLength,
     hairTexture: draft.hairTexture,
     colorHistory: draft.serviceType === 'colour' ? draft.colorHistory : null,

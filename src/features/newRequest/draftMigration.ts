@@ -7,7 +7,10 @@ import { EMPTY_LOCATION } from '@/features/places/pickedLocation';
 import type { RequestDraft } from './draft';
 import { normalizeWindowEnd } from './schedule';
 
-type DraftV1 = Omit<RequestDraft, 'version' | 'id' | 'location' | 'submission'> & {
+type DraftV1 = Omit<
+  RequestDraft,
+  'version' | 'id' | 'invitedProfessionalId' | 'personCount' | 'location' | 'submission'
+> & {
   version?: undefined;
   position: Coordinates | null;
   addressText: string;
@@ -28,6 +31,8 @@ export function migrateDraft(draft: StoredDraft): RequestDraft {
     ...values,
     version: 2,
     id: randomUUID(),
+    invitedProfessionalId: null,
+    personCount: null,
     timeTo: normalizeWindowEnd(values.timeTo),
     location: {
       ...EMPTY_LOCATION,

@@ -12,6 +12,11 @@ import { getNotificationTarget, openNotificationTarget } from './notificationTar
 
 const KIND_STYLES: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   new_request: { icon: 'map-marker-radius-outline', tone: 'info' },
+  invitation: { icon: 'account-heart-outline', tone: 'success' },
+  publish_prompt: { icon: 'account-group-outline', tone: 'warning' },
+  rebooking_reminder: { icon: 'calendar-heart', tone: 'info' },
+  request_amended: { icon: 'pencil-outline', tone: 'info' },
+  request_reposted: { icon: 'refresh', tone: 'info' },
   request_expired: { icon: 'timer-sand-complete', tone: 'neutral' },
   new_message: { icon: 'message-text-outline', tone: 'info' },
   new_offer: { icon: 'tag-outline', tone: 'info' },

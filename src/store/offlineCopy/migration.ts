@@ -36,17 +36,24 @@ function migratePublicProfile(profile: V1.PublicProfile): Api.PublicProfile {
 }
 
 function migrateRequestSummary(request: V1.RequestSummary): Api.RequestSummary {
-  return { ...request };
+  return { ...request, version: 1, notes: [], personCount: null };
 }
 
 function migrateClientRequest(request: V1.ClientRequest): Api.ClientRequest {
-  return { ...request, ...migrateRequestSummary(request) };
+  return {
+    ...request,
+    ...migrateRequestSummary(request),
+    invitedProfessionalId: null,
+    invitation: null,
+  };
 }
 
 function migrateProfessionalRequest(request: V1.ProfessionalRequest): Api.ProfessionalRequest {
   return {
     ...request,
     ...migrateRequestSummary(request),
+    isDirect: false,
+    returningClientName: null,
     ownOffer: request.ownOffer && migrateOwnOffer(request.ownOffer),
   };
 }
