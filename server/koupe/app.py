@@ -10,6 +10,7 @@ from fastapi import FastAPI
 from limits.storage import MemoryStorage
 from limits.strategies import MovingWindowRateLimiter
 from socketio import ASGIApp
+from starlette.types import Lifespan
 
 from koupe.api.dependencies import AppContext
 from koupe.api.error_handlers import ERROR_RESPONSES, add_error_handlers
@@ -21,6 +22,7 @@ from koupe.mailer import Mailer
 from koupe.middleware.body_limits import BodyLimitMiddleware
 from koupe.middleware.date_header import DateHeaderMiddleware
 from koupe.middleware.overload import OverloadMiddleware
+from koupe.middleware.read_only import ReadOnlyMiddleware
 from koupe.middleware.upload_limits import UploadLimitMiddleware
 from koupe.moderation.screening import screen_transaction
 from koupe.moderation.word_list import load_word_list
@@ -65,10 +67,38 @@ def create_app(
         await socket_server.shutdown()
         database.close()
 
+    app = _build_api(database, mailer, push_gateway, manage_lifespan)
+    app.state.scheduler = scheduler
+    app.include_router(health_router)
+    app.include_router(legal_router)
+    app.mount("/socket.io", ASGIApp(socket_server))
+    return app
+
+
+def create_read_app(
+    *, settings: Settings, mailer: Mailer, push_gateway: PushGateway, clock: Clock
+) -> FastAPI:
+    """Create a read worker's application: the API's GET routes, without sockets or jobs."""
+    database = Database(settings, clock, is_read_only=True)
+
+    @asynccontextmanager
+    async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        load_place_data()
+        yield
+        database.close()
+
+    app = _build_api(database, mailer, push_gateway, manage_lifespan)
+    app.add_middleware(ReadOnlyMiddleware)
+    return app
+
+
+def _build_api(
+    database: Database, mailer: Mailer, push_gateway: PushGateway, lifespan: Lifespan[FastAPI]
+) -> FastAPI:
     app = FastAPI(
         title="Koupé API",
         version=version("koupe"),
-        lifespan=manage_lifespan,
+        lifespan=lifespan,
         responses=ERROR_RESPONSES,
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,
@@ -77,7 +107,7 @@ def create_app(
         redoc_url=None,
     )
     app.state.context = AppContext(
-        settings=settings,
+        settings=database.settings,
         database=database,
         mailer=mailer,
         push_gateway=push_gateway,
@@ -86,16 +116,12 @@ def create_app(
         large_image_limiter=anyio.CapacityLimiter(1),
         overview_limiter=anyio.CapacityLimiter(1),
     )
-    app.state.scheduler = scheduler
     add_error_handlers(app)
     # The last one added runs first.
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(UploadLimitMiddleware)
     app.add_middleware(OverloadMiddleware, database=database)
-    app.add_middleware(DateHeaderMiddleware, clock=clock)
+    app.add_middleware(DateHeaderMiddleware, clock=database.clock)
     for router in API_ROUTERS:
         app.include_router(router, prefix="/v1")
-    app.include_router(health_router)
-    app.include_router(legal_router)
-    app.mount("/socket.io", ASGIApp(socket_server))
     return app

@@ -11,8 +11,9 @@ from typing import Annotated
 import typer
 from pydantic import TypeAdapter
 from sqlalchemy.exc import DatabaseError
+from starlette.types import ASGIApp
 
-from koupe.app import create_app
+from koupe.app import create_app, create_read_app
 from koupe.clock import get_current_time
 from koupe.db.database import Database
 from koupe.enums import Country, Language
@@ -23,11 +24,13 @@ from koupe.notifications.relay import create_push_gateway
 from koupe.operations import backups, recovery
 from koupe.operations.logs import RequestLogMiddleware, configure_logging
 from koupe.operations.migration import migrate_database, require_migrated_database
+from koupe.operations.read_workers import run_read_workers
 from koupe.operations.server import run_server
 from koupe.operations.startup import (
     StartupError,
     load_settings,
     lock_data_directory,
+    lock_schema,
 )
 from koupe.places.register import importer
 from koupe.places.register.csv_rows import AddressFileError
@@ -44,6 +47,8 @@ OPERATOR_ERRORS = (
     DatabaseError,
     sqlite3.DatabaseError,
 )
+
+Port = Annotated[int, typer.Option(min=0, max=65535)]
 
 app = typer.Typer(
     help="Koupé's API server. Its settings are KOUPE_* environment variables.",
@@ -92,16 +97,14 @@ def warn_about_missing_files(settings: Settings, backup_path: Path) -> None:
 
 @app.command("migrate")
 def apply_migrations() -> None:
-    """Create the database, or migrate its schema. The server must be stopped."""
-    with prepare_exclusive_command() as settings:
+    """Create the database, or migrate its schema. All server processes must be stopped."""
+    with prepare_exclusive_command() as settings, lock_schema(settings, is_exclusive=True):
         migrate_database(settings)
         typer.echo(f"{settings.database_path} is up to date.")
 
 
 @app.command("serve")
-def serve_api(
-    host: str = "127.0.0.1", port: Annotated[int, typer.Option(min=0, max=65535)] = 8000
-) -> None:
+def serve_api(host: str = "127.0.0.1", port: Port = 8000) -> None:
     """Serve the API over plain HTTP, for a proxy that terminates TLS."""
     with prepare_exclusive_command() as settings:
         require_migrated_database(settings)
@@ -117,6 +120,32 @@ def serve_api(
         )
         proxies = [str(settings.trusted_proxy)]
         run_server(RequestLogMiddleware(api), host=host, port=port, trusted_proxies=proxies)
+
+
+@app.command()
+def serve_reads(
+    worker_count: Annotated[int, typer.Option("--workers", min=1)] = 3,
+    host: str = "127.0.0.1",
+    port: Port = 8001,
+) -> None:
+    """Serve the API's GET requests from read-only processes, beside `koupe serve`."""
+
+    def build_app() -> ASGIApp:
+        api = create_read_app(
+            settings=settings,
+            mailer=SmtpMailer(settings),
+            push_gateway=create_push_gateway(settings, create_socket_server()),
+            clock=get_current_time,
+        )
+        return RequestLogMiddleware(api)
+
+    with prepare_command() as settings:
+        require_migrated_database(settings)
+        configure_logging(settings.log_level)
+        exit_code = run_read_workers(
+            settings, build_app, worker_count=worker_count, host=host, port=port
+        )
+    raise typer.Exit(exit_code)
 
 
 @app.command()
@@ -176,8 +205,8 @@ def restore_backup(
         bool, typer.Option("--replace", help="Delete the existing database and uploads.")
     ] = False,
 ) -> None:
-    """Restore a backup into the data directory. The server must be stopped."""
-    with prepare_exclusive_command() as settings:
+    """Restore a backup into the data directory. All server processes must be stopped."""
+    with prepare_exclusive_command() as settings, lock_schema(settings, is_exclusive=True):
         backups.restore_backup(settings, backup_path, is_replacing=is_replacing)
         warn_about_missing_files(settings, backup_path)
         typer.echo(f"Restored {backup_path} into {settings.data_directory}.")

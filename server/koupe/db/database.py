@@ -2,7 +2,7 @@
 
 import asyncio
 import sqlite3
-import threading
+import time
 from collections import Counter
 from collections.abc import Awaitable, Callable, Iterator
 from concurrent.futures import ThreadPoolExecutor
@@ -32,6 +32,9 @@ QueueName = Literal["read", "write"]
 READER_COUNT = 2
 # The default of the sqlite3 driver.
 BUSY_TIMEOUT_MS = 5000
+# Other writes wait this long at most.
+WAL_TRUNCATION_TIMEOUT_SECONDS = 0.5
+CHECKPOINT_RETRY_SECONDS = 0.002
 
 PRAGMAS = (
     "journal_mode=WAL",
@@ -44,7 +47,11 @@ PRAGMAS = (
 
 
 def create_sqlite_engine(
-    url: str, *, begin_mode: Literal["DEFERRED", "IMMEDIATE"], pool_size: int = 1
+    url: str,
+    *,
+    begin_mode: Literal["DEFERRED", "IMMEDIATE"],
+    pool_size: int = 1,
+    is_read_only: bool = False,
 ) -> Engine:
     engine = create_engine(
         url,
@@ -60,6 +67,7 @@ def create_sqlite_engine(
     def set_pragmas(connection: sqlite3.Connection, _entry: ConnectionPoolEntry) -> None:
         for pragma in PRAGMAS:
             connection.execute(f"PRAGMA {pragma}")
+        connection.execute(f"PRAGMA query_only={is_read_only}")
 
     @event.listens_for(engine, "begin")
     def begin_transaction(connection: Connection) -> None:
@@ -80,13 +88,15 @@ def _log_effect_failure() -> Iterator[None]:
 class Database:
     """Reads and writes have separate queues and threads, so no reader waits for a writer."""
 
-    def __init__(self, settings: Settings, clock: Clock) -> None:
+    def __init__(self, settings: Settings, clock: Clock, *, is_read_only: bool = False) -> None:
         self.settings = settings
         self.clock = clock
         self.read_engine = create_sqlite_engine(
-            settings.database_url, begin_mode="DEFERRED", pool_size=READER_COUNT
+            settings.database_url, begin_mode="DEFERRED", pool_size=READER_COUNT, is_read_only=True
         )
-        self.write_engine = create_sqlite_engine(settings.database_url, begin_mode="IMMEDIATE")
+        self.write_engine = create_sqlite_engine(
+            settings.database_url, begin_mode="IMMEDIATE", is_read_only=is_read_only
+        )
         # Called on the writer thread, at the start of each write transaction.
         self.begin_listeners: list[Callable[[Transaction], None]] = []
         self.commit_listeners: list[Callable[[Transaction], Awaitable[None]]] = []
@@ -150,44 +160,30 @@ class Database:
     async def truncate_wal(self) -> None:
         """Empty the WAL, which otherwise keeps the bytes of erased rows.
 
-        Overlapping readers could starve the checkpoint, so it pauses them. A reader in another
-        process, such as a backup, is not waited for: the next call truncates instead. The same
-        holds for a full disk, since the caller's transaction has already committed.
+        A read that outlasts WAL_TRUNCATION_TIMEOUT_SECONDS, such as a backup, leaves this to the
+        retention job's next call. So does a full disk, since the erasure has already committed.
         """
 
         def run() -> None:
-            with (
-                self._pause_readers(),
-                suppress(StorageUnavailableError),
-                translate_storage_errors(),
-            ):
-                self._run_checkpoint()
+            deadline = time.monotonic() + WAL_TRUNCATION_TIMEOUT_SECONDS
+            with suppress(StorageUnavailableError), translate_storage_errors():
+                # Retried, because SQLite's busy handler keeps waiting for a read lock that newer
+                # readers have taken over. No write runs meanwhile, so only old readers matter.
+                while not self._run_checkpoint() and time.monotonic() < deadline:
+                    time.sleep(CHECKPOINT_RETRY_SECONDS)
 
         await asyncio.get_running_loop().run_in_executor(self._writer, run)
 
-    @contextmanager
-    def _pause_readers(self) -> Iterator[None]:
-        all_paused, resume_event = threading.Barrier(READER_COUNT + 1), threading.Event()
-
-        def pause_reader() -> None:
-            all_paused.wait()
-            resume_event.wait()
-
-        for _ in range(READER_COUNT):
-            self._readers.submit(pause_reader)
-        all_paused.wait()
-        try:
-            yield
-        finally:
-            resume_event.set()
-
-    def _run_checkpoint(self) -> None:
+    def _run_checkpoint(self) -> bool:
+        """Return whether the WAL was truncated."""
         # A raw connection skips the BEGIN, since a checkpoint cannot run inside a transaction.
         with closing(self.write_engine.raw_connection()) as connection:
             cursor = connection.cursor()
             cursor.execute("PRAGMA busy_timeout=0")
             try:
                 cursor.execute("PRAGMA wal_checkpoint(TRUNCATE)")
+                [(is_busy, _, _)] = cursor.fetchall()
+                return not is_busy
             finally:
                 cursor.execute(f"PRAGMA busy_timeout={BUSY_TIMEOUT_MS}")
                 cursor.close()

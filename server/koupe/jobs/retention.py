@@ -39,7 +39,7 @@ async def erase_expired_data(database: Database) -> bool:
     for erase in (_erase_requests, _erase_documents, _erase_unused_uploads, _erase_expired_rows):
         erased_count += await database.run_write_transaction(erase)
     if erased_count == 0:
-        # After the last batch only, because readers wait for the checkpoint.
+        # After the last batch only, because writes wait for the checkpoint.
         await database.truncate_wal()
     return erased_count > 0
 

@@ -1,9 +1,9 @@
 """Validates the settings and locks the data directory at the start of a command."""
 
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import closing, contextmanager
 
-from filelock import FileLock, Timeout
+from filelock import FileLock, ReadWriteLock, Timeout
 from pydantic import ValidationError
 
 from koupe.settings import Settings
@@ -34,4 +34,20 @@ def lock_data_directory(settings: Settings) -> Iterator[None]:
             f"KOUPE_DATA_DIRECTORY={settings.data_directory} is in use by another koupe process."
         ) from error
     with lock:
+        yield
+
+
+@contextmanager
+def lock_schema(settings: Settings, *, is_exclusive: bool) -> Iterator[None]:
+    """Read workers share this lock, and a migration or a restore excludes them."""
+    lock = ReadWriteLock(settings.data_directory / "schema.lock", is_singleton=False)
+    with closing(lock):
+        try:
+            acquire_lock = lock.acquire_write if is_exclusive else lock.acquire_read
+            acquire_lock(blocking=False)
+        except Timeout as error:
+            holder = "`koupe serve-reads`" if is_exclusive else "a migration or a restore"
+            raise StartupError(
+                f"KOUPE_DATA_DIRECTORY={settings.data_directory} is in use by {holder}."
+            ) from error
         yield

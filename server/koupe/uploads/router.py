@@ -12,6 +12,7 @@ from koupe.enums import Role
 from koupe.errors import BodyTooLargeError, ForbiddenError
 from koupe.idempotency.service import IdempotencyHeader, build_idempotency_key
 from koupe.uploads import service, storage
+from koupe.uploads.cores import run_on_other_core
 from koupe.uploads.encoding import EncodedFile, encode_upload, read_pixel_count
 from koupe.uploads.models import UploadPurpose
 from koupe.uploads.schemas import FileLink
@@ -66,7 +67,7 @@ async def _encode_file(
     async with context.small_image_limiter if is_small else context.large_image_limiter:
         await _require_connection(request)
         await file.seek(0)
-        return await anyio.to_thread.run_sync(encode_upload, await file.read(), purpose)
+        return await run_on_other_core(partial(encode_upload, await file.read(), purpose))
 
 
 async def _is_small_file(file: UploadFile, purpose: UploadPurpose) -> bool:
