@@ -1810,6 +1810,7 @@ export type ReportInput = {
 export type QueueCounts = {
   verificationCount: number;
   reportCount: number;
+  disputeCount: number;
   totalCount: number;
   oldestQueuedAt: string | null;
 };

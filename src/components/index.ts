@@ -39,6 +39,7 @@ export * from './PhotoViewer';
 export * from './ProfessionalBadges';
 export * from './ProfileButton';
 export * from './QueryContent';
+export * from './RadioRow';
 export * from './Rating';
 export * from './RemoteImage';
 export * from './RowBody';

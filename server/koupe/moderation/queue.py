@@ -7,6 +7,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
 
 from koupe.db.transaction import Transaction
+from koupe.disputes.models import Dispute
 from koupe.moderation.models import Report, ReportStatus
 from koupe.moderation.schemas import QueueCounts
 from koupe.professionals.models import ProfessionalProfile, VerificationStatus
@@ -33,6 +34,7 @@ IS_OPEN = Report.status == ReportStatus.OPEN
 QUEUE_SOURCES = {
     "verification_count": QueueSource(IS_PENDING, ProfessionalProfile.submitted_at),
     "report_count": QueueSource(IS_OPEN, Report.created_at),
+    "dispute_count": QueueSource(Dispute.outcome.is_(None), Dispute.created_at),
 }
 
 

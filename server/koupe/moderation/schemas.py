@@ -116,5 +116,6 @@ class SuspendedAccount(Schema):
 class QueueCounts(Schema):
     verification_count: int
     report_count: int
+    dispute_count: int
     total_count: int
     oldest_queued_at: datetime | None

@@ -29,6 +29,7 @@ export const appointmentRules: CacheRules = {
     getAppointment: ({ appointmentId }) => [{ type: 'Appointment', id: appointmentId }],
     getRescheduleOptions: ({ appointmentId }) => [{ type: 'Appointment', id: appointmentId }],
     listAppointmentPages: ({ period }) => [{ type: 'AppointmentList', id: period ?? undefined }],
+    listOpenDisputePages: ['Moderation'],
   },
   mutations: {
     acceptOffer: (_arg, appointment) => listBookingTags(appointment?.requestId),
@@ -44,6 +45,7 @@ export const appointmentRules: CacheRules = {
     declineReschedule: (_arg, proposal) => listDetailTags(proposal?.appointmentId),
     withdrawReschedule: (_arg, proposal) => listDetailTags(proposal?.appointmentId),
     createDispute: ({ appointmentId }) => listDetailTags(appointmentId),
+    decideDispute: ['Moderation'],
     createReview: ({ appointmentId }) => [
       { type: 'Appointment', id: appointmentId },
       { type: 'AppointmentList', id: 'past' },

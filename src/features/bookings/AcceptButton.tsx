@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useOnlineGuard, type ReceivedOffer } from '@/api';
 import { Button, type ButtonProps } from '@/components';
 
-type AcceptButtonProps = Pick<ButtonProps, 'size' | 'className'> & {
+type AcceptButtonProps = Pick<ButtonProps, 'size' | 'variant' | 'className'> & {
   offer: ReceivedOffer;
   onAccept: (offer: ReceivedOffer) => void;
 };
@@ -13,6 +13,7 @@ export function AcceptButton({
   offer,
   onAccept,
   size = 'small',
+  variant,
   className,
 }: AcceptButtonProps): ReactElement {
   const { t } = useTranslation('requests');
@@ -20,6 +21,7 @@ export function AcceptButton({
   return (
     <Button
       size={size}
+      variant={variant}
       className={className}
       label={t(size === 'small' ? 'accept.short' : 'accept.long')}
       accessibilityLabel={t('accept.named', { name: offer.professional.displayName })}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ClientRequest, ReceivedOffer } from '@/api';
-import { ConfirmDialog, Text } from '@/components';
+import { ConfirmDialog } from '@/components';
 import { OverlapNotice } from '@/features/appointments/OverlapNotice';
 import { useFormatters } from '@/i18n';
 import { MS_PER_MINUTE } from '@/utils/time';
@@ -25,9 +25,6 @@ function OfferTerms({ offer, request }: OfferTermsProps): ReactElement {
   return (
     <View className="gap-2">
       <OverlapNotice start={start} end={end} />
-      <View className="flex-row flex-wrap gap-1.5">
-        <MismatchBadges offer={offer} />
-      </View>
       <BookingTerms
         serviceType={request.serviceType}
         country={request.country}
@@ -41,10 +38,11 @@ function OfferTerms({ offer, request }: OfferTermsProps): ReactElement {
             ? null
             : t('accept.salonDistance', { distance: formatDistance(distanceKm) })
         }
+        message={offer.message}
       />
-      {offer.message ? (
-        <Text color="textSecondary">{t('accept.quotedMessage', { message: offer.message })}</Text>
-      ) : null}
+      <View className="flex-row flex-wrap gap-1.5">
+        <MismatchBadges offer={offer} />
+      </View>
     </View>
   );
 }

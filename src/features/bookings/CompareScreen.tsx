@@ -5,10 +5,7 @@ import { View } from 'react-native';
 
 import type { ClientRequest, ReceivedOffer } from '@/api';
 import {
-  Avatar,
   Button,
-  CardButton,
-  CompactText,
   Header,
   QueryContent,
   Screen,
@@ -20,6 +17,8 @@ import { useClientRequest } from '@/features/requestDetails/useClientRequest';
 
 import { AcceptButton } from './AcceptButton';
 import { AcceptOfferDialog } from './AcceptOfferDialog';
+import { ComparedMessages } from './ComparedMessages';
+import { ComparisonHeader } from './ComparisonHeader';
 import { ComparisonSkeleton } from './ComparisonSkeleton';
 import { ComparisonTable } from './ComparisonTable';
 import { EmptyComparison } from './EmptyComparison';
@@ -30,33 +29,7 @@ import {
   selectComparedOffers,
   sortOffers,
 } from './offerRanking';
-import { openProfile } from './openProfile';
 import { useReceivedOffers } from './useReceivedOffers';
-
-function ColumnHeaders({ offers }: { offers: ReceivedOffer[] }): ReactElement {
-  return (
-    <View className="flex-row gap-1.5 border-b border-outline bg-header px-[23px] py-2">
-      {offers.map((offer) => (
-        <CardButton
-          key={offer.id}
-          onPress={() => openProfile(offer)}
-          className="flex-1 items-center gap-1"
-        >
-          <Avatar
-            name={offer.professional.displayName}
-            image={offer.professional.avatar}
-            size={40}
-          />
-          <CompactText>
-            <Text variant="captionBold" numberOfLines={2} className="max-w-full text-center">
-              {offer.professional.displayName}
-            </Text>
-          </CompactText>
-        </CardButton>
-      ))}
-    </View>
-  );
-}
 
 type ComparisonProps = {
   request: ClientRequest;
@@ -81,7 +54,9 @@ function Comparison({ request, offers, onAccept, onRefresh }: ComparisonProps): 
 
   return (
     <>
-      <ColumnHeaders offers={comparedOffers} />
+      <View className="px-4 pt-3">
+        <ComparisonHeader offers={comparedOffers} />
+      </View>
       <ScreenScrollView onRefresh={onRefresh}>
         {offers.length > MIN_COMPARED_COUNT && (
           <View className="-my-2 flex-row items-center gap-2">
@@ -99,6 +74,7 @@ function Comparison({ request, offers, onAccept, onRefresh }: ComparisonProps): 
           </View>
         )}
         <ComparisonTable offers={comparedOffers} request={request} />
+        <ComparedMessages offers={comparedOffers} />
       </ScreenScrollView>
       <ScreenFooter>
         <View className="flex-1 flex-row gap-1.5 px-[7px]">
@@ -106,6 +82,7 @@ function Comparison({ request, offers, onAccept, onRefresh }: ComparisonProps): 
             <AcceptButton
               key={offer.id}
               offer={offer}
+              variant="tonal"
               onAccept={onAccept}
               className="flex-1 pl-1 pr-1"
             />

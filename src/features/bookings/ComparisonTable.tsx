@@ -1,9 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ClientRequest, ReceivedOffer } from '@/api';
-import { Card, CompactText, Rating, Text, useTimeZoneLabel } from '@/components';
+import { Card, CompactText, Divider, Rating, Text, useTimeZoneLabel } from '@/components';
 import { useFormatters } from '@/i18n';
 import { TIME_ZONES } from '@/utils/time';
 
@@ -18,23 +18,22 @@ function Warning({ label }: { label: string }): ReactElement {
   );
 }
 
-type MetricValueProps = { metric: Metric; offer: ReceivedOffer; request: ClientRequest };
+/** The column headers show the price. */
+type RowMetric = Exclude<Metric, 'price'>;
+
+const ROW_METRICS = METRICS.filter((metric) => metric !== 'price');
+
+type MetricValueProps = { metric: RowMetric; offer: ReceivedOffer; request: ClientRequest };
 
 function MetricValue({ metric, offer, request }: MetricValueProps): ReactElement {
   const { t } = useTranslation(['requests', 'common']);
-  const { formatDistance, formatDuration, formatNumber, formatPrice, formatTime } = useFormatters();
+  const { formatDistance, formatDuration, formatNumber, formatTime } = useFormatters();
   const { professional, premisesDistanceKm } = offer;
   switch (metric) {
-    case 'price':
-      return (
-        <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
-          {formatPrice(offer.priceCents)}
-        </Text>
-      );
     case 'time':
       return (
         <>
-          <Text variant="label">
+          <Text variant="subheading">
             {formatTime(offer.proposedStart, TIME_ZONES[request.country])}
           </Text>
           {offer.isDifferentTime && <Warning label={t('common:differentTime')} />}
@@ -42,14 +41,14 @@ function MetricValue({ metric, offer, request }: MetricValueProps): ReactElement
       );
     case 'duration':
       return (
-        <Text variant="label" className="text-center">
+        <Text variant="subheading" className="text-center">
           {formatDuration(offer.durationMin)}
         </Text>
       );
     case 'place':
       return (
         <>
-          <Text variant="captionBold" className="text-center">
+          <Text variant="label" className="text-center">
             {t(`common:places.forClient.${offer.placeType}`)}
           </Text>
           {premisesDistanceKm !== null && (
@@ -62,15 +61,15 @@ function MetricValue({ metric, offer, request }: MetricValueProps): ReactElement
     case 'rating':
       return <Rating average={professional.ratingAvg} count={professional.ratingCount} />;
     case 'completed':
-      return <Text variant="label">{formatNumber(professional.completedCount)}</Text>;
+      return <Text variant="subheading">{formatNumber(professional.completedCount)}</Text>;
   }
 }
 
 /** Renders the label above the cells, so that three columns get the full width of a small screen. */
 function Row({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
-    <View className="gap-1">
-      <Text role="heading" variant="captionBold" color="textSecondary" className="px-1">
+    <View className="gap-1 py-2">
+      <Text role="heading" variant="caption" color="textSecondary" className="text-center">
         {label}
       </Text>
       <View className="flex-row gap-1.5">{children}</View>
@@ -85,11 +84,11 @@ export function ComparisonTable({ offers, request }: ComparisonTableProps): Reac
   const timeZoneLabel = useTimeZoneLabel(request.country, request.date);
   const photoCount = offers.length === MAX_COMPARED_COUNT ? 2 : 3;
 
-  function renderMetricRow(metric: Metric): ReactElement {
+  function renderMetricRow(metric: RowMetric): ReactElement {
     const bestOffers = findBestOffers(offers, metric);
     const label = metric === 'time' && timeZoneLabel ? timeZoneLabel : t(`metrics.${metric}`);
     return (
-      <Row key={metric} label={label}>
+      <Row label={label}>
         {offers.map((offer) => {
           const isBest = bestOffers.includes(offer);
           return (
@@ -98,7 +97,7 @@ export function ComparisonTable({ offers, request }: ComparisonTableProps): Reac
               accessible
               testID={`${metric}-cell`}
               accessibilityHint={offer.professional.displayName}
-              className={`min-h-10 flex-1 items-center justify-center rounded-tile px-0.5 py-1.5 ${isBest ? 'bg-success-container' : 'bg-surface-variant'}`}
+              className="flex-1 items-center px-0.5"
             >
               <MetricValue metric={metric} offer={offer} request={request} />
               {isBest && (
@@ -115,8 +114,13 @@ export function ComparisonTable({ offers, request }: ComparisonTableProps): Reac
 
   return (
     <CompactText>
-      <Card className="gap-2.5 p-1.5 py-2.5">
-        {METRICS.map(renderMetricRow)}
+      <Card className="px-1.5 py-1">
+        {ROW_METRICS.map((metric) => (
+          <Fragment key={metric}>
+            {renderMetricRow(metric)}
+            <Divider />
+          </Fragment>
+        ))}
         <Row label={t('compare.portfolio')}>
           {offers.map(({ id, portfolioPreview }) => (
             <View key={id} className="flex-1 flex-row items-center justify-center">

@@ -5,6 +5,7 @@ import { api, usePagedItems } from '@/api';
 import { EmptyState, PagedList } from '@/components';
 import { useFormatters } from '@/i18n';
 
+import { DisputeList } from './DisputeList';
 import { ModerationScreen } from './ModerationScreen';
 import { OpenReportCard } from './OpenReportCard';
 import { PendingVerificationCard } from './PendingVerificationCard';
@@ -58,7 +59,9 @@ function ReportList({ onRefresh }: ListProps): ReactElement {
 export function QueueScreen(): ReactElement {
   const { t } = useTranslation('moderation');
   const { formatNumber } = useFormatters();
-  const [listName, setListName] = useState<'verifications' | 'reports'>('verifications');
+  const [listName, setListName] = useState<'verifications' | 'reports' | 'disputes'>(
+    'verifications',
+  );
   const { currentData: counts, fulfilledTimeStamp, refetch } = api.useGetQueueCountsQuery();
 
   function createOption(value: typeof listName, count?: number) {
@@ -72,16 +75,15 @@ export function QueueScreen(): ReactElement {
       options={[
         createOption('verifications', counts?.verificationCount),
         createOption('reports', counts?.reportCount),
+        createOption('disputes', counts?.disputeCount),
       ]}
       listName={listName}
       onListChange={setListName}
       updatedAt={fulfilledTimeStamp}
     >
-      {listName === 'verifications' ? (
-        <VerificationList onRefresh={refetch} />
-      ) : (
-        <ReportList onRefresh={refetch} />
-      )}
+      {listName === 'verifications' && <VerificationList onRefresh={refetch} />}
+      {listName === 'reports' && <ReportList onRefresh={refetch} />}
+      {listName === 'disputes' && <DisputeList onRefresh={refetch} />}
     </ModerationScreen>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { CancellationReason } from '@/api';
-import { Chip, getSelectionClasses, Icon, Text } from '@/components';
+import { Chip, RadioRow, Text } from '@/components';
 
 import { usePartyRole } from '../usePartyRole';
 
@@ -45,18 +45,12 @@ export function PostStartReasons({ codes, value, onChange }: PostStartReasonsPro
   return (
     <View role="radiogroup" aria-label={t('question.title')} className="gap-2">
       {codes.map((code) => (
-        <Pressable
+        <RadioRow
           key={code}
-          role="radio"
-          aria-checked={value === code}
+          label={t(`answers.${role}.${code}`)}
+          isSelected={value === code}
           onPress={() => onChange(code)}
-          className={`min-h-12 flex-row items-center gap-3 rounded-card border px-3 py-2 active:opacity-70 ${getSelectionClasses(value === code)}`}
-        >
-          <Icon name={value === code ? 'radiobox-marked' : 'radiobox-blank'} />
-          <Text variant="label" className="flex-1">
-            {t(`answers.${role}.${code}`)}
-          </Text>
-        </Pressable>
+        />
       ))}
     </View>
   );

@@ -1,0 +1,103 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { OpenDispute } from '@/api';
+import { Badge, Button, Card, Divider, Icon, Text, useOpenSheet } from '@/components';
+import { useFormatters } from '@/i18n';
+
+import { CardHeading } from './CardHeading';
+import { DisputeConversationSheet } from './DisputeConversationSheet';
+import { DisputeDecisionSheet } from './DisputeDecisionSheet';
+
+type StatementProps = { dispute: OpenDispute; role: 'client' | 'professional' };
+
+function Statement({ dispute, role }: StatementProps): ReactElement {
+  const { t } = useTranslation(['disputes', 'appointments']);
+  const { formatInstant } = useFormatters();
+  const { displayName, noShowCount } = dispute[role];
+  const { cancellationReasonCode: reasonCode, country } = dispute;
+  const isDisputer = dispute.openedBy === role;
+  const text = isDisputer ? dispute.text : dispute.cancellationReason;
+  const summary = isDisputer
+    ? t('queue.disputed', { time: formatInstant(dispute.createdAt, country) })
+    : t('queue.cancelled', { time: formatInstant(dispute.cancelledAt, country) });
+
+  function getReasonText(): string {
+    if (reasonCode === null) return t('appointments:noReason');
+    if (reasonCode === 'no_show' || reasonCode === 'could_not_attend' || reasonCode === 'agreed') {
+      return t(`answers.${role}.${reasonCode}`);
+    }
+    return t(`appointments:reasons.${reasonCode}`);
+  }
+
+  return (
+    <View className="gap-0.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="label" className="shrink">
+          {displayName} · {t(`appointments:parties.${role}`)}
+        </Text>
+        {noShowCount > 0 && (
+          <Badge tone="warning" label={t('queue.noShowCount', { count: noShowCount })} />
+        )}
+      </View>
+      <Text variant="caption" color="textSecondary">
+        {summary}
+      </Text>
+      {!isDisputer && <Text>{getReasonText()}</Text>}
+      {text && <Text>{t('appointments:quote', { text })}</Text>}
+    </View>
+  );
+}
+
+export const DisputeCard = memo(function DisputeCard({
+  dispute,
+}: {
+  dispute: OpenDispute;
+}): ReactElement {
+  const { t } = useTranslation(['disputes', 'common']);
+  const { formatInstant, formatPrice } = useFormatters();
+  const openSheet = useOpenSheet();
+  const isOpenedByClient = dispute.openedBy === 'client';
+  const terms = [
+    t(`common:services.${dispute.serviceType}`),
+    formatPrice(dispute.priceCents),
+    t(`queue.places.${dispute.placeType}`),
+  ];
+  return (
+    <Card testID={`dispute-${dispute.appointmentId}`}>
+      <CardHeading
+        leading={<Icon name="scale-balance" size={24} />}
+        title={formatInstant(dispute.start, dispute.country)}
+        subtitle={terms.join(' · ')}
+        time={dispute.createdAt}
+      />
+      <Divider />
+      <Statement dispute={dispute} role={isOpenedByClient ? 'professional' : 'client'} />
+      <Divider />
+      <Statement dispute={dispute} role={isOpenedByClient ? 'client' : 'professional'} />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          variant="tonal"
+          size="small"
+          icon="message-text-outline"
+          label={t('queue.conversation')}
+          className="grow"
+          onPress={() =>
+            openSheet((onClose) => <DisputeConversationSheet dispute={dispute} onClose={onClose} />)
+          }
+        />
+        <Button
+          size="small"
+          label={t('queue.decide')}
+          className="grow"
+          onPress={() =>
+            openSheet((onClose) => (
+              <DisputeDecisionSheet disputeId={dispute.id} onClose={onClose} />
+            ))
+          }
+        />
+      </View>
+    </Card>
+  );
+});

@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { api, useWrite, type DisputeOutcome } from '@/api';
+import { Button, RadioRow, Sheet, Text } from '@/components';
+
+const OUTCOMES: DisputeOutcome[] = [
+  'took_place',
+  'client_absent',
+  'professional_absent',
+  'no_fault',
+];
+
+type DisputeDecisionSheetProps = { disputeId: string; onClose: () => void };
+
+export function DisputeDecisionSheet({
+  disputeId,
+  onClose,
+}: DisputeDecisionSheetProps): ReactElement {
+  const { t } = useTranslation('disputes');
+  const [outcome, setOutcome] = useState<DisputeOutcome>();
+  const [decideDispute] = api.useDecideDisputeMutation();
+  const decision = useWrite({
+    id: `disputeDecision:${disputeId}`,
+    label: t('decision.submit'),
+    successMessage: t('decision.done'),
+    send: (selectedOutcome: DisputeOutcome) =>
+      decideDispute({ disputeId, disputeDecisionInput: { outcome: selectedOutcome } }).unwrap(),
+    onSuccess: onClose,
+  });
+  return (
+    <Sheet title={t('question.title')} onClose={onClose}>
+      <Text color="textSecondary">{t('decision.message')}</Text>
+      <View role="radiogroup" aria-label={t('question.title')} className="gap-2">
+        {OUTCOMES.map((value) => (
+          <RadioRow
+            key={value}
+            label={t(`decision.outcomes.${value}.label`)}
+            description={t(`decision.outcomes.${value}.effect`)}
+            isSelected={value === outcome}
+            onPress={() => setOutcome(value)}
+          />
+        ))}
+      </View>
+      <Button
+        label={t('decision.submit')}
+        isDisabled={!outcome}
+        isLoading={decision.isRunning}
+        onPress={() => outcome && decision.run(outcome)}
+      />
+    </Sheet>
+  );
+}

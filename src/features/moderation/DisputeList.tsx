@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { api, usePagedItems } from '@/api';
+import { EmptyState, PagedList } from '@/components';
+
+import { DisputeCard } from './DisputeCard';
+
+export function DisputeList({ onRefresh }: { onRefresh: () => unknown }): ReactElement {
+  const { t } = useTranslation('moderation');
+  const query = api.useListOpenDisputePagesInfiniteQuery();
+  return (
+    <PagedList
+      query={query}
+      items={usePagedItems(query)}
+      renderItem={(dispute) => <DisputeCard dispute={dispute} />}
+      onRefresh={() => Promise.all([query.refetch(), onRefresh()])}
+      emptyState={
+        <EmptyState
+          illustration="check"
+          title={t('lists.disputes.emptyTitle')}
+          message={t('lists.disputes.emptyMessage')}
+        />
+      }
+    />
+  );
+}
