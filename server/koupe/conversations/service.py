@@ -107,8 +107,8 @@ def mark_read(
     transaction.emit("conversation:changed", user_ids, conversation.event_payload)
 
 
-def set_message_hidden(transaction: Transaction, message_id: str, *, is_hidden: bool) -> None:
-    message = transaction.session.get_one(Message, message_id)
+def set_message_hidden(transaction: Transaction, target_id: str, *, is_hidden: bool) -> None:
+    message = transaction.session.get_one(Message, target_id)
     conversation = transaction.session.get_one(Conversation, message.conversation_id)
     message.hidden = is_hidden
     conversation.history_version += 1

@@ -7,6 +7,7 @@ from koupe.db.transaction import Transaction
 from koupe.enums import Role
 from koupe.errors import NotFoundError
 from koupe.moderation.items import get_visible_item
+from koupe.moderation.messages import is_message_under_review
 from koupe.moderation.models import ReportTargetType
 from koupe.moderation.reports import select_open_reports
 from koupe.professionals.queries import get_visible_professional
@@ -37,8 +38,8 @@ def _check_owner(user: User, upload: Upload) -> None:
 def _check_moderator_access(
     transaction: Transaction, purpose: UploadPurpose, parent_id: str
 ) -> None:
-    """Allow all profile files, and a request's photos while it is reported or hidden."""
-    if purpose is UploadPurpose.MESSAGE:
+    """Allow all profile files, and the photos of a request or message that is under review."""
+    if purpose is UploadPurpose.MESSAGE and not is_message_under_review(transaction, parent_id):
         raise NotFoundError
     if purpose is not UploadPurpose.REQUEST:
         return

@@ -9,6 +9,8 @@ from typing import Any
 from sqlalchemy import select
 
 from koupe.appointments.models import Appointment
+from koupe.conversations.access import get_visible_message
+from koupe.conversations.models import Conversation, Message
 from koupe.db.transaction import Transaction
 from koupe.enums import Country, Role, ServiceType
 from koupe.errors import NotFoundError, RequestClosedError
@@ -72,6 +74,8 @@ def get_visible_item(
             get_visible_request(transaction, user, target_id)
         case ReportTargetType.OFFER:
             get_visible_offer(transaction, user, target_id)
+        case ReportTargetType.MESSAGE:
+            get_visible_message(transaction, user, target_id)
         case ReportTargetType.PORTFOLIO:
             get_visible_professional(transaction, user, item.author_id)
         case ReportTargetType.REVIEW | ReportTargetType.REPLY:
@@ -184,6 +188,17 @@ def _build_appointment_item(appointment: Appointment) -> Item:
     )
 
 
+def _build_message_item(message: Message, conversation: Conversation) -> Item:
+    is_from_client = message.sender_role is Role.CLIENT
+    return Item(
+        author_id=conversation.client_id if is_from_client else conversation.professional_id,
+        is_hidden=message.hidden,
+        text=message.text,
+        created_at=message.created_at,
+        images=[FileLink.from_upload_id(message.photo_id)] if message.photo_id else [],
+    )
+
+
 def _build_person_item(user: User, profile: ProfessionalProfile | None) -> Item:
     lines = [user.display_name, profile.bio] if profile else [user.display_name]
     avatar_id = profile.avatar_id if profile else None
@@ -213,6 +228,8 @@ def _load_items(
 ) -> dict[str, Item | None]:
     if target_type is ReportTargetType.PERSON:
         return _load_people(transaction, target_ids)
+    if target_type is ReportTargetType.MESSAGE:
+        return _load_messages(transaction, target_ids)
     model, build_item = ITEM_SOURCES[target_type]
     rows = transaction.session.execute(select(model.id, model).where(model.id.in_(target_ids)))
     return {target_id: build_item(row) for target_id, row in rows}
@@ -225,3 +242,17 @@ def _load_people(transaction: Transaction, user_ids: list[str]) -> dict[str, Ite
         .where(User.id.in_(user_ids), User.deletion_requested_at.is_(None))
     )
     return {user.id: _build_person_item(user, profile) for user, profile in rows}
+
+
+def _load_messages(transaction: Transaction, message_ids: list[str]) -> dict[str, Item | None]:
+    """Lines and quick replies hold nothing that their sender wrote."""
+    rows = transaction.session.execute(
+        select(Message, Conversation)
+        .join_from(Message, Conversation)
+        .where(
+            Message.id.in_(message_ids), Message.line_kind.is_(None), Message.quick_reply.is_(None)
+        )
+    )
+    return {
+        message.id: _build_message_item(message, conversation) for message, conversation in rows
+    }

@@ -14,6 +14,7 @@ class ReportTargetType(StrEnum):
     PORTFOLIO = auto()
     REVIEW = auto()
     REPLY = auto()
+    MESSAGE = auto()
     PERSON = auto()
     APPOINTMENT = auto()
 

@@ -33,6 +33,9 @@ def build_author_details(
 ) -> NotificationDetails:
     """Add an excerpt of the author's own text, and the id of a screen that the author can open."""
     details = build_item_details(transaction, target_type, item, variant=target_type)
+    if target_type is ReportTargetType.MESSAGE:
+        # An excerpt would outlast the erasure of its conversation.
+        return details
     excerpt = " ".join((item.text or "").split())
     if len(excerpt) > MAX_EXCERPT_LENGTH:
         excerpt = f"{excerpt[:MAX_EXCERPT_LENGTH].rstrip()}…"

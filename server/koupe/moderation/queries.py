@@ -5,9 +5,11 @@ from sqlalchemy.orm import aliased
 
 from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
+from koupe.conversations.schemas import MessageDetail
 from koupe.db.transaction import Transaction
 from koupe.enums import Language
 from koupe.moderation.items import Item, find_reported_items
+from koupe.moderation.messages import get_earlier_messages
 from koupe.moderation.models import CONDUCT_TARGET_TYPES, Decision, DecisionKind, Report
 from koupe.moderation.queue import IS_OPEN, IS_PENDING
 from koupe.moderation.schemas import (
@@ -69,10 +71,14 @@ def list_open_reports(
         sort_key=(Report.created_at, Report.id),
         is_descending=False,
     )
-    contents = find_reported_items(transaction, [report for report, _, _ in rows])
+    reports = [report for report, _, _ in rows]
+    contents = find_reported_items(transaction, reports)
+    earlier_messages = get_earlier_messages(transaction, reports)
     items = [
-        _build_open_report(user.language, content, *row)
-        for row, content in zip(rows, contents, strict=True)
+        _build_open_report(
+            user.language, content, earlier_messages[report.target_id], report, author, count
+        )
+        for (report, author, count), content in zip(rows, contents, strict=True)
     ]
     return Page[OpenReport](items=items, next_cursor=next_cursor)
 
@@ -179,7 +185,12 @@ def _build_pending_verification(
 
 
 def _build_open_report(
-    language: Language, item: Item | None, report: Report, author: User, report_count: int
+    language: Language,
+    item: Item | None,
+    earlier_messages: list[MessageDetail],
+    report: Report,
+    author: User,
+    report_count: int,
 ) -> OpenReport:
     is_text_unchanged = item is not None and item.text == report.reported_text
     is_allowed: dict[ReportAction, bool] = {
@@ -193,6 +204,7 @@ def _build_open_report(
         target_type=report.target_type,
         target_id=report.target_id,
         content=item and ItemContent.model_validate(item),
+        earlier_messages=earlier_messages,
         original_text=None if is_text_unchanged else report.reported_text,
         author=build_moderated_user(author, language),
         is_automatic=report.reporter_id is None,

@@ -4,6 +4,7 @@ from typing import Literal
 from pydantic import Field
 
 from koupe.api.schemas import Id, Schema, ShortText
+from koupe.conversations.schemas import MessageDetail
 from koupe.enums import Country, DecisionReason, Language, Role, ServiceType
 from koupe.moderation.models import ReportStatus, ReportTargetType, Violation
 from koupe.professionals.schemas import Document, PortfolioImage
@@ -80,6 +81,7 @@ class OpenReport(Schema):
     target_type: ReportTargetType
     target_id: str
     content: ItemContent | None = Field(description="Null when the author has deleted the item.")
+    earlier_messages: list[MessageDetail] = Field(description="Before a reported message.")
     original_text: str | None = Field(
         description="The text when it was reported, if the author has since edited or deleted it."
     )

@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from koupe.appointments.models import Appointment
 from koupe.bookings.service import close_request
+from koupe.conversations.service import set_message_hidden
 from koupe.db.transaction import Transaction
 from koupe.moderation.models import ReportTargetType
 from koupe.offers.models import Offer, OfferCloseReason
@@ -23,6 +24,7 @@ def set_item_hidden(
         ReportTargetType.PORTFOLIO: _set_portfolio_image_hidden,
         ReportTargetType.REVIEW: _set_review_hidden,
         ReportTargetType.REPLY: _set_reply_hidden,
+        ReportTargetType.MESSAGE: set_message_hidden,
     }
     setters[target_type](transaction, target_id, is_hidden=is_hidden)
 

@@ -14,6 +14,7 @@ const TARGET_ICONS: Record<ReportTargetType, IconName> = {
   portfolio: 'image-outline',
   review: 'star-outline',
   reply: 'reply-outline',
+  message: 'message-text-outline',
   person: 'account-outline',
   appointment: 'calendar-outline',
 };

@@ -6,6 +6,7 @@ import { api, type OpenReport } from '@/api';
 import { Card, Notice } from '@/components';
 
 import { ConfirmedDecisionButton, ReasonedDecisionButton } from './DecisionButtons';
+import { EarlierMessages } from './EarlierMessages';
 import { ModeratedItem } from './ModeratedItem';
 import { SuspendButton } from './SuspendButton';
 import { VIOLATIONS } from './reasonCodes';
@@ -24,6 +25,7 @@ export const OpenReportCard = memo(function OpenReportCard({
   return (
     <Card accent="primary" testID={`report-${report.targetId}`}>
       <ModeratedItem item={report} time={report.createdAt} />
+      <EarlierMessages messages={report.earlierMessages} />
       {report.originalText && (
         <Notice
           tone="neutral"

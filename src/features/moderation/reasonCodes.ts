@@ -7,6 +7,7 @@ export const VIOLATIONS: Record<ReportTargetType, Violation[]> = {
   portfolio: ['spam', 'offensive', 'copied', 'personal_data'],
   review: ['spam', 'offensive', 'misleading', 'personal_data'],
   reply: ['spam', 'offensive', 'misleading', 'personal_data'],
+  message: ['harassment', 'offensive', 'spam', 'personal_data'],
   person: ['harassment', 'offensive', 'impersonation', 'spam'],
   appointment: ['harassment', 'unsafe', 'overcharged'],
 };

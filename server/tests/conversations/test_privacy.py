@@ -1,0 +1,86 @@
+import io
+from datetime import timedelta
+from zipfile import ZipFile
+
+import pytest
+
+from koupe.conversations.models import Message
+from tests.support.conversations import (
+    create_message,
+    get_messages,
+    open_conversation,
+    reload_conversation,
+)
+from tests.support.factories import create_request, create_upload, list_stored_upload_ids
+from tests.support.moderation import create_block
+from tests.support.notifications import count_rows, run_jobs_after
+
+
+def send_photo(actor, conversation):
+    photo_id = create_upload(actor, "message")["id"]
+    return create_message(actor, conversation, text="In daylight.", photoId=photo_id)["photo"]
+
+
+def read_export(actor):
+    with ZipFile(io.BytesIO(actor.get("/me/export").content)) as archive:
+        return {name: archive.read(name) for name in archive.namelist()}
+
+
+def test_nothing_identifies_the_client_before_booking(pair):
+    client, professional = pair.client, pair.professional
+    send_photo(client, pair.conversation)
+
+    received = [
+        professional.get("/conversations").content,
+        get_messages(professional, pair.conversation).content,
+        str(create_block(professional, "conversation", pair.conversation["id"])).encode(),
+        *read_export(professional).values(),
+    ]
+
+    private_values = (client.id, client.email, "Eleni", "Papadaki", pair.request["addressText"])
+    assert [value for value in private_values if value.encode() in b"".join(received)] == []
+
+
+def test_booking_shows_the_short_name(pair):
+    pair.book()
+
+    assert reload_conversation(pair.professional, pair.conversation)["partyName"] == "Eleni P."
+
+
+def test_earlier_booking_does_not_name_a_new_request(pair):
+    pair.book()
+
+    conversation = open_conversation(pair.professional, create_request(pair.client)["id"])
+
+    assert conversation["partyName"] is None
+
+
+@pytest.mark.parametrize("role", ["client", "professional"])
+def test_export_holds_the_messages_and_their_photos(pair, role):
+    photo = send_photo(pair.client, pair.conversation)
+
+    entries = read_export(getattr(pair, role))
+
+    assert b"In daylight." in entries["messages.json"]
+    assert f"files/message/{photo['id']}.jpg" in entries
+
+
+@pytest.mark.parametrize("role", ["client", "professional"])
+def test_either_deletion_erases_both_parties_messages_and_photos(api, pair, role):
+    pair.book()
+    send_photo(pair.client, pair.conversation)
+    send_photo(pair.professional, pair.conversation)
+
+    getattr(pair, role).delete("/me")
+
+    assert (count_rows(api, Message), len(list_stored_upload_ids(api))) == (0, 0)
+
+
+@pytest.mark.parametrize(("days", "expected_count"), [(89, 1), (91, 0)])
+def test_messages_expire_with_the_request_photos(api, pair, days, expected_count):
+    send_photo(pair.client, pair.conversation)
+    pair.client.post(f"/requests/{pair.request['id']}/cancel")
+
+    run_jobs_after(api, timedelta(days=days))
+
+    assert count_rows(api, Message) == len(list_stored_upload_ids(api)) == expected_count
