@@ -6,6 +6,7 @@ from sqlalchemy import delete
 
 from dev.clock import FakeClock
 from dev.demo.content import REQUESTS
+from dev.demo.conversations import seed_conversations
 from dev.demo.history import generate_past_requests
 from dev.demo.market import create_market
 from dev.demo.moderation import seed_moderation
@@ -46,6 +47,7 @@ def _seed_markets(transaction: Transaction, *, present: datetime) -> None:
         market = create_market(transaction, country, present=present)
         for request in (*generate_past_requests(), *REQUESTS):
             seed_request(market, request)
+        seed_conversations(market)
         seed_moderation(market, moderator)
     transaction.now = present
     drain_outbox(transaction)

@@ -94,3 +94,9 @@ def test_pending_professional_has_an_image_and_a_pdf(actors):
     documents = read_json(actors["professional.pending"].get("/me/profile"))["documents"]
 
     assert {document["contentType"] for document in documents} == {"image/jpeg", "application/pdf"}
+
+
+@EACH_COUNTRY
+@pytest.mark.parametrize("role", ["client", "professional"])
+def test_demo_login_has_an_unread_conversation(actors, role, country):
+    assert read_json(actors[f"{role}.{country}"].get("/conversations"))["unreadCount"] > 0

@@ -18,6 +18,11 @@ CONCENTRATION_STATEMENTS = (
     """,
     "UPDATE appointments SET client_id = :client_id, professional_id = :professional_id",
     "UPDATE reviews SET professional_id = :professional_id",
+    "UPDATE OR IGNORE conversations SET client_id = :client_id",
+    """
+    UPDATE OR IGNORE conversation_participants SET user_id = :client_id
+    WHERE user_id IN (SELECT id FROM users WHERE role = 'client')
+    """,
     "UPDATE notifications SET user_id = :client_id",
     "UPDATE offers SET professional_id = :professional_id WHERE status = 'accepted'",
     "UPDATE offers SET request_id = :request_id WHERE close_reason = 'expired'",
@@ -32,6 +37,7 @@ LISTS = [
     ("client", "/requests/{request_id}/offers"),
     ("client", "/appointments"),
     ("client", "/professionals/{professional_id}/reviews"),
+    ("client", "/conversations"),
     ("client", "/notifications"),
     ("client", "/me/blocks"),
     ("professional", "/requests/nearby"),
