@@ -1,0 +1,203 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { SignedIn } from '@/api';
+import { getAccountStorageKey } from '@/store';
+import { createPair } from '@/testing/conversations';
+import {
+  delayRoute,
+  dropRequests,
+  dropResponses,
+  pressTwice,
+  recordRequests,
+  restoreNetwork,
+} from '@/testing/faults';
+import { pressButton } from '@/testing/interactions';
+import { renderApp, testApi } from '@/testing/renderApp';
+
+import { MessageList } from './MessageList';
+
+jest.mock('./MessageList', () => {
+  const actual = jest.requireActual('./MessageList');
+  return { MessageList: jest.fn(actual.MessageList) };
+});
+
+const SEND_ROUTE = 'POST /v1/conversations/*/messages';
+const LIST_ROUTE = 'GET /v1/conversations/*/messages';
+const UNREACHABLE_URL = `${testApi.url}/socket.io/unreachable`;
+
+async function typeMessage(text: string) {
+  fireEvent.changeText(await screen.findByPlaceholderText('Message'), text);
+}
+
+async function sendText(text: string) {
+  await typeMessage(text);
+  await pressButton('Send');
+}
+
+async function openAsClient() {
+  const pair = await createPair(testApi);
+  await pair.send(pair.professional, 'Is it dyed?');
+  await renderApp({ path: pair.path, actor: pair.client });
+  await screen.findByText('Is it dyed?');
+  return pair;
+}
+
+async function restartApp(options: Parameters<typeof renderApp>[0]) {
+  screen.unmount();
+  await renderApp(options);
+}
+
+function waitForStoredText(actor: SignedIn, text: string) {
+  const key = getAccountStorageKey(actor.user.id, 'apiCache');
+  return waitFor(async () => expect(await AsyncStorage.getItem(key)).toContain(text));
+}
+
+test('a message shows as pending, then as sent', async () => {
+  await openAsClient();
+  const { release } = delayRoute(SEND_ROUTE, 'request');
+
+  await sendText('Yes, dark brown.');
+
+  expect(await screen.findByText('Sending…')).toBeOnTheScreen();
+  release();
+  expect(await screen.findByText(/^Sent \d/)).toBeOnTheScreen();
+});
+
+test('a double press sends once', async () => {
+  await openAsClient();
+  const requests = recordRequests(SEND_ROUTE);
+  await typeMessage('Yes.');
+
+  await pressTwice('Send');
+
+  await screen.findByText(/^Sent \d/);
+  expect(requests).toHaveLength(1);
+});
+
+test('a retry after a lost response does not duplicate the message', async () => {
+  const { listMessages } = await openAsClient();
+  dropResponses(SEND_ROUTE);
+  dropRequests(LIST_ROUTE);
+  await sendText('Yes.');
+  await screen.findByText('Not sent');
+  restoreNetwork();
+
+  await pressButton('Try again');
+
+  await screen.findByText(/^Sent \d/);
+  expect((await listMessages()).map(({ text }) => text)).toEqual(['Yes.', 'Is it dyed?']);
+});
+
+test('a failed message and typed text survive a restart', async () => {
+  const { path, client } = await openAsClient();
+  dropRequests(SEND_ROUTE);
+  await sendText('Yes.');
+  await screen.findByText('Not sent');
+  await typeMessage('Since May');
+
+  await restartApp({ path, actor: client });
+
+  expect(await screen.findByText('Yes.')).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue('Since May')).toBeOnTheScreen();
+});
+
+test('an arriving message is fetched alone', async () => {
+  const { send, professional } = await openAsClient();
+  const requests = recordRequests(LIST_ROUTE);
+
+  await send(professional, 'And how long is it?');
+
+  await screen.findByText('And how long is it?');
+  expect(requests.map(({ url }) => new URL(url).searchParams.get('after'))).not.toContain('0');
+});
+
+test('typing does not render the list', async () => {
+  await openAsClient();
+  jest.mocked(MessageList).mockClear();
+
+  fireEvent.changeText(screen.getByPlaceholderText('Message'), 'Yes');
+
+  expect(screen.getByDisplayValue('Yes')).toBeOnTheScreen();
+  expect(MessageList).not.toHaveBeenCalled();
+});
+
+test('reaching the oldest loaded message loads earlier ones', async () => {
+  const { send, client, professional, path } = await createPair(testApi);
+  for (let number = 1; number <= 31; number++) await send(client, `Number ${number}`);
+  await renderApp({ path, actor: professional });
+
+  fireEvent(await screen.findByText('Number 31'), 'endReached');
+
+  expect(await screen.findByText(/see the client’s name and address/)).toBeOnTheScreen();
+});
+
+test('an unbooked client is asked before a phone number is sent', async () => {
+  const { listMessages } = await openAsClient();
+
+  await sendText('Call 691 234 5678');
+
+  await screen.findByText('Share your contact details?');
+  expect(await listMessages()).toHaveLength(1);
+  await pressButton('Send anyway');
+  await screen.findByText(/^Sent \d/);
+});
+
+test('a message that a moderator hides leaves the screen', async () => {
+  const { client, listMessages } = await openAsClient();
+  const [message] = await listMessages();
+  const body = { targetType: 'message', targetId: message.id, reasonCode: 'spam' };
+  const report = await testApi.send<{ id: string }>(client, 'POST', '/v1/reports', body);
+
+  const path = `/v1/moderation/reports/${report.id}/hide`;
+  await testApi.send(testApi.moderator, 'POST', path, { reasonCode: 'spam' });
+
+  await screen.findByText('Hidden by a moderator');
+  expect(screen.queryByText('Is it dyed?')).toBeNull();
+});
+
+test('the bar books the offer through the usual confirmation', async () => {
+  const { professional, request } = await openAsClient();
+  await testApi.createOffer(professional, request, { priceCents: 6200 });
+
+  await pressButton('Review offer');
+
+  expect(await screen.findByRole('button', { name: /€62/ })).toBeOnTheScreen();
+});
+
+test('a closed conversation says why and has no composer', async () => {
+  const { client, request } = await openAsClient();
+
+  await testApi.send(client, 'POST', `/v1/requests/${request.id}/cancel`);
+
+  await screen.findByText('Closed: the request was cancelled');
+  expect(screen.queryByPlaceholderText('Message')).toBeNull();
+});
+
+test('a question appears on the request, and its count on the tab until it is read', async () => {
+  const { send, client, professional, request } = await createPair(testApi);
+  await send(professional, { quickReply: 'ask_photo' });
+  await renderApp({ path: '/client/requests', actor: client });
+  await screen.findByRole('tab', { name: 'Messages, 1 unread' });
+
+  await restartApp({ path: `/requests/${request.id}`, actor: client });
+  await pressButton(/Could you send a photo\?/);
+
+  await waitFor(async () =>
+    expect(await testApi.send(client, 'GET', '/v1/conversations')).toMatchObject({
+      unreadCount: 0,
+    }),
+  );
+});
+
+test('a recent conversation that was never opened is readable offline', async () => {
+  const { send, client, professional, path } = await createPair(testApi);
+  await send(client, 'Ring the top bell.');
+  await send(client, 'Thanks!');
+  await renderApp({ path: '/professional/messages', actor: professional });
+  await waitForStoredText(professional, 'Ring the top bell.');
+
+  await restartApp({ path, actor: professional, apiUrl: UNREACHABLE_URL });
+
+  expect(await screen.findByText('Ring the top bell.')).toBeOnTheScreen();
+});
