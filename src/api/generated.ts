@@ -1787,7 +1787,7 @@ export type ReportReceipt = {
   status: ReportStatus;
 };
 export type ReportTargetType =
-  'request' | 'offer' | 'portfolio' | 'review' | 'reply' | 'person' | 'appointment';
+  'request' | 'offer' | 'portfolio' | 'review' | 'reply' | 'message' | 'person' | 'appointment';
 export type Violation =
   | 'spam'
   | 'offensive'
@@ -1895,6 +1895,8 @@ export type OpenReport = {
   targetId: string;
   /** Null when the author has deleted the item. */
   content: ItemContent | null;
+  /** Before a reported message. */
+  earlierMessages: MessageDetail[];
   /** The text when it was reported, if the author has since edited or deleted it. */
   originalText: string | null;
   author: ModeratedUser;
