@@ -23,6 +23,8 @@ FieldErrorCode = Literal[
     "time_skipped",
     "window_reversed",
     "empty_period",
+    "period_too_long",
+    "periods_overlap",
     "outside_service_countries",
     "outside_own_country",
     "not_on_request_date",
@@ -190,6 +192,10 @@ class PortfolioLimitError(ApiError):
 
 class OpenRequestLimitError(ApiError):
     status_code, code = 409, "open_request_limit"
+
+
+class BusyPeriodLimitError(ApiError):
+    status_code, code = 409, "busy_period_limit"
 
 
 class StorageLimitError(ApiError):

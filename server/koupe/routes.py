@@ -17,6 +17,7 @@ from koupe.professionals.router import router as professionals_router
 from koupe.requests.router import router as requests_router
 from koupe.reschedules.router import router as reschedules_router
 from koupe.reviews.router import router as reviews_router
+from koupe.schedules.router import router as schedules_router
 from koupe.statistics.router import router as statistics_router
 from koupe.uploads.router import router as uploads_router
 from koupe.users.router import router as users_router
@@ -40,6 +41,7 @@ API_ROUTERS = [
     reschedules_router,
     reviews_router,
     statistics_router,
+    schedules_router,
     uploads_router,
     users_router,
 ]

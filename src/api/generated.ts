@@ -428,6 +428,13 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    markOffersSeen: build.mutation<MarkOffersSeenApiResponse, MarkOffersSeenApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/requests/${encodeURIComponent(String(queryArg.requestId))}/offers/seen`,
+        method: 'POST',
+        body: queryArg.seenOffersInput,
+      }),
+    }),
     getOfferOptions: build.query<GetOfferOptionsApiResponse, GetOfferOptionsApiArg>({
       query: (queryArg) => ({
         url: `/v1/requests/${encodeURIComponent(String(queryArg.requestId))}/offer-options`,
@@ -720,6 +727,71 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.factorInput,
       }),
     }),
+    getSchedule: build.query<GetScheduleApiResponse, GetScheduleApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/me/schedule`,
+        params: {
+          date: queryArg.date,
+          dayCount: queryArg.dayCount,
+        },
+      }),
+    }),
+    getOverlaps: build.query<GetOverlapsApiResponse, GetOverlapsApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/me/schedule/overlaps`,
+        params: {
+          start: queryArg.start,
+          end: queryArg.end,
+        },
+      }),
+    }),
+    createBusyPeriod: build.mutation<CreateBusyPeriodApiResponse, CreateBusyPeriodApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/me/busy-periods`,
+        method: 'POST',
+        body: queryArg.busyPeriodInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listBusyPeriods: build.query<ListBusyPeriodsApiResponse, ListBusyPeriodsApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/me/busy-periods`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getBusyPeriod: build.query<GetBusyPeriodApiResponse, GetBusyPeriodApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/me/busy-periods/${encodeURIComponent(String(queryArg.busyPeriodId))}`,
+      }),
+    }),
+    updateBusyPeriod: build.mutation<UpdateBusyPeriodApiResponse, UpdateBusyPeriodApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/me/busy-periods/${encodeURIComponent(String(queryArg.busyPeriodId))}`,
+        method: 'PUT',
+        body: queryArg.busyPeriodInput,
+      }),
+    }),
+    deleteBusyPeriod: build.mutation<DeleteBusyPeriodApiResponse, DeleteBusyPeriodApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/me/busy-periods/${encodeURIComponent(String(queryArg.busyPeriodId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    getWorkingHours: build.query<GetWorkingHoursApiResponse, GetWorkingHoursApiArg>({
+      query: () => ({ url: `/v1/me/working-hours` }),
+    }),
+    saveWorkingHours: build.mutation<SaveWorkingHoursApiResponse, SaveWorkingHoursApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/me/working-hours`,
+        method: 'PUT',
+        body: queryArg.workingHours,
+      }),
+    }),
     createUpload: build.mutation<CreateUploadApiResponse, CreateUploadApiArg>({
       query: (queryArg) => ({
         url: `/v1/uploads`,
@@ -998,6 +1070,11 @@ export type ListReceivedOffersApiArg = {
   cursor?: string | null;
   limit?: number;
 };
+export type MarkOffersSeenApiResponse = unknown;
+export type MarkOffersSeenApiArg = {
+  requestId: string;
+  seenOffersInput: SeenOffersInput;
+};
 export type GetOfferOptionsApiResponse = /** status 200 Successful Response */ OfferOptions;
 export type GetOfferOptionsApiArg = {
   requestId: string;
@@ -1184,6 +1261,45 @@ export type SaveDecidingFactorApiArg = {
   appointmentId: string;
   factorInput: FactorInput;
 };
+export type GetScheduleApiResponse = /** status 200 Successful Response */ Schedule;
+export type GetScheduleApiArg = {
+  date: string;
+  dayCount?: number;
+};
+export type GetOverlapsApiResponse = /** status 200 Successful Response */ Overlaps;
+export type GetOverlapsApiArg = {
+  start: string;
+  end: string;
+};
+export type CreateBusyPeriodApiResponse = /** status 201 Successful Response */ BusyPeriodDetail;
+export type CreateBusyPeriodApiArg = {
+  'Idempotency-Key'?: string;
+  busyPeriodInput: BusyPeriodInput;
+};
+export type ListBusyPeriodsApiResponse = /** status 200 Successful Response */ PageBusyPeriodDetail;
+export type ListBusyPeriodsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetBusyPeriodApiResponse = /** status 200 Successful Response */ BusyPeriodDetail;
+export type GetBusyPeriodApiArg = {
+  busyPeriodId: string;
+};
+export type UpdateBusyPeriodApiResponse = /** status 200 Successful Response */ BusyPeriodDetail;
+export type UpdateBusyPeriodApiArg = {
+  busyPeriodId: string;
+  busyPeriodInput: BusyPeriodInput;
+};
+export type DeleteBusyPeriodApiResponse = unknown;
+export type DeleteBusyPeriodApiArg = {
+  busyPeriodId: string;
+};
+export type GetWorkingHoursApiResponse = /** status 200 Successful Response */ WorkingHours;
+export type GetWorkingHoursApiArg = void;
+export type SaveWorkingHoursApiResponse = /** status 200 Successful Response */ WorkingHours;
+export type SaveWorkingHoursApiArg = {
+  workingHours: WorkingHours;
+};
 export type CreateUploadApiResponse = /** status 201 Successful Response */ FileLink;
 export type CreateUploadApiArg = {
   'Idempotency-Key'?: string;
@@ -1244,6 +1360,7 @@ export type ErrorResponse = {
     | 'profile_incomplete'
     | 'portfolio_limit'
     | 'open_request_limit'
+    | 'busy_period_limit'
     | 'storage_limit'
     | 'body_too_large'
     | 'resend_too_soon'
@@ -1284,6 +1401,8 @@ export type ErrorResponse = {
       | 'time_skipped'
       | 'window_reversed'
       | 'empty_period'
+      | 'period_too_long'
+      | 'periods_overlap'
       | 'outside_service_countries'
       | 'outside_own_country'
       | 'not_on_request_date'
@@ -2032,6 +2151,8 @@ export type SentOffer = {
   status: OfferStatus;
   closeReason: OfferCloseReason | null;
   version: number;
+  /** The client has seen this version. */
+  isSeen: boolean;
   isDifferentTime: boolean;
   appointmentId: string | null;
   appointmentStatus: AppointmentStatus | null;
@@ -2045,6 +2166,8 @@ export type OfferInput = {
   proposedStart: string;
   placeType: PlaceType;
   message?: string | null;
+  /** If the request has another version, the call fails. */
+  requestVersion?: number | null;
 };
 export type ReceivedOffer = {
   id: string;
@@ -2061,6 +2184,7 @@ export type ReceivedOffer = {
   message: string | null;
   status: OfferStatus;
   version: number;
+  isSeen: boolean;
   isDifferentTime: boolean;
   isDifferentPlace: boolean;
   exceedsTravelRadius: boolean;
@@ -2071,17 +2195,31 @@ export type PageReceivedOffer = {
   items: ReceivedOffer[];
   nextCursor: string | null;
 };
+export type OfferVersion = {
+  id: string;
+  version: number;
+};
+export type SeenOffersInput = {
+  offers: OfferVersion[];
+};
 export type OfferDefaults = {
   /** Null without an earlier offer for the service. */
   priceCents: number | null;
   durationMin: number;
   placeType: PlaceType;
+  /** Of the repeated offer, if still free. */
+  proposedStart: string | null;
+  message: string | null;
 };
 export type SlotStatus = 'free' | 'past' | 'conflict' | 'unreachable';
 export type SlotNeighbor = {
   start: string;
   end: string;
+  /** `other` for a busy period. */
   serviceType: ServiceType;
+  isBusyPeriod: boolean;
+  label: string | null;
+  /** 0 for a busy period without a place. */
   distanceKm: number;
   travelMin: number;
   isReachable: boolean;
@@ -2092,8 +2230,19 @@ export type StartSlot = {
   hasScheduleFit: boolean;
   /** Less than 30 minutes plus the travel time away, and so never suggested. */
   isShortNotice: boolean;
+  isOutsideHours: boolean;
   previous: SlotNeighbor | null;
   next: SlotNeighbor | null;
+};
+export type SuggestionReason =
+  'after_previous' | 'before_next' | 'earliest' | 'latest' | 'free' | 'outside_hours';
+export type StartSuggestion = {
+  start: string;
+  reason: SuggestionReason;
+};
+export type PriceRange = {
+  lowCents: number;
+  highCents: number;
 };
 export type OfferOptions = {
   offerDefaults: OfferDefaults;
@@ -2101,6 +2250,10 @@ export type OfferOptions = {
   premisesDistanceKm: number | null;
   slots: StartSlot[];
   suggestedStart: string | null;
+  /** Up to three, `suggestedStart` first. */
+  suggestions: StartSuggestion[];
+  /** Of other professionals' bookings nearby. Null with fewer than 10. */
+  usualPrice: PriceRange | null;
   travelSpeedKmh: number;
 };
 export type PageSentOffer = {
@@ -2274,6 +2427,8 @@ export type OwnOffer = {
   status: OfferStatus;
   closeReason: OfferCloseReason | null;
   version: number;
+  /** The client has seen this version. */
+  isSeen: boolean;
   isDifferentTime: boolean;
   appointmentId: string | null;
   appointmentStatus: AppointmentStatus | null;
@@ -2319,10 +2474,6 @@ export type ProfessionalRequest = {
 export type PageProfessionalRequest = {
   items: ProfessionalRequest[];
   nextCursor: string | null;
-};
-export type PriceRange = {
-  lowCents: number;
-  highCents: number;
 };
 export type RequestEstimate = {
   /** As professionals will see it: that of the pin's grid cell. */
@@ -2425,6 +2576,120 @@ export type FactorQuestion = {
 export type FactorInput = {
   factor: DecidingFactor;
 };
+export type Travel = {
+  durationMin: number;
+  availableMin: number;
+  isReachable: boolean;
+};
+export type AppointmentEntry = {
+  id: string;
+  start: string;
+  end: string;
+  serviceType: ServiceType;
+  priceCents: number;
+  placeType: PlaceType;
+  locality: string;
+  clientName: string;
+  isReturningClient: boolean;
+  kind: 'appointment';
+  travel: Travel | null;
+};
+export type BusyPeriodPlace = {
+  addressText: string;
+  lat: number;
+  lng: number;
+};
+export type BusyPeriodEntry = {
+  id: string;
+  start: string;
+  end: string;
+  label: string | null;
+  place: BusyPeriodPlace | null;
+  kind: 'busy_period';
+  travel: Travel | null;
+};
+export type GapRequest = {
+  id: string;
+  serviceType: ServiceType;
+  locality: string;
+  /** The first start in the gap, for the default duration. */
+  start: string;
+};
+export type GapEntry = {
+  kind: 'gap';
+  start: string;
+  end: string;
+  /** The open requests that fit, travel included. */
+  requests: GapRequest[];
+};
+export type ScheduleDay = {
+  date: string;
+  start: string;
+  end: string;
+  /** It has no working hours, or one busy period covers them. */
+  isOff: boolean;
+  /** Of the appointments that start on this day. */
+  appointmentCount: number;
+  totalCents: number;
+  /** By start. An entry that crosses midnight is in each of its days. */
+  entries: (AppointmentEntry | BusyPeriodEntry | GapEntry)[];
+};
+export type Schedule = {
+  days: ScheduleDay[];
+};
+export type OverlappingOffer = {
+  id: string;
+  start: string;
+  serviceType: ServiceType;
+  priceCents: number;
+  locality: string;
+};
+export type ScheduledAppointment = {
+  id: string;
+  start: string;
+  end: string;
+  serviceType: ServiceType;
+  priceCents: number;
+  placeType: PlaceType;
+  locality: string;
+  clientName: string;
+  isReturningClient: boolean;
+};
+export type Overlaps = {
+  /** Pending; saving the period withdraws them. */
+  offers: OverlappingOffer[];
+  /** Upcoming; they stay scheduled. */
+  appointments: ScheduledAppointment[];
+};
+export type BusyPeriodDetail = {
+  id: string;
+  start: string;
+  end: string;
+  label: string | null;
+  place: BusyPeriodPlace | null;
+};
+export type BusyPeriodInput = {
+  start: string;
+  end: string;
+  label?: string | null;
+  /** Used for travel times. */
+  place?: BusyPeriodPlace | null;
+};
+export type PageBusyPeriodDetail = {
+  items: BusyPeriodDetail[];
+  nextCursor: string | null;
+};
+export type WeeklyPeriod = {
+  /** 1 is Monday. */
+  weekday: number;
+  timeFrom: string;
+  /** On the next day, unless later than `timeFrom`. */
+  timeTo: string;
+};
+export type WorkingHours = {
+  /** Empty without working hours. A break is the time between two periods. */
+  periods: WeeklyPeriod[];
+};
 export type UploadPurpose = 'request' | 'portfolio' | 'avatar' | 'document' | 'message';
 export type BodyCreateUpload = {
   file: Blob;
@@ -2513,6 +2778,7 @@ export const {
   useCreateOfferMutation,
   useListReceivedOffersQuery,
   useLazyListReceivedOffersQuery,
+  useMarkOffersSeenMutation,
   useGetOfferOptionsQuery,
   useLazyGetOfferOptionsQuery,
   useListSentOffersQuery,
@@ -2568,5 +2834,19 @@ export const {
   useGetDecidingFactorQuery,
   useLazyGetDecidingFactorQuery,
   useSaveDecidingFactorMutation,
+  useGetScheduleQuery,
+  useLazyGetScheduleQuery,
+  useGetOverlapsQuery,
+  useLazyGetOverlapsQuery,
+  useCreateBusyPeriodMutation,
+  useListBusyPeriodsQuery,
+  useLazyListBusyPeriodsQuery,
+  useGetBusyPeriodQuery,
+  useLazyGetBusyPeriodQuery,
+  useUpdateBusyPeriodMutation,
+  useDeleteBusyPeriodMutation,
+  useGetWorkingHoursQuery,
+  useLazyGetWorkingHoursQuery,
+  useSaveWorkingHoursMutation,
   useCreateUploadMutation,
 } = injectedRtkApi;

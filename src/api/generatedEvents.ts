@@ -7,6 +7,7 @@ export type EventPayloads = {
   'appointment:new': { appointmentId: string; requestId: string; };
   'appointment:changed': { appointmentId: string; requestId: string; };
   'appointment:cancelled': { appointmentId: string; requestId: string; };
+  'schedule:changed': object;
   'profile:changed': { professionalId: string; };
   'notification:new': object;
   'moderation:changed': object;

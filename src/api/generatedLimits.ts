@@ -13,6 +13,24 @@ export const LIMITS = {
       "maxLength": 36
     }
   },
+  "BusyPeriodInput": {
+    "label": {
+      "maxLength": 80
+    }
+  },
+  "BusyPeriodPlace": {
+    "addressText": {
+      "maxLength": 200
+    },
+    "lat": {
+      "maximum": 90,
+      "minimum": -90
+    },
+    "lng": {
+      "maximum": 180,
+      "minimum": -180
+    }
+  },
   "CancellationInput": {
     "reason": {
       "maxLength": 500
@@ -79,6 +97,11 @@ export const LIMITS = {
     },
     "message": {
       "maxLength": 500
+    }
+  },
+  "OfferVersion": {
+    "id": {
+      "maxLength": 36
     }
   },
   "PortfolioInput": {
@@ -229,6 +252,11 @@ export const LIMITS = {
       "maxLength": 1000
     }
   },
+  "SeenOffersInput": {
+    "offers": {
+      "maxItems": 100
+    }
+  },
   "SignInInput": {
     "challengeId": {
       "maxLength": 36
@@ -251,6 +279,17 @@ export const LIMITS = {
       "maxLength": 40
     }
   },
+  "WeeklyPeriod": {
+    "weekday": {
+      "maximum": 7,
+      "minimum": 1
+    }
+  },
+  "WorkingHours": {
+    "periods": {
+      "maxItems": 28
+    }
+  },
   "getAppointment": {
     "contactPeriodDays": 30
   },
@@ -271,6 +310,12 @@ export const LIMITS = {
   },
   "estimateAreaDemand": {
     "countStep": 5
+  },
+  "createBusyPeriod": {
+    "maxDurationDays": 366
+  },
+  "saveWorkingHours": {
+    "maxPeriodsPerWeekday": 4
   },
   "createUpload": {
     "maxBytes": 10485760

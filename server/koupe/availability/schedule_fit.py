@@ -1,4 +1,4 @@
-"""Evaluates a start time against a professional's other appointments. No database access."""
+"""Evaluates a start time against the rest of a professional's day. No database access."""
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
@@ -30,13 +30,16 @@ class SlotStatus(StrEnum):
 
 @dataclass(frozen=True)
 class BusyInterval(Interval):
-    position: Position
-    service_type: ServiceType
+    """An appointment, or a busy period, which has no `service_type` and may have no `position`."""
+
+    position: Position | None
+    service_type: ServiceType | None = None
+    label: str | None = None
 
 
 @dataclass(frozen=True)
 class Neighbor:
-    """The appointment directly before or after a slot."""
+    """The interval before or after a slot. `distance_km` is 0 if it has no position."""
 
     interval: BusyInterval
     distance_km: float
@@ -68,6 +71,7 @@ class Slot:
     extra_travel_km: float = 0
     # Whether `start` is less than MIN_NOTICE plus the travel time away.
     is_short_notice: bool = False
+    is_outside_hours: bool = False
 
     @property
     def neighbors(self) -> list[Neighbor]:
@@ -77,14 +81,19 @@ class Slot:
     def has_schedule_fit(self) -> bool:
         return self.status is SlotStatus.FREE and any(row.is_adjacent for row in self.neighbors)
 
+    @property
+    def is_suggestible(self) -> bool:
+        return self.status is SlotStatus.FREE and not self.is_short_notice
+
 
 @dataclass(frozen=True)
 class DaySchedule:
-    """`intervals` are sorted by start. The day begins and ends at `base`."""
+    """The day begins and ends at `base`. `working_intervals` is None without working hours."""
 
     intervals: Sequence[BusyInterval]
     base: Position
     now: datetime
+    working_intervals: Sequence[Interval] | None = None
 
     def evaluate_slot(
         self,
@@ -95,19 +104,17 @@ class DaySchedule:
         client_travel_km: float = 0,
     ) -> Slot:
         """`client_travel_km` is the client's distance from `position`."""
-        end = start + duration
+        slot = Interval(start, start + duration)
         if start <= self.now:
             return Slot(start, SlotStatus.PAST)
-        if any(row.overlaps(Interval(start, end)) for row in self.intervals):
+        if any(row.overlaps(slot) for row in self.intervals):
             return Slot(start, SlotStatus.CONFLICT)
-        before = next((row for row in reversed(self.intervals) if row.end <= start), None)
-        after = next((row for row in self.intervals if row.start >= end), None)
-        origin = before.position if before else self.base
-        destination = after.position if after else self.base
+        earlier = [(row, start - row.end) for row in self.intervals if row.end <= start]
+        later = [(row, row.start - slot.end) for row in self.intervals if row.start >= slot.end]
+        previous, origin = self._find_neighbor(earlier, position)
+        following, destination = self._find_neighbor(later, position)
         inbound_km = compute_distance_km(*origin, *position)
         outbound_km = compute_distance_km(*position, *destination)
-        previous = Neighbor(before, inbound_km, start - before.end) if before else None
-        following = Neighbor(after, outbound_km, after.start - end) if after else None
         is_reachable = all(neighbor.is_reachable for neighbor in (previous, following) if neighbor)
         travel_time = compute_travel_time(max(inbound_km, client_travel_km))
         return Slot(
@@ -117,20 +124,39 @@ class DaySchedule:
             following,
             extra_travel_km=inbound_km + outbound_km - compute_distance_km(*origin, *destination),
             is_short_notice=start < self.now + MIN_NOTICE + travel_time,
+            is_outside_hours=self.working_intervals is not None
+            and not any(row.contains(slot) for row in self.working_intervals),
         )
 
+    def _find_neighbor(
+        self, gaps: Iterable[tuple[BusyInterval, timedelta]], position: Position
+    ) -> tuple[Neighbor | None, Position]:
+        """Return the neighbour on one side of a slot, and the nearest known position there.
 
-def choose_best_slot(slots: Iterable[Slot]) -> Slot | None:
-    """Return the free slot with the least extra travel, then the least idle time, then earliest.
+        `gaps` pairs that side's intervals with their time from the slot. An interval without a
+        position does not hide an unreachable one behind it.
+        """
+        nearest = None
+        for row, gap in sorted(gaps, key=lambda pair: pair[1]):
+            if row.position:
+                neighbor = Neighbor(row, compute_distance_km(*row.position, *position), gap)
+                return (nearest if nearest and neighbor.is_reachable else neighbor), row.position
+            nearest = nearest or Neighbor(row, 0, gap)
+        return nearest, self.base
 
-    Slots at short notice are excluded.
-    """
-    return min(
-        (slot for slot in slots if slot.status is SlotStatus.FREE and not slot.is_short_notice),
+
+def rank_slots(slots: Iterable[Slot]) -> list[Slot]:
+    """Sort the suggestible slots by working hours, extra travel, idle time and start."""
+    return sorted(
+        (slot for slot in slots if slot.is_suggestible),
         key=lambda slot: (
+            slot.is_outside_hours,
             round(slot.extra_travel_km, 1),
             min((neighbor.idle_time for neighbor in slot.neighbors), default=timedelta()),
             slot.start,
         ),
-        default=None,
     )
+
+
+def choose_best_slot(slots: Iterable[Slot]) -> Slot | None:
+    return next(iter(rank_slots(slots)), None)

@@ -23,7 +23,7 @@ from koupe.notifications.models import NotificationKind
 from koupe.notifications.service import create_notification
 from koupe.offers.models import Offer, OfferCloseReason, OfferStatus
 from koupe.offers.queries import get_visible_offer
-from koupe.offers.service import close_offer
+from koupe.offers.service import close_offer, withdraw_overlapping_offers
 from koupe.professionals.models import ProfessionalProfile
 from koupe.requests import client_queries
 from koupe.requests.matching import get_visible_request
@@ -49,7 +49,9 @@ def accept_offer(transaction: Transaction, user: User, *, offer_id: str, version
     appointment = _create_appointment(transaction, offer, request)
     add_appointment_line(transaction, appointment, LineKind.BOOKED, role=Role.CLIENT)
     close_request(transaction, request, status=RequestStatus.BOOKED, last_use_time=appointment.end)
-    withdraw_overlapping_offers(transaction, appointment)
+    withdraw_overlapping_offers(
+        transaction, appointment.professional_id, Interval(appointment.start, appointment.end)
+    )
     parties = {Role.CLIENT: request.client_id, Role.PROFESSIONAL: offer.professional_id}
     for role, user_id in parties.items():
         create_notification(
@@ -94,20 +96,6 @@ def close_request(
     request.needs_broadcast = True
     transaction.outbox_kinds.add("broadcast")
     transaction.emit("request:changed", [request.client_id], {"requestId": request.id})
-
-
-def withdraw_overlapping_offers(transaction: Transaction, appointment: Appointment) -> None:
-    rows = transaction.session.execute(
-        select(Offer, Request)
-        .join(Request, Request.id == Offer.request_id)
-        .where(
-            Offer.professional_id == appointment.professional_id, Offer.is_pending(transaction.now)
-        )
-    ).all()
-    booked_interval = Interval(appointment.start, appointment.end)
-    for offer, request in rows:
-        if offer.proposed_interval.overlaps(booked_interval):
-            close_offer(transaction, offer, request, reason=OfferCloseReason.SCHEDULE_CONFLICT)
 
 
 def _check_acceptable(

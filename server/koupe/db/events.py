@@ -11,6 +11,7 @@ EventName = Literal[
     "appointment:new",
     "appointment:changed",
     "appointment:cancelled",
+    "schedule:changed",
     "profile:changed",
     "notification:new",
     "moderation:changed",

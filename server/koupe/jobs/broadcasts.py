@@ -2,6 +2,8 @@
 
 from sqlalchemy import select, true
 
+from koupe.availability.intervals import Interval
+from koupe.availability.queries import build_time_off_condition
 from koupe.clock import to_local_time
 from koupe.db.transaction import Transaction
 from koupe.notifications.preferences import build_alert_condition
@@ -43,12 +45,14 @@ def broadcast_next_request(transaction: Transaction) -> bool:
 def _announce_request(transaction: Transaction, request: Request) -> None:
     # A matching professional shares the request's country, and so its zone.
     local_now = to_local_time(transaction.now, request.country)
+    window = Interval(request.starts_at, request.expires_at)
+    has_time_off = build_time_off_condition(ProfessionalProfile.user_id, window)
     rows = transaction.session.execute(
         select_matching_professionals(request)
         .join(
             NotificationPreferences, NotificationPreferences.user_id == ProfessionalProfile.user_id
         )
-        .add_columns(build_alert_condition(request.service_type, local_now))
+        .add_columns(build_alert_condition(request.service_type, local_now) & ~has_time_off)
     ).all()
     accepts_alert: dict[str, bool] = {row[0]: row[1] for row in rows}
     new_ids = announcements.add_recipients(transaction, request, list(accepts_alert))

@@ -10,6 +10,7 @@ from sqlalchemy import ColumnElement, Integer, delete, literal_column, select
 
 from koupe.auth.codes import CODE_HISTORY_WINDOW
 from koupe.auth.models import DeletedEmail, SignInCode
+from koupe.availability.models import BUSY_PERIOD_RETENTION, BusyPeriod
 from koupe.conversations.erasure import erase_request_conversations
 from koupe.db.base import Base
 from koupe.db.database import Database
@@ -105,6 +106,7 @@ def _build_expiry_conditions(now: datetime) -> dict[type[Base], ColumnElement[bo
     return {
         SignInCode: SignInCode.created_at <= now - CODE_HISTORY_WINDOW,
         DeletedEmail: DeletedEmail.expires_at <= now,
+        BusyPeriod: BusyPeriod.end <= now - BUSY_PERIOD_RETENTION,
         QuotaUsage: QuotaUsage.expires_at <= now,
         IdempotencyRecord: IdempotencyRecord.expires_at <= now,
         AccountLookup: AccountLookup.created_at <= now - LOOKUP_RETENTION,

@@ -68,6 +68,8 @@ class Offer(Base):
     message: Mapped[str | None]
     is_different_time: Mapped[bool]
     version: Mapped[int] = mapped_column(default=1)
+    # The last `version` that the client's app has displayed.
+    seen_version: Mapped[int | None]
     status: Mapped[OfferStatus] = mapped_column(default=OfferStatus.PENDING)
     close_reason: Mapped[OfferCloseReason | None]
     hidden: Mapped[bool] = mapped_column(default=False)
@@ -91,6 +93,10 @@ class Offer(Base):
 
     def get_close_reason(self, now: datetime) -> OfferCloseReason | None:
         return OfferCloseReason.EXPIRED if self._has_expired(now) else self.close_reason
+
+    @property
+    def is_seen(self) -> bool:
+        return self.seen_version == self.version or self.status is OfferStatus.ACCEPTED
 
     @property
     def proposed_end(self) -> datetime:

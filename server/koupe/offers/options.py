@@ -2,23 +2,31 @@
 
 from datetime import datetime, timedelta
 
-from koupe.availability.queries import get_busy_intervals
+from koupe.availability.queries import list_working_periods
 from koupe.availability.schedule_fit import (
     TRAVEL_SPEED_KMH,
     Neighbor,
     Slot,
-    choose_best_slot,
 )
+from koupe.availability.suggestions import choose_suggestions
 from koupe.db.transaction import Transaction
-from koupe.enums import PlaceType
+from koupe.enums import PlaceType, ServiceType
 from koupe.geometry import compute_display_distance_km
 from koupe.offers.models import Offer
-from koupe.offers.schemas import OfferDefaults, OfferOptions, SlotNeighbor, StartSlot
-from koupe.offers.service import find_pending_offer
+from koupe.offers.schemas import (
+    OfferDefaults,
+    OfferOptions,
+    SlotNeighbor,
+    StartSlot,
+    StartSuggestion,
+)
+from koupe.offers.service import find_pending_offer, find_start_error
 from koupe.professionals.models import ProfessionalProfile
 from koupe.requests import schedule
+from koupe.requests.estimates import compute_usual_price
 from koupe.requests.matching import get_open_request
 from koupe.requests.models import Request
+from koupe.requests.previous_offers import find_previous_offer
 from koupe.users.models import User
 
 
@@ -33,20 +41,13 @@ def get_offer_options(
 ) -> OfferOptions:
     """Evaluate the candidate starts for `duration_min` and `place_type`.
 
-    These are each half hour of the window, `extra_start`, and the start of the user's pending
-    offer on the request, whose terms are then the defaults.
+    These are each half hour of the window, `extra_start`, and the start of the repeated offer.
     """
     profile = transaction.session.get_one(ProfessionalProfile, user.id)
     request = get_open_request(transaction, profile, request_id)
-    pending_offer = find_pending_offer(transaction, user, request_id)
-    if pending_offer:
-        defaults = OfferDefaults.model_validate(pending_offer)
-    else:
-        last_offer = schedule.get_last_offers(transaction, user.id).get(request.service_type)
-        defaults = _build_offer_defaults(profile, request, last_offer)
+    defaults = _get_offer_defaults(transaction, user, profile, request)
     window_starts = schedule.list_candidate_starts(request)
-    extra_starts = [extra_start, pending_offer.proposed_start if pending_offer else None]
-    starts = sorted({*window_starts, *filter(None, extra_starts)})
+    starts = sorted({*window_starts, *filter(None, [extra_start, defaults.proposed_start])})
     slots = schedule.evaluate_starts(
         starts,
         profile=profile,
@@ -54,30 +55,55 @@ def get_offer_options(
         terms=schedule.SlotTerms(
             duration_min or defaults.duration_min, place_type or defaults.place_type
         ),
-        busy_intervals=get_busy_intervals(transaction, user.id),
+        busy_intervals=schedule.get_busy_intervals_near(transaction, user.id, [request]),
+        working_periods=list_working_periods(transaction, user.id),
         now=transaction.now,
     )
-    best_slot = choose_best_slot(slot for slot in slots if slot.start in window_starts)
+    window_slots = [slot for slot in slots if slot.start in window_starts]
+    suggestions = [
+        StartSuggestion(start=suggestion.slot.start, reason=suggestion.reason)
+        for suggestion in choose_suggestions(window_slots)
+    ]
     return OfferOptions(
         offer_defaults=defaults,
         premises_distance_km=compute_display_distance_km(
             profile.premises_position, request.grid_position
         ),
         slots=[_build_start_slot(slot) for slot in slots],
-        suggested_start=best_slot and best_slot.start,
+        suggested_start=suggestions[0].start if suggestions else None,
+        suggestions=suggestions,
+        usual_price=compute_usual_price(transaction, request, professional_id=user.id),
         travel_speed_kmh=TRAVEL_SPEED_KMH,
     )
 
 
-def _build_offer_defaults(
-    profile: ProfessionalProfile, request: Request, last_offer: Offer | None
+def _get_offer_defaults(
+    transaction: Transaction, user: User, profile: ProfessionalProfile, request: Request
 ) -> OfferDefaults:
+    if pending_offer := find_pending_offer(transaction, user, request.id):
+        return _repeat_offer(transaction, pending_offer, request)
+    previous_offer = find_previous_offer(transaction, request, user.id)
+    last_offer = previous_offer or schedule.get_last_offers(transaction, user.id).get(
+        request.service_type
+    )
     terms = schedule.get_default_terms(profile, request, last_offer)
+    if previous_offer and request.reposted_from_id:
+        repeated = _repeat_offer(transaction, previous_offer, request)
+        return repeated.model_copy(update={"place_type": terms.place_type})
     return OfferDefaults(
         price_cents=last_offer and last_offer.price_cents,
         duration_min=terms.duration_min,
         place_type=terms.place_type,
+        proposed_start=None,
+        message=None,
     )
+
+
+def _repeat_offer(transaction: Transaction, offer: Offer, request: Request) -> OfferDefaults:
+    defaults = OfferDefaults.model_validate(offer)
+    if find_start_error(transaction, offer.professional_id, request, offer.proposed_interval):
+        defaults.proposed_start = None
+    return defaults
 
 
 def _build_start_slot(slot: Slot) -> StartSlot:
@@ -86,6 +112,7 @@ def _build_start_slot(slot: Slot) -> StartSlot:
         status=slot.status,
         has_schedule_fit=slot.has_schedule_fit,
         is_short_notice=slot.is_short_notice,
+        is_outside_hours=slot.is_outside_hours,
         previous=slot.previous and _build_neighbor(slot.previous),
         next=slot.next and _build_neighbor(slot.next),
     )
@@ -95,7 +122,9 @@ def _build_neighbor(neighbor: Neighbor) -> SlotNeighbor:
     return SlotNeighbor(
         start=neighbor.interval.start,
         end=neighbor.interval.end,
-        service_type=neighbor.interval.service_type,
+        service_type=neighbor.interval.service_type or ServiceType.OTHER,
+        is_busy_period=neighbor.interval.service_type is None,
+        label=neighbor.interval.label,
         distance_km=round(neighbor.distance_km, 1),
         travel_min=neighbor.travel_time // timedelta(minutes=1),
         is_reachable=neighbor.is_reachable,

@@ -165,6 +165,7 @@ def _build_received_offer(
         message=offer.message,
         status=offer.get_status(now),
         version=offer.version,
+        is_seen=offer.is_seen,
         is_different_time=offer.is_different_time,
         is_different_place=request.place_preference
         not in (PlacePreference.EITHER, offer.place_type),

@@ -8,13 +8,14 @@ from koupe.api.schemas import Instant, Page
 from koupe.auth.dependencies import ClientCaller, ProfessionalCaller
 from koupe.enums import PlaceType
 from koupe.idempotency.service import OptionalIdempotencyKey
-from koupe.offers import options, queries, service
+from koupe.offers import options, queries, service, views
 from koupe.offers.models import OfferStatus
 from koupe.offers.schemas import (
     DurationMinutes,
     OfferInput,
     OfferOptions,
     ReceivedOffer,
+    SeenOffersInput,
     SentOffer,
 )
 
@@ -39,6 +40,11 @@ async def list_received_offers(
     return await caller.run_read_transaction(
         queries.list_received_offers, request_id=request_id, page=page
     )
+
+
+@router.post("/requests/{request_id}/offers/seen", status_code=204)
+async def mark_offers_seen(caller: ClientCaller, request_id: str, body: SeenOffersInput) -> None:
+    await caller.run_write_transaction(views.mark_offers_seen, request_id=request_id, body=body)
 
 
 @router.get("/requests/{request_id}/offer-options")

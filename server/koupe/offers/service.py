@@ -28,7 +28,7 @@ from koupe.professionals.models import ProfessionalProfile
 from koupe.quotas import service as quotas
 from koupe.requests.matching import get_open_request
 from koupe.requests.models import Request
-from koupe.requests.status import require_open_request
+from koupe.requests.status import require_open_request, require_request_version
 from koupe.users.models import User
 
 
@@ -115,6 +115,28 @@ def close_offer(
     transaction.emit("offer:changed", user_ids, offer.event_payload)
 
 
+def list_overlapping_offers(
+    transaction: Transaction, professional_id: str, interval: Interval
+) -> list[tuple[Offer, Request]]:
+    """Return the professional's pending offers that overlap `interval`, by start."""
+    rows = transaction.session.execute(
+        select(Offer, Request)
+        .join(Request, Request.id == Offer.request_id)
+        .where(Offer.professional_id == professional_id, Offer.is_pending(transaction.now))
+        .order_by(Offer.proposed_start)
+    )
+    return [
+        (offer, request) for offer, request in rows if offer.proposed_interval.overlaps(interval)
+    ]
+
+
+def withdraw_overlapping_offers(
+    transaction: Transaction, professional_id: str, interval: Interval
+) -> None:
+    for offer, request in list_overlapping_offers(transaction, professional_id, interval):
+        close_offer(transaction, offer, request, reason=OfferCloseReason.SCHEDULE_CONFLICT)
+
+
 def notify_start_passed(transaction: Transaction, offer: Offer, request: Request) -> None:
     _notify(transaction, offer.professional_id, NotificationKind.OFFER_START_PASSED, offer, request)
     user_ids = [request.client_id, offer.professional_id]
@@ -128,6 +150,18 @@ def recount_offers(transaction: Transaction, request: Request) -> None:
             Offer.request_id == request.id, Offer.status != OfferStatus.WITHDRAWN, ~Offer.hidden
         )
     ).scalar_one()
+
+
+def find_start_error(
+    transaction: Transaction, professional_id: str, request: Request, interval: Interval
+) -> FieldErrorCode | None:
+    if to_local_time(interval.start, request.country).date() != request.date:
+        return "not_on_request_date"
+    if interval.start <= transaction.now:
+        return "time_passed"
+    if not is_professional_free(transaction, professional_id, interval):
+        return "schedule_conflict"
+    return None
 
 
 def _get_pending_offer(
@@ -144,20 +178,17 @@ def _validate_terms(
     transaction: Transaction, profile: ProfessionalProfile, request: Request, body: OfferInput
 ) -> dict[str, Any]:
     """Return the Offer columns that `body` sets, or raise its field errors."""
+    require_request_version(request, body.request_version)
     field_errors: dict[str, FieldErrorCode] = {}
     start = body.proposed_start
     end = start + timedelta(minutes=body.duration_min)
-    if to_local_time(start, request.country).date() != request.date:
-        field_errors["proposedStart"] = "not_on_request_date"
-    elif start <= transaction.now:
-        field_errors["proposedStart"] = "time_passed"
-    elif not is_professional_free(transaction, profile.user_id, Interval(start, end)):
-        field_errors["proposedStart"] = "schedule_conflict"
+    if start_error := find_start_error(transaction, profile.user_id, request, Interval(start, end)):
+        field_errors["proposedStart"] = start_error
     if body.place_type is PlaceType.PREMISES and profile.premises_position is None:
         field_errors["placeType"] = "premises_missing"
     if field_errors:
         raise InvalidInputError(field_errors)
-    return body.model_dump() | {
+    return body.model_dump(exclude={"request_version"}) | {
         "message": body.message or None,
         "start_notice_due_at": start,
         "is_different_time": not request.starts_at <= start <= request.expires_at,

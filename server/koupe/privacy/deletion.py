@@ -12,6 +12,7 @@ from koupe.appointments.queries import build_party_condition
 from koupe.auth.models import DeletedEmail
 from koupe.auth.service import find_user_by_email
 from koupe.auth.tokens import compute_keyed_hash
+from koupe.availability.models import BusyPeriod, WorkingPeriod
 from koupe.calendars.models import CalendarFeed
 from koupe.conversations.erasure import erase_user_conversations
 from koupe.db.transaction import Transaction
@@ -112,7 +113,14 @@ def _erase_profile(transaction: Transaction, user: User) -> None:
     profile.premises_address = profile.premises_lat = profile.premises_lng = None
     profile.area_lat = profile.area_lng = profile.area_radius_km = None
     profile.premises_locality = profile.area_locality = None
-    for model in (PortfolioItem, VerificationDocument, CalendarFeed, FactorTotal):
+    for model in (
+        BusyPeriod,
+        WorkingPeriod,
+        PortfolioItem,
+        VerificationDocument,
+        CalendarFeed,
+        FactorTotal,
+    ):
         transaction.session.execute(delete(model).filter_by(professional_id=user.id))
 
 

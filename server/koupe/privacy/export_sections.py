@@ -10,6 +10,7 @@ from sqlalchemy import Select, select
 from koupe.appointments.models import Appointment
 from koupe.appointments.queries import build_party_condition
 from koupe.auth.models import DeviceSession
+from koupe.availability.models import BusyPeriod, WorkingPeriod
 from koupe.calendars.models import CalendarFeed
 from koupe.conversations.export import select_conversation_sections
 from koupe.db.transaction import Transaction
@@ -148,6 +149,17 @@ def _select_professional_sections(user: User) -> dict[str, SectionQuery]:
             Offer.status,
             Offer.hidden,
             Offer.created_at,
+        ).filter_by(professional_id=user.id),
+        "busy-periods": select(
+            BusyPeriod.start,
+            BusyPeriod.end,
+            BusyPeriod.label,
+            BusyPeriod.address_text,
+            BusyPeriod.lat,
+            BusyPeriod.lng,
+        ).filter_by(professional_id=user.id),
+        "working-hours": select(
+            WorkingPeriod.weekday, WorkingPeriod.time_from, WorkingPeriod.time_to
         ).filter_by(professional_id=user.id),
         "portfolio": select(
             PortfolioItem.upload_id,

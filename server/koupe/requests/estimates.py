@@ -1,9 +1,10 @@
 """Estimates the professional count and the price range for a position."""
 
 import statistics
+from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import exists, select
+from sqlalchemy import ColumnElement, exists, select
 
 from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.db.transaction import Transaction
@@ -23,6 +24,8 @@ PRICE_HISTORY = timedelta(days=180)
 MIN_BOOKING_COUNT = 5
 MAX_BOOKING_COUNT = 100
 MIN_PROFESSIONAL_COUNT = 3
+MIN_USUAL_PRICE_BOOKING_COUNT = 10
+USUAL_PRICE_STEP_CENTS = 500
 
 
 def estimate_request(
@@ -39,12 +42,45 @@ def estimate_request(
     )
 
 
+def compute_usual_price(
+    transaction: Transaction, request: Request, *, professional_id: str
+) -> PriceRange | None:
+    """Return the range of the prices that other professionals were booked for near `request`.
+
+    Those are for one person, so a request for several has none.
+    """
+    if request.grid_position is None or (request.person_count or 1) > 1:
+        return None
+    is_other = Appointment.professional_id != professional_id
+    bookings = _list_bookings(
+        transaction, request.grid_position, request.country, request.service_type, is_other
+    )
+    if len(bookings) < MIN_USUAL_PRICE_BOOKING_COUNT:
+        return None
+    return _build_interquartile_range(bookings, step_cents=USUAL_PRICE_STEP_CENTS)
+
+
 def _compute_price_range(
     transaction: Transaction, cell: Position, country: Country, service_type: ServiceType
 ) -> PriceRange | None:
-    """Return the interquartile range of the latest prices, or None for an identifying sample."""
+    """Return None for an identifying sample."""
+    bookings = _list_bookings(transaction, cell, country, service_type)
+    professional_ids = {professional_id for _, professional_id in bookings}
+    if len(bookings) < MIN_BOOKING_COUNT or len(professional_ids) < MIN_PROFESSIONAL_COUNT:
+        return None
+    return _build_interquartile_range(bookings, step_cents=100)
+
+
+def _list_bookings(
+    transaction: Transaction,
+    cell: Position,
+    country: Country,
+    service_type: ServiceType,
+    *conditions: ColumnElement[bool],
+) -> Sequence[tuple[int, str]]:
+    """Return the price and the professional's id of the latest bookings around `cell`."""
     booked_cell = (Appointment.grid_lat, Appointment.grid_lng)
-    rows = transaction.session.execute(
+    return transaction.session.execute(
         select(Appointment.price_cents, Appointment.professional_id)
         .where(
             Appointment.country == country,
@@ -54,12 +90,18 @@ def _compute_price_range(
             build_box_condition(booked_cell, center=cell, radius_km=PRICE_AREA_RADIUS_KM),
             build_radius_condition(booked_cell, center=cell, radius_km=PRICE_AREA_RADIUS_KM),
             ~exists().where(Request.id == Appointment.request_id, Request.person_count > 1),
+            *conditions,
         )
         .order_by(Appointment.created_at.desc())
         .limit(MAX_BOOKING_COUNT)
     ).all()
-    professional_ids = {professional_id for _, professional_id in rows}
-    if len(rows) < MIN_BOOKING_COUNT or len(professional_ids) < MIN_PROFESSIONAL_COUNT:
-        return None
-    low, _, high = statistics.quantiles([price for price, _ in rows], method="inclusive")
-    return PriceRange(low_cents=round(low, -2), high_cents=round(high, -2))
+
+
+def _build_interquartile_range(
+    bookings: Sequence[tuple[int, str]], *, step_cents: int
+) -> PriceRange:
+    low, _, high = statistics.quantiles([price for price, _ in bookings], method="inclusive")
+    return PriceRange(
+        low_cents=round(low / step_cents) * step_cents,
+        high_cents=round(high / step_cents) * step_cents,
+    )

@@ -79,6 +79,7 @@ def get_own_offer_fields(
         "status": offer.get_status(now),
         "close_reason": offer.get_close_reason(now),
         "version": offer.version,
+        "is_seen": offer.is_seen,
         "is_different_time": offer.is_different_time,
         "appointment_id": appointment_id,
         "appointment_status": appointment_status,

@@ -1,25 +1,29 @@
 """Applies `schedule_fit` to requests, with their candidate starts and default terms."""
 
-import math
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import datetime, time, timedelta
+from datetime import datetime, timedelta
 
-from sqlalchemy import func, select, tuple_
+from sqlalchemy import select
 
-from koupe.availability.intervals import Interval
-from koupe.availability.queries import get_busy_intervals
+from koupe.availability.intervals import Interval, get_day_interval, get_days_interval
+from koupe.availability.models import WorkingPeriod
+from koupe.availability.queries import (
+    MAX_APPOINTMENT_DURATION,
+    get_busy_intervals,
+    list_slot_starts,
+    list_working_periods,
+)
 from koupe.availability.schedule_fit import BusyInterval, DaySchedule, Slot, choose_best_slot
-from koupe.clock import to_instant
+from koupe.availability.working_hours import list_working_intervals
 from koupe.db.transaction import Transaction
 from koupe.enums import PlaceType, ServiceType
 from koupe.geometry import compute_distance_km
-from koupe.offers.models import MAX_DURATION_MIN, Offer
+from koupe.offers.models import Offer
 from koupe.professionals.models import ProfessionalProfile
 from koupe.requests.models import PlacePreference, Request
 
-SLOT_INTERVAL = timedelta(minutes=30)
-# An appointment this close to a slot affects its rating, even if it is on an adjacent date.
+# An interval this close to a slot affects its rating, even if it is on an adjacent date.
 NEIGHBOR_MARGIN = timedelta(hours=3)
 
 TYPICAL_DURATIONS_MIN = {
@@ -38,26 +42,28 @@ class SlotTerms:
     duration_min: int
     place_type: PlaceType
 
+    @property
+    def duration(self) -> timedelta:
+        return timedelta(minutes=self.duration_min)
+
 
 def list_candidate_starts(request: Request) -> list[datetime]:
-    slot_count = math.ceil((request.expires_at - request.starts_at) / SLOT_INTERVAL)
-    return [request.starts_at + index * SLOT_INTERVAL for index in range(slot_count)]
+    return list_slot_starts(Interval(request.starts_at, request.expires_at))
 
 
 def get_last_offers(transaction: Transaction, professional_id: str) -> dict[ServiceType, Offer]:
     """Return the professional's most recent offer for each service."""
-    is_own_offer = Offer.professional_id == professional_id
-    latest_times = (
-        select(Offer.service_type, func.max(Offer.created_at))
-        .where(is_own_offer)
-        .group_by(Offer.service_type)
+    # One index lookup for each service; GROUP BY would read the professional's whole history.
+    latest_ids = [
+        select(Offer.id)
+        .filter_by(professional_id=professional_id, service_type=service_type)
+        .order_by(Offer.created_at.desc())
+        .limit(1)
         .correlate(None)
-    )
-    offers = transaction.session.scalars(
-        select(Offer).where(
-            is_own_offer, tuple_(Offer.service_type, Offer.created_at).in_(latest_times)
-        )
-    )
+        .scalar_subquery()
+        for service_type in ServiceType
+    ]
+    offers = transaction.session.scalars(select(Offer).where(Offer.id.in_(latest_ids)))
     return {offer.service_type: offer for offer in offers}
 
 
@@ -75,6 +81,17 @@ def get_default_terms(
     return SlotTerms(last_offer.duration_min if last_offer else typical_duration_min, place_type)
 
 
+def get_busy_intervals_near(
+    transaction: Transaction, professional_id: str, requests: Sequence[Request]
+) -> list[BusyInterval]:
+    """Return every interval that can affect a start on the date of one of `requests`."""
+    if not requests:
+        return []
+    dates = [request.date for request in requests]
+    period = get_days_interval(min(dates), max(dates), requests[0].country)
+    return get_busy_intervals(transaction, professional_id, _extend_period(period))
+
+
 def evaluate_starts(
     starts: Sequence[datetime],
     *,
@@ -82,6 +99,7 @@ def evaluate_starts(
     request: Request,
     terms: SlotTerms,
     busy_intervals: Sequence[BusyInterval],
+    working_periods: Sequence[WorkingPeriod] = (),
     now: datetime,
 ) -> list[Slot]:
     """Return a slot for each of the sorted `starts`, or none if the location has been erased."""
@@ -90,14 +108,23 @@ def evaluate_starts(
         return []
     premises = profile.premises_position if terms.place_type is PlaceType.PREMISES else None
     position = premises or client_position
-    duration = timedelta(minutes=terms.duration_min)
-    period = _get_relevant_period(request, Interval(starts[0], starts[-1] + duration))
-    intervals = [interval for interval in busy_intervals if interval.overlaps(period)]
-    day = DaySchedule(intervals, profile.area_center or position, now)
+    slot_range = Interval(starts[0], starts[-1] + terms.duration)
+    period = _get_relevant_period(request, slot_range)
+    day = DaySchedule(
+        [interval for interval in busy_intervals if interval.overlaps(period)],
+        profile.area_center or position,
+        now,
+        list_working_intervals(working_periods, within=slot_range, country=request.country)
+        if working_periods
+        else None,
+    )
     client_travel_km = compute_distance_km(*client_position, *position)
     return [
         day.evaluate_slot(
-            start=start, duration=duration, position=position, client_travel_km=client_travel_km
+            start=start,
+            duration=terms.duration,
+            position=position,
+            client_travel_km=client_travel_km,
         )
         for start in starts
     ]
@@ -107,11 +134,12 @@ def find_fitting_request_ids(
     transaction: Transaction, profile: ProfessionalProfile, requests: Sequence[Request]
 ) -> set[str]:
     """Return the ids of the requests whose suggested start, for the default terms, has a fit."""
-    busy_intervals = get_busy_intervals(transaction, profile.user_id) if requests else []
+    busy_intervals = get_busy_intervals_near(transaction, profile.user_id, requests)
     candidates = [request for request in requests if _has_interval_near(request, busy_intervals)]
     if not candidates:
         return set()
     last_offers = get_last_offers(transaction, profile.user_id)
+    working_periods = list_working_periods(transaction, profile.user_id)
 
     def has_schedule_fit(request: Request) -> bool:
         slots = evaluate_starts(
@@ -120,6 +148,7 @@ def find_fitting_request_ids(
             request=request,
             terms=get_default_terms(profile, request, last_offers.get(request.service_type)),
             busy_intervals=busy_intervals,
+            working_periods=working_periods,
             now=transaction.now,
         )
         best_slot = choose_best_slot(slots)
@@ -130,18 +159,21 @@ def find_fitting_request_ids(
 
 def _has_interval_near(request: Request, busy_intervals: Sequence[BusyInterval]) -> bool:
     """Return False where no duration can have a schedule fit, which saves rating the starts."""
-    period = Interval(
-        request.starts_at - NEIGHBOR_MARGIN,
-        request.expires_at + timedelta(minutes=MAX_DURATION_MIN) + NEIGHBOR_MARGIN,
-    )
+    period = _extend_period(Interval(request.starts_at, request.expires_at))
     return any(interval.overlaps(period) for interval in busy_intervals)
+
+
+def _extend_period(period: Interval) -> Interval:
+    """Return the time in which an interval can affect a slot that starts in `period`."""
+    return Interval(
+        period.start - NEIGHBOR_MARGIN, period.end + MAX_APPOINTMENT_DURATION + NEIGHBOR_MARGIN
+    )
 
 
 def _get_relevant_period(request: Request, slot_range: Interval) -> Interval:
     """Return the request's local date, extended past midnight where `slot_range` is close to it."""
-    date_start = to_instant(request.date, time.min, request.country)
-    date_end = to_instant(request.date + timedelta(days=1), time.min, request.country)
+    day = get_day_interval(request.date, request.country)
     return Interval(
-        min(date_start, slot_range.start - NEIGHBOR_MARGIN),
-        max(date_end, slot_range.end + NEIGHBOR_MARGIN),
+        min(day.start, slot_range.start - NEIGHBOR_MARGIN),
+        max(day.end, slot_range.end + NEIGHBOR_MARGIN),
     )

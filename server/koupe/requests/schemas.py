@@ -198,6 +198,7 @@ class OwnOffer(Schema):
     status: OfferStatus
     close_reason: OfferCloseReason | None
     version: int
+    is_seen: bool = Field(description="The client has seen this version.")
     is_different_time: bool
     appointment_id: str | None
     appointment_status: AppointmentStatus | None

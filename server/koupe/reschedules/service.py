@@ -16,7 +16,7 @@ from koupe.appointments.service import (
 )
 from koupe.availability.intervals import Interval
 from koupe.availability.queries import is_professional_free
-from koupe.bookings.service import LOCATION_RETENTION, withdraw_overlapping_offers
+from koupe.bookings.service import LOCATION_RETENTION
 from koupe.clock import to_local_time
 from koupe.conversations.lines import add_appointment_line
 from koupe.conversations.models import LineKind
@@ -31,6 +31,7 @@ from koupe.errors import (
 from koupe.notifications.models import IS_INBOX_ENTRY, Notification, NotificationKind
 from koupe.notifications.service import create_notification
 from koupe.offers.models import Offer
+from koupe.offers.service import withdraw_overlapping_offers
 from koupe.requests.models import Request
 from koupe.reschedules.models import ProposalStatus, RescheduleProposal
 from koupe.reschedules.queries import get_own_proposal, list_allowed_dates
@@ -176,7 +177,9 @@ def _move_appointment(transaction: Transaction, appointment: Appointment, start:
     offer = session.get_one(Offer, appointment.offer_id)
     offer.proposed_start = start
     transaction.emit("offer:changed", appointment.party_ids, offer.event_payload)
-    withdraw_overlapping_offers(transaction, appointment)
+    withdraw_overlapping_offers(
+        transaction, appointment.professional_id, Interval(appointment.start, appointment.end)
+    )
 
 
 def _replace_reminders(transaction: Transaction, appointment: Appointment) -> None:

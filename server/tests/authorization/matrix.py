@@ -8,6 +8,7 @@ from pathlib import Path
 from tests.support.factories import ATHENS, build_jpeg, build_offer_body, build_request_body
 from tests.support.moderation import DECISION
 from tests.support.scenario import UPCOMING_DAY
+from tests.support.schedules import build_busy_period_body
 from tests.support.sign_in import EMAIL
 
 # The drift check keeps this file equal to what the application generates.
@@ -25,7 +26,10 @@ TARGET_TYPES = {
     "accepted": "professional",
     "appointment": "appointment",
 }
+BUSY_PERIOD = build_busy_period_body(day=UPCOMING_DAY)
 QUERIES = {
+    "get_schedule": {"date": UPCOMING_DAY},
+    "get_overlaps": BUSY_PERIOD,
     "search_places": {"query": "Athens", "country": "GR"},
     "get_pin_location": ATHENS,
     "estimate_area_demand": {**ATHENS, "radiusKm": 5},
@@ -110,6 +114,10 @@ def build_body(scenario, row):
         "set_rebooking_reminder": {"weekCount": 6},
         "create_offer": offer,
         "update_offer": offer,
+        "mark_offers_seen": {"offers": [{"id": scenario.ids["pending_offer"], "version": 1}]},
+        "create_busy_period": BUSY_PERIOD,
+        "update_busy_period": BUSY_PERIOD,
+        "save_working_hours": {"periods": []},
         "accept_offer": {"version": 1},
         "cancel_appointment": {"reasonCode": "illness"},
         "propose_reschedule": {"start": f"{UPCOMING_DAY}T17:00+02:00"},

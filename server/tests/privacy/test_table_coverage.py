@@ -41,6 +41,7 @@ KEPT_UNTIL_DELETION = {
     "rebooking_reminders",
     "professional_profiles",
     "portfolio_items",
+    "working_periods",
     "offers",
     "reschedule_proposals",
     "disputes",

@@ -30,6 +30,7 @@ from tests.support.moderation import (
     send_report,
 )
 from tests.support.notifications import create_second_session
+from tests.support.schedules import create_busy_period
 from tests.support.sign_in import request_code, sign_in
 from tests.support.snapshots import Snapshot
 
@@ -215,6 +216,9 @@ def _create_account_resources(actors):
     feed_url = read_json(actors["accepted"].put("/me/calendar-feed"))["url"]
     return {
         "feed_token": PurePosixPath(feed_url).stem,
+        "busy_period": create_busy_period(actors["accepted"], "20:00", "21:00", day=UPCOMING_DAY)[
+            "id"
+        ],
         "block": read_json(owner.post("/me/blocks", block))["id"],
         "notification": owner.list_items("/notifications")[0]["id"],
         "sign_up_token": sign_in(owner.api, "newcomer@example.com")["signUpToken"],

@@ -9,6 +9,7 @@ import { offerRules } from './offers';
 import { profileRules } from './profiles';
 import { requestRules } from './requests';
 import { resultRules } from './results';
+import { scheduleRules } from './schedules';
 import type { CacheRules } from './types';
 
 const FEATURE_RULES: CacheRules[] = [
@@ -19,6 +20,7 @@ const FEATURE_RULES: CacheRules[] = [
   offerRules,
   profileRules,
   requestRules,
+  scheduleRules,
   resultRules,
 ];
 

@@ -59,7 +59,7 @@ function migrateProfessionalRequest(request: V1.ProfessionalRequest): Api.Profes
 }
 
 function migrateOwnOffer(offer: V1.OwnOffer): Api.OwnOffer {
-  return { ...offer, isHidden: false, appointmentStatus: null };
+  return { ...offer, isHidden: false, isSeen: false, appointmentStatus: null };
 }
 
 function migrateSentOffer(offer: V1.SentOffer): Api.SentOffer {
@@ -67,7 +67,7 @@ function migrateSentOffer(offer: V1.SentOffer): Api.SentOffer {
 }
 
 function migrateReceivedOffer(offer: V1.ReceivedOffer): Api.ReceivedOffer {
-  return { ...offer, professional: migrateProfessionalSummary(offer.professional) };
+  return { ...offer, isSeen: false, professional: migrateProfessionalSummary(offer.professional) };
 }
 
 function migrateAppointment(appointment: V1.AppointmentDetail): Api.AppointmentDetail {

@@ -1,0 +1,112 @@
+"""Finds the free time in a professional's working hours, and the open requests that fit it."""
+
+import math
+from collections.abc import Sequence
+from datetime import UTC, date, datetime, timedelta
+
+from sqlalchemy import exists, select
+
+from koupe.availability.intervals import Interval, subtract_intervals
+from koupe.availability.schedule_fit import BusyInterval
+from koupe.db.transaction import Transaction
+from koupe.offers.models import Offer, OfferStatus
+from koupe.professionals.models import ProfessionalProfile
+from koupe.requests import schedule
+from koupe.requests.matching import build_nearby_condition
+from koupe.requests.models import Request
+from koupe.schedules.schemas import GapEntry, GapRequest
+from koupe.users.models import User
+
+MIN_GAP_DURATION = timedelta(minutes=30)
+# A gap that has begun starts at the next multiple of this.
+GAP_START_STEP = timedelta(minutes=15)
+# Only the newest of a schedule's open requests are rated.
+MAX_REQUEST_COUNT = 300
+
+
+def list_gaps(
+    working_intervals: Sequence[Interval], busy_intervals: Sequence[Interval], *, now: datetime
+) -> list[Interval]:
+    step_seconds = GAP_START_STEP.total_seconds()
+    earliest = datetime.fromtimestamp(math.ceil(now.timestamp() / step_seconds) * step_seconds, UTC)
+    remainders = (Interval(max(row.start, earliest), row.end) for row in working_intervals)
+    return [
+        gap
+        for remainder in remainders
+        for gap in subtract_intervals(remainder, busy_intervals)
+        if gap.duration >= MIN_GAP_DURATION
+    ]
+
+
+def build_gap_entries(
+    transaction: Transaction,
+    user: User,
+    profile: ProfessionalProfile,
+    gaps_by_date: dict[date, list[Interval]],
+) -> dict[date, list[GapEntry]]:
+    entries_by_date = {
+        day: [GapEntry(kind="gap", start=gap.start, end=gap.end, requests=[]) for gap in gaps]
+        for day, gaps in gaps_by_date.items()
+    }
+    dates = [day for day, gaps in gaps_by_date.items() if gaps]
+    requests = _list_unanswered_requests(transaction, profile, dates) if dates else []
+    if not requests:
+        return entries_by_date
+    busy_intervals = schedule.get_busy_intervals_near(transaction, user.id, requests)
+    last_offers = schedule.get_last_offers(transaction, user.id)
+    for request in sorted(requests, key=lambda row: row.starts_at):
+        terms = schedule.get_default_terms(profile, request, last_offers.get(request.service_type))
+        slots = _list_free_slots(transaction, profile, request, terms, busy_intervals)
+        for gap, entry in zip(
+            gaps_by_date[request.date], entries_by_date[request.date], strict=True
+        ):
+            if slot := next((slot for slot in slots if gap.contains(slot)), None):
+                entry.requests.append(
+                    GapRequest(
+                        id=request.id,
+                        service_type=request.service_type,
+                        locality=request.locality[user.language],
+                        start=slot.start,
+                    )
+                )
+    return entries_by_date
+
+
+def _list_unanswered_requests(
+    transaction: Transaction, profile: ProfessionalProfile, dates: Sequence[date]
+) -> Sequence[Request]:
+    has_own_offer = exists().where(
+        Offer.request_id == Request.id,
+        Offer.professional_id == profile.user_id,
+        Offer.status == OfferStatus.PENDING,
+    )
+    return transaction.session.scalars(
+        select(Request)
+        .where(
+            build_nearby_condition(profile, transaction.now),
+            Request.date.in_(dates),
+            ~has_own_offer,
+        )
+        .order_by(Request.created_at.desc())
+        .limit(MAX_REQUEST_COUNT)
+    ).all()
+
+
+def _list_free_slots(
+    transaction: Transaction,
+    profile: ProfessionalProfile,
+    request: Request,
+    terms: schedule.SlotTerms,
+    busy_intervals: Sequence[BusyInterval],
+) -> list[Interval]:
+    slots = schedule.evaluate_starts(
+        schedule.list_candidate_starts(request),
+        profile=profile,
+        request=request,
+        terms=terms,
+        busy_intervals=busy_intervals,
+        now=transaction.now,
+    )
+    return [
+        Interval(slot.start, slot.start + terms.duration) for slot in slots if slot.is_suggestible
+    ]
