@@ -125,7 +125,7 @@ test('accepting', async ({ app, page, testApi, t, capture }) => {
   await app.getButton(t('requests:compare.action')).click();
   await capture('compare-long-values');
   await app.getButton(LONG_NAME).click();
-  await expect(app.getText(t('professionals:noPhotos'))).toBeVisible();
+  await expect(app.getText(t('verified'))).toBeVisible();
   await capture('professional-new');
 
   await getAcceptButton(LONG_NAME).click();

@@ -132,6 +132,7 @@ export function buildPublicProfile(overrides: Partial<Api.PublicProfile> = {}) {
     bio: 'Colourist for eleven years.',
     services: ['cut'],
     portfolio: [],
+    returningClientCount: 0,
     ratingDistribution: [0, 0, 0, 0, 0],
     ...overrides,
   } as Api.PublicProfile;

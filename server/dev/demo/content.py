@@ -8,7 +8,9 @@ from typing import Any, Literal
 from pydantic import BaseModel, ConfigDict, TypeAdapter
 
 from koupe.enums import Country, PlaceType, ServiceType
+from koupe.professionals.models import SpokenLanguage
 from koupe.requests.models import ColorHistory, HairLength, HairTexture
+from koupe.statistics.models import DecidingFactor
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 
@@ -35,6 +37,8 @@ class ProfessionalContent(PersonContent):
     bio: str
     avatar: str | None = None
     premises: str | None = None
+    salon_name: str | None = None
+    languages: list[SpokenLanguage] = []
 
 
 class PeopleContent(Content):
@@ -90,6 +94,7 @@ class RequestContent(Content):
         "open", "cancelled", "expired", "booked", "appointment_cancelled", "completed", "reviewed"
     ] = "open"
     cancellation_reason: MarketText = {}
+    deciding_factor: DecidingFactor | None = None
     review: ReviewContent | None = None
 
 

@@ -6,11 +6,19 @@ from datetime import time
 from dev.demo.content import REPUTATION, OfferContent, RequestContent
 from koupe.enums import ServiceType
 from koupe.requests.schedule import TYPICAL_DURATIONS_MIN
+from koupe.statistics.models import DecidingFactor
 
 RANDOM_SEED = 1
 # Shorter than the retention of a request's location, so that no erasure is due at start-up.
 HISTORY_DAYS = 80
 CLIENT_KEYS = ("neighbour", "student", "suburb", "centre", "parent", "regular", "expat")
+DECIDING_FACTORS = (
+    DecidingFactor.TIME,
+    DecidingFactor.PORTFOLIO,
+    DecidingFactor.TIME,
+    DecidingFactor.PRICE,
+    DecidingFactor.PORTFOLIO,
+)
 PRICE_RANGES = {
     ServiceType.CUT: (18, 38),
     ServiceType.COLOUR: (44, 78),
@@ -42,13 +50,16 @@ def _generate_request(
         duration_min=TYPICAL_DURATIONS_MIN[service_type],
         start=time(generator.randint(10, 17)),
     )
+    # The demo login competes for the other professionals' bookings, which fills its results.
+    lost_offer = offer.model_copy(update={"professional": "demo", "price": offer.price + 4})
     return RequestContent(
         client=CLIENT_KEYS[(index + review_offset) % len(CLIENT_KEYS)],
         service_type=service_type,
         posted_hours_ago=(days_ago + 3) * 24,
         day=-days_ago,
         window=(time(10), time(19)),
-        offers=[offer],
+        offers=[offer] if professional_key == "demo" else [offer, lost_offer],
+        deciding_factor=DECIDING_FACTORS[index % len(DECIDING_FACTORS)],
         outcome="reviewed",
         review=REPUTATION.reviews[(index + review_offset) % len(REPUTATION.reviews)],
     )

@@ -68,6 +68,8 @@ def _fill_profile(market: Market, key: str, content: ProfessionalContent) -> Non
     transaction, user = market.transaction, market.professionals[key]
     body = ProfileUpdate(
         bio=content.bio,
+        salon_name=content.salon_name,
+        spoken_languages=content.languages,
         services=REPUTATION.professionals[key].services,
         area_lat=content.lat,
         area_lng=content.lng,

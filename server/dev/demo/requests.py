@@ -17,6 +17,7 @@ from koupe.requests.schemas import RequestInput
 from koupe.requests.service import create_request
 from koupe.reviews import service as reviews
 from koupe.reviews.schemas import ReplyInput, ReviewInput
+from koupe.statistics.factors import save_answer
 from koupe.uploads.models import UploadPurpose
 from koupe.users.models import User
 
@@ -39,6 +40,10 @@ def seed_request(market: Market, content: RequestContent) -> None:
         appointment_id = bookings.accept_offer(
             transaction, client, offer_id=offer_ids[0], version=1
         )
+        if content.deciding_factor:
+            save_answer(
+                transaction, client, appointment_id=appointment_id, factor=content.deciding_factor
+            )
         _close_appointment(
             market, content, transaction.session.get_one(Appointment, appointment_id)
         )
@@ -126,7 +131,11 @@ def _write_review(
     professional: User,
 ) -> None:
     transaction = market.transaction
-    body = ReviewInput(stars=content.stars, text=content.text.get(market.country))
+    body = ReviewInput(
+        stars=content.stars,
+        text=content.text.get(market.country),
+        paid_agreed_price=content.stars >= 4,
+    )
     review_id = reviews.create_review(transaction, client, appointment_id=appointment.id, body=body)
     if content.reply:
         transaction.now += RESPONSE_DELAY

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import type { PublicProfile } from '@/api';
 import { renderComponent } from '@/testing/renderComponent';
 import { buildPublicProfile } from '@/testing/responses';
 
@@ -31,4 +32,30 @@ test('reviews that failed to load can be refetched', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
   expect(query.refetch).toHaveBeenCalled();
+});
+
+test.each([
+  [3, 1, null],
+  [4, 1, '1 cancellation in 5 appointments'],
+  [5, 0, 'No cancellations in 5 appointments'],
+])(
+  'with %i completed and %i cancelled, the record says %p',
+  (completedCount, cancelledCount, text) => {
+    renderComponent(
+      <ProfileOverview profile={buildPublicProfile({ completedCount, cancelledCount })} />,
+    );
+
+    expect(screen.queryByText(/cancellation/)?.props.children ?? null).toBe(text);
+  },
+);
+
+test.each<[Partial<PublicProfile>, string]>([
+  [{ priceRecord: { keptCount: 15, answerCount: 16 } }, '15 of 16'],
+  [{ spokenLanguages: ['el', 'en'] }, 'Greek, English'],
+  [{ salonName: 'Studio Chalkos', premisesLocality: 'Pangrati' }, 'Studio Chalkos · Pangrati'],
+  [{ returningClientCount: 6 }, 'booked again'],
+])('the overview of %j shows "%s"', (fields, text) => {
+  renderComponent(<ProfileOverview profile={buildPublicProfile(fields)} />);
+
+  expect(screen.getByText(text)).toBeVisible();
 });

@@ -232,6 +232,20 @@ const UNKEYED_WRITES: WriteCase[] = [
       await openScreen(actor, '/profile');
     },
   },
+  {
+    route: 'PUT /v1/me/calendar-feed',
+    button: 'Create my link',
+    arrange: async () => openScreen(await testApi.createProfessional(), '/account/calendar-feed'),
+  },
+  {
+    route: 'DELETE /v1/me/calendar-feed',
+    button: 'Turn off',
+    async arrange() {
+      const actor = await testApi.createProfessional();
+      await testApi.send(actor, 'PUT', '/v1/me/calendar-feed');
+      await openScreen(actor, '/account/calendar-feed', 'Turn off the link');
+    },
+  },
   // Every decision of a moderator is sent by one of two buttons: with a confirmation or a reason.
   {
     route: 'POST /v1/moderation/verifications/*/approve',

@@ -1,0 +1,51 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+import { Share } from 'react-native';
+
+import { pressButton } from '@/testing/interactions';
+import { renderApp, testApi } from '@/testing/renderApp';
+
+afterEach(() => jest.restoreAllMocks());
+
+/** Creates the link in the app, and returns the address that the screen shows. */
+async function createLink() {
+  await renderApp({ actor: await testApi.createProfessional(), path: '/account/calendar-feed' });
+  await pressButton('Create my link');
+  return (await screen.findByText(/\.ics$/)).props.children as string;
+}
+
+test('the address serves a calendar without a session', async () => {
+  const url = await createLink();
+
+  const response = await fetch(url);
+
+  expect(await response.text()).toMatch(/^BEGIN:VCALENDAR/);
+});
+
+test('the address can be shared', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const url = await createLink();
+
+  await pressButton('Copy or send the link');
+
+  await waitFor(() => expect(share).toHaveBeenCalledWith({ message: url }));
+});
+
+test('Apple Calendar gets a webcal address', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const url = await createLink();
+
+  await pressButton('Add to Apple Calendar');
+
+  await waitFor(() => expect(openUrl).toHaveBeenCalledWith(url.replace('http:', 'webcal:')));
+});
+
+test('turning the link off revokes the address', async () => {
+  const url = await createLink();
+  await pressButton('Turn off the link');
+
+  await pressButton('Turn off');
+
+  await screen.findByText('Create my link');
+  expect((await fetch(url)).status).toBe(404);
+});
