@@ -35,10 +35,22 @@ const SOURCES = {
 
 export type IllustrationName = keyof typeof SOURCES;
 
-export function Illustration({ name }: { name: IllustrationName }): ReactElement {
+const IMAGE_SIZE_RATIO = 0.66;
+
+type IllustrationProps = { name: IllustrationName; size?: number };
+
+export function Illustration({ name, size = 128 }: IllustrationProps): ReactElement {
+  const imageSize = Math.round(size * IMAGE_SIZE_RATIO);
   return (
-    <View className="h-32 w-32 items-center justify-center self-center rounded-full bg-primary-container">
-      <Image source={SOURCES[name]} accessibilityLabel="" style={{ width: 84, height: 84 }} />
+    <View
+      className="items-center justify-center self-center rounded-full bg-primary-container"
+      style={{ width: size, height: size }}
+    >
+      <Image
+        source={SOURCES[name]}
+        accessibilityLabel=""
+        style={{ width: imageSize, height: imageSize }}
+      />
     </View>
   );
 }

@@ -26,7 +26,7 @@ def render_feed(appointments: Iterable[Appointment], language: Language, *, now:
     calendar.refresh_interval = FEED_REFRESH_INTERVAL
     for appointment in appointments:
         calendar.add_component(_build_event(appointment, language, now))
-    return calendar.to_ical()
+    return bytes(calendar.to_ical())
 
 
 def get_invitation_method(appointment: Appointment) -> InvitationMethod:
@@ -45,7 +45,7 @@ def render_invitation(
     event.attendees = [vCalAddress.new(recipient, partstat="ACCEPTED", rsvp=False)]
     calendar = _create_calendar(get_invitation_method(appointment))
     calendar.add_component(event)
-    return calendar.to_ical()
+    return bytes(calendar.to_ical())
 
 
 def _create_calendar(method: InvitationMethod | Literal["PUBLISH"]) -> Calendar:

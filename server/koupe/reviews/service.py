@@ -87,7 +87,8 @@ def recompute_rating(transaction: Transaction, professional_id: str) -> None:
     ).one()
     profile.price_answer_count, profile.price_kept_count = transaction.session.execute(
         visible_reviews.with_only_columns(
-            func.count(Review.paid_agreed_price), func.count().filter(Review.paid_agreed_price)
+            func.count(Review.paid_agreed_price),
+            func.count().filter(Review.paid_agreed_price.is_(True)),
         )
     ).one()
     transaction.emit("profile:changed", [professional_id], {"professionalId": professional_id})

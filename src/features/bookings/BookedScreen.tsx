@@ -7,23 +7,22 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { api, type AppointmentDetail } from '@/api';
 import {
-  Avatar,
   Button,
-  Card,
   Header,
   Illustration,
   QueryContent,
-  Rating,
   Screen,
   ScreenFooter,
   ScreenScrollView,
   Text,
 } from '@/components';
 import { AddToCalendarButton } from '@/features/appointments/AddToCalendarButton';
+import { AgreementCard } from '@/features/appointments/AgreementCard';
+import { AppointmentHero } from '@/features/appointments/AppointmentHero';
+import { FactorQuestionCard } from '@/features/results/FactorQuestionCard';
 import { motion } from '@/theme';
 import { HOME_PATHS } from '@/utils/navigation';
-
-import { BookingTerms } from './BookingTerms';
+import { useNow } from '@/utils/useNow';
 
 const ENTERING_ANIMATION = ZoomIn.duration(motion.transitionDurationMs);
 
@@ -33,7 +32,7 @@ function goHome(): void {
 
 function Confirmation({ appointment }: { appointment: AppointmentDetail }): ReactElement {
   const { t } = useTranslation(['requests', 'common']);
-  const { displayName, avatar, ratingAvg, ratingCount } = appointment.professional;
+  const now = useNow();
   useEffect(() => {
     void notificationAsync(NotificationFeedbackType.Success);
   }, []);
@@ -41,43 +40,30 @@ function Confirmation({ appointment }: { appointment: AppointmentDetail }): Reac
   return (
     <>
       <ScreenScrollView>
-        <View className="grow justify-center gap-1.5 pb-1">
+        <View className="flex-row items-center gap-3 py-1">
           <Animated.View entering={ENTERING_ANIMATION}>
-            <Illustration name="partyPopper" />
+            <Illustration name="partyPopper" size={64} />
           </Animated.View>
-          <Text role="heading" variant="title" className="text-center">
-            {t('booked.title')}
-          </Text>
-          <Text color="textSecondary" className="text-center">
-            {t('booked.message')}
-          </Text>
-        </View>
-        <Card accent="success">
-          <View className="flex-row items-center gap-3">
-            <Avatar name={displayName} image={avatar} />
-            <View className="flex-1 items-start gap-0.5">
-              <Text variant="subheading">{displayName}</Text>
-              <Rating average={ratingAvg} count={ratingCount} isVerbose />
-            </View>
+          <View className="flex-1">
+            <Text role="heading" variant="title">
+              {t('booked.title')}
+            </Text>
+            <Text color="textSecondary">{t('booked.message')}</Text>
           </View>
-          <BookingTerms
-            {...appointment}
-            address={appointment.addressText ?? appointment.locality}
-          />
-        </Card>
+        </View>
+        <AppointmentHero appointment={appointment} now={now}>
+          <AddToCalendarButton appointment={appointment} variant="onHero" />
+        </AppointmentHero>
+        <FactorQuestionCard appointmentId={appointment.id} />
+        <AgreementCard appointment={{ ...appointment, request: null }} />
       </ScreenScrollView>
       <ScreenFooter>
-        <View className="flex-1 gap-2">
-          <AddToCalendarButton appointment={appointment} variant="secondary" />
-          <View className="flex-row gap-2">
-            <Button variant="secondary" label={t('booked.done')} onPress={goHome} />
-            <Button
-              label={t('common:viewAppointment')}
-              onPress={() => router.push(`/appointments/${appointment.id}`)}
-              className="flex-1"
-            />
-          </View>
-        </View>
+        <Button variant="tonal" label={t('booked.done')} onPress={goHome} />
+        <Button
+          label={t('common:viewAppointment')}
+          onPress={() => router.push(`/appointments/${appointment.id}`)}
+          className="flex-1"
+        />
       </ScreenFooter>
     </>
   );

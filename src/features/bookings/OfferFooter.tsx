@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ClientRequest, ReceivedOffer } from '@/api';
-import { ScreenFooter, Text, useTimeZoneLabel } from '@/components';
+import { IconButton, ScreenFooter, Text, useTimeZoneLabel } from '@/components';
 import { useClientRequest } from '@/features/requestDetails/useClientRequest';
 import { useFormatters } from '@/i18n';
+import { openConversation } from '@/utils/navigation';
 import { TIME_ZONES } from '@/utils/time';
 
 import { AcceptButton } from './AcceptButton';
@@ -34,7 +35,7 @@ type OfferFooterProps = { requestId: string; professionalId: string };
 
 /** The professional's latest offer and its Accept button, from the request screen's cache entries. */
 export function OfferFooter({ requestId, professionalId }: OfferFooterProps): ReactElement | null {
-  const { t } = useTranslation('errors');
+  const { t } = useTranslation(['errors', 'messages']);
   const request = useClientRequest(requestId, { refetchOnMountOrArgChange: false }).currentData;
   const { query, offers } = useReceivedOffers(requestId, { refetchOnMountOrArgChange: false });
   const [offerToAccept, setOfferToAccept] = useState<ReceivedOffer | null>(null);
@@ -45,12 +46,17 @@ export function OfferFooter({ requestId, professionalId }: OfferFooterProps): Re
       {offer ? (
         <>
           <OfferSummary offer={offer} request={request} />
+          <IconButton
+            icon="message-text-outline"
+            accessibilityLabel={t('messages:actions.message')}
+            onPress={() => openConversation({ requestId, professionalId })}
+          />
           {offer.actions.includes('accept') ? (
             <AcceptButton
               size="large"
               offer={offer}
               onAccept={setOfferToAccept}
-              className="w-[55%]"
+              className="w-[40%]"
             />
           ) : (
             <OfferStatusBadge offer={offer} />

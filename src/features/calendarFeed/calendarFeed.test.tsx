@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import * as Linking from 'expo-linking';
-import { Share } from 'react-native';
+import { Linking, Share } from 'react-native';
 
 import { pressButton } from '@/testing/interactions';
 import { renderApp, testApi } from '@/testing/renderApp';

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PublicProfile } from '@/api';
 import { Header, IconButton, OverflowMenu } from '@/components';
 import { BlockDialog } from '@/features/moderation/BlockDialog';
+import { useOpenReportSheet } from '@/features/moderation/useOpenReportSheet';
 import { useUnblock } from '@/features/moderation/useUnblock';
 import { useAccount, useIsOnline } from '@/store';
 import { goBack } from '@/utils/navigation';
@@ -19,6 +20,7 @@ export function ProfileHeader({ profile, isCoverVisible }: ProfileHeaderProps): 
   const isOnline = useIsOnline();
   const canBlock = useAccount().role === 'client';
   const [isBlocking, setIsBlocking] = useState(false);
+  const openReportSheet = useOpenReportSheet();
   const unblocking = useUnblock();
   const { blockId } = profile;
   const isTransparent = isOnline && isCoverVisible;
@@ -27,6 +29,11 @@ export function ProfileHeader({ profile, isCoverVisible }: ProfileHeaderProps): 
     <OverflowMenu
       variant={isTransparent ? 'overlay' : 'tonal'}
       items={[
+        {
+          icon: 'flag-outline',
+          label: t('moderation:report.person'),
+          onPress: () => openReportSheet('person', profile.id),
+        },
         blockId !== null && {
           icon: 'account-check-outline',
           label: t('moderation:unblock.namedLabel', { name: profile.displayName }),
