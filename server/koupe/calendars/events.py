@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from datetime import datetime, timedelta
 from typing import Literal
 
-from icalendar import STATUS, Calendar, Event, vCalAddress
+from icalendar import STATUS, Calendar, Event, Timezone, vCalAddress
 
 from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.enums import Language
@@ -16,6 +16,7 @@ MESSAGES = MessageCatalog("koupe.calendars")
 CALENDAR_NAME = "Koupé"
 PRODUCT_ID = "-//Koupe//Appointments//EN"
 FEED_REFRESH_INTERVAL = timedelta(hours=1)
+UTC_COMPONENT = Timezone.from_tzid("UTC")
 
 InvitationMethod = Literal["REQUEST", "CANCEL"]
 
@@ -23,7 +24,9 @@ InvitationMethod = Literal["REQUEST", "CANCEL"]
 def render_feed(appointments: Iterable[Appointment], language: Language, *, now: datetime) -> bytes:
     calendar = _create_calendar("PUBLISH")
     calendar.calendar_name = CALENDAR_NAME
-    calendar.refresh_interval = FEED_REFRESH_INTERVAL
+    calendar.add("refresh-interval", FEED_REFRESH_INTERVAL, parameters={"VALUE": "DURATION"})
+    # RFC 5545 requires at least one component, also while there is no appointment.
+    calendar.add_component(UTC_COMPONENT)
     for appointment in appointments:
         calendar.add_component(_build_event(appointment, language, now))
     return bytes(calendar.to_ical())

@@ -56,6 +56,7 @@ class Request(Base):
             "ix_requests_nearby",
             *("country", "status", "created_at", "id", "lat", "lng", "expires_at"),
         ),
+        Index("ix_requests_demand", "country", "created_at", "grid_lat", "grid_lng"),
         Index(None, "needs_broadcast", sqlite_where=text("needs_broadcast = 1")),
         Index(None, "erase_at", sqlite_where=text("erase_at IS NOT NULL")),
         Index(

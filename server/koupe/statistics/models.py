@@ -1,10 +1,9 @@
 from enum import StrEnum, auto
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from koupe.db.base import Base, UserId
-from koupe.requests.models import Request
 
 
 class DecidingFactor(StrEnum):
@@ -38,6 +37,3 @@ class FactorTotal(Base):
     published_count: Mapped[int]
     # Never returned or exported.
     pending_count: Mapped[int]
-
-
-Index("ix_requests_demand", Request.country, Request.created_at, Request.grid_lat, Request.grid_lng)

@@ -7,17 +7,11 @@ import vobject
 
 from tests.support.factories import (
     create_appointment,
-    create_client,
     create_moderator,
     create_professional,
     read_json,
 )
 from tests.support.moderation import apply_decision
-
-
-@pytest.fixture
-def client(api):
-    return create_client(api)
 
 
 @pytest.fixture
@@ -116,3 +110,7 @@ def test_deletion_stops_the_feed(api, professional, url):
     professional.delete("/me")
 
     assert api.client.get(url).status_code == 404
+
+
+def test_feed_without_appointments_has_a_component(api, url):
+    assert list(vobject.readOne(api.client.get(url).text).components()) != []

@@ -7,16 +7,10 @@ import vobject
 
 from tests.support.factories import (
     create_appointment,
-    create_client,
     create_professional,
     read_json,
 )
 from tests.support.notifications import notify_actor
-
-
-@pytest.fixture
-def client(api):
-    return create_client(api)
 
 
 @pytest.fixture

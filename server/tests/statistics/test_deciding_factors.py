@@ -11,11 +11,6 @@ FIRST_STEP = ["time", "price", "time", "portfolio", "time"]
 FIRST_TOTALS = {"time": 3, "portfolio": 1, "price": 1}
 
 
-@pytest.fixture
-def professional(api):
-    return create_professional(api)
-
-
 def lose_offers(professional, factors):
     return [lose_offer(professional, factor) for factor in factors]
 

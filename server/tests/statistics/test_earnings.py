@@ -10,16 +10,6 @@ from tests.support.factories import (
 from tests.support.statistics import book_appointment, complete_booking, get_statistics
 
 
-@pytest.fixture
-def client(api):
-    return create_client(api)
-
-
-@pytest.fixture
-def professional(api):
-    return create_professional(api)
-
-
 def get_earnings_by_month(professional):
     months = get_statistics(professional)["months"]
     return {month["month"]: month["earnedCents"] for month in months if month["completedCount"]}

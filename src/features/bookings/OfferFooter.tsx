@@ -22,10 +22,15 @@ function OfferSummary({ offer, request }: OfferSummaryProps): ReactElement {
   const time = formatTime(offer.proposedStart, TIME_ZONES[request.country]);
   return (
     <View className="flex-1">
-      <Text variant="title">{formatPrice(offer.priceCents)}</Text>
+      <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+        <Text variant="title">{formatPrice(offer.priceCents)}</Text>
+        <Text variant="caption" color="textSecondary">
+          {formatDuration(offer.durationMin)}
+        </Text>
+      </View>
       <Text variant="caption" color="textSecondary">
         {formatDate(request.date)}, {time}
-        {timeZoneLabel && ` (${timeZoneLabel})`} · {formatDuration(offer.durationMin)}
+        {timeZoneLabel && ` (${timeZoneLabel})`}
       </Text>
     </View>
   );

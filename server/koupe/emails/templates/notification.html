@@ -30,7 +30,7 @@
                 <td style="padding: 18px; background: #173D62; border-radius: 14px; color: #C9D6E4;">
                   <div style="font-size: 13px;">{{ appointment.time_zone }}</div>
                   <div style="padding-bottom: 6px; font-size: 24px; line-height: 32px; font-weight: 800; color: #FFFFFF;{{ ' text-decoration: line-through;' if appointment.is_cancelled else '' }}">
-                    {{ appointment.date }}, <span style="white-space: nowrap;">{{ appointment.time_range }}</span>
+                    {{ appointment.date }}<br>{{ appointment.time_range }}
                   </div>
                   <div>{{ appointment.terms }}</div>
                 </td>
