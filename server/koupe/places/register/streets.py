@@ -47,11 +47,15 @@ def find_streets_by_name(
     key = "".join(words)
     if key in _IGNORED_WORDS or (len(key) < MIN_KEY_LENGTH and not towns):
         return {}
-    corrected_keys = _find_corrections(register, key) if allow_error else []
-    expression = _build_match_expression(register, words, corrected_keys, allow_error)
+    required_words = _list_required_words(words)
+    corrections = {
+        word: _find_corrections(register, word) if allow_error else []
+        for word in {key, *required_words}
+    }
+    expression = _build_match_expression(key, required_words, corrections)
     if towns:
         expression += f" AND town_id: {_join_alternatives(str(town.id) for town in towns)}"
-    cost = _build_name_cost(key, corrected_keys, allow_error).label("cost")
+    cost = _build_name_cost(key, corrections[key], allow_error).label("cost")
     statement = (
         select(tables.streets, cost)
         .join_from(tables.street_index, tables.streets, tables.street_index.c.rowid == _COLUMNS.id)
@@ -86,25 +90,27 @@ def build_street(register: Register, row: Row[*tuple[Any, ...]]) -> Street:
     return Street(row.id, row.name, row.key, town, Position(row.lat, row.lng))
 
 
-def _build_match_expression(
-    register: Register, words: tuple[str, ...], corrected_keys: list[str], allow_error: bool
-) -> str:
-    """Match the whole key, or every word that is no initial or particle. Both may be prefixes.
-
-    Keys and words hold only a-z and 0-9, which FTS5 never reads as syntax.
-    """
-    word_expressions = [
-        _join_alternatives(
-            [f"{word}*", *(_find_corrections(register, word) if allow_error else [])]
-        )
-        if word.isalpha()
-        else word
+def _list_required_words(words: tuple[str, ...]) -> list[str]:
+    """Omit initials and particles, which the register may spell out or lack."""
+    return [
+        word
         for word in words
         if word.isdecimal() or (len(word) > MAX_INITIALS_LENGTH and word not in _IGNORED_WORDS)
     ]
-    alternatives = [f"{''.join(words)}*", *corrected_keys]
-    if word_expressions:
-        alternatives.append(f"({' AND '.join(word_expressions)})")
+
+
+def _build_match_expression(key: str, words: list[str], corrections: dict[str, list[str]]) -> str:
+    """Match the whole key or all `words`, each as a prefix or by one of its `corrections`.
+
+    Keys and words hold only a-z and 0-9, which FTS5 never reads as syntax.
+    """
+
+    def build_term(word: str) -> str:
+        return word if word.isdecimal() else _join_alternatives([f"{word}*", *corrections[word]])
+
+    alternatives = [build_term(key)]
+    if words and words != [key]:
+        alternatives.append(f"({' AND '.join(map(build_term, words))})")
     return f"words: {_join_alternatives(alternatives)}"
 
 

@@ -49,7 +49,7 @@ class TownIndex:
     def match_name(self, key: str, *, allow_prefix: bool, allow_error: bool) -> dict[Town, float]:
         """Return the cost of each town that `key` may name, at most `MAX_TOWN_COUNT`."""
         key_costs: dict[str, float] = {}
-        if allow_error and key not in self._costs:
+        if allow_error:
             key_costs |= dict.fromkeys(self._costs.keys() & list_edits(key), TYPING_ERROR_COST)
         if allow_prefix and len(key) >= MIN_PREFIX_LENGTH:
             key_costs |= dict.fromkeys(self._keys.find_by_prefix(key), PREFIX_COST)
