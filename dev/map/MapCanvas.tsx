@@ -1,8 +1,9 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useEffect, useMemo, useRef, useState, type MouseEvent, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import type { MapProps } from '@/adapters';
+import { APPROXIMATE_PIN } from '@/adapters/mapRegion';
 import { useLanguage } from '@/i18n';
 import { useColors, useIsDark } from '@/theme';
 
@@ -17,6 +18,7 @@ export function MapCanvas({
   position: { lat, lng },
   radiusKm,
   showsPin,
+  isApproximate,
   onPositionChange,
   accessibilityLabel,
   width,
@@ -42,7 +44,11 @@ export function MapCanvas({
 
   const center = projectCoordinates(viewport, viewport.center);
   const pin = { x: center.x + (drag?.offset.x ?? 0), y: center.y + (drag?.offset.y ?? 0) };
-  const radius = (radiusKm ?? 0) * pixelsPerKm;
+
+  function getCircleStyle(circleRadiusKm: number): ViewStyle {
+    const radius = circleRadiusKm * pixelsPerKm;
+    return { left: pin.x - radius, top: pin.y - radius, width: radius * 2, height: radius * 2 };
+  }
 
   function handleMapClick({ nativeEvent }: MouseEvent): void {
     onPositionChange?.(
@@ -71,15 +77,16 @@ export function MapCanvas({
         style={{ width, height, pointerEvents: onPositionChange ? 'auto' : 'none' }}
         onClick={handleMapClick}
       />
-      {radius > 0 && (
+      {radiusKm !== undefined && (
         <View
           className="pointer-events-none absolute rounded-full border-2 border-primary bg-primary/15"
-          style={{
-            left: pin.x - radius,
-            top: pin.y - radius,
-            width: radius * 2,
-            height: radius * 2,
-          }}
+          style={getCircleStyle(radiusKm)}
+        />
+      )}
+      {isApproximate && (
+        <View
+          className="pointer-events-none absolute rounded-full border-2 border-info bg-info/10"
+          style={getCircleStyle(APPROXIMATE_PIN.radiusKm)}
         />
       )}
       {showsPin && (
@@ -91,6 +98,7 @@ export function MapCanvas({
             display: 'flex',
             left: pin.x - PIN_SIZE / 2,
             top: pin.y - PIN_SIZE * 0.92,
+            opacity: isApproximate ? APPROXIMATE_PIN.opacity : 1,
             cursor: drag ? 'grabbing' : 'grab',
             pointerEvents: onPositionChange ? 'auto' : 'none',
             touchAction: 'none',

@@ -9,6 +9,8 @@ export type MapProps = {
   radiusKm?: number;
   /** False for an approximate area, where a pin would suggest an exact address. */
   showsPin: boolean;
+  /** Fades the pin and draws a ring around it, since it is not at the door. */
+  isApproximate?: boolean;
   /** When set, dragging the pin or tapping the map reports a new position. Otherwise the map is static. */
   onPositionChange?: (position: Coordinates) => void;
   accessibilityLabel: string;

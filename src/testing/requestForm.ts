@@ -4,6 +4,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import {
   getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  getLastKnownPositionAsync,
   requestForegroundPermissionsAsync,
   type LocationObject,
   type LocationPermissionResponse,
@@ -21,6 +23,9 @@ import { renderApp, testApi } from './renderApp';
 import { CITY_CENTERS, getTomorrow, PHOTO_PATHS } from './TestApi';
 
 jest.mock('expo-location', () => ({
+  Accuracy: { High: 4 },
+  getForegroundPermissionsAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
 }));
@@ -30,6 +35,8 @@ export function setDevicePosition(position: Coordinates | null) {
   const permission = { granted: position !== null } as LocationPermissionResponse;
   const fix = { coords: { latitude: position?.lat, longitude: position?.lng } } as LocationObject;
   jest.mocked(requestForegroundPermissionsAsync).mockResolvedValue(permission);
+  jest.mocked(getForegroundPermissionsAsync).mockResolvedValue(permission);
+  jest.mocked(getLastKnownPositionAsync).mockResolvedValue(fix);
   jest.mocked(getCurrentPositionAsync).mockResolvedValue(fix);
 }
 

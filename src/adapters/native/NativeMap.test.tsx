@@ -66,6 +66,12 @@ test('shows an approximate area as a circle without a pin', () => {
   expect(screen.queryByTestId('map-pin')).toBeNull();
 });
 
+test('draws a ring around an approximate pin', () => {
+  render(createMap({ isApproximate: true }));
+
+  expect(screen.getByTestId('map-uncertainty')).toBeOnTheScreen();
+});
+
 test('follows dark mode', () => {
   render(<ThemeProvider appearance="dark">{createMap()}</ThemeProvider>);
 

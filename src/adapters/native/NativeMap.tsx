@@ -5,7 +5,7 @@ import MapView, { Circle, Marker, type LatLng, type Region } from 'react-native-
 
 import { applyOpacity, useColors, useIsDark } from '@/theme';
 
-import { getVisibleSpan } from '../mapRegion';
+import { APPROXIMATE_PIN, getDoorSpan, getVisibleSpan } from '../mapRegion';
 import type { MapProps } from '../types';
 
 // Android always uses Google Maps. An iOS build without a key lacks its SDK and uses Apple Maps.
@@ -15,6 +15,7 @@ export function NativeMap({
   position: { lat, lng },
   radiusKm,
   showsPin,
+  isApproximate = false,
   onPositionChange,
   accessibilityLabel,
 }: MapProps): ReactElement {
@@ -26,10 +27,11 @@ export function NativeMap({
   // A position that the user chose on the map is already in view, at the zoom that they chose.
   const lastChoice = useRef<{ coordinate: LatLng; radiusKm?: number }>(null);
 
+  const showsDoor = showsPin && !isApproximate && radiusKm === undefined;
   const region = useMemo<Region>(() => {
-    const span = getVisibleSpan({ lat, lng }, radiusKm);
+    const span = showsDoor ? getDoorSpan({ lat, lng }) : getVisibleSpan({ lat, lng }, radiusKm);
     return { latitude: lat, longitude: lng, latitudeDelta: span.lat, longitudeDelta: span.lng };
-  }, [lat, lng, radiusKm]);
+  }, [lat, lng, radiusKm, showsDoor]);
 
   useEffect(() => {
     const choice = lastChoice.current;
@@ -84,11 +86,22 @@ export function NativeMap({
             fillColor={applyOpacity(colors.primary, 0.15)}
           />
         )}
+        {isApproximate && (
+          <Circle
+            testID="map-uncertainty"
+            center={coordinate}
+            radius={APPROXIMATE_PIN.radiusKm * 1000}
+            strokeWidth={2}
+            strokeColor={colors.info}
+            fillColor={applyOpacity(colors.info, 0.12)}
+          />
+        )}
         {showsPin && (
           <Marker
             testID="map-pin"
             coordinate={coordinate}
             pinColor={colors.primary}
+            opacity={isApproximate ? APPROXIMATE_PIN.opacity : 1}
             draggable={isInteractive}
             stopPropagation
             onDragEnd={reportPosition}

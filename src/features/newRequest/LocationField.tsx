@@ -7,7 +7,7 @@ import { Notice } from '@/components';
 import { LocationPicker } from '@/features/places/LocationPicker';
 import { fromSavedLocation } from '@/features/places/pickedLocation';
 
-import type { RequestForm } from './validation';
+import { getLocationKind, type RequestForm } from './validation';
 
 /** Fills an empty location from the newest request. Returns whether the form still has its pin. */
 function useLastLocation(form: RequestForm): boolean {
@@ -37,7 +37,7 @@ export function LocationField({ form }: { form: RequestForm }): ReactElement {
       <LocationPicker
         form={form}
         name="location"
-        kind="addressWithDetails"
+        kind={getLocationKind(placePreference)}
         country={country}
         radiusKm={placePreference === 'client' ? undefined : (travelRadiusKm ?? undefined)}
       />

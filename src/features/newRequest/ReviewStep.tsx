@@ -15,12 +15,13 @@ import type { RequestForm } from './validation';
 type ReviewStepProps = { form: RequestForm; draftPhotos: DraftPhotos };
 
 export function ReviewStep({ form, draftPhotos }: ReviewStepProps): ReactElement | null {
-  const { t } = useTranslation('newRequest');
+  const { t } = useTranslation(['newRequest', 'places']);
   const { Map } = useAdapters();
   const draft = useWatch({ control: form.control, compute: (values) => values });
   const { serviceType, date, location } = draft;
   const { pin } = location;
   if (!serviceType || !date || !pin) return null;
+  const isApproximate = pin.isExact === false;
   return (
     <>
       {draft.photos.map(
@@ -47,8 +48,16 @@ export function ReviewStep({ form, draftPhotos }: ReviewStepProps): ReactElement
           detail={location.addressDetails}
         />
         <View className="h-28 overflow-hidden rounded-tile">
-          <Map showsPin position={pin} accessibilityLabel={t('review.map')} />
+          <Map
+            showsPin
+            isApproximate={isApproximate}
+            position={pin}
+            accessibilityLabel={t('review.map')}
+          />
         </View>
+        {isApproximate && draft.placePreference !== 'premises' && (
+          <Text color="info">{t('places:map.approximate')}</Text>
+        )}
         <Text color="textSecondary">{t('review.privacy')}</Text>
       </Card>
     </>

@@ -39,6 +39,7 @@ export function migrateDraft(draft: StoredDraft): RequestDraft {
       pin: position && {
         ...position,
         source: 'user',
+        isExact: null,
         addressArea: { ...position, radiusKm: V1_ADDRESS_RADIUS_KM },
       },
       addressText,

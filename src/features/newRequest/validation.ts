@@ -1,8 +1,8 @@
 import type { UseFormReturn } from 'react-hook-form';
 import * as z from 'zod/mini';
 
-import { getFieldErrorMessage, LIMITS } from '@/api';
-import { findLocationIssue } from '@/features/places/locationValidation';
+import { getFieldErrorMessage, LIMITS, type PlacePreference } from '@/api';
+import { findLocationIssue, type LocationKind } from '@/features/places/locationValidation';
 import { i18n } from '@/i18n';
 import { getNow } from '@/utils/clock';
 import { createTextSchema } from '@/utils/validation';
@@ -17,6 +17,10 @@ const textSchema = z.object({ description: createTextSchema(LIMITS.RequestInput.
 
 type Issue = { path: PropertyKey[]; message: string };
 
+export function getLocationKind(placePreference: PlacePreference): LocationKind {
+  return placePreference === 'premises' ? 'origin' : 'addressWithDetails';
+}
+
 function listIssues(draft: RequestDraft): Issue[] {
   const missingChoices = (['serviceType', 'date'] as const)
     .filter((name) => draft[name] === null)
@@ -26,7 +30,7 @@ function listIssues(draft: RequestDraft): Issue[] {
   if (scheduleError) {
     issues.push({ path: [scheduleError.field], message: getFieldErrorMessage(scheduleError.code) });
   }
-  const locationIssue = findLocationIssue(draft.location, 'addressWithDetails');
+  const locationIssue = findLocationIssue(draft.location, getLocationKind(draft.placePreference));
   if (locationIssue) {
     issues.push({ path: ['location'], message: locationIssue.message });
   } else if (draft.isOutsideCountries) {

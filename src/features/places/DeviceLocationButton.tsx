@@ -1,14 +1,21 @@
 import { openSettings } from 'expo-linking';
-import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Coordinates } from '@/adapters';
 import { Button, Notice } from '@/components';
 
+// With the system's approximate location permission, a fix is kilometres off.
+const MAX_EXACT_ACCURACY_M = 100;
+
 type Status = 'idle' | 'locating' | 'denied' | 'unavailable';
 
-type DeviceLocationButtonProps = { onLocate: (position: Coordinates) => void };
+type DeviceLocationButtonProps = { onLocate: (position: Coordinates, isExact: boolean) => void };
 
 export function DeviceLocationButton({ onLocate }: DeviceLocationButtonProps): ReactElement {
   const { t } = useTranslation(['places', 'common']);
@@ -17,8 +24,9 @@ export function DeviceLocationButton({ onLocate }: DeviceLocationButtonProps): R
   async function locateDevice(): Promise<Status> {
     const { granted } = await requestForegroundPermissionsAsync();
     if (!granted) return 'denied';
-    const { coords } = await getCurrentPositionAsync();
-    onLocate({ lat: coords.latitude, lng: coords.longitude });
+    const { coords } = await getCurrentPositionAsync({ accuracy: Accuracy.High });
+    const isExact = (coords.accuracy ?? 0) <= MAX_EXACT_ACCURACY_M;
+    onLocate({ lat: coords.latitude, lng: coords.longitude }, isExact);
     return 'idle';
   }
 

@@ -6,16 +6,15 @@ import {
   type PathValue,
   type UseFormReturn,
 } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import type { Coordinates } from '@/adapters';
 import type { Country } from '@/api';
-import { TextField } from '@/components';
 
+import { AddressFields } from './AddressFields';
 import { DeviceLocationButton } from './DeviceLocationButton';
 import { findLocationIssue, type LocationKind } from './locationValidation';
-import { editAddress, fromPlace, movePin, type PickedLocation } from './pickedLocation';
+import { fromPlace, movePin, type PickedLocation } from './pickedLocation';
 import { PinMap } from './PinMap';
 import { PlaceSearch } from './PlaceSearch';
 
@@ -41,7 +40,6 @@ export function LocationPicker<Values extends FieldValues, Output>({
   country,
   radiusKm,
 }: LocationPickerProps<Values, Output>): ReactElement {
-  const { t } = useTranslation('places');
   const {
     field: { value, ref: focusRef },
     fieldState,
@@ -62,9 +60,9 @@ export function LocationPicker<Values extends FieldValues, Output>({
 
   // Reads the form's current value, because a GPS fix can arrive after more typing.
   const placePin = useCallback(
-    (newPosition: Coordinates) => {
+    (newPosition: Coordinates, isExact?: boolean) => {
       Keyboard.dismiss();
-      setLocation(movePin(form.getValues(name), newPosition));
+      setLocation(movePin(form.getValues(name), newPosition, isExact));
     },
     [form, name, setLocation],
   );
@@ -77,6 +75,7 @@ export function LocationPicker<Values extends FieldValues, Output>({
     <View className="gap-2.5">
       <PlaceSearch
         country={country}
+        pin={pin}
         query={location.searchText}
         error={getError('searchText')}
         onQueryChange={(searchText) => setLocation({ ...location, searchText })}
@@ -91,31 +90,19 @@ export function LocationPicker<Values extends FieldValues, Output>({
         lat={position.lat}
         lng={position.lng}
         isPlaced={pin !== null}
-        isApproximate={kind !== 'area' && pin?.source === 'estimate'}
+        isApproximate={kind !== 'area' && pin?.isExact === false}
         radiusKm={radiusKm}
         error={getError('pin')}
         onMove={placePin}
       />
       {pin && kind !== 'area' && (
-        <TextField
-          ref={errorField === 'addressText' ? focusRef : undefined}
-          label={t('address.label')}
-          hint={t('address.hint')}
-          value={location.addressText}
-          onChangeText={(addressText) => setLocation(editAddress(location, addressText))}
-          error={getError('addressText')}
-          autoComplete="street-address"
-          autoCorrect={false}
-        />
-      )}
-      {pin && kind === 'addressWithDetails' && (
-        <TextField
-          ref={errorField === 'addressDetails' ? focusRef : undefined}
-          label={t('details.label')}
-          hint={t('details.hint')}
-          value={location.addressDetails}
-          onChangeText={(addressDetails) => setLocation({ ...location, addressDetails })}
-          error={getError('addressDetails')}
+        <AddressFields
+          location={location}
+          kind={kind}
+          errorField={errorField}
+          error={fieldState.error?.message}
+          focusRef={focusRef}
+          onChange={setLocation}
         />
       )}
     </View>

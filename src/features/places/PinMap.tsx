@@ -8,10 +8,10 @@ import { FieldError, Icon, Text } from '@/components';
 
 import { usePinLocation } from './usePinLocation';
 
-type PinCaptionProps = { title: string; isApproximate: boolean };
+type PinCaptionProps = { title: string; isPlaced: boolean; isApproximate: boolean };
 
 /** Rendered below the map, so that a change of its height does not shift the map during a drag. */
-function PinCaption({ title, isApproximate }: PinCaptionProps): ReactElement {
+function PinCaption({ title, isPlaced, isApproximate }: PinCaptionProps): ReactElement {
   const { t } = useTranslation('places');
   return (
     <View
@@ -25,7 +25,7 @@ function PinCaption({ title, isApproximate }: PinCaptionProps): ReactElement {
           <Text color="info">{t('map.movePin')}</Text>
         ) : (
           <Text variant="caption" color="textSecondary">
-            {t('map.instructions')}
+            {t(isPlaced ? 'map.instructions' : 'map.firstInstructions')}
           </Text>
         )}
       </View>
@@ -65,15 +65,17 @@ export const PinMap = memo(function PinMap({
       >
         <View className="h-52">
           <Map
-            showsPin
+            showsPin={isPlaced}
+            isApproximate={isApproximate}
             position={{ lat, lng }}
-            radiusKm={radiusKm}
+            radiusKm={isPlaced ? radiusKm : undefined}
             onPositionChange={onMove}
             accessibilityLabel={t('map.label')}
           />
         </View>
         <PinCaption
           title={isPlaced ? (pinLocation?.locality ?? t('map.pinPlaced')) : t('map.noPin')}
+          isPlaced={isPlaced}
           isApproximate={isApproximate}
         />
       </View>

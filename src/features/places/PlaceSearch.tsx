@@ -2,103 +2,33 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { api, LIMITS, type Country, type Place } from '@/api';
-import {
-  Button,
-  FieldError,
-  IconButton,
-  ListGroup,
-  ListRow,
-  Notice,
-  Skeleton,
-  SkeletonBlock,
-  Text,
-  TextField,
-  type IconName,
-} from '@/components';
-import { useLanguage } from '@/i18n';
-import { useDebouncedValue } from '@/utils/useDebouncedValue';
+import type { Coordinates } from '@/adapters';
+import { LIMITS, type Country, type Place } from '@/api';
+import { FieldError, IconButton, TextField } from '@/components';
 
-const SEARCH_DELAY_MS = 250;
+import { PlaceResults } from './PlaceResults';
+import { useSearchOrigin } from './useSearchOrigin';
+
 const MIN_QUERY_LENGTH = 2;
 
-const PRECISION_ICONS: Record<Place['precision'], IconName> = {
-  address: 'home-outline',
-  street: 'road-variant',
-  postcode: 'mailbox-outline',
-  locality: 'city-variant-outline',
-};
-
-type PlaceResultsProps = { country: Country; query: string; onSelect: (place: Place) => void };
-
-function PlaceResults({ country, query, onSelect }: PlaceResultsProps): ReactElement {
-  const { t } = useTranslation(['places', 'common']);
-  const language = useLanguage();
-  const debouncedQuery = useDebouncedValue(query, SEARCH_DELAY_MS);
-  // `data` holds the previous results while the next ones load.
-  const { data, isError, refetch } = api.useSearchPlacesQuery({
-    query: debouncedQuery,
-    country,
-    language,
-  });
-
-  if (isError) {
-    return (
-      <Notice isAlert tone="warning" icon="cloud-off-outline" message={t('search.unavailable')}>
-        <Button variant="secondary" size="small" label={t('common:retry')} onPress={refetch} />
-      </Notice>
-    );
-  }
-  if (!data) {
-    return (
-      <Skeleton>
-        <SkeletonBlock className="h-[54px]" />
-      </Skeleton>
-    );
-  }
-  if (data.items.length === 0) {
-    return (
-      <Notice
-        tone="info"
-        icon="map-search-outline"
-        title={t('search.noResults')}
-        message={t('search.noResultsAdvice')}
-      />
-    );
-  }
-  return (
-    <View className="gap-1">
-      <ListGroup>
-        {data.items.map((place, index) => (
-          <ListRow
-            key={index}
-            icon={PRECISION_ICONS[place.precision]}
-            label={place.label}
-            description={place.detail || undefined}
-            trailing={null}
-            onPress={() => onSelect(place)}
-          />
-        ))}
-      </ListGroup>
-      <Text variant="caption" color="textSecondary" className="px-1">
-        {t('search.sources')}
-      </Text>
-    </View>
-  );
-}
-
-type PlaceSearchProps = PlaceResultsProps & {
+type PlaceSearchProps = {
+  country: Country;
+  query: string;
+  pin: Coordinates | null;
+  onSelect: (place: Place) => void;
   error?: string;
   onQueryChange: (query: string) => void;
 };
 
 export function PlaceSearch({
   query,
+  pin,
   error,
   onQueryChange,
   ...props
 }: PlaceSearchProps): ReactElement {
   const { t } = useTranslation('places');
+  const origin = useSearchOrigin(pin);
   return (
     <>
       <View>
@@ -125,7 +55,9 @@ export function PlaceSearch({
         )}
       </View>
       <FieldError message={error} />
-      {query.trim().length >= MIN_QUERY_LENGTH && <PlaceResults query={query.trim()} {...props} />}
+      {query.trim().length >= MIN_QUERY_LENGTH && (
+        <PlaceResults query={query.trim()} origin={origin} {...props} />
+      )}
     </>
   );
 }

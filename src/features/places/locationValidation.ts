@@ -6,15 +6,33 @@ import { createRequiredTextSchema, createTextSchema } from '@/utils/validation';
 
 import type { PickedLocation, Pin } from './pickedLocation';
 
-/** The inputs of a picker: the pin alone, with an address, or with an address and its details. */
-export type LocationKind = 'area' | 'address' | 'addressWithDetails';
+/**
+ * The inputs of a picker: the pin alone, with an address, or with an address and its details.
+ * An `origin` has the inputs of the last, but nobody travels to it, so its town is enough.
+ */
+export type LocationKind = 'area' | 'address' | 'addressWithDetails' | 'origin';
 export type ValidLocation = PickedLocation & { pin: Pin };
-export type LocationIssue = { field: keyof PickedLocation; message: string };
+export type LocationField = keyof PickedLocation | 'street' | 'houseNumber';
+export type LocationIssue = { field: LocationField; message: string };
 
 const TEXT_SCHEMAS = {
   addressText: createRequiredTextSchema(LIMITS.RequestInput.addressText),
   addressDetails: createTextSchema(LIMITS.RequestInput.addressDetails),
 };
+
+/** An approximate pin needs a street and a number. An exact one needs a street or a description. */
+function findMissingPart({ pin, addressParts }: PickedLocation): LocationIssue | null {
+  if (addressParts?.street.trim() === '') {
+    const message = i18n.t(
+      pin?.isExact ? 'places:street.descriptionRequired' : 'places:street.required',
+    );
+    return { field: 'street', message };
+  }
+  if (addressParts?.houseNumber.trim() === '' && !pin?.isExact) {
+    return { field: 'houseNumber', message: i18n.t('places:houseNumber.required') };
+  }
+  return null;
+}
 
 export function findLocationIssue(
   location: PickedLocation,
@@ -25,6 +43,8 @@ export function findLocationIssue(
   }
   if (!location.pin) return { field: 'pin', message: i18n.t('places:map.required') };
   if (kind === 'area') return null;
+  const missingPart = kind === 'origin' ? null : findMissingPart(location);
+  if (missingPart) return missingPart;
   for (const field of ['addressText', 'addressDetails'] as const) {
     const issue = TEXT_SCHEMAS[field].safeParse(location[field]).error?.issues[0];
     if (issue) return { field, message: issue.message };
