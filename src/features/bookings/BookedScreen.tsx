@@ -19,6 +19,7 @@ import {
 import { AddToCalendarButton } from '@/features/appointments/AddToCalendarButton';
 import { AgreementCard } from '@/features/appointments/AgreementCard';
 import { AppointmentHero } from '@/features/appointments/AppointmentHero';
+import { LocationCard } from '@/features/appointments/LocationCard';
 import { FactorQuestionCard } from '@/features/results/FactorQuestionCard';
 import { motion } from '@/theme';
 import { HOME_PATHS } from '@/utils/navigation';
@@ -56,6 +57,7 @@ function Confirmation({ appointment }: { appointment: AppointmentDetail }): Reac
         </AppointmentHero>
         <FactorQuestionCard appointmentId={appointment.id} />
         <AgreementCard appointment={{ ...appointment, request: null }} />
+        <LocationCard appointment={appointment} />
       </ScreenScrollView>
       <ScreenFooter>
         <Button variant="tonal" label={t('booked.done')} onPress={goHome} />

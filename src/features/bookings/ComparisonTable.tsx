@@ -26,7 +26,7 @@ const ROW_METRICS = METRICS.filter((metric) => metric !== 'price');
 type MetricValueProps = { metric: RowMetric; offer: ReceivedOffer; request: ClientRequest };
 
 function MetricValue({ metric, offer, request }: MetricValueProps): ReactElement {
-  const { t } = useTranslation(['requests', 'common']);
+  const { t } = useTranslation(['requests', 'common', 'professionals']);
   const { formatDistance, formatDuration, formatNumber, formatTime } = useFormatters();
   const { professional, premisesDistanceKm } = offer;
   switch (metric) {
@@ -59,7 +59,16 @@ function MetricValue({ metric, offer, request }: MetricValueProps): ReactElement
         </>
       );
     case 'rating':
-      return <Rating average={professional.ratingAvg} count={professional.ratingCount} />;
+      return (
+        <>
+          <Rating average={professional.ratingAvg} count={professional.ratingCount} />
+          {professional.priceRecord && (
+            <Text variant="caption" color="textSecondary" className="text-center">
+              {t('professionals:priceRecord', professional.priceRecord)}
+            </Text>
+          )}
+        </>
+      );
     case 'completed':
       return <Text variant="subheading">{formatNumber(professional.completedCount)}</Text>;
   }

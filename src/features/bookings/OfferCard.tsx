@@ -9,8 +9,10 @@ import {
   Card,
   CardButton,
   Icon,
+  LanguagesBadge,
   OverflowMenu,
   PLACE_ICONS,
+  PriceRecordBadge,
   Rating,
   RowBody,
   Text,
@@ -29,7 +31,7 @@ function OfferHeading({ offer }: { offer: ReceivedOffer }): ReactElement {
   const { t } = useTranslation();
   const { formatPrice, formatDuration } = useFormatters();
   const hasLargeText = useHasLargeText();
-  const { displayName, avatar, isVerified, ratingAvg, ratingCount } = offer.professional;
+  const { displayName, avatar, isVerified, salonName, ratingAvg, ratingCount } = offer.professional;
   return (
     <View className="flex-row flex-wrap items-center gap-2.5">
       <Avatar name={displayName} image={avatar} />
@@ -44,6 +46,11 @@ function OfferHeading({ offer }: { offer: ReceivedOffer }): ReactElement {
             </View>
           )}
         </View>
+        {salonName && (
+          <Text variant="caption" color="textSecondary" numberOfLines={1} className="max-w-full">
+            {salonName}
+          </Text>
+        )}
         <Rating average={ratingAvg} count={ratingCount} />
       </RowBody>
       <View className={hasLargeText ? '' : 'items-end'}>
@@ -89,6 +96,8 @@ export const OfferCard = memo(function OfferCard({
           <Badge icon={PLACE_ICONS[offer.placeType]} label={placeLabel} />
           {isLowestPrice && <Badge tone="success" label={t('offer.lowestPrice')} />}
           <MismatchBadges offer={offer} />
+          <PriceRecordBadge professional={offer.professional} />
+          <LanguagesBadge professional={offer.professional} />
         </View>
         {offer.message ? <Text color="textSecondary">{offer.message}</Text> : null}
       </CardButton>

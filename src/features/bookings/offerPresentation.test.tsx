@@ -2,11 +2,17 @@ import { screen } from '@testing-library/react-native';
 
 import type { ClientRequest, ReceivedOffer } from '@/api';
 import { renderComponent } from '@/testing/renderComponent';
-import { buildBookedRequest, buildClientRequest, buildReceivedOffer } from '@/testing/responses';
+import {
+  buildBookedRequest,
+  buildClientRequest,
+  buildPublicProfile,
+  buildReceivedOffer,
+} from '@/testing/responses';
 
 import { ComparisonTable } from './ComparisonTable';
 import { EmptyComparison } from './EmptyComparison';
 import { MismatchBadges } from './OfferBadges';
+import { OfferCard } from './OfferCard';
 
 test.each<[keyof ReceivedOffer, string]>([
   ['isDifferentTime', 'Different time'],
@@ -41,3 +47,21 @@ test.each<[string, ClientRequest]>([
 
   expect(screen.getByRole('heading')).toHaveTextContent(expectedTitle);
 });
+
+test.each(['Studio Chalkos', 'Greek, English', '3 of 5 paid as offered'])(
+  'an offer’s card shows "%s"',
+  (text) => {
+    const professional = buildPublicProfile({
+      salonName: 'Studio Chalkos',
+      spokenLanguages: ['el', 'en'],
+      priceRecord: { keptCount: 3, answerCount: 5 },
+    });
+    const offer = buildReceivedOffer({ professional });
+
+    renderComponent(
+      <OfferCard offer={offer} country="GR" isLowestPrice={false} onAccept={jest.fn()} />,
+    );
+
+    expect(screen.getByText(text)).toBeVisible();
+  },
+);

@@ -22,7 +22,7 @@ function LinkCard({ url }: { url: string }): ReactElement {
         </Text>
         <Text color="onSecondaryMuted">{t('on.message')}</Text>
       </View>
-      <Text selectable variant="caption" color="onSecondary">
+      <Text selectable numberOfLines={1} variant="label" color="onSecondary">
         {url}
       </Text>
       {canSubscribe && <Button icon="calendar-plus" label={t('subscribe')} onPress={subscribe} />}

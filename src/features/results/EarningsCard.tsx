@@ -34,7 +34,9 @@ export function EarningsCard({ statistics }: { statistics: Statistics }): ReactE
         </Text>
         <Text color="onSecondaryMuted">{details.join(' · ')}</Text>
       </View>
-      <EarningsChart months={months} selectedMonth={earnings.month} onSelect={setSelectedMonth} />
+      {months.some(({ earnedCents }) => earnedCents > 0) && (
+        <EarningsChart months={months} selectedMonth={earnings.month} onSelect={setSelectedMonth} />
+      )}
     </HeroCard>
   );
 }

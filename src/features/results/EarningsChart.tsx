@@ -34,7 +34,7 @@ export function EarningsChart({
   const { formatMonthYear, formatPrice, formatShortMonth } = useFormatters();
   const [width, setWidth] = useState(0);
   const chartMonths = listChartMonths(months);
-  const maxCents = Math.max(1, ...months.map(({ earnedCents }) => earnedCents));
+  const maxCents = Math.max(...months.map(({ earnedCents }) => earnedCents));
   // Half of the next bar shows that there are earlier months.
   const columnWidth = width / Math.min(chartMonths.length, VISIBLE_MONTH_COUNT + 0.5);
 
@@ -47,10 +47,10 @@ export function EarningsChart({
         aria-checked={isSelected}
         aria-label={`${formatMonthYear(firstDay)}: ${formatPrice(earnedCents)}`}
         onPress={() => onSelect(month)}
-        className="gap-1.5 px-1 active:opacity-70"
+        className="gap-1.5 active:opacity-70"
         style={{ width: columnWidth }}
       >
-        <View className="justify-end" style={{ height: MAX_BAR_HEIGHT }}>
+        <View className="justify-end px-1" style={{ height: MAX_BAR_HEIGHT }}>
           <View
             className={`rounded-lg ${isSelected ? 'bg-primary' : 'bg-on-secondary/25'}`}
             style={{ height: Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * earnedCents) / maxCents) }}
@@ -60,7 +60,7 @@ export function EarningsChart({
           variant={isSelected ? 'captionBold' : 'caption'}
           color={isSelected ? 'onSecondary' : 'onSecondaryMuted'}
           numberOfLines={1}
-          className="-mx-1 text-center"
+          className="text-center"
         >
           {formatShortMonth(firstDay)}
         </Text>
