@@ -6,7 +6,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 /** Highest first. A feature imports only from the layers below its own. */
 const FEATURE_LAYERS = [
   ['shell'],
-  ['settings'],
+  ['desk', 'settings'],
   ['nearby', 'professionals', 'requests'],
   ['messages'],
   ['bookings', 'newRequest', 'offers', 'profileEditor'],

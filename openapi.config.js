@@ -7,6 +7,8 @@ module.exports = {
   prettierConfigFile: './.prettierrc.json',
   exportName: 'generatedApi',
   hooks: { queries: true, lazyQueries: true, mutations: true },
+  // A POST only because the server records it.
+  endpointOverrides: [{ pattern: 'viewAccount', type: 'query' }],
   tag: false,
   flattenArg: false,
   useUnknown: true,

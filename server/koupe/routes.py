@@ -5,6 +5,7 @@ from koupe.auth.router import router as auth_router
 from koupe.bookings.router import router as bookings_router
 from koupe.calendars.router import router as calendars_router
 from koupe.conversations.router import router as conversations_router
+from koupe.desk.router import router as desk_router
 from koupe.disputes.router import router as disputes_router
 from koupe.favourites.router import router as favourites_router
 from koupe.file_access.router import router as file_access_router
@@ -29,6 +30,7 @@ API_ROUTERS = [
     bookings_router,
     calendars_router,
     conversations_router,
+    desk_router,
     disputes_router,
     favourites_router,
     file_access_router,

@@ -177,6 +177,32 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.body,
       }),
     }),
+    lookUpAccounts: build.mutation<LookUpAccountsApiResponse, LookUpAccountsApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/moderation/lookups`,
+        method: 'POST',
+        body: queryArg.lookupInput,
+      }),
+    }),
+    viewAccount: build.query<ViewAccountApiResponse, ViewAccountApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/moderation/accounts/${encodeURIComponent(String(queryArg.userId))}/views`,
+        method: 'POST',
+      }),
+    }),
+    listAccountHistory: build.query<ListAccountHistoryApiResponse, ListAccountHistoryApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/moderation/accounts/${encodeURIComponent(String(queryArg.userId))}/history`,
+        params: {
+          kind: queryArg.kind,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getOverview: build.query<GetOverviewApiResponse, GetOverviewApiArg>({
+      query: () => ({ url: `/v1/moderation/overview` }),
+    }),
     createDispute: build.mutation<CreateDisputeApiResponse, CreateDisputeApiArg>({
       query: (queryArg) => ({
         url: `/v1/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/dispute`,
@@ -308,6 +334,16 @@ const injectedRtkApi = api.injectEndpoints({
     hideVerification: build.mutation<HideVerificationApiResponse, HideVerificationApiArg>({
       query: (queryArg) => ({
         url: `/v1/moderation/verifications/${encodeURIComponent(String(queryArg.professionalId))}/hide`,
+        method: 'POST',
+        body: queryArg.decisionInput,
+      }),
+    }),
+    withdrawVerification: build.mutation<
+      WithdrawVerificationApiResponse,
+      WithdrawVerificationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/moderation/verifications/${encodeURIComponent(String(queryArg.professionalId))}/withdraw`,
         method: 'POST',
         body: queryArg.decisionInput,
       }),
@@ -917,6 +953,23 @@ export type MarkConversationReadApiArg = {
   conversationId: string;
   body: ReadInput | null;
 };
+export type LookUpAccountsApiResponse = /** status 200 Successful Response */ LookupResult;
+export type LookUpAccountsApiArg = {
+  lookupInput: LookupInput;
+};
+export type ViewAccountApiResponse = /** status 200 Successful Response */ ModeratedAccount;
+export type ViewAccountApiArg = {
+  userId: string;
+};
+export type ListAccountHistoryApiResponse = /** status 200 Successful Response */ HistoryPage;
+export type ListAccountHistoryApiArg = {
+  userId: string;
+  kind?: HistoryKind;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetOverviewApiResponse = /** status 200 Successful Response */ Overview;
+export type GetOverviewApiArg = void;
 export type CreateDisputeApiResponse = /** status 201 Successful Response */ AppointmentDetail;
 export type CreateDisputeApiArg = {
   appointmentId: string;
@@ -998,6 +1051,11 @@ export type RejectVerificationApiArg = {
 };
 export type HideVerificationApiResponse = unknown;
 export type HideVerificationApiArg = {
+  professionalId: string;
+  decisionInput: DecisionInput;
+};
+export type WithdrawVerificationApiResponse = unknown;
+export type WithdrawVerificationApiArg = {
   professionalId: string;
   decisionInput: DecisionInput;
 };
@@ -1833,6 +1891,142 @@ export type ReadInput = {
   /** The last message that was shown. Defaults to the newest. */
   sequence?: number | null;
 };
+export type FoundAccount = {
+  id: string;
+  role: Role;
+  displayName: string;
+  language: Language;
+  isSuspended: boolean;
+  /** Null once the account is deleted. */
+  email: string | null;
+  phone: string | null;
+  country: Country;
+  createdAt: string;
+};
+export type LookupResult = {
+  /** Accounts can share a phone number. */
+  accounts: FoundAccount[];
+};
+export type LookupInput = {
+  /** A whole email address or phone number. */
+  query: string;
+};
+export type VerificationStatus = 'unsubmitted' | 'pending' | 'verified' | 'rejected';
+export type ModeratedAccount = {
+  id: string;
+  role: Role;
+  displayName: string;
+  language: Language;
+  isSuspended: boolean;
+  /** Null once the account is deleted. */
+  email: string | null;
+  phone: string | null;
+  country: Country;
+  createdAt: string;
+  verification: VerificationStatus | null;
+  appointmentCount: number;
+  noShowCount: number;
+  /** Reports about the account, not by it. */
+  reportCount: number;
+  actions: ('suspend' | 'lift' | 'withdrawVerification')[];
+};
+export type ModeratedUser = {
+  id: string;
+  role: Role;
+  displayName: string;
+  language: Language;
+  isSuspended: boolean;
+};
+export type AppointmentEntry = {
+  type: 'appointment';
+  id: string;
+  serviceType: ServiceType;
+  priceCents: number;
+  start: string;
+  country: Country;
+  status: AppointmentStatus;
+  cancelledBy: Role | null;
+  absentRole: Role | null;
+  otherParty: ModeratedUser;
+};
+export type ReportTargetType =
+  'request' | 'offer' | 'portfolio' | 'review' | 'reply' | 'message' | 'person' | 'appointment';
+export type Violation =
+  | 'spam'
+  | 'offensive'
+  | 'off_topic'
+  | 'misleading'
+  | 'copied'
+  | 'personal_data'
+  | 'harassment'
+  | 'impersonation'
+  | 'unsafe'
+  | 'overcharged';
+export type ReportStatus = 'open' | 'resolved';
+export type ReportEntry = {
+  type: 'report';
+  id: string;
+  targetType: ReportTargetType;
+  isAutomatic: boolean;
+  reasonCode: Violation | null;
+  reason: string | null;
+  status: ReportStatus;
+  createdAt: string;
+};
+export type DecisionKind =
+  | 'approve_verification'
+  | 'reject_verification'
+  | 'withdraw_verification'
+  | 'approve_reported_item'
+  | 'dismiss_report'
+  | 'hide_item'
+  | 'restore_item'
+  | 'suspend_account'
+  | 'lift_suspension';
+export type DecisionEntry = {
+  type: 'decision';
+  id: string;
+  kind: DecisionKind;
+  /** The listed reason in the caller's language, then the typed text. */
+  reason: string | null;
+  moderatorName: string;
+  createdAt: string;
+};
+export type LookupMethod = 'email' | 'phone' | 'id';
+export type LookupEntry = {
+  type: 'lookup';
+  id: string;
+  method: LookupMethod;
+  moderatorName: string;
+  createdAt: string;
+};
+export type HistoryPage = {
+  items: (AppointmentEntry | ReportEntry | DecisionEntry | LookupEntry)[];
+  nextCursor: string | null;
+};
+export type HistoryKind = 'appointments' | 'no_shows' | 'reports' | 'decisions' | 'lookups';
+export type MarketFigures = {
+  requestCount: number;
+  /** Requests that got an offer. */
+  answeredCount: number;
+  /** Among the answered requests. */
+  medianFirstOfferSeconds: number | null;
+  bookingCount: number;
+  /** Verified, with an area centred in the town, and an offer in the period. */
+  activeProfessionalCount: number;
+  /** Requests that no professional's area covered. */
+  unreachedCount: number;
+};
+export type TownOverview = {
+  name: string;
+  country: Country;
+  figures: MarketFigures;
+};
+export type Overview = {
+  total: MarketFigures;
+  /** Most requests first. */
+  towns: TownOverview[];
+};
 export type DisputeInput = {
   text: string;
 };
@@ -1900,24 +2094,10 @@ export type StylistDetail = {
 export type ReminderInput = {
   weekCount: 4 | 6 | 8;
 };
-export type ReportStatus = 'open' | 'resolved';
 export type ReportReceipt = {
   id: string;
   status: ReportStatus;
 };
-export type ReportTargetType =
-  'request' | 'offer' | 'portfolio' | 'review' | 'reply' | 'message' | 'person' | 'appointment';
-export type Violation =
-  | 'spam'
-  | 'offensive'
-  | 'off_topic'
-  | 'misleading'
-  | 'copied'
-  | 'personal_data'
-  | 'harassment'
-  | 'impersonation'
-  | 'unsafe'
-  | 'overcharged';
 export type ReportInput = {
   targetType: ReportTargetType;
   /** For a reply, the id of its review. For a person, the id of a professional, or of the caller's conversation or appointment with them. */
@@ -2000,13 +2180,6 @@ export type ItemContent = {
   /** The zone of an appointment's `start`. */
   country: Country | null;
   createdAt: string;
-};
-export type ModeratedUser = {
-  id: string;
-  role: Role;
-  displayName: string;
-  language: Language;
-  isSuspended: boolean;
 };
 export type OpenReport = {
   id: string;
@@ -2316,7 +2489,6 @@ export type PublicProfile = {
   /** The caller's block of this professional. */
   blockId: string | null;
 };
-export type VerificationStatus = 'unsubmitted' | 'pending' | 'verified' | 'rejected';
 export type VerificationStep = 'bio' | 'services' | 'area' | 'id' | 'licence';
 export type OwnProfile = {
   id: string;
@@ -2581,7 +2753,7 @@ export type Travel = {
   availableMin: number;
   isReachable: boolean;
 };
-export type AppointmentEntry = {
+export type AppointmentEntry2 = {
   id: string;
   start: string;
   end: string;
@@ -2632,7 +2804,7 @@ export type ScheduleDay = {
   appointmentCount: number;
   totalCents: number;
   /** By start. An entry that crosses midnight is in each of its days. */
-  entries: (AppointmentEntry | BusyPeriodEntry | GapEntry)[];
+  entries: (AppointmentEntry2 | BusyPeriodEntry | GapEntry)[];
 };
 export type Schedule = {
   days: ScheduleDay[];
@@ -2731,6 +2903,13 @@ export const {
   useLazyListMessagesQuery,
   useSendMessageMutation,
   useMarkConversationReadMutation,
+  useLookUpAccountsMutation,
+  useViewAccountQuery,
+  useLazyViewAccountQuery,
+  useListAccountHistoryQuery,
+  useLazyListAccountHistoryQuery,
+  useGetOverviewQuery,
+  useLazyGetOverviewQuery,
   useCreateDisputeMutation,
   useListOpenDisputesQuery,
   useLazyListOpenDisputesQuery,
@@ -2757,6 +2936,7 @@ export const {
   useApproveVerificationMutation,
   useRejectVerificationMutation,
   useHideVerificationMutation,
+  useWithdrawVerificationMutation,
   useListOpenReportsQuery,
   useLazyListOpenReportsQuery,
   useApproveReportedItemMutation,

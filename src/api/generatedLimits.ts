@@ -72,6 +72,11 @@ export const LIMITS = {
       "maxLength": 36
     }
   },
+  "LookupInput": {
+    "query": {
+      "maxLength": 320
+    }
+  },
   "MarkReadInput": {
     "notificationId": {
       "maxLength": 36

@@ -47,6 +47,7 @@ export const pagedApi = generatedApi.injectEndpoints({
     }
 
     return {
+      listAccountHistoryPages: definePagedQuery('listAccountHistory'),
       // Every upcoming appointment is loaded, so the largest page needs the fewest requests.
       listAppointmentPages: definePagedQuery('listAppointments', ({ period }) =>
         period === 'upcoming' ? MAX_PAGE_SIZE : undefined,

@@ -11,6 +11,7 @@ export const TAGS = [
   'Inbox',
   'Moderation',
   'NearbyList',
+  'Overview',
   'Portfolio',
   'Profile', // id: the professional
   'ReceivedOfferList', // id: the request

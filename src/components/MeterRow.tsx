@@ -5,6 +5,19 @@ import { useIsDark } from '@/theme';
 
 import { Text } from './Text';
 
+/** A horizontal bar whose filled share is `fraction`, from 0 to 1. */
+export function Meter({ fraction }: { fraction: number }): ReactElement {
+  const isDark = useIsDark();
+  return (
+    <View className="h-2 overflow-hidden rounded-full bg-outline/60">
+      <View
+        className={`h-full rounded-full ${isDark ? 'bg-info' : 'bg-secondary'}`}
+        style={{ width: `${100 * fraction}%` }}
+      />
+    </View>
+  );
+}
+
 type MeterRowProps = {
   label: string;
   value: string;
@@ -15,7 +28,6 @@ type MeterRowProps = {
 
 /** A label and its value above a horizontal bar. */
 export function MeterRow({ label, value, fraction, detail }: MeterRowProps): ReactElement {
-  const isDark = useIsDark();
   return (
     <View accessible className="gap-1.5">
       <View className="flex-row items-end gap-3">
@@ -24,12 +36,7 @@ export function MeterRow({ label, value, fraction, detail }: MeterRowProps): Rea
           {value}
         </Text>
       </View>
-      <View className="h-2 overflow-hidden rounded-full bg-outline/60">
-        <View
-          className={`h-full rounded-full ${isDark ? 'bg-info' : 'bg-secondary'}`}
-          style={{ width: `${100 * fraction}%` }}
-        />
-      </View>
+      <Meter fraction={fraction} />
       {detail && (
         <Text variant="caption" color="textSecondary">
           {detail}

@@ -200,7 +200,7 @@ def _build_message_item(message: Message, conversation: Conversation) -> Item:
 
 
 def _build_person_item(user: User, profile: ProfessionalProfile | None) -> Item:
-    lines = [user.display_name, profile.bio] if profile else [user.display_name]
+    lines = [user.display_name, profile.salon_name, profile.bio] if profile else [user.display_name]
     avatar_id = profile.avatar_id if profile else None
     return Item(
         author_id=user.id,

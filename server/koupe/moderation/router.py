@@ -69,6 +69,16 @@ async def hide_verification(
     )
 
 
+@router.post("/moderation/verifications/{professional_id}/withdraw", status_code=204)
+async def withdraw_verification(
+    caller: ModeratorCaller, professional_id: str, body: DecisionInput
+) -> None:
+    """Hides the profile and withdraws pending offers. The professional may submit again."""
+    await caller.run_write_transaction(
+        verifications.withdraw_verification, professional_id=professional_id, body=body
+    )
+
+
 @router.get("/moderation/reports")
 async def list_open_reports(caller: ModeratorCaller, page: PageQuery) -> Page[OpenReport]:
     return await caller.run_read_transaction(queries.list_open_reports, page=page)

@@ -4,7 +4,7 @@ It observes the session's flushes, so every service that assigns a listed column
 """
 
 from collections import defaultdict
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 
 from sqlalchemy import event, inspect
 from sqlalchemy.orm import Session, UOWTransaction
@@ -27,9 +27,9 @@ from koupe.users.moderators import emit_moderation_change
 # Messages, addresses and private labels are never listed.
 PUBLIC_TEXTS: dict[type[Base], dict[str, ReportTargetType]] = {
     User: {"display_name": ReportTargetType.PERSON},
-    ProfessionalProfile: {"bio": ReportTargetType.PERSON},
+    ProfessionalProfile: dict.fromkeys(["bio", "salon_name"], ReportTargetType.PERSON),
     PortfolioItem: {"caption": ReportTargetType.PORTFOLIO},
-    Request: {"description": ReportTargetType.REQUEST},
+    Request: dict.fromkeys(["description", "notes"], ReportTargetType.REQUEST),
     Offer: {"message": ReportTargetType.OFFER},
     Review: {"text": ReportTargetType.REVIEW, "reply_text": ReportTargetType.REPLY},
 }
@@ -58,9 +58,18 @@ def screen_transaction(word_list: WordList, transaction: Transaction) -> None:
 def _list_changed_texts(row: Base) -> Iterator[tuple[Target, str]]:
     for column_name, target_type in PUBLIC_TEXTS.get(type(row), {}).items():
         state = inspect(row)
-        for text in filter(None, state.attrs[column_name].history.added):
+        history = state.attrs[column_name].history
+        for text in _flatten_texts(history.added) - _flatten_texts(history.deleted):
             [target_id] = state.mapper.primary_key_from_instance(row)
             yield (target_type, target_id), text
+
+
+def _flatten_texts(values: Iterable[str | list[str] | None]) -> set[str]:
+    return {
+        text
+        for value in filter(None, values)
+        for text in ([value] if isinstance(value, str) else value)
+    }
 
 
 def _report_match(transaction: Transaction, target: Target, terms: list[str]) -> None:

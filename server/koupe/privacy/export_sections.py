@@ -17,7 +17,7 @@ from koupe.db.transaction import Transaction
 from koupe.disputes.models import Dispute
 from koupe.enums import Role
 from koupe.favourites.models import Favourite, RebookingReminder
-from koupe.moderation.models import Decision, Report
+from koupe.moderation.models import AccountLookup, Decision, Report
 from koupe.notifications.models import IS_INBOX_ENTRY, Notification
 from koupe.offers.models import Offer
 from koupe.professionals.models import PortfolioItem, ProfessionalProfile, VerificationDocument
@@ -243,6 +243,9 @@ def _select_shared_sections(user: User) -> dict[str, SectionQuery]:
         "moderation-decisions": select(
             Decision.kind, Decision.reason_code, Decision.note, Decision.created_at
         ).where(Decision.subject_id == user.id),
+        "moderator-lookups": select(AccountLookup.method, AccountLookup.created_at).where(
+            AccountLookup.subject_id == user.id
+        ),
         "blocks": select(Block.id, Block.request_id, Block.created_at).filter_by(
             blocker_id=user.id
         ),

@@ -57,6 +57,10 @@ class Request(Base):
             *("country", "status", "created_at", "id", "lat", "lng", "expires_at"),
         ),
         Index("ix_requests_demand", "country", "created_at", "grid_lat", "grid_lng"),
+        Index(
+            "ix_requests_overview",
+            *("created_at", "id", "country", "locality", "status", "notified_count", "hidden"),
+        ),
         Index(None, "needs_broadcast", sqlite_where=text("needs_broadcast = 1")),
         Index(None, "erase_at", sqlite_where=text("erase_at IS NOT NULL")),
         Index(
@@ -121,7 +125,7 @@ class Request(Base):
     # Set when the request opens, changes or closes, until the broadcast job has processed it.
     needs_broadcast: Mapped[bool] = mapped_column(default=True)
     notified_count: Mapped[int | None]
-    created_at: Mapped[dt.datetime] = mapped_column(index=True)
+    created_at: Mapped[dt.datetime]
     # When the photos and the exact location are due for erasure.
     erase_at: Mapped[dt.datetime | None]
 

@@ -25,9 +25,9 @@ def upgrade() -> None:
     with op.batch_alter_table("reports") as batch_op:
         batch_op.alter_column("reporter_id", existing_type=sa.String(), nullable=True)
     op.create_index("ix_users_phone", "users", ["phone"])
-    op.create_index("ix_requests_created_at", "requests", ["created_at"])
     op.create_index(
-        "ix_offers_request_id_created_at_professional_id",
-        "offers",
-        ["request_id", "created_at", "professional_id"],
+        "ix_requests_overview",
+        "requests",
+        ["created_at", "id", "country", "locality", "status", "notified_count", "hidden"],
     )
+    op.create_index("ix_offers_request_id_created_at", "offers", ["request_id", "created_at"])

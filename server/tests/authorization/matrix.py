@@ -137,5 +137,7 @@ def build_body(scenario, row):
         "hide_verification": DECISION,
         "hide_reported_item": DECISION,
         "suspend_account": DECISION,
+        "withdraw_verification": DECISION,
+        "look_up_accounts": {"query": scenario.actors["owner"].email},
     }
     return bodies.get(row.operation_id)

@@ -62,8 +62,14 @@ RECIPIENTS = {
     "submit_verification": {
         "profile:changed": {"unverified"},
         "moderation:changed": {"moderator"},
+        "notification:new": {"moderator"},
+        "push": {"moderator"},
     },
-    "create_report-open_request": {"moderation:changed": {"moderator"}},
+    "create_report-open_request": {
+        "moderation:changed": {"moderator"},
+        "notification:new": {"moderator"},
+        "push": {"moderator"},
+    },
     "hide_reported_item-report": {
         "request:changed": {"owner", "offerer", "accepted"},
         "moderation:changed": {"moderator"},

@@ -17,10 +17,19 @@ def write_reply(client, professional):
     professional.post(f"/reviews/{review['id']}/reply", {"text": TEXT})
 
 
+def write_note(client, _professional):
+    client.patch(f"/requests/{create_request(client)['id']}", {"notes": [TEXT]})
+
+
 WRITERS = {
     "name at sign-up": ("person", lambda client, _: create_client(client.api, name=TEXT)),
     "name": ("person", lambda client, _: client.patch("/me", {"displayName": TEXT})),
     "bio": ("person", lambda _, professional: professional.put("/me/profile", {"bio": TEXT})),
+    "salon name": (
+        "person",
+        lambda _, professional: professional.put("/me/profile", {"salonName": TEXT}),
+    ),
+    "note": ("request", write_note),
     "caption": ("portfolio", lambda _, professional: add_portfolio_image(professional, TEXT)),
     "description": ("request", lambda client, _: create_request(client, description=TEXT)),
     "offer message": (

@@ -23,6 +23,9 @@ BOUNDED_SEARCHES = (
     "ix_appointments_prices (country=? AND service_type=? AND created_at>?)",
     # Reads the index entries of 30 days.
     "ix_requests_demand (country=? AND created_at>? AND created_at<?)",
+    # The overview reads a period of requests, and every verified professional.
+    "ix_requests_overview (created_at>?)",
+    "ix_professional_profiles_area (verification=?)",
     # Reads the moderators.
     "ix_users_role_suspended_at_id (role=?)",
 )
@@ -60,8 +63,8 @@ def list_slow_steps(database, statements):
 @pytest.mark.parametrize(
     "sql",
     [
-        "SELECT * FROM users WHERE phone = '1'",
-        "SELECT * FROM users AS users_1 WHERE phone = '1'",
+        "SELECT * FROM users WHERE display_name = '1'",
+        "SELECT * FROM users AS users_1 WHERE display_name = '1'",
         "SELECT * FROM appointments WHERE status = 'completed'",
     ],
 )

@@ -4,6 +4,7 @@ import type { Tag } from '../tags';
 import { accountRules } from './account';
 import { appointmentRules } from './appointments';
 import { conversationRules } from './conversations';
+import { deskRules } from './desk';
 import { moderationRules } from './moderation';
 import { offerRules } from './offers';
 import { profileRules } from './profiles';
@@ -16,6 +17,7 @@ const FEATURE_RULES: CacheRules[] = [
   accountRules,
   appointmentRules,
   conversationRules,
+  deskRules,
   moderationRules,
   offerRules,
   profileRules,

@@ -1,29 +1,58 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { RowBody, Text } from '@/components';
+import { CardButton, Icon, RowBody, Text } from '@/components';
 import { useFormatters } from '@/i18n';
 import { useNow } from '@/utils/useNow';
 
-type CardHeadingProps = { leading: ReactNode; title: string; subtitle: string; time: string };
+import { openAccount } from './navigation';
 
-export function CardHeading({ leading, title, subtitle, time }: CardHeadingProps): ReactElement {
+const ROW_CLASSES = 'min-h-11 flex-row flex-wrap items-center gap-x-3';
+
+type CardHeadingProps = {
+  leading: ReactNode;
+  title: string;
+  subtitle: string;
+  time: string;
+  /** The account that a press opens. */
+  userId?: string;
+};
+
+export function CardHeading({
+  leading,
+  title,
+  subtitle,
+  time,
+  userId,
+}: CardHeadingProps): ReactElement {
   const { formatTimeAgo } = useFormatters();
   const now = useNow();
-  return (
-    <View className="flex-row flex-wrap items-center gap-3">
+  const content = (
+    <>
       {leading}
       <RowBody>
-        <Text role="heading" variant="subheading">
-          {title}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {subtitle}
-        </Text>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <Text role="heading" variant="subheading" className="shrink">
+            {title}
+          </Text>
+          <Text variant="captionBold" color="textSecondary">
+            {formatTimeAgo(time, now)}
+          </Text>
+        </View>
+        <View className="flex-row items-center">
+          <Text variant="caption" color="textSecondary" className="shrink">
+            {subtitle}
+          </Text>
+          {userId && <Icon name="chevron-right" size={16} color="textSecondary" />}
+        </View>
       </RowBody>
-      <Text variant="caption" color="textSecondary" className="self-start pt-0.5">
-        {formatTimeAgo(time, now)}
-      </Text>
-    </View>
+    </>
+  );
+  return userId ? (
+    <CardButton className={ROW_CLASSES} onPress={() => openAccount(userId)}>
+      {content}
+    </CardButton>
+  ) : (
+    <View className={ROW_CLASSES}>{content}</View>
   );
 }

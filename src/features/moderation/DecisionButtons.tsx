@@ -19,7 +19,7 @@ function DecisionButton(props: Pick<ButtonProps, 'label' | 'variant' | 'onPress'
 }
 
 type ConfirmedDecisionButtonProps = {
-  decision: 'verify' | 'keep' | 'dismiss' | 'restore' | 'lift';
+  decision: 'verify' | 'keep' | 'close' | 'handle' | 'dismiss' | 'restore' | 'lift';
   variant: ButtonProps['variant'];
   /** The person whom the decision affects. */
   name: string;
@@ -61,7 +61,7 @@ export function ConfirmedDecisionButton({
 }
 
 type ReasonedDecisionButtonProps = {
-  decision: 'reject' | 'rejectAndSuspend' | 'hide' | 'suspend';
+  decision: 'reject' | 'rejectAndSuspend' | 'hide' | 'suspend' | 'withdraw';
   variant: ButtonProps['variant'];
   recipient: Pick<ModeratedUser, 'displayName' | 'language'>;
   presets: DecisionReason[];

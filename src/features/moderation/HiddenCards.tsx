@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { api, type HiddenItem, type SuspendedAccount } from '@/api';
-import { Avatar, Card, Notice } from '@/components';
+import { Avatar, Card } from '@/components';
 
 import { CardHeading } from './CardHeading';
+import { CardNote } from './CardNote';
 import { ConfirmedDecisionButton } from './DecisionButtons';
 import { ModeratedItem } from './ModeratedItem';
-import { SuspendButton } from './SuspendButton';
+import { LiftSuspensionButton, SuspendButton } from './SuspensionButtons';
 
 export const HiddenItemCard = memo(function HiddenItemCard({
   item,
@@ -18,19 +19,18 @@ export const HiddenItemCard = memo(function HiddenItemCard({
   const { t } = useTranslation('moderation');
   const [restoreItem] = api.useRestoreHiddenItemMutation();
   return (
-    <Card accent="neutral" testID={`hidden-${item.targetId}`}>
+    <Card testID={`hidden-${item.targetId}`}>
       <ModeratedItem item={item} time={item.hiddenAt} />
-      <Notice
-        tone="neutral"
+      <CardNote
         icon="eye-off-outline"
         title={t('hiddenBy', { name: item.moderatorName })}
-        message={item.reason ?? t('erasedReason')}
+        text={item.reason ?? t('erasedReason')}
       />
       <View className="flex-row flex-wrap gap-2">
         {item.actions.includes('restore') && (
           <ConfirmedDecisionButton
             decision="restore"
-            variant="secondary"
+            variant="tonal"
             name={item.author.displayName}
             onDecide={() => restoreItem({ hiddenItemId: item.id }).unwrap()}
           />
@@ -48,29 +48,23 @@ export const SuspendedAccountCard = memo(function SuspendedAccountCard({
 }): ReactElement {
   const { t } = useTranslation('moderation');
   const { user } = account;
-  const [liftSuspension] = api.useLiftSuspensionMutation();
   return (
-    <Card accent="error" testID={`suspension-${user.id}`}>
+    <Card testID={`suspension-${user.id}`}>
       <CardHeading
         leading={<Avatar name={user.displayName} size={44} />}
         title={user.displayName}
         subtitle={`${t(`roles.${user.role}`)} · ${account.email}`}
         time={account.suspendedAt}
+        userId={user.id}
       />
-      <Notice
-        tone="neutral"
+      <CardNote
         icon="account-cancel-outline"
         title={t('suspendedBy', { name: account.moderatorName })}
-        message={account.reason ?? t('erasedReason')}
+        text={account.reason ?? t('erasedReason')}
       />
       {account.actions.includes('lift') && (
         <View className="flex-row">
-          <ConfirmedDecisionButton
-            decision="lift"
-            variant="secondary"
-            name={user.displayName}
-            onDecide={() => liftSuspension({ userId: user.id }).unwrap()}
-          />
+          <LiftSuspensionButton user={user} />
         </View>
       )}
     </Card>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ItemContent, OpenReport, ReportTargetType } from '@/api';
-import { Badge, Icon, PhotoStrip, SERVICE_ICONS, Text, type IconName } from '@/components';
+import { Icon, PhotoStrip, Text, type IconName } from '@/components';
 import { useFormatters } from '@/i18n';
 
 import { CardHeading } from './CardHeading';
@@ -19,22 +19,20 @@ const TARGET_ICONS: Record<ReportTargetType, IconName> = {
   appointment: 'calendar-outline',
 };
 
-function ContentTile({ content }: { content: ItemContent }): ReactElement {
+function Content({ content }: { content: ItemContent }): ReactElement {
   const { t } = useTranslation();
-  const { formatPrice } = useFormatters();
-  const { text, images, serviceType, priceCents, stars } = content;
+  const { formatInstant, formatPrice } = useFormatters();
+  const { text, images, serviceType, priceCents, stars, start, country } = content;
+  const details = [
+    serviceType && t(`services.${serviceType}`),
+    priceCents && formatPrice(priceCents),
+    stars && t('ratingOutOfFive', { rating: stars }),
+    start && country && formatInstant(start, country),
+  ].filter(Boolean);
   return (
-    <View className="gap-2 rounded-tile border border-outline p-2.5">
-      {Boolean(serviceType ?? priceCents ?? stars) && (
-        <View className="flex-row flex-wrap gap-1.5">
-          {serviceType && (
-            <Badge icon={SERVICE_ICONS[serviceType]} label={t(`services.${serviceType}`)} />
-          )}
-          {priceCents !== null && <Badge label={formatPrice(priceCents)} />}
-          {stars !== null && <Badge icon="star" label={t('ratingOutOfFive', { rating: stars })} />}
-        </View>
-      )}
-      {text ? <Text>{text}</Text> : null}
+    <View className="gap-1.5">
+      {details.length > 0 && <Text variant="label">{details.join(' · ')}</Text>}
+      {text ? <Text variant="bodyLarge">{text}</Text> : null}
       <PhotoStrip photos={images} size={84} />
     </View>
   );
@@ -55,16 +53,17 @@ export function ModeratedItem({ item, time }: ModeratedItemProps): ReactElement 
     <>
       <CardHeading
         leading={
-          <View className="h-11 w-11 items-center justify-center rounded-xl bg-primary-container">
+          <View className="h-11 w-11 items-center justify-center rounded-xl bg-surface-variant">
             <Icon name={TARGET_ICONS[targetType]} size={22} />
           </View>
         }
         title={t(`targets.${targetType}`)}
         subtitle={authorDetails.join(' · ')}
         time={time}
+        userId={author.id}
       />
       {content ? (
-        <ContentTile content={content} />
+        <Content content={content} />
       ) : (
         <Text color="textSecondary">{t('deletedByAuthor')}</Text>
       )}

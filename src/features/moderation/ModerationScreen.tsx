@@ -3,6 +3,8 @@ import { View } from 'react-native';
 
 import { FilterChips, Screen, TabHeader } from '@/components';
 
+import { FindAccountButton } from './FindAccountButton';
+
 type ModerationScreenProps<ListName> = {
   title: string;
   options: { value: ListName; label: string }[];
@@ -22,7 +24,10 @@ export function ModerationScreen<ListName>({
   children,
 }: ModerationScreenProps<ListName>): ReactElement {
   return (
-    <Screen header={<TabHeader title={title} />} updatedAt={updatedAt}>
+    <Screen
+      header={<TabHeader title={title} action={<FindAccountButton />} />}
+      updatedAt={updatedAt}
+    >
       <View className="px-4 pt-2.5">
         <FilterChips
           accessibilityLabel={title}

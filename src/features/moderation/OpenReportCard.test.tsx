@@ -29,6 +29,8 @@ const REPORT: OpenReport = {
 test.each<[Partial<OpenReport>, string]>([
   [{ reasonCode: 'off_topic' }, 'Not about hair care'],
   [{ reasonCode: 'spam', reason: 'Sent twice.' }, 'Spam or a scam\nSent twice.'],
+  [{ isAutomatic: true, reason: 'western union' }, 'Matches the word list'],
+  [{ targetType: 'appointment', actions: ['approve'] }, 'Mark as handled'],
   [{ originalText: 'Call me.' }, 'Call me.'],
 ])('a report with %j shows %j', (overrides, expectedText) => {
   renderComponent(<OpenReportCard report={{ ...REPORT, ...overrides }} />, 'moderator');

@@ -2,14 +2,22 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { api, type OpenReport } from '@/api';
-import { Card, Notice } from '@/components';
+import { api, type OpenReport, type ReportTargetType } from '@/api';
+import { Card } from '@/components';
 
+import { CardNote } from './CardNote';
 import { ConfirmedDecisionButton, ReasonedDecisionButton } from './DecisionButtons';
 import { EarlierMessages } from './EarlierMessages';
 import { ModeratedItem } from './ModeratedItem';
-import { SuspendButton } from './SuspendButton';
+import { SuspendButton } from './SuspensionButtons';
 import { VIOLATIONS } from './reasonCodes';
+import { useReportReason } from './useReportReason';
+
+/** These have no content to keep visible, so approving is worded differently. */
+const CONDUCT_APPROVALS: Partial<Record<ReportTargetType, 'close' | 'handle'>> = {
+  person: 'close',
+  appointment: 'handle',
+};
 
 export const OpenReportCard = memo(function OpenReportCard({
   report,
@@ -21,30 +29,27 @@ export const OpenReportCard = memo(function OpenReportCard({
   const [approveItem] = api.useApproveReportedItemMutation();
   const [dismissReport] = api.useRejectReportMutation();
   const [hideItem] = api.useHideReportedItemMutation();
-  const reasonLines = [report.reasonCode && t(`reasons.${report.reasonCode}`), report.reason];
+  const reason = useReportReason(report);
   return (
-    <Card accent="primary" testID={`report-${report.targetId}`}>
+    <Card testID={`report-${report.targetId}`}>
       <ModeratedItem item={report} time={report.createdAt} />
       <EarlierMessages messages={report.earlierMessages} />
       {report.originalText && (
-        <Notice
-          tone="neutral"
-          icon="history"
-          title={t('originalText')}
-          message={report.originalText}
-        />
+        <CardNote icon="history" title={t('originalText')} text={report.originalText} />
       )}
-      <Notice
-        tone="warning"
+      <CardNote
+        color="warning"
         icon="flag-outline"
-        title={t('reportCount', { count: report.reportCount })}
-        message={reasonLines.filter(Boolean).join('\n') || t('erasedReason')}
+        title={
+          report.isAutomatic ? t('wordListMatch') : t('reportCount', { count: report.reportCount })
+        }
+        text={reason}
       />
       <View className="flex-row flex-wrap gap-x-2 gap-y-1">
         {actions.includes('approve') && (
           <ConfirmedDecisionButton
-            decision="keep"
-            variant="secondary"
+            decision={CONDUCT_APPROVALS[report.targetType] ?? 'keep'}
+            variant="tonal"
             name={author.displayName}
             onDecide={() => approveItem({ reportId }).unwrap()}
           />

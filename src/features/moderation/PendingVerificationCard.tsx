@@ -32,7 +32,7 @@ function VerificationDecisions({ verification }: VerificationProps): ReactElemen
       {actions.includes('reject') && (
         <ReasonedDecisionButton
           decision="reject"
-          variant="secondary"
+          variant="tonal"
           recipient={verification}
           presets={['unreadable', 'name_mismatch', 'invalid_licence']}
           onDecide={(decisionInput) =>
@@ -67,12 +67,13 @@ export const PendingVerificationCard = memo(function PendingVerificationCard({
   const { t } = useTranslation(['common', 'profileEditor']);
   const { displayName, areaLocality: locality, areaRadiusKm: radiusKm } = verification;
   return (
-    <Card accent="primary" testID={`verification-${verification.email}`}>
+    <Card testID={`verification-${verification.email}`}>
       <CardHeading
         leading={<Avatar name={displayName} image={verification.avatar} size={44} />}
         title={displayName}
         subtitle={t(`countries.${verification.country}`)}
         time={verification.submittedAt}
+        userId={verification.professionalId}
       />
       <Text color="textSecondary">{verification.bio}</Text>
       <View className="gap-1">

@@ -10,6 +10,14 @@ import { ModerationScreen } from './ModerationScreen';
 import { OpenReportCard } from './OpenReportCard';
 import { PendingVerificationCard } from './PendingVerificationCard';
 
+const LIST_NAMES = ['verifications', 'reports', 'disputes'] as const;
+const COUNT_FIELDS = {
+  verifications: 'verificationCount',
+  reports: 'reportCount',
+  disputes: 'disputeCount',
+} as const;
+
+type ListName = (typeof LIST_NAMES)[number];
 type ListProps = { onRefresh: () => unknown };
 
 function VerificationList({ onRefresh }: ListProps): ReactElement {
@@ -59,31 +67,31 @@ function ReportList({ onRefresh }: ListProps): ReactElement {
 export function QueueScreen(): ReactElement {
   const { t } = useTranslation('moderation');
   const { formatNumber } = useFormatters();
-  const [listName, setListName] = useState<'verifications' | 'reports' | 'disputes'>(
-    'verifications',
-  );
+  const [listName, setListName] = useState<ListName>();
   const { currentData: counts, fulfilledTimeStamp, refetch } = api.useGetQueueCountsQuery();
+  // Only once, so that the list does not change after its last item is decided.
+  if (counts && !listName) {
+    setListName(LIST_NAMES.find((name) => counts[COUNT_FIELDS[name]] > 0) ?? LIST_NAMES[0]);
+  }
+  const shownListName = listName ?? LIST_NAMES[0];
 
-  function createOption(value: typeof listName, count?: number) {
+  function createOption(value: ListName) {
     const label = t(`lists.${value}.label`);
+    const count = counts?.[COUNT_FIELDS[value]];
     return { value, label: count === undefined ? label : `${label} (${formatNumber(count)})` };
   }
 
   return (
     <ModerationScreen
       title={t('queueTitle')}
-      options={[
-        createOption('verifications', counts?.verificationCount),
-        createOption('reports', counts?.reportCount),
-        createOption('disputes', counts?.disputeCount),
-      ]}
-      listName={listName}
+      options={LIST_NAMES.map(createOption)}
+      listName={shownListName}
       onListChange={setListName}
       updatedAt={fulfilledTimeStamp}
     >
-      {listName === 'verifications' && <VerificationList onRefresh={refetch} />}
-      {listName === 'reports' && <ReportList onRefresh={refetch} />}
-      {listName === 'disputes' && <DisputeList onRefresh={refetch} />}
+      {shownListName === 'verifications' && <VerificationList onRefresh={refetch} />}
+      {shownListName === 'reports' && <ReportList onRefresh={refetch} />}
+      {shownListName === 'disputes' && <DisputeList onRefresh={refetch} />}
     </ModerationScreen>
   );
 }

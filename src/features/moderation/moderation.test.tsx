@@ -125,10 +125,10 @@ describe('a report', () => {
     const { request } = await createReportedRequest();
     await openApp('/moderator/queue');
     await selectOption(/^Reports/);
-    await pressInCard(`report-${request.id}`, 'Suspend author');
+    await pressInCard(`report-${request.id}`, 'Suspend account');
     await selectOption('Spam or a scam');
 
-    await pressInOverlay('Suspend this account?', 'Suspend author');
+    await pressInOverlay('Suspend this account?', 'Suspend account');
 
     expect(await screen.findByText('Eleni Papadaki · Client · Suspended')).toBeVisible();
   });

@@ -13,7 +13,8 @@ const TAB_ICONS = {
   offers: { icon: 'tag-outline', activeIcon: 'tag' },
   calendar: { icon: 'calendar-outline', activeIcon: 'calendar' },
   messages: { icon: 'message-text-outline', activeIcon: 'message-text' },
-  queue: { icon: 'shield-check-outline', activeIcon: 'shield-check' },
+  queue: { icon: 'inbox-outline', activeIcon: 'inbox' },
+  overview: { icon: 'chart-box-outline', activeIcon: 'chart-box' },
   hidden: { icon: 'eye-off-outline', activeIcon: 'eye-off' },
   settings: { icon: 'cog-outline', activeIcon: 'cog' },
 } satisfies Record<string, { icon: IconName; activeIcon: IconName }>;
@@ -21,7 +22,7 @@ const TAB_ICONS = {
 const TAB_NAMES: Record<Role, (keyof typeof TAB_ICONS)[]> = {
   client: ['requests', 'messages', 'calendar', 'settings'],
   professional: ['nearby', 'offers', 'messages', 'calendar', 'settings'],
-  moderator: ['queue', 'hidden', 'settings'],
+  moderator: ['queue', 'hidden', 'overview', 'settings'],
 };
 
 export function RoleTabs(): ReactElement {

@@ -44,6 +44,7 @@ beforeAll(async () => {
     conversationId: conversation.id,
     professionalId: professional.user.id,
     requestId: request.id,
+    userId: professional.user.id,
   };
 });
 

@@ -2,6 +2,7 @@ import appointments from './appointments.json';
 import auth from './auth.json';
 import calendarFeed from './calendarFeed.json';
 import common from './common.json';
+import desk from './desk.json';
 import disputes from './disputes.json';
 import errors from './errors.json';
 import formats from './formats.json';
@@ -27,6 +28,7 @@ export const nl = {
   auth,
   calendarFeed,
   common,
+  desk,
   disputes,
   errors,
   formats,

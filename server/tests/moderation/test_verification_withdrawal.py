@@ -1,0 +1,59 @@
+from tests.support.factories import (
+    create_appointment,
+    create_offer,
+    create_request,
+    read_error,
+    read_json,
+)
+from tests.support.moderation import apply_decision, send_decision, send_report
+
+
+def withdraw_verification(moderator, professional):
+    apply_decision(moderator, f"verifications/{professional.id}/withdraw")
+
+
+def test_withdrawal_hides_the_profile(client, professional, moderator):
+    withdraw_verification(moderator, professional)
+
+    assert client.get(f"/professionals/{professional.id}").status_code == 404
+
+
+def test_withdrawal_withdraws_pending_offers(client, professional, moderator):
+    create_offer(professional, create_request(client))
+
+    withdraw_verification(moderator, professional)
+
+    assert [offer["status"] for offer in professional.list_items("/offers")] == ["withdrawn"]
+
+
+def test_withdrawal_keeps_appointments(client, professional, moderator):
+    appointment = create_appointment(client, professional)
+
+    withdraw_verification(moderator, professional)
+
+    assert read_json(client.get(f"/appointments/{appointment['id']}"))["status"] == "scheduled"
+
+
+def test_professional_is_told_the_reason(professional, moderator):
+    withdraw_verification(moderator, professional)
+
+    [notification] = professional.list_items("/notifications")
+
+    assert notification["title"] == "Your verification has been withdrawn"
+    assert "Against the rules." in notification["body"]
+
+
+def test_withdrawal_resolves_reports_on_the_person(client, professional, moderator):
+    send_report(client, "person", professional.id)
+
+    withdraw_verification(moderator, professional)
+
+    assert moderator.list_items("/moderation/reports") == []
+
+
+def test_second_withdrawal_is_refused(professional, moderator):
+    withdraw_verification(moderator, professional)
+
+    response = send_decision(moderator, f"verifications/{professional.id}/withdraw")
+
+    assert read_error(response) == (409, "invalid_state")
