@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { ClientRequest, ReceivedOffer } from '@/api';
+import { SheetHost } from '@/components';
 import { renderComponent } from '@/testing/renderComponent';
 import {
   buildBookedRequest,
@@ -59,7 +60,9 @@ test.each(['Studio Chalkos', 'Greek, English', '3 of 5 paid as offered'])(
     const offer = buildReceivedOffer({ professional });
 
     renderComponent(
-      <OfferCard offer={offer} country="GR" isLowestPrice={false} onAccept={jest.fn()} />,
+      <SheetHost>
+        <OfferCard offer={offer} country="GR" isLowestPrice={false} onAccept={jest.fn()} />
+      </SheetHost>,
     );
 
     expect(screen.getByText(text)).toBeVisible();
