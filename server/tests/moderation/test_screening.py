@@ -1,7 +1,9 @@
 import pytest
 
+from tests.support.api import start_test_api
 from tests.support.factories import (
     create_client,
+    create_moderator,
     create_offer,
     create_request,
     create_review,
@@ -104,3 +106,12 @@ def test_matching_item_can_be_hidden(client, professional, moderator):
     apply_decision(moderator, f"reports/{report['id']}/hide")
 
     assert professional.get(f"/requests/{request['id']}").status_code == 404
+
+
+def test_operator_replaces_the_list(tmp_path):
+    path = tmp_path / "words.txt"
+    path.write_text("crypto\n")
+    with start_test_api(tmp_path, word_list_path=path) as api:
+        create_client(api, name=f"Crypto {TEXT}")
+
+        assert [report["reason"] for report in list_reports(create_moderator(api))] == ["crypto"]

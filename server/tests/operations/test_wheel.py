@@ -22,6 +22,7 @@ def wheel_paths(tmp_path_factory):
         "migrations/**/*.py",
         "koupe/**/*.py",
         "koupe/**/*.toml",
+        "koupe/**/*.txt",
         "koupe/places/data/*",
         "koupe/legal/templates/*",
     ],
