@@ -23,11 +23,10 @@ type MeterRowProps = {
   value: string;
   /** The filled share of the bar, from 0 to 1. */
   fraction: number;
-  detail?: string;
 };
 
 /** A label and its value above a horizontal bar. */
-export function MeterRow({ label, value, fraction, detail }: MeterRowProps): ReactElement {
+export function MeterRow({ label, value, fraction }: MeterRowProps): ReactElement {
   return (
     <View accessible className="gap-1.5">
       <View className="flex-row items-end gap-3">
@@ -37,11 +36,6 @@ export function MeterRow({ label, value, fraction, detail }: MeterRowProps): Rea
         </Text>
       </View>
       <Meter fraction={fraction} />
-      {detail && (
-        <Text variant="caption" color="textSecondary">
-          {detail}
-        </Text>
-      )}
     </View>
   );
 }

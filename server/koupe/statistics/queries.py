@@ -1,9 +1,8 @@
 """Computes a professional's results. Every total is read from a covering index."""
 
-import itertools
 from datetime import date, time
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, func, select
 
 from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.clock import to_instant, to_local_time
@@ -19,9 +18,9 @@ HOURLY_RATE_SAMPLE_SIZE = 20
 
 
 def get_statistics(transaction: Transaction, user: User) -> Statistics:
-    booked_cents, booked_count = _sum_prices(
-        transaction, _build_status_condition(user, AppointmentStatus.SCHEDULED)
-    )
+    booked_cents, booked_count = transaction.session.execute(
+        _select_price_total(user, AppointmentStatus.SCHEDULED)
+    ).one()
     won_count = _count_offers(transaction, user, OfferStatus.ACCEPTED)
     return Statistics(
         months=_list_monthly_earnings(transaction, user),
@@ -38,23 +37,21 @@ def get_statistics(transaction: Transaction, user: User) -> Statistics:
 def _list_monthly_earnings(transaction: Transaction, user: User) -> list[MonthlyEarnings]:
     """One range query a month is faster than grouping, which computes a month for every row."""
     today = to_local_time(transaction.now, user.country).date()
-    first_days = [_add_months(today, offset) for offset in range(1 - MONTH_COUNT, 2)]
-    months = []
-    for first_day, next_first_day in itertools.pairwise(first_days):
-        earned_cents, completed_count = _sum_prices(
-            transaction,
-            _build_status_condition(user, AppointmentStatus.COMPLETED),
-            Appointment.start >= to_instant(first_day, time.min, user.country),
-            Appointment.start < to_instant(next_first_day, time.min, user.country),
+    statement = _select_price_total(user, AppointmentStatus.COMPLETED).where(
+        Appointment.start >= bindparam("month_start"), Appointment.start < bindparam("month_end")
+    )
+
+    def get_earnings(first_day: date) -> MonthlyEarnings:
+        bounds = {
+            "month_start": to_instant(first_day, time.min, user.country),
+            "month_end": to_instant(_add_months(first_day, 1), time.min, user.country),
+        }
+        cents, count = transaction.session.execute(statement, bounds).one()
+        return MonthlyEarnings(
+            month=f"{first_day:%Y-%m}", earned_cents=cents, completed_count=count
         )
-        months.append(
-            MonthlyEarnings(
-                month=f"{first_day:%Y-%m}",
-                earned_cents=earned_cents,
-                completed_count=completed_count,
-            )
-        )
-    return months
+
+    return [get_earnings(_add_months(today, offset)) for offset in range(1 - MONTH_COUNT, 1)]
 
 
 def _add_months(day: date, month_count: int) -> date:
@@ -63,12 +60,10 @@ def _add_months(day: date, month_count: int) -> date:
     return date(year, month_index + 1, 1)
 
 
-def _sum_prices(transaction: Transaction, *conditions: ColumnElement[bool]) -> tuple[int, int]:
-    """Return the total price and the count of the matching appointments."""
-    total_cents, count = transaction.session.execute(
-        select(func.sum(Appointment.price_cents), func.count()).where(*conditions)
-    ).one()
-    return total_cents or 0, count
+def _select_price_total(user: User, status: AppointmentStatus) -> Select[int, int]:
+    """Select the total price and the count of the professional's appointments with `status`."""
+    total_cents = func.coalesce(func.sum(Appointment.price_cents), 0)
+    return select(total_cents, func.count()).where(_build_status_condition(user, status))
 
 
 def _count_offers(transaction: Transaction, user: User, status: OfferStatus) -> int:
