@@ -1,11 +1,13 @@
 """Six-digit email codes: issuing, sending and checking them.
 
-A challenge is one sign-in attempt with its resends. Only its caller knows its id, so nobody else
-can supersede its code or exhaust its attempts.
+A challenge is one sign-in or email change with its resends. Only its caller knows its id, so nobody
+else can supersede its code or exhaust its attempts.
 """
 
 import hmac
 import secrets
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, field
 from datetime import timedelta
 
 from sqlalchemy import ColumnElement, delete, select
@@ -16,6 +18,7 @@ from koupe.auth.schemas import CodeInput
 from koupe.auth.send_limits import check_send_limits, compute_mailbox_hash, compute_network_tag
 from koupe.auth.tokens import compute_keyed_hash
 from koupe.db.transaction import Transaction
+from koupe.enums import Language
 from koupe.errors import (
     EmailUnavailableError,
     FieldErrorCode,
@@ -30,24 +33,62 @@ CODE_HISTORY_WINDOW = timedelta(hours=1)
 MESSAGES = MessageCatalog("koupe.auth")
 
 
+@dataclass(frozen=True)
+class Recipient:
+    email: str
+    # A code is accepted only for the purpose that it was sent for. Empty for signing in.
+    purpose: str = ""
+    # The input field that reports an undeliverable `email`.
+    field_name: str = "email"
+    # The prefix of the email's keys in messages.toml, and its parameters besides the code.
+    message_name: str = "code"
+    message_parameters: Mapping[str, str] = field(default_factory=dict)
+
+    @property
+    def scoped_email(self) -> str:
+        return f"{self.purpose} {self.email}".lstrip()
+
+
 async def send_code(
     context: AppContext, body: CodeInput, *, network: str, idempotency_key: str = ""
 ) -> str:
-    """Email a code and return its challenge's id. A repeated `idempotency_key` sends nothing."""
-    code = f"{secrets.randbelow(1_000_000):06}"
-    row, is_new = await context.database.run_write_transaction(
-        _store_code, body=body, code=code, network=network, idempotency_key=idempotency_key
+    return await send_codes(
+        context,
+        [Recipient(body.email)],
+        language=body.language,
+        challenge_id=body.challenge_id,
+        network=network,
+        idempotency_key=idempotency_key,
     )
-    if is_new:
+
+
+async def send_codes(
+    context: AppContext,
+    recipients: Sequence[Recipient],
+    *,
+    language: Language,
+    challenge_id: str | None,
+    network: str,
+    idempotency_key: str,
+) -> str:
+    """Email each recipient a code, and return their challenge's id.
+
+    A repeated `idempotency_key` sends nothing.
+    """
+    deliveries = [(recipient, f"{secrets.randbelow(1_000_000):06}") for recipient in recipients]
+    challenge_id, code_ids = await context.database.run_write_transaction(
+        _store_codes, deliveries, challenge_id, network=network, idempotency_key=idempotency_key
+    )
+    for recipient, code in deliveries if code_ids else ():
         try:
-            await context.mailer.send(_build_email(body, code))
+            await context.mailer.send(_build_email(recipient, code, language))
         except (EmailUnavailableError, RecipientRejectedError) as error:
             # An unsent code must neither count against the limits nor supersede an earlier one.
-            await context.database.run_write_transaction(_delete_code, code_id=row.id)
+            await context.database.run_write_transaction(_delete_codes, code_ids)
             if isinstance(error, RecipientRejectedError):
-                raise InvalidInputError({"email": "undeliverable_email"}) from error
+                raise InvalidInputError({recipient.field_name: "undeliverable_email"}) from error
             raise
-    return row.challenge_id
+    return challenge_id
 
 
 async def verify_code(
@@ -57,83 +98,121 @@ async def verify_code(
 
     Until it expires, a consumed code is accepted again with the same non-empty `idempotency_key`.
     """
-    error_code = await context.database.run_write_transaction(
-        _consume_code,
-        challenge_id=challenge_id,
-        email=email,
-        code=code,
-        idempotency_key=idempotency_key,
+    errors = await context.database.run_write_transaction(
+        consume_codes, challenge_id, {"code": (Recipient(email), code)}, idempotency_key
     )
-    if error_code:
-        raise InvalidInputError({"code": error_code})
+    if errors:
+        raise InvalidInputError(errors)
 
 
-def _build_email(body: CodeInput, code: str) -> Email:
-    subject = MESSAGES.translate("code_subject", body.language, code=code)
-    text = MESSAGES.translate("code_text", body.language, code=code, minutes=CODE_LIFETIME_MINUTES)
-    return Email(body.email, subject, text)
+def consume_codes(
+    transaction: Transaction,
+    challenge_id: str,
+    entries: Mapping[str, tuple[Recipient, str]],
+    idempotency_key: str = "",
+) -> dict[str, FieldErrorCode]:
+    """Consume the code of every field in `entries`, or of none and return the fields' errors.
+
+    The caller commits before it raises them, so that wrong attempts are counted.
+    """
+    matches: list[tuple[SignInCode, str | None]] = []
+    errors: dict[str, FieldErrorCode] = {}
+    for field_name, (recipient, code) in entries.items():
+        key_hash = _compute_key_hash(transaction, recipient.scoped_email, idempotency_key)
+        result = _match_code(transaction, challenge_id, recipient, code, key_hash)
+        if isinstance(result, SignInCode):
+            matches.append((result, key_hash))
+        else:
+            errors[field_name] = result
+    if not errors:
+        for row, key_hash in matches:
+            row.is_used, row.use_key_hash = True, key_hash
+    return errors
 
 
-def _store_code(
-    transaction: Transaction, *, body: CodeInput, code: str, network: str, idempotency_key: str
-) -> tuple[SignInCode, bool]:
-    """Return the code's row, and False if an earlier call with `idempotency_key` stored it."""
+def _build_email(recipient: Recipient, code: str, language: Language) -> Email:
+    name = recipient.message_name
+    parameters = {"code": code, "minutes": CODE_LIFETIME_MINUTES, **recipient.message_parameters}
+    subject = MESSAGES.translate(f"{name}_subject", language, **parameters)
+    text = MESSAGES.translate(f"{name}_text", language, **parameters)
+    return Email(recipient.email, subject, text)
+
+
+def _store_codes(
+    transaction: Transaction,
+    deliveries: Sequence[tuple[Recipient, str]],
+    challenge_id: str | None,
+    *,
+    network: str,
+    idempotency_key: str,
+) -> tuple[str, list[int]]:
+    """Return the challenge's id and the new rows' ids: none if `idempotency_key` is a repeat."""
     settings = transaction.settings
-    mailbox_hash = compute_mailbox_hash(settings, body.email)
-    mailbox_codes = _list_recent_codes(transaction, SignInCode.mailbox_hash == mailbox_hash)
-    key_hash = _compute_key_hash(transaction, body.email, idempotency_key)
-    for row in mailbox_codes:
-        if key_hash and row.send_key_hash == key_hash and not _is_expired(transaction, row):
-            return row, False
-    network_tag = compute_network_tag(settings, mailbox_hash, network)
-    check_send_limits(transaction, mailbox_codes, network_tag=network_tag)
-    row = SignInCode(
-        challenge_id=_select_challenge_id(transaction, body),
-        email_hash=compute_keyed_hash(settings, body.email),
-        mailbox_hash=mailbox_hash,
-        network_tag=network_tag,
-        code_hash=compute_keyed_hash(settings, f"{body.email} {code}"),
-        send_key_hash=key_hash,
-        created_at=transaction.now,
-    )
-    return transaction.insert(row), True
+    challenge_id = _select_challenge_id(transaction, challenge_id, [pair[0] for pair in deliveries])
+    rows = []
+    for recipient, code in deliveries:
+        mailbox_hash = compute_mailbox_hash(settings, recipient.email)
+        mailbox_codes = _list_recent_codes(transaction, SignInCode.mailbox_hash == mailbox_hash)
+        key_hash = _compute_key_hash(transaction, recipient.scoped_email, idempotency_key)
+        for row in mailbox_codes:
+            if key_hash and row.send_key_hash == key_hash and not _is_expired(transaction, row):
+                return row.challenge_id, []
+        network_tag = compute_network_tag(settings, mailbox_hash, network)
+        check_send_limits(transaction, mailbox_codes, network_tag=network_tag)
+        rows.append(
+            SignInCode(
+                challenge_id=challenge_id,
+                email_hash=compute_keyed_hash(settings, recipient.scoped_email),
+                mailbox_hash=mailbox_hash,
+                network_tag=network_tag,
+                code_hash=compute_keyed_hash(settings, f"{recipient.scoped_email} {code}"),
+                send_key_hash=key_hash,
+                created_at=transaction.now,
+            )
+        )
+    # Inserted after all checks, because two recipients can be aliases of one mailbox.
+    return challenge_id, [transaction.insert(row).id for row in rows]
 
 
-def _select_challenge_id(transaction: Transaction, body: CodeInput) -> str:
-    """Continue the caller's challenge if it has attempts left, or else start one."""
-    if body.challenge_id:
-        rows = _list_challenge_codes(transaction, body.challenge_id, body.email)
-        if rows and _has_attempts_left(transaction, rows):
-            return body.challenge_id
+def _select_challenge_id(
+    transaction: Transaction, challenge_id: str | None, recipients: Sequence[Recipient]
+) -> str:
+    """Continue the caller's challenge if each recipient has attempts left, or else start one."""
+    if challenge_id:
+        histories = (_list_challenge_codes(transaction, challenge_id, item) for item in recipients)
+        if all(rows and _has_attempts_left(transaction, rows) for rows in histories):
+            return challenge_id
     return secrets.token_hex(16)
 
 
-def _delete_code(transaction: Transaction, *, code_id: int) -> None:
-    transaction.session.execute(delete(SignInCode).where(SignInCode.id == code_id))
+def _delete_codes(transaction: Transaction, code_ids: list[int]) -> None:
+    transaction.session.execute(delete(SignInCode).where(SignInCode.id.in_(code_ids)))
 
 
-def _consume_code(
-    transaction: Transaction, *, challenge_id: str, email: str, code: str, idempotency_key: str
-) -> FieldErrorCode | None:
-    rows = _list_challenge_codes(transaction, challenge_id, email)
+def _match_code(
+    transaction: Transaction,
+    challenge_id: str,
+    recipient: Recipient,
+    code: str,
+    key_hash: str | None,
+) -> SignInCode | FieldErrorCode:
+    rows = _list_challenge_codes(transaction, challenge_id, recipient)
     if not rows:
         return "expired_code"
     if not _has_attempts_left(transaction, rows):
         limit = transaction.settings.wrong_codes_per_hour
         raise WrongCodeLimitError(f"The limit wrong_codes_per_hour={limit} is reached.")
-    code_hash = compute_keyed_hash(transaction.settings, f"{email} {code}")
+    code_hash = compute_keyed_hash(transaction.settings, f"{recipient.scoped_email} {code}")
     match = next((row for row in rows if hmac.compare_digest(row.code_hash, code_hash)), None)
     if match is None:
         rows[0].wrong_attempt_count += 1
         return "wrong_code"
     if match is not rows[0]:
         return "superseded_code"
-    key_hash = _compute_key_hash(transaction, email, idempotency_key)
     is_retry = key_hash is not None and match.use_key_hash == key_hash
     if _is_expired(transaction, match) or (match.is_used and not is_retry):
         return "expired_code"
-    match.is_used, match.use_key_hash = True, key_hash
-    return None
+    return match
 
 
 def _compute_key_hash(transaction: Transaction, email: str, idempotency_key: str) -> str | None:
@@ -152,12 +231,12 @@ def _has_attempts_left(transaction: Transaction, challenge_codes: list[SignInCod
 
 
 def _list_challenge_codes(
-    transaction: Transaction, challenge_id: str, email: str
+    transaction: Transaction, challenge_id: str, recipient: Recipient
 ) -> list[SignInCode]:
     return _list_recent_codes(
         transaction,
         SignInCode.challenge_id == challenge_id,
-        SignInCode.email_hash == compute_keyed_hash(transaction.settings, email),
+        SignInCode.email_hash == compute_keyed_hash(transaction.settings, recipient.scoped_email),
     )
 
 

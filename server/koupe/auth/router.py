@@ -1,17 +1,21 @@
 from fastapi import APIRouter, Depends, Request
 
 from koupe.api.dependencies import Context
-from koupe.auth import codes, service
+from koupe.auth import codes, email_change, service
 from koupe.auth.dependencies import AnyCaller, get_caller_network, limit_sign_in_calls
 from koupe.auth.schemas import (
     CodeInput,
     CodeReceipt,
+    EmailChangeCodesInput,
+    EmailChangeInput,
     SignedIn,
     SignInInput,
     SignUpInput,
     SignUpRequired,
 )
+from koupe.errors import InvalidInputError
 from koupe.idempotency.service import IdempotencyHeader
+from koupe.users.schemas import Account
 
 router = APIRouter(tags=["auth"])
 
@@ -54,3 +58,35 @@ async def sign_up(context: Context, body: SignUpInput, key: IdempotencyHeader = 
 @router.delete("/auth/sessions/current", status_code=204)
 async def sign_out(caller: AnyCaller) -> None:
     await caller.run_write_transaction(service.sign_out, session_id=caller.session_id)
+
+
+@router.post("/me/email/codes", dependencies=[Depends(limit_sign_in_calls)])
+async def send_email_change_codes(
+    request: Request, caller: AnyCaller, body: EmailChangeCodesInput, key: IdempotencyHeader = ""
+) -> CodeReceipt:
+    """Sends one code to the current address and one to the new, whether or not that is in use."""
+    recipients, language = await caller.run_read_transaction(
+        email_change.list_recipients, new_email=body.email
+    )
+    challenge_id = await codes.send_codes(
+        caller.context,
+        recipients,
+        language=language,
+        challenge_id=body.challenge_id,
+        network=get_caller_network(request),
+        idempotency_key=key,
+    )
+    return CodeReceipt(
+        challenge_id=challenge_id, resend_after_seconds=caller.context.settings.code_resend_seconds
+    )
+
+
+@router.put("/me/email", dependencies=[Depends(limit_sign_in_calls)])
+async def change_email(caller: AnyCaller, body: EmailChangeInput) -> Account:
+    """Ends the account's other sessions."""
+    result = await caller.run_write_transaction(
+        email_change.change_email, body=body, session_id=caller.session_id
+    )
+    if isinstance(result, InvalidInputError):
+        raise result
+    return result

@@ -50,3 +50,15 @@ class SignedIn(Schema):
 
 class SignUpRequired(Schema):
     sign_up_token: str
+
+
+class EmailChangeCodesInput(Schema):
+    email: EmailAddress = Field(description="The new address.")
+    challenge_id: Id | None = Field(None, description="For a resend.")
+
+
+class EmailChangeInput(Schema):
+    challenge_id: Id
+    email: EmailAddress = Field(description="The new address.")
+    current_code: Code = Field(description="The code that was sent to the current address.")
+    new_code: Code = Field(description="The code that was sent to the new address.")
