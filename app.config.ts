@@ -4,9 +4,12 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import englishPermissions from './assets/permissions/en.json';
+import { withRequiredSettings } from './scripts/withRequiredSettings';
 import { darkColors, lightColors } from './src/theme/tokens';
 
 const APPLICATION_ID = 'app.koupe';
+// App Store Connect rejects a binary that links a protected API without its purpose string, even if
+// the app never calls it (ITMS-90683). A prompt is `false` only where no library links the API.
 const prompts = englishPermissions.ios;
 
 const config: ExpoConfig = {
@@ -30,11 +33,15 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // expo-calendar links the full-access API, but omits its string under `writeOnlyAccess`.
+      NSCalendarsFullAccessUsageDescription: prompts.NSCalendarsFullAccessUsageDescription,
+    },
   },
   android: {
     package: APPLICATION_ID,
-    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
     // Cached lists hold addresses and phone numbers, which must not reach a cloud backup.
     allowBackup: false,
     adaptiveIcon: {
@@ -53,6 +60,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
+    // Without the scene life cycle, an app built with Xcode 27 crashes at launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: ['en', 'el', 'nl'] }],
     ['expo-secure-store', { faceIDPermission: false }],
@@ -87,7 +96,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: prompts.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: prompts.NSMotionUsageDescription,
       },
     ],
     [
@@ -96,7 +105,7 @@ const config: ExpoConfig = {
         calendarPermission: prompts.NSCalendarsUsageDescription,
         writeOnlyAccess: true,
         writeOnlyCalendarPermission: prompts.NSCalendarsWriteOnlyAccessUsageDescription,
-        remindersPermission: false,
+        remindersPermission: prompts.NSRemindersUsageDescription,
       },
     ],
     [
@@ -109,4 +118,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withRequiredSettings(config);

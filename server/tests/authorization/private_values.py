@@ -41,7 +41,7 @@ def build_private_values(scenario):
     owner, reporter = scenario.actors["owner"], scenario.actors["reporter"]
     after_booking = {"accepted": APPOINTMENT_OPERATIONS}
     name_grants = {
-        "accepted": {*APPOINTMENT_OPERATIONS, "create_block"},
+        "accepted": {*APPOINTMENT_OPERATIONS, "create_block", "export_account"},
         "moderator": {"list_open_reports", "list_hidden_items", "list_open_disputes"},
     }
     return {

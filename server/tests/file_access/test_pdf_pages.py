@@ -6,7 +6,12 @@ from PIL import Image
 
 from koupe.file_access import pdf_pages
 from tests.support.documents import build_pdf, upload_pdf
-from tests.support.factories import create_upload, read_json
+from tests.support.factories import create_professional, create_upload, read_json
+
+
+@pytest.fixture
+def professional(api):
+    return create_professional(api, verification="unsubmitted")
 
 
 def download_page(actor, upload_id, page_number=1):

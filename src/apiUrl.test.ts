@@ -1,4 +1,4 @@
-import { resolveApiUrl } from './config';
+import { resolveApiUrl } from './apiUrl';
 
 const METRO_HOST = '192.168.1.20:8081';
 
