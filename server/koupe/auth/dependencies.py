@@ -10,6 +10,7 @@ from fastapi.security.base import SecurityBase
 from limits import RateLimitItemPerHour
 
 from koupe.api.dependencies import AppContext, Context, get_app_context
+from koupe.auth.app_versions import require_supported_version
 from koupe.auth.send_limits import get_network
 from koupe.auth.service import authenticate_session
 from koupe.auth.tokens import decode_session_token
@@ -84,10 +85,11 @@ class RoleBearer(SecurityBase):
         self._roles = roles
 
     async def __call__(self, request: Request) -> Caller:
+        context = await get_app_context(request)
+        require_supported_version(request, context.settings)
         credentials = await BEARER(request)
         if credentials is None:
             raise UnauthenticatedError
-        context = await get_app_context(request)
         claims = decode_session_token(context.settings, credentials.credentials)
         if claims.role not in self._roles:
             raise ForbiddenError
@@ -105,7 +107,8 @@ def get_caller_network(request: Request) -> str:
     return get_network(request.client.host if request.client else "")
 
 
-async def limit_sign_in_calls(request: Request, context: Context) -> None:
+async def check_sign_in_call(request: Request, context: Context) -> None:
+    require_supported_version(request, context.settings)
     limit = context.settings.sign_in_calls_per_ip_per_hour
     if not context.rate_limiter.hit(RateLimitItemPerHour(limit), get_caller_network(request)):
         raise SignInLimitError(f"The limit sign_in_calls_per_ip_per_hour={limit} is reached.")

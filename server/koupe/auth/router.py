@@ -2,7 +2,7 @@ from fastapi import APIRouter, Depends, Request
 
 from koupe.api.dependencies import Context
 from koupe.auth import codes, email_change, service
-from koupe.auth.dependencies import AnyCaller, get_caller_network, limit_sign_in_calls
+from koupe.auth.dependencies import AnyCaller, get_caller_network, check_sign_in_call
 from koupe.auth.schemas import (
     CodeInput,
     CodeReceipt,
@@ -20,7 +20,7 @@ from koupe.users.schemas import Account
 router = APIRouter(tags=["auth"])
 
 
-@router.post("/auth/codes", dependencies=[Depends(limit_sign_in_calls)])
+@router.post("/auth/codes", dependencies=[Depends(check_sign_in_call)])
 async def send_code(
     request: Request, context: Context, body: CodeInput, key: IdempotencyHeader = ""
 ) -> CodeReceipt:
@@ -32,7 +32,7 @@ async def send_code(
     )
 
 
-@router.post("/auth/sessions", dependencies=[Depends(limit_sign_in_calls)])
+@router.post("/auth/sessions", dependencies=[Depends(check_sign_in_call)])
 async def sign_in(
     context: Context, body: SignInInput, key: IdempotencyHeader = ""
 ) -> SignedIn | SignUpRequired:
@@ -60,7 +60,7 @@ async def sign_out(caller: AnyCaller) -> None:
     await caller.run_write_transaction(service.sign_out, session_id=caller.session_id)
 
 
-@router.post("/me/email/codes", dependencies=[Depends(limit_sign_in_calls)])
+@router.post("/me/email/codes", dependencies=[Depends(check_sign_in_call)])
 async def send_email_change_codes(
     request: Request, caller: AnyCaller, body: EmailChangeCodesInput, key: IdempotencyHeader = ""
 ) -> CodeReceipt:
@@ -81,7 +81,7 @@ async def send_email_change_codes(
     )
 
 
-@router.put("/me/email", dependencies=[Depends(limit_sign_in_calls)])
+@router.put("/me/email", dependencies=[Depends(check_sign_in_call)])
 async def change_email(caller: AnyCaller, body: EmailChangeInput) -> Account:
     """Ends the account's other sessions."""
     result = await caller.run_write_transaction(

@@ -41,7 +41,7 @@ async def _run_worker(context: AppContext, upload: Upload, *arguments: str) -> b
     if upload.content_type != PDF_CONTENT_TYPE or not await anyio.Path(path).exists():
         raise NotFoundError
     try:
-        async with context.pdf_limiter:
+        async with context.large_image_limiter:
             # The cancellation kills the process.
             with anyio.fail_after(WORKER_TIMEOUT_SECONDS):
                 result = await anyio.run_process(

@@ -11,7 +11,7 @@ from koupe.api.dependencies import AppContext, Context
 from koupe.api.error_handlers import FIELD_ERROR_CODES
 from koupe.api.schemas import Id
 from koupe.auth import codes
-from koupe.auth.dependencies import get_caller_network, limit_sign_in_calls
+from koupe.auth.dependencies import get_caller_network, check_sign_in_call
 from koupe.auth.schemas import CodeInput, normalize_code
 from koupe.auth.service import is_email_deleted
 from koupe.db.transaction import Transaction
@@ -58,7 +58,7 @@ async def send_deletion_code(
 ) -> HTMLResponse:
     render_step = partial(_render_deletion_step, context, language, email=email)
     try:
-        await limit_sign_in_calls(request, context)
+        await check_sign_in_call(request, context)
         body = CodeInput(email=_parse_email(email), language=language, challenge_id=challenge_id)
         challenge_id = await codes.send_code(context, body, network=get_caller_network(request))
     except ApiError as error:
@@ -79,7 +79,7 @@ async def confirm_deletion(
 ) -> HTMLResponse:
     render_step = partial(_render_deletion_step, context, language, email=email)
     try:
-        await limit_sign_in_calls(request, context)
+        await check_sign_in_call(request, context)
         email = _parse_email(email)
         await codes.verify_code(
             context,

@@ -46,3 +46,13 @@ def test_outdated_app_can_read_support_links(strict_api):
 def test_malformed_minimum_version_is_rejected_at_startup(tmp_path):
     with pytest.raises(ValidationError, match="min_app_version"):
         build_test_settings(tmp_path, min_app_version="v2")
+
+
+def test_outdated_app_cannot_start_sign_in(strict_api):
+    response = strict_api.client.post(
+        "/v1/auth/codes",
+        json={"email": "client@example.com", "language": "en"},
+        headers={"Koupe-App-Version": "1.0.0"},
+    )
+
+    assert response.status_code == 426

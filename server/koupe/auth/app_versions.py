@@ -4,9 +4,8 @@ import re
 
 from fastapi import Request
 
-from koupe.api.dependencies import get_app_context
 from koupe.errors import UpdateRequiredError
-from koupe.settings import APP_VERSION_PATTERN
+from koupe.settings import APP_VERSION_PATTERN, Settings
 
 VERSION_HEADER = "Koupe-App-Version"
 
@@ -15,9 +14,9 @@ def parse_version(version: str) -> tuple[int, ...]:
     return tuple(map(int, version.split(".")))
 
 
-async def require_supported_version(request: Request) -> None:
+def require_supported_version(request: Request, settings: Settings) -> None:
     """A caller that states no version, such as a script, is accepted."""
-    min_version = (await get_app_context(request)).settings.min_app_version
+    min_version = settings.min_app_version
     version = request.headers.get(VERSION_HEADER, "")
     if (
         min_version
