@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 
 import { resolveApiUrl } from './apiUrl';
 
-export const APP_VERSION = Constants.expoConfig?.version;
+export const APP_VERSION = Constants.expoConfig?.version ?? '';
 
 export function readApiUrl(): string {
   return resolveApiUrl({

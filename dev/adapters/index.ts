@@ -14,4 +14,6 @@ export const previewAdapters: DeviceAdapters = {
   files,
   calendar,
   notifications,
+  // A browser's screen reader follows `aria-modal` by itself.
+  moveScreenReaderFocus: () => {},
 };

@@ -12,6 +12,8 @@ FieldErrorCode = Literal[
     "invalid_email",
     "mixed_alphabets",
     "undeliverable_email",
+    "email_unchanged",
+    "email_taken",
     "invalid_phone",
     "wrong_code",
     "expired_code",
@@ -204,6 +206,15 @@ class StorageLimitError(ApiError):
 
 class BodyTooLargeError(ApiError):
     status_code, code = 413, "body_too_large"
+
+
+class UnreadableDocumentError(ApiError):
+    status_code, code = 422, "unreadable_document"
+    message = "The PDF is damaged, needs a password, or exceeds the time or memory limit."
+
+
+class UpdateRequiredError(ApiError):
+    status_code, code = 426, "update_required"
 
 
 class ResendTooSoonError(ApiError):

@@ -1,5 +1,6 @@
 """The routers that are served under `/v1`."""
 
+from koupe.app_support.router import router as app_support_router
 from koupe.appointments.router import router as appointments_router
 from koupe.auth.router import router as auth_router
 from koupe.bookings.router import router as bookings_router
@@ -8,6 +9,7 @@ from koupe.conversations.router import router as conversations_router
 from koupe.desk.router import router as desk_router
 from koupe.disputes.router import router as disputes_router
 from koupe.favourites.router import router as favourites_router
+from koupe.file_access.router import pages_router
 from koupe.file_access.router import router as file_access_router
 from koupe.moderation.router import router as moderation_router
 from koupe.notifications.router import router as notifications_router
@@ -25,6 +27,7 @@ from koupe.users.router import router as users_router
 
 API_ROUTERS = [
     privacy_router,
+    app_support_router,
     appointments_router,
     auth_router,
     bookings_router,
@@ -34,6 +37,7 @@ API_ROUTERS = [
     disputes_router,
     favourites_router,
     file_access_router,
+    pages_router,
     moderation_router,
     notifications_router,
     offers_router,

@@ -17,6 +17,7 @@ from pydantic import (
 )
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+APP_VERSION_PATTERN = r"^[0-9]{1,6}\.[0-9]{1,6}\.[0-9]{1,6}$"
 MIN_SECRET_LENGTH = 32
 # A random value of MIN_SECRET_LENGTH hexadecimal digits exceeds both minimums.
 MIN_DISTINCT_CHARACTERS = 8
@@ -52,6 +53,11 @@ class Settings(BaseSettings):
     push_relay_url: HttpUrl | None = None
     # The iOS app's bundle identifier.
     push_ios_topic: str = "app.koupe"
+
+    # An older app shows an update screen, which links to its store's URL.
+    min_app_version: str | None = Field(default=None, pattern=APP_VERSION_PATTERN)
+    app_store_url: HttpUrl | None = None
+    play_store_url: HttpUrl | None = None
 
     code_resend_seconds: int = Field(default=30, ge=0)
     codes_per_hour: PositiveInt = 5

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { HostInstance } from 'react-native';
 
 export type Coordinates = { lat: number; lng: number };
 
@@ -94,4 +95,5 @@ export type DeviceAdapters = {
   files: FileAdapter;
   calendar: CalendarAdapter;
   notifications: NotificationAdapter;
+  moveScreenReaderFocus: (view: HostInstance) => void;
 };

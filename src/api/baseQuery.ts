@@ -7,6 +7,8 @@ import {
   type FetchBaseQueryError,
 } from '@reduxjs/toolkit/query';
 
+import { APP_VERSION } from '@/config';
+import { updateRequired } from '@/store/appVersion';
 import { sessionEnded, type SessionState } from '@/store/session';
 import { toastShown } from '@/store/toast';
 import { synchronizeClock } from '@/utils/clock';
@@ -24,6 +26,14 @@ type Result = { data: unknown; error?: undefined } | { error: ApiError };
 
 export function getAuthorizationHeaders(token: string | null): Record<string, string> {
   return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
+function getDeviceHeaders(): Record<string, string> {
+  return {
+    'Koupe-App-Version': APP_VERSION,
+    // The inbox names a time's zone only if the phone is in another one.
+    'Koupe-Utc-Offset': String(-new Date().getTimezoneOffset()),
+  };
 }
 
 function toApiError(error: FetchBaseQueryError, hasTimedOut: boolean): ApiError {
@@ -90,7 +100,11 @@ export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (args,
   if (api.type === 'mutation' && token && !getState().api.config.online) {
     return { error: { code: 'offline', fields: {} } };
   }
-  const result = await sendWithRetries(args, api, getAuthorizationHeaders(token));
+  const result = await sendWithRetries(args, api, {
+    ...getDeviceHeaders(),
+    ...getAuthorizationHeaders(token),
+  });
+  if (result.error?.code === 'update_required') api.dispatch(updateRequired());
   if (hasUnknownOutcome(result.error)) void NetInfo.refresh();
   if (result.error?.code === 'unauthenticated' && token && token === getState().session.token) {
     const isAccountDeleted = result.error.fields.token === 'account_deleted';

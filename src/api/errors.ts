@@ -37,15 +37,16 @@ export function isTransientError(error: unknown): boolean {
   return !isApiError(error) || TRANSIENT_ERROR_CODES.includes(error.code);
 }
 
+// A newer server can send a code that this app has no text for, so each has a default.
 export function getFieldErrorMessage(code: FieldErrorCode): string {
-  return i18n.t(`errors:fields.${code}`);
+  return i18n.t([`errors:fields.${code}`, 'errors:codes.invalid_input']);
 }
 
 export function getErrorMessage(error: unknown): string {
   if (!isApiError(error)) return i18n.t('writes:deviceError');
-  if (error.reason) return i18n.t(`errors:reasons.${error.reason}`);
+  if (error.reason) return i18n.t([`errors:reasons.${error.reason}`, `errors:codes.${error.code}`]);
   const [fieldErrorCode] = Object.values(error.fields);
   return fieldErrorCode
     ? getFieldErrorMessage(fieldErrorCode)
-    : i18n.t(`errors:codes.${error.code}`);
+    : i18n.t([`errors:codes.${error.code}`, 'errors:codes.internal_error']);
 }

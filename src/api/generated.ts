@@ -38,6 +38,16 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'DELETE',
       }),
     }),
+    getAppSupport: build.query<GetAppSupportApiResponse, GetAppSupportApiArg>({
+      query: () => ({ url: `/v1/app/support` }),
+    }),
+    reportAppError: build.mutation<ReportAppErrorApiResponse, ReportAppErrorApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/app/errors`,
+        method: 'POST',
+        body: queryArg.appErrorInput,
+      }),
+    }),
     listAppointments: build.query<ListAppointmentsApiResponse, ListAppointmentsApiArg>({
       query: (queryArg) => ({
         url: `/v1/appointments`,
@@ -98,6 +108,26 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
       query: () => ({ url: `/v1/auth/sessions/current`, method: 'DELETE' }),
+    }),
+    sendEmailChangeCodes: build.mutation<
+      SendEmailChangeCodesApiResponse,
+      SendEmailChangeCodesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/v1/me/email/codes`,
+        method: 'POST',
+        body: queryArg.emailChangeCodesInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    changeEmail: build.mutation<ChangeEmailApiResponse, ChangeEmailApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/me/email`,
+        method: 'PUT',
+        body: queryArg.emailChangeInput,
+      }),
     }),
     acceptOffer: build.mutation<AcceptOfferApiResponse, AcceptOfferApiArg>({
       query: (queryArg) => ({
@@ -291,6 +321,16 @@ const injectedRtkApi = api.injectEndpoints({
     downloadThumbnail: build.query<DownloadThumbnailApiResponse, DownloadThumbnailApiArg>({
       query: (queryArg) => ({
         url: `/v1/uploads/${encodeURIComponent(String(queryArg.uploadId))}/thumbnail`,
+      }),
+    }),
+    downloadDocumentPage: build.query<DownloadDocumentPageApiResponse, DownloadDocumentPageApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/uploads/${encodeURIComponent(String(queryArg.uploadId))}/pages/${encodeURIComponent(String(queryArg.pageNumber))}`,
+      }),
+    }),
+    getDocumentPreview: build.query<GetDocumentPreviewApiResponse, GetDocumentPreviewApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/uploads/${encodeURIComponent(String(queryArg.uploadId))}/pages`,
       }),
     }),
     createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>({
@@ -866,6 +906,12 @@ export type DeleteBlockApiResponse = unknown;
 export type DeleteBlockApiArg = {
   blockId: string;
 };
+export type GetAppSupportApiResponse = /** status 200 Successful Response */ AppSupport;
+export type GetAppSupportApiArg = void;
+export type ReportAppErrorApiResponse = unknown;
+export type ReportAppErrorApiArg = {
+  appErrorInput: AppErrorInput;
+};
 export type ListAppointmentsApiResponse =
   /** status 200 Successful Response */ PageAppointmentDetail;
 export type ListAppointmentsApiArg = {
@@ -904,6 +950,15 @@ export type SignUpApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type SendEmailChangeCodesApiResponse = /** status 200 Successful Response */ CodeReceipt;
+export type SendEmailChangeCodesApiArg = {
+  'Idempotency-Key'?: string;
+  emailChangeCodesInput: EmailChangeCodesInput;
+};
+export type ChangeEmailApiResponse = /** status 200 Successful Response */ Account;
+export type ChangeEmailApiArg = {
+  emailChangeInput: EmailChangeInput;
+};
 export type AcceptOfferApiResponse = /** status 201 Successful Response */ AppointmentDetail;
 export type AcceptOfferApiArg = {
   offerId: string;
@@ -1025,6 +1080,15 @@ export type DownloadFileApiArg = {
 };
 export type DownloadThumbnailApiResponse = /** status 200 Successful Response */ Blob;
 export type DownloadThumbnailApiArg = {
+  uploadId: string;
+};
+export type DownloadDocumentPageApiResponse = /** status 200 Successful Response */ Blob;
+export type DownloadDocumentPageApiArg = {
+  uploadId: string;
+  pageNumber: number;
+};
+export type GetDocumentPreviewApiResponse = /** status 200 Successful Response */ DocumentPreview;
+export type GetDocumentPreviewApiArg = {
   uploadId: string;
 };
 export type CreateReportApiResponse = /** status 201 Successful Response */ ReportReceipt;
@@ -1421,6 +1485,8 @@ export type ErrorResponse = {
     | 'busy_period_limit'
     | 'storage_limit'
     | 'body_too_large'
+    | 'unreadable_document'
+    | 'update_required'
     | 'resend_too_soon'
     | 'sign_in_limit'
     | 'wrong_code_limit'
@@ -1448,6 +1514,8 @@ export type ErrorResponse = {
       | 'invalid_email'
       | 'mixed_alphabets'
       | 'undeliverable_email'
+      | 'email_unchanged'
+      | 'email_taken'
       | 'invalid_phone'
       | 'wrong_code'
       | 'expired_code'
@@ -1514,6 +1582,18 @@ export type BlockInput = {
 export type PageBlockedPerson = {
   items: BlockedPerson[];
   nextCursor: string | null;
+};
+export type AppSupport = {
+  contactEmail: string;
+  appStoreUrl: string | null;
+  playStoreUrl: string | null;
+};
+export type AppErrorInput = {
+  type: string;
+  /** `function@line:column` in the app's bundle, innermost first. */
+  frames: string[];
+  appVersion?: string | null;
+  platform: string;
 };
 export type ProposalStatus =
   'pending' | 'accepted' | 'declined' | 'withdrawn' | 'superseded' | 'expired' | 'cancelled';
@@ -1712,6 +1792,21 @@ export type SignUpInput = {
   language: Language;
   displayName: string;
   phone: string;
+};
+export type EmailChangeCodesInput = {
+  /** The new address. */
+  email: string;
+  /** For a resend. */
+  challengeId?: string | null;
+};
+export type EmailChangeInput = {
+  challengeId: string;
+  /** The new address. */
+  email: string;
+  /** The code that was sent to the current address. */
+  currentCode: string;
+  /** The code that was sent to the new address. */
+  newCode: string;
 };
 export type AcceptanceInput = {
   /** The version of the offer that the client saw. */
@@ -2093,6 +2188,11 @@ export type StylistDetail = {
 };
 export type ReminderInput = {
   weekCount: 4 | 6 | 8;
+};
+export type DocumentPreview = {
+  /** The first pages of the PDF, as JPEG images. */
+  pages: FileLink[];
+  totalPageCount: number;
 };
 export type ReportReceipt = {
   id: string;
@@ -2878,6 +2978,9 @@ export const {
   useListBlocksQuery,
   useLazyListBlocksQuery,
   useDeleteBlockMutation,
+  useGetAppSupportQuery,
+  useLazyGetAppSupportQuery,
+  useReportAppErrorMutation,
   useListAppointmentsQuery,
   useLazyListAppointmentsQuery,
   useGetAppointmentQuery,
@@ -2888,6 +2991,8 @@ export const {
   useSignInMutation,
   useSignUpMutation,
   useSignOutMutation,
+  useSendEmailChangeCodesMutation,
+  useChangeEmailMutation,
   useAcceptOfferMutation,
   useCancelRequestMutation,
   useGetCalendarFeedQuery,
@@ -2928,6 +3033,10 @@ export const {
   useLazyDownloadFileQuery,
   useDownloadThumbnailQuery,
   useLazyDownloadThumbnailQuery,
+  useDownloadDocumentPageQuery,
+  useLazyDownloadDocumentPageQuery,
+  useGetDocumentPreviewQuery,
+  useLazyGetDocumentPreviewQuery,
   useCreateReportMutation,
   useGetQueueCountsQuery,
   useLazyGetQueueCountsQuery,

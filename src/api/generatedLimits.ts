@@ -8,6 +8,11 @@ export const LIMITS = {
       "maxLength": 40
     }
   },
+  "AppErrorInput": {
+    "frames": {
+      "maxItems": 30
+    }
+  },
   "BlockInput": {
     "targetId": {
       "maxLength": 36
@@ -70,6 +75,28 @@ export const LIMITS = {
   "DocumentInput": {
     "uploadId": {
       "maxLength": 36
+    }
+  },
+  "EmailChangeCodesInput": {
+    "email": {
+      "maxLength": 254
+    },
+    "challengeId": {
+      "maxLength": 36
+    }
+  },
+  "EmailChangeInput": {
+    "challengeId": {
+      "maxLength": 36
+    },
+    "email": {
+      "maxLength": 254
+    },
+    "currentCode": {
+      "maxLength": 40
+    },
+    "newCode": {
+      "maxLength": 40
     }
   },
   "LookupInput": {

@@ -7,8 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, SCREEN_GUTTER, useColors } from '@/theme';
 
 import { Overlay } from './Overlay';
-import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { OverlayTitle } from './OverlayTitle';
+import { useColumn } from './useColumn';
 
 const MAX_HEIGHT_RATIO = 0.9;
 
@@ -34,7 +34,7 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   // On iOS, Paper resolves a percentage against the dialog's own height, which clips the content.
   const maxHeight = (useWindowDimensions().height - insets.top - insets.bottom) * MAX_HEIGHT_RATIO;
-  useAnnouncement(title);
+  const { inset } = useColumn();
 
   return (
     <Overlay>
@@ -45,7 +45,7 @@ export function Dialog({
         overlayAccessibilityLabel={t('closeDialog')}
         contentContainerStyle={{
           maxHeight,
-          marginHorizontal: SCREEN_GUTTER,
+          marginHorizontal: inset + SCREEN_GUTTER,
           borderRadius: radii.sheet,
           borderWidth: 1,
           borderColor: colors.outline,
@@ -55,9 +55,7 @@ export function Dialog({
         <View role="alertdialog" aria-modal aria-label={title} className="shrink gap-4 pb-3 pt-6">
           <ScrollView tabIndex={0}>
             <View className="gap-3 px-5">
-              <Text role="heading" variant="title">
-                {title}
-              </Text>
+              <OverlayTitle variant="title">{title}</OverlayTitle>
               {children}
             </View>
           </ScrollView>

@@ -7,11 +7,16 @@ import { goBack } from '@/utils/navigation';
 
 import { IconButton } from './IconButton';
 import { CompactText, Text } from './Text';
+import { useColumn } from './useColumn';
 
 function HeaderBar({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
+  const { inset } = useColumn();
   return (
-    <View className="border-b border-outline bg-header" style={{ paddingTop: insets.top }}>
+    <View
+      className="border-b border-outline bg-header"
+      style={{ paddingTop: insets.top, paddingHorizontal: inset }}
+    >
       <View className="min-h-[62px] flex-row items-center gap-3 px-4 py-2">
         <CompactText>{children}</CompactText>
       </View>

@@ -4,22 +4,29 @@ import { View } from 'react-native';
 
 import { useFormatters } from '@/i18n';
 import { useAppSelector, useIsOnline } from '@/store';
+import { SCREEN_GUTTER } from '@/theme';
 import { getToday, TIME_ZONES, toWallClock } from '@/utils/time';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useColumn } from './useColumn';
 
 /** `updatedAt` is the `fulfilledTimeStamp` of the screen's main query. */
 export function OfflineBanner({ updatedAt }: { updatedAt?: number }): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const country = useAppSelector((state) => state.session.account?.country);
+  const { inset } = useColumn();
   if (useIsOnline() || !country) return null;
 
   const timeZone = TIME_ZONES[country];
   const updated = updatedAt ? toWallClock(new Date(updatedAt), timeZone) : undefined;
   return (
-    <View role="status" className="flex-row items-center gap-2 bg-warning-container px-4 py-2.5">
+    <View
+      role="status"
+      className="flex-row items-center gap-2 bg-warning-container py-2.5"
+      style={{ paddingHorizontal: inset + SCREEN_GUTTER }}
+    >
       <Icon name="cloud-off-outline" size={18} color="warning" />
       <Text variant="label" color="warning" className="shrink">
         {t('offline.banner')}

@@ -6,15 +6,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { FileLink } from '@/api';
 
+import { FullPhoto } from './FullPhoto';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
-import { RemoteImage } from './RemoteImage';
 import { Text } from './Text';
 import { ZoomableView } from './ZoomableView';
 
 export type PhotoViewerProps = {
   photos: { image: FileLink; caption?: string | null }[];
   initialIndex: number;
+  /** Keeps the photos out of the disk cache. */
+  isConfidential?: boolean;
   onClose: () => void;
   /** A control for the photo in view, such as a Report button. */
   renderAction?: (index: number) => ReactNode;
@@ -23,6 +25,7 @@ export type PhotoViewerProps = {
 function PhotoPager({
   photos,
   initialIndex,
+  isConfidential,
   onClose,
   renderAction,
 }: PhotoViewerProps): ReactElement {
@@ -62,12 +65,10 @@ function PhotoPager({
             isZoomed={isZoomed}
             onZoomChange={setIsZoomed}
           >
-            <RemoteImage
+            <FullPhoto
               file={item.image}
-              resolution="full"
-              contentFit="contain"
+              isConfidential={isConfidential}
               accessibilityLabel={item.caption ?? getPositionLabel(itemIndex)}
-              style={{ flex: 1 }}
             />
           </ZoomableView>
         )}

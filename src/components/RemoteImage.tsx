@@ -11,6 +11,10 @@ type RemoteImageProps = {
   resolution?: 'thumbnail' | 'full';
   contentFit?: ImageContentFit;
   accessibilityLabel?: string;
+  /** Keeps the image out of the disk cache, as for an identity document. */
+  isConfidential?: boolean;
+  onLoad?: () => void;
+  onError?: () => void;
 };
 
 /** An uploaded image, fetched with the session's token and cached on the device. */
@@ -20,6 +24,9 @@ export function RemoteImage({
   resolution = 'thumbnail',
   contentFit = 'cover',
   accessibilityLabel = '',
+  isConfidential = false,
+  onLoad,
+  onError,
 }: RemoteImageProps): ReactElement {
   const colors = useColors();
   const { apiUrl, headers } = useFileAccess();
@@ -30,7 +37,9 @@ export function RemoteImage({
       source={source}
       recyclingKey={path}
       contentFit={contentFit}
-      cachePolicy="memory-disk"
+      cachePolicy={isConfidential ? 'memory' : 'memory-disk'}
+      onLoad={onLoad}
+      onError={onError}
       accessible={accessibilityLabel !== ''}
       accessibilityLabel={accessibilityLabel}
       style={[contentFit === 'cover' && { backgroundColor: colors.outline }, style]}

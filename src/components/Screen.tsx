@@ -12,28 +12,35 @@ import { SCREEN_GUTTER } from '@/theme';
 
 import { OfflineBanner } from './OfflineBanner';
 import { CompactText } from './Text';
+import { useColumn } from './useColumn';
 import { useRefreshControl } from './useRefreshControl';
+import { useToastClearance } from './useToastClearance';
 
 // The offset between the focused field and the keyboard, for its counter, its error and the footer.
 const KEYBOARD_CLEARANCE = 120;
+// Lets the end of the content scroll above a toast.
+const TOAST_SPACE = 72;
 
 type ScreenProps = { header?: ReactNode; updatedAt?: number; children: ReactNode };
 
 export function Screen({ header, updatedAt, children }: ScreenProps): ReactElement {
+  const { inset } = useColumn();
   return (
     <View className="flex-1 bg-background">
       {header}
       <OfflineBanner updatedAt={updatedAt} />
-      {children}
+      <View className="flex-1" style={{ marginHorizontal: inset }}>
+        {children}
+      </View>
     </View>
   );
 }
 
-/** Returns the padding that keeps scrolled content above the tab bar's disc or the home indicator. */
+/** Returns the padding that keeps scrolled content above a toast, the tab bar or the home indicator. */
 export function useBottomPadding(): number {
   const isInTab = use(BottomTabBarHeightContext) !== undefined;
   const insets = useSafeAreaInsets();
-  return isInTab ? 32 : insets.bottom + SCREEN_GUTTER;
+  return TOAST_SPACE + (isInTab ? SCREEN_GUTTER : insets.bottom);
 }
 
 type ScreenScrollViewProps = {
@@ -69,11 +76,15 @@ export function ScreenScrollView({
 /** Positions a screen's main action above the keyboard and the home indicator. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
+  const { inset } = useColumn();
+  const onLayout = useToastClearance(-insets.bottom);
   return (
-    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+    // The negative margin extends the bar from the screen's column to the window's edges.
+    <KeyboardStickyView offset={{ opened: insets.bottom }} style={{ marginHorizontal: -inset }}>
       <View
-        className="flex-row items-center gap-4 border-t border-outline bg-surface px-4 pt-3"
-        style={{ paddingBottom: insets.bottom + 12 }}
+        className="flex-row items-center gap-4 border-t border-outline bg-surface pt-3"
+        style={{ paddingHorizontal: inset + SCREEN_GUTTER, paddingBottom: insets.bottom + 12 }}
+        onLayout={onLayout}
       >
         <CompactText>{children}</CompactText>
       </View>

@@ -25,8 +25,8 @@ import { radii, SCREEN_GUTTER, useColors } from '@/theme';
 import { DiscardChangesDialog } from './DiscardChangesDialog';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
-import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { OverlayTitle } from './OverlayTitle';
+import { useColumn } from './useColumn';
 
 const FooterContext = createContext<ReactNode>(null);
 
@@ -56,6 +56,7 @@ export function Sheet({
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { inset } = useColumn();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   // Dynamic sizing measures only the scroll view, so its content reserves the footer's height.
@@ -66,8 +67,6 @@ export function Sheet({
   // keeps a full-height sheet below that position.
   const maxHeight = useWindowDimensions().height - insets.top - keyboardHeight - SCREEN_GUTTER;
   const paddingBottom = (keyboardHeight > 0 ? 0 : insets.bottom) + SCREEN_GUTTER;
-
-  useAnnouncement(title);
 
   function requestClose(): void {
     Keyboard.dismiss();
@@ -125,6 +124,7 @@ export function Sheet({
             accessibilityRole={null}
             accessibilityLabel={null}
             style={{
+              marginHorizontal: inset,
               backgroundColor: colors.surface,
               borderTopLeftRadius: radii.sheet,
               borderTopRightRadius: radii.sheet,
@@ -142,9 +142,9 @@ export function Sheet({
               >
                 <View className="h-1 w-10 self-center rounded-full bg-outline" />
                 <View className="-mt-1 flex-row items-center gap-3">
-                  <Text role="heading" variant="heading" className="flex-1">
+                  <OverlayTitle variant="heading" className="flex-1">
                     {title}
-                  </Text>
+                  </OverlayTitle>
                   <IconButton icon="close" accessibilityLabel={t('close')} onPress={requestClose} />
                 </View>
                 {children}

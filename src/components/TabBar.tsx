@@ -1,7 +1,7 @@
 import { selectionAsync } from 'expo-haptics';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { motion } from '@/theme';
@@ -9,6 +9,8 @@ import { motion } from '@/theme';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useColumn } from './useColumn';
+import { useToastClearance } from './useToastClearance';
 
 type Tab = {
   name: string;
@@ -28,8 +30,10 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps & { tabs: Tab[] }): ReactElement {
-  const tabWidth = useWindowDimensions().width / tabs.length;
-  const discOffset = (state.index + 0.5) * tabWidth - NOTCH_SIZE / 2;
+  const { width, inset } = useColumn();
+  const onLayout = useToastClearance(-insets.bottom);
+  const tabWidth = width / tabs.length;
+  const discOffset = inset + (state.index + 0.5) * tabWidth - NOTCH_SIZE / 2;
   const discStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withSpring(discOffset, motion.tabSpring) }],
   }));
@@ -49,6 +53,7 @@ export function TabBar({
     <View
       className="border-t border-outline bg-surface"
       style={{ paddingBottom: Math.max(insets.bottom, 8) }}
+      onLayout={onLayout}
     >
       <Animated.View style={[{ position: 'absolute', top: NOTCH_TOP, left: 0 }, discStyle]}>
         <View
@@ -60,7 +65,7 @@ export function TabBar({
           </View>
         </View>
       </Animated.View>
-      <View role="tablist" className="flex-row">
+      <View role="tablist" className="flex-row" style={{ marginHorizontal: inset }}>
         {tabs.map((tab, index) => {
           const isActive = index === state.index;
           return (

@@ -1,4 +1,4 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useColors, type ColorName } from '@/theme';
@@ -34,7 +34,11 @@ export function CompactText({ children }: { children: ReactNode }): ReactElement
   return <IsCompactContext value>{children}</IsCompactContext>;
 }
 
-type TextProps = NativeTextProps & { variant?: TextVariant; color?: ColorName };
+type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  ref?: Ref<NativeText>;
+};
 
 /** `variant` and `color` set the typography; `className` is for layout only. */
 export function Text({

@@ -6,17 +6,18 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppDispatch, useAppSelector } from '@/store';
-import { toastDismissed, type Toast } from '@/store/toast';
+import { selectToastClearance, toastDismissed, type Toast } from '@/store/toast';
 import { selectWrites } from '@/store/writes';
 import { motion, SCREEN_GUTTER } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useColumn } from './useColumn';
 import { WriteBanner } from './WriteBanner';
 
 const TOAST_DURATION_MS = 4500;
-// Exceeds the height of a footer, and of the tab bar with its disc.
-const BOTTOM_CLEARANCE = 92;
+// Exceeds the height by which the tab bar's disc protrudes.
+const EDGE_MARGIN = 16;
 
 const TOAST_ICONS: Record<Toast['tone'], IconName> = {
   success: 'check-circle-outline',
@@ -26,13 +27,7 @@ const TOAST_ICONS: Record<Toast['tone'], IconName> = {
 };
 
 const styles = StyleSheet.create({
-  stack: {
-    position: 'absolute',
-    left: SCREEN_GUTTER,
-    right: SCREEN_GUTTER,
-    gap: 8,
-    pointerEvents: 'box-none',
-  },
+  stack: { position: 'absolute', left: 0, right: 0, gap: 8, pointerEvents: 'box-none' },
 });
 
 function ToastRow({ toast }: { toast: Toast }): ReactElement {
@@ -66,15 +61,24 @@ function ToastRow({ toast }: { toast: Toast }): ReactElement {
 export function ToastHost(): ReactElement | null {
   const toast = useAppSelector((state) => state.toast.current);
   const hasWrites = useAppSelector((state) => selectWrites(state).length > 0);
+  const clearance = useAppSelector(selectToastClearance);
+  const hasOverlay = useAppSelector((state) => state.overlays.length > 0);
+  const { inset } = useColumn();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
 
   if (!toast && !hasWrites) return null;
-  const bottom = Math.max(insets.bottom, keyboardHeight) + BOTTOM_CLEARANCE;
+  // A sheet or dialog has its fields and buttons at the bottom, and its backdrop at the top.
+  const position = hasOverlay
+    ? { top: insets.top + EDGE_MARGIN }
+    : { bottom: Math.max(insets.bottom, keyboardHeight) + clearance + EDGE_MARGIN };
   return (
     // A new key mounts the portal last, above any open sheet or dialog.
     <Portal key={toast?.message}>
-      <View style={[styles.stack, { bottom }]}>
+      <View
+        testID="toasts"
+        style={[styles.stack, position, { marginHorizontal: inset + SCREEN_GUTTER }]}
+      >
         {toast && <ToastRow toast={toast} />}
         <WriteBanner />
       </View>

@@ -58,5 +58,7 @@ export * from './tones';
 export * from './UnsavedChangesGuard';
 export * from './useAnnouncement';
 export * from './useBackHandler';
+export * from './useColumn';
 export * from './useHasLargeText';
 export * from './useRefreshControl';
+export * from './useToastClearance';

@@ -22,6 +22,7 @@ test('formatRating always shows one decimal', () => {
 });
 
 test.each([
+  [0, '<\u00a0500\u00a0m'],
   [0.853, '850\u00a0m'],
   [0.999, '1\u00a0km'],
   [1.24, '1.2\u00a0km'],

@@ -5,6 +5,8 @@ import { addDays, MS_PER_MINUTE, TIME_ZONES, toWallClock } from '@/utils/time';
 import { i18n } from './instance';
 import { LOCALES, type Language } from './languages';
 
+// Positions are rounded to a grid for privacy, so a smaller distance would claim false precision.
+const MIN_DISTANCE_KM = 0.5;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
@@ -15,7 +17,7 @@ export type Formatters = {
   formatNumber: (value: number) => string;
   /** "4.7", "5.0" */
   formatRating: (rating: number) => string;
-  /** "850 m", "1.2 km" */
+  /** "< 500 m", "850 m", "1.2 km" */
   formatDistance: (distanceKm: number) => string;
   /** "1 h 45 min" */
   formatDuration: (totalMinutes: number) => string;
@@ -80,6 +82,7 @@ function createFormatters(language: Language): Formatters {
     formatNumber: (value) => plainNumber.format(value),
     formatRating: (rating) => oneDecimal.format(rating),
     formatDistance: (distanceKm) => {
+      if (distanceKm < MIN_DISTANCE_KM) return t('shortDistance');
       const meters = Math.round(distanceKm * 100) * 10;
       return meters < 1000
         ? t('meters', { value: plainNumber.format(meters) })

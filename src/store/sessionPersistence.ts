@@ -1,6 +1,6 @@
 /** Stores the session and the preferences, and erases an account's local data when it signs out. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { isAnyOf } from '@reduxjs/toolkit';
+import { isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { Image } from 'expo-image';
 
 import { api } from '@/api/api';
@@ -75,8 +75,11 @@ export function addSessionListeners(startListening: StartListening): void {
   });
 
   startListening({
-    matcher: api.endpoints.updateAccount.matchFulfilled,
-    effect: ({ payload }, { dispatch }) => {
+    matcher: isAnyOf(
+      api.endpoints.updateAccount.matchFulfilled,
+      api.endpoints.changeEmail.matchFulfilled,
+    ),
+    effect: ({ payload }: PayloadAction<Account>, { dispatch }) => {
       // A `getAccount` request that started before the update would overwrite it with stale values.
       dispatch(api.util.getRunningQueryThunk('getAccount', undefined))?.abort();
       dispatch(accountUpdated(payload));

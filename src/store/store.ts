@@ -13,6 +13,7 @@ import type { DeviceAdapters } from '@/adapters';
 import { api } from '@/api/api';
 import { addInvalidationListeners } from '@/api/invalidation';
 
+import { appVersionSlice } from './appVersion';
 import { addCacheListeners } from './offlineCopy/persistence';
 import { overlaysSlice } from './overlays';
 import { preferencesSlice } from './preferences';
@@ -24,6 +25,7 @@ import { writesSlice } from './writes';
 
 const rootReducer = combineSlices(
   api,
+  appVersionSlice,
   sessionSlice,
   preferencesSlice,
   toastSlice,

@@ -9,6 +9,15 @@ export const CITY_CENTERS = {
   NL: { lat: 52.3731, lng: 4.8922 },
 };
 export const PREMISES = { premisesAddress: 'Skoufa 30', premisesLat: 37.9795, premisesLng: 23.739 };
+// Has no cross-reference table, which PDF readers rebuild.
+const TWO_PAGE_PDF = Buffer.from(`%PDF-1.4
+1 0 obj <</Type /Catalog /Pages 2 0 R>> endobj
+2 0 obj <</Type /Pages /Count 2 /Kids [3 0 R 4 0 R] /MediaBox [0 0 595 842]>> endobj
+3 0 obj <</Type /Page /Parent 2 0 R>> endobj
+4 0 obj <</Type /Page /Parent 2 0 R>> endobj
+trailer <</Root 1 0 R>>
+%%EOF
+`);
 export const PHOTO_PATHS = [1, 2, 3, 4, 5].map(
   (number) => `server/dev/photos/colour-${number}.jpg`,
 );
@@ -102,7 +111,7 @@ export class TestApi {
       ...profile,
     });
     for (const kind of ['id', 'licence']) {
-      const { id } = await this.upload(actor, 'document', Buffer.from('%PDF-1.4\n%%EOF\n'));
+      const { id } = await this.upload(actor, 'document', TWO_PAGE_PDF);
       await this.send(actor, 'PUT', `/v1/me/verification/documents/${kind}`, { uploadId: id });
     }
     await this.send(actor, 'POST', '/v1/me/verification');

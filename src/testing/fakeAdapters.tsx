@@ -18,6 +18,7 @@ export function createFakeAdapters(): DeviceAdapters {
       setItem: async (key, value) => void secureValues.set(key, value),
       deleteItem: async (key) => void secureValues.delete(key),
     },
+    moveScreenReaderFocus: jest.fn(),
     calendar: { addEvent: jest.fn(async () => 'saved') },
     notifications: {
       getPermissionStatus: jest.fn(async () => 'granted'),

@@ -64,6 +64,11 @@ export function delayRoute(route: string, stage: 'request' | 'response' = 'respo
   return { release, requests };
 }
 
+/** Answers `route` with `body`, as a server of another version would. */
+export function replaceResponses(route: string, body: unknown, status = 200) {
+  return interceptRoute(route, async () => new Response(JSON.stringify(body), { status }));
+}
+
 export function restoreNetwork() {
   globalThis.fetch = phoneFetch;
 }

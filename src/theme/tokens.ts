@@ -69,6 +69,7 @@ export const fontFamilies = {
 export const radii = { tile: 10, card: 14, sheet: 24 };
 
 export const SCREEN_GUTTER = 16;
+export const MAX_COLUMN_WIDTH = 560;
 export const MIN_TOUCH_TARGET_SIZE = 44;
 
 export const motion = {

@@ -2,7 +2,7 @@ from fastapi import APIRouter, Depends, Request
 
 from koupe.api.dependencies import Context
 from koupe.auth import codes, email_change, service
-from koupe.auth.dependencies import AnyCaller, get_caller_network, check_sign_in_call
+from koupe.auth.dependencies import AnyCaller, check_sign_in_call, get_caller_network
 from koupe.auth.schemas import (
     CodeInput,
     CodeReceipt,

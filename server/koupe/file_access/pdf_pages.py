@@ -11,7 +11,7 @@ import anyio
 from koupe.api.dependencies import AppContext
 from koupe.errors import NotFoundError, UnreadableDocumentError
 from koupe.file_access import pdf_worker
-from koupe.file_access.schemas import DocumentPages
+from koupe.file_access.schemas import DocumentPreview
 from koupe.uploads import storage
 from koupe.uploads.encoding import PDF_CONTENT_TYPE
 from koupe.uploads.models import Upload
@@ -24,12 +24,12 @@ WORKER_COMMAND = (sys.executable, "-I", "-m", pdf_worker.__name__)
 WORKER_ENVIRONMENT = {"VIPS_CONCURRENCY": "1", "OPENBLAS_NUM_THREADS": "1"}
 
 
-async def list_pages(context: AppContext, upload: Upload) -> DocumentPages:
+async def list_pages(context: AppContext, upload: Upload) -> DocumentPreview:
     page_count = int(await _run_worker(context, upload))
     numbers = range(1, min(page_count, MAX_PAGE_COUNT) + 1)
     urls = [f"{FileLink.from_upload_id(upload.id).url}/pages/{number}" for number in numbers]
     pages = [FileLink(id=url, url=url, thumbnail_url=url) for url in urls]
-    return DocumentPages(pages=pages, total_page_count=page_count)
+    return DocumentPreview(pages=pages, total_page_count=page_count)
 
 
 async def render_page(context: AppContext, upload: Upload, page_number: int) -> bytes:

@@ -9,7 +9,7 @@ from fastapi.responses import FileResponse
 from koupe.auth.dependencies import AnyCaller
 from koupe.errors import NotFoundError
 from koupe.file_access import pdf_pages
-from koupe.file_access.schemas import DocumentPages
+from koupe.file_access.schemas import DocumentPreview
 from koupe.file_access.service import get_visible_upload
 from koupe.uploads import storage
 from koupe.uploads.encoding import JPEG_CONTENT_TYPE, PDF_CONTENT_TYPE
@@ -41,7 +41,7 @@ async def download_thumbnail(caller: AnyCaller, upload_id: str) -> Response:
 
 
 @pages_router.get("/uploads/{upload_id}/pages")
-async def list_document_pages(caller: AnyCaller, upload_id: str) -> DocumentPages:
+async def get_document_preview(caller: AnyCaller, upload_id: str) -> DocumentPreview:
     upload = await caller.run_read_transaction(get_visible_upload, upload_id)
     return await pdf_pages.list_pages(caller.context, upload)
 

@@ -11,7 +11,7 @@ from koupe.api.dependencies import AppContext, Context
 from koupe.api.error_handlers import FIELD_ERROR_CODES
 from koupe.api.schemas import Id
 from koupe.auth import codes
-from koupe.auth.dependencies import get_caller_network, check_sign_in_call
+from koupe.auth.dependencies import check_sign_in_call, get_caller_network
 from koupe.auth.schemas import CodeInput, normalize_code
 from koupe.auth.service import is_email_deleted
 from koupe.db.transaction import Transaction

@@ -1,11 +1,14 @@
 """Lists a user's notifications, marks them read and deletes them."""
 
+from datetime import datetime, timedelta
+
 from sqlalchemy import ColumnElement, delete, func, select, tuple_, update
 
 from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
+from koupe.clock import to_local_time
 from koupe.db.transaction import Transaction
-from koupe.enums import Language
+from koupe.enums import Country, Language
 from koupe.errors import NotFoundError
 from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import APPOINTMENT_CHANGE_KINDS, IS_INBOX_ENTRY, Notification
@@ -17,7 +20,7 @@ SORT_KEY = (Notification.created_at, Notification.id)
 
 
 def list_notifications(
-    transaction: Transaction, user: User, *, page: PageParameters
+    transaction: Transaction, user: User, *, page: PageParameters, utc_offset_min: int | None
 ) -> Page[InboxItem]:
     rows, next_cursor = fetch_page(
         transaction,
@@ -25,7 +28,8 @@ def list_notifications(
         page,
         sort_key=SORT_KEY,
     )
-    items = [_build_item(notification, user.language) for (notification,) in rows]
+    local_countries = _list_countries_at_offset(transaction.now, utc_offset_min)
+    items = [_build_item(notification, user.language, local_countries) for (notification,) in rows]
     return Page[InboxItem](items=items, next_cursor=next_cursor)
 
 
@@ -76,9 +80,20 @@ def _build_inbox_condition(user: User) -> ColumnElement[bool]:
     return (Notification.user_id == user.id) & IS_INBOX_ENTRY
 
 
-def _build_item(notification: Notification, language: Language) -> InboxItem:
+def _list_countries_at_offset(now: datetime, utc_offset_min: int | None) -> list[Country]:
+    if utc_offset_min is None:
+        return []
+    offset = timedelta(minutes=utc_offset_min)
+    return [country for country in Country if to_local_time(now, country).utcoffset() == offset]
+
+
+def _build_item(
+    notification: Notification, language: Language, local_countries: list[Country]
+) -> InboxItem:
     details = NotificationDetails.model_validate(notification.details)
-    text = render_text(notification.kind, details, language)
+    text = render_text(
+        notification.kind, details, language, names_zone=details.country not in local_countries
+    )
     return InboxItem(
         id=notification.id,
         kind=notification.kind,

@@ -31,10 +31,17 @@ class NotificationText:
 
 
 def render_text(
-    kind: NotificationKind, details: NotificationDetails, language: Language
+    kind: NotificationKind,
+    details: NotificationDetails,
+    language: Language,
+    *,
+    names_zone: bool = True,
 ) -> NotificationText:
-    """Render the text of the inbox and of emails, which adds the item's excerpt and the reason."""
-    text = render_push_text(kind, details, language)
+    """Render the text of the inbox and of emails, which adds the item's excerpt and the reason.
+
+    A time names its zone unless the reader's device is known to be in it.
+    """
+    text = render_push_text(kind, details, language, names_zone=names_zone)
     lines = [text.body]
     if details.item_excerpt:
         lines.append(MESSAGES.translate("item_excerpt", language, text=details.item_excerpt))
@@ -56,11 +63,15 @@ def render_service_name(service_type: ServiceType, language: Language) -> str:
 # One new request is rendered for thousands of recipients.
 @lru_cache(maxsize=128)
 def render_push_text(
-    kind: NotificationKind, details: NotificationDetails, language: Language
+    kind: NotificationKind,
+    details: NotificationDetails,
+    language: Language,
+    *,
+    names_zone: bool = True,
 ) -> NotificationText:
     """Render the text without typed text, since a lock screen may show it."""
     key = f"{kind}_{details.variant}" if details.variant else kind
-    values = _format_values(details, language)
+    values = _format_values(details, language, names_zone=names_zone)
     body = MESSAGES.translate(f"{key}_body", language, **values)
     if details.item_type:
         item_label = MESSAGES.translate(f"item_{details.item_type}", language, **values)
@@ -68,7 +79,9 @@ def render_push_text(
     return NotificationText(MESSAGES.translate(f"{key}_title", language, **values), body)
 
 
-def _format_values(details: NotificationDetails, language: Language) -> dict[str, object]:
+def _format_values(
+    details: NotificationDetails, language: Language, *, names_zone: bool
+) -> dict[str, object]:
     values: dict[str, object] = {}
     if details.service_type:
         values["service"] = render_service_name(details.service_type, language)
@@ -77,10 +90,12 @@ def _format_values(details: NotificationDetails, language: Language) -> dict[str
     if details.start and details.country:
         start = to_local_time(details.start, details.country)
         values["date"] = format_date(start.date(), language)
-        # The server does not know the device's zone, so a time always names its own.
-        values["start"] = MESSAGES.translate(
-            f"start_{details.country.lower()}", language, date=values["date"], time=f"{start:%H:%M}"
-        )
+        values["start"] = f"{values['date']}, {start:%H:%M}"
+        if names_zone:
+            key = f"start_{details.country.lower()}"
+            values["start"] = MESSAGES.translate(
+                key, language, date=values["date"], time=f"{start:%H:%M}"
+            )
     if details.price_cents:
         values["price"] = format_price(details.price_cents, language)
     if details.stars:

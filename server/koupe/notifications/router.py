@@ -1,4 +1,6 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Header
 
 from koupe.api.pagination import PageQuery
 from koupe.api.schemas import Page
@@ -7,12 +9,21 @@ from koupe.notifications import inbox
 from koupe.notifications.push import PushDevice
 from koupe.notifications.schemas import InboxItem, MarkReadInput, PushTokenInput, UnreadCount
 
+# Not in the schema, because the app sends it with every call and not as an argument.
+UtcOffsetHeader = Annotated[
+    int | None, Header(alias="Koupe-Utc-Offset", ge=-1440, le=1440, include_in_schema=False)
+]
+
 router = APIRouter(tags=["notifications"])
 
 
 @router.get("/notifications")
-async def list_notifications(caller: AnyCaller, page: PageQuery) -> Page[InboxItem]:
-    return await caller.run_read_transaction(inbox.list_notifications, page=page)
+async def list_notifications(
+    caller: AnyCaller, page: PageQuery, utc_offset_min: UtcOffsetHeader = None
+) -> Page[InboxItem]:
+    return await caller.run_read_transaction(
+        inbox.list_notifications, page=page, utc_offset_min=utc_offset_min
+    )
 
 
 @router.get("/notifications/unread-count")

@@ -10,11 +10,6 @@ from tests.support.sign_in import Challenge, send_code, sign_in
 WRONG_CODE = "0000000"
 
 
-@pytest.fixture
-def client(api):
-    return create_client(api)
-
-
 def get_field_errors(response):
     return response.json()["fields"]
 

@@ -78,7 +78,9 @@ def send_call(scenario, row, caller):
 
 def build_path_parameters(scenario, row):
     _method, path = ROUTES[row.operation_id]
-    return dict.fromkeys(re.findall(r"{(\w+)}", path), scenario.ids.get(row.target))
+    target_id = scenario.ids.get(row.target)
+    names = re.findall(r"{(\w+)}", path)
+    return {name: 1 if name == "page_number" else target_id for name in names}
 
 
 def build_headers(scenario, row, caller):
@@ -105,6 +107,9 @@ def build_body(scenario, row):
             "displayName": "Katerina Dimou",
             "phone": "691 234 5678",
         },
+        "send_email_change_codes": {"email": "another@example.com"},
+        "change_email": scenario.email_change,
+        "report_app_error": {"type": "TypeError", "frames": [], "platform": "ios"},
         "update_account": {"language": "nl"},
         "register_push_token": {"token": "device-token", "platform": "android"},
         "create_block": target,

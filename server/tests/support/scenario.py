@@ -2,11 +2,14 @@
 
 from contextlib import closing, contextmanager
 from dataclasses import dataclass
+from datetime import timedelta
 from pathlib import PurePosixPath
 
 from tests.support.api import Api
 from tests.support.appointments import create_dispute, create_proposal, send_cancellation
 from tests.support.conversations import create_message, open_conversation
+from tests.support.documents import upload_pdf
+from tests.support.email_change import request_email_change
 from tests.support.factories import (
     ATHENS,
     PREMISES,
@@ -63,6 +66,8 @@ class Scenario:
     # Maps a name, such as `open_request`, to that resource's id.
     ids: dict[str, str]
     revoked_tokens: dict[str, str]
+    # The body that confirms the pending change of the owner's email address.
+    email_change: dict[str, str]
     snapshot: Snapshot
 
 
@@ -79,11 +84,14 @@ def create_scenario(api):
     ids |= _create_direct_request(actors)
     ids |= _create_profile_files(actors)
     ids |= _create_moderation_cases(actors)
+    email_change = request_email_change(actors["owner"])
+    # Ends the delay before the owner can request further codes.
+    api.clock.advance(timedelta(minutes=1))
     ids |= _create_account_resources(actors)
     revoked_tokens = {name: _create_revoked_token(actor) for name, actor in actors.items()}
     api.run_jobs()
     with closing(Snapshot(api)) as snapshot:
-        yield Scenario(api, actors, ids, revoked_tokens, snapshot)
+        yield Scenario(api, actors, ids, revoked_tokens, email_change, snapshot)
 
 
 def _create_actors(api):
@@ -171,13 +179,14 @@ def _create_profile_files(actors):
     accepted, unverified = actors["accepted"], actors["unverified"]
     avatar_id = create_upload(accepted, "avatar")["id"]
     read_json(accepted.put("/me/profile", {"avatarId": avatar_id}))
-    for kind in ("id", "licence"):
-        document_id = create_upload(unverified, "document")["id"]
-        unverified.put(f"/me/verification/documents/{kind}", {"uploadId": document_id})
+    document_id, pdf_id = create_upload(unverified, "document")["id"], upload_pdf(unverified)
+    for kind, upload_id in (("id", pdf_id), ("licence", document_id)):
+        unverified.put(f"/me/verification/documents/{kind}", {"uploadId": upload_id})
     portfolio_item = add_portfolio_image(accepted)
     return {
         "avatar": avatar_id,
         "document": document_id,
+        "pdf_document": pdf_id,
         "licence": "licence",
         "portfolio_item": portfolio_item["id"],
         "portfolio_image": portfolio_item["image"]["id"],

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { DateTimePickerProps } from '../types';
 import { formatPickerValue, getPickerLimits, parsePickerValue } from './pickerValues';
+import { useDismissOnNavigation } from './useDismissOnNavigation';
 
 const MONDAY = 1;
 
@@ -11,6 +12,7 @@ const MONDAY = 1;
 export function AndroidDateTimePicker(props: DateTimePickerProps): null {
   const { t } = useTranslation('pickers');
   const { mode } = props;
+  useDismissOnNavigation(props.onDismiss);
 
   const confirmDate = useEffectEvent((date: Date) =>
     props.onConfirm(formatPickerValue(mode, date)),

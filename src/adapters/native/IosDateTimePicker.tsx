@@ -9,6 +9,7 @@ import { MIN_TOUCH_TARGET_SIZE, useColors, useIsDark } from '@/theme';
 
 import type { DateTimePickerProps } from '../types';
 import { formatPickerValue, getPickerLimits, parsePickerValue } from './pickerValues';
+import { useDismissOnNavigation } from './useDismissOnNavigation';
 
 const BUTTON_CONTENT_STYLE = { minHeight: MIN_TOUCH_TARGET_SIZE };
 
@@ -20,6 +21,7 @@ export function IosDateTimePicker(props: DateTimePickerProps): ReactElement {
   const colors = useColors();
   const isDark = useIsDark();
   const [selectedDate, setSelectedDate] = useState(() => parsePickerValue(mode, value));
+  useDismissOnNavigation(onDismiss);
 
   return (
     <Modal transparent animationType="fade" onRequestClose={onDismiss}>

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import type { DeviceAdapters } from '../types';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
@@ -18,4 +18,5 @@ export const nativeAdapters: DeviceAdapters = {
   files,
   calendar,
   notifications,
+  moveScreenReaderFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
 };

@@ -3,9 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/adapters';
 import { useAction, type AppointmentDetail } from '@/api';
-import { ActionRow, Button, PermissionDialog, type ButtonProps } from '@/components';
+import { ActionRow, Button, ConfirmDialog, PermissionDialog, type ButtonProps } from '@/components';
 import { useFormatters } from '@/i18n';
-import { useAccount, useToast } from '@/store';
+import {
+  getAccountStorageKey,
+  readStoredJson,
+  useAccount,
+  useToast,
+  writeStoredJson,
+} from '@/store';
 import { TIME_ZONES } from '@/utils/time';
 
 import { formatAddress, formatTitle } from './appointmentText';
@@ -22,11 +28,15 @@ export function AddToCalendarButton({
   const { t } = useTranslation('appointments');
   const { formatPrice } = useFormatters();
   const { calendar } = useAdapters();
-  const { role } = useAccount();
+  const { id: accountId, role } = useAccount();
   const showToast = useToast();
   const [isDenied, setIsDenied] = useState(false);
+  const [previousStart, setPreviousStart] = useState<string | null>(null);
+  // The app cannot read the calendar, so it stores the start of each event that it has added.
+  const storageKey = getAccountStorageKey(accountId, `calendarEvent:${appointment.id}`);
 
-  const [addEvent, isAdding] = useAction(async () => {
+  async function openEditor(): Promise<void> {
+    setPreviousStart(null);
     const outcome = await calendar.addEvent({
       title: formatTitle(appointment, role),
       start: new Date(appointment.start),
@@ -38,6 +48,15 @@ export function AddToCalendarButton({
     });
     if (outcome === 'saved') showToast(t('deviceCalendar.saved'));
     setIsDenied(outcome === 'denied');
+    if (outcome === 'saved' || outcome === 'unknown')
+      await writeStoredJson(storageKey, appointment.start);
+  }
+
+  const [addAgain] = useAction(openEditor);
+  const [addEvent, isAdding] = useAction(async () => {
+    const storedStart = await readStoredJson<string>(storageKey);
+    if (storedStart) setPreviousStart(storedStart);
+    else await openEditor();
   });
 
   return (
@@ -51,6 +70,18 @@ export function AddToCalendarButton({
           label={t('deviceCalendar.add')}
           isLoading={isAdding}
           onPress={addEvent}
+        />
+      )}
+      {previousStart && (
+        <ConfirmDialog
+          title={t('deviceCalendar.repeat.title')}
+          message={t(
+            `deviceCalendar.repeat.${previousStart === appointment.start ? 'sameTime' : 'movedTime'}`,
+          )}
+          confirmLabel={t('deviceCalendar.repeat.confirm')}
+          dismissLabel={t('deviceCalendar.repeat.dismiss')}
+          onConfirm={addAgain}
+          onDismiss={() => setPreviousStart(null)}
         />
       )}
       {isDenied && (

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { Text } from '@/components';
@@ -11,11 +10,22 @@ function extractCode(text: string): string {
   return text.replace(/\D/g, '').slice(0, CODE_LENGTH);
 }
 
-type CodeInputProps = { value: string; hasError: boolean; onChange: (code: string) => void };
+type CodeInputProps = {
+  label: string;
+  autoFocus: boolean;
+  value: string;
+  hasError: boolean;
+  onChange: (code: string) => void;
+};
 
 /** One invisible input over a row of cells, so that screen readers get a single labelled field. */
-export function CodeInput({ value, hasError, onChange }: CodeInputProps): ReactElement {
-  const { t } = useTranslation('auth');
+export function CodeInput({
+  label,
+  autoFocus,
+  value,
+  hasError,
+  onChange,
+}: CodeInputProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : null;
   const idleBorder = hasError ? 'border-error' : 'border-neutral-accent';
@@ -32,8 +42,8 @@ export function CodeInput({ value, hasError, onChange }: CodeInputProps): ReactE
         ))}
       </View>
       <TextInput
-        autoFocus
-        aria-label={t('code.label')}
+        autoFocus={autoFocus}
+        aria-label={label}
         inputMode="numeric"
         autoComplete="one-time-code"
         value={value}

@@ -19,6 +19,7 @@ import { sessionStarted, useAppDispatch, useAppSelector } from '@/store';
 import { goBack } from '@/utils/navigation';
 
 import { CODE_LENGTH, CodeInput } from './CodeInput';
+import { ResendButton } from './ResendButton';
 import { useCountdown } from './useCountdown';
 
 export function CodeScreen(): ReactElement {
@@ -102,22 +103,20 @@ export function CodeScreen(): ReactElement {
           </RowBody>
           <Button variant="secondary" size="small" label={t('code.change')} onPress={goBack} />
         </View>
-        <CodeInput value={code} hasError={hasError} onChange={changeCode} />
+        <CodeInput
+          autoFocus
+          label={t('code.label')}
+          value={code}
+          hasError={hasError}
+          onChange={changeCode}
+        />
         <FieldError message={hasError ? getErrorMessage(error) : undefined} />
-        {resendSeconds > 0 ? (
-          <Text color="textSecondary" className="py-3 text-center">
-            {t('code.resendIn', { seconds: resendSeconds })}
-          </Text>
-        ) : (
-          <Button
-            variant="text"
-            size="small"
-            icon="refresh"
-            label={t('code.resend')}
-            isLoading={resend.isRunning}
-            onPress={() => resend.run()}
-          />
-        )}
+        <ResendButton
+          label={t('code.resend')}
+          remainingSeconds={resendSeconds}
+          isLoading={resend.isRunning}
+          onPress={() => resend.run()}
+        />
       </ScreenScrollView>
       <ScreenFooter>
         <Button

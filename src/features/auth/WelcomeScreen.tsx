@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import * as z from 'zod/mini';
 
 import { api, getErrorCode, getErrorMessage, LIMITS, useWrite, type CodeReceipt } from '@/api';
-import { Button, FormTextField, Notice, Text } from '@/components';
+import { Button, FormTextField, Notice, Text, useColumn } from '@/components';
 import { useLanguage } from '@/i18n';
 import { createRequiredTextSchema } from '@/utils/validation';
 
@@ -25,6 +25,7 @@ type Challenge = { email: string; challengeId: string };
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const insets = useSafeAreaInsets();
+  const { inset } = useColumn();
   const language = useLanguage();
   const isFocused = useIsFocused();
   const [sendCode] = api.useSendCodeMutation();
@@ -78,13 +79,16 @@ export function WelcomeScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1 }}
       >
-        <View className="grow-[3] bg-secondary pb-6" style={{ paddingTop: insets.top + 12 }}>
+        <View
+          className="grow-[3] bg-secondary pb-6"
+          style={{ paddingTop: insets.top + 12, paddingHorizontal: inset }}
+        >
           <LanguageButton />
           <WelcomeHero />
         </View>
         <View
-          className="-mt-6 grow justify-between gap-5 rounded-t-sheet bg-surface px-6 pt-6"
-          style={{ paddingBottom: insets.bottom + 4 }}
+          className="-mt-6 grow justify-between gap-5 rounded-t-sheet bg-surface pt-6"
+          style={{ paddingHorizontal: inset + 24, paddingBottom: insets.bottom + 4 }}
         >
           <View className="gap-3">
             <View className="gap-0.5">

@@ -22,8 +22,10 @@ const LINE_STYLES: Record<LineKind, { icon: IconName; tone: Tone }> = {
 type LinePillProps = { line: MessageLine; isOwn: boolean; country: Country; className: string };
 
 /** A change to the offer or the appointment. */
-export function LinePill({ line, isOwn, country, className }: LinePillProps): ReactElement {
+export function LinePill({ line, isOwn, country, className }: LinePillProps): ReactElement | null {
   const language = useLanguage();
+  // A newer server can send a kind that this app has no text for.
+  if (!(line.kind in LINE_STYLES)) return null;
   return (
     <View className={className}>
       <Badge {...LINE_STYLES[line.kind]} label={describeLine(line, { isOwn, country, language })} />

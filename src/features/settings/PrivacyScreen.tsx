@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  Card,
   Header,
+  HeroCard,
   Icon,
   ListGroup,
   ListRow,
   Screen,
   ScreenScrollView,
-  SectionHeader,
   Text,
 } from '@/components';
 import { useLegalPage } from '@/features/auth/useLegalPage';
@@ -35,9 +34,11 @@ export function PrivacyScreen(): ReactElement {
   return (
     <Screen header={<Header title={t('privacy.title')} />}>
       <ScreenScrollView>
-        <Card className="gap-2 p-4">
-          <SectionHeader title={t('privacy.exportTitle')} />
-          <Text color="textSecondary">{t('privacy.exportMessage')}</Text>
+        <HeroCard className="gap-2 p-4">
+          <Text role="heading" variant="title" color="onSecondary">
+            {t('privacy.exportTitle')}
+          </Text>
+          <Text color="onSecondaryMuted">{t('privacy.exportMessage')}</Text>
           <Button
             icon="download-outline"
             label={t('privacy.export')}
@@ -45,7 +46,7 @@ export function PrivacyScreen(): ReactElement {
             onPress={downloadData}
             className="mt-1"
           />
-        </Card>
+        </HeroCard>
         <ListGroup>
           {LEGAL_PAGES.map(({ page, icon }) => (
             <ListRow

@@ -1,8 +1,8 @@
-import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, ScreenScrollView, TabHeader, Text } from '@/components';
+import { APP_VERSION } from '@/config';
 import { InboxButton } from '@/features/notifications/InboxButton';
 import { useAccount } from '@/store';
 
@@ -10,6 +10,8 @@ import { AccountCard } from './AccountCard';
 import { AccountSettings } from './AccountSettings';
 import { DisplaySettings } from './DisplaySettings';
 import { NotificationToggles } from './NotificationToggles';
+import { SessionActions } from './SessionActions';
+import { SupportSettings } from './SupportSettings';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -20,11 +22,13 @@ export function SettingsScreen(): ReactElement {
     >
       <ScreenScrollView>
         <AccountCard />
+        <AccountSettings />
         <DisplaySettings />
         {!isModerator && <NotificationToggles />}
-        <AccountSettings />
+        <SupportSettings />
+        <SessionActions />
         <Text variant="caption" color="textSecondary" className="text-center">
-          Koupé {Constants.expoConfig?.version}
+          Koupé {APP_VERSION}
         </Text>
       </ScreenScrollView>
     </Screen>

@@ -13,6 +13,8 @@ import { subscribeToRevocationRetries } from '@/store/signOut';
 import { createStore, type StoreDependencies } from '@/store/store';
 import { ThemeProvider, useAppFonts } from '@/theme';
 
+import { UpdateScreen } from './UpdateScreen';
+
 void preventAutoHideAsync();
 
 /** Shows the splash screen until the fonts, the session and the cache are read from the device. */
@@ -20,6 +22,7 @@ function StartupGate({ children }: { children: ReactNode }): ReactElement | null
   const dispatch = useAppDispatch();
   const apiUrl = useApiUrl();
   const appearance = useAppSelector((state) => state.preferences.appearance);
+  const isUpdateRequired = useAppSelector((state) => state.appVersion.isUpdateRequired);
   const [isRestored, setIsRestored] = useState(false);
   const isReady = useAppFonts() && isRestored;
 
@@ -37,7 +40,7 @@ function StartupGate({ children }: { children: ReactNode }): ReactElement | null
   if (!isReady) return null;
   return (
     <ThemeProvider appearance={appearance}>
-      <Layer>{children}</Layer>
+      <Layer>{isUpdateRequired ? <UpdateScreen /> : children}</Layer>
       <ToastHost />
     </ThemeProvider>
   );

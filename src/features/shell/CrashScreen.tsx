@@ -1,14 +1,25 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { ErrorState } from '@/components';
+import { api } from '@/api';
+import { Button } from '@/components';
 
-/** Replaces the routes after an error during rendering. */
+import { buildErrorReport } from './errorReport';
+import { MessageScreen } from './MessageScreen';
+
+/** Replaces the routes after an uncaught error, and reports it to the server. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const { t } = useTranslation(['support', 'common']);
+  const [reportError] = api.useReportAppErrorMutation();
+
+  useEffect(() => {
+    void reportError({ appErrorInput: buildErrorReport(error) });
+  }, [error, reportError]);
+
   return (
-    <View className="flex-1 bg-background px-4">
-      <ErrorState error={error} onRetry={retry} />
-    </View>
+    <MessageScreen illustration="warning" title={t('crash.title')} message={t('crash.message')}>
+      <Button icon="refresh" label={t('common:retry')} onPress={retry} />
+    </MessageScreen>
   );
 }

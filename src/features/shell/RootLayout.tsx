@@ -9,11 +9,13 @@ import { useColors, useIsDark } from '@/theme';
 import { LinkAfterSignIn } from './LinkAfterSignIn';
 import { ScreenStack } from './ScreenStack';
 import { SessionEffects } from './SessionEffects';
+import { useUncaughtErrors } from './useUncaughtErrors';
 
 /** Each route group exists only for the role that may use it. */
 export function RootLayout(): ReactElement {
   const role = useAppSelector((state) => state.session.account?.role);
   const accountId = useAppSelector((state) => state.session.account?.id);
+  useUncaughtErrors();
   const isDark = useIsDark();
   const { background } = useColors();
   // The native stack renders the theme's background, which is visible between screens in a transition.

@@ -124,6 +124,17 @@ const KEYED_WRITES: (WriteCase & { successMessage: string })[] = [
 
 const UNKEYED_WRITES: WriteCase[] = [
   {
+    route: 'PUT /v1/me/email',
+    button: 'Change address',
+    async arrange() {
+      await openScreen(await testApi.createClient(), '/account/email');
+      await enterText('New email address', 'new.address@example.com');
+      await pressControl('Send codes');
+      await enterText('Code sent to your current address', '123456');
+      await enterText('Code sent to your new address', '123456');
+    },
+  },
+  {
     route: 'PUT /v1/offers/*',
     button: 'Save changes',
     async arrange() {

@@ -21,6 +21,7 @@ import results from './results.json';
 import reschedules from './reschedules.json';
 import reviews from './reviews.json';
 import settings from './settings.json';
+import support from './support.json';
 import writes from './writes.json';
 
 export const el = {
@@ -47,5 +48,6 @@ export const el = {
   reschedules,
   reviews,
   settings,
+  support,
   writes,
 };
