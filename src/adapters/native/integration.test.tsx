@@ -183,7 +183,9 @@ describe('the time picker, on a phone in New York', () => {
     await selectTime(new Date(2027, 0, 16, 23, 30));
 
     await waitFor(async () =>
-      expect((await testApi.send(actor, 'GET', '/v1/me')).notificationPreferences.quietFrom).toBe('23:30'),
+      expect((await testApi.send(actor, 'GET', '/v1/me')).notificationPreferences.quietFrom).toBe(
+        '23:30',
+      ),
     );
   });
 
