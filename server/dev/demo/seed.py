@@ -5,6 +5,7 @@ from datetime import datetime
 from sqlalchemy import delete
 
 from dev.clock import FakeClock
+from dev.demo.appointment_changes import seed_appointment_changes
 from dev.demo.content import REQUESTS
 from dev.demo.conversations import seed_conversations
 from dev.demo.history import generate_past_requests
@@ -48,6 +49,7 @@ def _seed_markets(transaction: Transaction, *, present: datetime) -> None:
         for request in (*generate_past_requests(), *REQUESTS):
             seed_request(market, request)
         seed_conversations(market)
+        seed_appointment_changes(market)
         seed_moderation(market, moderator)
     transaction.now = present
     drain_outbox(transaction)

@@ -90,6 +90,17 @@ def test_moderation_queue_has_a_report_of_each_kind(actors):
     assert target_types == {"request", "offer", "portfolio", "review", "reply"}
 
 
+@pytest.mark.parametrize("login", ["client.gr", "professional.nl"])
+def test_a_reschedule_proposal_awaits_an_answer(actors, login):
+    proposals = [item["rescheduleProposal"] for item in actors[login].list_items("/appointments")]
+
+    assert any(proposal and "accept" in proposal["actions"] for proposal in proposals)
+
+
+def test_moderation_queue_has_a_dispute_from_each_country(actors):
+    assert collect_values(actors["moderator"], "/moderation/disputes", "country") == {"GR", "NL"}
+
+
 def test_pending_professional_has_an_image_and_a_pdf(actors):
     documents = read_json(actors["professional.pending"].get("/me/profile"))["documents"]
 

@@ -34,3 +34,7 @@ def create_dispute(actor, appointment, **body):
 
 def send_dispute_decision(moderator, dispute, outcome):
     return moderator.post(f"/moderation/disputes/{dispute['id']}/decide", {"outcome": outcome})
+
+
+def get_cancelled_count(professional):
+    return read_json(professional.get(f"/professionals/{professional.id}"))["cancelledCount"]

@@ -65,6 +65,18 @@ test('the professional can call the client', async () => {
   expect(openUrl).toHaveBeenCalledWith('tel:+306912345678');
 });
 
+test('the client can call a professional who shares their number', async () => {
+  const client = await testApi.createClient();
+  const professional = await testApi.createProfessional({ profile: { sharesPhone: true } });
+  const { id } = await testApi.createAppointment(client, professional);
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderApp({ path: `/appointments/${id}`, actor: client });
+
+  await pressButton('Call');
+
+  expect(openUrl).toHaveBeenCalledWith(`tel:${professional.user.phone}`);
+});
+
 test('the device calendar gets the event in the zone of the appointment', async () => {
   const { client, appointment, path } = await createBooking();
   const { adapters } = await renderApp({ path, actor: client });

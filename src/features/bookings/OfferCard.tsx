@@ -9,6 +9,7 @@ import {
   Card,
   CardButton,
   Icon,
+  IconButton,
   LanguagesBadge,
   OverflowMenu,
   PLACE_ICONS,
@@ -20,6 +21,7 @@ import {
 } from '@/components';
 import { useOpenReportSheet } from '@/features/moderation/useOpenReportSheet';
 import { useFormatters } from '@/i18n';
+import { openConversation } from '@/utils/navigation';
 import { TIME_ZONES } from '@/utils/time';
 
 import { AcceptButton } from './AcceptButton';
@@ -67,6 +69,8 @@ type OfferCardProps = {
   offer: ReceivedOffer;
   country: Country;
   isLowestPrice: boolean;
+  /** Only the first card of a list has the yellow button. */
+  isFirst?: boolean;
   onAccept: (offer: ReceivedOffer) => void;
 };
 
@@ -74,9 +78,10 @@ export const OfferCard = memo(function OfferCard({
   offer,
   country,
   isLowestPrice,
+  isFirst = true,
   onAccept,
 }: OfferCardProps) {
-  const { t } = useTranslation(['requests', 'common']);
+  const { t } = useTranslation(['requests', 'common', 'messages']);
   const { formatTime, formatDistance } = useFormatters();
   const openReportSheet = useOpenReportSheet();
   const placeLabel =
@@ -124,8 +129,26 @@ export const OfferCard = memo(function OfferCard({
               },
             ]}
           />
+          {offer.status === 'pending' && (
+            <IconButton
+              variant="plain"
+              icon="message-text-outline"
+              accessibilityLabel={`${t('messages:actions.message')}: ${offer.professional.displayName}`}
+              onPress={() =>
+                openConversation({
+                  requestId: offer.requestId,
+                  professionalId: offer.professionalId,
+                })
+              }
+            />
+          )}
           {offer.actions.includes('accept') ? (
-            <AcceptButton offer={offer} onAccept={onAccept} className="min-w-24" />
+            <AcceptButton
+              offer={offer}
+              variant={isFirst ? 'primary' : 'tonal'}
+              onAccept={onAccept}
+              className="ml-1 min-w-24"
+            />
           ) : (
             <OfferStatusBadge offer={offer} />
           )}

@@ -88,6 +88,7 @@ export const DisputeCard = memo(function DisputeCard({
           }
         />
         <Button
+          variant="secondary"
           size="small"
           label={t('queue.decide')}
           className="grow"

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import * as z from 'zod/mini';
 
 import { api, getErrorMessage, LIMITS, useFormWrite, type AppointmentDetail } from '@/api';
@@ -116,8 +117,26 @@ export function RescheduleSheet({
     );
   }
 
+  const footer = (
+    <View className="gap-2">
+      <FieldError message={fieldState.error?.message} />
+      {field.value && !isClosed && <StartChange appointment={appointment} newStart={field.value} />}
+      <Button
+        label={t('sheet.submit', { name })}
+        isDisabled={isClosed || !options.currentData}
+        isLoading={proposal.isRunning}
+        onPress={proposal.run}
+      />
+    </View>
+  );
+
   return (
-    <Sheet title={t('sheet.title')} hasUnsavedChanges={dirtyFields.message} onClose={onClose}>
+    <Sheet
+      footer={footer}
+      title={t('sheet.title')}
+      hasUnsavedChanges={dirtyFields.message}
+      onClose={onClose}
+    >
       {!isClosed && (
         <Text color="textSecondary" className="-mt-2">
           {t('sheet.message', {
@@ -126,20 +145,12 @@ export function RescheduleSheet({
         </Text>
       )}
       {renderPicker()}
-      <FieldError message={fieldState.error?.message} />
       <FormTextField
         control={form.control}
         name="message"
         label={t('sheet.note')}
         characterLimit={LIMITS.ProposalInput.message.maxLength}
         multiline
-      />
-      {field.value && !isClosed && <StartChange appointment={appointment} newStart={field.value} />}
-      <Button
-        label={t('sheet.submit', { name })}
-        isDisabled={isClosed || !options.currentData}
-        isLoading={proposal.isRunning}
-        onPress={proposal.run}
       />
     </Sheet>
   );

@@ -1,9 +1,11 @@
 const SUGGESTION_COUNT = 4;
 
-/** Picks starts from the sorted `starts`, evenly spread from the first to the last. */
+/** Divides the sorted `starts` into equal groups, and returns the middle start of each. */
 function spreadStarts(starts: string[]): string[] {
-  const step = (starts.length - 1) / (SUGGESTION_COUNT - 1);
-  const indexes = Array.from({ length: SUGGESTION_COUNT }, (_, index) => Math.round(index * step));
+  const groupSize = starts.length / SUGGESTION_COUNT;
+  const indexes = Array.from({ length: SUGGESTION_COUNT }, (_, index) =>
+    Math.floor((index + 0.5) * groupSize),
+  );
   return starts.filter((_, index) => indexes.includes(index));
 }
 

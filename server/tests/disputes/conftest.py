@@ -1,0 +1,21 @@
+import pytest
+
+from tests.support.factories import create_appointment, create_moderator, move_clock_to
+
+
+@pytest.fixture
+def parties(client, professional):
+    return {"client": client, "professional": professional}
+
+
+@pytest.fixture
+def appointment(api, client, professional):
+    """An appointment that has just ended."""
+    appointment = create_appointment(client, professional)
+    move_clock_to(api, appointment["end"])
+    return appointment
+
+
+@pytest.fixture
+def moderator(api):
+    return create_moderator(api)

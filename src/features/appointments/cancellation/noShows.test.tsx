@@ -1,0 +1,113 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { AppointmentDetail, SignedIn } from '@/api';
+import { startDevServer, type DevServer } from '@/testing/devServer';
+import { dropResponses, pressTwice } from '@/testing/faults';
+import { pressButton } from '@/testing/interactions';
+import { renderApp } from '@/testing/renderApp';
+import { TestApi } from '@/testing/TestApi';
+
+let server: DevServer;
+let testApi: TestApi;
+
+// These tests move the server's clock and read the moderation queue, so they need their own server.
+beforeAll(async () => {
+  server = await startDevServer({ hasDemoData: false });
+  testApi = await TestApi.connect(server.url);
+});
+afterEach(() => testApi.setClock(new Date()));
+afterAll(() => server.stop());
+
+async function createEndedAppointment() {
+  const client = await testApi.createClient();
+  const professional = await testApi.createProfessional();
+  const { id, end } = await testApi.createAppointment(client, professional);
+  await testApi.setClock(end);
+  return { client, professional, path: `/appointments/${id}` };
+}
+
+function openScreen(actor: SignedIn, path: string) {
+  return renderApp({ path, actor, apiUrl: server.url });
+}
+
+function reportNoShow(actor: SignedIn, path: string) {
+  return testApi.send(actor, 'POST', `/v1${path}/cancel`, { reasonCode: 'no_show' });
+}
+
+function sendDispute(actor: SignedIn, path: string, text: string) {
+  return testApi.send<AppointmentDetail>(actor, 'POST', `/v1${path}/dispute`, { text });
+}
+
+async function selectOption(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+test('a moderator decides a dispute from the queue', async () => {
+  const { client, professional, path } = await createEndedAppointment();
+  await reportNoShow(professional, path);
+  await sendDispute(client, path, 'She cut my hair.');
+  await openScreen(testApi.moderator!, '/moderator/queue');
+  await selectOption(/^Disputes/);
+  await screen.findByText('“She cut my hair.”');
+  await pressButton('Decide');
+  await selectOption(/^It took place/);
+
+  await pressButton('Confirm decision');
+
+  await screen.findByText('The dispute is decided');
+  expect(await testApi.send(client, 'GET', `/v1${path}`)).toMatchObject({ status: 'completed' });
+});
+
+test('cancelling after the start requires an account of what happened', async () => {
+  const { professional, path } = await createEndedAppointment();
+  await openScreen(professional, path);
+  await pressButton('It didn’t take place');
+
+  await pressButton('Confirm and cancel');
+
+  expect(await screen.findByText('Choose what happened.')).toBeVisible();
+});
+
+test('the client reports an absence on a completed appointment', async () => {
+  const { client, professional, path } = await createEndedAppointment();
+  await testApi.send(professional, 'POST', `/v1${path}/complete`);
+  await openScreen(client, path);
+  await pressButton('It didn’t take place');
+  await selectOption('The stylist didn’t come');
+
+  await pressButton('Confirm and cancel');
+
+  expect(await screen.findByText('You said that the stylist didn’t come.')).toBeVisible();
+});
+
+test('the reported party disputes once, despite a double press and a lost response', async () => {
+  const { client, professional, path } = await createEndedAppointment();
+  await reportNoShow(client, path);
+  await openScreen(professional, path);
+  await screen.findByText('The client says that you didn’t come.');
+  await pressButton('Dispute this');
+  fireEvent.changeText(await screen.findByLabelText('What happened'), 'Nobody opened.');
+  dropResponses('POST /v1/appointments/*/dispute', 1);
+
+  await pressTwice('Send dispute');
+
+  expect(await screen.findByText('Sent to a moderator')).toBeVisible();
+});
+
+test('a typed rating is still there once a moderator finds that it took place', async () => {
+  const { client, professional, path } = await createEndedAppointment();
+  await openScreen(client, path);
+  await pressButton('Rate');
+  fireEvent.changeText(await screen.findByLabelText('Comment (optional)'), 'Uneven.');
+  await reportNoShow(professional, path);
+  await screen.findByText(/so it can’t be rated now/);
+  screen.unmount();
+  const { dispute } = await sendDispute(client, path, 'She cut my hair.');
+  const decisionPath = `/v1/moderation/disputes/${dispute!.id}/decide`;
+  await testApi.send(testApi.moderator, 'POST', decisionPath, { outcome: 'took_place' });
+  await openScreen(client, path);
+
+  await pressButton('Rate');
+
+  expect(await screen.findByDisplayValue('Uneven.')).toBeOnTheScreen();
+});
