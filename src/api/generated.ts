@@ -2107,7 +2107,7 @@ export type MarketFigures = {
   /** Among the answered requests. */
   medianFirstOfferSeconds: number | null;
   bookingCount: number;
-  /** Verified, with an area centred in the town, and an offer in the period. */
+  /** Those who sent one of the offers. */
   activeProfessionalCount: number;
   /** Requests that no professional's area covered. */
   unreachedCount: number;

@@ -7,15 +7,15 @@ import statistics
 from collections import defaultdict
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
+from typing import Any
 
-from sqlalchemy import JSON, Integer, Select, cast, exists, func, select
+from sqlalchemy import JSON, Integer, Select, Subquery, cast, func, select
 
 from koupe.db.base import Locality
 from koupe.db.transaction import Transaction
 from koupe.desk.schemas import MarketFigures, Overview, TownOverview
 from koupe.enums import Country, Language
 from koupe.offers.models import Offer
-from koupe.professionals.models import ProfessionalProfile, VerificationStatus
 from koupe.requests.models import Request, RequestStatus
 from koupe.users.models import User
 
@@ -25,67 +25,67 @@ SECONDS_PER_DAY = 86_400
 
 @dataclass
 class Totals:
-    # For each request, the seconds until its first offer, or None without an offer.
-    offer_delays: list[int | None] = field(default_factory=list)
+    request_count: int = 0
     booking_count: int = 0
     unreached_count: int = 0
-    professional_count: int = 0
+    # One value for each request that got an offer.
+    first_offer_seconds: list[int] = field(default_factory=list)
+    professional_ids: set[str] = field(default_factory=set)
 
 
 def get_overview(transaction: Transaction, moderator: User) -> Overview:
-    session, since, language = transaction.session, transaction.now - PERIOD, moderator.language
     market = Totals()
     totals_by_town: defaultdict[tuple[Country, str], Totals] = defaultdict(Totals)
-    for country, locality, delays, booking_count, unreached_count in session.execute(
-        _select_request_totals(since)
-    ):
-        for totals in (market, totals_by_town[country, _get_town_name(locality, language)]):
-            totals.offer_delays += delays
-            totals.booking_count += booking_count
-            totals.unreached_count += unreached_count
-    for country, area_locality, count in session.execute(_select_active_professionals(since)):
-        market.professional_count += count
-        if area_locality:
-            town_name = _get_town_name(area_locality, language)
-            totals_by_town[country, town_name].professional_count += count
+    for row in transaction.session.execute(_select_locality_totals(transaction.now - PERIOD)):
+        town_name = _get_town_name(row.locality, moderator.language)
+        professional_ids = set(row.professional_ids.split(",")) if row.professional_ids else set()
+        for totals in (market, totals_by_town[row.country, town_name]):
+            totals.request_count += row.request_count
+            totals.booking_count += row.booking_count
+            totals.unreached_count += row.unreached_count
+            totals.first_offer_seconds += row.first_offer_seconds
+            totals.professional_ids |= professional_ids
     towns = [
         TownOverview(name=name, country=country, figures=_build_figures(totals))
         for (country, name), totals in totals_by_town.items()
-        if totals.offer_delays
     ]
     towns.sort(key=lambda town: (-town.figures.request_count, town.name))
     return Overview(total=_build_figures(market), towns=towns)
 
 
-def _select_request_totals(
-    since: datetime,
-) -> Select[Country, Locality, list[int | None], int, int]:
-    is_its_offer = Offer.request_id == Request.id
-    first_offer_time = select(func.min(Offer.created_at)).where(is_its_offer).scalar_subquery()
-    delay_days = func.julianday(first_offer_time) - func.julianday(Request.created_at)
-    delay_seconds = cast(func.round(delay_days * SECONDS_PER_DAY), Integer)
+def _select_requests(since: datetime) -> Subquery:
+    """Select each request, with the delay of its first offer and its offers' professionals."""
+    delay_days = func.julianday(func.min(Offer.created_at)) - func.julianday(Request.created_at)
     return (
         select(
             Request.country,
             Request.locality,
-            func.json_group_array(delay_seconds, type_=JSON),
-            func.count().filter(Request.status == RequestStatus.BOOKED),
-            func.count().filter(Request.notified_count == 0, ~exists().where(is_its_offer)),
+            Request.status,
+            Request.notified_count,
+            cast(func.round(delay_days * SECONDS_PER_DAY), Integer).label("delay_seconds"),
+            func.group_concat(Offer.professional_id).label("professional_ids"),
         )
+        .outerjoin(Offer, Offer.request_id == Request.id)
         .where(Request.created_at >= since, ~Request.hidden)
-        # With `country` first, SQLite would scan the whole of an index that starts with it.
-        .group_by(Request.locality, Request.country)
+        # The order of `ix_requests_overview`, which spares a sort.
+        .group_by(Request.created_at, Request.id)
+        .subquery()
     )
 
 
-def _select_active_professionals(since: datetime) -> Select[Country, Locality | None, int]:
-    profile = ProfessionalProfile
-    has_offer = exists().where(Offer.professional_id == profile.user_id, Offer.created_at >= since)
-    return (
-        select(profile.country, profile.area_locality, func.count())
-        .where(profile.verification == VerificationStatus.VERIFIED, has_offer)
-        .group_by(profile.country, profile.area_locality)
-    )
+def _select_locality_totals(since: datetime) -> Select[*tuple[Any, ...]]:
+    requests = _select_requests(since).c
+    is_answered = requests.delay_seconds.is_not(None)
+    delays = func.json_group_array(requests.delay_seconds, type_=JSON)
+    return select(
+        requests.country,
+        requests.locality,
+        func.count().label("request_count"),
+        func.count().filter(requests.status == RequestStatus.BOOKED).label("booking_count"),
+        func.count().filter(requests.notified_count == 0, ~is_answered).label("unreached_count"),
+        delays.filter(is_answered).label("first_offer_seconds"),
+        func.group_concat(requests.professional_ids).label("professional_ids"),
+    ).group_by(requests.country, requests.locality)
 
 
 def _get_town_name(locality: Locality, language: Language) -> str:
@@ -94,12 +94,12 @@ def _get_town_name(locality: Locality, language: Language) -> str:
 
 
 def _build_figures(totals: Totals) -> MarketFigures:
-    delays = [seconds for seconds in totals.offer_delays if seconds is not None]
+    delays = totals.first_offer_seconds
     return MarketFigures(
-        request_count=len(totals.offer_delays),
+        request_count=totals.request_count,
         answered_count=len(delays),
         median_first_offer_seconds=round(statistics.median(delays)) if delays else None,
         booking_count=totals.booking_count,
-        active_professional_count=totals.professional_count,
+        active_professional_count=len(totals.professional_ids),
         unreached_count=totals.unreached_count,
     )

@@ -109,9 +109,7 @@ class MarketFigures(Schema):
     answered_count: int = Field(description="Requests that got an offer.")
     median_first_offer_seconds: int | None = Field(description="Among the answered requests.")
     booking_count: int
-    active_professional_count: int = Field(
-        description="Verified, with an area centred in the town, and an offer in the period."
-    )
+    active_professional_count: int = Field(description="Those who sent one of the offers.")
     unreached_count: int = Field(description="Requests that no professional's area covered.")
 
 

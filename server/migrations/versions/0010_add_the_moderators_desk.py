@@ -30,4 +30,8 @@ def upgrade() -> None:
         "requests",
         ["created_at", "id", "country", "locality", "status", "notified_count", "hidden"],
     )
-    op.create_index("ix_offers_request_id_created_at", "offers", ["request_id", "created_at"])
+    op.create_index(
+        "ix_offers_request_id_created_at_professional_id",
+        "offers",
+        ["request_id", "created_at", "professional_id"],
+    )

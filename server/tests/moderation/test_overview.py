@@ -83,6 +83,13 @@ def test_request_outside_every_area_reached_nobody(api, client, professional, mo
     }
 
 
+def test_professional_counts_once_in_the_total(client, professional, moderator):
+    for position in ({}, PANGRATI):
+        create_offer(professional, create_request(client, **position))
+
+    assert get_total(moderator, "activeProfessionalCount") == 1
+
+
 def test_professional_without_an_offer_is_not_active(professional, moderator):
     assert get_total(moderator, "activeProfessionalCount") == 0
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { api, type ModeratedAccount } from '@/api';
+import { Divider } from '@/components';
 import { ReasonedDecisionButton } from '@/features/moderation/DecisionButtons';
 import { LiftSuspensionButton, SuspendButton } from '@/features/moderation/SuspensionButtons';
 
@@ -10,11 +11,14 @@ export function AccountActions({ account }: { account: ModeratedAccount }): Reac
   const [withdrawVerification] = api.useWithdrawVerificationMutation();
   if (actions.length === 0) return null;
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View>
+      <View className="px-3 py-1">
+        <Divider />
+      </View>
       {actions.includes('withdrawVerification') && (
         <ReasonedDecisionButton
           decision="withdraw"
-          variant="secondary"
+          appearance={{ icon: 'alert-decagram-outline' }}
           recipient={account}
           presets={['offensive', 'impersonation', 'invalid_licence', 'forged']}
           onDecide={(decisionInput) =>
@@ -22,8 +26,15 @@ export function AccountActions({ account }: { account: ModeratedAccount }): Reac
           }
         />
       )}
-      {actions.includes('suspend') && <SuspendButton user={account} variant="secondary" />}
-      {actions.includes('lift') && <LiftSuspensionButton user={account} />}
+      {actions.includes('suspend') && (
+        <SuspendButton
+          user={account}
+          appearance={{ icon: 'account-cancel-outline', isDestructive: true }}
+        />
+      )}
+      {actions.includes('lift') && (
+        <LiftSuspensionButton user={account} appearance={{ icon: 'account-check-outline' }} />
+      )}
     </View>
   );
 }

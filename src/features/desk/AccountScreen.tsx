@@ -16,7 +16,6 @@ import {
   Text,
 } from '@/components';
 
-import { AccountActions } from './AccountActions';
 import { AccountSummary } from './AccountSummary';
 import { HistoryCard } from './HistoryCard';
 
@@ -61,7 +60,6 @@ export function AccountScreen(): ReactElement {
             header={
               <View className="gap-3">
                 <AccountSummary account={account} />
-                <AccountActions account={account} />
                 <FilterChips
                   accessibilityLabel={t('history.label')}
                   options={HISTORY_KINDS.map((value) => ({

@@ -9,6 +9,8 @@ import { useFormatters } from '@/i18n';
 import { formatPhone } from '@/utils/phone';
 import { TIME_ZONES, toWallClock } from '@/utils/time';
 
+import { AccountActions } from './AccountActions';
+
 type AccountProps = { account: ModeratedAccount };
 
 function StatusBadge({ account }: AccountProps): ReactElement | null {
@@ -25,10 +27,10 @@ function StatusBadge({ account }: AccountProps): ReactElement | null {
   );
 }
 
-/** Who the account belongs to, its record, and how to reach the person. */
+/** Who the account belongs to, its record, how to reach the person, and what can be done. */
 export function AccountSummary({ account }: AccountProps): ReactElement {
   const { t } = useTranslation(['desk', 'moderation', 'common']);
-  const { formatDate, formatNumber } = useFormatters();
+  const { formatMonthYear, formatNumber } = useFormatters();
   const openUrl = useOpenUrl();
   const { displayName, role, country, email, phone } = account;
   const counts = [
@@ -36,7 +38,7 @@ export function AccountSummary({ account }: AccountProps): ReactElement {
     ['noShows', account.noShowCount],
     ['reports', account.reportCount],
   ] as const;
-  const signUpDate = formatDate(toWallClock(account.createdAt, TIME_ZONES[country]).date);
+  const signUpMonth = formatMonthYear(toWallClock(account.createdAt, TIME_ZONES[country]).date);
   return (
     <>
       <HeroCard className="gap-4 p-4">
@@ -48,7 +50,7 @@ export function AccountSummary({ account }: AccountProps): ReactElement {
             </Text>
             <Text variant="caption" color="onSecondaryMuted">
               {`${t(`moderation:roles.${role}`)} · ${t(`common:countries.${country}`)}\n`}
-              {t('account.since', { date: signUpDate })}
+              {t('account.since', { date: signUpMonth })}
             </Text>
             <StatusBadge account={account} />
           </View>
@@ -75,6 +77,7 @@ export function AccountSummary({ account }: AccountProps): ReactElement {
               onPress={() => openUrl(`tel:${phone}`)}
             />
           )}
+          <AccountActions account={account} />
         </Card>
       )}
     </>

@@ -3,24 +3,32 @@ import { useTranslation } from 'react-i18next';
 
 import { useWrite, type DecisionInput, type DecisionReason, type ModeratedUser } from '@/api';
 import {
+  ActionRow,
   Button,
   ConfirmDialog,
   useHasLargeText,
   useOpenSheet,
   type ButtonProps,
+  type IconName,
 } from '@/components';
 import { LANGUAGE_NAMES, useLanguage } from '@/i18n';
 
 import { ReasonSheet } from './ReasonSheet';
 
-function DecisionButton(props: Pick<ButtonProps, 'label' | 'variant' | 'onPress'>): ReactElement {
+/** A button on a card, or a quiet row with an icon. */
+export type Appearance = ButtonProps['variant'] | { icon: IconName; isDestructive?: boolean };
+
+type DecisionButtonProps = { appearance: Appearance; label: string; onPress: () => void };
+
+function DecisionButton({ appearance, ...props }: DecisionButtonProps): ReactElement {
   const basis = useHasLargeText() ? 'basis-full' : 'basis-2/5';
-  return <Button {...props} size="small" className={`grow ${basis}`} />;
+  if (typeof appearance === 'object') return <ActionRow {...appearance} {...props} />;
+  return <Button {...props} variant={appearance} size="small" className={`grow ${basis}`} />;
 }
 
 type ConfirmedDecisionButtonProps = {
   decision: 'verify' | 'keep' | 'close' | 'handle' | 'dismiss' | 'restore' | 'lift';
-  variant: ButtonProps['variant'];
+  appearance: Appearance;
   /** The person whom the decision affects. */
   name: string;
   onDecide: () => Promise<unknown>;
@@ -29,7 +37,7 @@ type ConfirmedDecisionButtonProps = {
 /** Requires confirmation, because after a decision the next card's buttons take the same position. */
 export function ConfirmedDecisionButton({
   decision,
-  variant,
+  appearance,
   name,
   onDecide,
 }: ConfirmedDecisionButtonProps): ReactElement {
@@ -45,7 +53,7 @@ export function ConfirmedDecisionButton({
 
   return (
     <>
-      <DecisionButton variant={variant} label={label} onPress={() => setIsOpen(true)} />
+      <DecisionButton appearance={appearance} label={label} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <ConfirmDialog
           title={t(`decisions.${decision}.title`)}
@@ -62,7 +70,7 @@ export function ConfirmedDecisionButton({
 
 type ReasonedDecisionButtonProps = {
   decision: 'reject' | 'rejectAndSuspend' | 'hide' | 'suspend' | 'withdraw';
-  variant: ButtonProps['variant'];
+  appearance: Appearance;
   recipient: Pick<ModeratedUser, 'displayName' | 'language'>;
   presets: DecisionReason[];
   onDecide: (decisionInput: DecisionInput) => Promise<unknown>;
@@ -71,7 +79,7 @@ type ReasonedDecisionButtonProps = {
 /** Opens a `ReasonSheet`, whose reason is sent to `recipient`. */
 export function ReasonedDecisionButton({
   decision,
-  variant,
+  appearance,
   recipient,
   presets,
   onDecide,
@@ -101,5 +109,7 @@ export function ReasonedDecisionButton({
     );
   }
 
-  return <DecisionButton variant={variant} label={label} onPress={() => openSheet(renderSheet)} />;
+  return (
+    <DecisionButton appearance={appearance} label={label} onPress={() => openSheet(renderSheet)} />
+  );
 }

@@ -30,12 +30,12 @@ export const HiddenItemCard = memo(function HiddenItemCard({
         {item.actions.includes('restore') && (
           <ConfirmedDecisionButton
             decision="restore"
-            variant="tonal"
+            appearance="tonal"
             name={item.author.displayName}
             onDecide={() => restoreItem({ hiddenItemId: item.id }).unwrap()}
           />
         )}
-        {item.actions.includes('suspend') && <SuspendButton user={item.author} />}
+        {item.actions.includes('suspend') && <SuspendButton user={item.author} appearance="text" />}
       </View>
     </Card>
   );
@@ -64,7 +64,7 @@ export const SuspendedAccountCard = memo(function SuspendedAccountCard({
       />
       {account.actions.includes('lift') && (
         <View className="flex-row">
-          <LiftSuspensionButton user={user} />
+          <LiftSuspensionButton user={user} appearance="tonal" />
         </View>
       )}
     </Card>

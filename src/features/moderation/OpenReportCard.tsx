@@ -49,7 +49,7 @@ export const OpenReportCard = memo(function OpenReportCard({
         {actions.includes('approve') && (
           <ConfirmedDecisionButton
             decision={CONDUCT_APPROVALS[report.targetType] ?? 'keep'}
-            variant="tonal"
+            appearance="tonal"
             name={author.displayName}
             onDecide={() => approveItem({ reportId }).unwrap()}
           />
@@ -57,7 +57,7 @@ export const OpenReportCard = memo(function OpenReportCard({
         {actions.includes('hide') && (
           <ReasonedDecisionButton
             decision="hide"
-            variant="danger"
+            appearance="danger"
             recipient={author}
             presets={VIOLATIONS[report.targetType]}
             onDecide={(decisionInput) => hideItem({ reportId, decisionInput }).unwrap()}
@@ -66,12 +66,12 @@ export const OpenReportCard = memo(function OpenReportCard({
         {actions.includes('reject') && (
           <ConfirmedDecisionButton
             decision="dismiss"
-            variant="text"
+            appearance="text"
             name={author.displayName}
             onDecide={() => dismissReport({ reportId }).unwrap()}
           />
         )}
-        {actions.includes('suspend') && <SuspendButton user={author} />}
+        {actions.includes('suspend') && <SuspendButton user={author} appearance="text" />}
       </View>
     </Card>
   );

@@ -32,7 +32,7 @@ function VerificationDecisions({ verification }: VerificationProps): ReactElemen
       {actions.includes('reject') && (
         <ReasonedDecisionButton
           decision="reject"
-          variant="tonal"
+          appearance="tonal"
           recipient={verification}
           presets={['unreadable', 'name_mismatch', 'invalid_licence']}
           onDecide={(decisionInput) =>
@@ -43,7 +43,7 @@ function VerificationDecisions({ verification }: VerificationProps): ReactElemen
       {actions.includes('approve') && (
         <ConfirmedDecisionButton
           decision="verify"
-          variant="primary"
+          appearance="primary"
           name={displayName}
           onDecide={() => approveVerification({ professionalId }).unwrap()}
         />
@@ -51,7 +51,7 @@ function VerificationDecisions({ verification }: VerificationProps): ReactElemen
       {actions.includes('hide') && (
         <ReasonedDecisionButton
           decision="rejectAndSuspend"
-          variant="text"
+          appearance="text"
           recipient={verification}
           presets={['forged', 'spam', 'offensive']}
           onDecide={(decisionInput) => hideVerification({ professionalId, decisionInput }).unwrap()}

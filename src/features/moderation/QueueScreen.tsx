@@ -78,7 +78,7 @@ export function QueueScreen(): ReactElement {
   function createOption(value: ListName) {
     const label = t(`lists.${value}.label`);
     const count = counts?.[COUNT_FIELDS[value]];
-    return { value, label: count === undefined ? label : `${label} (${formatNumber(count)})` };
+    return { value, label: count ? `${label} (${formatNumber(count)})` : label };
   }
 
   return (

@@ -1,18 +1,21 @@
 import type { ReactElement } from 'react';
 
 import { api, type ModeratedUser } from '@/api';
-import type { ButtonProps } from '@/components';
 
-import { ConfirmedDecisionButton, ReasonedDecisionButton } from './DecisionButtons';
+import {
+  ConfirmedDecisionButton,
+  ReasonedDecisionButton,
+  type Appearance,
+} from './DecisionButtons';
 
-type SuspendButtonProps = { user: ModeratedUser; variant?: ButtonProps['variant'] };
+type SuspensionButtonProps = { user: ModeratedUser; appearance: Appearance };
 
-export function SuspendButton({ user, variant = 'text' }: SuspendButtonProps): ReactElement {
+export function SuspendButton({ user, appearance }: SuspensionButtonProps): ReactElement {
   const [suspendAccount] = api.useSuspendAccountMutation();
   return (
     <ReasonedDecisionButton
       decision="suspend"
-      variant={variant}
+      appearance={appearance}
       recipient={user}
       presets={['spam', 'offensive', 'harassment', 'repeated']}
       onDecide={(decisionInput) => suspendAccount({ userId: user.id, decisionInput }).unwrap()}
@@ -20,12 +23,12 @@ export function SuspendButton({ user, variant = 'text' }: SuspendButtonProps): R
   );
 }
 
-export function LiftSuspensionButton({ user }: { user: ModeratedUser }): ReactElement {
+export function LiftSuspensionButton({ user, appearance }: SuspensionButtonProps): ReactElement {
   const [liftSuspension] = api.useLiftSuspensionMutation();
   return (
     <ConfirmedDecisionButton
       decision="lift"
-      variant="tonal"
+      appearance={appearance}
       name={user.displayName}
       onDecide={() => liftSuspension({ userId: user.id }).unwrap()}
     />
