@@ -9,7 +9,7 @@ def test_import_runs_while_the_server_holds_the_data_directory(run_command, sett
     with lock_data_directory(settings):
         result = run_command("import-addresses", write_address_file(tmp_path))
 
-    assert "Imported 16 addresses" in result.stdout
+    assert "Imported 17 addresses" in result.stdout
 
 
 def test_invalid_file_fails_with_its_cause(run_command, tmp_path):

@@ -67,6 +67,7 @@ def test_notations_of_an_address_find_its_door(search, query):
         ("Van Kamstraat 125 achterom Amsterdam", "Van Kamstraat 125 achterom"),
         ("Krultang 12 34 Lelystad", "Krultang 12 34"),
         ("2de Burg. Vlechtdyk 5 Amsterdam", "Tweede Burgemeester Vlechtdijk 5"),
+        ("Schaarweg 7, 2511 ZX 's-Gravenhage", "Schaarweg 7"),
         ("fohnpark 1-200", "Föhnpark 1-200"),
     ],
 )

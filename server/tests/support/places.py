@@ -18,6 +18,7 @@ Korte Van Kamstraat;127;;;1074ZW;Amsterdam;Amsterdam;Noord-Holland;52.352001;4.9
 Tweede Burgemeester Vlechtdijk;5;;;1074ZV;Amsterdam;Amsterdam;Noord-Holland;52.351001;4.905001
 Schaarweg;7;;;1074ZT;Amsterdam;Amsterdam;Noord-Holland;52.350001;4.906001
 Schaarweg;7;;;2511ZX;'s-Gravenhage;'s-Gravenhage;Zuid-Holland;52.078001;4.315001
+Schaarweg;7;S;;2511ZX;'s-Gravenhage;'s-Gravenhage;Zuid-Holland;52.078501;4.315001
 Schaarweg;7;;;5854ZX;Bergen L;Bergen (L.);Limburg;51.600001;6.035001
 Krultang 12;34;;;8243ZX;Lelystad;Lelystad;Flevoland;52.511001;5.441001
 Föhnpark;1;;1;8243ZY;Lelystad;Lelystad;Flevoland;52.520001;5.450001

@@ -9,6 +9,7 @@ from koupe.places.register.keys import compute_name_key, split_name
 from koupe.places.register.towns import Town, TownIndex
 
 UNUSUAL_ORDER_COST = 0.2
+DETACHED_SUFFIX_COST = 0.2
 REMARK_COST = 0.9
 MAX_TOKEN_COUNT = 16
 MAX_TOWN_TOKEN_COUNT = 6
@@ -102,7 +103,10 @@ def _split_number(
         suffix = re.sub(r"\s+", " ", token.string[token.end() : tokens[-1].end()])
         lengths = [len(suffix_token[0]) for suffix_token in tokens[index + 1 :]]
         if max(lengths, default=0) <= MAX_SUFFIX_TOKEN_LENGTH and sum(lengths) <= MAX_SUFFIX_LENGTH:
-            yield tokens[:index], HouseNumber(number, suffix), 0
+            # In "356, 's-Gravenhage" the s is more likely the town's than the number's.
+            is_detached = "," in suffix or "'" in suffix
+            cost = DETACHED_SUFFIX_COST if is_detached else 0
+            yield tokens[:index], HouseNumber(number, suffix), cost
             continue
         # A remark, such as "achterom", would otherwise absorb a town that is not in the register.
         if allow_remark and len(suffix) <= MAX_REMARK_LENGTH:
