@@ -1730,6 +1730,8 @@ export type AppointmentDetail = {
   addressDetails: string | null;
   lat: number | null;
   lng: number | null;
+  /** When false, directions use `addressText`. */
+  isPinExact: boolean | null;
   locality: string;
   country: Country;
   status: AppointmentStatus;
@@ -1856,6 +1858,7 @@ export type ClientRequest = {
   clientId: string;
   lat: number | null;
   lng: number | null;
+  isPinExact: boolean | null;
   addressText: string | null;
   addressDetails: string | null;
   /** Null until professionals have been matched. */
@@ -2612,6 +2615,7 @@ export type OwnProfile = {
   premisesAddress: string | null;
   premisesLat: number | null;
   premisesLng: number | null;
+  isPremisesPinExact: boolean | null;
   /** Appointments that have not started and are at a previous premises address. */
   movableAppointmentCount: number;
   areaLat: number | null;
@@ -2637,6 +2641,8 @@ export type ProfileUpdate = {
   premisesAddress?: string | null;
   premisesLat?: number | null;
   premisesLng?: number | null;
+  /** Whether the pin is at the door. When null, it is unless the pin is the position of a search result for a postcode or locality. */
+  isPremisesPinExact?: boolean | null;
   /** True moves the appointments of `movableAppointmentCount` to the premises, and notifies their clients. */
   movesAppointments?: boolean | null;
   areaLat?: number | null;
@@ -2672,6 +2678,8 @@ export type RequestInput = {
   timeTo: string;
   lat: number;
   lng: number;
+  /** Whether the pin is at the door. When null, it is unless the pin is the position of a search result for a postcode or locality. */
+  isPinExact?: boolean | null;
   addressText: string;
   addressDetails?: string | null;
   placePreference?: PlacePreference;
@@ -2764,6 +2772,8 @@ export type RequestUpdate = {
   timeTo?: string | null;
   lat?: number | null;
   lng?: number | null;
+  /** Whether the pin is at the door. When null, it is unless the pin is the position of a search result for a postcode or locality. */
+  isPinExact?: boolean | null;
   addressText?: string | null;
   addressDetails?: string | null;
   placePreference?: PlacePreference | null;

@@ -68,6 +68,7 @@ class Appointment(Base):
     address_details: Mapped[str | None]
     lat: Mapped[float | None]
     lng: Mapped[float | None]
+    is_pin_exact: Mapped[bool | None]
     locality: Mapped[Locality]
     country: Mapped[Country]
     # The request's grid cell, by which price estimates select appointments.

@@ -22,7 +22,9 @@ from koupe.db.transaction import Transaction
 from koupe.disputes.models import Dispute
 from koupe.enums import PlaceType, Role
 from koupe.errors import NotFoundError
+from koupe.geometry import to_position
 from koupe.offers.models import Offer
+from koupe.places.service import resolve_pin_exactness
 from koupe.professionals.models import ProfessionalProfile
 from koupe.professionals.queries import build_summary
 from koupe.requests.models import Request
@@ -205,6 +207,11 @@ def _build_detail(
         address_details=appointment.address_details if shows_address else None,
         lat=appointment.lat if shows_address else None,
         lng=appointment.lng if shows_address else None,
+        is_pin_exact=resolve_pin_exactness(
+            to_position(appointment.lat, appointment.lng), appointment.is_pin_exact
+        )
+        if shows_address
+        else None,
         locality=appointment.locality[language],
         country=appointment.country,
         status=appointment.status,

@@ -99,6 +99,7 @@ class AppointmentDetail(Schema):
     address_details: str | None
     lat: float | None
     lng: float | None
+    is_pin_exact: bool | None = Field(description="When false, directions use `addressText`.")
     locality: str
     country: Country
     status: AppointmentStatus

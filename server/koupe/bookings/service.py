@@ -144,6 +144,7 @@ def _get_location_columns(
             "address_text": profile.premises_address,
             "lat": profile.premises_lat,
             "lng": profile.premises_lng,
+            "is_pin_exact": profile.is_premises_pin_exact,
             "locality": profile.premises_locality or request.locality,
         }
     return {
@@ -151,5 +152,6 @@ def _get_location_columns(
         "address_details": request.address_details,
         "lat": request.lat,
         "lng": request.lng,
+        "is_pin_exact": request.is_pin_exact,
         "locality": request.locality,
     }

@@ -20,7 +20,15 @@ from koupe.users.models import Block, User
 
 AnyVisit = aliased(Appointment)
 UNVERIFIED_STATUSES = set(VerificationStatus) - {VerificationStatus.VERIFIED}
-LOCATION_FIELDS = ("lat", "lng", "address_text", "address_details", "locality", "country")
+LOCATION_FIELDS = (
+    "lat",
+    "lng",
+    "is_pin_exact",
+    "address_text",
+    "address_details",
+    "locality",
+    "country",
+)
 
 
 def list_stylists(transaction: Transaction, user: User, *, page: PageParameters) -> Page[Stylist]:

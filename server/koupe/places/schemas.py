@@ -1,9 +1,18 @@
 from enum import StrEnum
+from typing import Annotated
 
 from pydantic import Field
 
 from koupe.api.schemas import Schema
 from koupe.enums import Country
+
+PinExactnessInput = Annotated[
+    bool | None,
+    Field(
+        description="Whether the pin is at the door. When null, it is unless the pin is the "
+        "position of a search result for a postcode or locality."
+    ),
+]
 
 
 class PlacePrecision(StrEnum):

@@ -83,10 +83,10 @@ def describe_pin(*, position: Position, language: Language, register_path: Path)
     return PinLocation(country=country, locality=names[language], nearest_address=nearest_address)
 
 
-def is_pin_exact(position: Position | None, stored_value: bool | None) -> bool:
+def resolve_pin_exactness(position: Position | None, stored_value: bool | None) -> bool | None:
     """Without `stored_value`, a pin is exact unless it is still where search put it."""
     if position is None:
-        return False
+        return None
     return position not in _load_area_centers() if stored_value is None else stored_value
 
 

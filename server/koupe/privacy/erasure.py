@@ -7,7 +7,7 @@ from koupe.db.transaction import Transaction
 from koupe.enums import PlaceType
 from koupe.requests.models import Request
 
-ERASED_ADDRESS = dict.fromkeys(["address_text", "address_details", "lat", "lng"])
+ERASED_ADDRESS = dict.fromkeys(["address_text", "address_details", "lat", "lng", "is_pin_exact"])
 
 
 def erase_request_addresses(transaction: Transaction, condition: ColumnElement[bool]) -> None:

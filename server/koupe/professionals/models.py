@@ -68,6 +68,7 @@ class ProfessionalProfile(Base):
     premises_address: Mapped[str | None]
     premises_lat: Mapped[float | None]
     premises_lng: Mapped[float | None]
+    is_premises_pin_exact: Mapped[bool | None]
     premises_locality: Mapped[Locality | None]
 
     area_lat: Mapped[float | None]

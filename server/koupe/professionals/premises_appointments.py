@@ -32,6 +32,7 @@ def move_appointments(transaction: Transaction, profile: ProfessionalProfile) ->
     for appointment in appointments:
         appointment.address_text = profile.premises_address
         appointment.lat, appointment.lng = profile.premises_lat, profile.premises_lng
+        appointment.is_pin_exact = profile.is_premises_pin_exact
         appointment.locality = profile.premises_locality
         create_notification(
             transaction,

@@ -6,6 +6,7 @@ from koupe.db.transaction import Transaction
 from koupe.enums import Language, Role
 from koupe.errors import NotFoundError
 from koupe.notifications.rendering import render_reason
+from koupe.places.service import resolve_pin_exactness
 from koupe.professionals import portfolio, verification
 from koupe.professionals.models import ProfessionalProfile
 from koupe.professionals.premises_appointments import count_movable_appointments
@@ -94,6 +95,9 @@ def get_own_profile(transaction: Transaction, user: User) -> OwnProfile:
         premises_address=profile.premises_address,
         premises_lat=profile.premises_lat,
         premises_lng=profile.premises_lng,
+        is_premises_pin_exact=resolve_pin_exactness(
+            profile.premises_position, profile.is_premises_pin_exact
+        ),
         movable_appointment_count=count_movable_appointments(transaction, profile),
         area_lat=profile.area_lat,
         area_lng=profile.area_lng,

@@ -6,6 +6,7 @@ from pydantic import Field
 
 from koupe.api.schemas import SINGLE_LINE, Address, Id, Latitude, Longitude, LongText, Schema
 from koupe.enums import Country, ServiceType
+from koupe.places.schemas import PinExactnessInput
 from koupe.professionals.models import (
     MAX_AREA_RADIUS_KM,
     DocumentKind,
@@ -38,6 +39,7 @@ class ProfileUpdate(Schema):
     premises_address: Address | None = None
     premises_lat: Latitude | None = None
     premises_lng: Longitude | None = None
+    is_premises_pin_exact: PinExactnessInput = None
     moves_appointments: bool | None = Field(
         default=None,
         description="True moves the appointments of `movableAppointmentCount` to the premises, "
@@ -116,6 +118,7 @@ class OwnProfile(ProfessionalSummary):
     premises_address: str | None
     premises_lat: float | None
     premises_lng: float | None
+    is_premises_pin_exact: bool | None
     movable_appointment_count: int = Field(
         description="Appointments that have not started and are at a previous premises address."
     )

@@ -90,6 +90,7 @@ def _update_premises(
     transaction: Transaction, profile: ProfessionalProfile, body: ProfileUpdate
 ) -> None:
     address, lat, lng = body.premises_address, body.premises_lat, body.premises_lng
+    profile.is_premises_pin_exact = body.is_premises_pin_exact
     if (address, lat, lng) == (
         profile.premises_address,
         profile.premises_lat,

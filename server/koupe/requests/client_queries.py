@@ -11,6 +11,7 @@ from koupe.api.schemas import Page
 from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.db.transaction import Transaction
 from koupe.offers.models import Offer
+from koupe.places.service import resolve_pin_exactness
 from koupe.professionals.models import ProfessionalProfile
 from koupe.professionals.queries import build_summary
 from koupe.requests.invitations import get_invitation_status
@@ -89,6 +90,7 @@ def _build_views(
             client_id=request.client_id,
             lat=request.lat,
             lng=request.lng,
+            is_pin_exact=resolve_pin_exactness(request.position, request.is_pin_exact),
             address_text=request.address_text,
             address_details=request.address_details,
             notified_count=request.notified_count,

@@ -31,6 +31,8 @@ def update_request(
     changes = {name: value for name, value in values.items() if value != getattr(request, name)}
     if not changes:
         return request.id
+    if changes.keys() & {"lat", "lng"}:
+        changes["is_pin_exact"] = body.is_pin_exact
     if request.offer_count and not _are_additions(request, changes):
         raise RequestHasOffersError
     quotas.consume_quota(transaction, quotas.REQUESTS, user.id)

@@ -98,6 +98,7 @@ class Request(Base):
     lat: Mapped[float | None]
     lng: Mapped[float | None]
     pin_saved_at: Mapped[dt.datetime]
+    is_pin_exact: Mapped[bool | None]
     address_text: Mapped[str | None]
     address_details: Mapped[str | None]
     grid_lat: Mapped[float | None]

@@ -18,6 +18,7 @@ from koupe.api.schemas import (
 from koupe.appointments.models import AppointmentStatus
 from koupe.enums import Country, PlaceType, ServiceType
 from koupe.offers.models import OfferCloseReason, OfferStatus
+from koupe.places.schemas import PinExactnessInput
 from koupe.requests.models import (
     ColorHistory,
     HairLength,
@@ -66,6 +67,7 @@ class RequestInput(Schema):
     time_to: WindowEnd = Field(description="00:00 is the end of `date`, and is stored as 23:59.")
     lat: Latitude
     lng: Longitude
+    is_pin_exact: PinExactnessInput = None
     address_text: Address
     address_details: AddressDetails | None = None
     place_preference: PlacePreference = PlacePreference.EITHER
@@ -88,6 +90,7 @@ class RequestUpdate(Schema):
     time_to: WindowEnd | None = None
     lat: Latitude | None = None
     lng: Longitude | None = None
+    is_pin_exact: PinExactnessInput = None
     address_text: Address | None = None
     address_details: AddressDetails | None = None
     place_preference: PlacePreference | None = None
@@ -172,6 +175,7 @@ class ClientRequest(RequestSummary):
     client_id: str
     lat: float | None
     lng: float | None
+    is_pin_exact: bool | None
     address_text: str | None
     address_details: str | None
     notified_count: int | None = Field(description="Null until professionals have been matched.")

@@ -24,7 +24,12 @@ export function LocationCard({ appointment }: { appointment: AppointmentDetail }
     <Card className="overflow-hidden">
       {mapsUrl && lat !== null && lng !== null && (
         <View className="h-28">
-          <Map showsPin position={{ lat, lng }} accessibilityLabel={t('map', { address })} />
+          <Map
+            showsPin
+            isApproximate={appointment.isPinExact === false}
+            position={{ lat, lng }}
+            accessibilityLabel={t('map', { address })}
+          />
         </View>
       )}
       <View className="flex-row flex-wrap items-center gap-3 px-4 py-3">

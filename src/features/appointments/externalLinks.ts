@@ -6,12 +6,18 @@ import { useToast } from '@/store';
 
 import { formatAddress } from './appointmentText';
 
-type Location = Pick<AppointmentDetail, 'lat' | 'lng' | 'addressText' | 'locality'>;
+type Location = Pick<AppointmentDetail, 'lat' | 'lng' | 'isPinExact' | 'addressText' | 'locality'>;
 
-/** Returns a URL with the coordinates, which need no geocoding, or null if `lat` or `lng` is. */
+/** Opens an exact pin, or searches the written address near an approximate one. Null without a pin. */
 export function getMapsUrl(location: Location, platform: string): string | null {
   if (location.lat === null || location.lng === null) return null;
   const position = `${location.lat},${location.lng}`;
+  if (location.isPinExact === false) {
+    const address = encodeURIComponent(formatAddress(location));
+    return platform === 'ios'
+      ? `https://maps.apple.com/?q=${address}&sll=${position}`
+      : `geo:${position}?q=${address}`;
+  }
   // A parenthesis would end the label of a `geo:` URL, and `encodeURIComponent` keeps them.
   const label = encodeURIComponent(formatAddress(location).replace(/[()]/g, ''));
   return platform === 'ios'

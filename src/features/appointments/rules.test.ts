@@ -6,7 +6,13 @@ import { buildPastSections, buildUpcomingSections, listStripDates } from './cale
 import { getEmailUrl, getMapsUrl } from './externalLinks';
 import { formatCountdown, getPhase } from './phases';
 
-const LOCATION = { addressText: 'Filolaou 84', locality: 'Pangrati, Athens', lat: 37.9, lng: 23.7 };
+const LOCATION = {
+  addressText: 'Filolaou 84',
+  locality: 'Pangrati, Athens',
+  lat: 37.9,
+  lng: 23.7,
+  isPinExact: true,
+};
 
 function createAppointment(start: string, actions: AppointmentDetail['actions'] = []) {
   return { id: start, start, end: start, country: 'GR', actions } as AppointmentDetail;

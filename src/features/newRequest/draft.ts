@@ -124,6 +124,7 @@ export function toRequestInput(draft: ValidDraft): Required<RequestInput> {
     timeTo: draft.timeTo,
     lat: draft.location.pin.lat,
     lng: draft.location.pin.lng,
+    isPinExact: draft.location.pin.isExact,
     addressText: draft.location.addressText,
     addressDetails: draft.location.addressDetails,
     placePreference: draft.placePreference,

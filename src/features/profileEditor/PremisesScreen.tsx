@@ -24,7 +24,14 @@ function PremisesForm({ profile }: { profile: OwnProfile }): ReactElement {
   const { premisesLat: lat, premisesLng: lng, premisesAddress: addressText } = profile;
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { location: fromSavedLocation({ lat, lng, addressText }) },
+    defaultValues: {
+      location: fromSavedLocation({
+        lat,
+        lng,
+        addressText,
+        isPinExact: profile.isPremisesPinExact,
+      }),
+    },
   });
   const showErrorToast = useErrorToast();
   const [updateProfile] = api.useUpdateProfileMutation();
@@ -59,6 +66,7 @@ function PremisesForm({ profile }: { profile: OwnProfile }): ReactElement {
         premisesAddress: location.addressText,
         premisesLat: location.pin.lat,
         premisesLng: location.pin.lng,
+        isPremisesPinExact: location.pin.isExact,
       })}
     >
       {profile.movableAppointmentCount > 0 && !form.formState.isDirty && (

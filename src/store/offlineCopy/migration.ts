@@ -23,7 +23,12 @@ function migrateProfessionalSummary(summary: V1.ProfessionalSummary): Api.Profes
 }
 
 function migrateOwnProfile(profile: V1.OwnProfile): Api.OwnProfile {
-  return { ...profile, ...migrateProfessionalSummary(profile), movableAppointmentCount: 0 };
+  return {
+    isPremisesPinExact: null,
+    ...profile,
+    ...migrateProfessionalSummary(profile),
+    movableAppointmentCount: 0,
+  };
 }
 
 function migratePublicProfile(profile: V1.PublicProfile): Api.PublicProfile {
@@ -41,6 +46,7 @@ function migrateRequestSummary(request: V1.RequestSummary): Api.RequestSummary {
 
 function migrateClientRequest(request: V1.ClientRequest): Api.ClientRequest {
   return {
+    isPinExact: null,
     ...request,
     ...migrateRequestSummary(request),
     invitedProfessionalId: null,
@@ -72,6 +78,7 @@ function migrateReceivedOffer(offer: V1.ReceivedOffer): Api.ReceivedOffer {
 
 function migrateAppointment(appointment: V1.AppointmentDetail): Api.AppointmentDetail {
   return {
+    isPinExact: null,
     ...appointment,
     professional: migrateProfessionalSummary(appointment.professional),
     request: appointment.request && migrateRequestSummary(appointment.request),
