@@ -214,6 +214,6 @@ describe('accepting', () => {
 
     await pressButton('Book for €40');
 
-    expect(await screen.findByText(/just booked for that time/)).toBeOnTheScreen();
+    expect(await screen.findByText(/no longer free at that time/)).toBeOnTheScreen();
   });
 });
