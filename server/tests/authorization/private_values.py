@@ -20,6 +20,7 @@ APPOINTMENT_OPERATIONS = {
     "complete_appointment",
     "accept_reschedule",
 }
+LOOKUP_OPERATIONS = {"look_up_accounts", "view_account"}
 
 
 @dataclass
@@ -40,14 +41,20 @@ class PrivateValue:
 def build_private_values(scenario):
     owner, reporter = scenario.actors["owner"], scenario.actors["reporter"]
     after_booking = {"accepted": APPOINTMENT_OPERATIONS}
+    contact_grants = after_booking | {"moderator": LOOKUP_OPERATIONS}
     name_grants = {
         "accepted": {*APPOINTMENT_OPERATIONS, "create_block", "export_account"},
-        "moderator": {"list_open_reports", "list_hidden_items", "list_open_disputes"},
+        "moderator": {
+            *LOOKUP_OPERATIONS,
+            "list_open_reports",
+            "list_hidden_items",
+            "list_open_disputes",
+        },
     }
     return {
         "client name": PrivateValue(OWNER_SURNAME, {"owner"}, name_grants),
-        "client phone": PrivateValue(_build_pattern(OWNER_PHONE), {"owner"}, after_booking),
-        "client email": PrivateValue(_build_pattern(owner.email), {"owner"}, after_booking),
+        "client phone": PrivateValue(_build_pattern(OWNER_PHONE), {"owner"}, contact_grants),
+        "client email": PrivateValue(_build_pattern(owner.email), {"owner"}, contact_grants),
         "booked location": PrivateValue(
             _build_pattern(*BOOKED_LOCATION.values()), {"owner"}, after_booking
         ),
@@ -56,7 +63,9 @@ def build_private_values(scenario):
             _build_price_pattern(OFFERER_PRICE_CENTS), {"owner", "offerer"}
         ),
         "accepted price": PrivateValue(
-            _build_price_pattern(ACCEPTED_PRICE_CENTS), {"owner", "accepted"}
+            _build_price_pattern(ACCEPTED_PRICE_CENTS),
+            {"owner", "accepted"},
+            {"moderator": {"list_account_history"}},
         ),
         "reporter": PrivateValue(
             _build_pattern(REPORTER_SURNAME, reporter.id, reporter.email), {"reporter"}

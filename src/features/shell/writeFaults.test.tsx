@@ -267,11 +267,20 @@ const UNKEYED_WRITES: WriteCase[] = [
     },
   },
   {
+    route: 'POST /v1/moderation/verifications/*/withdraw',
+    button: 'Withdraw verification',
+    async arrange() {
+      const { user } = await testApi.createProfessional();
+      await openScreen(testApi.moderator!, `/accounts/${user.id}`, 'Withdraw verification');
+      await pressControl('Forged or stolen documents', 'radio');
+    },
+  },
+  {
     route: 'POST /v1/moderation/accounts/*/suspend',
-    button: 'Suspend author',
+    button: 'Suspend account',
     async arrange() {
       await sendDecision(`reports/${await createReport()}/hide`);
-      await openScreen(testApi.moderator!, '/moderator/hidden', 'Suspend author');
+      await openScreen(testApi.moderator!, '/moderator/hidden', 'Suspend account');
       await pressControl('Spam or a scam', 'radio');
     },
   },
