@@ -34,7 +34,7 @@ test('from a question to on my way', async ({ app, otherApp, page, testApi, t, c
   await capture('conversation-client');
 
   await app.getButton(t('messages:bar.reviewOffer')).click();
-  await page.getByRole('dialog').getByRole('button', { name: /62/ }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: /62/ }).click();
   await expect(otherApp.page.getByRole('heading', { name: 'Eleni P.' })).toBeVisible();
   await testApi.setClock(new Date(Date.parse(offer.proposedStart) - 30 * 60_000));
   await app.open(`/conversations/open?requestId=${request.id}`);

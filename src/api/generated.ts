@@ -1941,6 +1941,8 @@ export type ConversationDetail = {
   professionalId: string;
   /** Null while the other party is anonymous. */
   partyName: string | null;
+  /** Whether the professional sees the short name. */
+  isClientNamed: boolean;
   /** The professional's avatar or the request's photo. */
   image: FileLink | null;
   serviceType: ServiceType;
@@ -1951,6 +1953,8 @@ export type ConversationDetail = {
   offer: ConversationOffer | null;
   appointment: ConversationAppointment | null;
   lastMessage: MessageDetail | null;
+  /** The last that is not a line. */
+  lastWrittenMessage: MessageDetail | null;
   unreadCount: number;
   /** The last message that the other party has read. */
   seenSequence: number;

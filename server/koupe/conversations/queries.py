@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy.orm import aliased
 
 from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
@@ -23,6 +24,9 @@ from koupe.enums import Role
 from koupe.errors import NotFoundError
 from koupe.offers.models import Offer
 from koupe.users.models import User
+
+WrittenMessage = aliased(Message)
+CandidateMessage = aliased(Message)
 
 
 def list_conversations(
@@ -115,18 +119,29 @@ def _build_conversations(
     is_last = and_(
         Message.conversation_id == Conversation.id, Message.sequence == Conversation.last_sequence
     )
+    last_written_id = (
+        select(CandidateMessage.id)
+        .where(
+            CandidateMessage.conversation_id == Conversation.id,
+            CandidateMessage.line_kind.is_(None),
+        )
+        .order_by(CandidateMessage.sequence.desc())
+        .limit(1)
+        .scalar_subquery()
+    )
     is_pending_offer = and_(
         Offer.request_id == Conversation.request_id,
         Offer.professional_id == Conversation.professional_id,
         Offer.is_pending(transaction.now),
     )
     rows = transaction.session.execute(
-        select(Conversation.id, Message, Offer)
+        select(Conversation.id, Message, WrittenMessage, Offer)
         .outerjoin_from(Conversation, Message, is_last)
+        .outerjoin(WrittenMessage, WrittenMessage.id == last_written_id)
         .outerjoin(Offer, is_pending_offer)
         .where(Conversation.id.in_([state.conversation.id for state in states]))
     )
-    related = {conversation_id: (message, offer) for conversation_id, message, offer in rows}
+    related = {row[0]: row[1:] for row in rows}
     return [
         build_conversation(state, *related[state.conversation.id], user.language, transaction.now)
         for state in states

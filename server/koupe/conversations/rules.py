@@ -44,6 +44,16 @@ class ConversationState:
         is_client = self.own.user_id == self.conversation.client_id
         return Role.CLIENT if is_client else Role.PROFESSIONAL
 
+    @property
+    def is_invited(self) -> bool:
+        return self.request.invited_professional_id == self.conversation.professional_id
+
+    @property
+    def is_client_named(self) -> bool:
+        """An earlier booking alone does not count: it must not name an anonymous request."""
+        is_returning = self.is_invited and self.request.is_returning_client
+        return self.appointment is not None or is_returning
+
 
 def get_closed_reason(state: ConversationState, now: datetime) -> ClosedReason | None:
     is_available = state.is_unblocked and state.other_user.suspended_at is None
@@ -51,7 +61,8 @@ def get_closed_reason(state: ConversationState, now: datetime) -> ClosedReason |
         return ClosedReason.UNAVAILABLE
     if state.appointment:
         return _get_booked_closed_reason(state.appointment, now)
-    if not state.profile.is_verified:
+    has_declined = state.is_invited and state.request.is_invitation_declined
+    if has_declined or not state.profile.is_verified:
         return ClosedReason.UNAVAILABLE
     return REASONS_BY_REQUEST_STATUS.get(state.request.get_status(now))
 

@@ -19,7 +19,7 @@ class ClosedReason(StrEnum):
     REQUEST_EXPIRED = auto()
     APPOINTMENT_CANCELLED = auto()
     CONTACT_ENDED = auto()
-    # A block or a suspension; the response does not distinguish them.
+    # A block, a suspension or a declined invitation; the response does not distinguish them.
     UNAVAILABLE = auto()
 
 
@@ -86,6 +86,7 @@ class ConversationDetail(Schema):
     request_id: str
     professional_id: str
     party_name: str | None = Field(description="Null while the other party is anonymous.")
+    is_client_named: bool = Field(description="Whether the professional sees the short name.")
     image: FileLink | None = Field(description="The professional's avatar or the request's photo.")
     service_type: ServiceType
     date: dt.date
@@ -94,6 +95,7 @@ class ConversationDetail(Schema):
     offer: ConversationOffer | None = Field(description="The pending offer.")
     appointment: ConversationAppointment | None
     last_message: MessageDetail | None
+    last_written_message: MessageDetail | None = Field(description="The last that is not a line.")
     unread_count: int
     seen_sequence: int = Field(description="The last message that the other party has read.")
     seen_at: dt.datetime | None

@@ -37,6 +37,7 @@ def build_message(message: Message, reader_role: Role) -> MessageDetail:
 def build_conversation(
     state: ConversationState,
     last_message: Message | None,
+    last_written_message: Message | None,
     offer: Offer | None,
     language: Language,
     now: datetime,
@@ -50,6 +51,7 @@ def build_conversation(
         request_id=request.id,
         professional_id=conversation.professional_id,
         party_name=_get_party_name(state, language),
+        is_client_named=state.is_client_named,
         image=FileLink.from_upload_id(image_id) if image_id else None,
         service_type=request.service_type,
         date=request.date,
@@ -58,6 +60,9 @@ def build_conversation(
         offer=_build_offer(offer, conversation.previous_price_cents) if offer else None,
         appointment=ConversationAppointment.model_validate(appointment) if appointment else None,
         last_message=build_message(last_message, state.role) if last_message else None,
+        last_written_message=build_message(last_written_message, state.role)
+        if last_written_message
+        else None,
         unread_count=state.own.unread_count,
         seen_sequence=state.other.read_sequence,
         seen_at=state.other.read_at,
@@ -109,8 +114,7 @@ def _list_actions(
 def _get_party_name(state: ConversationState, language: Language) -> str | None:
     if state.role is Role.CLIENT:
         return state.other_user.get_full_name(language)
-    # Only a booking of this request counts: an earlier one must not name an anonymous request.
-    return state.other_user.get_short_name(language) if state.appointment else None
+    return state.other_user.get_short_name(language) if state.is_client_named else None
 
 
 def _get_image_id(state: ConversationState, now: datetime) -> str | None:
@@ -119,5 +123,7 @@ def _get_image_id(state: ConversationState, now: datetime) -> str | None:
         is_public = state.profile.is_verified and state.other_user.suspended_at is None
         return state.profile.avatar_id if is_public else None
     request = state.request
-    is_visible = not request.hidden and (state.appointment or request.is_open(now))
+    is_visible = not request.hidden and (
+        state.appointment or not rules.get_closed_reason(state, now)
+    )
     return request.photo_ids[0] if is_visible and request.photo_ids else None

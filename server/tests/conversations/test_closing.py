@@ -7,6 +7,7 @@ from tests.support.conversations import (
     create_message,
     get_messages,
     list_messages,
+    open_conversation,
     reload_conversation,
     send_message,
 )
@@ -14,6 +15,7 @@ from tests.support.factories import (
     create_moderator,
     create_offer,
     create_professional,
+    create_request,
     move_clock_to,
     read_error,
     send_acceptance,
@@ -115,3 +117,12 @@ def test_proposed_time_arrives_across_a_block_without_its_text(pair):
     line = list_messages(pair.professional, pair.conversation)[-1]
     assert line["line"]["kind"] == "reschedule_proposed"
     assert "Answer me." not in pair.professional.get(path).text
+
+
+def test_declining_a_direct_request_closes_it(pair):
+    request = create_request(pair.client, invitedProfessionalId=pair.professional.id)
+    conversation = open_conversation(pair.professional, request["id"])
+
+    pair.professional.post(f"/requests/{request['id']}/decline").raise_for_status()
+
+    assert reload_conversation(pair.client, conversation)["closedReason"] == "unavailable"

@@ -93,3 +93,12 @@ def test_daily_conversation_limit(api, pair, monkeypatch):
     response = send_opening(pair.professional, create_request(pair.client)["id"])
 
     assert read_error(response) == (429, "daily_conversation_limit")
+
+
+def test_list_keeps_the_question_that_an_offer_followed(pair):
+    create_message(pair.professional, pair.conversation, text="Is it dyed?")
+    create_offer(pair.professional, pair.request)
+
+    [item] = pair.client.list_items("/conversations")
+
+    assert item["lastWrittenMessage"]["text"] == "Is it dyed?"

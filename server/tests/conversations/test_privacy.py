@@ -10,8 +10,15 @@ from tests.support.conversations import (
     get_messages,
     open_conversation,
     reload_conversation,
+    send_opening,
 )
-from tests.support.factories import create_request, create_upload, list_stored_upload_ids
+from tests.support.factories import (
+    create_professional,
+    create_request,
+    create_upload,
+    list_stored_upload_ids,
+    move_clock_to,
+)
 from tests.support.moderation import create_block
 from tests.support.notifications import count_rows, run_jobs_after
 
@@ -84,3 +91,24 @@ def test_messages_expire_with_the_request_photos(api, pair, days, expected_count
     run_jobs_after(api, timedelta(days=days))
 
     assert count_rows(api, Message) == len(list_stored_upload_ids(api)) == expected_count
+
+
+def open_direct_conversation(client, professional):
+    request = create_request(client, date="2027-01-20", invitedProfessionalId=professional.id)
+    return open_conversation(professional, request["id"])
+
+
+def test_returning_clients_direct_request_shows_the_short_name(api, pair):
+    move_clock_to(api, pair.book()["end"], minutes=1)
+
+    assert open_direct_conversation(pair.client, pair.professional)["partyName"] == "Eleni P."
+
+
+def test_new_clients_direct_request_is_anonymous(pair):
+    assert open_direct_conversation(pair.client, pair.professional)["partyName"] is None
+
+
+def test_third_person_cannot_ask_about_a_direct_request(api, pair):
+    request_id = open_direct_conversation(pair.client, pair.professional)["requestId"]
+
+    assert send_opening(create_professional(api), request_id).status_code == 404

@@ -53,7 +53,9 @@ function Bar({ title, titleNote, details, isHighlighted, children }: BarProps): 
 
 function usePlaceLabel(placeType: PlaceType): string {
   const { t } = useTranslation();
-  return t(`places.${useAccount().role === 'client' ? 'forClient' : 'forProfessional'}.${placeType}`);
+  return t(
+    `places.${useAccount().role === 'client' ? 'forClient' : 'forProfessional'}.${placeType}`,
+  );
 }
 
 type ConversationProps = { conversation: ConversationDetail };
@@ -82,11 +84,11 @@ function AppointmentBar({
 
 type OfferBarProps = ConversationProps & {
   offer: ConversationOffer;
-  isReviewing: boolean;
+  isLoadingReview: boolean;
   onReview: () => void;
 };
 
-function OfferBar({ conversation, offer, isReviewing, onReview }: OfferBarProps): ReactElement {
+function OfferBar({ conversation, offer, isLoadingReview, onReview }: OfferBarProps): ReactElement {
   const { t } = useTranslation(['messages', 'requests']);
   const { formatDuration, formatPrice, formatTime } = useFormatters();
   const guardOnline = useOnlineGuard();
@@ -107,13 +109,18 @@ function OfferBar({ conversation, offer, isReviewing, onReview }: OfferBarProps)
       details={canEdit || canAccept ? terms.join(' · ') : t('bar.startPassed')}
     >
       {canEdit && (
-        <Button variant="secondary" size="small" label={t('bar.editOffer')} onPress={openOfferForm} />
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('bar.editOffer')}
+          onPress={openOfferForm}
+        />
       )}
       {canAccept && (
         <Button
           size="small"
           label={t('bar.reviewOffer')}
-          isLoading={isReviewing}
+          isLoading={isLoadingReview}
           onPress={() => guardOnline(t('requests:offline.accept'), onReview)}
         />
       )}
@@ -128,6 +135,7 @@ export function ConversationBar({ conversation }: ConversationProps): ReactEleme
   const openOfferForm = useOpenOfferForm(requestId);
   // Kept here, because the confirmation outlasts the offer that it books.
   const [reviewedOfferId, setReviewedOfferId] = useState<string>();
+  const [isLoadingReview, setIsLoadingReview] = useState(false);
   return (
     <>
       {appointment && <AppointmentBar conversation={conversation} appointment={appointment} />}
@@ -135,7 +143,7 @@ export function ConversationBar({ conversation }: ConversationProps): ReactEleme
         <OfferBar
           conversation={conversation}
           offer={offer}
-          isReviewing={reviewedOfferId !== undefined}
+          isLoadingReview={isLoadingReview}
           onReview={() => setReviewedOfferId(offer.id)}
         />
       )}
@@ -148,6 +156,7 @@ export function ConversationBar({ conversation }: ConversationProps): ReactEleme
         <OfferReview
           requestId={requestId}
           offerId={reviewedOfferId}
+          onLoadingChange={setIsLoadingReview}
           onClose={() => setReviewedOfferId(undefined)}
         />
       )}

@@ -21,7 +21,9 @@ import {
   getPartyName,
 } from './conversationText';
 
-function Preview({ conversation }: { conversation: ConversationDetail }): ReactElement | null {
+type PreviewProps = { conversation: ConversationDetail; showsLines: boolean };
+
+function Preview({ conversation, showsLines }: PreviewProps): ReactElement | null {
   const { t } = useTranslation('messages');
   const language = useLanguage();
   const { role } = useAccount();
@@ -32,7 +34,8 @@ function Preview({ conversation }: { conversation: ConversationDetail }): ReactE
         selectWrite(state, idempotencyKey)?.status !== 'running',
     ),
   );
-  const { lastMessage, unreadCount, country } = conversation;
+  const { unreadCount, country } = conversation;
+  const lastMessage = showsLines ? conversation.lastMessage : conversation.lastWrittenMessage;
   const closure = unreadCount === 0 && describeClosure(conversation, role, language);
   if (closure || hasFailedMessage) {
     return (
@@ -55,11 +58,15 @@ function Preview({ conversation }: { conversation: ConversationDetail }): ReactE
   );
 }
 
-type ConversationRowProps = { conversation: ConversationDetail; hasSubject?: boolean };
+type ConversationRowProps = {
+  conversation: ConversationDetail;
+  /** Omits what that screen already shows: the request and the offer. */
+  isOnRequestScreen?: boolean;
+};
 
 export const ConversationRow = memo(function ConversationRow({
   conversation,
-  hasSubject = true,
+  isOnRequestScreen = false,
 }: ConversationRowProps): ReactElement {
   const { t } = useTranslation('messages');
   const language = useLanguage();
@@ -89,13 +96,13 @@ export const ConversationRow = memo(function ConversationRow({
             </Text>
           )}
         </View>
-        {hasSubject && (
+        {!isOnRequestScreen && (
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {describeSubject(conversation, role, language)}
           </Text>
         )}
         <View className="flex-row items-center gap-2">
-          <Preview conversation={conversation} />
+          <Preview conversation={conversation} showsLines={!isUnread && !isOnRequestScreen} />
           {isUnread && (
             <View role="img" aria-label={t('unreadCount', { count: unreadCount })}>
               <CountBadge variant="primary" count={unreadCount} />

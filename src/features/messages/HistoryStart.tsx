@@ -15,7 +15,7 @@ type HistoryStartProps = { conversation: ConversationDetail; older: OlderMessage
 export function HistoryStart({ conversation, older }: HistoryStartProps): ReactElement {
   const { t } = useTranslation(['messages', 'common']);
   const colors = useColors();
-  const isClient = useAccount().role === 'client';
+  const role = useAccount().role === 'client' ? 'client' : 'professional';
   if (older.status === 'failed') {
     return (
       <Button variant="text" icon="refresh" label={t('history.retry')} onPress={older.loadOlder} />
@@ -28,10 +28,8 @@ export function HistoryStart({ conversation, older }: HistoryStartProps): ReactE
       </View>
     );
   }
-  const { appointment, partyName } = conversation;
-  const unbookedText = isClient
-    ? t('intro.client')
-    : t(partyName ? 'intro.returningClient' : 'intro.professional');
+  const { appointment, isClientNamed } = conversation;
+  const unbookedText = t(`intro.${isClientNamed ? 'named' : 'anonymous'}.${role}`);
   return (
     <View className="items-center gap-1 px-4 pb-1 pt-4">
       <Icon name="shield-check-outline" color="textSecondary" />

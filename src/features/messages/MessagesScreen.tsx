@@ -55,28 +55,30 @@ export function MessagesScreen(): ReactElement {
         />
       }
     >
-      <PagedList
-        query={query}
-        items={conversations}
-        skeleton={<RowsSkeleton />}
-        renderItem={(conversation) => (
-          <View className="gap-2.5">
-            {conversation !== conversations[0] && <Divider />}
-            <ConversationRow conversation={conversation} />
-          </View>
-        )}
-        emptyState={
-          <EmptyState
-            illustration="bell"
-            title={t('empty.title')}
-            message={t(`empty.${role}.message`)}
-            action={{
-              label: t(`empty.${role}.action`),
-              onPress: () => router.navigate(HOME_PATHS[role]),
-            }}
-          />
-        }
-      />
+      <View className="flex-1 bg-surface">
+        <PagedList
+          query={query}
+          items={conversations}
+          skeleton={<RowsSkeleton />}
+          renderItem={(conversation) => (
+            <View className="gap-2.5">
+              {conversation !== conversations[0] && <Divider />}
+              <ConversationRow conversation={conversation} />
+            </View>
+          )}
+          emptyState={
+            <EmptyState
+              illustration="bell"
+              title={t('empty.title')}
+              message={t(`empty.${role}.message`)}
+              action={{
+                label: t(`empty.${role}.action`),
+                onPress: () => router.navigate(HOME_PATHS[role]),
+              }}
+            />
+          }
+        />
+      </View>
     </Screen>
   );
 }

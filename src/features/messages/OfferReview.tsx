@@ -7,10 +7,20 @@ import { useClientRequest } from '@/features/requestDetails/useClientRequest';
 
 const OFFER_UNAVAILABLE: ApiError = { code: 'offer_unavailable', fields: {}, reason: null };
 
-type OfferReviewProps = { requestId: string; offerId: string; onClose: () => void };
+type OfferReviewProps = {
+  requestId: string;
+  offerId: string;
+  onLoadingChange: (isLoading: boolean) => void;
+  onClose: () => void;
+};
 
 /** Loads the offer's current terms, then shows the usual confirmation. Open while mounted. */
-export function OfferReview({ requestId, offerId, onClose }: OfferReviewProps): ReactElement | null {
+export function OfferReview({
+  requestId,
+  offerId,
+  onLoadingChange,
+  onClose,
+}: OfferReviewProps): ReactElement | null {
   const showErrorToast = useErrorToast();
   const requestQuery = useClientRequest(requestId);
   const { query, offers } = useReceivedOffers(requestId);
@@ -29,6 +39,11 @@ export function OfferReview({ requestId, offerId, onClose }: OfferReviewProps): 
   useEffect(() => {
     if (hasFailed) reportFailure();
   }, [hasFailed]);
+
+  useEffect(() => {
+    onLoadingChange(!offer);
+    return () => onLoadingChange(false);
+  }, [offer, onLoadingChange]);
 
   if (!offer || !request) return null;
   return <AcceptOfferDialog initialOffer={offer} request={request} onClose={onClose} />;

@@ -28,7 +28,7 @@ export function RequestQuestions({ requestId }: { requestId: string }): ReactEle
       <ListGroup>
         {conversations.map((conversation) => (
           <View key={conversation.id} className="py-1.5">
-            <ConversationRow conversation={conversation} hasSubject={false} />
+            <ConversationRow conversation={conversation} isOnRequestScreen />
           </View>
         ))}
       </ListGroup>

@@ -7,7 +7,8 @@ const WEEKDAY_RANGE_DAYS = 6;
 
 export function getPartyName(conversation: ConversationDetail, language: Language): string {
   const { partyName, locality } = conversation;
-  return partyName ?? i18n.t('messages:anonymousClient', { locality, lng: language });
+  const [district] = locality.split(',');
+  return partyName ?? i18n.t('messages:anonymousClient', { locality: district, lng: language });
 }
 
 /** "Colour · Sat 16 Jan" */

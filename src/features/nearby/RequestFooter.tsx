@@ -1,16 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { ProfessionalRequest } from '@/api';
-import { Button, ScreenFooter } from '@/components';
+import { Button, IconButton, ScreenFooter } from '@/components';
 import { hasStartPassed } from '@/features/offers/offerStatus';
 import { useOpenOfferForm } from '@/features/offers/useOpenOfferForm';
 import { WithdrawButton } from '@/features/offers/WithdrawButton';
+import { openConversation } from '@/utils/navigation';
 import { useNow } from '@/utils/useNow';
 
 export function RequestFooter({ request }: { request: ProfessionalRequest }): ReactElement | null {
-  const { t } = useTranslation(['offers', 'common']);
+  const { t } = useTranslation(['offers', 'common', 'messages']);
   const openOfferForm = useOpenOfferForm(request.id);
   const now = useNow();
   const { ownOffer } = request;
@@ -27,16 +29,34 @@ export function RequestFooter({ request }: { request: ProfessionalRequest }): Re
     );
   }
   const canEdit = ownOffer?.actions.includes('edit');
-  if (!canEdit && !request.actions.includes('offer')) return null;
+  const openMessages = (): void => openConversation({ requestId: request.id });
+  if (request.actions.includes('offer')) {
+    return (
+      <ScreenFooter>
+        <View className="-mb-2 flex-1">
+          <Button label={t('make')} onPress={openOfferForm} />
+          <Button
+            variant="text"
+            size="small"
+            icon="message-question-outline"
+            label={t('messages:actions.askFirst')}
+            onPress={openMessages}
+          />
+        </View>
+      </ScreenFooter>
+    );
+  }
+  if (!canEdit) return null;
   const editLabel = t(ownOffer && hasStartPassed(ownOffer, now) ? 'pickNewTime' : 'editAction');
   return (
     <ScreenFooter>
-      {ownOffer?.actions.includes('withdraw') && <WithdrawButton offerId={ownOffer.id} />}
-      <Button
-        label={canEdit ? editLabel : t('make')}
-        onPress={openOfferForm}
-        className="shrink grow"
+      <IconButton
+        icon="message-text-outline"
+        accessibilityLabel={t('messages:actions.message')}
+        onPress={openMessages}
       />
+      {ownOffer?.actions.includes('withdraw') && <WithdrawButton offerId={ownOffer.id} />}
+      <Button label={editLabel} onPress={openOfferForm} className="shrink grow" />
     </ScreenFooter>
   );
 }
