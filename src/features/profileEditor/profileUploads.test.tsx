@@ -8,7 +8,6 @@ import { launchImageLibraryAsync, type ImagePickerResult } from 'expo-image-pick
 import { router } from 'expo-router';
 
 import { compressPhoto } from '@/features/uploads/compressPhoto';
-import { createFakeAdapters } from '@/testing/fakeAdapters';
 import { delayRoute, dropRequests, dropResponses, restoreNetwork } from '@/testing/faults';
 import { pressButton } from '@/testing/interactions';
 import { renderApp, testApi } from '@/testing/renderApp';
