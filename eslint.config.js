@@ -9,7 +9,7 @@ const FEATURE_LAYERS = [
   ['desk', 'settings'],
   ['nearby', 'professionals', 'requests'],
   ['messages'],
-  ['bookings', 'newRequest', 'offers', 'profileEditor'],
+  ['bookings', 'newRequest', 'offers', 'profileEditor', 'schedule'],
   ['appointments'],
   ['calendarFeed', 'portfolio', 'results', 'reviews'],
   ['moderation'],

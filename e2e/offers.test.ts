@@ -72,8 +72,9 @@ test('an edited offer shows its new terms', async ({ app, page, testApi }) => {
 
   await app.getButton('Edit offer').click();
   await app.getField('Price in euros').fill('45,50');
-  await app.getButton('5 minutes longer').click();
-  await page.getByRole('radio', { name: '11:30' }).click();
+  await app.getField('Duration in minutes').fill('65');
+  await app.getButton('All times').click();
+  await page.getByRole('dialog').getByRole('radio', { name: '11:30' }).click();
   await app.getButton('Save changes').click();
 
   await expect(app.getText('Tomorrow, 11:30–12:35')).toBeVisible();
@@ -114,6 +115,7 @@ test('a start that daylight saving skips gets a field error', async ({ app, page
   const request = await testApi.createRequest(client, { date: '2027-03-28' });
   await app.open(`/nearby/${request.id}/offer`, professional);
 
+  await app.getButton('All times').click();
   await app.getButton('Another time').click();
   await page.getByTestId('date-time-input').fill('03:30');
   await app.getButton('Done').click();

@@ -9,6 +9,7 @@ const LONG_NAME = 'Κωνσταντίνα-Αικατερίνη Παπαδημη�
 test('calendar and inbox of a professional', async ({ app, page, testApi, t, capture }) => {
   const professional = await testApi.signIn('professional.gr@example.com');
   await app.open('/professional/calendar', professional);
+  await app.getButton(t('schedule:showList')).click();
   const firstRow = page.getByRole('button', { name: /\d\d:\d\d.* · / }).first();
   await expect(firstRow).toBeVisible();
   await capture('calendar-upcoming');

@@ -99,7 +99,7 @@ test('request and offer', async ({ app, page, testApi, t, capture }) => {
   await app.getButton(t('close')).click();
 
   await app.getButton(t('offers:make')).click();
-  await app.getButton(new RegExp(t('services.colour'))).click();
+  await app.getButton(t('offers:form.showRequest')).click();
   await capture('offer-form-request');
   await page
     .getByRole('dialog')
@@ -112,10 +112,16 @@ test('request and offer', async ({ app, page, testApi, t, capture }) => {
 
   await app.getField(t('offers:form.priceInEuros')).fill('1999,99');
   await app.getField(t('offers:form.durationInMinutes')).fill('105');
-  await page.getByRole('radio', { name: /^11:00/ }).click();
+  await app.getButton(t('offers:form.allTimes')).click();
+  await capture('offer-form-all-times');
+  await page
+    .getByRole('dialog')
+    .getByRole('radio', { name: /^11:00/ })
+    .click();
   await page.getByRole('radio', { name: t('places.forProfessional.premises') }).click();
   await capture('offer-form-warnings');
 
+  await app.getButton(t('offers:form.allTimes')).click();
   await app.getButton(t('offers:form.anotherTime')).click();
   await page.getByTestId('date-time-input').fill('18:15');
   await app.getButton(t('pickers:confirm')).click();

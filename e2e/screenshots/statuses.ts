@@ -20,11 +20,12 @@ test('an offer whose start has passed', async ({ app, page, testApi, t, capture 
   await expect(app.getButton(t('offers:pickNewTime'))).toBeVisible();
   await capture('request-start-passed');
   await app.getButton(t('offers:pickNewTime')).click();
-  await page.getByRole('radio', { name: '10:30' }).click();
+  await app.getButton(t('offers:form.allTimes')).click();
+  await page.getByRole('dialog').getByRole('radio', { name: '10:30' }).click();
   await capture('offer-form-short-notice');
 
   await page.route('**/offer-options?*', (route) => route.abort());
-  await app.getButton(t('offers:form.lengthen', { step: 5 })).click();
+  await app.getField(t('offers:form.durationInMinutes')).fill('65');
   await expect(app.getText(t('offers:form.scheduleUnknown'))).toBeVisible();
   await capture('offer-form-schedule-unknown');
 });

@@ -7,7 +7,8 @@ const UPLOAD_TIMEOUT_MS = 90_000;
 
 export const api = historyApi.enhanceEndpoints({
   endpoints: {
-    // The offer form takes its initial values from the first response, which must not be stale.
+    // These forms take their initial values from the first response, which must not be stale.
+    getBusyPeriod: { keepUnusedDataFor: 0 },
     getOfferOptions: { keepUnusedDataFor: 0 },
     // Each page is copied into `getMessageHistory`.
     listMessages: { keepUnusedDataFor: 0 },

@@ -2867,7 +2867,7 @@ export type Travel = {
   availableMin: number;
   isReachable: boolean;
 };
-export type AppointmentEntry2 = {
+export type ScheduledAppointmentEntry = {
   id: string;
   start: string;
   end: string;
@@ -2918,7 +2918,7 @@ export type ScheduleDay = {
   appointmentCount: number;
   totalCents: number;
   /** By start. An entry that crosses midnight is in each of its days. */
-  entries: (AppointmentEntry2 | BusyPeriodEntry | GapEntry)[];
+  entries: (ScheduledAppointmentEntry | BusyPeriodEntry | GapEntry)[];
 };
 export type Schedule = {
   days: ScheduleDay[];

@@ -15,10 +15,10 @@ from koupe.schedules.appointments import list_appointments
 from koupe.schedules.busy_periods import build_busy_period
 from koupe.schedules.gaps import build_gap_entries, list_gaps
 from koupe.schedules.schemas import (
-    AppointmentEntry,
     BusyPeriodEntry,
     GapEntry,
     Schedule,
+    ScheduledAppointmentEntry,
     ScheduleDay,
     Travel,
 )
@@ -32,7 +32,7 @@ class Stop(Interval):
     """An appointment or a busy period, with the position that its entry omits."""
 
     position: Position | None
-    entry: AppointmentEntry | BusyPeriodEntry
+    entry: ScheduledAppointmentEntry | BusyPeriodEntry
 
 
 def get_schedule(
@@ -64,7 +64,7 @@ def _list_stops(transaction: Transaction, user: User, period: Interval) -> list[
             row.start,
             row.end,
             to_position(row.lat, row.lng),
-            AppointmentEntry(**dict(summary), kind="appointment", travel=None),
+            ScheduledAppointmentEntry(**dict(summary), kind="appointment", travel=None),
         )
         for row, summary in list_appointments(transaction, user, period)
     ]
@@ -102,7 +102,7 @@ def _build_day(
     prices = [
         entry.price_cents
         for entry in entries
-        if isinstance(entry, AppointmentEntry) and entry.start >= interval.start
+        if isinstance(entry, ScheduledAppointmentEntry) and entry.start >= interval.start
     ]
     busy_periods = [stop for stop in stops if isinstance(stop.entry, BusyPeriodEntry)]
     return ScheduleDay(

@@ -84,7 +84,7 @@ class Travel(Schema):
     is_reachable: bool
 
 
-class AppointmentEntry(ScheduledAppointment):
+class ScheduledAppointmentEntry(ScheduledAppointment):
     kind: Literal["appointment"]
     travel: Travel | None
 
@@ -115,7 +115,7 @@ class ScheduleDay(Schema):
     is_off: bool = Field(description="It has no working hours, or one busy period covers them.")
     appointment_count: int = Field(description="Of the appointments that start on this day.")
     total_cents: int
-    entries: list[AppointmentEntry | BusyPeriodEntry | GapEntry] = Field(
+    entries: list[ScheduledAppointmentEntry | BusyPeriodEntry | GapEntry] = Field(
         description="By start. An entry that crosses midnight is in each of its days."
     )
 

@@ -166,7 +166,7 @@ describe('the inbox', () => {
 });
 
 test('an inbox item about a tab returns to that tab', async () => {
-  await renderApp({ path: '/professional/calendar', actor: await testApi.createProfessional() });
+  await renderApp({ path: '/professional/offers', actor: await testApi.createProfessional() });
   fireEvent.press(await screen.findByRole('button', { name: /^Notifications/ }));
 
   fireEvent.press(await screen.findByLabelText('Unread'));

@@ -5,13 +5,15 @@ import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { LIMITS, type OfferOptions, type ProfessionalRequest } from '@/api';
-import { FormTextField, ScreenScrollView } from '@/components';
+import { Button, FormTextField, ScreenScrollView } from '@/components';
+import { openConversation } from '@/utils/navigation';
 
 import type { OfferFormApi } from './offerSchema';
 import { PlaceField } from './PlaceField';
-import { PriceAndDurationFields } from './PriceAndDurationFields';
-import { RequestPreview } from './RequestPreview';
+import { PriceCard } from './PriceCard';
 import { StartField } from './StartField';
+
+const MESSAGE_MIN_HEIGHT = 72;
 
 type OfferFieldsProps = {
   form: OfferFormApi;
@@ -28,7 +30,7 @@ export function OfferFields({
   options,
   isPrefilled,
 }: OfferFieldsProps): ReactElement {
-  const { t } = useTranslation('offers');
+  const { t } = useTranslation(['offers', 'messages']);
   const { control } = form;
   const { errors, submitCount } = useFormState({ control });
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -43,9 +45,10 @@ export function OfferFields({
 
   return (
     <ScreenScrollView ref={scrollViewRef}>
-      <RequestPreview request={request} />
-      <PriceAndDurationFields
+      <PriceCard
         control={control}
+        serviceType={request.serviceType}
+        usualPrice={options.usualPrice}
         hint={t(isPrefilled ? 'form.prefilledHint' : 'form.priceHint')}
       />
       <View
@@ -66,6 +69,15 @@ export function OfferFields({
         label={t('form.message')}
         characterLimit={LIMITS.OfferInput.message.maxLength}
         multiline
+        contentStyle={{ minHeight: MESSAGE_MIN_HEIGHT }}
+      />
+      <Button
+        variant="text"
+        size="small"
+        icon="message-question-outline"
+        label={t('messages:actions.askFirst')}
+        onPress={() => openConversation({ requestId: request.id })}
+        className="-mt-6 self-center"
       />
     </ScreenScrollView>
   );

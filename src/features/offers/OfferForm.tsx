@@ -38,7 +38,7 @@ export function OfferForm({ request, options, editedOffer }: OfferFormProps): Re
   const schema = useMemo(() => createOfferSchema(formatters), [formatters]);
   const form: OfferFormApi = useForm({
     resolver: zodResolver(schema),
-    defaultValues: getInitialValues(options, editedOffer, formatters),
+    defaultValues: getInitialValues(options, formatters),
   });
   const { control } = form;
   const isPrefilled = !editedOffer && options.offerDefaults.priceCents !== null;
@@ -48,7 +48,8 @@ export function OfferForm({ request, options, editedOffer }: OfferFormProps): Re
     id: getOfferWriteId(request.id),
     label,
     successMessage: t(editedOffer ? 'form.updated' : 'form.sent'),
-    send: async (offerInput, idempotencyKey) => {
+    send: async (terms, idempotencyKey) => {
+      const offerInput = { ...terms, requestVersion: request.version };
       if (editedOffer) await updateOffer({ offerId: editedOffer.id, offerInput }).unwrap();
       else
         await createOffer({

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { api } from '@/api';
+import { api, type ProfessionalRequest } from '@/api';
 import {
   Header,
   QueryContent,
@@ -13,23 +13,49 @@ import {
   SkeletonBlock,
 } from '@/components';
 import { useProfessionalRequest } from '@/features/requestDetails/useProfessionalRequest';
+import { useRequestLabels } from '@/features/requestDetails/useRequestLabels';
+import { useFormatters } from '@/i18n';
 
 import { OfferForm } from './OfferForm';
 import { RequestClosedState } from './RequestClosedState';
+import { RequestDetailsButton } from './RequestDetailsButton';
 
 function OfferFormSkeleton(): ReactElement {
   return (
     <Skeleton>
-      <SkeletonBlock className="h-[74px]" />
-      <View className="flex-row gap-2">
-        <SkeletonBlock className="h-[58px] flex-[2]" />
-        <SkeletonBlock className="h-[58px] flex-[3]" />
+      <SkeletonBlock className="h-36" />
+      <SkeletonBlock className="h-5 w-1/4" />
+      <View className="gap-2">
+        <SkeletonBlock className="h-11" />
+        <SkeletonBlock className="h-11" />
+        <SkeletonBlock className="h-11" />
       </View>
-      <SkeletonBlock className="mt-6 h-4 w-1/3" />
-      <SkeletonBlock className="h-24" />
-      <SkeletonBlock className="mt-2 h-4 w-1/4" />
-      <SkeletonBlock className="h-[70px]" />
+      <SkeletonBlock className="h-11" />
+      <SkeletonBlock className="h-[72px]" />
     </Skeleton>
+  );
+}
+
+type RequestHeaderProps = { title: string; request: ProfessionalRequest };
+
+function RequestHeader({ title, request }: RequestHeaderProps): ReactElement {
+  const { t } = useTranslation(['offers', 'common']);
+  const { formatDistance } = useFormatters();
+  const { scheduleLabel } = useRequestLabels(request);
+  const { serviceType, personCount, distanceKm } = request;
+  const details = [
+    t(`common:services.${serviceType}`),
+    (personCount ?? 1) > 1 && t('form.personCount', { personCount }),
+    scheduleLabel,
+    distanceKm && formatDistance(distanceKm),
+  ];
+  return (
+    <Header
+      navigation="close"
+      title={title}
+      subtitle={details.filter(Boolean).join(' · ')}
+      action={<RequestDetailsButton request={request} />}
+    />
   );
 }
 
@@ -43,8 +69,13 @@ export function OfferScreen(): ReactElement {
   const editedOffer = ownOffer?.actions.includes('edit') ? ownOffer : null;
   const defaultTitle = t(ownOffer?.appointmentId ? 'yourOffer' : 'form.title');
   const title = editedOffer ? t('edit') : defaultTitle;
+  const header = requestQuery.currentData ? (
+    <RequestHeader title={title} request={requestQuery.currentData} />
+  ) : (
+    <Header navigation="close" title={title} />
+  );
   return (
-    <Screen header={<Header navigation="close" title={title} />}>
+    <Screen header={header}>
       <QueryContent query={requestQuery} skeleton={<OfferFormSkeleton />}>
         {(request) =>
           editedOffer || request.actions.includes('offer') ? (

@@ -2,23 +2,23 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import type { ProfessionalRequest } from '@/api';
+import type { PlaceType, ProfessionalRequest } from '@/api';
 import {
   Button,
   FieldError,
+  getSelectionClasses,
+  Grid,
+  Icon,
   Notice,
-  OptionRow,
-  OptionTile,
   PLACE_ICONS,
-  SectionHeader,
+  Text,
+  useHasLargeText,
 } from '@/components';
 import { useFormatters } from '@/i18n';
 
 import type { OfferFormApi } from './offerSchema';
-
-const PLACE_TYPES = ['client', 'premises'] as const;
 
 type TravelNoticeProps = { distanceKm: number; radiusKm: number };
 
@@ -51,32 +51,42 @@ export function PlaceField({
   const { placePreference, travelRadiusKm } = request;
   const hasPremises = premisesDistanceKm !== null;
   const isAgainstPreference = placePreference !== 'either' && placePreference !== field.value;
+  const hasLargeText = useHasLargeText();
+
+  function renderOption(placeType: PlaceType): ReactElement {
+    const isSelected = field.value === placeType;
+    return (
+      <Pressable
+        role="radio"
+        aria-checked={isSelected}
+        onPress={() => field.onChange(placeType)}
+        className={`min-h-11 grow flex-row items-center justify-center gap-2 rounded-card border px-2 py-1 active:opacity-70 ${getSelectionClasses(isSelected)}`}
+      >
+        <Icon name={PLACE_ICONS[placeType]} />
+        <Text variant="label" className="shrink">
+          {t(`common:places.forProfessional.${placeType}`)}
+        </Text>
+      </Pressable>
+    );
+  }
+
   return (
-    <View className="gap-2.5">
-      <SectionHeader size="small" title={t('form.place')} />
-      <OptionRow accessibilityLabel={t('form.place')}>
-        {PLACE_TYPES.map((placeType) => (
-          <OptionTile
-            key={placeType}
-            icon={PLACE_ICONS[placeType]}
-            label={t(`common:places.forProfessional.${placeType}`)}
-            isSelected={field.value === placeType}
-            isDisabled={placeType === 'premises' && !hasPremises}
-            onPress={() => field.onChange(placeType)}
+    <View role="radiogroup" aria-label={t('form.place')} className="gap-2.5">
+      <Grid columnCount={hasLargeText ? 1 : 2}>
+        {renderOption('client')}
+        {hasPremises ? (
+          renderOption('premises')
+        ) : (
+          <Button
+            variant="text"
+            size="small"
+            icon="plus"
+            label={t('form.addPremises')}
+            onPress={() => router.push('/profile/premises')}
           />
-        ))}
-      </OptionRow>
+        )}
+      </Grid>
       <FieldError message={fieldState.error?.message} />
-      {!hasPremises && (
-        <Button
-          variant="text"
-          size="small"
-          icon="plus"
-          label={t('form.addPremises')}
-          onPress={() => router.push('/profile/premises')}
-          className="-my-2 self-end"
-        />
-      )}
       {isAgainstPreference && (
         <Notice
           tone="info"

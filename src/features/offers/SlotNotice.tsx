@@ -5,9 +5,11 @@ import type { SlotNeighbor, StartSlot } from '@/api';
 import { Notice } from '@/components';
 import { useFormatters } from '@/i18n';
 
+import { useNeighborText } from './useNeighborText';
+
 type SlotNoticeProps = { slot: StartSlot; timeZone: string; travelSpeedKmh: number };
 
-/** The travel warning, short-notice warning or schedule fit of the selected start. */
+/** The travel warning or short-notice warning of the selected start. */
 export function SlotNotice({
   slot,
   timeZone,
@@ -15,41 +17,24 @@ export function SlotNotice({
 }: SlotNoticeProps): ReactElement | null {
   const { t } = useTranslation('offers');
   const { formatDistance, formatDuration, formatTime } = useFormatters();
+  const describeNeighbor = useNeighborText(timeZone);
   const { previous, next } = slot;
-  const time = formatTime(slot.start, timeZone);
 
-  const describeAppointment = ({ start, serviceType }: SlotNeighbor): string =>
-    t(`slot.appointments.${serviceType}`, { time: formatTime(start, timeZone) });
   const getValues = (neighbor: SlotNeighbor) => ({
-    time,
-    appointment: describeAppointment(neighbor),
+    appointment: describeNeighbor(neighbor),
     distance: formatDistance(neighbor.distanceKm),
     travelTime: formatDuration(neighbor.travelMin),
     speed: travelSpeedKmh,
   });
 
-  function getTravelWarning(): string {
+  if (slot.status === 'unreachable') {
     const sentences = [
       previous?.isReachable === false && t('slot.lateFromPrevious', getValues(previous)),
       next?.isReachable === false && t('slot.lateForNext', getValues(next)),
     ];
-    return sentences.filter(Boolean).join(' ');
+    return <Notice tone="warning" icon="car-clock" message={sentences.filter(Boolean).join(' ')} />;
   }
-
-  function getFitMessage(): string | null {
-    if (previous && next) {
-      return t('slot.fitsBetween', { ...getValues(previous), next: describeAppointment(next) });
-    }
-    if (previous) return t('slot.fitsAfter', getValues(previous));
-    return next && t('slot.fitsBefore', getValues(next));
-  }
-
-  if (slot.status === 'unreachable') {
-    return <Notice tone="warning" icon="car-clock" message={getTravelWarning()} />;
-  }
-  if (slot.isShortNotice) {
-    return <Notice tone="warning" icon="timer-sand" message={t('slot.shortNotice', { time })} />;
-  }
-  const fitMessage = slot.hasScheduleFit && getFitMessage();
-  return fitMessage ? <Notice tone="success" icon="calendar-check" message={fitMessage} /> : null;
+  if (!slot.isShortNotice) return null;
+  const message = t('slot.shortNotice', { time: formatTime(slot.start, timeZone) });
+  return <Notice tone="warning" icon="timer-sand" message={message} />;
 }

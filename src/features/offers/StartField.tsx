@@ -5,23 +5,22 @@ import { View } from 'react-native';
 
 import { useAdapters } from '@/adapters';
 import { getFieldErrorMessage, type OfferOptions, type ProfessionalRequest } from '@/api';
-import {
-  Button,
-  FieldError,
-  Grid,
-  Notice,
-  SectionHeader,
-  useHasLargeText,
-  useTimeZoneLabel,
-} from '@/components';
+import { Button, FieldError, Notice, SectionHeader, useTimeZoneLabel } from '@/components';
 import { useFormatters } from '@/i18n';
 import { TIME_ZONES, toInstant } from '@/utils/time';
 import { useNow } from '@/utils/useNow';
 
+import { AllTimesSheet } from './AllTimesSheet';
 import type { OfferFormApi } from './offerSchema';
 import { SlotNotice } from './SlotNotice';
-import { findSlot, getSlotStatus, listStarts, SLOT_ERROR_CODES } from './slots';
-import { StartTile } from './StartTile';
+import {
+  findSlot,
+  getSlotStatus,
+  listShortlistStarts,
+  listStarts,
+  SLOT_ERROR_CODES,
+} from './slots';
+import { StartRow } from './StartRow';
 import { useOfferOptions } from './useOfferOptions';
 
 type StartFieldProps = {
@@ -34,14 +33,13 @@ export function StartField({ form, request, initialOptions }: StartFieldProps): 
   const { t } = useTranslation(['offers', 'common']);
   const { formatTime } = useFormatters();
   const { DateTimePicker } = useAdapters();
-  const hasLargeText = useHasLargeText();
   const now = useNow();
   const { id: requestId, country, date, timeFrom, timeTo } = request;
   const timeZone = TIME_ZONES[country];
   const timeZoneLabel = useTimeZoneLabel(country, date);
   const { control } = form;
   const { field, fieldState } = useController({ control, name: 'proposedStart' });
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [overlay, setOverlay] = useState<'allTimes' | 'picker' | null>(null);
   const [extraStart, setExtraStart] = useState<number | null>(null);
   const { options, isCurrent, hasFailed, refetch } = useOfferOptions({
     requestId,
@@ -49,8 +47,9 @@ export function StartField({ form, request, initialOptions }: StartFieldProps): 
     initialOptions,
     extraStart,
   });
-  // While a response loads, the tiles keep their previous ratings, which avoids flicker.
+  // While a response loads, the starts keep their previous ratings, which avoids flicker.
   const ratedSlots = hasFailed ? [] : options.slots;
+  const suggestions = hasFailed ? [] : options.suggestions;
 
   const selectedSlot = isCurrent ? findSlot(options.slots, field.value) : undefined;
   const selectedTime = field.value === null ? null : formatTime(new Date(field.value), timeZone);
@@ -61,12 +60,13 @@ export function StartField({ form, request, initialOptions }: StartFieldProps): 
   const slotErrorMessage = slotErrorCode ? getFieldErrorMessage(slotErrorCode) : undefined;
 
   function selectStart(start: number): void {
+    setOverlay(null);
     form.clearErrors('proposedStart');
     field.onChange(start);
   }
 
   function confirmTime(time: string): void {
-    setIsPickerOpen(false);
+    setOverlay(null);
     const instant = toInstant(date, time, timeZone);
     if (instant === null) {
       form.setError('proposedStart', { message: getFieldErrorMessage('time_skipped') });
@@ -77,35 +77,37 @@ export function StartField({ form, request, initialOptions }: StartFieldProps): 
   }
 
   return (
-    <View className="-mt-2">
+    <View className="-mt-2.5">
       <SectionHeader
-        size="small"
         title={timeZoneLabel ? `${t('form.start')} (${timeZoneLabel})` : t('form.start')}
         action={
           <Button
             variant="text"
             size="small"
-            icon="clock-edit-outline"
-            label={t('form.anotherTime')}
-            onPress={() => setIsPickerOpen(true)}
+            label={t('form.allTimes')}
+            onPress={() => setOverlay('allTimes')}
             className="-mr-2 shrink"
           />
         }
       />
       <View className="gap-2.5">
-        <View role="radiogroup" aria-label={t('form.start')}>
-          <Grid columnCount={hasLargeText ? 3 : 4}>
-            {listStarts(options.slots, extraStart).map((start) => (
-              <StartTile
+        <View role="radiogroup" aria-label={t('form.start')} className="gap-2">
+          {listShortlistStarts(suggestions, field.value).map((start) => {
+            const slot = findSlot(ratedSlots, start);
+            const index = suggestions.findIndex((row) => Date.parse(row.start) === start);
+            return (
+              <StartRow
                 key={start}
                 start={start}
                 timeZone={timeZone}
-                slot={findSlot(ratedSlots, start)}
+                slot={slot}
+                reason={suggestions[index]?.reason}
+                isBest={index === 0 && slot?.hasScheduleFit === true}
                 isSelected={start === field.value}
                 onPress={() => selectStart(start)}
               />
-            ))}
-          </Grid>
+            );
+          })}
         </View>
         <FieldError message={fieldState.error?.message ?? slotErrorMessage} />
         {selectedSlot && !slotErrorCode && (
@@ -137,13 +139,24 @@ export function StartField({ form, request, initialOptions }: StartFieldProps): 
           />
         )}
       </View>
-      {isPickerOpen && (
+      {overlay === 'allTimes' && (
+        <AllTimesSheet
+          starts={listStarts(options.slots, extraStart)}
+          slots={ratedSlots}
+          selectedStart={field.value}
+          timeZone={timeZone}
+          onSelect={selectStart}
+          onPickAnotherTime={() => setOverlay('picker')}
+          onClose={() => setOverlay(null)}
+        />
+      )}
+      {overlay === 'picker' && (
         <DateTimePicker
           mode="time"
           title={t('form.start')}
           value={selectedTime ?? timeFrom}
           onConfirm={confirmTime}
-          onDismiss={() => setIsPickerOpen(false)}
+          onDismiss={() => setOverlay(null)}
         />
       )}
     </View>

@@ -1,13 +1,11 @@
 import type { UseFormReturn } from 'react-hook-form';
 import * as z from 'zod/mini';
 
-import { LIMITS, type OfferInput, type OfferOptions, type OwnOffer } from '@/api';
+import { LIMITS, type OfferInput, type OfferOptions } from '@/api';
 import { i18n, type Formatters } from '@/i18n';
-import { getNow } from '@/utils/clock';
 import { createTextSchema } from '@/utils/validation';
 
 import { DURATION_LIMITS, isValidDuration, parseDuration } from './duration';
-import { hasStartPassed } from './offerStatus';
 import { parsePrice } from './parsePrice';
 
 const PRICE_LIMITS = LIMITS.OfferInput.priceCents;
@@ -63,20 +61,15 @@ export function createOfferSchema({
   );
 }
 
-/** The server's defaults are those of `editedOffer`, or else of the last offer for the service. */
-export function getInitialValues(
-  options: OfferOptions,
-  editedOffer: OwnOffer | null,
-  { formatPrice }: Formatters,
-): OfferValues {
-  const { priceCents, durationMin, placeType } = options.offerDefaults;
-  const keepsStart = editedOffer !== null && !hasStartPassed(editedOffer, getNow());
-  const start = keepsStart ? editedOffer.proposedStart : options.suggestedStart;
+/** The server's defaults are those of the edited offer, or else of the last offer for the service. */
+export function getInitialValues(options: OfferOptions, { formatPrice }: Formatters): OfferValues {
+  const { priceCents, durationMin, placeType, proposedStart, message } = options.offerDefaults;
+  const start = proposedStart ?? options.suggestedStart;
   return {
     price: priceCents === null ? '' : formatPrice(priceCents).replace(/[€\s]/g, ''),
     duration: String(durationMin),
     proposedStart: start === null ? null : Date.parse(start),
     placeType,
-    message: editedOffer?.message ?? '',
+    message: message ?? '',
   };
 }

@@ -14,7 +14,8 @@ const SUGGESTED_START = '2027-01-16T10:00:00Z';
 freezeClock(START);
 
 test.each<[Partial<SentOffer>, string | RegExp]>([
-  [{ proposedStart: END }, 'Waiting for the client to choose'],
+  [{ proposedStart: END }, 'The client hasn’t seen it yet'],
+  [{ proposedStart: END, isSeen: true }, 'Seen by the client'],
   [{ proposedStart: START }, /^Your start time has passed/],
   [{ status: 'accepted' }, 'The client chose you'],
   [{ status: 'accepted', appointmentStatus: 'cancelled' }, 'The appointment was cancelled'],
@@ -29,14 +30,14 @@ test.each<[Partial<SentOffer>, string | RegExp]>([
 
 test.each([
   [END, END],
-  [START, SUGGESTED_START],
-])('the form for an offer that starts at %s preselects %s', (proposedStart, expectedStart) => {
+  [null, SUGGESTED_START],
+])('with the default start %s, the form preselects %s', (proposedStart, expectedStart) => {
   const options = {
-    offerDefaults: { priceCents: 4000, durationMin: 60, placeType: 'client' },
+    offerDefaults: { priceCents: 4000, durationMin: 60, placeType: 'client', proposedStart },
     suggestedStart: SUGGESTED_START,
   } as OfferOptions;
 
-  const values = getInitialValues(options, buildSentOffer({ proposedStart }), getFormatters('en'));
+  const values = getInitialValues(options, getFormatters('en'));
 
   expect(values.proposedStart).toBe(Date.parse(expectedStart));
 });

@@ -3,15 +3,16 @@ import type { CardAccent, IconName, Tone } from '@/components';
 
 export const OFFER_STATUSES: OfferStatus[] = ['pending', 'accepted', 'declined', 'withdrawn'];
 
-/** The status, with `pending` split by the time and `accepted` by the appointment's status. */
+/** The status, with `pending` split by the time and `isSeen`, and `accepted` by the appointment's status. */
 export type OfferDisplayStatus =
-  OfferStatus | 'startPassed' | 'appointmentCompleted' | 'appointmentCancelled';
+  OfferStatus | 'seen' | 'startPassed' | 'appointmentCompleted' | 'appointmentCancelled';
 
 export const OFFER_STATUS_STYLES: Record<
   OfferDisplayStatus,
   { accent: CardAccent; tone: Tone; icon: IconName }
 > = {
-  pending: { accent: 'primary', tone: 'warning', icon: 'clock-outline' },
+  pending: { accent: 'neutral', tone: 'neutral', icon: 'clock-outline' },
+  seen: { accent: 'neutral', tone: 'info', icon: 'eye-outline' },
   startPassed: { accent: 'error', tone: 'error', icon: 'clock-alert-outline' },
   accepted: { accent: 'success', tone: 'success', icon: 'check-circle-outline' },
   appointmentCompleted: { accent: 'neutral', tone: 'neutral', icon: 'check-all' },
@@ -29,5 +30,5 @@ export function getOfferDisplayStatus(offer: OwnOffer, now: Date): OfferDisplayS
   if (hasStartPassed(offer, now)) return 'startPassed';
   if (offer.appointmentStatus === 'completed') return 'appointmentCompleted';
   if (offer.appointmentStatus === 'cancelled') return 'appointmentCancelled';
-  return offer.status;
+  return offer.status === 'pending' && offer.isSeen ? 'seen' : offer.status;
 }

@@ -1,4 +1,6 @@
-import type { SlotStatus, StartSlot } from '@/api';
+import type { SlotStatus, StartSlot, StartSuggestion } from '@/api';
+
+const SHORTLIST_LENGTH = 3;
 
 /** The field error that the server returns for a start with each status. */
 export const SLOT_ERROR_CODES = {
@@ -22,4 +24,17 @@ export function listStarts(slots: StartSlot[], extraStart: number | null): numbe
   const starts = new Set(slots.map((slot) => Date.parse(slot.start)));
   if (extraStart !== null) starts.add(extraStart);
   return [...starts].sort((first, second) => first - second);
+}
+
+/** Returns the suggested starts in order, with `selectedStart` in place of the least suitable. */
+export function listShortlistStarts(
+  suggestions: StartSuggestion[],
+  selectedStart: number | null,
+): number[] {
+  const starts = suggestions.map(({ start }) => Date.parse(start));
+  const shortlist =
+    selectedStart === null || starts.includes(selectedStart)
+      ? starts
+      : [...starts.slice(0, SHORTLIST_LENGTH - 1), selectedStart];
+  return shortlist.sort((first, second) => first - second);
 }

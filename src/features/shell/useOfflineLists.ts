@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { api, useRemainingPages } from '@/api';
 import { useRecentConversations } from '@/features/messages/useConversations';
+import { useOfflineSchedule } from '@/features/schedule/useOfflineSchedule';
 import { useAccount } from '@/store';
 
 // The first screen's own requests are sent before these.
@@ -19,6 +20,7 @@ export function useOfflineLists(): void {
   useRecentConversations({ skip });
   api.useListRequestPagesInfiniteQuery({}, { skip: skip || role !== 'client' });
   api.useListSentOfferPagesInfiniteQuery({}, { skip: skip || role !== 'professional' });
+  useOfflineSchedule({ skip: skip || role !== 'professional' });
 
   useEffect(() => {
     const timer = setTimeout(() => setHasStarted(true), SUBSCRIPTION_DELAY_MS);

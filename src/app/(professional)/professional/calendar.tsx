@@ -1,1 +1,1 @@
-export { CalendarScreen as default } from '@/features/appointments/CalendarScreen';
+export { ScheduleScreen as default } from '@/features/schedule/ScheduleScreen';

@@ -20,6 +20,7 @@ import requests from './requests.json';
 import results from './results.json';
 import reschedules from './reschedules.json';
 import reviews from './reviews.json';
+import schedule from './schedule.json';
 import settings from './settings.json';
 import support from './support.json';
 import writes from './writes.json';
@@ -47,6 +48,7 @@ export const el = {
   results,
   reschedules,
   reviews,
+  schedule,
   settings,
   support,
   writes,

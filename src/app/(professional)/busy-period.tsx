@@ -1,0 +1,1 @@
+export { BusyPeriodScreen as default } from '@/features/schedule/BusyPeriodScreen';

@@ -1,0 +1,135 @@
+import type { ReactElement } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Chip,
+  FieldError,
+  FormTextField,
+  ListGroup,
+  SectionHeader,
+  SwitchRow,
+  Text,
+} from '@/components';
+import { LocationPicker } from '@/features/places/LocationPicker';
+import { useAccount } from '@/store';
+
+import { shiftEnd, type BusyPeriodFormApi, type WallClock } from './busyPeriodSchema';
+import { PickerButton } from './PickerButton';
+
+const LABEL_PRESETS = ['ownClient', 'break', 'timeOff'] as const;
+const PLACE_KINDS = ['none', 'premises', 'address'] as const;
+const AS_EDIT = { shouldDirty: true };
+
+type BoundRowProps = {
+  bound: 'start' | 'end';
+  value: WallClock;
+  hasTime: boolean;
+  onChange: (value: WallClock) => void;
+};
+
+function BoundRow({ bound, value, hasTime, onChange }: BoundRowProps): ReactElement {
+  const { t } = useTranslation('schedule');
+  return (
+    <View className="flex-row flex-wrap items-center gap-2 py-2">
+      <Text variant="bodyLarge" className="grow">
+        {t(`busyPeriod.${bound}.label`)}
+      </Text>
+      <PickerButton
+        mode="date"
+        title={t(`busyPeriod.${bound}.date`)}
+        value={value.date}
+        onChange={(date) => onChange({ ...value, date })}
+      />
+      {hasTime && (
+        <PickerButton
+          mode="time"
+          title={t(`busyPeriod.${bound}.time`)}
+          value={value.time}
+          onChange={(time) => onChange({ ...value, time })}
+        />
+      )}
+    </View>
+  );
+}
+
+type BusyPeriodFieldsProps = { form: BusyPeriodFormApi; hasPremises: boolean };
+
+export function BusyPeriodFields({ form, hasPremises }: BusyPeriodFieldsProps): ReactElement {
+  const { t } = useTranslation('schedule');
+  const { country } = useAccount();
+  const { control, setValue } = form;
+  const { errors } = useFormState({ control });
+  const [label, isAllDay, start, end, placeKind] = useWatch({
+    control,
+    name: ['label', 'isAllDay', 'start', 'end', 'placeKind'],
+  });
+
+  function changeEnd(newEnd: WallClock): void {
+    form.clearErrors(['start', 'end']);
+    setValue('end', newEnd, AS_EDIT);
+  }
+
+  function changeStart(newStart: WallClock): void {
+    changeEnd(shiftEnd(form.getValues(), newStart));
+    setValue('start', newStart, AS_EDIT);
+  }
+
+  return (
+    <>
+      <ListGroup>
+        <SwitchRow
+          label={t('busyPeriod.allDay')}
+          description={isAllDay ? t('busyPeriod.allDayHint') : undefined}
+          isOn={isAllDay}
+          onChange={(isOn) => setValue('isAllDay', isOn, AS_EDIT)}
+        />
+        <BoundRow bound="start" value={start} hasTime={!isAllDay} onChange={changeStart} />
+        <BoundRow bound="end" value={end} hasTime={!isAllDay} onChange={changeEnd} />
+      </ListGroup>
+      <FieldError message={errors.start?.message ?? errors.end?.message} />
+      <View>
+        <FormTextField control={control} name="label" label={t('busyPeriod.label')} />
+        <View
+          role="radiogroup"
+          aria-label={t('busyPeriod.labelPresets')}
+          className="mt-1 flex-row flex-wrap gap-x-2"
+        >
+          {LABEL_PRESETS.map((preset) => t(`busyPeriod.presets.${preset}`)).map((preset) => (
+            <Chip
+              key={preset}
+              label={preset}
+              isSelected={label === preset}
+              onPress={() => setValue('label', preset, AS_EDIT)}
+            />
+          ))}
+        </View>
+      </View>
+      <View>
+        <SectionHeader
+          size="small"
+          title={t('busyPeriod.place')}
+          detail={t('busyPeriod.placeHint')}
+        />
+        <View
+          role="radiogroup"
+          aria-label={t('busyPeriod.place')}
+          className="mt-1 flex-row flex-wrap gap-x-2"
+        >
+          {PLACE_KINDS.filter((kind) => hasPremises || kind !== 'premises').map((kind) => (
+            <Chip
+              key={kind}
+              label={t(`busyPeriod.placeKinds.${kind}`)}
+              isSelected={kind === placeKind}
+              onPress={() => setValue('placeKind', kind, AS_EDIT)}
+            />
+          ))}
+        </View>
+      </View>
+      {placeKind === 'address' && (
+        <LocationPicker form={form} name="location" kind="address" country={country} />
+      )}
+    </>
+  );
+}

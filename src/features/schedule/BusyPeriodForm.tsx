@@ -1,0 +1,142 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  api,
+  getErrorCode,
+  useAction,
+  useErrorToast,
+  useFormWrite,
+  useWrite,
+  type Overlaps,
+} from '@/api';
+import {
+  ActionRow,
+  Button,
+  ConfirmDialog,
+  ScreenFooter,
+  ScreenScrollView,
+  UnsavedChangesGuard,
+} from '@/components';
+import { goBack } from '@/utils/navigation';
+
+import { BusyPeriodFields } from './BusyPeriodFields';
+import {
+  createBusyPeriodSchema,
+  type BusyPeriodFormApi,
+  type BusyPeriodValues,
+  type FormSettings,
+} from './busyPeriodSchema';
+import { MoveDialog, WithdrawalDialog } from './OverlapDialogs';
+
+type BusyPeriodFormProps = {
+  /** Undefined for a new period. */
+  busyPeriodId?: string;
+  initialValues: BusyPeriodValues;
+  settings: FormSettings;
+};
+
+export function BusyPeriodForm({
+  busyPeriodId,
+  initialValues,
+  settings,
+}: BusyPeriodFormProps): ReactElement {
+  const { t } = useTranslation(['schedule', 'common']);
+  const showErrorToast = useErrorToast();
+  const [createBusyPeriod] = api.useCreateBusyPeriodMutation();
+  const [updateBusyPeriod] = api.useUpdateBusyPeriodMutation();
+  const [deleteBusyPeriod] = api.useDeleteBusyPeriodMutation();
+  const [getOverlaps] = api.useLazyGetOverlapsQuery();
+  const [overlaps, setOverlaps] = useState<Overlaps>({ offers: [], appointments: [] });
+  const [dialog, setDialog] = useState<'withdrawal' | 'move' | 'deletion' | null>(null);
+  const form: BusyPeriodFormApi = useForm({
+    resolver: zodResolver(createBusyPeriodSchema(settings)),
+    defaultValues: initialValues,
+  });
+
+  const saving = useFormWrite(form, {
+    label: t('busyPeriod.add'),
+    successMessage: t('busyPeriod.saved'),
+    send: (busyPeriodInput, idempotencyKey) =>
+      busyPeriodId
+        ? updateBusyPeriod({ busyPeriodId, busyPeriodInput }).unwrap()
+        : createBusyPeriod({ busyPeriodInput, 'Idempotency-Key': idempotencyKey }).unwrap(),
+    onSuccess: () => (overlaps.appointments.length > 0 ? setDialog('move') : goBack()),
+    onError: () => setDialog(null),
+  });
+
+  const deletion = useWrite({
+    label: t('busyPeriod.delete'),
+    successMessage: t('busyPeriod.deleted'),
+    send: async (id: string) => {
+      const { error } = await deleteBusyPeriod({ busyPeriodId: id });
+      // After a lost response, the retry finds the period already deleted.
+      if (error && getErrorCode(error) !== 'not_found') throw error;
+    },
+    onSuccess: goBack,
+    onError: (error) => {
+      setDialog(null);
+      showErrorToast(error);
+    },
+  });
+
+  const [checkAndSave, isChecking] = useAction(
+    form.handleSubmit(async ({ start, end }) => {
+      const result = await getOverlaps({ start, end }).unwrap();
+      setOverlaps(result);
+      if (result.offers.length > 0) setDialog('withdrawal');
+      else void saving.run();
+    }),
+  );
+  const isSaving = saving.isRunning || saving.hasSucceeded;
+
+  return (
+    <>
+      <ScreenScrollView>
+        <BusyPeriodFields form={form} hasPremises={settings.premises !== null} />
+        {busyPeriodId && (
+          <ActionRow
+            isDestructive
+            icon="trash-can-outline"
+            label={t('busyPeriod.delete')}
+            onPress={() => setDialog('deletion')}
+          />
+        )}
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button
+          label={t('common:save')}
+          isLoading={isChecking || isSaving}
+          onPress={checkAndSave}
+          className="flex-1"
+        />
+      </ScreenFooter>
+      {dialog === 'withdrawal' && (
+        <WithdrawalDialog
+          offers={overlaps.offers}
+          isLoading={isSaving}
+          onConfirm={saving.run}
+          onDismiss={() => setDialog(null)}
+        />
+      )}
+      {dialog === 'move' && <MoveDialog appointments={overlaps.appointments} onClose={goBack} />}
+      {dialog === 'deletion' && busyPeriodId && (
+        <ConfirmDialog
+          isDestructive
+          title={t('busyPeriod.deletionTitle')}
+          message={t('busyPeriod.deletionMessage')}
+          confirmLabel={t('busyPeriod.confirmDeletion')}
+          isLoading={deletion.isRunning}
+          onConfirm={() => deletion.run(busyPeriodId)}
+          onDismiss={() => setDialog(null)}
+        />
+      )}
+      <UnsavedChangesGuard
+        isDirty={form.formState.isDirty}
+        isSaving={isSaving || deletion.isRunning || deletion.hasSucceeded}
+      />
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { LIMITS } from '@/api';
+import { Button, IconButton, SwitchRow, Text } from '@/components';
+
+import { PickerButton } from './PickerButton';
+import {
+  DEFAULT_RANGE,
+  endsNextDay,
+  insertBreak,
+  removeBreak,
+  type TimeRange,
+} from './weeklyPeriods';
+
+type WeekdayHoursProps = {
+  name: string;
+  ranges: TimeRange[];
+  onChange: (ranges: TimeRange[]) => void;
+  /** When set, a button copies `ranges` to the other open days. */
+  onCopy?: () => void;
+};
+
+export function WeekdayHours({ name, ranges, onChange, onCopy }: WeekdayHoursProps): ReactElement {
+  const { t } = useTranslation('schedule');
+  const isOpen = ranges.length > 0;
+  const hasRoom = ranges.length < LIMITS.saveWorkingHours.maxPeriodsPerWeekday;
+  const rangesWithBreak = hasRoom ? insertBreak(ranges) : null;
+
+  function changeRange(index: number, change: Partial<TimeRange>): void {
+    onChange(ranges.map((range, other) => (other === index ? { ...range, ...change } : range)));
+  }
+
+  return (
+    <View>
+      <SwitchRow
+        label={name}
+        description={isOpen ? undefined : t('day.off')}
+        isOn={isOpen}
+        onChange={(isOn) => onChange(isOn ? [DEFAULT_RANGE] : [])}
+      />
+      {ranges.map((range, index) => (
+        <View key={index} className="flex-row flex-wrap items-center gap-x-2 pb-2">
+          <PickerButton
+            mode="time"
+            title={t('hours.from', { weekday: name })}
+            value={range.timeFrom}
+            onChange={(timeFrom) => changeRange(index, { timeFrom })}
+          />
+          <Text aria-hidden>–</Text>
+          <PickerButton
+            mode="time"
+            title={t('hours.to', { weekday: name })}
+            value={range.timeTo}
+            onChange={(timeTo) => changeRange(index, { timeTo })}
+          />
+          <Text variant="caption" color="warning" className="grow">
+            {endsNextDay(range) && range.timeTo !== '00:00' && t('hours.nextDay')}
+          </Text>
+          {index > 0 && (
+            <IconButton
+              variant="plain"
+              icon="close"
+              accessibilityLabel={`${t('hours.removeBreak')}: ${name}`}
+              onPress={() => onChange(removeBreak(ranges, index))}
+            />
+          )}
+          {index === 0 && rangesWithBreak && (
+            <Button
+              variant="text"
+              size="small"
+              icon="plus"
+              label={t('busyPeriod.presets.break')}
+              accessibilityLabel={`${t('hours.addBreak')}: ${name}`}
+              onPress={() => onChange(rangesWithBreak)}
+            />
+          )}
+        </View>
+      ))}
+      {onCopy && (
+        <Button
+          variant="text"
+          size="small"
+          icon="content-copy"
+          label={t('hours.copy')}
+          onPress={onCopy}
+          className="-ml-2 -mt-1 mb-1 self-start"
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,141 @@
+import type { UseFormReturn } from 'react-hook-form';
+import * as z from 'zod/mini';
+
+import {
+  getFieldErrorMessage,
+  LIMITS,
+  type BusyPeriodDetail,
+  type BusyPeriodInput,
+  type BusyPeriodPlace,
+} from '@/api';
+import { findLocationIssue } from '@/features/places/locationValidation';
+import {
+  EMPTY_LOCATION,
+  fromSavedLocation,
+  type PickedLocation,
+} from '@/features/places/pickedLocation';
+import { getNow } from '@/utils/clock';
+import { addDays, MS_PER_DAY, toInstant, toWallClock } from '@/utils/time';
+import { createTextSchema } from '@/utils/validation';
+
+import type { BusyPeriodParams } from './navigation';
+import { MS_PER_HOUR } from './timelineRows';
+
+const MIDNIGHT = '00:00';
+const DEFAULT_TIME = '09:00';
+
+export type WallClock = { date: string; time: string };
+
+/** With `isAllDay`, the times are ignored and `end.date` is the last blocked day. */
+export type BusyPeriodValues = {
+  label: string;
+  isAllDay: boolean;
+  start: WallClock;
+  end: WallClock;
+  placeKind: 'none' | 'premises' | 'address';
+  location: PickedLocation;
+};
+
+export type BusyPeriodFormApi = UseFormReturn<BusyPeriodValues, unknown, BusyPeriodInput>;
+export type FormSettings = { timeZone: string; premises: BusyPeriodPlace | null };
+
+function getBounds({ isAllDay, start, end }: BusyPeriodValues): [WallClock, WallClock] {
+  if (!isAllDay) return [start, end];
+  return [
+    { date: start.date, time: MIDNIGHT },
+    { date: addDays(end.date, 1), time: MIDNIGHT },
+  ];
+}
+
+function getPlace(
+  { placeKind, location }: BusyPeriodValues,
+  premises: BusyPeriodPlace | null,
+): BusyPeriodPlace | null {
+  if (placeKind === 'premises') return premises;
+  if (placeKind === 'none' || !location.pin) return null;
+  return { addressText: location.addressText, lat: location.pin.lat, lng: location.pin.lng };
+}
+
+export function createBusyPeriodSchema({
+  timeZone,
+  premises,
+}: FormSettings): z.ZodMiniType<BusyPeriodInput, BusyPeriodValues> {
+  const labelSchema = createTextSchema(LIMITS.BusyPeriodInput.label);
+  const maxDurationMs = LIMITS.createBusyPeriod.maxDurationDays * MS_PER_DAY;
+  return z.pipe(
+    z.custom<BusyPeriodValues>(),
+    z.transform((values, context) => {
+      function addIssue(name: keyof BusyPeriodValues, message: string | undefined): void {
+        if (message) context.issues.push({ code: 'custom', path: [name], message, input: values });
+      }
+
+      const [start, end] = getBounds(values).map(({ date, time }) =>
+        toInstant(date, time, timeZone),
+      );
+      addIssue('label', labelSchema.safeParse(values.label).error?.issues[0]?.message);
+      if (values.placeKind === 'address') {
+        addIssue('location', findLocationIssue(values.location, 'address')?.message);
+      }
+      if (!start || !end) {
+        addIssue(start ? 'end' : 'start', getFieldErrorMessage('time_skipped'));
+        return z.NEVER;
+      }
+      const durationMs = end.getTime() - start.getTime();
+      if (durationMs <= 0) addIssue('end', getFieldErrorMessage('window_reversed'));
+      if (durationMs > maxDurationMs) addIssue('end', getFieldErrorMessage('period_too_long'));
+      return {
+        start: start.toISOString(),
+        end: end.toISOString(),
+        label: values.label,
+        place: getPlace(values, premises),
+      };
+    }),
+  );
+}
+
+/** Adds wall-clock time, which is independent of daylight saving. */
+function addTime({ date, time }: WallClock, durationMs: number): WallClock {
+  return toWallClock(new Date(Date.parse(`${date}T${time}Z`) + durationMs), 'UTC');
+}
+
+/** Returns the end that keeps the period's length when its start becomes `newStart`. */
+export function shiftEnd({ start, end }: BusyPeriodValues, newStart: WallClock): WallClock {
+  const parse = ({ date, time }: WallClock): number => Date.parse(`${date}T${time}Z`);
+  return addTime(end, parse(newStart) - parse(start));
+}
+
+function getDefaultStart({ date, gapStart }: BusyPeriodParams, timeZone: string): WallClock {
+  if (gapStart) return toWallClock(gapStart, timeZone);
+  const nextHourMs = Math.ceil(getNow().getTime() / MS_PER_HOUR) * MS_PER_HOUR;
+  const nextHour = toWallClock(new Date(nextHourMs), timeZone);
+  return !date || date === nextHour.date ? nextHour : { date, time: DEFAULT_TIME };
+}
+
+/** A new period lasts an hour, or a shorter gap's length. */
+export function getNewValues(params: BusyPeriodParams, timeZone: string): BusyPeriodValues {
+  const { gapStart, gapEnd } = params;
+  const gapMs = gapStart && gapEnd ? Date.parse(gapEnd) - Date.parse(gapStart) : MS_PER_HOUR;
+  const start = getDefaultStart(params, timeZone);
+  const end = addTime(start, Math.min(gapMs, MS_PER_HOUR));
+  return { label: '', isAllDay: false, start, end, placeKind: 'none', location: EMPTY_LOCATION };
+}
+
+export function getSavedValues(
+  { start, end, label, place }: BusyPeriodDetail,
+  { timeZone, premises }: FormSettings,
+): BusyPeriodValues {
+  const [first, last] = [toWallClock(start, timeZone), toWallClock(end, timeZone)];
+  const isAllDay = first.time === MIDNIGHT && last.time === MIDNIGHT;
+  const isAtPremises = place?.lat === premises?.lat && place?.lng === premises?.lng;
+  const placeKind = isAtPremises ? 'premises' : 'address';
+  return {
+    label: label ?? '',
+    isAllDay,
+    start: isAllDay ? { date: first.date, time: DEFAULT_TIME } : first,
+    end: isAllDay
+      ? addTime({ date: addDays(last.date, -1), time: DEFAULT_TIME }, MS_PER_HOUR)
+      : last,
+    placeKind: place ? placeKind : 'none',
+    location: place && !isAtPremises ? fromSavedLocation(place) : EMPTY_LOCATION,
+  };
+}

@@ -1,0 +1,13 @@
+import { router } from 'expo-router';
+
+/** `busyPeriodId` edits a period. A new one is prefilled from `date`, or from a gap's instants. */
+export type BusyPeriodParams = {
+  busyPeriodId?: string;
+  date?: string;
+  gapStart?: string;
+  gapEnd?: string;
+};
+
+export function openBusyPeriodForm(params: BusyPeriodParams): void {
+  router.navigate({ pathname: '/busy-period', params });
+}

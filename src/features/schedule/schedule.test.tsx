@@ -1,0 +1,109 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import type { BusyPeriodDetail, SentOffer, SignedIn, WorkingHours } from '@/api';
+import { dropResponses, pressTwice, restoreNetwork } from '@/testing/faults';
+import { renderApp, testApi } from '@/testing/renderApp';
+import { addDays, getToday, TIME_ZONES } from '@/utils/time';
+
+const TOMORROW = addDays(getToday(TIME_ZONES.GR), 1);
+
+async function pressControl(name: string | RegExp, role = 'button') {
+  const [control] = await screen.findAllByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+async function openDay(actor: SignedIn, date: string) {
+  await renderApp({ path: '/professional/calendar', actor });
+  await pressControl(/Choose a date/);
+  fireEvent.changeText(screen.getByTestId('date-time-input'), date);
+}
+
+async function openDayOffForm(actor: SignedIn) {
+  await renderApp({ path: `/busy-period?date=${TOMORROW}`, actor });
+  await pressControl('All day', 'switch');
+}
+
+function listBusyPeriods(actor: SignedIn) {
+  return testApi.listItems<BusyPeriodDetail>(actor, '/v1/me/busy-periods');
+}
+
+test('three taps block time from a gap that has requests', async () => {
+  await testApi.createRequest(await testApi.createClient());
+  await openDay(await testApi.createProfessional(), TOMORROW);
+
+  await pressControl(/Free 08:00–21:00/);
+  await pressControl('Block time');
+  await pressControl('Save');
+
+  expect(await screen.findByText('08:00–09:00 · only you see this')).toBeVisible();
+});
+
+test('a pending offer is named before saving withdraws it', async () => {
+  const professional = await testApi.createProfessional();
+  const request = await testApi.createRequest(await testApi.createClient());
+  await testApi.createOffer(professional, request, { priceCents: 3700 });
+  await openDayOffForm(professional);
+
+  await pressControl('Save');
+  await screen.findByText('€37');
+  expect(await listBusyPeriods(professional)).toEqual([]);
+  await pressControl('Save and withdraw');
+
+  await screen.findByText('Time blocked');
+  const [offer] = await testApi.listItems<SentOffer>(professional, '/v1/offers');
+  expect(offer?.status).toBe('withdrawn');
+});
+
+test('an overlapped appointment is offered for moving', async () => {
+  const professional = await testApi.createProfessional();
+  await testApi.createAppointment(await testApi.createClient(), professional);
+  await openDayOffForm(professional);
+
+  await pressControl('Save');
+
+  expect(await screen.findByRole('button', { name: /^Move: Cut/ })).toBeVisible();
+});
+
+test('a double press and a lost response save one period', async () => {
+  const professional = await testApi.createProfessional();
+  await openDayOffForm(professional);
+  dropResponses('POST /v1/me/busy-periods');
+  await pressTwice('Save');
+  await screen.findByText(/We can’t reach Koupé/);
+  restoreNetwork();
+
+  await pressControl('Save');
+
+  await screen.findByText('Time blocked');
+  expect(await listBusyPeriods(professional)).toHaveLength(1);
+});
+
+test('deleting a period frees its time in the timeline', async () => {
+  const professional = await testApi.createProfessional();
+  const body = { start: `${TOMORROW}T09:00Z`, end: `${TOMORROW}T10:00Z`, label: 'Dentist' };
+  await testApi.send(professional, 'POST', '/v1/me/busy-periods', body);
+  await openDay(professional, TOMORROW);
+
+  await pressControl(/Dentist/);
+  await pressControl('Delete blocked time');
+  await pressControl('Delete');
+
+  expect(await screen.findByText('Free 08:00–21:00')).toBeVisible();
+});
+
+test('a break is copied to every working day and saved', async () => {
+  const professional = await testApi.createProfessional();
+  await renderApp({ path: '/working-hours', actor: professional });
+
+  await pressControl(/I work set hours/, 'switch');
+  await pressControl('Add a break: Monday');
+  await pressControl('Use for all working days');
+  await pressControl('Save');
+
+  await screen.findByText('Saved');
+  const { periods } = await testApi.send<WorkingHours>(professional, 'GET', '/v1/me/working-hours');
+  expect(periods.filter(({ weekday }) => weekday >= 5)).toEqual([
+    { weekday: 5, timeFrom: '09:00', timeTo: '13:00' },
+    { weekday: 5, timeFrom: '14:00', timeTo: '18:00' },
+  ]);
+});
