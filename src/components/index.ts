@@ -36,7 +36,6 @@ export * from './PermissionDialog';
 export * from './PhotoButton';
 export * from './PhotoStrip';
 export * from './PhotoViewer';
-export * from './ProfessionalBadges';
 export * from './ProfileButton';
 export * from './QueryContent';
 export * from './RadioRow';

@@ -1,3 +1,4 @@
+import type { SpokenLanguage } from '@/api';
 import { getNow } from '@/utils/clock';
 import { capitalize } from '@/utils/text';
 import { addDays, MS_PER_MINUTE, TIME_ZONES, toWallClock } from '@/utils/time';
@@ -27,6 +28,8 @@ export type Formatters = {
   formatLongDate: (date: string) => string;
   /** "Sat" */
   formatWeekday: (date: string) => string;
+  /** "Greek, English" */
+  formatLanguages: (codes: SpokenLanguage[]) => string;
   /** "Jan" */
   formatShortMonth: (date: string) => string;
   /** "January 2027" */
@@ -98,6 +101,8 @@ function createFormatters(language: Language): Formatters {
     formatDate,
     formatLongDate: (date) => capitalize(`${formatLongWeekday(date)} ${formatLongDayMonth(date)}`),
     formatWeekday,
+    formatLanguages: (codes) =>
+      codes.map((code) => i18n.t(`professionals:languages.${code}`, { lng: language })).join(', '),
     formatShortMonth: createDateFormatter(locale, { month: 'short' }),
     formatMonthYear: createDateFormatter(locale, { month: 'long', year: 'numeric' }),
     formatRelativeDate: (date, today) => {

@@ -10,10 +10,8 @@ import {
   CardButton,
   Icon,
   IconButton,
-  LanguagesBadge,
   OverflowMenu,
   PLACE_ICONS,
-  PriceRecordBadge,
   Rating,
   RowBody,
   Text,
@@ -28,6 +26,7 @@ import { AcceptButton } from './AcceptButton';
 import { MismatchBadges, OfferStatusBadge } from './OfferBadges';
 import { openProfile } from './openProfile';
 import { PortfolioStrip } from './PortfolioStrip';
+import { ProfessionalFacts } from './ProfessionalFacts';
 
 function OfferHeading({ offer }: { offer: ReceivedOffer }): ReactElement {
   const { t } = useTranslation();
@@ -93,6 +92,7 @@ export const OfferCard = memo(function OfferCard({
     <Card accent={offer.status === 'accepted' ? 'success' : undefined} testID="offer-card">
       <CardButton onPress={() => openProfile(offer)}>
         <OfferHeading offer={offer} />
+        <ProfessionalFacts professional={offer.professional} />
         <View className="flex-row flex-wrap gap-1.5">
           <Badge
             icon="clock-outline"
@@ -101,8 +101,6 @@ export const OfferCard = memo(function OfferCard({
           <Badge icon={PLACE_ICONS[offer.placeType]} label={placeLabel} />
           {isLowestPrice && <Badge tone="success" label={t('offer.lowestPrice')} />}
           <MismatchBadges offer={offer} />
-          <PriceRecordBadge professional={offer.professional} />
-          <LanguagesBadge professional={offer.professional} />
         </View>
         {offer.message ? <Text color="textSecondary">{offer.message}</Text> : null}
       </CardButton>

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { PublicProfile } from '@/api';
-import { Avatar, Badge, LanguagesBadge, SERVICE_ICONS, Text } from '@/components';
+import { Avatar, Badge, SERVICE_ICONS, Text } from '@/components';
+import { useFormatters } from '@/i18n';
 
 import { ProfileRecord } from './ProfileRecord';
 
@@ -16,6 +17,7 @@ function useWorkplaceLabel({ salonName, premisesLocality, areaLocality }: Public
 
 export function ProfileOverview({ profile }: { profile: PublicProfile }): ReactElement {
   const { t } = useTranslation();
+  const { formatLanguages } = useFormatters();
   const workplaceLabel = useWorkplaceLabel(profile);
   return (
     <View className="gap-3">
@@ -31,7 +33,9 @@ export function ProfileOverview({ profile }: { profile: PublicProfile }): ReactE
       <View className="flex-row flex-wrap gap-1.5">
         {profile.isVerified && <Badge tone="info" icon="check-decagram" label={t('verified')} />}
         {profile.ratingAvg === null && <Badge label={t('newProfessional')} />}
-        <LanguagesBadge professional={profile} />
+        {profile.spokenLanguages.length > 0 && (
+          <Badge icon="translate" label={formatLanguages(profile.spokenLanguages)} />
+        )}
       </View>
       <ProfileRecord profile={profile} />
       {profile.bio !== '' && <Text variant="bodyLarge">{profile.bio}</Text>}

@@ -4,7 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { PublicReview } from '@/api';
 import { getAccountStorageKey } from '@/store';
 import { startDevServer, type DevServer } from '@/testing/devServer';
-import { dropResponses, pressTwice } from '@/testing/faults';
+import { dropResponses, pressTwice, recordRequests } from '@/testing/faults';
 import { pressButton } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
 import { TestApi } from '@/testing/TestApi';
@@ -53,6 +53,17 @@ describe('a rating', () => {
 
     await screen.findByText(/was cancelled, so it can’t be rated now/);
     expect(screen.getByDisplayValue(COMMENT)).toBeOnTheScreen();
+  });
+
+  test('sends whether the agreed price was paid', async () => {
+    await typeRating();
+    const requests = recordRequests('POST /v1/appointments/*/review');
+    fireEvent.press(screen.getByRole('radio', { name: 'No, it cost more' }));
+
+    await pressButton('Post review');
+
+    await screen.findByText('Thanks for your review');
+    expect(await requests[0]?.json()).toMatchObject({ paidAgreedPrice: false });
   });
 
   test('is restored after a restart', async () => {
