@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { getSelectionClasses } from './OptionTile';
 import { Text } from './Text';
 
 type ChipProps = {
@@ -19,8 +20,6 @@ export function Chip({
   icon,
   role = 'radio',
 }: ChipProps): ReactElement {
-  const color = isSelected ? 'onPrimary' : 'text';
-  const colorClasses = isSelected ? 'border-primary bg-primary' : 'border-primary/50 bg-surface';
   return (
     <Pressable
       role={role}
@@ -29,10 +28,10 @@ export function Chip({
       className="min-h-11 min-w-11 justify-center active:opacity-70"
     >
       <View
-        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${colorClasses}`}
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${getSelectionClasses(isSelected)}`}
       >
-        {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="label" color={color} className="shrink">
+        {icon && <Icon name={icon} size={16} />}
+        <Text variant="label" className="shrink">
           {label}
         </Text>
       </View>

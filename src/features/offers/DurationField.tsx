@@ -6,7 +6,6 @@ import { Keyboard, Pressable, TextInput, View } from 'react-native';
 import type { ServiceType } from '@/api';
 import { FieldError, getSelectionClasses, Text, useHasLargeText } from '@/components';
 import { useFormatters } from '@/i18n';
-import { useColors } from '@/theme';
 
 import { listDurationPresets } from './duration';
 import type { OfferFormApi } from './offerSchema';
@@ -20,7 +19,6 @@ type DurationFieldProps = { control: OfferFormApi['control']; serviceType: Servi
 export function DurationField({ control, serviceType }: DurationFieldProps): ReactElement {
   const { t } = useTranslation('offers');
   const { formatDuration } = useFormatters();
-  const colors = useColors();
   const hasLargeText = useHasLargeText();
   const {
     field: { ref, value, onChange },
@@ -48,9 +46,8 @@ export function DurationField({ control, serviceType }: DurationFieldProps): Rea
     onChange(text);
   }
 
-  const inputClasses = fieldState.invalid
-    ? 'border-error'
-    : getSelectionClasses(isTyped || isFocused);
+  const isEditing = isTyped || isFocused;
+  const inputClasses = fieldState.invalid ? 'border-error' : getSelectionClasses(isEditing);
   return (
     <View>
       <View
@@ -83,13 +80,18 @@ export function DurationField({ control, serviceType }: DurationFieldProps): Rea
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
             aria-label={t('form.durationInMinutes')}
-            placeholder={t(isFocused ? 'form.durationChips.unit' : 'form.durationChips.other')}
-            placeholderTextColor={isFocused ? colors.textSecondary : colors.text}
             inputMode="numeric"
             autoComplete="off"
             selectTextOnFocus
-            className="min-h-11 w-0 grow p-0 text-center font-bold text-[12px] text-text outline-none"
+            className={`min-h-11 p-0 text-right font-bold text-[12px] text-text outline-none ${isEditing ? 'w-0 grow' : 'absolute w-full'}`}
           />
+          <Text
+            aria-hidden
+            variant="captionBold"
+            className={`pointer-events-none ${isEditing ? 'w-0 grow pl-1' : ''}`}
+          >
+            {t(isEditing ? 'form.durationChips.unit' : 'form.durationChips.other')}
+          </Text>
         </View>
       </View>
       <FieldError message={fieldState.error?.message} />

@@ -57,7 +57,7 @@ export function PriceCard({
               onBlur={() => setIsFocused(false)}
               aria-label={t('form.priceInEuros')}
               placeholder="0"
-              placeholderTextColor={colors.neutralAccent}
+              placeholderTextColor={colors.textSecondary}
               inputMode="decimal"
               autoComplete="off"
               selectTextOnFocus

@@ -108,7 +108,8 @@ export function BusyPeriodForm({
       <ScreenFooter>
         <Button
           label={t('common:save')}
-          isLoading={isChecking || isSaving}
+          isLoading={isChecking || saving.isRunning}
+          isDisabled={saving.hasSucceeded}
           onPress={checkAndSave}
           className="flex-1"
         />
