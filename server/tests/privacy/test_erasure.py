@@ -11,7 +11,10 @@ import pytest
 from sqlalchemy import text
 
 from tests.support.api import start_test_api
+from tests.support.appointments import create_dispute, create_proposal, send_cancellation
 from tests.support.factories import (
+    create_appointment,
+    create_block,
     create_client,
     create_moderator,
     create_offer,
@@ -84,8 +87,14 @@ def build_client_history(api):
     report = report_with_note(professional, "request", hidden["id"])
     apply_decision(create_moderator(api), f"reports/{report['id']}/hide", {"reason": NOTE})
     report_with_note(professional, "request", reported["id"])
+    absentee = create_professional(api)
+    disputed = create_appointment(client, absentee)
+    create_proposal(client, disputed, "2027-01-14T10:00Z", message=NOTE)
     api.clock.advance(timedelta(hours=26))
     read_json(client.post(f"/appointments/{appointment['id']}/review", {"stars": 5}))
+    create_block(client, absentee)
+    read_json(send_cancellation(absentee, disputed, reasonCode="no_show", reason=NOTE))
+    create_dispute(client, disputed, text=NOTE)
     return client
 
 

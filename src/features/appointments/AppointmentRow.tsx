@@ -32,7 +32,7 @@ export const AppointmentRow = memo(function AppointmentRow({
   appointment,
   showsDate = false,
 }: AppointmentRowProps): ReactElement {
-  const { t } = useTranslation('appointments');
+  const { t } = useTranslation(['appointments', 'reschedules']);
   const { formatDate, formatPrice } = useFormatters();
   const { role } = useAccount();
   const { date, timeFrom, timeTo } = getSchedule(appointment);
@@ -56,6 +56,14 @@ export const AppointmentRow = memo(function AppointmentRow({
       phase !== 'scheduled' && (
         <Badge key="phase" tone={tone} icon={icon} label={t(`phases.${phase}`)} />
       )
+    ),
+    appointment.rescheduleProposal && (
+      <Badge
+        key="proposal"
+        tone="warning"
+        icon="calendar-clock-outline"
+        label={t('reschedules:badge')}
+      />
     ),
     timeZoneLabel && <Badge key="zone" icon="earth" label={timeZoneLabel} />,
   ].filter(Boolean);

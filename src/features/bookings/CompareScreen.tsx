@@ -73,8 +73,8 @@ function Comparison({ request, offers, onAccept, onRefresh }: ComparisonProps): 
             />
           </View>
         )}
-        <ComparisonTable offers={comparedOffers} request={request} />
         <ComparedMessages offers={comparedOffers} />
+        <ComparisonTable offers={comparedOffers} request={request} />
       </ScreenScrollView>
       <ScreenFooter>
         <View className="flex-1 flex-row gap-1.5 px-[7px]">

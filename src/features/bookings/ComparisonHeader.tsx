@@ -8,11 +8,17 @@ import { useFormatters } from '@/i18n';
 import { findBestOffers } from './offerRanking';
 import { openProfile } from './openProfile';
 
+// The characters of a price that fit one of three columns, 360 px wide together, at the title size.
+const MAX_TITLE_LENGTH = 7;
+
 /** The professional and the price of each column. */
 export function ComparisonHeader({ offers }: { offers: ReceivedOffer[] }): ReactElement {
   const { t } = useTranslation('requests');
   const { formatPrice } = useFormatters();
   const cheapestOffers = findBestOffers(offers, 'price');
+  const hasLongPrice = offers.some(
+    ({ priceCents }) => formatPrice(priceCents).length > MAX_TITLE_LENGTH,
+  );
   return (
     <CompactText>
       <HeroCard className="flex-row gap-1.5 px-[7px] py-3">
@@ -35,7 +41,12 @@ export function ComparisonHeader({ offers }: { offers: ReceivedOffer[] }): React
             >
               {offer.professional.displayName}
             </Text>
-            <Text variant="title" color="onSecondary" numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant={hasLongPrice ? 'heading' : 'title'}
+              color="onSecondary"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {formatPrice(offer.priceCents)}
             </Text>
             {cheapestOffers.includes(offer) && (

@@ -7,7 +7,6 @@ import { IconButton, ScreenFooter, Text, useTimeZoneLabel } from '@/components';
 import { useClientRequest } from '@/features/requestDetails/useClientRequest';
 import { useFormatters } from '@/i18n';
 import { openConversation } from '@/utils/navigation';
-import { TIME_ZONES } from '@/utils/time';
 
 import { AcceptButton } from './AcceptButton';
 import { AcceptOfferDialog } from './AcceptOfferDialog';
@@ -17,9 +16,8 @@ import { useReceivedOffers } from './useReceivedOffers';
 type OfferSummaryProps = { offer: ReceivedOffer; request: ClientRequest };
 
 function OfferSummary({ offer, request }: OfferSummaryProps): ReactElement {
-  const { formatDate, formatDuration, formatPrice, formatTime } = useFormatters();
+  const { formatDuration, formatInstant, formatPrice } = useFormatters();
   const timeZoneLabel = useTimeZoneLabel(request.country, request.date);
-  const time = formatTime(offer.proposedStart, TIME_ZONES[request.country]);
   return (
     <View className="flex-1">
       <View className="flex-row flex-wrap items-baseline gap-x-1.5">
@@ -29,7 +27,7 @@ function OfferSummary({ offer, request }: OfferSummaryProps): ReactElement {
         </Text>
       </View>
       <Text variant="caption" color="textSecondary">
-        {formatDate(request.date)}, {time}
+        {formatInstant(offer.proposedStart, request.country)}
         {timeZoneLabel && ` (${timeZoneLabel})`}
       </Text>
     </View>

@@ -4,11 +4,10 @@ import { View } from 'react-native';
 
 import type { Country, MessageDetail } from '@/api';
 import { Text } from '@/components';
-import { useLanguage } from '@/i18n';
+import { useFormatters } from '@/i18n';
 
 import { LinePill } from './LinePill';
 import { MessageBubble } from './MessageBubble';
-import { formatStart } from './messageText';
 
 type MessageTranscriptProps = {
   /** Newest first, as the API returns them. */
@@ -19,7 +18,7 @@ type MessageTranscriptProps = {
 /** A moderator's read-only view, with the professional's messages on the right. */
 export function MessageTranscript({ messages, country }: MessageTranscriptProps): ReactElement {
   const { t } = useTranslation('messages');
-  const language = useLanguage();
+  const { formatInstant } = useFormatters();
 
   function renderMessage(message: MessageDetail): ReactElement {
     const { id, line, senderRole, createdAt } = message;
@@ -33,7 +32,7 @@ export function MessageTranscript({ messages, country }: MessageTranscriptProps)
       <View key={id} className="gap-0.5">
         <Text variant="caption" color="textSecondary" className={isProfessional ? 'self-end' : ''}>
           {t(isProfessional ? 'senders.professional' : 'senders.client')} ·{' '}
-          {formatStart(createdAt, country, language)}
+          {formatInstant(createdAt, country)}
         </Text>
         <MessageBubble message={message} isOwn={isProfessional} />
       </View>

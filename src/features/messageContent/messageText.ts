@@ -1,22 +1,15 @@
 import type { Country, MessageDetail, MessageLine, QuickReply } from '@/api';
 import { getFormatters, i18n, type Language } from '@/i18n';
-import { TIME_ZONES, toWallClock } from '@/utils/time';
-
-/** "Sat 16 Jan, 11:00" */
-export function formatStart(start: string, country: Country, language: Language): string {
-  const { date, time } = toWallClock(start, TIME_ZONES[country]);
-  return `${getFormatters(language).formatDate(date)}, ${time}`;
-}
 
 type LineOptions = { isOwn: boolean; country: Country; language: Language };
 
 export function describeLine(line: MessageLine, { isOwn, country, language }: LineOptions): string {
   const t = i18n.getFixedT(language, 'messages');
-  const { formatPrice } = getFormatters(language);
+  const { formatInstant, formatPrice } = getFormatters(language);
   const { kind, priceCents, previousPriceCents } = line;
   const values = {
     price: formatPrice(priceCents),
-    start: formatStart(line.start, country, language),
+    start: formatInstant(line.start, country),
   };
   if (previousPriceCents !== null && previousPriceCents !== priceCents) {
     return t('lines.priceChanged', { ...values, previousPrice: formatPrice(previousPriceCents) });
@@ -28,7 +21,9 @@ type TextSource = { text?: string | null; quickReply?: QuickReply | null };
 
 /** Returns the typed text, or the quick reply in `language`. Empty for a photo alone. */
 export function getMessageText({ text, quickReply }: TextSource, language: Language): string {
-  return quickReply ? i18n.t(`messages:quickReplies.${quickReply}`, { lng: language }) : (text ?? '');
+  return quickReply
+    ? i18n.t(`messages:quickReplies.${quickReply}`, { lng: language })
+    : (text ?? '');
 }
 
 export function summarizeMessage(message: MessageDetail, language: Language): string {

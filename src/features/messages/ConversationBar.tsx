@@ -11,9 +11,8 @@ import {
   type PlaceType,
 } from '@/api';
 import { Button, CompactText, Text } from '@/components';
-import { formatStart } from '@/features/messageContent/messageText';
 import { useOpenOfferForm } from '@/features/offers/useOpenOfferForm';
-import { useFormatters, useLanguage } from '@/i18n';
+import { useFormatters } from '@/i18n';
 import { useAccount } from '@/store';
 import { TIME_ZONES } from '@/utils/time';
 
@@ -65,11 +64,12 @@ function AppointmentBar({
   appointment,
 }: ConversationProps & { appointment: ConversationAppointment }): ReactElement {
   const { t } = useTranslation('messages');
-  const price = useFormatters().formatPrice(appointment.priceCents);
+  const { formatInstant, formatPrice } = useFormatters();
+  const price = formatPrice(appointment.priceCents);
   const place = usePlaceLabel(appointment.placeType);
   return (
     <Bar
-      title={formatStart(appointment.start, conversation.country, useLanguage())}
+      title={formatInstant(appointment.start, conversation.country)}
       details={[t(`bar.statuses.${appointment.status}`), price, place].join(' · ')}
     >
       <Button

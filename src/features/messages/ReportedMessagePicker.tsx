@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import type { Country, MessageDetail } from '@/api';
 import { ListRow, Sheet } from '@/components';
-import { formatStart, summarizeMessage } from '@/features/messageContent/messageText';
+import { summarizeMessage } from '@/features/messageContent/messageText';
 import { useOpenReportSheet } from '@/features/moderation/useOpenReportSheet';
-import { useLanguage } from '@/i18n';
+import { useFormatters, useLanguage } from '@/i18n';
 
 type ReportedMessagePickerProps = {
   messages: MessageDetail[];
@@ -21,6 +21,7 @@ export function ReportedMessagePicker({
 }: ReportedMessagePickerProps): ReactElement {
   const { t } = useTranslation('messages');
   const language = useLanguage();
+  const { formatInstant } = useFormatters();
   const openReportSheet = useOpenReportSheet();
   return (
     <Sheet title={t('menu.chooseMessage')} onClose={onClose}>
@@ -30,7 +31,7 @@ export function ReportedMessagePicker({
             key={message.id}
             icon={message.photo ? 'image-outline' : 'message-text-outline'}
             label={summarizeMessage(message, language)}
-            description={formatStart(message.createdAt, country, language)}
+            description={formatInstant(message.createdAt, country)}
             onPress={() => {
               onClose();
               openReportSheet('message', message.id);

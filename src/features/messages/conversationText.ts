@@ -1,5 +1,4 @@
 import type { ConversationDetail, Role } from '@/api';
-import { formatStart } from '@/features/messageContent/messageText';
 import { getFormatters, i18n, type Language } from '@/i18n';
 import { addDays, TIME_ZONES, toWallClock } from '@/utils/time';
 
@@ -30,7 +29,7 @@ export function describeSubject(
   const t = i18n.getFixedT(language, ['messages', 'common']);
   const { serviceType, offer, appointment, country } = conversation;
   if (appointment?.status === 'scheduled') {
-    const start = formatStart(appointment.start, country, language);
+    const start = getFormatters(language).formatInstant(appointment.start, country);
     return `${t(`common:services.${serviceType}`)} · ${t('summary.booked', { start })}`;
   }
   const request = describeRequest(conversation, language);

@@ -3,19 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { OpenDispute } from '@/api';
-import { Badge, Button, Card, Divider, Icon, Text, useOpenSheet } from '@/components';
+import { Badge, Button, Card, CardButton, Divider, Icon, Text, useOpenSheet } from '@/components';
 import { useFormatters } from '@/i18n';
 
 import { CardHeading } from './CardHeading';
 import { DisputeConversationSheet } from './DisputeConversationSheet';
 import { DisputeDecisionSheet } from './DisputeDecisionSheet';
+import { openAccount } from './navigation';
 
 type StatementProps = { dispute: OpenDispute; role: 'client' | 'professional' };
 
 function Statement({ dispute, role }: StatementProps): ReactElement {
   const { t } = useTranslation(['disputes', 'appointments']);
   const { formatInstant } = useFormatters();
-  const { displayName, noShowCount } = dispute[role];
+  const { id, displayName, noShowCount } = dispute[role];
   const { cancellationReasonCode: reasonCode, country } = dispute;
   const isDisputer = dispute.openedBy === role;
   const text = isDisputer ? dispute.text : dispute.cancellationReason;
@@ -33,10 +34,16 @@ function Statement({ dispute, role }: StatementProps): ReactElement {
 
   return (
     <View className="gap-0.5">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <CardButton
+        onPress={() => openAccount(id)}
+        className="-my-3 min-h-11 flex-row flex-wrap items-center gap-x-1"
+      >
         <Text variant="label" className="shrink">
           {displayName} · {t(`appointments:parties.${role}`)}
         </Text>
+        <Icon name="chevron-right" size={16} color="textSecondary" />
+      </CardButton>
+      <View className="items-start">
         {noShowCount > 0 && (
           <Badge tone="warning" label={t('queue.noShowCount', { count: noShowCount })} />
         )}

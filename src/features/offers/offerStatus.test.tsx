@@ -28,6 +28,14 @@ test.each<[Partial<SentOffer>, string | RegExp]>([
   expect(screen.getByText(expectedText)).toBeVisible();
 });
 
+test('an accepted offer shows the day to which its appointment moved', () => {
+  const offer = buildSentOffer({ status: 'accepted', proposedStart: '2027-01-20T08:00:00Z' });
+
+  renderComponent(<SentOfferCard offer={offer} />, 'professional');
+
+  expect(screen.getByText(/Wed 20 Jan, 10:00/)).toBeVisible();
+});
+
 test.each([
   [END, END],
   [null, SUGGESTED_START],

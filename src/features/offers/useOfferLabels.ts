@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { OwnOffer, RequestSummary } from '@/api';
 import { useScheduleLabel } from '@/features/requestDetails/useRequestLabels';
-import { TIME_ZONES } from '@/utils/time';
+import { TIME_ZONES, toWallClock } from '@/utils/time';
 import { useNow } from '@/utils/useNow';
 
 import { getOfferDisplayStatus, type OfferDisplayStatus } from './offerStatus';
@@ -16,9 +16,11 @@ type OfferLabels = {
   statusMessage: string;
 };
 
-export function useOfferLabels(offer: OwnOffer, { country, date }: RequestSummary): OfferLabels {
+export function useOfferLabels(offer: OwnOffer, { country }: RequestSummary): OfferLabels {
   const { t } = useTranslation('offers');
   const { proposedStart, durationMin, closeReason } = offer;
+  // Not the request's date: an accepted offer follows its appointment to another day.
+  const { date } = toWallClock(proposedStart, TIME_ZONES[country]);
   const timeSpan = formatTimeSpan(new Date(proposedStart), durationMin, TIME_ZONES[country]);
   const status = getOfferDisplayStatus(offer, useNow());
   const isClosed = status === 'declined' || status === 'withdrawn';
