@@ -13,7 +13,7 @@ const FEATURE_LAYERS = [
   ['appointments'],
   ['calendarFeed', 'portfolio', 'results', 'reviews'],
   ['moderation'],
-  ['auth', 'messageContent', 'notifications', 'places', 'requestDetails', 'uploads'],
+  ['auth', 'favourites', 'messageContent', 'notifications', 'places', 'requestDetails', 'uploads'],
 ];
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'src/testing/**', 'e2e/**'];

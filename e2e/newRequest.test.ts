@@ -103,7 +103,7 @@ test('Post again takes four taps from a closed request', async ({ app, testApi }
   const photo = await testApi.upload(client, 'request');
   const source = await testApi.createRequest(client, { photoIds: [photo.id], hairLength: 'long' });
   await testApi.send(client, 'POST', `/v1/requests/${source.id}/cancel`);
-  await app.open('/client/requests', client);
+  await app.open('/earlier-requests', client);
   const taps = [
     app.getButton(/^Post again/),
     getTomorrowTile(app),

@@ -66,11 +66,12 @@ test('a list of 1,000 requests keeps only a window of rows', async ({ app, page,
     const items = Array.from({ length: PAGE_SIZE }, (_, offset) => ({
       ...request,
       id: `${start + offset}`,
+      status: 'expired',
       locality: `Row ${start + offset + 1}`,
     }));
     await route.fulfill({ json: { items, nextCursor: end < LIST_LENGTH ? `${end}` : null } });
   });
-  await app.open('/', client);
+  await app.open('/earlier-requests', client);
   await app.getText('Row 1').hover();
 
   await expect(async () => {

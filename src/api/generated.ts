@@ -1867,6 +1867,8 @@ export type ClientRequest = {
   lowestPriceCents: number | null;
   /** The first three whose offer can be accepted. */
   bidders: OfferAuthor[];
+  /** Acceptable offers that the client has not seen. */
+  newOfferCount: number;
   booking: Booking | null;
   /** Null unless the request is direct. */
   invitedProfessionalId: string | null;
@@ -2172,18 +2174,19 @@ export type Visit = {
   serviceType: ServiceType;
   start: string;
 };
+export type Reminder = {
+  weekCount: number;
+  dueAt: string;
+};
 export type Stylist = {
   professional: ProfessionalSummary;
   isFavourite: boolean;
   lastVisit: Visit | null;
+  reminder: Reminder | null;
 };
 export type PageStylist = {
   items: Stylist[];
   nextCursor: string | null;
-};
-export type Reminder = {
-  weekCount: number;
-  dueAt: string;
 };
 export type StylistDetail = {
   professional: ProfessionalSummary;

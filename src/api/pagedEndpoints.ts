@@ -65,6 +65,7 @@ export const pagedApi = generatedApi.injectEndpoints({
       listRequestPages: definePagedQuery('listRequests'),
       listReviewPages: definePagedQuery('listReviews'),
       listSentOfferPages: definePagedQuery('listSentOffers'),
+      listStylistPages: definePagedQuery('listStylists', () => MAX_PAGE_SIZE),
       listSuspendedAccountPages: definePagedQuery('listSuspendedAccounts'),
     };
   },

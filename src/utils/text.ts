@@ -6,3 +6,8 @@ export function capitalize(text: string): string {
 export function countCharacters(text: string): number {
   return [...text.normalize('NFC').replaceAll('\r\n', '\n').trim()].length;
 }
+
+export function getFirstName(displayName: string): string {
+  const [firstName = displayName] = displayName.split(' ');
+  return firstName;
+}

@@ -12,6 +12,7 @@ from dev.demo.history import generate_past_requests
 from dev.demo.market import create_market
 from dev.demo.moderation import seed_moderation
 from dev.demo.outbox import drain_outbox
+from dev.demo.rebooking import seed_rebooking
 from dev.demo.requests import seed_request
 from koupe.db.database import Database
 from koupe.db.transaction import Transaction
@@ -50,6 +51,7 @@ def _seed_markets(transaction: Transaction, *, present: datetime) -> None:
             seed_request(market, request)
         seed_conversations(market)
         seed_appointment_changes(market)
+        seed_rebooking(market)
         seed_moderation(market, moderator)
     transaction.now = present
     drain_outbox(transaction)

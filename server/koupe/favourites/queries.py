@@ -57,13 +57,11 @@ def list_stylists(transaction: Transaction, user: User, *, page: PageParameters)
 def get_stylist(transaction: Transaction, user: User, professional_id: str) -> StylistDetail:
     """Return any professional whose profile the client can open."""
     get_visible_professional(transaction, user, professional_id)
-    professional, profile, favourite, last_visit = transaction.session.execute(
+    professional, profile, favourite, last_visit, reminder = transaction.session.execute(
         _select_stylists(transaction, user).where(User.id == professional_id)
     ).one()
-    reminder = transaction.session.get(RebookingReminder, (user.id, professional_id))
     return StylistDetail(
-        **dict(_build_stylist(user, professional, profile, favourite, last_visit)),
-        reminder=reminder and Reminder.model_validate(reminder),
+        **dict(_build_stylist(user, professional, profile, favourite, last_visit, reminder)),
         template=_find_template(transaction, user, last_visit),
     )
 
@@ -74,7 +72,7 @@ def _build_own_visit_condition(transaction: Transaction, user: User) -> ColumnEl
 
 def _select_stylists(
     transaction: Transaction, user: User
-) -> Select[User, ProfessionalProfile, Favourite, Appointment]:
+) -> Select[User, ProfessionalProfile, Favourite, Appointment, RebookingReminder]:
     last_visit_id = (
         select(AnyVisit.id)
         .where(_build_own_visit_condition(transaction, user), AnyVisit.professional_id == User.id)
@@ -83,11 +81,15 @@ def _select_stylists(
         .scalar_subquery()
     )
     is_favourite = and_(Favourite.client_id == user.id, Favourite.professional_id == User.id)
+    is_reminder = and_(
+        RebookingReminder.client_id == user.id, RebookingReminder.professional_id == User.id
+    )
     return (
-        select(User, ProfessionalProfile, Favourite, Appointment)
+        select(User, ProfessionalProfile, Favourite, Appointment, RebookingReminder)
         .join_from(User, ProfessionalProfile, ProfessionalProfile.user_id == User.id)
         .outerjoin(Favourite, is_favourite)
         .outerjoin(Appointment, Appointment.id == last_visit_id)
+        .outerjoin(RebookingReminder, is_reminder)
     )
 
 
@@ -97,11 +99,13 @@ def _build_stylist(
     profile: ProfessionalProfile,
     favourite: Favourite | None,
     last_visit: Appointment | None,
+    reminder: RebookingReminder | None,
 ) -> Stylist:
     return Stylist(
         professional=build_summary(professional, profile, user.language),
         is_favourite=favourite is not None,
         last_visit=last_visit and Visit.model_validate(last_visit),
+        reminder=reminder and Reminder.model_validate(reminder),
     )
 
 

@@ -29,10 +29,10 @@ class Stylist(Schema):
     professional: ProfessionalSummary
     is_favourite: bool
     last_visit: Visit | None
+    reminder: Reminder | None
 
 
 class StylistDetail(Stylist):
-    reminder: Reminder | None
     template: ClientRequest | None = Field(
         description="The request to prefill a direct one from: that of the last visit, or else the"
         " caller's latest. If its location has been erased, it has that of the latest request."

@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
+from typing import NamedTuple
 
 from sqlalchemy import ColumnExpressionArgument, select
 
@@ -31,6 +32,12 @@ from koupe.uploads.schemas import FileLink
 from koupe.users.models import User
 
 PREVIEW_OFFER_COUNT = 3
+
+
+class OfferPreview(NamedTuple):
+    price_cents: int
+    author: OfferAuthor
+    is_new: bool
 
 
 def list_requests(
@@ -94,8 +101,11 @@ def _build_views(
             address_text=request.address_text,
             address_details=request.address_details,
             notified_count=request.notified_count,
-            lowest_price_cents=min((price for price, _ in offers[request.id]), default=None),
-            bidders=[author for _, author in offers[request.id][:PREVIEW_OFFER_COUNT]],
+            lowest_price_cents=min(
+                (offer.price_cents for offer in offers[request.id]), default=None
+            ),
+            bidders=[offer.author for offer in offers[request.id][:PREVIEW_OFFER_COUNT]],
+            new_offer_count=sum(offer.is_new for offer in offers[request.id]),
             booking=bookings.get(request.id),
             invited_professional_id=request.invited_professional_id if request.is_direct else None,
             invitation=invitations.get(request.id),
@@ -142,25 +152,28 @@ def _get_invitations(
 
 def _get_acceptable_offers(
     transaction: Transaction, request_ids: list[str]
-) -> defaultdict[str, list[tuple[int, OfferAuthor]]]:
-    """Return the price and author of each acceptable offer, keyed by request id."""
-    offers: defaultdict[str, list[tuple[int, OfferAuthor]]] = defaultdict(list)
+) -> defaultdict[str, list[OfferPreview]]:
+    """Return each acceptable offer, keyed by request id."""
+    offers: defaultdict[str, list[OfferPreview]] = defaultdict(list)
     if not request_ids:
         return offers
     rows = transaction.session.execute(
         select(
-            Offer.request_id, Offer.price_cents, User.display_name, ProfessionalProfile.avatar_id
+            Offer.request_id,
+            Offer.price_cents,
+            Offer.seen_version,
+            User.display_name,
+            ProfessionalProfile.avatar_id,
         )
         .join(User, User.id == Offer.professional_id)
         .join(ProfessionalProfile, ProfessionalProfile.user_id == User.id)
         .where(Offer.request_id.in_(request_ids), Offer.is_acceptable(transaction.now))
         .order_by(Offer.created_at)
     )
-    for request_id, price_cents, display_name, avatar_id in rows:
+    for request_id, price_cents, seen_version, display_name, avatar_id in rows:
         avatar = FileLink.from_upload_id(avatar_id) if avatar_id else None
-        offers[request_id].append(
-            (price_cents, OfferAuthor(display_name=display_name, avatar=avatar))
-        )
+        author = OfferAuthor(display_name=display_name, avatar=avatar)
+        offers[request_id].append(OfferPreview(price_cents, author, is_new=seen_version is None))
     return offers
 
 

@@ -181,6 +181,7 @@ class ClientRequest(RequestSummary):
     notified_count: int | None = Field(description="Null until professionals have been matched.")
     lowest_price_cents: int | None = Field(description="Of the offers that can be accepted.")
     bidders: list[OfferAuthor] = Field(description="The first three whose offer can be accepted.")
+    new_offer_count: int = Field(description="Acceptable offers that the client has not seen.")
     booking: Booking | None
     invited_professional_id: str | None = Field(description="Null unless the request is direct.")
     invitation: Invitation | None = Field(description="Null unless it is direct and open.")

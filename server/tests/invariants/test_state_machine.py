@@ -3,7 +3,8 @@ from contextlib import closing
 from hypothesis import settings
 from hypothesis.stateful import run_state_machine_as_test
 
-from tests.invariants.machine import MarketplaceMachine
+from koupe.db.transaction import Transaction
+from tests.invariants.rebooking_machine import RebookingMachine
 from tests.support.appointments import create_dispute, create_proposal, send_cancellation
 from tests.support.factories import (
     create_client,
@@ -16,6 +17,7 @@ from tests.support.factories import (
     read_json,
     send_acceptance,
 )
+from tests.support.invitations import create_direct_request
 from tests.support.snapshots import Snapshot
 
 MACHINE_SETTINGS = settings(max_examples=settings().max_examples // 10, stateful_step_count=25)
@@ -51,16 +53,29 @@ def create_history(clients, professionals):
     for appointment in no_shows:
         read_json(send_cancellation(clients[0], appointment, reasonCode="no_show"))
     create_dispute(professionals[1], no_shows[0])
+    create_direct_request(clients[1], professionals[0], date="2027-01-15")
 
 
-def test_invariants_hold_after_every_step(api):
+def record_events(monkeypatch):
+    events, emit = [], Transaction.emit
+
+    def record_event(transaction, *arguments):
+        emit(transaction, *arguments)
+        events.append(transaction.events[-1])
+
+    monkeypatch.setattr(Transaction, "emit", record_event)
+    return events
+
+
+def test_invariants_hold_after_every_step(api, monkeypatch):
     clients = [create_client(api) for _ in range(3)]
     professionals = [create_professional(api) for _ in range(3)]
     moderator = create_moderator(api)
     create_history(clients, professionals)
+    actors, events = [*clients, *professionals, moderator], record_events(monkeypatch)
 
     with closing(Snapshot(api)) as snapshot:
         run_state_machine_as_test(
-            lambda: MarketplaceMachine(snapshot, moderator, [*clients, *professionals, moderator]),
+            lambda: RebookingMachine(snapshot, moderator, actors, events),
             settings=MACHINE_SETTINGS,
         )

@@ -5,6 +5,7 @@ import { accountRules } from './account';
 import { appointmentRules } from './appointments';
 import { conversationRules } from './conversations';
 import { deskRules } from './desk';
+import { favouriteRules } from './favourites';
 import { moderationRules } from './moderation';
 import { offerRules } from './offers';
 import { profileRules } from './profiles';
@@ -18,6 +19,7 @@ const FEATURE_RULES: CacheRules[] = [
   appointmentRules,
   conversationRules,
   deskRules,
+  favouriteRules,
   moderationRules,
   offerRules,
   profileRules,

@@ -28,6 +28,10 @@ export const requestRules: CacheRules = {
   },
   mutations: {
     createRequest: ['RequestList'],
+    declineRequest: ['NearbyList'],
+    publishRequest: ({ requestId }) => listRequestTags(requestId),
+    repostRequest: ({ requestId }) => listRequestTags(requestId),
+    updateRequest: ({ requestId }) => listRequestTags(requestId),
     cancelRequest: ({ requestId }) => listRequestTags(requestId),
   },
   events: {

@@ -1,10 +1,11 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useOnlineGuard, type AppointmentDetail } from '@/api';
 import { ActionRow, Button, ScreenScrollView } from '@/components';
+import { RebookingReminder } from '@/features/favourites/RebookingReminder';
+import { useOpenDirectRequestForm } from '@/features/favourites/useOpenDirectRequestForm';
 import { RatingSheet } from '@/features/reviews/RatingSheet';
 import { useNow } from '@/utils/useNow';
 
@@ -18,6 +19,7 @@ import { ContactCard } from './ContactCard';
 import { GivenReview } from './GivenReview';
 import { HeroActions } from './HeroActions';
 import { LocationCard } from './LocationCard';
+import { RebookButton } from './RebookButton';
 import { ProposalCard } from './reschedule/ProposalCard';
 import { RescheduledCard } from './reschedule/RescheduledCard';
 import { usePartyRole } from './usePartyRole';
@@ -26,8 +28,9 @@ import { usePhase } from './usePhase';
 type AppointmentBodyProps = { appointment: AppointmentDetail; onRefresh: () => unknown };
 
 export function AppointmentBody({ appointment, onRefresh }: AppointmentBodyProps): ReactElement {
-  const { t } = useTranslation(['appointments', 'common', 'errors']);
+  const { t } = useTranslation(['appointments', 'errors', 'rebooking']);
   const guardOnline = useOnlineGuard();
+  const openDirectRequestForm = useOpenDirectRequestForm();
   const role = usePartyRole();
   const now = useNow();
   const phase = usePhase(appointment, now);
@@ -38,10 +41,6 @@ export function AppointmentBody({ appointment, onRefresh }: AppointmentBodyProps
 
   function runOnline(action: () => void): void {
     guardOnline(t('errors:codes.offline'), action);
-  }
-
-  function postAgain(): void {
-    runOnline(() => router.push(`/new-request?duplicateOf=${appointment.requestId}`));
   }
 
   function renderLeadingAction(): ReactElement | null {
@@ -55,9 +54,7 @@ export function AppointmentBody({ appointment, onRefresh }: AppointmentBodyProps
         />
       );
     }
-    if (actions.includes('duplicate')) {
-      return <Button icon="refresh" label={t('common:postAgain')} onPress={postAgain} />;
-    }
+    if (actions.includes('duplicate')) return <RebookButton appointment={appointment} />;
     return null;
   }
 
@@ -77,6 +74,12 @@ export function AppointmentBody({ appointment, onRefresh }: AppointmentBodyProps
         {isUpcoming && previousStart && !proposal && (
           <RescheduledCard appointment={appointment} previousStart={previousStart} />
         )}
+        {review && role === 'client' && (
+          <RebookingReminder
+            professionalId={appointment.professionalId}
+            appointmentStart={appointment.start}
+          />
+        )}
         {review && <GivenReview review={review} professional={appointment.professional} />}
         {(phase === 'cancelled' || appointment.dispute) && (
           <CancellationCard appointment={appointment} />
@@ -88,8 +91,12 @@ export function AppointmentBody({ appointment, onRefresh }: AppointmentBodyProps
           {isUpcoming && (!previousStart || proposal) && (
             <AddToCalendarButton appointment={appointment} variant="row" />
           )}
-          {actions.includes('duplicate') && actions.includes('review') && (
-            <ActionRow icon="refresh" label={t('common:postAgain')} onPress={postAgain} />
+          {actions.includes('review') && appointment.professional.isActive && (
+            <ActionRow
+              icon="refresh"
+              label={t('rebooking:bookAgain')}
+              onPress={() => openDirectRequestForm(appointment.professionalId)}
+            />
           )}
           {(actions.includes('cancel') || actions.includes('report_no_show')) && (
             <ActionRow

@@ -1,6 +1,7 @@
 /** Formats an appointment for the screens, the calendar event and the shared text. */
 import type { AppointmentDetail, Role } from '@/api';
 import { i18n } from '@/i18n';
+import { getFirstName } from '@/utils/text';
 import { TIME_ZONES, toWallClock } from '@/utils/time';
 
 export type Schedule = { date: string; timeFrom: string; timeTo: string };
@@ -30,8 +31,7 @@ export function getOtherPartyName(appointment: AppointmentDetail, role: Role): s
 export function getOtherPartyFirstName(appointment: AppointmentDetail, role: Role): string {
   const { isActive, displayName } =
     role === 'client' ? appointment.professional : appointment.client;
-  const [firstName = displayName] = displayName.split(' ');
-  return isActive ? firstName : displayName;
+  return isActive ? getFirstName(displayName) : displayName;
 }
 
 /** Returns the service and the other party, as in "Colour · Sofia Nikolaou". */

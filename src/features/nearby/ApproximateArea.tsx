@@ -16,9 +16,9 @@ export function ApproximateArea({ request }: { request: ProfessionalRequest }): 
   const { locationLabel } = useRequestLabels(request);
   const { lat, lng, locality } = request;
   return (
-    <Card>
+    <Card className="overflow-hidden">
       {lat !== null && lng !== null && (
-        <View className="h-40 overflow-hidden rounded-tile">
+        <View className="h-40">
           <Map
             position={{ lat, lng }}
             radiusKm={AREA_RADIUS_KM}
@@ -27,7 +27,7 @@ export function ApproximateArea({ request }: { request: ProfessionalRequest }): 
           />
         </View>
       )}
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row items-center gap-2 p-3">
         <Icon name="map-marker-radius-outline" />
         <View className="flex-1">
           <Text variant="label">{locationLabel}</Text>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ProfessionalRequest } from '@/api';
-import { Badge, Button, Card, CardButton, ServiceThumbnail } from '@/components';
+import { Badge, Button, Card, CardButton, ServiceThumbnail, Text } from '@/components';
 import { hasStartPassed } from '@/features/offers/offerStatus';
 import { useOpenOfferForm } from '@/features/offers/useOpenOfferForm';
 import {
@@ -13,6 +13,8 @@ import {
 } from '@/features/requestDetails/NearbyRequestSummary';
 import { useFormatters } from '@/i18n';
 import { useNow } from '@/utils/useNow';
+
+import { InvitationBadges } from './InvitationBadges';
 
 export const NearbyRequestCard = memo(function NearbyRequestCard({
   request,
@@ -26,8 +28,9 @@ export const NearbyRequestCard = memo(function NearbyRequestCard({
   const now = useNow();
   const needsNewTime = ownOffer !== null && hasStartPassed(ownOffer, now);
   return (
-    <Card testID={`request-${id}`}>
+    <Card accent={request.isDirect ? 'primary' : undefined} testID={`request-${id}`}>
       <CardButton onPress={() => router.push(`/nearby/${id}`)}>
+        <InvitationBadges request={request} />
         <NearbyRequestSummary
           {...request}
           thumbnail={
@@ -40,7 +43,7 @@ export const NearbyRequestCard = memo(function NearbyRequestCard({
         />
       </CardButton>
       <View className="flex-row flex-wrap items-center justify-end gap-2">
-        <View className="grow basis-32 flex-row flex-wrap gap-1.5">
+        <View className="grow basis-32 flex-row flex-wrap items-center gap-x-2 gap-y-1">
           {request.hasScheduleFit && (
             <Badge tone="success" icon="calendar-check-outline" label={t('scheduleFit')} />
           )}
@@ -54,15 +57,27 @@ export const NearbyRequestCard = memo(function NearbyRequestCard({
               label={t('ownOffer', { price: formatPrice(ownOffer.priceCents) })}
             />
           )}
-          <Badge
-            label={offerCount > 0 ? t('common:offerCount', { count: offerCount }) : t('noOffers')}
-          />
+          {!request.isDirect && (
+            <Text variant="caption" color="textSecondary">
+              {offerCount > 0 ? t('common:offerCount', { count: offerCount }) : t('noOffers')}
+            </Text>
+          )}
         </View>
         {request.actions.includes('offer') && (
-          <Button size="small" label={t('offers:make')} onPress={openOfferForm} />
+          <Button
+            variant={request.isDirect ? 'primary' : 'tonal'}
+            size="small"
+            label={t('offers:make')}
+            onPress={openOfferForm}
+          />
         )}
         {needsNewTime && (
-          <Button size="small" label={t('offers:pickNewTime')} onPress={openOfferForm} />
+          <Button
+            variant="tonal"
+            size="small"
+            label={t('offers:pickNewTime')}
+            onPress={openOfferForm}
+          />
         )}
       </View>
     </Card>

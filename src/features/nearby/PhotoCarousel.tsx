@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import type { FileLink } from '@/api';
-import { PhotoButton, PhotoViewer } from '@/components';
+import { PhotoButton, PhotoViewer, useColumn } from '@/components';
 import { radii, SCREEN_GUTTER } from '@/theme';
 
 const PHOTO_HEIGHT = 240;
@@ -11,7 +11,7 @@ const PHOTO_GAP = 8;
 const PHOTO_WIDTH_RATIO = 0.64;
 
 export function PhotoCarousel({ photos }: { photos: FileLink[] }): ReactElement | null {
-  const { width: screenWidth } = useWindowDimensions();
+  const { width: screenWidth } = useColumn();
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   if (photos.length === 0) return null;
   const width =

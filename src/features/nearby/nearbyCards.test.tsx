@@ -42,6 +42,18 @@ test('the card of a request with a schedule fit has a badge', () => {
   expect(screen.getByText('Fits your day')).toBeVisible();
 });
 
+test.each([
+  [{ returningClientName: 'Eleni P.' }, 'Returning client · Eleni P.'],
+  [{ isDirect: true }, 'Only for you'],
+  [{ personCount: 3 }, 'Cut · 3 people'],
+])('the card of a request with %j shows "%s"', (overrides, text) => {
+  const request = buildProfessionalRequest(overrides);
+
+  renderComponent(<NearbyRequestCard request={request} />, 'professional');
+
+  expect(screen.getByText(text)).toBeVisible();
+});
+
 test('the map shows the area without a pin', () => {
   renderComponent(<ApproximateArea request={buildProfessionalRequest()} />, 'professional');
 

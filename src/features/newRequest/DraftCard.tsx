@@ -13,20 +13,19 @@ const STATUS_TONES = { draft: 'neutral', posting: 'info', unknown: 'warning' } a
 export function DraftCard({ savedDraft }: { savedDraft: SavedDraft }): ReactElement {
   const { t } = useTranslation(['newRequest', 'common']);
   const { formatDate } = useFormatters();
-  const { draft, duplicateOf, status } = savedDraft;
+  const { draft, sourceId, status } = savedDraft;
   const summary = [draft.date && formatDate(draft.date), draft.location.addressText]
     .filter(Boolean)
     .join(' · ');
+  const formPath = sourceId ? `/new-request?duplicateOf=${sourceId}` : '/new-request';
+  const path = draft.invitedProfessionalId ? `/stylists/${sourceId}/book` : formPath;
   return (
     <Card
-      accent="neutral"
       testID="draft-card"
-      onPress={() =>
-        router.push({ pathname: '/new-request', params: duplicateOf ? { duplicateOf } : {} })
-      }
+      onPress={() => router.push(path)}
       className="flex-row flex-wrap items-center gap-3 p-3"
     >
-      <View className="h-11 w-11 items-center justify-center rounded-tile bg-surface-variant">
+      <View className="h-12 w-12 items-center justify-center rounded-tile bg-surface-variant">
         <Icon name="pencil-outline" color="textSecondary" />
       </View>
       <RowBody>

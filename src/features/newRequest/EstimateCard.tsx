@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api, type EstimateRequestApiArg } from '@/api';
-import { Button, Card, InfoTile, Notice, Skeleton, SkeletonBlock } from '@/components';
+import { Button, Card, Notice, Skeleton, SkeletonBlock } from '@/components';
+import { FactRow } from '@/features/requestDetails/FactRow';
 import { useFormatters } from '@/i18n';
 
 export function EstimateCard(props: EstimateRequestApiArg): ReactElement {
@@ -20,9 +21,9 @@ export function EstimateCard(props: EstimateRequestApiArg): ReactElement {
   if (!estimate) {
     return (
       <Skeleton>
-        <Card className="gap-2 p-3">
-          <SkeletonBlock className="h-[53px]" />
-          <SkeletonBlock className="h-[53px]" />
+        <Card>
+          <SkeletonBlock className="h-9" />
+          <SkeletonBlock className="h-9" />
         </Card>
       </Skeleton>
     );
@@ -30,20 +31,18 @@ export function EstimateCard(props: EstimateRequestApiArg): ReactElement {
   const { matchingProfessionalCount: count, priceRange } = estimate;
   const prices = priceRange && new Set([priceRange.lowCents, priceRange.highCents]);
   return (
-    <Card className="gap-2 p-3">
-      <InfoTile
+    <Card>
+      <FactRow
         icon="account-group-outline"
-        label={t('estimate.coverage')}
         value={
           count > 0 ? t('estimate.professionalCount', { count }) : t('estimate.noProfessionals')
         }
-        detail={count > 0 ? null : t('estimate.noProfessionalsAdvice')}
+        detail={t(count > 0 ? 'estimate.coverage' : 'estimate.noProfessionalsAdvice')}
       />
-      <InfoTile
+      <FactRow
         icon="tag-outline"
-        label={t('estimate.price')}
         value={prices ? [...prices].map(formatPrice).join('–') : t('estimate.noPrice')}
-        detail={prices && t('estimate.priceBasis')}
+        detail={t(prices ? 'estimate.priceBasis' : 'estimate.price')}
       />
     </Card>
   );

@@ -1,35 +1,36 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Header, QueryContent, Screen } from '@/components';
+import { Header, QueryContent, Screen, SERVICE_TYPES } from '@/components';
 import { useClientRequest } from '@/features/requestDetails/useClientRequest';
 import { useAccount } from '@/store';
 
 import { createEmptyDraft, duplicateRequest, type RequestDraft } from './draft';
-import { getDraftKey, readDraft } from './draftStorage';
+import { getDraftKey } from './draftStorage';
 import { RequestWizard } from './RequestWizard';
 import { SubmissionStatus } from './SubmissionStatus';
+import { useStoredDraft } from './useStoredDraft';
 
-/** With the `duplicateOf` parameter, the form starts from the request of that id. */
+/** With the `duplicateOf` parameter, the form starts from that request; `service` presets one. */
 export function NewRequestScreen(): ReactElement {
   const { t } = useTranslation(['newRequest', 'common']);
   const account = useAccount();
-  const { duplicateOf } = useLocalSearchParams<{ duplicateOf?: string }>();
+  const { duplicateOf, service } = useLocalSearchParams<{
+    duplicateOf?: string;
+    service?: string;
+  }>();
+  const serviceType = SERVICE_TYPES.find((type) => type === service);
   const draftKey = getDraftKey(account.id, duplicateOf);
-  // Undefined while reading, and null when there is no readable draft.
-  const [storedDraft, setStoredDraft] = useState<RequestDraft | null>();
+  const [storedDraft, setStoredDraft] = useStoredDraft(draftKey);
   const sourceQuery = useClientRequest(duplicateOf);
   const source = sourceQuery.currentData;
   const title = duplicateOf ? t('common:postAgain') : t('title');
 
-  useEffect(() => {
-    readDraft(draftKey).then(setStoredDraft, () => setStoredDraft(null));
-  }, [draftKey]);
-
   function getInitialDraft(): RequestDraft | undefined {
     if (storedDraft !== null) return storedDraft;
-    if (!duplicateOf) return createEmptyDraft(account.country);
+    if (!duplicateOf)
+      return { ...createEmptyDraft(account.country), serviceType: serviceType ?? null };
     return source && duplicateRequest(source);
   }
 

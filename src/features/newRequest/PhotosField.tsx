@@ -11,12 +11,23 @@ import { DraftPhotoImage } from './DraftPhotoImage';
 import { MAX_PHOTO_COUNT, type DraftPhotos } from './useDraftPhotos';
 import type { RequestForm } from './validation';
 
-type PhotosFieldProps = { form: RequestForm; draftPhotos: DraftPhotos };
+type PhotosFieldProps = {
+  form: RequestForm;
+  draftPhotos: DraftPhotos;
+  /** The number of leading photos that cannot be removed. */
+  fixedCount?: number;
+  opensPicker?: boolean;
+};
 
-export function PhotosField({ form, draftPhotos }: PhotosFieldProps): ReactElement {
+export function PhotosField({
+  form,
+  draftPhotos,
+  fixedCount = 0,
+  opensPicker = false,
+}: PhotosFieldProps): ReactElement {
   const { t } = useTranslation(['newRequest', 'common']);
   const { field, fieldState } = useController({ control: form.control, name: 'photos' });
-  const [isChoosingSource, setIsChoosingSource] = useState(false);
+  const [isChoosingSource, setIsChoosingSource] = useState(opensPicker);
   const total = field.value.length;
   return (
     <>
@@ -34,16 +45,18 @@ export function PhotosField({ form, draftPhotos }: PhotosFieldProps): ReactEleme
               size="100%"
               accessibilityLabel={t('common:photoPosition', { position: index + 1, total })}
             />
-            <Pressable
-              role="button"
-              aria-label={t('what.removePhoto', { position: index + 1 })}
-              onPress={() => draftPhotos.removePhoto(photo)}
-              className="absolute right-0 top-0 h-11 w-11 items-end p-1.5 active:opacity-60"
-            >
-              <View className="h-6 w-6 items-center justify-center rounded-full bg-scrim/70">
-                <Icon name="close" size={16} color="onScrim" />
-              </View>
-            </Pressable>
+            {index >= fixedCount && (
+              <Pressable
+                role="button"
+                aria-label={t('what.removePhoto', { position: index + 1 })}
+                onPress={() => draftPhotos.removePhoto(photo)}
+                className="absolute right-0 top-0 h-11 w-11 items-end p-1.5 active:opacity-60"
+              >
+                <View className="h-6 w-6 items-center justify-center rounded-full bg-scrim/70">
+                  <Icon name="close" size={16} color="onScrim" />
+                </View>
+              </Pressable>
+            )}
           </View>
         ))}
         {total < MAX_PHOTO_COUNT && <AddPhotoTile onPress={() => setIsChoosingSource(true)} />}

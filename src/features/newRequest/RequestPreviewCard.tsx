@@ -24,7 +24,7 @@ export function RequestPreviewCard({ draft }: { draft: ValidDraft }): ReactEleme
   const locality = api.useEstimateRequestQuery({ lat, lng, serviceType }).currentData?.locality;
   const [firstPhoto, ...otherPhotos] = draft.photos;
   return (
-    <Card accent="primary">
+    <Card>
       <NearbyRequestSummary
         {...request}
         country={draft.country}

@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -28,9 +27,9 @@ import { getStep, REVIEW_STEP_INDEX, STEP_FIELDS } from './steps';
 import { StepSlide } from './StepSlide';
 import { useDraftPhotos } from './useDraftPhotos';
 import { useDraftStorage } from './useDraftStorage';
-import { usePinCountry } from './usePinCountry';
 import { usePostRequest } from './usePostRequest';
-import { draftSchema, findReachableStepIndex, type RequestForm } from './validation';
+import { useRequestForm } from './useRequestForm';
+import { findReachableStepIndex } from './validation';
 import { WhatStep } from './WhatStep';
 import { WhenStep } from './WhenStep';
 import { WhereStep } from './WhereStep';
@@ -59,11 +58,7 @@ export function RequestWizard({
   const isFocused = useIsFocused();
   const guardOnline = useOnlineGuard();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const form: RequestForm = useForm({
-    resolver: zodResolver(draftSchema),
-    defaultValues: initialDraft,
-    mode: 'onChange',
-  });
+  const form = useRequestForm(initialDraft);
   const storage = useDraftStorage(form, draftKey, isRestored);
   const draftPhotos = useDraftPhotos(form);
   const post = usePostRequest({ form, storage, photos: draftPhotos, onOutcomeUnknown });
@@ -84,7 +79,6 @@ export function RequestWizard({
     form.setValue('stepIndex', Math.min(targetIndex, reachableIndex));
   }
 
-  usePinCountry(form);
   useBackHandler(() => goToStep(stepIndex - 1), isFocused && stepIndex > 0);
   // Failed uploads are listed at the top.
   useEffect(() => {

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAdapters } from '@/adapters';
-import { Card, InfoTile, SectionHeader, Text } from '@/components';
+import { Card, SectionHeader, Text } from '@/components';
+import { FactRow } from '@/features/requestDetails/FactRow';
 
 import { EstimateCard } from './EstimateCard';
-import { FailedUploadCard } from './FailedUploadCard';
+import { FailedUploads } from './FailedUploads';
 import { RequestPreviewCard } from './RequestPreviewCard';
 import type { DraftPhotos } from './useDraftPhotos';
 import type { RequestForm } from './validation';
@@ -24,26 +25,15 @@ export function ReviewStep({ form, draftPhotos }: ReviewStepProps): ReactElement
   const isApproximate = pin.isExact === false;
   return (
     <>
-      {draft.photos.map(
-        (photo, index) =>
-          draftPhotos.uploadErrors[photo.id] && (
-            <FailedUploadCard
-              key={photo.id}
-              photo={photo}
-              position={index + 1}
-              draftPhotos={draftPhotos}
-            />
-          ),
-      )}
+      <FailedUploads form={form} draftPhotos={draftPhotos} />
       <SectionHeader size="small" title={t('review.preview')} />
       <RequestPreviewCard draft={{ ...draft, serviceType, date, location: { ...location, pin } }} />
       <SectionHeader size="small" title={t('estimate.title')} />
       <EstimateCard lat={pin.lat} lng={pin.lng} serviceType={serviceType} />
       <SectionHeader size="small" title={t('review.private')} />
       <Card>
-        <InfoTile
+        <FactRow
           icon="lock-outline"
-          label={t('review.address')}
           value={location.addressText}
           detail={location.addressDetails}
         />

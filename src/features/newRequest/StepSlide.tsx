@@ -1,5 +1,4 @@
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -8,6 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { useColumn } from '@/components';
 import { motion } from '@/theme';
 
 const SLIDE = { duration: motion.transitionDurationMs, easing: Easing.out(Easing.cubic) };
@@ -16,7 +16,7 @@ type StepSlideProps = { stepIndex: number; children: ReactNode };
 
 /** Slides a later step in from the right, and an earlier one from the left. */
 export function StepSlide({ stepIndex, children }: StepSlideProps): ReactElement {
-  const { width } = useWindowDimensions();
+  const { width } = useColumn();
   const previousStepIndex = useRef(stepIndex);
   const offset = useSharedValue(0);
   const style = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() * width }] }));

@@ -15,6 +15,7 @@ import {
 } from '@/components';
 
 import { HairFields } from './HairFields';
+import { PersonCountField } from './PersonCountField';
 import { PhotosField } from './PhotosField';
 import type { DraftPhotos } from './useDraftPhotos';
 import type { RequestForm } from './validation';
@@ -51,6 +52,7 @@ export function WhatStep({ form, draftPhotos }: WhatStepProps): ReactElement {
       />
       <PhotosField form={form} draftPhotos={draftPhotos} />
       <HairFields form={form} />
+      <PersonCountField form={form} />
     </>
   );
 }

@@ -11,6 +11,7 @@ import type {
   PlacePreference,
   RequestInput,
   ServiceType,
+  StylistDetail,
 } from '@/api';
 import type { ValidLocation } from '@/features/places/locationValidation';
 import {
@@ -20,7 +21,7 @@ import {
 } from '@/features/places/pickedLocation';
 
 import { WINDOW_PRESETS } from './schedule';
-import { getStepIndex } from './steps';
+import { getStepIndex, type Step } from './steps';
 
 /** A photo from this device has a draft file. One from a duplicated request has only its upload. */
 export type DraftPhoto =
@@ -105,6 +106,28 @@ export function duplicateRequest(request: ClientRequest): RequestDraft {
     placePreference: request.placePreference,
     travelRadiusKm: request.travelRadiusKm,
   };
+}
+
+export function createEditDraft(request: ClientRequest, step: Step): RequestDraft {
+  return { ...duplicateRequest(request), date: request.date, stepIndex: getStepIndex(step) };
+}
+
+/** Leaves out the template's photos, and its text unless it was written for this professional. */
+export function createDirectDraft(stylist: StylistDetail, country: Country): RequestDraft {
+  const { professional, template, lastVisit } = stylist;
+  return {
+    ...(template ? duplicateRequest(template) : createEmptyDraft(country)),
+    invitedProfessionalId: professional.id,
+    description: (lastVisit && template?.description) ?? '',
+    photos: [],
+  };
+}
+
+/** Compares what the client chose, which excludes the open step and the values derived from the pin. */
+export function hasEdits(draft: RequestDraft, initialDraft: RequestDraft): boolean {
+  const { stepIndex, country, isOutsideCountries, submission } = initialDraft;
+  const choices = { ...draft, stepIndex, country, isOutsideCountries, submission };
+  return JSON.stringify(choices) !== JSON.stringify(initialDraft);
 }
 
 /** Omits the choices that the form hides for the draft's service or place preference. */

@@ -7,11 +7,11 @@ import { migrateDraft, type StoredDraft } from './draftMigration';
 
 const NEW_DRAFT_NAME = 'new';
 
-export type DraftEntry = { key: string; duplicateOf?: string; draft: RequestDraft };
+export type DraftEntry = { key: string; sourceId?: string; draft: RequestDraft };
 
-/** Each duplicated request has its own key, so its draft does not overwrite another. */
-export function getDraftKey(accountId: string, duplicateOf = NEW_DRAFT_NAME): string {
-  return getDraftKeyPrefix(accountId) + duplicateOf;
+/** `sourceId` names a duplicated request or an invited professional, each with a draft of its own. */
+export function getDraftKey(accountId: string, sourceId = NEW_DRAFT_NAME): string {
+  return getDraftKeyPrefix(accountId) + sourceId;
 }
 
 export async function readDraft(draftKey: string): Promise<RequestDraft | null> {
@@ -26,8 +26,7 @@ export async function listDrafts(accountId: string): Promise<DraftEntry[]> {
   for (const key of keys) {
     const name = key.slice(prefix.length);
     const draft = await readDraft(key);
-    if (draft)
-      entries.push({ key, draft, duplicateOf: name === NEW_DRAFT_NAME ? undefined : name });
+    if (draft) entries.push({ key, draft, sourceId: name === NEW_DRAFT_NAME ? undefined : name });
   }
   return entries;
 }

@@ -8,19 +8,11 @@ import { useAppDispatch } from '@/store';
 import { writeRemoved } from '@/store/writes';
 
 import { toRequestInput, type RequestDraft, type ValidDraft } from './draft';
-import { findIncompleteStepIndex } from './steps';
 import { findPostedRequest, getPostWriteId } from './submission';
 import type { DraftPhotos } from './useDraftPhotos';
 import type { DraftStorage } from './useDraftStorage';
+import { FIELD_ALIASES, showIncompleteStep } from './useRequestForm';
 import type { RequestForm } from './validation';
-
-const FIELD_ALIASES = {
-  lat: 'location',
-  lng: 'location',
-  addressText: 'location',
-  addressDetails: 'location',
-  photoIds: 'photos',
-} as const;
 
 type PostRequestOptions = {
   form: RequestForm;
@@ -88,13 +80,6 @@ export function usePostRequest({
     return request;
   }
 
-  function showIncompleteStep(): void {
-    form.setValue(
-      'stepIndex',
-      findIncompleteStepIndex((name) => form.getFieldState(name).invalid),
-    );
-  }
-
   const write = useFormWrite(form, {
     id: writeId,
     label: t('post'),
@@ -107,13 +92,13 @@ export function usePostRequest({
     },
     onError: () => {
       if (form.getValues('submission')) onOutcomeUnknown(form.getValues());
-      else showIncompleteStep();
+      else showIncompleteStep(form);
     },
   });
 
   async function postRequest(): Promise<void> {
     if (await form.trigger()) await write.run();
-    else showIncompleteStep();
+    else showIncompleteStep(form);
   }
 
   return { ...write, run: postRequest };

@@ -17,6 +17,7 @@ export function getNotificationTarget(
   if (conversationId) return { path: `/conversations/${conversationId}` };
   if (appointmentId) return { path: `/appointments/${appointmentId}` };
   if (requestId) return { path: `/${role === 'client' ? 'requests' : 'nearby'}/${requestId}` };
+  if (kind === 'rebooking_reminder') return { path: `/stylists/${professionalId}/book` };
   if (professionalId) return { path: `/professionals/${professionalId}/reviews` };
   if (kind === 'queue_alert') return { path: '/moderator/queue', isTab: true };
   if (kind === 'verification_approved') return { path: '/professional/nearby', isTab: true };

@@ -8,12 +8,14 @@ import {
   Header,
   QueryContent,
   Screen,
+  ScreenFooter,
   Skeleton,
   SkeletonBlock,
   useBottomPadding,
   useRefreshControl,
 } from '@/components';
 import { OfferFooter } from '@/features/bookings/OfferFooter';
+import { BookAgainButton } from '@/features/favourites/BookAgainButton';
 import { PortfolioViewer } from '@/features/portfolio/PortfolioViewer';
 import { useAccount } from '@/store';
 
@@ -101,6 +103,11 @@ export function ProfessionalProfileScreen(): ReactElement {
               </View>
             </ScrollView>
             {requestId && <OfferFooter requestId={requestId} professionalId={professionalId} />}
+            {!requestId && account.role === 'client' && profile.blockId === null && (
+              <ScreenFooter>
+                <BookAgainButton professional={profile} className="flex-1" />
+              </ScreenFooter>
+            )}
             {openPhotoIndex !== null && (
               <PortfolioViewer
                 photos={profile.portfolio}

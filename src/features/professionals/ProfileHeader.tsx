@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PublicProfile } from '@/api';
 import { Header, IconButton, OverflowMenu } from '@/components';
+import { FavouriteButton } from '@/features/favourites/FavouriteButton';
 import { BlockDialog } from '@/features/moderation/BlockDialog';
 import { useOpenReportSheet } from '@/features/moderation/useOpenReportSheet';
 import { useUnblock } from '@/features/moderation/useUnblock';
@@ -49,6 +50,18 @@ export function ProfileHeader({ profile, isCoverVisible }: ProfileHeaderProps): 
     />
   );
 
+  const actions = (
+    <View className="flex-row gap-2">
+      {canBlock && blockId === null && (
+        <FavouriteButton
+          professionalId={profile.id}
+          variant={isTransparent ? 'overlay' : 'tonal'}
+        />
+      )}
+      {menu}
+    </View>
+  );
+
   return (
     <View className={isOnline ? 'absolute inset-x-0 top-0 z-10' : ''}>
       {isTransparent ? (
@@ -59,10 +72,10 @@ export function ProfileHeader({ profile, isCoverVisible }: ProfileHeaderProps): 
             accessibilityLabel={t('common:back')}
             onPress={goBack}
           />
-          {menu}
+          {actions}
         </View>
       ) : (
-        <Header title={profile.displayName} action={menu} />
+        <Header title={profile.displayName} action={actions} />
       )}
       {isBlocking && (
         <BlockDialog

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { RequestSummary } from '@/api';
@@ -8,12 +7,20 @@ import { useFormatters } from '@/i18n';
 import { useNow } from '@/utils/useNow';
 
 import { useRequestLabels } from './useRequestLabels';
+import { useServiceLabel } from './useServiceLabel';
 
 export const SUMMARY_THUMBNAIL_SIZE = 96;
 
 type NearbyRequestSummaryProps = Pick<
   RequestSummary,
-  'serviceType' | 'description' | 'date' | 'timeFrom' | 'timeTo' | 'country' | 'locality'
+  | 'serviceType'
+  | 'personCount'
+  | 'description'
+  | 'date'
+  | 'timeFrom'
+  | 'timeTo'
+  | 'country'
+  | 'locality'
 > & {
   /** A square of `SUMMARY_THUMBNAIL_SIZE`. */
   thumbnail: ReactNode;
@@ -21,7 +28,7 @@ type NearbyRequestSummaryProps = Pick<
   createdAt?: string;
 };
 
-export function RequestAge({ createdAt }: { createdAt: string }): ReactElement {
+function RequestAge({ createdAt }: { createdAt: string }): ReactElement {
   const { formatTimeAgo } = useFormatters();
   const now = useNow();
   return (
@@ -33,15 +40,15 @@ export function RequestAge({ createdAt }: { createdAt: string }): ReactElement {
 
 /** The upper part of NearbyRequestCard, also used in the preview of the request form. */
 export function NearbyRequestSummary(props: NearbyRequestSummaryProps): ReactElement {
-  const { serviceType, description, thumbnail, createdAt } = props;
-  const { t } = useTranslation();
+  const { description, thumbnail, createdAt } = props;
+  const serviceLabel = useServiceLabel(props);
   const { scheduleLabel, locationLabel } = useRequestLabels(props);
   return (
     <View className="flex-row flex-wrap items-start gap-3">
       {thumbnail}
       <RowBody className="gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="heading">{t(`services.${serviceType}`)}</Text>
+          <Text variant="heading">{serviceLabel}</Text>
           {createdAt && <RequestAge createdAt={createdAt} />}
         </View>
         <View className="flex-row items-center gap-1">

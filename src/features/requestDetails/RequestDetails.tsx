@@ -3,33 +3,45 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { RequestSummary } from '@/api';
-import { InfoTile, PLACE_ICONS, ScheduleTiles, Text } from '@/components';
+import { PLACE_ICONS } from '@/components';
 import { useFormatters } from '@/i18n';
 
+import { FactRow } from './FactRow';
 import { HairBadges } from './HairBadges';
+import { RequestText } from './RequestText';
+import { useRequestLabels } from './useRequestLabels';
 
-/** A request's schedule, place preference, description and hair details. */
-export function RequestDetails({ request }: { request: RequestSummary }): ReactElement {
-  const { t } = useTranslation('nearby');
+type RequestDetailsProps = { request: RequestSummary; showsSchedule?: boolean };
+
+/** A request's text, hair details, schedule and place preference, worded for professionals. */
+export function RequestDetails({
+  request,
+  showsSchedule = true,
+}: RequestDetailsProps): ReactElement {
+  const { t } = useTranslation(['nearby', 'rebooking']);
   const { formatDistance } = useFormatters();
-  const { description, placePreference, travelRadiusKm } = request;
+  const { scheduleLabel } = useRequestLabels(request);
+  const { personCount, placePreference, travelRadiusKm } = request;
   return (
     <View className="gap-2.5">
-      <View className="gap-2">
-        <ScheduleTiles {...request} />
-        <InfoTile
-          icon={placePreference === 'either' ? 'swap-horizontal' : PLACE_ICONS[placePreference]}
-          label={t('request.preference')}
-          value={t(`request.preferences.${placePreference}`)}
-          detail={
-            travelRadiusKm === null
-              ? null
-              : t('request.travelRadius', { distance: formatDistance(travelRadiusKm) })
-          }
-        />
-      </View>
-      {description ? <Text variant="bodyLarge">{description}</Text> : null}
+      <RequestText request={request} />
       <HairBadges request={request} />
+      {showsSchedule && <FactRow icon="calendar-outline" value={scheduleLabel} />}
+      {personCount !== null && (
+        <FactRow
+          icon="account-multiple-outline"
+          value={t('rebooking:personCount', { count: personCount })}
+        />
+      )}
+      <FactRow
+        icon={placePreference === 'either' ? 'swap-horizontal' : PLACE_ICONS[placePreference]}
+        value={t(`request.preferences.${placePreference}`)}
+        detail={
+          travelRadiusKm === null
+            ? null
+            : t('request.travelRadius', { distance: formatDistance(travelRadiusKm) })
+        }
+      />
     </View>
   );
 }

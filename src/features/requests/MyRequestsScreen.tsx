@@ -1,36 +1,39 @@
-import { useState, type ReactElement } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { api, usePagedItems, type RequestFilter } from '@/api';
+import { api, LIMITS, usePagedItems, useRemainingPages, type ClientRequest } from '@/api';
 import {
+  CardsSkeleton,
   CompactText,
-  EmptyState,
-  FilterChips,
+  ErrorState,
   Icon,
   Logo,
-  PagedList,
   Screen,
+  ScreenScrollView,
   TabHeader,
   Text,
+  useToastClearance,
+  type ScreenQuery,
 } from '@/components';
-import { DraftCard } from '@/features/newRequest/DraftCard';
-import { useSavedDrafts } from '@/features/newRequest/useSavedDrafts';
+import { useStylists } from '@/features/favourites/useStylists';
 import { InboxButton } from '@/features/notifications/InboxButton';
 import { useAccount } from '@/store';
 import { applyOpacity, useColors } from '@/theme';
+import { getFirstName } from '@/utils/text';
+import { addDays, getToday } from '@/utils/time';
 import { useNow } from '@/utils/useNow';
 
 import { getDayPeriod } from './dayPeriod';
-import { RequestCard } from './RequestCard';
+import { HomeSections } from './HomeSections';
 import { useOpenRequestForm } from './useOpenRequestForm';
 
-const FILTERS = [undefined, 'open', 'booked', 'closed'] as const;
-const FLOATING_BUTTON_SPACE = 56;
+const FLOATING_BUTTON_MARGIN = 24;
 
 function GreetingHeader(): ReactElement {
   const { t } = useTranslation('requests');
-  const [name] = useAccount().displayName.split(' ');
+  const name = getFirstName(useAccount().displayName);
   const period = getDayPeriod(useNow().getHours());
   return (
     <TabHeader
@@ -44,13 +47,18 @@ function GreetingHeader(): ReactElement {
 
 function FloatingButton({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
   const colors = useColors();
+  const reportClearance = useToastClearance(FLOATING_BUTTON_MARGIN);
   return (
     <Pressable
       role="button"
       aria-label={label}
       onPress={onPress}
-      className="absolute bottom-6 right-4 min-h-[50px] max-w-[90%] flex-row items-center gap-2 rounded-full bg-primary px-5 py-2 active:opacity-80"
-      style={{ boxShadow: `0 3px 10px ${applyOpacity(colors.scrim, 0.2)}` }}
+      onLayout={reportClearance}
+      className="absolute right-4 min-h-[50px] max-w-[90%] flex-row items-center gap-2 rounded-full bg-primary px-5 py-2 active:opacity-80"
+      style={{
+        bottom: FLOATING_BUTTON_MARGIN,
+        boxShadow: `0 3px 10px ${applyOpacity(colors.scrim, 0.2)}`,
+      }}
     >
       <Icon name="plus" color="onPrimary" />
       <CompactText>
@@ -62,49 +70,59 @@ function FloatingButton({ label, onPress }: { label: string; onPress: () => void
   );
 }
 
+/** Loads further pages while they may hold a request that is still open. */
+function useRecentRequests(): ScreenQuery<ClientRequest[]> {
+  const query = api.useListRequestPagesInfiniteQuery({});
+  const requests = usePagedItems(query);
+  const earliestDate = addDays(getToday('UTC'), -LIMITS.createRequest.maxLeadDays - 1);
+  const isLastRecent = (requests.at(-1)?.createdAt ?? '') >= earliestDate;
+  useRemainingPages({ ...query, hasNextPage: query.hasNextPage && isLastRecent });
+
+  // Opening a request marks its offers as seen, which sends the client no event.
+  const navigation = useNavigation();
+  const { refetch } = query;
+  const hasNewOffers = requests.some(({ newOfferCount }) => newOfferCount > 0);
+  useEffect(() => {
+    if (hasNewOffers) return navigation.addListener('focus', () => void refetch());
+  }, [hasNewOffers, navigation, refetch]);
+
+  return { ...query, currentData: query.currentData && requests };
+}
+
 export function MyRequestsScreen(): ReactElement {
   const { t } = useTranslation('requests');
-  const [status, setStatus] = useState<RequestFilter>();
-  const query = api.useListRequestPagesInfiniteQuery({ status });
-  const requests = usePagedItems(query);
-  const savedDrafts = useSavedDrafts();
+  const now = useNow();
   const openRequestForm = useOpenRequestForm();
-  const isEmpty = query.currentData !== undefined && requests.length === 0;
-  const postAction = { label: t('post'), onPress: () => openRequestForm() };
+  const query = useRecentRequests();
+  const appointmentsQuery = api.useListAppointmentPagesInfiniteQuery({ period: 'upcoming' });
+  const stylistsQuery = useStylists();
+  const nextAppointment = usePagedItems(appointmentsQuery).find(({ end }) => new Date(end) > now);
+  const hasRequests = query.currentData?.length !== 0;
+  const hasFailed = query.error !== undefined && !query.isFetching;
 
-  const listHeader = (
-    <View className="gap-2.5">
-      {(!isEmpty || status) && (
-        <FilterChips
-          accessibilityLabel={t('filterLabel')}
-          options={FILTERS.map((value) => ({ value, label: t(`filters.${value ?? 'all'}`) }))}
-          value={status}
-          onChange={setStatus}
-        />
-      )}
-      {!status &&
-        savedDrafts.map((savedDraft) => <DraftCard key={savedDraft.key} savedDraft={savedDraft} />)}
-    </View>
-  );
+  function refresh(): Promise<unknown> {
+    return Promise.all([query.refetch(), appointmentsQuery.refetch(), stylistsQuery.refetch()]);
+  }
 
   return (
     <Screen header={<GreetingHeader />} updatedAt={query.fulfilledTimeStamp}>
-      <PagedList
-        query={query}
-        items={requests}
-        renderItem={(request) => <RequestCard request={request} />}
-        header={listHeader}
-        bottomSpace={isEmpty ? 0 : FLOATING_BUTTON_SPACE}
-        emptyState={
-          <EmptyState
-            illustration="barberPole"
-            title={t(`emptyTitles.${status ?? 'all'}`)}
-            message={t('emptyMessage')}
-            action={{ ...postAction, icon: 'plus' }}
-          />
-        }
-      />
-      {!isEmpty && <FloatingButton {...postAction} />}
+      <ScreenScrollView onRefresh={refresh}>
+        <HomeSections
+          requests={query.currentData}
+          nextAppointment={nextAppointment}
+          stylists={stylistsQuery.currentData ?? []}
+          placeholder={
+            hasFailed ? (
+              <ErrorState error={query.error} onRetry={refresh} />
+            ) : (
+              <CardsSkeleton hasTiles={false} />
+            )
+          }
+        />
+        {/* Keeps the last row clear of the floating button. */}
+        {hasRequests && <View className="h-11" />}
+      </ScreenScrollView>
+      {hasRequests && <FloatingButton label={t('post')} onPress={() => openRequestForm()} />}
     </Screen>
   );
 }

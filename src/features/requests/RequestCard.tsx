@@ -3,110 +3,76 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Booking, ClientRequest } from '@/api';
-import {
-  Avatar,
-  Badge,
-  Button,
-  Card,
-  CardButton,
-  Icon,
-  RowBody,
-  ServiceThumbnail,
-  Text,
-} from '@/components';
-import { useFormatters } from '@/i18n';
+import type { ClientRequest } from '@/api';
+import { Badge, Button, Card, CardButton, Divider, ServiceThumbnail, Text } from '@/components';
+import { RepostButton } from '@/features/requestDetails/RepostButton';
+import { useServiceLabel } from '@/features/requestDetails/useServiceLabel';
 import { useNow } from '@/utils/useNow';
 
-import { RequestSchedule } from './RequestSchedule';
-import { getDisplayStatus, STATUS_STYLES } from './requestStatus';
-import { useOpenRequestForm } from './useOpenRequestForm';
+import { BookingRow, InvitationRow, OffersRow } from './RequestCardRows';
+import { getDisplayStatus, STATUS_TONES } from './requestStatus';
+import { useDuplicateRequest } from './useOpenRequestForm';
+import { useRequestSchedule } from './useRequestSchedule';
 
-const AVATAR_SIZE = 28;
-
-function OffersRow({ request }: { request: ClientRequest }): ReactElement {
-  const { t } = useTranslation(['common', 'requests']);
-  const { formatPrice } = useFormatters();
-  const { bidders, offerCount, lowestPriceCents } = request;
-  return (
-    <View className="min-h-7 flex-row items-center gap-2">
-      {lowestPriceCents === null ? (
-        <>
-          <Icon name="tag-outline" size={18} color="textSecondary" />
-          <Text color="textSecondary" className="flex-1">
-            {offerCount === 0
-              ? t('noOffersYet')
-              : t('requests:noAcceptableOffers', { count: offerCount })}
-          </Text>
-        </>
-      ) : (
-        <>
-          <View className="flex-row pl-1.5">
-            {bidders.map(({ displayName, avatar }, index) => (
-              <View key={index} className="-ml-1.5">
-                <Avatar name={displayName} image={avatar} size={AVATAR_SIZE} shape="circle" />
-              </View>
-            ))}
-          </View>
-          <Text color="textSecondary" className="flex-1">
-            <Text variant="label">{t('offerCount', { count: offerCount })}</Text>{' '}
-            {t('requests:fromPrice', { count: offerCount, price: formatPrice(lowestPriceCents) })}
-          </Text>
-        </>
-      )}
-      <Icon name="chevron-right" />
-    </View>
-  );
-}
-
-function BookingRow({ booking }: { booking: Booking }): ReactElement {
-  const { formatPrice } = useFormatters();
-  const { displayName, avatar } = booking.professional;
-  return (
-    <View className="flex-row items-center gap-2">
-      <Avatar name={displayName} image={avatar} size={AVATAR_SIZE} shape="circle" />
-      <View className="flex-1 flex-row gap-1">
-        <Text variant="label" numberOfLines={1} className="shrink">
-          {displayName}
-        </Text>
-        <Text color="textSecondary" className="shrink-0">
-          · {formatPrice(booking.priceCents)}
-        </Text>
-      </View>
-      <Icon name="chevron-right" />
-    </View>
-  );
+function renderProgressRow(request: ClientRequest): ReactElement | null {
+  const { status, offerCount, invitation, booking } = request;
+  if (status === 'open' && offerCount > 0) return <OffersRow request={request} />;
+  if (invitation) return <InvitationRow invitation={invitation} />;
+  return booking?.isCancelled === false ? <BookingRow booking={booking} /> : null;
 }
 
 export const RequestCard = memo(function RequestCard({ request }: { request: ClientRequest }) {
   const { t } = useTranslation(['common', 'requests']);
-  const openRequestForm = useOpenRequestForm();
+  const duplicateRequest = useDuplicateRequest(request);
+  const serviceLabel = useServiceLabel(request);
+  const scheduleLabel = useRequestSchedule(request);
   const status = getDisplayStatus(request, useNow());
-  const { accent, tone, icon } = STATUS_STYLES[status];
+  const progressRow = renderProgressRow(request);
+  const { actions, offerCount } = request;
+  const offerLabel = offerCount > 0 ? t('offerCount', { count: offerCount }) : t('noOffersYet');
+  // An open request's progress row has the count, and a closed one without offers needs none.
+  const showsOfferLabel = status === 'open' ? !progressRow : offerCount > 0;
   return (
-    <Card accent={accent} testID="request-card">
+    <Card testID="request-card">
       <CardButton onPress={() => router.push(`/requests/${request.id}`)}>
-        <View className="flex-row flex-wrap items-center gap-3">
-          <ServiceThumbnail serviceType={request.serviceType} photo={request.photos[0]} />
-          <RowBody>
-            <Text variant="heading">{t(`services.${request.serviceType}`)}</Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {request.locality}
-            </Text>
-          </RowBody>
-          <Badge label={t(`requests:statuses.${status}`)} tone={tone} icon={icon} />
+        <View className="flex-row items-center gap-3">
+          <ServiceThumbnail serviceType={request.serviceType} photo={request.photos[0]} size={56} />
+          <View className="flex-1">
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+              <Text variant="heading" className="shrink">
+                {serviceLabel}
+              </Text>
+              <Badge label={t(`requests:statuses.${status}`)} tone={STATUS_TONES[status]} />
+            </View>
+            <Text color="textSecondary">{scheduleLabel}</Text>
+            <View className="flex-row gap-1">
+              <Text variant="caption" color="textSecondary" numberOfLines={1} className="shrink">
+                {request.locality}
+              </Text>
+              {showsOfferLabel && (
+                <Text variant="caption" color="textSecondary" className="shrink-0">
+                  ·{' '}
+                  <Text variant="captionBold" color="textSecondary">
+                    {offerLabel}
+                  </Text>
+                </Text>
+              )}
+            </View>
+          </View>
         </View>
-        <RequestSchedule request={request} />
-        {status === 'open' && <OffersRow request={request} />}
-        {request.booking?.isCancelled === false && <BookingRow booking={request.booking} />}
+        {progressRow && <Divider />}
+        {progressRow}
       </CardButton>
-      {status !== 'booked' && request.actions.includes('duplicate') && (
+      {actions.includes('repost') && (
+        <RepostButton requestId={request.id} variant="tonal" size="small" />
+      )}
+      {status !== 'booked' && actions.includes('duplicate') && !actions.includes('repost') && (
         <Button
           variant="text"
           size="small"
           icon="refresh"
           label={t('postAgain')}
-          onPress={() => openRequestForm(request.id)}
+          onPress={duplicateRequest}
           className="-my-2 -ml-2 self-start"
         />
       )}

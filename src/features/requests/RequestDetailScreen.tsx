@@ -18,13 +18,14 @@ import { useReceivedOffers } from '@/features/bookings/useReceivedOffers';
 import { RequestQuestions } from '@/features/messages/RequestQuestions';
 import { useClientRequest } from '@/features/requestDetails/useClientRequest';
 
+import { InvitationCard } from './InvitationCard';
 import { NoOffersAdvice } from './NoOffersAdvice';
-import { RequestMenu } from './RequestMenu';
+import { RequestHeader } from './RequestHeader';
 import { RequestOutcome } from './RequestOutcome';
 import { RequestSummaryCard } from './RequestSummaryCard';
 
 export function RequestDetailScreen(): ReactElement {
-  const { t } = useTranslation(['common', 'requests']);
+  const { t } = useTranslation('requests');
   const { requestId } = useLocalSearchParams<{ requestId: string }>();
   const requestQuery = useClientRequest(requestId);
   const { query: offersQuery, offers } = useReceivedOffers(requestId);
@@ -39,13 +40,10 @@ export function RequestDetailScreen(): ReactElement {
     <Screen
       updatedAt={requestQuery.fulfilledTimeStamp}
       header={
-        <Header
-          title={loadedRequest ? t(`services.${loadedRequest.serviceType}`) : t('requests:request')}
-          action={loadedRequest && <RequestMenu request={loadedRequest} />}
-        />
+        loadedRequest ? <RequestHeader request={loadedRequest} /> : <Header title={t('request')} />
       }
     >
-      <QueryContent query={requestQuery}>
+      <QueryContent query={requestQuery} skeleton={<CardsSkeleton hasTiles={false} />}>
         {(request) => (
           <>
             <PagedList
@@ -55,8 +53,11 @@ export function RequestDetailScreen(): ReactElement {
               skeleton={<CardsSkeleton count={2} hasTiles={false} />}
               header={
                 <View className="gap-2.5">
-                  <RequestSummaryCard request={request} />
                   <RequestOutcome request={request} />
+                  {request.invitation && (
+                    <InvitationCard requestId={requestId} invitation={request.invitation} />
+                  )}
+                  <RequestSummaryCard request={request} />
                   <RequestQuestions requestId={requestId} />
                   <OffersToolbar
                     requestId={requestId}
@@ -70,12 +71,17 @@ export function RequestDetailScreen(): ReactElement {
                 <OfferCard
                   offer={offer}
                   country={request.country}
+                  isFirst={offer === sortedOffers[0]}
                   isLowestPrice={cheapestOffers.includes(offer)}
                   onAccept={setOfferToAccept}
                 />
               )}
               emptyState={
-                request.status === 'open' ? <NoOffersAdvice request={request} /> : <View />
+                request.actions.includes('edit') && !request.invitation ? (
+                  <NoOffersAdvice request={request} />
+                ) : (
+                  <View />
+                )
               }
             />
             {offerToAccept && (

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { api, useOnlineGuard, useWrite, type ClientRequest } from '@/api';
 import { ConfirmDialog, OverflowMenu } from '@/components';
 
-import { useOpenRequestForm } from './useOpenRequestForm';
+import { useDuplicateRequest, useOpenRequestEditor } from './useOpenRequestForm';
 
 export function RequestMenu({ request }: { request: ClientRequest }): ReactElement {
-  const { t } = useTranslation(['requests', 'common']);
+  const { t } = useTranslation(['requests', 'common', 'rebooking']);
   const guardOnline = useOnlineGuard();
-  const openRequestForm = useOpenRequestForm();
+  const duplicateRequest = useDuplicateRequest(request);
+  const openEditor = useOpenRequestEditor(request.id);
   const [isConfirming, setIsConfirming] = useState(false);
   const [cancelRequest] = api.useCancelRequestMutation();
   const cancellation = useWrite({
@@ -25,10 +26,20 @@ export function RequestMenu({ request }: { request: ClientRequest }): ReactEleme
     <>
       <OverflowMenu
         items={[
+          request.actions.includes('edit') && {
+            icon: 'pencil-outline',
+            label: t('rebooking:edit.action'),
+            onPress: () => openEditor(),
+          },
+          request.actions.includes('amend') && {
+            icon: 'pencil-outline',
+            label: t('rebooking:amend.action'),
+            onPress: () => openEditor(),
+          },
           request.actions.includes('duplicate') && {
             icon: 'refresh',
             label: t('common:postAgain'),
-            onPress: () => openRequestForm(request.id),
+            onPress: duplicateRequest,
           },
           canCancel && {
             icon: 'close-circle-outline',

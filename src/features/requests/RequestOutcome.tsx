@@ -3,39 +3,40 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ClientRequest } from '@/api';
-import { Button, Card, Text } from '@/components';
+import { Button, HeroCard, Text } from '@/components';
+import { RepostButton } from '@/features/requestDetails/RepostButton';
 import { useNow } from '@/utils/useNow';
 
 import { getDisplayStatus } from './requestStatus';
-import { useOpenRequestForm } from './useOpenRequestForm';
+import { useDuplicateRequest } from './useOpenRequestForm';
 
-/** The final status of a closed request, with buttons for its appointment and for duplicating it. */
+/** The final status of a closed request, with buttons for its appointment and for posting again. */
 export function RequestOutcome({ request }: { request: ClientRequest }): ReactElement | null {
-  const { t } = useTranslation(['requests', 'common']);
-  const openRequestForm = useOpenRequestForm();
+  const { t } = useTranslation(['requests', 'common', 'rebooking']);
+  const duplicateRequest = useDuplicateRequest(request);
   const status = getDisplayStatus(request, useNow());
-  const { booking } = request;
+  const { booking, actions } = request;
+  const canRepost = actions.includes('repost');
   if (status === 'open') return null;
   return (
-    <Card>
-      <Text variant="bodyLarge">
-        {t(`outcomes.${status}`, { name: booking?.professional.displayName })}
+    <HeroCard>
+      <Text variant="heading" color="onSecondary">
+        {canRepost
+          ? t('rebooking:repost.message')
+          : t(`outcomes.${status}`, { name: booking?.professional.displayName })}
       </Text>
-      {status !== 'booked' && request.actions.includes('duplicate') && (
-        <Button
-          icon="refresh"
-          label={t('common:postAgain')}
-          onPress={() => openRequestForm(request.id)}
-        />
+      {canRepost && <RepostButton requestId={request.id} />}
+      {!canRepost && status !== 'booked' && actions.includes('duplicate') && (
+        <Button icon="refresh" label={t('common:postAgain')} onPress={duplicateRequest} />
       )}
       {booking && (
         <Button
-          variant={status === 'booked' ? 'primary' : 'secondary'}
+          variant={status === 'booked' ? 'primary' : 'onHero'}
           icon="calendar-check"
           label={t('common:viewAppointment')}
           onPress={() => router.push(`/appointments/${booking.appointmentId}`)}
         />
       )}
-    </Card>
+    </HeroCard>
   );
 }

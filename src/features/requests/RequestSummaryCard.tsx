@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import type { ClientRequest } from '@/api';
-import { Badge, Card, Icon, InfoTile, PhotoStrip, Text } from '@/components';
+import { Badge, Button, Card, Divider, Icon, PhotoStrip, Text } from '@/components';
+import { FactRow } from '@/features/requestDetails/FactRow';
 import { HairBadges } from '@/features/requestDetails/HairBadges';
+import { RequestText } from '@/features/requestDetails/RequestText';
 import { useFormatters } from '@/i18n';
 import { useNow } from '@/utils/useNow';
 
-import { RequestSchedule } from './RequestSchedule';
-import { getDisplayStatus, STATUS_STYLES } from './requestStatus';
+import { getDisplayStatus, STATUS_TONES } from './requestStatus';
+import { useOpenRequestEditor } from './useOpenRequestForm';
+import { useRequestSchedule } from './useRequestSchedule';
 
 type RequestProps = { request: ClientRequest };
 
@@ -17,14 +20,13 @@ function StatusRow({ request }: RequestProps): ReactElement {
   const { t } = useTranslation('requests');
   const { formatDate } = useFormatters();
   const status = getDisplayStatus(request, useNow());
-  const { tone, icon } = STATUS_STYLES[status];
   const label =
     status === 'open'
       ? t('openUntil', { day: formatDate(request.date), time: request.timeTo })
       : t(`statuses.${status}`);
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-      <Badge label={label} tone={tone} icon={icon} />
+    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      <Badge label={label} tone={STATUS_TONES[status]} />
       {request.notifiedCount ? (
         <Text variant="caption" color="textSecondary">
           {t('notifiedCount', { count: request.notifiedCount })}
@@ -34,19 +36,35 @@ function StatusRow({ request }: RequestProps): ReactElement {
   );
 }
 
-function AddressTile({ request }: RequestProps): ReactElement {
-  const { t } = useTranslation('requests');
+function ExpandedDetails({ request }: RequestProps): ReactElement {
+  const { t } = useTranslation(['requests', 'rebooking']);
   const { formatDistance } = useFormatters();
-  const { placePreference, travelRadiusKm } = request;
-  const preference = t(`placePreferences.${placePreference}`);
+  const openEditor = useOpenRequestEditor(request.id);
+  const { placePreference, travelRadiusKm, addressDetails, actions } = request;
   const radius = travelRadiusKm && t('travelRadius', { distance: formatDistance(travelRadiusKm) });
+  const placeDetails = [addressDetails, t(`placePreferences.${placePreference}`), radius];
+  const editKind = (['edit', 'amend'] as const).find((action) => actions.includes(action));
   return (
-    <InfoTile
-      icon="map-marker"
-      label={radius ? `${preference} · ${radius}` : preference}
-      value={request.addressText ?? request.locality}
-      detail={request.addressDetails}
-    />
+    <>
+      <Divider />
+      <PhotoStrip photos={request.photos} size={64} />
+      <RequestText request={request} />
+      <HairBadges request={request} />
+      <FactRow
+        icon="map-marker-outline"
+        value={request.addressText ?? request.locality}
+        detail={placeDetails.filter(Boolean).join(' · ')}
+      />
+      {editKind && (
+        <Button
+          variant="tonal"
+          size="small"
+          icon="pencil-outline"
+          label={t(`rebooking:${editKind}.action`)}
+          onPress={openEditor}
+        />
+      )}
+    </>
   );
 }
 
@@ -54,40 +72,27 @@ function AddressTile({ request }: RequestProps): ReactElement {
 export function RequestSummaryCard({ request }: RequestProps): ReactElement {
   const { t } = useTranslation('requests');
   const [isExpanded, setIsExpanded] = useState(request.offerCount === 0);
-  const { photos, description } = request;
-  const { accent } = STATUS_STYLES[getDisplayStatus(request, useNow())];
+  const scheduleLabel = useRequestSchedule(request);
   return (
-    <Card accent={accent}>
-      <StatusRow request={request} />
-      <RequestSchedule request={request} />
-      {(photos.length > 0 || description !== '') && (
-        <View className={`gap-2 ${isExpanded ? '' : 'flex-row flex-wrap items-center'}`}>
-          <PhotoStrip photos={photos} size={isExpanded ? 72 : 48} />
-          {description !== '' && (
-            <Text
-              color={isExpanded ? 'text' : 'textSecondary'}
-              numberOfLines={isExpanded ? undefined : 2}
-              className={isExpanded ? '' : 'min-w-36 flex-1'}
-            >
-              {description}
-            </Text>
-          )}
-        </View>
-      )}
-      {isExpanded && <HairBadges request={request} />}
-      {isExpanded && <AddressTile request={request} />}
+    <Card>
       <Pressable
         role="button"
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-        className="-my-2.5 min-h-11 flex-row items-center gap-1 active:opacity-60"
+        className="gap-1 active:opacity-60"
       >
-        <Text variant="caption" color="textSecondary" numberOfLines={1} className="flex-1">
-          {request.locality}
-        </Text>
-        <Text variant="captionBold">{t(isExpanded ? 'hideDetails' : 'showDetails')}</Text>
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
+        <View className="flex-row items-center gap-1">
+          <Text variant="heading" className="flex-1">
+            {scheduleLabel}
+          </Text>
+          <Text variant="captionBold" color="textSecondary">
+            {t(isExpanded ? 'hideDetails' : 'showDetails')}
+          </Text>
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />
+        </View>
+        <StatusRow request={request} />
       </Pressable>
+      {isExpanded && <ExpandedDetails request={request} />}
     </Card>
   );
 }

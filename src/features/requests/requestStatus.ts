@@ -1,18 +1,15 @@
 import type { ClientRequest, RequestStatus } from '@/api';
-import type { CardAccent, IconName, Tone } from '@/components';
+import type { Tone } from '@/components';
 
 type DisplayStatus = RequestStatus | 'appointmentCancelled' | 'appointmentEnded';
 
-export const STATUS_STYLES: Record<
-  DisplayStatus,
-  { accent: CardAccent; tone: Tone; icon?: IconName }
-> = {
-  open: { accent: 'primary', tone: 'warning', icon: 'timer-sand' },
-  booked: { accent: 'success', tone: 'success', icon: 'check' },
-  cancelled: { accent: 'neutral', tone: 'neutral' },
-  expired: { accent: 'neutral', tone: 'neutral' },
-  appointmentCancelled: { accent: 'neutral', tone: 'neutral' },
-  appointmentEnded: { accent: 'neutral', tone: 'neutral', icon: 'history' },
+export const STATUS_TONES: Record<DisplayStatus, Tone> = {
+  open: 'warning',
+  booked: 'success',
+  cancelled: 'neutral',
+  expired: 'neutral',
+  appointmentCancelled: 'neutral',
+  appointmentEnded: 'neutral',
 };
 
 /** A request keeps the status `booked` after its appointment is cancelled or has ended. */
@@ -20,4 +17,9 @@ export function getDisplayStatus({ status, booking }: ClientRequest, now: Date):
   if (!booking) return status;
   if (booking.isCancelled) return 'appointmentCancelled';
   return new Date(booking.end) <= now ? 'appointmentEnded' : status;
+}
+
+/** Whether the client still has something to decide: an offer, or a repost. */
+export function needsDecision({ status, actions }: ClientRequest): boolean {
+  return status === 'open' || actions.includes('repost');
 }

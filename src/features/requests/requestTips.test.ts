@@ -1,4 +1,4 @@
-import { listTips } from './requestTips';
+import { listTips, widenWindow } from './requestTips';
 
 const REQUEST: Parameters<typeof listTips>[0] = {
   notifiedCount: 4,
@@ -16,4 +16,11 @@ test.each<[Partial<typeof REQUEST>, string[]]>([
   [{ notifiedCount: 0, photos: [] }, ['nearestTown']],
 ])('a request with %j gets the tips %j', (overrides, expectedTips) => {
   expect(listTips({ ...REQUEST, ...overrides })).toEqual(expectedTips);
+});
+
+test('widening keeps an end that lies outside the usual day', () => {
+  expect(widenWindow({ timeFrom: '07:00', timeTo: '08:00' })).toEqual({
+    timeFrom: '07:00',
+    timeTo: '21:00',
+  });
 });

@@ -1,4 +1,5 @@
 import type { ClientRequest } from '@/api';
+import { WINDOW_PRESETS } from '@/features/newRequest/schedule';
 
 const MIN_WIDE_WINDOW_MINUTES = 180;
 
@@ -9,11 +10,13 @@ type TipInput = Pick<
   'notifiedCount' | 'timeFrom' | 'timeTo' | 'photos' | 'placePreference'
 >;
 
+type RequestWindow = Pick<ClientRequest, 'timeFrom' | 'timeTo'>;
+
 function toMinutes(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
-/** Returns the changes that raise the probability of an offer on a duplicate of `request`. */
+/** Returns the changes that raise the probability of an offer on `request`. */
 export function listTips(request: TipInput): Tip[] {
   if (request.notifiedCount === 0) return ['nearestTown'];
   const tips: Tip[] = [];
@@ -22,4 +25,13 @@ export function listTips(request: TipInput): Tip[] {
   if (request.photos.length === 0) tips.push('photo');
   if (request.placePreference !== 'either') tips.push('eitherPlace');
   return tips;
+}
+
+/** Extends the window to cover the whole day's preset. */
+export function widenWindow({ timeFrom, timeTo }: RequestWindow): RequestWindow {
+  const { anyTime } = WINDOW_PRESETS;
+  return {
+    timeFrom: timeFrom < anyTime.timeFrom ? timeFrom : anyTime.timeFrom,
+    timeTo: timeTo > anyTime.timeTo ? timeTo : anyTime.timeTo,
+  };
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '@/testing/interactions';
 import { createRequestWithOffers, THREE_OFFERS } from '@/testing/offers';
@@ -19,14 +19,31 @@ describe('My requests', () => {
     expect(await screen.findByText('3 offers from €40')).toBeVisible();
   });
 
-  test('the Closed filter excludes open requests', async () => {
+  test('a service tile opens the form with that service', async () => {
+    await renderApp({ actor: await testApi.createClient() });
+
+    await pressButton('Colour');
+
+    expect(await screen.findByRole('radio', { name: 'Colour' })).toBeChecked();
+  });
+
+  test('the next appointment leads', async () => {
     const client = await testApi.createClient();
-    await testApi.createRequest(client);
+    await testApi.createAppointment(client, await testApi.createProfessional());
+
     await renderApp({ actor: client });
 
-    fireEvent.press(await screen.findByRole('radio', { name: 'Closed' }));
+    expect(await screen.findByTestId('next-appointment')).toHaveTextContent(/Cut with Sofia.*Move/);
+  });
 
-    expect(await screen.findByText('No closed requests')).toBeVisible();
+  test('a closed request is one tap away', async () => {
+    const { client, path } = await createRequestWithOffers(testApi, []);
+    await testApi.send(client, 'POST', `/v1${path}/cancel`);
+    await renderApp({ actor: client });
+
+    await pressButton('Earlier requests');
+
+    expect(await screen.findByTestId('request-card')).toHaveTextContent(/Cut.*Cancelled/);
   });
 });
 

@@ -51,6 +51,7 @@ function migrateClientRequest(request: V1.ClientRequest): Api.ClientRequest {
     ...migrateRequestSummary(request),
     invitedProfessionalId: null,
     invitation: null,
+    newOfferCount: 0,
   };
 }
 

@@ -34,6 +34,7 @@ const PERSISTED_ENDPOINTS = new Set<string>([
   'listRequestPages',
   'listReviewPages',
   'listSentOfferPages',
+  'listStylistPages',
 ] satisfies EndpointName[]);
 
 export type Entry = NonNullable<CachedQueries[string]> & { endpointName: string };

@@ -16,6 +16,7 @@ import pickers from './pickers.json';
 import places from './places.json';
 import professionals from './professionals.json';
 import profileEditor from './profileEditor.json';
+import rebooking from './rebooking.json';
 import requests from './requests.json';
 import results from './results.json';
 import reschedules from './reschedules.json';
@@ -44,6 +45,7 @@ export const el = {
   places,
   professionals,
   profileEditor,
+  rebooking,
   requests,
   results,
   reschedules,

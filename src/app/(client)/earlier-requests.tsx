@@ -1,0 +1,1 @@
+export { EarlierRequestsScreen as default } from '@/features/requests/EarlierRequestsScreen';

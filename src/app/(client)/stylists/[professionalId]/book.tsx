@@ -1,0 +1,1 @@
+export { DirectRequestScreen as default } from '@/features/newRequest/DirectRequestScreen';

@@ -1,0 +1,1 @@
+export { StylistsScreen as default } from '@/features/favourites/StylistsScreen';

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useOnlineGuard } from '@/api';
+import { Card, Chip, Text } from '@/components';
+import { useFormatters } from '@/i18n';
+import { useAccount } from '@/store';
+import { TIME_ZONES, toWallClock } from '@/utils/time';
+
+import { useStylist } from './useStylists';
+import { REMINDER_WEEK_COUNTS, useStylistSettings } from './useStylistSettings';
+
+type RebookingReminderProps = { professionalId: string; appointmentStart: string };
+
+/** Shown on the client's last visit to the professional. Pressing the chosen chip clears it. */
+export function RebookingReminder({
+  professionalId,
+  appointmentStart,
+}: RebookingReminderProps): ReactElement | null {
+  const { t } = useTranslation(['rebooking', 'errors']);
+  const { formatLongDate } = useFormatters();
+  const guardOnline = useOnlineGuard();
+  const timeZone = TIME_ZONES[useAccount().country];
+  const stylist = useStylist(professionalId);
+  const [{ reminderWeekCount }, saveChanges] = useStylistSettings(
+    professionalId,
+    t('reminder.title'),
+  );
+  if (stylist?.lastVisit?.start !== appointmentStart) return null;
+  const dueDate = stylist.reminder && toWallClock(stylist.reminder.dueAt, timeZone).date;
+  return (
+    <Card className="gap-1 p-3">
+      <Text role="heading" variant="subheading">
+        {t('reminder.title')}
+      </Text>
+      <Text color="textSecondary" aria-live="polite">
+        {dueDate ? t('reminder.set', { date: formatLongDate(dueDate) }) : t('reminder.unset')}
+      </Text>
+      <View role="group" aria-label={t('reminder.title')} className="flex-row flex-wrap gap-x-2">
+        {REMINDER_WEEK_COUNTS.map((count) => (
+          <Chip
+            key={count}
+            role="checkbox"
+            label={t('reminder.weekCount', { count })}
+            isSelected={count === reminderWeekCount}
+            onPress={() =>
+              guardOnline(t('errors:codes.offline'), () =>
+                saveChanges({ reminderWeekCount: count === reminderWeekCount ? null : count }),
+              )
+            }
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}

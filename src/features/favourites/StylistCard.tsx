@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Stylist } from '@/api';
+import { Button, Card, CardButton, RowBody } from '@/components';
+import { getFirstName } from '@/utils/text';
+
+import { StylistSummary } from './StylistSummary';
+import { useOpenDirectRequestForm } from './useOpenDirectRequestForm';
+
+export function StylistCard({ stylist }: { stylist: Stylist }): ReactElement {
+  const { t } = useTranslation('rebooking');
+  const openDirectRequestForm = useOpenDirectRequestForm();
+  const { id, displayName } = stylist.professional;
+  const key = stylist.lastVisit ? 'bookAgain' : 'book';
+  return (
+    <Card testID="stylist-card" className="flex-row flex-wrap items-center gap-2 p-3">
+      <RowBody>
+        <CardButton onPress={() => router.push(`/professionals/${id}`)}>
+          <StylistSummary stylist={stylist} />
+        </CardButton>
+      </RowBody>
+      <Button
+        variant="tonal"
+        size="small"
+        label={t(key)}
+        accessibilityLabel={t(`${key}Named`, { name: getFirstName(displayName) })}
+        onPress={() => openDirectRequestForm(id)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ProfessionalRequest } from '@/api';
+import { Badge, HeroCard, Text } from '@/components';
+import { useRequestLabels } from '@/features/requestDetails/useRequestLabels';
+import { useServiceLabel } from '@/features/requestDetails/useServiceLabel';
+
+import { DeclineButton } from './DeclineButton';
+import { InvitationBadges } from './InvitationBadges';
+
+/** `offerCount` includes the professional's own offer unless it was withdrawn. */
+function countOtherOffers({ offerCount, ownOffer }: ProfessionalRequest): number {
+  return ownOffer && ownOffer.status !== 'withdrawn' ? offerCount - 1 : offerCount;
+}
+
+/** What is asked for and when, and how many others have answered. */
+export function RequestHero({ request }: { request: ProfessionalRequest }): ReactElement {
+  const { t } = useTranslation('nearby');
+  const { scheduleLabel } = useRequestLabels(request);
+  const serviceLabel = useServiceLabel(request);
+  const count = countOtherOffers(request);
+  return (
+    <HeroCard className="gap-2 p-4">
+      <InvitationBadges request={request} />
+      <View>
+        <Text role="heading" variant="subheading" color="onSecondary">
+          {serviceLabel}
+        </Text>
+        <Text variant="title" color="onSecondary">
+          {scheduleLabel}
+        </Text>
+        {!request.isDirect && (
+          <Text color="onSecondaryMuted">
+            {count > 0 ? t('request.otherOfferCount', { count }) : t('request.noOtherOffers')}
+          </Text>
+        )}
+      </View>
+      {request.hasScheduleFit && (
+        <View className="flex-row">
+          <Badge tone="success" icon="calendar-check-outline" label={t('scheduleFit')} />
+        </View>
+      )}
+      {request.actions.includes('decline') && <DeclineButton requestId={request.id} />}
+    </HeroCard>
+  );
+}

@@ -1,0 +1,108 @@
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  api,
+  getFieldErrorMessage,
+  LIMITS,
+  useOnlineGuard,
+  useWrite,
+  type ClientRequest,
+} from '@/api';
+import {
+  Button,
+  Card,
+  ScreenFooter,
+  ScreenScrollView,
+  Text,
+  TextField,
+  UnsavedChangesGuard,
+} from '@/components';
+import { RequestText } from '@/features/requestDetails/RequestText';
+import { goBack } from '@/utils/navigation';
+import { countCharacters } from '@/utils/text';
+
+import { createEditDraft } from './draft';
+import { FailedUploads } from './FailedUploads';
+import { PhotosField } from './PhotosField';
+import { useEditedPhotos } from './useEditedPhotos';
+import { useRequestForm } from './useRequestForm';
+
+const { maxNoteLength } = LIMITS.updateRequest;
+
+type AmendRequestFormProps = { request: ClientRequest; opensPicker: boolean };
+
+/** Adds a note or photos, and leaves what the offers have priced as it is. */
+export function AmendRequestForm({ request, opensPicker }: AmendRequestFormProps): ReactElement {
+  const { t } = useTranslation(['rebooking', 'errors']);
+  const guardOnline = useOnlineGuard();
+  // A refetch after a lost response has the new note, which a retry must not add again.
+  const [source] = useState(request);
+  const [note, setNote] = useState('');
+  const form = useRequestForm(createEditDraft(source, 'what'));
+  const photos = useEditedPhotos(form);
+  const photoCount = useWatch({ control: form.control, name: 'photos' }).length;
+  const noteLength = countCharacters(note);
+  const isDirty = noteLength > 0 || photoCount > source.photos.length;
+  const [updateRequest] = api.useUpdateRequestMutation();
+  const save = useWrite({
+    id: `request:${source.id}`,
+    label: t('amend.save'),
+    successMessage: t('edit.done'),
+    send: async (_input: void, idempotencyKey) =>
+      updateRequest({
+        requestId: source.id,
+        requestUpdate: {
+          notes: noteLength > 0 ? [...source.notes, note] : source.notes,
+          photoIds: await photos.uploadPhotos(),
+        },
+        'Idempotency-Key': idempotencyKey,
+      }).unwrap(),
+    onSuccess: goBack,
+  });
+  const isSaving = save.isRunning || save.hasSucceeded;
+
+  return (
+    <>
+      <UnsavedChangesGuard isDirty={isDirty} isSaving={isSaving} />
+      <ScreenScrollView>
+        {request.offerCount > 0 && <Text color="textSecondary">{t('amend.hint')}</Text>}
+        <View pointerEvents={isSaving ? 'none' : 'auto'} className="gap-3">
+          <FailedUploads form={form} draftPhotos={photos} />
+          {(source.description !== '' || source.notes.length > 0) && (
+            <Card>
+              <RequestText request={source} />
+            </Card>
+          )}
+          {source.notes.length < LIMITS.RequestUpdate.notes.maxItems && (
+            <TextField
+              multiline
+              label={t('amend.note')}
+              value={note}
+              onChangeText={setNote}
+              characterLimit={maxNoteLength}
+              error={noteLength > maxNoteLength ? getFieldErrorMessage('too_long') : undefined}
+            />
+          )}
+          <PhotosField
+            form={form}
+            draftPhotos={photos}
+            fixedCount={source.photos.length}
+            opensPicker={opensPicker}
+          />
+        </View>
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button
+          label={t('amend.save')}
+          isDisabled={!isDirty || noteLength > maxNoteLength}
+          isLoading={isSaving}
+          onPress={() => guardOnline(t('errors:codes.offline'), save.run)}
+          className="flex-1"
+        />
+      </ScreenFooter>
+    </>
+  );
+}
