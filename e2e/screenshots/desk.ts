@@ -1,3 +1,5 @@
+import type { OpenReport } from '@/api';
+
 import { expect, test } from '../support/screenshotFixtures';
 
 test('the overview and an account', async ({ app, testApi, t, capture }) => {
@@ -32,4 +34,19 @@ test('the overview without requests', async ({ app, testApi, t, capture }) => {
   await app.openTab(t('tabs.overview'));
   await expect(app.getText(t('desk:overview.emptyTitle'))).toBeVisible();
   await capture('overview-empty');
+});
+
+test('reports on people and appointments', async ({ app, testApi, t, capture }) => {
+  await app.open('/moderator/settings', testApi.moderator!);
+  await app.page.route('**/v1/moderation/reports*', async (route) => {
+    const { items }: { items: OpenReport[] } = await (await route.fetch()).json();
+    const reports = ['appointment', 'person'].map((type) =>
+      items.findLast(({ targetType }) => targetType === type),
+    );
+    await route.fulfill({ json: { items: reports, nextCursor: null } });
+  });
+  await app.openTab(t('tabs.queue'));
+  await app.page.getByRole('radio', { name: t('moderation:lists.reports.label') }).click();
+  await expect(app.getButton(t('moderation:decisions.handle.label'))).toBeVisible();
+  await capture('queue-conduct-reports');
 });

@@ -6,6 +6,7 @@ from sqlalchemy import Select, select
 
 from dev.demo.content import MODERATION_REASONS
 from dev.demo.market import Market
+from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.enums import DecisionReason
 from koupe.moderation.models import ReportTargetType
 from koupe.moderation.reports import create_report, hide_item
@@ -19,7 +20,7 @@ from koupe.requests.models import Request
 from koupe.reviews.models import Review
 from koupe.users.models import User
 
-REPORT_INTERVAL = timedelta(minutes=50)
+REPORT_INTERVAL = timedelta(minutes=40)
 
 
 def seed_moderation(market: Market, moderator: User) -> None:
@@ -52,12 +53,18 @@ def _create_open_reports(market: Market) -> None:
     replies = select(Review.id).where(
         Review.professional_id == professionals["cutter"].id, Review.reply_text.is_not(None)
     )
+    people = select(User.id).filter_by(id=professionals["newcomer"].id)
+    appointments = select(Appointment.id).filter_by(
+        client_id=clients["centre"].id, status=AppointmentStatus.COMPLETED
+    )
     for reporter, target_type, target_ids in (
         (professionals["stylist"], ReportTargetType.REQUEST, requests),
         (clients["parent"], ReportTargetType.OFFER, offers),
         (clients["centre"], ReportTargetType.PORTFOLIO, images),
         (professionals["stylist"], ReportTargetType.REVIEW, reviews),
         (clients["centre"], ReportTargetType.REPLY, replies),
+        (clients["parent"], ReportTargetType.PERSON, people),
+        (clients["centre"], ReportTargetType.APPOINTMENT, appointments),
     ):
         _report_item(market, reporter, target_type, target_ids, reason_key=target_type)
 

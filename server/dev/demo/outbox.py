@@ -7,6 +7,7 @@ from sqlalchemy import select
 from koupe.appointments.models import Appointment
 from koupe.appointments.rules import get_next_reminder_time
 from koupe.db.transaction import Transaction
+from koupe.jobs.queue_alerts import notify_moderators
 from koupe.notifications.models import Notification
 from koupe.requests.matching import list_matching_professional_ids
 from koupe.requests.models import Request
@@ -18,6 +19,7 @@ UNREAD_COUNT = 2
 def drain_outbox(transaction: Transaction) -> None:
     _mark_requests_broadcast(transaction)
     _skip_past_reminders(transaction)
+    notify_moderators(transaction)
     _trim_inboxes(transaction)
     transaction.events.clear()
     transaction.outbox_kinds.clear()

@@ -9,7 +9,7 @@ from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from typing import Any
 
-from sqlalchemy import JSON, Integer, Select, Subquery, cast, func, select
+from sqlalchemy import JSON, Integer, Select, cast, exists, func, select
 
 from koupe.db.base import Locality
 from koupe.db.transaction import Transaction
@@ -39,11 +39,12 @@ def get_overview(transaction: Transaction, moderator: User) -> Overview:
     for row in transaction.session.execute(_select_locality_totals(transaction.now - PERIOD)):
         town_name = _get_town_name(row.locality, moderator.language)
         professional_ids = set(row.professional_ids.split(",")) if row.professional_ids else set()
+        delays = [seconds for seconds in row.delays if seconds is not None]
         for totals in (market, totals_by_town[row.country, town_name]):
             totals.request_count += row.request_count
             totals.booking_count += row.booking_count
             totals.unreached_count += row.unreached_count
-            totals.first_offer_seconds += row.first_offer_seconds
+            totals.first_offer_seconds += delays
             totals.professional_ids |= professional_ids
     towns = [
         TownOverview(name=name, country=country, figures=_build_figures(totals))
@@ -53,39 +54,28 @@ def get_overview(transaction: Transaction, moderator: User) -> Overview:
     return Overview(total=_build_figures(market), towns=towns)
 
 
-def _select_requests(since: datetime) -> Subquery:
-    """Select each request, with the delay of its first offer and its offers' professionals."""
-    delay_days = func.julianday(func.min(Offer.created_at)) - func.julianday(Request.created_at)
+def _select_locality_totals(since: datetime) -> Select[*tuple[Any, ...]]:
+    """Subqueries instead of a join, so that the grouping sorts requests and not their offers."""
+    is_its_offer = Offer.request_id == Request.id
+    first_offer_time = select(func.min(Offer.created_at)).where(is_its_offer).scalar_subquery()
+    delay_days = func.julianday(first_offer_time) - func.julianday(Request.created_at)
+    delay_seconds = cast(func.round(delay_days * SECONDS_PER_DAY), Integer)
+    professional_ids = select(func.group_concat(Offer.professional_id)).where(is_its_offer)
+    is_unreached = (Request.notified_count == 0) & ~exists().where(is_its_offer)
     return (
         select(
             Request.country,
             Request.locality,
-            Request.status,
-            Request.notified_count,
-            cast(func.round(delay_days * SECONDS_PER_DAY), Integer).label("delay_seconds"),
-            func.group_concat(Offer.professional_id).label("professional_ids"),
+            func.count().label("request_count"),
+            func.count().filter(Request.status == RequestStatus.BOOKED).label("booking_count"),
+            func.count().filter(is_unreached).label("unreached_count"),
+            func.json_group_array(delay_seconds, type_=JSON).label("delays"),
+            func.group_concat(professional_ids.scalar_subquery()).label("professional_ids"),
         )
-        .outerjoin(Offer, Offer.request_id == Request.id)
         .where(Request.created_at >= since, ~Request.hidden)
-        # The order of `ix_requests_overview`, which spares a sort.
-        .group_by(Request.created_at, Request.id)
-        .subquery()
+        # With `country` first, SQLite would scan the whole of an index that starts with it.
+        .group_by(Request.locality, Request.country)
     )
-
-
-def _select_locality_totals(since: datetime) -> Select[*tuple[Any, ...]]:
-    requests = _select_requests(since).c
-    is_answered = requests.delay_seconds.is_not(None)
-    delays = func.json_group_array(requests.delay_seconds, type_=JSON)
-    return select(
-        requests.country,
-        requests.locality,
-        func.count().label("request_count"),
-        func.count().filter(requests.status == RequestStatus.BOOKED).label("booking_count"),
-        func.count().filter(requests.notified_count == 0, ~is_answered).label("unreached_count"),
-        delays.filter(is_answered).label("first_offer_seconds"),
-        func.group_concat(requests.professional_ids).label("professional_ids"),
-    ).group_by(requests.country, requests.locality)
 
 
 def _get_town_name(locality: Locality, language: Language) -> str:

@@ -87,7 +87,19 @@ def test_inbox_has_two_unread_entries(actors, login):
 def test_moderation_queue_has_a_report_of_each_kind(actors):
     target_types = collect_values(actors["moderator"], "/moderation/reports", "targetType")
 
-    assert target_types == {"request", "offer", "portfolio", "review", "reply"}
+    assert target_types == {
+        "request",
+        "offer",
+        "portfolio",
+        "review",
+        "reply",
+        "person",
+        "appointment",
+    }
+
+
+def test_moderation_queue_has_a_match_of_the_word_list(actors):
+    assert True in collect_values(actors["moderator"], "/moderation/reports", "isAutomatic")
 
 
 @pytest.mark.parametrize("login", ["client.gr", "professional.nl"])
