@@ -46,6 +46,7 @@ export const notifications: NotificationAdapter = {
     return { token, platform: 'android' };
   },
   showNotification: async (notification) => setVisibleNotification(notification),
+  deletePushToken: async () => {},
   dismissAllNotifications: async () => setVisibleNotification(null),
   subscribeToTaps(listener) {
     tapListeners.add(listener);

@@ -27,6 +27,11 @@ test('changing the email address', async ({ app, testApi, t, capture }) => {
   await capture('email-changed');
 });
 
+test('the inbox of a client', async ({ app, testApi, capture }) => {
+  await app.open('/inbox', await testApi.signIn('client.gr@example.com'));
+  await capture('inbox-client');
+});
+
 test('help', async ({ app, testApi, t, capture }) => {
   await app.open('/account/help', await testApi.createClient());
   await app.getButton(t('support:help.topics.payment.question')).click();
@@ -46,7 +51,7 @@ test('a required update', async ({ app, page, testApi, t, capture }) => {
 });
 
 test('an uncaught error', async ({ app, page, testApi, t, capture }) => {
-  await page.route('**/v1/notifications', (route) =>
+  await page.route(/\/v1\/notifications(\?|$)/, (route) =>
     route.fulfill({ json: { items: [{ id: 'without-body' }], nextCursor: null } }),
   );
   await app.open('/inbox', await testApi.createClient());

@@ -81,6 +81,8 @@ export type NotificationAdapter = {
   requestPermission: () => Promise<PermissionStatus>;
   /** Resolves to null in a build without push credentials. */
   getPushToken: () => Promise<{ token: string; platform: 'ios' | 'android' } | null>;
+  /** Stops remote pushes until the next `getPushToken`, without a call to our server. */
+  deletePushToken: () => Promise<void>;
   showNotification: (notification: LocalNotification) => Promise<void>;
   dismissAllNotifications: () => Promise<void>;
   /** Reports the data of each tapped notification, including the one that launched the app. Returns the unsubscribe function. */

@@ -104,6 +104,7 @@ export function addSessionListeners(startListening: StartListening): void {
         deleteAccountStorage(payload?.expiredAccountId),
         !payload?.expiredAccountId && adapters.files.deleteAllDraftFiles(),
         adapters.files.deleteSharedFile(),
+        adapters.notifications.deletePushToken(),
         adapters.notifications.dismissAllNotifications(),
         Image.clearMemoryCache(),
         Image.clearDiskCache(),

@@ -24,6 +24,7 @@ export function createFakeAdapters(): DeviceAdapters {
       getPermissionStatus: jest.fn(async () => 'granted'),
       requestPermission: jest.fn(async () => 'granted'),
       getPushToken: jest.fn(async () => null),
+      deletePushToken: jest.fn(async () => {}),
       showNotification: jest.fn(async () => {}),
       dismissAllNotifications: jest.fn(async () => {}),
       subscribeToTaps: jest.fn(() => () => {}),

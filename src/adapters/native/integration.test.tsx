@@ -36,6 +36,7 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: async () => ({ granted: true }),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: async () => {},
+  unregisterForNotificationsAsync: jest.fn(async () => {}),
 }));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
@@ -113,7 +114,15 @@ describe('signing out', () => {
     expect([clearDiskCache.mock.calls.length, sharedDirectory.exists]).toEqual([1, false]);
   });
 
-  test('stops pushes, even before the server has ended the session', async () => {
+  test('unregisters the phone from remote pushes', async () => {
+    const actor = await testApi.createClient();
+
+    await signOut(actor);
+
+    expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('stops pushes over the socket, even before the server has ended the session', async () => {
     const actor = await testApi.createClient();
     const request = await testApi.createRequest(actor);
     const revocation = delayRoute('DELETE /v1/auth/sessions/current', 'request');

@@ -64,6 +64,8 @@ export const notifications: NotificationAdapter = {
       return null;
     }
   },
+  // Rejects on Android while offline or without push credentials. Revoking the session then stops them.
+  deletePushToken: () => Notifications.unregisterForNotificationsAsync().catch(() => {}),
   async showNotification({ id, ...content }) {
     await createAndroidChannel();
     await Notifications.scheduleNotificationAsync({
