@@ -48,9 +48,12 @@ async function restartApp(options: Parameters<typeof renderApp>[0]) {
   await renderApp(options);
 }
 
+function readOfflineCopy(actor: SignedIn) {
+  return AsyncStorage.getItem(getAccountStorageKey(actor.user.id, 'apiCache'));
+}
+
 function waitForStoredText(actor: SignedIn, text: string) {
-  const key = getAccountStorageKey(actor.user.id, 'apiCache');
-  return waitFor(async () => expect(await AsyncStorage.getItem(key)).toContain(text));
+  return waitFor(async () => expect(await readOfflineCopy(actor)).toContain(text));
 }
 
 test('a message shows as pending, then as sent', async () => {
@@ -200,4 +203,16 @@ test('a recent conversation that was never opened is readable offline', async ()
   await restartApp({ path, actor: professional, apiUrl: UNREACHABLE_URL });
 
   expect(await screen.findByText('Ring the top bell.')).toBeOnTheScreen();
+});
+
+test('an erased conversation leaves the offline copy', async () => {
+  const { send, client, professional } = await createPair(testApi);
+  await send(client, 'Ring the top bell.');
+  await send(client, 'Thanks!');
+  await renderApp({ path: '/professional/messages', actor: professional });
+  await waitForStoredText(professional, 'Ring the top bell.');
+
+  await testApi.send(client, 'DELETE', '/v1/me');
+
+  await waitFor(async () => expect(await readOfflineCopy(professional)).not.toContain('top bell'));
 });
