@@ -102,7 +102,8 @@ export function Composer({ conversation, quickReplies, onSend }: ComposerProps):
           value={draft.text}
           onChangeText={(text) => updateDraft({ text })}
           maxFontSizeMultiplier={1.4}
-          className="max-h-32 min-h-11 flex-1 rounded-[22px] border border-outline px-4 py-[10px] font-medium text-[15px] leading-[22px] text-text web:placeholder:text-text-secondary web:[field-sizing:content]"
+          style={{ color: colors.text }}
+          className="max-h-32 min-h-11 flex-1 rounded-[22px] border border-outline px-4 py-[10px] font-medium text-[15px] leading-[22px] web:[field-sizing:content]"
         />
         <IconButton
           icon="send"
