@@ -41,6 +41,13 @@ export function AddressFields({
 
   return (
     <>
+      {isPlacedByUser && (
+        <NearestAddress
+          position={pin}
+          addressText={location.addressText}
+          onSelect={(address) => onChange(applyNearestAddress(location, address))}
+        />
+      )}
       {addressParts ? (
         <>
           <TextField
@@ -75,13 +82,6 @@ export function AddressFields({
           autoComplete="street-address"
           autoCorrect={false}
           {...getErrorProps('addressText')}
-        />
-      )}
-      {isPlacedByUser && (
-        <NearestAddress
-          position={pin}
-          addressText={location.addressText}
-          onSelect={(address) => onChange(applyNearestAddress(location, address))}
         />
       )}
       {kind !== 'address' && (

@@ -22,7 +22,7 @@ const SEARCH_DELAY_MS = 250;
 
 const PRECISION_ICONS: Record<Place['precision'], IconName> = {
   address: 'home-outline',
-  street: 'road-variant',
+  street: 'map-marker-outline',
   postcode: 'mailbox-outline',
   locality: 'city-variant-outline',
 };
@@ -103,7 +103,7 @@ export function PlaceResults({
       {(area !== null || !places.some((place) => place.isAreaTyped)) && (
         <TextField
           label={t('search.area')}
-          hint={t('search.areaHint', { street: query })}
+          hint={places.length === 0 ? t('search.areaHint', { street: query }) : undefined}
           icon="city-variant-outline"
           value={area ?? ''}
           onFocus={() => setArea(area ?? '')}
