@@ -15,6 +15,8 @@ const FIGURES: MarketFigures = {
   unreachedCount: 0,
 };
 
+freezeClock('2027-01-11T12:00:00Z');
+
 function renderTown(overrides: Partial<MarketFigures>) {
   const town = { name: 'Utrecht', country: 'NL', figures: { ...FIGURES, ...overrides } } as const;
   renderComponent(<TownRow town={town} />, 'moderator');
@@ -44,8 +46,6 @@ test.each([
   ['2027-01-09T06:30:00Z', 'Oldest for 2 days'],
   [null, 'Nothing is waiting'],
 ])('a queue whose oldest item is from %s shows %j', (oldestQueuedAt, expectedText) => {
-  freezeClock('2027-01-11T12:00:00Z');
-
   renderComponent(<WaitingCard counts={{ totalCount: 3, oldestQueuedAt }} />, 'moderator');
 
   expect(screen.getByText(expectedText)).toBeVisible();

@@ -11,6 +11,7 @@ const REPORT: OpenReport = {
   targetId: 'image',
   content: null,
   originalText: null,
+  earlierMessages: [],
   author: {
     id: 'author',
     role: 'professional',
