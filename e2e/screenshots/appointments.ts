@@ -21,6 +21,7 @@ test('calendar and inbox of a professional', async ({ app, page, testApi, t, cap
   await capture('appointment-past-professional');
   await app.getButton(t('back')).click();
 
+  await app.openTab(t('tabs.offers'));
   await app.getButton(new RegExp(`^${t('notifications:inbox')}`)).click();
   await expect(app.getButton(t('notifications:permission.allow'))).toBeVisible();
   await capture('inbox');

@@ -14,6 +14,7 @@ from dev.demo.moderation import seed_moderation
 from dev.demo.outbox import drain_outbox
 from dev.demo.rebooking import seed_rebooking
 from dev.demo.requests import seed_request
+from dev.demo.schedules import seed_schedule
 from koupe.db.database import Database
 from koupe.db.transaction import Transaction
 from koupe.enums import Country, Language
@@ -52,6 +53,7 @@ def _seed_markets(transaction: Transaction, *, present: datetime) -> None:
         seed_conversations(market)
         seed_appointment_changes(market)
         seed_rebooking(market)
+        seed_schedule(market)
         seed_moderation(market, moderator)
     transaction.now = present
     drain_outbox(transaction)

@@ -14,6 +14,7 @@ import {
   type OfferSort,
 } from '@/features/bookings/offerRanking';
 import { OffersToolbar } from '@/features/bookings/OffersToolbar';
+import { useMarkOffersSeen } from '@/features/bookings/useMarkOffersSeen';
 import { useReceivedOffers } from '@/features/bookings/useReceivedOffers';
 import { RequestQuestions } from '@/features/messages/RequestQuestions';
 import { useClientRequest } from '@/features/requestDetails/useClientRequest';
@@ -29,6 +30,7 @@ export function RequestDetailScreen(): ReactElement {
   const { requestId } = useLocalSearchParams<{ requestId: string }>();
   const requestQuery = useClientRequest(requestId);
   const { query: offersQuery, offers } = useReceivedOffers(requestId);
+  useMarkOffersSeen(requestId, offers);
   const [sort, setSort] = useState<OfferSort>('price');
   const [offerToAccept, setOfferToAccept] = useState<ReceivedOffer | null>(null);
   const sortedOffers = useMemo(() => sortOffers(offers, sort), [offers, sort]);
