@@ -19,8 +19,9 @@ DESCRIPTIONS = {
 
 def seed_rebooking(market: Market) -> None:
     transaction, professionals = market.transaction, market.professionals
-    transaction.now = market.present - timedelta(days=20)
-    add_favourite(transaction, market.clients["demo"], professional_id=professionals["salon"].id)
+    transaction.now = market.present - timedelta(days=50)
+    for key in ("demo", "newcomer"):
+        add_favourite(transaction, market.clients["demo"], professional_id=professionals[key].id)
 
     transaction.now = market.present - timedelta(hours=30)
     declined_id = _post_direct_request(market, client_key="demo", professional_key="salon", day=18)

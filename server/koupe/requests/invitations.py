@@ -4,9 +4,11 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import ColumnElement, select
 
+from koupe.clock import to_local_time
 from koupe.db.transaction import Transaction
 from koupe.errors import InvalidInputError, NotFoundError, OfferExistsError
 from koupe.notifications.models import NotificationKind
+from koupe.notifications.preferences import build_alert_condition
 from koupe.notifications.service import create_notification
 from koupe.offers.models import Offer, OfferStatus
 from koupe.professionals.models import ProfessionalProfile, VerificationStatus
@@ -17,7 +19,7 @@ from koupe.requests.models import Request
 from koupe.requests.schemas import InvitationStatus
 from koupe.requests.status import require_open_request
 from koupe.requests.summaries import build_request_details
-from koupe.users.models import User, build_unblocked_condition
+from koupe.users.models import NotificationPreferences, User, build_unblocked_condition
 
 ANSWER_TIMEOUT = timedelta(hours=12)
 
@@ -45,8 +47,24 @@ def send_invitation(transaction: Transaction, request: Request, professional_id:
         sender_id=request.client_id,
         kind=NotificationKind.INVITATION,
         details=build_request_details(request),
+        is_pushed=request.is_returning_client or _accepts_alert(transaction, request),
     )
     transaction.emit("request:new", [professional_id], request.event_payload)
+
+
+def _accepts_alert(transaction: Transaction, request: Request) -> bool:
+    """Apply the invited professional's settings for new requests, which a stranger cannot skip."""
+    local_now = to_local_time(transaction.now, request.country)
+    statement = (
+        select(build_alert_condition(request.service_type, local_now))
+        .join_from(
+            ProfessionalProfile,
+            NotificationPreferences,
+            NotificationPreferences.user_id == ProfessionalProfile.user_id,
+        )
+        .where(ProfessionalProfile.user_id == request.invited_professional_id)
+    )
+    return transaction.session.scalars(statement).one()
 
 
 def is_invitee_available(transaction: Transaction, request: Request) -> bool:

@@ -123,3 +123,11 @@ def test_pending_professional_has_an_image_and_a_pdf(actors):
 @pytest.mark.parametrize("role", ["client", "professional"])
 def test_demo_login_has_an_unread_conversation(actors, role, country):
     assert read_json(actors[f"{role}.{country}"].get("/conversations"))["unreadCount"] > 0
+
+
+@EACH_COUNTRY
+def test_professional_is_invited_by_a_returning_client(actors, country):
+    first_request = actors[f"professional.{country}"].list_items("/requests/nearby")[0]
+
+    assert first_request["isDirect"]
+    assert first_request["returningClientName"]

@@ -70,3 +70,14 @@ def test_booked_request_includes_its_appointment(module_api):
 
 def test_locality_is_in_the_language_of_the_reader(module_api):
     assert "Αθήνα" in create_request(create_client(module_api, language="el"))["locality"]
+
+
+def test_new_offer_count_excludes_seen_offers(api, client, professional):
+    request = create_request(client)
+    seen_offer = create_offer(professional, request)
+    seen_version = {"id": seen_offer["id"], "version": seen_offer["version"]}
+    client.post(f"/requests/{request['id']}/offers/seen", {"offers": [seen_version]})
+
+    create_offer(create_professional(api), request)
+
+    assert client.list_items("/requests")[0]["newOfferCount"] == 1

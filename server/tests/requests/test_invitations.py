@@ -8,6 +8,7 @@ from tests.support.factories import (
     build_offer_body,
     build_request_body,
     create_block,
+    create_client,
     create_moderator,
     create_offer,
     create_professional,
@@ -26,7 +27,12 @@ from tests.support.invitations import (
     send_edit,
 )
 from tests.support.moderation import apply_decision, send_report
-from tests.support.notifications import list_inbox_kinds, list_push_kinds, run_jobs_after
+from tests.support.notifications import (
+    list_inbox_kinds,
+    list_push_kinds,
+    run_jobs_after,
+    set_preferences,
+)
 
 LATER_DAY = "2027-01-20"
 
@@ -251,3 +257,29 @@ def test_ordinary_request_of_a_past_client_is_not_named(client, professional):
     request = create_request(client, date=LATER_DAY)
 
     assert get_request(professional, request)["returningClientName"] is None
+
+
+@pytest.mark.parametrize("is_returning", [False, True])
+def test_only_a_returning_client_is_pushed_despite_disabled_alerts(
+    api, client, professional, is_returning
+):
+    if is_returning:
+        create_review(client, professional)
+    set_preferences(professional, newRequests=False)
+
+    create_direct_request(client, professional, date=LATER_DAY)
+    api.run_jobs()
+
+    assert ("invitation" in list_push_kinds(professional)) is is_returning
+
+
+def test_offer_form_starts_from_the_last_booking_together(api, client, professional):
+    create_review(client, professional)
+    other_request = create_request(create_client(api), date=LATER_DAY)
+    start = f"{LATER_DAY}T10:00+02:00"
+    create_offer(professional, other_request, proposedStart=start, priceCents=9900, durationMin=90)
+    request = create_direct_request(client, professional, date=LATER_DAY)
+
+    options = read_json(professional.get(f"/requests/{request['id']}/offer-options"))
+
+    assert options["offerDefaults"].items() >= {"priceCents": 4000, "durationMin": 60}.items()

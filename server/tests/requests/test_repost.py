@@ -1,7 +1,5 @@
 import pytest
 
-from koupe.requests.models import Request
-from koupe.requests.previous_offers import find_previous_offer
 from tests.support.factories import (
     create_appointment,
     create_client,
@@ -82,15 +80,14 @@ def test_earlier_offerer_who_is_busy_gets_the_ordinary_alert(
     assert list_push_kinds(rival) == ["new_request"]
 
 
-def test_previous_offer_is_the_one_on_the_source(api, client, professional, rival, appointment):
+def test_offer_form_starts_from_the_earlier_offer(api, client, professional, rival, appointment):
+    create_offer(rival, create_request(create_client(api)), priceCents=9900)
     cancel(professional, appointment)
     copy = read_json(repost(client, appointment))
 
-    def get_price(transaction):
-        request = transaction.session.get_one(Request, copy["id"])
-        return find_previous_offer(transaction, request, rival.id).price_cents
+    options = read_json(rival.get(f"/requests/{copy['id']}/offer-options"))
 
-    assert api.run_transaction(get_price) == 5500
+    assert options["offerDefaults"]["priceCents"] == 5500
 
 
 def test_second_repost_returns_the_first(client, professional, appointment):

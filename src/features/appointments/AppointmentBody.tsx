@@ -75,10 +75,7 @@ export function AppointmentBody({ appointment, onRefresh }: AppointmentBodyProps
           <RescheduledCard appointment={appointment} previousStart={previousStart} />
         )}
         {review && role === 'client' && (
-          <RebookingReminder
-            professionalId={appointment.professionalId}
-            appointmentStart={appointment.start}
-          />
+          <RebookingReminder professionalId={appointment.professionalId} />
         )}
         {review && <GivenReview review={review} professional={appointment.professional} />}
         {(phase === 'cancelled' || appointment.dispute) && (

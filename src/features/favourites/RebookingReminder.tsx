@@ -11,13 +11,12 @@ import { TIME_ZONES, toWallClock } from '@/utils/time';
 import { useStylist } from './useStylists';
 import { REMINDER_WEEK_COUNTS, useStylistSettings } from './useStylistSettings';
 
-type RebookingReminderProps = { professionalId: string; appointmentStart: string };
-
-/** Shown on the client's last visit to the professional. Pressing the chosen chip clears it. */
+/** Pressing the chosen chip clears it. */
 export function RebookingReminder({
   professionalId,
-  appointmentStart,
-}: RebookingReminderProps): ReactElement | null {
+}: {
+  professionalId: string;
+}): ReactElement | null {
   const { t } = useTranslation(['rebooking', 'errors']);
   const { formatLongDate } = useFormatters();
   const guardOnline = useOnlineGuard();
@@ -27,7 +26,7 @@ export function RebookingReminder({
     professionalId,
     t('reminder.title'),
   );
-  if (stylist?.lastVisit?.start !== appointmentStart) return null;
+  if (!stylist) return null;
   const dueDate = stylist.reminder && toWallClock(stylist.reminder.dueAt, timeZone).date;
   return (
     <Card className="gap-1 p-3">

@@ -20,8 +20,8 @@ export function DeclineButton({ requestId }: { requestId: string }): ReactElemen
   return (
     <>
       <Button
-        variant="onHero"
-        size="small"
+        variant="secondary"
+        className="shrink"
         label={t('decline.action')}
         onPress={() => guardOnline(t('errors:codes.offline'), () => setIsConfirming(true))}
       />

@@ -64,12 +64,7 @@ export const NearbyRequestCard = memo(function NearbyRequestCard({
           )}
         </View>
         {request.actions.includes('offer') && (
-          <Button
-            variant={request.isDirect ? 'primary' : 'tonal'}
-            size="small"
-            label={t('offers:make')}
-            onPress={openOfferForm}
-          />
+          <Button variant="tonal" size="small" label={t('offers:make')} onPress={openOfferForm} />
         )}
         {needsNewTime && (
           <Button

@@ -41,7 +41,7 @@ export function NearbyRequestScreen(): ReactElement {
               {request.ownOffer && <OwnOfferCard offer={request.ownOffer} request={request} />}
               <PhotoCarousel photos={request.photos} />
               <Card>
-                <RequestDetails request={request} showsSchedule={false} />
+                <RequestDetails request={request} showsSummary={false} />
               </Card>
               <ApproximateArea request={request} />
             </ScreenScrollView>

@@ -11,6 +11,8 @@ import { WithdrawButton } from '@/features/offers/WithdrawButton';
 import { openConversation } from '@/utils/navigation';
 import { useNow } from '@/utils/useNow';
 
+import { DeclineButton } from './DeclineButton';
+
 export function RequestFooter({ request }: { request: ProfessionalRequest }): ReactElement | null {
   const { t } = useTranslation(['offers', 'common', 'messages']);
   const openOfferForm = useOpenOfferForm(request.id);
@@ -34,7 +36,10 @@ export function RequestFooter({ request }: { request: ProfessionalRequest }): Re
     return (
       <ScreenFooter>
         <View className="-mb-2 flex-1">
-          <Button label={t('make')} onPress={openOfferForm} />
+          <View className="flex-row gap-3">
+            {request.actions.includes('decline') && <DeclineButton requestId={request.id} />}
+            <Button label={t('make')} onPress={openOfferForm} className="shrink grow" />
+          </View>
           <Button
             variant="text"
             size="small"

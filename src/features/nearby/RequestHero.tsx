@@ -7,7 +7,6 @@ import { Badge, HeroCard, Text } from '@/components';
 import { useRequestLabels } from '@/features/requestDetails/useRequestLabels';
 import { useServiceLabel } from '@/features/requestDetails/useServiceLabel';
 
-import { DeclineButton } from './DeclineButton';
 import { InvitationBadges } from './InvitationBadges';
 
 /** `offerCount` includes the professional's own offer unless it was withdrawn. */
@@ -42,7 +41,6 @@ export function RequestHero({ request }: { request: ProfessionalRequest }): Reac
           <Badge tone="success" icon="calendar-check-outline" label={t('scheduleFit')} />
         </View>
       )}
-      {request.actions.includes('decline') && <DeclineButton requestId={request.id} />}
     </HeroCard>
   );
 }

@@ -11,12 +11,16 @@ import { HairBadges } from './HairBadges';
 import { RequestText } from './RequestText';
 import { useRequestLabels } from './useRequestLabels';
 
-type RequestDetailsProps = { request: RequestSummary; showsSchedule?: boolean };
+type RequestDetailsProps = {
+  request: RequestSummary;
+  /** False where the screen's heading already has the schedule and the number of people. */
+  showsSummary?: boolean;
+};
 
 /** A request's text, hair details, schedule and place preference, worded for professionals. */
 export function RequestDetails({
   request,
-  showsSchedule = true,
+  showsSummary = true,
 }: RequestDetailsProps): ReactElement {
   const { t } = useTranslation(['nearby', 'rebooking']);
   const { formatDistance } = useFormatters();
@@ -26,8 +30,8 @@ export function RequestDetails({
     <View className="gap-2.5">
       <RequestText request={request} />
       <HairBadges request={request} />
-      {showsSchedule && <FactRow icon="calendar-outline" value={scheduleLabel} />}
-      {personCount !== null && (
+      {showsSummary && <FactRow icon="calendar-outline" value={scheduleLabel} />}
+      {showsSummary && personCount !== null && (
         <FactRow
           icon="account-multiple-outline"
           value={t('rebooking:personCount', { count: personCount })}

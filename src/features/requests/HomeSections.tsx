@@ -74,11 +74,11 @@ export function HomeSections({
       ))}
       {!requests && placeholder}
       {requests?.length === 0 && <FirstRequestPrompt />}
+      <StylistsSection stylists={stylists} />
       {laterBookings.length > 0 && <SectionHeader title={t('home.booked')} />}
       {laterBookings.map((request) => (
         <RequestCard key={request.id} request={request} />
       ))}
-      <StylistsSection stylists={stylists} />
       {Boolean(requests?.length) && !hasWaitingItems && <ServiceTiles />}
       {requests?.some(({ status }) => status !== 'open') && (
         <ActionRow

@@ -38,6 +38,13 @@ async function createRequest() {
   return { client, professional, request: await testApi.createRequest(client) };
 }
 
+async function createDirectRequest() {
+  const client = await testApi.createClient();
+  const professional = await testApi.createProfessional();
+  const overrides = { invitedProfessionalId: professional.user.id };
+  return { client, professional, request: await testApi.createRequest(client, overrides) };
+}
+
 async function createBooking(status: 'scheduled' | 'ended' | 'completed') {
   const { client, professional, request } = await createRequest();
   const offer = await testApi.createOffer(professional, request);
@@ -70,6 +77,25 @@ function sendDecision(path: string) {
 type WriteCase = { route: string; button: string | RegExp; arrange: () => Promise<unknown> };
 
 const KEYED_WRITES: (WriteCase & { successMessage: string })[] = [
+  {
+    route: 'POST /v1/requests/*/publish',
+    button: 'Open to everyone',
+    successMessage: 'Stylists nearby can now send offers.',
+    async arrange() {
+      const { client, request } = await createDirectRequest();
+      await openScreen(client, `/requests/${request.id}`, 'Open to everyone nearby');
+    },
+  },
+  {
+    route: 'POST /v1/requests/*/repost',
+    button: 'Find another stylist',
+    successMessage: 'Posted again. Stylists nearby are being told.',
+    async arrange() {
+      const { client, professional, path } = await createBooking('scheduled');
+      await testApi.send(professional, 'POST', `/v1${path}/cancel`, {});
+      await openScreen(client, path);
+    },
+  },
   {
     route: 'POST /v1/requests/*/offers',
     button: 'Send offer',
@@ -151,6 +177,14 @@ const UNKEYED_WRITES: WriteCase[] = [
       const { professional, request } = await createRequest();
       await testApi.createOffer(professional, request);
       await openScreen(professional, `/nearby/${request.id}`, 'Withdraw');
+    },
+  },
+  {
+    route: 'POST /v1/requests/*/decline',
+    button: 'Decline request',
+    async arrange() {
+      const { professional, request } = await createDirectRequest();
+      await openScreen(professional, `/nearby/${request.id}`, 'Decline');
     },
   },
   {
