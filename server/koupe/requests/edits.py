@@ -64,7 +64,7 @@ def _apply_changes(
     for name in changes.keys() - {"lat", "lng", "photo_ids"}:
         setattr(request, name, changes[name])
     if changes.keys() & {"lat", "lng"}:
-        pin = {"lat": request.lat, "lng": request.lng} | changes
+        pin: dict[str, Any] = {"lat": request.lat, "lng": request.lng} | changes
         terms.set_pin(request, Position(pin["lat"], pin["lng"]), transaction.now)
     terms.resolve_window(request, transaction.now)
     terms.clear_unused_details(request)
