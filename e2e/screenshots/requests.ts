@@ -120,7 +120,7 @@ test('accepting', async ({ app, page, testApi, t, capture }) => {
   await capture('request-long-values');
   await app.getButton(t('requests:compare.action')).click();
   await capture('compare-long-values');
-  await app.getButton(LONG_NAME).click();
+  await app.getButton(new RegExp(`^${LONG_NAME}`)).click();
   await expect(app.getText(t('verified'))).toBeVisible();
   await capture('professional-new');
 

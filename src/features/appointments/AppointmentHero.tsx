@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { AppointmentDetail } from '@/api';
 import { Avatar, Badge, CardButton, HeroCard, Icon, Text, useTimeZoneLabel } from '@/components';
 import { useFormatters } from '@/i18n';
+import { capitalize } from '@/utils/text';
 
 import { getSchedule } from './appointmentText';
 import { formatCountdown, getPhase, PHASE_STYLES } from './phases';
@@ -76,7 +77,7 @@ export function AppointmentHero({
   const { t } = useTranslation(['appointments', 'common']);
   const formatters = useFormatters();
   const isClient = usePartyRole() === 'client';
-  const { date, timeFrom, timeTo } = getSchedule(appointment);
+  const { date, timeTo } = getSchedule(appointment);
   const timeZoneLabel = useTimeZoneLabel(appointment.country, date);
   const phase = getPhase(appointment, now);
   const { tone, icon } = PHASE_STYLES[phase];
@@ -100,7 +101,7 @@ export function AppointmentHero({
           color={phase === 'cancelled' ? 'onSecondaryMuted' : 'onSecondary'}
           className={`mt-1.5 ${phase === 'cancelled' ? 'line-through' : ''}`}
         >
-          {formatters.formatDate(date)}, {timeFrom}
+          {capitalize(formatters.formatInstant(appointment.start, appointment.country))}
         </Text>
         <Text color="onSecondaryMuted">{details.filter(Boolean).join(' · ')}</Text>
       </View>

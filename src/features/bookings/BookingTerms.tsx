@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Country, PlaceType, ServiceType } from '@/api';
 import { Divider, Icon, PLACE_ICONS, RowBody, Text, useTimeZoneLabel } from '@/components';
 import { useFormatters } from '@/i18n';
+import { capitalize } from '@/utils/text';
 import { TIME_ZONES, toWallClock } from '@/utils/time';
 
 type BookingTermsProps = {
@@ -34,7 +35,7 @@ export function BookingTerms(terms: BookingTermsProps): ReactElement {
   return (
     <View className="gap-3">
       <View>
-        <Text variant="title">{formatInstant(terms.start, terms.country)}</Text>
+        <Text variant="title">{capitalize(formatInstant(terms.start, terms.country))}</Text>
         <Text color="textSecondary">{scheduleDetails.filter(Boolean).join(' · ')}</Text>
       </View>
       <View className="flex-row items-center gap-3">

@@ -81,8 +81,13 @@ export const OfferCard = memo(function OfferCard({
   onAccept,
 }: OfferCardProps) {
   const { t } = useTranslation(['requests', 'common', 'messages']);
-  const { formatTime, formatDistance } = useFormatters();
+  const { formatDistance, formatInstant, formatTime } = useFormatters();
   const openReportSheet = useOpenReportSheet();
+  // An accepted offer follows its appointment, which can move to another day than the request's.
+  const startLabel =
+    offer.status === 'accepted'
+      ? formatInstant(offer.proposedStart, country)
+      : formatTime(offer.proposedStart, TIME_ZONES[country]);
   const placeLabel =
     offer.premisesDistanceKm === null
       ? t(`common:places.forClient.${offer.placeType}`)
@@ -94,10 +99,7 @@ export const OfferCard = memo(function OfferCard({
         <OfferHeading offer={offer} />
         <ProfessionalFacts professional={offer.professional} />
         <View className="flex-row flex-wrap gap-1.5">
-          <Badge
-            icon="clock-outline"
-            label={formatTime(offer.proposedStart, TIME_ZONES[country])}
-          />
+          <Badge icon="clock-outline" label={startLabel} />
           <Badge icon={PLACE_ICONS[offer.placeType]} label={placeLabel} />
           {isLowestPrice && <Badge tone="success" label={t('offer.lowestPrice')} />}
           <MismatchBadges offer={offer} />
