@@ -20,8 +20,16 @@ const TEXT_SCHEMAS = {
   addressDetails: createTextSchema(LIMITS.RequestInput.addressDetails),
 };
 
+// "Ermou 25, Athens" or "25 Ermou, Athens", but neither "105 63 Athens" nor "9991 BR Middelstum".
+const STREET_LINE = /^\s*(?:[^,]*[^\d\s,][^,]*\d|\d{1,3}[a-z]?\s+[^\d\s,])/i;
+
+/** Whether neither the pin nor the text leads to a door, as with the `origin` of an earlier request. */
+export function lacksDoor(isPinExact: boolean | null, addressText: string): boolean {
+  return isPinExact === false && !STREET_LINE.test(addressText);
+}
+
 /** An approximate pin needs a street and a number. An exact one needs a street or a description. */
-function findMissingPart({ pin, addressParts }: PickedLocation): LocationIssue | null {
+function findMissingPart({ pin, addressParts, addressText }: PickedLocation): LocationIssue | null {
   if (addressParts?.street.trim() === '') {
     const message = i18n.t(
       pin?.isExact ? 'places:street.descriptionRequired' : 'places:street.required',
@@ -30,6 +38,9 @@ function findMissingPart({ pin, addressParts }: PickedLocation): LocationIssue |
   }
   if (addressParts?.houseNumber.trim() === '' && !pin?.isExact) {
     return { field: 'houseNumber', message: i18n.t('places:houseNumber.required') };
+  }
+  if (!addressParts && pin && lacksDoor(pin.isExact, addressText)) {
+    return { field: 'addressText', message: i18n.t('places:address.incomplete') };
   }
   return null;
 }

@@ -98,6 +98,18 @@ test.each([
   expect(findLocationIssue(location, 'address')?.field).toBe(expectedField);
 });
 
+test.each([
+  ['Ermou 25, 105 63 Athens', undefined],
+  ['25 Ermou, Athens', undefined],
+  ['Ermou, 105 63 Athens', 'addressText'],
+  ['105 63 Athens', 'addressText'],
+  ['9991 BR Middelstum, nr. 24', 'addressText'],
+])('missing input of an approximate pin that was saved with "%s"', (addressText, expectedField) => {
+  const location = fromSavedLocation({ ...ATHENS, isPinExact: false, addressText });
+
+  expect(findLocationIssue(location, 'address')?.field).toBe(expectedField);
+});
+
 test('a town is enough for a client who travels', () => {
   expect(findLocationIssue(pickPlace({}), 'origin')).toBeNull();
 });

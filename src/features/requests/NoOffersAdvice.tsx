@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { api, useOnlineGuard, useWrite, type ClientRequest, type RequestUpdate } from '@/api';
 import { Illustration, ListGroup, ListRow, SectionHeader, Text, type IconName } from '@/components';
+import { lacksDoor } from '@/features/places/locationValidation';
 
 import { listTips, widenWindow, type Tip } from './requestTips';
 import { useOpenRequestEditor } from './useOpenRequestForm';
@@ -38,7 +39,10 @@ export function NoOffersAdvice({ request }: { request: ClientRequest }): ReactEl
 
   const actions: Record<Tip, () => void> = {
     widerWindow: () => applyChanges(widerWindow),
-    eitherPlace: () => applyChanges({ placePreference: 'either' }),
+    eitherPlace: () =>
+      lacksDoor(request.isPinExact, request.addressText ?? '')
+        ? openEditor('where')
+        : applyChanges({ placePreference: 'either' }),
     anotherDay: () => openEditor('when'),
     photo: () => openEditor('photos'),
     nearestTown: () => openEditor('where'),
