@@ -2171,8 +2171,10 @@ export type DisputeDecisionInput = {
   outcome: DisputeOutcome;
 };
 export type Visit = {
+  requestId: string;
   serviceType: ServiceType;
   start: string;
+  end: string;
 };
 export type Reminder = {
   weekCount: number;

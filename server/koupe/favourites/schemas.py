@@ -10,8 +10,10 @@ from koupe.requests.schemas import ClientRequest
 
 
 class Visit(Schema):
+    request_id: str
     service_type: ServiceType
     start: datetime
+    end: datetime
 
 
 class ReminderInput(Schema):

@@ -8,17 +8,16 @@ import {
   Header,
   QueryContent,
   Screen,
-  ScreenFooter,
   Skeleton,
   SkeletonBlock,
   useBottomPadding,
   useRefreshControl,
 } from '@/components';
 import { OfferFooter } from '@/features/bookings/OfferFooter';
-import { BookAgainButton } from '@/features/favourites/BookAgainButton';
 import { PortfolioViewer } from '@/features/portfolio/PortfolioViewer';
 import { useAccount } from '@/store';
 
+import { BookingFooter } from './BookingFooter';
 import { PortfolioSection } from './PortfolioSection';
 import { getCoverHeight, ProfileCover } from './ProfileCover';
 import { ProfileHeader } from './ProfileHeader';
@@ -104,9 +103,7 @@ export function ProfessionalProfileScreen(): ReactElement {
             </ScrollView>
             {requestId && <OfferFooter requestId={requestId} professionalId={professionalId} />}
             {!requestId && account.role === 'client' && profile.blockId === null && (
-              <ScreenFooter>
-                <BookAgainButton professional={profile} className="flex-1" />
-              </ScreenFooter>
+              <BookingFooter profile={profile} />
             )}
             {openPhotoIndex !== null && (
               <PortfolioViewer

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PublicProfile } from '@/api';
-import { Header, IconButton, OverflowMenu } from '@/components';
+import { Header, IconButton, OverflowMenu, useColumn } from '@/components';
 import { FavouriteButton } from '@/features/favourites/FavouriteButton';
 import { BlockDialog } from '@/features/moderation/BlockDialog';
 import { useOpenReportSheet } from '@/features/moderation/useOpenReportSheet';
@@ -18,15 +18,16 @@ type ProfileHeaderProps = { profile: PublicProfile; isCoverVisible: boolean };
 export function ProfileHeader({ profile, isCoverVisible }: ProfileHeaderProps): ReactElement {
   const { t } = useTranslation(['professionals', 'common', 'moderation']);
   const insets = useSafeAreaInsets();
+  const { inset } = useColumn();
   const isOnline = useIsOnline();
-  const canBlock = useAccount().role === 'client';
+  const isClient = useAccount().role === 'client';
   const [isBlocking, setIsBlocking] = useState(false);
   const openReportSheet = useOpenReportSheet();
   const unblocking = useUnblock();
   const { blockId } = profile;
   const isTransparent = isOnline && isCoverVisible;
 
-  const menu = canBlock && (
+  const menu = isClient && (
     <OverflowMenu
       variant={isTransparent ? 'overlay' : 'tonal'}
       items={[
@@ -52,7 +53,7 @@ export function ProfileHeader({ profile, isCoverVisible }: ProfileHeaderProps): 
 
   const actions = (
     <View className="flex-row gap-2">
-      {canBlock && blockId === null && (
+      {isClient && blockId === null && (
         <FavouriteButton
           professionalId={profile.id}
           variant={isTransparent ? 'overlay' : 'tonal'}
@@ -65,7 +66,10 @@ export function ProfileHeader({ profile, isCoverVisible }: ProfileHeaderProps): 
   return (
     <View className={isOnline ? 'absolute inset-x-0 top-0 z-10' : ''}>
       {isTransparent ? (
-        <View className="flex-row justify-between px-4" style={{ paddingTop: insets.top + 9 }}>
+        <View
+          className="flex-row justify-between px-4"
+          style={{ paddingTop: insets.top + 9, marginHorizontal: inset }}
+        >
           <IconButton
             icon="arrow-left"
             variant="overlay"
