@@ -61,7 +61,7 @@ test('a new professional goes from sign-up to a rated appointment', async ({
 
   await test.step('the professional offers and the client accepts', async () => {
     const request = await testApi.createRequest(client);
-    await app.openTab('Nearby');
+    await app.getButton('Back').click();
     const card = app.page.getByTestId(`request-${request.id}`);
     await card.getByRole('button', { name: 'Make offer' }).click();
     await app.getField('Price in euros').fill('35');
