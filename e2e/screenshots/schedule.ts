@@ -19,23 +19,21 @@ test('the day', async ({ app, page, testApi, t, capture }) => {
   const openDay = (dayOffset: number) =>
     pickValue(app, t('schedule:week.chooseDate'), getDate(dayOffset), t('pickers:confirm'));
   await app.open('/professional/calendar', await testApi.signIn(DEMO_EMAIL));
-  await expect(app.getText(/Own client/)).toBeVisible();
+  await expect(app.getButton(t('schedule:hours.title'))).toBeVisible();
   await capture('schedule-today');
-  await openDay(3);
-  await app.getText(/Own client/).scrollIntoViewIfNeeded();
-  await page.mouse.wheel(0, 600);
-  await capture('schedule-tight-travel');
   await openDay(8);
   await capture('schedule-day-off');
   await openDay(4);
   await capture('schedule-day');
+  await app.getButton(t('schedule:hours.title')).scrollIntoViewIfNeeded();
+  await capture('schedule-tight-travel');
   await app.getButton(/10:30–/).click();
   await capture('schedule-gap');
   await app.getButton(t('close')).click();
 
   await app.goOffline();
   await page.reload();
-  await expect(app.getText(/Own client/)).toBeVisible();
+  await expect(app.getButton(t('schedule:hours.title'))).toBeVisible();
   await capture('schedule-offline');
   await openDay(40);
   await capture('schedule-offline-not-loaded');

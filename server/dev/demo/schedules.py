@@ -15,10 +15,9 @@ from koupe.schedules.working_hours import save_working_hours
 TIME_OFF_DAYS = [(8, 8), (22, 26)]
 # The day, the times, and the key of the client whose address is the place, or None for the salon.
 OWN_CLIENTS = [
-    (0, time(9), time(10), None),
     (2, time(10), time(11, 30), None),
-    (3, time(16, 30), time(17, 45), "suburb"),
-    (4, time(16), time(17), None),
+    (3, time(13), time(14), None),
+    (4, time(15, 45), time(17), "suburb"),
     (5, time(12), time(13, 30), None),
 ]
 OWN_CLIENT_LABELS = {Country.GR: "Own client: Maria", Country.NL: "Eigen klant: Marieke"}

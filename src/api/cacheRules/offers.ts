@@ -15,6 +15,7 @@ export const offerRules: CacheRules = {
   },
   mutations: {
     createOffer: ({ requestId }) => listOfferTags(requestId),
+    markOffersSeen: ['RequestList'],
     updateOffer: (_arg, offer) => listOfferTags(offer?.requestId),
     withdrawOffer: (_arg, offer) => listOfferTags(offer?.requestId),
   },

@@ -82,7 +82,7 @@ export function ScheduleScreen(): ReactElement {
               <DayView
                 key={date}
                 day={day}
-                isPast={date < today}
+                today={today}
                 onRefresh={refetch}
                 onShowPast={() => setListPeriod('past')}
               />

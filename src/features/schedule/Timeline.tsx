@@ -28,6 +28,13 @@ function getOffset({ start, end }: TimelineRow, timestamp: number): DimensionVal
   return `${(100 * (timestamp - start)) / (end - start)}%`;
 }
 
+/** Returns the least distance of the current time from the top, or 0 if `day` does not show it. */
+export function getNowOffset(day: ScheduleDay, now: Date): number {
+  const rows = buildTimelineRows(day, now);
+  const isShown = rows.some(({ start, end }) => start <= now.getTime() && now.getTime() < end);
+  return rows[0] && isShown ? ((now.getTime() - rows[0].start) / MS_PER_HOUR) * HOUR_HEIGHT : 0;
+}
+
 function TravelLabel({ travel }: { travel: Travel }): ReactElement {
   const { t } = useTranslation('schedule');
   const { formatDuration } = useFormatters();
