@@ -60,7 +60,7 @@ export function PlaceField({
         role="radio"
         aria-checked={isSelected}
         onPress={() => field.onChange(placeType)}
-        className={`min-h-11 grow flex-row items-center justify-center gap-2 rounded-card border px-2 py-1 active:opacity-70 ${getSelectionClasses(isSelected)}`}
+        className={`min-h-11 flex-1 flex-row items-center justify-center gap-2 rounded-card border px-2 py-1 active:opacity-70 ${getSelectionClasses(isSelected)}`}
       >
         <Icon name={PLACE_ICONS[placeType]} />
         <Text variant="label" className="shrink">
@@ -83,6 +83,7 @@ export function PlaceField({
             icon="plus"
             label={t('form.addPremises')}
             onPress={() => router.push('/profile/premises')}
+            className="flex-1"
           />
         )}
       </Grid>

@@ -6,7 +6,7 @@ import { dropRequests, restoreNetwork } from '@/testing/faults';
 import { pressButton } from '@/testing/interactions';
 import { renderApp, testApi } from '@/testing/renderApp';
 
-const FIT_MESSAGE = /fits after your 09:00 cut/;
+const FIT_MESSAGE = /^After your 09:00 cut/;
 
 async function createParties() {
   const client = await testApi.createClient();
@@ -54,7 +54,7 @@ test('a retry of the failed refetch restores the schedule fit', async () => {
 test('a start that the server rejects is scrolled into view', async () => {
   const { client, professional, path } = await createParties();
   await renderApp({ path, actor: professional });
-  const startField = await screen.findByLabelText('Start time');
+  const startField = await screen.findByLabelText('Start');
   fireEvent.changeText(screen.getByLabelText('Price in euros'), '40');
   fireEvent(startField, 'layout', { nativeEvent: { layout: { y: 240 } } });
   await testApi.createAppointment(client, professional);

@@ -63,38 +63,42 @@ export function DayView({ day, today, onRefresh, onShowPast }: DayViewProps): Re
   }
 
   return (
-    <ScreenScrollView ref={scrollViewRef} onRefresh={onRefresh}>
+    <>
       {day.date === today && pending.length > 0 && (
-        <PendingActionsButton appointments={pending} onShowAll={onShowPast} />
-      )}
-      {!day.isOff && nextAppointment}
-      {day.entries.length > 0 ? (
-        <View onLayout={scrollToNow}>
-          <Timeline
-            day={day}
-            onGapPress={(gap) => (gap.requests.length > 0 ? setOpenGap(gap) : blockGap(gap))}
-          />
+        <View className="px-4 py-1.5">
+          <PendingActionsButton appointments={pending} onShowAll={onShowPast} />
         </View>
-      ) : (
-        <EmptyState
-          illustration="calendar"
-          title={t(day.isOff ? 'day.off' : 'day.empty')}
-          message={t(day.isOff ? 'day.offMessage' : 'day.emptyMessage')}
-        />
       )}
-      {day.isOff && nextAppointment}
-      <ActionRow
-        icon="clock-outline"
-        label={t('hours.title')}
-        onPress={() => router.push('/working-hours')}
-      />
-      {openGap && (
-        <GapSheet
-          gap={openGap}
-          onBlock={() => blockGap(openGap)}
-          onClose={() => setOpenGap(null)}
+      <ScreenScrollView ref={scrollViewRef} onRefresh={onRefresh}>
+        {!day.isOff && nextAppointment}
+        {day.entries.length > 0 ? (
+          <View onLayout={scrollToNow}>
+            <Timeline
+              day={day}
+              onGapPress={(gap) => (gap.requests.length > 0 ? setOpenGap(gap) : blockGap(gap))}
+            />
+          </View>
+        ) : (
+          <EmptyState
+            illustration="calendar"
+            title={t(day.isOff ? 'day.off' : 'day.empty')}
+            message={t(day.isOff ? 'day.offMessage' : 'day.emptyMessage')}
+          />
+        )}
+        {day.isOff && nextAppointment}
+        <ActionRow
+          icon="clock-outline"
+          label={t('hours.title')}
+          onPress={() => router.push('/working-hours')}
         />
-      )}
-    </ScreenScrollView>
+        {openGap && (
+          <GapSheet
+            gap={openGap}
+            onBlock={() => blockGap(openGap)}
+            onClose={() => setOpenGap(null)}
+          />
+        )}
+      </ScreenScrollView>
+    </>
   );
 }

@@ -73,8 +73,8 @@ export function ScheduleScreen(): ReactElement {
         days={query.currentData?.days}
         onSelect={(newDate) => setChosenDate(newDate === today ? null : newDate)}
       />
-      {!isOnline && !day ? (
-        <StoredDay date={date} />
+      {!day && (!isOnline || query.isError) ? (
+        <StoredDay date={date} onRetry={refetch} />
       ) : (
         <QueryContent query={query} skeleton={<DaySkeleton />}>
           {() =>
