@@ -13,9 +13,11 @@ test('acceptance check 6: accepting an offer', async ({ app, otherApp, testApi }
   await expect(app.getText('You’re booked')).toBeVisible();
   await app.getButton('Done').click();
 
+  await app.getButton('Earlier requests').click();
   await app.getButton(/Booked.*Sofia Nikolaou/).click();
   await expect(app.getText('Accepted')).toHaveCount(1);
   await expect(app.getText('Declined')).toHaveCount(2);
+  await app.getButton('Back').click();
   await app.getButton('Back').click();
   await app.openTab('Calendar');
   await expect(app.getButton(/11:00.*Cut.*Sofia/)).toBeVisible();
@@ -84,6 +86,6 @@ test('booking from a profile ends at home with no screen to go back to', async (
   await app.getButton('Book for €40').click();
   await app.getButton('Done').click();
 
-  await expect(app.getButton(/Booked.*Sofia Nikolaou/)).toBeVisible();
+  await expect(app.getButton(/^Next appointment.*Cut with Sofia/)).toBeVisible();
   await expect(app.page.getByRole('button', { name: 'Back', includeHidden: true })).toHaveCount(0);
 });

@@ -12,7 +12,7 @@ from koupe.requests.schemas import RequestInput
 from koupe.requests.service import create_request
 
 DESCRIPTIONS = {
-    Country.GR: "Όπως την προηγούμενη φορά, για μένα και την κόρη μου.",
+    Country.GR: "The same as last time, for me and my daughter.",
     Country.NL: "Net als de vorige keer, voor mij en mijn dochter.",
 }
 

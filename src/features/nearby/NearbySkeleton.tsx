@@ -9,7 +9,7 @@ export function NearbySkeleton(): ReactElement {
       {Array.from({ length: 3 }, (_, index) => (
         <Card key={index}>
           <View className="flex-row gap-3">
-            <SkeletonBlock className="h-24 w-24" />
+            <SkeletonBlock className="h-[72px] w-[72px]" />
             <View className="flex-1 gap-2.5 py-1">
               <SkeletonBlock className="h-4 w-2/5" />
               <SkeletonBlock className="h-3 w-4/5" />

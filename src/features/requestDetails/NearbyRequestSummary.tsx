@@ -9,7 +9,7 @@ import { useNow } from '@/utils/useNow';
 import { useRequestLabels } from './useRequestLabels';
 import { useServiceLabel } from './useServiceLabel';
 
-export const SUMMARY_THUMBNAIL_SIZE = 96;
+export const SUMMARY_THUMBNAIL_SIZE = 72;
 
 type NearbyRequestSummaryProps = Pick<
   RequestSummary,

@@ -51,7 +51,7 @@ export function NoOffersAdvice({ request }: { request: ClientRequest }): ReactEl
   return (
     <View className="gap-2.5">
       <View className="gap-1 px-4 py-2">
-        <Illustration name={situation === 'uncovered' ? 'map' : 'hourglass'} />
+        <Illustration name={situation === 'uncovered' ? 'map' : 'hourglass'} size={72} />
         <Text role="heading" variant="heading" className="text-center">
           {t(`advice.${situation}.title`)}
         </Text>
