@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { api, usePagedItems, type GapEntry, type ScheduleDay } from '@/api';
-import { ActionRow, EmptyState, ScreenScrollView, Skeleton, SkeletonBlock } from '@/components';
+import { ActionRow, EmptyState, ScreenScrollView } from '@/components';
 import { isAwaitingAction } from '@/features/appointments/calendarSections';
 import { PendingActionsButton } from '@/features/appointments/PendingActionsButton';
 import { getNow } from '@/utils/clock';
@@ -17,19 +17,6 @@ import { getNowOffset, Timeline } from './Timeline';
 
 /** How much of the day above the current time stays in view when it opens. */
 const NOW_TOP_MARGIN = 160;
-
-export function DaySkeleton(): ReactElement {
-  return (
-    <Skeleton>
-      {['h-16', 'h-28', 'h-16', 'h-24'].map((height, index) => (
-        <View key={index} className="flex-row gap-[18px]">
-          <SkeletonBlock className="h-3 w-9" />
-          <SkeletonBlock className={`flex-1 ${height}`} />
-        </View>
-      ))}
-    </Skeleton>
-  );
-}
 
 type DayViewProps = {
   day: ScheduleDay;

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { api, type AppointmentPeriod, type ScheduleDay } from '@/api';
-import { IconButton, QueryContent, Screen, TabHeader } from '@/components';
+import { IconButton, Screen, TabHeader } from '@/components';
 import { AppointmentList } from '@/features/appointments/AppointmentList';
 import { useFormatters } from '@/i18n';
 import { useIsOnline } from '@/store';
 import { toWallClock } from '@/utils/time';
 import { useNow } from '@/utils/useNow';
 
-import { DaySkeleton, DayView } from './DayView';
+import { DayView } from './DayView';
 import { openBusyPeriodForm } from './navigation';
 import { StoredDay } from './StoredDay';
 import { useTimeZone } from './useTimeZone';
@@ -73,22 +73,16 @@ export function ScheduleScreen(): ReactElement {
         days={query.currentData?.days}
         onSelect={(newDate) => setChosenDate(newDate === today ? null : newDate)}
       />
-      {!day && (!isOnline || query.isError) ? (
-        <StoredDay date={date} onRetry={refetch} />
+      {day ? (
+        <DayView
+          key={date}
+          day={day}
+          today={today}
+          onRefresh={refetch}
+          onShowPast={() => setListPeriod('past')}
+        />
       ) : (
-        <QueryContent query={query} skeleton={<DaySkeleton />}>
-          {() =>
-            day && (
-              <DayView
-                key={date}
-                day={day}
-                today={today}
-                onRefresh={refetch}
-                onShowPast={() => setListPeriod('past')}
-              />
-            )
-          }
-        </QueryContent>
+        <StoredDay date={date} hasFailed={!isOnline || query.isError} onRetry={refetch} />
       )}
     </Screen>
   );
