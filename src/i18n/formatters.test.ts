@@ -35,6 +35,9 @@ test.each([
   ['en', 105, '1 h 45 min'],
   ['el', 60, '1 ώρα'],
   ['el', 120, '2 ώρες'],
+  ['el', 45, '45 λεπτά'],
+  ['el', 105, '1 ώρα 45′'],
+  ['el', 150, '2 ώρες 30′'],
 ] as const)('formatDuration in %s shows %i minutes as %s', (language, minutes, expected) => {
   expect(getFormatters(language).formatDuration(minutes)).toBe(expected);
 });
@@ -77,6 +80,16 @@ test.each([
   ['2027-01-13T11:00:00Z', '3 d'],
 ])('formatTimeAgo shows %s as %s', (instant, expected) => {
   expect(english.formatTimeAgo(instant, new Date('2027-01-16T12:00:00Z'))).toBe(expected);
+});
+
+test.each([
+  ['el', '2027-01-16T11:51:00Z', 'πριν από 9 λεπτά'],
+  ['el', '2027-01-16T11:00:00Z', 'πριν από 1 ώρα'],
+  ['nl', '2027-01-13T11:00:00Z', '3 dagen geleden'],
+] as const)('formatTimeAgo in %s shows %s as %s', (language, instant, expected) => {
+  const now = new Date('2027-01-16T12:00:00Z');
+
+  expect(getFormatters(language).formatTimeAgo(instant, now)).toBe(expected);
 });
 
 test('useFormatters follows a change of language', async () => {

@@ -40,7 +40,7 @@ export type Formatters = {
   formatTime: (instant: Date | string, timeZone: string) => string;
   /** "Sat 16 Jan, 19:00", in the zone of `country` */
   formatInstant: (instant: Date | string, country: keyof typeof TIME_ZONES) => string;
-  /** "Just now", "12 min", "1 h", "3 d" */
+  /** "Just now", "12 min", "1 h", "3 d"; Greek and Dutch need "ago": "πριν από 12 λεπτά" */
   formatTimeAgo: (instant: Date | string, now: Date) => string;
 };
 
@@ -94,9 +94,9 @@ function createFormatters(language: Language): Formatters {
     formatDuration: (totalMinutes) => {
       const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
       const minutes = totalMinutes % MINUTES_PER_HOUR;
-      if (hours === 0) return t('minutes', { minutes });
+      if (hours === 0) return t('minutes', { count: minutes });
       if (minutes === 0) return t('hours', { count: hours });
-      return t('hoursAndMinutes', { hours, minutes });
+      return t('hoursAndMinutes', { count: hours, minutes });
     },
     formatDate,
     formatLongDate: (date) => capitalize(`${formatLongWeekday(date)} ${formatLongDayMonth(date)}`),
@@ -117,12 +117,12 @@ function createFormatters(language: Language): Formatters {
     },
     formatTimeAgo: (instant, now) => {
       const minutes = Math.floor((now.getTime() - new Date(instant).getTime()) / MS_PER_MINUTE);
-      if (minutes < 1) return t('justNow');
-      if (minutes < MINUTES_PER_HOUR) return t('minutes', { minutes });
+      if (minutes < 1) return t('age.justNow');
+      if (minutes < MINUTES_PER_HOUR) return t('age.minutes', { count: minutes });
       if (minutes < MINUTES_PER_DAY) {
-        return t('hours', { count: Math.floor(minutes / MINUTES_PER_HOUR) });
+        return t('age.hours', { count: Math.floor(minutes / MINUTES_PER_HOUR) });
       }
-      return t('days', { count: Math.floor(minutes / MINUTES_PER_DAY) });
+      return t('age.days', { count: Math.floor(minutes / MINUTES_PER_DAY) });
     },
   };
 }
