@@ -68,12 +68,18 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/v1/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/cancel`,
         method: 'POST',
         body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     completeAppointment: build.mutation<CompleteAppointmentApiResponse, CompleteAppointmentApiArg>({
       query: (queryArg) => ({
         url: `/v1/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/complete`,
         method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     sendCode: build.mutation<SendCodeApiResponse, SendCodeApiArg>({
@@ -143,6 +149,9 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/v1/requests/${encodeURIComponent(String(queryArg.requestId))}/cancel`,
         method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     getCalendarFeed: build.query<GetCalendarFeedApiResponse, GetCalendarFeedApiArg>({
@@ -266,6 +275,9 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/v1/moderation/disputes/${encodeURIComponent(String(queryArg.disputeId))}/decide`,
         method: 'POST',
         body: queryArg.disputeDecisionInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     listStylists: build.query<ListStylistsApiResponse, ListStylistsApiArg>({
@@ -362,6 +374,9 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/v1/moderation/verifications/${encodeURIComponent(String(queryArg.professionalId))}/approve`,
         method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     rejectVerification: build.mutation<RejectVerificationApiResponse, RejectVerificationApiArg>({
@@ -369,6 +384,9 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/v1/moderation/verifications/${encodeURIComponent(String(queryArg.professionalId))}/reject`,
         method: 'POST',
         body: queryArg.decisionInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     hideVerification: build.mutation<HideVerificationApiResponse, HideVerificationApiArg>({
@@ -376,6 +394,9 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/v1/moderation/verifications/${encodeURIComponent(String(queryArg.professionalId))}/hide`,
         method: 'POST',
         body: queryArg.decisionInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     withdrawVerification: build.mutation<
@@ -386,6 +407,9 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/v1/moderation/verifications/${encodeURIComponent(String(queryArg.professionalId))}/withdraw`,
         method: 'POST',
         body: queryArg.decisionInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     listOpenReports: build.query<ListOpenReportsApiResponse, ListOpenReportsApiArg>({
@@ -401,12 +425,18 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/v1/moderation/reports/${encodeURIComponent(String(queryArg.reportId))}/approve`,
         method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     rejectReport: build.mutation<RejectReportApiResponse, RejectReportApiArg>({
       query: (queryArg) => ({
         url: `/v1/moderation/reports/${encodeURIComponent(String(queryArg.reportId))}/reject`,
         method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     hideReportedItem: build.mutation<HideReportedItemApiResponse, HideReportedItemApiArg>({
@@ -414,6 +444,9 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/v1/moderation/reports/${encodeURIComponent(String(queryArg.reportId))}/hide`,
         method: 'POST',
         body: queryArg.decisionInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     listHiddenItems: build.query<ListHiddenItemsApiResponse, ListHiddenItemsApiArg>({
@@ -429,6 +462,9 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/v1/moderation/hidden-items/${encodeURIComponent(String(queryArg.hiddenItemId))}/restore`,
         method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     listSuspendedAccounts: build.query<
@@ -448,12 +484,18 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/v1/moderation/accounts/${encodeURIComponent(String(queryArg.userId))}/suspend`,
         method: 'POST',
         body: queryArg.decisionInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     liftSuspension: build.mutation<LiftSuspensionApiResponse, LiftSuspensionApiArg>({
       query: (queryArg) => ({
         url: `/v1/moderation/accounts/${encodeURIComponent(String(queryArg.userId))}/lift`,
         method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
@@ -542,6 +584,9 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/v1/offers/${encodeURIComponent(String(queryArg.offerId))}/withdraw`,
         method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     searchPlaces: build.query<SearchPlacesApiResponse, SearchPlacesApiArg>({
@@ -606,6 +651,9 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/v1/me/portfolio/${encodeURIComponent(String(queryArg.itemId))}`,
         method: 'DELETE',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     saveDocument: build.mutation<SaveDocumentApiResponse, SaveDocumentApiArg>({
@@ -622,7 +670,13 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     submitVerification: build.mutation<SubmitVerificationApiResponse, SubmitVerificationApiArg>({
-      query: () => ({ url: `/v1/me/verification`, method: 'POST' }),
+      query: (queryArg) => ({
+        url: `/v1/me/verification`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
     }),
     createRequest: build.mutation<CreateRequestApiResponse, CreateRequestApiArg>({
       query: (queryArg) => ({
@@ -693,6 +747,9 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/v1/requests/${encodeURIComponent(String(queryArg.requestId))}/decline`,
         method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     repostRequest: build.mutation<RepostRequestApiResponse, RepostRequestApiArg>({
@@ -926,12 +983,14 @@ export type GetAppointmentApiArg = {
 export type CancelAppointmentApiResponse = /** status 200 Successful Response */ AppointmentDetail;
 export type CancelAppointmentApiArg = {
   appointmentId: string;
+  'Idempotency-Key'?: string;
   body: CancellationInput | null;
 };
 export type CompleteAppointmentApiResponse =
   /** status 200 Successful Response */ AppointmentDetail;
 export type CompleteAppointmentApiArg = {
   appointmentId: string;
+  'Idempotency-Key'?: string;
 };
 export type SendCodeApiResponse = /** status 200 Successful Response */ CodeReceipt;
 export type SendCodeApiArg = {
@@ -968,6 +1027,7 @@ export type AcceptOfferApiArg = {
 export type CancelRequestApiResponse = /** status 200 Successful Response */ ClientRequest;
 export type CancelRequestApiArg = {
   requestId: string;
+  'Idempotency-Key'?: string;
 };
 export type GetCalendarFeedApiResponse = /** status 200 Successful Response */ CalendarFeedLink;
 export type GetCalendarFeedApiArg = void;
@@ -1046,6 +1106,7 @@ export type ListDisputeMessagesApiArg = {
 export type DecideDisputeApiResponse = unknown;
 export type DecideDisputeApiArg = {
   disputeId: string;
+  'Idempotency-Key'?: string;
   disputeDecisionInput: DisputeDecisionInput;
 };
 export type ListStylistsApiResponse = /** status 200 Successful Response */ PageStylist;
@@ -1107,20 +1168,24 @@ export type ListPendingVerificationsApiArg = {
 export type ApproveVerificationApiResponse = unknown;
 export type ApproveVerificationApiArg = {
   professionalId: string;
+  'Idempotency-Key'?: string;
 };
 export type RejectVerificationApiResponse = unknown;
 export type RejectVerificationApiArg = {
   professionalId: string;
+  'Idempotency-Key'?: string;
   decisionInput: DecisionInput;
 };
 export type HideVerificationApiResponse = unknown;
 export type HideVerificationApiArg = {
   professionalId: string;
+  'Idempotency-Key'?: string;
   decisionInput: DecisionInput;
 };
 export type WithdrawVerificationApiResponse = unknown;
 export type WithdrawVerificationApiArg = {
   professionalId: string;
+  'Idempotency-Key'?: string;
   decisionInput: DecisionInput;
 };
 export type ListOpenReportsApiResponse = /** status 200 Successful Response */ PageOpenReport;
@@ -1131,14 +1196,17 @@ export type ListOpenReportsApiArg = {
 export type ApproveReportedItemApiResponse = unknown;
 export type ApproveReportedItemApiArg = {
   reportId: string;
+  'Idempotency-Key'?: string;
 };
 export type RejectReportApiResponse = unknown;
 export type RejectReportApiArg = {
   reportId: string;
+  'Idempotency-Key'?: string;
 };
 export type HideReportedItemApiResponse = unknown;
 export type HideReportedItemApiArg = {
   reportId: string;
+  'Idempotency-Key'?: string;
   decisionInput: DecisionInput;
 };
 export type ListHiddenItemsApiResponse = /** status 200 Successful Response */ PageHiddenItem;
@@ -1149,6 +1217,7 @@ export type ListHiddenItemsApiArg = {
 export type RestoreHiddenItemApiResponse = unknown;
 export type RestoreHiddenItemApiArg = {
   hiddenItemId: string;
+  'Idempotency-Key'?: string;
 };
 export type ListSuspendedAccountsApiResponse =
   /** status 200 Successful Response */ PageSuspendedAccount;
@@ -1159,11 +1228,13 @@ export type ListSuspendedAccountsApiArg = {
 export type SuspendAccountApiResponse = unknown;
 export type SuspendAccountApiArg = {
   userId: string;
+  'Idempotency-Key'?: string;
   decisionInput: DecisionInput;
 };
 export type LiftSuspensionApiResponse = unknown;
 export type LiftSuspensionApiArg = {
   userId: string;
+  'Idempotency-Key'?: string;
 };
 export type ListNotificationsApiResponse = /** status 200 Successful Response */ PageInboxItem;
 export type ListNotificationsApiArg = {
@@ -1218,6 +1289,7 @@ export type UpdateOfferApiArg = {
 export type WithdrawOfferApiResponse = /** status 200 Successful Response */ SentOffer;
 export type WithdrawOfferApiArg = {
   offerId: string;
+  'Idempotency-Key'?: string;
 };
 export type SearchPlacesApiResponse = /** status 200 Successful Response */ PagePlace;
 export type SearchPlacesApiArg = {
@@ -1258,6 +1330,7 @@ export type UpdatePortfolioCaptionApiArg = {
 export type DeletePortfolioImageApiResponse = unknown;
 export type DeletePortfolioImageApiArg = {
   itemId: string;
+  'Idempotency-Key'?: string;
 };
 export type SaveDocumentApiResponse = unknown;
 export type SaveDocumentApiArg = {
@@ -1269,7 +1342,9 @@ export type DeleteDocumentApiArg = {
   kind: DocumentKind;
 };
 export type SubmitVerificationApiResponse = unknown;
-export type SubmitVerificationApiArg = void;
+export type SubmitVerificationApiArg = {
+  'Idempotency-Key'?: string;
+};
 export type CreateRequestApiResponse = /** status 201 Successful Response */ ClientRequest;
 export type CreateRequestApiArg = {
   'Idempotency-Key'?: string;
@@ -1314,6 +1389,7 @@ export type PublishRequestApiArg = {
 export type DeclineRequestApiResponse = unknown;
 export type DeclineRequestApiArg = {
   requestId: string;
+  'Idempotency-Key'?: string;
 };
 export type RepostRequestApiResponse = /** status 201 Successful Response */ ClientRequest;
 export type RepostRequestApiArg = {

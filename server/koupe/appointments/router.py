@@ -1,3 +1,5 @@
+from functools import partial
+
 from fastapi import APIRouter
 
 from koupe.api.pagination import PageQuery
@@ -6,6 +8,7 @@ from koupe.appointments import queries, service
 from koupe.appointments.rules import CONTACT_PERIOD
 from koupe.appointments.schemas import AppointmentDetail, AppointmentPeriod, CancellationInput
 from koupe.auth.dependencies import ClientOrProfessionalCaller, ProfessionalCaller
+from koupe.idempotency.service import OptionalIdempotencyKey
 
 router = APIRouter(tags=["appointments"])
 
@@ -29,17 +32,28 @@ async def get_appointment(
 
 @router.post("/appointments/{appointment_id}/cancel")
 async def cancel_appointment(
-    caller: ClientOrProfessionalCaller, appointment_id: str, body: CancellationInput | None = None
+    caller: ClientOrProfessionalCaller,
+    appointment_id: str,
+    key: OptionalIdempotencyKey,
+    body: CancellationInput | None = None,
 ) -> AppointmentDetail:
-    return await caller.run_write_transaction(
-        service.cancel_appointment, appointment_id=appointment_id, body=body or CancellationInput()
+    return await caller.run_idempotent_transaction(
+        key,
+        create=partial(
+            service.cancel_appointment,
+            appointment_id=appointment_id,
+            body=body or CancellationInput(),
+        ),
+        load=queries.get_appointment,
     )
 
 
 @router.post("/appointments/{appointment_id}/complete")
 async def complete_appointment(
-    caller: ProfessionalCaller, appointment_id: str
+    caller: ProfessionalCaller, appointment_id: str, key: OptionalIdempotencyKey
 ) -> AppointmentDetail:
-    return await caller.run_write_transaction(
-        service.complete_appointment, appointment_id=appointment_id
+    return await caller.run_idempotent_transaction(
+        key,
+        create=partial(service.complete_appointment, appointment_id=appointment_id),
+        load=queries.get_appointment,
     )

@@ -11,8 +11,8 @@ from koupe.appointments.models import (
     AppointmentStatus,
     CancellationReason,
 )
-from koupe.appointments.queries import get_appointment, get_own_appointment, has_block
-from koupe.appointments.schemas import AppointmentAction, AppointmentDetail, CancellationInput
+from koupe.appointments.queries import get_own_appointment, has_block
+from koupe.appointments.schemas import AppointmentAction, CancellationInput
 from koupe.conversations.lines import add_appointment_line
 from koupe.conversations.models import LineKind
 from koupe.db.transaction import Transaction
@@ -36,7 +36,7 @@ POST_START_REASONS = (
 
 def cancel_appointment(
     transaction: Transaction, user: User, *, appointment_id: str, body: CancellationInput
-) -> AppointmentDetail:
+) -> str:
     appointment = get_own_appointment(transaction, user, appointment_id)
     if body.reason_code in POST_START_REASONS:
         require_action(transaction, user, appointment, "report_no_show")
@@ -45,16 +45,14 @@ def cancel_appointment(
     mark_cancelled(
         transaction, appointment, role=user.role, reason_code=body.reason_code, reason=body.reason
     )
-    return get_appointment(transaction, user, appointment_id)
+    return appointment_id
 
 
-def complete_appointment(
-    transaction: Transaction, user: User, *, appointment_id: str
-) -> AppointmentDetail:
+def complete_appointment(transaction: Transaction, user: User, *, appointment_id: str) -> str:
     appointment = get_own_appointment(transaction, user, appointment_id)
     require_action(transaction, user, appointment, "complete")
     mark_completed(transaction, appointment, completed_at=transaction.now)
-    return get_appointment(transaction, user, appointment_id)
+    return appointment_id
 
 
 def require_action(

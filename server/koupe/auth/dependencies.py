@@ -22,6 +22,7 @@ from koupe.idempotency.service import IdempotencyKey, create_resource_once
 from koupe.users.models import User
 
 BEARER = HTTPBearer(auto_error=False)
+NO_RESOURCE_ID = ""
 
 
 @dataclass(frozen=True)
@@ -72,6 +73,21 @@ class Caller:
             return load(transaction, user, resource_id)
 
         return await self.run_write_transaction(create_and_load)
+
+    async def run_idempotent_action(
+        self,
+        key: IdempotencyKey | None,
+        function: Callable[Concatenate[Transaction, User, Parameters], None],
+        *args: Parameters.args,
+        **kwargs: Parameters.kwargs,
+    ) -> None:
+        """Call `function` unless `key` was seen before, for a route without a response body."""
+
+        def apply_action(transaction: Transaction, user: User) -> str:
+            function(transaction, user, *args, **kwargs)
+            return NO_RESOURCE_ID
+
+        await self.run_idempotent_transaction(key, create=apply_action, load=lambda *_: None)
 
     def _get_user(self, transaction: Transaction) -> User:
         return authenticate_session(transaction, session_id=self.session_id, user_id=self.user_id)

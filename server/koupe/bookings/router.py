@@ -8,6 +8,7 @@ from koupe.auth.dependencies import ClientCaller
 from koupe.bookings import service
 from koupe.bookings.schemas import AcceptanceInput
 from koupe.idempotency.service import OptionalIdempotencyKey
+from koupe.requests.client_queries import get_request
 from koupe.requests.schemas import ClientRequest
 
 router = APIRouter(tags=["bookings"])
@@ -25,5 +26,9 @@ async def accept_offer(
 
 
 @router.post("/requests/{request_id}/cancel")
-async def cancel_request(caller: ClientCaller, request_id: str) -> ClientRequest:
-    return await caller.run_write_transaction(service.cancel_request, request_id=request_id)
+async def cancel_request(
+    caller: ClientCaller, request_id: str, key: OptionalIdempotencyKey
+) -> ClientRequest:
+    return await caller.run_idempotent_transaction(
+        key, create=partial(service.cancel_request, request_id=request_id), load=get_request
+    )

@@ -25,10 +25,8 @@ from koupe.offers.models import Offer, OfferCloseReason, OfferStatus
 from koupe.offers.queries import get_visible_offer
 from koupe.offers.service import close_offer, withdraw_overlapping_offers
 from koupe.professionals.models import ProfessionalProfile
-from koupe.requests import client_queries
 from koupe.requests.matching import get_visible_request
 from koupe.requests.models import Request, RequestStatus
-from koupe.requests.schemas import ClientRequest
 from koupe.requests.status import require_open_request
 from koupe.users.models import User
 
@@ -67,11 +65,11 @@ def accept_offer(transaction: Transaction, user: User, *, offer_id: str, version
     return appointment.id
 
 
-def cancel_request(transaction: Transaction, user: User, *, request_id: str) -> ClientRequest:
+def cancel_request(transaction: Transaction, user: User, *, request_id: str) -> str:
     request = get_visible_request(transaction, user, request_id)
     require_open_request(request, transaction.now)
     close_request(transaction, request, status=RequestStatus.CANCELLED)
-    return client_queries.get_request(transaction, user, request_id)
+    return request_id
 
 
 def close_request(

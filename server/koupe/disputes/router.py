@@ -46,8 +46,11 @@ async def list_dispute_messages(
 
 @router.post("/moderation/disputes/{dispute_id}/decide", status_code=204)
 async def decide_dispute(
-    caller: ModeratorCaller, dispute_id: str, body: DisputeDecisionInput
+    caller: ModeratorCaller,
+    dispute_id: str,
+    body: DisputeDecisionInput,
+    key: OptionalIdempotencyKey,
 ) -> None:
-    await caller.run_write_transaction(
-        service.decide_dispute, dispute_id=dispute_id, outcome=body.outcome
+    await caller.run_idempotent_action(
+        key, service.decide_dispute, dispute_id=dispute_id, outcome=body.outcome
     )

@@ -1,4 +1,4 @@
-"""The `Idempotency-Key` header: a repeated POST returns the resource that the first one created."""
+"""The `Idempotency-Key` header: a repeated write changes nothing and returns the same resource."""
 
 import hashlib
 from collections.abc import Callable

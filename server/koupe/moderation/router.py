@@ -43,39 +43,41 @@ async def list_pending_verifications(
 
 
 @router.post("/moderation/verifications/{professional_id}/approve", status_code=204)
-async def approve_verification(caller: ModeratorCaller, professional_id: str) -> None:
-    await caller.run_write_transaction(
-        verifications.approve_verification, professional_id=professional_id
+async def approve_verification(
+    caller: ModeratorCaller, professional_id: str, key: OptionalIdempotencyKey
+) -> None:
+    await caller.run_idempotent_action(
+        key, verifications.approve_verification, professional_id=professional_id
     )
 
 
 @router.post("/moderation/verifications/{professional_id}/reject", status_code=204)
 async def reject_verification(
-    caller: ModeratorCaller, professional_id: str, body: DecisionInput
+    caller: ModeratorCaller, professional_id: str, body: DecisionInput, key: OptionalIdempotencyKey
 ) -> None:
     """The professional may submit again."""
-    await caller.run_write_transaction(
-        verifications.reject_verification, professional_id=professional_id, body=body
+    await caller.run_idempotent_action(
+        key, verifications.reject_verification, professional_id=professional_id, body=body
     )
 
 
 @router.post("/moderation/verifications/{professional_id}/hide", status_code=204)
 async def hide_verification(
-    caller: ModeratorCaller, professional_id: str, body: DecisionInput
+    caller: ModeratorCaller, professional_id: str, body: DecisionInput, key: OptionalIdempotencyKey
 ) -> None:
     """Reject the verification and suspend the account."""
-    await caller.run_write_transaction(
-        verifications.hide_verification, professional_id=professional_id, body=body
+    await caller.run_idempotent_action(
+        key, verifications.hide_verification, professional_id=professional_id, body=body
     )
 
 
 @router.post("/moderation/verifications/{professional_id}/withdraw", status_code=204)
 async def withdraw_verification(
-    caller: ModeratorCaller, professional_id: str, body: DecisionInput
+    caller: ModeratorCaller, professional_id: str, body: DecisionInput, key: OptionalIdempotencyKey
 ) -> None:
     """Hides the profile and withdraws pending offers. The professional may submit again."""
-    await caller.run_write_transaction(
-        verifications.withdraw_verification, professional_id=professional_id, body=body
+    await caller.run_idempotent_action(
+        key, verifications.withdraw_verification, professional_id=professional_id, body=body
     )
 
 
@@ -85,21 +87,27 @@ async def list_open_reports(caller: ModeratorCaller, page: PageQuery) -> Page[Op
 
 
 @router.post("/moderation/reports/{report_id}/approve", status_code=204)
-async def approve_reported_item(caller: ModeratorCaller, report_id: str) -> None:
+async def approve_reported_item(
+    caller: ModeratorCaller, report_id: str, key: OptionalIdempotencyKey
+) -> None:
     """Keep the item and resolve all its reports."""
-    await caller.run_write_transaction(reports.approve_reported_item, report_id=report_id)
+    await caller.run_idempotent_action(key, reports.approve_reported_item, report_id=report_id)
 
 
 @router.post("/moderation/reports/{report_id}/reject", status_code=204)
-async def reject_report(caller: ModeratorCaller, report_id: str) -> None:
+async def reject_report(
+    caller: ModeratorCaller, report_id: str, key: OptionalIdempotencyKey
+) -> None:
     """Dismiss this report only."""
-    await caller.run_write_transaction(reports.dismiss_report, report_id=report_id)
+    await caller.run_idempotent_action(key, reports.dismiss_report, report_id=report_id)
 
 
 @router.post("/moderation/reports/{report_id}/hide", status_code=204)
-async def hide_reported_item(caller: ModeratorCaller, report_id: str, body: DecisionInput) -> None:
+async def hide_reported_item(
+    caller: ModeratorCaller, report_id: str, body: DecisionInput, key: OptionalIdempotencyKey
+) -> None:
     """Hide the item and resolve all its reports."""
-    await caller.run_write_transaction(reports.hide_item, report_id=report_id, body=body)
+    await caller.run_idempotent_action(key, reports.hide_item, report_id=report_id, body=body)
 
 
 @router.get("/moderation/hidden-items")
@@ -108,8 +116,10 @@ async def list_hidden_items(caller: ModeratorCaller, page: PageQuery) -> Page[Hi
 
 
 @router.post("/moderation/hidden-items/{hidden_item_id}/restore", status_code=204)
-async def restore_hidden_item(caller: ModeratorCaller, hidden_item_id: str) -> None:
-    await caller.run_write_transaction(reports.restore_item, decision_id=hidden_item_id)
+async def restore_hidden_item(
+    caller: ModeratorCaller, hidden_item_id: str, key: OptionalIdempotencyKey
+) -> None:
+    await caller.run_idempotent_action(key, reports.restore_item, decision_id=hidden_item_id)
 
 
 @router.get("/moderation/suspended-accounts")
@@ -120,11 +130,15 @@ async def list_suspended_accounts(
 
 
 @router.post("/moderation/accounts/{user_id}/suspend", status_code=204)
-async def suspend_account(caller: ModeratorCaller, user_id: str, body: DecisionInput) -> None:
+async def suspend_account(
+    caller: ModeratorCaller, user_id: str, body: DecisionInput, key: OptionalIdempotencyKey
+) -> None:
     """Resolves the reports on the person and their appointments; those on items stay open."""
-    await caller.run_write_transaction(suspensions.suspend_account, user_id=user_id, body=body)
+    await caller.run_idempotent_action(key, suspensions.suspend_account, user_id=user_id, body=body)
 
 
 @router.post("/moderation/accounts/{user_id}/lift", status_code=204)
-async def lift_suspension(caller: ModeratorCaller, user_id: str) -> None:
-    await caller.run_write_transaction(suspensions.lift_suspension, user_id=user_id)
+async def lift_suspension(
+    caller: ModeratorCaller, user_id: str, key: OptionalIdempotencyKey
+) -> None:
+    await caller.run_idempotent_action(key, suspensions.lift_suspension, user_id=user_id)

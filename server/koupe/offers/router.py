@@ -77,5 +77,9 @@ async def update_offer(caller: ProfessionalCaller, offer_id: str, body: OfferInp
 
 
 @router.post("/offers/{offer_id}/withdraw")
-async def withdraw_offer(caller: ProfessionalCaller, offer_id: str) -> SentOffer:
-    return await caller.run_write_transaction(service.withdraw_offer, offer_id=offer_id)
+async def withdraw_offer(
+    caller: ProfessionalCaller, offer_id: str, key: OptionalIdempotencyKey
+) -> SentOffer:
+    return await caller.run_idempotent_transaction(
+        key, create=partial(service.withdraw_offer, offer_id=offer_id), load=queries.get_sent_offer
+    )

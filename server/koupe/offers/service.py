@@ -84,10 +84,10 @@ def update_offer(
     return get_sent_offer(transaction, user, offer_id)
 
 
-def withdraw_offer(transaction: Transaction, user: User, *, offer_id: str) -> SentOffer:
+def withdraw_offer(transaction: Transaction, user: User, *, offer_id: str) -> str:
     offer, request = _get_pending_offer(transaction, user, offer_id)
     close_offer(transaction, offer, request, reason=OfferCloseReason.WITHDRAWN)
-    return get_sent_offer(transaction, user, offer_id)
+    return offer_id
 
 
 def close_offer(

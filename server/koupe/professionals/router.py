@@ -61,8 +61,10 @@ async def update_portfolio_caption(
 
 
 @router.delete("/me/portfolio/{item_id}", status_code=204)
-async def delete_portfolio_image(caller: ProfessionalCaller, item_id: str) -> None:
-    await caller.run_write_transaction(portfolio.delete_image, item_id=item_id)
+async def delete_portfolio_image(
+    caller: ProfessionalCaller, item_id: str, key: OptionalIdempotencyKey
+) -> None:
+    await caller.run_idempotent_action(key, portfolio.delete_image, item_id=item_id)
 
 
 @router.put("/me/verification/documents/{kind}", status_code=204)
@@ -80,5 +82,5 @@ async def delete_document(caller: ProfessionalCaller, kind: DocumentKind) -> Non
 
 
 @router.post("/me/verification", status_code=204)
-async def submit_verification(caller: ProfessionalCaller) -> None:
-    await caller.run_write_transaction(verification.submit_verification)
+async def submit_verification(caller: ProfessionalCaller, key: OptionalIdempotencyKey) -> None:
+    await caller.run_idempotent_action(key, verification.submit_verification)

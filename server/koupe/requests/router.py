@@ -115,9 +115,11 @@ async def publish_request(
 
 
 @router.post("/requests/{request_id}/decline", status_code=204)
-async def decline_request(caller: ProfessionalCaller, request_id: str) -> None:
+async def decline_request(
+    caller: ProfessionalCaller, request_id: str, key: OptionalIdempotencyKey
+) -> None:
     """Decline a request that invites the caller."""
-    await caller.run_write_transaction(invitations.decline_request, request_id=request_id)
+    await caller.run_idempotent_action(key, invitations.decline_request, request_id=request_id)
 
 
 @router.post("/requests/{request_id}/repost", status_code=201)

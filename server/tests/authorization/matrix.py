@@ -65,7 +65,7 @@ def read_rows():
 ROWS = read_rows()
 
 
-def send_call(scenario, row, caller):
+def send_call(scenario, row, caller, *, idempotency_key=None):
     method, path = ROUTES[row.operation_id]
     url = path.format(**build_path_parameters(scenario, row))
     if row.operation_id == "create_upload":
@@ -73,6 +73,8 @@ def send_call(scenario, row, caller):
     else:
         content = {"json": build_body(scenario, row), "params": QUERIES.get(row.operation_id)}
     headers = build_headers(scenario, row, caller)
+    if idempotency_key:
+        headers["Idempotency-Key"] = idempotency_key
     return scenario.api.client.request(method, url, headers=headers, **content)
 
 

@@ -4,10 +4,20 @@ from zipfile import ZipFile
 
 import pytest
 
-from tests.authorization.matrix import ROWS, send_call
+from tests.authorization.matrix import ROUTES, ROWS, send_call
 from tests.authorization.private_values import build_private_values, list_leaks
 from tests.support.api import start_test_api
 from tests.support.scenario import SCENARIO_SETTINGS, create_scenario
+
+# The app takes the 401 or 404 of their repetition as proof of the deletion.
+UNKEYED_DELETIONS = {"delete_account", "sign_out", "delete_block", "delete_busy_period"}
+WRITE_ROWS = {
+    row.operation_id: row
+    for row in ROWS
+    if ROUTES[row.operation_id][0].upper() != "GET"
+    and row.operation_id not in UNKEYED_DELETIONS
+    and min(row.statuses.values()) < 300
+}
 
 
 @dataclass
@@ -88,3 +98,13 @@ def test_each_private_value_is_detected_in_its_owners_export(scenario):
     ]
 
     assert undetected_names == []
+
+
+@pytest.mark.parametrize("write_row", WRITE_ROWS.values(), ids=WRITE_ROWS.keys())
+def test_write_repeated_after_a_lost_response_succeeds(scenario, write_row):
+    scenario.snapshot.restore()
+    caller = min(write_row.statuses, key=write_row.statuses.get)
+
+    responses = [send_call(scenario, write_row, caller, idempotency_key="key") for _ in range(2)]
+
+    assert [response.status_code for response in responses] == [write_row.statuses[caller]] * 2

@@ -11,7 +11,8 @@ export function CompleteButton({ appointmentId }: { appointmentId: string }): Re
     id: `completion:${appointmentId}`,
     label: t('complete'),
     successMessage: t('completed'),
-    send: () => completeAppointment({ appointmentId }).unwrap(),
+    send: (_input: void, idempotencyKey) =>
+      completeAppointment({ appointmentId, 'Idempotency-Key': idempotencyKey }).unwrap(),
   });
   return (
     <Button

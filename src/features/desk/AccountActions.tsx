@@ -21,8 +21,12 @@ export function AccountActions({ account }: { account: ModeratedAccount }): Reac
           appearance={{ icon: 'alert-decagram-outline' }}
           recipient={account}
           presets={['offensive', 'impersonation', 'invalid_licence', 'forged']}
-          onDecide={(decisionInput) =>
-            withdrawVerification({ professionalId, decisionInput }).unwrap()
+          onDecide={(decisionInput, idempotencyKey) =>
+            withdrawVerification({
+              professionalId,
+              decisionInput,
+              'Idempotency-Key': idempotencyKey,
+            }).unwrap()
           }
         />
       )}

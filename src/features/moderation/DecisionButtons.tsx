@@ -31,7 +31,7 @@ type ConfirmedDecisionButtonProps = {
   appearance: Appearance;
   /** The person whom the decision affects. */
   name: string;
-  onDecide: () => Promise<unknown>;
+  onDecide: (idempotencyKey: string) => Promise<unknown>;
 };
 
 /** Requires confirmation, because after a decision the next card's buttons take the same position. */
@@ -47,7 +47,7 @@ export function ConfirmedDecisionButton({
   const write = useWrite({
     label,
     successMessage: t(`decisions.${decision}.done`),
-    send: onDecide,
+    send: (_input: void, idempotencyKey) => onDecide(idempotencyKey),
     onSuccess: () => setIsOpen(false),
   });
 
@@ -73,7 +73,7 @@ type ReasonedDecisionButtonProps = {
   appearance: Appearance;
   recipient: Pick<ModeratedUser, 'displayName' | 'language'>;
   presets: DecisionReason[];
-  onDecide: (decisionInput: DecisionInput) => Promise<unknown>;
+  onDecide: (decisionInput: DecisionInput, idempotencyKey: string) => Promise<unknown>;
 };
 
 /** Opens a `ReasonSheet`, whose reason is sent to `recipient`. */

@@ -25,8 +25,12 @@ export function DisputeDecisionSheet({
     id: `disputeDecision:${disputeId}`,
     label: t('decision.submit'),
     successMessage: t('decision.done'),
-    send: (selectedOutcome: DisputeOutcome) =>
-      decideDispute({ disputeId, disputeDecisionInput: { outcome: selectedOutcome } }).unwrap(),
+    send: (selectedOutcome: DisputeOutcome, idempotencyKey) =>
+      decideDispute({
+        disputeId,
+        disputeDecisionInput: { outcome: selectedOutcome },
+        'Idempotency-Key': idempotencyKey,
+      }).unwrap(),
     onSuccess: onClose,
   });
   return (

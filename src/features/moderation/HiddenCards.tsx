@@ -32,7 +32,9 @@ export const HiddenItemCard = memo(function HiddenItemCard({
             decision="restore"
             appearance="tonal"
             name={item.author.displayName}
-            onDecide={() => restoreItem({ hiddenItemId: item.id }).unwrap()}
+            onDecide={(idempotencyKey) =>
+              restoreItem({ hiddenItemId: item.id, 'Idempotency-Key': idempotencyKey }).unwrap()
+            }
           />
         )}
         {item.actions.includes('suspend') && <SuspendButton user={item.author} appearance="text" />}

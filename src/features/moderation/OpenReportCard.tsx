@@ -51,7 +51,9 @@ export const OpenReportCard = memo(function OpenReportCard({
             decision={CONDUCT_APPROVALS[report.targetType] ?? 'keep'}
             appearance="tonal"
             name={author.displayName}
-            onDecide={() => approveItem({ reportId }).unwrap()}
+            onDecide={(idempotencyKey) =>
+              approveItem({ reportId, 'Idempotency-Key': idempotencyKey }).unwrap()
+            }
           />
         )}
         {actions.includes('hide') && (
@@ -60,7 +62,9 @@ export const OpenReportCard = memo(function OpenReportCard({
             appearance="danger"
             recipient={author}
             presets={VIOLATIONS[report.targetType]}
-            onDecide={(decisionInput) => hideItem({ reportId, decisionInput }).unwrap()}
+            onDecide={(decisionInput, idempotencyKey) =>
+              hideItem({ reportId, decisionInput, 'Idempotency-Key': idempotencyKey }).unwrap()
+            }
           />
         )}
         {actions.includes('reject') && (
@@ -68,7 +72,9 @@ export const OpenReportCard = memo(function OpenReportCard({
             decision="dismiss"
             appearance="text"
             name={author.displayName}
-            onDecide={() => dismissReport({ reportId }).unwrap()}
+            onDecide={(idempotencyKey) =>
+              dismissReport({ reportId, 'Idempotency-Key': idempotencyKey }).unwrap()
+            }
           />
         )}
         {actions.includes('suspend') && <SuspendButton user={author} appearance="text" />}

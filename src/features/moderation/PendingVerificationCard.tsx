@@ -35,8 +35,12 @@ function VerificationDecisions({ verification }: VerificationProps): ReactElemen
           appearance="tonal"
           recipient={verification}
           presets={['unreadable', 'name_mismatch', 'invalid_licence']}
-          onDecide={(decisionInput) =>
-            rejectVerification({ professionalId, decisionInput }).unwrap()
+          onDecide={(decisionInput, idempotencyKey) =>
+            rejectVerification({
+              professionalId,
+              decisionInput,
+              'Idempotency-Key': idempotencyKey,
+            }).unwrap()
           }
         />
       )}
@@ -45,7 +49,9 @@ function VerificationDecisions({ verification }: VerificationProps): ReactElemen
           decision="verify"
           appearance="primary"
           name={displayName}
-          onDecide={() => approveVerification({ professionalId }).unwrap()}
+          onDecide={(idempotencyKey) =>
+            approveVerification({ professionalId, 'Idempotency-Key': idempotencyKey }).unwrap()
+          }
         />
       )}
       {actions.includes('hide') && (
@@ -54,7 +60,13 @@ function VerificationDecisions({ verification }: VerificationProps): ReactElemen
           appearance="text"
           recipient={verification}
           presets={['forged', 'spam', 'offensive']}
-          onDecide={(decisionInput) => hideVerification({ professionalId, decisionInput }).unwrap()}
+          onDecide={(decisionInput, idempotencyKey) =>
+            hideVerification({
+              professionalId,
+              decisionInput,
+              'Idempotency-Key': idempotencyKey,
+            }).unwrap()
+          }
         />
       )}
     </View>

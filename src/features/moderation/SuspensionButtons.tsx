@@ -18,7 +18,13 @@ export function SuspendButton({ user, appearance }: SuspensionButtonProps): Reac
       appearance={appearance}
       recipient={user}
       presets={['spam', 'offensive', 'harassment', 'repeated']}
-      onDecide={(decisionInput) => suspendAccount({ userId: user.id, decisionInput }).unwrap()}
+      onDecide={(decisionInput, idempotencyKey) =>
+        suspendAccount({
+          userId: user.id,
+          decisionInput,
+          'Idempotency-Key': idempotencyKey,
+        }).unwrap()
+      }
     />
   );
 }
@@ -30,7 +36,9 @@ export function LiftSuspensionButton({ user, appearance }: SuspensionButtonProps
       decision="lift"
       appearance={appearance}
       name={user.displayName}
-      onDecide={() => liftSuspension({ userId: user.id }).unwrap()}
+      onDecide={(idempotencyKey) =>
+        liftSuspension({ userId: user.id, 'Idempotency-Key': idempotencyKey }).unwrap()
+      }
     />
   );
 }

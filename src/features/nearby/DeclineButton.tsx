@@ -14,7 +14,8 @@ export function DeclineButton({ requestId }: { requestId: string }): ReactElemen
     id: `request:${requestId}`,
     label: t('decline.confirm'),
     successMessage: t('decline.done'),
-    send: () => declineRequest({ requestId }).unwrap(),
+    send: (_input: void, idempotencyKey) =>
+      declineRequest({ requestId, 'Idempotency-Key': idempotencyKey }).unwrap(),
     onSuccess: goBack,
   });
   return (

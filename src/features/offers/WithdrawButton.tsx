@@ -16,7 +16,8 @@ export function WithdrawButton({ offerId }: { offerId: string }): ReactElement {
     id: getOfferWriteId(requestId),
     label: t('withdraw.confirm'),
     successMessage: t('withdraw.done'),
-    send: () => withdrawOffer({ offerId }).unwrap(),
+    send: (_input: void, idempotencyKey) =>
+      withdrawOffer({ offerId, 'Idempotency-Key': idempotencyKey }).unwrap(),
     onSuccess: () => setIsConfirming(false),
   });
   return (

@@ -31,7 +31,8 @@ export function PortfolioImageSheet({ item, onClose }: PortfolioImageSheetProps)
   });
   const deletion = useWrite({
     label: t('portfolio.delete'),
-    send: () => deletePortfolioImage({ itemId: item.id }).unwrap(),
+    send: (_input: void, idempotencyKey) =>
+      deletePortfolioImage({ itemId: item.id, 'Idempotency-Key': idempotencyKey }).unwrap(),
     onSuccess: onClose,
   });
 

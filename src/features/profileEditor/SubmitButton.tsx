@@ -15,7 +15,8 @@ export function SubmitButton({ profile, onSubmitted, className }: SubmitButtonPr
     id: 'verification',
     label: t('verification.submit'),
     successMessage: t('verification.submitted'),
-    send: () => submitVerification().unwrap(),
+    send: (_input: void, idempotencyKey) =>
+      submitVerification({ 'Idempotency-Key': idempotencyKey }).unwrap(),
     onSuccess: () => {
       onSubmitted?.();
       void askForPermission();

@@ -17,7 +17,8 @@ export function RequestMenu({ request }: { request: ClientRequest }): ReactEleme
     id: `request:${request.id}`,
     label: t('cancel.action'),
     successMessage: t('cancel.done'),
-    send: () => cancelRequest({ requestId: request.id }).unwrap(),
+    send: (_input: void, idempotencyKey) =>
+      cancelRequest({ requestId: request.id, 'Idempotency-Key': idempotencyKey }).unwrap(),
     onSuccess: () => setIsConfirming(false),
   });
   const canCancel = request.actions.includes('cancel');

@@ -146,6 +146,98 @@ const KEYED_WRITES: (WriteCase & { successMessage: string })[] = [
       await openScreen(professional, `/nearby/${request.id}`, 'More options', /^Block/);
     },
   },
+  {
+    route: 'POST /v1/offers/*/withdraw',
+    button: 'Withdraw offer',
+    successMessage: 'Offer withdrawn',
+    async arrange() {
+      const { professional, request } = await createRequest();
+      await testApi.createOffer(professional, request);
+      await openScreen(professional, `/nearby/${request.id}`, 'Withdraw');
+    },
+  },
+  {
+    route: 'POST /v1/requests/*/decline',
+    button: 'Decline request',
+    successMessage: 'Request declined',
+    async arrange() {
+      const { professional, request } = await createDirectRequest();
+      await openScreen(professional, `/nearby/${request.id}`, 'Decline');
+    },
+  },
+  {
+    route: 'POST /v1/requests/*/cancel',
+    button: 'Cancel request',
+    successMessage: 'Request cancelled',
+    async arrange() {
+      const { client, request } = await createRequest();
+      await openScreen(client, `/requests/${request.id}`, 'More options', 'Cancel request');
+    },
+  },
+  {
+    route: 'POST /v1/appointments/*/cancel',
+    button: 'Yes, cancel it',
+    successMessage: 'The appointment is cancelled',
+    async arrange() {
+      const { client, path } = await createBooking('scheduled');
+      await openScreen(client, path, 'Cancel appointment');
+    },
+  },
+  {
+    route: 'POST /v1/appointments/*/complete',
+    button: 'Mark completed',
+    successMessage: 'Marked as completed',
+    async arrange() {
+      const { professional, path } = await createBooking('ended');
+      await openScreen(professional, path);
+    },
+  },
+  {
+    route: 'POST /v1/me/verification',
+    button: 'Submit for verification',
+    successMessage: 'Submitted. We’ll let you know.',
+    async arrange() {
+      const actor = await testApi.createProfessional({ verification: 'pending' });
+      await sendDecision(`verifications/${actor.user.id}/reject`);
+      await openScreen(actor, '/profile');
+    },
+  },
+  // Every decision of a moderator is sent by one of two buttons: with a confirmation or a reason.
+  {
+    route: 'POST /v1/moderation/verifications/*/approve',
+    button: 'Verify stylist',
+    successMessage: 'The stylist is verified.',
+    async arrange() {
+      await testApi.createProfessional({ verification: 'pending' });
+      await openScreen(testApi.moderator!, '/moderator/queue', 'Verify stylist');
+    },
+  },
+  {
+    route: 'POST /v1/moderation/verifications/*/withdraw',
+    button: 'Withdraw verification',
+    successMessage: 'The verification is withdrawn.',
+    async arrange() {
+      const { user } = await testApi.createProfessional();
+      await openScreen(testApi.moderator!, `/accounts/${user.id}`, 'Withdraw verification');
+      await pressControl('Forged or stolen documents', 'radio');
+    },
+  },
+  {
+    route: 'POST /v1/moderation/accounts/*/suspend',
+    button: 'Suspend account',
+    successMessage: 'The account is suspended.',
+    async arrange() {
+      await sendDecision(`reports/${await createReport()}/hide`);
+      await openScreen(testApi.moderator!, '/moderator/hidden', 'Suspend account');
+      await pressControl('Spam or a scam', 'radio');
+    },
+  },
+  {
+    route: 'DELETE /v1/me/portfolio/*',
+    button: 'Delete',
+    successMessage: 'Show your work',
+    arrange: () => openPortfolioImage('Delete photo'),
+  },
 ];
 
 const UNKEYED_WRITES: WriteCase[] = [
@@ -168,47 +260,6 @@ const UNKEYED_WRITES: WriteCase[] = [
       await testApi.createOffer(professional, request);
       await openScreen(professional, `/nearby/${request.id}/offer`);
       await enterText('Price in euros', '45');
-    },
-  },
-  {
-    route: 'POST /v1/offers/*/withdraw',
-    button: 'Withdraw offer',
-    async arrange() {
-      const { professional, request } = await createRequest();
-      await testApi.createOffer(professional, request);
-      await openScreen(professional, `/nearby/${request.id}`, 'Withdraw');
-    },
-  },
-  {
-    route: 'POST /v1/requests/*/decline',
-    button: 'Decline request',
-    async arrange() {
-      const { professional, request } = await createDirectRequest();
-      await openScreen(professional, `/nearby/${request.id}`, 'Decline');
-    },
-  },
-  {
-    route: 'POST /v1/requests/*/cancel',
-    button: 'Cancel request',
-    async arrange() {
-      const { client, request } = await createRequest();
-      await openScreen(client, `/requests/${request.id}`, 'More options', 'Cancel request');
-    },
-  },
-  {
-    route: 'POST /v1/appointments/*/cancel',
-    button: 'Yes, cancel it',
-    async arrange() {
-      const { client, path } = await createBooking('scheduled');
-      await openScreen(client, path, 'Cancel appointment');
-    },
-  },
-  {
-    route: 'POST /v1/appointments/*/complete',
-    button: 'Mark completed',
-    async arrange() {
-      const { professional, path } = await createBooking('ended');
-      await openScreen(professional, path);
     },
   },
   {
@@ -254,11 +305,6 @@ const UNKEYED_WRITES: WriteCase[] = [
   },
   { route: 'PATCH /v1/me/portfolio/*', button: 'Save', arrange: () => openPortfolioImage() },
   {
-    route: 'DELETE /v1/me/portfolio/*',
-    button: 'Delete',
-    arrange: () => openPortfolioImage('Delete photo'),
-  },
-  {
     route: 'DELETE /v1/me/verification/documents/*',
     button: 'Remove document',
     async arrange() {
@@ -266,15 +312,6 @@ const UNKEYED_WRITES: WriteCase[] = [
       const { id: uploadId } = await testApi.upload(actor, 'document');
       await testApi.send(actor, 'PUT', '/v1/me/verification/documents/id', { uploadId });
       await openScreen(actor, '/profile/documents', 'More options', 'Remove document');
-    },
-  },
-  {
-    route: 'POST /v1/me/verification',
-    button: 'Submit for verification',
-    async arrange() {
-      const actor = await testApi.createProfessional({ verification: 'pending' });
-      await sendDecision(`verifications/${actor.user.id}/reject`);
-      await openScreen(actor, '/profile');
     },
   },
   {
@@ -289,33 +326,6 @@ const UNKEYED_WRITES: WriteCase[] = [
       const actor = await testApi.createProfessional();
       await testApi.send(actor, 'PUT', '/v1/me/calendar-feed');
       await openScreen(actor, '/account/calendar-feed', 'Turn off the link');
-    },
-  },
-  // Every decision of a moderator is sent by one of two buttons: with a confirmation or a reason.
-  {
-    route: 'POST /v1/moderation/verifications/*/approve',
-    button: 'Verify stylist',
-    async arrange() {
-      await testApi.createProfessional({ verification: 'pending' });
-      await openScreen(testApi.moderator!, '/moderator/queue', 'Verify stylist');
-    },
-  },
-  {
-    route: 'POST /v1/moderation/verifications/*/withdraw',
-    button: 'Withdraw verification',
-    async arrange() {
-      const { user } = await testApi.createProfessional();
-      await openScreen(testApi.moderator!, `/accounts/${user.id}`, 'Withdraw verification');
-      await pressControl('Forged or stolen documents', 'radio');
-    },
-  },
-  {
-    route: 'POST /v1/moderation/accounts/*/suspend',
-    button: 'Suspend account',
-    async arrange() {
-      await sendDecision(`reports/${await createReport()}/hide`);
-      await openScreen(testApi.moderator!, '/moderator/hidden', 'Suspend account');
-      await pressControl('Spam or a scam', 'radio');
     },
   },
 ];

@@ -38,7 +38,12 @@ export function CancelSheet({ appointment, onClose }: CancelSheetProps): ReactEl
     id: `cancellation:${appointment.id}`,
     label: t('cancel.action'),
     successMessage: t('cancel.done'),
-    send: (body) => cancelAppointment({ appointmentId: appointment.id, body }).unwrap(),
+    send: (body, idempotencyKey) =>
+      cancelAppointment({
+        appointmentId: appointment.id,
+        body,
+        'Idempotency-Key': idempotencyKey,
+      }).unwrap(),
     onSuccess: onClose,
   });
   const canCancel = appointment.actions.includes('cancel');
