@@ -57,12 +57,13 @@ class ConversationState:
 
 def get_closed_reason(state: ConversationState, now: datetime) -> ClosedReason | None:
     is_available = state.is_unblocked and state.other_user.suspended_at is None
-    if not is_available:
-        return ClosedReason.UNAVAILABLE
     if state.appointment:
-        return _get_booked_closed_reason(state.appointment, now)
+        # If a block from an anonymous request changed this reason, it would identify the client.
+        reason = _get_booked_closed_reason(state.appointment, now)
+        return reason or (None if is_available else ClosedReason.UNAVAILABLE)
     has_declined = state.is_invited and state.request.is_invitation_declined
-    if has_declined or not state.profile.is_verified:
+    can_offer = state.profile.is_verified and state.profile.country is state.request.country
+    if has_declined or not (is_available and can_offer):
         return ClosedReason.UNAVAILABLE
     return REASONS_BY_REQUEST_STATUS.get(state.request.get_status(now))
 

@@ -12,6 +12,7 @@ from koupe.jobs.lifecycle import BATCH_SIZE
 from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import NotificationKind
 from koupe.notifications.service import create_notification
+from koupe.professionals.models import ProfessionalProfile
 from koupe.requests.invitations import prompt_publishing
 from koupe.requests.models import Request
 from koupe.users.models import Block, User
@@ -57,4 +58,6 @@ def _is_obsolete(transaction: Transaction, reminder: RebookingReminder) -> bool:
     )
     is_blocked = exists().where(Block.blocker_id == client_id, Block.blocked_id == professional_id)
     is_suspended = exists().where(User.id == professional_id, User.suspended_at.is_not(None))
+    if not transaction.session.get_one(ProfessionalProfile, professional_id).is_verified:
+        return True
     return transaction.session.scalars(select(is_booked | is_blocked | is_suspended)).one()

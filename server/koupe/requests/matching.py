@@ -8,6 +8,7 @@ from datetime import datetime
 
 from sqlalchemy import ColumnElement, Select, and_, case, exists, false, func, or_, select
 
+from koupe.conversations.models import Conversation
 from koupe.db.transaction import Transaction
 from koupe.enums import Country, Role
 from koupe.errors import NotFoundError
@@ -119,7 +120,7 @@ def list_matching_professional_ids(transaction: Transaction, request: Request) -
 
 
 def get_visible_request(transaction: Transaction, user: User, request_id: str) -> Request:
-    """Return a client's own request, or one that is nearby, invited or has the caller's offer."""
+    """Return a client's own request, or one that the professional may read."""
     if user.role is Role.PROFESSIONAL:
         return get_professional_request(
             transaction, transaction.session.get_one(ProfessionalProfile, user.id), request_id
@@ -139,6 +140,7 @@ def get_professional_request(
     is_visible = or_(
         build_nearby_condition(profile, transaction.now),
         build_invited_condition(profile, transaction.now),
+        _build_discussed_condition(profile, transaction.now),
         has_own_offer & build_unblocked_condition(profile.user_id, Request.client_id),
         has_own_offer.where(Offer.status == OfferStatus.ACCEPTED),
     )
@@ -163,6 +165,26 @@ def get_open_request(
         if request.is_invitation_declined and request.invited_professional_id == profile.user_id:
             raise NotFoundError
     return get_professional_request(transaction, profile, request_id)
+
+
+def _build_discussed_condition(profile: ProfessionalProfile, now: datetime) -> ColumnElement[bool]:
+    """Build the condition that a request is open and has a conversation of the professional.
+
+    That conversation stays writable, with its offer action, after the pin or the area has moved.
+    """
+    if not profile.is_verified:
+        return false()
+    return and_(
+        exists().where(
+            Conversation.request_id == Request.id,
+            Conversation.professional_id == profile.user_id,
+        ),
+        Request.is_open(now),
+        Request.country == profile.country,
+        ~Request.is_invitation_declined
+        | Request.invited_professional_id.is_distinct_from(profile.user_id),
+        build_unblocked_condition(profile.user_id, Request.client_id),
+    )
 
 
 def _build_candidate_condition(

@@ -1,13 +1,14 @@
 """Posts a request again after its professional has cancelled the appointment."""
 
 from collections.abc import Sequence
-from datetime import date, time
+from datetime import date, time, timedelta
 from typing import NamedTuple
 
 from sqlalchemy import exists, select
 from sqlalchemy.orm import aliased
 
 from koupe.appointments.models import Appointment, AppointmentStatus
+from koupe.availability.intervals import Interval
 from koupe.availability.queries import is_professional_free
 from koupe.clock import to_instant, to_local_time
 from koupe.db.transaction import Transaction
@@ -81,9 +82,10 @@ def repost_request(transaction: Transaction, user: User, *, request_id: str) -> 
 
 
 def _get_window(request: Request, appointment: Appointment) -> Window:
-    """Return the request's window, or the appointment's own time if it moved to another date."""
+    """Return the request's window, or the appointment's own time if it was moved out of that."""
     start = to_local_time(appointment.start, request.country)
-    if start.date() == request.date:
+    is_in_window = request.starts_at <= appointment.start <= request.expires_at
+    if is_in_window or appointment.previous_start is None:
         return Window(request.date, request.time_from, request.time_to)
     end = to_local_time(appointment.end, request.country)
     time_to = end.time() if end.date() == start.date() else time(23, 59)
@@ -91,12 +93,11 @@ def _get_window(request: Request, appointment: Appointment) -> Window:
 
 
 def _notify_free_offerers(transaction: Transaction, request: Request, source: Request) -> list[str]:
-    """Notify those whose offer on `source` is still possible, and return their ids."""
+    """Notify those who lost with an offer on `source` and are still free, and return their ids."""
     offers = transaction.session.scalars(
         select(Offer).where(
             Offer.request_id == source.id,
             Offer.close_reason == OfferCloseReason.OTHER_OFFER_CHOSEN,
-            Offer.proposed_start > transaction.now,
             Offer.professional_id.in_(select_matching_professionals(request)),
             ~Offer.hidden,
         )
@@ -104,8 +105,7 @@ def _notify_free_offerers(transaction: Transaction, request: Request, source: Re
     professional_ids = [
         offer.professional_id
         for offer in offers
-        if request.date == source.date
-        and is_professional_free(transaction, offer.professional_id, offer.proposed_interval)
+        if _is_still_free(transaction, offer, request, source)
     ]
     for professional_id in professional_ids:
         create_notification(
@@ -116,3 +116,14 @@ def _notify_free_offerers(transaction: Transaction, request: Request, source: Re
             details=build_request_details(request),
         )
     return professional_ids
+
+
+def _is_still_free(
+    transaction: Transaction, offer: Offer, request: Request, source: Request
+) -> bool:
+    """Check the time that was offered, or the start of `request` if its window is another."""
+    start = offer.proposed_start if request.starts_at == source.starts_at else request.starts_at
+    interval = Interval(start, start + timedelta(minutes=offer.duration_min))
+    return start > transaction.now and is_professional_free(
+        transaction, offer.professional_id, interval
+    )

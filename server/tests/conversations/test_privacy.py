@@ -54,6 +54,16 @@ def test_booking_shows_the_short_name(pair):
     assert reload_conversation(pair.professional, pair.conversation)["partyName"] == "Eleni P."
 
 
+def test_block_of_an_anonymous_client_leaves_an_ended_conversation_unchanged(api, pair):
+    move_clock_to(api, pair.book()["end"], days=31)
+    request = create_request(pair.client, date="2027-02-20")
+
+    create_block(pair.professional, "request", request["id"])
+
+    conversation = reload_conversation(pair.professional, pair.conversation)
+    assert conversation["closedReason"] == "contact_ended"
+
+
 def test_earlier_booking_does_not_name_a_new_request(pair):
     pair.book()
 

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.factories import (
+    create_moderator,
     create_offer,
     create_request,
     create_review,
@@ -10,6 +11,7 @@ from tests.support.factories import (
     read_field_errors,
     send_acceptance,
 )
+from tests.support.moderation import apply_decision
 from tests.support.notifications import list_push_kinds, run_jobs_after
 
 
@@ -59,6 +61,16 @@ def test_reminder_is_dropped_when_the_next_appointment_is_booked(api, client, pr
     send_acceptance(
         client, create_offer(professional, request, proposedStart="2027-02-20T10:00+02:00")
     )
+
+    run_jobs_after(api, timedelta(weeks=4))
+
+    assert count_reminders(client) == 0
+
+
+def test_reminder_is_dropped_when_the_verification_is_withdrawn(api, client, professional):
+    create_review(client, professional)
+    set_reminder(client, professional, 4)
+    apply_decision(create_moderator(api), f"verifications/{professional.id}/withdraw")
 
     run_jobs_after(api, timedelta(weeks=4))
 

@@ -1,6 +1,8 @@
 import pytest
 
+from tests.support.appointments import answer_proposal, create_proposal
 from tests.support.factories import (
+    TOMORROW,
     create_appointment,
     create_client,
     create_offer,
@@ -34,6 +36,11 @@ def cancel(actor, appointment):
     read_json(actor.post(f"/appointments/{appointment['id']}/cancel", {}))
     actor.api.run_jobs()
     actor.api.push_gateway.pushes.clear()
+
+
+def move(client, professional, appointment, start):
+    proposal = create_proposal(client, appointment, start)
+    read_json(answer_proposal(professional, proposal, "accept"))
 
 
 def repost(client, appointment):
@@ -118,3 +125,31 @@ def test_ended_window_cannot_be_reposted(api, client, professional, appointment)
     move_clock_to(api, appointment["start"], hours=4)
 
     assert read_error(repost(client, appointment)) == (409, "invalid_state")
+
+
+@pytest.mark.parametrize(
+    ("start", "expected"),
+    [
+        (f"{TOMORROW}T12:00+02:00", (TOMORROW, "10:00", "14:00")),
+        (f"{TOMORROW}T18:00+02:00", (TOMORROW, "18:00", "19:00")),
+        ("2027-01-15T12:00+02:00", ("2027-01-15", "12:00", "13:00")),
+    ],
+)
+def test_window_follows_a_move_out_of_it(client, professional, appointment, start, expected):
+    move(client, professional, appointment, start)
+    cancel(professional, appointment)
+
+    copy = read_json(repost(client, appointment))
+
+    assert (copy["date"], copy["timeFrom"], copy["timeTo"]) == expected
+
+
+def test_earlier_offerer_who_is_free_at_the_moved_time_is_told(
+    client, professional, rival, appointment
+):
+    move(client, professional, appointment, "2027-01-15T12:00+02:00")
+    cancel(professional, appointment)
+
+    repost(client, appointment)
+
+    assert list_push_kinds(rival) == ["request_reposted"]
