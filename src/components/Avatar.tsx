@@ -20,10 +20,13 @@ function getInitials(name: string): string {
 }
 
 export function Avatar({ name, image, size = 48, shape = 'rounded' }: AvatarProps): ReactElement {
+  // The border separates overlapping circles, and initials from a navy card behind them.
+  const squareBorder = image ? '' : 'border border-on-secondary/30';
+  const border = shape === 'circle' ? 'border-2 border-surface' : squareBorder;
   return (
     <View
       aria-hidden
-      className="items-center justify-center overflow-hidden border-[1.5px] border-primary bg-secondary"
+      className={`items-center justify-center overflow-hidden bg-secondary ${border}`}
       style={{ width: size, height: size, borderRadius: size / (shape === 'circle' ? 2 : 4) }}
     >
       {image ? (

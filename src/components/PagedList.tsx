@@ -31,9 +31,9 @@ type PagedListProps<Item> = {
   renderItem: (item: Item) => ReactElement;
   emptyState: ReactElement;
   header?: ReactElement;
+  /** Shown after the last page. */
+  footer?: ReactElement;
   skeleton?: ReactElement;
-  /** Additional bottom padding, for a floating button. */
-  bottomSpace?: number;
   onRefresh?: () => unknown;
 };
 
@@ -46,8 +46,8 @@ export function PagedList<Item extends { id: string; createdAt?: string }>({
   renderItem,
   emptyState,
   header,
+  footer,
   skeleton = <CardsSkeleton />,
-  bottomSpace = 0,
   onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
@@ -81,9 +81,10 @@ export function PagedList<Item extends { id: string; createdAt?: string }>({
     );
   };
 
-  function renderFooter(): ReactElement | null {
-    if (query.isFetchingNextPage) return <CardsSkeleton count={1} hasTiles={false} />;
-    if (!query.hasNextPage || !hasFailed) return null;
+  function renderFooter(): ReactElement | undefined {
+    if (query.isFetchingNextPage) return <CardsSkeleton count={1} />;
+    if (!query.hasNextPage) return footer;
+    if (!hasFailed) return undefined;
     return (
       <Notice tone="neutral" icon="cloud-off-outline" message={t('restNotLoaded')}>
         <Button variant="secondary" label={t('loadMore')} onPress={query.fetchNextPage} />
@@ -112,7 +113,7 @@ export function PagedList<Item extends { id: string; createdAt?: string }>({
         gap: 10,
         paddingHorizontal: SCREEN_GUTTER,
         paddingTop: 12,
-        paddingBottom: bottomPadding + bottomSpace,
+        paddingBottom: bottomPadding,
       }}
     />
   );

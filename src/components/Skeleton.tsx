@@ -36,29 +36,37 @@ export function SkeletonBlock({ className }: { className: string }): ReactElemen
   return <View className={`rounded-tile bg-outline/70 ${className}`} />;
 }
 
-type CardsSkeletonProps = { count?: number; hasTiles?: boolean };
-
-/** The shape of a list of cards: a thumbnail and two lines, and optionally the schedule tiles. */
-export function CardsSkeleton({ count = 3, hasTiles = true }: CardsSkeletonProps): ReactElement {
+/** The shape of a list of cards: a thumbnail and two lines. */
+export function CardsSkeleton({ count = 3 }: { count?: number }): ReactElement {
   return (
     <Skeleton>
       {Array.from({ length: count }, (_, index) => (
-        <Card key={index}>
-          <View className="flex-row items-center gap-3">
-            <SkeletonBlock className="h-12 w-12" />
-            <View className="flex-1 gap-2">
-              <SkeletonBlock className="h-4 w-1/2" />
-              <SkeletonBlock className="h-3 w-3/4" />
-            </View>
+        <Card key={index} className="flex-row items-center gap-3 p-3">
+          <SkeletonBlock className="h-12 w-12" />
+          <View className="flex-1 gap-2">
+            <SkeletonBlock className="h-4 w-1/2" />
+            <SkeletonBlock className="h-3 w-3/4" />
           </View>
-          {hasTiles && (
-            <View className="flex-row gap-2">
-              <SkeletonBlock className="h-[52px] flex-1" />
-              <SkeletonBlock className="h-[52px] flex-1" />
-            </View>
-          )}
         </Card>
       ))}
+    </Skeleton>
+  );
+}
+
+/** The shape of a screen that starts with a `HeroCard`. */
+export function HeroSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <SkeletonBlock className="h-44" />
+      <Card className="gap-2 p-4">
+        <SkeletonBlock className="h-24" />
+        <SkeletonBlock className="h-4 w-2/3" />
+        <SkeletonBlock className="h-3 w-1/3" />
+      </Card>
+      <Card className="gap-2 p-4">
+        <SkeletonBlock className="h-5 w-1/2" />
+        <SkeletonBlock className="h-3 w-3/4" />
+      </Card>
     </Skeleton>
   );
 }

@@ -99,7 +99,7 @@ export function AppointmentList({
             <PendingActionsButton appointments={pending} onShowAll={() => setPeriod('past')} />
           ) : undefined
         }
-        skeleton={<CardsSkeleton count={5} hasTiles={false} />}
+        skeleton={<CardsSkeleton count={5} />}
         emptyState={<CalendarEmptyState period={period} />}
         onRefresh={() => Promise.all([upcomingQuery.refetch(), pastQuery.refetch()])}
       />

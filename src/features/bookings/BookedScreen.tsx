@@ -9,6 +9,7 @@ import { api, type AppointmentDetail } from '@/api';
 import {
   Button,
   Header,
+  HeroSkeleton,
   Illustration,
   QueryContent,
   Screen,
@@ -80,7 +81,7 @@ export function BookedScreen(): ReactElement {
       header={<Header title={t('booked.header')} navigation="close" onNavigate={goHome} />}
       updatedAt={query.fulfilledTimeStamp}
     >
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<HeroSkeleton />}>
         {(appointment) =>
           appointment.status === 'cancelled' ? (
             <Redirect href={`/requests/${appointment.requestId}`} />

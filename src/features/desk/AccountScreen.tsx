@@ -71,7 +71,7 @@ export function AccountScreen(): ReactElement {
                 />
               </View>
             }
-            skeleton={<CardsSkeleton count={2} hasTiles={false} />}
+            skeleton={<CardsSkeleton count={2} />}
             emptyState={
               <Text color="textSecondary" className="py-8 text-center">
                 {t(`history.${kind}.empty`)}

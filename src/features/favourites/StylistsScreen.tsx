@@ -16,7 +16,7 @@ export function StylistsScreen(): ReactElement {
         query={query}
         items={items}
         renderItem={({ stylist }) => <StylistCard stylist={stylist} />}
-        skeleton={<CardsSkeleton hasTiles={false} />}
+        skeleton={<CardsSkeleton />}
         emptyState={
           <EmptyState
             illustration="barberPole"

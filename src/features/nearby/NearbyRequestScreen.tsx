@@ -3,7 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorCode } from '@/api';
-import { Card, Header, Notice, QueryContent, Screen, ScreenScrollView } from '@/components';
+import {
+  Card,
+  Header,
+  HeroSkeleton,
+  Notice,
+  QueryContent,
+  Screen,
+  ScreenScrollView,
+} from '@/components';
 import { OwnOfferCard } from '@/features/offers/OwnOfferCard';
 import { RequestDetails } from '@/features/requestDetails/RequestDetails';
 import { useProfessionalRequest } from '@/features/requestDetails/useProfessionalRequest';
@@ -26,7 +34,7 @@ export function NearbyRequestScreen(): ReactElement {
       header={<Header title={t('request.title')} action={menu} />}
       updatedAt={query.fulfilledTimeStamp}
     >
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<HeroSkeleton />}>
         {(request) => (
           <>
             <ScreenScrollView onRefresh={query.refetch}>

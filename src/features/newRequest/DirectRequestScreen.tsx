@@ -38,7 +38,7 @@ export function DirectRequestScreen(): ReactElement {
       {storedDraft?.submission ? (
         <SubmissionStatus draftKey={draftKey} draft={storedDraft} onNotPosted={setStoredDraft} />
       ) : (
-        <QueryContent query={query} skeleton={<CardsSkeleton count={4} hasTiles={false} />}>
+        <QueryContent query={query} skeleton={<CardsSkeleton count={4} />}>
           {() => null}
         </QueryContent>
       )}

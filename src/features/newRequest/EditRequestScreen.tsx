@@ -31,7 +31,7 @@ export function EditRequestScreen(): ReactElement {
   const query = useClientRequest(requestId);
   return (
     <Screen header={<Header title={t('edit.action')} navigation="close" />}>
-      <QueryContent query={query} skeleton={<CardsSkeleton hasTiles={false} />}>
+      <QueryContent query={query} skeleton={<CardsSkeleton />}>
         {(request) => <Editor request={request} target={target} />}
       </QueryContent>
     </Screen>

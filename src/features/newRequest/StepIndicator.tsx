@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { CompactText, Icon, Text } from '@/components';
+import { CompactText, getSelectionClasses, Icon, Text } from '@/components';
 
 import { STEPS } from './steps';
 
@@ -27,16 +27,16 @@ export function StepIndicator({ stepIndex, onSelect }: StepIndicatorProps): Reac
             >
               {index > 0 && (
                 <View
-                  className={`absolute -left-3 top-[15px] h-0.5 w-6 rounded-full ${isReached ? 'bg-primary' : 'bg-outline'}`}
+                  className={`absolute -left-3 top-[15px] h-0.5 w-6 rounded-full ${isReached ? 'bg-neutral-accent' : 'bg-outline'}`}
                 />
               )}
               <View
-                className={`h-8 w-8 items-center justify-center rounded-full border ${isReached ? 'border-primary bg-primary' : 'border-outline bg-transparent'}`}
+                className={`h-8 w-8 items-center justify-center rounded-full border ${getSelectionClasses(isCurrent)}`}
               >
                 {index < stepIndex ? (
-                  <Icon name="check" size={18} color="onPrimary" />
+                  <Icon name="check" size={18} color="success" />
                 ) : (
-                  <Text variant="label" color={isCurrent ? 'onPrimary' : 'textSecondary'}>
+                  <Text variant="label" color={isCurrent ? 'text' : 'textSecondary'}>
                     {index + 1}
                   </Text>
                 )}

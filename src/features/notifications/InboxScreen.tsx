@@ -20,7 +20,7 @@ export function InboxScreen(): ReactElement {
         items={items}
         renderItem={(item) => <InboxCard item={item} onOpen={markOpened} />}
         header={<PermissionNotice placement="inbox" />}
-        skeleton={<CardsSkeleton count={6} hasTiles={false} />}
+        skeleton={<CardsSkeleton count={6} />}
         emptyState={
           <EmptyState
             illustration="bell"

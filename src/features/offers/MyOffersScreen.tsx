@@ -49,7 +49,7 @@ export function MyOffersScreen(): ReactElement {
       <PagedList
         query={query}
         items={rows}
-        skeleton={<CardsSkeleton count={5} hasTiles={false} />}
+        skeleton={<CardsSkeleton count={5} />}
         header={
           <FilterChips
             accessibilityLabel={t('list.filter')}

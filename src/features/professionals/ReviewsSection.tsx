@@ -45,7 +45,7 @@ export function ReviewsSection({
           />
         }
       />
-      {isMissing && !hasFailed && <CardsSkeleton count={1} hasTiles={false} />}
+      {isMissing && !hasFailed && <CardsSkeleton count={1} />}
       {isMissing && hasFailed && (
         <Notice tone="warning" icon="alert-circle-outline" message={t('reviewsFailed')} isAlert>
           <Button

@@ -80,7 +80,7 @@ export function ProfileScreen(): ReactElement {
   const query = api.useGetOwnProfileQuery();
   return (
     <Screen header={<Header title={t('title')} />} updatedAt={query.fulfilledTimeStamp}>
-      <QueryContent query={query} skeleton={<CardsSkeleton count={5} hasTiles={false} />}>
+      <QueryContent query={query} skeleton={<CardsSkeleton count={5} />}>
         {(profile) => (
           <ScreenScrollView onRefresh={query.refetch}>
             <ProfileHeaderCard profile={profile} />

@@ -17,7 +17,7 @@ export function EarlierRequestsScreen(): ReactElement {
         query={query}
         items={requests}
         renderItem={(request) => <RequestCard request={request} />}
-        skeleton={<CardsSkeleton count={5} hasTiles={false} />}
+        skeleton={<CardsSkeleton count={5} />}
         emptyState={
           <EmptyState
             illustration="barberPole"

@@ -112,11 +112,7 @@ export function MyRequestsScreen(): ReactElement {
           nextAppointment={nextAppointment}
           stylists={stylistsQuery.currentData ?? []}
           placeholder={
-            hasFailed ? (
-              <ErrorState error={query.error} onRetry={refresh} />
-            ) : (
-              <CardsSkeleton hasTiles={false} />
-            )
+            hasFailed ? <ErrorState error={query.error} onRetry={refresh} /> : <CardsSkeleton />
           }
         />
         {/* Keeps the last row clear of the floating button. */}

@@ -37,6 +37,7 @@ export function RequestDetailScreen(): ReactElement {
   const cheapestOffers = findBestOffers(listAcceptableOffers(offers), 'price');
   const isUnavailable = getErrorCode(requestQuery.error) === 'not_found';
   const loadedRequest = isUnavailable ? undefined : requestQuery.currentData;
+  const questions = <RequestQuestions requestId={requestId} />;
 
   return (
     <Screen
@@ -45,14 +46,14 @@ export function RequestDetailScreen(): ReactElement {
         loadedRequest ? <RequestHeader request={loadedRequest} /> : <Header title={t('request')} />
       }
     >
-      <QueryContent query={requestQuery} skeleton={<CardsSkeleton hasTiles={false} />}>
+      <QueryContent query={requestQuery} skeleton={<CardsSkeleton />}>
         {(request) => (
           <>
             <PagedList
               query={offersQuery}
               items={sortedOffers}
               onRefresh={() => Promise.all([requestQuery.refetch(), offersQuery.refetch()])}
-              skeleton={<CardsSkeleton count={2} hasTiles={false} />}
+              skeleton={<CardsSkeleton count={2} />}
               header={
                 <View className="gap-2.5">
                   <RequestOutcome request={request} />
@@ -60,7 +61,7 @@ export function RequestDetailScreen(): ReactElement {
                     <InvitationCard requestId={requestId} invitation={request.invitation} />
                   )}
                   <RequestSummaryCard request={request} />
-                  <RequestQuestions requestId={requestId} />
+                  {offers.length === 0 && questions}
                   <OffersToolbar
                     requestId={requestId}
                     offers={offers}
@@ -69,6 +70,7 @@ export function RequestDetailScreen(): ReactElement {
                   />
                 </View>
               }
+              footer={offers.length > 0 ? questions : undefined}
               renderItem={(offer) => (
                 <OfferCard
                   offer={offer}

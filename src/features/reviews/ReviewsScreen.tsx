@@ -45,7 +45,7 @@ export function ReviewsScreen(): ReactElement {
             </Card>
           )}
           header={profile && <RatingSummary profile={profile} />}
-          skeleton={<CardsSkeleton count={4} hasTiles={false} />}
+          skeleton={<CardsSkeleton count={4} />}
           onRefresh={() => Promise.all([query.refetch(), profileQuery.refetch()])}
           emptyState={
             <EmptyState

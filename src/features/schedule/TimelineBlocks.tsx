@@ -7,6 +7,7 @@ import type { ScheduledAppointmentEntry, BusyPeriodEntry, GapEntry, ScheduleDay 
 import { Badge, Icon, Text } from '@/components';
 import { useFormatters } from '@/i18n';
 
+import { Hatching } from './Hatching';
 import { openBusyPeriodForm } from './navigation';
 import { useSpanFormatter } from './useSpanFormatter';
 
@@ -64,9 +65,10 @@ export function BusyPeriodBlock({ period, day }: BusyPeriodBlockProps): ReactEle
   const { formatPeriod } = useSpanFormatter();
   return (
     <Block
-      className="border-l-4 border-outline border-l-neutral-accent bg-surface-variant"
+      className="overflow-hidden border-l-4 border-outline border-l-neutral-accent bg-surface"
       onPress={() => openBusyPeriodForm({ busyPeriodId: period.id })}
     >
+      <Hatching />
       <View className="flex-1">
         <Text variant="label">{period.label ?? t('busyPeriod.defaultLabel')}</Text>
         <Text variant="caption" color="textSecondary">

@@ -22,7 +22,7 @@ export function BlocksScreen(): ReactElement {
             <Text color="textSecondary">{t('blocks.introduction')}</Text>
           ) : undefined
         }
-        skeleton={<CardsSkeleton hasTiles={false} />}
+        skeleton={<CardsSkeleton />}
         emptyState={
           <EmptyState
             illustration="shield"

@@ -41,7 +41,7 @@ export function DocumentTile({ document, label }: DocumentTileProps): ReactEleme
     <>
       <CardButton
         onPress={isPdf ? openPdf : () => setPhotos([{ image: document.file, caption: label }])}
-        className="flex-row items-center gap-2.5 rounded-tile bg-surface-variant p-2 pr-3"
+        className="flex-row items-center gap-3"
       >
         <View className="h-11 w-14 items-center justify-center overflow-hidden rounded-lg bg-secondary">
           {isPdf ? (
