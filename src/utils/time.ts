@@ -31,7 +31,7 @@ export function toWallClock(instant: Date | string, timeZone: string): WallClock
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 
-function parseAsUtc({ date, time }: WallClock): number {
+export function parseAsUtc({ date, time }: WallClock): number {
   return Date.parse(`${date}T${time}:00Z`);
 }
 

@@ -15,7 +15,13 @@ import {
 import { LocationPicker } from '@/features/places/LocationPicker';
 import { useAccount } from '@/store';
 
-import { shiftEnd, type BusyPeriodFormApi, type WallClock } from './busyPeriodSchema';
+import {
+  getAllDayEnd,
+  getEndAtTime,
+  shiftEnd,
+  type BusyPeriodFormApi,
+  type WallClock,
+} from './busyPeriodSchema';
 import { PickerButton } from './PickerButton';
 
 const LABEL_PRESETS = ['ownClient', 'break', 'timeOff'] as const;
@@ -26,10 +32,17 @@ type BoundRowProps = {
   bound: 'start' | 'end';
   value: WallClock;
   hasTime: boolean;
-  onChange: (value: WallClock) => void;
+  onDateChange: (date: string) => void;
+  onTimeChange: (time: string) => void;
 };
 
-function BoundRow({ bound, value, hasTime, onChange }: BoundRowProps): ReactElement {
+function BoundRow({
+  bound,
+  value,
+  hasTime,
+  onDateChange,
+  onTimeChange,
+}: BoundRowProps): ReactElement {
   const { t } = useTranslation('schedule');
   return (
     <View className="flex-row flex-wrap items-center gap-2 py-2">
@@ -40,14 +53,14 @@ function BoundRow({ bound, value, hasTime, onChange }: BoundRowProps): ReactElem
         mode="date"
         title={t(`busyPeriod.${bound}.date`)}
         value={value.date}
-        onChange={(date) => onChange({ ...value, date })}
+        onChange={onDateChange}
       />
       {hasTime && (
         <PickerButton
           mode="time"
           title={t(`busyPeriod.${bound}.time`)}
           value={value.time}
-          onChange={(time) => onChange({ ...value, time })}
+          onChange={onTimeChange}
         />
       )}
     </View>
@@ -76,6 +89,11 @@ export function BusyPeriodFields({ form, hasPremises }: BusyPeriodFieldsProps): 
     setValue('start', newStart, AS_EDIT);
   }
 
+  function changeAllDay(isOn: boolean): void {
+    if (isOn) changeEnd(getAllDayEnd(form.getValues()));
+    setValue('isAllDay', isOn, AS_EDIT);
+  }
+
   return (
     <>
       <ListGroup>
@@ -83,10 +101,22 @@ export function BusyPeriodFields({ form, hasPremises }: BusyPeriodFieldsProps): 
           label={t('busyPeriod.allDay')}
           description={isAllDay ? t('busyPeriod.allDayHint') : undefined}
           isOn={isAllDay}
-          onChange={(isOn) => setValue('isAllDay', isOn, AS_EDIT)}
+          onChange={changeAllDay}
         />
-        <BoundRow bound="start" value={start} hasTime={!isAllDay} onChange={changeStart} />
-        <BoundRow bound="end" value={end} hasTime={!isAllDay} onChange={changeEnd} />
+        <BoundRow
+          bound="start"
+          value={start}
+          hasTime={!isAllDay}
+          onDateChange={(date) => changeStart({ ...start, date })}
+          onTimeChange={(time) => changeStart({ ...start, time })}
+        />
+        <BoundRow
+          bound="end"
+          value={end}
+          hasTime={!isAllDay}
+          onDateChange={(date) => changeEnd({ ...end, date })}
+          onTimeChange={(time) => changeEnd(getEndAtTime(form.getValues(), time))}
+        />
       </ListGroup>
       <FieldError message={errors.start?.message ?? errors.end?.message} />
       <View>

@@ -64,7 +64,6 @@ export function BusyPeriodForm({
         ? updateBusyPeriod({ busyPeriodId, busyPeriodInput }).unwrap()
         : createBusyPeriod({ busyPeriodInput, 'Idempotency-Key': idempotencyKey }).unwrap(),
     onSuccess: () => (overlaps.appointments.length > 0 ? setDialog('move') : goBack()),
-    onError: () => setDialog(null),
   });
 
   const deletion = useWrite({
@@ -82,12 +81,15 @@ export function BusyPeriodForm({
     },
   });
 
+  // Also runs on confirming the withdrawal, since a client can accept an offer while the dialog is open.
   const [checkAndSave, isChecking] = useAction(
     form.handleSubmit(async ({ start, end }) => {
+      const confirmedIds = dialog === 'withdrawal' ? overlaps.offers.map(({ id }) => id) : [];
       const result = await getOverlaps({ start, end }).unwrap();
+      const isConfirmed = result.offers.every(({ id }) => confirmedIds.includes(id));
       setOverlaps(result);
-      if (result.offers.length > 0) setDialog('withdrawal');
-      else void saving.run();
+      setDialog(isConfirmed ? null : 'withdrawal');
+      if (isConfirmed) void saving.run();
     }),
   );
   const isSaving = saving.isRunning || saving.hasSucceeded;
@@ -117,8 +119,8 @@ export function BusyPeriodForm({
       {dialog === 'withdrawal' && (
         <WithdrawalDialog
           offers={overlaps.offers}
-          isLoading={isSaving}
-          onConfirm={saving.run}
+          isLoading={isChecking}
+          onConfirm={checkAndSave}
           onDismiss={() => setDialog(null)}
         />
       )}

@@ -1,5 +1,7 @@
 import {
   createBusyPeriodSchema,
+  getAllDayEnd,
+  getEndAtTime,
   getNewValues,
   getSavedValues,
   shiftEnd,
@@ -45,4 +47,29 @@ test('a later start moves the end with it, also past midnight', () => {
     date: '2031-03-30',
     time: '00:30',
   });
+});
+
+function createValues(start: string, end: string): BusyPeriodValues {
+  return { ...VALUES, start: parseWallClock(start), end: parseWallClock(end) };
+}
+
+function parseWallClock(dayAndTime: string) {
+  return { date: `2031-05-${dayAndTime.slice(0, 2)}`, time: dayAndTime.slice(3) };
+}
+
+test.each([
+  ['10 09:00', '10 10:00', '00:00', '11 00:00'],
+  ['10 22:00', '10 23:00', '01:00', '11 01:00'],
+  ['10 23:00', '11 00:00', '23:30', '10 23:30'],
+  ['10 09:00', '10 10:00', '08:00', '10 08:00'],
+  ['10 09:00', '11 10:00', '18:00', '11 18:00'],
+])('from %s to %s, the end time %s gives %s', (start, end, time, expectedEnd) => {
+  expect(getEndAtTime(createValues(start, end), time)).toEqual(parseWallClock(expectedEnd));
+});
+
+test.each([
+  ['10 23:00', '11 00:00', '2031-05-10'],
+  ['10 09:00', '11 10:00', '2031-05-11'],
+])('from %s to %s, whole days last through %s', (start, end, expectedDate) => {
+  expect(getAllDayEnd(createValues(start, end)).date).toBe(expectedDate);
 });

@@ -15,14 +15,17 @@ import {
   type PickedLocation,
 } from '@/features/places/pickedLocation';
 import { getNow } from '@/utils/clock';
-import { addDays, MS_PER_DAY, toInstant, toWallClock } from '@/utils/time';
+import { addDays, MS_PER_DAY, parseAsUtc, toInstant, toWallClock } from '@/utils/time';
 import { createTextSchema } from '@/utils/validation';
 
 import type { BusyPeriodParams } from './navigation';
 import { MS_PER_HOUR } from './timelineRows';
 
 const MIDNIGHT = '00:00';
+const LAST_MINUTE = '23:59';
 const DEFAULT_TIME = '09:00';
+/** Up to this length, a period that crosses midnight belongs to the day of its start. */
+const MAX_OVERNIGHT_DURATION_MS = 12 * MS_PER_HOUR;
 
 export type WallClock = { date: string; time: string };
 
@@ -94,14 +97,34 @@ export function createBusyPeriodSchema({
 }
 
 /** Adds wall-clock time, which is independent of daylight saving. */
-function addTime({ date, time }: WallClock, durationMs: number): WallClock {
-  return toWallClock(new Date(Date.parse(`${date}T${time}Z`) + durationMs), 'UTC');
+function addTime(wallClock: WallClock, durationMs: number): WallClock {
+  return toWallClock(new Date(parseAsUtc(wallClock) + durationMs), 'UTC');
+}
+
+function getDurationMs(start: WallClock, end: WallClock): number {
+  return parseAsUtc(end) - parseAsUtc(start);
+}
+
+function isOvernight(start: WallClock, end: WallClock): boolean {
+  return end.date > start.date && getDurationMs(start, end) <= MAX_OVERNIGHT_DURATION_MS;
 }
 
 /** Returns the end that keeps the period's length when its start becomes `newStart`. */
 export function shiftEnd({ start, end }: BusyPeriodValues, newStart: WallClock): WallClock {
-  const parse = ({ date, time }: WallClock): number => Date.parse(`${date}T${time}Z`);
-  return addTime(end, parse(newStart) - parse(start));
+  return addTime(end, getDurationMs(start, newStart));
+}
+
+/** Returns the end at `time`, which crosses midnight as needed. A multi-day period keeps its date. */
+export function getEndAtTime({ start, end }: BusyPeriodValues, time: string): WallClock {
+  if (end.date !== start.date && !isOvernight(start, end)) return { ...end, time };
+  const nextDayEnd = { date: addDays(start.date, 1), time };
+  const endsNextDay = time === MIDNIGHT || isOvernight(start, nextDayEnd);
+  return endsNextDay ? nextDayEnd : { date: start.date, time };
+}
+
+/** Returns the end for switching to whole days, so that an overnight period blocks only one. */
+export function getAllDayEnd({ start, end }: BusyPeriodValues): WallClock {
+  return isOvernight(start, end) ? { date: start.date, time: LAST_MINUTE } : end;
 }
 
 function getDefaultStart({ date, gapStart }: BusyPeriodParams, timeZone: string): WallClock {

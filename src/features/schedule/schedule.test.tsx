@@ -64,6 +64,19 @@ test('an overlapped appointment is offered for moving', async () => {
   expect(await screen.findByRole('button', { name: /^Move: Cut/ })).toBeVisible();
 });
 
+test('an offer that is accepted while its withdrawal is shown is offered for moving', async () => {
+  const [client, professional] = [await testApi.createClient(), await testApi.createProfessional()];
+  const offer = await testApi.createOffer(professional, await testApi.createRequest(client));
+  await openDayOffForm(professional);
+  await pressControl('Save');
+  await screen.findByText('Withdraw 1 offer?');
+  await act(() => testApi.acceptOffer(client, offer));
+
+  await pressControl('Save and withdraw');
+
+  expect(await screen.findByRole('button', { name: /^Move: Cut/ })).toBeVisible();
+});
+
 test('a double press and a lost response save one period', async () => {
   const professional = await testApi.createProfessional();
   await openDayOffForm(professional);
