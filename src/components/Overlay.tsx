@@ -6,6 +6,7 @@ import { Portal } from 'react-native-paper';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { overlayClosed, overlayOpened } from '@/store/overlays';
 
+import { ErrorBoundary } from './ErrorBoundary';
 import { useBackHandler } from './useBackHandler';
 import { usePressGuard } from './usePressGuard';
 
@@ -41,6 +42,7 @@ function OverlayPortal({ onEscape, children }: OverlayProps): ReactElement {
   const dispatch = useAppDispatch();
   const id = useId();
   const isGuarded = usePressGuard(id);
+  const [failure, setFailure] = useState<{ error: unknown }>();
 
   useBackHandler(() => onEscape?.(), onEscape !== undefined);
 
@@ -51,10 +53,13 @@ function OverlayPortal({ onEscape, children }: OverlayProps): ReactElement {
     return () => void dispatch(overlayClosed(id));
   }, [dispatch, id]);
 
+  // The portal's host is outside the router's error boundary, and this component is inside it.
+  if (failure) throw failure.error;
+
   return (
     <Portal>
       <Layer overlayId={id} onEscape={onEscape}>
-        {children}
+        <ErrorBoundary onError={(error) => setFailure({ error })}>{children}</ErrorBoundary>
         {/* Absorbs the second tap of a double tap, which would hit a row or the backdrop. */}
         {isGuarded && (
           <View testID="press-guard" collapsable={false} className="absolute inset-0" />

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
 import { getErrorMessage } from '@/api';
-import { recordRequests, replaceResponses } from '@/testing/faults';
+import { recordRequests, replaceResponses, restoreNetwork } from '@/testing/faults';
 import { pressButton } from '@/testing/interactions';
 import { renderApp, testApi } from '@/testing/renderApp';
 
@@ -87,6 +87,17 @@ describe('an uncaught error', () => {
 
   test('is followed by the app again after a retry', async () => {
     await crashApp();
+
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('tab', { name: 'Settings' })).toBeVisible();
+  });
+
+  test('from a cached response does not recur once the server sends a valid one', async () => {
+    replaceResponses('GET /v1/requests', { items: [null], nextCursor: null });
+    await openApp('/');
+    await screen.findByText('That didn’t go well');
+    restoreNetwork();
 
     await pressButton('Try again');
 

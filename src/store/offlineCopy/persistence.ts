@@ -1,7 +1,7 @@
 /** Keeps API responses in AsyncStorage, so that screens render at once and open offline. */
 import type { UnknownAction } from '@reduxjs/toolkit';
 
-import { cacheRestored } from '@/api/baseApi';
+import { baseApi, cacheRestored } from '@/api/baseApi';
 import { listTags } from '@/api/cacheRules';
 
 import { getAccountStorageKey, readStoredJson, writeStoredJson } from '../storage';
@@ -50,7 +50,8 @@ export function addCacheListeners(startListening: StartListening): void {
   // the calendar's lists, which are always refetched, have its current state.
   startListening({
     predicate: hasCacheChanged,
-    effect: (_action, { dispatch, getState, getOriginalState }) => {
+    effect: (action, { dispatch, getState, getOriginalState }) => {
+      if (baseApi.util.resetApiState.match(action)) return;
       const { queries, config } = getState().api;
       const evicted = Object.entries(getOriginalState().api.queries).filter(
         ([key, entry]) =>
