@@ -152,3 +152,7 @@ def test_any_text_gives_at_most_eight_results(search, words):
 def test_pin_suggests_the_nearest_address(register_path, position, expected_address):
     pin = describe_pin(position=position, language=Language.NL, register_path=register_path)
     assert pin.nearest_address == expected_address
+
+
+def test_number_in_a_streets_name_is_not_repeated_as_the_house_number(search):
+    assert [place.label for place in search("Krultang 12 99 Lelystad")] == ["Krultang 12 99"]

@@ -7,7 +7,7 @@ from rapidfuzz import fuzz
 
 from koupe.geometry import Position, compute_distance_km
 from koupe.places.register.doors import Door, find_door_by_suffix, find_doors
-from koupe.places.register.keys import TYPING_ERROR_COST
+from koupe.places.register.keys import TYPING_ERROR_COST, split_name
 from koupe.places.register.parsing import HouseNumber, Parse, list_parses
 from koupe.places.register.reader import Register
 from koupe.places.register.streets import Street, find_streets_by_name, find_streets_by_postcode
@@ -132,11 +132,21 @@ def _match_name(
     doors = _find_typed_doors(register, list(street_costs), parse)
     for street, street_cost in street_costs.items():
         own_doors = doors.get(street.id, [])
+        if not own_doors and _is_number_from_name(parse, street):
+            continue
         cost = parse.cost + street_cost + town_costs.get(street.town, NO_TOWN_COST)
         cost += _compute_number_cost(parse.house_number, own_doors)
         if parse.postcode and not any(d.postcode.startswith(parse.postcode) for d in own_doors):
             cost += OTHER_POSTCODE_COST
         yield RegisterMatch(street, "", parse.house_number, own_doors, bool(town_costs), cost)
+
+
+def _is_number_from_name(parse: Parse, street: Street) -> bool:
+    """Whether "Plein 1944 12" was parsed as the number 1944 with a suffix, on Plein 1944."""
+    if not (parse.house_number and parse.house_number.suffix):
+        return False
+    word = str(parse.house_number.number)
+    return word in split_name(street.name) and word not in parse.street_words
 
 
 def _find_typed_doors(
