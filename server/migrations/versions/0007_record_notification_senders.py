@@ -39,6 +39,18 @@ REPLY_SENDERS = """
 UPDATE notifications SET sender_id = json_extract(details, '$.professional_id')
 WHERE kind = 'review_reply'
 """
+# What a new block deletes. A review's notice stays for a block from an anonymous request, since
+# its deletion would identify that request's client.
+BLOCKED_SENDER_DELETION = """
+DELETE FROM notifications WHERE sender_id IS NOT NULL AND EXISTS (
+    SELECT 1 FROM blocks
+    WHERE blocker_id = notifications.user_id AND blocked_id = notifications.sender_id
+        AND (notifications.kind != 'new_review' OR EXISTS (
+            SELECT 1 FROM appointments
+            WHERE request_id = blocks.request_id AND professional_id = blocks.blocker_id
+        ))
+)
+"""
 
 
 def upgrade() -> None:
@@ -47,3 +59,4 @@ def upgrade() -> None:
         batch_op.create_foreign_key("fk_notifications_sender_id", "users", ["sender_id"], ["id"])
     for statement in (OFFER_SENDERS, DECLINE_SENDERS, REVIEW_SENDERS, REPLY_SENDERS):
         op.execute(statement)
+    op.execute(BLOCKED_SENDER_DELETION)

@@ -85,3 +85,34 @@ def test_withdrawal_notification_gets_its_sender_from_the_offers_terms(settings)
 
     statement = "SELECT DISTINCT sender_id IS NULL FROM notifications WHERE kind = ?"
     assert execute_sql(settings, statement, "offer_withdrawn") == [(False,)]
+
+
+def block_every_pair(settings, blocker_role):
+    execute_sql(
+        settings,
+        """INSERT OR IGNORE INTO blocks (id, blocker_id, blocked_id, created_at)
+        SELECT blocker.id || blocked.id, blocker.id, blocked.id, blocker.created_at
+        FROM users AS blocker, users AS blocked WHERE blocker.role = ? AND blocked.role != ?""",
+        blocker_role,
+        blocker_role,
+    )
+
+
+@pytest.mark.parametrize(
+    ("blocker_role", "kind", "is_kept"),
+    [
+        ("client", "new_offer", False),
+        ("client", "review_reply", False),
+        ("client", "offer_declined", True),
+        ("professional", "offer_declined", False),
+        ("professional", "appointment_booked", True),
+        ("professional", "new_review", True),
+    ],
+)
+def test_earlier_block_deletes_what_a_new_block_would(settings, blocker_role, kind, is_kept):
+    block_every_pair(settings, blocker_role)
+
+    migrate_database(settings)
+
+    rows = execute_sql(settings, "SELECT id FROM notifications WHERE kind = ?", kind)
+    assert bool(rows) is is_kept
