@@ -1,16 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const ACCOUNT_KEY_PREFIX = 'account:';
-const DRAFT_NAME_PREFIX = 'requestDraft:';
+// What a person has typed but not sent outlasts the expiry of their session.
+const DRAFT_KEY_PATTERN = /^account:[^:]+:(\w+Draft:|unsentMessages$)/;
 
 /** Returns an AsyncStorage key for data of one account. Signing out deletes all such keys. */
 export function getAccountStorageKey(accountId: string, name: string): string {
   return `${ACCOUNT_KEY_PREFIX}${accountId}:${name}`;
 }
 
-/** The keys of an account's request drafts, which outlast the expiry of its session. */
+/** The prefix of the keys of an account's request drafts. */
 export function getDraftKeyPrefix(accountId: string): string {
-  return getAccountStorageKey(accountId, DRAFT_NAME_PREFIX);
+  return getAccountStorageKey(accountId, 'requestDraft:');
+}
+
+function isOwnDraftKey(key: string, accountId: string): boolean {
+  return DRAFT_KEY_PATTERN.test(key) && key.startsWith(getAccountStorageKey(accountId, ''));
 }
 
 export async function readStoredJson<Value>(key: string): Promise<Value | null> {
@@ -28,18 +33,15 @@ async function deleteKeys(shouldDelete: (key: string) => boolean): Promise<strin
   return keys;
 }
 
-/** Deletes the data of every account, except the request drafts of `draftOwnerId`. */
+/** Deletes the data of every account, except the drafts of `draftOwnerId`. */
 export async function deleteAccountStorage(draftOwnerId?: string): Promise<void> {
   await deleteKeys(
     (key) =>
-      key.startsWith(ACCOUNT_KEY_PREFIX) &&
-      !(draftOwnerId && key.startsWith(getDraftKeyPrefix(draftOwnerId))),
+      key.startsWith(ACCOUNT_KEY_PREFIX) && !(draftOwnerId && isOwnDraftKey(key, draftOwnerId)),
   );
 }
 
-/** Deletes the request drafts of accounts other than `accountId`, and returns their keys. */
+/** Deletes the drafts of accounts other than `accountId`, and returns their keys. */
 export function deleteOtherAccountsDrafts(accountId: string): Promise<string[]> {
-  return deleteKeys(
-    (key) => key.includes(`:${DRAFT_NAME_PREFIX}`) && !key.startsWith(getDraftKeyPrefix(accountId)),
-  );
+  return deleteKeys((key) => DRAFT_KEY_PATTERN.test(key) && !isOwnDraftKey(key, accountId));
 }
