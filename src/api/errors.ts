@@ -16,6 +16,10 @@ export function getErrorCode(error: unknown): ErrorCode | undefined {
   return isApiError(error) ? error.code : undefined;
 }
 
+export function hasFieldErrors(error: unknown): boolean {
+  return isApiError(error) && Object.keys(error.fields).length > 0;
+}
+
 /** True if no response arrived, so that the server may have applied the request. */
 export function hasUnknownOutcome(error: unknown): boolean {
   const code = getErrorCode(error);

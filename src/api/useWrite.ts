@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useId, useRef, useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
+import { submitFailed } from '@/store/failedSubmits';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import {
   selectWrite,
@@ -16,7 +17,10 @@ import {
 import { useErrorToast } from './actions';
 import { getErrorCode, getFieldErrorMessage, isApiError } from './errors';
 
-export type WriteOptions<Input, Result> = Pick<WriteRequest, 'label' | 'successMessage'> & {
+export type WriteOptions<Input, Result> = Pick<
+  WriteRequest,
+  'label' | 'successMessage' | 'getFormValues'
+> & {
   /** Names the changed item, as in `offer:${requestId}`, where a reopened screen could repeat it. */
   id?: string;
   /** Runs to its end after the component unmounts, so it must not navigate or close anything. */
@@ -43,6 +47,7 @@ export function useWrite<Input = void, Result = unknown>({
   id: itemId,
   label,
   successMessage,
+  getFormValues,
   send,
   onSuccess,
   onError,
@@ -94,7 +99,14 @@ export function useWrite<Input = void, Result = unknown>({
   async function run(input: Input): Promise<void> {
     // `write` is from the last render, which a second press can precede.
     if (dispatch((_, getState) => selectWrite(getState(), id)?.status) === 'running') return;
-    const request = { id, label, successMessage, pathname, send: () => sendWithKey(input) };
+    const request = {
+      id,
+      label,
+      successMessage,
+      getFormValues,
+      pathname,
+      send: () => sendWithKey(input),
+    };
     setAttempt(request);
     setSuccess(undefined);
     await dispatch(startWrite(request));
@@ -109,13 +121,19 @@ export type FormWriteOptions<Values extends FieldValues, Output, Result> = Write
 > & {
   /** Maps a server field to a form field of another name. */
   fieldAliases?: Record<string, FieldPath<Values>>;
+  /** Called when `run` finds the form invalid. */
+  onInvalid?: () => void;
 };
 
-/** `useWrite` for a form: `run` validates it, and the server's field errors appear at its fields. */
+/**
+ * `useWrite` for a form: `run` validates it, and the server's field errors appear at its fields.
+ * If the write fails after the form has closed, the next form with its `id` opens with its values.
+ */
 export function useFormWrite<Values extends FieldValues, Output, Result>(
   form: UseFormReturn<Values, unknown, Output>,
-  { fieldAliases = {}, onError, ...options }: FormWriteOptions<Values, Output, Result>,
+  { fieldAliases = {}, onError, onInvalid, ...options }: FormWriteOptions<Values, Output, Result>,
 ): WriteHandle<void> {
+  const dispatch = useAppDispatch();
   const showErrorToast = useErrorToast();
 
   function showApiError(error: unknown): void {
@@ -126,10 +144,26 @@ export function useFormWrite<Values extends FieldValues, Output, Result>(
       form.setError(name, { type: code, message: getFieldErrorMessage(code) });
     }
     if (fieldErrors.length === 0) showErrorToast(error);
+    else dispatch(submitFailed());
     onError?.(error);
   }
 
-  const write = useWrite({ ...options, onError: showApiError });
+  const restoreFailedWrite = useEffectEvent(() => {
+    const { id } = options;
+    const earlierWrite = dispatch((_, getState) => (id ? selectWrite(getState(), id) : undefined));
+    if (earlierWrite?.status !== 'failed' || !earlierWrite.getFormValues) return;
+    dispatch(writeRemoved(earlierWrite.id));
+    form.reset(earlierWrite.getFormValues() as Values, { keepDefaultValues: true });
+    showApiError(earlierWrite.error);
+  });
+  useEffect(() => restoreFailedWrite(), []);
+
+  const write = useWrite({ ...options, getFormValues: form.getValues, onError: showApiError });
+
+  function showValidationErrors(): void {
+    onInvalid?.();
+    dispatch(submitFailed());
+  }
 
   async function submitForm(): Promise<void> {
     // handleSubmit resets the form's errors when its callback ends, so the write is not awaited there.
@@ -137,7 +171,7 @@ export function useFormWrite<Values extends FieldValues, Output, Result>(
     await form.handleSubmit((values) => {
       Keyboard.dismiss();
       completion = write.run(values);
-    })();
+    }, showValidationErrors)();
     await completion;
   }
 

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { use, type ReactElement, type ReactNode, type Ref } from 'react';
+import { use, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_GUTTER } from '@/theme';
 
 import { OfflineBanner } from './OfflineBanner';
+import { ScrollContent } from './ScrollContent';
 import { CompactText } from './Text';
 import { useColumn } from './useColumn';
 import { useRefreshControl } from './useRefreshControl';
@@ -46,7 +47,7 @@ export function useBottomPadding(): number {
 type ScreenScrollViewProps = {
   children: ReactNode;
   onRefresh?: () => unknown;
-  ref?: Ref<KeyboardAwareScrollViewRef>;
+  ref?: RefObject<KeyboardAwareScrollViewRef | null>;
 };
 
 export function ScreenScrollView({
@@ -54,11 +55,13 @@ export function ScreenScrollView({
   onRefresh,
   ref,
 }: ScreenScrollViewProps): ReactElement {
+  const ownRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollViewRef = ref ?? ownRef;
   const refreshControl = useRefreshControl(onRefresh);
   const paddingBottom = useBottomPadding();
   return (
     <KeyboardAwareScrollView
-      ref={ref}
+      ref={scrollViewRef}
       tabIndex={0}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
@@ -66,9 +69,13 @@ export function ScreenScrollView({
       style={{ flex: 1 }}
       contentContainerStyle={{ flexGrow: 1 }}
     >
-      <View className="grow gap-3 px-4 pt-3.5" style={{ paddingBottom }}>
+      <ScrollContent
+        scrollViewRef={scrollViewRef}
+        className="grow gap-3 px-4 pt-3.5"
+        style={{ paddingBottom }}
+      >
         {children}
-      </View>
+      </ScrollContent>
     </KeyboardAwareScrollView>
   );
 }

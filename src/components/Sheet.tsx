@@ -26,6 +26,7 @@ import { DiscardChangesDialog } from './DiscardChangesDialog';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { OverlayTitle } from './OverlayTitle';
+import { ScrollContent } from './ScrollContent';
 import { useColumn } from './useColumn';
 
 const FooterContext = createContext<ReactNode>(null);
@@ -136,7 +137,8 @@ export function Sheet({
               keyboardShouldPersistTaps="handled"
               onLayout={revealFocusedField}
             >
-              <View
+              <ScrollContent
+                scrollViewRef={scrollViewRef}
                 className="gap-3 px-4 pt-2"
                 style={{ paddingBottom: footer ? footerHeight : paddingBottom }}
               >
@@ -148,7 +150,7 @@ export function Sheet({
                   <IconButton icon="close" accessibilityLabel={t('close')} onPress={requestClose} />
                 </View>
                 {children}
-              </View>
+              </ScrollContent>
             </BottomSheetScrollView>
           </BottomSheet>
         </FooterContext>

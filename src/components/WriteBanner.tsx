@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { getErrorMessage, hasUnknownOutcome, isTransientError } from '@/api';
+import { getErrorMessage, hasFieldErrors, hasUnknownOutcome, isTransientError } from '@/api';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { selectWrites, startWrite, writeRemoved, type Write } from '@/store/writes';
 import { useColors } from '@/theme';
@@ -54,7 +54,7 @@ function RunningRow({ writes }: RowProps): ReactElement {
 function FailedRow({ writes }: RowProps): ReactElement {
   const { t } = useTranslation(['writes', 'common']);
   const dispatch = useAppDispatch();
-  const { error } = writes[0];
+  const { error, getFormValues } = writes[0];
   const title = t(hasUnknownOutcome(error) ? 'unconfirmed' : 'failed', { label: getTitle(writes) });
   const message = getErrorMessage(error);
   useAnnouncement(`${title}. ${message}`);
@@ -67,6 +67,9 @@ function FailedRow({ writes }: RowProps): ReactElement {
       <View className="flex-1 items-start gap-0.5">
         <Text variant="label">{title}</Text>
         <Text>{message}</Text>
+        {getFormValues && hasFieldErrors(error) && (
+          <Text color="textSecondary">{t('valuesKept')}</Text>
+        )}
         {isTransientError(error) && (
           <Button
             size="small"

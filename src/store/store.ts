@@ -14,6 +14,7 @@ import { api } from '@/api/api';
 import { addInvalidationListeners } from '@/api/invalidation';
 
 import { appVersionSlice } from './appVersion';
+import { failedSubmitsSlice } from './failedSubmits';
 import { addCacheListeners } from './offlineCopy/persistence';
 import { overlaysSlice } from './overlays';
 import { preferencesSlice } from './preferences';
@@ -26,6 +27,7 @@ import { writesSlice } from './writes';
 const rootReducer = combineSlices(
   api,
   appVersionSlice,
+  failedSubmitsSlice,
   sessionSlice,
   preferencesSlice,
   toastSlice,

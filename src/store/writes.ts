@@ -19,6 +19,8 @@ export type WriteRequest = {
   queueName?: string;
   /** A retry calls this again, so it must send the same idempotency key each time. */
   send: () => Promise<unknown>;
+  /** Returns the values of the form that started it, which a reopened form restores on failure. */
+  getFormValues?: () => object;
 };
 
 export type Write = WriteRequest & { status: 'running' | 'failed'; error?: unknown };

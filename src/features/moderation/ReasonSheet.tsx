@@ -22,6 +22,8 @@ const schema = z.object({ preset: z.string(), reason: createTextSchema(REASON_LI
 export type ReasonInput<Code> = { reasonCode: Code | undefined; reason: string };
 
 type ReasonSheetProps<Code> = {
+  /** With it, a reopened sheet restores the input of a failed write. */
+  writeId?: string;
   title: string;
   /** Describes the effect of submitting, and the recipient of the reason. */
   message: string;
@@ -37,6 +39,7 @@ type ReasonSheetProps<Code> = {
 
 /** A form for a reason: one of `presets`, free text, or both. */
 export function ReasonSheet<Code extends DecisionReason>({
+  writeId,
   title,
   message,
   presets,
@@ -60,6 +63,7 @@ export function ReasonSheet<Code extends DecisionReason>({
   const { dirtyFields } = form.formState;
 
   const submission = useFormWrite(form, {
+    id: writeId,
     label: submitLabel,
     successMessage,
     send: ({ preset, reason }, idempotencyKey) =>

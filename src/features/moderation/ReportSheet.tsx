@@ -23,6 +23,7 @@ export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps)
 
   return (
     <ReasonSheet
+      writeId={`report:${targetType}:${targetId}`}
       title={t(`report.titles.${targetType}`)}
       message={t(targetType === 'appointment' ? 'report.appointmentMessage' : 'report.message')}
       presets={VIOLATIONS[targetType]}

@@ -54,13 +54,9 @@ export function EditRequestForm({ request, section, onAmend }: EditRequestFormPr
     },
     onSuccess: goBack,
     onError: () => showIncompleteStep(form),
+    onInvalid: () => showIncompleteStep(form),
   });
   const isSaving = save.isRunning || save.hasSucceeded;
-
-  async function saveEdits(): Promise<void> {
-    if (await form.trigger()) await save.run();
-    else showIncompleteStep(form);
-  }
 
   return (
     <>
@@ -82,7 +78,7 @@ export function EditRequestForm({ request, section, onAmend }: EditRequestFormPr
           label={t('edit.save')}
           isDisabled={!isDirty}
           isLoading={isSaving}
-          onPress={() => guardOnline(t('errors:codes.offline'), saveEdits)}
+          onPress={() => guardOnline(t('errors:codes.offline'), save.run)}
           className="flex-1"
         />
       </ScreenFooter>

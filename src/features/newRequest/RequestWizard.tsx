@@ -17,6 +17,8 @@ import {
   UnsavedChangesGuard,
   useBackHandler,
 } from '@/components';
+import { useAppDispatch } from '@/store';
+import { submitFailed } from '@/store/failedSubmits';
 
 import { DiscardDraftButton } from './DiscardDraftButton';
 import type { RequestDraft } from './draft';
@@ -55,6 +57,7 @@ export function RequestWizard({
   onOutcomeUnknown,
 }: RequestWizardProps): ReactElement {
   const { t } = useTranslation(['newRequest', 'common']);
+  const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const guardOnline = useOnlineGuard();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -73,8 +76,9 @@ export function RequestWizard({
     Keyboard.dismiss();
     const reachableIndex = findReachableStepIndex(form.getValues());
     if (targetIndex > stepIndex && reachableIndex <= stepIndex) {
-      scrollViewRef.current?.scrollTo({ y: 0 });
-      void form.trigger(STEP_FIELDS[getStep(reachableIndex)], { shouldFocus: true });
+      void form
+        .trigger(STEP_FIELDS[getStep(reachableIndex)], { shouldFocus: true })
+        .then(() => dispatch(submitFailed()));
     }
     form.setValue('stepIndex', Math.min(targetIndex, reachableIndex));
   }

@@ -22,6 +22,13 @@ export function useEditedPhotos(form: RequestForm): EditedPhotos {
       for (const { fileName, upload } of photos) {
         if (fileName !== null && (upload || !submission)) void files.deleteDraftFile(fileName);
       }
+      // If that save fails, the reopened form restores these photos, without the deleted files.
+      form.setValue(
+        'photos',
+        photos.map((photo) =>
+          photo.upload ? { id: photo.id, fileName: null, upload: photo.upload } : photo,
+        ),
+      );
     },
     [files, form],
   );

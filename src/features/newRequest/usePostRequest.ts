@@ -35,7 +35,7 @@ export function usePostRequest({
   const [createRequest] = api.useCreateRequestMutation();
   const writeId = getPostWriteId(form.getValues());
 
-  // A retry from the write banner would send the values from before this form's edits.
+  // The stored draft is newer than the values that a failed write would resend or restore.
   useEffect(() => void dispatch(writeRemoved(writeId)), [dispatch, writeId]);
 
   function saveSubmission(submission: RequestDraft['submission']): Promise<void> {
@@ -80,7 +80,7 @@ export function usePostRequest({
     return request;
   }
 
-  const write = useFormWrite(form, {
+  return useFormWrite(form, {
     id: writeId,
     label: t('post'),
     successMessage: t('posted'),
@@ -94,12 +94,6 @@ export function usePostRequest({
       if (form.getValues('submission')) onOutcomeUnknown(form.getValues());
       else showIncompleteStep(form);
     },
+    onInvalid: () => showIncompleteStep(form),
   });
-
-  async function postRequest(): Promise<void> {
-    if (await form.trigger()) await write.run();
-    else showIncompleteStep(form);
-  }
-
-  return { ...write, run: postRequest };
 }

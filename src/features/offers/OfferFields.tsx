@@ -1,8 +1,5 @@
-import { useEffect, useRef, type ReactElement } from 'react';
-import { useFormState } from 'react-hook-form';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { LIMITS, type OfferOptions, type ProfessionalRequest } from '@/api';
 import { Button, FormTextField, ScreenScrollView } from '@/components';
@@ -32,37 +29,24 @@ export function OfferFields({
 }: OfferFieldsProps): ReactElement {
   const { t } = useTranslation(['offers', 'messages']);
   const { control } = form;
-  const { errors, submitCount } = useFormState({ control });
-  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const fieldOffsets = useRef({ proposedStart: 0, placeType: 0 });
-
-  // An invalid text input scrolls into view when it is focused; the tile fields are not focusable.
-  const invalidTileField = (['proposedStart', 'placeType'] as const).find((name) => errors[name]);
-  const scrollTarget = errors.price || errors.duration ? undefined : invalidTileField;
-  useEffect(() => {
-    if (scrollTarget) scrollViewRef.current?.scrollTo({ y: fieldOffsets.current[scrollTarget] });
-  }, [scrollTarget, submitCount]);
 
   return (
-    <ScreenScrollView ref={scrollViewRef}>
+    <ScreenScrollView>
       <PriceCard
         control={control}
         serviceType={request.serviceType}
         usualPrice={options.usualPrice}
         hint={t(isPrefilled ? 'form.prefilledHint' : 'form.priceHint')}
       />
-      <View
-        onLayout={({ nativeEvent }) => (fieldOffsets.current.proposedStart = nativeEvent.layout.y)}
-      >
-        <StartField form={form} request={request} initialOptions={options} />
-      </View>
-      <View onLayout={({ nativeEvent }) => (fieldOffsets.current.placeType = nativeEvent.layout.y)}>
-        <PlaceField
-          control={control}
-          request={request}
-          premisesDistanceKm={options.premisesDistanceKm}
-        />
-      </View>
+
+      <StartField form={form} request={request} initialOptions={options} />
+
+      <PlaceField
+        control={control}
+        request={request}
+        premisesDistanceKm={options.premisesDistanceKm}
+      />
+
       <FormTextField
         control={control}
         name="message"

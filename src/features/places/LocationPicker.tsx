@@ -78,6 +78,7 @@ export function LocationPicker<Values extends FieldValues, Output>({
         pin={pin}
         query={location.searchText}
         error={getError('searchText')}
+        inputRef={errorField === 'searchText' ? focusRef : undefined}
         onQueryChange={(searchText) => setLocation({ ...location, searchText })}
         onSelect={(place) => {
           Keyboard.dismiss();

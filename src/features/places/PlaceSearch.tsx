@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 
 import type { Coordinates } from '@/adapters';
 import { LIMITS, type Country, type Place } from '@/api';
@@ -17,6 +17,7 @@ type PlaceSearchProps = {
   pin: Coordinates | null;
   onSelect: (place: Place) => void;
   error?: string;
+  inputRef?: Ref<TextInput>;
   onQueryChange: (query: string) => void;
 };
 
@@ -24,6 +25,7 @@ export function PlaceSearch({
   query,
   pin,
   error,
+  inputRef,
   onQueryChange,
   ...props
 }: PlaceSearchProps): ReactElement {
@@ -33,6 +35,7 @@ export function PlaceSearch({
     <>
       <View>
         <TextField
+          ref={inputRef}
           label={t('search.label')}
           icon="magnify"
           value={query}

@@ -25,6 +25,7 @@ export function PortfolioImageSheet({ item, onClose }: PortfolioImageSheetProps)
   });
 
   const captionWrite = useFormWrite(form, {
+    id: `caption:${item.id}`,
     label: t('portfolio.caption'),
     send: (captionInput) => updateCaption({ itemId: item.id, captionInput }).unwrap(),
     onSuccess: onClose,

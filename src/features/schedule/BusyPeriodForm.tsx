@@ -57,6 +57,7 @@ export function BusyPeriodForm({
   });
 
   const saving = useFormWrite(form, {
+    id: `busyPeriod:${busyPeriodId ?? 'new'}`,
     label: t('busyPeriod.add'),
     successMessage: t('busyPeriod.saved'),
     send: (busyPeriodInput, idempotencyKey) =>
