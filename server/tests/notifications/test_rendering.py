@@ -8,8 +8,9 @@ from koupe.notifications.models import NotificationKind
 from koupe.notifications.rendering import render_push_text, render_text
 from koupe.offers.models import WITHDRAWAL_REASONS, OfferCloseReason
 
-ITEM_TYPES = ["request", "offer", "portfolio", "review", "reply"]
+ITEM_TYPES = ["request", "offer", "portfolio", "review", "reply", "message"]
 VARIANTS = {
+    NotificationKind.PUBLISH_PROMPT: ["declined", "unanswered"],
     NotificationKind.OFFER_WITHDRAWN: sorted(WITHDRAWAL_REASONS),
     NotificationKind.OFFER_DECLINED: sorted(set(OfferCloseReason) - WITHDRAWAL_REASONS),
     NotificationKind.APPOINTMENT_BOOKED: ["client", "professional"],
@@ -25,7 +26,7 @@ VARIANTS = {
     ],
     NotificationKind.ITEM_HIDDEN: ITEM_TYPES,
     NotificationKind.ITEM_RESTORED: ITEM_TYPES,
-    NotificationKind.REPORT_RESOLVED: ["hidden", "kept", "removed"],
+    NotificationKind.REPORT_RESOLVED: ["hidden", "kept", "removed", "handled"],
 }
 
 
