@@ -59,7 +59,7 @@ test('new request', async ({ app, page, testApi, t, capture }) => {
   await capture('new-request-where');
 
   await nextButton.click();
-  await expect(app.getText(t('newRequest:estimate.price'))).toBeVisible();
+  await expect(app.getText(t('newRequest:estimate.coverage'))).toBeVisible();
   await capture('new-request-review');
   await app.getText(t('newRequest:review.privacy')).scrollIntoViewIfNeeded();
   await capture('new-request-review-address');
