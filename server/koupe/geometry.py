@@ -46,28 +46,31 @@ def compute_display_distance_km(first: Position | None, second: Position | None)
 
 
 def build_box_condition(
-    position: SqlPosition, *, center: Position, radius_km: float
+    position: SqlPosition, *, center: tuple[float, float], radius_km: float
 ) -> ColumnElement[bool]:
     """Build a bounding box around a circle, which an index can evaluate before any distance."""
-    lat, lng = position
+    (lat, lng), (center_lat, center_lng) = position, center
     lat_margin = radius_km / KM_PER_DEGREE
     lng_margin = radius_km / MIN_KM_PER_LONGITUDE_DEGREE
     return and_(
-        lat.between(center.lat - lat_margin, center.lat + lat_margin),
-        lng.between(center.lng - lng_margin, center.lng + lng_margin),
+        lat.between(center_lat - lat_margin, center_lat + lat_margin),
+        lng.between(center_lng - lng_margin, center_lng + lng_margin),
     )
 
 
 def build_radius_condition(
-    position: SqlPosition, *, center: Position, radius_km: SqlRadius
+    position: SqlPosition, *, center: tuple[float, float], radius_km: SqlRadius
 ) -> ColumnElement[bool]:
-    """Build `distance(position, center) <= radius_km` with the spherical law of cosines."""
-    lat, lng = position
-    lat_angle, center_angle = lat * RADIANS_PER_DEGREE, math.radians(center.lat)
-    lng_cosine = func.cos((lng - center.lng) * RADIANS_PER_DEGREE)
+    """Build `distance(position, center) <= radius_km` with the spherical law of cosines.
+
+    All trigonometry is in SQL, because `center` holds bound parameters inside a lambda.
+    """
+    (lat, lng), (center_lat, center_lng) = position, center
+    lat_angle, center_angle = lat * RADIANS_PER_DEGREE, center_lat * RADIANS_PER_DEGREE
+    lng_cosine = func.cos((lng - center_lng) * RADIANS_PER_DEGREE)
     distance_cosine = (
-        func.sin(lat_angle) * math.sin(center_angle)
-        + func.cos(lat_angle) * math.cos(center_angle) * lng_cosine
+        func.sin(lat_angle) * func.sin(center_angle)
+        + func.cos(lat_angle) * func.cos(center_angle) * lng_cosine
     )
     return distance_cosine >= func.cos(radius_km * (1 / EARTH_RADIUS_KM))
 

@@ -115,7 +115,7 @@ def is_email_deleted(transaction: Transaction, email: str) -> bool:
 def _find_session_user(transaction: Transaction, session_id: str) -> User | None:
     return transaction.session.scalar(
         select(User)
-        .join(DeviceSession, DeviceSession.user_id == User.id)
+        .join(DeviceSession)
         .where(DeviceSession.id == session_id, DeviceSession.expires_at > transaction.now)
     )
 

@@ -29,14 +29,20 @@ def filter_visible(statement: Select[*Columns], user: User) -> Select[*Columns]:
         Appointment.request_id == Conversation.request_id,
         Appointment.professional_id == Conversation.professional_id,
     )
+    user_id, other_id = user.id, _get_other_party_column(user)
     return (
         statement.select_from(Participant)
         .join(Conversation, Conversation.id == Participant.conversation_id)
         .join(Request, Request.id == Conversation.request_id)
         .outerjoin(Appointment, is_booked)
         .where(
-            Participant.user_id == user.id,
-            or_(Appointment.id.is_not(None), ~Request.hidden & _build_unblocked(user)),
+            lambda: and_(
+                Participant.user_id == user_id,
+                or_(
+                    Appointment.id.is_not(None),
+                    ~Request.hidden & build_unblocked_condition(user_id, other_id),
+                ),
+            )
         )
     )
 
@@ -45,8 +51,9 @@ def select_states(user: User) -> StateSelect:
     """Select the fields of ConversationState, in their order."""
     entities = (Conversation, Participant, OtherParticipant, User, ProfessionalProfile, Request)
     other_id = _get_other_party_column(user)
+    is_unblocked = build_unblocked_condition(user.id, other_id)
     return (
-        filter_visible(select(*entities, Appointment, _build_unblocked(user)), user)
+        filter_visible(select(*entities, Appointment, is_unblocked), user)
         .join(
             OtherParticipant,
             and_(
@@ -86,7 +93,3 @@ def get_visible_message(transaction: Transaction, user: User, message_id: str) -
 def _get_other_party_column(user: User) -> ColumnElement[str]:
     column = Conversation.professional_id if user.role is Role.CLIENT else Conversation.client_id
     return column.expression
-
-
-def _build_unblocked(user: User) -> ColumnElement[bool]:
-    return build_unblocked_condition(user.id, _get_other_party_column(user))

@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, Select, case, or_, select
+from sqlalchemy import ColumnElement, Select, and_, case, or_, select
 
 from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
@@ -91,13 +91,19 @@ def _select_party_offers(user: User) -> Select[Offer, Request]:
     own_id, other_id = Offer.professional_id, Request.client_id
     if user.role is Role.CLIENT:
         own_id, other_id = other_id, own_id
+    user_id = user.id
     return (
         select(Offer, Request)
-        .join(Request, Request.id == Offer.request_id)
+        .join_from(Offer, Request)
         .where(
-            own_id == user.id,
-            ~Request.hidden,
-            or_(Offer.status == OfferStatus.ACCEPTED, build_unblocked_condition(user.id, other_id)),
+            lambda: and_(
+                own_id == user_id,
+                ~Request.hidden,
+                or_(
+                    Offer.status == OfferStatus.ACCEPTED,
+                    build_unblocked_condition(user_id, other_id),
+                ),
+            )
         )
     )
 

@@ -4,7 +4,7 @@ import statistics
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import ColumnElement, and_, exists, select
 
 from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.db.transaction import Transaction
@@ -79,22 +79,31 @@ def _list_bookings(
     *conditions: ColumnElement[bool],
 ) -> Sequence[tuple[int, str]]:
     """Return the price and the professional's id of the latest bookings around `cell`."""
-    booked_cell = (Appointment.grid_lat, Appointment.grid_lng)
+    (lat, lng), since = cell, transaction.now - PRICE_HISTORY
     return transaction.session.execute(
         select(Appointment.price_cents, Appointment.professional_id)
         .where(
-            Appointment.country == country,
-            Appointment.service_type == service_type,
-            Appointment.created_at >= transaction.now - PRICE_HISTORY,
-            Appointment.status != AppointmentStatus.CANCELLED,
-            build_box_condition(booked_cell, center=cell, radius_km=PRICE_AREA_RADIUS_KM),
-            build_radius_condition(booked_cell, center=cell, radius_km=PRICE_AREA_RADIUS_KM),
-            ~exists().where(Request.id == Appointment.request_id, Request.person_count > 1),
+            lambda: and_(
+                Appointment.country == country,
+                Appointment.service_type == service_type,
+                Appointment.created_at >= since,
+                Appointment.status != AppointmentStatus.CANCELLED,
+                _build_price_area_condition(lat, lng),
+                ~exists().where(Request.id == Appointment.request_id, Request.person_count > 1),
+            ),
             *conditions,
         )
         .order_by(Appointment.created_at.desc())
         .limit(MAX_BOOKING_COUNT)
     ).all()
+
+
+def _build_price_area_condition(lat: float, lng: float) -> ColumnElement[bool]:
+    booked_cell = (Appointment.grid_lat, Appointment.grid_lng)
+    return and_(
+        build_box_condition(booked_cell, center=(lat, lng), radius_km=PRICE_AREA_RADIUS_KM),
+        build_radius_condition(booked_cell, center=(lat, lng), radius_km=PRICE_AREA_RADIUS_KM),
+    )
 
 
 def _build_interquartile_range(

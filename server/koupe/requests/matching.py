@@ -6,7 +6,18 @@ area is compared with the grid position, so moving an area reveals no more than 
 
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, Select, and_, case, exists, false, func, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    ColumnExpressionArgument,
+    Select,
+    and_,
+    case,
+    exists,
+    false,
+    func,
+    or_,
+    select,
+)
 
 from koupe.conversations.models import Conversation
 from koupe.db.transaction import Transaction
@@ -15,6 +26,7 @@ from koupe.errors import NotFoundError
 from koupe.geometry import (
     GRID_CELL_KM,
     Position,
+    SqlPosition,
     build_box_condition,
     build_grid_position,
     build_radius_condition,
@@ -32,7 +44,9 @@ from koupe.users.models import User, build_unblocked_condition
 AREA_CENTER = (ProfessionalProfile.area_lat, ProfessionalProfile.area_lng)
 
 
-def build_nearby_condition(profile: ProfessionalProfile, now: datetime) -> ColumnElement[bool]:
+def build_nearby_condition(
+    profile: ProfessionalProfile, now: datetime
+) -> ColumnExpressionArgument[bool]:
     """Build the condition that a request is open and in the professional's area.
 
     It excludes the requests that invite the professional: see `build_invited_condition`.
@@ -40,34 +54,36 @@ def build_nearby_condition(profile: ProfessionalProfile, now: datetime) -> Colum
     center, radius_km = profile.area_center, profile.area_radius_km
     if not profile.is_verified or center is None or radius_km is None:
         return false()
-    is_area_older = Request.pin_saved_at >= profile.area_saved_at
-    position = (
-        case((is_area_older, Request.lat), else_=Request.grid_lat),
-        case((is_area_older, Request.lng), else_=Request.grid_lng),
-    )
-    return and_(
-        Request.country == profile.country,
+    user_id, country, area_saved_at = profile.user_id, profile.country, profile.area_saved_at
+    lat, lng = center
+    return lambda: and_(
+        Request.country == country,
         Request.is_open(now),
         # With a margin of one cell, the box never excludes a matching grid position.
         build_box_condition(
-            (Request.lat, Request.lng), center=center, radius_km=radius_km + GRID_CELL_KM
+            (Request.lat, Request.lng), center=(lat, lng), radius_km=radius_km + GRID_CELL_KM
         ),
-        build_radius_condition(position, center=center, radius_km=radius_km),
+        build_radius_condition(
+            _build_compared_position(area_saved_at), center=(lat, lng), radius_km=radius_km
+        ),
         ~Request.is_direct,
-        Request.invited_professional_id.is_distinct_from(profile.user_id),
-        build_unblocked_condition(profile.user_id, Request.client_id),
+        Request.invited_professional_id.is_distinct_from(user_id),
+        build_unblocked_condition(user_id, Request.client_id),
     )
 
 
-def build_invited_condition(profile: ProfessionalProfile, now: datetime) -> ColumnElement[bool]:
+def build_invited_condition(
+    profile: ProfessionalProfile, now: datetime
+) -> ColumnExpressionArgument[bool]:
     """Build the condition that a request is open and invites the professional, at any distance."""
     if not profile.is_verified:
         return false()
-    return and_(
-        Request.invited_professional_id == profile.user_id,
+    user_id = profile.user_id
+    return lambda: and_(
+        Request.invited_professional_id == user_id,
         Request.is_open(now),
         ~Request.is_invitation_declined,
-        build_unblocked_condition(profile.user_id, Request.client_id),
+        build_unblocked_condition(user_id, Request.client_id),
     )
 
 
@@ -98,13 +114,20 @@ def count_covering_professionals(
 
     Each area is centred on its grid position, so counts at many positions reveal only its cell.
     """
-    statement = select(func.count()).where(
-        _build_candidate_condition(position, country=country, client_id=client_id),
-        build_radius_condition(
-            build_grid_position(AREA_CENTER),
-            center=position,
-            radius_km=ProfessionalProfile.area_radius_km,
-        ),
+    lat, lng = position
+    statement = (
+        select(func.count())
+        .select_from(ProfessionalProfile)
+        .where(
+            lambda: and_(
+                _build_candidate_condition((lat, lng), country=country, client_id=client_id),
+                build_radius_condition(
+                    build_grid_position(AREA_CENTER),
+                    center=(lat, lng),
+                    radius_km=ProfessionalProfile.area_radius_km,
+                ),
+            )
+        )
     )
     return transaction.session.scalars(statement).one()
 
@@ -134,22 +157,23 @@ def get_visible_request(transaction: Transaction, user: User, request_id: str) -
 def get_professional_request(
     transaction: Transaction, profile: ProfessionalProfile, request_id: str
 ) -> Request:
+    session, now = transaction.session, transaction.now
+    statement = select(Request).where(Request.id == request_id, ~Request.hidden)
+    # The usual case has its own statement, which saves building the other conditions.
+    if request := session.scalar(statement.where(build_nearby_condition(profile, now))):
+        return request
     has_own_offer = exists().where(
         Offer.request_id == Request.id, Offer.professional_id == profile.user_id
     )
     is_visible = or_(
-        build_nearby_condition(profile, transaction.now),
-        build_invited_condition(profile, transaction.now),
-        _build_discussed_condition(profile, transaction.now),
+        build_invited_condition(profile, now),
+        _build_discussed_condition(profile, now),
         has_own_offer & build_unblocked_condition(profile.user_id, Request.client_id),
         has_own_offer.where(Offer.status == OfferStatus.ACCEPTED),
     )
-    request = transaction.session.scalar(
-        select(Request).where(Request.id == request_id, ~Request.hidden, is_visible)
-    )
-    if request is None:
-        raise NotFoundError
-    return request
+    if request := session.scalar(statement.where(is_visible)):
+        return request
+    raise NotFoundError
 
 
 def get_open_request(
@@ -187,8 +211,16 @@ def _build_discussed_condition(profile: ProfessionalProfile, now: datetime) -> C
     )
 
 
+def _build_compared_position(area_saved_at: datetime) -> SqlPosition:
+    is_area_older = Request.pin_saved_at >= area_saved_at
+    return (
+        case((is_area_older, Request.lat), else_=Request.grid_lat),
+        case((is_area_older, Request.lng), else_=Request.grid_lng),
+    )
+
+
 def _build_candidate_condition(
-    position: Position, *, country: Country, client_id: str
+    position: tuple[float, float], *, country: Country, client_id: str
 ) -> ColumnElement[bool]:
     """Build every condition of the Nearby rule on a professional, except for the distance."""
     return and_(

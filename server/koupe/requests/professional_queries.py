@@ -52,6 +52,21 @@ def list_nearby_requests(
     return Page[ProfessionalRequest](items=items, next_cursor=next_cursor)
 
 
+def list_nearby_requests_by_id(
+    transaction: Transaction, user: User, request_ids: Sequence[str]
+) -> Page[ProfessionalRequest]:
+    """Return those of `request_ids` that `list_nearby_requests` has, in no particular order."""
+    profile = transaction.session.get_one(ProfessionalProfile, user.id)
+    session, now = transaction.session, transaction.now
+    statement = select(Request).where(Request.id.in_(request_ids))
+    requests = [
+        *session.scalars(statement.where(build_invited_condition(profile, now))),
+        *session.scalars(statement.where(build_nearby_condition(profile, now))),
+    ]
+    items = _build_views(transaction, user, profile, requests)
+    return Page[ProfessionalRequest](items=items, next_cursor=None)
+
+
 def get_request(transaction: Transaction, user: User, request_id: str) -> ProfessionalRequest:
     profile = transaction.session.get_one(ProfessionalProfile, user.id)
     request = get_professional_request(transaction, profile, request_id)
@@ -147,7 +162,7 @@ def _get_latest_offers(
 ) -> dict[str, OwnOffer]:
     rows = transaction.session.execute(
         select(Offer, Appointment.id, Appointment.status)
-        .outerjoin(Appointment, Appointment.offer_id == Offer.id)
+        .outerjoin_from(Offer, Appointment)
         .where(Offer.request_id.in_(request_ids), Offer.professional_id == user.id)
         .order_by(Offer.created_at)
     )

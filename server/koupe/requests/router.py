@@ -31,6 +31,15 @@ from koupe.requests.schemas import (
 
 router = APIRouter(tags=["requests"])
 
+NearbyRequestIds = Annotated[
+    str | None,
+    Query(
+        max_length=1000,
+        description="Comma-separated request ids. The response has those that the list has now,"
+        " in one unordered page, and the other parameters are ignored.",
+    ),
+]
+
 
 @router.post(
     "/requests",
@@ -62,7 +71,12 @@ async def list_nearby_requests(
     caller: ProfessionalCaller,
     page: PageQuery,
     service_type: Annotated[ServiceType | None, Query(alias="serviceType")] = None,
+    ids: NearbyRequestIds = None,
 ) -> Page[ProfessionalRequest]:
+    if ids is not None:
+        return await caller.run_read_transaction(
+            professional_queries.list_nearby_requests_by_id, ids.split(",")
+        )
     return await caller.run_read_transaction(
         professional_queries.list_nearby_requests, service_type=service_type, page=page
     )

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 
 from koupe.availability.intervals import Interval, get_day_interval, get_days_interval
 from koupe.availability.models import WorkingPeriod
@@ -53,6 +53,13 @@ def list_candidate_starts(request: Request) -> list[datetime]:
 
 def get_last_offers(transaction: Transaction, professional_id: str) -> dict[ServiceType, Offer]:
     """Return the professional's most recent offer for each service."""
+    offers = transaction.session.scalars(
+        select(Offer).where(lambda: _build_last_offer_condition(professional_id))
+    )
+    return {offer.service_type: offer for offer in offers}
+
+
+def _build_last_offer_condition(professional_id: str) -> ColumnElement[bool]:
     # One index lookup for each service; GROUP BY would read the professional's whole history.
     latest_ids = [
         select(Offer.id)
@@ -63,8 +70,7 @@ def get_last_offers(transaction: Transaction, professional_id: str) -> dict[Serv
         .scalar_subquery()
         for service_type in ServiceType
     ]
-    offers = transaction.session.scalars(select(Offer).where(Offer.id.in_(latest_ids)))
-    return {offer.service_type: offer for offer in offers}
+    return Offer.id.in_(latest_ids)
 
 
 def get_default_terms(
