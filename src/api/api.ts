@@ -12,6 +12,8 @@ export const api = historyApi.enhanceEndpoints({
     getOfferOptions: { keepUnusedDataFor: 0 },
     // Each page is copied into `getMessageHistory`.
     listMessages: { keepUnusedDataFor: 0 },
+    // Each response is copied into `listNearbyRequestPages`.
+    listNearbyRequests: { keepUnusedDataFor: 0 },
     // The generated endpoint would send its multipart body as JSON.
     createUpload: {
       query: ({ bodyCreateUpload: { file, purpose } }) => {

@@ -704,6 +704,7 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/v1/requests/nearby`,
         params: {
           serviceType: queryArg.serviceType,
+          ids: queryArg.ids,
           cursor: queryArg.cursor,
           limit: queryArg.limit,
         },
@@ -1361,6 +1362,8 @@ export type ListNearbyRequestsApiResponse =
   /** status 200 Successful Response */ PageProfessionalRequest;
 export type ListNearbyRequestsApiArg = {
   serviceType?: ServiceType | null;
+  /** Comma-separated request ids. The response has those that the list has now, in one unordered page, and the other parameters are ignored. */
+  ids?: string | null;
   cursor?: string | null;
   limit?: number;
 };

@@ -9,6 +9,7 @@ import type { AppDispatch, StartListening } from '@/store/store';
 import { api } from './api';
 import { listTags } from './cacheRules';
 import { getErrorCode } from './errors';
+import { selectOutdatedRequestIds, updateNearbyLists } from './nearbyUpdates';
 import type { Tag } from './tags';
 
 /** A response and its events arrive on separate connections, in either order. */
@@ -49,12 +50,16 @@ export function addInvalidationListeners(startListening: StartListening): void {
   let batch: Batch | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let lastFlushTime = -Infinity;
+  // Each update waits for the previous one, so that an older response never replaces a newer one.
+  let nearbyUpdate = Promise.resolve();
 
   function flushBatch(dispatch: AppDispatch, { tags }: Batch): void {
     batch = null;
     if (tags.length === 0) return;
     lastFlushTime = performance.now();
+    const requestIds = dispatch((_, getState) => selectOutdatedRequestIds(getState(), tags));
     dispatch(api.util.invalidateTags(tags));
+    nearbyUpdate = nearbyUpdate.then(() => dispatch(updateNearbyLists(requestIds)));
   }
 
   /** While a mutation runs, the batch waits for its response, until the batch's `deadline`. */

@@ -50,7 +50,7 @@ async function setUpSocket(apiUrl = 'https://api.example.com') {
 
 async function emitRepeatedly(socket: FakeSocket, eventCount: number, intervalMs: number) {
   for (let index = 0; index < eventCount; index++) {
-    socket.emit('request:new');
+    socket.emit('schedule:changed');
     await jest.advanceTimersByTimeAsync(intervalMs);
   }
 }

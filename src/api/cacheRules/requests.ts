@@ -17,26 +17,22 @@ export const requestRules: CacheRules = {
       { type: 'Request', id: requestId },
       ...(request?.view === 'client' ? [] : (['Schedule'] as const)),
     ],
-    listNearbyRequestPages: (_arg, data) => [
-      'NearbyList',
-      'Schedule',
-      ...listItemTags(data?.pages.flatMap(({ items }) => items.map(({ id }) => id))),
-    ],
+    // A `Request` tag with an id updates that item alone: see `nearbyUpdates.ts`.
+    listNearbyRequestPages: ['NearbyList', 'Schedule', 'Request'],
     listRequestPages: ['RequestList'],
     listSentOfferPages: (_arg, data) =>
       listItemTags(data?.pages.flatMap(({ items }) => items.map(({ requestId }) => requestId))),
   },
   mutations: {
     createRequest: ['RequestList'],
-    declineRequest: ['NearbyList'],
+    declineRequest: ({ requestId }) => listItemTags([requestId]),
     publishRequest: ({ requestId }) => listRequestTags(requestId),
     repostRequest: ({ requestId }) => listRequestTags(requestId),
     updateRequest: ({ requestId }) => listRequestTags(requestId),
     cancelRequest: ({ requestId }) => listRequestTags(requestId),
   },
   events: {
-    'request:new': ['NearbyList'],
-    // A request that a moderator restored is not among the items of Nearby yet.
-    'request:changed': ({ requestId }) => [...listRequestTags(requestId), 'NearbyList'],
+    'request:new': ({ requestId }) => listItemTags([requestId]),
+    'request:changed': ({ requestId }) => listRequestTags(requestId),
   },
 };
