@@ -12,7 +12,7 @@ from koupe.db.transaction import Transaction
 from koupe.offers.models import Offer, OfferStatus
 from koupe.professionals.models import ProfessionalProfile
 from koupe.requests import schedule
-from koupe.requests.matching import build_nearby_condition
+from koupe.requests.matching import build_invited_condition, build_nearby_condition
 from koupe.requests.models import Request
 from koupe.schedules.schemas import GapEntry, GapRequest
 from koupe.users.models import User
@@ -80,16 +80,22 @@ def _list_unanswered_requests(
         Offer.professional_id == profile.user_id,
         Offer.status == OfferStatus.PENDING,
     )
-    return transaction.session.scalars(
+    statement = (
         select(Request)
-        .where(
-            build_nearby_condition(profile, transaction.now),
-            Request.date.in_(dates),
-            ~has_own_offer,
-        )
+        .where(Request.date.in_(dates), ~has_own_offer)
         .order_by(Request.created_at.desc())
         .limit(MAX_REQUEST_COUNT)
-    ).all()
+    )
+    # One query for each condition, because each has its own index.
+    conditions = (
+        build_invited_condition(profile, transaction.now),
+        build_nearby_condition(profile, transaction.now),
+    )
+    return [
+        request
+        for condition in conditions
+        for request in transaction.session.scalars(statement.where(condition))
+    ]
 
 
 def _list_free_slots(

@@ -14,6 +14,7 @@ from tests.support.factories import (
     read_json,
     send_acceptance,
 )
+from tests.support.invitations import create_direct_request
 from tests.support.schedules import create_busy_period, send_working_hours
 
 
@@ -97,6 +98,14 @@ def test_gap_lists_the_requests_that_fit_with_travel(
     create_request(client, **overrides)
 
     assert len(list_entries(professional, "gap")[0]["requests"]) == expected_count
+
+
+def test_gap_lists_a_request_that_invites_the_professional(client, professional):
+    request = create_direct_request(client, professional)
+
+    assert [row["id"] for row in list_entries(professional, "gap")[0]["requests"]] == [
+        request["id"]
+    ]
 
 
 def test_gap_omits_a_request_with_a_pending_offer(client, professional):
