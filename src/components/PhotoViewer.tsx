@@ -17,6 +17,8 @@ export type PhotoViewerProps = {
   initialIndex: number;
   /** Keeps the photos out of the disk cache. */
   isConfidential?: boolean;
+  /** Numbers the images as a document's pages. */
+  hasPages?: boolean;
   onClose: () => void;
   /** A control for the photo in view, such as a Report button. */
   renderAction?: (index: number) => ReactNode;
@@ -26,6 +28,7 @@ function PhotoPager({
   photos,
   initialIndex,
   isConfidential,
+  hasPages,
   onClose,
   renderAction,
 }: PhotoViewerProps): ReactElement {
@@ -36,7 +39,10 @@ function PhotoPager({
   const [isZoomed, setIsZoomed] = useState(false);
   const caption = photos[index]?.caption;
   const getPositionLabel = (photoIndex: number): string =>
-    t('photoPosition', { position: photoIndex + 1, total: photos.length });
+    t(hasPages ? 'pagePosition' : 'photoPosition', {
+      position: photoIndex + 1,
+      total: photos.length,
+    });
   return (
     <View role="dialog" aria-modal aria-label={t('photos')} className="flex-1 bg-scrim">
       <StatusBar style="light" />

@@ -18,19 +18,19 @@ function getFirstPage() {
 test('a PDF opens in the app as pages', async () => {
   await openLicence();
 
-  expect(await screen.findByText('Photo 1 of 2')).toBeVisible();
+  expect(await screen.findByText('Page 1 of 2')).toBeVisible();
 });
 
 test('a page stays out of the disk cache', async () => {
   await openLicence();
-  await screen.findByText('Photo 1 of 2');
+  await screen.findByText('Page 1 of 2');
 
   expect(getFirstPage().props.cachePolicy).toBe('memory');
 });
 
 test('a page that fails to load offers a retry', async () => {
   await openLicence();
-  await screen.findByText('Photo 1 of 2');
+  await screen.findByText('Page 1 of 2');
 
   act(() => getFirstPage().props.onError());
 

@@ -69,6 +69,7 @@ export function DocumentTile({ document, label }: DocumentTileProps): ReactEleme
       {photos && (
         <PhotoViewer
           isConfidential
+          hasPages={isPdf}
           photos={photos}
           initialIndex={0}
           onClose={() => setPhotos(undefined)}
