@@ -22,17 +22,24 @@ type WeekdayTileProps = {
   onPress: () => void;
 };
 
+function countBusyPeriods({ entries }: ScheduleDay): number {
+  return entries.filter(({ kind }) => kind === 'busy_period').length;
+}
+
+/** A filled dot is an appointment, and a ring a busy period. */
 function WeekdayTile({ date, day, isToday, isSelected, onPress }: WeekdayTileProps): ReactElement {
   const { t } = useTranslation('schedule');
   const { formatLongDate, formatWeekday } = useFormatters();
   const count = day?.appointmentCount ?? 0;
   const isOff = count === 0 && day?.isOff;
   const summary = count > 0 ? t('day.appointmentCount', { count }) : isOff && t('day.off');
+  const busyPeriodCount = day && !isOff ? countBusyPeriods(day) : 0;
+  const label = [formatLongDate(date), summary, busyPeriodCount > 0 && t('busyPeriod.edit')];
   return (
     <Pressable
       role="radio"
       aria-checked={isSelected}
-      aria-label={[formatLongDate(date), summary].filter(Boolean).join(', ')}
+      aria-label={label.filter(Boolean).join(', ')}
       onPress={() => onPress()}
       className={`flex-1 items-center rounded-xl border py-1.5 active:opacity-70 ${isSelected ? getSelectionClasses(true) : 'border-transparent'}`}
     >
@@ -51,8 +58,11 @@ function WeekdayTile({ date, day, isToday, isSelected, onPress }: WeekdayTilePro
             {t('day.offShort')}
           </Text>
         )}
-        {Array.from({ length: Math.min(count, MAX_DOT_COUNT) }, (_, index) => (
-          <View key={index} className="h-1 w-1 rounded-full bg-text-secondary" />
+        {Array.from({ length: Math.min(count + busyPeriodCount, MAX_DOT_COUNT) }, (_, index) => (
+          <View
+            key={index}
+            className={`h-1.5 w-1.5 rounded-full ${index < count ? 'bg-text-secondary' : 'border border-text-secondary'}`}
+          />
         ))}
       </View>
     </Pressable>
