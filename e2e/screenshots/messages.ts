@@ -67,7 +67,7 @@ test('a message that cannot be sent', async ({ app, page, testApi, t, capture })
   await app.getButton(t('messages:composer.send')).click();
   await capture('conversation-contact-warning');
 
-  await app.getButton(t('messages:contactWarning.confirm')).click();
+  await page.getByRole('alertdialog').getByRole('button').first().click();
   await expect(app.getText(t('messages:status.failed'))).toBeVisible();
   await capture('conversation-failed');
 

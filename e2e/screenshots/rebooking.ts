@@ -12,7 +12,7 @@ test('book again, as the client', async ({ app, page, testApi, t, capture }) => 
   await page.mouse.move(180, 400);
   await page.mouse.wheel(0, 1000);
   await capture('home-stylists');
-  await app.getButton(t('rebooking:bookAgainNamed', { name: 'Sofia' })).click();
+  await app.getButton(`${t('rebooking:bookAgain')}: Sofia`).click();
   await expect(app.getText(t('newRequest:when.title'))).toBeVisible();
   await capture('book-again');
   await app.getButton(t('close')).click();

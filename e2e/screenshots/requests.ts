@@ -93,7 +93,7 @@ test('requests without offers', async ({ app, page, testApi, t, capture }) => {
   await capture('requests-offline');
 
   await app.goOnline();
-  await page.route(listUrl, (route) => route.abort());
+  await page.route(listUrl, (route) => route.fulfill({ status: 500 }));
   await app.open('/client/requests', await testApi.createClient());
   await expect(app.getButton(t('retry'))).toBeVisible();
   await capture('requests-error');

@@ -39,6 +39,13 @@ function trackImageRequests(page: Page) {
   return requests;
 }
 
+/** Playwright's scroll into view also scrolls a sheet's container, which a user cannot scroll. */
+function resetSheetScrollOffsets() {
+  for (const element of document.querySelectorAll('[role=dialog] *')) {
+    if (getComputedStyle(element).overflowY === 'hidden') element.scrollTop = 0;
+  }
+}
+
 export const test = base.extend<ScreenshotFixtures>({
   t: async ({ language }, provide) => {
     const t = await createInstance().init({
@@ -54,6 +61,7 @@ export const test = base.extend<ScreenshotFixtures>({
     await provide(async (name) => {
       await expect.poll(() => imageRequests.size).toBe(0);
       await page.waitForTimeout(SETTLE_DELAY_MS);
+      await page.evaluate(resetSheetScrollOffsets);
       await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
       // Markup is the same in every language; contrast depends on the theme.
       if (!project.name.startsWith('en')) return;

@@ -19,13 +19,13 @@ export function DayTile({ date, isSelected, onPress, hasDot = false }: DayTilePr
       aria-label={formatLongDate(date)}
       accessibilityHint={hasDot ? t('hasAppointments') : undefined}
       onPress={() => onPress()}
-      className={`min-w-[53px] items-center rounded-xl border px-2 pb-1.5 pt-2 active:opacity-70 ${getSelectionClasses(isSelected)}`}
+      className={`min-w-[50px] items-center rounded-xl border px-2 pb-1.5 pt-2 active:opacity-70 ${isSelected ? getSelectionClasses(true) : 'border-transparent'}`}
     >
-      <Text variant="captionBold" color="textSecondary">
+      <Text variant="caption" color="textSecondary">
         {formatWeekday(date)}
       </Text>
       <Text variant="heading">{Number(date.slice(-2))}</Text>
-      <View className={`h-1.5 w-1.5 rounded-full ${hasDot ? 'bg-primary' : 'bg-transparent'}`} />
+      <View className={`h-1 w-1 rounded-full ${hasDot ? 'bg-text-secondary' : 'bg-transparent'}`} />
     </Pressable>
   );
 }

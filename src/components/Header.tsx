@@ -8,6 +8,7 @@ import { goBack } from '@/utils/navigation';
 import { IconButton } from './IconButton';
 import { CompactText, Text } from './Text';
 import { useColumn } from './useColumn';
+import { useHasLargeText } from './useHasLargeText';
 
 function HeaderBar({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
@@ -78,6 +79,7 @@ type TabHeaderProps = {
 };
 
 export function TabHeader({ title, subtitle, leading, action }: TabHeaderProps): ReactElement {
+  const isTitleSmall = useHasLargeText() || subtitle !== undefined;
   return (
     <HeaderBar>
       {leading}
@@ -87,7 +89,7 @@ export function TabHeader({ title, subtitle, leading, action }: TabHeaderProps):
             {subtitle}
           </Text>
         )}
-        <Text role="heading" variant={subtitle ? 'heading' : 'title'} numberOfLines={2}>
+        <Text role="heading" variant={isTitleSmall ? 'heading' : 'title'} numberOfLines={2}>
           {title}
         </Text>
       </View>

@@ -35,7 +35,7 @@ export function OptionTile({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`min-h-11 flex-1 items-center gap-1 rounded-card border px-2 py-2.5 active:opacity-70 ${getSelectionClasses(isSelected)} ${isDisabled ? 'opacity-40' : ''}`}
+      className={`min-h-11 flex-1 items-center gap-1 ${icon ? '' : 'justify-center'} rounded-card border px-2 py-2.5 active:opacity-70 ${getSelectionClasses(isSelected)} ${isDisabled ? 'opacity-40' : ''}`}
     >
       {icon && <Icon name={icon} size={24} />}
       <Text variant="label" className="text-center">

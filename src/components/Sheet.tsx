@@ -140,7 +140,7 @@ export function Sheet({
               <ScrollContent
                 scrollViewRef={scrollViewRef}
                 className="gap-3 px-4 pt-2"
-                style={{ paddingBottom: footer ? footerHeight : paddingBottom }}
+                style={{ paddingBottom: footer ? footerHeight + SCREEN_GUTTER : paddingBottom }}
               >
                 <View className="h-1 w-10 self-center rounded-full bg-outline" />
                 <View className="-mt-1 flex-row items-center gap-3">

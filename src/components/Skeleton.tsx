@@ -36,17 +36,28 @@ export function SkeletonBlock({ className }: { className: string }): ReactElemen
   return <View className={`rounded-tile bg-outline/70 ${className}`} />;
 }
 
-/** The shape of a list of cards: a thumbnail and two lines. */
-export function CardsSkeleton({ count = 3 }: { count?: number }): ReactElement {
+type CardsSkeletonProps = { count?: number; hasBody?: boolean };
+
+/** The shape of a list of cards: a thumbnail and two lines; with `hasBody`, text and a button too. */
+export function CardsSkeleton({ count = 3, hasBody = false }: CardsSkeletonProps): ReactElement {
   return (
     <Skeleton>
       {Array.from({ length: count }, (_, index) => (
-        <Card key={index} className="flex-row items-center gap-3 p-3">
-          <SkeletonBlock className="h-12 w-12" />
-          <View className="flex-1 gap-2">
-            <SkeletonBlock className="h-4 w-1/2" />
-            <SkeletonBlock className="h-3 w-3/4" />
+        <Card key={index}>
+          <View className="flex-row items-center gap-3">
+            <SkeletonBlock className="h-12 w-12" />
+            <View className="flex-1 gap-2">
+              <SkeletonBlock className="h-4 w-1/2" />
+              <SkeletonBlock className="h-3 w-3/4" />
+            </View>
           </View>
+          {hasBody && (
+            <>
+              <SkeletonBlock className="h-3" />
+              <SkeletonBlock className="h-3 w-2/3" />
+              <SkeletonBlock className="h-11 w-28 self-end" />
+            </>
+          )}
         </Card>
       ))}
     </Skeleton>

@@ -22,6 +22,8 @@ type Tab = {
 
 const NOTCH_SIZE = 54;
 const NOTCH_TOP = -18;
+// At larger scales, labels shrink to fit by different amounts and touch each other.
+const LABEL_MAX_FONT_SCALE = 1.1;
 
 /** Marks the active tab with an animated disc, inside a notch of the background colour. */
 export function TabBar({
@@ -88,6 +90,7 @@ export function TabBar({
                 color={isActive ? 'text' : 'textSecondary'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
                 style={tabWidth < 76 && { fontSize: 11 }}
               >
                 {tab.label}

@@ -27,11 +27,16 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
 };
 
 const COMPACT_MAX_FONT_SCALE = 1.4;
-const IsCompactContext = createContext(false);
+const MaxFontScaleContext = createContext<number | undefined>(undefined);
+
+type CompactTextProps = { children: ReactNode; maxFontScale?: number };
 
 /** Limits the text size inside a container of fixed size, such as a bar or a table. */
-export function CompactText({ children }: { children: ReactNode }): ReactElement {
-  return <IsCompactContext value>{children}</IsCompactContext>;
+export function CompactText({
+  children,
+  maxFontScale = COMPACT_MAX_FONT_SCALE,
+}: CompactTextProps): ReactElement {
+  return <MaxFontScaleContext value={maxFontScale}>{children}</MaxFontScaleContext>;
 }
 
 type TextProps = NativeTextProps & {
@@ -49,7 +54,7 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
-  const maxFontScale = use(IsCompactContext) ? COMPACT_MAX_FONT_SCALE : MAX_FONT_SCALES[variant];
+  const maxFontScale = use(MaxFontScaleContext) ?? MAX_FONT_SCALES[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScale}

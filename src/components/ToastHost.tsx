@@ -46,10 +46,10 @@ function ToastRow({ toast }: { toast: Toast }): ReactElement {
     >
       <View
         role="alert"
-        className="min-h-14 flex-row items-center gap-2.5 rounded-tile bg-text p-3.5"
+        className="max-w-full flex-row items-center gap-2.5 self-center rounded-card bg-text px-3.5 py-2.5"
       >
         <Icon name={TOAST_ICONS[toast.tone]} color="surface" />
-        <Text color="surface" className="flex-1">
+        <Text color="surface" className="shrink">
           {toast.message}
         </Text>
       </View>

@@ -39,11 +39,7 @@ export function DayStrip({
       showsHorizontalScrollIndicator={false}
       className="shrink-0 grow-0"
     >
-      <View
-        role="radiogroup"
-        aria-label={t('calendar.day')}
-        className="flex-row gap-2 px-4 pb-1 pt-2"
-      >
+      <View role="radiogroup" aria-label={t('calendar.day')} className="flex-row px-4 pb-1 pt-2">
         {dates.map((date) => (
           <DayTile
             key={date}

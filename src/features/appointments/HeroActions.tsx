@@ -10,7 +10,7 @@ import { useOpenUrl } from './externalLinks';
 import { useOpenRescheduleSheet } from './reschedule/useOpenRescheduleSheet';
 import { usePartyRole } from './usePartyRole';
 
-const BUTTON_CLASSES = 'grow pl-2 pr-2';
+const BUTTON_CLASSES = 'grow pl-1.5 pr-1.5';
 
 type HeroActionsProps = {
   appointment: AppointmentDetail;

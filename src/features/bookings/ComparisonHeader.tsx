@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ReceivedOffer } from '@/api';
-import { Avatar, Badge, CardButton, CompactText, HeroCard, Text } from '@/components';
+import { Avatar, Badge, CardButton, HeroCard, Text } from '@/components';
 import { useFormatters } from '@/i18n';
 
+import { ComparisonText } from './ComparisonText';
 import { findBestOffers } from './offerRanking';
 import { openProfile } from './openProfile';
 
@@ -20,7 +21,7 @@ export function ComparisonHeader({ offers }: { offers: ReceivedOffer[] }): React
     ({ priceCents }) => formatPrice(priceCents).length > MAX_TITLE_LENGTH,
   );
   return (
-    <CompactText>
+    <ComparisonText columnCount={offers.length}>
       <HeroCard className="flex-row gap-1.5 px-[7px] py-3">
         {offers.map((offer) => (
           <CardButton
@@ -55,6 +56,6 @@ export function ComparisonHeader({ offers }: { offers: ReceivedOffer[] }): React
           </CardButton>
         ))}
       </HeroCard>
-    </CompactText>
+    </ComparisonText>
   );
 }

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ClientRequest, ReceivedOffer } from '@/api';
-import { Card, CompactText, Divider, Rating, Text, useTimeZoneLabel } from '@/components';
+import { Card, Divider, Rating, Text, useTimeZoneLabel } from '@/components';
 import { useFormatters } from '@/i18n';
 import { TIME_ZONES } from '@/utils/time';
 
+import { ComparisonText } from './ComparisonText';
 import { findBestOffers, MAX_COMPARED_COUNT, METRICS, type Metric } from './offerRanking';
 import { PortfolioStrip } from './PortfolioStrip';
 
@@ -122,7 +123,7 @@ export function ComparisonTable({ offers, request }: ComparisonTableProps): Reac
   }
 
   return (
-    <CompactText>
+    <ComparisonText columnCount={offers.length}>
       <Card className="px-1.5 py-1">
         {ROW_METRICS.map((metric) => (
           <Fragment key={metric}>
@@ -143,6 +144,6 @@ export function ComparisonTable({ offers, request }: ComparisonTableProps): Reac
           ))}
         </Row>
       </Card>
-    </CompactText>
+    </ComparisonText>
   );
 }

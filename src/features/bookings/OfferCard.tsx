@@ -108,11 +108,6 @@ export const OfferCard = memo(function OfferCard({
       </CardButton>
       <View className="flex-row flex-wrap items-center gap-y-2">
         <PortfolioStrip photos={offer.portfolioPreview} size={48} />
-        {offer.portfolioPreview.length === 0 && (
-          <Text variant="caption" color="textSecondary">
-            {t('offer.noPhotos')}
-          </Text>
-        )}
         <View className="grow flex-row items-center justify-end">
           <OverflowMenu
             variant="plain"
@@ -147,7 +142,7 @@ export const OfferCard = memo(function OfferCard({
               offer={offer}
               variant={isFirst ? 'primary' : 'tonal'}
               onAccept={onAccept}
-              className="ml-1 min-w-24"
+              className="ml-1 min-w-24 grow"
             />
           ) : (
             <OfferStatusBadge offer={offer} />

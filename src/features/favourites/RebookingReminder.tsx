@@ -29,8 +29,8 @@ export function RebookingReminder({
   if (!stylist) return null;
   const dueDate = stylist.reminder && toWallClock(stylist.reminder.dueAt, timeZone).date;
   return (
-    <Card className="gap-1 p-3">
-      <Text role="heading" variant="subheading">
+    <Card className="gap-1 p-4">
+      <Text role="heading" variant="heading">
         {t('reminder.title')}
       </Text>
       <Text color="textSecondary" aria-live="polite">

@@ -13,7 +13,7 @@ export function StylistCard({ stylist }: { stylist: Stylist }): ReactElement {
   const { t } = useTranslation('rebooking');
   const openDirectRequestForm = useOpenDirectRequestForm();
   const { id, displayName } = stylist.professional;
-  const key = stylist.lastVisit ? 'bookAgain' : 'book';
+  const label = t(stylist.lastVisit ? 'bookAgain' : 'book');
   return (
     <Card testID="stylist-card" className="flex-row flex-wrap items-center gap-2 p-3">
       <RowBody>
@@ -24,8 +24,8 @@ export function StylistCard({ stylist }: { stylist: Stylist }): ReactElement {
       <Button
         variant="tonal"
         size="small"
-        label={t(key)}
-        accessibilityLabel={t(`${key}Named`, { name: getFirstName(displayName) })}
+        label={label}
+        accessibilityLabel={`${label}: ${getFirstName(displayName)}`}
         onPress={() => openDirectRequestForm(id)}
       />
     </Card>

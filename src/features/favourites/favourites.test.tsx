@@ -47,7 +47,7 @@ describe('booking again', () => {
     const { client, professional } = await createVisit();
     await openScreen(client);
 
-    await pressButton('Book Sofia again');
+    await pressButton('Book again: Sofia');
     await chooseDay();
     await pressButton('Send to Sofia');
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import type { ConversationDetail } from '@/api';
-import { CountBadge, Text } from '@/components';
+import { CountBadge, Text, useHasLargeText } from '@/components';
 import { LinePill } from '@/features/messageContent/LinePill';
 import { summarizeMessage } from '@/features/messageContent/messageText';
 import { useLanguage } from '@/i18n';
@@ -75,6 +75,7 @@ export const ConversationRow = memo(function ConversationRow({
   const timeZone = TIME_ZONES[country];
   const today = toWallClock(useNow(), timeZone).date;
   const isUnread = unreadCount > 0;
+  const hasLargeText = useHasLargeText();
   return (
     <Pressable
       role="button"
@@ -83,8 +84,8 @@ export const ConversationRow = memo(function ConversationRow({
     >
       <ConversationImage conversation={conversation} size={48} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text variant="subheading" numberOfLines={1} className="flex-1">
+        <View className={hasLargeText ? '' : 'flex-row items-center justify-between gap-2'}>
+          <Text variant="subheading" numberOfLines={hasLargeText ? 2 : 1} className="shrink">
             {getPartyName(conversation, language)}
           </Text>
           {lastMessage && (

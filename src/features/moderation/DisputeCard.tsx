@@ -36,7 +36,7 @@ function Statement({ dispute, role }: StatementProps): ReactElement {
     <View className="gap-0.5">
       <CardButton
         onPress={() => openAccount(id)}
-        className="-my-3 min-h-11 flex-row flex-wrap items-center gap-x-1"
+        className="-my-3 min-h-11 flex-row items-center gap-x-1"
       >
         <Text variant="label" className="shrink">
           {displayName} · {t(`appointments:parties.${role}`)}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api, usePagedItems } from '@/api';
-import { EmptyState, PagedList } from '@/components';
+import { CardsSkeleton, EmptyState, PagedList } from '@/components';
 
 import { DisputeCard } from './DisputeCard';
 
@@ -15,6 +15,7 @@ export function DisputeList({ onRefresh }: { onRefresh: () => unknown }): ReactE
       items={usePagedItems(query)}
       renderItem={(dispute) => <DisputeCard dispute={dispute} />}
       onRefresh={() => Promise.all([query.refetch(), onRefresh()])}
+      skeleton={<CardsSkeleton hasBody />}
       emptyState={
         <EmptyState
           illustration="check"

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api, usePagedItems } from '@/api';
-import { EmptyState, PagedList } from '@/components';
+import { CardsSkeleton, EmptyState, PagedList } from '@/components';
 
 import { HiddenItemCard, SuspendedAccountCard } from './HiddenCards';
 import { ModerationScreen } from './ModerationScreen';
@@ -37,6 +37,7 @@ export function HiddenScreen(): ReactElement {
           query={itemQuery}
           items={items}
           renderItem={(item) => <HiddenItemCard item={item} />}
+          skeleton={<CardsSkeleton hasBody />}
           emptyState={emptyState}
         />
       )}
@@ -45,6 +46,7 @@ export function HiddenScreen(): ReactElement {
           query={accountQuery}
           items={accounts.map((account) => ({ id: account.user.id, account }))}
           renderItem={({ account }) => <SuspendedAccountCard account={account} />}
+          skeleton={<CardsSkeleton hasBody />}
           emptyState={emptyState}
         />
       )}

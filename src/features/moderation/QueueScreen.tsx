@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api, usePagedItems } from '@/api';
-import { EmptyState, PagedList } from '@/components';
+import { CardsSkeleton, EmptyState, PagedList } from '@/components';
 import { useFormatters } from '@/i18n';
 
 import { DisputeList } from './DisputeList';
@@ -33,6 +33,7 @@ function VerificationList({ onRefresh }: ListProps): ReactElement {
       }))}
       renderItem={({ verification }) => <PendingVerificationCard verification={verification} />}
       onRefresh={() => Promise.all([query.refetch(), onRefresh()])}
+      skeleton={<CardsSkeleton hasBody />}
       emptyState={
         <EmptyState
           illustration="check"
@@ -53,6 +54,7 @@ function ReportList({ onRefresh }: ListProps): ReactElement {
       items={usePagedItems(query)}
       renderItem={(report) => <OpenReportCard report={report} />}
       onRefresh={() => Promise.all([query.refetch(), onRefresh()])}
+      skeleton={<CardsSkeleton hasBody />}
       emptyState={
         <EmptyState
           illustration="shield"

@@ -30,7 +30,7 @@ export function DateField({ form }: { form: RequestForm }): ReactElement {
   return (
     <>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4 grow-0">
-        <View role="radiogroup" aria-label={t('common:date')} className="flex-row gap-2 px-4">
+        <View role="radiogroup" aria-label={t('common:date')} className="flex-row px-4">
           {dates.map((date) => (
             <DayTile
               key={date}

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { OwnOffer, RequestSummary } from '@/api';
-import { Badge, Card, Notice, PLACE_ICONS, Text } from '@/components';
+import { Badge, Card, Divider, PLACE_ICONS, Text } from '@/components';
+import { FactRow } from '@/features/requestDetails/FactRow';
 import { useFormatters } from '@/i18n';
 
 import { OFFER_STATUS_STYLES } from './offerStatus';
@@ -15,7 +16,7 @@ export function OwnOfferCard({ offer, request }: OwnOfferCardProps): ReactElemen
   const { t } = useTranslation(['offers', 'common']);
   const { formatDuration, formatPrice } = useFormatters();
   const { scheduleLabel, status, statusMessage } = useOfferLabels(offer, request);
-  const { accent, tone, icon } = OFFER_STATUS_STYLES[status];
+  const { accent, icon } = OFFER_STATUS_STYLES[status];
   return (
     <Card accent={accent}>
       <View className="flex-row items-start gap-3">
@@ -38,13 +39,8 @@ export function OwnOfferCard({ offer, request }: OwnOfferCardProps): ReactElemen
         )}
       </View>
       {offer.message ? <Text>{offer.message}</Text> : null}
-      <Notice
-        tone={tone}
-        icon={icon}
-        title={t(`statuses.${status}`)}
-        message={statusMessage}
-        isAlert={false}
-      />
+      <Divider />
+      <FactRow icon={icon} value={t(`statuses.${status}`)} detail={statusMessage} />
     </Card>
   );
 }

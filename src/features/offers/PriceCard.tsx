@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import type { OfferOptions, ServiceType } from '@/api';
-import { Card, Divider, FieldError, Text } from '@/components';
+import { Card, Divider, FieldError, Text, useHasLargeText } from '@/components';
 import { useFormatters } from '@/i18n';
 import { useColors } from '@/theme';
 
@@ -35,6 +35,8 @@ export function PriceCard({
     fieldState,
   } = useController({ control, name: 'price' });
   const [isFocused, setIsFocused] = useState(false);
+  const hasLargeText = useHasLargeText();
+  const hintAlignment = hasLargeText ? '' : 'text-right';
   const validUnderline = isFocused ? 'border-text' : 'border-transparent';
   return (
     <Card className="gap-1.5 px-3.5 pb-2 pt-3">
@@ -66,12 +68,12 @@ export function PriceCard({
             />
           </View>
         </View>
-        <View accessible className="grow basis-32">
-          <Text variant="caption" color="textSecondary" className="text-right">
+        <View accessible className={hasLargeText ? 'basis-full' : 'grow basis-32'}>
+          <Text variant="caption" color="textSecondary" className={hintAlignment}>
             {usualPrice ? t('form.usualPrice') : hint}
           </Text>
           {usualPrice && (
-            <Text variant="label" className="text-right">
+            <Text variant="label" className={hintAlignment}>
               {[...new Set([usualPrice.lowCents, usualPrice.highCents])].map(formatPrice).join('–')}
             </Text>
           )}

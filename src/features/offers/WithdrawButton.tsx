@@ -23,7 +23,7 @@ export function WithdrawButton({ offerId }: { offerId: string }): ReactElement {
   return (
     <>
       <Button
-        variant="danger"
+        variant="tonal"
         label={t('withdraw.action')}
         onPress={() => setIsConfirming(true)}
         className="shrink"

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import * as z from 'zod/mini';
 
 import { api, LIMITS, useFormWrite, useWrite, type PortfolioImage } from '@/api';
-import { Button, ConfirmDialog, FormTextField, PhotoStrip, Sheet } from '@/components';
+import { ActionRow, Button, ConfirmDialog, FormTextField, PhotoStrip, Sheet } from '@/components';
 import { createTextSchema } from '@/utils/validation';
 
 const schema = z.object({ caption: createTextSchema(LIMITS.CaptionInput.caption) });
@@ -61,8 +61,9 @@ export function PortfolioImageSheet({ item, onClose }: PortfolioImageSheetProps)
           isLoading={captionWrite.isRunning}
           onPress={captionWrite.run}
         />
-        <Button
-          variant="danger"
+        <ActionRow
+          isDestructive
+          icon="trash-can-outline"
           label={t('portfolio.delete')}
           onPress={() => setIsConfirmingDeletion(true)}
         />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
 import { api, useErrorToast, useWrite, type OwnProfile } from '@/api';
-import { Button, ConfirmDialog, Notice } from '@/components';
+import { ActionRow, Button, ConfirmDialog, Notice } from '@/components';
 import { LocationPicker } from '@/features/places/LocationPicker';
 import { createLocationSchema } from '@/features/places/locationValidation';
 import { fromSavedLocation } from '@/features/places/pickedLocation';
@@ -85,8 +85,9 @@ function PremisesForm({ profile }: { profile: OwnProfile }): ReactElement {
       )}
       <LocationPicker form={form} name="location" kind="address" country={profile.country} />
       {profile.premisesAddress && (
-        <Button
-          variant="danger"
+        <ActionRow
+          isDestructive
+          icon="trash-can-outline"
           label={t('premises.remove')}
           onPress={() => setIsConfirmingRemoval(true)}
         />

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { RequestSummary } from '@/api';
-import { Icon, RowBody, Text } from '@/components';
+import { Icon, Text, useHasLargeText } from '@/components';
 import { useFormatters } from '@/i18n';
 import { useNow } from '@/utils/useNow';
 
@@ -43,10 +43,11 @@ export function NearbyRequestSummary(props: NearbyRequestSummaryProps): ReactEle
   const { description, thumbnail, createdAt } = props;
   const serviceLabel = useServiceLabel(props);
   const { scheduleLabel, locationLabel } = useRequestLabels(props);
+  const hasLargeText = useHasLargeText();
   return (
-    <View className="flex-row flex-wrap items-start gap-3">
+    <View className={hasLargeText ? 'gap-2' : 'flex-row items-start gap-3'}>
       {thumbnail}
-      <RowBody className="gap-0.5">
+      <View className={hasLargeText ? 'gap-0.5' : 'flex-1 gap-0.5'}>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="heading">{serviceLabel}</Text>
           {createdAt && <RequestAge createdAt={createdAt} />}
@@ -68,7 +69,7 @@ export function NearbyRequestSummary(props: NearbyRequestSummaryProps): ReactEle
             {description}
           </Text>
         ) : null}
-      </RowBody>
+      </View>
     </View>
   );
 }

@@ -9,7 +9,7 @@ import { getSchedule } from '@/features/appointments/appointmentText';
 import { HeroActions } from '@/features/appointments/HeroActions';
 import { formatCountdown, getPhase } from '@/features/appointments/phases';
 import { useFormatters } from '@/i18n';
-import { getFirstName } from '@/utils/text';
+import { capitalize, getFirstName } from '@/utils/text';
 import { useNow } from '@/utils/useNow';
 
 export function NextAppointmentCard({
@@ -47,9 +47,11 @@ export function NextAppointmentCard({
             {[t('home.nextAppointment'), timing].filter(Boolean).join(' · ')}
           </Text>
           <Text variant="title" color="onSecondary">
-            {formatters.formatInstant(appointment.start, country)}
+            {capitalize(formatters.formatInstant(appointment.start, country))}
           </Text>
-          <Text color="onSecondaryMuted">{terms.filter(Boolean).join(' · ')}</Text>
+          <Text variant="caption" color="onSecondaryMuted">
+            {terms.filter(Boolean).join(' · ')}
+          </Text>
           {appointment.rescheduleProposal && (
             <View className="mt-1.5">
               <Badge tone="warning" icon="calendar-clock-outline" label={t('home.moveProposed')} />

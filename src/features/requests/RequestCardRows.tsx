@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Booking, ClientRequest, Invitation, OfferAuthor } from '@/api';
-import { Avatar, Badge, Icon, Text } from '@/components';
+import { Avatar, Badge, Icon, Text, useHasLargeText } from '@/components';
 import { useFormatters } from '@/i18n';
 import { getFirstName } from '@/utils/text';
 
@@ -13,9 +13,10 @@ const AVATAR_SIZE = 28;
 type PeopleRowProps = { people: OfferAuthor[]; badge?: ReactNode; children: ReactNode };
 
 function PeopleRow({ people, badge, children }: PeopleRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <View className="min-h-7 flex-row items-center gap-2">
-      {people.length > 0 && (
+      {people.length > 0 && !hasLargeText && (
         <View className="flex-row pl-1.5">
           {people.map(({ displayName, avatar }, index) => (
             <View key={index} className="-ml-1.5">
@@ -24,10 +25,14 @@ function PeopleRow({ people, badge, children }: PeopleRowProps): ReactElement {
           ))}
         </View>
       )}
-      <Text color="textSecondary" className="flex-1">
-        {children}
-      </Text>
-      {badge}
+      <View
+        className={`flex-1 gap-2 ${hasLargeText ? 'items-start' : 'flex-row items-center justify-between'}`}
+      >
+        <Text color="textSecondary" className="shrink">
+          {children}
+        </Text>
+        {badge}
+      </View>
       <Icon name="chevron-right" />
     </View>
   );

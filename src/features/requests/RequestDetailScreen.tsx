@@ -46,14 +46,14 @@ export function RequestDetailScreen(): ReactElement {
         loadedRequest ? <RequestHeader request={loadedRequest} /> : <Header title={t('request')} />
       }
     >
-      <QueryContent query={requestQuery} skeleton={<CardsSkeleton />}>
+      <QueryContent query={requestQuery} skeleton={<CardsSkeleton hasBody />}>
         {(request) => (
           <>
             <PagedList
               query={offersQuery}
               items={sortedOffers}
               onRefresh={() => Promise.all([requestQuery.refetch(), offersQuery.refetch()])}
-              skeleton={<CardsSkeleton count={2} />}
+              skeleton={<CardsSkeleton count={2} hasBody />}
               header={
                 <View className="gap-2.5">
                   <RequestOutcome request={request} />

@@ -3,7 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import type { ClientRequest } from '@/api';
-import { Badge, Button, Card, Divider, Icon, PhotoStrip, Text } from '@/components';
+import {
+  Badge,
+  Button,
+  Card,
+  Divider,
+  Icon,
+  PhotoStrip,
+  Text,
+  useHasLargeText,
+} from '@/components';
 import { FactRow } from '@/features/requestDetails/FactRow';
 import { HairBadges } from '@/features/requestDetails/HairBadges';
 import { RequestText } from '@/features/requestDetails/RequestText';
@@ -73,6 +82,7 @@ export function RequestSummaryCard({ request }: RequestProps): ReactElement {
   const { t } = useTranslation('requests');
   const [isExpanded, setIsExpanded] = useState(request.offerCount === 0);
   const scheduleLabel = useRequestSchedule(request);
+  const hasLargeText = useHasLargeText();
   return (
     <Card>
       <Pressable
@@ -85,9 +95,11 @@ export function RequestSummaryCard({ request }: RequestProps): ReactElement {
           <Text variant="heading" className="flex-1">
             {scheduleLabel}
           </Text>
-          <Text variant="captionBold" color="textSecondary">
-            {t(isExpanded ? 'hideDetails' : 'showDetails')}
-          </Text>
+          {!hasLargeText && (
+            <Text variant="captionBold" color="textSecondary">
+              {t(isExpanded ? 'hideDetails' : 'showDetails')}
+            </Text>
+          )}
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />
         </View>
         <StatusRow request={request} />

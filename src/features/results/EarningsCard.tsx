@@ -26,7 +26,7 @@ export function EarningsCard({ statistics }: { statistics: Statistics }): ReactE
   return (
     <HeroCard>
       <View accessible aria-live="polite">
-        <Text color="onSecondaryMuted">
+        <Text variant="caption" color="onSecondaryMuted">
           {t('earnings.heading', { month: capitalize(formatMonthYear(`${earnings.month}-01`)) })}
         </Text>
         <Text variant="display" color="onSecondary">

@@ -16,7 +16,7 @@ export function AccountCard(): ReactElement {
   ];
   return (
     <HeroCard className="flex-row items-center gap-3 p-4">
-      <Avatar name={account.displayName} shape="circle" size={52} />
+      <Avatar name={account.displayName} size={52} />
       <View className="flex-1">
         <Text variant="heading" color="onSecondary">
           {account.displayName}
