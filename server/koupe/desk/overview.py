@@ -1,21 +1,21 @@
 """The marketplace's figures for each town.
 
-SQLite aggregates by locality from covering indexes, without holding the GIL.
+SQLite aggregates by locality from a covering index, without holding the GIL.
 """
 
 import statistics
 from collections import defaultdict
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
+from itertools import chain
 from typing import Any
 
-from sqlalchemy import JSON, Integer, Select, cast, exists, func, select
+from sqlalchemy import JSON, Integer, Select, cast, func, select
 
 from koupe.db.base import Locality
 from koupe.db.transaction import Transaction
 from koupe.desk.schemas import MarketFigures, Overview, TownOverview
 from koupe.enums import Country, Language
-from koupe.offers.models import Offer
 from koupe.requests.models import Request, RequestStatus
 from koupe.users.models import User
 
@@ -38,7 +38,7 @@ def get_overview(transaction: Transaction, moderator: User) -> Overview:
     totals_by_town: defaultdict[tuple[Country, str], Totals] = defaultdict(Totals)
     for row in transaction.session.execute(_select_locality_totals(transaction.now - PERIOD)):
         town_name = _get_town_name(row.locality, moderator.language)
-        professional_ids = set(row.professional_ids.split(",")) if row.professional_ids else set()
+        professional_ids = set(chain.from_iterable(row.offerer_ids))
         delays = [seconds for seconds in row.delays if seconds is not None]
         for totals in (market, totals_by_town[row.country, town_name]):
             totals.request_count += row.request_count
@@ -55,13 +55,9 @@ def get_overview(transaction: Transaction, moderator: User) -> Overview:
 
 
 def _select_locality_totals(since: datetime) -> Select[*tuple[Any, ...]]:
-    """Subqueries instead of a join, so that the grouping sorts requests and not their offers."""
-    is_its_offer = Offer.request_id == Request.id
-    first_offer_time = select(func.min(Offer.created_at)).where(is_its_offer).scalar_subquery()
-    delay_days = func.julianday(first_offer_time) - func.julianday(Request.created_at)
+    delay_days = func.julianday(Request.first_offer_at) - func.julianday(Request.created_at)
     delay_seconds = cast(func.round(delay_days * SECONDS_PER_DAY), Integer)
-    professional_ids = select(func.group_concat(Offer.professional_id)).where(is_its_offer)
-    is_unreached = (Request.notified_count == 0) & ~exists().where(is_its_offer)
+    is_unreached = (Request.notified_count == 0) & Request.first_offer_at.is_(None)
     return (
         select(
             Request.country,
@@ -70,7 +66,7 @@ def _select_locality_totals(since: datetime) -> Select[*tuple[Any, ...]]:
             func.count().filter(Request.status == RequestStatus.BOOKED).label("booking_count"),
             func.count().filter(is_unreached).label("unreached_count"),
             func.json_group_array(delay_seconds, type_=JSON).label("delays"),
-            func.group_concat(professional_ids.scalar_subquery()).label("professional_ids"),
+            func.json_group_array(func.json(Request.offerer_ids), type_=JSON).label("offerer_ids"),
         )
         .where(Request.created_at >= since, ~Request.hidden)
         # With `country` first, SQLite would scan the whole of an index that starts with it.

@@ -43,8 +43,6 @@ class Offer(Base):
         Index(None, "request_id", "professional_id", "status"),
         Index(None, "professional_id", "service_type", "created_at"),
         Index(None, "professional_id", "status"),
-        # Covers the moderators' overview.
-        Index(None, "request_id", "created_at", "professional_id"),
         Index(None, "start_notice_due_at", sqlite_where=text("start_notice_due_at IS NOT NULL")),
         # Covers pending and accepted offers. A condition on `status` would make SQLite compile
         # every statement that compares `status` with a parameter again at each execution.

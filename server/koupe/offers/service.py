@@ -48,6 +48,8 @@ def create_offer(transaction: Transaction, user: User, *, request_id: str, body:
     terms = _validate_terms(transaction, profile, request, body)
     quotas.consume_quota(transaction, quotas.OFFERS, user.id)
     request.offer_count += 1
+    request.first_offer_at = request.first_offer_at or transaction.now
+    request.offerer_ids = sorted({*request.offerer_ids, user.id})
     offer = Offer(
         **terms,
         request_id=request_id,

@@ -59,7 +59,8 @@ class Request(Base):
         Index("ix_requests_demand", "country", "created_at", "grid_lat", "grid_lng"),
         Index(
             "ix_requests_overview",
-            *("created_at", "id", "country", "locality", "status", "notified_count", "hidden"),
+            *("created_at", "country", "locality", "status", "notified_count", "hidden"),
+            *("first_offer_at", "offerer_ids"),
         ),
         Index(None, "needs_broadcast", sqlite_where=text("needs_broadcast = 1")),
         Index(None, "erase_at", sqlite_where=text("erase_at IS NOT NULL")),
@@ -122,6 +123,9 @@ class Request(Base):
     version: Mapped[int] = mapped_column(default=1)
     status: Mapped[RequestStatus] = mapped_column(default=RequestStatus.OPEN)
     offer_count: Mapped[int] = mapped_column(default=0)
+    # Of every offer, also a withdrawn one, so that the moderators' overview reads no offers.
+    first_offer_at: Mapped[dt.datetime | None]
+    offerer_ids: Mapped[list[str]] = mapped_column(server_default="[]")
     hidden: Mapped[bool] = mapped_column(default=False)
     # Set when the request opens, changes or closes, until the broadcast job has processed it.
     needs_broadcast: Mapped[bool] = mapped_column(default=True)
