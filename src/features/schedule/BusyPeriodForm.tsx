@@ -30,6 +30,7 @@ import {
   type FormSettings,
 } from './busyPeriodSchema';
 import { MoveDialog, WithdrawalDialog } from './OverlapDialogs';
+import { useSaveBusyPeriod } from './useSaveBusyPeriod';
 
 type BusyPeriodFormProps = {
   /** Undefined for a new period. */
@@ -45,8 +46,7 @@ export function BusyPeriodForm({
 }: BusyPeriodFormProps): ReactElement {
   const { t } = useTranslation(['schedule', 'common']);
   const showErrorToast = useErrorToast();
-  const [createBusyPeriod] = api.useCreateBusyPeriodMutation();
-  const [updateBusyPeriod] = api.useUpdateBusyPeriodMutation();
+  const saveBusyPeriod = useSaveBusyPeriod(busyPeriodId);
   const [deleteBusyPeriod] = api.useDeleteBusyPeriodMutation();
   const [getOverlaps] = api.useLazyGetOverlapsQuery();
   const [overlaps, setOverlaps] = useState<Overlaps>({ offers: [], appointments: [] });
@@ -60,10 +60,7 @@ export function BusyPeriodForm({
     id: `busyPeriod:${busyPeriodId ?? 'new'}`,
     label: t('busyPeriod.add'),
     successMessage: t('busyPeriod.saved'),
-    send: (busyPeriodInput, idempotencyKey) =>
-      busyPeriodId
-        ? updateBusyPeriod({ busyPeriodId, busyPeriodInput }).unwrap()
-        : createBusyPeriod({ busyPeriodInput, 'Idempotency-Key': idempotencyKey }).unwrap(),
+    send: saveBusyPeriod,
     onSuccess: () => (overlaps.appointments.length > 0 ? setDialog('move') : goBack()),
   });
 

@@ -91,6 +91,21 @@ test('a double press and a lost response save one period', async () => {
   expect(await listBusyPeriods(professional)).toHaveLength(1);
 });
 
+test('an edit after a lost response changes the period that was saved', async () => {
+  const professional = await testApi.createProfessional();
+  await openDayOffForm(professional);
+  dropResponses('POST /v1/me/busy-periods');
+  await pressControl('Save');
+  await screen.findByText(/We can’t reach Koupé/);
+  restoreNetwork();
+
+  await pressControl('Time off', 'radio');
+  await pressControl('Save');
+
+  await screen.findByText('Time blocked');
+  expect(await listBusyPeriods(professional)).toMatchObject([{ label: 'Time off' }]);
+});
+
 test('deleting a period frees its time in the timeline', async () => {
   const professional = await testApi.createProfessional();
   const body = { start: `${TOMORROW}T09:00Z`, end: `${TOMORROW}T10:00Z`, label: 'Dentist' };
