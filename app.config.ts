@@ -16,7 +16,7 @@ const config: ExpoConfig = {
   name: 'Koupé',
   slug: 'koupe',
   scheme: 'koupe',
-  version: '1.0.0',
+  version: '2.0.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
