@@ -1,8 +1,9 @@
-// Checks that the iOS and Android exports contain no development code, and prints their sizes.
+// Checks that the iOS and Android exports contain no development code and are within the size limit.
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const EXPORT_DIRECTORY = 'dist/native';
+const MAX_BUNDLE_BYTES = 6_800_000;
 const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|e2e|src\/testing)\/|\.test\.tsx?$/;
 
 type PlatformExport = { bundle: string; assets: { path: string }[] };
@@ -11,9 +12,13 @@ function readExportedJson<T>(file: string): T {
   return JSON.parse(readFileSync(path.join(EXPORT_DIRECTORY, file), 'utf8'));
 }
 
-function formatTotalSize(files: string[]): string {
+function getTotalSize(files: string[]): number {
   const sizes = [...new Set(files)].map((file) => statSync(path.join(EXPORT_DIRECTORY, file)).size);
-  return `${(sizes.reduce((total, size) => total + size, 0) / 1e6).toFixed(2)} MB`;
+  return sizes.reduce((total, size) => total + size, 0);
+}
+
+function formatSize(byteCount: number): string {
+  return `${(byteCount / 1e6).toFixed(2)} MB`;
 }
 
 function checkExport(platform: string, { bundle, assets }: PlatformExport): void {
@@ -26,8 +31,12 @@ function checkExport(platform: string, { bundle, assets }: PlatformExport): void
   if (developmentSources.length > 0) {
     throw new Error(`The ${platform} bundle includes ${developmentSources.join(', ')}`);
   }
-  const assetSize = formatTotalSize(assets.map((asset) => asset.path));
-  console.log(`${platform}: bundle ${formatTotalSize([bundle])}, assets ${assetSize}`);
+  const bundleSize = getTotalSize([bundle]);
+  const assetSize = getTotalSize(assets.map((asset) => asset.path));
+  console.log(`${platform}: bundle ${formatSize(bundleSize)}, assets ${formatSize(assetSize)}`);
+  if (bundleSize > MAX_BUNDLE_BYTES) {
+    throw new Error(`The ${platform} bundle is over the limit of ${formatSize(MAX_BUNDLE_BYTES)}`);
+  }
 }
 
 const { fileMetadata } = readExportedJson<{

@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 
 import { applyOpacity } from './colorVariables';
 import { darkColors, fontFamilies, lightColors, type Colors } from './tokens';
@@ -68,14 +68,18 @@ function createPaperColors(colors: Colors): MD3Theme['colors'] {
   };
 }
 
-export const lightPaperTheme: MD3Theme = {
-  ...MD3LightTheme,
+// PaperProvider supplies the other fields. Importing MD3LightTheme or MD3DarkTheme for them would
+// bundle all of Paper, because its Babel plugin has no path for either.
+type PaperTheme = Pick<MD3Theme, 'dark' | 'fonts' | 'colors'>;
+
+export const lightPaperTheme: PaperTheme = {
+  dark: false,
   fonts,
   colors: createPaperColors(lightColors),
 };
 
-export const darkPaperTheme: MD3Theme = {
-  ...MD3DarkTheme,
+export const darkPaperTheme: PaperTheme = {
+  dark: true,
   fonts,
   colors: createPaperColors(darkColors),
 };
