@@ -144,6 +144,33 @@ describe('contact details', () => {
   });
 });
 
+describe('writing the copy', () => {
+  async function startWithoutStoredCopy() {
+    const store = await startUpgradedApp('client');
+    await readStoredCopy('client');
+    await AsyncStorage.removeItem(getCacheKey('client'));
+    return store;
+  }
+
+  test('a response that is not stored causes no write', async () => {
+    const store = await startWithoutStoredCopy();
+    respondWith({ items: [] });
+
+    store.dispatch(api.endpoints.getAppSupport.initiate());
+
+    expect(await readStoredCopy('client')).toBeNull();
+  });
+
+  test('a stored response causes a write', async () => {
+    const store = await startWithoutStoredCopy();
+    respondWith({ unreadCount: 73 });
+
+    store.dispatch(api.endpoints.getUnreadCount.initiate());
+
+    expect(await readStoredCopy('client')).toContain('"unreadCount":73');
+  });
+});
+
 describe('a cache over MAX_STORED_LENGTH', () => {
   function createListEntry(period: string, pageCount: number, fulfilledTimeStamp: number) {
     const pages = Array(pageCount).fill({ items: ['x'.repeat(0.3 * MAX_STORED_LENGTH)] });

@@ -10,6 +10,7 @@ import type { AppThunk, RootState, StartListening } from '../store';
 import { addContactListeners } from './contactDetails';
 import {
   buildStoredCopy,
+  isPersistedEntry,
   listPersistedEntries,
   parseStoredCopy,
   type KeyedEntry,
@@ -33,6 +34,20 @@ function restoreEntries(entries: KeyedEntry[]): UnknownAction {
 
 function hasCacheChanged(_action: unknown, state: RootState, previousState: RootState): boolean {
   return state.session.account !== null && state.api.queries !== previousState.api.queries;
+}
+
+/** False for a call that has only started, and for the responses that are not stored. */
+function hasCopyChanged(action: unknown, state: RootState, previousState: RootState): boolean {
+  if (!hasCacheChanged(action, state, previousState)) return false;
+  const { queries } = state.api;
+  const previousQueries = previousState.api.queries;
+  return Object.keys({ ...previousQueries, ...queries }).some((key) => {
+    const [entry, previous] = [queries[key], previousQueries[key]];
+    if (!isPersistedEntry(entry)) return isPersistedEntry(previous);
+    return (
+      entry.data !== previous?.data || entry.fulfilledTimeStamp !== previous?.fulfilledTimeStamp
+    );
+  });
 }
 
 export function restoreCache(accountId: string): AppThunk<Promise<void>> {
@@ -63,7 +78,7 @@ export function addCacheListeners(startListening: StartListening): void {
   });
 
   startListening({
-    predicate: hasCacheChanged,
+    predicate: hasCopyChanged,
     effect: async (_action, { cancelActiveListeners, delay, getState }) => {
       cancelActiveListeners();
       await delay(WRITE_DELAY_MS);

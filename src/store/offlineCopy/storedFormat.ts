@@ -44,17 +44,21 @@ type VersionedCopy = { version: number; queries: Record<string, Entry> };
 /** Version 1 stored the entries alone. */
 export type StoredCopy = VersionedCopy | VersionedCopy['queries'];
 
+export function isPersistedEntry(entry: CachedQueries[string]): entry is Entry {
+  return (
+    entry?.data !== undefined &&
+    PERSISTED_ENDPOINTS.has(entry.endpointName ?? '') &&
+    getErrorCode(entry.error) !== 'not_found'
+  );
+}
+
 /** Rehydration skips entries that are loading or failed, so each is marked as fulfilled. */
 export function listPersistedEntries(queries: CachedQueries): KeyedEntry[] {
-  return Object.entries(queries).flatMap(([key, entry]): KeyedEntry[] => {
-    const isPersisted =
-      entry?.data !== undefined &&
-      PERSISTED_ENDPOINTS.has(entry.endpointName ?? '') &&
-      getErrorCode(entry.error) !== 'not_found';
-    return isPersisted
+  return Object.entries(queries).flatMap(([key, entry]): KeyedEntry[] =>
+    isPersistedEntry(entry)
       ? [[key, { ...entry, status: QueryStatus.fulfilled, error: undefined } as Entry]]
-      : [];
-  });
+      : [],
+  );
 }
 
 /** The upcoming appointments come first, then the most recently fetched entries. */
@@ -65,9 +69,24 @@ function getPriority({ endpointName, originalArgs, fulfilledTimeStamp = 0 }: Ent
   return isUpcomingList ? Number.MAX_SAFE_INTEGER : fulfilledTimeStamp;
 }
 
+// Cached responses are immutable, so each is serialised once to measure it, not at every write.
+const jsonLengths = new WeakMap<object, number>();
+
+function getJsonLength(response: object): number {
+  const length = jsonLengths.get(response) ?? JSON.stringify(response).length;
+  jsonLengths.set(response, length);
+  return length;
+}
+
+function getEntryLength({ data, ...metadata }: Entry): number {
+  const { pages = [data as object], pageParams } = data as Partial<InfiniteData<object, unknown>>;
+  const metadataLength = JSON.stringify({ ...metadata, pageParams }).length;
+  return pages.reduce((total, page) => total + getJsonLength(page), metadataLength);
+}
+
 /** Drops a list's last pages until the entry fits. Its `nextCursor` then shows that it is partial. */
 function truncateEntry(entry: Entry, maxLength: number): Entry | null {
-  if (JSON.stringify(entry).length <= maxLength) return entry;
+  if (getEntryLength(entry) <= maxLength) return entry;
   const { pages = [], pageParams = [] } = entry.data as Partial<InfiniteData<unknown, unknown>>;
   if (pages.length <= 1) return null;
   const data = { pages: pages.slice(0, -1), pageParams: pageParams.slice(0, -1) };
@@ -93,7 +112,7 @@ export function buildStoredCopy(cachedQueries: CachedQueries): VersionedCopy {
     const entry = truncateEntry(dropOlderMessages(fullEntry), remainingLength);
     if (!entry) continue;
     queries[key] = entry;
-    remainingLength -= JSON.stringify(entry).length;
+    remainingLength -= getEntryLength(entry);
   }
   return { version: VERSION, queries };
 }
