@@ -24,7 +24,8 @@ export const baseApi = createApi({
   // The default would defer every invalidation until no request is running, uploads included.
   invalidationBehavior: 'immediately',
   refetchOnMountOrArgChange: true,
-  refetchOnFocus: true,
+  // A return to the foreground reconnects the socket, which refetches.
+  refetchOnFocus: false,
   refetchOnReconnect: true,
   extractRehydrationInfo: (action) => {
     if (!cacheRestored.match(action)) return undefined;

@@ -42,10 +42,11 @@ async function setUpSocket(apiUrl = 'https://api.example.com') {
     apiUrl,
     token: 'token',
     onStale: (tags) => store.dispatch(tagsOutdated(tags)),
+    onSettled: jest.fn(),
     onPush: jest.fn(),
   });
   const countRefetches = (path: string) => urls.filter((url) => url.includes(path)).length;
-  return { socket, countRefetches };
+  return { socket, store, countRefetches };
 }
 
 async function emitRepeatedly(socket: FakeSocket, eventCount: number, intervalMs: number) {
@@ -53,6 +54,11 @@ async function emitRepeatedly(socket: FakeSocket, eventCount: number, intervalMs
     socket.emit('schedule:changed');
     await jest.advanceTimersByTimeAsync(intervalMs);
   }
+}
+
+async function emitAndWait(socket: FakeSocket, event: string) {
+  socket.emit(event);
+  await jest.advanceTimersByTimeAsync(MAX_DELAY_MS);
 }
 
 function changeAppState(status: AppStateStatus) {
@@ -132,13 +138,39 @@ test.each([
   { failure: 'a network failure', isRetrying: true, expectedCount: 0 },
 ])('$failure refetches the account $expectedCount times', async ({ isRetrying, expectedCount }) => {
   const { socket, countRefetches } = await setUpSocket();
+  await emitAndWait(socket, 'connect');
+  const initialCount = countRefetches('/v1/me');
 
   socket.active = isRetrying;
-  socket.emit('connect_error');
-  await jest.advanceTimersByTimeAsync(BATCH_DELAY_MS);
+  await emitAndWait(socket, 'connect_error');
 
-  expect(countRefetches('/v1/me')).toBe(expectedCount);
+  expect(countRefetches('/v1/me') - initialCount).toBe(expectedCount);
 });
+
+test('a socket that cannot connect refetches the list once', async () => {
+  const { socket, countRefetches } = await setUpSocket();
+
+  await emitAndWait(socket, 'connect_error');
+  await emitAndWait(socket, 'connect_error');
+
+  expect(countRefetches('/nearby')).toBe(1);
+});
+
+test.each(['connect', 'connect_error'])(
+  'a return to the foreground that ends in %s refetches the list once',
+  async (event) => {
+    const { socket, store, countRefetches } = await setUpSocket();
+    await emitAndWait(socket, 'connect');
+    const initialCount = countRefetches('/nearby');
+    changeAppState('background');
+
+    changeAppState('active');
+    store.dispatch(api.internalActions.onFocus());
+    await emitAndWait(socket, event);
+
+    expect(countRefetches('/nearby') - initialCount).toBe(1);
+  },
+);
 
 test('the socket disconnects in the background', async () => {
   const { socket } = await setUpSocket();

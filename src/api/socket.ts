@@ -13,11 +13,19 @@ type SocketOptions = {
   apiUrl: string;
   token: string;
   onStale: (tags: Tag[]) => void;
+  /** Called when a connection attempt has made every tag stale. */
+  onSettled: () => void;
   onPush: (notification: LocalNotification) => void;
 };
 
 /** Stays connected while the app is in the foreground. Returns the function that closes it. */
-export function openSocket({ apiUrl, token, onStale, onPush }: SocketOptions): () => void {
+export function openSocket({
+  apiUrl,
+  token,
+  onStale,
+  onSettled,
+  onPush,
+}: SocketOptions): () => void {
   // `io` reads a path in its URL as a namespace, so the API's base path goes in `path`.
   const { origin, pathname } = new URL(`${apiUrl}/socket.io`);
   const socket = io(origin, {
@@ -34,14 +42,23 @@ export function openSocket({ apiUrl, token, onStale, onPush }: SocketOptions): (
     onStale(['Account']);
   }
 
+  // The server does not replay the events from before a connection.
+  let isRefetchDue = true;
+  function refetchAll(): void {
+    isRefetchDue = false;
+    onStale([...TAGS]);
+    onSettled();
+  }
+
   // An event without a rule, as from a newer server, has no listener and is ignored.
   for (const name of new Set(listRuleNames('events'))) {
     socket.on(name, (payload: unknown) => onStale(listTags('events', name, payload)));
   }
   socket.on('push', onPush);
-  // The server does not replay the events from before this connection.
-  socket.on('connect', () => onStale([...TAGS]));
+  socket.on('connect', refetchAll);
   socket.on('connect_error', () => {
+    // A network can block WebSockets and still pass HTTP.
+    if (isRefetchDue) refetchAll();
     if (!socket.active) verifySession();
   });
   socket.on('disconnect', (reason) => {
@@ -49,7 +66,10 @@ export function openSocket({ apiUrl, token, onStale, onPush }: SocketOptions): (
   });
 
   const appStateSubscription = AppState.addEventListener('change', (status) => {
-    if (status === 'background') socket.disconnect();
+    if (status === 'background') {
+      isRefetchDue = true;
+      socket.disconnect();
+    }
     if (status === 'active' && !socket.active) socket.connect();
   });
 

@@ -22,6 +22,12 @@ export function useIsOnline(): boolean {
   return useAppSelector((state) => state.api.config.online);
 }
 
+/** Options for a query of the first screen, which leave a cached one to the socket's refetch. */
+export function useStartupQueryOptions(): { refetchOnMountOrArgChange: boolean } {
+  const hasSocketSettled = useAppSelector((state) => state.session.hasSocketSettled === true);
+  return { refetchOnMountOrArgChange: hasSocketSettled };
+}
+
 export function useToast(): (message: string, tone?: Toast['tone']) => void {
   const dispatch = useAppDispatch();
   return useCallback(

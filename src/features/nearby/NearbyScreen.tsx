@@ -19,6 +19,7 @@ import { InboxButton } from '@/features/notifications/InboxButton';
 import { PermissionNotice } from '@/features/notifications/PermissionNotice';
 import { VerificationBanner } from '@/features/profileEditor/VerificationBanner';
 import { useFormatters } from '@/i18n';
+import { useStartupQueryOptions } from '@/store';
 
 import { NearbyRequestCard } from './NearbyRequestCard';
 import { NearbySkeleton } from './NearbySkeleton';
@@ -61,11 +62,12 @@ function NearbyEmptyState({ isFiltered, onClearFilter }: NearbyEmptyStateProps):
 export function NearbyScreen(): ReactElement {
   const { t } = useTranslation(['nearby', 'common']);
   const [serviceType, setServiceType] = useState<ServiceType>();
-  const profileQuery = api.useGetOwnProfileQuery();
+  const options = useStartupQueryOptions();
+  const profileQuery = api.useGetOwnProfileQuery(undefined, options);
   // Both queries run in parallel; the list query is skipped once `isVerified` is known to be false.
   const listQuery = api.useListNearbyRequestPagesInfiniteQuery(
     { serviceType },
-    { skip: profileQuery.data?.isVerified === false },
+    { ...options, skip: profileQuery.data?.isVerified === false },
   );
   const requests = usePagedItems(listQuery);
   const filterOptions = [

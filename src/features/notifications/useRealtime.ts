@@ -4,6 +4,7 @@ import { useAdapters, useApiUrl, type LocalNotification } from '@/adapters';
 import { tagsOutdated } from '@/api/invalidation';
 import { openSocket } from '@/api/socket';
 import { useAppDispatch, useAppSelector, useIsOnline } from '@/store';
+import { socketSettled } from '@/store/session';
 
 /** Invalidates cache tags on socket events, and shows the pushes that arrive over the socket. */
 export function useRealtime(): void {
@@ -29,6 +30,7 @@ export function useRealtime(): void {
       apiUrl,
       token,
       onStale: (tags) => dispatch(tagsOutdated(tags)),
+      onSettled: () => dispatch(socketSettled()),
       onPush: showPush,
     });
   }, [apiUrl, dispatch, isOnline, notifications, receivedPushIds, token]);

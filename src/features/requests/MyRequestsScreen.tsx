@@ -19,7 +19,7 @@ import {
 } from '@/components';
 import { useStylists } from '@/features/favourites/useStylists';
 import { InboxButton } from '@/features/notifications/InboxButton';
-import { useAccount } from '@/store';
+import { useAccount, useStartupQueryOptions } from '@/store';
 import { applyOpacity, useColors } from '@/theme';
 import { getFirstName } from '@/utils/text';
 import { addDays, getToday } from '@/utils/time';
@@ -72,13 +72,13 @@ function FloatingButton({ label, onPress }: { label: string; onPress: () => void
 
 /** Loads further pages while they may hold a request that is still open. */
 function useRecentRequests(): ScreenQuery<ClientRequest[]> {
-  const query = api.useListRequestPagesInfiniteQuery({});
+  const query = api.useListRequestPagesInfiniteQuery({}, useStartupQueryOptions());
   const requests = usePagedItems(query);
   const earliestDate = addDays(getToday('UTC'), -LIMITS.createRequest.maxLeadDays - 1);
   const isLastRecent = (requests.at(-1)?.createdAt ?? '') >= earliestDate;
   useRemainingPages({ ...query, hasNextPage: query.hasNextPage && isLastRecent });
 
-  // Opening a request marks its offers as seen, which sends the client no event.
+  // Marking offers as seen sends no event, and a running refetch can undo its cache update.
   const navigation = useNavigation();
   const { refetch } = query;
   const hasNewOffers = requests.some(({ newOfferCount }) => newOfferCount > 0);
@@ -94,8 +94,12 @@ export function MyRequestsScreen(): ReactElement {
   const now = useNow();
   const openRequestForm = useOpenRequestForm();
   const query = useRecentRequests();
-  const appointmentsQuery = api.useListAppointmentPagesInfiniteQuery({ period: 'upcoming' });
-  const stylistsQuery = useStylists();
+  const options = useStartupQueryOptions();
+  const appointmentsQuery = api.useListAppointmentPagesInfiniteQuery(
+    { period: 'upcoming' },
+    options,
+  );
+  const stylistsQuery = useStylists(options);
   const nextAppointment = usePagedItems(appointmentsQuery).find(({ end }) => new Date(end) > now);
   const hasRequests = query.currentData?.length !== 0;
   const hasFailed = query.error !== undefined && !query.isFetching;

@@ -4,14 +4,15 @@ import {
   usePushRegistration,
 } from '@/features/notifications/usePushNotifications';
 import { useRealtime } from '@/features/notifications/useRealtime';
-import { useAccount } from '@/store';
+import { useAccount, useStartupQueryOptions } from '@/store';
 
 import { useOfflineLists } from './useOfflineLists';
 
 /** Runs for as long as one account is signed in. */
 export function SessionEffects(): null {
-  api.useGetAccountQuery();
-  api.useGetUnreadCountQuery(undefined, { skip: useAccount().role === 'moderator' });
+  const options = useStartupQueryOptions();
+  api.useGetAccountQuery(undefined, options);
+  api.useGetUnreadCountQuery(undefined, { ...options, skip: useAccount().role === 'moderator' });
   useOfflineLists();
   useRealtime();
   usePushRegistration();
