@@ -52,7 +52,11 @@ export default defineConfig<object, Options>({
         execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
     },
   },
-  projects: [{ name: 'e2e', testMatch: '*.test.ts' }, ...screenshotProjects],
+  projects: [
+    { name: 'e2e', testMatch: '*.test.ts' },
+    { name: 'benchmark', testMatch: '*.benchmark.ts' },
+    ...screenshotProjects,
+  ],
   webServer: previewUrl
     ? undefined
     : {

@@ -4,10 +4,10 @@ import { createRequestWithOffers, THREE_OFFERS } from '@/testing/offers';
 
 import type { AppPage } from './support/AppPage';
 import { expect, test } from './support/fixtures';
+import { LIST_PAGE_SIZE, serveLongList } from './support/longList';
 
 const MAX_CALLS_PER_SCREEN = 2;
 const LIST_LENGTH = 1000;
-const PAGE_SIZE = 100;
 
 /** The tab prefetch is the last call of start-up. */
 async function openAndWaitForStartup(app: AppPage, ...options: Parameters<AppPage['open']>) {
@@ -59,18 +59,7 @@ test('a screen seen before is drawn while the server does not answer', async ({
 
 test('a list of 1,000 requests keeps only a window of rows', async ({ app, page, testApi }) => {
   const client = await testApi.createClient();
-  const request = await testApi.createRequest(client);
-  await page.route(/\/v1\/requests(\?|$)/, async (route) => {
-    const start = Number(new URL(route.request().url()).searchParams.get('cursor'));
-    const end = start + PAGE_SIZE;
-    const items = Array.from({ length: PAGE_SIZE }, (_, offset) => ({
-      ...request,
-      id: `${start + offset}`,
-      status: 'expired',
-      locality: `Row ${start + offset + 1}`,
-    }));
-    await route.fulfill({ json: { items, nextCursor: end < LIST_LENGTH ? `${end}` : null } });
-  });
+  await serveLongList(page, await testApi.createRequest(client), LIST_LENGTH);
   await app.open('/earlier-requests', client);
   await app.getText('Row 1').hover();
 
@@ -79,5 +68,5 @@ test('a list of 1,000 requests keeps only a window of rows', async ({ app, page,
     await expect(app.getText(`Row ${LIST_LENGTH}`)).toBeAttached({ timeout: 100 });
   }).toPass({ intervals: [0] });
 
-  expect(await page.getByText(/^Row \d+$/).count()).toBeLessThan(PAGE_SIZE);
+  expect(await page.getByText(/^Row \d+$/).count()).toBeLessThan(LIST_PAGE_SIZE);
 });
