@@ -4,7 +4,7 @@ import pytest
 from hypothesis import settings
 
 from tests.support.api import start_test_api
-from tests.support.factories import create_client, create_professional
+from tests.support.factories import create_client, create_moderator, create_professional
 from tests.support.smtp_server import start_smtp_server
 
 settings.register_profile("default", derandomize=True, deadline=None, database=None)
@@ -35,6 +35,11 @@ def client(api):
 @pytest.fixture
 def professional(api):
     return create_professional(api)
+
+
+@pytest.fixture
+def moderator(api):
+    return create_moderator(api)
 
 
 def pytest_collection_finish():

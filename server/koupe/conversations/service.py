@@ -151,7 +151,7 @@ def _create_conversation(
         Participant(conversation_id=conversation.id, user_id=user_id)
         for user_id in conversation.party_ids
     )
-    # A refusal rolls the rows back.
+    # If this raises, the rows are rolled back.
     _require_writable(transaction, get_state(transaction, user, conversation.id))
     quotas.consume_quota(transaction, quotas.CONVERSATIONS, user.id)
     _add_opening_line(transaction, offers, appointment)

@@ -19,7 +19,7 @@ from koupe.uploads import limits
 MAX_RUNNING_UPLOADS = 24
 MAX_RUNNING_UPLOADS_PER_ACCOUNT = 3
 MAX_UPLOADS_PER_ACCOUNT = 24
-# Frees the slot of a client that stalls or trickles.
+# Frees the slot of a client that sends slowly or not at all.
 BODY_TIMEOUT_SECONDS = 120
 
 

@@ -43,7 +43,7 @@ def test_expiry_closes_it_before_the_job_runs(api, pair):
     assert get_closed_reason(pair) == "request_expired"
 
 
-def test_closed_conversation_refuses_a_message(pair):
+def test_closed_conversation_rejects_a_message(pair):
     pair.client.post(f"/requests/{pair.request['id']}/cancel")
 
     assert read_error(send_message(pair.client, pair.conversation)) == (409, "conversation_closed")

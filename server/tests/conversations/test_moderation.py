@@ -2,18 +2,12 @@ import pytest
 
 from tests.support.conversations import create_message, list_messages, reload_conversation
 from tests.support.factories import (
-    create_moderator,
     create_professional,
     create_upload,
     move_clock_to,
     read_json,
 )
 from tests.support.moderation import apply_decision, restore_item, send_report
-
-
-@pytest.fixture
-def moderator(api):
-    return create_moderator(api)
 
 
 def send_photo(pair):

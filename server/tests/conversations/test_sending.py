@@ -43,7 +43,7 @@ def test_content_limits(pair, body, expected):
     assert read_field_errors(send_message(pair.client, pair.conversation, **body)) == expected
 
 
-def test_photo_of_another_user_is_refused(pair):
+def test_photo_of_another_user_is_rejected(pair):
     photo_id = create_upload(pair.client, "message")["id"]
 
     response = send_message(pair.professional, pair.conversation, photoId=photo_id)
@@ -65,7 +65,7 @@ def test_recipient_gets_no_idempotency_key(pair):
     assert list_messages(pair.professional, pair.conversation)[0]["idempotencyKey"] is None
 
 
-def test_fourth_unanswered_message_is_refused(pair):
+def test_fourth_unanswered_message_is_rejected(pair):
     send_messages(pair.professional, pair.conversation, 3)
 
     response = send_message(pair.professional, pair.conversation)

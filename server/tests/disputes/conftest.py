@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.factories import create_appointment, create_moderator, move_clock_to
+from tests.support.factories import create_appointment, move_clock_to
 
 
 @pytest.fixture
@@ -14,8 +14,3 @@ def appointment(api, client, professional):
     appointment = create_appointment(client, professional)
     move_clock_to(api, appointment["end"])
     return appointment
-
-
-@pytest.fixture
-def moderator(api):
-    return create_moderator(api)

@@ -2,16 +2,11 @@ import pytest
 
 from koupe.enums import DecisionReason, Language
 from koupe.notifications.rendering import render_reason
-from tests.support.factories import create_client, create_moderator, read_json
+from tests.support.factories import create_client, read_json
 from tests.support.moderation import apply_decision, create_applicant, create_item, hide_item
 
 REASON = {"reasonCode": "spam", "reason": "Twice."}
 DUTCH_REASON = "Spam of oplichting\nTwice."
-
-
-@pytest.fixture
-def moderator(api):
-    return create_moderator(api)
 
 
 def switch_to_dutch(actor):

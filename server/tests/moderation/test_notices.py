@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.factories import create_client, create_moderator
+from tests.support.factories import create_client
 from tests.support.moderation import (
     ITEM_TEXT,
     apply_decision,
@@ -18,11 +18,6 @@ ITEM_LABELS = [
     ("review", "Review written on Tue 12 Jan · 4 out of 5 stars"),
     ("reply", "Reply written on Tue 12 Jan"),
 ]
-
-
-@pytest.fixture
-def moderator(api):
-    return create_moderator(api)
 
 
 def list_notices(actor, kind):

@@ -1,11 +1,7 @@
-import pytest
-
 from tests.support.factories import (
     create_appointment,
-    create_client,
     create_moderator,
     create_offer,
-    create_professional,
     create_request,
 )
 from tests.support.moderation import (
@@ -17,21 +13,6 @@ from tests.support.moderation import (
     send_decision,
 )
 from tests.support.sign_in import request_code, send_code, sign_in
-
-
-@pytest.fixture
-def moderator(api):
-    return create_moderator(api)
-
-
-@pytest.fixture
-def client(api):
-    return create_client(api)
-
-
-@pytest.fixture
-def professional(api):
-    return create_professional(api)
 
 
 def test_suspension_revokes_sessions(moderator, client):

@@ -18,11 +18,6 @@ from tests.support.moderation import (
 
 
 @pytest.fixture
-def moderator(api):
-    return create_moderator(api)
-
-
-@pytest.fixture
 def applicant(api):
     return create_applicant(api)
 

@@ -51,7 +51,7 @@ def test_withdrawal_resolves_reports_on_the_person(client, professional, moderat
     assert moderator.list_items("/moderation/reports") == []
 
 
-def test_second_withdrawal_is_refused(professional, moderator):
+def test_second_withdrawal_is_rejected(professional, moderator):
     withdraw_verification(moderator, professional)
 
     response = send_decision(moderator, f"verifications/{professional.id}/withdraw")

@@ -84,7 +84,7 @@ def test_import_replaces_the_file_that_a_killed_import_left(register_path):
     assert find_first_label(register_path) == "Van Kamstraat 125"
 
 
-def test_concurrent_import_is_refused(register_path):
+def test_concurrent_import_is_rejected(register_path):
     with (
         FileLock(register_path.with_suffix(".lock")),
         pytest.raises(AddressFileError, match="Another import"),

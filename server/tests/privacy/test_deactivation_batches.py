@@ -6,7 +6,6 @@ from koupe.privacy import deactivation
 from koupe.privacy.models import PendingDeactivation
 from tests.support.factories import (
     create_appointment,
-    create_client,
     create_moderator,
     create_offer,
     create_professional,
@@ -23,11 +22,6 @@ ITEM_COUNT = 5
 @pytest.fixture(autouse=True)
 def reduce_batch_size(monkeypatch):
     monkeypatch.setattr(deactivation, "BATCH_SIZE", BATCH_SIZE)
-
-
-@pytest.fixture
-def client(api):
-    return create_client(api)
 
 
 @pytest.fixture

@@ -141,7 +141,7 @@ def test_declined_request_stays_hidden_from_the_professional_once_published(clie
     assert list_nearby_ids(professional) == []
 
 
-def test_decline_with_a_pending_offer_is_refused(client, professional):
+def test_decline_with_a_pending_offer_is_rejected(client, professional):
     request = create_direct_request(client, professional)
     create_offer(professional, request)
 

@@ -19,11 +19,6 @@ def client(api):
 
 
 @pytest.fixture
-def professional(api):
-    return create_professional(api)
-
-
-@pytest.fixture
 def ended_appointment(api, client, professional):
     appointment = create_appointment(client, professional)
     move_clock_to(api, appointment["end"])
