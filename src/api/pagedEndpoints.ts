@@ -5,7 +5,7 @@ import { generatedApi } from './generated';
 
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
 
-const MAX_PAGE_SIZE = 100;
+export const MAX_PAGE_SIZE = 100;
 
 type Endpoints = typeof generatedApi.endpoints;
 type ListName = Extract<keyof Endpoints, `list${string}`>;

@@ -7,4 +7,4 @@ export {
   readStoredJson,
   writeStoredJson,
 } from './storage';
-export type { AppDispatch, AppThunk, RootState } from './store';
+export type { AppDispatch, AppThunk } from './store';

@@ -4,7 +4,7 @@ import { i18n } from '@/i18n';
 import { getFirstName } from '@/utils/text';
 import { TIME_ZONES, toWallClock } from '@/utils/time';
 
-export type Schedule = { date: string; timeFrom: string; timeTo: string };
+type Schedule = { date: string; timeFrom: string; timeTo: string };
 
 /** Returns wall-clock values in the appointment's own zone. */
 export function getSchedule({ start, end, country }: AppointmentDetail): Schedule {

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Visit } from '@/api';
+import { MS_PER_DAY } from '@/utils/time';
 import { useNow } from '@/utils/useNow';
 
-const MS_PER_WEEK = 7 * 24 * 60 * 60 * 1000;
+const MS_PER_WEEK = 7 * MS_PER_DAY;
 const MAX_WEEK_COUNT = 12;
 const WEEKS_PER_MONTH = 4.345;
 

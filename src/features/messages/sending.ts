@@ -1,5 +1,6 @@
 /** Sends messages as writes, one at a time in each conversation, so that they keep their order. */
 import { api, isApiError, type MessageDetail } from '@/api';
+import { uploadFile } from '@/features/uploads/uploadFile';
 import { mergeMessages } from '@/api/messageHistory';
 import { i18n } from '@/i18n';
 import type { AppThunk } from '@/store';
@@ -30,10 +31,7 @@ export function removeUnsentMessage(message: UnsentMessage): AppThunk<Promise<vo
 
 function uploadPhoto(fileName: string): AppThunk<Promise<string>> {
   return async (dispatch, _getState, { adapters: { files } }) => {
-    const file = await files.createUploadPart(files.getDraftFileUri(fileName));
-    const bodyCreateUpload = { file, purpose: 'message' as const };
-    const upload = api.endpoints.createUpload.initiate({ bodyCreateUpload }, { track: false });
-    return (await dispatch(upload).unwrap()).id;
+    return (await dispatch(uploadFile(files.getDraftFileUri(fileName), 'message'))).id;
   };
 }
 
@@ -52,7 +50,11 @@ function deliverMessage(idempotencyKey: string): AppThunk<Promise<void>> {
       dispatch(unsentMessageSaved({ ...message, photoId }));
     }
     const request = api.endpoints.sendMessage.initiate(
-      { conversationId, messageInput: { text, photoId, quickReply }, 'Idempotency-Key': idempotencyKey },
+      {
+        conversationId,
+        messageInput: { text, photoId, quickReply },
+        'Idempotency-Key': idempotencyKey,
+      },
       { track: false },
     );
     try {

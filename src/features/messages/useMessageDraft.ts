@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { getAccountStorageKey, readStoredJson, useAccount, writeStoredJson } from '@/store';
 
-export type MessageDraft = { text: string; photoFileName?: string };
+type MessageDraft = { text: string; photoFileName?: string };
 
 type MessageDraftHandle = {
   draft: MessageDraft;

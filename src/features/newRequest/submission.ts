@@ -1,12 +1,10 @@
 /** Finds out whether a submitted draft became a request. */
-import { api, type ClientRequest, type RequestInput } from '@/api';
+import { api, MAX_PAGE_SIZE, type ClientRequest, type RequestInput } from '@/api';
 import type { AppThunk } from '@/store';
 import { writeRemoved } from '@/store/writes';
 
 import type { RequestDraft } from './draft';
 import { deleteDraft, readDraft, saveDraft } from './draftStorage';
-
-const MAX_PAGE_SIZE = 100;
 
 export function getPostWriteId(draft: RequestDraft): string {
   return `request:${draft.id}`;
@@ -33,7 +31,7 @@ export function findPostedRequest(
   };
 }
 
-export type SubmissionOutcome = { request: ClientRequest } | { draft: RequestDraft };
+type SubmissionOutcome = { request: ClientRequest } | { draft: RequestDraft };
 
 /** Deletes the stored draft if it was posted, and otherwise makes it editable again. */
 export function resolveSubmission(

@@ -13,7 +13,7 @@ import type { PickedLocation, Pin } from './pickedLocation';
 export type LocationKind = 'area' | 'address' | 'addressWithDetails' | 'origin';
 export type ValidLocation = PickedLocation & { pin: Pin };
 export type LocationField = keyof PickedLocation | 'street' | 'houseNumber';
-export type LocationIssue = { field: LocationField; message: string };
+type LocationIssue = { field: LocationField; message: string };
 
 const TEXT_SCHEMAS = {
   addressText: createRequiredTextSchema(LIMITS.RequestInput.addressText),

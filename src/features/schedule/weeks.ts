@@ -3,7 +3,7 @@ import { addDays } from '@/utils/time';
 export const DAYS_PER_WEEK = 7;
 
 /** Returns the Monday on or before `date`. */
-export function getWeekStart(date: string): string {
+function getWeekStart(date: string): string {
   const daysSinceMonday = (new Date(`${date}T00:00:00Z`).getUTCDay() + 6) % DAYS_PER_WEEK;
   return addDays(date, -daysSinceMonday);
 }
