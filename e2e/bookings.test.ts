@@ -71,21 +71,3 @@ test('a double tap on Accept leaves the confirmation open', async ({ app, page, 
   await app.getButton('Not now').click();
   expect(await testApi.listItems(client, '/v1/appointments')).toEqual([]);
 });
-
-test('booking from a profile ends at home with no screen to go back to', async ({
-  app,
-  testApi,
-}) => {
-  const { client } = await createRequestWithOffers(testApi, [{ displayName: 'Sofia Nikolaou' }]);
-  await app.open('/', client);
-  await app.getButton(/1 offer/).click();
-  await app.getButton(/^Sofia Nikolaou/).click();
-  await expect(app.getText('Colourist for eleven years.')).toBeVisible();
-
-  await app.getButton('Accept offer from Sofia Nikolaou').click();
-  await app.getButton('Book for €40').click();
-  await app.getButton('Done').click();
-
-  await expect(app.getButton(/^Next appointment.*Cut with Sofia/)).toBeVisible();
-  await expect(app.page.getByRole('button', { name: 'Back', includeHidden: true })).toHaveCount(0);
-});

@@ -4,6 +4,9 @@ import { readFileSync } from 'node:fs';
 import type * as Api from '../api/generated';
 import { addDays, getToday, TIME_ZONES, toInstant } from '../utils/time';
 
+/** Jest's servers start at this instant, a Wednesday at 16:00 in Athens, whenever the tests run. */
+export const START_TIME = '2026-11-11T14:00:00Z';
+
 export const CITY_CENTERS = {
   GR: { lat: 37.9755, lng: 23.7348 },
   NL: { lat: 52.3731, lng: 4.8922 },
@@ -45,8 +48,9 @@ export class TestApi {
     this.url = url;
   }
 
-  static async connect(url: string) {
+  static async connect(url: string, startTime?: string) {
     const testApi = new TestApi(url);
+    if (startTime) await testApi.setClock(startTime);
     testApi.moderator = await testApi.signIn('moderator@example.com');
     return testApi;
   }

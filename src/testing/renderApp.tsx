@@ -10,14 +10,19 @@ import { AppProviders } from '@/features/shell/AppProviders';
 import { i18n } from '@/i18n';
 import { sessionEnded, useAppDispatch, type AppDispatch } from '@/store';
 import { ACCOUNT_KEY, TOKEN_KEY } from '@/store/sessionPersistence';
+import { synchronizeClock } from '@/utils/clock';
 
 import { createFakeAdapters } from './fakeAdapters';
-import { TestApi } from './TestApi';
+import { START_TIME, TestApi } from './TestApi';
 
 configure({ asyncUtilTimeout: 15_000 });
 
 const { url, moderator } = JSON.parse(process.env.TEST_API!);
 export const testApi = Object.assign(new TestApi(url), { moderator });
+
+// `getNow` follows the server from its first response on, but tests compute dates before that.
+synchronizeClock(START_TIME);
+beforeEach(() => synchronizeClock(START_TIME));
 
 const routeContext = getMockContext('src/app');
 const dispatchers = new Set<AppDispatch>();

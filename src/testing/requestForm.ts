@@ -19,6 +19,7 @@ import { getStepIndex, type Step } from '@/features/newRequest/steps';
 import { fromSavedLocation } from '@/features/places/pickedLocation';
 import { writeStoredJson } from '@/store';
 
+import { pressControl } from './interactions';
 import { renderApp, testApi } from './renderApp';
 import { CITY_CENTERS, getTomorrow, PHOTO_PATHS } from './TestApi';
 
@@ -29,6 +30,8 @@ jest.mock('expo-location', () => ({
   requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
 }));
+
+export const AACHEN = { lat: 50.7753, lng: 6.0839 };
 
 /** Null denies the location permission. */
 export function setDevicePosition(position: Coordinates | null) {
@@ -80,15 +83,6 @@ export async function openDraft(
   await storeDraft(client, step, overrides);
   await openForm(client);
   return client;
-}
-
-export async function pressControl(name: string | RegExp, role = 'button') {
-  const element = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(element));
-}
-
-export async function enterText(label: string, text: string) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 export async function chooseTime(name: RegExp, time: string) {

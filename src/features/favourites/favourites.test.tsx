@@ -1,36 +1,22 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { ClientRequest, SignedIn, Stylist } from '@/api';
-import { startDevServer, type DevServer } from '@/testing/devServer';
+import { setUpDedicatedServer } from '@/testing/dedicatedServer';
 import { dropResponses, pressTwice } from '@/testing/faults';
 import { pressButton } from '@/testing/interactions';
-import { renderApp } from '@/testing/renderApp';
-import { TestApi } from '@/testing/TestApi';
-import { addDays, TIME_ZONES, toWallClock } from '@/utils/time';
+import { renderApp, testApi } from '@/testing/renderApp';
 
-let server: DevServer;
-let testApi: TestApi;
-let serverTime = new Date().toISOString();
-
-// A visit needs the server's clock moved, which would affect every other file on the shared server.
-beforeAll(async () => {
-  server = await startDevServer({ hasDemoData: false });
-  testApi = await TestApi.connect(server.url);
-});
-
-afterAll(() => server.stop());
+setUpDedicatedServer();
 
 function openScreen(actor: SignedIn, path?: string) {
-  return renderApp({ actor, path, apiUrl: server.url });
+  return renderApp({ actor, path });
 }
 
 async function createVisit() {
   const client = await testApi.createClient();
   const professional = await testApi.createProfessional({ displayName: 'Sofia Nikolaou' });
-  const date = addDays(toWallClock(serverTime, TIME_ZONES.GR).date, 1);
-  const appointment = await testApi.createAppointment(client, professional, { date });
-  serverTime = appointment.end;
-  await testApi.setClock(serverTime);
+  const appointment = await testApi.createAppointment(client, professional);
+  await testApi.setClock(appointment.end);
   return { client, professional, appointment };
 }
 

@@ -1,23 +1,15 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import type { OpenReport, OwnProfile, SignedIn } from '@/api';
-import { startDevServer, type DevServer } from '@/testing/devServer';
-import { renderApp } from '@/testing/renderApp';
-import { TestApi } from '@/testing/TestApi';
+import { setUpDedicatedServer } from '@/testing/dedicatedServer';
+import { pressButton } from '@/testing/interactions';
+import { renderApp, testApi } from '@/testing/renderApp';
 
-let server: DevServer;
-let testApi: TestApi;
-
-// The queue lists the oldest first, so other files' accounts would fill its first page.
-beforeAll(async () => {
-  server = await startDevServer({ hasDemoData: false });
-  testApi = await TestApi.connect(server.url);
-});
-
-afterAll(() => server.stop());
+setUpDedicatedServer();
 
 function openApp(path: string, actor = testApi.moderator!) {
-  return renderApp({ path, actor, apiUrl: server.url });
+  return renderApp({ path, actor });
 }
 
 async function selectOption(name: string | RegExp) {
@@ -67,6 +59,17 @@ describe('a verification', () => {
 
     await screen.findByText('The stylist is verified.');
     expect((await getProfile(professional)).verification).toBe('verified');
+  });
+
+  test('shows its approval on the professional’s open profile', async () => {
+    const professional = await testApi.createProfessional({ verification: 'pending' });
+    await openApp('/profile', professional);
+    await screen.findByText('In review');
+
+    const path = `/v1/moderation/verifications/${professional.user.id}/approve`;
+    await testApi.send(testApi.moderator, 'POST', path);
+
+    expect(await screen.findByText('Verified')).toBeVisible();
   });
 
   test('is not rejected without a reason', async () => {
@@ -121,6 +124,18 @@ describe('a report', () => {
     expect(await findReport(request.id)).toBeUndefined();
   });
 
+  test('is resolved by hiding its item', async () => {
+    const { request } = await createReportedRequest();
+    await openApp('/moderator/queue');
+    await selectOption(/^Reports/);
+    await pressInCard(`report-${request.id}`, 'Hide item');
+    await selectOption('Spam or a scam');
+
+    fireEvent.press(screen.getAllByRole('button', { name: 'Hide item' }).at(-1)!);
+
+    await waitFor(() => expect(screen.queryByTestId(`report-${request.id}`)).toBeNull());
+  });
+
   test('can lead to the suspension of the author', async () => {
     const { request } = await createReportedRequest();
     await openApp('/moderator/queue');
@@ -173,4 +188,29 @@ test('blocking the client of a request lists the block', async () => {
 
   await screen.findByText('Blocked. You can undo this in Settings.');
   expect(await testApi.listItems(professional, '/v1/me/blocks')).toHaveLength(1);
+});
+
+test('blocking from an appointment lists the person in Settings', async () => {
+  const client = await testApi.createClient();
+  const { id } = await testApi.createAppointment(client, await testApi.createProfessional());
+  await openApp(`/appointments/${id}`, client);
+  await pressButton('More options');
+  await pressButton(/^Block Sofia/);
+  await pressButton('Block');
+  await screen.findByText('Blocked. You can undo this in Settings.');
+
+  act(() => router.push('/account/blocks'));
+
+  expect(await screen.findByRole('button', { name: 'Unblock: Sofia Nikolaou' })).toBeVisible();
+});
+
+test('a hidden request leaves an open Nearby list', async () => {
+  const { request, report } = await createReportedRequest();
+  await openApp('/professional/nearby', await testApi.createProfessional());
+  await screen.findByTestId(`request-${request.id}`);
+
+  const path = `/v1/moderation/reports/${report.id}/hide`;
+  await testApi.send(testApi.moderator, 'POST', path, { reason: 'Spam.' });
+
+  await waitFor(() => expect(screen.queryByTestId(`request-${request.id}`)).toBeNull());
 });

@@ -2,14 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { EMPTY_LOCATION } from '@/features/places/pickedLocation';
 import { recordRequests } from '@/testing/faults';
-import {
-  enterText,
-  movePin,
-  openDraft,
-  postRequest,
-  pressControl,
-  setDevicePosition,
-} from '@/testing/requestForm';
+import { enterText, pressControl } from '@/testing/interactions';
+import { movePin, openDraft, postRequest, setDevicePosition } from '@/testing/requestForm';
 
 function openEmptyLocation() {
   return openDraft('where', { location: EMPTY_LOCATION }, 'NL');

@@ -11,8 +11,9 @@ import {
   recordRequests,
   restoreNetwork,
 } from '@/testing/faults';
+import { pressControl } from '@/testing/interactions';
 import { renderApp, testApi } from '@/testing/renderApp';
-import { createPhotoFile, openDraft, pressControl, storeDraft } from '@/testing/requestForm';
+import { createPhotoFile, openDraft, storeDraft } from '@/testing/requestForm';
 import { V1_DRAFT } from '@/testing/v1Draft';
 
 import { getDraftKey, readDraft } from './draftStorage';

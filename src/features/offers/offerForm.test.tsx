@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { RequestInput, SentOffer, SignedIn } from '@/api';
+import { enterText, goOffline, pressButton, pressControl } from '@/testing/interactions';
 import { renderApp, testApi } from '@/testing/renderApp';
 
 async function createRequest(overrides: Partial<RequestInput> = {}) {
@@ -106,4 +107,48 @@ test('a picked start that overlaps an appointment gets a field error', async () 
   expect(
     await screen.findByText('You already have an appointment or blocked time then.'),
   ).toBeVisible();
+});
+
+test('a repeat offer takes two taps from Nearby', async () => {
+  const professional = await testApi.createProfessional();
+  const lastTerms = { priceCents: 2200, durationMin: 30 };
+  await testApi.createOffer(professional, await createRequest(), lastTerms);
+  const request = await createRequest();
+  await renderApp({ path: '/professional/nearby', actor: professional });
+  const card = within(await screen.findByTestId(`request-${request.id}`));
+
+  fireEvent.press(card.getByRole('button', { name: 'Make offer' }));
+  await pressButton('Send offer');
+
+  await card.findByText('Your offer: €22');
+  const [offer] = await testApi.listItems<SentOffer>(professional, '/v1/offers');
+  expect(offer).toMatchObject({ requestId: request.id, ...lastTerms });
+});
+
+test('an edited offer shows its new terms', async () => {
+  const professional = await testApi.createProfessional();
+  const request = await createRequest();
+  await testApi.createOffer(professional, request);
+  await renderApp({ path: `/nearby/${request.id}`, actor: professional });
+  await pressButton('Edit offer');
+  await enterText('Price in euros', '45,50');
+  await enterText('Duration in minutes', '65');
+  showAllTimes();
+  await pressControl('11:30', 'radio');
+
+  await pressButton('Save changes');
+
+  expect(await screen.findByText(/^Tomorrow, 11:30–12:35/)).toBeVisible();
+  expect(screen.getByText('€45.50')).toBeVisible();
+});
+
+test('sending offline is blocked with a toast, and the form keeps its values', async () => {
+  await openForm(await testApi.createProfessional());
+  await enterText('Price in euros', '30');
+  goOffline();
+
+  sendOffer();
+
+  await screen.findByText('You’re offline. Connect to send or change an offer.');
+  expect(screen.getByLabelText('Price in euros')).toHaveDisplayValue('30');
 });

@@ -74,3 +74,14 @@ test('an error response after the form has closed is reported', async () => {
 
   expect(await screen.findByText('Send offer: not completed')).toBeOnTheScreen();
 });
+
+test('a withdrawn offer can be made again', async () => {
+  await openRequest();
+  await sendOffer();
+  await pressButton('Withdraw');
+
+  await pressButton('Withdraw offer');
+
+  await screen.findByText('You withdrew this offer');
+  expect(screen.getByRole('button', { name: 'Make offer' })).toBeVisible();
+});

@@ -3,36 +3,21 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { PublicReview } from '@/api';
 import { getAccountStorageKey } from '@/store';
-import { startDevServer, type DevServer } from '@/testing/devServer';
+import { setUpDedicatedServer } from '@/testing/dedicatedServer';
 import { dropResponses, pressTwice, recordRequests } from '@/testing/faults';
-import { pressButton } from '@/testing/interactions';
-import { renderApp } from '@/testing/renderApp';
-import { TestApi } from '@/testing/TestApi';
-import { addDays, TIME_ZONES, toWallClock } from '@/utils/time';
+import { enterText, pressButton } from '@/testing/interactions';
+import { renderApp, testApi } from '@/testing/renderApp';
 
 const COMMENT = 'Exactly the cut I asked for.';
 
-let server: DevServer;
-let testApi: TestApi;
-let serverTime = new Date().toISOString();
-
-// These tests move the server's clock, which would affect every other file on the shared server.
-beforeAll(async () => {
-  server = await startDevServer({ hasDemoData: false });
-  testApi = await TestApi.connect(server.url);
-});
-
-afterAll(() => server.stop());
+setUpDedicatedServer();
 
 async function createEndedAppointment() {
   const client = await testApi.createClient();
   const professional = await testApi.createProfessional();
-  const date = addDays(toWallClock(serverTime, TIME_ZONES.GR).date, 1);
-  const { id, end } = await testApi.createAppointment(client, professional, { date });
-  serverTime = end;
+  const { id, end } = await testApi.createAppointment(client, professional);
   await testApi.setClock(end);
-  const openAppointment = () =>
-    renderApp({ path: `/appointments/${id}`, actor: client, apiUrl: server.url });
+  const openAppointment = () => renderApp({ path: `/appointments/${id}`, actor: client });
   return { id, client, professional, openAppointment };
 }
 
@@ -100,7 +85,7 @@ describe('a reply', () => {
   test('opens from its inbox item', async () => {
     const { client, professional, review } = await createReview();
     await testApi.send(professional, 'POST', `/v1/reviews/${review.id}/reply`, { text: 'Thanks!' });
-    await renderApp({ path: '/inbox', actor: client, apiUrl: server.url });
+    await renderApp({ path: '/inbox', actor: client });
 
     fireEvent.press(await screen.findByText('Your stylist replied'));
 
@@ -108,10 +93,25 @@ describe('a reply', () => {
     expect(await screen.findByText('Thanks!')).toBeVisible();
   });
 
+  test('replaces the Reply button', async () => {
+    const { professional } = await createReview();
+    await renderApp({
+      path: `/professionals/${professional.user.id}/reviews`,
+      actor: professional,
+    });
+    await pressButton('Reply to Eleni P.');
+    await enterText('Your reply', 'Thank you, Eleni!');
+
+    await pressButton('Post reply');
+
+    await screen.findByText('Thank you, Eleni!');
+    expect(screen.queryByRole('button', { name: 'Reply to Eleni P.' })).toBeNull();
+  });
+
   test('has one sheet after a double press on Reply', async () => {
     const { professional } = await createReview();
     const path = `/professionals/${professional.user.id}/reviews`;
-    await renderApp({ path, actor: professional, apiUrl: server.url });
+    await renderApp({ path, actor: professional });
 
     await pressTwice('Reply to Eleni P.');
 

@@ -1,12 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/testing/interactions';
+import { enterText, pressButton } from '@/testing/interactions';
 import { renderApp, testApi } from '@/testing/renderApp';
 import { createEmailAddress } from '@/testing/TestApi';
-
-async function enterText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function submitChange(newEmail: string, { newCode }: { newCode?: string } = {}) {
   const actor = await testApi.createClient();

@@ -5,6 +5,7 @@ import { getErrorMessage } from '@/api';
 import { recordRequests, replaceResponses, restoreNetwork } from '@/testing/faults';
 import { pressButton } from '@/testing/interactions';
 import { renderApp, testApi } from '@/testing/renderApp';
+import { START_TIME } from '@/testing/TestApi';
 
 jest.mock('@/config', () => ({ APP_VERSION: '1.2.3' }));
 jest.mock('expo-linking', () => ({
@@ -39,7 +40,7 @@ describe('a newer server', () => {
 
   test('can send an unknown kind of notification', async () => {
     const item = { id: '1', kind: 'gift_card', title: 'A gift', body: 'For you', isRead: true };
-    const items = [{ ...item, createdAt: new Date().toISOString() }];
+    const items = [{ ...item, createdAt: START_TIME }];
     replaceResponses('GET /v1/notifications', { items, nextCursor: null });
 
     await openApp('/inbox');

@@ -7,6 +7,7 @@ import { getAccountStorageKey } from '@/store';
 import { renderApp, testApi } from '@/testing/renderApp';
 import { CAPTURE_TIME, loadStorageV1, STORED_IDS } from '@/testing/storageV1';
 import { getTomorrow } from '@/testing/TestApi';
+import { synchronizeClock } from '@/utils/clock';
 import { addDays } from '@/utils/time';
 
 const UNREACHABLE_URL = `${testApi.url}/socket.io/unreachable`;
@@ -90,6 +91,7 @@ describe('the copy that version 1 stored, offline', () => {
   // A response's `Date` header would move the clock forward again.
   beforeEach(() => {
     jest.spyOn(Date, 'now').mockReturnValue(CAPTURE_TIME);
+    synchronizeClock(new Date(CAPTURE_TIME).toISOString());
     jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('Network unreachable'));
   });
   afterEach(() => jest.restoreAllMocks());

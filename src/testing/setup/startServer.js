@@ -1,8 +1,10 @@
 const { startDevServer } = require('../devServer');
-const { TestApi } = require('../TestApi');
+const { START_TIME, TestApi } = require('../TestApi');
 
 // All workers share one moderator session, because sign-in codes are rate-limited per address.
 module.exports = async function startServer() {
   globalThis.devServer = await startDevServer({ hasDemoData: false });
-  process.env.TEST_API = JSON.stringify(await TestApi.connect(globalThis.devServer.url));
+  process.env.TEST_API = JSON.stringify(
+    await TestApi.connect(globalThis.devServer.url, START_TIME),
+  );
 };

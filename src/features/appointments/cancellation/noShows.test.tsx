@@ -1,22 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { AppointmentDetail, SignedIn } from '@/api';
-import { startDevServer, type DevServer } from '@/testing/devServer';
+import { setUpDedicatedServer } from '@/testing/dedicatedServer';
 import { dropResponses, pressTwice } from '@/testing/faults';
 import { pressButton } from '@/testing/interactions';
-import { renderApp } from '@/testing/renderApp';
-import { TestApi } from '@/testing/TestApi';
+import { renderApp, testApi } from '@/testing/renderApp';
 
-let server: DevServer;
-let testApi: TestApi;
-
-// These tests move the server's clock and read the moderation queue, so they need their own server.
-beforeAll(async () => {
-  server = await startDevServer({ hasDemoData: false });
-  testApi = await TestApi.connect(server.url);
-});
-afterEach(() => testApi.setClock(new Date()));
-afterAll(() => server.stop());
+setUpDedicatedServer();
 
 async function createEndedAppointment() {
   const client = await testApi.createClient();
@@ -27,7 +17,7 @@ async function createEndedAppointment() {
 }
 
 function openScreen(actor: SignedIn, path: string) {
-  return renderApp({ path, actor, apiUrl: server.url });
+  return renderApp({ path, actor });
 }
 
 function reportNoShow(actor: SignedIn, path: string) {
