@@ -8,7 +8,8 @@ export const TIME_ZONES = { GR: 'Europe/Athens', NL: 'Europe/Amsterdam' } as con
 type WallClock = { date: string; time: string };
 
 export const MS_PER_MINUTE = 60_000;
-export const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
+export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
+export const MS_PER_DAY = 24 * MS_PER_HOUR;
 
 const formatsByTimeZone: Record<string, Intl.DateTimeFormat> = {};
 

@@ -6,10 +6,8 @@ import { View } from 'react-native';
 import type { QueueCounts } from '@/api';
 import { Badge, Card, Icon, Text } from '@/components';
 import { useFormatters } from '@/i18n';
-import { MS_PER_DAY, MS_PER_MINUTE } from '@/utils/time';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@/utils/time';
 import { useNow } from '@/utils/useNow';
-
-const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 
 type Age = { unit: 'minutes' | 'hours' | 'days'; count: number };
 

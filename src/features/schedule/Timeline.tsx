@@ -5,7 +5,7 @@ import { View, type DimensionValue } from 'react-native';
 import type { GapEntry, ScheduleDay, Travel } from '@/api';
 import { CompactText, Icon, Text } from '@/components';
 import { useFormatters } from '@/i18n';
-import { MS_PER_MINUTE } from '@/utils/time';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@/utils/time';
 import { useNow } from '@/utils/useNow';
 
 import { AppointmentBlock, BusyPeriodBlock, GapBlock } from './TimelineBlocks';
@@ -13,7 +13,6 @@ import {
   buildTimelineRows,
   isAllDay,
   listHourMarks,
-  MS_PER_HOUR,
   overlapsBusyPeriod,
   type Entry,
   type TimelineRow,

@@ -15,11 +15,10 @@ import {
   type PickedLocation,
 } from '@/features/places/pickedLocation';
 import { getNow } from '@/utils/clock';
-import { addDays, MS_PER_DAY, parseAsUtc, toInstant, toWallClock } from '@/utils/time';
+import { addDays, MS_PER_DAY, MS_PER_HOUR, parseAsUtc, toInstant, toWallClock } from '@/utils/time';
 import { createTextSchema } from '@/utils/validation';
 
 import type { BusyPeriodParams } from './navigation';
-import { MS_PER_HOUR } from './timelineRows';
 
 const MIDNIGHT = '00:00';
 const LAST_MINUTE = '23:59';

@@ -2,15 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { BusyPeriodDetail, SentOffer, SignedIn, WorkingHours } from '@/api';
 import { dropResponses, pressTwice, restoreNetwork } from '@/testing/faults';
+import { pressControl } from '@/testing/interactions';
 import { renderApp, testApi } from '@/testing/renderApp';
 import { addDays, getToday, TIME_ZONES } from '@/utils/time';
 
 const TOMORROW = addDays(getToday(TIME_ZONES.GR), 1);
-
-async function pressControl(name: string | RegExp, role = 'button') {
-  const [control] = await screen.findAllByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
 
 async function openDay(actor: SignedIn, date: string) {
   await renderApp({ path: '/professional/calendar', actor });

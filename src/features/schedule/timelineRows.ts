@@ -1,8 +1,7 @@
 /** Lays a day out as consecutive rows, so that a row can grow with its text and keep the order. */
 import type { ScheduledAppointmentEntry, BusyPeriodEntry, GapEntry, ScheduleDay } from '@/api';
-import { MS_PER_MINUTE } from '@/utils/time';
+import { MS_PER_HOUR } from '@/utils/time';
 
-export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 /** The drawn length of a busy period that continues from or into another day. */
 const OPEN_ENDED_DURATION_MS = 2 * MS_PER_HOUR;
 
