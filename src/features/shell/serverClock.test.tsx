@@ -4,14 +4,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { setUpDedicatedServer } from '@/testing/dedicatedServer';
 import { pressButton, pressControl } from '@/testing/interactions';
 import { renderApp, testApi } from '@/testing/renderApp';
-import { MS_PER_MINUTE } from '@/utils/time';
+import { MS_PER_HOUR } from '@/utils/time';
 
 setUpDedicatedServer();
 
 test('a reminder in the inbox opens its appointment', async () => {
   const client = await testApi.createClient();
   const { start } = await testApi.createAppointment(client, await testApi.createProfessional());
-  await testApi.setClock(new Date(Date.parse(start) - 120 * MS_PER_MINUTE));
+  await testApi.setClock(new Date(Date.parse(start) - 2 * MS_PER_HOUR));
   await renderApp({ path: '/inbox', actor: client });
 
   await pressControl(/Your appointment is coming up/);
