@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
 import { api, type Account, type SignedIn } from '@/api';
+import '@/testing/asyncTimeout';
 import { createFakeAdapters } from '@/testing/fakeAdapters';
 
 import { accountUpdated, sessionEnded, sessionStarted } from './session';

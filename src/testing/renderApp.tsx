@@ -1,7 +1,7 @@
 import { getMockContext } from 'expo-router/testing-library';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, configure, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 
 import type { DeviceAdapters } from '@/adapters';
@@ -12,10 +12,9 @@ import { sessionEnded, useAppDispatch, type AppDispatch } from '@/store';
 import { ACCOUNT_KEY, TOKEN_KEY } from '@/store/sessionPersistence';
 import { synchronizeClock } from '@/utils/clock';
 
+import './asyncTimeout';
 import { createFakeAdapters } from './fakeAdapters';
 import { START_TIME, TestApi } from './TestApi';
-
-configure({ asyncUtilTimeout: 15_000 });
 
 const { url, moderator } = JSON.parse(process.env.TEST_API!);
 export const testApi = Object.assign(new TestApi(url), { moderator });

@@ -10,6 +10,7 @@ import type { Role } from '@/api';
 import { createStore } from '@/store/store';
 import { ThemeProvider } from '@/theme';
 
+import './asyncTimeout';
 import { createFakeAdapters } from './fakeAdapters';
 
 const API_URL = 'http://127.0.0.1';
