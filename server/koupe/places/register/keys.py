@@ -7,7 +7,6 @@ from koupe.places.spelling import compute_literal_key
 
 # Costs are on the scale of `koupe.places.vocabulary`.
 PREFIX_COST = 0.4
-TYPING_ERROR_COST = 1.0
 MIN_ERROR_LENGTH = 3
 MAX_ERROR_LENGTH = 50
 

@@ -7,10 +7,11 @@ from rapidfuzz import fuzz
 
 from koupe.geometry import Position, compute_distance_km
 from koupe.places.register.doors import Door, find_door_by_suffix, find_doors
-from koupe.places.register.keys import TYPING_ERROR_COST, split_name
+from koupe.places.register.keys import split_name
 from koupe.places.register.parsing import HouseNumber, Parse, list_parses
 from koupe.places.register.reader import Register
 from koupe.places.register.streets import Street, find_streets_by_name, find_streets_by_postcode
+from koupe.places.vocabulary import TYPING_ERROR_COST
 
 NO_TOWN_COST = 0.25
 UNKNOWN_SUFFIX_COST = 0.3

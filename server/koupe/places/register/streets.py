@@ -10,9 +10,10 @@ from sqlalchemy import ColumnElement, Row, case, func, select
 from koupe.geometry import Position, build_distance_order
 from koupe.places.name_index import PARTICLES
 from koupe.places.register import tables
-from koupe.places.register.keys import PREFIX_COST, TYPING_ERROR_COST, list_edits
+from koupe.places.register.keys import PREFIX_COST, list_edits
 from koupe.places.register.reader import Register
 from koupe.places.register.towns import Town
+from koupe.places.vocabulary import TYPING_ERROR_COST
 
 OTHER_WORDS_COST = 0.5
 MIN_KEY_LENGTH = 3

@@ -8,11 +8,11 @@ from dataclasses import dataclass
 from sqlalchemy import Connection, select
 
 from koupe.places.dataset import load_postcodes
+from koupe.places.name_index import ALIAS_COST
 from koupe.places.register import tables
-from koupe.places.register.keys import PREFIX_COST, TYPING_ERROR_COST, compute_name_key, list_edits
-from koupe.places.vocabulary import SortedKeys
+from koupe.places.register.keys import PREFIX_COST, compute_name_key, list_edits
+from koupe.places.vocabulary import TYPING_ERROR_COST, SortedKeys
 
-ALIAS_COST = 0.2
 MUNICIPALITY_COST = 0.3
 MIN_PREFIX_LENGTH = 2
 MAX_TOWN_COUNT = 30
