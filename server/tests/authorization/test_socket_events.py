@@ -59,6 +59,7 @@ RECIPIENTS = {
         "notification:new": {"accepted"},
         "push": {"accepted"},
     },
+    "save_working_hours": {"schedule:changed": {"offerer"}},
     "submit_verification": {
         "profile:changed": {"unverified"},
         "moderation:changed": {"moderator"},

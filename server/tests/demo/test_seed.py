@@ -6,6 +6,7 @@ from dev.demo.seed import DEMO_LOGINS, seed_demo_data
 from tests.support.api import start_test_api
 from tests.support.factories import CENTERS, Actor, read_json
 from tests.support.sign_in import sign_in
+from tests.support.statistics import get_statistics
 
 # In Athens and Amsterdam these fall on either side of midnight, and of 13:00.
 SEED_TIMES = ["2027-03-27T22:30Z", "2027-10-31T11:30Z"]
@@ -133,3 +134,16 @@ def test_professional_is_invited_by_a_returning_client(actors, country):
 
     assert first_request["isDirect"]
     assert first_request["returningClientName"]
+
+
+@EACH_COUNTRY
+def test_professional_has_every_result(actors, country):
+    statistics = get_statistics(actors[f"professional.{country}"])
+
+    assert [name for name, value in statistics.items() if not value] == []
+
+
+@EACH_COUNTRY
+@pytest.mark.parametrize("name", ["salonName", "spokenLanguages", "priceRecord"])
+def test_profile_has_its_optional_details(actors, country, name):
+    assert read_json(actors[f"professional.{country}"].get("/me/profile"))[name]

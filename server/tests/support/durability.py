@@ -106,9 +106,14 @@ def list_users_with_lost_emails(load):
     return [
         actor.id
         for actor in load.clients + load.professionals
-        if len({item.get_content() for item in load.server.smtp_server.list_messages(actor.email)})
+        if len(_collect_email_texts(load, actor))
         != len(select_values(load.server, query, actor.id))
     ]
+
+
+def _collect_email_texts(load, actor):
+    messages = load.server.smtp_server.list_messages(actor.email)
+    return {message.get_body(["plain"]).get_content() for message in messages}
 
 
 def list_integrity_errors(load):
