@@ -1798,6 +1798,8 @@ export type AppointmentDetail = {
   priceCents: number;
   /** The message of the accepted offer. */
   message: string | null;
+  /** True if a moderator has hidden that message. */
+  isMessageHidden: boolean;
   start: string;
   end: string;
   /** The start before the latest reschedule. */

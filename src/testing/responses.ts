@@ -113,6 +113,7 @@ export function buildAppointment(overrides: Partial<Api.AppointmentDetail> = {})
     country: 'GR',
     status: 'scheduled',
     message: null,
+    isMessageHidden: false,
     previousStart: null,
     rescheduleProposal: null,
     cancelledBy: null,

@@ -198,6 +198,7 @@ def _build_detail(
         service_type=appointment.service_type,
         price_cents=appointment.price_cents,
         message=None if is_offer_hidden else appointment.message,
+        is_message_hidden=is_offer_hidden and appointment.message is not None,
         start=appointment.start,
         end=appointment.end,
         previous_start=appointment.previous_start,

@@ -90,6 +90,7 @@ class AppointmentDetail(Schema):
     service_type: ServiceType
     price_cents: int
     message: str | None = Field(description="The message of the accepted offer.")
+    is_message_hidden: bool = Field(description="True if a moderator has hidden that message.")
     start: datetime
     end: datetime
     previous_start: datetime | None = Field(description="The start before the latest reschedule.")

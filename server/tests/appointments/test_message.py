@@ -23,4 +23,5 @@ def test_hiding_the_offer_hides_the_message(api, client, professional):
 
     apply_decision(create_moderator(api), f"reports/{report['id']}/hide")
 
-    assert reload_appointment(client, appointment)["message"] is None
+    reloaded = reload_appointment(client, appointment)
+    assert (reloaded["message"], reloaded["isMessageHidden"]) == (None, True)

@@ -12,3 +12,9 @@ test('it shows the message of the accepted offer', () => {
 
   expect(screen.getByText('“Without washing.”')).toBeVisible();
 });
+
+test('it labels a message that a moderator has hidden', () => {
+  renderComponent(<AgreementCard appointment={buildAppointment({ isMessageHidden: true })} />);
+
+  expect(screen.getByText(/^A moderator hid/)).toBeVisible();
+});

@@ -54,6 +54,9 @@ export function AgreementCard({ appointment }: { appointment: AppointmentDetail 
         </Text>
       </View>
       {message && <Text variant="bodyLarge">{t('quote', { text: message })}</Text>}
+      {appointment.isMessageHidden && (
+        <Text color="textSecondary">{t('agreement.hiddenMessage')}</Text>
+      )}
       {request && <RequestSection request={request} />}
     </Card>
   );

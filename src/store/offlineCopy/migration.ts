@@ -85,6 +85,7 @@ function migrateAppointment(appointment: V1.AppointmentDetail): Api.AppointmentD
     request: appointment.request && migrateRequestSummary(appointment.request),
     review: appointment.review && { ...appointment.review, reply: null },
     message: null,
+    isMessageHidden: false,
     previousStart: null,
     rescheduleProposal: null,
     disputeDeadline: null,
