@@ -9,6 +9,7 @@ function buildOffer(id: string, overrides: Overrides = {}) {
   return {
     id,
     status: 'pending',
+    actions: ['accept'],
     priceCents: 4000,
     durationMin: 60,
     proposedStart: '2027-01-16T09:00:00Z',
@@ -35,6 +36,12 @@ describe('sortOffers', () => {
     const offers = [buildOffer('second', second), buildOffer('first', first)];
 
     expect(listIds(sortOffers(offers, sort))).toEqual(['first', 'second']);
+  });
+
+  test('puts last an offer that can no longer be accepted', () => {
+    const offers = [buildOffer('passed', { priceCents: 900, actions: [] }), buildOffer('open')];
+
+    expect(listIds(sortOffers(offers, 'price'))).toEqual(['open', 'passed']);
   });
 });
 

@@ -31,11 +31,12 @@ const COST_FUNCTIONS: Record<Metric, (offer: ReceivedOffer) => number> = {
   completed: ({ professional }) => -professional.completedCount,
 };
 
-/** An accepted offer comes first, and the price breaks ties. */
+/** An accepted offer comes first, then those that can be accepted. The price breaks ties. */
 export function sortOffers(offers: ReceivedOffer[], sort: OfferSort): ReceivedOffer[] {
   return [...offers].sort(
     (a, b) =>
       Number(b.status === 'accepted') - Number(a.status === 'accepted') ||
+      Number(b.actions.includes('accept')) - Number(a.actions.includes('accept')) ||
       COMPARATORS[sort](a, b) ||
       COMPARATORS.price(a, b),
   );
