@@ -9,7 +9,7 @@ function listOfferTags(requestId: string | undefined): Tag[] {
 
 export const offerRules: CacheRules = {
   queries: {
-    getOfferOptions: ['Schedule'],
+    getOfferOptions: ({ requestId }) => ['Schedule', { type: 'Request', id: requestId }],
     listReceivedOfferPages: ({ requestId }) => [{ type: 'ReceivedOfferList', id: requestId }],
     listSentOfferPages: ['SentOfferList'],
   },

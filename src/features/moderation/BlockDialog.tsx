@@ -8,6 +8,7 @@ import { useAccount } from '@/store';
 
 const EFFECTS = [
   { name: 'offers', icon: 'tag-off-outline' },
+  { name: 'messages', icon: 'message-off-outline' },
   { name: 'appointments', icon: 'calendar-check-outline' },
   { name: 'undo', icon: 'cog-outline' },
 ] as const;

@@ -69,12 +69,13 @@ describe('editing without offers', () => {
   });
 });
 
-test('a note is added to a request with offers', async () => {
+test('a note is added once after a double press and a lost response', async () => {
   const { client, request, path } = await createRequestWithOffers(testApi, [THREE_OFFERS[0]]);
   await renderApp({ actor: client, path: `${path}/edit` });
   fireEvent.changeText(await screen.findByLabelText('Note'), 'It was bleached in May.');
+  dropResponses('PATCH /v1/requests/*', 1);
 
-  await pressButton('Add to request');
+  await pressTwice('Add to request');
 
   await screen.findByText(UPDATED);
   expect((await getRequest(client, request.id)).notes).toEqual(['It was bleached in May.']);

@@ -29,7 +29,10 @@ type RatingSheetProps = { appointment: AppointmentDetail; onClose: () => void };
 
 type RatingFormProps = RatingSheetProps & RatingDraftStorage & { initialDraft: RatingDraft };
 
-function getClosedReason({ status, review }: AppointmentDetail): 'cancelled' | 'rated' | 'closed' {
+type ClosedReason = 'disputable' | 'cancelled' | 'rated' | 'closed';
+
+function getClosedReason({ status, review, actions }: AppointmentDetail): ClosedReason {
+  if (actions.includes('dispute')) return 'disputable';
   if (status === 'cancelled') return 'cancelled';
   return review ? 'rated' : 'closed';
 }

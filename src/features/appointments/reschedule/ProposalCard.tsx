@@ -2,15 +2,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { api, useWrite, type AppointmentDetail, type ProposalDetail } from '@/api';
+import {
+  api,
+  getErrorCode,
+  useErrorToast,
+  useWrite,
+  type AppointmentDetail,
+  type ProposalDetail,
+} from '@/api';
 import { Button, Card, Text } from '@/components';
 import { useFormatters } from '@/i18n';
+import { useToast } from '@/store';
 
 import { getOtherPartyFirstName } from '../appointmentText';
 import { OverlapNotice } from '../OverlapNotice';
 import { usePartyRole } from '../usePartyRole';
 
 import { StartChange } from './StartChange';
+import { useConflictMessage } from './useConflictMessage';
 import { useOpenRescheduleSheet } from './useOpenRescheduleSheet';
 
 const ENDPOINTS = {
@@ -24,6 +33,9 @@ type AnswerButtonProps = { proposalId: string; action: ProposalDetail['actions']
 function AnswerButton({ proposalId, action }: AnswerButtonProps): ReactElement {
   const { t } = useTranslation('reschedules');
   const [sendAnswer] = ENDPOINTS[action].useMutation();
+  const showToast = useToast();
+  const showErrorToast = useErrorToast();
+  const conflictMessage = useConflictMessage();
   const label = t(`answers.${action}.label`);
   const answer = useWrite({
     id: `proposal:${proposalId}:${action}`,
@@ -31,6 +43,10 @@ function AnswerButton({ proposalId, action }: AnswerButtonProps): ReactElement {
     successMessage: t(`answers.${action}.done`),
     send: async (_input: void, idempotencyKey) => {
       await sendAnswer({ proposalId, 'Idempotency-Key': idempotencyKey }).unwrap();
+    },
+    onError: (error) => {
+      if (getErrorCode(error) === 'professional_unavailable') showToast(conflictMessage, 'error');
+      else showErrorToast(error);
     },
   });
   return (

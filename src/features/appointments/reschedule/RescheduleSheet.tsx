@@ -26,6 +26,7 @@ import { usePartyRole } from '../usePartyRole';
 
 import { StartChange } from './StartChange';
 import { StartPicker } from './StartPicker';
+import { useConflictMessage } from './useConflictMessage';
 
 const schema = z.object({
   start: z.pipe(
@@ -68,6 +69,8 @@ export function RescheduleSheet({
   });
   const { dirtyFields } = form.formState;
   const { field, fieldState } = useController({ control: form.control, name: 'start' });
+  const conflictMessage = useConflictMessage();
+  const hasConflict = fieldState.error?.type === 'schedule_conflict';
   const proposal = useFormWrite(form, {
     id: `reschedule:${appointmentId}`,
     label: t('sheet.title'),
@@ -119,7 +122,7 @@ export function RescheduleSheet({
 
   const footer = (
     <View className="gap-2">
-      <FieldError message={fieldState.error?.message} />
+      <FieldError message={hasConflict ? conflictMessage : fieldState.error?.message} />
       {field.value && !isClosed && <StartChange appointment={appointment} newStart={field.value} />}
       <Button
         label={t('sheet.submit', { name })}

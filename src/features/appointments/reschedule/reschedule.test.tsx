@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import type { SignedIn } from '@/api';
 import { getFormatters } from '@/i18n';
 import { dropResponses, pressTwice } from '@/testing/faults';
 import { pressButton } from '@/testing/interactions';
@@ -21,12 +22,17 @@ async function openSheet() {
   return { ...booking, firstStart };
 }
 
-async function openReceivedProposal() {
+function blockDay(professional: SignedIn, start: Date) {
+  const end = new Date(start.getTime() + MS_PER_DAY);
+  return testApi.send(professional, 'POST', '/v1/me/busy-periods', { start, end });
+}
+
+async function openProposal(viewer: 'client' | 'professional' = 'professional') {
   const { client, professional, appointment, path } = await createBooking();
   const start = new Date(Date.parse(appointment.start) + 2 * MS_PER_DAY);
   await testApi.send(client, 'POST', `/v1${path}/reschedule-proposals`, { start });
-  const { adapters } = await renderApp({ path, actor: professional });
-  return { adapters, start };
+  const { adapters } = await renderApp({ path, actor: { client, professional }[viewer] });
+  return { adapters, professional, start };
 }
 
 test('a double press with a lost response makes one proposal', async () => {
@@ -59,7 +65,7 @@ test('a cancellation disables the open sheet', async () => {
 });
 
 test('accepting with a lost response shows the new start', async () => {
-  const { start } = await openReceivedProposal();
+  const { start } = await openProposal();
   dropResponses('POST /v1/reschedule-proposals/*/accept', 1);
 
   await pressTwice('Accept new time');
@@ -69,7 +75,7 @@ test('accepting with a lost response shows the new start', async () => {
 });
 
 test('after a move the device calendar gets the new start', async () => {
-  const { adapters, start } = await openReceivedProposal();
+  const { adapters, start } = await openProposal();
   await pressButton('Accept new time');
   await screen.findByText(/that entry stays until you delete it/);
 
@@ -79,8 +85,41 @@ test('after a move the device calendar gets the new start', async () => {
   expect(adapters.calendar.addEvent).toHaveBeenCalledWith(expect.objectContaining({ start }));
 });
 
+test.each([
+  { action: 'decline', viewer: 'professional', button: 'Decline', message: /^Declined/ },
+  { action: 'withdraw', viewer: 'client', button: 'Withdraw', message: /^Withdrawn/ },
+] as const)('$action succeeds with one key', async ({ action, viewer, button, message }) => {
+  await openProposal(viewer);
+  const requests = dropResponses(`POST /v1/reschedule-proposals/*/${action}`, 1);
+
+  await pressTwice(button);
+
+  await screen.findByText(message);
+  const keys = requests.map(({ headers }) => headers.get('Idempotency-Key'));
+  expect(keys).toEqual([expect.any(String), keys[0]]);
+});
+
+test('a client who proposes a time that was just taken is asked for another', async () => {
+  const { professional, appointment } = await openSheet();
+  fireEvent.press(screen.getAllByRole('radio', { name: /^\d\d:\d\d$/ }).at(-1)!);
+  await blockDay(professional, new Date(appointment.end));
+
+  await pressButton('Ask Sofia');
+
+  expect(await screen.findByText('That time is no longer free. Suggest another.')).toBeVisible();
+});
+
+test('a professional who accepts a time that they have blocked is told so', async () => {
+  const { professional, start } = await openProposal();
+  await blockDay(professional, start);
+
+  await pressButton('Accept new time');
+
+  expect(await screen.findByText(/^You already have an appointment or blocked/)).toBeVisible();
+});
+
 test('declining offers the Move button again', async () => {
-  await openReceivedProposal();
+  await openProposal();
 
   await pressButton('Decline');
 

@@ -1,0 +1,52 @@
+/** The open offer form when the client edits the request. */
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import type { RequestUpdate, SentOffer } from '@/api';
+import { pressButton } from '@/testing/interactions';
+import { getTomorrow } from '@/testing/TestApi';
+import { renderApp, testApi } from '@/testing/renderApp';
+import { addDays } from '@/utils/time';
+
+const DESCRIPTION = 'Balayage for four.';
+
+async function editRequestAfterPricing(changes: RequestUpdate) {
+  const client = await testApi.createClient();
+  const professional = await testApi.createProfessional();
+  const request = await testApi.createRequest(client);
+  await renderApp({ path: `/nearby/${request.id}/offer`, actor: professional });
+  fireEvent.changeText(await screen.findByLabelText('Price in euros'), '25');
+  await testApi.send(client, 'PATCH', `/v1/requests/${request.id}`, changes);
+  await screen.findByText('The client has just changed this request.');
+  return {
+    listOffers: () => testApi.listItems<SentOffer>(client, `/v1/requests/${request.id}/offers`),
+  };
+}
+
+async function reviewRequest() {
+  await pressButton('See what it asks for now');
+  const sheet = await screen.findByLabelText(/^Cut · /);
+  fireEvent.press(within(sheet).getByRole('button', { name: 'Close' }));
+}
+
+test('sending shows the edited request instead of making the offer', async () => {
+  const { listOffers } = await editRequestAfterPricing({ description: DESCRIPTION });
+
+  await pressButton('Send offer');
+
+  await screen.findByText(DESCRIPTION);
+  expect(await listOffers()).toEqual([]);
+});
+
+test('after a review, the offer is made for the edited date', async () => {
+  const date = addDays(getTomorrow(), 1);
+  const { listOffers } = await editRequestAfterPricing({ date });
+  await reviewRequest();
+  fireEvent.press(await screen.findByRole('radio', { name: /^10:00/, checked: false }));
+
+  await pressButton('Send offer');
+
+  await screen.findByText('Offer sent');
+  expect(await listOffers()).toMatchObject([
+    { priceCents: 2500, proposedStart: expect.stringContaining(date) },
+  ]);
+});
