@@ -25,6 +25,7 @@ from koupe.offers.models import Offer
 from koupe.quotas import service as quotas
 from koupe.requests.matching import get_visible_request
 from koupe.requests.models import Request
+from koupe.reschedules.models import RescheduleProposal
 from koupe.uploads.models import UploadPurpose
 from koupe.uploads.service import attach_upload
 from koupe.users.models import User
@@ -171,6 +172,24 @@ def _add_opening_line(
         lines.add_appointment_line(transaction, appointment, LineKind.CANCELLED, role=role)
     else:
         lines.add_appointment_line(transaction, appointment, LineKind.BOOKED, role=Role.CLIENT)
+        _add_pending_proposal_line(transaction, appointment)
+
+
+def _add_pending_proposal_line(transaction: Transaction, appointment: Appointment) -> None:
+    proposal = transaction.session.scalar(
+        select(RescheduleProposal).where(
+            RescheduleProposal.appointment_id == appointment.id,
+            RescheduleProposal.is_pending(transaction.now),
+        )
+    )
+    if proposal:
+        lines.add_appointment_line(
+            transaction,
+            appointment,
+            LineKind.RESCHEDULE_PROPOSED,
+            role=proposal.proposed_by,
+            start=proposal.start,
+        )
 
 
 def _require_writable(transaction: Transaction, state: ConversationState) -> None:

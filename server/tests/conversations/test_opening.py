@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.appointments import create_proposal
 from tests.support.conversations import (
     create_message,
     list_messages,
@@ -37,6 +38,16 @@ def test_conversation_from_an_offer_starts_with_that_offer(api, pair):
 
     [message] = list_messages(pair.client, conversation)
     assert (message["line"]["kind"], message["line"]["priceCents"]) == ("offer_sent", 4800)
+
+
+def test_conversation_from_an_appointment_starts_with_its_pending_proposal(client, professional):
+    appointment = create_appointment(client, professional)
+    create_proposal(professional, appointment, "2027-01-14T10:00+02:00")
+
+    conversation = open_conversation(client, appointment["requestId"])
+
+    kinds = [message["line"]["kind"] for message in list_messages(client, conversation)]
+    assert kinds == ["booked", "reschedule_proposed"]
 
 
 def test_professional_defaults_to_the_booked_one(api):

@@ -1,5 +1,5 @@
 /** The open offer form when the client edits the request. */
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { RequestUpdate, SentOffer } from '@/api';
 import { pressButton } from '@/testing/interactions';
@@ -24,8 +24,8 @@ async function editRequestAfterPricing(changes: RequestUpdate) {
 
 async function reviewRequest() {
   await pressButton('See what it asks for now');
-  const sheet = await screen.findByLabelText(/^Cut · /);
-  fireEvent.press(within(sheet).getByRole('button', { name: 'Close' }));
+  // The mock of the bottom sheet does not report its closing.
+  fireEvent(await screen.findByRole('heading', { name: /^Cut · / }), 'close');
 }
 
 test('sending shows the edited request instead of making the offer', async () => {

@@ -32,7 +32,7 @@ async function selectOption(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
-test('a moderator decides a dispute from the queue', async () => {
+test('a moderator decides a dispute after a double press and a lost response', async () => {
   const { client, professional, path } = await createEndedAppointment();
   await reportNoShow(professional, path);
   await sendDispute(client, path, 'She cut my hair.');
@@ -41,8 +41,9 @@ test('a moderator decides a dispute from the queue', async () => {
   await screen.findByText('“She cut my hair.”');
   await pressButton('Decide');
   await selectOption(/^It took place/);
+  dropResponses('POST /v1/moderation/disputes/*/decide', 1);
 
-  await pressButton('Confirm decision');
+  await pressTwice('Confirm decision');
 
   await screen.findByText('The dispute is decided');
   expect(await testApi.send(client, 'GET', `/v1${path}`)).toMatchObject({ status: 'completed' });
