@@ -15,7 +15,6 @@ export const offerRules: CacheRules = {
   },
   mutations: {
     createOffer: ({ requestId }) => listOfferTags(requestId),
-    markOffersSeen: ['RequestList'],
     updateOffer: (_arg, offer) => listOfferTags(offer?.requestId),
     withdrawOffer: (_arg, offer) => listOfferTags(offer?.requestId),
   },
