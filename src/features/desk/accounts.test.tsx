@@ -53,5 +53,5 @@ test('withdrawing a verification changes the status', async () => {
 
   await applyDecision('Withdraw verification', 'The licence isn’t valid');
 
-  expect(await screen.findByText('Verification refused')).toBeOnTheScreen();
+  expect(await screen.findByText('Refused or withdrawn')).toBeOnTheScreen();
 });

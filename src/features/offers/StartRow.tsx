@@ -59,7 +59,7 @@ export function StartRow({
       <Text variant="caption" color="textSecondary" className="grow basis-24">
         {describeReason()}
       </Text>
-      {isBest && <Badge tone="success" label={t('slot.bestFit')} />}
+      {isBest && reason !== 'outside_hours' && <Badge tone="success" label={t('slot.bestFit')} />}
     </Pressable>
   );
 }
