@@ -46,9 +46,10 @@ test('past and cancelled bookings', async ({ app, page, testApi, t, capture }) =
   await expect(app.getText(t('offers:statusMessages.appointmentCompleted'))).toBeVisible();
   await capture('my-offers-after-booking');
   await app.openTab(t('tabs.calendar'));
+  await app.getButton(t('schedule:showList')).click();
   await page.getByRole('radio', { name: t('appointments:calendar.past') }).click();
   await capture('calendar-cancelled-ahead');
-  await app.open('/client/requests', client);
+  await app.open('/earlier-requests', client);
   await expect(app.getText(t('requests:statuses.appointmentEnded'))).toBeVisible();
   await capture('my-requests-past-visit');
 });

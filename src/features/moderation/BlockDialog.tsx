@@ -57,7 +57,7 @@ export function BlockDialog({
       onConfirm={blocking.run}
       onDismiss={onClose}
     >
-      <View className="gap-2.5 rounded-tile bg-surface-variant p-3">
+      <View className="gap-2.5 py-1">
         {EFFECTS.map((effect) => (
           <View key={effect.name} className="flex-row items-center gap-2.5">
             <Icon name={effect.icon} color="textSecondary" />

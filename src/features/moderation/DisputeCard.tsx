@@ -85,7 +85,7 @@ export const DisputeCard = memo(function DisputeCard({
       <Statement dispute={dispute} role={isOpenedByClient ? 'client' : 'professional'} />
       <View className="flex-row flex-wrap gap-2">
         <Button
-          variant="tonal"
+          variant="text"
           size="small"
           icon="message-text-outline"
           label={t('queue.conversation')}
@@ -95,7 +95,7 @@ export const DisputeCard = memo(function DisputeCard({
           }
         />
         <Button
-          variant="secondary"
+          variant="tonal"
           size="small"
           label={t('queue.decide')}
           className="grow"

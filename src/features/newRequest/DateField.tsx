@@ -29,19 +29,19 @@ export function DateField({ form }: { form: RequestForm }): ReactElement {
   const dates = Array.from({ length: DAY_TILE_COUNT }, (_, index) => addDays(today, index));
   return (
     <>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4 grow-0">
-        <View role="radiogroup" aria-label={t('common:date')} className="flex-row px-4">
-          {dates.map((date) => (
-            <DayTile
-              key={date}
-              date={date}
-              isSelected={date === field.value}
-              onPress={() => field.onChange(date)}
-            />
-          ))}
-        </View>
-      </ScrollView>
       <ListGroup>
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} className="grow-0">
+          <View role="radiogroup" aria-label={t('common:date')} className="flex-row py-2">
+            {dates.map((date) => (
+              <DayTile
+                key={date}
+                date={date}
+                isSelected={date === field.value}
+                onPress={() => field.onChange(date)}
+              />
+            ))}
+          </View>
+        </ScrollView>
         <ListRow
           icon="calendar-month-outline"
           label={field.value ? formatLongDate(field.value) : t('when.otherDate')}

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { api, type OwnProfile } from '@/api';
 import {
-  CardsSkeleton,
   Header,
+  HeroSkeleton,
   ListGroup,
   ListRow,
   QueryContent,
@@ -80,7 +80,7 @@ export function ProfileScreen(): ReactElement {
   const query = api.useGetOwnProfileQuery();
   return (
     <Screen header={<Header title={t('title')} />} updatedAt={query.fulfilledTimeStamp}>
-      <QueryContent query={query} skeleton={<CardsSkeleton count={5} />}>
+      <QueryContent query={query} skeleton={<HeroSkeleton />}>
         {(profile) => (
           <ScreenScrollView onRefresh={query.refetch}>
             <ProfileHeaderCard profile={profile} />

@@ -22,7 +22,7 @@ export function StartChange({
       accessible
       role="group"
       aria-label={t('change', { from, to })}
-      className="flex-row flex-wrap items-center gap-x-2.5 rounded-tile bg-surface-variant px-3 py-2.5"
+      className="flex-row flex-wrap items-center gap-x-2.5 py-1"
     >
       <Text color="textSecondary" className="line-through">
         {from}
