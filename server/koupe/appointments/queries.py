@@ -3,7 +3,6 @@
 from datetime import datetime
 
 from sqlalchemy import ColumnElement, Select, and_, exists, literal, select
-from sqlalchemy.orm import aliased
 
 from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
@@ -18,6 +17,7 @@ from koupe.appointments.schemas import (
     ProposalDetail,
     Reply,
 )
+from koupe.db.aliases import create_shared_alias
 from koupe.db.transaction import Transaction
 from koupe.disputes.models import Dispute
 from koupe.enums import PlaceType, Role
@@ -34,8 +34,8 @@ from koupe.reschedules.models import RescheduleProposal
 from koupe.reviews.models import Review
 from koupe.users.models import Block, User, build_unblocked_condition
 
-Client = aliased(User)
-BlockAppointment = aliased(Appointment)
+Client = create_shared_alias(User)
+BlockAppointment = create_shared_alias(Appointment)
 
 DetailRow = tuple[
     Appointment,

@@ -3,11 +3,11 @@
 from typing import TypeVarTuple
 
 from sqlalchemy import ColumnElement, Select, and_, or_, select
-from sqlalchemy.orm import aliased
 
 from koupe.appointments.models import Appointment
 from koupe.conversations.models import Conversation, Message, Participant
 from koupe.conversations.rules import ConversationState
+from koupe.db.aliases import create_shared_alias
 from koupe.db.transaction import Transaction
 from koupe.enums import Role
 from koupe.errors import NotFoundError
@@ -17,7 +17,7 @@ from koupe.users.models import User, build_unblocked_condition
 
 Columns = TypeVarTuple("Columns")
 
-OtherParticipant = aliased(Participant)
+OtherParticipant = create_shared_alias(Participant)
 
 StateSelect = Select[
     Conversation, Participant, Participant, User, ProfessionalProfile, Request, Appointment, bool

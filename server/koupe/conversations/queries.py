@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 
 from sqlalchemy import ColumnElement, and_, func, select
-from sqlalchemy.orm import aliased
 
 from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
@@ -19,14 +18,15 @@ from koupe.conversations.schemas import (
     MessagePage,
 )
 from koupe.conversations.views import build_conversation, build_message
+from koupe.db.aliases import create_shared_alias
 from koupe.db.transaction import Transaction
 from koupe.enums import Role
 from koupe.errors import NotFoundError
 from koupe.offers.models import Offer
 from koupe.users.models import User
 
-WrittenMessage = aliased(Message)
-CandidateMessage = aliased(Message)
+WrittenMessage = create_shared_alias(Message)
+CandidateMessage = create_shared_alias(Message)
 
 
 def list_conversations(

@@ -1,13 +1,13 @@
 """Reads the moderators' queue of disputes."""
 
 from sqlalchemy import ScalarSelect, func, select
-from sqlalchemy.orm import aliased
 
 from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
 from koupe.appointments.models import Appointment
 from koupe.conversations.queries import list_appointment_messages
 from koupe.conversations.schemas import MessageDetail
+from koupe.db.aliases import create_shared_alias
 from koupe.db.transaction import Transaction
 from koupe.disputes.models import Dispute
 from koupe.disputes.schemas import DisputeParty, OpenDispute
@@ -15,9 +15,9 @@ from koupe.enums import Language, Role
 from koupe.errors import NotFoundError
 from koupe.users.models import User
 
-Client = aliased(User)
-Professional = aliased(User)
-NoShow = aliased(Appointment)
+Client = create_shared_alias(User)
+Professional = create_shared_alias(User)
+NoShow = create_shared_alias(Appointment)
 
 
 def list_open_disputes(

@@ -1,11 +1,11 @@
 """Reads a client's stylists: the professionals whom they have visited or made a favourite."""
 
 from sqlalchemy import ColumnElement, Select, and_, func, select, union
-from sqlalchemy.orm import aliased
 
 from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
 from koupe.appointments.models import Appointment
+from koupe.db.aliases import create_shared_alias
 from koupe.db.base import UtcDateTime
 from koupe.db.transaction import Transaction
 from koupe.favourites.models import Favourite, RebookingReminder
@@ -18,7 +18,7 @@ from koupe.requests.models import Request
 from koupe.requests.schemas import ClientRequest
 from koupe.users.models import Block, User
 
-AnyVisit = aliased(Appointment)
+AnyVisit = create_shared_alias(Appointment)
 UNVERIFIED_STATUSES = set(VerificationStatus) - {VerificationStatus.VERIFIED}
 LOCATION_FIELDS = (
     "lat",

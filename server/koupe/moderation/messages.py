@@ -4,12 +4,12 @@ from collections import defaultdict
 from collections.abc import Sequence
 
 from sqlalchemy import and_, exists, select
-from sqlalchemy.orm import aliased
 
 from koupe.appointments.models import Appointment
 from koupe.conversations.models import Conversation, Message
 from koupe.conversations.schemas import MessageDetail
 from koupe.conversations.views import build_message
+from koupe.db.aliases import create_shared_alias
 from koupe.db.transaction import Transaction
 from koupe.disputes.models import Dispute
 from koupe.enums import Role
@@ -17,7 +17,7 @@ from koupe.moderation.models import Report, ReportStatus, ReportTargetType
 
 EARLIER_MESSAGE_COUNT = 4
 
-ReportedMessage = aliased(Message)
+ReportedMessage = create_shared_alias(Message)
 
 IS_IN_REPORTED_RANGE = and_(
     Message.conversation_id == ReportedMessage.conversation_id,

@@ -1,11 +1,11 @@
 """The moderator's lists. Queues are oldest first, and decisions in effect newest first."""
 
 from sqlalchemy import Select, func, select
-from sqlalchemy.orm import aliased
 
 from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
 from koupe.conversations.schemas import MessageDetail
+from koupe.db.aliases import create_shared_alias
 from koupe.db.transaction import Transaction
 from koupe.enums import Language
 from koupe.moderation.items import Item, find_reported_items
@@ -29,8 +29,8 @@ from koupe.professionals.queries import build_summary
 from koupe.professionals.schemas import Document, PortfolioImage
 from koupe.users.models import User
 
-Moderator = aliased(User)
-ItemReport = aliased(Report)
+Moderator = create_shared_alias(User)
+ItemReport = create_shared_alias(Report)
 
 DECISION_SORT_KEY = (Decision.created_at, Decision.id)
 

@@ -5,12 +5,12 @@ from datetime import date, time, timedelta
 from typing import NamedTuple
 
 from sqlalchemy import exists, select
-from sqlalchemy.orm import aliased
 
 from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.availability.intervals import Interval
 from koupe.availability.queries import is_professional_free
 from koupe.clock import to_instant, to_local_time
+from koupe.db.aliases import create_shared_alias
 from koupe.db.transaction import Transaction
 from koupe.enums import Role
 from koupe.errors import InvalidStateError
@@ -25,7 +25,7 @@ from koupe.requests.service import create_request
 from koupe.requests.summaries import build_request_details
 from koupe.users.models import User
 
-Repost = aliased(Request)
+Repost = create_shared_alias(Request)
 
 
 class Window(NamedTuple):

@@ -1,17 +1,17 @@
 """Reads appointments as the professional's schedule shows them."""
 
 from sqlalchemy import exists, select
-from sqlalchemy.orm import aliased
 
 from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.availability.intervals import Interval
 from koupe.availability.queries import build_appointment_condition
+from koupe.db.aliases import create_shared_alias
 from koupe.db.transaction import Transaction
 from koupe.professionals.visits import build_visit_condition
 from koupe.schedules.schemas import ScheduledAppointment
 from koupe.users.models import User
 
-EarlierAppointment = aliased(Appointment)
+EarlierAppointment = create_shared_alias(Appointment)
 
 
 def list_appointments(
