@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useAdapters } from '@/adapters';
 import { getErrorMessage, LIMITS } from '@/api';
@@ -24,6 +24,7 @@ export function useDraftPhotos(form: RequestForm): DraftPhotos {
   const { files } = useAdapters();
   const uploadFile = useUploadFile();
   const [uploadErrors, setUploadErrors] = useState<DraftPhotos['uploadErrors']>({});
+  const runningUploads = useRef(new Map<string, Promise<void>>());
 
   function updatePhotos(update: (photos: DraftPhoto[]) => DraftPhoto[]): void {
     form.setValue('photos', update(form.getValues('photos')), { shouldValidate: true });
@@ -41,7 +42,7 @@ export function useDraftPhotos(form: RequestForm): DraftPhotos {
     if (fileName !== null) await files.deleteDraftFile(fileName);
   }
 
-  async function uploadPhoto({ id, fileName, upload: existingUpload }: DraftPhoto): Promise<void> {
+  async function sendPhoto({ id, fileName, upload: existingUpload }: DraftPhoto): Promise<void> {
     if (fileName === null || existingUpload) return;
     try {
       const upload = await uploadFile(files.getDraftFileUri(fileName), 'request');
@@ -53,6 +54,15 @@ export function useDraftPhotos(form: RequestForm): DraftPhotos {
       setUploadErrors((errors) => ({ ...errors, [id]: getErrorMessage(error) }));
       throw error;
     }
+  }
+
+  /** Joins an upload of `photo` that is already running, as when posting follows a retry. */
+  function uploadPhoto(photo: DraftPhoto): Promise<void> {
+    const uploads = runningUploads.current;
+    const upload =
+      uploads.get(photo.id) ?? sendPhoto(photo).finally(() => uploads.delete(photo.id));
+    uploads.set(photo.id, upload);
+    return upload;
   }
 
   function resetUploads(): void {
