@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { enterText, pressButton } from '@/testing/interactions';
 import { renderApp, testApi } from '@/testing/renderApp';
