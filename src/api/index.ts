@@ -8,4 +8,4 @@ export { TAGS } from './tags';
 export { useSettingsWrite } from './useSettingsWrite';
 export { useFormWrite, useWrite, type WriteHandle, type WriteOptions } from './useWrite';
 export { useFileAccess } from './useFileAccess';
-export { usePagedItems, useRemainingPages } from './usePagedItems';
+export { LIVE_LIST_OPTIONS, usePagedItems, useRemainingPages } from './usePagedItems';

@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { api, usePagedItems, type AppointmentPeriod } from '@/api';
+import { api, LIVE_LIST_OPTIONS, usePagedItems, type AppointmentPeriod } from '@/api';
 import { CardsSkeleton, EmptyState, FilterChips, PagedList, Screen, TabHeader } from '@/components';
 import { useAccount } from '@/store';
 import { HOME_PATHS } from '@/utils/navigation';
@@ -48,8 +48,11 @@ export function AppointmentList({
   const [period, setPeriod] = useState(initialPeriod);
   const [chosenDate, setChosenDate] = useState<string | null>(null);
   // `useOfflineLists` loads the remaining pages.
-  const upcomingQuery = api.useListAppointmentPagesInfiniteQuery({ period: 'upcoming' });
-  const pastQuery = api.useListAppointmentPagesInfiniteQuery({ period: 'past' });
+  const upcomingQuery = api.useListAppointmentPagesInfiniteQuery(
+    { period: 'upcoming' },
+    LIVE_LIST_OPTIONS,
+  );
+  const pastQuery = api.useListAppointmentPagesInfiniteQuery({ period: 'past' }, LIVE_LIST_OPTIONS);
   const upcoming = usePagedItems(upcomingQuery);
   const past = usePagedItems(pastQuery);
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { api, usePagedItems } from '@/api';
+import { api, LIVE_LIST_OPTIONS, usePagedItems } from '@/api';
 import {
   Divider,
   EmptyState,
@@ -42,7 +42,7 @@ function RowsSkeleton(): ReactElement {
 export function MessagesScreen(): ReactElement {
   const { t } = useTranslation('messages');
   const role = useAccount().role === 'client' ? 'client' : 'professional';
-  const query = api.useListConversationPagesInfiniteQuery({});
+  const query = api.useListConversationPagesInfiniteQuery({}, LIVE_LIST_OPTIONS);
   const conversations = usePagedItems(query);
   return (
     <Screen

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +12,7 @@ import { useFormatters } from '@/i18n';
 import { capitalize, getFirstName } from '@/utils/text';
 import { useNow } from '@/utils/useNow';
 
-export function NextAppointmentCard({
+export const NextAppointmentCard = memo(function NextAppointmentCard({
   appointment,
 }: {
   appointment: AppointmentDetail;
@@ -63,4 +63,4 @@ export function NextAppointmentCard({
       <HeroActions appointment={appointment} isMessagePrimary={false} />
     </HeroCard>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -78,7 +78,9 @@ function ExpandedDetails({ request }: RequestProps): ReactElement {
 }
 
 /** Initially collapsed if `offerCount` is positive, so that the first offers need no scrolling. */
-export function RequestSummaryCard({ request }: RequestProps): ReactElement {
+export const RequestSummaryCard = memo(function RequestSummaryCard({
+  request,
+}: RequestProps): ReactElement {
   const { t } = useTranslation('requests');
   const [isExpanded, setIsExpanded] = useState(request.offerCount === 0);
   const scheduleLabel = useRequestSchedule(request);
@@ -107,4 +109,4 @@ export function RequestSummaryCard({ request }: RequestProps): ReactElement {
       {isExpanded && <ExpandedDetails request={request} />}
     </Card>
   );
-}
+});
