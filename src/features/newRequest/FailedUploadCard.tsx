@@ -29,7 +29,7 @@ export function FailedUploadCard({
       </View>
       <View className="flex-row flex-wrap gap-2">
         <Button
-          variant="secondary"
+          variant="text"
           size="small"
           label={t('upload.remove')}
           accessibilityLabel={t('what.removePhoto', { position })}
@@ -38,6 +38,7 @@ export function FailedUploadCard({
           className="grow"
         />
         <Button
+          variant="tonal"
           size="small"
           label={t('common:retry')}
           accessibilityLabel={t('upload.retry', { position })}
