@@ -7,8 +7,7 @@ import { createRequestWithOffers } from '@/testing/offers';
 import { renderApp, testApi, waitForQueries } from '@/testing/renderApp';
 
 const MAX_CALLS_PER_SCREEN = 2;
-// Excludes the home list, which is refetched in the background once the offers are marked seen.
-const SCREEN_READ = 'GET /v1/(?!requests$).+';
+const ANY_READ = 'GET /v1/.+';
 
 async function openHome() {
   const { client } = await createRequestWithOffers(testApi, [{ displayName: 'Sofia Nikolaou' }]);
@@ -31,7 +30,7 @@ async function openProfile() {
 
 test('a request opens with at most two calls', async () => {
   await openHome();
-  const requests = recordRequests(SCREEN_READ);
+  const requests = recordRequests(ANY_READ);
 
   await openRequest();
 
@@ -41,7 +40,7 @@ test('a request opens with at most two calls', async () => {
 test('a profile opens with at most two calls', async () => {
   await openHome();
   await openRequest();
-  const requests = recordRequests(SCREEN_READ);
+  const requests = recordRequests(ANY_READ);
 
   await openProfile();
 
@@ -52,7 +51,7 @@ test('a screen seen before is drawn while the server does not answer', async () 
   await openHome();
   await openRequest();
   await pressButton('Back');
-  const { release } = delayRoute(SCREEN_READ);
+  const { release } = delayRoute(ANY_READ);
 
   await pressButton(/1 offer/);
 

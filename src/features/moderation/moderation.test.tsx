@@ -124,18 +124,6 @@ describe('a report', () => {
     expect(await findReport(request.id)).toBeUndefined();
   });
 
-  test('is resolved by hiding its item', async () => {
-    const { request } = await createReportedRequest();
-    await openApp('/moderator/queue');
-    await selectOption(/^Reports/);
-    await pressInCard(`report-${request.id}`, 'Hide item');
-    await selectOption('Spam or a scam');
-
-    fireEvent.press(screen.getAllByRole('button', { name: 'Hide item' }).at(-1)!);
-
-    await waitFor(() => expect(screen.queryByTestId(`report-${request.id}`)).toBeNull());
-  });
-
   test('can lead to the suspension of the author', async () => {
     const { request } = await createReportedRequest();
     await openApp('/moderator/queue');
@@ -204,13 +192,28 @@ test('blocking from an appointment lists the person in Settings', async () => {
   expect(await screen.findByRole('button', { name: 'Unblock: Sofia Nikolaou' })).toBeVisible();
 });
 
-test('a hidden request leaves an open Nearby list', async () => {
-  const { request, report } = await createReportedRequest();
-  await openApp('/professional/nearby', await testApi.createProfessional());
-  await screen.findByTestId(`request-${request.id}`);
+// Last, because the tests of the Hidden tab expect no other hidden item.
+describe('hiding a request', () => {
+  test('resolves its report', async () => {
+    const { request } = await createReportedRequest();
+    await openApp('/moderator/queue');
+    await selectOption(/^Reports/);
+    await pressInCard(`report-${request.id}`, 'Hide item');
+    await selectOption('Spam or a scam');
 
-  const path = `/v1/moderation/reports/${report.id}/hide`;
-  await testApi.send(testApi.moderator, 'POST', path, { reason: 'Spam.' });
+    fireEvent.press(screen.getAllByRole('button', { name: 'Hide item' }).at(-1)!);
 
-  await waitFor(() => expect(screen.queryByTestId(`request-${request.id}`)).toBeNull());
+    await waitFor(() => expect(screen.queryByTestId(`report-${request.id}`)).toBeNull());
+  });
+
+  test('removes it from an open Nearby list', async () => {
+    const { request, report } = await createReportedRequest();
+    await openApp('/professional/nearby', await testApi.createProfessional());
+    await screen.findByTestId(`request-${request.id}`);
+
+    const path = `/v1/moderation/reports/${report.id}/hide`;
+    await testApi.send(testApi.moderator, 'POST', path, { reason: 'Spam.' });
+
+    await waitFor(() => expect(screen.queryByTestId(`request-${request.id}`)).toBeNull());
+  });
 });
