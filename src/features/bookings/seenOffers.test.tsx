@@ -12,6 +12,6 @@ test('opening a request clears the count of its new offers on the home screen', 
   await pressButton(/1 offer/);
 
   await waitFor(() =>
-    expect(screen.queryByText('1 new', { includeHiddenElements: true })).toBeNull(),
+    expect(screen.queryByText('1 new', { includeHiddenElements: true })).not.toBeOnTheScreen(),
   );
 });

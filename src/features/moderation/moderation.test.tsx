@@ -203,7 +203,7 @@ describe('hiding a request', () => {
 
     fireEvent.press(screen.getAllByRole('button', { name: 'Hide item' }).at(-1)!);
 
-    await waitFor(() => expect(screen.queryByTestId(`report-${request.id}`)).toBeNull());
+    await waitFor(() => expect(screen.queryByTestId(`report-${request.id}`)).not.toBeOnTheScreen());
   });
 
   test('removes it from an open Nearby list', async () => {
@@ -214,6 +214,8 @@ describe('hiding a request', () => {
     const path = `/v1/moderation/reports/${report.id}/hide`;
     await testApi.send(testApi.moderator, 'POST', path, { reason: 'Spam.' });
 
-    await waitFor(() => expect(screen.queryByTestId(`request-${request.id}`)).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByTestId(`request-${request.id}`)).not.toBeOnTheScreen(),
+    );
   });
 });

@@ -24,7 +24,9 @@ test('a report keeps its text when the offer is withdrawn', async () => {
   await testApi.send(professional, 'POST', `/v1/offers/${offer.id}/withdraw`);
 
   await waitFor(() =>
-    expect(screen.queryByText('Sofia Nikolaou', { includeHiddenElements: true })).toBeNull(),
+    expect(
+      screen.queryByText('Sofia Nikolaou', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen(),
   );
   expect(screen.getByDisplayValue(REASON)).toBeOnTheScreen();
 });

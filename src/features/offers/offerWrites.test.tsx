@@ -59,7 +59,7 @@ test('a slow send leaves the form of another request open', async () => {
   release();
 
   await screen.findByText('Offer sent');
-  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen());
   expect(screen.getByRole('button', { name: 'Send offer' })).toBeOnTheScreen();
 });
 

@@ -45,7 +45,9 @@ test('dismissing the dialog keeps the address of the appointment', async () => {
 
   await pressButton('Keep the old address');
 
-  await waitFor(() => expect(screen.queryByText('Move your appointment too?')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Move your appointment too?')).not.toBeOnTheScreen(),
+  );
   expect(await getBookedAddress(client)).toBe(PREMISES.premisesAddress);
 });
 

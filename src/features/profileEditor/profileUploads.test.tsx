@@ -187,7 +187,7 @@ describe('an upload', () => {
 
     release();
 
-    await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+    await waitFor(() => expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen());
     expect(await testApi.listItems(actor, '/v1/me/portfolio')).toHaveLength(2);
   });
 

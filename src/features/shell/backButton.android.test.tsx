@@ -36,5 +36,5 @@ test('the back button closes a dialog', async () => {
 
   pressBackButton();
 
-  await waitFor(() => expect(screen.queryByText('Delete for good')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Delete for good')).not.toBeOnTheScreen());
 });
