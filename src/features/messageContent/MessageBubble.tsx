@@ -14,13 +14,19 @@ export const PHOTO_STYLE = { width: 200, height: 200, borderRadius: 18 };
 type MessageBubbleProps = { message: MessageDetail; isOwn: boolean; continuesGroup?: boolean };
 
 /** A message's photo and text. A tap on the photo opens the viewer. */
-export function MessageBubble({ message, isOwn, continuesGroup }: MessageBubbleProps): ReactElement {
+export function MessageBubble({
+  message,
+  isOwn,
+  continuesGroup,
+}: MessageBubbleProps): ReactElement {
   const { t } = useTranslation('messages');
   const text = getMessageText(message, useLanguage());
   const [isViewing, setIsViewing] = useState(false);
   const { photo, isHidden } = message;
   return (
-    <View className={`max-w-[82%] gap-0.5 ${isOwn ? 'items-end self-end' : 'items-start self-start'}`}>
+    <View
+      className={`max-w-[82%] gap-0.5 ${isOwn ? 'items-end self-end' : 'items-start self-start'}`}
+    >
       {isHidden && <Badge icon="eye-off-outline" label={t('hidden')} />}
       {photo && (
         <Pressable

@@ -17,7 +17,9 @@ export function TextBubble({
   continuesGroup = false,
   isSelectable = false,
 }: TextBubbleProps): ReactElement {
-  const side = isOwn ? 'rounded-br-md bg-secondary' : 'rounded-bl-md border border-outline bg-surface';
+  const side = isOwn
+    ? 'rounded-br-md bg-secondary'
+    : 'rounded-bl-md border border-outline bg-surface';
   const groupCorner = isOwn ? 'rounded-tr-md' : 'rounded-tl-md';
   return (
     <View

@@ -33,7 +33,12 @@ export const MessageRow = memo(function MessageRow({
         </Text>
       )}
       {message.line ? (
-        <LinePill line={message.line} isOwn={isOwn} country={country} className="items-center py-1" />
+        <LinePill
+          line={message.line}
+          isOwn={isOwn}
+          country={country}
+          className="items-center py-1"
+        />
       ) : (
         <MessageBubble message={message} isOwn={isOwn} continuesGroup={continuesGroup} />
       )}
