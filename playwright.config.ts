@@ -9,27 +9,27 @@ const EXPORTED_PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8083);
 // With PREVIEW_URL, the tests use a running preview, such as that of `npm run dev`.
 const previewUrl = process.env.PREVIEW_URL;
 
-const SCREENSHOT_VARIANTS = [
-  { language: 'en', viewport: { width: 390, height: 844 } },
-  { language: 'el', viewport: { width: 360, height: 640 } },
-  { language: 'nl', viewport: { width: 360, height: 640 } },
-] as const;
+const PHONE = { width: 390, height: 844 };
+const SMALL_PHONE = { width: 360, height: 640 };
+const TABLET = { width: 1024, height: 768 };
 
-const screenshotProjects = SCREENSHOT_VARIANTS.flatMap(({ language, viewport }) =>
-  (['light', 'dark'] as const).map((colorScheme) => ({
-    name: `${language}-${colorScheme}`,
-    testMatch: 'screenshots/*.ts',
-    timeout: 300_000,
-    use: {
-      language,
-      locale: language,
-      viewport,
-      colorScheme,
-      hasDemoData: true,
-      deviceScaleFactor: 2,
-    },
-  })),
-);
+const SCREENSHOT_VARIANTS = {
+  'en-light': { language: 'en', viewport: PHONE, colorScheme: 'light' },
+  'en-dark': { language: 'en', viewport: PHONE, colorScheme: 'dark' },
+  'el-light': { language: 'el', viewport: SMALL_PHONE, colorScheme: 'light' },
+  'el-dark': { language: 'el', viewport: SMALL_PHONE, colorScheme: 'dark' },
+  'nl-light': { language: 'nl', viewport: SMALL_PHONE, colorScheme: 'light' },
+  'nl-dark': { language: 'nl', viewport: SMALL_PHONE, colorScheme: 'dark' },
+  'el-large': { language: 'el', viewport: { width: 360, height: 780 }, fontScale: 2 },
+  'en-wide': { language: 'en', viewport: TABLET, deviceScaleFactor: 1 },
+} as const;
+
+const screenshotProjects = Object.entries(SCREENSHOT_VARIANTS).map(([name, variant]) => ({
+  name,
+  testMatch: 'screenshots/*.ts',
+  timeout: 300_000,
+  use: { hasDemoData: true, deviceScaleFactor: 2, locale: variant.language, ...variant },
+}));
 
 export default defineConfig<object, Options>({
   testDir: 'e2e',
@@ -40,7 +40,7 @@ export default defineConfig<object, Options>({
   reporter: 'list',
   use: {
     baseURL: previewUrl ?? `http://127.0.0.1:${EXPORTED_PREVIEW_PORT}`,
-    viewport: { width: 390, height: 844 },
+    viewport: PHONE,
     timezoneId: 'Europe/Athens',
     // A click during a sheet's opening animation would scroll its container.
     contextOptions: { reducedMotion: 'reduce' },

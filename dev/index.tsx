@@ -10,6 +10,10 @@ import { restoreDraftFiles } from './adapters/files';
 import { NotificationBanner } from './adapters/NotificationBanner';
 import { apiUrl } from './apiUrl';
 import { DemoLoginPanel } from './DemoLoginPanel';
+import { emulateFontScale } from './fontScale';
+
+const fontScale = Number(localStorage.getItem('preview:fontScale') ?? 1);
+if (fontScale !== 1) emulateFontScale(fontScale);
 
 const draftFilesRestored = restoreDraftFiles();
 

@@ -6,19 +6,25 @@ import type { TestApi } from '@/testing/TestApi';
 // An empty page of the app's origin, from which its storage is filled before it starts.
 const BLANK_PATH = '/blank';
 
+export type DeviceSettings = { language: Language; fontScale: number };
+
 /** One device running the app. */
 export class AppPage {
   constructor(
     readonly page: Page,
     private readonly testApi: TestApi,
-    private readonly language: Language,
+    private readonly settings: DeviceSettings,
   ) {}
 
   /** Opens `path`, signed in as `actor` if given, in the project's language. */
   async open(path: string, actor?: SignedIn) {
-    const entries: Record<string, string> = { 'preview:apiUrl': this.testApi.url };
+    const { language, fontScale } = this.settings;
+    const entries: Record<string, string> = {
+      'preview:apiUrl': this.testApi.url,
+      'preview:fontScale': `${fontScale}`,
+    };
     if (actor) {
-      const user = await this.testApi.send(actor, 'PATCH', '/v1/me', { language: this.language });
+      const user = await this.testApi.send(actor, 'PATCH', '/v1/me', { language });
       entries['secure-store:sessionToken'] = actor.token;
       entries.signedInAccount = JSON.stringify(user);
     }

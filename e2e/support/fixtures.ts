@@ -1,12 +1,11 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
-import type { Language } from '@/api/generated';
 import { startDevServer } from '@/testing/devServer';
 import { TestApi } from '@/testing/TestApi';
 
-import { AppPage } from './AppPage';
+import { AppPage, type DeviceSettings } from './AppPage';
 
-export type Options = { language: Language; hasDemoData: boolean };
+export type Options = DeviceSettings & { hasDemoData: boolean };
 
 type TestFixtures = {
   testApi: TestApi;
@@ -29,6 +28,7 @@ async function preparePage(page: Page, baseURL: string | undefined) {
 /** Each worker has its own server, and each test creates the accounts that it needs. */
 export const test = base.extend<TestFixtures, Options & { workerApi: TestApi }>({
   language: ['en', { option: true, scope: 'worker' }],
+  fontScale: [1, { option: true, scope: 'worker' }],
   hasDemoData: [false, { option: true, scope: 'worker' }],
   workerApi: [
     async ({ hasDemoData }, provide) => {
@@ -42,15 +42,15 @@ export const test = base.extend<TestFixtures, Options & { workerApi: TestApi }>(
     await provide(workerApi);
     await workerApi.setClock(new Date());
   },
-  app: async ({ page, baseURL, testApi, language }, provide) => {
+  app: async ({ page, baseURL, testApi, language, fontScale }, provide) => {
     const errors = await preparePage(page, baseURL);
-    await provide(new AppPage(page, testApi, language));
+    await provide(new AppPage(page, testApi, { language, fontScale }));
     expect(errors).toEqual([]);
   },
-  otherApp: async ({ browser, baseURL, testApi, language }, provide) => {
+  otherApp: async ({ browser, baseURL, testApi, language, fontScale }, provide) => {
     const page = await browser.newPage();
     const errors = await preparePage(page, baseURL);
-    await provide(new AppPage(page, testApi, language));
+    await provide(new AppPage(page, testApi, { language, fontScale }));
     await page.close();
     expect(errors).toEqual([]);
   },

@@ -8,6 +8,8 @@ import { createInstance } from 'i18next';
 import { expect, test as base } from './fixtures';
 
 const SETTLE_DELAY_MS = 500;
+// Markup is the same in every language and size; contrast depends on the theme.
+const AXE_PROJECTS = ['en-light', 'en-dark'];
 
 type ScreenshotFixtures = {
   /** Translates a key such as `auth:welcome.title` into the project's language. */
@@ -63,8 +65,7 @@ export const test = base.extend<ScreenshotFixtures>({
       await page.waitForTimeout(SETTLE_DELAY_MS);
       await page.evaluate(resetSheetScrollOffsets);
       await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
-      // Markup is the same in every language; contrast depends on the theme.
-      if (!project.name.startsWith('en')) return;
+      if (!AXE_PROJECTS.includes(project.name)) return;
       const { violations } = await new AxeBuilder({ page }).analyze();
       const findings = violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')
