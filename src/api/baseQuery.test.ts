@@ -26,6 +26,15 @@ function sendReply(idempotencyKey?: string) {
   return store.dispatch(api.endpoints.createReply.initiate(arg, { track: false }));
 }
 
+function readAccount() {
+  return store.dispatch(api.endpoints.getAccount.initiate(undefined, { subscribe: false }));
+}
+
+function timeOutRequests() {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+  respond = () => jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
+}
+
 beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
 afterAll(() => once(server.close(), 'close'));
 afterEach(() => jest.useRealTimers());
@@ -35,21 +44,48 @@ beforeEach(() => {
   store = createStore({ adapters: createFakeAdapters(), apiUrl });
 });
 
-test('a request without a response times out after 15 seconds', async () => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
-  respond = () => jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
+test('a read without a response times out after 15 seconds', async () => {
+  timeOutRequests();
 
-  const { error } = await sendReply();
+  const { error } = await readAccount();
 
   expect(error).toEqual({ code: 'timeout', fields: {} });
 });
 
-test('an error page from a proxy maps to the code unreachable', async () => {
+test('an error page from a proxy maps to the code unreachable for a read', async () => {
   respond = (response) => response.writeHead(502).end('<h1>Bad Gateway</h1>');
 
-  const { error } = await sendReply();
+  const { error } = await readAccount();
 
   expect(error).toEqual({ code: 'unreachable', fields: {} });
+});
+
+describe('the error of a write', () => {
+  test('is outcome_unknown after a timeout', async () => {
+    timeOutRequests();
+
+    const { error } = await sendReply();
+
+    expect(error).toEqual({ code: 'outcome_unknown', fields: {} });
+  });
+
+  test.each([
+    { resendResult: 'unreachable', expectedCode: 'outcome_unknown' },
+    { resendResult: 'internal_error', expectedCode: 'outcome_unknown' },
+    { resendResult: 'not_found', expectedCode: 'not_found' },
+  ])(
+    'is $expectedCode after a lost response and $resendResult',
+    async ({ resendResult, expectedCode }) => {
+      respond = (response) =>
+        requests.length === 1 || resendResult === 'unreachable'
+          ? response.destroy()
+          : response.writeHead(400).end(JSON.stringify({ code: resendResult, fields: {} }));
+
+      const { error } = await sendReply('key');
+
+      expect(error).toEqual({ code: expectedCode, fields: {} });
+    },
+  );
 });
 
 test('a request with an idempotency key is repeated once after a lost response', async () => {

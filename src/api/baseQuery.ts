@@ -13,12 +13,23 @@ import { sessionEnded, type SessionState } from '@/store/session';
 import { toastShown } from '@/store/toast';
 import { synchronizeClock } from '@/utils/clock';
 
-import { getErrorMessage, hasUnknownOutcome, isApiError, type ApiError } from './errors';
+import type { EndpointName } from './cacheRules/types';
+import { getErrorMessage, isApiError, isTransientError, type ApiError } from './errors';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 const MAX_ATTEMPT_COUNT = 3;
 // A longer Retry-After is shown as an error instead of a wait.
 const MAX_RETRY_AFTER_MS = 10_000;
+
+// These change nothing that the user sees unless a later call uses their response.
+const PREPARATORY_MUTATIONS = new Set<string>([
+  'createUpload',
+  'lookUpAccounts',
+  'openConversation',
+  'sendCode',
+  'sendEmailChangeCodes',
+  'signIn',
+] satisfies EndpointName[]);
 
 type State = { session: SessionState; api: { config: { online: boolean } } };
 
@@ -79,18 +90,25 @@ async function sendWithRetries(
   args: FetchArgs,
   api: BaseQueryApi,
   headers: Record<string, string>,
-): Promise<Result> {
+): Promise<{ result: Result; hasLostAttempt: boolean }> {
+  let hasLostAttempt = false;
   for (let attemptCount = 1; ; attemptCount++) {
     const { result, retryAfterMs } = await sendRequest(args, api, headers);
-    const isLost = result.error?.code === 'unreachable' && hasIdempotencyKey(args);
+    const code = result.error?.code;
+    hasLostAttempt ||= code === 'unreachable' || code === 'timeout';
+    const shouldResend = code === 'unreachable' && hasIdempotencyKey(args) && attemptCount === 1;
     if (retryAfterMs && retryAfterMs <= MAX_RETRY_AFTER_MS && attemptCount < MAX_ATTEMPT_COUNT) {
       // The jitter keeps the clients of an overloaded server from returning together.
       await new Promise((resolve) => setTimeout(resolve, retryAfterMs * (1 + Math.random() / 2)));
-    } else if (!isLost || attemptCount > 1) {
-      return result;
+    } else if (!shouldResend) {
+      return { result, hasLostAttempt };
     }
-    if (api.signal.aborted) return result;
+    if (api.signal.aborted) return { result, hasLostAttempt };
   }
+}
+
+function isWrite({ type, endpoint }: BaseQueryApi): boolean {
+  return type === 'mutation' && !PREPARATORY_MUTATIONS.has(endpoint);
 }
 
 export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (args, api) => {
@@ -100,12 +118,15 @@ export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (args,
   if (api.type === 'mutation' && token && !getState().api.config.online) {
     return { error: { code: 'offline', fields: {} } };
   }
-  const result = await sendWithRetries(args, api, {
+  const { result, hasLostAttempt } = await sendWithRetries(args, api, {
     ...getDeviceHeaders(),
     ...getAuthorizationHeaders(token),
   });
   if (result.error?.code === 'update_required') api.dispatch(updateRequired());
-  if (hasUnknownOutcome(result.error)) void NetInfo.refresh();
+  if (hasLostAttempt && result.error && isTransientError(result.error)) {
+    void NetInfo.refresh();
+    if (isWrite(api)) return { error: { code: 'outcome_unknown', fields: {} } };
+  }
   if (result.error?.code === 'unauthenticated' && token && token === getState().session.token) {
     const isAccountDeleted = result.error.fields.token === 'account_deleted';
     const expiredAccountId = isAccountDeleted ? undefined : getState().session.account?.id;

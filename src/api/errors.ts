@@ -3,7 +3,8 @@ import { i18n } from '@/i18n';
 import type { ErrorResponse } from './generated';
 
 export type FieldErrorCode = ErrorResponse['fields'][string];
-export type ErrorCode = ErrorResponse['code'] | 'offline' | 'timeout' | 'unreachable';
+type NetworkErrorCode = 'offline' | 'outcome_unknown' | 'timeout' | 'unreachable';
+export type ErrorCode = ErrorResponse['code'] | NetworkErrorCode;
 
 /** What every endpoint rejects with: the server's error response, or a network failure. */
 export type ApiError = { code: ErrorCode } & Pick<ErrorResponse, 'fields' | 'reason'>;
@@ -20,14 +21,14 @@ export function hasFieldErrors(error: unknown): boolean {
   return isApiError(error) && Object.keys(error.fields).length > 0;
 }
 
-/** True if no response arrived, so that the server may have applied the request. */
+/** True for a write that got no response, and that the server may therefore have applied. */
 export function hasUnknownOutcome(error: unknown): boolean {
-  const code = getErrorCode(error);
-  return code === 'timeout' || code === 'unreachable';
+  return getErrorCode(error) === 'outcome_unknown';
 }
 
 const TRANSIENT_ERROR_CODES: ErrorCode[] = [
   'offline',
+  'outcome_unknown',
   'timeout',
   'unreachable',
   'internal_error',

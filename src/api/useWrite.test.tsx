@@ -14,7 +14,7 @@ import { useWrite } from './useWrite';
 
 jest.mock('expo-router', () => ({ usePathname: jest.fn() }));
 
-const LOST_RESPONSE = { code: 'unreachable', fields: {} };
+const LOST_RESPONSE = { code: 'outcome_unknown', fields: {} };
 
 function renderWrite() {
   const store = createStore({ adapters: createFakeAdapters(), apiUrl: '' });
@@ -153,6 +153,16 @@ describe('after its form has closed, a write', () => {
     await pressButton('Try again');
 
     expect([attempts.length, countKeys()]).toEqual([2, 1]);
+  });
+
+  test('stays unconfirmed when its retry after a lost response fails offline', async () => {
+    const { rejectSend } = await startDetachedWrite();
+    await rejectSend(LOST_RESPONSE);
+    await pressButton('Try again');
+
+    await rejectSend({ code: 'offline', fields: {} });
+
+    expect(screen.getByText('Send offer: not confirmed')).toBeOnTheScreen();
   });
 
   test('reports nothing once the session has ended', async () => {

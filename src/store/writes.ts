@@ -1,6 +1,7 @@
 /** Runs each write outside the screen that started it, and keeps its status. */
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
+import { hasUnknownOutcome, isTransientError } from '@/api/errors';
 import { i18n } from '@/i18n';
 
 import { sessionEnded, sessionStarted } from './session';
@@ -76,13 +77,17 @@ export function startWrite(request: WriteRequest): AppThunk<Promise<void>> {
     const { id, label, successMessage, queueName, send } = request;
     const getWrite = (): Write | undefined => selectWrite(getState(), id);
     const isCancelled = (): boolean => getWrite()?.send !== send;
+    const previousError = getWrite()?.error;
 
     async function runWrite(): Promise<void> {
       if (isCancelled()) return;
       try {
         await send();
       } catch (error) {
-        if (!isCancelled()) dispatch(writeFailed({ id, error }));
+        // A retry that fails for a transient reason does not tell whether the earlier attempt applied.
+        const isStillUnknown = hasUnknownOutcome(previousError) && isTransientError(error);
+        if (!isCancelled())
+          dispatch(writeFailed({ id, error: isStillUnknown ? previousError : error }));
         return;
       }
       if (isCancelled()) return;

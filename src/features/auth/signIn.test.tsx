@@ -184,7 +184,8 @@ describe('after a lost response', () => {
       fillSignUpForm();
       dropResponses('POST /v1/users');
       pressButton('Create account');
-      await waitForNetworkErrorAndRestore();
+      await screen.findByText(/may already have gone through/);
+      restoreNetwork();
     });
 
     test('a retry signs in to the created account', async () => {

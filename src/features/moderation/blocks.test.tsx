@@ -42,7 +42,7 @@ test('the appointment menu offers Block again after a lost response to Unblock',
   await openBlockedProfessional('appointment');
   dropResponses('DELETE /v1/me/blocks/*');
   await pressUnblock();
-  await screen.findByText(i18n.t('errors:codes.unreachable'));
+  await screen.findByText(i18n.t('errors:codes.outcome_unknown'));
   restoreNetwork();
 
   await pressButton('More options');

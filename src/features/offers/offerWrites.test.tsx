@@ -32,7 +32,7 @@ test('the same values create a new offer after a lost response and a withdrawal'
   const { professional } = await openRequest();
   dropResponses(CREATE_OFFER);
   await sendOffer();
-  await screen.findByText(/We can’t reach Koupé/);
+  await screen.findByText(/may already have gone through/);
   restoreNetwork();
   await pressButton('Close');
   await pressButton('Discard changes');

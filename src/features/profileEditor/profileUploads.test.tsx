@@ -194,7 +194,7 @@ describe('an upload', () => {
   test('of a portfolio photo adds it once when retried after a lost response', async () => {
     dropResponses('POST /v1/me/portfolio');
     const actor = await startPortfolioUpload(1);
-    await screen.findByText(/We can’t reach Koupé/);
+    await screen.findByText(/may already have gone through/);
     restoreNetwork();
 
     await pressButton('Try again');

@@ -49,7 +49,7 @@ test('an answer whose response was lost can be sent again', async () => {
   await openBookingAmongTwoOffers();
   dropResponses('PUT /v1/appointments/*/deciding-factor');
   await pressFactor('Price');
-  await screen.findByText(/We can’t reach Koupé/);
+  await screen.findByText(/may already have gone through/);
   restoreNetwork();
 
   await pressFactor('Price');

@@ -78,7 +78,7 @@ test('a double press and a lost response save one period', async () => {
   await openDayOffForm(professional);
   dropResponses('POST /v1/me/busy-periods');
   await pressTwice('Save');
-  await screen.findByText(/We can’t reach Koupé/);
+  await screen.findByText(/may already have gone through/);
   restoreNetwork();
 
   await pressControl('Save');
@@ -92,7 +92,7 @@ test('an edit after a lost response changes the period that was saved', async ()
   await openDayOffForm(professional);
   dropResponses('POST /v1/me/busy-periods');
   await pressControl('Save');
-  await screen.findByText(/We can’t reach Koupé/);
+  await screen.findByText(/may already have gone through/);
   restoreNetwork();
 
   await pressControl('Time off', 'radio');

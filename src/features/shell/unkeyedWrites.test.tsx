@@ -142,6 +142,6 @@ test.each(UNKEYED_WRITES)('$route from $button is sent once and reported', async
 
   await pressTwice(writeCase.button);
 
-  await screen.findByText(/We can’t reach Koupé/);
+  await screen.findByText(/may already have gone through/);
   expect(requests).toHaveLength(1);
 });
