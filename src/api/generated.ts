@@ -527,6 +527,13 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.pushTokenInput,
       }),
     }),
+    registerTimeZone: build.mutation<RegisterTimeZoneApiResponse, RegisterTimeZoneApiArg>({
+      query: (queryArg) => ({
+        url: `/v1/me/time-zone`,
+        method: 'PUT',
+        body: queryArg.timeZoneInput,
+      }),
+    }),
     createOffer: build.mutation<CreateOfferApiResponse, CreateOfferApiArg>({
       query: (queryArg) => ({
         url: `/v1/requests/${encodeURIComponent(String(queryArg.requestId))}/offers`,
@@ -1251,6 +1258,10 @@ export type MarkNotificationsReadApiArg = {
 export type RegisterPushTokenApiResponse = unknown;
 export type RegisterPushTokenApiArg = {
   pushTokenInput: PushTokenInput;
+};
+export type RegisterTimeZoneApiResponse = unknown;
+export type RegisterTimeZoneApiArg = {
+  timeZoneInput: TimeZoneInput;
 };
 export type CreateOfferApiResponse = /** status 201 Successful Response */ SentOffer;
 export type CreateOfferApiArg = {
@@ -2494,6 +2505,10 @@ export type PushTokenInput = {
   token: string;
   platform: DevicePlatform;
 };
+export type TimeZoneInput = {
+  /** The device's IANA time zone, or null if it is unknown. */
+  timeZone: string | null;
+};
 export type OfferStatus = 'pending' | 'accepted' | 'declined' | 'withdrawn';
 export type OfferCloseReason =
   | 'other_offer_chosen'
@@ -3164,6 +3179,7 @@ export const {
   useLazyGetUnreadCountQuery,
   useMarkNotificationsReadMutation,
   useRegisterPushTokenMutation,
+  useRegisterTimeZoneMutation,
   useCreateOfferMutation,
   useListReceivedOffersQuery,
   useLazyListReceivedOffersQuery,

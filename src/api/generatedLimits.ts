@@ -311,6 +311,11 @@ export const LIMITS = {
       "maxLength": 40
     }
   },
+  "TimeZoneInput": {
+    "timeZone": {
+      "maxLength": 100
+    }
+  },
   "WeeklyPeriod": {
     "weekday": {
       "maximum": 7,

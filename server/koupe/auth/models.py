@@ -37,6 +37,8 @@ class DeviceSession(Base):
     user_id: Mapped[UserId] = mapped_column(index=True)
     push_token: Mapped[str | None] = mapped_column(unique=True)
     platform: Mapped[DevicePlatform | None]
+    # An IANA name, such as Europe/Athens.
+    time_zone: Mapped[str | None]
     created_at: Mapped[datetime]
     expires_at: Mapped[datetime] = mapped_column(index=True)
 

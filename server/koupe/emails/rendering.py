@@ -18,6 +18,7 @@ from koupe.notifications.rendering import (
     render_service_name,
     render_text,
 )
+from koupe.notifications.time_zones import DeviceTimeZones, needs_zone_name
 from koupe.translations import MessageCatalog
 
 MESSAGES = MessageCatalog("koupe.emails")
@@ -42,22 +43,28 @@ CALENDAR_KINDS = {
 class AppointmentSummary:
     date: str
     time_range: str
-    time_zone: str
+    time_zone: str | None
     terms: str
     note: str
     is_cancelled: bool
 
 
 def build_email(
-    transaction: Transaction, notification: Notification, *, recipient: str, language: Language
+    transaction: Transaction,
+    notification: Notification,
+    *,
+    recipient: str,
+    language: Language,
+    time_zones: DeviceTimeZones,
 ) -> Email:
     """The appointment is read at send time, so that a delayed email cannot undo a later change."""
     details = NotificationDetails.model_validate(notification.details)
-    text = render_text(notification.kind, details, language)
+    names_zone = needs_zone_name(details.start, details.country, time_zones)
+    text = render_text(notification.kind, details, language, names_zone=names_zone)
     summary = invitation = None
     if notification.kind in CALENDAR_KINDS:
         appointment = transaction.session.get_one(Appointment, details.appointment_id)
-        summary = _summarize_appointment(appointment, language)
+        summary = _summarize_appointment(appointment, language, time_zones)
         invitation = _build_invitation(transaction, appointment, recipient, language)
     signature = MESSAGES.translate("signature", language)
     html = ENVIRONMENT.get_template("notification.html").render(
@@ -83,10 +90,14 @@ def _build_invitation(
     return CalendarInvitation(get_invitation_method(appointment), content)
 
 
-def _summarize_appointment(appointment: Appointment, language: Language) -> AppointmentSummary:
+def _summarize_appointment(
+    appointment: Appointment, language: Language, time_zones: DeviceTimeZones
+) -> AppointmentSummary:
     start = to_local_time(appointment.start, appointment.country)
     end = to_local_time(appointment.end, appointment.country)
     is_cancelled = appointment.status is AppointmentStatus.CANCELLED
+    names_zone = needs_zone_name(appointment.start, appointment.country, time_zones)
+    zone_name = MESSAGES.translate(f"time_zone_{appointment.country.lower()}", language)
     terms = (
         render_service_name(appointment.service_type, language),
         appointment.locality[language],
@@ -95,7 +106,7 @@ def _summarize_appointment(appointment: Appointment, language: Language) -> Appo
     return AppointmentSummary(
         date=format_date(start.date(), language),
         time_range=f"{start:%H:%M}–{end:%H:%M}",
-        time_zone=MESSAGES.translate(f"time_zone_{appointment.country.lower()}", language),
+        time_zone=zone_name if names_zone else None,
         terms=" · ".join(terms),
         note=MESSAGES.translate("cancelled_note" if is_cancelled else "scheduled_note", language),
         is_cancelled=is_cancelled,

@@ -15,6 +15,7 @@ from koupe.jobs.attempts import commit_attempt
 from koupe.mailer import Email, Mailer, RecipientRejectedError
 from koupe.notifications.models import Notification
 from koupe.notifications.preferences import IS_EMAIL_ENABLED
+from koupe.notifications.time_zones import list_time_zones
 from koupe.users.models import NotificationPreferences, User
 
 logger = structlog.get_logger()
@@ -59,7 +60,13 @@ def _load_due_emails(transaction: Transaction) -> dict[str, Email | None]:
     )
     return {
         notification.id: (
-            build_email(transaction, notification, recipient=user.email, language=user.language)
+            build_email(
+                transaction,
+                notification,
+                recipient=user.email,
+                language=user.language,
+                time_zones=list_time_zones(transaction, user),
+            )
             if is_enabled and user.email
             else None
         )

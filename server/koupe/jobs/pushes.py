@@ -1,7 +1,7 @@
 """Sends the outbox's pushes. An attempt is recorded after the send, so a crash loses none."""
 
 from collections import defaultdict
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from functools import cache, partial
 
@@ -23,6 +23,7 @@ from koupe.notifications.models import (
 from koupe.notifications.preferences import IS_PUSH_ENABLED, REMINDER_KINDS
 from koupe.notifications.push import Push, PushDevice, PushGateway, PushResult
 from koupe.notifications.rendering import render_push_text
+from koupe.notifications.time_zones import needs_zone_name
 from koupe.requests.models import Request
 from koupe.users.models import NotificationPreferences, User
 
@@ -41,6 +42,13 @@ class OutboxEntry:
     is_enabled: bool
 
 
+@dataclass(frozen=True)
+class Recipient:
+    devices: list[PushDevice] = field(default_factory=list)
+    # Includes the devices without a token, which receive pushes over the socket.
+    time_zones: list[str | None] = field(default_factory=list)
+
+
 async def send_due_pushes(database: Database, gateway: PushGateway) -> bool:
     """Send one batch, and return whether more pushes may be due."""
     due_ids, pushes = await database.run_read_transaction(_load_due_pushes)
@@ -56,9 +64,9 @@ def _load_due_pushes(transaction: Transaction) -> tuple[list[str], list[Push]]:
     entries = _list_due_entries(transaction)
     if not entries:
         return [], []
-    devices = _load_devices(transaction, {entry.user_id for entry in entries})
+    recipients = _load_recipients(transaction, {entry.user_id for entry in entries})
     pushes = [
-        _build_push(entry, devices[entry.user_id])
+        _build_push(entry, recipients[entry.user_id])
         for entry in _filter_current_entries(transaction, entries)
     ]
     return [entry.id for entry in entries], pushes
@@ -118,23 +126,26 @@ def _filter_current_entries(
     return [entry for entry in entries if entry.is_enabled and is_current(entry)]
 
 
-def _load_devices(
-    transaction: Transaction, user_ids: set[str]
-) -> defaultdict[str, list[PushDevice]]:
+def _load_recipients(transaction: Transaction, user_ids: set[str]) -> defaultdict[str, Recipient]:
     rows = transaction.session.execute(
-        select(DeviceSession.user_id, DeviceSession.push_token, DeviceSession.platform).where(
-            DeviceSession.user_id.in_(user_ids), DeviceSession.expires_at > transaction.now
-        )
+        select(
+            DeviceSession.user_id,
+            DeviceSession.push_token,
+            DeviceSession.platform,
+            DeviceSession.time_zone,
+        ).where(DeviceSession.user_id.in_(user_ids), DeviceSession.expires_at > transaction.now)
     )
-    devices = defaultdict(list)
-    for user_id, token, platform in rows:
+    recipients: defaultdict[str, Recipient] = defaultdict(Recipient)
+    for user_id, token, platform, time_zone in rows:
+        recipients[user_id].time_zones.append(time_zone)
         if token and platform:
-            devices[user_id].append(PushDevice(token, platform))
-    return devices
+            recipients[user_id].devices.append(PushDevice(token, platform))
+    return recipients
 
 
-def _build_push(entry: OutboxEntry, devices: list[PushDevice]) -> Push:
-    text = render_push_text(entry.kind, entry.details, entry.language)
+def _build_push(entry: OutboxEntry, recipient: Recipient) -> Push:
+    names_zone = needs_zone_name(entry.details.start, entry.details.country, recipient.time_zones)
+    text = render_push_text(entry.kind, entry.details, entry.language, names_zone=names_zone)
     data = {
         "kind": entry.kind.value,
         # Only an inbox entry can be marked read.
@@ -147,7 +158,7 @@ def _build_push(entry: OutboxEntry, devices: list[PushDevice]) -> Push:
     return Push(
         id=entry.id,
         user_id=entry.user_id,
-        devices=devices,
+        devices=recipient.devices,
         title=text.title,
         body=text.body,
         data={name: value for name, value in data.items() if value},

@@ -7,7 +7,14 @@ from koupe.api.schemas import Page
 from koupe.auth.dependencies import AnyCaller
 from koupe.notifications import inbox
 from koupe.notifications.push import PushDevice
-from koupe.notifications.schemas import InboxItem, MarkReadInput, PushTokenInput, UnreadCount
+from koupe.notifications.schemas import (
+    InboxItem,
+    MarkReadInput,
+    PushTokenInput,
+    TimeZoneInput,
+    UnreadCount,
+)
+from koupe.notifications.time_zones import save_time_zone
 
 # Not in the schema, because the app sends it with every call and not as an argument.
 UtcOffsetHeader = Annotated[
@@ -42,4 +49,12 @@ async def register_push_token(caller: AnyCaller, body: PushTokenInput) -> None:
         lambda transaction, _user: caller.context.push_gateway.register(
             transaction, session_id=caller.session_id, device=PushDevice(body.token, body.platform)
         )
+    )
+
+
+@router.put("/me/time-zone", status_code=204)
+async def register_time_zone(caller: AnyCaller, body: TimeZoneInput) -> None:
+    """Pushes and emails name a time's zone unless every signed-in device is in it."""
+    await caller.run_write_transaction(
+        save_time_zone, session_id=caller.session_id, time_zone=body.time_zone
     )

@@ -31,3 +31,9 @@ class MarkReadInput(Schema):
 class PushTokenInput(Schema):
     token: str = Field(min_length=1, max_length=4096, pattern=r"^[!-~]+$")
     platform: DevicePlatform
+
+
+class TimeZoneInput(Schema):
+    time_zone: str | None = Field(
+        max_length=100, description="The device's IANA time zone, or null if it is unknown."
+    )

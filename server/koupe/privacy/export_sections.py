@@ -256,6 +256,9 @@ def _select_shared_sections(user: User) -> dict[str, SectionQuery]:
             RebookingReminder.professional_id, RebookingReminder.week_count
         ).filter_by(client_id=user.id),
         "devices": select(
-            DeviceSession.platform, DeviceSession.created_at, DeviceSession.expires_at
+            DeviceSession.platform,
+            DeviceSession.time_zone,
+            DeviceSession.created_at,
+            DeviceSession.expires_at,
         ).filter_by(user_id=user.id),
     }

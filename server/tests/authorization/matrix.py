@@ -114,6 +114,7 @@ def build_body(scenario, row):
         "report_app_error": {"type": "TypeError", "frames": [], "platform": "ios"},
         "update_account": {"language": "nl"},
         "register_push_token": {"token": "device-token", "platform": "android"},
+        "register_time_zone": {"timeZone": "Europe/Athens"},
         "create_block": target,
         "mark_notifications_read": {"notificationId": target_id},
         "create_request": build_request_body(date=UPCOMING_DAY, photoIds=[target_id]),

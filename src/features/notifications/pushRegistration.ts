@@ -1,3 +1,5 @@
+import { getCalendars } from 'expo-localization';
+
 import { api } from '@/api';
 import type { AppThunk } from '@/store';
 
@@ -8,6 +10,14 @@ export function registerPushToken(): AppThunk<Promise<void>> {
     const pushTokenInput = await notifications.getPushToken();
     if (!pushTokenInput) return;
     await dispatch(api.endpoints.registerPushToken.initiate({ pushTokenInput }, { track: false }));
+  };
+}
+
+/** Sends the device's time zone, so that pushes and emails name a zone only where it differs. */
+export function registerTimeZone(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const timeZoneInput = { timeZone: getCalendars()[0].timeZone };
+    await dispatch(api.endpoints.registerTimeZone.initiate({ timeZoneInput }, { track: false }));
   };
 }
 

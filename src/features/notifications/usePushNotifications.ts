@@ -6,15 +6,17 @@ import { useAccount, useAppDispatch, useAppSelector, useIsOnline } from '@/store
 
 import { markRead } from './markRead';
 import { getNotificationTarget, openNotificationTarget } from './notificationTargets';
-import { registerPushToken } from './pushRegistration';
+import { registerPushToken, registerTimeZone } from './pushRegistration';
 
-/** Repeats on each return to the foreground, since permission and token can change outside the app. */
+/** Repeats on each return to the foreground, since permission, token and zone change outside the app. */
 export function usePushRegistration(): void {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const isInForeground = useAppSelector((state) => state.api.config.focused);
   useEffect(() => {
-    if (isOnline && isInForeground) void dispatch(registerPushToken());
+    if (!isOnline || !isInForeground) return;
+    void dispatch(registerPushToken());
+    void dispatch(registerTimeZone());
   }, [dispatch, isInForeground, isOnline]);
 }
 
