@@ -10,6 +10,7 @@ export const api = historyApi.enhanceEndpoints({
     // These forms take their initial values from the first response, which must not be stale.
     getBusyPeriod: { keepUnusedDataFor: 0 },
     getOfferOptions: { keepUnusedDataFor: 0 },
+    getOverlaps: { keepUnusedDataFor: 0 },
     // Each page is copied into `getMessageHistory`.
     listMessages: { keepUnusedDataFor: 0 },
     // Each response is copied into `listNearbyRequestPages`.

@@ -3042,18 +3042,20 @@ export type ScheduledAppointment = {
   clientName: string;
   isReturningClient: boolean;
 };
-export type Overlaps = {
-  /** Pending; saving the period withdraws them. */
-  offers: OverlappingOffer[];
-  /** Upcoming; they stay scheduled. */
-  appointments: ScheduledAppointment[];
-};
 export type BusyPeriodDetail = {
   id: string;
   start: string;
   end: string;
   label: string | null;
   place: BusyPeriodPlace | null;
+};
+export type Overlaps = {
+  /** Pending; saving the period withdraws them. */
+  offers: OverlappingOffer[];
+  /** Upcoming; they stay scheduled. */
+  appointments: ScheduledAppointment[];
+  /** By start; they stay as they are. */
+  busyPeriods: BusyPeriodDetail[];
 };
 export type BusyPeriodInput = {
   start: string;

@@ -1,11 +1,13 @@
 """Saves and reads a professional's busy periods."""
 
 from datetime import timedelta
+from operator import attrgetter
 
 from sqlalchemy import func, select
 
 from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
+from koupe.availability import queries as availability
 from koupe.availability.intervals import Interval
 from koupe.availability.models import BusyPeriod
 from koupe.db.transaction import Transaction
@@ -86,7 +88,9 @@ def get_overlaps(transaction: Transaction, user: User, *, interval: Interval) ->
     ]
     rows = list_appointments(transaction, user, interval)
     appointments = [summary for _, summary in rows if summary.start > transaction.now]
-    return Overlaps(offers=offers, appointments=appointments)
+    periods = availability.list_busy_periods(transaction, user.id, interval)
+    busy_periods = [build_busy_period(row) for row in sorted(periods, key=attrgetter("start"))]
+    return Overlaps(offers=offers, appointments=appointments, busy_periods=busy_periods)
 
 
 def build_busy_period(period: BusyPeriod) -> BusyPeriodDetail:

@@ -74,6 +74,7 @@ class OverlappingOffer(Schema):
 class Overlaps(Schema):
     offers: list[OverlappingOffer] = Field(description="Pending; saving the period withdraws them.")
     appointments: list[ScheduledAppointment] = Field(description="Upcoming; they stay scheduled.")
+    busy_periods: list[BusyPeriodDetail] = Field(description="By start; they stay as they are.")
 
 
 class Travel(Schema):

@@ -137,8 +137,20 @@ def test_overlaps_list_the_offers_and_appointments_without_changing_them(client,
     assert {kind: [row["id"] for row in rows] for kind, rows in overlaps.items()} == {
         "offers": [offer["id"]],
         "appointments": [appointment["id"]],
+        "busyPeriods": [],
     }
     assert list_offer_statuses(professional)[offer["id"]] == "pending"
+
+
+def test_overlaps_list_the_busy_periods_that_share_time_with_the_interval(professional):
+    later = create_busy_period(professional, "12:00", "13:00")
+    earlier = create_busy_period(professional, "10:00", "11:00")
+    create_busy_period(professional, "09:00", "10:30")
+
+    params = build_busy_period_body("10:30", "12:30")
+    overlaps = read_json(professional.get("/me/schedule/overlaps", **params))
+
+    assert overlaps["busyPeriods"] == [earlier, later]
 
 
 @pytest.mark.parametrize(

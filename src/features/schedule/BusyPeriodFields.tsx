@@ -15,18 +15,14 @@ import {
 import { LocationPicker } from '@/features/places/LocationPicker';
 import { useAccount } from '@/store';
 
-import {
-  getAllDayEnd,
-  getEndAtTime,
-  shiftEnd,
-  type BusyPeriodFormApi,
-  type WallClock,
-} from './busyPeriodSchema';
+import { BusyPeriodOverlapNotice } from './BusyPeriodOverlapNotice';
+import type { BusyPeriodFormApi } from './busyPeriodSchema';
+import { getAllDayEnd, getEndAtTime, shiftEnd, type WallClock } from './busyPeriodValues';
 import { PickerButton } from './PickerButton';
 
 const LABEL_PRESETS = ['ownClient', 'break', 'timeOff'] as const;
 const PLACE_KINDS = ['none', 'premises', 'address'] as const;
-const AS_EDIT = { shouldDirty: true };
+const DIRTY_OPTIONS = { shouldDirty: true };
 
 type BoundRowProps = {
   bound: 'start' | 'end';
@@ -67,9 +63,18 @@ function BoundRow({
   );
 }
 
-type BusyPeriodFieldsProps = { form: BusyPeriodFormApi; hasPremises: boolean };
+type BusyPeriodFieldsProps = {
+  form: BusyPeriodFormApi;
+  hasPremises: boolean;
+  /** Undefined for a new period. */
+  busyPeriodId?: string;
+};
 
-export function BusyPeriodFields({ form, hasPremises }: BusyPeriodFieldsProps): ReactElement {
+export function BusyPeriodFields({
+  form,
+  hasPremises,
+  busyPeriodId,
+}: BusyPeriodFieldsProps): ReactElement {
   const { t } = useTranslation('schedule');
   const { country } = useAccount();
   const { control, setValue } = form;
@@ -81,17 +86,17 @@ export function BusyPeriodFields({ form, hasPremises }: BusyPeriodFieldsProps): 
 
   function changeEnd(newEnd: WallClock): void {
     form.clearErrors(['start', 'end']);
-    setValue('end', newEnd, AS_EDIT);
+    setValue('end', newEnd, DIRTY_OPTIONS);
   }
 
   function changeStart(newStart: WallClock): void {
     changeEnd(shiftEnd(form.getValues(), newStart));
-    setValue('start', newStart, AS_EDIT);
+    setValue('start', newStart, DIRTY_OPTIONS);
   }
 
   function changeAllDay(isOn: boolean): void {
     if (isOn) changeEnd(getAllDayEnd(form.getValues()));
-    setValue('isAllDay', isOn, AS_EDIT);
+    setValue('isAllDay', isOn, DIRTY_OPTIONS);
   }
 
   return (
@@ -119,6 +124,7 @@ export function BusyPeriodFields({ form, hasPremises }: BusyPeriodFieldsProps): 
         />
       </ListGroup>
       <FieldError message={errors.start?.message ?? errors.end?.message} />
+      <BusyPeriodOverlapNotice control={control} excludedId={busyPeriodId} />
       <View>
         <FormTextField control={control} name="label" label={t('busyPeriod.label')} />
         <View
@@ -131,7 +137,7 @@ export function BusyPeriodFields({ form, hasPremises }: BusyPeriodFieldsProps): 
               key={preset}
               label={preset}
               isSelected={label === preset}
-              onPress={() => setValue('label', preset, AS_EDIT)}
+              onPress={() => setValue('label', preset, DIRTY_OPTIONS)}
             />
           ))}
         </View>
@@ -152,7 +158,7 @@ export function BusyPeriodFields({ form, hasPremises }: BusyPeriodFieldsProps): 
               key={kind}
               label={t(`busyPeriod.placeKinds.${kind}`)}
               isSelected={kind === placeKind}
-              onPress={() => setValue('placeKind', kind, AS_EDIT)}
+              onPress={() => setValue('placeKind', kind, DIRTY_OPTIONS)}
             />
           ))}
         </View>

@@ -23,14 +23,13 @@ import {
 import { goBack } from '@/utils/navigation';
 
 import { BusyPeriodFields } from './BusyPeriodFields';
-import {
-  createBusyPeriodSchema,
-  type BusyPeriodFormApi,
-  type BusyPeriodValues,
-  type FormSettings,
-} from './busyPeriodSchema';
-import { MoveDialog, WithdrawalDialog } from './OverlapDialogs';
+import { createBusyPeriodSchema, type BusyPeriodFormApi } from './busyPeriodSchema';
+import type { BusyPeriodValues, FormSettings } from './busyPeriodValues';
+import { MoveDialog } from './MoveDialog';
 import { useSaveBusyPeriod } from './useSaveBusyPeriod';
+import { WithdrawalDialog } from './WithdrawalDialog';
+
+const NO_OVERLAPS: Overlaps = { offers: [], appointments: [], busyPeriods: [] };
 
 type BusyPeriodFormProps = {
   /** Undefined for a new period. */
@@ -49,7 +48,7 @@ export function BusyPeriodForm({
   const saveBusyPeriod = useSaveBusyPeriod(busyPeriodId);
   const [deleteBusyPeriod] = api.useDeleteBusyPeriodMutation();
   const [getOverlaps] = api.useLazyGetOverlapsQuery();
-  const [overlaps, setOverlaps] = useState<Overlaps>({ offers: [], appointments: [] });
+  const [overlaps, setOverlaps] = useState(NO_OVERLAPS);
   const [dialog, setDialog] = useState<'withdrawal' | 'move' | 'deletion' | null>(null);
   const form: BusyPeriodFormApi = useForm({
     resolver: zodResolver(createBusyPeriodSchema(settings)),
@@ -95,7 +94,11 @@ export function BusyPeriodForm({
   return (
     <>
       <ScreenScrollView>
-        <BusyPeriodFields form={form} hasPremises={settings.premises !== null} />
+        <BusyPeriodFields
+          form={form}
+          hasPremises={settings.premises !== null}
+          busyPeriodId={busyPeriodId}
+        />
         {busyPeriodId && (
           <ActionRow
             isDestructive

@@ -1,4 +1,3 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +6,9 @@ import { api, type BusyPeriodPlace, type OwnProfile } from '@/api';
 import { Header, QueryContent, Screen, Skeleton, SkeletonBlock } from '@/components';
 
 import { BusyPeriodForm } from './BusyPeriodForm';
-import { getNewValues, getSavedValues } from './busyPeriodSchema';
+import { getNewValues, getSavedValues, type FormSettings } from './busyPeriodValues';
 import type { BusyPeriodParams } from './navigation';
+import { useBusyPeriod } from './useBusyPeriod';
 import { useTimeZone } from './useTimeZone';
 
 const SKELETON = (
@@ -24,38 +24,39 @@ function getPremises(profile: OwnProfile): BusyPeriodPlace | null {
   return addressText && lat !== null && lng !== null ? { addressText, lat, lng } : null;
 }
 
+type SavedPeriodFormProps = { busyPeriodId: string; date?: string; settings: FormSettings };
+
+function SavedPeriodForm({ busyPeriodId, date, settings }: SavedPeriodFormProps): ReactElement {
+  const query = useBusyPeriod(busyPeriodId, date);
+  return (
+    <QueryContent query={query} skeleton={SKELETON}>
+      {(period) => (
+        <BusyPeriodForm
+          busyPeriodId={busyPeriodId}
+          initialValues={getSavedValues(period, settings)}
+          settings={settings}
+        />
+      )}
+    </QueryContent>
+  );
+}
+
 export function BusyPeriodScreen(): ReactElement {
   const { t } = useTranslation('schedule');
   const params = useLocalSearchParams<BusyPeriodParams>();
-  const { busyPeriodId } = params;
+  const { busyPeriodId, date } = params;
   const timeZone = useTimeZone();
-  const profileQuery = api.useGetOwnProfileQuery();
-  const periodQuery = api.useGetBusyPeriodQuery(busyPeriodId ? { busyPeriodId } : skipToken);
-
-  function renderForm(profile: OwnProfile): ReactElement {
-    const settings = { timeZone, premises: getPremises(profile) };
-    if (!busyPeriodId) {
-      return <BusyPeriodForm initialValues={getNewValues(params, timeZone)} settings={settings} />;
-    }
-    return (
-      <QueryContent query={periodQuery} skeleton={SKELETON}>
-        {(period) => (
-          <BusyPeriodForm
-            busyPeriodId={busyPeriodId}
-            initialValues={getSavedValues(period, settings)}
-            settings={settings}
-          />
-        )}
-      </QueryContent>
-    );
-  }
-
+  // The form does not wait for the profile, which only adds the premises to its places.
+  const { data: profile } = api.useGetOwnProfileQuery();
+  const settings = { timeZone, premises: profile ? getPremises(profile) : null };
   const title = t(busyPeriodId ? 'busyPeriod.edit' : 'busyPeriod.add');
   return (
     <Screen header={<Header navigation="close" title={title} subtitle={t('busyPeriod.privacy')} />}>
-      <QueryContent query={profileQuery} skeleton={SKELETON}>
-        {renderForm}
-      </QueryContent>
+      {busyPeriodId ? (
+        <SavedPeriodForm busyPeriodId={busyPeriodId} date={date} settings={settings} />
+      ) : (
+        <BusyPeriodForm initialValues={getNewValues(params, timeZone)} settings={settings} />
+      )}
     </Screen>
   );
 }

@@ -2,19 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { api, usePagedItems, type AppointmentDetail } from '@/api';
 import { SectionHeader } from '@/components';
 import { AppointmentRow } from '@/features/appointments/AppointmentRow';
 import { getSchedule } from '@/features/appointments/appointmentText';
 
-export function useUpcomingAppointments(): AppointmentDetail[] {
-  // `useOfflineLists` keeps this list current.
-  const query = api.useListAppointmentPagesInfiniteQuery(
-    { period: 'upcoming' },
-    { refetchOnMountOrArgChange: false },
-  );
-  return usePagedItems(query);
-}
+import { useUpcomingAppointments } from './useUpcomingAppointments';
 
 export function NextAppointment({ afterDate }: { afterDate: string }): ReactElement | null {
   const { t } = useTranslation('schedule');

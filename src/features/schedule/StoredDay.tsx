@@ -6,7 +6,8 @@ import { Button, Notice, ScreenScrollView, Skeleton, SkeletonBlock } from '@/com
 import { AppointmentRow } from '@/features/appointments/AppointmentRow';
 import { getSchedule } from '@/features/appointments/appointmentText';
 
-import { NextAppointment, useUpcomingAppointments } from './NextAppointment';
+import { NextAppointment } from './NextAppointment';
+import { useUpcomingAppointments } from './useUpcomingAppointments';
 
 function DaySkeleton(): ReactElement {
   return (

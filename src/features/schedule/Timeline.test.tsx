@@ -46,9 +46,14 @@ test('a gap shows how many requests fit it', () => {
   expect(screen.getByText('2 requests nearby fit this gap')).toBeVisible();
 });
 
+test('a busy period of the whole day is labelled All day', () => {
+  renderTimeline(buildBusyPeriodEntry('00:00', '24:00'));
+
+  expect(screen.getByText(/^All day/)).toBeVisible();
+});
+
 test('an appointment on a day off is flagged', () => {
   renderTimeline(buildBusyPeriodEntry('00:00', '24:00'), buildAppointmentEntry('11:00', '12:00'));
 
-  expect(screen.getByText(/^All day/)).toBeVisible();
   expect(screen.getByText('In blocked time')).toBeVisible();
 });

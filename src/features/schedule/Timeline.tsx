@@ -112,7 +112,7 @@ export function Timeline({ day, onGapPress }: TimelineProps): ReactElement {
 
   function renderBlock(entry: Entry): ReactElement {
     if (entry.kind === 'gap') return <GapBlock gap={entry} onPress={() => onGapPress(entry)} />;
-    if (entry.kind === 'busy_period') return <BusyPeriodBlock period={entry} day={day} />;
+    if (entry.kind === 'busy_period') return <BusyPeriodBlock period={entry} date={day.date} />;
     const hasOverlap = overlapsBusyPeriod(entry, day) && new Date(entry.start) > now;
     return <AppointmentBlock appointment={entry} hasOverlap={hasOverlap} />;
   }

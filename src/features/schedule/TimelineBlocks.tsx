@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import type { ScheduledAppointmentEntry, BusyPeriodEntry, GapEntry, ScheduleDay } from '@/api';
+import type { ScheduledAppointmentEntry, BusyPeriodEntry, GapEntry } from '@/api';
 import { Badge, Icon, Text } from '@/components';
 import { useFormatters } from '@/i18n';
 
@@ -58,21 +58,21 @@ export function AppointmentBlock({ appointment, hasOverlap }: AppointmentBlockPr
   );
 }
 
-type BusyPeriodBlockProps = { period: BusyPeriodEntry; day: ScheduleDay };
+type BusyPeriodBlockProps = { period: BusyPeriodEntry; date: string };
 
-export function BusyPeriodBlock({ period, day }: BusyPeriodBlockProps): ReactElement {
+export function BusyPeriodBlock({ period, date }: BusyPeriodBlockProps): ReactElement {
   const { t } = useTranslation('schedule');
   const { formatPeriod } = useSpanFormatter();
   return (
     <Block
       className="overflow-hidden border-l-4 border-outline border-l-neutral-accent bg-surface"
-      onPress={() => openBusyPeriodForm({ busyPeriodId: period.id })}
+      onPress={() => openBusyPeriodForm({ busyPeriodId: period.id, date })}
     >
       <Hatching />
       <View className="flex-1">
         <Text variant="label">{period.label ?? t('busyPeriod.defaultLabel')}</Text>
         <Text variant="caption" color="textSecondary">
-          {formatPeriod(period, day)} · {period.place?.addressText ?? t('timeline.private')}
+          {formatPeriod(period, date)} · {period.place?.addressText ?? t('timeline.private')}
         </Text>
       </View>
       <Icon name="lock-outline" />

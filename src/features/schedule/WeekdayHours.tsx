@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LIMITS } from '@/api';
-import { Button, IconButton, SwitchRow, Text } from '@/components';
+import { Button, FieldError, IconButton, SwitchRow, Text } from '@/components';
 
 import { PickerButton } from './PickerButton';
 import {
@@ -17,19 +17,28 @@ import {
 type WeekdayHoursProps = {
   name: string;
   ranges: TimeRange[];
+  error?: string;
   onChange: (ranges: TimeRange[]) => void;
   /** When set, a button copies `ranges` to the other open days. */
   onCopy?: () => void;
 };
 
-export function WeekdayHours({ name, ranges, onChange, onCopy }: WeekdayHoursProps): ReactElement {
+export function WeekdayHours({
+  name,
+  ranges,
+  error,
+  onChange,
+  onCopy,
+}: WeekdayHoursProps): ReactElement {
   const { t } = useTranslation('schedule');
   const isOpen = ranges.length > 0;
   const hasRoom = ranges.length < LIMITS.saveWorkingHours.maxPeriodsPerWeekday;
   const rangesWithBreak = hasRoom ? insertBreak(ranges) : null;
 
   function changeRange(index: number, change: Partial<TimeRange>): void {
-    onChange(ranges.map((range, other) => (other === index ? { ...range, ...change } : range)));
+    onChange(
+      ranges.map((range, rangeIndex) => (rangeIndex === index ? { ...range, ...change } : range)),
+    );
   }
 
   return (
@@ -78,6 +87,11 @@ export function WeekdayHours({ name, ranges, onChange, onCopy }: WeekdayHoursPro
           )}
         </View>
       ))}
+      {error && (
+        <View className="pb-2.5">
+          <FieldError message={error} />
+        </View>
+      )}
       {onCopy && (
         <Button
           variant="text"

@@ -1,6 +1,9 @@
 import { router } from 'expo-router';
 
-/** `busyPeriodId` edits a period. A new one is prefilled from `date`, or from a gap's instants. */
+/**
+ * `busyPeriodId` edits a period, and `date` is a day that shows it. A new period is prefilled from
+ * `date`, or from a gap's instants.
+ */
 export type BusyPeriodParams = {
   busyPeriodId?: string;
   date?: string;

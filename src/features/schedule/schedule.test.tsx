@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { BusyPeriodDetail, SentOffer, SignedIn, WorkingHours } from '@/api';
-import { dropResponses, pressTwice, restoreNetwork } from '@/testing/faults';
-import { pressControl } from '@/testing/interactions';
+import { dropRequests, dropResponses, pressTwice, restoreNetwork } from '@/testing/faults';
+import { goOffline, pressControl } from '@/testing/interactions';
 import { renderApp, testApi } from '@/testing/renderApp';
-import { addDays, getToday, TIME_ZONES } from '@/utils/time';
+import { getTomorrow } from '@/testing/TestApi';
 
-const TOMORROW = addDays(getToday(TIME_ZONES.GR), 1);
+const TOMORROW = getTomorrow();
 
 async function openDay(actor: SignedIn, date: string) {
   await renderApp({ path: '/professional/calendar', actor });
@@ -19,11 +19,19 @@ async function openDayOffForm(actor: SignedIn) {
   await pressControl('All day', 'switch');
 }
 
+/** From 11:00 to 12:00 tomorrow in Athens. */
+async function createProfessionalWithBusyPeriod() {
+  const professional = await testApi.createProfessional();
+  const body = { start: `${TOMORROW}T09:00Z`, end: `${TOMORROW}T10:00Z`, label: 'Dentist' };
+  await testApi.send(professional, 'POST', '/v1/me/busy-periods', body);
+  return professional;
+}
+
 function listBusyPeriods(actor: SignedIn) {
   return testApi.listItems<BusyPeriodDetail>(actor, '/v1/me/busy-periods');
 }
 
-test('three taps block time from a gap that has requests', async () => {
+test('three presses create a busy period in a gap that has requests', async () => {
   await testApi.createRequest(await testApi.createClient());
   await openDay(await testApi.createProfessional(), TOMORROW);
 
@@ -34,20 +42,49 @@ test('three taps block time from a gap that has requests', async () => {
   expect(await screen.findByText('08:00–09:00 · only you see this')).toBeVisible();
 });
 
-test('a pending offer is named before saving withdraws it', async () => {
-  const professional = await testApi.createProfessional();
-  const request = await testApi.createRequest(await testApi.createClient());
-  await testApi.createOffer(professional, request, { priceCents: 3700 });
-  await openDayOffForm(professional);
+describe('a period that overlaps a pending offer', () => {
+  async function openWithdrawalDialog() {
+    const professional = await testApi.createProfessional();
+    const request = await testApi.createRequest(await testApi.createClient());
+    await testApi.createOffer(professional, request, { priceCents: 3700 });
+    await openDayOffForm(professional);
+    await pressControl('Save');
+    await screen.findByText('€37');
+    return professional;
+  }
 
-  await pressControl('Save');
-  await screen.findByText('€37');
-  expect(await listBusyPeriods(professional)).toEqual([]);
-  await pressControl('Save and withdraw');
+  test('is not saved before the confirmation', async () => {
+    const professional = await openWithdrawalDialog();
 
-  await screen.findByText('Time blocked');
-  const [offer] = await testApi.listItems<SentOffer>(professional, '/v1/offers');
-  expect(offer?.status).toBe('withdrawn');
+    expect(await listBusyPeriods(professional)).toEqual([]);
+  });
+
+  test('withdraws the offer after the confirmation', async () => {
+    const professional = await openWithdrawalDialog();
+
+    await pressControl('Save and withdraw');
+
+    await screen.findByText('Time blocked');
+    const [offer] = await testApi.listItems<SentOffer>(professional, '/v1/offers');
+    expect(offer?.status).toBe('withdrawn');
+  });
+});
+
+test('the form names a busy period that it overlaps', async () => {
+  await openDayOffForm(await createProfessionalWithBusyPeriod());
+
+  expect(await screen.findByText('Dentist · 11:00–12:00')).toBeVisible();
+});
+
+test('a saved period opens offline', async () => {
+  await openDay(await createProfessionalWithBusyPeriod(), TOMORROW);
+  await screen.findByText('Dentist');
+  dropRequests('GET /v1/me/busy-periods/*');
+  goOffline();
+
+  await pressControl(/Dentist/);
+
+  expect(await screen.findByLabelText('Label (optional)')).toHaveDisplayValue('Dentist');
 });
 
 test('an overlapped appointment is offered for moving', async () => {
@@ -103,10 +140,7 @@ test('an edit after a lost response changes the period that was saved', async ()
 });
 
 test('deleting a period frees its time in the timeline', async () => {
-  const professional = await testApi.createProfessional();
-  const body = { start: `${TOMORROW}T09:00Z`, end: `${TOMORROW}T10:00Z`, label: 'Dentist' };
-  await testApi.send(professional, 'POST', '/v1/me/busy-periods', body);
-  await openDay(professional, TOMORROW);
+  await openDay(await createProfessionalWithBusyPeriod(), TOMORROW);
 
   await pressControl(/Dentist/);
   await pressControl('Delete blocked time');
@@ -130,4 +164,15 @@ test('a break is copied to every working day and saved', async () => {
     { weekday: 5, timeFrom: '09:00', timeTo: '13:00' },
     { weekday: 5, timeFrom: '14:00', timeTo: '18:00' },
   ]);
+});
+
+test('overlapping working hours get an error that names their day', async () => {
+  await renderApp({ path: '/working-hours', actor: await testApi.createProfessional() });
+  await pressControl(/I work set hours/, 'switch');
+  await pressControl('Add a break: Tuesday');
+
+  await pressControl('Tuesday, to: 13:00');
+  fireEvent.changeText(screen.getByTestId('date-time-input'), '15:00');
+
+  expect(await screen.findByText('Tuesday: two periods overlap.')).toBeVisible();
 });

@@ -1,10 +1,11 @@
-import { buildTimelineRows, listHourMarks } from './timelineRows';
 import {
   buildAppointmentEntry,
   buildBusyPeriodEntry,
   buildDay,
   toInstantText,
 } from '@/testing/scheduleEntries';
+
+import { buildTimelineRows, listHourMarks } from './timelineRows';
 
 const EARLIER_DAY = new Date('2027-01-01T00:00Z');
 

@@ -22,8 +22,9 @@ export function useSaveBusyPeriod(busyPeriodId: string | undefined): SaveBusyPer
       return await createPeriod(input);
     } catch (error) {
       if (hasUnknownOutcome(error)) unconfirmedInput.current ??= input;
-      if (getErrorCode(error) !== 'idempotency_key_reused' || !unconfirmedInput.current)
+      if (getErrorCode(error) !== 'idempotency_key_reused' || !unconfirmedInput.current) {
         throw error;
+      }
       // The form was edited after that attempt was applied. Repeating the attempt returns its period.
       return updatePeriod((await createPeriod(unconfirmedInput.current)).id);
     }

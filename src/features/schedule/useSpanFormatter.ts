@@ -1,47 +1,40 @@
 import { useTranslation } from 'react-i18next';
 
-import type { ScheduleDay } from '@/api';
 import { useFormatters } from '@/i18n';
-import { addDays, toWallClock } from '@/utils/time';
-
-import { useTimeZone } from './useTimeZone';
+import { useAccount } from '@/store';
+import { addDays, TIME_ZONES, toWallClock } from '@/utils/time';
 
 type Span = { start: string; end: string };
 
 type SpanFormatter = {
-  /** "Thu 14 Jan, 09:30" */
-  formatInstant: (instant: string) => string;
   /** "09:30–10:30" */
   formatTimes: (span: Span) => string;
-  /** As `formatTimes` for a span within `day`; otherwise "All day", or with its dates. */
-  formatPeriod: (span: Span, day: ScheduleDay) => string;
+  /** The times or "All day" for a span within `shownDate`. Any other span includes its dates. */
+  formatPeriod: (span: Span, shownDate: string) => string;
 };
 
 export function useSpanFormatter(): SpanFormatter {
   const { t } = useTranslation('schedule');
-  const { formatDate, formatTime } = useFormatters();
-  const timeZone = useTimeZone();
-
-  function formatInstant(instant: string): string {
-    const { date, time } = toWallClock(instant, timeZone);
-    return `${formatDate(date)}, ${time}`;
-  }
+  const { formatDate, formatInstant, formatTime } = useFormatters();
+  const { country } = useAccount();
+  const timeZone = TIME_ZONES[country];
 
   function formatTimes({ start, end }: Span): string {
     return `${formatTime(start, timeZone)}–${formatTime(end, timeZone)}`;
   }
 
-  function formatPeriod(span: Span, day: ScheduleDay): string {
+  function formatPeriod(span: Span, shownDate: string): string {
     const [start, end] = [toWallClock(span.start, timeZone), toWallClock(span.end, timeZone)];
-    if (start.time === '00:00' && end.time === '00:00') {
-      const lastDate = addDays(end.date, -1);
-      if (start.date === lastDate) return t('busyPeriod.allDay');
-      return `${formatDate(start.date)} – ${formatDate(lastDate)}`;
+    const lastDate = end.time === '00:00' ? addDays(end.date, -1) : end.date;
+    const isAllDay = start.time === '00:00' && end.time === '00:00';
+    if (start.date === lastDate) {
+      const times = isAllDay ? t('busyPeriod.allDay') : formatTimes(span);
+      return start.date === shownDate ? times : `${formatDate(start.date)}, ${times}`;
     }
-    const isWithinDay = start.date === day.date && Date.parse(span.end) <= Date.parse(day.end);
-    if (isWithinDay) return formatTimes(span);
-    return `${formatInstant(span.start)} – ${formatInstant(span.end)}`;
+    return isAllDay
+      ? `${formatDate(start.date)} – ${formatDate(lastDate)}`
+      : `${formatInstant(span.start, country)} – ${formatInstant(span.end, country)}`;
   }
 
-  return { formatInstant, formatTimes, formatPeriod };
+  return { formatTimes, formatPeriod };
 }

@@ -1,4 +1,4 @@
-import { insertBreak, removeBreak } from './weeklyPeriods';
+import { findOverlap, insertBreak, removeBreak, replaceRanges } from './weeklyPeriods';
 
 function parseRanges(...texts: string[]) {
   return texts.map((text) => ({ timeFrom: text.slice(0, 5), timeTo: text.slice(6) }));
@@ -21,3 +21,20 @@ test('removing a break joins the ranges around it', () => {
 
   expect(removeBreak(ranges, 1)).toEqual(parseRanges('09:00-16:00', '17:00-20:00'));
 });
+
+test.each([
+  [['09:00-14:00', '14:00-18:00'], [], null],
+  [['09:00-14:00', '13:59-18:00'], [], 'sameDay'],
+  [['09:00-09:00', '18:00-20:00'], [], 'sameDay'],
+  [['20:00-02:00', '01:00-09:00'], [], null],
+  [['20:00-00:00'], ['00:00-02:00'], null],
+  [['20:00-02:00'], ['01:00-09:00'], 'nextDay'],
+])(
+  'with %j on Sunday and %j on Monday, the overlap of Sunday is %s',
+  (sunday, monday, expected) => {
+    const sundayPeriods = replaceRanges([], [7], parseRanges(...sunday));
+    const periods = replaceRanges(sundayPeriods, [1], parseRanges(...monday));
+
+    expect(findOverlap(periods, 7)).toBe(expected);
+  },
+);

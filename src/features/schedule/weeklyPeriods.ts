@@ -1,5 +1,6 @@
 /** Edits of the weekly working hours. `weekday` is 1 for Monday. */
 import type { WeeklyPeriod } from '@/api';
+import { MS_PER_MINUTE } from '@/utils/time';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
@@ -17,7 +18,7 @@ function parseMinutes(time: string): number {
 }
 
 function formatMinutes(minutes: number): string {
-  return new Date(minutes * 60_000).toISOString().slice(11, 16);
+  return new Date(minutes * MS_PER_MINUTE).toISOString().slice(11, 16);
 }
 
 export function listRanges(periods: WeeklyPeriod[], weekday: number): TimeRange[] {
@@ -61,9 +62,31 @@ export function insertBreak(ranges: TimeRange[]): TimeRange[] | null {
 
 /** Joins the range at `index` with the one before it. */
 export function removeBreak(ranges: TimeRange[], index: number): TimeRange[] {
-  return ranges.flatMap((range, rangeIndex) => {
-    if (rangeIndex === index) return [];
-    const { timeTo } = (rangeIndex === index - 1 && ranges[index]) || range;
-    return [{ ...range, timeTo }];
-  });
+  const [before, after] = [ranges[index - 1], ranges[index]];
+  if (!before || !after) return ranges;
+  const joinedRange = { timeFrom: before.timeFrom, timeTo: after.timeTo };
+  return [...ranges.slice(0, index - 1), joinedRange, ...ranges.slice(index + 1)];
+}
+
+/** Returns the start and the exclusive end, in minutes since the midnight that begins the day. */
+function toMinuteSpan(range: TimeRange): { start: number; end: number } {
+  const endOffset = endsNextDay(range) ? MINUTES_PER_DAY : 0;
+  return { start: parseMinutes(range.timeFrom), end: parseMinutes(range.timeTo) + endOffset };
+}
+
+/** Returns the day whose ranges a range of `weekday` overlaps, or null if there is none. */
+export function findOverlap(
+  periods: WeeklyPeriod[],
+  weekday: number,
+): 'sameDay' | 'nextDay' | null {
+  const spans = listRanges(periods, weekday).map(toMinuteSpan);
+  const nextDaySpans = listRanges(periods, (weekday % WEEKDAYS.length) + 1).map(toMinuteSpan);
+  const overlapsSameDay = spans.some((span) =>
+    spans.some((other) => other !== span && other.start < span.end && other.end > span.start),
+  );
+  if (overlapsSameDay) return 'sameDay';
+  const overlapsNextDay = spans.some((span) =>
+    nextDaySpans.some((other) => other.start + MINUTES_PER_DAY < span.end),
+  );
+  return overlapsNextDay ? 'nextDay' : null;
 }

@@ -1,12 +1,12 @@
+import { createBusyPeriodSchema } from './busyPeriodSchema';
 import {
-  createBusyPeriodSchema,
   getAllDayEnd,
   getEndAtTime,
   getNewValues,
   getSavedValues,
   shiftEnd,
   type BusyPeriodValues,
-} from './busyPeriodSchema';
+} from './busyPeriodValues';
 
 const SETTINGS = { timeZone: 'Europe/Amsterdam', premises: null };
 const VALUES = getNewValues({ date: '2031-03-29' }, SETTINGS.timeZone);

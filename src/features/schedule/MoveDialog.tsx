@@ -1,69 +1,12 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import {
-  api,
-  type AppointmentDetail,
-  type OverlappingOffer,
-  type ScheduledAppointment,
-} from '@/api';
-import { Badge, Button, ConfirmDialog, Dialog, RowBody, Text } from '@/components';
+import { api, type AppointmentDetail, type ScheduledAppointment } from '@/api';
+import { Badge, Button, Dialog, Text } from '@/components';
 import { useOpenRescheduleSheet } from '@/features/appointments/reschedule/useOpenRescheduleSheet';
-import { useFormatters } from '@/i18n';
 
-import { useSpanFormatter } from './useSpanFormatter';
-
-type OverlapRowProps = { title: string; start: string; children: ReactNode };
-
-function OverlapRow({ title, start, children }: OverlapRowProps): ReactElement {
-  const { formatInstant } = useSpanFormatter();
-  return (
-    <View className="flex-row flex-wrap items-center gap-2 border-t border-outline pt-3">
-      <RowBody>
-        <Text variant="label">{title}</Text>
-        <Text variant="caption" color="textSecondary">
-          {formatInstant(start)}
-        </Text>
-      </RowBody>
-      {children}
-    </View>
-  );
-}
-
-type WithdrawalDialogProps = {
-  offers: OverlappingOffer[];
-  isLoading: boolean;
-  onConfirm: () => void;
-  onDismiss: () => void;
-};
-
-/** Names the pending offers that saving a busy period withdraws. */
-export function WithdrawalDialog({ offers, ...props }: WithdrawalDialogProps): ReactElement {
-  const { t } = useTranslation(['schedule', 'common']);
-  const { formatPrice } = useFormatters();
-  const count = offers.length;
-  return (
-    <ConfirmDialog
-      {...props}
-      title={t('withdrawal.title', { count })}
-      message={t('withdrawal.message', { count })}
-      confirmLabel={t('withdrawal.confirm')}
-      dismissLabel={t('common:unsavedChanges.keepEditing')}
-    >
-      {offers.map(({ id, serviceType, locality, start, priceCents }) => (
-        <OverlapRow
-          key={id}
-          title={`${t(`common:services.${serviceType}`)} · ${locality}`}
-          start={start}
-        >
-          <Text variant="label">{formatPrice(priceCents)}</Text>
-        </OverlapRow>
-      ))}
-    </ConfirmDialog>
-  );
-}
+import { OverlapRow } from './OverlapRow';
 
 type MovableRowProps = {
   appointment: ScheduledAppointment;
