@@ -4,13 +4,15 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAppSelector } from '@/store';
+import { selectToastInset } from '@/store/toast';
 import { radii, SCREEN_GUTTER, useColors } from '@/theme';
 
 import { Overlay } from './Overlay';
 import { OverlayTitle } from './OverlayTitle';
 import { useColumn } from './useColumn';
 
-const MAX_HEIGHT_RATIO = 0.9;
+const MIN_VERTICAL_MARGIN = 32;
 
 type DialogProps = {
   title: string;
@@ -32,8 +34,10 @@ export function Dialog({
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // The dialog is centred, so the toast's space stays free below it too.
+  const verticalMargin = Math.max(MIN_VERTICAL_MARGIN, useAppSelector(selectToastInset));
   // On iOS, Paper resolves a percentage against the dialog's own height, which clips the content.
-  const maxHeight = (useWindowDimensions().height - insets.top - insets.bottom) * MAX_HEIGHT_RATIO;
+  const maxHeight = useWindowDimensions().height - insets.top - insets.bottom - 2 * verticalMargin;
   const { inset } = useColumn();
 
   return (

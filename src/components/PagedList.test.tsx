@@ -1,9 +1,7 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList, View } from 'react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import '@/i18n';
-import { ThemeProvider } from '@/theme';
+import { renderComponent } from '@/testing/renderComponent';
 
 import { PagedList } from './PagedList';
 
@@ -22,16 +20,12 @@ function List({ isFetching, error }: { isFetching: boolean; error?: object }) {
     refetch: jest.fn(),
   };
   return (
-    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-      <ThemeProvider appearance="light">
-        <PagedList
-          query={query}
-          items={[{ id: '1' }]}
-          renderItem={() => <View />}
-          emptyState={<View />}
-        />
-      </ThemeProvider>
-    </SafeAreaInsetsContext>
+    <PagedList
+      query={query}
+      items={[{ id: '1' }]}
+      renderItem={() => <View />}
+      emptyState={<View />}
+    />
   );
 }
 
@@ -40,7 +34,7 @@ function reachEnd() {
 }
 
 test('no page is requested during a refetch', () => {
-  render(<List isFetching />);
+  renderComponent(<List isFetching />);
 
   reachEnd();
 
@@ -48,7 +42,7 @@ test('no page is requested during a refetch', () => {
 });
 
 test('an end that was reached during a refetch loads the next page afterwards', () => {
-  render(<List isFetching />);
+  renderComponent(<List isFetching />);
   reachEnd();
 
   screen.rerender(<List isFetching={false} />);
@@ -57,7 +51,7 @@ test('an end that was reached during a refetch loads the next page afterwards', 
 });
 
 test('a list whose next page failed to load says that it is partial', () => {
-  render(<List isFetching={false} error={{ code: 'unreachable', fields: {} }} />);
+  renderComponent(<List isFetching={false} error={{ code: 'unreachable', fields: {} }} />);
 
   expect(screen.getByText('The rest of this list hasn’t loaded yet.')).toBeVisible();
 });

@@ -5,6 +5,8 @@ import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { FileLink } from '@/api';
+import { useAppSelector } from '@/store';
+import { selectToastInset } from '@/store/toast';
 
 import { FullPhoto } from './FullPhoto';
 import { IconButton } from './IconButton';
@@ -35,6 +37,7 @@ function PhotoPager({
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const toastInset = useAppSelector(selectToastInset);
   const [index, setIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
   const caption = photos[index]?.caption;
@@ -81,7 +84,7 @@ function PhotoPager({
       />
       <View
         className="absolute inset-x-4 flex-row items-center justify-between"
-        style={{ top: insets.top + 8 }}
+        style={{ top: insets.top + toastInset + 8 }}
       >
         <IconButton
           icon="close"

@@ -1,5 +1,14 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { use, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import {
+  createContext,
+  use,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -12,36 +21,45 @@ import { SCREEN_GUTTER } from '@/theme';
 
 import { OfflineBanner } from './OfflineBanner';
 import { ScrollContent } from './ScrollContent';
+import { TAB_DISC_OVERHANG } from './TabBar';
 import { CompactText } from './Text';
+import { ToastBar } from './ToastBar';
 import { useColumn } from './useColumn';
 import { useRefreshControl } from './useRefreshControl';
-import { useToastClearance } from './useToastClearance';
 
 // The offset between the focused field and the keyboard, for its counter, its error and the footer.
 const KEYBOARD_CLEARANCE = 120;
-// Lets the end of the content scroll above a toast.
-const TOAST_SPACE = 72;
+
+const SetHasFooterContext = createContext<((hasFooter: boolean) => void) | null>(null);
+
+/** Returns the height at the bottom of a screen that the tab bar's disc or the home indicator covers. */
+function useBottomInset(): number {
+  const isInTab = use(BottomTabBarHeightContext) !== undefined;
+  const insets = useSafeAreaInsets();
+  return isInTab ? TAB_DISC_OVERHANG : insets.bottom;
+}
+
+/** Returns the padding below the end of a screen's scrolling content. */
+export function useBottomPadding(): number {
+  return useBottomInset() + SCREEN_GUTTER;
+}
 
 type ScreenProps = { header?: ReactNode; updatedAt?: number; children: ReactNode };
 
 export function Screen({ header, updatedAt, children }: ScreenProps): ReactElement {
   const { inset } = useColumn();
+  const bottomInset = useBottomInset();
+  const [hasFooter, setHasFooter] = useState(false);
   return (
     <View className="flex-1 bg-background">
       {header}
       <OfflineBanner updatedAt={updatedAt} />
       <View className="flex-1" style={{ marginHorizontal: inset }}>
-        {children}
+        <SetHasFooterContext value={setHasFooter}>{children}</SetHasFooterContext>
       </View>
+      {!hasFooter && <ToastBar bottomInset={bottomInset} />}
     </View>
   );
-}
-
-/** Returns the padding that keeps scrolled content above a toast, the tab bar or the home indicator. */
-export function useBottomPadding(): number {
-  const isInTab = use(BottomTabBarHeightContext) !== undefined;
-  const insets = useSafeAreaInsets();
-  return TOAST_SPACE + (isInTab ? SCREEN_GUTTER : insets.bottom);
 }
 
 type ScreenScrollViewProps = {
@@ -84,14 +102,21 @@ export function ScreenScrollView({
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   const { inset } = useColumn();
-  const onLayout = useToastClearance(-insets.bottom);
+  const setHasFooter = use(SetHasFooterContext);
+
+  // The screen's toast bar moves into the footer, above its buttons.
+  useLayoutEffect(() => {
+    setHasFooter?.(true);
+    return () => setHasFooter?.(false);
+  }, [setHasFooter]);
+
   return (
     // The negative margin extends the bar from the screen's column to the window's edges.
     <KeyboardStickyView offset={{ opened: insets.bottom }} style={{ marginHorizontal: -inset }}>
+      <ToastBar followsKeyboard={false} />
       <View
         className="flex-row items-center gap-4 border-t border-outline bg-surface pt-3"
         style={{ paddingHorizontal: inset + SCREEN_GUTTER, paddingBottom: insets.bottom + 12 }}
-        onLayout={onLayout}
       >
         <CompactText>{children}</CompactText>
       </View>

@@ -20,6 +20,8 @@ import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAppSelector } from '@/store';
+import { selectToastInset } from '@/store/toast';
 import { radii, SCREEN_GUTTER, useColors } from '@/theme';
 
 import { DiscardChangesDialog } from './DiscardChangesDialog';
@@ -59,6 +61,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { inset } = useColumn();
   const keyboardHeight = useKeyboardState((state) => state.height);
+  const topInset = insets.top + useAppSelector(selectToastInset);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   // Dynamic sizing measures only the scroll view, so its content reserves the footer's height.
   const [footerHeight, setFooterHeight] = useState(0);
@@ -66,7 +69,7 @@ export function Sheet({
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   // When the keyboard resizes its container, the library skips a move to position 0. The gutter
   // keeps a full-height sheet below that position.
-  const maxHeight = useWindowDimensions().height - insets.top - keyboardHeight - SCREEN_GUTTER;
+  const maxHeight = useWindowDimensions().height - topInset - keyboardHeight - SCREEN_GUTTER;
   const paddingBottom = (keyboardHeight > 0 ? 0 : insets.bottom) + SCREEN_GUTTER;
 
   function requestClose(): void {

@@ -1,16 +1,17 @@
 import { selectionAsync } from 'expo-haptics';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
+import { useToast } from '@/store';
 import { motion } from '@/theme';
 
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
+import { getTabLayout } from './tabLayout';
 import { Text } from './Text';
 import { useColumn } from './useColumn';
-import { useToastClearance } from './useToastClearance';
 
 type Tab = {
   name: string;
@@ -21,9 +22,8 @@ type Tab = {
 };
 
 const NOTCH_SIZE = 54;
-const NOTCH_TOP = -18;
-// At larger scales, labels shrink to fit by different amounts and touch each other.
-const LABEL_MAX_FONT_SCALE = 1.1;
+/** The height by which the disc's notch extends above the bar. */
+export const TAB_DISC_OVERHANG = 18;
 
 /** Marks the active tab with an animated disc, inside a notch of the background colour. */
 export function TabBar({
@@ -33,9 +33,11 @@ export function TabBar({
   insets,
 }: BottomTabBarProps & { tabs: Tab[] }): ReactElement {
   const { width, inset } = useColumn();
-  const onLayout = useToastClearance(-insets.bottom);
-  const tabWidth = width / tabs.length;
-  const discOffset = inset + (state.index + 0.5) * tabWidth - NOTCH_SIZE / 2;
+  const { fontScale } = useWindowDimensions();
+  const showToast = useToast();
+  const layout = getTabLayout({ barWidth: width, tabCount: tabs.length, fontScale });
+  const discOffset =
+    inset + state.index * layout.inactiveWidth + (layout.activeWidth - NOTCH_SIZE) / 2;
   const discStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withSpring(discOffset, motion.tabSpring) }],
   }));
@@ -55,9 +57,10 @@ export function TabBar({
     <View
       className="border-t border-outline bg-surface"
       style={{ paddingBottom: Math.max(insets.bottom, 8) }}
-      onLayout={onLayout}
     >
-      <Animated.View style={[{ position: 'absolute', top: NOTCH_TOP, left: 0 }, discStyle]}>
+      <Animated.View
+        style={[{ position: 'absolute', top: -TAB_DISC_OVERHANG, left: 0 }, discStyle]}
+      >
         <View
           className="items-center justify-center rounded-full bg-background"
           style={{ width: NOTCH_SIZE, height: NOTCH_SIZE }}
@@ -70,6 +73,7 @@ export function TabBar({
       <View role="tablist" className="flex-row" style={{ marginHorizontal: inset }}>
         {tabs.map((tab, index) => {
           const isActive = index === state.index;
+          const hasLabel = isActive || layout.hasInactiveLabels;
           return (
             <Pressable
               key={tab.name}
@@ -77,24 +81,35 @@ export function TabBar({
               aria-selected={isActive}
               aria-label={tab.badge?.accessibilityLabel ?? tab.label}
               onPress={() => selectTab(index)}
-              className="flex-1 items-center gap-1 pb-1 pt-3 active:opacity-60"
+              // A long press names the tab: on iOS in the system's large content viewer.
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={tab.label}
+              onLongPress={
+                hasLabel || Platform.OS === 'ios' ? undefined : () => showToast(tab.label, 'info')
+              }
+              className="items-center justify-center gap-1 pb-1 pt-3 active:opacity-60"
+              style={{ width: isActive ? layout.activeWidth : layout.inactiveWidth }}
             >
-              <View className="h-6">
-                {!isActive && <Icon name={tab.icon} size={24} color="textSecondary" />}
+              <View className={hasLabel ? 'h-6' : 'pb-2'}>
+                {!isActive && (
+                  <Icon name={tab.icon} size={hasLabel ? 24 : 30} color="textSecondary" />
+                )}
                 {!isActive && tab.badge && (
                   <CountBadge count={tab.badge.count} className="absolute -top-1.5 left-3.5" />
                 )}
               </View>
-              <Text
-                variant="captionBold"
-                color={isActive ? 'text' : 'textSecondary'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
-                style={tabWidth < 76 && { fontSize: 11 }}
-              >
-                {tab.label}
-              </Text>
+              {hasLabel && (
+                <Text
+                  variant="captionBold"
+                  color={isActive ? 'text' : 'textSecondary'}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  maxFontSizeMultiplier={layout.labelMaxFontScale}
+                  style={{ fontSize: layout.labelFontSize }}
+                >
+                  {tab.label}
+                </Text>
+              )}
             </Pressable>
           );
         })}

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const LARGE_FONT_SCALE = 1.3;
+export const LARGE_FONT_SCALE = 1.3;
 
 /** Whether the system's font scale is large enough that layouts need fewer columns. */
 export function useHasLargeText(): boolean {

@@ -4,11 +4,11 @@ export type Toast = { message: string; tone: 'success' | 'error' | 'offline' | '
 
 type ToastState = {
   current: Toast | null;
-  /** The heights of the controls that are stacked at the bottom of the focused screen, by id. */
-  clearances: Record<string, number>;
+  /** The height that a toast takes at the top of the window while an overlay is open, or 0. */
+  topInset: number;
 };
 
-const initialState: ToastState = { current: null, clearances: {} };
+const initialState: ToastState = { current: null, topInset: 0 };
 
 export const toastSlice = createSlice({
   name: 'toast',
@@ -20,18 +20,15 @@ export const toastSlice = createSlice({
     toastDismissed: (state) => {
       state.current = null;
     },
-    clearanceSet: (state, { payload }: PayloadAction<{ id: string; height: number }>) => {
-      state.clearances[payload.id] = payload.height;
-    },
-    clearanceRemoved: (state, { payload }: PayloadAction<string>) => {
-      delete state.clearances[payload];
+    toastInsetChanged: (state, { payload }: PayloadAction<number>) => {
+      state.topInset = payload;
     },
   },
   selectors: {
-    selectToastClearance: (state) =>
-      Object.values(state.clearances).reduce((total, height) => total + height, 0),
+    selectToast: (state) => state.current,
+    selectToastInset: (state) => state.topInset,
   },
 });
 
-export const { toastShown, toastDismissed, clearanceSet, clearanceRemoved } = toastSlice.actions;
-export const { selectToastClearance } = toastSlice.selectors;
+export const { toastShown, toastDismissed, toastInsetChanged } = toastSlice.actions;
+export const { selectToast, selectToastInset } = toastSlice.selectors;

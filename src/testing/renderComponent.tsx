@@ -1,11 +1,11 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { configureStore } from '@reduxjs/toolkit';
+import { configureStore, type Store } from '@reduxjs/toolkit';
 import { render } from '@testing-library/react-native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
-import { AdaptersContext, ApiUrlContext } from '@/adapters';
+import { AdaptersContext, ApiUrlContext, type Adapters } from '@/adapters';
 import type { Role } from '@/api';
 import { createStore } from '@/store/store';
 import { ThemeProvider } from '@/theme';
@@ -19,6 +19,31 @@ const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 // An icon that loads its own font updates its state after the test has ended.
 beforeAll(() => MaterialCommunityIcons.loadFont());
 
+function renderInProviders(element: ReactElement, store: Store, adapters: Adapters) {
+  function Providers({ children }: { children: ReactNode }) {
+    return (
+      <AdaptersContext value={adapters}>
+        <ApiUrlContext value={API_URL}>
+          <StoreProvider store={store}>
+            <SafeAreaInsetsContext value={INSETS}>
+              <ThemeProvider appearance="light">{children}</ThemeProvider>
+            </SafeAreaInsetsContext>
+          </StoreProvider>
+        </ApiUrlContext>
+      </AdaptersContext>
+    );
+  }
+  render(element, { wrapper: Providers });
+}
+
+/** Renders `element` without routes or a server, over the app's real store, signed out. */
+export function renderWithStore(element: ReactElement) {
+  const adapters = createFakeAdapters();
+  const store = createStore({ adapters, apiUrl: API_URL });
+  renderInProviders(element, store, adapters);
+  return { store };
+}
+
 /** Renders `element` without routes or a server. The store is read-only, and signed in as `role`. */
 export function renderComponent(element: ReactElement, role: Role = 'client') {
   const adapters = createFakeAdapters();
@@ -26,17 +51,7 @@ export function renderComponent(element: ReactElement, role: Role = 'client') {
     ...createStore({ adapters, apiUrl: API_URL }).getState(),
     session: { token: 'token', account: { id: role, role, country: 'GR' } },
   };
-  render(
-    <AdaptersContext value={adapters}>
-      <ApiUrlContext value={API_URL}>
-        <StoreProvider store={configureStore({ reducer: () => state })}>
-          <SafeAreaInsetsContext value={INSETS}>
-            <ThemeProvider appearance="light">{element}</ThemeProvider>
-          </SafeAreaInsetsContext>
-        </StoreProvider>
-      </ApiUrlContext>
-    </AdaptersContext>,
-  );
+  renderInProviders(element, configureStore({ reducer: () => state }), adapters);
   return { adapters };
 }
 

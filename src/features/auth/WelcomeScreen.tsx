@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import * as z from 'zod/mini';
 
 import { api, getErrorCode, getErrorMessage, LIMITS, useWrite, type CodeReceipt } from '@/api';
-import { Button, FormTextField, Notice, Text, useColumn } from '@/components';
+import { Button, FormTextField, Notice, Text, ToastBar, useColumn } from '@/components';
 import { useLanguage } from '@/i18n';
 import { createRequiredTextSchema } from '@/utils/validation';
 
@@ -121,6 +121,7 @@ export function WelcomeScreen(): ReactElement {
           <LegalLinks introduction={t('welcome.footer')} />
         </View>
       </KeyboardAwareScrollView>
+      <ToastBar bottomInset={insets.bottom} />
     </View>
   );
 }

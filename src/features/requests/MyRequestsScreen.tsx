@@ -14,7 +14,6 @@ import {
   ScreenScrollView,
   TabHeader,
   Text,
-  useToastClearance,
   type ScreenQuery,
 } from '@/components';
 import { useStylists } from '@/features/favourites/useStylists';
@@ -47,13 +46,11 @@ function GreetingHeader(): ReactElement {
 
 function FloatingButton({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
   const colors = useColors();
-  const reportClearance = useToastClearance(FLOATING_BUTTON_MARGIN);
   return (
     <Pressable
       role="button"
       aria-label={label}
       onPress={onPress}
-      onLayout={reportClearance}
       className="absolute right-4 min-h-[50px] max-w-[90%] flex-row items-center gap-2 rounded-full bg-primary px-5 py-2 active:opacity-80"
       style={{
         bottom: FLOATING_BUTTON_MARGIN,

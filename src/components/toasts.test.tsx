@@ -1,0 +1,89 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, Dimensions } from 'react-native';
+import { Modal } from 'react-native-paper';
+
+import { toastShown } from '@/store/toast';
+import { renderWithStore } from '@/testing/renderComponent';
+
+import { Dialog } from './Dialog';
+import { Screen, ScreenFooter } from './Screen';
+import { ToastHost } from './ToastHost';
+
+const mockUseIsFocused = jest.fn();
+jest.mock('expo-router', () => ({
+  usePathname: () => '/',
+  useIsFocused: () => mockUseIsFocused(),
+}));
+
+beforeEach(() => mockUseIsFocused.mockReturnValue(true));
+
+function renderWithToast(element: ReactElement) {
+  const { store } = renderWithStore(
+    <>
+      {element}
+      <ToastHost />
+    </>,
+  );
+  act(() => void store.dispatch(toastShown({ message: 'Saved', tone: 'success' })));
+}
+
+test('a toast appears in the bar of the focused screen', () => {
+  renderWithToast(<Screen>{null}</Screen>);
+
+  expect(screen.getByTestId('toast-bar')).toHaveTextContent(/Saved/);
+});
+
+test('a screen without focus shows no toast', () => {
+  mockUseIsFocused.mockReturnValue(false);
+
+  renderWithToast(<Screen>{null}</Screen>);
+
+  expect(screen.queryByText('Saved')).toBeNull();
+});
+
+test('a toast is announced once', () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  renderWithToast(<Screen>{null}</Screen>);
+
+  expect(announce.mock.calls).toEqual([['Saved']]);
+});
+
+test('a screen with a footer shows its only toast inside the footer', () => {
+  renderWithToast(
+    <Screen>
+      <ScreenFooter>{null}</ScreenFooter>
+    </Screen>,
+  );
+
+  const footer = within(screen.UNSAFE_getByType(ScreenFooter));
+  expect(footer.getByText('Saved')).toBe(screen.getByText('Saved'));
+});
+
+describe('while a dialog is open', () => {
+  beforeEach(() => {
+    renderWithToast(
+      <Screen>
+        <Dialog title="Delete?" onDismiss={jest.fn()}>
+          {null}
+        </Dialog>
+      </Screen>,
+    );
+  });
+
+  test('the toast leaves the screen for the top of the window', () => {
+    const overlayToast = within(screen.getByTestId('overlay-toast'));
+
+    expect(overlayToast.getByText('Saved')).toBe(screen.getByText('Saved'));
+  });
+
+  test('the dialog leaves the height of the toast free', () => {
+    const layout = { height: 100 };
+
+    fireEvent(screen.getByTestId('overlay-toast'), 'layout', { nativeEvent: { layout } });
+
+    const { maxHeight } = screen.UNSAFE_getByType(Modal).props.contentContainerStyle;
+    expect(maxHeight).toBe(Dimensions.get('window').height - 2 * layout.height);
+  });
+});
