@@ -26,6 +26,7 @@ export * from './marketplaceIcons';
 export * from './MeterRow';
 export * from './Notice';
 export * from './OfflineBanner';
+export * from './OptionalChips';
 export * from './OptionSheet';
 export * from './OptionTile';
 export * from './OverflowMenu';

@@ -1,4 +1,4 @@
-import type { PlaceType, ServiceType } from '@/api';
+import type { PlacePreference, PlaceType, ServiceType } from '@/api';
 
 import type { IconName } from './Icon';
 
@@ -15,4 +15,9 @@ export const SERVICE_TYPES = Object.keys(SERVICE_ICONS) as ServiceType[];
 export const PLACE_ICONS: Record<PlaceType, IconName> = {
   client: 'home-outline',
   premises: 'storefront-outline',
+};
+
+export const PLACE_PREFERENCE_ICONS: Record<PlacePreference, IconName> = {
+  ...PLACE_ICONS,
+  either: 'swap-horizontal',
 };

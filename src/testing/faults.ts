@@ -73,12 +73,12 @@ export function restoreNetwork() {
   globalThis.fetch = phoneFetch;
 }
 
-/** Presses a button twice with no render in between. */
-export async function pressTwice(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
+/** Presses a control twice with no render in between. */
+export async function pressTwice(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name });
   act(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
+    fireEvent.press(control);
+    fireEvent.press(control);
   });
 }
 

@@ -62,7 +62,7 @@ export function CodeScreen(): ReactElement {
   const resend = useWrite({
     label: t('code.resend'),
     successMessage: t('code.resent'),
-    send: (_: void, idempotencyKey) =>
+    send: (_input: void, idempotencyKey) =>
       sendCode({
         codeInput: { email, language, challengeId },
         'Idempotency-Key': idempotencyKey,

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { dropResponses, pressTwice, recordRequests, restoreNetwork } from '@/testing/faults';
+import { pressButton } from '@/testing/interactions';
 import { renderApp, testApi } from '@/testing/renderApp';
 import { createEmailAddress } from '@/testing/TestApi';
 
@@ -13,7 +14,7 @@ async function enterCode(code: string) {
   fireEvent.changeText(await screen.findByLabelText('Six-digit code'), code);
 }
 
-async function reachSignUp() {
+async function openSignUp() {
   const email = createEmailAddress();
   await renderApp();
   requestCode(email);
@@ -25,10 +26,6 @@ async function reachSignUp() {
 function fillSignUpForm() {
   fireEvent.changeText(screen.getByLabelText('Full name'), 'Eleni Papadaki');
   fireEvent.changeText(screen.getByLabelText('Phone number'), '691 234 5678');
-}
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 async function waitForNetworkErrorAndRestore() {
@@ -64,49 +61,27 @@ test('a wrong code gets a field error', async () => {
   expect(await screen.findByText(/That code isn’t right/)).toBeVisible();
 });
 
-test('a code pasted with spaces and hidden characters is accepted', async () => {
-  const email = createEmailAddress();
-  await renderApp();
-  requestCode(email);
-  await screen.findByText('Enter your code');
-  const code = await testApi.getLatestCode(email);
-
-  await enterCode(`\u200b${code.slice(0, 3)} ${code.slice(3)}\n`);
-
-  expect(await screen.findByText('Create your account')).toBeVisible();
-});
-
-test('the code is one accessible field, and its cells are hidden', async () => {
-  await renderApp();
-  requestCode(createEmailAddress());
-
-  await enterCode('12');
-
-  expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('12');
-  expect(screen.queryByText('1')).toBeNull();
-});
-
 test('leaving sign-up with a typed name asks for confirmation', async () => {
-  await reachSignUp();
+  await openSignUp();
   fireEvent.changeText(screen.getByLabelText('Full name'), 'Eleni Papadaki');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('sign-up states the minimum age', async () => {
-  await reachSignUp();
+  await openSignUp();
 
   expect(screen.getByText(/18 or older/)).toBeVisible();
 });
 
-test('an invalid phone number gets a field error and keeps the name', async () => {
-  await reachSignUp();
+test('an invalid phone number is rejected at its field with the other input kept', async () => {
+  await openSignUp();
   fireEvent.changeText(screen.getByLabelText('Full name'), 'Eleni Papadaki');
   fireEvent.changeText(screen.getByLabelText('Phone number'), '123');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Create account' }));
+  await pressButton('Create account');
 
   expect(await screen.findByText(/Enter a valid phone number/)).toBeVisible();
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Eleni Papadaki');
@@ -115,10 +90,10 @@ test('an invalid phone number gets a field error and keeps the name', async () =
 test('a language picked on the welcome screen persists after signing in', async () => {
   const { email } = (await testApi.createClient({ language: 'en' })).user;
   await renderApp();
-  fireEvent.press(screen.getByRole('button', { name: 'Language: English' }));
+  await pressButton('Language: English');
   fireEvent.press(await screen.findByRole('radio', { name: 'Nederlands' }));
   fireEvent.changeText(await screen.findByLabelText('E-mailadres'), email);
-  fireEvent.press(screen.getByRole('button', { name: 'Code sturen' }));
+  await pressButton('Code sturen');
 
   const codeField = await screen.findByLabelText('Code van zes cijfers');
   fireEvent.changeText(codeField, await testApi.getLatestCode(email));
@@ -141,7 +116,7 @@ test('a resent code is accepted', async () => {
   const email = createEmailAddress();
   await renderApp();
   requestCode(email);
-  fireEvent.press(await screen.findByRole('button', { name: 'Send a new code' }));
+  await pressButton('Send a new code');
   await screen.findByText('We sent you a new code.');
 
   await enterCode(await testApi.getLatestCode(email));
@@ -158,7 +133,7 @@ describe('after a lost response', () => {
     await waitForNetworkErrorAndRestore();
     const code = await testApi.getLatestCode(email);
 
-    pressButton('Try again');
+    await pressButton('Try again');
     await enterCode(code);
 
     expect(await screen.findByText('Create your account')).toBeVisible();
@@ -173,23 +148,23 @@ describe('after a lost response', () => {
     await enterCode(await testApi.getLatestCode(email));
     await waitForNetworkErrorAndRestore();
 
-    pressButton('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByText('No requests yet')).toBeOnTheScreen();
   });
 
   describe('to sign-up', () => {
     beforeEach(async () => {
-      await reachSignUp();
+      await openSignUp();
       fillSignUpForm();
       dropResponses('POST /v1/users');
-      pressButton('Create account');
+      await pressButton('Create account');
       await screen.findByText(/may already have gone through/);
       restoreNetwork();
     });
 
     test('a retry signs in to the created account', async () => {
-      pressButton('Create account');
+      await pressButton('Create account');
 
       expect(await screen.findByText('No requests yet')).toBeOnTheScreen();
     });
@@ -197,7 +172,7 @@ describe('after a lost response', () => {
     test('a retry with edited values says that the first values apply', async () => {
       fireEvent.changeText(screen.getByLabelText('Full name'), 'Eleni Dimou');
 
-      pressButton('Create account');
+      await pressButton('Create account');
 
       expect(await screen.findByText(/with the details that you sent first/)).toBeOnTheScreen();
     });

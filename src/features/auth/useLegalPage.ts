@@ -8,6 +8,7 @@ import { useLanguage } from '@/i18n';
 export function useLegalPage(): (page: 'terms' | 'privacy' | 'contact') => void {
   const apiUrl = useApiUrl();
   const language = useLanguage();
-  const showError = useErrorToast();
-  return (page) => void openURL(`${apiUrl}/legal/${page}?language=${language}`).catch(showError);
+  const showErrorToast = useErrorToast();
+  return (page) =>
+    void openURL(`${apiUrl}/legal/${page}?language=${language}`).catch(showErrorToast);
 }

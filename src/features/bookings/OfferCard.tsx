@@ -68,8 +68,8 @@ type OfferCardProps = {
   offer: ReceivedOffer;
   country: Country;
   isLowestPrice: boolean;
-  /** Only the first card of a list has the yellow button. */
-  isFirst?: boolean;
+  /** Gives the Accept button the primary variant, which only one card of a list has. */
+  isPrimary: boolean;
   onAccept: (offer: ReceivedOffer) => void;
 };
 
@@ -77,7 +77,7 @@ export const OfferCard = memo(function OfferCard({
   offer,
   country,
   isLowestPrice,
-  isFirst = true,
+  isPrimary,
   onAccept,
 }: OfferCardProps) {
   const { t } = useTranslation(['requests', 'common', 'messages']);
@@ -140,7 +140,7 @@ export const OfferCard = memo(function OfferCard({
           {offer.actions.includes('accept') ? (
             <AcceptButton
               offer={offer}
-              variant={isFirst ? 'primary' : 'tonal'}
+              variant={isPrimary ? 'primary' : 'tonal'}
               onAccept={onAccept}
               className="ml-1 min-w-24 grow"
             />

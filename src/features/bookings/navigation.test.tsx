@@ -47,7 +47,7 @@ test('a profile opens with at most two calls', async () => {
   expect(requests.length).toBeLessThanOrEqual(MAX_CALLS_PER_SCREEN);
 });
 
-test('a screen seen before is drawn while the server does not answer', async () => {
+test('a visited screen renders from the cache while the server does not respond', async () => {
   await openHome();
   await openRequest();
   await pressButton('Back');
@@ -70,4 +70,15 @@ test('booking from a profile ends at home with no screen to go back to', async (
 
   await screen.findByText(/^Next appointment/);
   expect(router.canGoBack()).toBe(false);
+});
+
+test('opening a request clears the count of its new offers on the home screen', async () => {
+  await openHome();
+  await screen.findByText('1 new');
+
+  await openRequest();
+
+  await waitFor(() =>
+    expect(screen.queryByText('1 new', { includeHiddenElements: true })).not.toBeOnTheScreen(),
+  );
 });

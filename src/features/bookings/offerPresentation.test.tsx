@@ -61,7 +61,13 @@ test.each(['Studio Chalkos', 'Greek, English', '3 of 5 paid as offered'])(
 
     renderComponent(
       <SheetHost>
-        <OfferCard offer={offer} country="GR" isLowestPrice={false} onAccept={jest.fn()} />
+        <OfferCard
+          offer={offer}
+          country="GR"
+          isLowestPrice={false}
+          isPrimary
+          onAccept={jest.fn()}
+        />
       </SheetHost>,
     );
 

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useOnlineGuard } from '@/api';
-import { Card, Chip, Text } from '@/components';
+import { Card, OptionalChips, Text } from '@/components';
 import { useFormatters } from '@/i18n';
 import { useAccount } from '@/store';
 import { TIME_ZONES, toWallClock } from '@/utils/time';
@@ -11,7 +10,6 @@ import { TIME_ZONES, toWallClock } from '@/utils/time';
 import { useStylist } from './useStylists';
 import { REMINDER_WEEK_COUNTS, useStylistSettings } from './useStylistSettings';
 
-/** Pressing the chosen chip clears it. */
 export function RebookingReminder({
   professionalId,
 }: {
@@ -36,21 +34,15 @@ export function RebookingReminder({
       <Text color="textSecondary" aria-live="polite">
         {dueDate ? t('reminder.set', { date: formatLongDate(dueDate) }) : t('reminder.unset')}
       </Text>
-      <View role="group" aria-label={t('reminder.title')} className="flex-row flex-wrap gap-x-2">
-        {REMINDER_WEEK_COUNTS.map((count) => (
-          <Chip
-            key={count}
-            role="checkbox"
-            label={t('reminder.weekCount', { count })}
-            isSelected={count === reminderWeekCount}
-            onPress={() =>
-              guardOnline(t('errors:codes.offline'), () =>
-                saveChanges({ reminderWeekCount: count === reminderWeekCount ? null : count }),
-              )
-            }
-          />
-        ))}
-      </View>
+      <OptionalChips
+        accessibilityLabel={t('reminder.title')}
+        values={REMINDER_WEEK_COUNTS}
+        value={reminderWeekCount}
+        getLabel={(count) => t('reminder.weekCount', { count })}
+        onChange={(count) =>
+          guardOnline(t('errors:codes.offline'), () => saveChanges({ reminderWeekCount: count }))
+        }
+      />
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { api, useSettingsWrite } from '@/api';
-import { useAppDispatch } from '@/store';
+import { useAppDispatch, type AppThunk } from '@/store';
 
 import { useStylist } from './useStylists';
 
@@ -8,7 +8,17 @@ type StylistSettings = { isFavourite: boolean; reminderWeekCount: ReminderWeekCo
 export const REMINDER_WEEK_COUNTS = [4, 6, 8] as const;
 type ReminderWeekCount = (typeof REMINDER_WEEK_COUNTS)[number];
 
-/** The heart and the reminder, which change at once and are saved in order. */
+function refetchStylists(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    // `initiate` would join a running request, whose response can precede the change.
+    await dispatch(api.util.getRunningQueryThunk('listStylistPages', undefined));
+    await dispatch(
+      api.endpoints.listStylistPages.initiate(undefined, { forceRefetch: true, subscribe: false }),
+    );
+  };
+}
+
+/** The favourite flag and the reminder. A change is shown at once, and changes are sent in order. */
 export function useStylistSettings(
   professionalId: string,
   label: string,
@@ -20,7 +30,8 @@ export function useStylistSettings(
   const [setReminder] = api.useSetRebookingReminderMutation();
   const [removeReminder] = api.useRemoveRebookingReminderMutation();
 
-  function sendChange({ isFavourite, reminderWeekCount: weekCount }: Partial<StylistSettings>) {
+  function sendChange(changes: Partial<StylistSettings>): Promise<unknown> {
+    const { isFavourite, reminderWeekCount: weekCount } = changes;
     if (isFavourite !== undefined) {
       return (isFavourite ? addFavourite : removeFavourite)({ professionalId }).unwrap();
     }
@@ -37,16 +48,8 @@ export function useStylistSettings(
       reminderWeekCount:
         REMINDER_WEEK_COUNTS.find((count) => count === stylist?.reminder?.weekCount) ?? null,
     },
-    send: async (changes) => {
-      await sendChange(changes);
-      // Awaited in place of a cache rule, so that the control never shows its old value again.
-      await dispatch(api.util.getRunningQueryThunk('listStylistPages', undefined));
-      await dispatch(
-        api.endpoints.listStylistPages.initiate(undefined, {
-          forceRefetch: true,
-          subscribe: false,
-        }),
-      );
-    },
+    // The refetch is awaited in place of a cache rule, so that the control never shows a stale
+    // value. It also follows an error, since the server may have applied a change without replying.
+    send: (changes) => sendChange(changes).finally(() => dispatch(refetchStylists())),
   });
 }

@@ -3,62 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useOnlineGuard, type StylistDetail } from '@/api';
-import {
-  Button,
-  Header,
-  Icon,
-  Screen,
-  ScreenFooter,
-  ScreenScrollView,
-  Text,
-  UnsavedChangesGuard,
-} from '@/components';
+import { Button, Icon, Screen, ScreenFooter, ScreenScrollView, Text } from '@/components';
 import { StylistSummary } from '@/features/favourites/StylistSummary';
 import { getFirstName } from '@/utils/text';
 
-import { DiscardDraftButton } from './DiscardDraftButton';
-import type { RequestDraft } from './draft';
+import { DraftHeader } from './DraftHeader';
 import { RequestSections } from './RequestSections';
-import { useDraftPhotos } from './useDraftPhotos';
-import { useDraftStorage } from './useDraftStorage';
-import { usePostRequest } from './usePostRequest';
-import { useRequestForm } from './useRequestForm';
+import { useDraftForm, type DraftFormOptions } from './useDraftForm';
 
-type DirectRequestFormProps = {
-  stylist: StylistDetail;
-  draftKey: string;
-  initialDraft: RequestDraft;
-  isRestored: boolean;
-  onOutcomeUnknown: (draft: RequestDraft) => void;
-};
+type DirectRequestFormProps = DraftFormOptions & { stylist: StylistDetail };
 
-export function DirectRequestForm({
-  stylist,
-  draftKey,
-  initialDraft,
-  isRestored,
-  onOutcomeUnknown,
-}: DirectRequestFormProps): ReactElement {
+export function DirectRequestForm({ stylist, ...options }: DirectRequestFormProps): ReactElement {
   const { t } = useTranslation(['rebooking', 'newRequest']);
   const guardOnline = useOnlineGuard();
-  const form = useRequestForm(initialDraft);
-  const storage = useDraftStorage(form, draftKey, isRestored);
-  const draftPhotos = useDraftPhotos(form);
-  const post = usePostRequest({ form, storage, photos: draftPhotos, onOutcomeUnknown });
-  const isPosting = post.isRunning || post.hasSucceeded;
-  const canDiscard = storage.status === 'saved' && !isPosting;
+  const { form, storage, draftPhotos, postRequest, isPosting } = useDraftForm(options);
   const name = getFirstName(stylist.professional.displayName);
+  const title = t(stylist.lastVisit ? 'bookAgainNamed' : 'bookNamed', { name });
   return (
-    <Screen
-      header={
-        <Header
-          title={t(stylist.lastVisit ? 'bookAgainNamed' : 'bookNamed', { name })}
-          navigation="close"
-          action={canDiscard && <DiscardDraftButton onDiscard={storage.deleteDraft} />}
-        />
-      }
-    >
-      <UnsavedChangesGuard isDirty={storage.status === 'failed'} isSaving={isPosting} />
+    <Screen header={<DraftHeader title={title} storage={storage} isPosting={isPosting} />}>
       <ScreenScrollView>
         <StylistSummary stylist={stylist} />
         <View className="flex-row items-start gap-2">
@@ -75,7 +37,7 @@ export function DirectRequestForm({
         <Button
           label={t('direct.send', { name })}
           isLoading={isPosting}
-          onPress={() => guardOnline(t('newRequest:offline'), post.run)}
+          onPress={() => guardOnline(t('newRequest:offline'), postRequest)}
           className="flex-1"
         />
       </ScreenFooter>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ColorHistory, HairLength, HairTexture } from '@/api';
-import { Card, Chip, SectionHeader, Text } from '@/components';
+import { Card, OptionalChips, SectionHeader, Text } from '@/components';
 
 import type { RequestForm } from './validation';
 
@@ -19,7 +19,6 @@ type HairChipsProps<Value> = {
   getLabel: (value: Value) => string;
 };
 
-/** At most one choice. Pressing the chosen chip clears it. */
 function HairChips<Value extends string>({
   form,
   name,
@@ -28,22 +27,19 @@ function HairChips<Value extends string>({
 }: HairChipsProps<Value>): ReactElement {
   const { t } = useTranslation('newRequest');
   const { field } = useController({ control: form.control, name });
+  const label = t(`what.${name}`);
   return (
-    <View role="group" aria-label={t(`what.${name}`)}>
+    <View>
       <Text variant="captionBold" color="textSecondary">
-        {t(`what.${name}`)}
+        {label}
       </Text>
-      <View className="flex-row flex-wrap gap-x-2">
-        {values.map((value) => (
-          <Chip
-            key={value}
-            role="checkbox"
-            label={getLabel(value)}
-            isSelected={field.value === value}
-            onPress={() => field.onChange(field.value === value ? null : value)}
-          />
-        ))}
-      </View>
+      <OptionalChips
+        accessibilityLabel={label}
+        values={values}
+        value={values.find((value) => value === field.value) ?? null}
+        getLabel={getLabel}
+        onChange={field.onChange}
+      />
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { Header, QueryContent, Screen, SERVICE_TYPES } from '@/components';
 import { useClientRequest } from '@/features/requestDetails/useClientRequest';
 import { useAccount } from '@/store';
 
-import { createEmptyDraft, duplicateRequest, type RequestDraft } from './draft';
+import { createDuplicateDraft, createEmptyDraft, type RequestDraft } from './draft';
 import { getDraftKey } from './draftStorage';
 import { RequestWizard } from './RequestWizard';
 import { SubmissionStatus } from './SubmissionStatus';
@@ -20,7 +20,7 @@ export function NewRequestScreen(): ReactElement {
     duplicateOf?: string;
     service?: string;
   }>();
-  const serviceType = SERVICE_TYPES.find((type) => type === service);
+  const serviceType = SERVICE_TYPES.find((type) => type === service) ?? null;
   const draftKey = getDraftKey(account.id, duplicateOf);
   const [storedDraft, setStoredDraft] = useStoredDraft(draftKey);
   const sourceQuery = useClientRequest(duplicateOf);
@@ -29,9 +29,8 @@ export function NewRequestScreen(): ReactElement {
 
   function getInitialDraft(): RequestDraft | undefined {
     if (storedDraft !== null) return storedDraft;
-    if (!duplicateOf)
-      return { ...createEmptyDraft(account.country), serviceType: serviceType ?? null };
-    return source && duplicateRequest(source);
+    if (duplicateOf) return source && createDuplicateDraft(source);
+    return { ...createEmptyDraft(account.country), serviceType };
   }
 
   const initialDraft = getInitialDraft();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { api } from '@/api';
-import { Badge, Card, ServiceThumbnail } from '@/components';
+import { Badge, Card, PLACE_PREFERENCE_ICONS, ServiceThumbnail } from '@/components';
 import { HairBadges } from '@/features/requestDetails/HairBadges';
 import {
   NearbyRequestSummary,
@@ -13,7 +13,6 @@ import { useFormatters } from '@/i18n';
 
 import { toRequestInput, type ValidDraft } from './draft';
 import { DraftPhotoImage } from './DraftPhotoImage';
-import { PREFERENCE_ICONS } from './WhereStep';
 
 /** The draft as professionals will see it. */
 export function RequestPreviewCard({ draft }: { draft: ValidDraft }): ReactElement {
@@ -47,7 +46,7 @@ export function RequestPreviewCard({ draft }: { draft: ValidDraft }): ReactEleme
       <HairBadges request={request} />
       <View className="flex-row flex-wrap gap-1.5">
         <Badge
-          icon={PREFERENCE_ICONS[request.placePreference]}
+          icon={PLACE_PREFERENCE_ICONS[request.placePreference]}
           label={t(`review.preferences.${request.placePreference}`)}
         />
         {request.travelRadiusKm !== null && (

@@ -8,29 +8,23 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { useOnlineGuard } from '@/api';
 import {
   Button,
-  Header,
   IconButton,
   Screen,
   ScreenFooter,
   ScreenScrollView,
   Text,
-  UnsavedChangesGuard,
   useBackHandler,
 } from '@/components';
 import { useAppDispatch } from '@/store';
 import { submitFailed } from '@/store/failedSubmits';
 
-import { DiscardDraftButton } from './DiscardDraftButton';
-import type { RequestDraft } from './draft';
+import { DraftHeader } from './DraftHeader';
 import { DraftStatusLabel } from './DraftStatusLabel';
 import { ReviewStep } from './ReviewStep';
 import { StepIndicator } from './StepIndicator';
 import { getStep, REVIEW_STEP_INDEX, STEP_FIELDS } from './steps';
 import { StepSlide } from './StepSlide';
-import { useDraftPhotos } from './useDraftPhotos';
-import { useDraftStorage } from './useDraftStorage';
-import { usePostRequest } from './usePostRequest';
-import { useRequestForm } from './useRequestForm';
+import { useDraftForm, type DraftFormOptions } from './useDraftForm';
 import { findReachableStepIndex } from './validation';
 import { WhatStep } from './WhatStep';
 import { WhenStep } from './WhenStep';
@@ -38,34 +32,23 @@ import { WhereStep } from './WhereStep';
 
 const STEP_COMPONENTS = { what: WhatStep, when: WhenStep, where: WhereStep, review: ReviewStep };
 
-type RequestWizardProps = {
+type RequestWizardProps = DraftFormOptions & {
   title: string;
-  draftKey: string;
-  initialDraft: RequestDraft;
-  isRestored: boolean;
   /** Makes Next skip the steps that are already filled in. */
   isDuplicate: boolean;
-  onOutcomeUnknown: (draft: RequestDraft) => void;
 };
 
 export function RequestWizard({
   title,
-  draftKey,
-  initialDraft,
-  isRestored,
   isDuplicate,
-  onOutcomeUnknown,
+  ...options
 }: RequestWizardProps): ReactElement {
   const { t } = useTranslation(['newRequest', 'common']);
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const guardOnline = useOnlineGuard();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const form = useRequestForm(initialDraft);
-  const storage = useDraftStorage(form, draftKey, isRestored);
-  const draftPhotos = useDraftPhotos(form);
-  const post = usePostRequest({ form, storage, photos: draftPhotos, onOutcomeUnknown });
-  const isPosting = post.isRunning || post.hasSucceeded;
+  const { form, storage, draftPhotos, postRequest, isPosting } = useDraftForm(options);
   const stepIndex = useWatch({ control: form.control, name: 'stepIndex' });
   const step = getStep(stepIndex);
   const StepComponent = STEP_COMPONENTS[step];
@@ -89,18 +72,8 @@ export function RequestWizard({
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [stepIndex, draftPhotos.uploadErrors]);
 
-  const canDiscard = storage.status === 'saved' && !isPosting;
   return (
-    <Screen
-      header={
-        <Header
-          title={title}
-          navigation="close"
-          action={canDiscard && <DiscardDraftButton onDiscard={storage.deleteDraft} />}
-        />
-      }
-    >
-      <UnsavedChangesGuard isDirty={storage.status === 'failed'} isSaving={isPosting} />
+    <Screen header={<DraftHeader title={title} storage={storage} isPosting={isPosting} />}>
       <ScreenScrollView ref={scrollViewRef}>
         <StepIndicator stepIndex={stepIndex} onSelect={goToStep} />
         <View pointerEvents={isPosting ? 'none' : 'auto'}>
@@ -126,7 +99,7 @@ export function RequestWizard({
           <Button
             label={t('post')}
             isLoading={isPosting}
-            onPress={() => guardOnline(t('offline'), post.run)}
+            onPress={() => guardOnline(t('offline'), postRequest)}
             className="flex-1"
           />
         ) : (

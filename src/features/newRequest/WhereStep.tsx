@@ -7,7 +7,7 @@ import {
   ListGroup,
   OptionRow,
   OptionTile,
-  PLACE_ICONS,
+  PLACE_PREFERENCE_ICONS,
   SectionHeader,
   SwitchRow,
 } from '@/components';
@@ -18,8 +18,6 @@ import type { RequestForm } from './validation';
 
 const DEFAULT_TRAVEL_RADIUS_KM = 5;
 const PLACE_PREFERENCES = ['either', 'client', 'premises'] as const;
-
-export const PREFERENCE_ICONS = { ...PLACE_ICONS, either: 'swap-horizontal' } as const;
 
 function TravelRadiusField({ form }: { form: RequestForm }): ReactElement {
   const { t } = useTranslation('newRequest');
@@ -59,7 +57,7 @@ export function WhereStep({ form }: { form: RequestForm }): ReactElement {
         {PLACE_PREFERENCES.map((preference) => (
           <OptionTile
             key={preference}
-            icon={PREFERENCE_ICONS[preference]}
+            icon={PLACE_PREFERENCE_ICONS[preference]}
             label={t(`where.preferences.${preference}`)}
             isSelected={field.value === preference}
             onPress={() => field.onChange(preference)}

@@ -15,7 +15,7 @@ test('the map has no pin before a place is chosen', async () => {
   expect(await screen.findByTestId('map')).toHaveProp('showsPin', false);
 });
 
-test('a postcode and number need their street, and post an approximate pin', async () => {
+test('a postcode result with a typed street is posted with an approximate pin', async () => {
   const client = await openEmptyLocation();
   await enterText('Address, town or postcode', '9991 BR 24');
   await pressControl(/^9991 BR Middelstum/);

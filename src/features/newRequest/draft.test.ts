@@ -3,7 +3,7 @@ import type { ValidLocation } from '@/features/places/locationValidation';
 import { fromSavedLocation } from '@/features/places/pickedLocation';
 import { getTomorrow } from '@/testing/TestApi';
 
-import { createEmptyDraft, duplicateRequest, toRequestInput, type ValidDraft } from './draft';
+import { createDuplicateDraft, createEmptyDraft, toRequestInput, type ValidDraft } from './draft';
 import { getStepIndex } from './steps';
 import { findReachableStepIndex } from './validation';
 
@@ -39,7 +39,7 @@ test.each([
 
 test('a duplicate of a request with an erased location stops at the location step', () => {
   const erased: Partial<ClientRequest> = { lat: null, lng: null, addressText: null, photos: [] };
-  const duplicate = duplicateRequest({ ...draft, ...erased } as ClientRequest);
+  const duplicate = createDuplicateDraft({ ...draft, ...erased } as ClientRequest);
 
   expect(findReachableStepIndex({ ...duplicate, date: draft.date })).toBe(getStepIndex('where'));
 });

@@ -89,7 +89,7 @@ export function createEmptyDraft(country: Country): RequestDraft {
   };
 }
 
-export function duplicateRequest(request: ClientRequest): RequestDraft {
+export function createDuplicateDraft(request: ClientRequest): RequestDraft {
   return {
     ...createEmptyDraft(request.country),
     location: fromSavedLocation(request),
@@ -109,14 +109,14 @@ export function duplicateRequest(request: ClientRequest): RequestDraft {
 }
 
 export function createEditDraft(request: ClientRequest, step: Step): RequestDraft {
-  return { ...duplicateRequest(request), date: request.date, stepIndex: getStepIndex(step) };
+  return { ...createDuplicateDraft(request), date: request.date, stepIndex: getStepIndex(step) };
 }
 
 /** Leaves out the template's photos, and its text unless it was written for this professional. */
 export function createDirectDraft(stylist: StylistDetail, country: Country): RequestDraft {
   const { professional, template, lastVisit } = stylist;
   return {
-    ...(template ? duplicateRequest(template) : createEmptyDraft(country)),
+    ...(template ? createDuplicateDraft(template) : createEmptyDraft(country)),
     invitedProfessionalId: professional.id,
     description: (lastVisit && template?.description) ?? '',
     photos: [],

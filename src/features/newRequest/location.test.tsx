@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 
 import { EMPTY_LOCATION } from '@/features/places/pickedLocation';
-import { readStoredJson } from '@/store';
 import { dropResponses } from '@/testing/faults';
 import { enterText, pressControl } from '@/testing/interactions';
 import { testApi } from '@/testing/renderApp';
@@ -17,7 +16,7 @@ import {
 } from '@/testing/requestForm';
 import { CITY_CENTERS, getTomorrow } from '@/testing/TestApi';
 
-import { getDraftKey } from './draftStorage';
+import { getDraftKey, readDraft } from './draftStorage';
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
@@ -93,7 +92,7 @@ test('a pin outside both countries blocks Next', async () => {
   expect(screen.getByText('Where will you be?')).toBeVisible();
 });
 
-test('a typed street with a new pin replaces the stored address and details', async () => {
+test('a typed street with a new pin replaces the whole stored address', async () => {
   const client = await openDraft('where');
   await enterText('Address, town or postcode', 'Solonos 12');
   await movePin({ lat: 37.98, lng: 23.737 });
@@ -127,7 +126,7 @@ test('a typed address without a pin is stored in the draft', async () => {
 
   await enterText('Address, town or postcode', 'Solonos 12');
 
-  const draft = await readStoredJson(getDraftKey(client.user.id));
+  const draft = await readDraft(getDraftKey(client.user.id));
   expect(draft).toMatchObject({ location: { searchText: 'Solonos 12' } });
 });
 

@@ -1,10 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync, type ImagePickerResult } from 'expo-image-picker';
 
 import { files } from '@/adapters/native/files';
-import { getFormatters } from '@/i18n';
-import { readStoredJson } from '@/store';
 import { createFakeAdapters } from '@/testing/fakeAdapters';
 import { dropRequests, dropResponses } from '@/testing/faults';
 import { enterText, goOffline, pressControl } from '@/testing/interactions';
@@ -21,14 +18,10 @@ import {
 } from '@/testing/requestForm';
 import { getTomorrow } from '@/testing/TestApi';
 
-import { getDraftKey } from './draftStorage';
-
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('@/features/uploads/compressPhoto', () => ({
   compressPhoto: async (uri: string) => uri,
 }));
-
-const TOMORROW_LABEL = getFormatters('en').formatLongDate(getTomorrow());
 
 async function addPhoto() {
   const selection = { assets: [{ uri: createPhotoFile() }] } as ImagePickerResult;
@@ -45,20 +38,6 @@ describe('steps', () => {
     await pressControl('Next');
 
     expect(await screen.findByText('Choose a service.')).toBeVisible();
-  });
-
-  test('a cut has no colour history field', async () => {
-    await openDraft('what');
-
-    expect(screen.queryByText('Bleached before')).toBeNull();
-  });
-
-  test('choosing colour shows the colour history field', async () => {
-    await openDraft('what');
-
-    await pressControl('Colour', 'radio');
-
-    expect(screen.getByText('Bleached before')).toBeVisible();
   });
 
   test('a window that ends before it starts gets a field error', async () => {
@@ -106,6 +85,18 @@ describe('steps', () => {
 
     expect(await screen.findByText(/^\d+ verified stylists?$/)).toBeVisible();
   });
+});
+
+test('typed and picked input is kept after a restart', async () => {
+  const client = await openDraft('what');
+  await enterText('Describe it', 'Just the ends, please.');
+  await addPhoto();
+  screen.unmount();
+
+  await openForm(client);
+
+  expect(screen.getByLabelText('Describe it')).toHaveDisplayValue('Just the ends, please.');
+  expect(screen.getByText('1 of 5')).toBeVisible();
 });
 
 describe('posting', () => {
@@ -173,104 +164,5 @@ describe('posting', () => {
     await pressControl('Post request');
 
     expect(await screen.findByText(/You’re offline. Your draft is kept/)).toBeVisible();
-  });
-});
-
-describe('draft', () => {
-  test('returns on its step after a restart', async () => {
-    const client = await openDraft('when');
-    await pressControl('Next');
-    await screen.findByText('Where will you be?');
-    screen.unmount();
-
-    await openForm(client);
-
-    expect(screen.getByText('Where will you be?')).toBeVisible();
-  });
-
-  test('keeps its text and photos after a restart', async () => {
-    const client = await openDraft('what');
-    await enterText('Describe it', 'Just the ends, please.');
-    await addPhoto();
-    screen.unmount();
-
-    await openForm(client);
-
-    expect(screen.getByLabelText('Describe it')).toHaveDisplayValue('Just the ends, please.');
-    expect(screen.getByText('1 of 5')).toBeVisible();
-  });
-
-  test('posting deletes the draft', async () => {
-    const client = await openDraft('review');
-
-    await postRequest(client);
-
-    expect(await readStoredJson(getDraftKey(client.user.id))).toBeNull();
-  });
-
-  test('discarding deletes the draft and its photo files', async () => {
-    const fileName = await files.saveDraftFile(createPhotoFile());
-    const client = await openDraft('what', { photos: [{ id: fileName, fileName, upload: null }] });
-
-    await pressControl('Discard draft');
-    await pressControl('Discard');
-
-    await waitFor(() => expect(new File(files.getDraftFileUri(fileName)).exists).toBe(false));
-    expect(await readStoredJson(getDraftKey(client.user.id))).toBeNull();
-  });
-
-  test('posting a request again does not overwrite the existing draft', async () => {
-    const client = await testApi.createClient();
-    const source = await testApi.createRequest(client);
-    await storeDraft(client, 'what', { description: 'Fringe only' });
-    await openForm(client, `?duplicateOf=${source.id}`);
-    await pressControl(TOMORROW_LABEL, 'radio');
-    await pressControl('Next');
-
-    await postRequest(client);
-
-    const draft = await readStoredJson(getDraftKey(client.user.id));
-    expect(draft).toMatchObject({ description: 'Fringe only' });
-  });
-});
-
-describe('Post again', () => {
-  test('copies a closed request in four taps', async () => {
-    const client = await testApi.createClient();
-    const photo = await testApi.upload(client, 'request');
-    const source = await testApi.createRequest(client, {
-      photoIds: [photo.id],
-      hairLength: 'long',
-    });
-    await testApi.send(client, 'POST', `/v1/requests/${source.id}/cancel`);
-    await renderApp({ path: '/earlier-requests', actor: client });
-
-    await pressControl(/^Post again/);
-    await pressControl(TOMORROW_LABEL, 'radio');
-    await pressControl('Next');
-    const [copy] = await postRequest(client);
-
-    const { description, hairLength, timeFrom, timeTo, lat, lng, addressText } = source;
-    expect(copy).toMatchObject({
-      description,
-      hairLength,
-      timeFrom,
-      timeTo,
-      lat,
-      lng,
-      addressText,
-    });
-    expect(copy).toMatchObject({ status: 'open', photos: [expect.anything()] });
-  });
-
-  test('on a cancelled appointment asks for a new date', async () => {
-    const client = await testApi.createClient();
-    const { id } = await testApi.createAppointment(client, await testApi.createProfessional());
-    await testApi.send(client, 'POST', `/v1/appointments/${id}/cancel`, {});
-    await renderApp({ path: `/appointments/${id}`, actor: client });
-
-    await pressControl('Post again');
-
-    expect(await screen.findByText('When suits you?')).toBeVisible();
   });
 });

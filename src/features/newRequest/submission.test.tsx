@@ -94,7 +94,7 @@ describe('closing the form during an upload', () => {
     expect(await listRequests(client)).toMatchObject([{ photos: [expect.anything()] }]);
   });
 
-  test('and reopening it leads to the request after one POST', async () => {
+  test('sends one POST even if the form is reopened', async () => {
     const posts = recordRequests('POST /v1/requests');
     const { upload } = await closeFormDuringUpload();
     await pressControl(/Posting…/);

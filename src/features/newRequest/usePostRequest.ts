@@ -18,7 +18,6 @@ type PostRequestOptions = {
   form: RequestForm;
   storage: DraftStorage;
   photos: DraftPhotos;
-  /** Called when neither the POST nor the lookup after it got a response. */
   onOutcomeUnknown: (draft: RequestDraft) => void;
 };
 

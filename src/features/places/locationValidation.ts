@@ -23,8 +23,8 @@ const TEXT_SCHEMAS = {
 // "Ermou 25, Athens" or "25 Ermou, Athens", but neither "105 63 Athens" nor "9991 BR Middelstum".
 const STREET_LINE = /^\s*(?:[^,]*[^\d\s,][^,]*\d|\d{1,3}[a-z]?\s+[^\d\s,])/i;
 
-/** Whether neither the pin nor the text leads to a door, as with the `origin` of an earlier request. */
-export function lacksDoor(isPinExact: boolean | null, addressText: string): boolean {
+/** Whether the pin is approximate and `addressText` has no street and number, as an `origin` allows. */
+export function lacksExactAddress(isPinExact: boolean | null, addressText: string): boolean {
   return isPinExact === false && !STREET_LINE.test(addressText);
 }
 
@@ -39,7 +39,7 @@ function findMissingPart({ pin, addressParts, addressText }: PickedLocation): Lo
   if (addressParts?.houseNumber.trim() === '' && !pin?.isExact) {
     return { field: 'houseNumber', message: i18n.t('places:houseNumber.required') };
   }
-  if (!addressParts && pin && lacksDoor(pin.isExact, addressText)) {
+  if (!addressParts && pin && lacksExactAddress(pin.isExact, addressText)) {
     return { field: 'addressText', message: i18n.t('places:address.incomplete') };
   }
   return null;

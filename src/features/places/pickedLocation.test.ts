@@ -37,11 +37,11 @@ function pickPlace(overrides: Partial<Place>) {
   });
 }
 
-test('a small correction of the pin keeps the address and its details', () => {
+test('a small correction of the pin keeps the whole address', () => {
   expect(movePin(saved, NEXT_DOOR)).toMatchObject({ pin: NEXT_DOOR, ...address });
 });
 
-test('a pin away from a saved address clears the address and its details', () => {
+test('a pin away from a saved address clears the whole address', () => {
   expect(movePin(saved, ACROSS_TOWN)).toMatchObject({ addressText: '', addressDetails: '' });
 });
 
@@ -83,7 +83,7 @@ test.each([
   ['a door whose address was edited', editAddress(door, 'Ermou 90'), false],
   ['a placed pin whose address was edited', editAddress(movePin(door, NEXT_DOOR), 'Gate'), true],
   ['a saved approximate pin', fromSavedLocation({ ...ATHENS, isPinExact: false }), false],
-])('exactness of %s', (_name, location, expected) => {
+])('the pin of %s has the expected exactness', (_name, location, expected) => {
   expect(location.pin?.isExact).toBe(expected);
 });
 
@@ -94,7 +94,7 @@ test.each([
   ['a street and number', locality, undefined],
   ['an exact pin alone', movePin(pickPlace({}), NEXT_DOOR), 'street'],
   ['an exact pin with a description', movePin(pickPlace({ street: 'Gate' }), NEXT_DOOR), undefined],
-])('missing input of %s', (_name, location, expectedField) => {
+])('%s has the expected missing input', (_name, location, expectedField) => {
   expect(findLocationIssue(location, 'address')?.field).toBe(expectedField);
 });
 
@@ -104,7 +104,7 @@ test.each([
   ['Ermou, 105 63 Athens', 'addressText'],
   ['105 63 Athens', 'addressText'],
   ['9991 BR Middelstum, nr. 24', 'addressText'],
-])('missing input of an approximate pin that was saved with "%s"', (addressText, expectedField) => {
+])('an approximate pin saved with "%s" has the missing input %s', (addressText, expectedField) => {
   const location = fromSavedLocation({ ...ATHENS, isPinExact: false, addressText });
 
   expect(findLocationIssue(location, 'address')?.field).toBe(expectedField);
@@ -131,6 +131,6 @@ test('the nearest address completes a location that lacked its street', () => {
 test.each([
   ['Damrak 12-2, Amsterdam', true],
   ['Damrak 120, Amsterdam', false],
-])('whether "%s" is at Damrak 12', (addressText, expected) => {
+])('isSameHouse of "%s" and Damrak 12 is %s', (addressText, expected) => {
   expect(isSameHouse(addressText, 'Damrak 12, 1012 LG Amsterdam')).toBe(expected);
 });

@@ -34,26 +34,21 @@ test('reviews that failed to load can be refetched', () => {
   expect(query.refetch).toHaveBeenCalled();
 });
 
-test.each([
-  [3, 1, null],
-  [4, 1, '1 cancellation in 5 appointments'],
-  [5, 0, 'No cancellations in 5 appointments'],
-])(
-  'with %i completed and %i cancelled, the record says %p',
-  (completedCount, cancelledCount, text) => {
-    renderComponent(
-      <ProfileOverview profile={buildPublicProfile({ completedCount, cancelledCount })} />,
-    );
+test('the record omits cancellations below five appointments', () => {
+  const profile = buildPublicProfile({ completedCount: 3, cancelledCount: 1 });
 
-    expect(screen.queryByText(/cancellation/)?.props.children ?? null).toBe(text);
-  },
-);
+  renderComponent(<ProfileOverview profile={profile} />);
+
+  expect(screen.queryByText(/cancellation/)).toBeNull();
+});
 
 test.each<[Partial<PublicProfile>, string]>([
   [{ priceRecord: { keptCount: 15, answerCount: 16 } }, '15 of 16'],
   [{ spokenLanguages: ['el', 'en'] }, 'Greek, English'],
   [{ salonName: 'Studio Chalkos', premisesLocality: 'Pangrati' }, 'Studio Chalkos · Pangrati'],
   [{ returningClientCount: 6 }, 'booked again'],
+  [{ completedCount: 4, cancelledCount: 1 }, '1 cancellation in 5 appointments'],
+  [{ completedCount: 5, cancelledCount: 0 }, 'No cancellations in 5 appointments'],
 ])('the overview of %j shows "%s"', (fields, text) => {
   renderComponent(<ProfileOverview profile={buildPublicProfile(fields)} />);
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { RequestSummary } from '@/api';
-import { PLACE_ICONS } from '@/components';
+import { PLACE_PREFERENCE_ICONS } from '@/components';
 import { useFormatters } from '@/i18n';
 
 import { FactRow } from './FactRow';
@@ -38,7 +38,7 @@ export function RequestDetails({
         />
       )}
       <FactRow
-        icon={placePreference === 'either' ? 'swap-horizontal' : PLACE_ICONS[placePreference]}
+        icon={PLACE_PREFERENCE_ICONS[placePreference]}
         value={t(`request.preferences.${placePreference}`)}
         detail={
           travelRadiusKm === null

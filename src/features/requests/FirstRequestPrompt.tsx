@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button, HeroCard, SectionHeader, Text } from '@/components';
 
 import { ServiceTiles } from './ServiceTiles';
-import { useOpenRequestForm } from './useOpenRequestForm';
+import { useOpenRequestForm } from './formNavigation';
 
 const STEPS = ['post', 'compare', 'book'] as const;
 

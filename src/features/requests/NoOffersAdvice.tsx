@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { api, useOnlineGuard, useWrite, type ClientRequest, type RequestUpdate } from '@/api';
 import { Illustration, ListGroup, ListRow, SectionHeader, Text, type IconName } from '@/components';
-import { lacksDoor } from '@/features/places/locationValidation';
+import { lacksExactAddress } from '@/features/places/locationValidation';
 
 import { listTips, widenWindow, type Tip } from './requestTips';
-import { useOpenRequestEditor } from './useOpenRequestForm';
+import { useOpenRequestEditor } from './formNavigation';
 
 const TIP_ICONS: Record<Tip, IconName> = {
   widerWindow: 'clock-outline',
@@ -40,7 +40,7 @@ export function NoOffersAdvice({ request }: { request: ClientRequest }): ReactEl
   const actions: Record<Tip, () => void> = {
     widerWindow: () => applyChanges(widerWindow),
     eitherPlace: () =>
-      lacksDoor(request.isPinExact, request.addressText ?? '')
+      lacksExactAddress(request.isPinExact, request.addressText ?? '')
         ? openEditor('where')
         : applyChanges({ placePreference: 'either' }),
     anotherDay: () => openEditor('when'),

@@ -11,7 +11,7 @@ import { useNow } from '@/utils/useNow';
 
 import { BookingRow, InvitationRow, OffersRow } from './RequestCardRows';
 import { getDisplayStatus, STATUS_TONES } from './requestStatus';
-import { useDuplicateRequest } from './useOpenRequestForm';
+import { useOpenDuplicateForm } from './formNavigation';
 import { useRequestSchedule } from './useRequestSchedule';
 
 function renderProgressRow(request: ClientRequest): ReactElement | null {
@@ -23,7 +23,7 @@ function renderProgressRow(request: ClientRequest): ReactElement | null {
 
 export const RequestCard = memo(function RequestCard({ request }: { request: ClientRequest }) {
   const { t } = useTranslation(['common', 'requests']);
-  const duplicateRequest = useDuplicateRequest(request);
+  const openDuplicateForm = useOpenDuplicateForm(request);
   const serviceLabel = useServiceLabel(request);
   const scheduleLabel = useRequestSchedule(request);
   const status = getDisplayStatus(request, useNow());
@@ -72,7 +72,7 @@ export const RequestCard = memo(function RequestCard({ request }: { request: Cli
           size="small"
           icon="refresh"
           label={t('postAgain')}
-          onPress={duplicateRequest}
+          onPress={openDuplicateForm}
           className="-my-2 -ml-2 self-start"
         />
       )}

@@ -75,7 +75,7 @@ export function RequestDetailScreen(): ReactElement {
                 <OfferCard
                   offer={offer}
                   country={request.country}
-                  isFirst={offer === sortedOffers[0]}
+                  isPrimary={offer === sortedOffers[0]}
                   isLowestPrice={cheapestOffers.includes(offer)}
                   onAccept={setOfferToAccept}
                 />

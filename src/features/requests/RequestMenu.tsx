@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { api, useOnlineGuard, useWrite, type ClientRequest } from '@/api';
 import { ConfirmDialog, OverflowMenu } from '@/components';
 
-import { useDuplicateRequest, useOpenRequestEditor } from './useOpenRequestForm';
+import { useOpenDuplicateForm, useOpenRequestEditor } from './formNavigation';
+import { findEditAction } from './requestStatus';
 
 export function RequestMenu({ request }: { request: ClientRequest }): ReactElement {
   const { t } = useTranslation(['requests', 'common', 'rebooking']);
   const guardOnline = useOnlineGuard();
-  const duplicateRequest = useDuplicateRequest(request);
+  const openDuplicateForm = useOpenDuplicateForm(request);
   const openEditor = useOpenRequestEditor(request.id);
   const [isConfirming, setIsConfirming] = useState(false);
   const [cancelRequest] = api.useCancelRequestMutation();
@@ -21,26 +22,22 @@ export function RequestMenu({ request }: { request: ClientRequest }): ReactEleme
       cancelRequest({ requestId: request.id, 'Idempotency-Key': idempotencyKey }).unwrap(),
     onSuccess: () => setIsConfirming(false),
   });
+  const editAction = findEditAction(request);
   const canCancel = request.actions.includes('cancel');
 
   return (
     <>
       <OverflowMenu
         items={[
-          request.actions.includes('edit') && {
+          editAction && {
             icon: 'pencil-outline',
-            label: t('rebooking:edit.action'),
-            onPress: () => openEditor(),
-          },
-          request.actions.includes('amend') && {
-            icon: 'pencil-outline',
-            label: t('rebooking:amend.action'),
-            onPress: () => openEditor(),
+            label: t(`rebooking:${editAction}.action`),
+            onPress: openEditor,
           },
           request.actions.includes('duplicate') && {
             icon: 'refresh',
             label: t('common:postAgain'),
-            onPress: duplicateRequest,
+            onPress: openDuplicateForm,
           },
           canCancel && {
             icon: 'close-circle-outline',

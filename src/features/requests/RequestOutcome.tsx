@@ -8,12 +8,12 @@ import { RepostButton } from '@/features/requestDetails/RepostButton';
 import { useNow } from '@/utils/useNow';
 
 import { getDisplayStatus } from './requestStatus';
-import { useDuplicateRequest } from './useOpenRequestForm';
+import { useOpenDuplicateForm } from './formNavigation';
 
 /** The final status of a closed request, with buttons for its appointment and for posting again. */
 export function RequestOutcome({ request }: { request: ClientRequest }): ReactElement | null {
   const { t } = useTranslation(['requests', 'common', 'rebooking']);
-  const duplicateRequest = useDuplicateRequest(request);
+  const openDuplicateForm = useOpenDuplicateForm(request);
   const status = getDisplayStatus(request, useNow());
   const { booking, actions } = request;
   const canRepost = actions.includes('repost');
@@ -27,7 +27,7 @@ export function RequestOutcome({ request }: { request: ClientRequest }): ReactEl
       </Text>
       {canRepost && <RepostButton requestId={request.id} />}
       {!canRepost && status !== 'booked' && actions.includes('duplicate') && (
-        <Button icon="refresh" label={t('common:postAgain')} onPress={duplicateRequest} />
+        <Button icon="refresh" label={t('common:postAgain')} onPress={openDuplicateForm} />
       )}
       {booking && (
         <Button

@@ -19,8 +19,8 @@ import { RequestText } from '@/features/requestDetails/RequestText';
 import { useFormatters } from '@/i18n';
 import { useNow } from '@/utils/useNow';
 
-import { getDisplayStatus, STATUS_TONES } from './requestStatus';
-import { useOpenRequestEditor } from './useOpenRequestForm';
+import { findEditAction, getDisplayStatus, STATUS_TONES } from './requestStatus';
+import { useOpenRequestEditor } from './formNavigation';
 import { useRequestSchedule } from './useRequestSchedule';
 
 type RequestProps = { request: ClientRequest };
@@ -49,10 +49,10 @@ function ExpandedDetails({ request }: RequestProps): ReactElement {
   const { t } = useTranslation(['requests', 'rebooking']);
   const { formatDistance } = useFormatters();
   const openEditor = useOpenRequestEditor(request.id);
-  const { placePreference, travelRadiusKm, addressDetails, actions } = request;
+  const { placePreference, travelRadiusKm, addressDetails } = request;
   const radius = travelRadiusKm && t('travelRadius', { distance: formatDistance(travelRadiusKm) });
   const placeDetails = [addressDetails, t(`placePreferences.${placePreference}`), radius];
-  const editKind = (['edit', 'amend'] as const).find((action) => actions.includes(action));
+  const editAction = findEditAction(request);
   return (
     <>
       <Divider />
@@ -64,12 +64,12 @@ function ExpandedDetails({ request }: RequestProps): ReactElement {
         value={request.addressText ?? request.locality}
         detail={placeDetails.filter(Boolean).join(' · ')}
       />
-      {editKind && (
+      {editAction && (
         <Button
           variant="tonal"
           size="small"
           icon="pencil-outline"
-          label={t(`rebooking:${editKind}.action`)}
+          label={t(`rebooking:${editAction}.action`)}
           onPress={openEditor}
         />
       )}

@@ -12,7 +12,7 @@ import {
   useHasLargeText,
 } from '@/components';
 
-import { useOpenRequestForm } from './useOpenRequestForm';
+import { useOpenRequestForm } from './formNavigation';
 
 const TILE_SERVICES = SERVICE_TYPES.filter((service) => service !== 'other');
 

@@ -19,6 +19,11 @@ export function getDisplayStatus({ status, booking }: ClientRequest, now: Date):
   return new Date(booking.end) <= now ? 'appointmentEnded' : status;
 }
 
+/** A request can be edited until its first offer, and after that only amended. */
+export function findEditAction({ actions }: ClientRequest): 'edit' | 'amend' | undefined {
+  return (['edit', 'amend'] as const).find((action) => actions.includes(action));
+}
+
 /** Whether the client still has something to decide: an offer, or a repost. */
 export function needsDecision({ status, actions }: ClientRequest): boolean {
   return status === 'open' || actions.includes('repost');

@@ -12,7 +12,7 @@ type TipInput = Pick<
 
 type RequestWindow = Pick<ClientRequest, 'timeFrom' | 'timeTo'>;
 
-function toMinutes(time: string): number {
+function getMinuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
@@ -20,7 +20,7 @@ function toMinutes(time: string): number {
 export function listTips(request: TipInput): Tip[] {
   if (request.notifiedCount === 0) return ['nearestTown'];
   const tips: Tip[] = [];
-  const windowMinutes = toMinutes(request.timeTo) - toMinutes(request.timeFrom);
+  const windowMinutes = getMinuteOfDay(request.timeTo) - getMinuteOfDay(request.timeFrom);
   tips.push(windowMinutes < MIN_WIDE_WINDOW_MINUTES ? 'widerWindow' : 'anotherDay');
   if (request.photos.length === 0) tips.push('photo');
   if (request.placePreference !== 'either') tips.push('eitherPlace');

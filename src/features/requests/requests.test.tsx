@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { replaceResponses } from '@/testing/faults';
 import { pressButton } from '@/testing/interactions';
 import { createRequestWithOffers, THREE_OFFERS } from '@/testing/offers';
 import { renderApp, testApi } from '@/testing/renderApp';
@@ -27,13 +28,22 @@ describe('My requests', () => {
     expect(await screen.findByRole('radio', { name: 'Colour' })).toBeChecked();
   });
 
-  test('the next appointment leads', async () => {
+  test('the next appointment is shown with its actions', async () => {
     const client = await testApi.createClient();
     await testApi.createAppointment(client, await testApi.createProfessional());
 
     await renderApp({ actor: client });
 
     expect(await screen.findByTestId('next-appointment')).toHaveTextContent(/Cut with Sofia.*Move/);
+  });
+
+  test('the error state has no button to post a request', async () => {
+    replaceResponses('GET /v1/requests', {}, 500);
+
+    await renderApp({ actor: await testApi.createClient() });
+
+    await screen.findByRole('button', { name: 'Try again' });
+    expect(screen.queryByRole('button', { name: 'Post a request' })).toBeNull();
   });
 
   test('a closed request is one tap away', async () => {

@@ -1,3 +1,4 @@
+/** Hooks that open the request forms, or show a toast while offline. */
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +16,7 @@ export function useOpenRequestForm(): (params?: FormParams) => void {
 }
 
 /** Opens a form that is filled in from `request`. A direct request stays direct. */
-export function useDuplicateRequest({ id, invitedProfessionalId }: ClientRequest): () => void {
+export function useOpenDuplicateForm({ id, invitedProfessionalId }: ClientRequest): () => void {
   const openRequestForm = useOpenRequestForm();
   const openDirectRequestForm = useOpenDirectRequestForm();
   return () =>
