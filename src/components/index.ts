@@ -16,6 +16,7 @@ export * from './FigureRow';
 export * from './Grid';
 export * from './Header';
 export * from './HeroCard';
+export * from './Hint';
 export * from './Icon';
 export * from './IconButton';
 export * from './Illustration';

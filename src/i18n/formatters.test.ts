@@ -17,6 +17,14 @@ test.each([
   expect(getFormatters(language).formatPrice(cents)).toBe(expected);
 });
 
+test.each([
+  ['en', 6500, '€45–€65'],
+  ['el', 6500, '45–65\u00a0€'],
+  ['el', 4500, '45\u00a0€'],
+] as const)('formatPriceRange in %s shows 4500 to %i cents as %s', (language, cents, expected) => {
+  expect(getFormatters(language).formatPriceRange(4500, cents)).toBe(expected);
+});
+
 test('formatRating always shows one decimal', () => {
   expect(getFormatters('nl').formatRating(5)).toBe('5,0');
 });

@@ -8,6 +8,7 @@ import { LOCALES, type Language } from './languages';
 
 // Positions are rounded to a grid for privacy, so a smaller distance would claim false precision.
 const MIN_DISTANCE_KM = 0.5;
+const CURRENCY_SUFFIX = /\s€$/;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
@@ -15,6 +16,10 @@ const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 export type Formatters = {
   /** "€48", "€48.50" */
   formatPrice: (cents: number) => string;
+  /** "€45–€65", in Greek "45–65 €", and one price for equal bounds */
+  formatPriceRange: (lowCents: number, highCents: number) => string;
+  /** True where the euro sign follows the amount, as in Greek. */
+  isCurrencySuffix: boolean;
   formatNumber: (value: number) => string;
   /** "4.7", "5.0" */
   formatRating: (rating: number) => string;
@@ -80,8 +85,16 @@ function createFormatters(language: Language): Formatters {
   const formatLongDayMonth = createDayMonthFormatter(locale, 'long');
   const formatDate = (date: string): string => `${formatWeekday(date)} ${formatDayMonth(date)}`;
 
+  const formatPrice = (cents: number): string =>
+    (cents % 100 === 0 ? wholePrice : exactPrice).format(cents / 100);
+
   return {
-    formatPrice: (cents) => (cents % 100 === 0 ? wholePrice : exactPrice).format(cents / 100),
+    formatPrice,
+    formatPriceRange: (lowCents, highCents) =>
+      lowCents === highCents
+        ? formatPrice(lowCents)
+        : `${formatPrice(lowCents).replace(CURRENCY_SUFFIX, '')}–${formatPrice(highCents)}`,
+    isCurrencySuffix: CURRENCY_SUFFIX.test(formatPrice(0)),
     formatNumber: (value) => plainNumber.format(value),
     formatRating: (rating) => oneDecimal.format(rating),
     formatDistance: (distanceKm) => {

@@ -8,7 +8,7 @@ import { useFormatters } from '@/i18n';
 
 export function EstimateCard(props: EstimateRequestApiArg): ReactElement {
   const { t } = useTranslation(['newRequest', 'common']);
-  const { formatPrice } = useFormatters();
+  const { formatPriceRange } = useFormatters();
   const { currentData: estimate, isError, refetch } = api.useEstimateRequestQuery(props);
 
   if (!estimate && isError) {
@@ -29,7 +29,6 @@ export function EstimateCard(props: EstimateRequestApiArg): ReactElement {
     );
   }
   const { matchingProfessionalCount: count, priceRange } = estimate;
-  const prices = priceRange && new Set([priceRange.lowCents, priceRange.highCents]);
   return (
     <Card>
       <FactRow
@@ -41,8 +40,12 @@ export function EstimateCard(props: EstimateRequestApiArg): ReactElement {
       />
       <FactRow
         icon="tag-outline"
-        value={prices ? [...prices].map(formatPrice).join('–') : t('estimate.noPrice')}
-        detail={t(prices ? 'estimate.priceBasis' : 'estimate.price')}
+        value={
+          priceRange
+            ? formatPriceRange(priceRange.lowCents, priceRange.highCents)
+            : t('estimate.noPrice')
+        }
+        detail={t(priceRange ? 'estimate.priceBasis' : 'estimate.price')}
       />
     </Card>
   );
