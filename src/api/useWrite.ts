@@ -115,6 +115,21 @@ export function useWrite<Input = void, Result = unknown>({
   return { run, isRunning: write?.status === 'running', hasSucceeded: success !== undefined };
 }
 
+/** On mount, removes the failed write `id` and passes its `getFormValues` and error to `restore`. */
+export function useFailedWriteValues<Values>(
+  id: string | undefined,
+  restore: (values: Values, error: unknown) => void,
+): void {
+  const dispatch = useAppDispatch();
+  const restoreValues = useEffectEvent(() => {
+    const write = dispatch((_, getState) => (id ? selectWrite(getState(), id) : undefined));
+    if (write?.status !== 'failed' || !write.getFormValues) return;
+    dispatch(writeRemoved(write.id));
+    restore(write.getFormValues() as Values, write.error);
+  });
+  useEffect(() => restoreValues(), []);
+}
+
 export type FormWriteOptions<Values extends FieldValues, Output, Result> = WriteOptions<
   Output,
   Result
@@ -148,15 +163,10 @@ export function useFormWrite<Values extends FieldValues, Output, Result>(
     onError?.(error);
   }
 
-  const restoreFailedWrite = useEffectEvent(() => {
-    const { id } = options;
-    const earlierWrite = dispatch((_, getState) => (id ? selectWrite(getState(), id) : undefined));
-    if (earlierWrite?.status !== 'failed' || !earlierWrite.getFormValues) return;
-    dispatch(writeRemoved(earlierWrite.id));
-    form.reset(earlierWrite.getFormValues() as Values, { keepDefaultValues: true });
-    showApiError(earlierWrite.error);
+  useFailedWriteValues<Values>(options.id, (values, error) => {
+    form.reset(values, { keepDefaultValues: true });
+    showApiError(error);
   });
-  useEffect(() => restoreFailedWrite(), []);
 
   const write = useWrite({ ...options, getFormValues: form.getValues, onError: showApiError });
 

@@ -18,6 +18,7 @@ export function AccountActions({ account }: { account: ModeratedAccount }): Reac
       {actions.includes('withdrawVerification') && (
         <ReasonedDecisionButton
           decision="withdraw"
+          subjectId={professionalId}
           appearance={{ icon: 'alert-decagram-outline' }}
           recipient={account}
           presets={['offensive', 'impersonation', 'invalid_licence', 'forged']}

@@ -70,6 +70,8 @@ export function ConfirmedDecisionButton({
 
 type ReasonedDecisionButtonProps = {
   decision: 'reject' | 'rejectAndSuspend' | 'hide' | 'suspend' | 'withdraw';
+  /** The id of the report or account that the decision is about. */
+  subjectId: string;
   appearance: Appearance;
   recipient: Pick<ModeratedUser, 'displayName' | 'language'>;
   presets: DecisionReason[];
@@ -79,6 +81,7 @@ type ReasonedDecisionButtonProps = {
 /** Opens a `ReasonSheet`, whose reason is sent to `recipient`. */
 export function ReasonedDecisionButton({
   decision,
+  subjectId,
   appearance,
   recipient,
   presets,
@@ -93,6 +96,7 @@ export function ReasonedDecisionButton({
     return (
       <ReasonSheet
         isDestructive
+        writeId={`decision:${decision}:${subjectId}`}
         title={t(`decisions.${decision}.title`)}
         message={t(`decisions.${decision}.message`, { name: recipient.displayName })}
         presets={presets}

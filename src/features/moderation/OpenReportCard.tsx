@@ -59,6 +59,7 @@ export const OpenReportCard = memo(function OpenReportCard({
         {actions.includes('hide') && (
           <ReasonedDecisionButton
             decision="hide"
+            subjectId={reportId}
             appearance="danger"
             recipient={author}
             presets={VIOLATIONS[report.targetType]}

@@ -32,6 +32,7 @@ function VerificationDecisions({ verification }: VerificationProps): ReactElemen
       {actions.includes('reject') && (
         <ReasonedDecisionButton
           decision="reject"
+          subjectId={professionalId}
           appearance="tonal"
           recipient={verification}
           presets={['unreadable', 'name_mismatch', 'invalid_licence']}
@@ -57,6 +58,7 @@ function VerificationDecisions({ verification }: VerificationProps): ReactElemen
       {actions.includes('hide') && (
         <ReasonedDecisionButton
           decision="rejectAndSuspend"
+          subjectId={professionalId}
           appearance="text"
           recipient={verification}
           presets={['forged', 'spam', 'offensive']}

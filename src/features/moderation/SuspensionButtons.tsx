@@ -15,6 +15,7 @@ export function SuspendButton({ user, appearance }: SuspensionButtonProps): Reac
   return (
     <ReasonedDecisionButton
       decision="suspend"
+      subjectId={user.id}
       appearance={appearance}
       recipient={user}
       presets={['spam', 'offensive', 'harassment', 'repeated']}

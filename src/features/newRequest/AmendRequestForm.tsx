@@ -7,6 +7,8 @@ import {
   api,
   getFieldErrorMessage,
   LIMITS,
+  useErrorToast,
+  useFailedWriteValues,
   useOnlineGuard,
   useWrite,
   type ClientRequest,
@@ -24,7 +26,7 @@ import { RequestText } from '@/features/requestDetails/RequestText';
 import { goBack } from '@/utils/navigation';
 import { countCharacters } from '@/utils/text';
 
-import { createEditDraft } from './draft';
+import { createEditDraft, type DraftPhoto } from './draft';
 import { FailedUploads } from './FailedUploads';
 import { PhotosField } from './PhotosField';
 import { useEditedPhotos } from './useEditedPhotos';
@@ -32,12 +34,15 @@ import { useRequestForm } from './useRequestForm';
 
 const { maxNoteLength } = LIMITS.updateRequest;
 
+type Amendment = { note: string; photos: DraftPhoto[] };
+
 type AmendRequestFormProps = { request: ClientRequest; opensPicker: boolean };
 
 /** Adds a note or photos, and leaves what the offers have priced as it is. */
 export function AmendRequestForm({ request, opensPicker }: AmendRequestFormProps): ReactElement {
   const { t } = useTranslation(['rebooking', 'errors']);
   const guardOnline = useOnlineGuard();
+  const showErrorToast = useErrorToast();
   // A refetch after a lost response has the new note, which a retry must not add again.
   const [source] = useState(request);
   const [note, setNote] = useState('');
@@ -47,10 +52,17 @@ export function AmendRequestForm({ request, opensPicker }: AmendRequestFormProps
   const noteLength = countCharacters(note);
   const isDirty = noteLength > 0 || photoCount > source.photos.length;
   const [updateRequest] = api.useUpdateRequestMutation();
+  const writeId = `amendment:${source.id}`;
+  useFailedWriteValues<Amendment>(writeId, (amendment, error) => {
+    setNote(amendment.note);
+    form.setValue('photos', amendment.photos);
+    showErrorToast(error);
+  });
   const save = useWrite({
-    id: `request:${source.id}`,
+    id: writeId,
     label: t('amend.save'),
     successMessage: t('edit.done'),
+    getFormValues: (): Amendment => ({ note, photos: form.getValues('photos') }),
     send: async (_input: void, idempotencyKey) =>
       updateRequest({
         requestId: source.id,
