@@ -1999,7 +1999,8 @@ export type LineKind =
   | 'reschedule_accepted'
   | 'reschedule_declined'
   | 'reschedule_withdrawn'
-  | 'cancelled';
+  | 'cancelled'
+  | 'cancellation_reverted';
 export type MessageLine = {
   kind: LineKind;
   priceCents: number;

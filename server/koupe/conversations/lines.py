@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from koupe.appointments.models import Appointment
 from koupe.conversations.models import Conversation, LineKind, Message, Participant
@@ -82,6 +82,24 @@ def add_appointment_line(
         start=start or appointment.start,
     )
     append_message(transaction, conversation, line)
+
+
+def revert_cancellation_line(transaction: Transaction, appointment: Appointment) -> None:
+    conversation = _find_pair_conversation(transaction, appointment)
+    if conversation is None:
+        return
+    transaction.session.execute(
+        update(Message)
+        .filter_by(conversation_id=conversation.id, line_kind=LineKind.CANCELLED)
+        .values(line_kind=LineKind.CANCELLATION_REVERTED)
+    )
+    invalidate_history(transaction, conversation)
+
+
+def invalidate_history(transaction: Transaction, conversation: Conversation) -> None:
+    """Make both parties refetch the conversation, after a change to a stored message."""
+    conversation.history_version += 1
+    transaction.emit("conversation:changed", conversation.party_ids, conversation.event_payload)
 
 
 def _find_pair_conversation(

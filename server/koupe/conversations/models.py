@@ -30,6 +30,7 @@ class LineKind(StrEnum):
     RESCHEDULE_DECLINED = auto()
     RESCHEDULE_WITHDRAWN = auto()
     CANCELLED = auto()
+    CANCELLATION_REVERTED = auto()
 
 
 class Conversation(Base):

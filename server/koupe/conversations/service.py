@@ -112,8 +112,7 @@ def set_message_hidden(transaction: Transaction, target_id: str, *, is_hidden: b
     message = transaction.session.get_one(Message, target_id)
     conversation = transaction.session.get_one(Conversation, message.conversation_id)
     message.hidden = is_hidden
-    conversation.history_version += 1
-    transaction.emit("conversation:changed", conversation.party_ids, conversation.event_payload)
+    lines.invalidate_history(transaction, conversation)
 
 
 def _resolve_professional_id(transaction: Transaction, user: User, body: ConversationInput) -> str:

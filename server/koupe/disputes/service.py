@@ -8,6 +8,7 @@ from koupe.appointments.service import (
     require_action,
     set_counted_as_cancelled,
 )
+from koupe.conversations.lines import revert_cancellation_line
 from koupe.db.transaction import Transaction
 from koupe.disputes.models import Dispute, DisputeOutcome
 from koupe.disputes.schemas import DisputeInput
@@ -87,6 +88,7 @@ def _revert_cancellation(transaction: Transaction, appointment: Appointment) -> 
     appointment.cancellation_reason_code = None
     appointment.cancellation_reason = appointment.withheld_reason = None
     mark_completed(transaction, appointment, completed_at=transaction.now)
+    revert_cancellation_line(transaction, appointment)
 
 
 def _get_outcome_variant(outcome: DisputeOutcome, recipient_role: Role) -> str:

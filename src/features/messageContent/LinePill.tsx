@@ -17,6 +17,7 @@ const LINE_STYLES: Record<LineKind, { icon: IconName; tone: Tone }> = {
   reschedule_declined: { icon: 'calendar-clock-outline', tone: 'neutral' },
   reschedule_withdrawn: { icon: 'calendar-clock-outline', tone: 'neutral' },
   cancelled: { icon: 'close-circle-outline', tone: 'error' },
+  cancellation_reverted: { icon: 'scale-balance', tone: 'neutral' },
 };
 
 type LinePillProps = { line: MessageLine; isOwn: boolean; country: Country; className: string };
