@@ -68,7 +68,7 @@ test('a message that cannot be sent', async ({ app, page, testApi, t, capture })
   await capture('conversation-contact-warning');
 
   await page.getByRole('alertdialog').getByRole('button').first().click();
-  await expect(app.getText(t('messages:status.failed'))).toBeVisible();
+  await expect(app.getText(t('messages:status.unconfirmed'))).toBeVisible();
   await capture('conversation-failed');
 
   await app.goOffline();

@@ -9,6 +9,7 @@ import magnifier from '@assets/illustrations/magnifier.webp';
 import map from '@assets/illustrations/map.webp';
 import partyPopper from '@assets/illustrations/party-popper.webp';
 import shield from '@assets/illustrations/shield.webp';
+import speechBubbles from '@assets/illustrations/speech-bubbles.webp';
 import star from '@assets/illustrations/star.webp';
 import tag from '@assets/illustrations/tag.webp';
 import warning from '@assets/illustrations/warning.webp';
@@ -28,6 +29,7 @@ const SOURCES = {
   map,
   partyPopper,
   shield,
+  speechBubbles,
   star,
   tag,
   warning,

@@ -1,6 +1,6 @@
 import { useAccount } from '@/store';
 
-type PartyRole = 'client' | 'professional';
+export type PartyRole = 'client' | 'professional';
 
 /** Returns the account's role, narrowed: the route guards exclude moderators from these screens. */
 export function usePartyRole(): PartyRole {

@@ -8,12 +8,11 @@ import {
   type ConversationAppointment,
   type ConversationDetail,
   type ConversationOffer,
-  type PlaceType,
 } from '@/api';
 import { Button, CompactText, Text } from '@/components';
+import { usePlaceLabel } from '@/features/appointments/usePlaceLabel';
 import { useOpenOfferForm } from '@/features/offers/useOpenOfferForm';
 import { useFormatters } from '@/i18n';
-import { useAccount } from '@/store';
 import { TIME_ZONES } from '@/utils/time';
 
 import { OfferReview } from './OfferReview';
@@ -47,13 +46,6 @@ function Bar({ title, titleNote, details, isHighlighted, children }: BarProps): 
         {children}
       </CompactText>
     </View>
-  );
-}
-
-function usePlaceLabel(placeType: PlaceType): string {
-  const { t } = useTranslation();
-  return t(
-    `places.${useAccount().role === 'client' ? 'forClient' : 'forProfessional'}.${placeType}`,
   );
 }
 
@@ -99,7 +91,8 @@ function OfferBar({ conversation, offer, isLoadingReview, onReview }: OfferBarPr
     formatDuration(offer.durationMin),
     usePlaceLabel(offer.placeType),
   ];
-  const [canEdit, canAccept] = [actions.includes('edit_offer'), actions.includes('accept_offer')];
+  const canEdit = actions.includes('edit_offer');
+  const canAccept = actions.includes('accept_offer');
   const previousPrice = offer.previousPriceCents && formatPrice(offer.previousPriceCents);
   return (
     <Bar

@@ -6,8 +6,9 @@ import { View } from 'react-native';
 
 import type { MessageHistory } from '@/api/messageHistory';
 import { Icon, ScreenFooter, Text } from '@/components';
+import { usePartyRole } from '@/features/appointments/usePartyRole';
 import { useLanguage } from '@/i18n';
-import { useAccount, useAppDispatch } from '@/store';
+import { useAppDispatch } from '@/store';
 import type { MessageContent, UnsentMessage } from '@/store/unsentMessages';
 
 import { Composer } from './Composer';
@@ -27,7 +28,7 @@ export function ConversationFooter({
   const { t } = useTranslation('errors');
   const dispatch = useAppDispatch();
   const pathname = usePathname();
-  const { role } = useAccount();
+  const role = usePartyRole();
   const closure = describeClosure(conversation, role, useLanguage());
 
   function sendContent(content: MessageContent): void {
@@ -35,10 +36,10 @@ export function ConversationFooter({
     dispatch(sendMessage(message, pathname));
   }
 
-  const recentOwn = messages
+  const recentOwnMessages = messages
     .slice(0, RECENT_MESSAGE_COUNT)
     .filter(({ senderRole }) => senderRole === role);
-  const usedReplies = [...recentOwn, ...unsentMessages].map(({ quickReply }) => quickReply);
+  const usedReplies = [...recentOwnMessages, ...unsentMessages].map(({ quickReply }) => quickReply);
   return (
     <ScreenFooter>
       {conversation.actions.includes('send') ? (

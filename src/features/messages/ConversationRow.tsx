@@ -5,10 +5,11 @@ import { Pressable, View } from 'react-native';
 
 import type { ConversationDetail } from '@/api';
 import { CountBadge, Text, useHasLargeText } from '@/components';
+import { usePartyRole } from '@/features/appointments/usePartyRole';
 import { LinePill } from '@/features/messageContent/LinePill';
 import { summarizeMessage } from '@/features/messageContent/messageText';
 import { useLanguage } from '@/i18n';
-import { useAccount, useAppSelector } from '@/store';
+import { useAppSelector } from '@/store';
 import { selectWrite } from '@/store/writes';
 import { TIME_ZONES, toWallClock } from '@/utils/time';
 import { useNow } from '@/utils/useNow';
@@ -26,7 +27,7 @@ type PreviewProps = { conversation: ConversationDetail; showsLines: boolean };
 function Preview({ conversation, showsLines }: PreviewProps): ReactElement | null {
   const { t } = useTranslation('messages');
   const language = useLanguage();
-  const { role } = useAccount();
+  const role = usePartyRole();
   const hasFailedMessage = useAppSelector((state) =>
     state.unsentMessages.some(
       ({ conversationId, idempotencyKey }) =>
@@ -70,7 +71,7 @@ export const ConversationRow = memo(function ConversationRow({
 }: ConversationRowProps): ReactElement {
   const { t } = useTranslation('messages');
   const language = useLanguage();
-  const { role } = useAccount();
+  const role = usePartyRole();
   const { id, lastMessage, unreadCount, country } = conversation;
   const timeZone = TIME_ZONES[country];
   const today = toWallClock(useNow(), timeZone).date;

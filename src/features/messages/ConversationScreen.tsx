@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { api, getErrorCode } from '@/api';
 import type { MessageHistory } from '@/api/messageHistory';
 import { Header, QueryContent, Screen, Skeleton, SkeletonBlock } from '@/components';
 import { useLanguage } from '@/i18n';
+import { useAppDispatch } from '@/store';
 
 import { ConversationBar } from './ConversationBar';
 import { ConversationFooter } from './ConversationFooter';
@@ -14,6 +15,7 @@ import { ConversationImage } from './ConversationImage';
 import { ConversationMenu } from './ConversationMenu';
 import { describeRequest, getPartyName } from './conversationText';
 import { MessageList } from './MessageList';
+import { deleteUnsentContent, isBlockedOrErased } from './unsentContent';
 import { useCachedConversations } from './useConversations';
 import { useReadReceipt } from './useReadReceipt';
 import { useUnsentMessages } from './useUnsentMessages';
@@ -45,12 +47,19 @@ function ConversationBody({ history }: { history: MessageHistory }): ReactElemen
 
 export function ConversationView({ conversationId }: { conversationId: string }): ReactElement {
   const { t } = useTranslation('messages');
+  const dispatch = useAppDispatch();
   const language = useLanguage();
   const query = api.useGetMessageHistoryQuery(conversationId);
   const listItem = useCachedConversations().find(({ id }) => id === conversationId);
   const isUnavailable = getErrorCode(query.error) === 'not_found';
   const history = isUnavailable ? undefined : query.currentData;
   const conversation = isUnavailable ? undefined : (history?.conversation ?? listItem);
+
+  const hasEnded = isBlockedOrErased({ data: query.currentData, error: query.error });
+  useEffect(() => {
+    if (hasEnded) void dispatch(deleteUnsentContent(conversationId));
+  }, [conversationId, dispatch, hasEnded]);
+
   return (
     <Screen
       updatedAt={query.fulfilledTimeStamp}

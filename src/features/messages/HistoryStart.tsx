@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import type { ConversationDetail } from '@/api';
 import { Button, Icon, Text } from '@/components';
-import { useAccount } from '@/store';
+import { usePartyRole } from '@/features/appointments/usePartyRole';
 import { useColors } from '@/theme';
 
 import type { OlderMessages } from './useOlderMessages';
@@ -12,10 +12,10 @@ import type { OlderMessages } from './useOlderMessages';
 type HistoryStartProps = { conversation: ConversationDetail; older: OlderMessages };
 
 /** What is above the oldest loaded message: the way to earlier ones, or else who sees what. */
-export function HistoryStart({ conversation, older }: HistoryStartProps): ReactElement {
+export function HistoryStart({ conversation, older }: HistoryStartProps): ReactElement | null {
   const { t } = useTranslation(['messages', 'common']);
   const colors = useColors();
-  const role = useAccount().role === 'client' ? 'client' : 'professional';
+  const role = usePartyRole();
   if (older.status === 'failed') {
     return (
       <Button variant="text" icon="refresh" label={t('history.retry')} onPress={older.loadOlder} />
@@ -28,7 +28,8 @@ export function HistoryStart({ conversation, older }: HistoryStartProps): ReactE
       </View>
     );
   }
-  const { appointment, isClientNamed } = conversation;
+  const { appointment, isClientNamed, closedReason } = conversation;
+  if (closedReason) return null;
   const unbookedText = t(`intro.${isClientNamed ? 'named' : 'anonymous'}.${role}`);
   return (
     <View className="items-center gap-1 px-4 pb-1 pt-4">

@@ -13,7 +13,7 @@ import { TIME_ZONES, toWallClock } from '@/utils/time';
 import { useNow } from '@/utils/useNow';
 
 import { HistoryStart } from './HistoryStart';
-import { buildMessageRows, type MessageRowModel } from './listRows';
+import { buildMessageRows, type MessageRowModel } from './messageRows';
 import { MessageRow } from './MessageRow';
 import { UnsentMessageRow } from './UnsentMessageRow';
 import { useOlderMessages } from './useOlderMessages';
@@ -33,7 +33,7 @@ export function MessageList({ history, unsentMessages }: MessageListProps): Reac
   const [isAtLatest, setIsAtLatest] = useState(true);
   const older = useOlderMessages(history);
   const rows = useMemo(() => buildMessageRows(history, role), [history, role]);
-  const { country } = history.conversation;
+  const { country, closedReason } = history.conversation;
   const today = toWallClock(useNow(), TIME_ZONES[country]).date;
 
   // The keyboard's inset makes the lowest offset negative on iOS. The scroll view clamps the value.
@@ -64,7 +64,11 @@ export function MessageList({ history, unsentMessages }: MessageListProps): Reac
         ListHeaderComponent={
           <View>
             {unsentMessages.map((message) => (
-              <UnsentMessageRow key={message.idempotencyKey} message={message} />
+              <UnsentMessageRow
+                key={message.idempotencyKey}
+                message={message}
+                canRetry={!closedReason}
+              />
             ))}
           </View>
         }

@@ -9,7 +9,7 @@ import { MessageBubble } from '@/features/messageContent/MessageBubble';
 import { useLanguage } from '@/i18n';
 
 import { formatDayHeading } from './conversationText';
-import type { MessageRowModel } from './listRows';
+import type { MessageRowModel } from './messageRows';
 
 type MessageRowProps = MessageRowModel & { country: Country; today: string };
 

@@ -25,21 +25,21 @@ function PairConversation({ requestId, professionalId }: Pair): ReactElement {
   // The call returns the same conversation each time, so it is a load rather than a write.
   const [sendOpening, { data, error }] = api.useOpenConversationMutation();
   const conversationId = cachedId ?? data?.id;
-  const open = useCallback(
+  const openConversation = useCallback(
     () => void sendOpening({ conversationInput: { requestId, professionalId } }),
     [professionalId, requestId, sendOpening],
   );
   // Runs again when the connection returns.
   useEffect(() => {
-    if (!conversationId) open();
-  }, [conversationId, isOnline, open]);
+    if (!conversationId) openConversation();
+  }, [conversationId, isOnline, openConversation]);
 
   if (conversationId) return <ConversationView conversationId={conversationId} />;
 
   function renderStatus(): ReactElement {
     if (!error) return <ConversationSkeleton />;
     if (getErrorCode(error) !== 'conversation_closed') {
-      return <ErrorState error={error} onRetry={open} />;
+      return <ErrorState error={error} onRetry={openConversation} />;
     }
     return (
       <EmptyState

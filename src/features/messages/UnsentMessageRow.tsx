@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAdapters } from '@/adapters';
-import { getErrorMessage, isTransientError } from '@/api';
+import { getErrorMessage, hasUnknownOutcome, isTransientError } from '@/api';
 import { Button, Text, useAnnouncement } from '@/components';
 import { PHOTO_STYLE } from '@/features/messageContent/MessageBubble';
 import { getMessageText } from '@/features/messageContent/messageText';
@@ -17,14 +17,16 @@ import { selectWrite } from '@/store/writes';
 
 import { removeUnsentMessage, sendMessage } from './sending';
 
-type FailureProps = { message: UnsentMessage; error: unknown };
+type UnsentMessageRowProps = { message: UnsentMessage; canRetry: boolean };
+type FailureProps = UnsentMessageRowProps & { error: unknown };
 
-function Failure({ message, error }: FailureProps): ReactElement {
+function Failure({ message, canRetry, error }: FailureProps): ReactElement {
   const { t } = useTranslation(['messages', 'common']);
   const dispatch = useAppDispatch();
   const pathname = usePathname();
   const isOnline = useIsOnline();
-  useAnnouncement(t('status.failed'));
+  const status = t(hasUnknownOutcome(error) ? 'status.unconfirmed' : 'status.failed');
+  useAnnouncement(status);
   return (
     <View className="items-end px-1 pt-0.5">
       {!isTransientError(error) && (
@@ -34,7 +36,7 @@ function Failure({ message, error }: FailureProps): ReactElement {
       )}
       <View className="flex-row flex-wrap items-center justify-end gap-x-1">
         <Text role="alert" variant="captionBold" color="error" className="pr-1">
-          {t('status.failed')}
+          {status}
         </Text>
         <Button
           variant="text"
@@ -42,21 +44,23 @@ function Failure({ message, error }: FailureProps): ReactElement {
           label={t('status.discard')}
           onPress={() => dispatch(removeUnsentMessage(message))}
         />
-        <Button
-          variant="text"
-          size="small"
-          icon="refresh"
-          label={t('common:retry')}
-          isDisabled={!isOnline}
-          onPress={() => dispatch(sendMessage(message, pathname))}
-        />
+        {canRetry && (
+          <Button
+            variant="text"
+            size="small"
+            icon="refresh"
+            label={t('common:retry')}
+            isDisabled={!isOnline}
+            onPress={() => dispatch(sendMessage(message, pathname))}
+          />
+        )}
       </View>
     </View>
   );
 }
 
 /** A message that is being sent, or has failed. After a restart it has no write and counts as failed. */
-export function UnsentMessageRow({ message }: { message: UnsentMessage }): ReactElement {
+export function UnsentMessageRow({ message, canRetry }: UnsentMessageRowProps): ReactElement {
   const { t } = useTranslation('messages');
   const { files } = useAdapters();
   const text = getMessageText(message, useLanguage());
@@ -79,7 +83,7 @@ export function UnsentMessageRow({ message }: { message: UnsentMessage }): React
           {t('status.sending')}
         </Text>
       ) : (
-        <Failure message={message} error={write?.error} />
+        <Failure message={message} canRetry={canRetry} error={write?.error} />
       )}
     </View>
   );

@@ -1,4 +1,5 @@
-import type { ConversationDetail, Role } from '@/api';
+import type { ConversationDetail } from '@/api';
+import type { PartyRole } from '@/features/appointments/usePartyRole';
 import { getFormatters, i18n, type Language } from '@/i18n';
 import { addDays, TIME_ZONES, toWallClock } from '@/utils/time';
 
@@ -23,7 +24,7 @@ export function describeRequest(conversation: ConversationDetail, language: Lang
 /** "Colour · Sat 16 Jan · your offer €62", "Cut · booked Thu 14 Jan, 09:30" */
 export function describeSubject(
   conversation: ConversationDetail,
-  role: Role,
+  role: PartyRole,
   language: Language,
 ): string {
   const t = i18n.getFixedT(language, ['messages', 'common']);
@@ -35,19 +36,18 @@ export function describeSubject(
   const request = describeRequest(conversation, language);
   if (!offer) return request;
   const price = getFormatters(language).formatPrice(offer.priceCents);
-  const key = role === 'client' ? 'summary.offer.client' : 'summary.offer.professional';
-  return `${request} · ${t(key, { price })}`;
+  return `${request} · ${t(`summary.offer.${role}`, { price })}`;
 }
 
 /** Returns null while the conversation is writable. */
 export function describeClosure(
   { closedReason }: ConversationDetail,
-  role: Role,
+  role: PartyRole,
   language: Language,
 ): string | null {
   const t = i18n.getFixedT(language, 'messages');
   if (closedReason !== 'other_offer_chosen') return closedReason && t(`closed.${closedReason}`);
-  return t(`closed.other_offer_chosen.${role === 'client' ? 'client' : 'professional'}`);
+  return t(`closed.other_offer_chosen.${role}`);
 }
 
 /** "Today", "Yesterday", "Saturday 9 January" */

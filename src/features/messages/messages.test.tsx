@@ -56,7 +56,7 @@ function waitForStoredText(actor: SignedIn, text: string) {
   return waitFor(async () => expect(await readOfflineCopy(actor)).toContain(text));
 }
 
-test('a message shows as pending, then as sent', async () => {
+test('a message shows as pending until the server has it', async () => {
   await openAsClient();
   const { release } = delayRoute(SEND_ROUTE, 'request');
 
@@ -83,7 +83,7 @@ test('a retry after a lost response does not duplicate the message', async () =>
   dropResponses(SEND_ROUTE);
   dropRequests(LIST_ROUTE);
   await sendText('Yes.');
-  await screen.findByText('Not sent');
+  await screen.findByText('Not confirmed');
   restoreNetwork();
 
   await pressButton('Try again');
@@ -92,17 +92,65 @@ test('a retry after a lost response does not duplicate the message', async () =>
   expect((await listMessages()).map(({ text }) => text)).toEqual(['Yes.', 'Is it dyed?']);
 });
 
-test('a failed message and typed text survive a restart', async () => {
-  const { path, client } = await openAsClient();
-  dropRequests(SEND_ROUTE);
-  await sendText('Yes.');
-  await screen.findByText('Not sent');
-  await typeMessage('Since May');
+describe('unsent text', () => {
+  /** Leaves one failed message and one draft. */
+  async function leaveUnsentText() {
+    const pair = await openAsClient();
+    dropRequests(SEND_ROUTE);
+    await sendText('Unsent answer');
+    await screen.findByText('Not confirmed');
+    await typeMessage('Unsent draft');
+    return pair;
+  }
 
-  await restartApp({ path, actor: client });
+  function waitUntilDeleted() {
+    return waitFor(async () => {
+      const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+      expect(entries.filter(([, value]) => value?.includes('Unsent '))).toEqual([]);
+    });
+  }
 
-  expect(await screen.findByText('Yes.')).toBeOnTheScreen();
-  expect(await screen.findByDisplayValue('Since May')).toBeOnTheScreen();
+  test('survives a restart', async () => {
+    const { path, client } = await leaveUnsentText();
+
+    await restartApp({ path, actor: client });
+
+    expect(await screen.findByText('Unsent answer')).toBeOnTheScreen();
+    expect(await screen.findByDisplayValue('Unsent draft')).toBeOnTheScreen();
+  });
+
+  test('is deleted when a block closes the open conversation', async () => {
+    const { client, professional, request } = await leaveUnsentText();
+    const offer = await testApi.createOffer(professional, request);
+    const { id: targetId } = await testApi.acceptOffer(client, offer);
+
+    await testApi.send(professional, 'POST', '/v1/me/blocks', {
+      targetType: 'appointment',
+      targetId,
+    });
+
+    await waitUntilDeleted();
+  });
+
+  test('is deleted at start-up when its conversation has been erased', async () => {
+    const { client, professional } = await leaveUnsentText();
+    screen.unmount();
+    await testApi.send(professional, 'DELETE', '/v1/me');
+
+    await renderApp({ path: '/client/calendar', actor: client });
+
+    await waitUntilDeleted();
+  });
+
+  test('cannot be retried once the request is cancelled', async () => {
+    const { client, request } = await leaveUnsentText();
+
+    await testApi.send(client, 'POST', `/v1/requests/${request.id}/cancel`);
+
+    await screen.findByText('Closed: the request was cancelled');
+    expect(screen.getByText('Unsent answer')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+  });
 });
 
 test('an arriving message is fetched alone', async () => {
@@ -127,7 +175,7 @@ test('typing does not render the list', async () => {
 
 test('reaching the oldest loaded message loads earlier ones', async () => {
   const { send, client, professional, path } = await createPair(testApi);
-  for (let number = 1; number <= 31; number++) await send(client, `Number ${number}`);
+  for (let sequence = 1; sequence <= 31; sequence++) await send(client, `Number ${sequence}`);
   await renderApp({ path, actor: professional });
 
   fireEvent(await screen.findByText('Number 31'), 'endReached');
@@ -135,15 +183,27 @@ test('reaching the oldest loaded message loads earlier ones', async () => {
   expect(await screen.findByText(/see the client’s name and address/)).toBeOnTheScreen();
 });
 
-test('an unbooked client is asked before a phone number is sent', async () => {
-  const { listMessages } = await openAsClient();
+describe('a phone number from an unbooked client', () => {
+  async function sendPhoneNumber() {
+    const pair = await openAsClient();
+    await sendText('Call 691 234 5678');
+    await screen.findByText('Share your contact details?');
+    return pair;
+  }
 
-  await sendText('Call 691 234 5678');
+  test('is not sent before a confirmation', async () => {
+    const { listMessages } = await sendPhoneNumber();
 
-  await screen.findByText('Share your contact details?');
-  expect(await listMessages()).toHaveLength(1);
-  await pressButton('Send anyway');
-  await screen.findByText(/^Sent \d/);
+    expect(await listMessages()).toHaveLength(1);
+  });
+
+  test('is sent after the confirmation', async () => {
+    await sendPhoneNumber();
+
+    await pressButton('Send anyway');
+
+    expect(await screen.findByText(/^Sent \d/)).toBeOnTheScreen();
+  });
 });
 
 test('a message that a moderator hides leaves the screen', async () => {
@@ -168,7 +228,7 @@ test('the bar books the offer through the usual confirmation', async () => {
   expect(await screen.findByRole('button', { name: /€62/ })).toBeOnTheScreen();
 });
 
-test('a closed conversation says why and has no composer', async () => {
+test('the reason for closing replaces the composer', async () => {
   const { client, request } = await openAsClient();
 
   await testApi.send(client, 'POST', `/v1/requests/${request.id}/cancel`);
@@ -177,13 +237,20 @@ test('a closed conversation says why and has no composer', async () => {
   expect(screen.queryByPlaceholderText('Message')).toBeNull();
 });
 
-test('a question appears on the request, and its count on the tab until it is read', async () => {
+test('the tab counts an unread question', async () => {
+  const { send, client, professional } = await createPair(testApi);
+  await send(professional, { quickReply: 'ask_photo' });
+
+  await renderApp({ path: '/client/requests', actor: client });
+
+  expect(await screen.findByRole('tab', { name: 'Messages, 1 unread' })).toBeOnTheScreen();
+});
+
+test('opening a question from its request marks it read', async () => {
   const { send, client, professional, request } = await createPair(testApi);
   await send(professional, { quickReply: 'ask_photo' });
-  await renderApp({ path: '/client/requests', actor: client });
-  await screen.findByRole('tab', { name: 'Messages, 1 unread' });
+  await renderApp({ path: `/requests/${request.id}`, actor: client });
 
-  await restartApp({ path: `/requests/${request.id}`, actor: client });
   await pressButton(/Could you send a photo\?/);
 
   await waitFor(async () =>

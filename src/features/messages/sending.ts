@@ -1,7 +1,6 @@
 /** Sends messages as writes, one at a time in each conversation, so that they keep their order. */
-import { api, isApiError, type MessageDetail } from '@/api';
+import { api, isApiError } from '@/api';
 import { uploadFile } from '@/features/uploads/uploadFile';
-import { mergeMessages } from '@/api/messageHistory';
 import { i18n } from '@/i18n';
 import type { AppThunk } from '@/store';
 import {
@@ -11,15 +10,7 @@ import {
 } from '@/store/unsentMessages';
 import { selectWrite, startWrite, writeRemoved } from '@/store/writes';
 
-export function addToHistory(conversationId: string, messages: MessageDetail[]): AppThunk<void> {
-  return (dispatch) => {
-    dispatch(
-      api.util.updateQueryData('getMessageHistory', conversationId, (history) => {
-        history.messages = mergeMessages(history.messages, messages);
-      }),
-    );
-  };
-}
+import { addToHistory } from './historyCache';
 
 export function removeUnsentMessage(message: UnsentMessage): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { adapters }) => {

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useRef, useState } from 'react';
 
-import { getAccountStorageKey, readStoredJson, useAccount, writeStoredJson } from '@/store';
+import { readStoredJson, useAccount, writeStoredJson } from '@/store';
 
-type MessageDraft = { text: string; photoFileName?: string };
+import { getDraftKey, type MessageDraft } from './draftStorage';
 
 type MessageDraftHandle = {
   draft: MessageDraft;
@@ -20,7 +20,7 @@ export function isEmptyDraft({ text, photoFileName }: MessageDraft): boolean {
 
 /** Stores what is typed in a conversation on each change, until it is sent. */
 export function useMessageDraft(conversationId: string): MessageDraftHandle {
-  const key = getAccountStorageKey(useAccount().id, `messageDraft:${conversationId}`);
+  const key = getDraftKey(useAccount().id, conversationId);
   const [draft, setDraft] = useState(EMPTY_DRAFT);
   const latestDraft = useRef(draft);
 

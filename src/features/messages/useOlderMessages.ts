@@ -2,7 +2,7 @@ import { api } from '@/api';
 import { MESSAGE_PAGE_SIZE, type MessageHistory } from '@/api/messageHistory';
 import { useAppDispatch } from '@/store';
 
-import { addToHistory } from './sending';
+import { addToHistory } from './historyCache';
 
 export type OlderMessages = {
   status: 'complete' | 'available' | 'loading' | 'failed';

@@ -6,16 +6,16 @@ import type { UnsentMessage } from '@/store/unsentMessages';
 
 import { removeUnsentMessage } from './sending';
 
-/** Returns the unsent messages, oldest first, and removes those that the history turns out to hold. */
+/** Returns the unsent messages, oldest first, and removes those that the history already contains. */
 export function useUnsentMessages({ conversation, messages }: MessageHistory): UnsentMessage[] {
   const dispatch = useAppDispatch();
   const allUnsent = useAppSelector((state) => state.unsentMessages);
   const { stored, unsent } = useMemo(() => {
     const storedKeys = new Set(messages.map(({ idempotencyKey }) => idempotencyKey));
-    const own = allUnsent.filter(({ conversationId }) => conversationId === conversation.id);
+    const candidates = allUnsent.filter(({ conversationId }) => conversationId === conversation.id);
     return {
-      stored: own.filter(({ idempotencyKey }) => storedKeys.has(idempotencyKey)),
-      unsent: own.filter(({ idempotencyKey }) => !storedKeys.has(idempotencyKey)),
+      stored: candidates.filter(({ idempotencyKey }) => storedKeys.has(idempotencyKey)),
+      unsent: candidates.filter(({ idempotencyKey }) => !storedKeys.has(idempotencyKey)),
     };
   }, [allUnsent, conversation.id, messages]);
 

@@ -1,6 +1,6 @@
 import type { ConversationDetail, MessageDetail, Role } from '@/api';
 
-import { buildMessageRows } from './listRows';
+import { buildMessageRows } from './messageRows';
 
 type Entry = [sender: Role, athensTime: string];
 
