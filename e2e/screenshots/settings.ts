@@ -10,7 +10,7 @@ test('client settings', async ({ app, page, testApi, t, capture }) => {
   await capture('settings-appearance');
   await app.getButton(t('close')).click();
 
-  await app.getButton(t('settings:details.edit')).click();
+  await app.getButton(t('settings:details.title')).click();
   await app.getField(t('auth:contact.phone')).fill('123');
   await app.getButton(t('save')).click();
   await expect(app.getText(t('errors:fields.invalid_phone'))).toBeVisible();

@@ -1,35 +1,44 @@
-import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { Icon } from './Icon';
-import { getSelectionClasses } from './OptionTile';
-import { Text } from './Text';
+import { Divider } from './Divider';
+import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
 
-type RadioRowProps = {
+export type RadioOption<Value> = {
+  value: Value;
   label: string;
   description?: string;
-  isSelected: boolean;
-  onPress: () => void;
+  icon?: IconName;
 };
 
-/** A full-width radio button, for a choice that is a sentence. */
-export function RadioRow({ label, description, isSelected, onPress }: RadioRowProps): ReactElement {
+type RadioGroupProps<Value> = {
+  accessibilityLabel: string;
+  options: RadioOption<Value>[];
+  value: Value | null;
+  /** Also called for the selected option, so that an optional choice can be cleared. */
+  onSelect: (value: Value) => void;
+};
+
+/** Full-width radio buttons, for choices that are phrases. */
+export function RadioGroup<Value>({
+  accessibilityLabel,
+  options,
+  value: selectedValue,
+  onSelect,
+}: RadioGroupProps<Value>): ReactElement {
   return (
-    <Pressable
-      role="radio"
-      aria-checked={isSelected}
-      onPress={() => onPress()}
-      className={`min-h-12 flex-row items-center gap-3 rounded-card border px-3 py-2 active:opacity-70 ${getSelectionClasses(isSelected)}`}
-    >
-      <Icon name={isSelected ? 'radiobox-marked' : 'radiobox-blank'} />
-      <View className="flex-1">
-        <Text variant="label">{label}</Text>
-        {description && (
-          <Text variant="caption" color="textSecondary">
-            {description}
-          </Text>
-        )}
-      </View>
-    </Pressable>
+    <View role="radiogroup" aria-label={accessibilityLabel}>
+      {options.map(({ value, ...content }, index) => (
+        <Fragment key={content.label}>
+          {index > 0 && <Divider />}
+          <ListRow
+            {...content}
+            isSelected={value === selectedValue}
+            onPress={() => onSelect(value)}
+          />
+        </Fragment>
+      ))}
+    </View>
   );
 }

@@ -48,11 +48,12 @@ export function AddToCalendarButton({
     });
     if (outcome === 'saved') showToast(t('deviceCalendar.saved'));
     setIsDenied(outcome === 'denied');
-    if (outcome === 'saved' || outcome === 'unknown')
+    if (outcome === 'saved' || outcome === 'unknown') {
       await writeStoredJson(storageKey, appointment.start);
+    }
   }
 
-  const [addAgain] = useAction(openEditor);
+  const [addEventAgain] = useAction(openEditor);
   const [addEvent, isAdding] = useAction(async () => {
     const storedStart = await readStoredJson<string>(storageKey);
     if (storedStart) setPreviousStart(storedStart);
@@ -80,7 +81,7 @@ export function AddToCalendarButton({
           )}
           confirmLabel={t('deviceCalendar.repeat.confirm')}
           dismissLabel={t('deviceCalendar.repeat.dismiss')}
-          onConfirm={addAgain}
+          onConfirm={addEventAgain}
           onDismiss={() => setPreviousStart(null)}
         />
       )}

@@ -37,6 +37,7 @@ export function AppointmentBody({ appointment, onRefresh }: AppointmentBodyProps
   const [openSheet, setOpenSheet] = useState<'cancel' | 'review' | null>(null);
   const { actions, review, rescheduleProposal: proposal, previousStart } = appointment;
   const isUpcoming = phase === 'scheduled';
+  const isBeforeEnd = isUpcoming || phase === 'inProgress';
   const awaitsAnswer = proposal?.actions.includes('accept') ?? false;
 
   function runOnline(action: () => void): void {
@@ -63,10 +64,7 @@ export function AppointmentBody({ appointment, onRefresh }: AppointmentBodyProps
       <ScreenScrollView onRefresh={onRefresh}>
         <AppointmentHero appointment={appointment} now={now}>
           {renderLeadingAction()}
-          <HeroActions
-            appointment={appointment}
-            isMessagePrimary={(isUpcoming || phase === 'inProgress') && !awaitsAnswer}
-          />
+          <HeroActions appointment={appointment} isMessagePrimary={isBeforeEnd && !awaitsAnswer} />
         </AppointmentHero>
         {proposal && (
           <ProposalCard key={proposal.id} appointment={appointment} proposal={proposal} />
@@ -81,7 +79,7 @@ export function AppointmentBody({ appointment, onRefresh }: AppointmentBodyProps
         {(phase === 'cancelled' || appointment.dispute) && (
           <CancellationCard appointment={appointment} />
         )}
-        <LocationCard appointment={appointment} />
+        <LocationCard appointment={appointment} showsMap={isBeforeEnd} />
         <AgreementCard appointment={appointment} />
         {role === 'professional' && <ContactCard client={appointment.client} />}
         <View>
@@ -99,7 +97,7 @@ export function AppointmentBody({ appointment, onRefresh }: AppointmentBodyProps
             <ActionRow
               isDestructive
               icon="close-circle-outline"
-              label={t(isUpcoming || phase === 'inProgress' ? 'cancel.action' : 'cancel.afterEnd')}
+              label={t(isBeforeEnd ? 'cancel.action' : 'cancel.afterEnd')}
               onPress={() => runOnline(() => setOpenSheet('cancel'))}
             />
           )}

@@ -1,72 +1,17 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AppointmentDetail } from '@/api';
-import { Avatar, Badge, CardButton, HeroCard, Icon, Text, useTimeZoneLabel } from '@/components';
+import { Badge, HeroCard, Text, useTimeZoneLabel } from '@/components';
 import { useFormatters } from '@/i18n';
 import { capitalize } from '@/utils/text';
 
 import { getSchedule } from './appointmentText';
+import { OtherPartyRow } from './OtherPartyRow';
 import { formatCountdown, getPhase, PHASE_STYLES } from './phases';
-import { usePartyRole } from './usePartyRole';
 
-type AppointmentProps = { appointment: AppointmentDetail };
-
-function ClientRow({ appointment }: AppointmentProps): ReactElement {
-  const { t } = useTranslation('appointments');
-  const { displayName } = appointment.client;
-  return (
-    <View className="flex-row items-center gap-3">
-      <Avatar name={displayName} size={48} />
-      <View className="flex-1">
-        <Text variant="heading" color="onSecondary">
-          {displayName}
-        </Text>
-        <Text color="onSecondaryMuted">{t('parties.client')}</Text>
-      </View>
-    </View>
-  );
-}
-
-function ProfessionalRow({ appointment }: AppointmentProps): ReactElement {
-  const { t } = useTranslation(['appointments', 'common']);
-  const { formatRating } = useFormatters();
-  const { id, displayName, avatar, isActive, ratingAvg, ratingCount } = appointment.professional;
-  const identity = (
-    <View className="flex-1 flex-row items-center gap-3">
-      <Avatar name={displayName} image={avatar} size={48} />
-      <View className="flex-1">
-        <Text variant="heading" color="onSecondary">
-          {displayName}
-        </Text>
-        {isActive && ratingAvg !== null ? (
-          <View className="flex-row items-center gap-1">
-            <Icon name="star" size={16} color="star" />
-            <Text color="onSecondaryMuted" className="shrink">
-              {formatRating(ratingAvg)} · {t('common:reviewCount', { count: ratingCount })}
-            </Text>
-          </View>
-        ) : (
-          <Text color="onSecondaryMuted">{t('parties.professional')}</Text>
-        )}
-      </View>
-    </View>
-  );
-  if (!isActive) return <View className="flex-row">{identity}</View>;
-  return (
-    <CardButton
-      className="flex-row items-center"
-      onPress={() => router.push(`/professionals/${id}`)}
-    >
-      {identity}
-      <Icon name="chevron-right" color="onSecondary" />
-    </CardButton>
-  );
-}
-
-type AppointmentHeroProps = AppointmentProps & { now: Date; children?: ReactNode };
+type AppointmentHeroProps = { appointment: AppointmentDetail; now: Date; children?: ReactNode };
 
 /** The status, the time and the other party, above the actions in `children`. */
 export function AppointmentHero({
@@ -76,7 +21,6 @@ export function AppointmentHero({
 }: AppointmentHeroProps): ReactElement {
   const { t } = useTranslation(['appointments', 'common']);
   const formatters = useFormatters();
-  const isClient = usePartyRole() === 'client';
   const { date, timeTo } = getSchedule(appointment);
   const timeZoneLabel = useTimeZoneLabel(appointment.country, date);
   const phase = getPhase(appointment, now);
@@ -105,11 +49,7 @@ export function AppointmentHero({
         </Text>
         <Text color="onSecondaryMuted">{details.filter(Boolean).join(' · ')}</Text>
       </View>
-      {isClient ? (
-        <ProfessionalRow appointment={appointment} />
-      ) : (
-        <ClientRow appointment={appointment} />
-      )}
+      <OtherPartyRow appointment={appointment} />
       {children}
     </HeroCard>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { api, LIVE_LIST_OPTIONS, usePagedItems, type AppointmentPeriod } from '@/api';
-import { CardsSkeleton, EmptyState, FilterChips, PagedList, Screen, TabHeader } from '@/components';
+import { EmptyState, FilterChips, PagedList, Screen, TabHeader } from '@/components';
 import { useAccount } from '@/store';
 import { HOME_PATHS } from '@/utils/navigation';
 import { TIME_ZONES, toWallClock } from '@/utils/time';
@@ -13,6 +13,7 @@ import { useNow } from '@/utils/useNow';
 import { getSchedule } from './appointmentText';
 import { buildPastSections, buildUpcomingSections, isAwaitingAction } from './calendarSections';
 import { CalendarSectionView } from './CalendarSectionView';
+import { CalendarSkeleton } from './CalendarSkeleton';
 import { DayStrip } from './DayStrip';
 import { PendingActionsButton } from './PendingActionsButton';
 import { usePartyRole } from './usePartyRole';
@@ -102,7 +103,7 @@ export function AppointmentList({
             <PendingActionsButton appointments={pending} onShowAll={() => setPeriod('past')} />
           ) : undefined
         }
-        skeleton={<CardsSkeleton count={5} />}
+        skeleton={<CalendarSkeleton />}
         emptyState={<CalendarEmptyState period={period} />}
         onRefresh={() => Promise.all([upcomingQuery.refetch(), pastQuery.refetch()])}
       />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import type { AppointmentDetail } from '@/api';
 import {
+  Avatar,
   Badge,
   Card,
   Icon,
@@ -42,20 +43,13 @@ export const AppointmentRow = memo(function AppointmentRow({
   const { tone, icon, accent } = PHASE_STYLES[phase];
   const isPending = isAwaitingAction(appointment);
   const isCancelled = phase === 'cancelled';
+  const { displayName, avatar } = appointment.professional;
+  const showsAvatar = role === 'client' && !hasLargeText;
   const color = isCancelled ? 'textSecondary' : 'text';
 
   const badges = [
-    isPending ? (
-      <Badge
-        key="action"
-        tone="warning"
-        icon={role === 'client' ? 'star-outline' : 'check'}
-        label={t(role === 'client' ? 'rate' : 'complete')}
-      />
-    ) : (
-      phase !== 'scheduled' && (
-        <Badge key="phase" tone={tone} icon={icon} label={t(`phases.${phase}`)} />
-      )
+    phase !== 'scheduled' && !isPending && (
+      <Badge key="phase" tone={tone} icon={icon} label={t(`phases.${phase}`)} />
     ),
     appointment.rescheduleProposal && (
       <Badge
@@ -74,7 +68,7 @@ export const AppointmentRow = memo(function AppointmentRow({
       onPress={() => router.push(`/appointments/${appointment.id}`)}
       className={hasLargeText ? 'gap-2 p-3' : 'flex-row items-center gap-3 p-3'}
     >
-      <View className={hasLargeText ? '' : 'min-w-12 items-center'}>
+      <View className={hasLargeText ? '' : 'min-w-[54px] items-center'}>
         <Text variant="heading" color={color} className={isCancelled ? 'line-through' : ''}>
           {timeFrom}
         </Text>
@@ -84,7 +78,7 @@ export const AppointmentRow = memo(function AppointmentRow({
       </View>
       {!hasLargeText && <View className="w-px self-stretch bg-outline" />}
       <View className={hasLargeText ? 'gap-1' : 'flex-1 gap-1'}>
-        <Text variant="subheading" color={color} numberOfLines={2}>
+        <Text variant="subheading" color={color} numberOfLines={3}>
           {formatTitle(appointment, role)}
         </Text>
         <View className="flex-row items-center gap-1">
@@ -93,15 +87,23 @@ export const AppointmentRow = memo(function AppointmentRow({
             size={15}
             color="textSecondary"
           />
-          <Text variant="caption" color="textSecondary" numberOfLines={1} className="flex-1">
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={hasLargeText ? 2 : 1}
+            className="flex-1"
+          >
             {showsDate ? formatDate(date) : formatAddress(appointment)}
           </Text>
         </View>
         {badges.length > 0 && <View className="flex-row flex-wrap gap-1.5">{badges}</View>}
       </View>
-      <Text variant="heading" color={color}>
-        {formatPrice(appointment.priceCents)}
-      </Text>
+      <View className={hasLargeText ? '' : 'items-center gap-1'}>
+        {showsAvatar && <Avatar name={displayName} image={avatar} size={40} />}
+        <Text variant={showsAvatar ? 'label' : 'heading'} color={color}>
+          {formatPrice(appointment.priceCents)}
+        </Text>
+      </View>
     </Card>
   );
 });

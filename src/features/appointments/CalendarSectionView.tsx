@@ -36,7 +36,7 @@ export function CalendarSectionView({
     <View className="gap-2.5 pb-1">
       <SectionHeader
         title={date ? formatLongDate(date) : t(`calendar.${role}.pendingTitle`)}
-        detail={count > 0 && !isPartial ? t('calendar.count', { count }) : undefined}
+        detail={count > 1 && !isPartial ? t('calendar.count', { count }) : undefined}
       />
       {appointments.map((appointment) => (
         <AppointmentRow key={appointment.id} appointment={appointment} showsDate={date === null} />

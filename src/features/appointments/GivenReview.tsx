@@ -27,8 +27,9 @@ export function GivenReview({ review, professional }: GivenReviewProps): ReactEl
       {review.reply && <ReplyTile reply={review.reply} isOwn={role === 'professional'} />}
       {professional.isActive && (
         <Button
-          variant="tonal"
+          variant="text"
           size="small"
+          className="-mb-2 -ml-2 self-start"
           label={t('review.seeAll')}
           onPress={() => router.push(`/professionals/${professional.id}/reviews`)}
         />

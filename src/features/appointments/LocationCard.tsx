@@ -4,22 +4,23 @@ import { Platform, View } from 'react-native';
 
 import { useAdapters } from '@/adapters';
 import type { AppointmentDetail } from '@/api';
-import { Button, Card, RowBody, Text } from '@/components';
+import { Button, Card, Icon, PLACE_ICONS, RowBody, Text } from '@/components';
 
 import { formatAddress } from './appointmentText';
 import { getMapsUrl, useOpenUrl } from './externalLinks';
-import { usePartyRole } from './usePartyRole';
+import { usePlaceLabel } from './usePlaceLabel';
 
-/** The address, with a map and a route while the appointment is still to take place. */
-export function LocationCard({ appointment }: { appointment: AppointmentDetail }): ReactElement {
-  const { t } = useTranslation(['appointments', 'common']);
+type LocationCardProps = { appointment: AppointmentDetail; showsMap?: boolean };
+
+export function LocationCard({ appointment, showsMap = true }: LocationCardProps): ReactElement {
+  const { t } = useTranslation('appointments');
   const { Map } = useAdapters();
   const openUrl = useOpenUrl();
-  const audience = usePartyRole() === 'client' ? 'forClient' : 'forProfessional';
-  const { lat, lng, placeType, addressDetails, status } = appointment;
+  const { lat, lng, placeType, addressDetails, professional } = appointment;
+  const placeLabel = usePlaceLabel(placeType);
+  const placeName = (placeType === 'premises' && professional.salonName) || placeLabel;
   const address = formatAddress(appointment);
-  const mapsUrl = status === 'scheduled' && getMapsUrl(appointment, Platform.OS);
-  const details = [t(`common:places.${audience}.${placeType}`), addressDetails];
+  const mapsUrl = showsMap && getMapsUrl(appointment, Platform.OS);
   return (
     <Card className="overflow-hidden">
       {mapsUrl && lat !== null && lng !== null && (
@@ -33,9 +34,11 @@ export function LocationCard({ appointment }: { appointment: AppointmentDetail }
         </View>
       )}
       <View className="flex-row flex-wrap items-center gap-3 px-4 py-3">
+        {!mapsUrl && <Icon name={PLACE_ICONS[placeType]} size={24} color="textSecondary" />}
         <RowBody>
           <Text variant="subheading">{address}</Text>
-          <Text color="textSecondary">{details.filter(Boolean).join(' · ')}</Text>
+          <Text color="textSecondary">{placeName}</Text>
+          {addressDetails && <Text>{addressDetails}</Text>}
         </RowBody>
         {mapsUrl && (
           <Button

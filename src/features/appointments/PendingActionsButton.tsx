@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 
 import type { AppointmentDetail } from '@/api';
-import { Icon, Text } from '@/components';
+import { Card, Icon, Text } from '@/components';
 
 import { usePartyRole } from './usePartyRole';
 
@@ -20,18 +19,18 @@ export function PendingActionsButton({
   const count = appointments.length;
   const onlyAppointment = count === 1 ? appointments[0] : undefined;
   return (
-    <Pressable
-      role="button"
+    <Card
+      accent="primary"
       onPress={() =>
         onlyAppointment ? router.push(`/appointments/${onlyAppointment.id}`) : onShowAll()
       }
-      className="min-h-11 flex-row items-center gap-2.5 rounded-tile bg-warning-container px-3 py-2 active:opacity-70"
+      className="min-h-12 flex-row items-center gap-2.5 px-3 py-2"
     >
-      <Icon name={role === 'client' ? 'star-outline' : 'check-circle-outline'} color="warning" />
-      <Text variant="label" color="warning" className="flex-1">
+      <Icon name={role === 'client' ? 'star-outline' : 'check-circle-outline'} />
+      <Text variant="label" className="flex-1">
         {t(`calendar.${role}.pendingCount`, { count })}
       </Text>
-      <Icon name="chevron-right" color="warning" />
-    </Pressable>
+      <Icon name="chevron-right" color="textSecondary" />
+    </Card>
   );
 }

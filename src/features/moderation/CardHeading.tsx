@@ -1,13 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CardButton, Icon, RowBody, Text } from '@/components';
+import { CardButton, Icon, RowBody, Text, type IconName } from '@/components';
 import { useFormatters } from '@/i18n';
 import { useNow } from '@/utils/useNow';
 
 import { openAccount } from './navigation';
 
 const ROW_CLASSES = 'min-h-11 flex-row flex-wrap items-center gap-x-3';
+
+export function HeadingIcon({ name }: { name: IconName }): ReactElement {
+  return (
+    <View className="h-11 w-11 items-center justify-center rounded-xl bg-surface-variant">
+      <Icon name={name} size={22} />
+    </View>
+  );
+}
 
 type CardHeadingProps = {
   leading: ReactNode;
@@ -35,7 +43,7 @@ export function CardHeading({
           <Text role="heading" variant="subheading" className="shrink">
             {title}
           </Text>
-          <Text variant="captionBold" color="textSecondary">
+          <Text variant="caption" color="textSecondary">
             {formatTimeAgo(time, now)}
           </Text>
         </View>

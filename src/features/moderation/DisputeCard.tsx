@@ -6,7 +6,7 @@ import type { OpenDispute } from '@/api';
 import { Badge, Button, Card, CardButton, Divider, Icon, Text, useOpenSheet } from '@/components';
 import { useFormatters } from '@/i18n';
 
-import { CardHeading } from './CardHeading';
+import { CardHeading, HeadingIcon } from './CardHeading';
 import { DisputeConversationSheet } from './DisputeConversationSheet';
 import { DisputeDecisionSheet } from './DisputeDecisionSheet';
 import { openAccount } from './navigation';
@@ -33,26 +33,25 @@ function Statement({ dispute, role }: StatementProps): ReactElement {
   }
 
   return (
-    <View className="gap-0.5">
-      <CardButton
-        onPress={() => openAccount(id)}
-        className="-my-3 min-h-11 flex-row items-center gap-x-1"
-      >
-        <Text variant="label" className="shrink">
-          {displayName} · {t(`appointments:parties.${role}`)}
-        </Text>
-        <Icon name="chevron-right" size={16} color="textSecondary" />
+    <View className="gap-1">
+      <CardButton onPress={() => openAccount(id)} className="min-h-11 flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text variant="label">
+            {displayName} · {t(`appointments:parties.${role}`)}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {summary}
+          </Text>
+        </View>
+        <Icon name="chevron-right" color="textSecondary" />
       </CardButton>
-      <View className="items-start">
-        {noShowCount > 0 && (
+      {noShowCount > 0 && (
+        <View className="items-start">
           <Badge tone="warning" label={t('queue.noShowCount', { count: noShowCount })} />
-        )}
-      </View>
-      <Text variant="caption" color="textSecondary">
-        {summary}
-      </Text>
-      {!isDisputer && <Text>{getReasonText()}</Text>}
-      {text && <Text>{t('appointments:quote', { text })}</Text>}
+        </View>
+      )}
+      {!isDisputer && <Text color="textSecondary">{getReasonText()}</Text>}
+      {text && <Text variant="bodyLarge">{t('appointments:quote', { text })}</Text>}
     </View>
   );
 }
@@ -74,7 +73,7 @@ export const DisputeCard = memo(function DisputeCard({
   return (
     <Card testID={`dispute-${dispute.appointmentId}`}>
       <CardHeading
-        leading={<Icon name="scale-balance" size={24} />}
+        leading={<HeadingIcon name="scale-balance" />}
         title={formatInstant(dispute.start, dispute.country)}
         subtitle={terms.join(' · ')}
         time={dispute.createdAt}

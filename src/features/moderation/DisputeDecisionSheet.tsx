@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { api, useWrite, type DisputeOutcome } from '@/api';
-import { Button, RadioRow, Sheet, Text } from '@/components';
+import { Button, RadioGroup, Sheet, Text } from '@/components';
 
 const OUTCOMES: DisputeOutcome[] = [
   'took_place',
@@ -19,7 +18,7 @@ export function DisputeDecisionSheet({
   onClose,
 }: DisputeDecisionSheetProps): ReactElement {
   const { t } = useTranslation('disputes');
-  const [outcome, setOutcome] = useState<DisputeOutcome>();
+  const [outcome, setOutcome] = useState<DisputeOutcome | null>(null);
   const [decideDispute] = api.useDecideDisputeMutation();
   const decision = useWrite({
     id: `disputeDecision:${disputeId}`,
@@ -36,17 +35,16 @@ export function DisputeDecisionSheet({
   return (
     <Sheet title={t('question.title')} onClose={onClose}>
       <Text color="textSecondary">{t('decision.message')}</Text>
-      <View role="radiogroup" aria-label={t('question.title')} className="gap-2">
-        {OUTCOMES.map((value) => (
-          <RadioRow
-            key={value}
-            label={t(`decision.outcomes.${value}.label`)}
-            description={t(`decision.outcomes.${value}.effect`)}
-            isSelected={value === outcome}
-            onPress={() => setOutcome(value)}
-          />
-        ))}
-      </View>
+      <RadioGroup
+        accessibilityLabel={t('question.title')}
+        options={OUTCOMES.map((value) => ({
+          value,
+          label: t(`decision.outcomes.${value}.label`),
+          description: t(`decision.outcomes.${value}.effect`),
+        }))}
+        value={outcome}
+        onSelect={setOutcome}
+      />
       <Button
         label={t('decision.submit')}
         isDisabled={!outcome}

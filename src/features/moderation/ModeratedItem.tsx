@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ItemContent, OpenReport, ReportTargetType } from '@/api';
-import { Icon, PhotoStrip, Text, type IconName } from '@/components';
+import { PhotoStrip, Text, type IconName } from '@/components';
 import { useFormatters } from '@/i18n';
 
-import { CardHeading } from './CardHeading';
+import { CardHeading, HeadingIcon } from './CardHeading';
 
 const TARGET_ICONS: Record<ReportTargetType, IconName> = {
   request: 'clipboard-text-outline',
@@ -52,11 +52,7 @@ export function ModeratedItem({ item, time }: ModeratedItemProps): ReactElement 
   return (
     <>
       <CardHeading
-        leading={
-          <View className="h-11 w-11 items-center justify-center rounded-xl bg-surface-variant">
-            <Icon name={TARGET_ICONS[targetType]} size={22} />
-          </View>
-        }
+        leading={<HeadingIcon name={TARGET_ICONS[targetType]} />}
         title={t(`targets.${targetType}`)}
         subtitle={authorDetails.join(' · ')}
         time={time}

@@ -2,11 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import * as z from 'zod/mini';
 
 import { LIMITS, useFormWrite, type DecisionReason, type WriteOptions } from '@/api';
-import { Button, FormTextField, ListRow, Sheet, Text } from '@/components';
+import { Button, FormTextField, RadioGroup, Sheet, Text } from '@/components';
 import { i18n } from '@/i18n';
 import { createTextSchema } from '@/utils/validation';
 
@@ -22,8 +21,8 @@ const schema = z.object({ preset: z.string(), reason: createTextSchema(REASON_LI
 export type ReasonInput<Code> = { reasonCode: Code | undefined; reason: string };
 
 type ReasonSheetProps<Code> = {
-  /** With it, a reopened sheet restores the input of a failed write. */
-  writeId?: string;
+  /** A sheet that is reopened with the same id restores the input of a failed write. */
+  writeId: string;
   title: string;
   /** Describes the effect of submitting, and the recipient of the reason. */
   message: string;
@@ -74,16 +73,12 @@ export function ReasonSheet<Code extends DecisionReason>({
   return (
     <Sheet title={title} hasUnsavedChanges={dirtyFields.reason} onClose={onClose}>
       <Text color="textSecondary">{message}</Text>
-      <View role="radiogroup" aria-label={t('reason.label')}>
-        {presets.map((preset: DecisionReason) => (
-          <ListRow
-            key={preset}
-            label={t(`reasons.${preset}`)}
-            isSelected={preset === field.value}
-            onPress={() => field.onChange(preset === field.value ? '' : preset)}
-          />
-        ))}
-      </View>
+      <RadioGroup
+        accessibilityLabel={t('reason.label')}
+        options={presets.map((value: DecisionReason) => ({ value, label: t(`reasons.${value}`) }))}
+        value={field.value}
+        onSelect={(preset) => field.onChange(preset === field.value ? '' : preset)}
+      />
       <FormTextField
         multiline
         control={form.control}

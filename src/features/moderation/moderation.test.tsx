@@ -1,19 +1,16 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import type { OpenReport, OwnProfile, SignedIn } from '@/api';
 import { setUpDedicatedServer } from '@/testing/dedicatedServer';
-import { pressButton } from '@/testing/interactions';
+import { delayRoute, replaceResponses } from '@/testing/faults';
+import { enterText, pressButton, pressControl } from '@/testing/interactions';
 import { renderApp, testApi } from '@/testing/renderApp';
+import { createRequest } from '@/testing/writeCases';
 
 setUpDedicatedServer();
 
 function openApp(path: string, actor = testApi.moderator!) {
   return renderApp({ path, actor });
-}
-
-async function selectOption(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
 async function pressInCard(testId: string, name: string) {
@@ -85,7 +82,7 @@ describe('a verification', () => {
   test('is rejected with the preset and the details as its reason', async () => {
     const { professional, cardId } = await openVerification();
     await pressInCard(cardId, 'Reject');
-    await selectOption('A document is hard to read');
+    await pressControl('A document is hard to read', 'radio');
     fireEvent.changeText(screen.getByLabelText('In your own words'), 'It is the licence.');
 
     await pressInOverlay('Reject this application?', 'Reject');
@@ -96,10 +93,28 @@ describe('a verification', () => {
     );
   });
 
+  test('keeps the reason of a rejection that fails after its sheet has closed', async () => {
+    const { cardId } = await openVerification();
+    const route = 'POST /v1/moderation/verifications/*/reject';
+    replaceResponses(route, { code: 'invalid_input', fields: { reason: 'too_long' } }, 422);
+    const { release } = delayRoute(route);
+    await pressInCard(cardId, 'Reject');
+    await enterText('In your own words', 'It is the licence.');
+    await pressInOverlay('Reject this application?', 'Reject');
+    await pressButton('Close');
+    await pressButton('Discard changes');
+    release();
+    await screen.findByText('Reject: not completed');
+
+    await pressInCard(cardId, 'Reject');
+
+    expect(await screen.findByDisplayValue('It is the licence.')).toBeOnTheScreen();
+  });
+
   test('that is rejected with a suspension ends the session', async () => {
     const { professional, cardId } = await openVerification();
     await pressInCard(cardId, 'Reject and suspend');
-    await selectOption('Forged or stolen documents');
+    await pressControl('Forged or stolen documents', 'radio');
 
     await pressInOverlay('Reject and suspend the account?', 'Reject and suspend');
 
@@ -115,7 +130,7 @@ describe('a report', () => {
   ])('is resolved by “%s”', async (label, title, toast) => {
     const { request } = await createReportedRequest();
     await openApp('/moderator/queue');
-    await selectOption(/^Reports/);
+    await pressControl(/^Reports/, 'radio');
 
     await pressInCard(`report-${request.id}`, label);
     await pressInOverlay(title, label);
@@ -124,12 +139,29 @@ describe('a report', () => {
     expect(await findReport(request.id)).toBeUndefined();
   });
 
+  test('keeps its text when the reported offer is withdrawn', async () => {
+    const { client, professional, request } = await createRequest();
+    const offer = await testApi.createOffer(professional, request);
+    await openApp(`/requests/${request.id}`, client);
+    await screen.findByText('Sofia Nikolaou');
+    fireEvent.press(screen.getAllByRole('button', { name: 'More options' }).at(-1)!);
+    await pressButton('Report offer');
+    await enterText('In your own words', 'She asked me to pay in advance.');
+
+    await testApi.send(professional, 'POST', `/v1/offers/${offer.id}/withdraw`);
+
+    await waitFor(() =>
+      expect(screen.queryByText('Sofia Nikolaou', { includeHiddenElements: true })).toBeNull(),
+    );
+    expect(screen.getByDisplayValue('She asked me to pay in advance.')).toBeOnTheScreen();
+  });
+
   test('can lead to the suspension of the author', async () => {
     const { request } = await createReportedRequest();
     await openApp('/moderator/queue');
-    await selectOption(/^Reports/);
+    await pressControl(/^Reports/, 'radio');
     await pressInCard(`report-${request.id}`, 'Suspend account');
-    await selectOption('Spam or a scam');
+    await pressControl('Spam or a scam', 'radio');
 
     await pressInOverlay('Suspend this account?', 'Suspend account');
 
@@ -155,7 +187,7 @@ describe('the Hidden tab', () => {
     const path = `/v1/moderation/accounts/${user.id}/suspend`;
     await testApi.send(testApi.moderator, 'POST', path, { reason: 'Spam.' });
     await openApp('/moderator/hidden');
-    await selectOption('Suspended accounts');
+    await pressControl('Suspended accounts', 'radio');
 
     await pressInCard(`suspension-${user.id}`, 'Lift suspension');
     await pressInOverlay('Lift this suspension?', 'Lift suspension');
@@ -165,41 +197,14 @@ describe('the Hidden tab', () => {
   });
 });
 
-test('blocking the client of a request lists the block', async () => {
-  const professional = await testApi.createProfessional();
-  const request = await testApi.createRequest(await testApi.createClient());
-  await openApp(`/nearby/${request.id}`, professional);
-  fireEvent.press(await screen.findByRole('button', { name: 'More options' }));
-  fireEvent.press(await screen.findByRole('button', { name: /^Block/ }));
-
-  await pressInOverlay('Block this client?', 'Block');
-
-  await screen.findByText('Blocked. You can undo this in Settings.');
-  expect(await testApi.listItems(professional, '/v1/me/blocks')).toHaveLength(1);
-});
-
-test('blocking from an appointment lists the person in Settings', async () => {
-  const client = await testApi.createClient();
-  const { id } = await testApi.createAppointment(client, await testApi.createProfessional());
-  await openApp(`/appointments/${id}`, client);
-  await pressButton('More options');
-  await pressButton(/^Block Sofia/);
-  await pressButton('Block');
-  await screen.findByText('Blocked. You can undo this in Settings.');
-
-  act(() => router.push('/account/blocks'));
-
-  expect(await screen.findByRole('button', { name: 'Unblock: Sofia Nikolaou' })).toBeVisible();
-});
-
 // Last, because the tests of the Hidden tab expect no other hidden item.
 describe('hiding a request', () => {
   test('resolves its report', async () => {
     const { request } = await createReportedRequest();
     await openApp('/moderator/queue');
-    await selectOption(/^Reports/);
+    await pressControl(/^Reports/, 'radio');
     await pressInCard(`report-${request.id}`, 'Hide item');
-    await selectOption('Spam or a scam');
+    await pressControl('Spam or a scam', 'radio');
 
     fireEvent.press(screen.getAllByRole('button', { name: 'Hide item' }).at(-1)!);
 

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api, usePagedItems } from '@/api';
-import { CardsSkeleton, EmptyState, Header, PagedList, Screen } from '@/components';
+import { EmptyState, Header, Screen } from '@/components';
+import { RowList } from '@/components/RowList';
 import { goBack } from '@/utils/navigation';
 
-import { InboxCard } from './InboxCard';
+import { InboxRow } from './InboxRow';
 import { PermissionNotice } from './PermissionNotice';
 import { useReadTracking } from './useReadTracking';
 
@@ -15,12 +16,11 @@ export function InboxScreen(): ReactElement {
   const { items, markOpened } = useReadTracking(usePagedItems(query), query.fulfilledTimeStamp);
   return (
     <Screen header={<Header title={t('inbox')} />} updatedAt={query.fulfilledTimeStamp}>
-      <PagedList
+      <RowList
         query={query}
         items={items}
-        renderItem={(item) => <InboxCard item={item} onOpen={markOpened} />}
+        renderItem={(item) => <InboxRow item={item} onOpen={markOpened} />}
         header={<PermissionNotice placement="inbox" />}
-        skeleton={<CardsSkeleton count={6} />}
         emptyState={
           <EmptyState
             illustration="bell"

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAdapters, type PermissionStatus } from '@/adapters';
-import { Button, Notice } from '@/components';
+import { Button, Card, Icon, Text } from '@/components';
 import {
   getAccountStorageKey,
   readStoredJson,
@@ -30,7 +30,7 @@ export function PermissionNotice({
   const { t } = useTranslation(['notifications', 'common']);
   const { notifications } = useAdapters();
   const { id, role } = useAccount();
-  const askForPermission = useNotificationPrompt();
+  const requestPermission = useNotificationPrompt();
   const isInForeground = useAppSelector((state) => state.api.config.focused);
   const [state, setState] = useState<NoticeState | null>(null);
   const storageKey = getAccountStorageKey(id, `permissionNoticeDismissed:${placement}`);
@@ -51,12 +51,16 @@ export function PermissionNotice({
   }
   const isDenied = state.status === 'denied';
   return (
-    <Notice
-      tone="info"
-      icon={isDenied ? 'bell-off-outline' : 'bell-ring-outline'}
-      title={t(isDenied ? 'permission.deniedTitle' : `permission.${role}.title`)}
-      message={t(`permission.${role}.message`)}
-    >
+    <Card className="gap-2 p-3">
+      <View className="flex-row gap-3">
+        <Icon name={isDenied ? 'bell-off-outline' : 'bell-ring-outline'} size={24} />
+        <View className="flex-1">
+          <Text variant="subheading">
+            {t(isDenied ? 'permission.deniedTitle' : `permission.${role}.title`)}
+          </Text>
+          <Text color="textSecondary">{t(`permission.${role}.message`)}</Text>
+        </View>
+      </View>
       <View className="flex-row flex-wrap justify-end gap-x-2">
         {placement !== 'settings' && (
           <Button
@@ -67,11 +71,12 @@ export function PermissionNotice({
           />
         )}
         <Button
+          variant="tonal"
           size="small"
           label={t(isDenied ? 'common:openSettings' : 'permission.allow')}
-          onPress={isDenied ? openSettings : () => askForPermission().then(readState)}
+          onPress={isDenied ? openSettings : () => requestPermission().then(readState)}
         />
       </View>
-    </Notice>
+    </Card>
   );
 }

@@ -27,14 +27,16 @@ export const ReviewBody = memo(function ReviewBody({
   const { date } = toWallClock(review.createdAt, TIME_ZONES[account.country]);
   return (
     <View className="gap-1.5">
-      <View className="flex-row items-center gap-1">
-        <View className="flex-1">
+      <View className="-mr-2 flex-row items-center gap-1">
+        <View className="flex-1 gap-0.5">
           <Text variant="subheading">{review.authorName}</Text>
-          <Text variant="caption" color="textSecondary">
-            {t(`common:services.${review.serviceType}`)} · {formatMonthYear(date)}
-          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Stars value={review.stars} />
+            <Text variant="caption" color="textSecondary" className="shrink">
+              {t(`common:services.${review.serviceType}`)} · {formatMonthYear(date)}
+            </Text>
+          </View>
         </View>
-        <Stars value={review.stars} />
         <OverflowMenu
           variant="plain"
           items={[
@@ -55,12 +57,12 @@ export const ReviewBody = memo(function ReviewBody({
       {reply && <ReplyTile reply={reply} isOwn={account.id === review.professionalId} />}
       {actions.includes('reply') && (
         <Button
-          variant="tonal"
+          variant="text"
           size="small"
           icon="reply-outline"
           label={t('reply.open')}
           accessibilityLabel={t('reply.title', { name: review.authorName })}
-          className="self-start"
+          className="-my-1.5 -ml-2 self-start"
           onPress={() => openSheet((onClose) => <ReplySheet review={review} onClose={onClose} />)}
         />
       )}

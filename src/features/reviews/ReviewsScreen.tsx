@@ -5,18 +5,37 @@ import { useTranslation } from 'react-i18next';
 import { api, getErrorCode, usePagedItems } from '@/api';
 import {
   Card,
-  CardsSkeleton,
   EmptyState,
   ErrorState,
   Header,
   PagedList,
   Screen,
   ScreenScrollView,
+  Skeleton,
+  SkeletonBlock,
 } from '@/components';
 import { goBack } from '@/utils/navigation';
 
 import { RatingSummary } from './RatingSummary';
 import { ReviewBody } from './ReviewBody';
+
+const SKELETON_REVIEW_COUNT = 3;
+
+function ReviewsSkeleton({ hasSummary }: { hasSummary: boolean }): ReactElement {
+  return (
+    <Skeleton>
+      {hasSummary && <SkeletonBlock className="h-[120px]" />}
+      {Array.from({ length: SKELETON_REVIEW_COUNT }, (_, index) => (
+        <Card key={index}>
+          <SkeletonBlock className="h-4 w-1/3" />
+          <SkeletonBlock className="h-3 w-1/2" />
+          <SkeletonBlock className="mt-1 h-3" />
+          <SkeletonBlock className="h-3 w-2/3" />
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}
 
 export function ReviewsScreen(): ReactElement {
   const { t } = useTranslation(['reviews', 'common']);
@@ -45,7 +64,7 @@ export function ReviewsScreen(): ReactElement {
             </Card>
           )}
           header={profile && <RatingSummary profile={profile} />}
-          skeleton={<CardsSkeleton count={4} />}
+          skeleton={<ReviewsSkeleton hasSummary={!profile} />}
           onRefresh={() => Promise.all([query.refetch(), profileQuery.refetch()])}
           emptyState={
             <EmptyState

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { PublicReview } from '@/api';
 import { getAccountStorageKey } from '@/store';
+import { createBooking, createEndedBooking } from '@/testing/appointments';
 import { setUpDedicatedServer } from '@/testing/dedicatedServer';
 import { dropResponses, pressTwice, recordRequests } from '@/testing/faults';
 import { enterText, pressButton } from '@/testing/interactions';
@@ -12,19 +13,10 @@ const COMMENT = 'Exactly the cut I asked for.';
 
 setUpDedicatedServer();
 
-async function createEndedAppointment() {
-  const client = await testApi.createClient();
-  const professional = await testApi.createProfessional();
-  const { id, end } = await testApi.createAppointment(client, professional);
-  await testApi.setClock(end);
-  const openAppointment = () => renderApp({ path: `/appointments/${id}`, actor: client });
-  return { id, client, professional, openAppointment };
-}
-
 describe('a rating', () => {
   async function typeRating() {
-    const booking = await createEndedAppointment();
-    await booking.openAppointment();
+    const booking = await createEndedBooking(testApi);
+    await renderApp({ path: booking.path, actor: booking.client });
     await pressButton('Rate');
     fireEvent.press(await screen.findByRole('radio', { name: '4 stars' }));
     fireEvent.changeText(screen.getByLabelText('Comment (optional)'), COMMENT);
@@ -32,9 +24,9 @@ describe('a rating', () => {
   }
 
   test('keeps its text when the appointment is cancelled', async () => {
-    const { id, professional } = await typeRating();
+    const { path, professional } = await typeRating();
 
-    await testApi.send(professional, 'POST', `/v1/appointments/${id}/cancel`, {});
+    await testApi.send(professional, 'POST', `/v1${path}/cancel`, {});
 
     await screen.findByText(/was cancelled, so it can’t be rated now/);
     expect(screen.getByDisplayValue(COMMENT)).toBeOnTheScreen();
@@ -52,9 +44,9 @@ describe('a rating', () => {
   });
 
   test('is restored after a restart', async () => {
-    const { openAppointment } = await typeRating();
+    const { path, client } = await typeRating();
     screen.unmount();
-    await openAppointment();
+    await renderApp({ path, actor: client });
 
     await pressButton('Rate');
 
@@ -63,21 +55,21 @@ describe('a rating', () => {
   });
 
   test('is deleted from the device once a lost response has been retried', async () => {
-    const { id, client } = await typeRating();
+    const { appointment, client } = await typeRating();
     dropResponses('POST /v1/appointments/*/review', 1);
 
     await pressButton('Post review');
 
     await screen.findByText('Thanks for your review');
-    const draftKey = getAccountStorageKey(client.user.id, `ratingDraft:${id}`);
+    const draftKey = getAccountStorageKey(client.user.id, `ratingDraft:${appointment.id}`);
     expect(await AsyncStorage.getItem(draftKey)).toBeNull();
   });
 });
 
 describe('a reply', () => {
   async function createReview() {
-    const booking = await createEndedAppointment();
-    const path = `/v1/appointments/${booking.id}/review`;
+    const booking = await createEndedBooking(testApi);
+    const path = `/v1${booking.path}/review`;
     const review = await testApi.send<PublicReview>(booking.client, 'POST', path, { stars: 5 });
     return { ...booking, review };
   }
@@ -119,4 +111,12 @@ describe('a reply', () => {
       1,
     );
   });
+});
+
+test('the reviews of an unrated professional show the empty state', async () => {
+  const { client, professional } = await createBooking(testApi);
+
+  await renderApp({ path: `/professionals/${professional.user.id}/reviews`, actor: client });
+
+  expect(await screen.findByText('No reviews yet')).toBeVisible();
 });

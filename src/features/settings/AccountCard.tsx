@@ -1,38 +1,28 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, HeroCard, IconButton, Text } from '@/components';
+import { Avatar, CompactText, HeroCard, Text, useHasLargeText } from '@/components';
 import { useAccount } from '@/store';
 import { formatPhone } from '@/utils/phone';
 
+/** Large text omits the avatar, so that a long surname fits on one line. */
 export function AccountCard(): ReactElement {
-  const { t } = useTranslation(['settings', 'common']);
-  const account = useAccount();
-  const details = [
-    account.phone && formatPhone(account.phone),
-    t(`common:countries.${account.country}`),
-  ];
+  const { t } = useTranslation();
+  const { displayName, phone, country } = useAccount();
+  const hasLargeText = useHasLargeText();
+  const details = [phone && formatPhone(phone), t(`countries.${country}`)];
   return (
     <HeroCard className="flex-row items-center gap-3 p-4">
-      <Avatar name={account.displayName} size={52} />
+      {!hasLargeText && <Avatar name={displayName} size={48} />}
       <View className="flex-1">
-        <Text variant="heading" color="onSecondary">
-          {account.displayName}
-        </Text>
-        <Text variant="caption" color="onSecondaryMuted">
-          {details.filter(Boolean).join(' · ')}
-        </Text>
+        <CompactText maxFontScale={1.3}>
+          <Text variant="heading" color="onSecondary">
+            {displayName}
+          </Text>
+          <Text color="onSecondaryMuted">{details.filter(Boolean).join(' · ')}</Text>
+        </CompactText>
       </View>
-      {account.role !== 'moderator' && (
-        <IconButton
-          icon="pencil-outline"
-          variant="overlay"
-          accessibilityLabel={t('details.edit')}
-          onPress={() => router.push('/account/details')}
-        />
-      )}
     </HeroCard>
   );
 }

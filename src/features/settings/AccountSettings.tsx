@@ -17,11 +17,11 @@ export function AccountSettings(): ReactElement {
           onPress={() => router.push('/profile')}
         />
       )}
-      {role === 'professional' && (
+      {role !== 'moderator' && (
         <ListRow
-          icon="calendar-sync-outline"
-          label={t('calendarFeed:title')}
-          onPress={() => router.push('/account/calendar-feed')}
+          icon="card-account-details-outline"
+          label={t('details.title')}
+          onPress={() => router.push('/account/details')}
         />
       )}
       <ListRow
@@ -30,6 +30,13 @@ export function AccountSettings(): ReactElement {
         description={email}
         onPress={() => router.push('/account/email')}
       />
+      {role === 'professional' && (
+        <ListRow
+          icon="calendar-sync-outline"
+          label={t('calendarFeed:title')}
+          onPress={() => router.push('/account/calendar-feed')}
+        />
+      )}
     </ListGroup>
   );
 }

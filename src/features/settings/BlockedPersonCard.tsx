@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { BlockedPerson } from '@/api';
-import { Avatar, Button, Card, ServiceThumbnail, Text } from '@/components';
+import { Avatar, Button, Card, CompactText, ServiceThumbnail, Text } from '@/components';
 import { useUnblock } from '@/features/moderation/useUnblock';
 import { useFormatters } from '@/i18n';
 
@@ -19,16 +19,16 @@ export const BlockedPersonCard = memo(function BlockedPersonCard({
   const name = person.displayName ?? t('blocks.unnamedClient');
 
   return (
-    <Card className="flex-row flex-wrap items-center justify-end gap-3 p-3">
+    <Card className="flex-row gap-3 p-3">
       {request ? (
         <ServiceThumbnail serviceType={request.serviceType} size={44} />
       ) : (
         <Avatar name={name} size={44} />
       )}
-      <View className="grow basis-20">
-        <Text variant="subheading" numberOfLines={2}>
-          {name}
-        </Text>
+      <View className="flex-1 items-start">
+        <CompactText maxFontScale={1.3}>
+          <Text variant="subheading">{name}</Text>
+        </CompactText>
         {request && (
           <Text variant="caption" color="textSecondary">
             {[
@@ -38,15 +38,16 @@ export const BlockedPersonCard = memo(function BlockedPersonCard({
             ].join(' · ')}
           </Text>
         )}
+        <Button
+          variant="tonal"
+          size="small"
+          label={t('blocks.unblock')}
+          accessibilityLabel={`${t('blocks.unblock')}: ${name}`}
+          isLoading={unblocking.isRunning}
+          onPress={() => unblocking.run(person.id)}
+          className="mt-2"
+        />
       </View>
-      <Button
-        variant="secondary"
-        size="small"
-        label={t('blocks.unblock')}
-        accessibilityLabel={`${t('blocks.unblock')}: ${name}`}
-        isLoading={unblocking.isRunning}
-        onPress={() => unblocking.run(person.id)}
-      />
     </Card>
   );
 });

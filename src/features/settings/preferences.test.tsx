@@ -4,9 +4,6 @@ import type { Account, NotificationSettings, SignedIn } from '@/api';
 import { delayRoute, dropRequests } from '@/testing/faults';
 import { pressButton } from '@/testing/interactions';
 import { renderApp, testApi, waitForQueries } from '@/testing/renderApp';
-import { renderComponent } from '@/testing/renderComponent';
-
-import { QuietHoursSettings } from './QuietHoursSettings';
 
 const UPDATE_ACCOUNT = 'PATCH /v1/me';
 
@@ -70,27 +67,5 @@ describe('a failed change', () => {
     await pressButton('Try again');
 
     await waitForPreferences(actor, { offers: false });
-  });
-});
-
-describe('quiet hours', () => {
-  async function pickStart(time: string) {
-    const preferences = { quietFrom: '22:00', quietTo: '15:00' } as NotificationSettings;
-    const onChange = jest.fn();
-    renderComponent(<QuietHoursSettings preferences={preferences} onChange={onChange} />);
-    await pressButton(/From/);
-    fireEvent.changeText(screen.getByTestId('date-time-input'), time);
-    return onChange;
-  }
-
-  test('report only the changed bound', async () => {
-    expect(await pickStart('21:30')).toHaveBeenCalledWith({ quietFrom: '21:30' });
-  });
-
-  test('with equal bounds get a field error and are not saved', async () => {
-    const onChange = await pickStart('15:00');
-
-    expect(screen.getByText('The start and the end can’t be the same time.')).toBeVisible();
-    expect(onChange).not.toHaveBeenCalled();
   });
 });

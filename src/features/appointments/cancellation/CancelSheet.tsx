@@ -50,7 +50,7 @@ export function CancelSheet({ appointment, onClose }: CancelSheetProps): ReactEl
   const isAllowed = canCancel || appointment.actions.includes('report_no_show');
   const isClosed = !isAllowed && !cancellation.isRunning && !cancellation.hasSucceeded;
 
-  function submit(): void {
+  function submitCancellation(): void {
     if (hasStarted && !isPostStartReason(field.value)) {
       form.setError('reasonCode', { message: t('disputes:question.required') });
     } else {
@@ -58,6 +58,7 @@ export function CancelSheet({ appointment, onClose }: CancelSheetProps): ReactEl
     }
   }
 
+  const dismissKey = hasStarted ? 'common:notNow' : 'cancel.keep';
   return (
     <Sheet
       title={t(hasStarted ? 'disputes:question.title' : 'cancel.title')}
@@ -103,11 +104,11 @@ export function CancelSheet({ appointment, onClose }: CancelSheetProps): ReactEl
           label={t(hasStarted ? 'disputes:question.confirm' : 'cancel.confirm')}
           isDisabled={isClosed}
           isLoading={cancellation.isRunning}
-          onPress={submit}
+          onPress={submitCancellation}
         />
         <Button
           variant="text"
-          label={t(isClosed ? 'common:close' : hasStarted ? 'common:notNow' : 'cancel.keep')}
+          label={t(isClosed ? 'common:close' : dismissKey)}
           isDisabled={cancellation.isRunning}
           onPress={onClose}
         />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CancellationReason } from '@/api';
-import { Chip, RadioRow, Text } from '@/components';
+import { RadioGroup, Text } from '@/components';
 
 import { usePartyRole } from '../usePartyRole';
 
@@ -19,20 +19,12 @@ export function PreStartReasons({ value, onChange }: ReasonFieldProps): ReactEle
   return (
     <View>
       <Text variant="label">{t('cancel.reason')}</Text>
-      <View
-        role="radiogroup"
-        aria-label={t('cancel.reason')}
-        className="flex-row flex-wrap gap-x-2"
-      >
-        {PRE_START_REASONS.map((code) => (
-          <Chip
-            key={code}
-            label={t(`reasons.${code}`)}
-            isSelected={value === code}
-            onPress={() => onChange(value === code ? null : code)}
-          />
-        ))}
-      </View>
+      <RadioGroup
+        accessibilityLabel={t('cancel.reason')}
+        options={PRE_START_REASONS.map((code) => ({ value: code, label: t(`reasons.${code}`) }))}
+        value={value}
+        onSelect={(code) => onChange(value === code ? null : code)}
+      />
     </View>
   );
 }
@@ -43,15 +35,11 @@ export function PostStartReasons({ codes, value, onChange }: PostStartReasonsPro
   const { t } = useTranslation('disputes');
   const role = usePartyRole();
   return (
-    <View role="radiogroup" aria-label={t('question.title')} className="gap-2">
-      {codes.map((code) => (
-        <RadioRow
-          key={code}
-          label={t(`answers.${role}.${code}`)}
-          isSelected={value === code}
-          onPress={() => onChange(code)}
-        />
-      ))}
-    </View>
+    <RadioGroup
+      accessibilityLabel={t('question.title')}
+      options={codes.map((code) => ({ value: code, label: t(`answers.${role}.${code}`) }))}
+      value={value}
+      onSelect={onChange}
+    />
   );
 }

@@ -1,24 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { AppointmentDetail, SignedIn } from '@/api';
+import { createEndedBooking } from '@/testing/appointments';
 import { setUpDedicatedServer } from '@/testing/dedicatedServer';
 import { dropResponses, pressTwice } from '@/testing/faults';
-import { pressButton } from '@/testing/interactions';
-import { renderApp, testApi } from '@/testing/renderApp';
+import { pressButton, pressControl } from '@/testing/interactions';
+import { testApi } from '@/testing/renderApp';
+import { openScreen } from '@/testing/writeCases';
 
 setUpDedicatedServer();
-
-async function createEndedAppointment() {
-  const client = await testApi.createClient();
-  const professional = await testApi.createProfessional();
-  const { id, end } = await testApi.createAppointment(client, professional);
-  await testApi.setClock(end);
-  return { client, professional, path: `/appointments/${id}` };
-}
-
-function openScreen(actor: SignedIn, path: string) {
-  return renderApp({ path, actor });
-}
 
 function reportNoShow(actor: SignedIn, path: string) {
   return testApi.send(actor, 'POST', `/v1${path}/cancel`, { reasonCode: 'no_show' });
@@ -28,19 +18,15 @@ function sendDispute(actor: SignedIn, path: string, text: string) {
   return testApi.send<AppointmentDetail>(actor, 'POST', `/v1${path}/dispute`, { text });
 }
 
-async function selectOption(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
-}
-
-test('a moderator decides a dispute after a double press and a lost response', async () => {
-  const { client, professional, path } = await createEndedAppointment();
+test('a decision completes the appointment despite a double press with a lost response', async () => {
+  const { client, professional, path } = await createEndedBooking(testApi);
   await reportNoShow(professional, path);
   await sendDispute(client, path, 'She cut my hair.');
   await openScreen(testApi.moderator!, '/moderator/queue');
-  await selectOption(/^Disputes/);
+  await pressControl(/^Disputes/, 'radio');
   await screen.findByText('“She cut my hair.”');
   await pressButton('Decide');
-  await selectOption(/^It took place/);
+  await pressControl(/^It took place/, 'radio');
   dropResponses('POST /v1/moderation/disputes/*/decide', 1);
 
   await pressTwice('Confirm decision');
@@ -50,7 +36,7 @@ test('a moderator decides a dispute after a double press and a lost response', a
 });
 
 test('cancelling after the start requires an account of what happened', async () => {
-  const { professional, path } = await createEndedAppointment();
+  const { professional, path } = await createEndedBooking(testApi);
   await openScreen(professional, path);
   await pressButton('It didn’t take place');
 
@@ -60,19 +46,19 @@ test('cancelling after the start requires an account of what happened', async ()
 });
 
 test('the client reports an absence on a completed appointment', async () => {
-  const { client, professional, path } = await createEndedAppointment();
+  const { client, professional, path } = await createEndedBooking(testApi);
   await testApi.send(professional, 'POST', `/v1${path}/complete`);
   await openScreen(client, path);
   await pressButton('It didn’t take place');
-  await selectOption('The stylist didn’t come');
+  await pressControl('The stylist didn’t come', 'radio');
 
   await pressButton('Confirm and cancel');
 
   expect(await screen.findByText('You said that the stylist didn’t come.')).toBeVisible();
 });
 
-test('the reported party disputes once, despite a double press and a lost response', async () => {
-  const { client, professional, path } = await createEndedAppointment();
+test('the reported party disputes once, despite a double press with a lost response', async () => {
+  const { client, professional, path } = await createEndedBooking(testApi);
   await reportNoShow(client, path);
   await openScreen(professional, path);
   await screen.findByText('The client says that you didn’t come.');
@@ -86,7 +72,7 @@ test('the reported party disputes once, despite a double press and a lost respon
 });
 
 test('a typed rating is still there once a moderator finds that it took place', async () => {
-  const { client, professional, path } = await createEndedAppointment();
+  const { client, professional, path } = await createEndedBooking(testApi);
   await openScreen(client, path);
   await pressButton('Rate');
   fireEvent.changeText(await screen.findByLabelText('Comment (optional)'), 'Uneven.');

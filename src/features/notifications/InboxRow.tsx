@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import type { InboxItem } from '@/api';
-import { Card, Icon, Text, TONE_STYLES } from '@/components';
+import { Icon, Text, TONE_STYLES } from '@/components';
 import { useFormatters } from '@/i18n';
 import { useAccount } from '@/store';
 import { useNow } from '@/utils/useNow';
@@ -11,17 +11,18 @@ import { useNow } from '@/utils/useNow';
 import { getKindStyle } from './kindStyles';
 import { getNotificationTarget, openNotificationTarget } from './notificationTargets';
 
-type InboxCardProps = {
+type InboxRowProps = {
   item: InboxItem;
   /** Called when an unread item is pressed. */
   onOpen: (notificationId: string) => void;
 };
 
-export const InboxCard = memo(function InboxCard({ item, onOpen }: InboxCardProps): ReactElement {
+export const InboxRow = memo(function InboxRow({ item, onOpen }: InboxRowProps): ReactElement {
   const { t } = useTranslation('notifications');
   const { formatTimeAgo } = useFormatters();
   const now = useNow();
   const target = getNotificationTarget(item, useAccount().role);
+  const isPressable = target !== null || !item.isRead;
   const { icon, tone } = getKindStyle(item.kind);
   const { background, color } = TONE_STYLES[tone];
   // Further lines identify a moderated item and give the moderator's reason.
@@ -33,9 +34,13 @@ export const InboxCard = memo(function InboxCard({ item, onOpen }: InboxCardProp
   }
 
   return (
-    <Card onPress={target || !item.isRead ? openItem : undefined} className="flex-row gap-3 p-3">
-      <View className={`h-10 w-10 items-center justify-center rounded-full ${background}`}>
-        <Icon name={icon} size={22} color={color} />
+    <Pressable
+      role={isPressable ? 'button' : undefined}
+      onPress={isPressable ? openItem : undefined}
+      className={`flex-row gap-3 py-1 ${isPressable ? 'active:opacity-60' : ''}`}
+    >
+      <View className={`h-12 w-12 items-center justify-center rounded-xl ${background}`}>
+        <Icon name={icon} size={24} color={color} />
       </View>
       <View className="flex-1 gap-0.5">
         <Text variant={item.isRead ? 'bodyLarge' : 'subheading'}>{item.title}</Text>
@@ -60,6 +65,6 @@ export const InboxCard = memo(function InboxCard({ item, onOpen }: InboxCardProp
           className="mt-1.5 h-2.5 w-2.5 rounded-full bg-info"
         />
       )}
-    </Card>
+    </Pressable>
   );
 });
