@@ -10,6 +10,7 @@ from dev.app import create_dev_app
 from dev.database import prepare_database
 from dev.demo.seed import DEMO_LOGINS, MODERATOR_EMAIL
 from dev.settings import build_dev_settings
+from koupe.enums import Language
 from koupe.operations.server import run_server
 
 
@@ -20,10 +21,14 @@ def run_dev_server(
     demo_data: Annotated[
         bool, typer.Option(help="Seed an empty database with demo data, or only a moderator.")
     ] = True,
+    demo_language: Annotated[
+        Language,
+        typer.Option(envvar="DEMO_LANGUAGE", help="The demo accounts' and Athens texts' language."),
+    ] = Language.EN,
 ) -> None:
     """Serve the API with a mailer that prints sign-in codes and a recording push gateway."""
     settings = build_dev_settings(data_directory.resolve())
-    asyncio.run(prepare_database(settings, has_demo_data=demo_data))
+    asyncio.run(prepare_database(settings, has_demo_data=demo_data, demo_language=demo_language))
     print("Sign in with one of these addresses; its code is printed here.")
     for email in DEMO_LOGINS if demo_data else [MODERATOR_EMAIL]:
         print(f"  {email}")

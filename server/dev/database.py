@@ -13,7 +13,9 @@ from koupe.settings import Settings
 from koupe.users.models import User
 
 
-async def prepare_database(settings: Settings, *, has_demo_data: bool) -> None:
+async def prepare_database(
+    settings: Settings, *, has_demo_data: bool, demo_language: Language = Language.EN
+) -> None:
     """Migrate the database, and seed it if it is empty."""
     migrate_database(settings)
     clock = FakeClock()
@@ -21,7 +23,7 @@ async def prepare_database(settings: Settings, *, has_demo_data: bool) -> None:
         if await database.run_read_transaction(_has_users):
             return
         if has_demo_data:
-            await seed_demo_data(database, clock)
+            await seed_demo_data(database, clock, demo_language)
         else:
             await database.run_write_transaction(
                 create_moderator,

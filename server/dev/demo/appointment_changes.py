@@ -4,7 +4,7 @@ from datetime import time, timedelta
 
 from sqlalchemy import select
 
-from dev.demo.content import OfferContent, RequestContent
+from dev.demo.content import TEXTS, OfferContent, RequestContent
 from dev.demo.market import Market
 from dev.demo.requests import seed_request
 from koupe.appointments.models import Appointment, CancellationReason
@@ -14,29 +14,9 @@ from koupe.conversations import service as conversations
 from koupe.conversations.schemas import ConversationInput, MessageInput
 from koupe.disputes.schemas import DisputeInput
 from koupe.disputes.service import create_dispute
-from koupe.enums import Country, ServiceType
+from koupe.enums import ServiceType
 from koupe.reschedules.schemas import ProposalInput
 from koupe.reschedules.service import create_proposal
-
-TEXTS = {
-    "offer": {Country.GR: "Wash and blow-dry included.", Country.NL: "Inclusief wassen en föhnen."},
-    "proposal": {
-        Country.GR: "Something came up that day. Would the next one work?",
-        Country.NL: "Er kwam iets tussen. Lukt een dag later ook?",
-    },
-    "message": {
-        Country.GR: "The bell is broken, so please call when you arrive.",
-        Country.NL: "De bel is kapot, dus bel me even als je er bent.",
-    },
-    "no_show": {
-        Country.GR: "I rang the bell twice and waited twenty minutes.",
-        Country.NL: "Ik heb twee keer aangebeld en twintig minuten gewacht.",
-    },
-    "dispute": {
-        Country.GR: "I was at home, and had written that the bell is broken.",
-        Country.NL: "Ik was thuis en had geschreven dat de bel kapot is.",
-    },
-}
 
 
 def seed_appointment_changes(market: Market) -> None:
@@ -47,7 +27,11 @@ def seed_appointment_changes(market: Market) -> None:
 
 def _book_appointment(market: Market, *, client: str, professional: str, day: int) -> Appointment:
     offer = OfferContent(
-        professional=professional, price=34, duration_min=45, start=time(11), message=TEXTS["offer"]
+        professional=professional,
+        price=34,
+        duration_min=45,
+        start=time(11),
+        message=TEXTS["included"],
     )
     request = RequestContent(
         client=client,
@@ -70,29 +54,29 @@ def _seed_proposal(market: Market, *, client: str, professional: str, is_from_cl
     proposer = market.clients[client] if is_from_client else market.professionals[professional]
     market.transaction.now = market.present - timedelta(hours=3)
     body = ProposalInput(
-        start=appointment.start + timedelta(days=1), message=TEXTS["proposal"][market.country]
+        start=appointment.start + timedelta(days=1), message=TEXTS["proposal"][market.language]
     )
     create_proposal(market.transaction, proposer, appointment_id=appointment.id, body=body)
 
 
 def _seed_dispute(market: Market) -> None:
-    transaction, country = market.transaction, market.country
+    transaction, language = market.transaction, market.language
     client, professional = market.clients["suburb"], market.professionals["newcomer"]
     appointment = _book_appointment(market, client="suburb", professional="newcomer", day=-2)
     transaction.now = appointment.start - timedelta(hours=1)
     conversation = conversations.open_conversation(
         transaction, client, body=ConversationInput(request_id=appointment.request_id)
     )
-    message = MessageInput(text=TEXTS["message"][country])
+    message = MessageInput(text=TEXTS["broken_bell"][language])
     conversations.send_message(transaction, client, conversation_id=conversation.id, body=message)
     transaction.now = appointment.start + timedelta(minutes=25)
     conversations.mark_read(
         transaction, professional, conversation_id=conversation.id, sequence=None
     )
     report = CancellationInput(
-        reason_code=CancellationReason.NO_SHOW, reason=TEXTS["no_show"][country]
+        reason_code=CancellationReason.NO_SHOW, reason=TEXTS["no_show"][language]
     )
     cancel_appointment(transaction, professional, appointment_id=appointment.id, body=report)
     transaction.now += timedelta(hours=2)
-    body = DisputeInput(text=TEXTS["dispute"][country])
+    body = DisputeInput(text=TEXTS["dispute"][language])
     create_dispute(transaction, client, appointment_id=appointment.id, body=body)

@@ -3,18 +3,25 @@
 import tomllib
 from datetime import time
 from pathlib import Path
-from typing import Any, Literal
+from typing import Annotated, Any, Literal
 
-from pydantic import BaseModel, ConfigDict, TypeAdapter
+from pydantic import BaseModel, BeforeValidator, ConfigDict, TypeAdapter
 
-from koupe.enums import Country, PlaceType, ServiceType
+from koupe.enums import Country, Language, PlaceType, ServiceType
 from koupe.professionals.models import SpokenLanguage
 from koupe.requests.models import ColorHistory, HairLength, HairTexture
 from koupe.statistics.models import DecidingFactor
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 
-MarketText = dict[Country, str]
+
+def _fill_languages(text: str | dict[str, str]) -> dict[str, str]:
+    """A missing language, as for a romanised name in Dutch, takes the English text."""
+    texts = {Language.EN.value: text} if isinstance(text, str) else text
+    return {language: texts.get(language, texts[Language.EN]) for language in Language}
+
+
+LocalizedText = Annotated[dict[Language, str], BeforeValidator(_fill_languages)]
 
 
 class Content(BaseModel):
@@ -22,22 +29,22 @@ class Content(BaseModel):
 
 
 class PersonContent(Content):
-    name: str
+    name: LocalizedText
     email: str | None = None
     lat: float
     lng: float
 
 
 class ClientContent(PersonContent):
-    address: str
-    details: str | None = None
+    address: LocalizedText
+    details: LocalizedText = {}
 
 
 class ProfessionalContent(PersonContent):
-    bio: str
+    bio: LocalizedText
     avatar: str | None = None
-    premises: str | None = None
-    salon_name: str | None = None
+    premises: LocalizedText = {}
+    salon_name: LocalizedText = {}
     languages: list[SpokenLanguage] = []
 
 
@@ -55,13 +62,13 @@ class TrackRecordContent(Content):
 
 class ReviewContent(Content):
     stars: int
-    text: MarketText = {}
-    reply: MarketText = {}
+    text: LocalizedText = {}
+    reply: LocalizedText = {}
 
 
 class ReputationContent(Content):
     professionals: dict[str, TrackRecordContent]
-    captions: dict[str, MarketText]
+    captions: dict[str, LocalizedText]
     reviews: list[ReviewContent]
 
 
@@ -71,7 +78,7 @@ class OfferContent(Content):
     duration_min: int
     start: time
     place_type: PlaceType = PlaceType.CLIENT
-    message: MarketText = {}
+    message: LocalizedText = {}
     is_withdrawn: bool = False
 
 
@@ -85,7 +92,7 @@ class RequestContent(Content):
     window: tuple[time, time]
     has_recently_ended: bool = False
     photos: list[str] = []
-    description: MarketText = {}
+    description: LocalizedText = {}
     hair_length: HairLength | None = None
     hair_texture: HairTexture | None = None
     color_history: ColorHistory | None = None
@@ -93,18 +100,21 @@ class RequestContent(Content):
     outcome: Literal[
         "open", "cancelled", "expired", "booked", "appointment_cancelled", "completed", "reviewed"
     ] = "open"
-    cancellation_reason: MarketText = {}
+    cancellation_reason: LocalizedText = {}
     deciding_factor: DecidingFactor | None = None
     review: ReviewContent | None = None
 
 
-def _read_file(name: str) -> dict[str, Any]:
+def read_data_file(name: str) -> dict[str, Any]:
     return tomllib.loads((DATA_DIRECTORY / name).read_text(encoding="utf-8"))
 
 
-PEOPLE = TypeAdapter(dict[Country, PeopleContent]).validate_python(_read_file("people.toml"))
-REPUTATION = ReputationContent.model_validate(_read_file("reputation.toml"))
-REQUESTS = [RequestContent.model_validate(row) for row in _read_file("requests.toml")["requests"]]
-MODERATION_REASONS = TypeAdapter(dict[str, MarketText]).validate_python(
-    _read_file("moderation.toml")
+PEOPLE = TypeAdapter(dict[Country, PeopleContent]).validate_python(read_data_file("people.toml"))
+REPUTATION = ReputationContent.model_validate(read_data_file("reputation.toml"))
+REQUESTS = [
+    RequestContent.model_validate(row) for row in read_data_file("requests.toml")["requests"]
+]
+MODERATION_REASONS = TypeAdapter(dict[str, LocalizedText]).validate_python(
+    read_data_file("moderation.toml")
 )
+TEXTS = TypeAdapter(dict[str, LocalizedText]).validate_python(read_data_file("texts.toml"))

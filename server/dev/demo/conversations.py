@@ -1,12 +1,11 @@
 """Writes the demo's conversations on requests that already exist."""
 
-import tomllib
 from datetime import timedelta
 
 from pydantic import Field
 from sqlalchemy import select
 
-from dev.demo.content import DATA_DIRECTORY, Content, MarketText
+from dev.demo.content import Content, LocalizedText, read_data_file
 from dev.demo.files import upload_photo
 from dev.demo.market import Market
 from koupe.clock import to_local_time
@@ -27,7 +26,7 @@ STEP_DELAY = timedelta(minutes=3)
 
 class StepContent(Content):
     sender: Role
-    text: MarketText = Field(default_factory=dict)
+    text: LocalizedText = Field(default_factory=dict)
     photo: str | None = None
     quick_reply: QuickReply | None = None
     price: int | None = None
@@ -46,9 +45,7 @@ class ConversationContent(Content):
 
 CONVERSATIONS = [
     ConversationContent.model_validate(row)
-    for row in tomllib.loads((DATA_DIRECTORY / "conversations.toml").read_text(encoding="utf-8"))[
-        "conversations"
-    ]
+    for row in read_data_file("conversations.toml")["conversations"]
 ]
 
 
@@ -96,7 +93,7 @@ def _send_message(
 ) -> None:
     transaction = market.transaction
     body = MessageInput(
-        text=step.text.get(market.country),
+        text=step.text.get(market.language),
         photo_id=step.photo
         and upload_photo(transaction, sender, step.photo, UploadPurpose.MESSAGE),
         quick_reply=step.quick_reply,

@@ -25,14 +25,19 @@ def upload_photo(transaction: Transaction, user: User, name: str, purpose: Uploa
 
 
 def upload_document(
-    transaction: Transaction, user: User, *, title: str, file_format: Literal["JPEG", "PDF"]
+    transaction: Transaction,
+    user: User,
+    *,
+    title: str,
+    name: str,
+    file_format: Literal["JPEG", "PDF"],
 ) -> str:
-    """Upload a generated image that shows `title` and the user's name."""
+    """Upload a generated image that shows `title` and `name`. Its font has no Greek letters."""
     image = Image.new("RGB", (640, 400), "#DBEAFE")
     canvas = ImageDraw.Draw(image)
     canvas.rectangle((0, 0, 640, 90), fill="#173D61")
     canvas.text((32, 26), title, fill="white", font_size=34)
-    canvas.text((32, 150), user.get_full_name(user.language), fill="#111827", font_size=44)
+    canvas.text((32, 150), name, fill="#111827", font_size=44)
     canvas.text((32, 320), "SPECIMEN", fill="#B91C1C", font_size=34)
     buffer = io.BytesIO()
     image.save(buffer, file_format)

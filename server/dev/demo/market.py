@@ -22,18 +22,34 @@ PENDING_VERIFICATION_AGE = timedelta(hours=5)
 
 @dataclass(frozen=True)
 class Market:
-    """`present` is the real time; `transaction.now` is moved into the past to write history."""
+    """`present` is the real time; `transaction.now` is moved into the past to write history.
+
+    `language` is that of the market's texts, and `account_language` that of its users' app.
+    """
 
     transaction: Transaction
     present: datetime
     country: Country
+    language: Language
+    account_language: Language
     clients: dict[str, User]
     professionals: dict[str, User]
 
 
-def create_market(transaction: Transaction, country: Country, *, present: datetime) -> Market:
+def create_market(
+    transaction: Transaction, country: Country, *, present: datetime, language: Language
+) -> Market:
+    """`language` applies to every account and to the Athens texts. Amsterdam's are in Dutch."""
     people = PEOPLE[country]
-    market = Market(transaction, present, country, clients={}, professionals={})
+    market = Market(
+        transaction,
+        present,
+        country,
+        language=language if country is Country.GR else Language.NL,
+        account_language=language,
+        clients={},
+        professionals={},
+    )
     transaction.now = present - ACCOUNT_AGE
     for key, client in people.clients.items():
         market.clients[key] = _create_account(market, client, Role.CLIENT)
@@ -44,7 +60,7 @@ def create_market(transaction: Transaction, country: Country, *, present: dateti
         _fill_profile(market, key, professional)
         _fill_portfolio(market, key)
         if is_pending:
-            _submit_verification(transaction, user)
+            _submit_verification(transaction, user, name=professional.name[Language.EN])
         else:
             # A verified professional's documents are past their retention period.
             profile = transaction.session.get_one(ProfessionalProfile, user.id)
@@ -53,13 +69,14 @@ def create_market(transaction: Transaction, country: Country, *, present: dateti
 
 
 def _create_account(market: Market, person: PersonContent, role: Role) -> User:
+    mailbox = person.name[Language.EN].lower().replace(" ", ".")
     return create_user(
         market.transaction,
-        email=person.email or f"{person.name.lower().replace(' ', '.')}@example.com",
+        email=person.email or f"{mailbox}@example.com",
         role=role,
         country=market.country,
-        language=Language.EN,
-        display_name=person.name,
+        language=market.account_language,
+        display_name=person.name[market.language],
         phone=PEOPLE[market.country].phone,
     )
 
@@ -67,8 +84,8 @@ def _create_account(market: Market, person: PersonContent, role: Role) -> User:
 def _fill_profile(market: Market, key: str, content: ProfessionalContent) -> None:
     transaction, user = market.transaction, market.professionals[key]
     body = ProfileUpdate(
-        bio=content.bio,
-        salon_name=content.salon_name,
+        bio=content.bio[market.language],
+        salon_name=content.salon_name.get(market.language),
         spoken_languages=content.languages,
         services=REPUTATION.professionals[key].services,
         area_lat=content.lat,
@@ -78,7 +95,7 @@ def _fill_profile(market: Market, key: str, content: ProfessionalContent) -> Non
     if content.avatar:
         body.avatar_id = upload_photo(transaction, user, content.avatar, UploadPurpose.AVATAR)
     if content.premises:
-        body.premises_address = content.premises
+        body.premises_address = content.premises[market.language]
         body.premises_lat, body.premises_lng = content.lat, content.lng
         body.shares_phone = True
     update_profile(transaction, user, body=body)
@@ -91,18 +108,18 @@ def _fill_portfolio(market: Market, key: str) -> None:
         transaction.now += timedelta(minutes=1)
         body = PortfolioInput(
             upload_id=upload_photo(transaction, user, name, UploadPurpose.PORTFOLIO),
-            caption=REPUTATION.captions.get(name, {}).get(market.country),
+            caption=REPUTATION.captions.get(name, {}).get(market.language),
         )
         portfolio.add_image(transaction, user, body=body)
 
 
-def _submit_verification(transaction: Transaction, user: User) -> None:
+def _submit_verification(transaction: Transaction, user: User, *, name: str) -> None:
     upload_ids = {
         DocumentKind.ID: upload_document(
-            transaction, user, title="Identity card", file_format="JPEG"
+            transaction, user, title="Identity card", name=name, file_format="JPEG"
         ),
         DocumentKind.LICENCE: upload_document(
-            transaction, user, title="Hairdressing licence", file_format="PDF"
+            transaction, user, title="Hairdressing licence", name=name, file_format="PDF"
         ),
     }
     for kind, upload_id in upload_ids.items():

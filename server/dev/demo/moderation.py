@@ -102,4 +102,4 @@ def _report_item(
 
 
 def _get_reason(market: Market, key: str) -> str:
-    return MODERATION_REASONS[key][market.country]
+    return MODERATION_REASONS[key][market.language]

@@ -2,19 +2,14 @@
 
 from datetime import time, timedelta
 
-from dev.demo.content import PEOPLE
+from dev.demo.content import PEOPLE, TEXTS
 from dev.demo.market import Market
 from koupe.clock import to_local_time
-from koupe.enums import Country, ServiceType
+from koupe.enums import ServiceType
 from koupe.favourites.service import add_favourite
 from koupe.requests.invitations import decline_request
 from koupe.requests.schemas import RequestInput
 from koupe.requests.service import create_request
-
-DESCRIPTIONS = {
-    Country.GR: "The same as last time, for me and my daughter.",
-    Country.NL: "Net als de vorige keer, voor mij en mijn dochter.",
-}
 
 
 def seed_rebooking(market: Market) -> None:
@@ -39,14 +34,14 @@ def _post_direct_request(
     body = RequestInput(
         invited_professional_id=market.professionals[professional_key].id,
         service_type=ServiceType.CUT,
-        description=DESCRIPTIONS[market.country],
+        description=TEXTS["direct_request"][market.language],
         person_count=2,
         date=to_local_time(market.present, market.country).date() + timedelta(days=day),
         time_from=time(12),
         time_to=time(17),
         lat=home.lat,
         lng=home.lng,
-        address_text=home.address,
-        address_details=home.details,
+        address_text=home.address[market.language],
+        address_details=home.details.get(market.language),
     )
     return create_request(market.transaction, market.clients[client_key], body=body)

@@ -66,7 +66,7 @@ def _post_request(market: Market, content: RequestContent) -> str:
     start, end = (_resolve_local_time(market, content, value) for value in content.window)
     body = RequestInput(
         service_type=content.service_type,
-        description=content.description.get(market.country, ""),
+        description=content.description.get(market.language, ""),
         photo_ids=[
             upload_photo(transaction, client, name, UploadPurpose.REQUEST)
             for name in content.photos
@@ -76,8 +76,8 @@ def _post_request(market: Market, content: RequestContent) -> str:
         time_to=end.time(),
         lat=home.lat,
         lng=home.lng,
-        address_text=home.address,
-        address_details=home.details,
+        address_text=home.address[market.language],
+        address_details=home.details.get(market.language),
         hair_length=content.hair_length,
         hair_texture=content.hair_texture,
         color_history=content.color_history,
@@ -95,7 +95,7 @@ def _send_offer(
         duration_min=content.duration_min,
         proposed_start=_resolve_local_time(market, request, content.start),
         place_type=content.place_type,
-        message=content.message.get(market.country),
+        message=content.message.get(market.language),
     )
     offer_id = offers.create_offer(transaction, professional, request_id=request_id, body=body)
     if content.is_withdrawn:
@@ -110,7 +110,7 @@ def _close_appointment(market: Market, content: RequestContent, appointment: App
         transaction.now = appointment.start - timedelta(days=1)
         body = CancellationInput(
             reason_code=CancellationReason.ILLNESS,
-            reason=content.cancellation_reason[market.country],
+            reason=content.cancellation_reason[market.language],
         )
         appointments.cancel_appointment(
             transaction, professional, appointment_id=appointment.id, body=body
@@ -133,11 +133,11 @@ def _write_review(
     transaction = market.transaction
     body = ReviewInput(
         stars=content.stars,
-        text=content.text.get(market.country),
+        text=content.text.get(market.language),
         paid_agreed_price=content.stars >= 4,
     )
     review_id = reviews.create_review(transaction, client, appointment_id=appointment.id, body=body)
     if content.reply:
         transaction.now += RESPONSE_DELAY
-        reply = ReplyInput(text=content.reply[market.country])
+        reply = ReplyInput(text=content.reply[market.language])
         reviews.create_reply(transaction, professional, review_id=review_id, body=reply)

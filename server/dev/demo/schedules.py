@@ -2,11 +2,10 @@
 
 from datetime import time, timedelta
 
-from dev.demo.content import PEOPLE
+from dev.demo.content import PEOPLE, TEXTS
 from dev.demo.market import Market
 from koupe.availability.intervals import get_days_interval
 from koupe.clock import to_instant, to_local_time
-from koupe.enums import Country
 from koupe.schedules.busy_periods import create_busy_period
 from koupe.schedules.schemas import BusyPeriodInput, BusyPeriodPlace, WeeklyPeriod, WorkingHours
 from koupe.schedules.working_hours import save_working_hours
@@ -20,8 +19,6 @@ OWN_CLIENTS = [
     (4, time(15, 45), time(17), "suburb"),
     (5, time(12), time(13, 30), None),
 ]
-OWN_CLIENT_LABELS = {Country.GR: "Own client: Maria", Country.NL: "Eigen klant: Marieke"}
-TIME_OFF_LABELS = {Country.GR: "Time off", Country.NL: "Vrij"}
 
 
 def seed_schedule(market: Market) -> None:
@@ -38,20 +35,25 @@ def seed_schedule(market: Market) -> None:
         body = BusyPeriodInput(
             start=to_instant(day, time_from, country),
             end=to_instant(day, time_to, country),
-            label=OWN_CLIENT_LABELS[country],
-            place=_get_place(country, client_key),
+            label=TEXTS["own_client"][market.language],
+            place=_get_place(market, client_key),
         )
         create_busy_period(transaction, user, body=body)
     for day_offsets in TIME_OFF_DAYS:
         first_day, last_day = (today + timedelta(days=offset) for offset in day_offsets)
         days = get_days_interval(first_day, last_day, country)
-        body = BusyPeriodInput(start=days.start, end=days.end, label=TIME_OFF_LABELS[country])
+        body = BusyPeriodInput(
+            start=days.start, end=days.end, label=TEXTS["time_off"][market.language]
+        )
         create_busy_period(transaction, user, body=body)
 
 
-def _get_place(country: Country, client_key: str | None) -> BusyPeriodPlace:
+def _get_place(market: Market, client_key: str | None) -> BusyPeriodPlace:
+    people, language = PEOPLE[market.country], market.language
     if client_key:
-        client = PEOPLE[country].clients[client_key]
-        return BusyPeriodPlace(address_text=client.address, lat=client.lat, lng=client.lng)
-    salon = PEOPLE[country].professionals["demo"]
-    return BusyPeriodPlace(address_text=salon.premises, lat=salon.lat, lng=salon.lng)
+        client = people.clients[client_key]
+        return BusyPeriodPlace(
+            address_text=client.address[language], lat=client.lat, lng=client.lng
+        )
+    salon = people.professionals["demo"]
+    return BusyPeriodPlace(address_text=salon.premises[language], lat=salon.lat, lng=salon.lng)

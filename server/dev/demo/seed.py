@@ -33,21 +33,21 @@ DEMO_LOGINS = (
 )
 
 
-async def seed_demo_data(database: Database, clock: FakeClock) -> None:
+async def seed_demo_data(database: Database, clock: FakeClock, language: Language) -> None:
     """Write everything in one transaction. Past rows set `transaction.now`, not `clock`."""
-    await database.run_write_transaction(_seed_markets, present=clock())
+    await database.run_write_transaction(_seed_markets, present=clock(), language=language)
 
 
-def _seed_markets(transaction: Transaction, *, present: datetime) -> None:
+def _seed_markets(transaction: Transaction, *, present: datetime, language: Language) -> None:
     moderator = create_moderator(
         transaction,
         email=MODERATOR_EMAIL,
         country=Country.GR,
-        language=Language.EN,
+        language=language,
         display_name="Alex Marinos",
     )
     for country in Country:
-        market = create_market(transaction, country, present=present)
+        market = create_market(transaction, country, present=present, language=language)
         for request in (*generate_past_requests(), *REQUESTS):
             seed_request(market, request)
         seed_conversations(market)

@@ -3,21 +3,27 @@ from datetime import datetime
 import pytest
 
 from dev.demo.seed import DEMO_LOGINS, seed_demo_data
+from koupe.enums import Language
 from tests.support.api import start_test_api
 from tests.support.factories import CENTERS, Actor, read_json
 from tests.support.sign_in import sign_in
 from tests.support.statistics import get_statistics
 
-# In Athens and Amsterdam these fall on either side of midnight, and of 13:00.
-SEED_TIMES = ["2027-03-27T22:30Z", "2027-10-31T11:30Z"]
+# In Athens and Amsterdam these times fall on either side of midnight, and of 13:00.
+SEED_TIMES = {Language.EN: "2027-03-27T22:30Z", Language.EL: "2027-10-31T11:30Z"}
 EACH_COUNTRY = pytest.mark.parametrize("country", ["gr", "nl"])
 
 
-@pytest.fixture(scope="module", params=SEED_TIMES)
-def demo_api(request, tmp_path_factory):
+@pytest.fixture(scope="module", params=list(SEED_TIMES))
+def language(request):
+    return request.param
+
+
+@pytest.fixture(scope="module")
+def demo_api(language, tmp_path_factory):
     with start_test_api(tmp_path_factory.mktemp("demo")) as api:
-        api.clock.set_time(datetime.fromisoformat(request.param))
-        api.portal.call(seed_demo_data, api.context.database, api.clock)
+        api.clock.set_time(datetime.fromisoformat(SEED_TIMES[language]))
+        api.portal.call(seed_demo_data, api.context.database, api.clock, language)
         api.run_jobs()
         yield api
 
@@ -40,9 +46,22 @@ def collect_actions(actor):
     return {action for item in actor.list_items("/appointments") for action in item["actions"]}
 
 
-def test_history_sends_no_push_or_email(demo_api, actors):
+def test_history_sends_no_push(demo_api):
     assert demo_api.push_gateway.pushes == []
+
+
+def test_only_emails_are_the_sign_in_codes(demo_api, actors):
     assert len(demo_api.mailer.emails) == len(actors)
+
+
+def test_athens_texts_are_in_the_demo_language(actors, language):
+    bio = read_json(actors["professional.gr"].get("/me/profile"))["bio"]
+
+    assert bio.startswith({Language.EN: "Colourist", Language.EL: "Έντεκα χρόνια"}[language])
+
+
+def test_amsterdam_texts_are_in_dutch(actors):
+    assert read_json(actors["professional.nl"].get("/me/profile"))["bio"].startswith("Al elf jaar")
 
 
 @EACH_COUNTRY
@@ -60,9 +79,9 @@ def test_professional_has_an_offer_in_every_status(actors, country):
 
 
 @EACH_COUNTRY
-def test_appointments_allow_completion_and_review(actors, country):
-    assert "complete" in collect_actions(actors[f"professional.{country}"])
-    assert "review" in collect_actions(actors[f"client.{country}"])
+@pytest.mark.parametrize(("role", "action"), [("professional", "complete"), ("client", "review")])
+def test_an_ended_appointment_awaits_an_action(actors, country, role, action):
+    assert action in collect_actions(actors[f"{role}.{country}"])
 
 
 @EACH_COUNTRY
