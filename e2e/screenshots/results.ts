@@ -31,6 +31,7 @@ test('what decided a booking', async ({ app, page, testApi, t, capture }) => {
   await expect(app.getText(t('results:question.thanks'))).toBeVisible();
   await capture('booked-answered');
 
+  await testApi.createAppointment(client, rival);
   await app.open('/results', rival);
   await expect(app.getText(t('results:factors.title'))).toBeVisible();
   await capture('results-too-few-answers');

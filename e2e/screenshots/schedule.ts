@@ -31,10 +31,20 @@ test('the day', async ({ app, page, testApi, t, capture }) => {
   await capture('schedule-gap');
   await app.getButton(t('close')).click();
 
+  await app.getButton(t('schedule:busyPeriod.add')).click();
+  await page.getByRole('switch').click();
+  await expect(app.getText(t('schedule:busyPeriod.overlapTitle'))).toBeVisible();
+  await capture('busy-period-overlap');
+
   await app.goOffline();
-  await page.reload();
+  await page.goto('/professional/calendar');
   await expect(app.getButton(t('schedule:hours.title'))).toBeVisible();
   await capture('schedule-offline');
+  await openDay(4);
+  await app.getButton(/15:45–/).click();
+  await expect(app.getButton(t('schedule:busyPeriod.delete'))).toBeVisible();
+  await capture('busy-period-offline');
+  await app.getButton(t('close')).click();
   await openDay(40);
   await capture('schedule-offline-not-loaded');
 });
@@ -67,8 +77,15 @@ test('working hours', async ({ app, page, testApi, t, capture }) => {
   await app.open('/working-hours', await testApi.createProfessional());
   await capture('working-hours-off');
   await page.getByRole('switch').click();
-  await app
-    .getButton(`${t('schedule:hours.addBreak')}: ${t('schedule:hours.weekdays.tuesday')}`)
-    .click();
+  const weekday = t('schedule:hours.weekdays.tuesday');
+  await app.getButton(`${t('schedule:hours.addBreak')}: ${weekday}`).click();
   await capture('working-hours');
+  await pickValue(
+    app,
+    `${t('schedule:hours.to', { weekday })}: 13:00`,
+    '15:00',
+    t('pickers:confirm'),
+  );
+  await app.getButton(t('save')).click();
+  await capture('working-hours-overlap');
 });

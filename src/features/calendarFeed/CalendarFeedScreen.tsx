@@ -33,7 +33,7 @@ function InactiveFeed(): ReactElement {
   );
 }
 
-/** The address is a credential, so the offline copy does not store it. */
+/** The URL is a credential, so the offline copy does not store it. */
 export function CalendarFeedScreen(): ReactElement {
   const { t } = useTranslation('calendarFeed');
   const apiUrl = useApiUrl();

@@ -6,14 +6,14 @@ import { renderApp, testApi } from '@/testing/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
 
-/** Creates the link in the app, and returns the address that the screen shows. */
+/** Creates the link in the app, and returns the URL that the screen shows. */
 async function createLink() {
   await renderApp({ actor: await testApi.createProfessional(), path: '/account/calendar-feed' });
   await pressButton('Create my link');
   return (await screen.findByText(/\.ics$/)).props.children as string;
 }
 
-test('the address serves a calendar without a session', async () => {
+test('the URL serves a calendar without a session', async () => {
   const url = await createLink();
 
   const response = await fetch(url);
@@ -21,7 +21,7 @@ test('the address serves a calendar without a session', async () => {
   expect(await response.text()).toMatch(/^BEGIN:VCALENDAR/);
 });
 
-test('the address can be shared', async () => {
+test('the URL can be shared', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   const url = await createLink();
 
@@ -30,7 +30,7 @@ test('the address can be shared', async () => {
   await waitFor(() => expect(share).toHaveBeenCalledWith({ message: url }));
 });
 
-test('Apple Calendar gets a webcal address', async () => {
+test('Apple Calendar gets a webcal URL', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   const url = await createLink();
 
@@ -39,7 +39,7 @@ test('Apple Calendar gets a webcal address', async () => {
   await waitFor(() => expect(openUrl).toHaveBeenCalledWith(url.replace('http:', 'webcal:')));
 });
 
-test('turning the link off revokes the address', async () => {
+test('turning the link off revokes the URL', async () => {
   const url = await createLink();
   await pressButton('Turn off the link');
 

@@ -8,7 +8,6 @@ import { openAccount } from '@/features/moderation/navigation';
 import { useReportReason } from '@/features/moderation/useReportReason';
 import { useFormatters } from '@/i18n';
 import { useAccount } from '@/store';
-import { TIME_ZONES, toWallClock } from '@/utils/time';
 
 type Status = { label: string; tone: Tone };
 
@@ -37,12 +36,10 @@ function EntryCard({ title, details, text, status, onPress }: EntryCardProps): R
   );
 }
 
-/** Formats an instant in the zone of `country`, by default the moderator's. */
-function useDateTime(instant: string, country?: AppointmentEntry['country']): string {
-  const { formatDate } = useFormatters();
-  const account = useAccount();
-  const { date, time } = toWallClock(instant, TIME_ZONES[country ?? account.country]);
-  return `${formatDate(date)}, ${time}`;
+/** Formats `instant` in the zone of the moderator's country. */
+function useDateTime(instant: string): string {
+  const { formatInstant } = useFormatters();
+  return formatInstant(instant, useAccount().country);
 }
 
 function useAppointmentStatus({ status, absentRole, cancelledBy }: AppointmentEntry): Status {
@@ -61,8 +58,8 @@ function useAppointmentStatus({ status, absentRole, cancelledBy }: AppointmentEn
 
 function AppointmentEntryCard({ entry }: { entry: AppointmentEntry }): ReactElement {
   const { t } = useTranslation();
-  const { formatPrice } = useFormatters();
-  const start = useDateTime(entry.start, entry.country);
+  const { formatInstant, formatPrice } = useFormatters();
+  const start = formatInstant(entry.start, entry.country);
   return (
     <EntryCard
       title={entry.otherParty.displayName}

@@ -28,7 +28,7 @@ test('a lookup with one match opens the account with its appointments', async ()
   expect(await screen.findByText(professional.user.displayName)).toBeVisible();
 });
 
-test('a lookup without a match says so', async () => {
+test('a lookup without a match shows the empty state', async () => {
   await lookUpAccount('nobody@example.com');
 
   expect(await screen.findByText('No account found')).toBeVisible();

@@ -22,7 +22,6 @@ export function DeclineButton({ requestId }: { requestId: string }): ReactElemen
     <>
       <Button
         variant="secondary"
-        className="shrink"
         label={t('decline.action')}
         onPress={() => guardOnline(t('errors:codes.offline'), () => setIsConfirming(true))}
       />

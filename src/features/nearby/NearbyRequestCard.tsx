@@ -16,17 +16,52 @@ import { useNow } from '@/utils/useNow';
 
 import { InvitationBadges } from './InvitationBadges';
 
+/** The schedule fit, the state of the own offer and the number of offers. */
+function OfferFacts({ request }: { request: ProfessionalRequest }): ReactElement {
+  const { t } = useTranslation(['nearby', 'common']);
+  const { formatPrice } = useFormatters();
+  const now = useNow();
+  const { ownOffer, offerCount } = request;
+  return (
+    <View className="grow basis-32 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      {request.hasScheduleFit && (
+        <Badge tone="success" icon="calendar-check-outline" label={t('scheduleFit')} />
+      )}
+      {ownOffer?.status === 'pending' &&
+        (hasStartPassed(ownOffer, now) ? (
+          <Badge tone="error" icon="clock-alert-outline" label={t('startPassed')} />
+        ) : (
+          <Badge
+            tone="info"
+            icon="tag-outline"
+            label={t('ownOffer', { price: formatPrice(ownOffer.priceCents) })}
+          />
+        ))}
+      {!request.isDirect && (
+        <Text variant="caption" color="textSecondary">
+          {offerCount > 0 ? t('common:offerCount', { count: offerCount }) : t('noOffers')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+type NearbyRequestCardProps = {
+  request: ProfessionalRequest;
+  /** Gives the card the list's one primary button. */
+  isFeatured?: boolean;
+};
+
 export const NearbyRequestCard = memo(function NearbyRequestCard({
   request,
-}: {
-  request: ProfessionalRequest;
-}): ReactElement {
-  const { t } = useTranslation(['nearby', 'common', 'offers']);
-  const { formatPrice } = useFormatters();
-  const { id, serviceType, ownOffer, offerCount } = request;
+  isFeatured = false,
+}: NearbyRequestCardProps): ReactElement {
+  const { t } = useTranslation('offers');
+  const { id, serviceType, ownOffer } = request;
   const openOfferForm = useOpenOfferForm(id);
   const now = useNow();
   const needsNewTime = ownOffer !== null && hasStartPassed(ownOffer, now);
+  const hasFacts = !request.isDirect || request.hasScheduleFit || ownOffer?.status === 'pending';
   return (
     <Card accent={request.isDirect ? 'primary' : undefined} testID={`request-${id}`}>
       <CardButton onPress={() => router.push(`/nearby/${id}`)}>
@@ -43,35 +78,14 @@ export const NearbyRequestCard = memo(function NearbyRequestCard({
         />
       </CardButton>
       <View className="flex-row flex-wrap items-center justify-end gap-2">
-        <View className="grow basis-32 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          {request.hasScheduleFit && (
-            <Badge tone="success" icon="calendar-check-outline" label={t('scheduleFit')} />
-          )}
-          {needsNewTime && (
-            <Badge tone="error" icon="clock-alert-outline" label={t('startPassed')} />
-          )}
-          {ownOffer?.status === 'pending' && !needsNewTime && (
-            <Badge
-              tone="info"
-              icon="tag-outline"
-              label={t('ownOffer', { price: formatPrice(ownOffer.priceCents) })}
-            />
-          )}
-          {!request.isDirect && (
-            <Text variant="caption" color="textSecondary">
-              {offerCount > 0 ? t('common:offerCount', { count: offerCount }) : t('noOffers')}
-            </Text>
-          )}
-        </View>
-        {request.actions.includes('offer') && (
-          <Button variant="tonal" size="small" label={t('offers:make')} onPress={openOfferForm} />
-        )}
-        {needsNewTime && (
+        {hasFacts && <OfferFacts request={request} />}
+        {(needsNewTime || request.actions.includes('offer')) && (
           <Button
-            variant="tonal"
+            variant={isFeatured ? 'primary' : 'secondary'}
             size="small"
-            label={t('offers:pickNewTime')}
+            label={t(needsNewTime ? 'pickNewTime' : 'make')}
             onPress={openOfferForm}
+            className={hasFacts ? '' : 'grow'}
           />
         )}
       </View>

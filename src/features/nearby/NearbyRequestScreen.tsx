@@ -6,11 +6,12 @@ import { getErrorCode } from '@/api';
 import {
   Card,
   Header,
-  HeroSkeleton,
   Notice,
   QueryContent,
   Screen,
   ScreenScrollView,
+  Skeleton,
+  SkeletonBlock,
 } from '@/components';
 import { OwnOfferCard } from '@/features/offers/OwnOfferCard';
 import { RequestDetails } from '@/features/requestDetails/RequestDetails';
@@ -21,6 +22,20 @@ import { PhotoCarousel } from './PhotoCarousel';
 import { RequestFooter } from './RequestFooter';
 import { RequestHero } from './RequestHero';
 import { RequestMenu } from './RequestMenu';
+
+function RequestSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <SkeletonBlock className="h-32" />
+      <Card>
+        <SkeletonBlock className="h-3.5" />
+        <SkeletonBlock className="h-3.5 w-2/3" />
+        <SkeletonBlock className="h-6 w-1/2" />
+      </Card>
+      <SkeletonBlock className="h-52" />
+    </Skeleton>
+  );
+}
 
 /** The professional's view of a request. */
 export function NearbyRequestScreen(): ReactElement {
@@ -34,7 +49,7 @@ export function NearbyRequestScreen(): ReactElement {
       header={<Header title={t('request.title')} action={menu} />}
       updatedAt={query.fulfilledTimeStamp}
     >
-      <QueryContent query={query} skeleton={<HeroSkeleton />}>
+      <QueryContent query={query} skeleton={<RequestSkeleton />}>
         {(request) => (
           <>
             <ScreenScrollView onRefresh={query.refetch}>

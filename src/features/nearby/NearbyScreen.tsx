@@ -70,6 +70,8 @@ export function NearbyScreen(): ReactElement {
     { ...options, skip: profileQuery.data?.isVerified === false },
   );
   const requests = usePagedItems(listQuery);
+  // Invitations come first, then the newest, so the first unanswered request is the likeliest.
+  const featuredRequest = requests.find(({ actions }) => actions.includes('offer'));
   const filterOptions = [
     { value: undefined, label: t('common:all') },
     ...SERVICE_TYPES.map((value) => ({ value, label: t(`common:services.${value}`) })),
@@ -97,7 +99,9 @@ export function NearbyScreen(): ReactElement {
                   <PermissionNotice placement="nearby" />
                 </View>
               }
-              renderItem={(request) => <NearbyRequestCard request={request} />}
+              renderItem={(request) => (
+                <NearbyRequestCard request={request} isFeatured={request === featuredRequest} />
+              )}
               emptyState={
                 <NearbyEmptyState
                   isFiltered={serviceType !== undefined}

@@ -7,7 +7,6 @@ import type { ProfessionalRequest } from '@/api';
 import { Button, IconButton, ScreenFooter } from '@/components';
 import { hasStartPassed } from '@/features/offers/offerStatus';
 import { useOpenOfferForm } from '@/features/offers/useOpenOfferForm';
-import { WithdrawButton } from '@/features/offers/WithdrawButton';
 import { openConversation } from '@/utils/navigation';
 import { useNow } from '@/utils/useNow';
 
@@ -30,38 +29,28 @@ export function RequestFooter({ request }: { request: ProfessionalRequest }): Re
       </ScreenFooter>
     );
   }
-  const canEdit = ownOffer?.actions.includes('edit');
-  const openMessages = (): void => openConversation({ requestId: request.id });
-  if (request.actions.includes('offer')) {
-    return (
-      <ScreenFooter>
-        <View className="-mb-2 flex-1">
-          <View className="flex-row gap-3">
-            {request.actions.includes('decline') && <DeclineButton requestId={request.id} />}
-            <Button label={t('make')} onPress={openOfferForm} className="shrink grow" />
-          </View>
-          <Button
-            variant="text"
-            size="small"
-            icon="message-question-outline"
-            label={t('messages:actions.askFirst')}
-            onPress={openMessages}
-          />
-        </View>
-      </ScreenFooter>
-    );
-  }
-  if (!canEdit) return null;
+  const canOffer = request.actions.includes('offer');
+  if (!canOffer && !ownOffer?.actions.includes('edit')) return null;
   const editLabel = t(ownOffer && hasStartPassed(ownOffer, now) ? 'pickNewTime' : 'editAction');
   return (
     <ScreenFooter>
-      <IconButton
-        icon="message-text-outline"
-        accessibilityLabel={t('messages:actions.message')}
-        onPress={openMessages}
-      />
-      {ownOffer?.actions.includes('withdraw') && <WithdrawButton offerId={ownOffer.id} />}
-      <Button label={editLabel} onPress={openOfferForm} className="shrink grow" />
+      <View className="flex-1 flex-row items-center gap-2.5">
+        <IconButton
+          icon={canOffer ? 'message-question-outline' : 'message-text-outline'}
+          accessibilityLabel={t(
+            canOffer ? 'messages:actions.askFirst' : 'messages:actions.message',
+          )}
+          onPress={() => openConversation({ requestId: request.id })}
+        />
+        {canOffer && request.actions.includes('decline') && (
+          <DeclineButton requestId={request.id} />
+        )}
+        <Button
+          label={canOffer ? t('make') : editLabel}
+          onPress={openOfferForm}
+          className="flex-1"
+        />
+      </View>
     </ScreenFooter>
   );
 }

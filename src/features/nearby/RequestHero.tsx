@@ -14,10 +14,10 @@ function countOtherOffers({ offerCount, ownOffer }: ProfessionalRequest): number
   return ownOffer && ownOffer.status !== 'withdrawn' ? offerCount - 1 : offerCount;
 }
 
-/** What is asked for and when, and how many others have answered. */
+/** What is asked for, when and where, and how many others have answered. */
 export function RequestHero({ request }: { request: ProfessionalRequest }): ReactElement {
   const { t } = useTranslation('nearby');
-  const { scheduleLabel } = useRequestLabels(request);
+  const { scheduleLabel, locationLabel } = useRequestLabels(request);
   const serviceLabel = useServiceLabel(request);
   const count = countOtherOffers(request);
   return (
@@ -30,15 +30,20 @@ export function RequestHero({ request }: { request: ProfessionalRequest }): Reac
         <Text variant="title" color="onSecondary">
           {scheduleLabel}
         </Text>
-        {!request.isDirect && (
-          <Text color="onSecondaryMuted">
-            {count > 0 ? t('request.otherOfferCount', { count }) : t('request.noOtherOffers')}
-          </Text>
-        )}
+        <Text variant="bodyLarge" color="onSecondary">
+          {locationLabel}
+        </Text>
       </View>
-      {request.hasScheduleFit && (
-        <View className="flex-row">
-          <Badge tone="success" icon="calendar-check-outline" label={t('scheduleFit')} />
+      {(request.hasScheduleFit || !request.isDirect) && (
+        <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
+          {request.hasScheduleFit && (
+            <Badge tone="success" icon="calendar-check-outline" label={t('scheduleFit')} />
+          )}
+          {!request.isDirect && (
+            <Text color="onSecondaryMuted">
+              {count > 0 ? t('request.otherOfferCount', { count }) : t('request.noOtherOffers')}
+            </Text>
+          )}
         </View>
       )}
     </HeroCard>

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api, usePagedItems, type OfferStatus, type SentOffer } from '@/api';
+import { api, usePagedItems, type OfferStatus } from '@/api';
 import {
   CardsSkeleton,
   EmptyState,
@@ -15,26 +15,16 @@ import {
 } from '@/components';
 import { InboxButton } from '@/features/notifications/InboxButton';
 
+import { insertSectionHeaders } from './offerSections';
 import { OFFER_STATUSES } from './offerStatus';
 import { SentOfferCard } from './SentOfferCard';
-
-type Row = SentOffer | { id: string; sectionStatus: OfferStatus };
-
-/** `offers` must be sorted by status. */
-function insertSectionHeaders(offers: SentOffer[]): Row[] {
-  return offers.flatMap((offer, index) =>
-    offer.status === offers[index - 1]?.status
-      ? [offer]
-      : [{ id: `section-${offer.id}`, sectionStatus: offer.status }, offer],
-  );
-}
 
 export function MyOffersScreen(): ReactElement {
   const { t } = useTranslation(['offers', 'common']);
   const [status, setStatus] = useState<OfferStatus>();
   const query = api.useListSentOfferPagesInfiniteQuery({ status });
   const offers = usePagedItems(query);
-  const rows = useMemo(() => insertSectionHeaders(offers), [offers]);
+  const rows = useMemo(() => (status ? offers : insertSectionHeaders(offers)), [offers, status]);
   const filterOptions = [
     { value: undefined, label: t('common:all') },
     ...OFFER_STATUSES.map((value) => ({ value, label: t(`sections.${value}`) })),

@@ -61,7 +61,7 @@ export function OfferFields({
         icon="message-question-outline"
         label={t('messages:actions.askFirst')}
         onPress={() => openConversation({ requestId: request.id })}
-        className="-mt-6 self-center"
+        className="-mt-3 self-center"
       />
     </ScreenScrollView>
   );

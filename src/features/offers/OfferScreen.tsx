@@ -14,6 +14,7 @@ import {
 } from '@/components';
 import { useProfessionalRequest } from '@/features/requestDetails/useProfessionalRequest';
 import { useRequestLabels } from '@/features/requestDetails/useRequestLabels';
+import { useServiceLabel } from '@/features/requestDetails/useServiceLabel';
 import { useFormatters } from '@/i18n';
 
 import { OfferForm } from './OfferForm';
@@ -39,16 +40,11 @@ function OfferFormSkeleton(): ReactElement {
 type RequestHeaderProps = { title: string; request: ProfessionalRequest };
 
 function RequestHeader({ title, request }: RequestHeaderProps): ReactElement {
-  const { t } = useTranslation(['offers', 'common']);
   const { formatDistance } = useFormatters();
+  const serviceLabel = useServiceLabel(request);
   const { scheduleLabel } = useRequestLabels(request);
-  const { serviceType, personCount, distanceKm } = request;
-  const details = [
-    t(`common:services.${serviceType}`),
-    (personCount ?? 1) > 1 && t('form.personCount', { personCount }),
-    scheduleLabel,
-    distanceKm && formatDistance(distanceKm),
-  ];
+  const { distanceKm } = request;
+  const details = [serviceLabel, distanceKm !== null && formatDistance(distanceKm), scheduleLabel];
   return (
     <Header
       navigation="close"

@@ -24,7 +24,7 @@ export function OfferTotal({ control, timeZone }: OfferTotalProps): ReactElement
   return (
     <View className="min-w-[72px] max-w-[45%]">
       <Text variant="title" numberOfLines={1}>
-        {priceCents === null ? '€ –' : formatPrice(priceCents)}
+        {priceCents === null ? formatPrice(0).replace('0', '–') : formatPrice(priceCents)}
       </Text>
       {start !== null && isValidDuration(durationMin) && (
         <Text variant="caption" color="textSecondary">

@@ -9,6 +9,7 @@ import { useFormatters } from '@/i18n';
 
 import { OFFER_STATUS_STYLES } from './offerStatus';
 import { useOfferLabels } from './useOfferLabels';
+import { WithdrawRow } from './WithdrawRow';
 
 type OwnOfferCardProps = { offer: OwnOffer; request: RequestSummary };
 
@@ -19,14 +20,14 @@ export function OwnOfferCard({ offer, request }: OwnOfferCardProps): ReactElemen
   const { accent, icon } = OFFER_STATUS_STYLES[status];
   return (
     <Card accent={accent}>
-      <View className="flex-row items-start gap-3">
-        <View className="flex-1">
+      <View>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text role="heading" variant="heading">
             {t('yourOffer')}
           </Text>
-          <Text color="textSecondary">{scheduleLabel}</Text>
+          <Text variant="title">{formatPrice(offer.priceCents)}</Text>
         </View>
-        <Text variant="title">{formatPrice(offer.priceCents)}</Text>
+        <Text color="textSecondary">{scheduleLabel}</Text>
       </View>
       <View className="flex-row flex-wrap gap-1.5">
         <Badge icon="timer-outline" label={formatDuration(offer.durationMin)} />
@@ -41,6 +42,11 @@ export function OwnOfferCard({ offer, request }: OwnOfferCardProps): ReactElemen
       {offer.message ? <Text>{offer.message}</Text> : null}
       <Divider />
       <FactRow icon={icon} value={t(`statuses.${status}`)} detail={statusMessage} />
+      {offer.actions.includes('withdraw') && (
+        <View className="-mx-3 -my-2">
+          <WithdrawRow offerId={offer.id} requestId={request.id} />
+        </View>
+      )}
     </Card>
   );
 }

@@ -10,6 +10,7 @@ import {
   FieldError,
   getSelectionClasses,
   Grid,
+  Hint,
   Icon,
   Notice,
   PLACE_ICONS,
@@ -30,7 +31,7 @@ function TravelNotice({ distanceKm, radiusKm }: TravelNoticeProps): ReactElement
   return distanceKm > radiusKm ? (
     <Notice tone="warning" icon="map-marker-distance" message={t('form.beyondRadius', values)} />
   ) : (
-    <Notice tone="info" icon="map-marker-distance" message={t('form.withinRadius', values)} />
+    <Hint icon="map-marker-distance" message={t('form.withinRadius', values)} />
   );
 }
 
@@ -89,11 +90,7 @@ export function PlaceField({
       </Grid>
       <FieldError message={fieldState.error?.message} />
       {isAgainstPreference && (
-        <Notice
-          tone="info"
-          icon="information-outline"
-          message={t(`form.againstPreference.${placePreference}`)}
-        />
+        <Hint icon="information-outline" message={t(`form.againstPreference.${placePreference}`)} />
       )}
       {field.value === 'premises' && hasPremises && travelRadiusKm !== null && (
         <TravelNotice distanceKm={premisesDistanceKm} radiusKm={travelRadiusKm} />

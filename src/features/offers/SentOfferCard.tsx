@@ -21,6 +21,7 @@ export const SentOfferCard = memo(function SentOfferCard({
   const { scheduleLabel, status, statusMessage } = useOfferLabels(offer, request);
   const { tone, icon } = OFFER_STATUS_STYLES[status];
   const { color } = TONE_STYLES[tone];
+  const isVoid = offer.closeReason !== null || status === 'appointmentCancelled';
   const path = appointmentId ? `/appointments/${appointmentId}` : `/nearby/${request.id}`;
   return (
     <Card onPress={() => router.push(path)} className="flex-row flex-wrap gap-3 p-3">
@@ -30,7 +31,7 @@ export const SentOfferCard = memo(function SentOfferCard({
           <Text variant="subheading" className="flex-1">
             {t(`services.${request.serviceType}`)} · {request.locality}
           </Text>
-          <Text variant="heading" color={offer.closeReason ? 'textSecondary' : 'text'}>
+          <Text variant="heading" color={isVoid ? 'textSecondary' : 'text'}>
             {formatPrice(offer.priceCents)}
           </Text>
         </View>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { useAdapters } from '@/adapters';
 import { getFieldErrorMessage, type OfferOptions, type ProfessionalRequest } from '@/api';
-import { Button, FieldError, Notice, SectionHeader, useTimeZoneLabel } from '@/components';
+import { Button, FieldError, Hint, Notice, SectionHeader, useTimeZoneLabel } from '@/components';
 import { useFormatters } from '@/i18n';
 import { TIME_ZONES, toInstant } from '@/utils/time';
 import { useNow } from '@/utils/useNow';
@@ -132,8 +132,7 @@ export function StartField({ form, request, initialOptions }: StartFieldProps): 
           <Notice tone="info" icon="calendar-remove-outline" message={t('form.noFreeStart')} />
         )}
         {isOutsideWindow && (
-          <Notice
-            tone="info"
+          <Hint
             icon="clock-alert-outline"
             message={t('form.outsideWindow', { timeFrom, timeTo })}
           />

@@ -1,12 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
 import type { OfferInput, ProfessionalRequest, SlotNeighbor, StartSlot } from '@/api';
+import { i18n } from '@/i18n';
 import { freezeClock, renderComponent } from '@/testing/renderComponent';
 import { buildProfessionalRequest, END, START } from '@/testing/responses';
 
 import type { OfferValues } from './offerSchema';
 import { PlaceField } from './PlaceField';
+import { PriceInput } from './PriceInput';
 import { SlotNotice } from './SlotNotice';
 import { listShortlistStarts } from './slots';
 import { StartRow } from './StartRow';
@@ -42,6 +44,22 @@ function renderPlaceField(distanceKm: number | null, overrides: Partial<Professi
   }
   renderComponent(<Form />, 'professional');
 }
+
+describe('PriceInput', () => {
+  afterAll(() => i18n.changeLanguage('en'));
+
+  test.each([
+    ['en', ['€']],
+    ['el', ['37', '€']],
+  ])('in %s draws %j beside the input', async (language, expectedTexts) => {
+    await act(() => i18n.changeLanguage(language));
+
+    renderComponent(<PriceInput ref={null} value="37" onChange={jest.fn()} isInvalid={false} />);
+
+    const texts = screen.getAllByText(/./, { includeHiddenElements: true });
+    expect(texts.map(({ props }) => props.children)).toEqual(expectedTexts);
+  });
+});
 
 describe('PlaceField', () => {
   test('has a button to add premises', () => {

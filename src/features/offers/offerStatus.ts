@@ -9,16 +9,16 @@ export type OfferDisplayStatus =
 
 export const OFFER_STATUS_STYLES: Record<
   OfferDisplayStatus,
-  { accent: CardAccent; tone: Tone; icon: IconName }
+  { accent?: CardAccent; tone: Tone; icon: IconName }
 > = {
-  pending: { accent: 'neutral', tone: 'neutral', icon: 'clock-outline' },
-  seen: { accent: 'neutral', tone: 'info', icon: 'eye-outline' },
+  pending: { tone: 'neutral', icon: 'clock-outline' },
+  seen: { tone: 'info', icon: 'eye-outline' },
   startPassed: { accent: 'error', tone: 'error', icon: 'clock-alert-outline' },
   accepted: { accent: 'success', tone: 'success', icon: 'check-circle-outline' },
-  appointmentCompleted: { accent: 'neutral', tone: 'neutral', icon: 'check-all' },
-  appointmentCancelled: { accent: 'neutral', tone: 'neutral', icon: 'calendar-remove-outline' },
-  declined: { accent: 'neutral', tone: 'neutral', icon: 'close-circle-outline' },
-  withdrawn: { accent: 'neutral', tone: 'neutral', icon: 'undo-variant' },
+  appointmentCompleted: { tone: 'neutral', icon: 'check-all' },
+  appointmentCancelled: { tone: 'neutral', icon: 'calendar-remove-outline' },
+  declined: { tone: 'neutral', icon: 'close-circle-outline' },
+  withdrawn: { tone: 'neutral', icon: 'undo-variant' },
 };
 
 /** An offer stays pending after `proposedStart`, but cannot be accepted until that is edited. */

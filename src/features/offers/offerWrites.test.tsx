@@ -38,7 +38,7 @@ test('the same values create a new offer after a lost response and a withdrawal'
   await pressButton('Discard changes');
   await pressButton('Withdraw');
   await pressButton('Withdraw offer');
-  await screen.findByText('Offer withdrawn');
+  await screen.findByText('You withdrew this offer');
 
   await sendOffer();
 

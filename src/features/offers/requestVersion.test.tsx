@@ -3,8 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { RequestUpdate, SentOffer } from '@/api';
 import { pressButton } from '@/testing/interactions';
-import { getTomorrow } from '@/testing/TestApi';
 import { renderApp, testApi } from '@/testing/renderApp';
+import { getTomorrow } from '@/testing/TestApi';
 import { addDays } from '@/utils/time';
 
 const DESCRIPTION = 'Balayage for four.';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
 import { LIMITS, type OwnProfile } from '@/api';
-import { Notice } from '@/components';
+import { Hint } from '@/components';
 import { CAPITALS, LocationPicker } from '@/features/places/LocationPicker';
 import { createLocationSchema } from '@/features/places/locationValidation';
 import { fromSavedLocation } from '@/features/places/pickedLocation';
@@ -62,9 +62,7 @@ function AreaForm({ profile }: { profile: OwnProfile }): ReactElement {
         onChange={radius.field.onChange}
       />
       {pin && <AreaDemandSummary lat={pin.lat} lng={pin.lng} radiusKm={radius.field.value} />}
-      {profile.isVerified && (
-        <Notice tone="info" icon="information-outline" message={t('area.changeLimit')} />
-      )}
+      {profile.isVerified && <Hint icon="information-outline" message={t('area.changeLimit')} />}
     </ProfileSectionForm>
   );
 }

@@ -3,13 +3,41 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { api, useWrite, type Document, type DocumentKind } from '@/api';
-import { Button, Card, ConfirmDialog, Icon, Notice, OverflowMenu, Text } from '@/components';
+import { Button, Card, ConfirmDialog, FieldError, Icon, OverflowMenu, Text } from '@/components';
 import { DocumentTile } from '@/features/uploads/DocumentTile';
 import { PhotoSourceSheet } from '@/features/uploads/PhotoSourceSheet';
 
 import { useDocumentUpload } from './useDocumentUpload';
 
 const KIND_ICONS = { id: 'card-account-details-outline', licence: 'certificate-outline' } as const;
+
+type SourceButtonsProps = { title: string; onPickFile: () => void; onPickPhoto: () => void };
+
+function SourceButtons({ title, onPickFile, onPickPhoto }: SourceButtonsProps): ReactElement {
+  const { t } = useTranslation('profileEditor');
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        variant="secondary"
+        size="small"
+        icon="file-outline"
+        label={t('documents.chooseFile')}
+        accessibilityLabel={`${t('documents.chooseFile')}: ${title}`}
+        onPress={onPickFile}
+        className="grow"
+      />
+      <Button
+        variant="secondary"
+        size="small"
+        icon="camera-outline"
+        label={t('documents.usePhoto')}
+        accessibilityLabel={`${t('documents.usePhoto')}: ${title}`}
+        onPress={onPickPhoto}
+        className="grow"
+      />
+    </View>
+  );
+}
 
 type DocumentCardProps = { kind: DocumentKind; document?: Document };
 
@@ -26,36 +54,8 @@ export function DocumentCard({ kind, document }: DocumentCardProps): ReactElemen
   });
   const title = t(`documents.kinds.${kind}`);
 
-  const sourceButtons = (
-    <View className="flex-row flex-wrap gap-2">
-      <Button
-        variant="secondary"
-        size="small"
-        icon="file-outline"
-        label={t('documents.chooseFile')}
-        accessibilityLabel={`${t('documents.chooseFile')}: ${title}`}
-        onPress={pickFile}
-        className="grow"
-      />
-      <Button
-        variant="secondary"
-        size="small"
-        icon="camera-outline"
-        label={t('documents.usePhoto')}
-        accessibilityLabel={`${t('documents.usePhoto')}: ${title}`}
-        onPress={() => setOverlay('photo')}
-        className="grow"
-      />
-    </View>
-  );
-  const content = document ? (
-    <DocumentTile document={document} label={t('documents.added')} />
-  ) : (
-    sourceButtons
-  );
-
   return (
-    <Card accent={document ? 'success' : 'neutral'} testID={`document-${kind}`}>
+    <Card accent={document ? 'success' : undefined} testID={`document-${kind}`}>
       <View className="min-h-11 flex-row items-center gap-3">
         <Icon name={KIND_ICONS[kind]} size={26} />
         <View className="flex-1">
@@ -85,20 +85,17 @@ export function DocumentCard({ kind, document }: DocumentCardProps): ReactElemen
           />
         )}
       </View>
-      {failure && (
-        <Notice tone="error" icon="alert-circle-outline" message={failure.message}>
-          {failure.retry && (
-            <Button
-              variant="secondary"
-              size="small"
-              icon="refresh"
-              label={t('common:retry')}
-              onPress={failure.retry}
-            />
-          )}
-        </Notice>
+      <FieldError message={failure?.message} />
+      {failure?.retry && (
+        <Button
+          variant="tonal"
+          size="small"
+          icon="refresh"
+          label={t('common:retry')}
+          onPress={failure.retry}
+        />
       )}
-      {isUploading ? (
+      {isUploading && (
         <Button
           isLoading
           variant="secondary"
@@ -106,8 +103,16 @@ export function DocumentCard({ kind, document }: DocumentCardProps): ReactElemen
           label={t('uploading')}
           onPress={pickFile}
         />
-      ) : (
-        content
+      )}
+      {!isUploading && document && (
+        <DocumentTile document={document} label={t('documents.added')} />
+      )}
+      {!isUploading && !document && (
+        <SourceButtons
+          title={title}
+          onPickFile={pickFile}
+          onPickPhoto={() => setOverlay('photo')}
+        />
       )}
       {overlay === 'photo' && (
         <PhotoSourceSheet maxCount={1} onPhoto={uploadDocument} onClose={() => setOverlay(null)} />

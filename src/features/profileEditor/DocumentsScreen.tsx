@@ -6,6 +6,7 @@ import {
   Button,
   Card,
   EmptyState,
+  Hint,
   Notice,
   ScreenFooter,
   ScreenScrollView,
@@ -16,16 +17,11 @@ import { goBack } from '@/utils/navigation';
 
 import { DocumentCard } from './DocumentCard';
 import { advanceChecklist } from './navigation';
-import { findNextSection } from './sections';
 import { ProfileSectionScreen } from './ProfileSectionScreen';
+import { findNextSection } from './sections';
 import { SubmitButton } from './SubmitButton';
 
 const DOCUMENT_KINDS: DocumentKind[] = ['id', 'licence'];
-
-function PrivacyNotice(): ReactElement {
-  const { t } = useTranslation('profileEditor');
-  return <Notice tone="neutral" icon="lock-outline" message={t('documents.privacy')} />;
-}
 
 function EditableDocuments({ profile }: { profile: OwnProfile }): ReactElement {
   const { t } = useTranslation(['profileEditor', 'common']);
@@ -51,10 +47,11 @@ function EditableDocuments({ profile }: { profile: OwnProfile }): ReactElement {
             document={profile.documents.find((document) => document.kind === kind)}
           />
         ))}
-        <PrivacyNotice />
-        <Text variant="caption" color="textSecondary">
-          {t('documents.nameCheck', { name: profile.displayName })}
-        </Text>
+        <Hint icon="lock-outline" message={t('documents.privacy')} />
+        <Hint
+          icon="account-outline"
+          message={t('documents.nameCheck', { name: profile.displayName })}
+        />
       </ScreenScrollView>
       <ScreenFooter>
         {nextSection ? (
@@ -99,7 +96,7 @@ function SubmittedDocuments({ profile }: { profile: OwnProfile }): ReactElement 
           />
         ))}
       </Card>
-      <PrivacyNotice />
+      <Hint icon="lock-outline" message={t('documents.privacy')} />
     </ScreenScrollView>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import type { PortfolioImage } from '@/api';
-import { IconButton, RemoteImage, Text } from '@/components';
+import { Icon, IconButton, RemoteImage, Text } from '@/components';
 import { useColors } from '@/theme';
 
 import type { PortfolioUpload } from './usePortfolioUploads';
@@ -21,10 +21,8 @@ export function ImageTile({ item, label, onPress }: ImageTileProps): ReactElemen
     >
       <RemoteImage file={item.image} style={{ flex: 1 }} />
       {item.caption && (
-        <View className="absolute inset-x-0 bottom-0 bg-scrim/70 px-2 py-1">
-          <Text variant="caption" color="onScrim" numberOfLines={1}>
-            {item.caption}
-          </Text>
+        <View className="absolute bottom-1.5 left-1.5 rounded-full bg-scrim/60 p-1">
+          <Icon name="text" size={14} color="onScrim" />
         </View>
       )}
     </Pressable>

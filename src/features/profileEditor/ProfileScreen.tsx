@@ -1,25 +1,27 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { api, type OwnProfile } from '@/api';
 import {
   Header,
-  HeroSkeleton,
   ListGroup,
   ListRow,
   QueryContent,
   Screen,
   ScreenScrollView,
   SectionHeader,
+  Skeleton,
+  SkeletonBlock,
 } from '@/components';
 
 import { CallQuestion } from './CallQuestion';
 import { NextSectionButton } from './NextSectionButton';
-import { ProfileSectionList } from './ProfileSectionList';
-import { listMissingSections, OPTIONAL_SECTIONS, REQUIRED_SECTIONS } from './sections';
 import { PhoneSharingRow } from './PhoneSharingRow';
 import { ProfileHeaderCard } from './ProfileHeaderCard';
+import { ProfileSectionList } from './ProfileSectionList';
+import { listMissingSections, OPTIONAL_SECTIONS, REQUIRED_SECTIONS } from './sections';
 import { SubmitButton } from './SubmitButton';
 import { VerificationCard } from './VerificationCard';
 
@@ -46,7 +48,7 @@ function Checklist({ profile }: { profile: OwnProfile }): ReactElement {
 }
 
 function Editor({ profile }: { profile: OwnProfile }): ReactElement {
-  const { t } = useTranslation(['profileEditor', 'results', 'calendarFeed']);
+  const { t } = useTranslation(['profileEditor', 'results', 'schedule', 'calendarFeed']);
   return (
     <>
       <ListGroup>
@@ -55,6 +57,12 @@ function Editor({ profile }: { profile: OwnProfile }): ReactElement {
           label={t('results:title')}
           description={t('results:summary')}
           onPress={() => router.push('/results')}
+        />
+        <ListRow
+          icon="clock-outline"
+          label={t('schedule:hours.title')}
+          description={t('schedule:hours.summary')}
+          onPress={() => router.push('/working-hours')}
         />
         <ListRow
           icon="calendar-sync-outline"
@@ -75,12 +83,28 @@ function Editor({ profile }: { profile: OwnProfile }): ReactElement {
   );
 }
 
+function ProfileSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <SkeletonBlock className="h-36" />
+      <ListGroup>
+        {Array.from({ length: 5 }, (_, index) => (
+          <View key={index} className="flex-row items-center gap-3 py-3">
+            <SkeletonBlock className="h-8 w-8" />
+            <SkeletonBlock className="h-4 w-1/2" />
+          </View>
+        ))}
+      </ListGroup>
+    </Skeleton>
+  );
+}
+
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation('profileEditor');
   const query = api.useGetOwnProfileQuery();
   return (
     <Screen header={<Header title={t('title')} />} updatedAt={query.fulfilledTimeStamp}>
-      <QueryContent query={query} skeleton={<HeroSkeleton />}>
+      <QueryContent query={query} skeleton={<ProfileSkeleton />}>
         {(profile) => (
           <ScreenScrollView onRefresh={query.refetch}>
             <ProfileHeaderCard profile={profile} />

@@ -1,22 +1,17 @@
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { OwnProfile, ServiceType } from '@/api';
-import {
-  FieldError,
-  Grid,
-  OptionTile,
-  SERVICE_ICONS,
-  SERVICE_TYPES,
-  useHasLargeText,
-} from '@/components';
+import { FieldError, SERVICE_TYPES } from '@/components';
 
 import { ProfileSectionForm } from './ProfileSectionForm';
 import { ProfileSectionScreen } from './ProfileSectionScreen';
+import { ServiceOption } from './ServiceOption';
 
 function ServicesForm({ profile }: { profile: OwnProfile }): ReactElement {
-  const { t } = useTranslation(['profileEditor', 'common']);
+  const { t } = useTranslation('profileEditor');
   const form = useForm({ defaultValues: { services: profile.services } });
   const { field, fieldState } = useController({
     control: form.control,
@@ -24,15 +19,13 @@ function ServicesForm({ profile }: { profile: OwnProfile }): ReactElement {
     rules: { required: t('services.required') },
   });
 
-  function toggleService(toggledService: ServiceType): void {
-    field.onChange(
-      SERVICE_TYPES.filter((service) =>
-        service === toggledService ? !field.value.includes(service) : field.value.includes(service),
-      ),
-    );
+  function toggleService(service: ServiceType): void {
+    const services = new Set(field.value);
+    if (services.has(service)) services.delete(service);
+    else services.add(service);
+    field.onChange(SERVICE_TYPES.filter((type) => services.has(type)));
   }
 
-  const hasLargeText = useHasLargeText();
   return (
     <ProfileSectionForm
       section="services"
@@ -40,19 +33,16 @@ function ServicesForm({ profile }: { profile: OwnProfile }): ReactElement {
       form={form}
       buildUpdate={(values) => values}
     >
-      <Grid columnCount={hasLargeText ? 1 : 2} gap={10}>
+      <View className="gap-2">
         {SERVICE_TYPES.map((service) => (
-          <OptionTile
+          <ServiceOption
             key={service}
-            role="checkbox"
-            icon={field.value.includes(service) ? 'check-circle' : SERVICE_ICONS[service]}
-            label={t(`common:services.${service}`)}
-            description={t(`services.examples.${service}`)}
+            service={service}
             isSelected={field.value.includes(service)}
             onPress={() => toggleService(service)}
           />
         ))}
-      </Grid>
+      </View>
       <FieldError message={fieldState.error?.message} />
     </ProfileSectionForm>
   );

@@ -57,6 +57,7 @@ export function SpokenLanguagesField({ value, onChange }: SpokenLanguagesFieldPr
           <Button
             variant="text"
             size="small"
+            icon="plus"
             label={t('about.moreLanguages')}
             onPress={() => setIsExpanded(true)}
           />

@@ -14,7 +14,6 @@ export function SubmitButton({ profile, onSubmitted, className }: SubmitButtonPr
   const submission = useWrite({
     id: 'verification',
     label: t('verification.submit'),
-    successMessage: t('verification.submitted'),
     send: (_input: void, idempotencyKey) =>
       submitVerification({ 'Idempotency-Key': idempotencyKey }).unwrap(),
     onSuccess: () => {

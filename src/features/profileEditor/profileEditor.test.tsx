@@ -90,7 +90,7 @@ describe('a field error appears for', () => {
     expect(await screen.findByText('Choose a spot in your own country.')).toBeVisible();
   });
 
-  test('a salon without an address', async () => {
+  test('premises without an address', async () => {
     await openAsNewProfessional('/profile/premises');
     await movePin(CITY_CENTERS.GR);
 
@@ -130,7 +130,7 @@ describe('a verified professional', () => {
     await waitFor(async () => expect((await getProfile(actor)).sharesPhone).toBe(true));
   });
 
-  test('saves a salon', async () => {
+  test('saves premises', async () => {
     await renderApp({ path: '/profile', actor: await testApi.createProfessional() });
     await pressButton(/^Your salon/);
     await movePin(CITY_CENTERS.GR);
@@ -141,7 +141,7 @@ describe('a verified professional', () => {
     expect(await screen.findByText('Ermou 25')).toBeVisible();
   });
 
-  test('removes the salon', async () => {
+  test('removes the premises', async () => {
     const actor = await testApi.createProfessional({ profile: PREMISES });
     await renderApp({ path: '/profile', actor });
     await pressButton(/^Your salon/);
@@ -152,7 +152,7 @@ describe('a verified professional', () => {
     expect(await screen.findByText('Add it if clients can come to you')).toBeVisible();
   });
 
-  test('cannot remove the salon while a pending offer uses it', async () => {
+  test('cannot remove the premises while a pending offer uses them', async () => {
     const actor = await testApi.createProfessional({ profile: PREMISES });
     const request = await testApi.createRequest(await testApi.createClient());
     await testApi.createOffer(actor, request, { placeType: 'premises' });

@@ -57,7 +57,6 @@ export function usePortfolioUploads(): PortfolioUploads {
       startWrite({
         id: ID_PREFIX + uri,
         label: t('portfolio.add'),
-        successMessage: t('portfolio.uploaded'),
         pathname,
         queueName: QUEUE_NAME,
         send,

@@ -7,7 +7,7 @@ import { Icon, Text } from '@/components';
 import { useFormatters } from '@/i18n';
 import { useDebouncedValue } from '@/utils/useDebouncedValue';
 
-const QUERY_DELAY_MS = 400;
+const QUERY_DEBOUNCE_MS = 400;
 
 type AreaDemandSummaryProps = { lat: number; lng: number; radiusKm: number };
 
@@ -16,9 +16,9 @@ export function AreaDemandSummary({ lat, lng, radiusKm }: AreaDemandSummaryProps
   const { t } = useTranslation('results');
   const { formatNumber } = useFormatters();
   const { data, isError } = api.useEstimateAreaDemandQuery({
-    lat: useDebouncedValue(lat, QUERY_DELAY_MS),
-    lng: useDebouncedValue(lng, QUERY_DELAY_MS),
-    radiusKm: useDebouncedValue(radiusKm, QUERY_DELAY_MS),
+    lat: useDebouncedValue(lat, QUERY_DEBOUNCE_MS),
+    lng: useDebouncedValue(lng, QUERY_DEBOUNCE_MS),
+    radiusKm: useDebouncedValue(radiusKm, QUERY_DEBOUNCE_MS),
   });
   return (
     <View className="flex-row items-center gap-3">

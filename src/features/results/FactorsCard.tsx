@@ -16,13 +16,12 @@ function TipRow({ factors }: { factors: FactorCount[] }): ReactElement | null {
     .map((row) => row.factor)
     .find((name) => name !== 'price' && name !== 'time');
   if (!factor) return null;
-  const { icon, path } = (
-    {
-      portfolio: { icon: 'image-plus-outline', path: '/profile/portfolio' },
-      reviews: { icon: 'star-outline', path: `/professionals/${id}/reviews` },
-      place: { icon: 'map-marker-radius-outline', path: '/profile/area' },
-    } as const
-  )[factor];
+  const tips = {
+    portfolio: { icon: 'image-plus-outline', path: '/profile/portfolio' },
+    reviews: { icon: 'star-outline', path: `/professionals/${id}/reviews` },
+    place: { icon: 'map-marker-radius-outline', path: '/profile/area' },
+  } as const;
+  const { icon, path } = tips[factor];
   return (
     <View className="-mb-3">
       <Divider />

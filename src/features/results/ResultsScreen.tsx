@@ -49,26 +49,28 @@ function ResultsSkeleton(): ReactElement {
 
 function Results({ statistics }: { statistics: Statistics }): ReactElement {
   const { t } = useTranslation('results');
-  if (statistics.decidedOfferCount === 0) {
+  const { wonOfferCount, decidedOfferCount, lostOfferFactors } = statistics;
+  if (wonOfferCount === 0) {
     return (
-      <EmptyState
-        illustration="tag"
-        title={t('empty.title')}
-        message={t('empty.message')}
-        action={{
-          label: t('empty.action'),
-          onPress: () => router.dismissTo(HOME_PATHS.professional),
-        }}
-      />
+      <>
+        <EmptyState
+          illustration="tag"
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={{
+            label: t('empty.action'),
+            onPress: () => router.dismissTo(HOME_PATHS.professional),
+          }}
+        />
+        {lostOfferFactors.length > 0 && <FactorsCard factors={lostOfferFactors} />}
+      </>
     );
   }
   return (
     <>
       <EarningsCard statistics={statistics} />
       <FiguresCard statistics={statistics} />
-      {statistics.decidedOfferCount > statistics.wonOfferCount && (
-        <FactorsCard factors={statistics.lostOfferFactors} />
-      )}
+      {decidedOfferCount > wonOfferCount && <FactorsCard factors={lostOfferFactors} />}
     </>
   );
 }

@@ -56,6 +56,14 @@ test.each(['18 of 41', '€34'])('the figures show "%s"', (text) => {
   expect(screen.getByText(text)).toBeVisible();
 });
 
+test('the share of booked offers is omitted below five decided offers', () => {
+  const statistics = { ...buildStatistics(), wonOfferCount: 1, decidedOfferCount: 4 };
+
+  renderComponent(<FiguresCard statistics={statistics} />);
+
+  expect(screen.queryByText('1 of 4')).toBeNull();
+});
+
 test('without published answers, the factors say when they appear', () => {
   renderComponent(<FactorsCard factors={[]} />, 'professional');
 

@@ -18,7 +18,7 @@ async function pressFactor(name: string) {
   fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
-test('a professional without decided offers has no results yet', async () => {
+test('a professional without a booking has no results yet', async () => {
   await renderApp({ actor: await testApi.createProfessional(), path: '/profile' });
 
   await pressButton(/^Your results/);
@@ -26,7 +26,7 @@ test('a professional without decided offers has no results yet', async () => {
   expect(await screen.findByText('No results yet')).toBeVisible();
 });
 
-test('open results follow a new booking', async () => {
+test('the open screen is refetched after a new booking', async () => {
   const professional = await testApi.createProfessional();
   await renderApp({ actor: professional, path: '/results' });
   await screen.findByText('No results yet');
@@ -36,7 +36,7 @@ test('open results follow a new booking', async () => {
   expect(await screen.findByText(/€40 still booked/)).toBeVisible();
 });
 
-test('one tap says what decided a booking', async () => {
+test('one press saves the deciding factor', async () => {
   const getQuestion = await openBookingAmongTwoOffers();
 
   await pressFactor('Time');

@@ -65,7 +65,6 @@ export function BusyPeriodForm({
 
   const deletion = useWrite({
     label: t('busyPeriod.delete'),
-    successMessage: t('busyPeriod.deleted'),
     send: async (id: string) => {
       const { error } = await deleteBusyPeriod({ busyPeriodId: id });
       // After a lost response, the retry finds the period already deleted.

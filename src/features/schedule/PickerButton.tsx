@@ -32,6 +32,7 @@ export function PickerButton({ mode, title, value, onChange }: PickerButtonProps
         label={label}
         accessibilityLabel={`${title}: ${label}`}
         onPress={() => setIsOpen(true)}
+        className={mode === 'time' ? 'min-w-[76px]' : 'min-w-[120px]'}
       />
       {isOpen && (
         <DateTimePicker

@@ -89,7 +89,7 @@ export function WeekStrip({ today, selectedDate, days, onSelect }: WeekStripProp
   }
 
   return (
-    <View className="px-4 pb-1">
+    <View className="border-b border-outline px-4 pb-2">
       <CompactText>
         <View className="-mx-2 flex-row items-center">
           <View className="flex-1 items-start">

@@ -16,7 +16,14 @@ import {
 import { goBack } from '@/utils/navigation';
 
 import { WeekdayHours } from './WeekdayHours';
-import { DEFAULT_PERIODS, findOverlap, listRanges, replaceRanges, WEEKDAYS } from './weeklyPeriods';
+import {
+  DEFAULT_PERIODS,
+  findOverlap,
+  haveEqualRanges,
+  listRanges,
+  replaceRanges,
+  WEEKDAYS,
+} from './weeklyPeriods';
 
 const WEEKDAY_KEYS = [
   'monday',
@@ -67,7 +74,7 @@ export function WorkingHoursForm({ hours }: { hours: WorkingHours }): ReactEleme
     const name = t(`hours.weekdays.${key}`);
     const ranges = listRanges(periods, weekday);
     const overlap = findOverlap(periods, weekday);
-    const isCopySource = weekday === openWeekdays[0] && openWeekdays.length > 1;
+    const isCopySource = weekday === openWeekdays[0] && !haveEqualRanges(periods, openWeekdays);
     const copyRanges = (): void => field.onChange(replaceRanges(periods, openWeekdays, ranges));
     return (
       <WeekdayHours

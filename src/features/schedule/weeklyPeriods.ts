@@ -40,6 +40,10 @@ export function replaceRanges(
   );
 }
 
+export function haveEqualRanges(periods: WeeklyPeriod[], weekdays: number[]): boolean {
+  return new Set(weekdays.map((weekday) => JSON.stringify(listRanges(periods, weekday)))).size <= 1;
+}
+
 export function endsNextDay({ timeFrom, timeTo }: TimeRange): boolean {
   return timeTo <= timeFrom;
 }

@@ -124,7 +124,7 @@ const KEYED_WRITES: (WriteCase & { successMessage: string })[] = [
   {
     route: 'POST /v1/offers/*/withdraw',
     button: 'Withdraw offer',
-    successMessage: 'Offer withdrawn',
+    successMessage: 'You withdrew this offer',
     async arrange() {
       const { professional, request } = await createRequest();
       await testApi.createOffer(professional, request);
@@ -170,7 +170,7 @@ const KEYED_WRITES: (WriteCase & { successMessage: string })[] = [
   {
     route: 'POST /v1/me/verification',
     button: 'Submit for verification',
-    successMessage: 'Submitted. We’ll let you know.',
+    successMessage: 'Your account is awaiting verification',
     async arrange() {
       const actor = await testApi.createProfessional({ verification: 'pending' });
       await sendDecision(`verifications/${actor.user.id}/reject`);

@@ -14,7 +14,6 @@ export function AddPhotoTile({ onPress }: { onPress: () => void }): ReactElement
       className="flex-1 items-center justify-center gap-1 rounded-xl border border-dashed border-text-secondary p-1 active:opacity-60"
     >
       <Icon name="camera-plus-outline" size={26} color="textSecondary" />
-
       <Text
         variant="caption"
         color="textSecondary"

@@ -18,13 +18,19 @@ async function choosePhotos(uris: string[], onPhoto: (uri: string) => unknown) {
   await act(async () => void fireEvent.press(screen.getByText('Choose from library')));
 }
 
-test('photos beyond maxCount are left out with a message', async () => {
+test('photos beyond maxCount are not delivered', async () => {
   const onPhoto = jest.fn();
 
   await choosePhotos(['first', 'second', 'third'], onPhoto);
 
-  expect(await screen.findByText(/room for only 2 more photos/)).toBeOnTheScreen();
+  await screen.findByText(/room for only/);
   expect(onPhoto.mock.calls).toEqual([['first'], ['second']]);
+});
+
+test('a selection beyond maxCount shows how many photos were kept', async () => {
+  await choosePhotos(['first', 'second', 'third'], jest.fn());
+
+  expect(await screen.findByText(/room for only 2 more photos/)).toBeOnTheScreen();
 });
 
 test('the position of the photo being prepared is shown', async () => {

@@ -1,32 +1,31 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api, useWrite } from '@/api';
-import { Button, ConfirmDialog } from '@/components';
+import { ActionRow, ConfirmDialog } from '@/components';
 
 import { getOfferWriteId } from './offerWriteId';
 
-export function WithdrawButton({ offerId }: { offerId: string }): ReactElement {
+type WithdrawRowProps = { offerId: string; requestId: string };
+
+export function WithdrawRow({ offerId, requestId }: WithdrawRowProps): ReactElement {
   const { t } = useTranslation('offers');
-  const { requestId } = useLocalSearchParams<{ requestId: string }>();
   const [isConfirming, setIsConfirming] = useState(false);
   const [withdrawOffer] = api.useWithdrawOfferMutation();
   const withdrawal = useWrite({
     id: getOfferWriteId(requestId),
     label: t('withdraw.confirm'),
-    successMessage: t('withdraw.done'),
     send: (_input: void, idempotencyKey) =>
       withdrawOffer({ offerId, 'Idempotency-Key': idempotencyKey }).unwrap(),
     onSuccess: () => setIsConfirming(false),
   });
   return (
     <>
-      <Button
-        variant="tonal"
+      <ActionRow
+        isDestructive
+        icon="undo-variant"
         label={t('withdraw.action')}
         onPress={() => setIsConfirming(true)}
-        className="shrink"
       />
       {isConfirming && (
         <ConfirmDialog

@@ -47,22 +47,13 @@ test('a typed price and duration are sent as cents and minutes', async () => {
   ]);
 });
 
-test('a malformed price gets a field error', async () => {
+test('a malformed price stays in its input beside the field error', async () => {
   await openForm(await testApi.createProfessional());
   fireEvent.changeText(screen.getByLabelText('Price in euros'), '25-30');
 
   sendOffer();
 
-  expect(await screen.findByText('Enter one amount, like 45 or 45.50.')).toBeVisible();
-});
-
-test('a malformed price stays in its input', async () => {
-  await openForm(await testApi.createProfessional());
-  fireEvent.changeText(screen.getByLabelText('Price in euros'), '25-30');
-
-  sendOffer();
-
-  await screen.findByText(/^Enter one amount/);
+  await screen.findByText('Enter one amount, like 45 or 45.50.');
   expect(screen.getByLabelText('Price in euros')).toHaveDisplayValue('25-30');
 });
 
@@ -109,7 +100,7 @@ test('a picked start that overlaps an appointment gets a field error', async () 
   ).toBeVisible();
 });
 
-test('a repeat offer takes two taps from Nearby', async () => {
+test('a repeat offer takes two presses from Nearby', async () => {
   const professional = await testApi.createProfessional();
   const lastTerms = { priceCents: 2200, durationMin: 30 };
   await testApi.createOffer(professional, await createRequest(), lastTerms);
@@ -142,7 +133,7 @@ test('an edited offer shows its new terms', async () => {
   expect(screen.getByText('€45.50')).toBeVisible();
 });
 
-test('sending offline is blocked with a toast, and the form keeps its values', async () => {
+test('the form keeps its values when sending is blocked offline', async () => {
   await openForm(await testApi.createProfessional());
   await enterText('Price in euros', '30');
   goOffline();
@@ -151,4 +142,17 @@ test('sending offline is blocked with a toast, and the form keeps its values', a
 
   await screen.findByText('You’re offline. Connect to send or change an offer.');
   expect(screen.getByLabelText('Price in euros')).toHaveDisplayValue('30');
+});
+
+test('My offers groups the offers by status', async () => {
+  const professional = await testApi.createProfessional();
+  const offer = await testApi.createOffer(professional, await createRequest());
+  await testApi.send(professional, 'POST', `/v1/offers/${offer.id}/withdraw`);
+  await testApi.createOffer(professional, await createRequest());
+  await testApi.createOffer(professional, await createRequest());
+
+  await renderApp({ path: '/professional/offers', actor: professional });
+
+  const headings = await screen.findAllByRole('heading', { name: /Pending|Withdrawn/ });
+  expect(headings.map(({ props }) => props.children)).toEqual(['Pending', 'Withdrawn']);
 });
