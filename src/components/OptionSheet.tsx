@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import type { IconName } from './Icon';
-import { ListRow } from './ListRow';
+import { RadioGroup, type RadioOption } from './RadioGroup';
 import { Sheet } from './Sheet';
 
 type OptionSheetProps<Value> = {
   title: string;
-  options: { value: Value; label: string; icon?: IconName }[];
+  options: RadioOption<Value>[];
   value: Value;
   onChange: (value: Value) => void;
   onClose: () => void;
@@ -23,20 +21,15 @@ export function OptionSheet<Value>({
 }: OptionSheetProps<Value>): ReactElement {
   return (
     <Sheet title={title} onClose={onClose}>
-      <View role="radiogroup" aria-label={title}>
-        {options.map((option) => (
-          <ListRow
-            key={option.label}
-            icon={option.icon}
-            label={option.label}
-            isSelected={option.value === value}
-            onPress={() => {
-              onChange(option.value);
-              onClose();
-            }}
-          />
-        ))}
-      </View>
+      <RadioGroup
+        accessibilityLabel={title}
+        options={options}
+        value={value}
+        onSelect={(selectedValue) => {
+          onChange(selectedValue);
+          onClose();
+        }}
+      />
     </Sheet>
   );
 }

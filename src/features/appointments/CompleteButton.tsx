@@ -10,7 +10,6 @@ export function CompleteButton({ appointmentId }: { appointmentId: string }): Re
   const completion = useWrite({
     id: `completion:${appointmentId}`,
     label: t('complete'),
-    successMessage: t('completed'),
     send: (_input: void, idempotencyKey) =>
       completeAppointment({ appointmentId, 'Idempotency-Key': idempotencyKey }).unwrap(),
   });

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api, LIVE_LIST_OPTIONS, usePagedItems } from '@/api';
-import { EmptyState, ProfileButton, Screen, TabHeader } from '@/components';
-import { RowList } from '@/components/RowList';
+import { EmptyState, ProfileButton, RowList, Screen, TabHeader } from '@/components';
 import { usePartyRole } from '@/features/appointments/usePartyRole';
 import { InboxButton } from '@/features/notifications/InboxButton';
 import { HOME_PATHS } from '@/utils/navigation';

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api, usePagedItems } from '@/api';
-import { EmptyState, Header, Screen } from '@/components';
-import { RowList } from '@/components/RowList';
+import { EmptyState, Header, RowList, Screen } from '@/components';
 import { goBack } from '@/utils/navigation';
 
 import { InboxRow } from './InboxRow';

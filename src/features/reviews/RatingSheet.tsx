@@ -72,7 +72,6 @@ function RatingForm({
   const posting = useFormWrite(form, {
     id: `review:${appointment.id}`,
     label: t('rating.submit'),
-    successMessage: t('rating.posted'),
     send: async (reviewInput, idempotencyKey) => {
       await createReview({
         appointmentId: appointment.id,

@@ -23,7 +23,6 @@ export function ReplySheet({ review, onClose }: ReplySheetProps): ReactElement {
   const posting = useFormWrite(form, {
     id: `reply:${review.id}`,
     label: t('reply.submit'),
-    successMessage: t('reply.posted'),
     send: (replyInput, idempotencyKey) =>
       createReply({ reviewId: review.id, replyInput, 'Idempotency-Key': idempotencyKey }).unwrap(),
     onSuccess: onClose,

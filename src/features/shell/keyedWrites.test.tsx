@@ -84,7 +84,7 @@ const KEYED_WRITES: (WriteCase & { successMessage: string })[] = [
   {
     route: 'POST /v1/appointments/*/review',
     button: 'Post review',
-    successMessage: 'Thanks for your review',
+    successMessage: 'Your review',
     async arrange() {
       const { client, path } = await createBooking('completed');
       await openScreen(client, path, /^Rate/);
@@ -94,7 +94,7 @@ const KEYED_WRITES: (WriteCase & { successMessage: string })[] = [
   {
     route: 'POST /v1/reviews/*/reply',
     button: 'Post reply',
-    successMessage: 'Your reply is posted',
+    successMessage: 'Thank you.',
     async arrange() {
       const { client, professional, path } = await createBooking('completed');
       await testApi.send(client, 'POST', `/v1${path}/review`, { stars: 5 });
@@ -161,7 +161,7 @@ const KEYED_WRITES: (WriteCase & { successMessage: string })[] = [
   {
     route: 'POST /v1/appointments/*/complete',
     button: 'Mark completed',
-    successMessage: 'Marked as completed',
+    successMessage: 'Completed',
     async arrange() {
       const { professional, path } = await createBooking('ended');
       await openScreen(professional, path);

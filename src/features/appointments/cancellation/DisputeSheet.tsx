@@ -19,7 +19,6 @@ export function DisputeSheet({ appointmentId, onClose }: DisputeSheetProps): Rea
   const submission = useFormWrite(form, {
     id: `dispute:${appointmentId}`,
     label: t('sheet.submit'),
-    successMessage: t('sheet.done'),
     send: (disputeInput, idempotencyKey) =>
       createDispute({ appointmentId, disputeInput, 'Idempotency-Key': idempotencyKey }).unwrap(),
     onSuccess: onClose,

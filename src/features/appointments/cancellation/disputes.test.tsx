@@ -68,7 +68,7 @@ test('the reported party disputes once, despite a double press with a lost respo
 
   await pressTwice('Send dispute');
 
-  expect(await screen.findByText('Sent to a moderator')).toBeVisible();
+  expect(await screen.findByText('You disputed this')).toBeVisible();
 });
 
 test('a typed rating is still there once a moderator finds that it took place', async () => {

@@ -40,7 +40,8 @@ function AnswerButton({ proposalId, action }: AnswerButtonProps): ReactElement {
   const answer = useWrite({
     id: `proposal:${proposalId}:${action}`,
     label,
-    successMessage: t(`answers.${action}.done`),
+    // An accepted start appears in the hero card, while the other answers only remove this card.
+    successMessage: action === 'accept' ? undefined : t(`answers.${action}.done`),
     send: async (_input: void, idempotencyKey) => {
       await sendAnswer({ proposalId, 'Idempotency-Key': idempotencyKey }).unwrap();
     },

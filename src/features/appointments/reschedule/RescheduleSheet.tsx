@@ -74,7 +74,6 @@ export function RescheduleSheet({
   const proposal = useFormWrite(form, {
     id: `reschedule:${appointmentId}`,
     label: t('sheet.title'),
-    successMessage: t('sheet.done'),
     send: (proposalInput, idempotencyKey) =>
       proposeReschedule({
         appointmentId,
