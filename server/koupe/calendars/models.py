@@ -6,7 +6,7 @@ from koupe.db.base import Base, PrimaryKey, UserId
 
 
 class CalendarFeed(Base):
-    """A professional's iCalendar address. Its token is derived from `id`, and is never stored."""
+    """A professional's iCalendar feed. Its token is derived from `id`, and is never stored."""
 
     __tablename__ = "calendar_feeds"
 

@@ -27,7 +27,7 @@ def get_feed_link(transaction: Transaction, user: User) -> CalendarFeedLink:
 
 
 def create_feed(transaction: Transaction, user: User) -> CalendarFeedLink:
-    """An existing feed keeps its address."""
+    """An existing feed keeps its URL."""
     if get_feed_link(transaction, user).url is None:
         transaction.insert(CalendarFeed(professional_id=user.id, created_at=transaction.now))
     return get_feed_link(transaction, user)

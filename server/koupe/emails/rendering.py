@@ -11,13 +11,9 @@ from koupe.db.transaction import Transaction
 from koupe.enums import Language
 from koupe.mailer import CalendarInvitation, Email
 from koupe.notifications.details import NotificationDetails
+from koupe.notifications.formats import format_date, format_price
 from koupe.notifications.models import Notification, NotificationKind
-from koupe.notifications.rendering import (
-    format_date,
-    format_price,
-    render_service_name,
-    render_text,
-)
+from koupe.notifications.rendering import render_service_name, render_text
 from koupe.notifications.time_zones import DeviceTimeZones, needs_zone_name
 from koupe.translations import MessageCatalog
 

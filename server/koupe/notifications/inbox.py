@@ -1,12 +1,9 @@
 """Lists a user's notifications, marks them read and deletes them."""
 
-from datetime import datetime, timedelta
-
 from sqlalchemy import ColumnElement, delete, func, select, tuple_, update
 
 from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
-from koupe.clock import to_local_time
 from koupe.db.transaction import Transaction
 from koupe.enums import Country, Language
 from koupe.errors import NotFoundError
@@ -14,6 +11,7 @@ from koupe.notifications.details import NotificationDetails
 from koupe.notifications.models import APPOINTMENT_CHANGE_KINDS, IS_INBOX_ENTRY, Notification
 from koupe.notifications.rendering import render_text
 from koupe.notifications.schemas import InboxItem, MarkReadInput, UnreadCount
+from koupe.notifications.time_zones import list_countries_at_offset
 from koupe.users.models import User
 
 SORT_KEY = (Notification.created_at, Notification.id)
@@ -28,7 +26,7 @@ def list_notifications(
         page,
         sort_key=SORT_KEY,
     )
-    local_countries = _list_countries_at_offset(transaction.now, utc_offset_min)
+    local_countries = list_countries_at_offset(transaction.now, utc_offset_min)
     items = [_build_item(notification, user.language, local_countries) for (notification,) in rows]
     return Page[InboxItem](items=items, next_cursor=next_cursor)
 
@@ -78,13 +76,6 @@ def delete_notifications_from(
 
 def _build_inbox_condition(user: User) -> ColumnElement[bool]:
     return (Notification.user_id == user.id) & IS_INBOX_ENTRY
-
-
-def _list_countries_at_offset(now: datetime, utc_offset_min: int | None) -> list[Country]:
-    if utc_offset_min is None:
-        return []
-    offset = timedelta(minutes=utc_offset_min)
-    return [country for country in Country if to_local_time(now, country).utcoffset() == offset]
 
 
 def _build_item(

@@ -1,4 +1,4 @@
-"""Decides what a user's notification preferences let through. The inbox holds everything."""
+"""The SQL conditions by which preferences filter pushes and emails. The inbox is not filtered."""
 
 from datetime import datetime, time
 

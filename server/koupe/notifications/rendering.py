@@ -1,27 +1,17 @@
 """Renders a notification's text, in the recipient's language and the request's zone."""
 
 from dataclasses import dataclass
-from datetime import date
-from decimal import Decimal
 from functools import lru_cache
-
-from babel import Locale
-from babel.dates import format_skeleton
-from babel.numbers import format_currency
+from typing import Literal
 
 from koupe.clock import to_local_time
 from koupe.enums import DecisionReason, Language, ServiceType
 from koupe.notifications.details import NotificationDetails
+from koupe.notifications.formats import format_date, format_price
 from koupe.notifications.models import NotificationKind
 from koupe.translations import MessageCatalog
 
 MESSAGES = MessageCatalog("koupe.notifications")
-
-LOCALES = {
-    Language.EN: Locale("en", "GB"),
-    Language.EL: Locale("el", "GR"),
-    Language.NL: Locale("nl", "NL"),
-}
 
 
 @dataclass(frozen=True)
@@ -39,7 +29,7 @@ def render_text(
 ) -> NotificationText:
     """Render the text of the inbox and of emails, which adds the item's excerpt and the reason.
 
-    A time names its zone unless the reader's device is known to be in it.
+    With `names_zone`, a time is followed by the name of its zone.
     """
     text = render_push_text(kind, details, language, names_zone=names_zone)
     lines = [text.body]
@@ -70,13 +60,18 @@ def render_push_text(
     names_zone: bool = True,
 ) -> NotificationText:
     """Render the text without typed text, since a lock screen may show it."""
-    key = f"{kind}_{details.variant}" if details.variant else kind
     values = _format_values(details, language, names_zone=names_zone)
-    body = MESSAGES.translate(f"{key}_body", language, **values)
+    title = MESSAGES.translate(_select_key(kind, details.variant, "title"), language, **values)
+    body = MESSAGES.translate(_select_key(kind, details.variant, "body"), language, **values)
     if details.item_type:
         item_label = MESSAGES.translate(f"item_{details.item_type}", language, **values)
         body = f"{body}\n{item_label}"
-    return NotificationText(MESSAGES.translate(f"{key}_title", language, **values), body)
+    return NotificationText(title, body)
+
+
+def _select_key(kind: NotificationKind, variant: str | None, part: Literal["title", "body"]) -> str:
+    variant_key = f"{kind}_{variant}_{part}"
+    return variant_key if variant and variant_key in MESSAGES else f"{kind}_{part}"
 
 
 def _format_values(
@@ -101,20 +96,3 @@ def _format_values(
     if details.stars:
         values["stars"] = details.stars
     return values
-
-
-@lru_cache(maxsize=1024)
-def format_date(day: date, language: Language) -> str:
-    return format_skeleton("MMMEd", day, locale=LOCALES[language])
-
-
-@lru_cache(maxsize=1024)
-def format_price(price_cents: int, language: Language) -> str:
-    """Format an amount in euros; a whole amount has no decimals."""
-    locale = LOCALES[language]
-    pattern = locale.currency_formats["standard"].pattern
-    if price_cents % 100 == 0:
-        pattern = pattern.replace(".00", "")
-    return format_currency(
-        Decimal(price_cents) / 100, "EUR", pattern, locale=locale, currency_digits=False
-    )

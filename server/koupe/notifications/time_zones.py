@@ -1,7 +1,7 @@
-"""Stores each device's time zone, which decides whether a push or an email names a time's zone."""
+"""Decides whether a notification names a time's zone, from the zones of the user's devices."""
 
 from collections.abc import Collection
-from datetime import datetime
+from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo, available_timezones
 
 from sqlalchemy import select, update
@@ -48,3 +48,11 @@ def needs_zone_name(
         name is None or start.astimezone(ZoneInfo(name)).utcoffset() != local_offset
         for name in time_zones
     )
+
+
+def list_countries_at_offset(now: datetime, utc_offset_min: int | None) -> list[Country]:
+    """List the countries whose clocks show the same time as a caller at `utc_offset_min`."""
+    if utc_offset_min is None:
+        return []
+    offset = timedelta(minutes=utc_offset_min)
+    return [country for country in Country if to_local_time(now, country).utcoffset() == offset]

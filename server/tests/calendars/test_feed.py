@@ -52,7 +52,7 @@ def test_feed_has_no_details_of_the_client(api, client, professional, url):
     assert [detail for detail in details if detail in unfolded_text] == []
 
 
-def test_cancelled_appointment_leaves_the_feed(api, client, professional, url):
+def test_feed_omits_a_cancelled_appointment(api, client, professional, url):
     appointment = create_appointment(client, professional)
 
     client.post(f"/appointments/{appointment['id']}/cancel", {})
@@ -60,7 +60,7 @@ def test_cancelled_appointment_leaves_the_feed(api, client, professional, url):
     assert list_events(api, url) == []
 
 
-def test_other_professionals_appointments_are_left_out(api, client, url):
+def test_feed_omits_other_professionals_appointments(api, client, url):
     create_appointment(client, create_professional(api))
 
     assert list_events(api, url) == []
@@ -81,11 +81,11 @@ def test_there_is_no_feed_until_it_is_created(professional):
     assert read_json(professional.get("/me/calendar-feed")) == {"url": None}
 
 
-def test_creating_it_again_keeps_the_address(professional, url):
+def test_repeated_creation_keeps_the_url(professional, url):
     assert read_json(professional.put("/me/calendar-feed")) == {"url": url}
 
 
-def test_revoked_address_stays_invalid_after_a_new_one_is_created(api, professional, url):
+def test_revoked_url_stays_invalid_after_a_new_one_is_created(api, professional, url):
     professional.delete("/me/calendar-feed")
 
     professional.put("/me/calendar-feed")

@@ -78,10 +78,15 @@ def test_delayed_booking_email_does_not_restore_a_cancelled_event(client, profes
     assert {item.method.value for item in list_invitations(professional)} == {"CANCEL"}
 
 
-def test_html_has_the_local_time_in_the_recipients_language(professional, appointment):
+def test_html_has_the_local_time(professional, appointment):
     [email] = list_emails(professional)
 
     assert "10:00–11:00" in email.html
+
+
+def test_html_is_in_the_recipients_language(professional, appointment):
+    [email] = list_emails(professional)
+
     assert "Ώρα Ελλάδας" in email.html
 
 

@@ -33,7 +33,7 @@ def test_form_asks_for_email(api):
     assert 'type="email"' in api.client.get("/account/delete").text
 
 
-def test_right_code_deletes_account(api):
+def test_correct_code_deletes_account(api):
     client = create_client(api)
 
     send_code_form(api, request_code(api, client.email))
@@ -62,13 +62,21 @@ def test_suspended_account_can_be_deleted(api):
 
 
 @pytest.mark.parametrize("code", ["", "wrong"])
-def test_wrong_code_keeps_account(api, code):
-    client = create_client(api)
-    challenge = request_code(api, client.email)
+def test_wrong_code_gets_an_error_message(api, code):
+    challenge = request_code(api, create_client(api).email)
 
     response = send_code_form(api, replace(challenge, code=code))
 
     assert "That code is not right." in response.text
+
+
+@pytest.mark.parametrize("code", ["", "wrong"])
+def test_wrong_code_keeps_account(api, code):
+    client = create_client(api)
+    challenge = request_code(api, client.email)
+
+    send_code_form(api, replace(challenge, code=code))
+
     assert client.get("/me").status_code == 200
 
 

@@ -73,12 +73,20 @@ def test_own_booking_is_listed_as_read(api):
     assert (item["kind"], item["isRead"]) == ("appointment_booked", True)
 
 
+def test_unread_count_counts_each_new_notification(api):
+    client = create_client(api)
+
+    notify_actor(client)
+    notify_actor(client)
+
+    assert get_unread_count(client) == 2
+
+
 def test_mark_read_includes_older_notifications(api):
     client = create_client(api)
     notify_actor(client)
     notify_actor(client)
     newest_item = client.list_items("/notifications")[0]
-    assert get_unread_count(client) == 2
 
     client.post("/notifications/read", {"notificationId": newest_item["id"]})
 

@@ -56,6 +56,18 @@ def test_each_language_has_its_own_text(kind, variant):
     assert len({text.title for text in texts}) == len({text.body for text in texts}) == 3
 
 
+@pytest.mark.parametrize(
+    ("variant", "expected_title"),
+    [("client", "Appointment cancelled"), ("client_no_show", "You were reported absent")],
+)
+def test_variant_has_its_own_title_or_that_of_its_kind(variant, expected_title):
+    details = build_details(variant=variant)
+
+    text = render_text(NotificationKind.APPOINTMENT_CANCELLED, details, Language.EN)
+
+    assert text.title == expected_title
+
+
 @pytest.mark.parametrize("service_type", ServiceType)
 @pytest.mark.parametrize("language", Language)
 def test_each_service_has_a_label(service_type, language):
