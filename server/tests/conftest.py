@@ -38,20 +38,24 @@ def professional(api):
 
 
 @pytest.fixture
+def competitor(api):
+    """A second professional, with the same area."""
+    return create_professional(api)
+
+
+@pytest.fixture
+def parties(client, professional):
+    return {"client": client, "professional": professional}
+
+
+@pytest.fixture
 def moderator(api):
     return create_moderator(api)
 
 
 def pytest_collection_finish():
-    """Spare the garbage collector from scanning the imported modules again in every test."""
+    """Exclude the imported modules from the garbage collections of every test."""
     gc.freeze()
-
-
-@pytest.fixture(scope="module")
-def module_api(tmp_path_factory):
-    """An `api` that is not reset, for tests that share the data of a module-scoped fixture."""
-    with start_test_api(tmp_path_factory.mktemp("api")) as test_api:
-        yield test_api
 
 
 @pytest.fixture

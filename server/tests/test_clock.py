@@ -36,7 +36,9 @@ COUNTRIES = st.sampled_from(Country)
 
 def list_reference_instants(day, time_of_day, country):
     """Return every instant at which the wall clock shows this day and time, earliest first."""
-    candidates = [datetime.combine(day, time_of_day, UTC) - timedelta(hours=h) for h in (3, 2, 1)]
+    candidates = [
+        datetime.combine(day, time_of_day, UTC) - timedelta(hours=hours) for hours in (3, 2, 1)
+    ]
     return [
         instant
         for instant in candidates
@@ -69,5 +71,5 @@ def test_local_time_follows_the_european_rule(day, time_of_day, country):
         (date(2027, 10, 31), time(3, 30), "2027-10-31T00:30Z"),
     ],
 )
-def test_athens_time_around_a_transition(day, time_of_day, expected):
+def test_athens_time_near_a_transition_converts_to_utc(day, time_of_day, expected):
     assert to_instant(day, time_of_day, Country.GR) == datetime.fromisoformat(expected)

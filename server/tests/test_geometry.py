@@ -7,7 +7,7 @@ from koupe.geometry import Position, compute_distance_km, snap_to_grid
 POSITIONS = st.builds(Position, st.floats(34.7, 53.7), st.floats(3, 30))
 
 
-def test_distance_from_athens_to_amsterdam():
+def test_athens_is_2164_km_from_amsterdam():
     assert compute_distance_km(37.9755, 23.7348, 52.3731, 4.8922) == pytest.approx(2164, abs=2)
 
 

@@ -15,43 +15,43 @@ from tests.support.factories import (
 HEADERS = {"Idempotency-Key": "key-1"}
 
 
-def send_request(client, **overrides):
+def send_keyed_request(client, **overrides):
     return client.post("/requests", build_request_body(**overrides), headers=HEADERS)
 
 
-def test_repeated_post_creates_one_request(module_api):
-    client = create_client(module_api)
+def test_repeated_post_creates_one_request(api):
+    client = create_client(api)
 
-    first, second = read_json(send_request(client)), read_json(send_request(client))
+    first, second = read_json(send_keyed_request(client)), read_json(send_keyed_request(client))
 
     assert [row["id"] for row in client.list_items("/requests")] == [first["id"]] == [second["id"]]
 
 
-def test_repeated_acceptance_returns_the_appointment(module_api):
-    client = create_client(module_api)
-    offer = create_offer(create_professional(module_api), create_request(client))
+def test_repeated_acceptance_returns_the_appointment(api):
+    client = create_client(api)
+    offer = create_offer(create_professional(api), create_request(client))
 
     first, second = (read_json(send_acceptance(client, offer, headers=HEADERS)) for _ in range(2))
 
     assert first == second
 
 
-def test_repeat_returns_the_current_state(module_api):
-    client = create_client(module_api)
-    client.post(f"/requests/{read_json(send_request(client))['id']}/cancel")
+def test_repeat_returns_the_current_state(api):
+    client = create_client(api)
+    client.post(f"/requests/{read_json(send_keyed_request(client))['id']}/cancel")
 
-    assert read_json(send_request(client))["status"] == "cancelled"
-
-
-def test_key_with_another_body_is_a_conflict(module_api):
-    client = create_client(module_api)
-    send_request(client)
-
-    assert read_error(send_request(client, timeTo="15:00")) == (409, "idempotency_key_reused")
+    assert read_json(send_keyed_request(client))["status"] == "cancelled"
 
 
-def test_key_with_another_path_is_a_conflict(module_api):
-    client, professional = create_client(module_api), create_professional(module_api)
+def test_key_with_another_body_is_a_conflict(api):
+    client = create_client(api)
+    send_keyed_request(client)
+
+    assert read_error(send_keyed_request(client, timeTo="15:00")) == (409, "idempotency_key_reused")
+
+
+def test_key_with_another_path_is_a_conflict(api):
+    client, professional = create_client(api), create_professional(api)
 
     _first, second = (
         professional.post(
@@ -63,22 +63,22 @@ def test_key_with_another_path_is_a_conflict(module_api):
     assert read_error(second) == (409, "idempotency_key_reused")
 
 
-def test_keys_of_different_users_are_separate(module_api):
-    first, second = (read_json(send_request(create_client(module_api))) for _ in range(2))
+def test_keys_of_different_users_are_separate(api):
+    first, second = (read_json(send_keyed_request(create_client(api))) for _ in range(2))
 
     assert first["id"] != second["id"]
 
 
-def test_error_response_does_not_consume_the_key(module_api):
-    client = create_client(module_api)
-    send_request(client, date="2020-01-01")
+def test_error_response_does_not_consume_the_key(api):
+    client = create_client(api)
+    send_keyed_request(client, date="2020-01-01")
 
-    assert send_request(client).status_code == 201
+    assert send_keyed_request(client).status_code == 201
 
 
 def test_key_expires_after_24_hours(api):
     client = create_client(api)
-    first = read_json(send_request(client))
+    first = read_json(send_keyed_request(client))
     api.clock.advance(timedelta(hours=24))
 
-    assert read_json(send_request(client))["id"] != first["id"]
+    assert read_json(send_keyed_request(client))["id"] != first["id"]

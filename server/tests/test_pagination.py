@@ -4,7 +4,6 @@ import pytest
 from sqlalchemy import update
 
 from koupe.requests.models import Request
-from tests.support.api import start_test_api
 from tests.support.factories import create_client, create_request, read_field_errors, read_json
 
 
@@ -17,17 +16,18 @@ def encode_cursor(text):
     return base64.urlsafe_b64encode(text.encode()).decode()
 
 
-def test_default_page_has_20_items(tmp_path):
-    with start_test_api(tmp_path, max_open_requests=21, requests_per_day=21) as api:
-        client = create_client(api)
-        for _ in range(21):
-            create_request(client)
+def test_default_page_has_20_items(api, monkeypatch):
+    monkeypatch.setattr(api.context.settings, "max_open_requests", 21)
+    monkeypatch.setattr(api.context.settings, "requests_per_day", 21)
+    client = create_client(api)
+    for _ in range(21):
+        create_request(client)
 
-        assert len(client.list_items("/requests")) == 20
+    assert len(client.list_items("/requests")) == 20
 
 
-def test_new_row_does_not_shift_the_next_page(module_api):
-    client = create_client(module_api)
+def test_new_row_does_not_shift_the_next_page(api):
+    client = create_client(api)
     request_ids = [create_request(client)["id"] for _ in range(4)]
     _, cursor = get_page(client, limit=2)
 
@@ -60,5 +60,5 @@ def test_rows_with_equal_times_are_each_listed_once(api):
         ({"cursor": encode_cursor('["0001-01-01T00:00+05:00", "a"]')}, {"cursor": "invalid"}),
     ],
 )
-def test_page_parameter_limits(module_api, params, expected):
-    assert read_field_errors(create_client(module_api).get("/requests", **params)) == expected
+def test_page_parameter_limits(api, params, expected):
+    assert read_field_errors(create_client(api).get("/requests", **params)) == expected

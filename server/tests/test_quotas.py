@@ -10,6 +10,8 @@ MAX_USE_COUNT = 1000
 DAILY_SIZES = [
     pytest.param(quotas.REQUESTS, 20, id="requests"),
     pytest.param(quotas.OFFERS, 200, id="offers"),
+    pytest.param(quotas.CONVERSATIONS, 100, id="conversations"),
+    pytest.param(quotas.MESSAGES, 500, id="messages"),
     pytest.param(quotas.UPLOADS, 200, id="uploads"),
     pytest.param(quotas.REPORTS, 50, id="reports"),
 ]

@@ -21,11 +21,11 @@ def database(tmp_path):
 def run_writes(database, *functions):
     """Submit `functions` concurrently, and return the result or exception of each."""
 
-    async def run():
+    async def gather_writes():
         writes = map(database.run_write_transaction, functions)
         return await asyncio.gather(*writes, return_exceptions=True)
 
-    return asyncio.run(run())
+    return asyncio.run(gather_writes())
 
 
 def build_insert(key):

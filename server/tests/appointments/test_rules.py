@@ -40,7 +40,7 @@ def build_appointment(status="scheduled"):
         ("cancelled", "professional", END, []),
     ],
 )
-def test_allowed_actions(status, role, now, expected):
+def test_actions_depend_on_status_role_and_time(status, role, now, expected):
     assert (
         list_actions(build_appointment(status), Role(role), has_review=False, now=now) == expected
     )

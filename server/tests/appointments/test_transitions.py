@@ -1,5 +1,6 @@
 import pytest
 
+from koupe.appointments.models import OTHER_PARTY
 from tests.support.appointments import send_cancellation
 from tests.support.factories import (
     create_appointment,
@@ -12,20 +13,19 @@ from tests.support.factories import (
 )
 
 
-@pytest.fixture
-def parties(module_api):
-    return {"client": create_client(module_api), "professional": create_professional(module_api)}
-
-
-@pytest.mark.parametrize(
-    ("role", "other_role"), [("client", "professional"), ("professional", "client")]
-)
-def test_cancellation_and_its_reason_are_visible_to_the_other_party(parties, role, other_role):
+@pytest.mark.parametrize("role", ["client", "professional"])
+def test_cancellation_reason_is_visible_to_the_other_party(parties, role):
     send_cancellation(parties[role], create_appointment(**parties), reason="I am ill.")
 
-    [detail] = parties[other_role].list_items("/appointments")
+    [detail] = parties[OTHER_PARTY[role]].list_items("/appointments")
     assert (detail["cancelledBy"], detail["cancellationReason"]) == (role, "I am ill.")
-    assert list_notification_kinds(parties[other_role])[-1] == "appointment_cancelled"
+
+
+@pytest.mark.parametrize("role", ["client", "professional"])
+def test_cancellation_notifies_the_other_party(parties, role):
+    send_cancellation(parties[role], create_appointment(**parties))
+
+    assert list_notification_kinds(parties[OTHER_PARTY[role]])[-1] == "appointment_cancelled"
 
 
 @pytest.mark.parametrize(("role", "expected"), [("client", 0), ("professional", 1)])
@@ -51,15 +51,15 @@ def test_second_cancellation_is_rejected(parties):
     assert read_error(response) == (409, "invalid_state")
 
 
-def test_third_party_cannot_cancel(module_api, parties):
-    response = send_cancellation(create_client(module_api), create_appointment(**parties))
+def test_third_party_cannot_cancel(api, parties):
+    response = send_cancellation(create_client(api), create_appointment(**parties))
 
     assert response.status_code == 404
 
 
 @pytest.mark.parametrize(("offset_seconds", "expected_status"), [(-1, 409), (0, 200)])
 @pytest.mark.parametrize("reason_code", ["no_show", "could_not_attend", "agreed"])
-def test_account_of_what_happened_is_allowed_from_the_start_time(
+def test_post_start_reason_is_accepted_from_the_start_time(
     api, reason_code, offset_seconds, expected_status
 ):
     client = create_client(api)

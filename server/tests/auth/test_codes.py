@@ -9,10 +9,14 @@ from koupe.auth.models import SignInCode
 from koupe.errors import EmailUnavailableError
 from koupe.mailer import RecipientRejectedError
 from tests.support.factories import create_client, read_error, read_field_errors, read_json
-from tests.support.sign_in import EMAIL, request_code, send_code, send_code_request
-
-RESEND_DELAY = timedelta(seconds=30)
-WRONG_CODE = "0000000"
+from tests.support.sign_in import (
+    EMAIL,
+    RESEND_DELAY,
+    WRONG_CODE,
+    request_code,
+    send_code,
+    send_code_request,
+)
 
 
 def send_wrong_codes(api, challenge, *, count):
@@ -52,8 +56,8 @@ def test_code_request_does_not_reveal_whether_the_account_exists(api):
         "=?utf-8?q?a=0D=0Ab?=@example.com",
     ],
 )
-def test_invalid_email_is_a_field_error(module_api, email):
-    assert read_field_errors(send_code_request(module_api, email)) == {"email": "invalid_email"}
+def test_invalid_email_is_a_field_error(api, email):
+    assert read_field_errors(send_code_request(api, email)) == {"email": "invalid_email"}
 
 
 @pytest.mark.parametrize(
@@ -63,8 +67,8 @@ def test_invalid_email_is_a_field_error(module_api, email):
         "sofia@example.c\N{GREEK SMALL LETTER OMICRON}m",
     ],
 )
-def test_greek_letter_among_latin_letters_is_a_field_error(module_api, email):
-    assert read_field_errors(send_code_request(module_api, email)) == {"email": "mixed_alphabets"}
+def test_greek_letter_among_latin_letters_is_a_field_error(api, email):
+    assert read_field_errors(send_code_request(api, email)) == {"email": "mixed_alphabets"}
 
 
 def test_email_is_trimmed_and_lower_cased(api):
@@ -74,8 +78,8 @@ def test_email_is_trimmed_and_lower_cased(api):
 
 
 @pytest.mark.parametrize("email", ["ελένη@παράδειγμα.gr", "eleni@xn--bcher-kva.example.com"])
-def test_international_address_is_accepted(module_api, email):
-    assert send_code_request(module_api, email).status_code == 200
+def test_international_address_is_accepted(api, email):
+    assert send_code_request(api, email).status_code == 200
 
 
 def test_rejected_recipient_is_a_field_error(api):

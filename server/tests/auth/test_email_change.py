@@ -3,15 +3,9 @@ from datetime import timedelta
 import pytest
 
 from tests.support.email_change import NEW_EMAIL, request_email_change, send_codes_request
-from tests.support.factories import create_client, read_json
+from tests.support.factories import create_client, read_field_errors, read_json
 from tests.support.notifications import create_second_session
-from tests.support.sign_in import Challenge, send_code, sign_in
-
-WRONG_CODE = "0000000"
-
-
-def get_field_errors(response):
-    return response.json()["fields"]
+from tests.support.sign_in import WRONG_CODE, Challenge, send_code, sign_in
 
 
 def test_new_address_signs_in_to_account(api, client):
@@ -40,7 +34,7 @@ def test_email_to_current_address_names_new_one(api, client):
 def test_each_code_is_required(client, field_name):
     response = client.put("/me/email", request_email_change(client) | {field_name: WRONG_CODE})
 
-    assert get_field_errors(response) == {field_name: "wrong_code"}
+    assert read_field_errors(response) == {field_name: "wrong_code"}
     assert read_json(client.get("/me"))["email"] == client.email
 
 
@@ -62,7 +56,7 @@ def test_wrong_attempts_are_limited(client):
 def test_codes_are_bound_to_new_address(client):
     response = client.put("/me/email", request_email_change(client) | {"email": "b@example.com"})
 
-    assert get_field_errors(response) == dict.fromkeys(["currentCode", "newCode"], "expired_code")
+    assert read_field_errors(response) == dict.fromkeys(["currentCode", "newCode"], "expired_code")
 
 
 def test_code_does_not_sign_in(api, client):
@@ -70,7 +64,7 @@ def test_code_does_not_sign_in(api, client):
 
     response = send_code(api, Challenge(body["challengeId"], body["email"], body["newCode"]))
 
-    assert get_field_errors(response) == {"code": "expired_code"}
+    assert read_field_errors(response) == {"code": "expired_code"}
 
 
 def test_address_in_use_is_not_revealed_without_its_code(api, client):
@@ -78,7 +72,7 @@ def test_address_in_use_is_not_revealed_without_its_code(api, client):
 
     response = client.put("/me/email", body | {"newCode": WRONG_CODE})
 
-    assert get_field_errors(response) == {"newCode": "wrong_code"}
+    assert read_field_errors(response) == {"newCode": "wrong_code"}
 
 
 @pytest.mark.parametrize("is_deleted", [False, True])
@@ -89,13 +83,13 @@ def test_address_of_another_account_is_rejected(api, client, is_deleted):
 
     response = client.put("/me/email", request_email_change(client, other_client.email))
 
-    assert get_field_errors(response) == {"email": "email_taken"}
+    assert read_field_errors(response) == {"email": "email_taken"}
 
 
 def test_current_address_is_rejected(client):
     response = send_codes_request(client, f" {client.email.upper()} ")
 
-    assert get_field_errors(response) == {"email": "email_unchanged"}
+    assert read_field_errors(response) == {"email": "email_unchanged"}
 
 
 def test_alias_of_current_mailbox_is_accepted(client):
@@ -118,7 +112,7 @@ def test_resend_supersedes_both_codes(api, client):
     api.clock.advance(timedelta(minutes=1))
     request_email_change(client, challengeId=body["challengeId"])
 
-    errors = get_field_errors(client.put("/me/email", body))
+    errors = read_field_errors(client.put("/me/email", body))
 
     assert errors == dict.fromkeys(["currentCode", "newCode"], "superseded_code")
 

@@ -5,11 +5,9 @@ import pytest
 from fastapi.testclient import TestClient
 
 from koupe.auth.send_limits import compute_mailbox_hash, get_network
-from tests.support.api import build_test_settings, start_test_api
+from tests.support.api import build_test_settings
 from tests.support.factories import read_error
-from tests.support.sign_in import EMAIL, request_code, send_code_request
-
-RESEND_DELAY = timedelta(seconds=30)
+from tests.support.sign_in import EMAIL, RESEND_DELAY, request_code, send_code_request
 
 
 def connect_from(api, host):
@@ -57,11 +55,11 @@ def test_mailbox_gets_at_most_20_codes_from_all_networks(api):
     assert read_error(send_code_request(api)) == (429, "sign_in_limit")
 
 
-def test_calls_from_one_ipv6_prefix_share_a_limit(tmp_path):
-    with start_test_api(tmp_path, sign_in_calls_per_ip_per_hour=1) as api:
-        request_code(connect_from(api, "2001:db8::1"))
+def test_calls_from_one_ipv6_prefix_share_a_limit(api, monkeypatch):
+    monkeypatch.setattr(api.context.settings, "sign_in_calls_per_ip_per_hour", 1)
+    request_code(connect_from(api, "2001:db8::1"))
 
-        response = send_code_request(connect_from(api, "2001:db8::2"), "other@example.com")
+    response = send_code_request(connect_from(api, "2001:db8::2"), "other@example.com")
 
     assert read_error(response) == (429, "sign_in_limit")
 
@@ -74,7 +72,7 @@ def test_calls_from_one_ipv6_prefix_share_a_limit(tmp_path):
         ("2001:db8:0:1:2:3:4:5", "2001:db8:0:1::/64"),
     ],
 )
-def test_network_of_an_address(host, expected):
+def test_network_is_the_ipv4_address_or_the_ipv6_prefix(host, expected):
     assert get_network(host) == expected
 
 

@@ -101,8 +101,8 @@ def test_sign_up_token_is_not_a_session_token(api):
 
 
 @pytest.mark.parametrize("headers", [{}, {"Authorization": "Bearer not-a-token"}])
-def test_call_without_a_valid_token_is_unauthenticated(module_api, headers):
-    assert read_error(module_api.client.get("/v1/me", headers=headers)) == (401, "unauthenticated")
+def test_call_without_a_valid_token_is_unauthenticated(api, headers):
+    assert read_error(api.client.get("/v1/me", headers=headers)) == (401, "unauthenticated")
 
 
 @pytest.mark.parametrize(("age_days", "expected_status"), [(89, 200), (90, 401)])
@@ -134,5 +134,5 @@ def test_sign_out_revokes_only_the_calling_device(api):
         (create_moderator, "/appointments"),
     ],
 )
-def test_route_of_another_role_is_forbidden(module_api, create_caller, path):
-    assert read_error(create_caller(module_api).get(path)) == (403, "forbidden")
+def test_route_of_another_role_is_forbidden(api, create_caller, path):
+    assert read_error(create_caller(api).get(path)) == (403, "forbidden")

@@ -34,25 +34,25 @@ def list_free_times(professional, day=TOMORROW, **options):
         ([(1, "09:00", "17:00")], []),
     ],
 )
-def test_starts_lie_within_the_working_hours(module_api, periods, expected):
-    professional = create_professional(module_api)
+def test_starts_lie_within_the_working_hours(api, periods, expected):
+    professional = create_professional(api)
     send_working_hours(professional, *periods)
 
     assert list_free_times(professional) == expected
 
 
 @pytest.mark.parametrize("day", ["2027-03-28", "2027-10-31"])
-def test_hours_keep_their_wall_clock_time_when_daylight_saving_changes(module_api, day):
-    professional = create_professional(module_api, country="NL")
+def test_hours_keep_their_wall_clock_time_when_daylight_saving_changes(api, day):
+    professional = create_professional(api, country="NL")
     send_working_hours(professional, (7, "09:00", "10:30"))
 
     assert list_free_times(professional, day) == ["09:00", "09:30"]
 
 
-def test_only_the_ignored_appointment_leaves_its_time_free(module_api):
-    professional = create_professional(module_api)
+def test_only_the_ignored_appointment_leaves_its_time_free(api):
+    professional = create_professional(api)
     send_working_hours(professional, (2, "10:00", "12:00"))
-    appointment = create_appointment(create_client(module_api), professional)
+    appointment = create_appointment(create_client(api), professional)
     create_busy_period(professional, "11:45", "12:00")
 
     assert list_free_times(professional) == []

@@ -26,15 +26,15 @@ CASES = pytest.mark.parametrize(
 
 
 @CASES
-def test_overlap_in_python(other, expected):
+def test_overlap_excludes_the_bounds_in_python(other, expected):
     assert INTERVAL.overlaps(other) is expected
 
 
 @CASES
-def test_overlap_in_sql(module_api, other, expected):
+def test_overlap_excludes_the_bounds_in_sql(api, other, expected):
     start, end = literal(other.start, UtcDateTime), literal(other.end, UtcDateTime)
     statement = select(INTERVAL.build_overlap_condition(start, end))
 
-    result = module_api.run_transaction(lambda transaction: transaction.session.scalar(statement))
+    result = api.run_transaction(lambda transaction: transaction.session.scalar(statement))
 
     assert result is expected

@@ -2,7 +2,6 @@ import pytest
 
 from tests.support.factories import (
     TOMORROW,
-    build_offer_body,
     create_appointment,
     create_client,
     create_offer,
@@ -14,25 +13,16 @@ from tests.support.factories import (
     read_json,
     send_acceptance,
 )
-
-
-@pytest.fixture
-def client(module_api):
-    return create_client(module_api)
-
-
-@pytest.fixture
-def professional(module_api):
-    return create_professional(module_api)
+from tests.support.offers import book_another_professional, send_offer_edit
 
 
 def list_offer_statuses(client, request):
     return [offer["status"] for offer in client.list_items(f"/requests/{request['id']}/offers")]
 
 
-def test_accept_offer_declines_other_offers(module_api, client):
+def test_accept_offer_declines_other_offers(api, client):
     request = create_request(client)
-    offers = [create_offer(create_professional(module_api), request) for _ in range(3)]
+    offers = [create_offer(create_professional(api), request) for _ in range(3)]
 
     send_acceptance(client, offers[1])
 
@@ -65,32 +55,41 @@ def test_accepted_professional_is_notified(client, professional):
     assert list_notification_kinds(professional) == ["appointment_booked"]
 
 
-def test_declined_offer_has_the_reason_other_offer_chosen(module_api, client, professional):
-    request = create_request(client)
-    create_offer(professional, request)
-
-    send_acceptance(client, create_offer(create_professional(module_api), request))
+def test_declined_offer_has_the_reason_other_offer_chosen(client, professional):
+    book_another_professional(client, professional)
 
     assert professional.list_items("/offers")[0]["closeReason"] == "other_offer_chosen"
+
+
+def test_declined_professional_is_notified(client, professional):
+    book_another_professional(client, professional)
+
     assert list_notification_kinds(professional) == ["offer_declined"]
 
 
-def test_second_acceptance_is_rejected_and_changes_nothing(module_api, client):
+def test_second_acceptance_is_rejected(api, client):
     request = create_request(client)
-    first, second = (create_offer(create_professional(module_api), request) for _ in range(2))
+    first, second = (create_offer(create_professional(api), request) for _ in range(2))
     send_acceptance(client, first)
 
     response = send_acceptance(client, second)
 
     assert response.json()["message"] == "This request has already been booked or cancelled."
+
+
+def test_second_acceptance_changes_no_status(api, client):
+    request = create_request(client)
+    offers = [create_offer(create_professional(api), request) for _ in range(2)]
+
+    for offer in offers:
+        send_acceptance(client, offer)
+
     assert list_offer_statuses(client, request) == ["accepted", "declined"]
 
 
 def test_edited_offer_is_accepted_only_at_its_new_version(client, professional):
     offer = create_offer(professional, create_request(client), priceCents=4000)
-    edited = read_json(
-        professional.put(f"/offers/{offer['id']}", build_offer_body(priceCents=6000))
-    )
+    edited = read_json(send_offer_edit(professional, offer, priceCents=6000))
 
     assert read_error(send_acceptance(client, offer)) == (409, "offer_changed")
     assert read_json(send_acceptance(client, edited))["priceCents"] == 6000
@@ -103,10 +102,10 @@ def test_withdrawn_offer_is_rejected(client, professional):
     assert read_error(send_acceptance(client, offer)) == (409, "offer_unavailable")
 
 
-def test_offer_to_another_client_is_not_found(module_api, client, professional):
+def test_offer_to_another_client_is_not_found(api, client, professional):
     offer = create_offer(professional, create_request(client))
 
-    assert send_acceptance(create_client(module_api), offer).status_code == 404
+    assert send_acceptance(create_client(api), offer).status_code == 404
 
 
 @pytest.mark.parametrize(
@@ -142,10 +141,16 @@ def test_booking_withdraws_only_overlapping_offers(client, professional, start, 
     assert own_offer["closeReason"] == expected_reason
 
 
-def test_client_of_an_overlapping_offer_is_notified(module_api, client, professional):
-    offer = create_offer(professional, create_request(client))
+def test_client_of_an_overlapping_offer_is_notified(api, client, professional):
+    create_offer(professional, create_request(client))
 
-    create_appointment(create_client(module_api), professional)
+    create_appointment(create_client(api), professional)
 
     assert list_notification_kinds(client) == ["new_offer", "offer_withdrawn"]
+
+
+def test_offer_that_overlaps_a_later_booking_is_rejected(api, client, professional):
+    offer = create_offer(professional, create_request(client))
+    create_appointment(create_client(api), professional)
+
     assert read_error(send_acceptance(client, offer)) == (409, "professional_unavailable")

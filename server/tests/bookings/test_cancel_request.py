@@ -10,16 +10,16 @@ from tests.support.factories import (
 )
 
 
-def test_cancelled_request_can_be_duplicated(module_api):
-    client = create_client(module_api)
+def test_cancelled_request_can_be_duplicated(api):
+    client = create_client(api)
 
     request = read_json(client.post(f"/requests/{create_request(client)['id']}/cancel"))
 
     assert (request["status"], request["actions"]) == ("cancelled", ["duplicate"])
 
 
-def test_cancel_request_declines_pending_offers(module_api):
-    client, professional = create_client(module_api), create_professional(module_api)
+def test_cancel_request_declines_pending_offers(api):
+    client, professional = create_client(api), create_professional(api)
     offer = create_offer(professional, create_request(client))
 
     client.post(f"/requests/{offer['requestId']}/cancel")
@@ -28,8 +28,8 @@ def test_cancel_request_declines_pending_offers(module_api):
     assert (offer["status"], offer["closeReason"]) == ("declined", "request_cancelled")
 
 
-def test_cancel_request_notifies_professionals_with_pending_offers(module_api):
-    client, professional = create_client(module_api), create_professional(module_api)
+def test_cancel_request_notifies_professionals_with_pending_offers(api):
+    client, professional = create_client(api), create_professional(api)
     offer = create_offer(professional, create_request(client))
 
     client.post(f"/requests/{offer['requestId']}/cancel")
@@ -37,16 +37,16 @@ def test_cancel_request_notifies_professionals_with_pending_offers(module_api):
     assert list_notification_kinds(professional) == ["offer_declined"]
 
 
-def test_booked_request_cannot_be_cancelled(module_api):
-    client = create_client(module_api)
-    appointment = create_appointment(client, create_professional(module_api))
+def test_booked_request_cannot_be_cancelled(api):
+    client = create_client(api)
+    appointment = create_appointment(client, create_professional(api))
 
     response = client.post(f"/requests/{appointment['requestId']}/cancel")
 
     assert read_error(response) == (409, "request_closed")
 
 
-def test_request_of_another_client_cannot_be_cancelled(module_api):
-    request = create_request(create_client(module_api))
+def test_request_of_another_client_cannot_be_cancelled(api):
+    request = create_request(create_client(api))
 
-    assert create_client(module_api).post(f"/requests/{request['id']}/cancel").status_code == 404
+    assert create_client(api).post(f"/requests/{request['id']}/cancel").status_code == 404

@@ -2,6 +2,8 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.accounts import suspend_account
+from tests.support.blocks import create_block
 from tests.support.conversations import (
     count_unread,
     create_message,
@@ -12,7 +14,6 @@ from tests.support.conversations import (
     send_message,
 )
 from tests.support.factories import (
-    create_moderator,
     create_offer,
     create_professional,
     create_request,
@@ -20,7 +21,7 @@ from tests.support.factories import (
     read_error,
     send_acceptance,
 )
-from tests.support.moderation import apply_decision, create_block
+from tests.support.requests import cancel_request
 
 
 def get_closed_reason(pair):
@@ -31,41 +32,41 @@ def cancel_booking(pair, appointment):
     pair.client.post(f"/appointments/{appointment['id']}/cancel", {"reason": "Never again."})
 
 
-def test_booking_another_offer_closes_it(api, pair):
+def test_booking_another_offer_closes_the_conversation(api, pair):
     send_acceptance(pair.client, create_offer(create_professional(api), pair.request))
 
     assert get_closed_reason(pair) == "other_offer_chosen"
 
 
-def test_expiry_closes_it_before_the_job_runs(api, pair):
+def test_expiry_closes_the_conversation_before_the_job_runs(api, pair):
     api.clock.advance(timedelta(days=2))
 
     assert get_closed_reason(pair) == "request_expired"
 
 
 def test_closed_conversation_rejects_a_message(pair):
-    pair.client.post(f"/requests/{pair.request['id']}/cancel")
+    cancel_request(pair.client, pair.request)
 
     assert read_error(send_message(pair.client, pair.conversation)) == (409, "conversation_closed")
 
 
 @pytest.mark.parametrize(("minutes", "expected"), [(-1, None), (1, "contact_ended")])
 def test_booked_pair_can_write_for_30_days_after_the_end(api, pair, minutes, expected):
-    move_clock_to(api, pair.book()["end"], days=30, minutes=minutes)
+    move_clock_to(api, pair.book_appointment()["end"], days=30, minutes=minutes)
 
     assert get_closed_reason(pair) == expected
 
 
 @pytest.mark.parametrize(("minutes", "expected"), [(-1, None), (1, "appointment_cancelled")])
 def test_booked_pair_can_write_for_24_hours_after_cancelling(api, pair, minutes, expected):
-    cancel_booking(pair, pair.book())
+    cancel_booking(pair, pair.book_appointment())
     api.clock.advance(timedelta(hours=24, minutes=minutes))
 
     assert get_closed_reason(pair) == expected
 
 
-def test_suspension_closes_it(api, pair):
-    apply_decision(create_moderator(api), f"accounts/{pair.professional.id}/suspend")
+def test_suspension_closes_the_conversation(pair):
+    suspend_account(pair.professional)
 
     assert reload_conversation(pair.client, pair.conversation)["closedReason"] == "unavailable"
 
@@ -87,7 +88,7 @@ def test_hidden_conversation_leaves_the_unread_count(pair):
 
 @pytest.mark.parametrize("role", ["client", "professional"])
 def test_block_ends_messages_of_a_booked_pair(pair, role):
-    pair.book()
+    pair.book_appointment()
     create_block(pair.professional, "conversation", pair.conversation["id"])
 
     response = send_message(getattr(pair, role), pair.conversation)
@@ -96,7 +97,7 @@ def test_block_ends_messages_of_a_booked_pair(pair, role):
 
 
 def test_cancellation_arrives_across_a_block_without_its_text(pair):
-    appointment = pair.book()
+    appointment = pair.book_appointment()
     create_block(pair.professional, "conversation", pair.conversation["id"])
 
     cancel_booking(pair, appointment)
@@ -108,7 +109,7 @@ def test_cancellation_arrives_across_a_block_without_its_text(pair):
 
 
 def test_proposed_time_arrives_across_a_block_without_its_text(pair):
-    path = f"/appointments/{pair.book()['id']}"
+    path = f"/appointments/{pair.book_appointment()['id']}"
     create_block(pair.professional, "conversation", pair.conversation["id"])
 
     body = {"start": "2027-01-14T10:00+02:00", "message": "Answer me."}
@@ -119,7 +120,7 @@ def test_proposed_time_arrives_across_a_block_without_its_text(pair):
     assert "Answer me." not in pair.professional.get(path).text
 
 
-def test_declining_a_direct_request_closes_it(pair):
+def test_declining_a_direct_request_closes_the_conversation(pair):
     request = create_request(pair.client, invitedProfessionalId=pair.professional.id)
     conversation = open_conversation(pair.professional, request["id"])
 

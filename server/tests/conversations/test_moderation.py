@@ -1,13 +1,9 @@
 import pytest
 
+from tests.support.appointments import create_dispute, send_cancellation
 from tests.support.conversations import create_message, list_messages, reload_conversation
-from tests.support.factories import (
-    create_professional,
-    create_upload,
-    move_clock_to,
-    read_json,
-)
-from tests.support.moderation import apply_decision, restore_item, send_report
+from tests.support.factories import create_professional, create_upload, move_clock_to, read_json
+from tests.support.moderation import apply_decision, list_reports, restore_item, send_report
 
 
 def send_photo(pair):
@@ -37,7 +33,7 @@ def test_moderator_sees_the_message_and_the_four_before_it(pair, moderator):
     messages = [create_message(pair.client, pair.conversation, text=text) for text in "abcdefg"]
     report_message(pair, messages[5])
 
-    [report] = moderator.list_items("/moderation/reports")
+    [report] = list_reports(moderator)
 
     assert report["content"]["text"] == "f"
     assert [message["text"] for message in report["earlierMessages"]] == ["e", "d", "c", "b"]
@@ -52,23 +48,27 @@ def test_moderator_downloads_only_the_photos_of_the_report(pair, moderator):
 
 
 def test_moderator_downloads_the_photos_of_a_disputed_appointment(api, pair, moderator):
-    message, appointment = send_photo(pair), pair.book()
+    message, appointment = send_photo(pair), pair.book_appointment()
     move_clock_to(api, appointment["start"], minutes=20)
-    path = f"/appointments/{appointment['id']}"
-    read_json(pair.professional.post(f"{path}/cancel", {"reasonCode": "no_show"}))
+    send_cancellation(pair.professional, appointment, reasonCode="no_show")
 
-    read_json(pair.client.post(f"{path}/dispute", {"text": "I was at home."}))
+    create_dispute(pair.client, appointment)
 
     assert can_download(moderator, message)
 
 
-def test_hidden_message_loses_its_text_and_photo(pair, moderator):
+def test_hidden_message_is_listed_without_content(pair, moderator):
+    hide_message(pair, moderator, send_photo(pair))
+
+    [shown] = list_messages(pair.professional, pair.conversation)
+    assert (shown["isHidden"], shown["text"], shown["photo"]) == (True, None, None)
+
+
+def test_photo_of_a_hidden_message_is_not_downloadable(pair, moderator):
     message = send_photo(pair)
 
     hide_message(pair, moderator, message)
 
-    [shown] = list_messages(pair.professional, pair.conversation)
-    assert (shown["isHidden"], shown["text"], shown["photo"]) == (True, None, None)
     assert not can_download(pair.professional, message)
 
 

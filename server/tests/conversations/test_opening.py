@@ -63,10 +63,10 @@ def test_professional_is_required_before_booking(pair):
     assert read_field_errors(response) == {"professionalId": "required"}
 
 
-def test_declined_professional_cannot_start_one(api, pair):
+def test_declined_professional_cannot_open_a_conversation(api, pair):
     declined = create_professional(api)
     create_offer(declined, pair.request)
-    pair.book()
+    pair.book_appointment()
 
     assert read_error(send_opening(declined, pair.request["id"])) == (409, "conversation_closed")
 
@@ -98,7 +98,7 @@ def test_list_filters_by_request(pair):
     assert [item["id"] for item in items] == [other["id"]]
 
 
-def test_daily_conversation_limit(api, pair, monkeypatch):
+def test_conversation_over_the_daily_limit_is_rejected(api, pair, monkeypatch):
     monkeypatch.setattr(api.context.settings, "conversations_per_day", 1)
 
     response = send_opening(pair.professional, create_request(pair.client)["id"])

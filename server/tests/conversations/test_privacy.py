@@ -1,10 +1,10 @@
-import io
 from datetime import timedelta
-from zipfile import ZipFile
 
 import pytest
 
 from koupe.conversations.models import Message
+from tests.support.accounts import download_export
+from tests.support.blocks import create_block
 from tests.support.conversations import (
     create_message,
     get_messages,
@@ -12,6 +12,7 @@ from tests.support.conversations import (
     reload_conversation,
     send_opening,
 )
+from tests.support.database import count_rows
 from tests.support.factories import (
     create_professional,
     create_request,
@@ -19,18 +20,13 @@ from tests.support.factories import (
     list_stored_upload_ids,
     move_clock_to,
 )
-from tests.support.moderation import create_block
-from tests.support.notifications import count_rows, run_jobs_after
+from tests.support.notifications import run_jobs_after
+from tests.support.requests import cancel_request
 
 
 def send_photo(actor, conversation):
     photo_id = create_upload(actor, "message")["id"]
     return create_message(actor, conversation, text="In daylight.", photoId=photo_id)["photo"]
-
-
-def read_export(actor):
-    with ZipFile(io.BytesIO(actor.get("/me/export").content)) as archive:
-        return {name: archive.read(name) for name in archive.namelist()}
 
 
 def test_nothing_identifies_the_client_before_booking(pair):
@@ -41,7 +37,7 @@ def test_nothing_identifies_the_client_before_booking(pair):
         professional.get("/conversations").content,
         get_messages(professional, pair.conversation).content,
         str(create_block(professional, "conversation", pair.conversation["id"])).encode(),
-        *read_export(professional).values(),
+        *download_export(professional).values(),
     ]
 
     private_values = (client.id, client.email, "Eleni", "Papadaki", pair.request["addressText"])
@@ -49,13 +45,13 @@ def test_nothing_identifies_the_client_before_booking(pair):
 
 
 def test_booking_shows_the_short_name(pair):
-    pair.book()
+    pair.book_appointment()
 
     assert reload_conversation(pair.professional, pair.conversation)["partyName"] == "Eleni P."
 
 
 def test_block_of_an_anonymous_client_leaves_an_ended_conversation_unchanged(api, pair):
-    move_clock_to(api, pair.book()["end"], days=31)
+    move_clock_to(api, pair.book_appointment()["end"], days=31)
     request = create_request(pair.client, date="2027-02-20")
 
     create_block(pair.professional, "request", request["id"])
@@ -65,7 +61,7 @@ def test_block_of_an_anonymous_client_leaves_an_ended_conversation_unchanged(api
 
 
 def test_earlier_booking_does_not_name_a_new_request(pair):
-    pair.book()
+    pair.book_appointment()
 
     conversation = open_conversation(pair.professional, create_request(pair.client)["id"])
 
@@ -76,7 +72,7 @@ def test_earlier_booking_does_not_name_a_new_request(pair):
 def test_export_holds_the_messages_and_their_photos(pair, role):
     photo = send_photo(pair.client, pair.conversation)
 
-    entries = read_export(getattr(pair, role))
+    entries = download_export(getattr(pair, role))
 
     assert b"In daylight." in entries["messages.json"]
     assert f"files/message/{photo['id']}.jpg" in entries
@@ -84,7 +80,7 @@ def test_export_holds_the_messages_and_their_photos(pair, role):
 
 @pytest.mark.parametrize("role", ["client", "professional"])
 def test_either_deletion_erases_both_parties_messages_and_photos(api, pair, role):
-    pair.book()
+    pair.book_appointment()
     send_photo(pair.client, pair.conversation)
     send_photo(pair.professional, pair.conversation)
 
@@ -96,7 +92,7 @@ def test_either_deletion_erases_both_parties_messages_and_photos(api, pair, role
 @pytest.mark.parametrize(("days", "expected_count"), [(89, 1), (91, 0)])
 def test_messages_expire_with_the_request_photos(api, pair, days, expected_count):
     send_photo(pair.client, pair.conversation)
-    pair.client.post(f"/requests/{pair.request['id']}/cancel")
+    cancel_request(pair.client, pair.request)
 
     run_jobs_after(api, timedelta(days=days))
 
@@ -109,7 +105,7 @@ def open_direct_conversation(client, professional):
 
 
 def test_returning_clients_direct_request_shows_the_short_name(api, pair):
-    move_clock_to(api, pair.book()["end"], minutes=1)
+    move_clock_to(api, pair.book_appointment()["end"], minutes=1)
 
     assert open_direct_conversation(pair.client, pair.professional)["partyName"] == "Eleni P."
 

@@ -2,10 +2,10 @@
 
 import pytest
 
+from tests.support.blocks import create_block
 from tests.support.conversations import reload_conversation
 from tests.support.factories import AMSTERDAM, create_offer, read_json
-from tests.support.invitations import send_edit
-from tests.support.moderation import create_block
+from tests.support.requests import cancel_request, send_edit
 
 THESSALONIKI = {"lat": 40.6401, "lng": 22.9444}
 
@@ -31,7 +31,7 @@ def test_request_in_the_other_country_is_hidden(pair):
 
 
 @pytest.mark.parametrize("role", ["client", "professional"])
-def test_request_in_the_other_country_closes_it(pair, role):
+def test_request_in_the_other_country_closes_the_conversation(pair, role):
     move_pin(pair, AMSTERDAM)
 
     conversation = reload_conversation(getattr(pair, role), pair.conversation)
@@ -50,6 +50,6 @@ def test_block_hides_the_request(pair):
 def test_cancelling_hides_the_request(pair):
     move_pin(pair, THESSALONIKI)
 
-    pair.client.post(f"/requests/{pair.request['id']}/cancel")
+    cancel_request(pair.client, pair.request)
 
     assert get_request_status_code(pair) == 404

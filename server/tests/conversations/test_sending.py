@@ -21,6 +21,7 @@ from tests.support.factories import (
     send_acceptance,
 )
 from tests.support.notifications import create_second_session
+from tests.support.offers import send_offer_edit, send_withdrawal
 
 
 def send_messages(actor, conversation, count):
@@ -74,18 +75,21 @@ def test_fourth_unanswered_message_is_rejected(pair):
 
 
 @pytest.mark.parametrize(
-    "respond",
-    [lambda pair: create_message(pair.client, pair.conversation), lambda pair: pair.book()],
+    "send_response",
+    [
+        lambda pair: create_message(pair.client, pair.conversation),
+        lambda pair: pair.book_appointment(),
+    ],
     ids=["answer", "booking"],
 )
-def test_client_response_lifts_the_limit(pair, respond):
+def test_client_response_lifts_the_limit(pair, send_response):
     send_messages(pair.professional, pair.conversation, 3)
-    respond(pair)
+    send_response(pair)
 
     assert send_message(pair.professional, pair.conversation).status_code == 201
 
 
-def test_daily_message_limit(api, pair, monkeypatch):
+def test_message_over_the_daily_limit_is_rejected(api, pair, monkeypatch):
     monkeypatch.setattr(api.context.settings, "messages_per_day", 1)
     create_message(pair.client, pair.conversation)
 
@@ -103,7 +107,7 @@ def test_list_is_bounded_by_sequence(pair, bounds, expected):
     assert [message["sequence"] for message in messages] == expected
 
 
-def test_order_holds_when_the_clock_is_set_back(api, pair):
+def test_order_is_independent_of_a_backward_clock_step(api, pair):
     create_message(pair.client, pair.conversation, text="first")
     api.clock.advance(-timedelta(minutes=5))
     create_message(pair.client, pair.conversation, text="second")
@@ -130,10 +134,10 @@ def test_offer_booking_and_cancellation_appear_as_lines(pair):
     ]
 
 
-def test_new_offer_forgets_the_price_of_a_withdrawn_one(pair):
+def test_offer_after_a_withdrawal_has_no_previous_price(pair):
     offer = create_offer(pair.professional, pair.request, priceCents=4800)
-    pair.professional.put(f"/offers/{offer['id']}", build_offer_body(priceCents=6200))
-    pair.professional.post(f"/offers/{offer['id']}/withdraw")
+    send_offer_edit(pair.professional, offer, priceCents=6200)
+    send_withdrawal(pair.professional, offer)
     create_offer(pair.professional, pair.request)
 
     offer = reload_conversation(pair.client, pair.conversation)["offer"]
@@ -164,7 +168,7 @@ def test_message_after_the_read_sequence_stays_unread(pair):
     assert count_unread(pair.client) == 1
 
 
-def test_late_read_call_does_not_move_seen_back(pair):
+def test_late_read_call_does_not_decrease_the_seen_sequence(pair):
     send_messages(pair.professional, pair.conversation, 3)
 
     for sequence in (2, 1):
@@ -179,7 +183,7 @@ def test_professional_is_first_offered_the_photo_question(pair):
 
 @pytest.mark.parametrize(("hours", "is_offered"), [(-11, False), (-9, True), (1.1, False)])
 def test_travel_replies_are_offered_on_the_day_until_the_end(api, pair, hours, is_offered):
-    move_clock_to(api, pair.book()["start"], hours=hours)
+    move_clock_to(api, pair.book_appointment()["start"], hours=hours)
 
     replies = reload_conversation(pair.client, pair.conversation)["quickReplies"]
 

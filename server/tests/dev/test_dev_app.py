@@ -11,8 +11,9 @@ from dev.settings import build_dev_settings
 from koupe.notifications.models import Notification
 from koupe.users.models import User
 from tests.support.api import START_TIME, Api
+from tests.support.database import count_rows
 from tests.support.factories import create_client, create_request
-from tests.support.notifications import count_rows, list_inbox_kinds, notify_actor
+from tests.support.notifications import list_inbox_kinds, notify_actor
 
 
 @contextmanager

@@ -4,11 +4,6 @@ from tests.support.factories import create_appointment, move_clock_to
 
 
 @pytest.fixture
-def parties(client, professional):
-    return {"client": client, "professional": professional}
-
-
-@pytest.fixture
 def appointment(api, client, professional):
     """An appointment that has just ended."""
     appointment = create_appointment(client, professional)

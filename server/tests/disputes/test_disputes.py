@@ -11,10 +11,10 @@ from tests.support.appointments import (
     send_dispute,
     send_dispute_decision,
 )
+from tests.support.blocks import insert_block
 from tests.support.conversations import create_message, open_conversation
 from tests.support.factories import (
     create_appointment,
-    create_block,
     list_notification_kinds,
     read_error,
     read_field_errors,
@@ -71,7 +71,7 @@ def test_moderator_sees_both_statements(moderator, dispute):
 def test_moderator_sees_a_statement_that_a_block_withheld(
     client, professional, moderator, appointment
 ):
-    create_block(professional, client)
+    insert_block(professional, client)
     send_cancellation(professional, appointment, reasonCode="no_show", reason="I rang twice.")
     create_dispute(client, appointment)
 

@@ -4,14 +4,16 @@ import pytest
 
 from koupe.appointments.models import OTHER_PARTY, Appointment
 from tests.support.appointments import get_cancelled_count, reload_appointment, send_cancellation
-from tests.support.factories import create_block, move_clock_to, read_json
-from tests.support.notifications import load_row, run_jobs_after
+from tests.support.blocks import insert_block
+from tests.support.database import load_row
+from tests.support.factories import move_clock_to, read_json
+from tests.support.notifications import run_jobs_after
 
 AFTER_DISPUTE_PERIOD = timedelta(hours=48, seconds=1)
 
 
 @pytest.mark.parametrize(
-    ("role", "reason_code", "expected_at_once", "expected_undisputed"),
+    ("role", "reason_code", "expected_immediate", "expected_undisputed"),
     [
         ("professional", "no_show", 0, 0),
         ("professional", "agreed", 0, 0),
@@ -22,15 +24,15 @@ AFTER_DISPUTE_PERIOD = timedelta(hours=48, seconds=1)
         ("client", "could_not_attend", 0, 0),
     ],
 )
-def test_public_count(
-    api, parties, appointment, role, reason_code, expected_at_once, expected_undisputed
+def test_cancelled_count_depends_on_the_party_and_the_reason(
+    api, parties, appointment, role, reason_code, expected_immediate, expected_undisputed
 ):
     send_cancellation(parties[role], appointment, reasonCode=reason_code)
-    count_at_once = get_cancelled_count(parties["professional"])
+    immediate_count = get_cancelled_count(parties["professional"])
 
     run_jobs_after(api, AFTER_DISPUTE_PERIOD)
 
-    assert count_at_once == expected_at_once
+    assert immediate_count == expected_immediate
     assert get_cancelled_count(parties["professional"]) == expected_undisputed
 
 
@@ -43,7 +45,7 @@ def test_public_count(
         ("client", "agreed", "The client says that you both agreed to cancel."),
     ],
 )
-def test_other_party_is_told_what_was_reported(parties, appointment, role, reason_code, expected):
+def test_notification_states_what_was_reported(parties, appointment, role, reason_code, expected):
     send_cancellation(parties[role], appointment, reasonCode=reason_code)
 
     assert expected in parties[OTHER_PARTY[role]].list_items("/notifications")[0]["body"]
@@ -93,7 +95,7 @@ def test_client_cannot_report_after_rating(client, appointment):
 
 
 def test_block_withholds_the_text_from_the_other_party_only(client, professional, appointment):
-    create_block(client, professional)
+    insert_block(client, professional)
 
     send_cancellation(professional, appointment, reasonCode="no_show", reason="I rang twice.")
 

@@ -1,8 +1,9 @@
 from koupe.privacy.erasure import erase_request_addresses
 from koupe.requests.models import Request
+from tests.support.appointments import send_cancellation
+from tests.support.blocks import insert_block
 from tests.support.factories import (
     create_appointment,
-    create_block,
     create_professional,
     create_request,
     create_review,
@@ -64,7 +65,7 @@ def test_upcoming_appointment_is_no_visit(client, professional):
 
 def test_cancelled_appointment_is_no_visit(api, client, professional):
     appointment = create_appointment(client, professional)
-    client.post(f"/appointments/{appointment['id']}/cancel", {})
+    send_cancellation(client, appointment)
     move_clock_to(api, appointment["end"], hours=1)
 
     assert list_stylist_ids(client) == []
@@ -73,7 +74,7 @@ def test_cancelled_appointment_is_no_visit(api, client, professional):
 def test_blocked_professional_is_not_listed(client, professional):
     add_favourite(client, professional)
 
-    create_block(client, professional)
+    insert_block(client, professional)
 
     assert list_stylist_ids(client) == []
 
@@ -81,7 +82,7 @@ def test_blocked_professional_is_not_listed(client, professional):
 def test_list_does_not_reveal_a_block_by_the_professional(client, professional):
     add_favourite(client, professional)
 
-    create_block(professional, client)
+    insert_block(professional, client)
 
     assert list_stylist_ids(client) == [professional.id]
 

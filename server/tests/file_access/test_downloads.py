@@ -3,6 +3,7 @@ import io
 import pytest
 from PIL import Image
 
+from tests.support.documents import upload_pdf
 from tests.support.factories import (
     build_jpeg,
     create_client,
@@ -192,21 +193,21 @@ def test_image_content_type_is_not_sniffed(api):
     assert (headers["Content-Type"], headers["X-Content-Type-Options"]) == ("image/jpeg", "nosniff")
 
 
-def test_pdf_is_uncached_attachment(api):
-    owner = create_professional(api)
-    link = read_json(send_upload(owner, PDF_CONTENT, "document"))
-
-    response = owner.get(f"/uploads/{link['id']}")
-
-    assert response.headers["Content-Disposition"].startswith("attachment;")
-    assert (response.content, response.headers["Cache-Control"]) == (
-        PDF_CONTENT,
-        "private, no-store",
-    )
+def download_pdf(professional, suffix=""):
+    return professional.get(f"/uploads/{upload_pdf(professional, PDF_CONTENT)}{suffix}")
 
 
-def test_pdf_has_no_thumbnail(api):
-    owner = create_professional(api)
-    link = read_json(send_upload(owner, PDF_CONTENT, "document"))
+def test_pdf_is_served_unchanged(professional):
+    assert download_pdf(professional).content == PDF_CONTENT
 
-    assert owner.get(f"/uploads/{link['id']}/thumbnail").status_code == 404
+
+def test_pdf_is_an_attachment(professional):
+    assert download_pdf(professional).headers["Content-Disposition"].startswith("attachment;")
+
+
+def test_pdf_is_not_cacheable(professional):
+    assert download_pdf(professional).headers["Cache-Control"] == "private, no-store"
+
+
+def test_pdf_has_no_thumbnail(professional):
+    assert download_pdf(professional, "/thumbnail").status_code == 404

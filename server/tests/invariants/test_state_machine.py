@@ -17,7 +17,7 @@ from tests.support.factories import (
     read_json,
     send_acceptance,
 )
-from tests.support.invitations import create_direct_request
+from tests.support.requests import create_direct_request
 from tests.support.snapshots import Snapshot
 
 MACHINE_SETTINGS = settings(max_examples=settings().max_examples // 10, stateful_step_count=25)
@@ -56,7 +56,7 @@ def create_history(clients, professionals):
     create_direct_request(clients[1], professionals[0], date="2027-01-15")
 
 
-def record_events(monkeypatch):
+def record_emitted_events(monkeypatch):
     events, emit = [], Transaction.emit
 
     def record_event(transaction, *arguments):
@@ -72,7 +72,7 @@ def test_invariants_hold_after_every_step(api, monkeypatch):
     professionals = [create_professional(api) for _ in range(3)]
     moderator = create_moderator(api)
     create_history(clients, professionals)
-    actors, events = [*clients, *professionals, moderator], record_events(monkeypatch)
+    actors, events = [*clients, *professionals, moderator], record_emitted_events(monkeypatch)
 
     with closing(Snapshot(api)) as snapshot:
         run_state_machine_as_test(

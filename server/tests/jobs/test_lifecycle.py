@@ -7,6 +7,8 @@ from koupe.jobs import lifecycle
 from koupe.offers.models import Offer
 from koupe.professionals.models import ProfessionalProfile
 from koupe.requests.models import Request
+from tests.support.appointments import send_cancellation
+from tests.support.database import load_row
 from tests.support.factories import (
     create_appointment,
     create_client,
@@ -14,7 +16,7 @@ from tests.support.factories import (
     create_professional,
     create_request,
 )
-from tests.support.notifications import list_inbox_kinds, list_push_kinds, load_row, run_jobs_at
+from tests.support.notifications import list_inbox_kinds, list_push_kinds, run_jobs_at
 
 WINDOW_END = "2027-01-12T14:00+02:00"
 COMPLETION_TIME = "2027-01-13T11:00+02:00"
@@ -42,13 +44,19 @@ def test_expiry_notifies_the_client_once(api):
     assert list_push_kinds(client) == ["request_expired"]
 
 
-def test_expiry_declines_pending_offers(api):
-    professional = create_professional(api)
-    offer = create_offer(professional, create_request(create_client(api)))
+def test_expiry_declines_pending_offers(api, client, professional):
+    offer = create_offer(professional, create_request(client))
 
     run_jobs_at(api, WINDOW_END)
 
     assert load_row(api, Offer, offer["id"]).close_reason == "expired"
+
+
+def test_expiry_notifies_professionals_with_pending_offers(api, client, professional):
+    create_offer(professional, create_request(client))
+
+    run_jobs_at(api, WINDOW_END)
+
     assert list_inbox_kinds(professional) == ["offer_declined"]
 
 
@@ -105,7 +113,7 @@ def test_completion_is_counted_once(api):
 def test_cancelled_appointment_is_not_completed(api):
     client = create_client(api)
     appointment = create_appointment(client, create_professional(api))
-    client.post(f"/appointments/{appointment['id']}/cancel", {})
+    send_cancellation(client, appointment)
 
     run_jobs_at(api, NEXT_WEEK)
 

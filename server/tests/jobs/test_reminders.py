@@ -1,18 +1,16 @@
 from dataclasses import dataclass
-from datetime import datetime
 
 import pytest
 
-from tests.support.api import start_test_api
 from tests.support.factories import (
     Actor,
     create_appointment,
     create_client,
     create_professional,
+    move_clock_to,
     read_json,
 )
 from tests.support.notifications import (
-    FailingPushGateway,
     list_inbox_kinds,
     list_push_kinds,
     run_jobs_at,
@@ -32,10 +30,10 @@ class Booking:
     professional: Actor
     appointment_id: str
 
-    def cancel(self):
+    def cancel_appointment(self):
         read_json(self.professional.post(f"/appointments/{self.appointment_id}/cancel", {}))
 
-    def review(self):
+    def create_review(self):
         read_json(self.client.post(f"/appointments/{self.appointment_id}/review", {"stars": 5}))
 
 
@@ -51,13 +49,6 @@ def count_reminders(actor):
 
 def count_prompts(actor):
     return list_push_kinds(actor).count("review_prompt")
-
-
-@pytest.fixture
-def flaky_api(tmp_path):
-    """The first attempt of each push fails."""
-    with start_test_api(tmp_path, push_gateway=FailingPushGateway(1)) as api:
-        yield api
 
 
 @pytest.mark.parametrize(
@@ -91,7 +82,7 @@ def test_both_parties_get_each_reminder_once(api):
 
 
 def test_reminder_that_was_due_before_the_booking_is_skipped(api):
-    api.clock.set_time(datetime.fromisoformat("2027-01-11T13:10+02:00"))
+    move_clock_to(api, "2027-01-11T13:10+02:00")
     booking = create_booking(api)
 
     api.run_jobs()
@@ -111,7 +102,7 @@ def test_disabled_reminders_are_not_pushed(api):
 
 def test_cancellation_stops_reminders_and_the_prompt(api):
     booking = create_booking(api)
-    booking.cancel()
+    booking.cancel_appointment()
 
     for time in (FIRST_REMINDER, SECOND_REMINDER, PROMPT):
         run_jobs_at(api, time)
@@ -119,7 +110,7 @@ def test_cancellation_stops_reminders_and_the_prompt(api):
     assert {"appointment_reminder", "review_prompt"}.isdisjoint(list_inbox_kinds(booking.client))
 
 
-def test_only_the_client_is_prompted_to_rate_and_only_once(api):
+def test_one_prompt_is_sent_to_the_client_only(api):
     booking = create_booking(api)
 
     run_jobs_at(api, PROMPT)
@@ -143,7 +134,7 @@ def test_prompt_is_sent_only_within_a_day_of_its_due_time(api, time, expected_co
 def test_review_stops_the_prompt(api):
     booking = create_booking(api)
     run_jobs_at(api, END)
-    booking.review()
+    booking.create_review()
 
     run_jobs_at(api, PROMPT)
 
@@ -154,30 +145,35 @@ def test_review_stops_the_prompt(api):
     ("retry_time", "expected_attempts"),
     [("2027-01-12T11:01+02:00", 2), ("2027-01-12T12:30+02:00", 1), (PROMPT, 1)],
 )
-def test_failed_reminder_is_retried_unless_it_is_late(flaky_api, retry_time, expected_attempts):
-    booking = create_booking(flaky_api)
-    run_jobs_at(flaky_api, SECOND_REMINDER)
+def test_failed_reminder_is_retried_unless_it_is_late(
+    api, fail_pushes, retry_time, expected_attempts
+):
+    fail_pushes(failure_count=1)
+    booking = create_booking(api)
+    run_jobs_at(api, SECOND_REMINDER)
 
-    run_jobs_at(flaky_api, retry_time)
+    run_jobs_at(api, retry_time)
 
     assert count_reminders(booking.client) == expected_attempts
 
 
-def test_failed_reminder_is_not_retried_after_a_cancellation(flaky_api):
-    booking = create_booking(flaky_api)
-    run_jobs_at(flaky_api, SECOND_REMINDER)
-    booking.cancel()
+def test_failed_reminder_is_not_retried_after_a_cancellation(api, fail_pushes):
+    fail_pushes(failure_count=1)
+    booking = create_booking(api)
+    run_jobs_at(api, SECOND_REMINDER)
+    booking.cancel_appointment()
 
-    run_jobs_at(flaky_api, "2027-01-12T11:01+02:00")
+    run_jobs_at(api, "2027-01-12T11:01+02:00")
 
     assert count_reminders(booking.client) == 1
 
 
-def test_failed_prompt_is_not_retried_after_a_review(flaky_api):
-    booking = create_booking(flaky_api)
-    run_jobs_at(flaky_api, PROMPT)
-    booking.review()
+def test_failed_prompt_is_not_retried_after_a_review(api, fail_pushes):
+    fail_pushes(failure_count=1)
+    booking = create_booking(api)
+    run_jobs_at(api, PROMPT)
+    booking.create_review()
 
-    run_jobs_at(flaky_api, "2027-01-12T15:01+02:00")
+    run_jobs_at(api, "2027-01-12T15:01+02:00")
 
     assert count_prompts(booking.client) == 1

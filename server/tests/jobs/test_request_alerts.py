@@ -1,25 +1,23 @@
-from datetime import datetime
-
 import pytest
 
 from koupe.notifications.models import Notification
-from tests.support.api import start_test_api
+from tests.support.database import count_rows
 from tests.support.factories import (
     AMSTERDAM,
     ATHENS,
     create_client,
     create_professional,
     create_request,
-    read_json,
+    move_clock_to,
+    offset_north,
 )
 from tests.support.notifications import (
-    FailingPushGateway,
-    count_rows,
     list_inbox_kinds,
     list_push_kinds,
     run_jobs_at,
     set_preferences,
 )
+from tests.support.requests import cancel_request, get_request, list_nearby_ids
 
 LATER_DATE = "2027-01-20"
 
@@ -30,23 +28,27 @@ def post_and_broadcast(api, **overrides):
     return request
 
 
-def test_acceptance_2_professional_in_range_gets_push_and_sees_request(api):
-    professional = create_professional(api)
-
+def test_professional_in_range_gets_a_push(api, professional):
     request = post_and_broadcast(api)
 
     [push] = api.push_gateway.list_pushes(professional.id)
     assert push.data == {"kind": "new_request", "requestId": request["id"]}
-    assert [item["id"] for item in professional.list_items("/requests/nearby")] == [request["id"]]
 
 
-def test_acceptance_3_professional_40_km_away_gets_no_push_and_sees_no_request(api):
-    professional = create_professional(api, areaLat=ATHENS["lat"] + 0.36)
+def test_professional_40_km_away_gets_no_push(api):
+    professional = create_professional(api, areaLat=offset_north(ATHENS, 40)["lat"])
 
     post_and_broadcast(api)
 
     assert list_push_kinds(professional) == []
-    assert professional.list_items("/requests/nearby") == []
+
+
+def test_broadcast_request_is_listed_only_in_range(api, professional):
+    distant = create_professional(api, areaLat=offset_north(ATHENS, 40)["lat"])
+
+    request = post_and_broadcast(api)
+
+    assert (list_nearby_ids(professional), list_nearby_ids(distant)) == ([request["id"]], [])
 
 
 def test_unverified_professional_gets_no_alert(api):
@@ -85,30 +87,30 @@ def test_sent_alert_is_deleted(api):
     assert count_rows(api, Notification) == 0
 
 
-def test_alert_that_awaits_a_retry_is_not_in_the_inbox(tmp_path):
-    with start_test_api(tmp_path, push_gateway=FailingPushGateway(1)) as api:
-        professional = create_professional(api)
+def test_alert_that_awaits_a_retry_is_not_in_the_inbox(api, fail_pushes):
+    fail_pushes(failure_count=1)
+    professional = create_professional(api)
 
-        post_and_broadcast(api)
+    post_and_broadcast(api)
 
-        assert (count_rows(api, Notification), list_inbox_kinds(professional)) == (1, [])
+    assert (count_rows(api, Notification), list_inbox_kinds(professional)) == (1, [])
 
 
-def test_alert_is_not_retried_after_the_request_closes(tmp_path):
-    with start_test_api(tmp_path, push_gateway=FailingPushGateway(1)) as api:
-        client, professional = create_client(api), create_professional(api)
-        request = create_request(client)
-        api.run_jobs()
+def test_alert_is_not_retried_after_the_request_closes(api, fail_pushes):
+    fail_pushes(failure_count=1)
+    client, professional = create_client(api), create_professional(api)
+    request = create_request(client)
+    api.run_jobs()
 
-        client.post(f"/requests/{request['id']}/cancel")
-        run_jobs_at(api, "2027-01-11T10:01+02:00")
+    cancel_request(client, request)
+    run_jobs_at(api, "2027-01-11T10:01+02:00")
 
-        assert list_push_kinds(professional) == ["new_request"]
+    assert list_push_kinds(professional) == ["new_request"]
 
 
 def test_request_cancelled_before_its_broadcast_sends_no_alert(api):
     client, professional = create_client(api), create_professional(api)
-    client.post(f"/requests/{create_request(client)['id']}/cancel")
+    cancel_request(client, create_request(client))
 
     api.run_jobs()
 
@@ -124,7 +126,7 @@ def test_notified_count_is_the_number_of_matching_professionals(api):
 
     api.run_jobs()
 
-    assert read_json(client.get(f"/requests/{request['id']}"))["notifiedCount"] == 2
+    assert get_request(client, request)["notifiedCount"] == 2
 
 
 @pytest.mark.parametrize(
@@ -165,7 +167,7 @@ def test_quiet_hours_use_the_professionals_zone(
 ):
     professional = create_professional(api, country="NL")
     set_preferences(professional, quietFrom=quiet_from, quietTo=quiet_to)
-    api.clock.set_time(datetime.fromisoformat(f"2027-01-12T{local_time}+01:00"))
+    move_clock_to(api, f"2027-01-12T{local_time}+01:00")
 
     post_and_broadcast(api, date=LATER_DATE, **AMSTERDAM)
 

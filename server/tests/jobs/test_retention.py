@@ -15,6 +15,7 @@ from koupe.uploads import storage
 from koupe.uploads.encoding import EncodedFile
 from koupe.uploads.models import Upload
 from tests.support.api import start_test_api
+from tests.support.database import count_rows, load_row
 from tests.support.factories import (
     PREMISES,
     build_request_body,
@@ -25,14 +26,10 @@ from tests.support.factories import (
     create_request,
     create_upload,
 )
-from tests.support.moderation import apply_decision
-from tests.support.notifications import (
-    count_rows,
-    load_row,
-    notify_actor,
-    run_jobs_after,
-    run_jobs_at,
-)
+from tests.support.moderation import apply_decision, create_applicant
+from tests.support.notifications import notify_actor, run_jobs_after, run_jobs_at
+from tests.support.requests import cancel_request
+from tests.support.sign_in import send_code_request
 
 MINUTE = timedelta(minutes=1)
 DAY = timedelta(days=1)
@@ -57,21 +54,8 @@ def write_orphaned_files(api):
 def create_cancelled_request(api, **overrides):
     client = create_client(api)
     request = create_request(client, photoIds=[create_upload(client)["id"]], **overrides)
-    client.post(f"/requests/{request['id']}/cancel")
+    cancel_request(client, request)
     return request
-
-
-def submit_documents(api):
-    professional = create_professional(api, verification="unsubmitted")
-    for kind in ("id", "licence"):
-        upload = create_upload(professional, "document")
-        professional.put(f"/me/verification/documents/{kind}", {"uploadId": upload["id"]})
-    assert professional.post("/me/verification").is_success
-    return professional
-
-
-def create_code(api):
-    api.client.post("/v1/auth/codes", json={"email": "eleni@example.com", "language": "en"})
 
 
 def create_keyed_request(api):
@@ -81,7 +65,7 @@ def create_keyed_request(api):
 @pytest.mark.parametrize(
     ("model", "create_row", "lifetime"),
     [
-        (SignInCode, create_code, timedelta(hours=1)),
+        (SignInCode, send_code_request, timedelta(hours=1)),
         (DeviceSession, create_client, 90 * DAY),
         (QuotaUsage, create_keyed_request, DAY),
         (IdempotencyRecord, create_keyed_request, DAY),
@@ -200,7 +184,7 @@ def test_appointment_keeps_the_premises_address(api):
 
 
 def test_documents_are_erased_30_days_after_the_decision(api):
-    professional = submit_documents(api)
+    professional = create_applicant(api)
     create_moderator(api).post(f"/moderation/verifications/{professional.id}/approve")
 
     run_jobs_after(api, 30 * DAY)
@@ -209,7 +193,7 @@ def test_documents_are_erased_30_days_after_the_decision(api):
 
 
 def test_resubmission_cancels_the_erasure_of_documents(api):
-    professional = submit_documents(api)
+    professional = create_applicant(api)
     apply_decision(create_moderator(api), f"verifications/{professional.id}/reject")
     assert professional.post("/me/verification").is_success
 
@@ -229,7 +213,7 @@ def test_unsubmitted_document_is_erased_30_days_after_its_upload(api):
 
 
 def test_undecided_documents_are_kept(api):
-    submit_documents(api)
+    create_applicant(api)
 
     run_jobs_after(api, 60 * DAY)
 

@@ -1,5 +1,8 @@
 from datetime import timedelta
 
+import pytest
+
+from tests.support.appointments import send_cancellation
 from tests.support.factories import create_appointment, move_clock_to, read_json
 from tests.support.moderation import apply_decision, send_report
 from tests.support.notifications import run_jobs_after
@@ -21,18 +24,24 @@ def test_appointment_names_the_other_party(client, professional, moderator):
     assert entry["otherParty"]["id"] == professional.id
 
 
-def test_no_show_counts_for_the_absent_party_only(api, client, professional, moderator):
+@pytest.fixture
+def no_show(api, client, professional):
+    """An appointment that the client missed, after its dispute period."""
     appointment = create_appointment(client, professional)
     move_clock_to(api, appointment["start"], minutes=30)
-    professional.post(f"/appointments/{appointment['id']}/cancel", {"reasonCode": "no_show"})
+    send_cancellation(professional, appointment, reasonCode="no_show")
     run_jobs_after(api, timedelta(hours=49))
+    return appointment
 
+
+def test_no_show_counts_for_the_absent_party_only(client, professional, moderator, no_show):
     counts = [get_account(moderator, actor)["noShowCount"] for actor in (client, professional)]
 
     assert counts == [1, 0]
-    assert [entry["id"] for entry in list_history(moderator, client, "no_shows")] == [
-        appointment["id"]
-    ]
+
+
+def test_no_shows_are_listed(client, moderator, no_show):
+    assert [entry["id"] for entry in list_history(moderator, client, "no_shows")] == [no_show["id"]]
 
 
 def test_reports_about_the_account_are_listed(client, professional, moderator):

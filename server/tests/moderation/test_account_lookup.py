@@ -3,8 +3,8 @@ from datetime import timedelta
 import pytest
 
 from koupe.moderation.models import AccountLookup
+from tests.support.database import list_rows
 from tests.support.factories import create_client, read_field_errors, read_json
-from tests.support.moderation import list_rows
 
 
 def send_lookup(moderator, query):

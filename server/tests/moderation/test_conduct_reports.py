@@ -1,10 +1,9 @@
 """Reports on a person, and on a problem with an appointment."""
 
-import io
-import zipfile
-
 import pytest
 
+from tests.support.accounts import download_export, suspend_account
+from tests.support.conversations import open_conversation
 from tests.support.factories import (
     create_appointment,
     create_client,
@@ -13,21 +12,12 @@ from tests.support.factories import (
     read_error,
     read_json,
 )
-from tests.support.moderation import (
-    apply_decision,
-    list_notification_details,
-    send_decision,
-    send_report,
-)
+from tests.support.moderation import apply_decision, list_reports, send_decision, send_report
+from tests.support.notifications import list_notification_details
 
 
-def open_conversation(client, professional):
-    body = {"requestId": create_request(client)["id"]}
-    return read_json(professional.post("/conversations", body))
-
-
-def list_reports(moderator):
-    return moderator.list_items("/moderation/reports")
+def ask_about_new_request(client, professional):
+    return open_conversation(professional, create_request(client)["id"])
 
 
 def test_report_on_a_professional_shows_name_and_bio(api, client, moderator):
@@ -46,7 +36,7 @@ def test_person_is_reported_from_an_appointment(client, professional, moderator)
 
 
 def test_person_is_reported_from_a_conversation(client, professional, moderator):
-    send_report(professional, "person", open_conversation(client, professional)["id"])
+    send_report(professional, "person", ask_about_new_request(client, professional)["id"])
 
     assert [report["author"]["id"] for report in list_reports(moderator)] == [client.id]
 
@@ -63,26 +53,25 @@ def test_only_a_party_reports_from_an_appointment(api, client, professional, tar
 
 
 def test_reports_do_not_link_two_conversations_of_one_client(client, professional):
-    conversations = [open_conversation(client, professional) for _ in range(2)]
+    conversations = [ask_about_new_request(client, professional) for _ in range(2)]
 
-    first, second = (read_json(send_report(professional, "person", c["id"])) for c in conversations)
+    first, second = (
+        read_json(send_report(professional, "person", conversation["id"]))
+        for conversation in conversations
+    )
 
     assert first["id"] != second["id"]
 
 
-@pytest.mark.parametrize("private_value", ["id", "name"])
-def test_reporter_learns_nothing_about_an_unbooked_client(
-    api, professional, moderator, private_value
-):
+def test_reporters_export_does_not_identify_an_unbooked_client(api, professional, moderator):
     client = create_client(api, name="Katerina Dimou")
-    conversation = open_conversation(client, professional)
+    conversation = ask_about_new_request(client, professional)
     report = read_json(send_report(professional, "person", conversation["id"]))
     apply_decision(moderator, f"reports/{report['id']}/approve")
 
-    archive = zipfile.ZipFile(io.BytesIO(professional.get("/me/export").content))
+    content = b"".join(download_export(professional).values())
 
-    exported = b"".join(archive.read(name) for name in archive.namelist())
-    assert {"id": client.id, "name": "Katerina"}[private_value].encode() not in exported
+    assert [value for value in (client.id, "Katerina") if value.encode() in content] == []
 
 
 def test_notice_about_a_person_holds_no_sign_up_date(client, professional, moderator):
@@ -126,7 +115,14 @@ def test_person_cannot_be_hidden(client, professional, moderator):
 def test_suspension_resolves_reports_on_the_person(client, professional, moderator):
     send_report(client, "person", professional.id)
 
-    apply_decision(moderator, f"accounts/{professional.id}/suspend")
+    suspend_account(professional)
 
     assert list_reports(moderator) == []
+
+
+def test_suspension_notifies_the_reporter_of_the_person(client, professional):
+    send_report(client, "person", professional.id)
+
+    suspend_account(professional)
+
     assert list_notification_details(client, "report_resolved") == [{"variant": "handled"}]

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.api import start_test_api
+from tests.support.events import record_events
 from tests.support.factories import (
     AMSTERDAM,
     create_client,
@@ -8,6 +8,8 @@ from tests.support.factories import (
     create_offer,
     create_professional,
     create_request,
+    read_error,
+    read_field_errors,
     read_json,
 )
 from tests.support.moderation import (
@@ -16,7 +18,7 @@ from tests.support.moderation import (
     add_portfolio_image,
     create_item,
     hide_item,
-    record_events,
+    list_reports,
     report_item,
     send_report,
 )
@@ -28,8 +30,15 @@ def test_report_is_queued_with_content_and_author(api, target_type):
 
     report_item(item)
 
-    [report] = create_moderator(api).list_items("/moderation/reports")
+    [report] = list_reports(create_moderator(api))
     assert (report["content"]["text"], report["author"]["id"]) == (ITEM_TEXT, item.author.id)
+
+
+@pytest.mark.parametrize("target_type", TARGET_TYPES)
+def test_report_on_an_item_allows_every_action(api, moderator, target_type):
+    report_item(create_item(api, target_type))
+
+    [report] = list_reports(moderator)
     assert report["actions"] == ["approve", "reject", "hide", "suspend"]
 
 
@@ -39,7 +48,7 @@ def test_queue_shows_reported_images(api, target_type):
 
     report_item(item)
 
-    [report] = create_moderator(api).list_items("/moderation/reports")
+    [report] = list_reports(create_moderator(api))
     assert report["content"]["images"] == [item.image]
 
 
@@ -102,7 +111,7 @@ def test_invalid_reason_is_field_error(api, reason, code):
 
     response = send_report(item.viewer, "request", item.id, reason=reason)
 
-    assert response.json()["fields"] == {"reason": code}
+    assert read_field_errors(response) == {"reason": code}
 
 
 def test_reason_code_is_queued_without_text(api):
@@ -112,7 +121,7 @@ def test_reason_code_is_queued_without_text(api):
         "/reports", {"targetType": "request", "targetId": item.id, "reasonCode": "spam"}
     )
 
-    [report] = create_moderator(api).list_items("/moderation/reports")
+    [report] = list_reports(create_moderator(api))
     assert (report["reasonCode"], report["reason"]) == ("spam", None)
 
 
@@ -122,7 +131,7 @@ def test_report_count_counts_each_reporter_once(api):
     for reporter in (item.viewer, item.viewer, create_client(api)):
         report_item(item, reporter)
 
-    reports = create_moderator(api).list_items("/moderation/reports")
+    reports = list_reports(create_moderator(api))
     assert [report["reportCount"] for report in reports] == [2, 2]
 
 
@@ -136,21 +145,21 @@ def test_retry_with_idempotency_key_returns_resolved_report(api):
     assert retry.json() == {"id": report["id"], "status": "resolved"}
 
 
-def test_report_over_daily_limit_returns_429(tmp_path):
-    with start_test_api(tmp_path, reports_per_day=1) as api:
-        first, second = create_item(api, "portfolio"), create_item(api, "portfolio")
-        report_item(first)
+def test_report_over_daily_limit_returns_429(api, monkeypatch):
+    monkeypatch.setattr(api.context.settings, "reports_per_day", 1)
+    first, second = create_item(api, "portfolio"), create_item(api, "portfolio")
+    report_item(first)
 
-        response = send_report(first.viewer, "portfolio", second.id)
+    response = send_report(first.viewer, "portfolio", second.id)
 
-    assert (response.status_code, response.json()["code"]) == (429, "daily_report_limit")
+    assert read_error(response) == (429, "daily_report_limit")
 
 
 def test_report_emits_event_to_moderators_only(api):
     moderator, item = create_moderator(api), create_item(api, "portfolio")
-    events = record_events(api)
 
-    report_item(item)
+    with record_events(api) as events:
+        report_item(item)
 
     assert [user_id for name, user_id in events if name == "moderation:changed"] == [moderator.id]
 
@@ -161,7 +170,7 @@ def test_second_report_with_new_reason_is_queued(api):
     for reason in ("Spam.", "Stolen."):
         send_report(item.viewer, "portfolio", item.id, reason=reason)
 
-    reports = create_moderator(api).list_items("/moderation/reports")
+    reports = list_reports(create_moderator(api))
     assert [(report["reason"], report["reportCount"]) for report in reports] == [
         ("Spam.", 1),
         ("Stolen.", 1),

@@ -2,7 +2,7 @@ import pytest
 
 from koupe.enums import DecisionReason, Language
 from koupe.notifications.rendering import render_reason
-from tests.support.factories import create_client, read_json
+from tests.support.factories import create_client, read_field_errors, read_json
 from tests.support.moderation import apply_decision, create_applicant, create_item, hide_item
 
 REASON = {"reasonCode": "spam", "reason": "Twice."}
@@ -67,4 +67,4 @@ def test_suspension_reason_is_in_moderators_language(api, moderator):
 def test_decision_requires_code_or_text(api, moderator, path):
     response = moderator.post(f"/moderation/{path.format(create_applicant(api).id)}", {})
 
-    assert response.json()["fields"] == {"reason": "required"}
+    assert read_field_errors(response) == {"reason": "required"}

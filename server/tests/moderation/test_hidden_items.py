@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.events import record_events
 from tests.support.factories import (
     create_moderator,
     create_offer,
@@ -14,7 +15,6 @@ from tests.support.moderation import (
     TARGET_TYPES,
     create_item,
     hide_item,
-    record_events,
     restore_item,
 )
 
@@ -100,9 +100,9 @@ def test_hidden_item_is_listed_with_its_decision(api, moderator):
 )
 def test_hiding_emits_event_to_author(api, moderator, target_type, event_name):
     item = create_item(api, target_type)
-    events = record_events(api)
 
-    hide_item(moderator, item)
+    with record_events(api) as events:
+        hide_item(moderator, item)
 
     assert (event_name, item.author.id) in events
 

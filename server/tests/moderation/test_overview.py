@@ -43,7 +43,7 @@ def test_town_is_named_in_the_language_of_the_moderator(api, client):
     assert town["name"] == "Αθήνα"
 
 
-def test_figures_of_a_town(client, professional, moderator):
+def test_town_has_the_figures_of_its_requests(client, professional, moderator):
     create_appointment(client, professional)
     create_request(client)
 

@@ -4,22 +4,18 @@ import pytest
 
 from tests.support.factories import create_client, read_json
 from tests.support.moderation import apply_decision, create_applicant, send_report
-from tests.support.notifications import list_push_kinds, run_jobs_after
+from tests.support.notifications import count_emails, list_push_kinds, run_jobs_after
 
 MINUTE = timedelta(minutes=1)
 
 
 @pytest.fixture
 def add_report(api, professional):
-    def add():
+    def report_professional():
         api.clock.advance(timedelta(seconds=1))
         return read_json(send_report(create_client(api), "person", professional.id))
 
-    return add
-
-
-def count_emails(actor):
-    return len(actor.api.mailer.list_emails(actor.email))
+    return report_professional
 
 
 def test_new_verification_is_pushed_to_moderators(api, moderator):

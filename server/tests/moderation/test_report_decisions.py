@@ -5,20 +5,26 @@ import pytest
 
 from koupe.moderation.models import Decision
 from tests.support.api import START_TIME, start_test_api
-from tests.support.factories import build_offer_body, create_client, create_moderator
+from tests.support.database import list_rows
+from tests.support.events import record_events
+from tests.support.factories import (
+    build_offer_body,
+    create_client,
+    create_moderator,
+    read_field_errors,
+)
 from tests.support.moderation import (
     DECISION,
     ITEM_TEXT,
     apply_decision,
     create_item,
     hide_item,
-    list_notification_details,
-    list_rows,
-    record_events,
+    list_reports,
     report_item,
     restore_item,
     send_decision,
 )
+from tests.support.notifications import list_notification_details
 
 
 @pytest.mark.parametrize(("action", "open_count"), [("approve", 0), ("reject", 1), ("hide", 0)])
@@ -29,7 +35,7 @@ def test_only_rejection_keeps_other_reports_open(api, action, open_count):
 
     apply_decision(moderator, f"reports/{report['id']}/{action}")
 
-    assert len(moderator.list_items("/moderation/reports")) == open_count
+    assert len(list_reports(moderator)) == open_count
 
 
 @pytest.mark.parametrize("action", ["approve", "reject"])
@@ -58,7 +64,7 @@ def test_hiding_requires_reason(api):
 
     response = send_decision(create_moderator(api), f"reports/{report['id']}/hide", {"reason": ""})
 
-    assert response.json()["fields"] == {"reason": "required"}
+    assert read_field_errors(response) == {"reason": "required"}
 
 
 @pytest.mark.parametrize(
@@ -77,9 +83,9 @@ def test_decision_is_recorded_with_moderator_and_time(api, action, kind):
 def test_decision_emits_event_to_other_moderators(api):
     moderator, other_moderator = create_moderator(api), create_moderator(api)
     report = report_item(create_item(api, "request"))
-    events = record_events(api)
 
-    apply_decision(moderator, f"reports/{report['id']}/reject")
+    with record_events(api) as events:
+        apply_decision(moderator, f"reports/{report['id']}/reject")
 
     assert ("moderation:changed", other_moderator.id) in events
 
@@ -110,7 +116,7 @@ def test_queue_shows_text_from_before_edit(api):
 
     item.author.put(f"/offers/{item.id}", build_offer_body(message="Harmless."))
 
-    [report] = create_moderator(api).list_items("/moderation/reports")
+    [report] = list_reports(create_moderator(api))
     assert (report["content"]["text"], report["originalText"]) == ("Harmless.", ITEM_TEXT)
 
 
@@ -124,9 +130,15 @@ def create_report_on_deleted_image(api):
 def test_report_on_deleted_item_stays_in_queue(api):
     create_report_on_deleted_image(api)
 
-    [report] = create_moderator(api).list_items("/moderation/reports")
+    [report] = list_reports(create_moderator(api))
 
     assert (report["content"], report["originalText"]) == (None, ITEM_TEXT)
+
+
+def test_report_on_deleted_item_lists_no_action_on_the_item(api, moderator):
+    create_report_on_deleted_image(api)
+
+    [report] = list_reports(moderator)
     assert report["actions"] == ["reject", "suspend"]
 
 

@@ -1,15 +1,15 @@
 import pytest
 
 from tests.support.api import start_test_api
+from tests.support.conversations import create_message, create_pair
 from tests.support.factories import (
     create_client,
     create_moderator,
     create_offer,
     create_request,
     create_review,
-    read_json,
 )
-from tests.support.moderation import add_portfolio_image, apply_decision
+from tests.support.moderation import add_portfolio_image, apply_decision, list_reports
 
 TEXT = "Pay by Western Union"
 
@@ -45,15 +45,11 @@ WRITERS = {
 }
 
 
-def list_reports(moderator):
-    return moderator.list_items("/moderation/reports")
-
-
 @pytest.mark.parametrize("field", WRITERS)
 def test_matching_public_text_enters_the_queue(client, professional, moderator, field):
-    expected_type, write = WRITERS[field]
+    expected_type, write_text = WRITERS[field]
 
-    write(client, professional)
+    write_text(client, professional)
 
     assert [
         (report["targetType"], report["isAutomatic"], report["reason"])
@@ -61,11 +57,10 @@ def test_matching_public_text_enters_the_queue(client, professional, moderator, 
     ] == [(expected_type, True, "western union")]
 
 
-def test_message_is_not_screened(client, professional, moderator):
-    body = {"requestId": create_request(client)["id"]}
-    conversation = read_json(professional.post("/conversations", body))
+def test_message_is_not_screened(api, moderator):
+    pair = create_pair(api)
 
-    read_json(professional.post(f"/conversations/{conversation['id']}/messages", {"text": TEXT}))
+    create_message(pair.professional, pair.conversation, text=TEXT)
 
     assert list_reports(moderator) == []
 

@@ -8,10 +8,11 @@ from tests.support.moderation import (
     DECISION,
     apply_decision,
     create_item,
-    list_notification_details,
+    list_reports,
     report_item,
     send_decision,
 )
+from tests.support.notifications import list_notification_details
 from tests.support.sign_in import request_code, send_code, sign_in
 
 
@@ -84,7 +85,7 @@ def test_report_stays_open_after_its_author_is_suspended(api, moderator):
 
     apply_decision(moderator, f"accounts/{item.author.id}/suspend")
 
-    [report] = moderator.list_items("/moderation/reports")
+    [report] = list_reports(moderator)
     assert report["actions"] == ["approve", "reject", "hide"]
 
 

@@ -3,18 +3,18 @@ from datetime import timedelta
 import pytest
 
 from koupe.moderation.models import Decision
+from tests.support.database import list_rows
+from tests.support.events import record_events
 from tests.support.factories import create_client, create_moderator, create_request
 from tests.support.moderation import (
     DECISION,
     apply_decision,
     create_applicant,
     create_item,
-    list_notification_details,
-    list_rows,
-    record_events,
     report_item,
     send_decision,
 )
+from tests.support.notifications import list_notification_details
 
 
 @pytest.fixture
@@ -22,11 +22,22 @@ def applicant(api):
     return create_applicant(api)
 
 
-def test_queue_shows_contact_and_documents(moderator, applicant):
+def test_queue_shows_the_applicants_email(moderator, applicant):
     [entry] = moderator.list_items("/moderation/verifications")
 
-    assert (entry["email"], entry["actions"]) == (applicant.email, ["approve", "reject", "hide"])
+    assert entry["email"] == applicant.email
+
+
+def test_queue_shows_both_documents(moderator, applicant):
+    [entry] = moderator.list_items("/moderation/verifications")
+
     assert {document["kind"] for document in entry["documents"]} == {"id", "licence"}
+
+
+def test_pending_verification_allows_every_action(moderator, applicant):
+    [entry] = moderator.list_items("/moderation/verifications")
+
+    assert entry["actions"] == ["approve", "reject", "hide"]
 
 
 def test_queue_is_paged_oldest_first(api, moderator):
@@ -48,9 +59,9 @@ def test_counts_include_both_queues(api, moderator, applicant):
 
 
 def test_submission_emits_event_to_moderators(api, moderator):
-    events = record_events(api)
 
-    create_applicant(api)
+    with record_events(api) as events:
+        create_applicant(api)
 
     assert ("moderation:changed", moderator.id) in events
 
@@ -111,9 +122,9 @@ def test_decision_empties_queue(moderator, applicant, action):
 
 
 def test_decision_emits_profile_event(api, moderator, applicant):
-    events = record_events(api)
 
-    apply_decision(moderator, f"verifications/{applicant.id}/approve")
+    with record_events(api) as events:
+        apply_decision(moderator, f"verifications/{applicant.id}/approve")
 
     assert ("profile:changed", applicant.id) in events
 

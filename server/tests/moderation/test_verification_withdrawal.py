@@ -1,11 +1,6 @@
-from tests.support.factories import (
-    create_appointment,
-    create_offer,
-    create_request,
-    read_error,
-    read_json,
-)
-from tests.support.moderation import apply_decision, send_decision, send_report
+from tests.support.appointments import reload_appointment
+from tests.support.factories import create_appointment, create_offer, create_request, read_error
+from tests.support.moderation import apply_decision, list_reports, send_decision, send_report
 
 
 def withdraw_verification(moderator, professional):
@@ -31,10 +26,10 @@ def test_withdrawal_keeps_appointments(client, professional, moderator):
 
     withdraw_verification(moderator, professional)
 
-    assert read_json(client.get(f"/appointments/{appointment['id']}"))["status"] == "scheduled"
+    assert reload_appointment(client, appointment)["status"] == "scheduled"
 
 
-def test_professional_is_told_the_reason(professional, moderator):
+def test_notification_states_the_reason(professional, moderator):
     withdraw_verification(moderator, professional)
 
     [notification] = professional.list_items("/notifications")
@@ -48,7 +43,7 @@ def test_withdrawal_resolves_reports_on_the_person(client, professional, moderat
 
     withdraw_verification(moderator, professional)
 
-    assert moderator.list_items("/moderation/reports") == []
+    assert list_reports(moderator) == []
 
 
 def test_second_withdrawal_is_rejected(professional, moderator):

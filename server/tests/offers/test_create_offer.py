@@ -1,10 +1,9 @@
 import pytest
 
-from tests.support.api import start_test_api
+from tests.support.appointments import send_cancellation
 from tests.support.factories import (
     ATHENS,
     TOMORROW,
-    build_offer_body,
     create_appointment,
     create_client,
     create_offer,
@@ -16,10 +15,8 @@ from tests.support.factories import (
     read_error,
     read_field_errors,
 )
-
-
-def send_offer(professional, request, **overrides):
-    return professional.post(f"/requests/{request['id']}/offers", build_offer_body(**overrides))
+from tests.support.offers import send_offer
+from tests.support.requests import cancel_request
 
 
 @pytest.mark.parametrize(
@@ -45,36 +42,34 @@ def send_offer(professional, request, **overrides):
         ({"proposedStart": "2027-01-12T22:00Z"}, {"proposedStart": "not_on_request_date"}),
     ],
 )
-def test_offer_limits(module_api, overrides, expected):
-    request = create_request(create_client(module_api))
+def test_offer_limits(api, overrides, expected):
+    request = create_request(create_client(api))
 
-    response = send_offer(create_professional(module_api), request, **overrides)
+    response = send_offer(create_professional(api), request, **overrides)
 
     assert read_field_errors(response) == expected
 
 
-def test_invalid_offer_reports_each_field(module_api):
-    request = create_request(create_client(module_api))
+def test_invalid_offer_reports_each_field(api):
+    request = create_request(create_client(api))
 
-    response = send_offer(create_professional(module_api), request, priceCents=200, durationMin=7)
+    response = send_offer(create_professional(api), request, priceCents=200, durationMin=7)
 
     assert set(read_field_errors(response)) == {"priceCents", "durationMin"}
 
 
-def test_invalid_offer_is_not_saved(module_api):
-    professional = create_professional(module_api)
+def test_invalid_offer_is_not_saved(api):
+    professional = create_professional(api)
 
-    send_offer(professional, create_request(create_client(module_api)), priceCents=200)
+    send_offer(professional, create_request(create_client(api)), priceCents=200)
 
     assert professional.list_items("/offers") == []
 
 
-def test_start_in_the_past_is_a_field_error(module_api):
-    request = create_request(create_client(module_api), date="2027-01-11", timeFrom="09:00")
+def test_start_in_the_past_is_a_field_error(api):
+    request = create_request(create_client(api), date="2027-01-11", timeFrom="09:00")
 
-    response = send_offer(
-        create_professional(module_api), request, proposedStart="2027-01-11T07:59Z"
-    )
+    response = send_offer(create_professional(api), request, proposedStart="2027-01-11T07:59Z")
 
     assert read_field_errors(response) == {"proposedStart": "time_passed"}
 
@@ -82,11 +77,11 @@ def test_start_in_the_past_is_a_field_error(module_api):
 @pytest.mark.parametrize(
     ("start", "expected"), [("09:55", True), ("10:00", False), ("14:00", False), ("14:05", True)]
 )
-def test_start_outside_the_window_is_a_different_time(module_api, start, expected):
-    request = create_request(create_client(module_api))
+def test_start_outside_the_window_is_a_different_time(api, start, expected):
+    request = create_request(create_client(api))
 
     offer = create_offer(
-        create_professional(module_api), request, proposedStart=f"{TOMORROW}T{start}+02:00"
+        create_professional(api), request, proposedStart=f"{TOMORROW}T{start}+02:00"
     )
 
     assert offer["isDifferentTime"] is expected
@@ -108,8 +103,8 @@ def test_summer_time_start_is_returned_in_utc_and_inside_the_window(api, now, da
     ("start", "has_conflict"),
     [("09:00", False), ("09:05", True), ("10:55", True), ("11:00", False)],
 )
-def test_offer_cannot_overlap_an_appointment(module_api, start, has_conflict):
-    client, professional = create_client(module_api), create_professional(module_api)
+def test_offer_cannot_overlap_an_appointment(api, start, has_conflict):
+    client, professional = create_client(api), create_professional(api)
     create_appointment(client, professional)
 
     response = send_offer(
@@ -120,25 +115,25 @@ def test_offer_cannot_overlap_an_appointment(module_api, start, has_conflict):
     assert read_field_errors(response) == expected
 
 
-def test_cancelled_appointment_causes_no_schedule_conflict(module_api):
-    client, professional = create_client(module_api), create_professional(module_api)
-    client.post(f"/appointments/{create_appointment(client, professional)['id']}/cancel")
+def test_cancelled_appointment_causes_no_schedule_conflict(api):
+    client, professional = create_client(api), create_professional(api)
+    send_cancellation(client, create_appointment(client, professional))
 
     assert send_offer(professional, create_request(client)).status_code == 201
 
 
-def test_second_pending_offer_is_rejected(module_api):
-    professional = create_professional(module_api)
-    request = create_request(create_client(module_api))
+def test_second_pending_offer_is_rejected(api):
+    professional = create_professional(api)
+    request = create_request(create_client(api))
     create_offer(professional, request)
 
     assert read_error(send_offer(professional, request)) == (409, "offer_exists")
 
 
-def test_offer_notifies_the_client(module_api):
-    client = create_client(module_api)
+def test_offer_notifies_the_client(api):
+    client = create_client(api)
 
-    create_offer(create_professional(module_api), create_request(client))
+    create_offer(create_professional(api), create_request(client))
 
     assert list_notification_kinds(client) == ["new_offer"]
 
@@ -146,18 +141,18 @@ def test_offer_notifies_the_client(module_api):
 @pytest.mark.parametrize(
     "options", [{"verification": "pending"}, {"areaLat": offset_north(ATHENS, 40)["lat"]}]
 )
-def test_offer_on_a_request_that_is_not_nearby_is_not_found(module_api, options):
-    request = create_request(create_client(module_api))
+def test_offer_on_a_request_that_is_not_nearby_is_not_found(api, options):
+    request = create_request(create_client(api))
 
-    assert send_offer(create_professional(module_api, **options), request).status_code == 404
+    assert send_offer(create_professional(api, **options), request).status_code == 404
 
 
-def test_offer_on_a_request_that_has_just_closed_is_a_conflict(module_api):
-    client = create_client(module_api)
+def test_offer_on_a_request_that_has_just_closed_is_a_conflict(api):
+    client = create_client(api)
     request = create_request(client)
-    client.post(f"/requests/{request['id']}/cancel")
+    cancel_request(client, request)
 
-    response = send_offer(create_professional(module_api), request)
+    response = send_offer(create_professional(api), request)
 
     assert read_error(response) == (409, "request_closed")
 
@@ -171,11 +166,11 @@ def test_offer_after_the_window_has_ended_is_a_conflict(api):
     assert read_error(response) == (409, "request_closed")
 
 
-def test_offers_are_limited_each_day(tmp_path):
-    with start_test_api(tmp_path, offers_per_day=1) as api:
-        client, professional = create_client(api), create_professional(api)
-        create_offer(professional, create_request(client))
+def test_offers_are_limited_each_day(api, monkeypatch):
+    monkeypatch.setattr(api.context.settings, "offers_per_day", 1)
+    client, professional = create_client(api), create_professional(api)
+    create_offer(professional, create_request(client))
 
-        response = send_offer(professional, create_request(client))
+    response = send_offer(professional, create_request(client))
 
-        assert read_error(response) == (429, "daily_offer_limit")
+    assert read_error(response) == (429, "daily_offer_limit")

@@ -13,6 +13,7 @@ from tests.support.factories import (
     offset_north,
     read_json,
 )
+from tests.support.offers import send_withdrawal
 
 
 def receive_offer(professional, *, place_type="client", **request_overrides):
@@ -22,30 +23,30 @@ def receive_offer(professional, *, place_type="client", **request_overrides):
     return client.list_items(f"/requests/{request['id']}/offers")[0]
 
 
-def test_professional_view_has_the_offer_count_but_no_price(module_api):
-    request = create_request(create_client(module_api))
-    create_offer(create_professional(module_api), request, priceCents=123_456)
+def test_professional_view_has_the_offer_count_but_no_price(api):
+    request = create_request(create_client(api))
+    create_offer(create_professional(api), request, priceCents=123_456)
 
-    view = read_json(create_professional(module_api).get(f"/requests/{request['id']}"))
+    view = read_json(create_professional(api).get(f"/requests/{request['id']}"))
 
     assert (view["offerCount"], view["ownOffer"]) == (1, None)
     assert [name for name in view if "price" in name.lower()] == []
 
 
-def test_offers_on_the_request_of_another_client_are_not_found(module_api):
-    request = create_request(create_client(module_api))
+def test_offers_on_the_request_of_another_client_are_not_found(api):
+    request = create_request(create_client(api))
 
-    assert create_client(module_api).get(f"/requests/{request['id']}/offers").status_code == 404
+    assert create_client(api).get(f"/requests/{request['id']}/offers").status_code == 404
 
 
-def test_premises_offer_has_the_locality_and_distance(module_api):
-    offer = receive_offer(create_professional(module_api, **PREMISES), place_type="premises")
+def test_premises_offer_has_the_locality_and_distance(api):
+    offer = receive_offer(create_professional(api, **PREMISES), place_type="premises")
 
     assert (bool(offer["premisesLocality"]), offer["premisesDistanceKm"]) == (True, 0.4)
 
 
-def test_premises_offer_omits_the_address(module_api):
-    offer = receive_offer(create_professional(module_api, **PREMISES), place_type="premises")
+def test_premises_offer_omits_the_address(api):
+    offer = receive_offer(create_professional(api, **PREMISES), place_type="premises")
 
     assert PREMISES["premisesAddress"] not in str(offer)
 
@@ -59,10 +60,8 @@ def test_premises_offer_omits_the_address(module_api):
         ("premises", "client", True),
     ],
 )
-def test_offer_against_the_place_preference_is_labelled(
-    module_api, preference, place_type, expected
-):
-    professional = create_professional(module_api, **PREMISES)
+def test_offer_against_the_place_preference_is_labelled(api, preference, place_type, expected):
+    professional = create_professional(api, **PREMISES)
 
     offer = receive_offer(professional, place_type=place_type, placePreference=preference)
 
@@ -73,11 +72,9 @@ def test_offer_against_the_place_preference_is_labelled(
     ("radius_km", "place_type", "expected"),
     [(4, "premises", True), (5, "premises", False), (4, "client", False)],
 )
-def test_premises_beyond_the_travel_radius_are_labelled(
-    module_api, radius_km, place_type, expected
-):
+def test_premises_beyond_the_travel_radius_are_labelled(api, radius_km, place_type, expected):
     offer = receive_offer(
-        create_professional(module_api, **PREMISES),
+        create_professional(api, **PREMISES),
         place_type=place_type,
         travelRadiusKm=radius_km,
         **offset_north(ATHENS, 5),
@@ -86,8 +83,8 @@ def test_premises_beyond_the_travel_radius_are_labelled(
     assert offer["exceedsTravelRadius"] is expected
 
 
-def test_offer_shows_the_three_newest_portfolio_images(module_api):
-    professional = create_professional(module_api)
+def test_offer_shows_the_three_newest_portfolio_images(api):
+    professional = create_professional(api)
     uploads = [create_upload(professional, "portfolio") for _ in range(4)]
     for upload in uploads:
         professional.post("/me/portfolio", {"uploadId": upload["id"]})
@@ -97,13 +94,13 @@ def test_offer_shows_the_three_newest_portfolio_images(module_api):
     assert [preview["image"] for preview in previews] == uploads[:0:-1]
 
 
-def test_sent_offers_are_grouped_by_status_across_pages(module_api):
-    client, professional = create_client(module_api), create_professional(module_api)
+def test_sent_offers_are_grouped_by_status_across_pages(api):
+    client, professional = create_client(api), create_professional(api)
     _pending, declined, withdrawn = (
         create_offer(professional, create_request(client)) for _ in range(3)
     )
     client.post(f"/requests/{declined['requestId']}/cancel")
-    professional.post(f"/offers/{withdrawn['id']}/withdraw")
+    send_withdrawal(professional, withdrawn)
     create_appointment(client, professional, proposedStart="2027-01-12T13:00+02:00")
 
     first_page = read_json(professional.get("/offers", limit=2))

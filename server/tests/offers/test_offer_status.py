@@ -2,6 +2,7 @@
 
 import pytest
 
+from tests.support.appointments import send_cancellation
 from tests.support.factories import (
     TOMORROW,
     build_offer_body,
@@ -46,7 +47,7 @@ def test_accepted_offer_has_the_status_of_its_appointment(api):
     client, professional = create_client(api), create_professional(api)
     appointment = create_appointment(client, professional)
 
-    read_json(client.post(f"/appointments/{appointment['id']}/cancel"))
+    read_json(send_cancellation(client, appointment))
 
     request = read_json(professional.get(f"/requests/{appointment['requestId']}"))
     assert request["ownOffer"]["appointmentStatus"] == "cancelled"

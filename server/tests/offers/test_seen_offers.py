@@ -1,15 +1,10 @@
 from tests.support.factories import (
-    build_offer_body,
     create_client,
     create_offer,
     create_professional,
     create_request,
 )
-
-
-def mark_seen(client, offer):
-    body = {"offers": [{"id": offer["id"], "version": offer["version"]}]}
-    assert client.post(f"/requests/{offer['requestId']}/offers/seen", body).status_code == 204
+from tests.support.offers import mark_offer_seen, send_offer_edit
 
 
 def is_seen(professional):
@@ -22,7 +17,7 @@ def test_only_the_listed_offer_is_seen(api):
     offer = create_offer(first, request)
     create_offer(second, request)
 
-    mark_seen(client, offer)
+    mark_offer_seen(client, offer)
 
     assert (is_seen(first), is_seen(second)) == (True, False)
 
@@ -30,9 +25,9 @@ def test_only_the_listed_offer_is_seen(api):
 def test_edited_offer_is_unseen_until_its_new_version_is_seen(api):
     client, professional = create_client(api), create_professional(api)
     offer = create_offer(professional, create_request(client))
-    mark_seen(client, offer)
+    mark_offer_seen(client, offer)
 
-    professional.put(f"/offers/{offer['id']}", build_offer_body(priceCents=3500))
-    mark_seen(client, offer)
+    send_offer_edit(professional, offer, priceCents=3500)
+    mark_offer_seen(client, offer)
 
     assert not is_seen(professional)

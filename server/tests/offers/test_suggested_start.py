@@ -14,6 +14,7 @@ from tests.support.factories import (
     read_json,
     send_acceptance,
 )
+from tests.support.offers import get_offer_options
 
 TODAY = "2027-01-11"
 DISTANT_POSITION = offset_north(ATHENS, 8)
@@ -22,10 +23,6 @@ CENTRAL_PREMISES = {
     "premisesLat": ATHENS["lat"],
     "premisesLng": ATHENS["lng"],
 }
-
-
-def get_options(professional, request, **params):
-    return read_json(professional.get(f"/requests/{request['id']}/offer-options", **params))
 
 
 def book_after_midnight(client, professional, **overrides):
@@ -48,13 +45,15 @@ def test_suggested_start_is_30_minutes_plus_travel_away(api, time, overrides, ex
     request = create_request(create_client(api), date=TODAY, **overrides)
     move_clock_to(api, f"{TODAY}T{time}+02:00")
 
-    assert get_options(professional, request)["suggestedStart"] == f"{TODAY}T{expected_time}:00Z"
+    assert (
+        get_offer_options(professional, request)["suggestedStart"] == f"{TODAY}T{expected_time}:00Z"
+    )
 
 
 def test_start_at_short_notice_is_free_and_flagged(api):
     request = create_request(create_client(api), date=TODAY, timeFrom="10:15")
 
-    slot = get_options(create_professional(api), request)["slots"][0]
+    slot = get_offer_options(create_professional(api), request)["slots"][0]
 
     assert (slot["status"], slot["isShortNotice"]) == ("free", True)
 
@@ -62,21 +61,21 @@ def test_start_at_short_notice_is_free_and_flagged(api):
 def test_window_that_is_all_short_notice_has_no_suggested_start(api):
     request = create_request(create_client(api), date=TODAY, timeTo="10:25")
 
-    assert get_options(create_professional(api), request)["suggestedStart"] is None
+    assert get_offer_options(create_professional(api), request)["suggestedStart"] is None
 
 
 @pytest.mark.parametrize(
     ("duration_min", "position", "expected"),
     [(120, ATHENS, "conflict"), (60, DISTANT_POSITION, "unreachable"), (60, ATHENS, "free")],
 )
-def test_late_slot_is_rated_against_an_appointment_after_midnight(
+def test_late_slot_is_compared_with_an_appointment_after_midnight(
     api, duration_min, position, expected
 ):
     client, professional = create_client(api), create_professional(api)
     book_after_midnight(client, professional, **position)
     request = create_request(client, timeFrom="23:00", timeTo="23:30")
 
-    options = get_options(professional, request, durationMin=duration_min)
+    options = get_offer_options(professional, request, durationMin=duration_min)
 
     assert options["slots"][0]["status"] == expected
 
@@ -85,14 +84,14 @@ def test_appointment_after_midnight_is_no_neighbor_of_daytime_slots(api):
     client, professional = create_client(api), create_professional(api)
     book_after_midnight(client, professional)
 
-    assert get_options(professional, create_request(client))["slots"][0]["next"] is None
+    assert get_offer_options(professional, create_request(client))["slots"][0]["next"] is None
 
 
 @pytest.mark.parametrize(
     ("premises_position", "request_position", "expected"),
     [(ATHENS, DISTANT_POSITION, True), (DISTANT_POSITION, ATHENS, False)],
 )
-def test_nearby_and_the_form_rate_a_salon_request_at_the_premises(
+def test_schedule_fit_of_a_salon_request_uses_the_premises(
     api, premises_position, request_position, expected
 ):
     client = create_client(api)
@@ -105,7 +104,7 @@ def test_nearby_and_the_form_rate_a_salon_request_at_the_premises(
     create_appointment(client, professional)
     request = create_request(client, placePreference="premises", **request_position)
 
-    options = get_options(professional, request)
+    options = get_offer_options(professional, request)
 
     (slot,) = (slot for slot in options["slots"] if slot["start"] == options["suggestedStart"])
     assert slot["hasScheduleFit"] is expected

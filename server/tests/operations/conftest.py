@@ -15,10 +15,10 @@ def settings(tmp_path):
 def run_command(settings):
     """Run a `koupe` command in-process. Keywords override variables; None unsets one."""
 
-    def run(*arguments, **variables):
+    def invoke_command(*arguments, **variables):
         environment = build_environment(settings) | variables
         return CliRunner().invoke(
             app, [str(argument) for argument in arguments], env=environment, catch_exceptions=False
         )
 
-    return run
+    return invoke_command

@@ -1,16 +1,9 @@
-import sqlite3
-from contextlib import closing
-
 import pytest
 
 from koupe.operations.startup import lock_data_directory
+from tests.support.database import execute_sql
 
 MODERATOR_OPTIONS = ("--email", "Anna@Example.com", "--name", "Anna de Vries")
-
-
-def execute_sql(settings, statement):
-    with closing(sqlite3.connect(settings.database_path)) as connection, connection:
-        return connection.execute(statement).fetchall()
 
 
 @pytest.mark.parametrize(

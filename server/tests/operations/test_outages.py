@@ -16,7 +16,7 @@ from tests.support.factories import (
     read_error,
 )
 from tests.support.live_server import TIMEOUT_SECONDS, start_live_api, wait_until
-from tests.support.notifications import notify_actor, register_push_token
+from tests.support.notifications import notify_actor, register_push_token, run_jobs_after
 from tests.support.push_relay import start_push_relay
 from tests.support.sign_in import send_code_request
 
@@ -58,12 +58,7 @@ def queue_push(api):
     notify_actor(client)
 
 
-def run_jobs_after(api, **offset):
-    api.clock.set_time(api.clock() + timedelta(**offset))
-    api.run_jobs()
-
-
-def book_appointment(api):
+def book_between_new_users(api):
     return create_appointment(create_client(api), create_professional(api))
 
 
@@ -94,7 +89,7 @@ def test_stalled_smtp_server_does_not_block_a_booking(smtp_api, smtp_server):
         pending_response = executor.submit(send_code_request, smtp_api)
         wait_until(lambda: smtp_server.messages)
 
-        book_appointment(smtp_api)
+        book_between_new_users(smtp_api)
 
         assert not pending_response.done()
         smtp_server.resume()
@@ -102,11 +97,11 @@ def test_stalled_smtp_server_does_not_block_a_booking(smtp_api, smtp_server):
 
 def test_booking_emails_are_sent_after_smtp_recovers(smtp_api, smtp_server):
     smtp_server.stop()
-    book_appointment(smtp_api)
+    book_between_new_users(smtp_api)
     smtp_api.run_jobs()
     smtp_server.start()
 
-    run_jobs_after(smtp_api, minutes=1)
+    run_jobs_after(smtp_api, timedelta(minutes=1))
 
     assert len(smtp_server.messages) == 2
 
@@ -122,7 +117,7 @@ def test_email_that_shutdown_interrupts_is_sent_after_the_restart(
     smtp_server.resume()
 
     with start_test_api(tmp_path, is_in_memory=False, mailer=smtp_mailer) as api:
-        run_jobs_after(api, seconds=1)
+        run_jobs_after(api, timedelta(seconds=1))
 
     assert len(smtp_server.messages) == 2
 
@@ -139,7 +134,7 @@ def test_push_is_sent_after_the_relay_recovers(relay_api, relay_socket, monkeypa
     relay_socket.close()
 
     with start_push_relay(port) as relay_server:
-        run_jobs_after(relay_api, seconds=3)
+        run_jobs_after(relay_api, timedelta(seconds=3))
 
     assert len(relay_server.messages) == 1
 
@@ -160,6 +155,6 @@ def test_stalled_relay_does_not_block_a_booking(relay_api, relay_socket):
         pending_jobs = executor.submit(relay_api.run_jobs)
         connection, _address = relay_socket.accept()
         with connection:
-            book_appointment(relay_api)
+            book_between_new_users(relay_api)
 
             assert not pending_jobs.done()

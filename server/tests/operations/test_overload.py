@@ -23,12 +23,12 @@ def api(tmp_path_factory):
 def block_queue(api, queue_name):
     """Occupy every thread of the database's "read" or "write" queue."""
     database, release_event = api.context.database, threading.Event()
-    run, thread_count = {
+    run_transaction, thread_count = {
         "read": (database.run_read_transaction, READER_COUNT),
         "write": (database.run_write_transaction, 1),
     }[queue_name]
     for _ in range(thread_count):
-        api.portal.start_task_soon(run, lambda _transaction: release_event.wait())
+        api.portal.start_task_soon(run_transaction, lambda _transaction: release_event.wait())
     try:
         wait_until(lambda: database.pending_counts[queue_name] == thread_count)
         yield

@@ -21,10 +21,10 @@ def run_startup(run_command, monkeypatch):
     monkeypatch.setattr(cli, "configure_logging", lambda _level: None)
     monkeypatch.setattr(cli, "run_server", lambda *_arguments, **_options: None)
 
-    def run():
+    def run_serve_command():
         assert run_command("serve").exit_code == 0
 
-    return run
+    return run_serve_command
 
 
 def delete_account_without_effects(actor):

@@ -10,7 +10,9 @@ from koupe.operations import backups
 from koupe.operations.migration import migrate_database
 from koupe.privacy import account_log
 from koupe.users.models import User
+from tests.support.accounts import suspend_account
 from tests.support.api import START_TIME, build_test_settings, start_test_api
+from tests.support.database import load_row
 from tests.support.factories import (
     create_client,
     create_moderator,
@@ -18,7 +20,6 @@ from tests.support.factories import (
     create_upload,
 )
 from tests.support.moderation import apply_decision
-from tests.support.notifications import load_row
 
 
 @pytest.fixture(scope="module")
@@ -32,17 +33,17 @@ def api(tmp_path_factory):
 
 @pytest.fixture
 def create_backup(api, tmp_path):
-    def create(day=0):
+    def create_backup_on_day(day=0):
         now = START_TIME + timedelta(days=day)
         return backups.create_backup(api.context.settings, tmp_path / "backups", now=now)
 
-    return create
+    return create_backup_on_day
 
 
 @pytest.fixture
 def restore_backup(api, run_command, settings):
     @contextmanager
-    def restore(backup_path, *, is_log_lost=False):
+    def start_restored_api(backup_path, *, is_log_lost=False):
         settings.data_directory.mkdir()
         if not is_log_lost:
             entries = account_log.read_latest_entries([api.context.settings.data_directory])
@@ -51,11 +52,7 @@ def restore_backup(api, run_command, settings):
         with start_test_api(settings.data_directory, is_in_memory=False) as restored_api:
             yield restored_api
 
-    return restore
-
-
-def suspend_account(actor):
-    apply_decision(create_moderator(actor.api), f"accounts/{actor.id}/suspend")
+    return start_restored_api
 
 
 def test_restore_ends_all_sessions(api, create_backup, restore_backup):

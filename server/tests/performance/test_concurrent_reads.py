@@ -4,7 +4,7 @@ from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 
 from benchmarks.catalog import READS
-from tests.support.statements import send_request, start_seeded_api
+from tests.support.statements import send_prepared_request, start_seeded_api
 
 USER_COUNT = 4
 
@@ -17,7 +17,7 @@ def test_concurrent_reads_return_the_same_bodies_as_sequential_reads(tmp_path):
             if scenario.is_frequent
             for request in database.prepare_requests(scenario, max_count=USER_COUNT)
         ]
-        send = partial(send_request, api)
+        send = partial(send_prepared_request, api)
 
         concurrent_bodies = [response.content for response in executor.map(send, requests)]
 

@@ -9,7 +9,7 @@ import pytest
 
 from benchmarks.catalog import JOBS, READS, SCENARIOS, WRITES
 from koupe.db.base import Base
-from tests.support.statements import record_statements, send_request, start_seeded_api
+from tests.support.statements import record_statements, send_prepared_request, start_seeded_api
 
 # A search that is bounded by these columns alone reads a share of its table, as a scan does.
 BROAD_COLUMNS = {"country", "status", "service_type", "role", "verification", "kind"}
@@ -85,7 +85,7 @@ def test_scenarios_cover_every_operation(seeded_api):
 def check_route_plans(api, database, scenario):
     [request] = database.prepare_requests(scenario, max_count=1)
     with record_statements(api) as statements:
-        response = send_request(api, request)
+        response = send_prepared_request(api, request)
 
     assert response.is_success, f"{scenario.name}: {response.text}"
     assert scenario.expected.encode() in response.content, scenario.name

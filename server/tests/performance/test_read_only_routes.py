@@ -2,7 +2,7 @@ from fastapi.testclient import TestClient
 
 from benchmarks.catalog import READS
 from koupe.app import create_read_app
-from tests.support.statements import send_request, start_seeded_api
+from tests.support.statements import send_prepared_request, start_seeded_api
 
 
 def test_every_read_scenario_succeeds_without_write_access(tmp_path):
@@ -18,7 +18,7 @@ def test_every_read_scenario_succeeds_without_write_access(tmp_path):
             failed_urls = [
                 request.url
                 for request in requests
-                if request.method == "GET" and not send_request(api, request).is_success
+                if request.method == "GET" and not send_prepared_request(api, request).is_success
             ]
 
     assert failed_urls == []

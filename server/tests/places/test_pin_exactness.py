@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.appointments import reload_appointment
 from tests.support.factories import (
     PREMISES,
     create_appointment,
@@ -37,7 +38,7 @@ def test_moved_appointment_has_the_exactness_of_the_new_premises(api):
 
     read_json(professional.put("/me/profile", PREMISES | update))
 
-    assert read_json(client.get(f"/appointments/{appointment['id']}"))["isPinExact"] is False
+    assert reload_appointment(client, appointment)["isPinExact"] is False
 
 
 @pytest.mark.parametrize(("lat_offset", "expected"), [(0, False), (0.0002, True)])

@@ -1,3 +1,5 @@
+from contextlib import suppress
+
 import pytest
 import pyzstd
 from filelock import FileLock
@@ -45,7 +47,7 @@ def test_variants_of_the_file_load_the_same(register_path, content, name):
     assert find_first_label(register_path) == "Van Kamstraat 125"
 
 
-@pytest.mark.parametrize(
+INVALID_FILES = pytest.mark.parametrize(
     ("content", "name", "expected_message"),
     [
         (b"", "source.csv", "lacks the columns straat"),
@@ -63,12 +65,21 @@ def test_variants_of_the_file_load_the_same(register_path, content, name):
     ],
     ids=lambda value: value if isinstance(value, str) else "",
 )
-def test_invalid_file_names_the_cause_and_keeps_the_register(
+
+
+@INVALID_FILES
+def test_error_names_the_cause(register_path, content, name, expected_message):
+    with pytest.raises(AddressFileError, match=expected_message):
+        import_bytes(register_path, content, name)
+
+
+@INVALID_FILES
+def test_failed_import_leaves_only_the_previous_register(
     register_path, content, name, expected_message
 ):
     import_bytes(register_path, f"{REGISTER_HEADER}\n{OTHER_ROW}".encode())
 
-    with pytest.raises(AddressFileError, match=expected_message):
+    with suppress(AddressFileError):
         import_bytes(register_path, content, name)
 
     assert find_first_label(register_path) == "Lokkenlaan 125"

@@ -17,7 +17,7 @@ def register_path(tmp_path_factory):
 
 
 @pytest.fixture(scope="module")
-def search(register_path):
+def search_register(register_path):
     return lambda query, country="NL", position=None: list_places(
         query, country, register_path=register_path, position=position
     )
@@ -45,8 +45,8 @@ def search(register_path):
         "Van Kamstraat 125, 1074 ZT Amsterdam",
     ],
 )
-def test_notations_of_an_address_find_its_door(search, query):
-    place = search(query)[0]
+def test_notations_of_an_address_find_its_door(search_register, query):
+    place = search_register(query)[0]
 
     assert place.address_text == "Van Kamstraat 125, 1074 ZX Amsterdam"
     assert (place.lat, place.lng, place.precision) == (52.354301, 4.903001, "address")
@@ -71,26 +71,30 @@ def test_notations_of_an_address_find_its_door(search, query):
         ("fohnpark 1-200", "Föhnpark 1-200"),
     ],
 )
-def test_suffixes_and_names_find_the_house(search, query, expected_label):
-    place = search(query)[0]
+def test_suffixes_and_names_find_the_house(search_register, query, expected_label):
+    place = search_register(query)[0]
     assert (place.label, place.precision) == (expected_label, "address")
 
 
-def test_units_follow_their_house(search):
-    assert [place.house_number for place in search("1074 ZY 118")] == ["118", "118A", "118B"]
+def test_units_follow_their_house(search_register):
+    assert [place.house_number for place in search_register("1074 ZY 118")] == [
+        "118",
+        "118A",
+        "118B",
+    ]
 
 
-def test_number_with_distant_units_is_approximate(search):
-    assert search("8243 ZY 1")[0].precision == "street"
+def test_number_with_distant_units_is_approximate(search_register):
+    assert search_register("8243 ZY 1")[0].precision == "street"
 
 
-def test_unknown_number_is_kept_at_its_neighbor_and_not_moved_to_another_street(search):
-    place = search("Van Kamstraat 127 Amsterdam")[0]
+def test_unknown_number_has_the_position_of_the_nearest_number_on_its_street(search_register):
+    place = search_register("Van Kamstraat 127 Amsterdam")[0]
     assert (place.label, place.lat, place.precision) == ("Van Kamstraat 127", 52.354301, "street")
 
 
-def test_postcode_alone_gives_its_street_without_a_number(search):
-    place = search("1074 ZX")[0]
+def test_postcode_alone_gives_its_street_without_a_number(search_register):
+    place = search_register("1074 ZX")[0]
     assert (place.street, place.house_number) == ("Van Kamstraat", None)
 
 
@@ -99,33 +103,35 @@ def test_postcode_alone_gives_its_street_without_a_number(search):
     [(Position(52.07, 4.3), "'s-Gravenhage"), (Position(51.5, 6.0), "Bergen L")],
 )
 @pytest.mark.parametrize("query", ["Schaarweg", "schaarw", "Schaarweg 7"])
-def test_street_without_a_town_lists_the_nearest_first(search, query, position, expected_town):
-    assert search(query, position=position)[0].area_text.endswith(expected_town)
+def test_street_without_a_town_lists_the_nearest_first(
+    search_register, query, position, expected_town
+):
+    assert search_register(query, position=position)[0].area_text.endswith(expected_town)
 
 
 @pytest.mark.parametrize(
     ("town", "expected_area"),
     [("Den Haag", "2511 ZX 's-Gravenhage"), ("Bergen, Limburg", "5854 ZX Bergen L")],
 )
-def test_town_matches_by_its_everyday_name(search, town, expected_area):
-    assert search(f"Schaarweg 7 {town}")[0].area_text == expected_area
+def test_town_matches_by_its_everyday_name(search_register, town, expected_area):
+    assert search_register(f"Schaarweg 7 {town}")[0].area_text == expected_area
 
 
-def test_town_ranks_above_a_street_that_starts_with_its_name(search):
-    assert [place.label for place in search("Utrecht")] == ["Utrecht", "Utrechtse Kruin"]
+def test_town_ranks_above_a_street_that_starts_with_its_name(search_register):
+    assert [place.label for place in search_register("Utrecht")] == ["Utrecht", "Utrechtse Kruin"]
 
 
 @pytest.mark.parametrize("query", ["Coolsingel 40 Rotterdam", "9991 BR 24", "ermou 25 athina"])
-def test_address_outside_the_register_keeps_its_bundled_results(search, query):
-    assert search(query) == list_places(query, "NL")
+def test_address_outside_the_register_keeps_its_bundled_results(search_register, query):
+    assert search_register(query) == list_places(query, "NL")
 
 
-def test_partial_dutch_street_does_not_change_results_in_greece(search):
-    assert search("Scha", "GR") == list_places("Scha", "GR")
+def test_partial_dutch_street_does_not_change_results_in_greece(search_register):
+    assert search_register("Scha", "GR") == list_places("Scha", "GR")
 
 
-def test_complete_dutch_address_is_found_from_greece(search):
-    assert search("1074 ZX 125", "GR")[0].precision == "address"
+def test_complete_dutch_address_is_found_from_greece(search_register):
+    assert search_register("1074 ZX 125", "GR")[0].precision == "address"
 
 
 @settings(max_examples=100, derandomize=True, deadline=None)
@@ -136,8 +142,8 @@ def test_complete_dutch_address_is_found_from_greece(search):
         max_size=6,
     )
 )
-def test_any_text_gives_at_most_eight_results(search, words):
-    assert len(search(" ".join(words))) <= 8
+def test_any_text_gives_at_most_eight_results(search_register, words):
+    assert len(search_register(" ".join(words))) <= 8
 
 
 @pytest.mark.parametrize(
@@ -154,5 +160,7 @@ def test_pin_suggests_the_nearest_address(register_path, position, expected_addr
     assert pin.nearest_address == expected_address
 
 
-def test_number_in_a_streets_name_is_not_repeated_as_the_house_number(search):
-    assert [place.label for place in search("Krultang 12 99 Lelystad")] == ["Krultang 12 99"]
+def test_number_in_a_streets_name_is_not_repeated_as_the_house_number(search_register):
+    assert [place.label for place in search_register("Krultang 12 99 Lelystad")] == [
+        "Krultang 12 99"
+    ]

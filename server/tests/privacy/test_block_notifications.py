@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.appointments import send_cancellation
+from tests.support.blocks import create_block
 from tests.support.factories import (
     create_appointment,
     create_offer,
@@ -8,7 +10,6 @@ from tests.support.factories import (
     create_review,
     read_json,
 )
-from tests.support.moderation import create_block
 from tests.support.notifications import list_inbox_kinds, list_push_kinds, notify_actor
 
 
@@ -33,7 +34,7 @@ def test_blocked_professionals_cancellation_is_pushed(api, client, professional)
     appointment = create_appointment(client, professional)
     create_block(client, "professional", professional.id)
 
-    read_json(professional.post(f"/appointments/{appointment['id']}/cancel", {}))
+    read_json(send_cancellation(professional, appointment))
     api.run_jobs()
 
     assert list_push_kinds(client) == ["appointment_cancelled"]

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.blocks import create_block, send_block
 from tests.support.factories import (
     AMSTERDAM,
     TOMORROW,
@@ -10,7 +11,7 @@ from tests.support.factories import (
     create_request,
     read_json,
 )
-from tests.support.moderation import create_block, list_notification_details, send_block
+from tests.support.notifications import list_notification_details
 
 
 def test_blocked_professional_does_not_see_requests(client, professional):
@@ -102,9 +103,14 @@ def test_earlier_booking_does_not_name_anonymous_request(client, professional):
 
 
 def test_blocked_person_does_not_see_block(client, professional):
-    block = create_block(client, "professional", professional.id)
+    create_block(client, "professional", professional.id)
 
     assert professional.list_items("/me/blocks") == []
+
+
+def test_blocked_person_cannot_delete_block(client, professional):
+    block = create_block(client, "professional", professional.id)
+
     assert professional.delete(f"/me/blocks/{block['id']}").status_code == 404
 
 

@@ -4,6 +4,8 @@ from koupe.appointments.models import Appointment
 from koupe.offers.models import Offer
 from koupe.privacy import deactivation
 from koupe.privacy.models import PendingDeactivation
+from tests.support.accounts import delete_account, suspend_account
+from tests.support.database import count_rows, list_rows
 from tests.support.factories import (
     create_appointment,
     create_moderator,
@@ -12,8 +14,7 @@ from tests.support.factories import (
     create_request,
     list_notification_kinds,
 )
-from tests.support.moderation import apply_decision, list_rows
-from tests.support.notifications import count_rows
+from tests.support.moderation import apply_decision
 
 BATCH_SIZE = 2
 ITEM_COUNT = 5
@@ -30,14 +31,6 @@ def booked_professional(api, client):
     for hour in range(10, 10 + ITEM_COUNT):
         create_appointment(client, professional, proposedStart=f"2027-01-12T{hour}:00:00Z")
     return professional
-
-
-def suspend_account(actor):
-    apply_decision(create_moderator(actor.api), f"accounts/{actor.id}/suspend")
-
-
-def delete_account(actor):
-    assert actor.delete("/me").status_code == 204
 
 
 def count_scheduled(api):

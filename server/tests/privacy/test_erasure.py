@@ -12,9 +12,9 @@ from sqlalchemy import text
 
 from tests.support.api import start_test_api
 from tests.support.appointments import create_dispute, create_proposal, send_cancellation
+from tests.support.blocks import insert_block
 from tests.support.factories import (
     create_appointment,
-    create_block,
     create_client,
     create_moderator,
     create_offer,
@@ -92,7 +92,7 @@ def build_client_history(api):
     create_proposal(client, disputed, "2027-01-14T10:00Z", message=NOTE)
     api.clock.advance(timedelta(hours=26))
     read_json(client.post(f"/appointments/{appointment['id']}/review", {"stars": 5}))
-    create_block(client, absentee)
+    insert_block(client, absentee)
     read_json(send_cancellation(absentee, disputed, reasonCode="no_show", reason=NOTE))
     create_dispute(client, disputed, text=NOTE)
     return client

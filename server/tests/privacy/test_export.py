@@ -1,10 +1,9 @@
-import io
 import json
-from zipfile import ZipFile
 
 import pytest
 
 from koupe.uploads.storage import delete_files
+from tests.support.accounts import download_export
 from tests.support.factories import (
     PREMISES,
     create_appointment,
@@ -18,14 +17,6 @@ from tests.support.factories import (
     send_upload,
 )
 from tests.support.moderation import create_item, hide_item
-
-
-def download_export(actor):
-    """Return the archive's entries, keyed by name."""
-    response = actor.get("/me/export")
-    assert response.headers["Content-Type"] == "application/zip"
-    with ZipFile(io.BytesIO(response.content)) as archive:
-        return {name: archive.read(name) for name in archive.namelist()}
 
 
 def list_exported_values(actor, values):

@@ -1,8 +1,8 @@
 import pytest
 
 from koupe.uploads.storage import get_file_path
+from tests.support.events import record_events
 from tests.support.factories import create_client, create_request, create_upload
-from tests.support.moderation import record_events
 
 
 @pytest.fixture
@@ -21,9 +21,9 @@ def test_deletion_returns_204(client):
 
 def test_deletion_publishes_its_events(api, client):
     create_request(client)
-    events = record_events(api)
 
-    client.delete("/me")
+    with record_events(api) as events:
+        client.delete("/me")
 
     assert ("request:changed", client.id) in events
 

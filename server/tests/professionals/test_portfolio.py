@@ -16,18 +16,18 @@ def send_image(professional, caption=None):
     return professional.post("/me/portfolio", {"uploadId": upload["id"], "caption": caption})
 
 
-def test_public_portfolio_lists_newest_first(module_api):
-    professional = create_professional(module_api)
+def test_public_portfolio_lists_newest_first(api):
+    professional = create_professional(api)
     for caption in ("Bob", "Balayage"):
         send_image(professional, caption)
 
-    profile = read_json(create_client(module_api).get(f"/professionals/{professional.id}"))
+    profile = read_json(create_client(api).get(f"/professionals/{professional.id}"))
 
     assert [image["caption"] for image in profile["portfolio"]] == ["Balayage", "Bob"]
 
 
-def test_portfolio_is_limited_to_30_images(module_api):
-    professional = create_professional(module_api)
+def test_portfolio_is_limited_to_30_images(api):
+    professional = create_professional(api)
     for _ in range(30):
         read_json(send_image(professional))
 
@@ -35,12 +35,12 @@ def test_portfolio_is_limited_to_30_images(module_api):
 
 
 @pytest.mark.parametrize(("length", "expected"), [(200, {}), (201, {"caption": "too_long"})])
-def test_caption_limit(module_api, length, expected):
-    assert read_field_errors(send_image(create_professional(module_api), "x" * length)) == expected
+def test_caption_limit(api, length, expected):
+    assert read_field_errors(send_image(create_professional(api), "x" * length)) == expected
 
 
-def test_caption_can_be_edited(module_api):
-    professional = create_professional(module_api)
+def test_caption_can_be_edited(api):
+    professional = create_professional(api)
     image = read_json(send_image(professional, "Bob"))
 
     professional.patch(f"/me/portfolio/{image['id']}", {"caption": "French bob"})
@@ -48,8 +48,8 @@ def test_caption_can_be_edited(module_api):
     assert professional.list_items("/me/portfolio")[0]["caption"] == "French bob"
 
 
-def test_document_cannot_become_a_portfolio_image(module_api):
-    professional = create_professional(module_api)
+def test_document_cannot_become_a_portfolio_image(api):
+    professional = create_professional(api)
     body = {"uploadId": create_upload(professional, "document")["id"]}
 
     response = professional.post("/me/portfolio", body)
@@ -66,9 +66,9 @@ def test_deleting_an_image_deletes_its_files(api):
     assert list_stored_upload_ids(api) == set()
 
 
-def test_image_of_another_professional_cannot_be_deleted(module_api):
-    image = read_json(send_image(create_professional(module_api)))
+def test_image_of_another_professional_cannot_be_deleted(api):
+    image = read_json(send_image(create_professional(api)))
 
-    response = create_professional(module_api).delete(f"/me/portfolio/{image['id']}")
+    response = create_professional(api).delete(f"/me/portfolio/{image['id']}")
 
     assert response.status_code == 404

@@ -1,9 +1,10 @@
 import pytest
 
+from tests.support.appointments import reload_appointment
+from tests.support.blocks import insert_block
 from tests.support.factories import (
     PREMISES,
     create_appointment,
-    create_block,
     create_client,
     create_professional,
     move_clock_to,
@@ -24,7 +25,7 @@ def book_and_change_premises(api, place_type="premises"):
 
 
 def get_location(client, appointment):
-    detail = read_json(client.get(f"/appointments/{appointment['id']}"))
+    detail = reload_appointment(client, appointment)
     return detail["addressText"], detail["lat"], detail["lng"]
 
 
@@ -64,7 +65,7 @@ def test_repeated_move_notifies_the_client_once(api):
 
 def test_move_notifies_a_client_who_blocked_the_professional(api):
     client, professional, _ = book_and_change_premises(api)
-    create_block(client, professional)
+    insert_block(client, professional)
 
     read_json(professional.put("/me/profile", MOVE))
 

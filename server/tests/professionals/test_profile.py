@@ -39,8 +39,8 @@ DUTCH_POSITION = {"premisesLat": AMSTERDAM["lat"], "premisesLng": AMSTERDAM["lng
         ({"avatarId": "unknown"}, {"avatarId": "upload_missing"}),
     ],
 )
-def test_profile_limits(module_api, body, expected):
-    assert read_field_errors(create_professional(module_api).put("/me/profile", body)) == expected
+def test_profile_limits(api, body, expected):
+    assert read_field_errors(create_professional(api).put("/me/profile", body)) == expected
 
 
 def change_area_five_times(professional):
@@ -77,17 +77,17 @@ def test_replacing_the_avatar_deletes_the_old_file(api):
     assert list_stored_upload_ids(api) == {new["id"]}
 
 
-def test_premises_with_a_pending_offer_cannot_be_removed(module_api):
-    professional = create_professional(module_api, **PREMISES)
-    create_offer(professional, create_request(create_client(module_api)), placeType="premises")
+def test_premises_with_a_pending_offer_cannot_be_removed(api):
+    professional = create_professional(api, **PREMISES)
+    create_offer(professional, create_request(create_client(api)), placeType="premises")
 
     response = professional.put("/me/profile", dict.fromkeys(PREMISES))
 
     assert read_field_errors(response) == {"premisesAddress": "premises_in_use"}
 
 
-def test_premises_change_invalidates_the_version_of_premises_offers(module_api):
-    client, professional = create_client(module_api), create_professional(module_api, **PREMISES)
+def test_premises_change_invalidates_the_version_of_premises_offers(api):
+    client, professional = create_client(api), create_professional(api, **PREMISES)
     offer = create_offer(professional, create_request(client), placeType="premises")
 
     professional.put("/me/profile", PREMISES | {"premisesLat": 38.02})
@@ -95,10 +95,10 @@ def test_premises_change_invalidates_the_version_of_premises_offers(module_api):
     assert read_error(send_acceptance(client, offer)) == (409, "offer_changed")
 
 
-def test_public_profile_has_no_contacts_or_exact_location(module_api):
-    professional = create_professional(module_api, sharesPhone=True, **PREMISES)
+def test_public_profile_has_no_contacts_or_exact_location(api):
+    professional = create_professional(api, sharesPhone=True, **PREMISES)
 
-    response = create_client(module_api).get(f"/professionals/{professional.id}")
+    response = create_client(api).get(f"/professionals/{professional.id}")
 
     assert read_json(response)["premisesLocality"]
     private_values = [professional.email, "+306912345678", *map(str, PREMISES.values())]
@@ -108,9 +108,9 @@ def test_public_profile_has_no_contacts_or_exact_location(module_api):
 @pytest.mark.parametrize(
     ("create_viewer", "expected_status"), [(create_client, 404), (create_moderator, 200)]
 )
-def test_unverified_profile_is_not_public(module_api, create_viewer, expected_status):
-    professional = create_professional(module_api, verification="pending")
+def test_unverified_profile_is_not_public(api, create_viewer, expected_status):
+    professional = create_professional(api, verification="pending")
 
-    response = create_viewer(module_api).get(f"/professionals/{professional.id}")
+    response = create_viewer(api).get(f"/professionals/{professional.id}")
 
     assert response.status_code == expected_status

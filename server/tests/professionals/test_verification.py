@@ -16,22 +16,22 @@ def send_document(professional, kind):
     return professional.put(f"/me/verification/documents/{kind}", body)
 
 
-def test_new_professional_has_all_steps_missing(module_api):
-    profile = read_json(create_actor(module_api, Role.PROFESSIONAL).get("/me/profile"))
+def test_new_professional_has_all_steps_missing(api):
+    profile = read_json(create_actor(api, Role.PROFESSIONAL).get("/me/profile"))
 
     assert profile["missingSteps"] == ["bio", "services", "area", "id", "licence"]
 
 
-def test_submission_without_a_licence_is_rejected(module_api):
-    professional = create_professional(module_api, verification="unsubmitted")
+def test_submission_without_a_licence_is_rejected(api):
+    professional = create_professional(api, verification="unsubmitted")
     send_document(professional, "id")
 
     assert read_error(professional.post("/me/verification")) == (409, "profile_incomplete")
 
 
 @pytest.mark.parametrize("verification", ["unsubmitted", "rejected"])
-def test_complete_submission_becomes_pending(module_api, verification):
-    professional = create_professional(module_api, verification=verification)
+def test_complete_submission_becomes_pending(api, verification):
+    professional = create_professional(api, verification=verification)
     for kind in ("id", "licence"):
         send_document(professional, kind)
 
@@ -41,8 +41,8 @@ def test_complete_submission_becomes_pending(module_api, verification):
 
 
 @pytest.mark.parametrize("verification", ["pending", "verified"])
-def test_documents_are_read_only_once_submitted(module_api, verification):
-    professional = create_professional(module_api, verification=verification)
+def test_documents_are_read_only_once_submitted(api, verification):
+    professional = create_professional(api, verification=verification)
 
     assert read_error(send_document(professional, "id")) == (409, "invalid_state")
 

@@ -1,6 +1,7 @@
 import pytest
 
 from koupe.errors import NotFoundError
+from tests.support.appointments import send_cancellation
 from tests.support.factories import (
     ATHENS,
     create_appointment,
@@ -11,6 +12,8 @@ from tests.support.factories import (
 )
 from tests.support.live_server import connect_socket, flush_events, wait_until
 from tests.support.notifications import create_second_session, notify_actor, set_preferences
+from tests.support.offers import send_withdrawal
+from tests.support.requests import cancel_request
 
 
 def test_matching_professional_receives_new_request(live_api):
@@ -75,7 +78,7 @@ def test_matching_professional_receives_request_cancellation(live_api):
     request = create_request(client)
 
     with connect_socket(live_api, create_professional(live_api).token) as socket:
-        client.post(f"/requests/{request['id']}/cancel")
+        cancel_request(client, request)
 
         assert socket.wait_for_event("request:changed") == {"requestId": request["id"]}
 
@@ -106,7 +109,7 @@ def test_client_receives_withdrawal(live_api):
     offer = create_offer(professional, create_request(client))
 
     with connect_socket(live_api, client.token) as socket:
-        professional.post(f"/offers/{offer['id']}/withdraw")
+        send_withdrawal(professional, offer)
 
         assert socket.wait_for_event("offer:changed")["offerId"] == offer["id"]
 
@@ -127,7 +130,7 @@ def test_other_party_receives_cancellation(live_api):
     appointment = create_appointment(client, professional)
 
     with connect_socket(live_api, professional.token) as socket:
-        client.post(f"/appointments/{appointment['id']}/cancel", {})
+        send_cancellation(client, appointment)
 
         assert socket.wait_for_event("appointment:cancelled")["appointmentId"] == appointment["id"]
 

@@ -2,10 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.api import start_test_api
 from tests.support.factories import (
     AMSTERDAM,
-    build_request_body,
     create_client,
     create_request,
     create_upload,
@@ -13,16 +11,13 @@ from tests.support.factories import (
     read_error,
     read_field_errors,
 )
+from tests.support.requests import cancel_request, send_request
 
 TODAY = "2027-01-11"
 
 
-def send_request(client, **overrides):
-    return client.post("/requests", build_request_body(**overrides))
-
-
-def test_new_request_is_listed_as_open_with_its_photos(module_api):
-    client = create_client(module_api)
+def test_new_request_is_listed_as_open_with_its_photos(api):
+    client = create_client(api)
     photos = [create_upload(client) for _ in range(2)]
 
     create_request(client, photoIds=[photo["id"] for photo in photos])
@@ -56,8 +51,8 @@ def test_new_request_is_listed_as_open_with_its_photos(module_api):
         ({"lat": 91}, {"lat": "too_high"}),
     ],
 )
-def test_request_limits(module_api, overrides, expected):
-    assert read_field_errors(send_request(create_client(module_api), **overrides)) == expected
+def test_request_limits(api, overrides, expected):
+    assert read_field_errors(send_request(create_client(api), **overrides)) == expected
 
 
 @pytest.mark.parametrize(
@@ -65,15 +60,15 @@ def test_request_limits(module_api, overrides, expected):
     [(50.7706, 6.0181, "NL"), (36.1497, 29.5934, "GR")],
     ids=["Vaals", "Kastellorizo"],
 )
-def test_country_is_that_of_the_pin(module_api, lat, lng, expected):
-    assert create_request(create_client(module_api), lat=lat, lng=lng)["country"] == expected
+def test_country_is_that_of_the_pin(api, lat, lng, expected):
+    assert create_request(create_client(api), lat=lat, lng=lng)["country"] == expected
 
 
 @pytest.mark.parametrize(
     ("lat", "lng"), [(50.7753, 6.0839), (36.2020, 29.6380)], ids=["Aachen", "Kas"]
 )
-def test_pin_across_the_border_is_a_field_error(module_api, lat, lng):
-    response = send_request(create_client(module_api), lat=lat, lng=lng)
+def test_pin_across_the_border_is_a_field_error(api, lat, lng):
+    response = send_request(create_client(api), lat=lat, lng=lng)
 
     assert read_field_errors(response) == {"lat": "outside_service_countries"}
 
@@ -103,46 +98,46 @@ def test_time_that_daylight_saving_skips_is_a_field_error(api, window, expected)
     assert read_field_errors(response) == expected
 
 
-def test_hair_details_are_saved_for_colour(module_api):
+def test_hair_details_are_saved_for_colour(api):
     details = {"hairLength": "long", "hairTexture": "curly", "colorHistory": "bleached"}
 
-    request = create_request(create_client(module_api), serviceType="colour", **details)
+    request = create_request(create_client(api), serviceType="colour", **details)
 
     assert {name: request[name] for name in details} == details
 
 
-def test_color_history_is_dropped_for_other_services(module_api):
-    request = create_request(create_client(module_api), serviceType="cut", colorHistory="dyed")
+def test_color_history_is_dropped_for_other_services(api):
+    request = create_request(create_client(api), serviceType="cut", colorHistory="dyed")
 
     assert request["colorHistory"] is None
 
 
-def test_eleventh_open_request_is_rejected(module_api):
-    client = create_client(module_api)
+def test_eleventh_open_request_is_rejected(api):
+    client = create_client(api)
     for _ in range(10):
         create_request(client)
 
     assert read_error(send_request(client)) == (409, "open_request_limit")
 
 
-def test_expired_request_does_not_count_as_open(tmp_path):
-    with start_test_api(tmp_path, max_open_requests=1) as api:
-        client = create_client(api)
-        create_request(client, date=TODAY)
-        api.clock.advance(timedelta(hours=4))
+def test_expired_request_does_not_count_as_open(api, monkeypatch):
+    monkeypatch.setattr(api.context.settings, "max_open_requests", 1)
+    client = create_client(api)
+    create_request(client, date=TODAY)
+    api.clock.advance(timedelta(hours=4))
 
-        assert send_request(client).status_code == 201
-
-
-def test_cancelled_request_counts_against_the_daily_limit(tmp_path):
-    with start_test_api(tmp_path, requests_per_day=1) as api:
-        client = create_client(api)
-        client.post(f"/requests/{create_request(client)['id']}/cancel")
-
-        assert read_error(send_request(client)) == (429, "daily_request_limit")
+    assert send_request(client).status_code == 201
 
 
-def test_midnight_as_time_to_is_the_end_of_the_day(module_api):
-    request = create_request(create_client(module_api), timeFrom="20:00", timeTo="00:00")
+def test_cancelled_request_counts_against_the_daily_limit(api, monkeypatch):
+    monkeypatch.setattr(api.context.settings, "requests_per_day", 1)
+    client = create_client(api)
+    cancel_request(client, create_request(client))
+
+    assert read_error(send_request(client)) == (429, "daily_request_limit")
+
+
+def test_midnight_as_time_to_is_the_end_of_the_day(api):
+    request = create_request(create_client(api), timeFrom="20:00", timeTo="00:00")
 
     assert request["timeTo"] == "23:59"

@@ -16,8 +16,8 @@ from tests.support.factories import (
     read_field_errors,
     read_json,
 )
-from tests.support.invitations import get_request, list_nearby_ids, send_edit
 from tests.support.notifications import list_inbox_kinds, list_push_kinds
+from tests.support.requests import cancel_request, get_request, list_nearby_ids, send_edit
 
 NORTH = offset_north(ATHENS, 15)
 
@@ -94,7 +94,7 @@ def test_removed_photo_is_deleted(api, client):
 
 def test_closed_request_cannot_be_edited(client):
     request = create_request(client)
-    client.post(f"/requests/{request['id']}/cancel")
+    cancel_request(client, request)
 
     assert read_error(send_edit(client, request, personCount=2)) == (409, "request_closed")
 
@@ -152,8 +152,11 @@ def test_priced_terms_cannot_change(client, priced_request, changes):
     assert read_error(send_edit(client, priced_request, **changes)) == (409, "request_has_offers")
 
 
-def test_note_reaches_the_professional_with_an_offer(professional, priced_request):
+def test_professional_with_an_offer_reads_the_note(professional, priced_request):
     assert get_request(professional, priced_request)["notes"] == ["It was bleached in May."]
+
+
+def test_note_notifies_the_professional_with_an_offer(professional, priced_request):
     assert list_inbox_kinds(professional) == ["request_amended"]
 
 

@@ -3,10 +3,11 @@ from datetime import timedelta
 import pytest
 
 from koupe.requests import estimates
+from tests.support.appointments import send_cancellation
+from tests.support.blocks import insert_block
 from tests.support.factories import (
     ATHENS,
     create_appointment,
-    create_block,
     create_client,
     create_offer,
     create_professional,
@@ -51,7 +52,7 @@ def test_count_includes_only_professionals_who_would_see_the_request(api):
     create_professional(api, services=["styling"])
     create_professional(api, verification="pending")
     create_professional(api, areaLat=offset_north(ATHENS, 11)["lat"])
-    create_block(client, create_professional(api))
+    insert_block(client, create_professional(api))
 
     assert get_estimate(client)["matchingProfessionalCount"] == 1
 
@@ -85,7 +86,7 @@ def test_price_range_needs_five_bookings_and_three_professionals(
 def test_price_range_ignores_pending_offers_and_cancelled_appointments(api):
     client = create_client(api)
     appointments = book_prices(client, PRICES)
-    client.post(f"/appointments/{appointments[0]['id']}/cancel")
+    send_cancellation(client, appointments[0])
     create_offer(create_professional(api), create_request(client))
 
     assert get_estimate(client)["priceRange"] is None

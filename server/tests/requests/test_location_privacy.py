@@ -6,11 +6,11 @@ from sqlalchemy import Float, literal, select
 from koupe.geometry import Position, build_grid_position, snap_to_grid
 from koupe.requests.matching import list_matching_professional_ids
 from koupe.requests.models import Request
+from tests.support.blocks import insert_block
 from tests.support.factories import (
     AMSTERDAM,
     ATHENS,
     build_offer_body,
-    create_block,
     create_client,
     create_offer,
     create_professional,
@@ -42,7 +42,7 @@ def create_requests_in_one_cell(api):
     return [create_request(client, **pin)["id"] for pin in (SOUTH_POSITION, NORTH_POSITION)]
 
 
-def check_listed(professional, request_ids):
+def list_nearby_flags(professional, request_ids):
     listed_ids = [item["id"] for item in professional.list_items("/requests/nearby")]
     return [request_id in listed_ids for request_id in request_ids]
 
@@ -53,7 +53,7 @@ def test_earlier_area_is_compared_with_the_exact_pin(api, area):
 
     request_ids = create_requests_in_one_cell(api)
 
-    assert check_listed(professional, request_ids) == [False, True]
+    assert list_nearby_flags(professional, request_ids) == [False, True]
 
 
 @LATER_AREAS
@@ -63,7 +63,7 @@ def test_later_area_is_compared_with_the_grid_position(api, area, expected):
 
     read_json(professional.put("/me/profile", area))
 
-    assert check_listed(professional, request_ids) == [expected] * 2
+    assert list_nearby_flags(professional, request_ids) == [expected] * 2
 
 
 def test_changed_radius_counts_as_a_later_area(api):
@@ -72,7 +72,7 @@ def test_changed_radius_counts_as_a_later_area(api):
 
     read_json(professional.put("/me/profile", {"areaRadiusKm": 10}))
 
-    assert check_listed(professional, request_ids) == [True, True]
+    assert list_nearby_flags(professional, request_ids) == [True, True]
 
 
 @LATER_AREAS
@@ -104,7 +104,7 @@ def test_closed_request_has_one_status_for_professionals_without_an_offer(
     nearby, blocked = create_professional(api), create_professional(api)
     distant = create_professional(api, **build_area(offset_north(ATHENS, 30)))
     unverified = create_professional(api, verification="pending")
-    create_block(client, blocked)
+    insert_block(client, blocked)
     request_path = f"/requests/{create_request(client)['id']}"
     client.post(f"{request_path}/cancel")
 
@@ -184,7 +184,7 @@ def test_edit_exposes_the_exact_pin_to_an_earlier_area_only_if_it_moves(
     for request_id, pin in zip(request_ids, pins, strict=True):
         read_json(client.patch(f"/requests/{request_id}", {**pin, "personCount": 2}))
 
-    assert check_listed(professional, request_ids) == expected
+    assert list_nearby_flags(professional, request_ids) == expected
 
 
 @LATER_AREAS
@@ -197,4 +197,4 @@ def test_area_saved_after_the_pin_moved_is_compared_with_its_grid_position(
 
     professional = create_professional(api, **area)
 
-    assert check_listed(professional, request_ids) == [expected] * 2
+    assert list_nearby_flags(professional, request_ids) == [expected] * 2

@@ -1,19 +1,19 @@
 import pytest
 
 from koupe.geometry import Position, snap_to_grid
+from tests.support.blocks import insert_block
 from tests.support.factories import (
     ATHENS,
     create_appointment,
-    create_block,
     create_client,
     create_offer,
     create_professional,
     create_request,
     move_clock_to,
     offset_north,
-    read_json,
     send_acceptance,
 )
+from tests.support.requests import cancel_request, get_request
 
 VAALS = {"lat": 50.7706, "lng": 6.0181}
 
@@ -36,45 +36,45 @@ def is_listed(professional, request, **filters):
         (50, 50.001, False),
     ],
 )
-def test_request_is_listed_within_the_radius(module_api, radius_km, distance_km, expected):
-    professional = create_professional(module_api, areaRadiusKm=radius_km)
+def test_request_is_listed_within_the_radius(api, radius_km, distance_km, expected):
+    professional = create_professional(api, areaRadiusKm=radius_km)
 
-    request = create_request(create_client(module_api), **offset_north(ATHENS, distance_km))
+    request = create_request(create_client(api), **offset_north(ATHENS, distance_km))
 
     assert is_listed(professional, request) is expected
 
 
 @pytest.mark.parametrize("verification", ["unsubmitted", "pending", "rejected"])
-def test_unverified_professional_sees_no_request(module_api, verification):
-    professional = create_professional(module_api, verification=verification)
-    request = create_request(create_client(module_api))
+def test_unverified_professional_sees_no_request(api, verification):
+    professional = create_professional(api, verification=verification)
+    request = create_request(create_client(api))
 
     assert professional.list_items("/requests/nearby") == []
     assert professional.get(f"/requests/{request['id']}").status_code == 404
 
 
-def test_request_is_listed_in_the_country_of_its_pin(module_api):
-    request = create_request(create_client(module_api, country="GR"), **VAALS)
+def test_request_is_listed_in_the_country_of_its_pin(api):
+    request = create_request(create_client(api, country="GR"), **VAALS)
     area = {"areaLat": VAALS["lat"], "areaLng": VAALS["lng"]}
 
-    assert is_listed(create_professional(module_api, country="NL", **area), request)
+    assert is_listed(create_professional(api, country="NL", **area), request)
 
 
-def test_services_and_client_preferences_do_not_filter(module_api):
+def test_services_and_client_preferences_do_not_filter(api):
     request = create_request(
-        create_client(module_api),
+        create_client(api),
         serviceType="treatment",
         placePreference="premises",
         travelRadiusKm=2,
         **offset_north(ATHENS, 8),
     )
 
-    assert is_listed(create_professional(module_api, services=["cut"]), request)
+    assert is_listed(create_professional(api, services=["cut"]), request)
 
 
-def test_service_filter_excludes_other_services(module_api):
-    professional = create_professional(module_api)
-    request = create_request(create_client(module_api), serviceType="colour")
+def test_service_filter_excludes_other_services(api):
+    professional = create_professional(api)
+    request = create_request(create_client(api), serviceType="colour")
 
     assert is_listed(professional, request, serviceType="colour")
     assert not is_listed(professional, request, serviceType="cut")
@@ -92,7 +92,7 @@ def test_newest_request_is_first(api):
 def test_closed_requests_are_not_listed(api):
     client, professional = create_client(api), create_professional(api)
     create_appointment(client, professional)
-    client.post(f"/requests/{create_request(client)['id']}/cancel")
+    cancel_request(client, create_request(client))
     create_request(client, date="2027-01-11")
     move_clock_to(api, "2027-01-11T14:00+02:00")
 
@@ -100,11 +100,11 @@ def test_closed_requests_are_not_listed(api):
 
 
 @pytest.mark.parametrize("is_blocked_by_client", [True, False])
-def test_block_in_either_direction_removes_the_request(module_api, is_blocked_by_client):
-    client, professional = create_client(module_api), create_professional(module_api)
+def test_block_in_either_direction_removes_the_request(api, is_blocked_by_client):
+    client, professional = create_client(api), create_professional(api)
     request = create_request(client)
 
-    create_block(*((client, professional) if is_blocked_by_client else (professional, client)))
+    insert_block(*((client, professional) if is_blocked_by_client else (professional, client)))
 
     assert not is_listed(professional, request)
 
@@ -112,9 +112,9 @@ def test_block_in_either_direction_removes_the_request(module_api, is_blocked_by
 @pytest.mark.parametrize(
     "path", ["/requests/nearby", "/requests/{id}", "/requests/{id}/offer-options", "/offers"]
 )
-def test_professional_gets_no_personal_data_before_booking(module_api, path):
-    client = create_client(module_api, name="Eleni Papadaki")
-    professional = create_professional(module_api)
+def test_professional_gets_no_personal_data_before_booking(api, path):
+    client = create_client(api, name="Eleni Papadaki")
+    professional = create_professional(api)
     request = create_request(client, addressText="Filolaou 84", addressDetails="3rd floor")
     create_offer(professional, request)
 
@@ -126,23 +126,23 @@ def test_professional_gets_no_personal_data_before_booking(module_api, path):
     assert [value for value in private_values if value in response.text] == []
 
 
-def test_pins_in_one_grid_cell_have_equal_responses(module_api):
-    client, professional = create_client(module_api), create_professional(module_api)
+def test_pins_in_one_grid_cell_have_equal_responses(api):
+    client, professional = create_client(api), create_professional(api)
     cell_center = snap_to_grid(Position(**offset_north(ATHENS, 3)))._asdict()
     requests = [create_request(client, **offset_north(cell_center, km)) for km in (-0.2, 0.2)]
 
-    first, second = (read_json(professional.get(f"/requests/{row['id']}")) for row in requests)
+    first, second = (get_request(professional, row) for row in requests)
 
     for name in ("lat", "lng", "distanceKm", "locality"):
         assert first[name] == second[name]
 
 
-def test_closed_request_is_readable_only_with_an_own_offer(module_api):
-    client = create_client(module_api)
-    accepted, declined, unrelated = (create_professional(module_api) for _ in range(3))
+def test_closed_request_is_readable_only_with_an_own_offer(api):
+    client = create_client(api)
+    accepted, declined, unrelated = (create_professional(api) for _ in range(3))
     request = create_request(client)
     create_offer(declined, request)
     send_acceptance(client, create_offer(accepted, request))
 
-    assert read_json(declined.get(f"/requests/{request['id']}"))["status"] == "booked"
+    assert get_request(declined, request)["status"] == "booked"
     assert unrelated.get(f"/requests/{request['id']}").status_code == 404

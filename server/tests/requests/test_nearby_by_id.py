@@ -1,12 +1,12 @@
+from tests.support.blocks import insert_block
 from tests.support.factories import (
     ATHENS,
-    create_block,
     create_offer,
     create_professional,
     create_request,
     offset_north,
 )
-from tests.support.invitations import create_direct_request
+from tests.support.requests import cancel_request, create_direct_request
 
 
 def list_by_id(professional, *requests):
@@ -43,7 +43,7 @@ def test_invitation_of_another_professional_is_omitted(api, client, professional
 def test_closed_request_with_an_own_offer_is_omitted(client, professional):
     request = create_request(client)
     create_offer(professional, request)
-    client.post(f"/requests/{request['id']}/cancel")
+    cancel_request(client, request)
 
     assert list_by_id(professional, request) == []
 
@@ -56,6 +56,6 @@ def test_request_outside_the_area_is_omitted(client, professional):
 
 def test_request_of_a_blocked_client_is_omitted(client, professional):
     request = create_request(client)
-    create_block(client, professional)
+    insert_block(client, professional)
 
     assert list_by_id(professional, request) == []

@@ -15,23 +15,23 @@ def create_used_photo_id(client):
     return photo_id
 
 
-def test_photo_of_another_client_is_a_field_error(module_api):
-    body = build_request_body(photoIds=[create_upload(create_client(module_api))["id"]])
+def test_photo_of_another_client_is_a_field_error(api):
+    body = build_request_body(photoIds=[create_upload(create_client(api))["id"]])
 
-    response = create_client(module_api).post("/requests", body)
+    response = create_client(api).post("/requests", body)
 
     assert read_field_errors(response) == {"photoIds": "upload_missing"}
 
 
-def test_repeated_photo_id_is_attached_once(module_api):
-    client = create_client(module_api)
+def test_repeated_photo_id_is_attached_once(api):
+    client = create_client(api)
     photo = create_upload(client)
 
     assert create_request(client, photoIds=[photo["id"]] * 2)["photos"] == [photo]
 
 
-def test_duplicated_request_gets_its_own_copy_of_a_photo(module_api):
-    client, settings = create_client(module_api), module_api.context.settings
+def test_duplicated_request_gets_its_own_copy_of_a_photo(api):
+    client, settings = create_client(api), api.context.settings
     photo_id = create_used_photo_id(client)
 
     [copy] = create_request(client, photoIds=[photo_id])["photos"]

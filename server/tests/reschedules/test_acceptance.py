@@ -1,7 +1,13 @@
 from datetime import UTC, datetime
 
 from koupe.requests.models import Request
-from tests.support.appointments import answer_proposal, create_proposal, reload_appointment
+from tests.support.appointments import (
+    answer_proposal,
+    create_proposal,
+    reload_appointment,
+    reschedule_appointment,
+)
+from tests.support.database import load_row
 from tests.support.factories import (
     TOMORROW,
     create_appointment,
@@ -11,15 +17,9 @@ from tests.support.factories import (
     read_error,
     read_json,
 )
-from tests.support.notifications import load_row, run_jobs_at
+from tests.support.notifications import run_jobs_at
 
 NEW_START = "2027-01-14T13:00:00Z"
-
-
-def reschedule(proposer, other_party, appointment, start=NEW_START):
-    return read_json(
-        answer_proposal(other_party, create_proposal(proposer, appointment, start), "accept")
-    )
 
 
 def list_reminder_bodies(actor):
@@ -28,7 +28,7 @@ def list_reminder_bodies(actor):
 
 
 def test_acceptance_changes_only_the_time(client, professional, appointment):
-    moved = reschedule(professional, client, appointment)
+    moved = reschedule_appointment(professional, client, appointment, NEW_START)
 
     assert moved == appointment | {
         "start": NEW_START,
@@ -62,7 +62,7 @@ def test_acceptance_withdraws_overlapping_offers(api, client, professional, appo
     start = f"{TOMORROW}T13:00+02:00"
     create_offer(professional, create_request(create_client(api)), proposedStart=start)
 
-    reschedule(client, professional, appointment, start)
+    reschedule_appointment(client, professional, appointment, start)
 
     assert {offer["status"] for offer in professional.list_items("/offers")} == {
         "accepted",
@@ -71,19 +71,19 @@ def test_acceptance_withdraws_overlapping_offers(api, client, professional, appo
 
 
 def test_previous_time_can_be_booked_again(api, client, professional, appointment):
-    reschedule(client, professional, appointment)
+    reschedule_appointment(client, professional, appointment, NEW_START)
 
     assert create_appointment(create_client(api), professional)["start"] == appointment["start"]
 
 
 def test_request_shows_the_new_start(client, professional, appointment):
-    reschedule(client, professional, appointment)
+    reschedule_appointment(client, professional, appointment, NEW_START)
 
     assert client.list_items("/requests")[0]["booking"]["start"] == NEW_START
 
 
 def test_no_reminder_is_sent_at_the_previous_time(api, client, professional, appointment):
-    reschedule(client, professional, appointment)
+    reschedule_appointment(client, professional, appointment, NEW_START)
 
     run_jobs_at(api, "2027-01-12T06:00Z")
 
@@ -91,7 +91,7 @@ def test_no_reminder_is_sent_at_the_previous_time(api, client, professional, app
 
 
 def test_reminder_names_the_new_time(api, client, professional, appointment):
-    reschedule(client, professional, appointment)
+    reschedule_appointment(client, professional, appointment, NEW_START)
 
     run_jobs_at(api, "2027-01-13T13:00Z")
 
@@ -103,20 +103,20 @@ def test_earlier_reminder_is_removed(api, client, professional, appointment):
     run_jobs_at(api, "2027-01-12T06:00Z")
     assert list_reminder_bodies(client)
 
-    reschedule(client, professional, appointment)
+    reschedule_appointment(client, professional, appointment, NEW_START)
 
     assert list_reminder_bodies(client) == []
 
 
 def test_retention_counts_from_the_new_end(api, client, professional, appointment):
-    reschedule(client, professional, appointment)
+    reschedule_appointment(client, professional, appointment, NEW_START)
 
     erase_at = load_row(api, Request, appointment["requestId"]).erase_at
     assert erase_at == datetime(2027, 4, 14, 14, tzinfo=UTC)
 
 
 def test_both_parties_get_an_email(api, client, professional, appointment):
-    reschedule(client, professional, appointment)
+    reschedule_appointment(client, professional, appointment, NEW_START)
 
     api.run_jobs()
 

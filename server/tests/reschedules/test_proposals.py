@@ -8,10 +8,10 @@ from tests.support.appointments import (
     send_cancellation,
     send_proposal,
 )
+from tests.support.blocks import insert_block
 from tests.support.conversations import list_messages, open_conversation
 from tests.support.factories import (
     create_appointment,
-    create_block,
     create_client,
     list_notification_kinds,
     move_clock_to,
@@ -30,12 +30,22 @@ def test_proposal_leaves_the_start_unchanged(client, appointment):
     assert reload_appointment(client, appointment)["start"] == appointment["start"]
 
 
-def test_other_party_sees_the_proposal_and_can_answer(client, professional, appointment):
+def get_pending_proposal(actor, appointment):
+    return reload_appointment(actor, appointment)["rescheduleProposal"]
+
+
+def test_other_party_sees_the_proposal(client, professional, appointment):
     create_proposal(client, appointment, NEW_START, message="I have to work.")
 
-    proposal = reload_appointment(professional, appointment)["rescheduleProposal"]
+    proposal = get_pending_proposal(professional, appointment)
+
     assert (proposal["start"], proposal["message"]) == (NEW_START, "I have to work.")
-    assert proposal["actions"] == ["accept", "decline"]
+
+
+def test_other_party_can_accept_or_decline(client, professional, appointment):
+    create_proposal(client, appointment, NEW_START)
+
+    assert get_pending_proposal(professional, appointment)["actions"] == ["accept", "decline"]
 
 
 def test_notification_names_the_proposed_start(client, professional, appointment):
@@ -73,24 +83,36 @@ def test_counterproposal_supersedes_the_pending_one(client, professional, appoin
 
     second = create_proposal(professional, appointment, EARLIER_START)
 
-    assert reload_appointment(client, appointment)["rescheduleProposal"]["id"] == second["id"]
+    assert get_pending_proposal(client, appointment)["id"] == second["id"]
     assert answer_proposal(professional, first, "accept").status_code == 409
 
 
 @pytest.mark.parametrize(
-    ("action", "expected_kind"),
-    [("decline", "reschedule_declined"), ("withdraw", "reschedule_withdrawn")],
+    ("proposer", "action"), [("professional", "decline"), ("client", "withdraw")]
 )
-def test_closing_a_proposal_notifies_the_other_party(
-    client, professional, appointment, action, expected_kind
-):
-    proposer = professional if action == "decline" else client
-    proposal = create_proposal(proposer, appointment, NEW_START)
+def test_closed_proposal_is_no_longer_pending(parties, client, appointment, proposer, action):
+    proposal = create_proposal(parties[proposer], appointment, NEW_START)
 
     answer_proposal(client, proposal, action)
 
-    assert reload_appointment(client, appointment)["rescheduleProposal"] is None
-    assert list_notification_kinds(professional)[-1] == expected_kind
+    assert get_pending_proposal(client, appointment) is None
+
+
+@pytest.mark.parametrize(
+    ("proposer", "action", "expected_kind"),
+    [
+        ("professional", "decline", "reschedule_declined"),
+        ("client", "withdraw", "reschedule_withdrawn"),
+    ],
+)
+def test_closing_a_proposal_notifies_the_other_party(
+    parties, appointment, proposer, action, expected_kind
+):
+    proposal = create_proposal(parties[proposer], appointment, NEW_START)
+
+    answer_proposal(parties["client"], proposal, action)
+
+    assert list_notification_kinds(parties["professional"])[-1] == expected_kind
 
 
 @pytest.mark.parametrize(
@@ -123,17 +145,24 @@ def test_cancellation_closes_the_proposal(client, professional, appointment):
     assert answer_proposal(professional, proposal, "accept").status_code == 409
 
 
-def test_block_lets_the_start_through_without_the_message(client, professional, appointment):
-    create_block(client, professional)
+def test_block_removes_only_the_message(client, professional, appointment):
+    insert_block(client, professional)
 
     create_proposal(professional, appointment, NEW_START, message="Please answer me.")
 
-    proposal = reload_appointment(client, appointment)["rescheduleProposal"]
+    proposal = get_pending_proposal(client, appointment)
     assert (proposal["start"], proposal["message"]) == (NEW_START, None)
+
+
+def test_proposal_notifies_across_a_block(client, professional, appointment):
+    insert_block(client, professional)
+
+    create_proposal(professional, appointment, NEW_START)
+
     assert list_notification_kinds(client)[-1] == "reschedule_proposed"
 
 
-def test_daily_limit(client, appointment):
+def test_proposal_over_the_daily_limit_is_rejected(client, appointment):
     for _ in range(MAX_PROPOSALS_PER_DAY):
         create_proposal(client, appointment, NEW_START)
 

@@ -14,11 +14,6 @@ from tests.support.factories import (
 
 
 @pytest.fixture
-def client(api):
-    return create_client(api, name="Eleni Papadaki")
-
-
-@pytest.fixture
 def ended_appointment(api, client, professional):
     appointment = create_appointment(client, professional)
     move_clock_to(api, appointment["end"])

@@ -2,6 +2,7 @@
 
 import pytest
 
+from tests.support.appointments import send_cancellation
 from tests.support.factories import (
     ATHENS,
     TOMORROW,
@@ -14,7 +15,7 @@ from tests.support.factories import (
     read_json,
     send_acceptance,
 )
-from tests.support.invitations import create_direct_request
+from tests.support.requests import create_direct_request
 from tests.support.schedules import create_busy_period, send_working_hours
 
 
@@ -53,20 +54,25 @@ def test_gap_that_has_begun_starts_at_the_next_quarter_hour(api, professional):
 def test_total_omits_cancelled_appointments(client, professional):
     create_appointment(client, professional, priceCents=2600)
     cancelled = create_appointment(client, professional, proposedStart=f"{TOMORROW}T12:00+02:00")
-    read_json(client.post(f"/appointments/{cancelled['id']}/cancel", {}))
+    read_json(send_cancellation(client, cancelled))
 
     day = get_day(professional)
 
     assert (day["appointmentCount"], day["totalCents"]) == (1, 2600)
 
 
-def test_appointment_across_midnight_is_in_both_days_and_counted_once(client, professional):
+@pytest.fixture
+def days_of_a_midnight_appointment(client, professional):
     create_appointment(client, professional, proposedStart=f"{TOMORROW}T23:30+02:00")
+    return read_json(professional.get("/me/schedule", date=TOMORROW, dayCount=2))["days"]
 
-    days = read_json(professional.get("/me/schedule", date=TOMORROW, dayCount=2))["days"]
 
-    assert [day["appointmentCount"] for day in days] == [1, 0]
-    assert days[1]["entries"][0]["kind"] == "appointment"
+def test_appointment_across_midnight_counts_on_its_first_day(days_of_a_midnight_appointment):
+    assert [day["appointmentCount"] for day in days_of_a_midnight_appointment] == [1, 0]
+
+
+def test_appointment_across_midnight_is_listed_on_its_second_day(days_of_a_midnight_appointment):
+    assert days_of_a_midnight_appointment[1]["entries"][0]["kind"] == "appointment"
 
 
 @pytest.mark.parametrize(("time_from", "expected"), [("11:20", False), ("11:24", True)])
@@ -122,12 +128,18 @@ def test_day_without_working_hours_is_off(professional):
     assert [day["isOff"] for day in days] == [False, True]
 
 
-def test_day_inside_time_off_is_off_and_has_no_gap(professional):
+def test_day_inside_time_off_is_off(professional):
     create_busy_period(professional, end="2027-01-20T00:00+02:00")
 
-    day = get_day(professional, "2027-01-15")
+    assert get_day(professional, "2027-01-15")["isOff"]
 
-    assert (day["isOff"], [entry["kind"] for entry in day["entries"]]) == (True, ["busy_period"])
+
+def test_day_inside_time_off_has_no_gap(professional):
+    create_busy_period(professional, end="2027-01-20T00:00+02:00")
+
+    entries = get_day(professional, "2027-01-15")["entries"]
+
+    assert [entry["kind"] for entry in entries] == ["busy_period"]
 
 
 def test_client_is_returning_from_the_second_visit(client, professional):

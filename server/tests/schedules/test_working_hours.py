@@ -12,8 +12,8 @@ from tests.support.factories import (
 from tests.support.schedules import send_working_hours
 
 
-def test_saving_replaces_the_week(module_api):
-    professional = create_professional(module_api)
+def test_saving_replaces_the_week(api):
+    professional = create_professional(api)
     send_working_hours(professional, (1, "09:00", "17:00"))
 
     send_working_hours(professional, (2, "17:00", "00:00"), (2, "09:00", "14:00"))
@@ -34,16 +34,16 @@ def test_saving_replaces_the_week(module_api):
         ([(7, "20:00", "02:00"), (1, "01:00", "09:00")], True),
     ],
 )
-def test_periods_must_not_overlap(module_api, periods, has_overlap):
-    response = send_working_hours(create_professional(module_api), *periods)
+def test_periods_must_not_overlap(api, periods, has_overlap):
+    response = send_working_hours(create_professional(api), *periods)
 
     assert read_field_errors(response) == ({"periods": "periods_overlap"} if has_overlap else {})
 
 
-def test_offer_outside_the_hours_is_accepted(module_api):
-    professional = create_professional(module_api)
+def test_offer_outside_the_hours_is_accepted(api):
+    professional = create_professional(api)
     send_working_hours(professional, (1, "09:00", "17:00"))
-    request = create_request(create_client(module_api))
+    request = create_request(create_client(api))
 
     offer = create_offer(professional, request, proposedStart=f"{TOMORROW}T23:30+02:00")
 

@@ -67,5 +67,5 @@ def test_client_name_cannot_become_a_formula(api):
         ("Pangrati, Athens", "Pangrati, Athens"),
     ],
 )
-def test_escape_formula(text, expected_text):
+def test_only_the_start_of_a_formula_is_escaped(text, expected_text):
     assert escape_formula(text) == expected_text

@@ -1,9 +1,8 @@
-import io
 import json
-import zipfile
 
 import pytest
 
+from tests.support.accounts import download_export
 from tests.support.factories import create_client, create_professional, read_error, read_json
 from tests.support.statistics import book_appointment, get_statistics, lose_offer, send_factor
 
@@ -50,25 +49,25 @@ def test_deleting_a_client_changes_no_total(professional, deleted_index):
 def test_data_export_has_no_unpublished_answer(professional):
     lose_offers(professional, [*FIRST_STEP, "place"])
 
-    archive = zipfile.ZipFile(io.BytesIO(professional.get("/me/export").content))
-
-    rows = json.loads(archive.read("lost-offer-factors.json"))
+    rows = json.loads(download_export(professional)["lost-offer-factors.json"])
     assert dict(row.values() for row in rows) == FIRST_TOTALS
 
 
 def test_winner_gets_no_answers(api, professional):
-    rival = create_professional(api)
+    competitor = create_professional(api)
     for hour, factor in enumerate(FIRST_STEP, start=10):
         client = create_client(api)
-        appointment = book_appointment(client, professional, time=f"{hour}:00", rivals=[rival])
+        appointment = book_appointment(
+            client, professional, time=f"{hour}:00", competitors=[competitor]
+        )
         send_factor(client, appointment, factor)
 
-    assert (get_totals(professional), get_totals(rival)) == ({}, FIRST_TOTALS)
+    assert (get_totals(professional), get_totals(competitor)) == ({}, FIRST_TOTALS)
 
 
 def test_repeated_answer_counts_once(api, professional):
     client = create_client(api)
-    appointment = book_appointment(client, create_professional(api), rivals=[professional])
+    appointment = book_appointment(client, create_professional(api), competitors=[professional])
 
     statuses = {send_factor(client, appointment, "price").status_code for _ in range(5)}
 
@@ -85,7 +84,7 @@ def test_answer_cannot_change(api, professional):
 
 def test_question_returns_the_answer(api, professional):
     client = create_client(api)
-    appointment = book_appointment(client, professional, rivals=[create_professional(api)])
+    appointment = book_appointment(client, professional, competitors=[create_professional(api)])
 
     send_factor(client, appointment, "reviews")
 

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.appointments import send_cancellation
 from tests.support.factories import (
     create_client,
     create_offer,
@@ -7,6 +8,7 @@ from tests.support.factories import (
     create_request,
     move_clock_to,
 )
+from tests.support.offers import send_withdrawal
 from tests.support.statistics import book_appointment, complete_booking, get_statistics
 
 
@@ -45,7 +47,7 @@ def test_scheduled_appointment_is_booked_and_not_earned(client, professional):
 def test_cancelled_appointment_is_neither_booked_nor_earned(client, professional):
     appointment = book_appointment(client, professional)
 
-    client.post(f"/appointments/{appointment['id']}/cancel", {})
+    send_cancellation(client, appointment)
 
     assert get_statistics(professional)["bookedCents"] == 0
     assert get_earnings_by_month(professional) == {}
@@ -65,11 +67,11 @@ def test_hourly_rate_divides_the_prices_by_the_durations(client, professional):
 
 
 def test_pending_and_withdrawn_offers_are_not_decided(api, client, professional):
-    book_appointment(client, create_professional(api), rivals=[professional])
+    book_appointment(client, create_professional(api), competitors=[professional])
     book_appointment(client, professional, time="13:00")
     create_offer(professional, create_request(client))
     withdrawn_offer = create_offer(professional, create_request(client))
-    professional.post(f"/offers/{withdrawn_offer['id']}/withdraw")
+    send_withdrawal(professional, withdrawn_offer)
 
     statistics = get_statistics(professional)
 

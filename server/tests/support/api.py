@@ -67,6 +67,7 @@ class Api:
             for table in reversed(Base.metadata.sorted_tables):
                 connection.execute(table.delete())
         shutil.rmtree(self.context.settings.upload_directory, ignore_errors=True)
+        self.context.settings.address_register_path.unlink(missing_ok=True)
         self.context.rate_limiter.storage.reset()
         self.mailer.emails.clear()
         self.push_gateway.pushes.clear()

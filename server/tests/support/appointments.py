@@ -24,6 +24,11 @@ def answer_proposal(actor, proposal, action, **kwargs):
     return actor.post(f"/reschedule-proposals/{proposal['id']}/{action}", **kwargs)
 
 
+def reschedule_appointment(proposer, other_party, appointment, start):
+    proposal = create_proposal(proposer, appointment, start)
+    return read_json(answer_proposal(other_party, proposal, "accept"))
+
+
 def send_dispute(actor, appointment, text="I was at home all morning."):
     return actor.post(f"/appointments/{appointment['id']}/dispute", {"text": text})
 

@@ -20,7 +20,7 @@ class Pair:
     request: dict
     conversation: dict
 
-    def book(self):
+    def book_appointment(self):
         offer = create_offer(self.professional, self.request)
         return read_json(send_acceptance(self.client, offer))
 

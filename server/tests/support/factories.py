@@ -15,7 +15,6 @@ from koupe.notifications.models import Notification
 from koupe.professionals.models import ProfessionalProfile, VerificationStatus
 from koupe.professionals.schemas import ProfileUpdate
 from koupe.professionals.service import update_profile
-from koupe.users.models import Block
 from koupe.users.service import create_user
 from tests.support.api import Api
 
@@ -182,14 +181,6 @@ def create_review(client, professional, *, stars=5, text=None):
     move_clock_to(client.api, appointment["end"])
     body = {"stars": stars, "text": text}
     return read_json(client.post(f"/appointments/{appointment['id']}/review", body))
-
-
-def create_block(blocker, blocked):
-    blocker.api.run_transaction(
-        lambda transaction: transaction.insert(
-            Block(blocker_id=blocker.id, blocked_id=blocked.id, created_at=transaction.now)
-        )
-    )
 
 
 def move_clock_to(api, instant, **offset):

@@ -2,9 +2,6 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import select
-
-from koupe.notifications.models import Notification
 from tests.support.factories import (
     Actor,
     create_client,
@@ -105,32 +102,5 @@ def create_applicant(api, **options):
     return professional
 
 
-def send_block(actor, target_type, target_id, **kwargs):
-    return actor.post("/me/blocks", {"targetType": target_type, "targetId": target_id}, **kwargs)
-
-
-def create_block(actor, target_type, target_id):
-    return read_json(send_block(actor, target_type, target_id))
-
-
-def list_rows(api, model, **filters):
-    return api.run_transaction(
-        lambda transaction: transaction.session.scalars(select(model).filter_by(**filters)).all()
-    )
-
-
-def list_notification_details(actor, kind):
-    rows = list_rows(actor.api, Notification, user_id=actor.id, kind=kind)
-    return [row.details for row in rows]
-
-
-def record_events(api):
-    """Return a list that collects (name, user id) for each socket event from now on."""
-    events = []
-
-    async def append_events(transaction):
-        for event in transaction.events:
-            events.extend((event.name, user_id) for user_id in event.user_ids)
-
-    api.context.database.commit_listeners.append(append_events)
-    return events
+def list_reports(moderator):
+    return moderator.list_items("/moderation/reports")

@@ -2,48 +2,13 @@
 
 from datetime import datetime
 
-from sqlalchemy import func, select
-
 from koupe.auth.service import create_session
-from koupe.errors import EmailUnavailableError
 from koupe.notifications.details import NotificationDetails
-from koupe.notifications.push import PushGateway, PushResult
+from koupe.notifications.models import Notification
 from koupe.notifications.service import create_notification
 from koupe.users.models import User
+from tests.support.database import list_rows
 from tests.support.factories import Actor, read_json
-
-
-class FailingPushGateway(PushGateway):
-    """Fails the first `failure_count` attempts of each push."""
-
-    def __init__(self, failure_count):
-        self.failure_count = failure_count
-        self.pushes = []
-
-    async def send(self, pushes):
-        self.pushes += pushes
-        attempt_ids = [push.id for push in self.pushes]
-        return PushResult(
-            {push.id for push in pushes if attempt_ids.count(push.id) <= self.failure_count}
-        )
-
-    def list_pushes(self, user_id):
-        return [push for push in self.pushes if push.user_id == user_id]
-
-
-class FailingMailer:
-    """Fails the first `failure_count` attempts."""
-
-    def __init__(self, failure_count):
-        self.failure_count = failure_count
-        self.attempt_count = 0
-        self.emails = []
-
-    async def send(self, email):
-        self.attempt_count += 1
-        if self.attempt_count <= self.failure_count:
-            raise EmailUnavailableError
-        self.emails.append(email)
 
 
 def notify_actor(actor, kind="verification_approved", *, sender=None, **details):
@@ -93,10 +58,14 @@ def run_jobs_after(api, duration):
     api.run_jobs()
 
 
-def count_rows(api, model):
-    statement = select(func.count()).select_from(model)
-    return api.run_transaction(lambda transaction: transaction.session.scalar(statement))
+def list_notification_details(actor, kind):
+    rows = list_rows(actor.api, Notification, user_id=actor.id, kind=kind)
+    return [row.details for row in rows]
 
 
-def load_row(api, model, row_id):
-    return api.run_transaction(lambda transaction: transaction.session.get(model, row_id))
+def count_emails(actor):
+    return len(actor.api.mailer.list_emails(actor.email))
+
+
+def list_subjects(actor):
+    return [email.subject for email in actor.api.mailer.list_emails(actor.email)]

@@ -2,10 +2,13 @@
 
 import re
 from dataclasses import dataclass
+from datetime import timedelta
 
 from tests.support.factories import read_json
 
 EMAIL = "client@example.com"
+WRONG_CODE = "0000000"
+RESEND_DELAY = timedelta(seconds=30)
 
 
 @dataclass(frozen=True)

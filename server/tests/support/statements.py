@@ -44,7 +44,7 @@ def record_statements(api):
             event.remove(*registration)
 
 
-def send_request(api, request):
+def send_prepared_request(api, request):
     """Send a request that a ScenarioDatabase built."""
     return api.client.request(
         request.method, str(request.url), headers=dict(request.headers), content=request.read()

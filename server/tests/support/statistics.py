@@ -13,12 +13,12 @@ from tests.support.factories import (
 )
 
 
-def book_appointment(client, professional, *, day=None, time="10:00", rivals=(), **terms):
-    """Book `time` in Athens on `day`, by default the next one. Each of `rivals` loses an offer."""
+def book_appointment(client, professional, *, day=None, time="10:00", competitors=(), **terms):
+    """Book `time` in Athens on `day`, by default the next one. `competitors` also send offers."""
     day = day or (client.api.clock() + timedelta(days=1)).date().isoformat()
     request, start = create_request(client, date=day), f"{day}T{time}+02:00"
-    for rival in rivals:
-        create_offer(rival, request, proposedStart=start)
+    for competitor in competitors:
+        create_offer(competitor, request, proposedStart=start)
     offer = create_offer(professional, request, proposedStart=start, **terms)
     return read_json(send_acceptance(client, offer))
 
@@ -36,7 +36,7 @@ def send_factor(client, appointment, factor):
 def lose_offer(professional, factor):
     """A new client books somebody else and answers `factor`. Returns the client."""
     client, winner = create_client(professional.api), create_professional(professional.api)
-    appointment = book_appointment(client, winner, rivals=[professional])
+    appointment = book_appointment(client, winner, competitors=[professional])
     assert send_factor(client, appointment, factor).status_code == 204
     return client
 

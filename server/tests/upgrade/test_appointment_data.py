@@ -1,8 +1,8 @@
 import pytest
 
 from koupe.operations.migration import migrate_database
-from tests.upgrade.test_moderation_data import execute_sql
-from tests.upgrade.test_released_data_directory import unpack_release
+from tests.support.database import execute_sql
+from tests.support.release import unpack_release
 
 
 def test_appointments_get_their_offers_message(tmp_path):

@@ -1,21 +1,15 @@
 import json
-import sqlite3
-from contextlib import closing
 
 import pytest
 
 from koupe.operations.migration import migrate_database
-from tests.upgrade.test_released_data_directory import unpack_release
+from tests.support.database import execute_sql
+from tests.support.release import unpack_release
 
 
 @pytest.fixture
 def settings(tmp_path):
     return unpack_release(tmp_path)
-
-
-def execute_sql(settings, statement, *parameters):
-    with closing(sqlite3.connect(settings.database_path)) as connection, connection:
-        return connection.execute(statement, parameters).fetchall()
 
 
 @pytest.mark.parametrize(

@@ -6,31 +6,22 @@ six users. Never regenerate it with newer code.
 
 import hashlib
 import json
-import shutil
 import sqlite3
 from contextlib import closing, contextmanager
-from pathlib import Path
 
 import pytest
 
 from koupe.operations.migration import migrate_database
-from tests.support.api import build_test_settings, start_test_api
+from tests.support.api import start_test_api
 from tests.support.factories import Actor, move_clock_to, read_json, send_acceptance
 from tests.support.notifications import list_inbox_kinds, run_jobs_at
+from tests.support.release import RELEASE_DIRECTORY, unpack_release
 
-RELEASE_DIRECTORY = Path(__file__).parent / "release_1_0_0"
 RECORDING = json.loads((RELEASE_DIRECTORY / "recording.json").read_text(encoding="utf-8"))
 USERS = RECORDING["users"]
 
 # Fields that today's rules or wording compute, as opposed to stored values.
 COMPUTED_FIELDS = {"actions", "hasScheduleFit", "premisesDistanceKm", "title", "body"}
-
-
-def unpack_release(data_directory):
-    shutil.unpack_archive(
-        RELEASE_DIRECTORY / "data_directory.tar.gz", data_directory, filter="data"
-    )
-    return build_test_settings(data_directory)
 
 
 @contextmanager
@@ -65,7 +56,7 @@ def flatten_json(value, path=""):
     }
 
 
-def count_rows(settings):
+def count_rows_by_table(settings):
     with closing(sqlite3.connect(settings.database_path)) as connection:
         tables = connection.execute("SELECT name FROM sqlite_master WHERE type = 'table'")
         return {
@@ -96,13 +87,13 @@ def test_uploads_are_unchanged(upgraded_api, user_name):
 
 def test_migration_keeps_every_row(tmp_path):
     settings = unpack_release(tmp_path)
-    expected = count_rows(settings)
+    expected = count_rows_by_table(settings)
     # A code lasts ten minutes, and can be requested again.
     del expected["sign_in_codes"]
 
     migrate_database(settings)
 
-    row_counts = count_rows(settings)
+    row_counts = count_rows_by_table(settings)
     assert {table: row_counts[table] for table in expected} == expected
 
 

@@ -1,6 +1,6 @@
 from koupe.operations.migration import migrate_database
-from tests.upgrade.test_moderation_data import execute_sql
-from tests.upgrade.test_released_data_directory import unpack_release
+from tests.support.database import execute_sql
+from tests.support.release import unpack_release
 
 
 def test_requests_get_the_time_of_their_first_offer(tmp_path):

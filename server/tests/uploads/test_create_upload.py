@@ -1,4 +1,3 @@
-from tests.support.api import start_test_api
 from tests.support.factories import (
     build_jpeg,
     create_client,
@@ -45,9 +44,9 @@ def test_repeated_upload_stores_one_file(api):
     assert list_stored_upload_ids(api) == {first["id"]}
 
 
-def test_uploads_are_limited_each_day(tmp_path):
-    with start_test_api(tmp_path, uploads_per_day=1) as api:
-        client = create_client(api)
-        create_upload(client)
+def test_uploads_are_limited_each_day(api, monkeypatch):
+    monkeypatch.setattr(api.context.settings, "uploads_per_day", 1)
+    client = create_client(api)
+    create_upload(client)
 
-        assert read_error(send_upload(client, build_jpeg())) == (429, "daily_upload_limit")
+    assert read_error(send_upload(client, build_jpeg())) == (429, "daily_upload_limit")

@@ -5,9 +5,9 @@ import pytest
 from koupe.middleware import upload_limits
 from koupe.quotas.models import QuotaUsage
 from koupe.uploads import router
+from tests.support.database import count_rows
 from tests.support.factories import build_jpeg, create_client, read_error, send_upload
 from tests.support.live_server import start_live_api, wait_until
-from tests.support.notifications import count_rows
 from tests.support.raw_http import (
     CHUNKED,
     MULTIPART,

@@ -1,4 +1,6 @@
-from tests.support.factories import create_request, read_json
+"""Creates, reads and changes a request."""
+
+from tests.support.factories import build_request_body, create_request, read_json
 
 
 def create_direct_request(client, professional, **overrides):
@@ -15,3 +17,15 @@ def list_nearby_ids(professional):
 
 def send_edit(client, request, **changes):
     return client.patch(f"/requests/{request['id']}", changes)
+
+
+def send_request(client, **overrides):
+    return client.post("/requests", build_request_body(**overrides))
+
+
+def cancel_request(client, request):
+    return read_json(client.post(f"/requests/{request['id']}/cancel"))
+
+
+def publish_request(client, request):
+    return read_json(client.post(f"/requests/{request['id']}/publish"))
