@@ -8,8 +8,8 @@ import { Text } from './Text';
 
 type ConfirmDialogProps = {
   title: string;
-  /** States the consequence of confirming. */
-  message: string;
+  /** States the consequence of confirming. Omitted only if `children` state it. */
+  message?: string;
   /** Names the action, never "OK". */
   confirmLabel: string;
   dismissLabel?: string;
@@ -58,9 +58,11 @@ export function ConfirmDialog({
   );
   return (
     <Dialog title={title} footer={buttons} isDismissable={!isLoading} onDismiss={onDismiss}>
-      <Text variant="bodyLarge" color="textSecondary">
-        {message}
-      </Text>
+      {message && (
+        <Text variant="bodyLarge" color="textSecondary">
+          {message}
+        </Text>
+      )}
       {children}
     </Dialog>
   );

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
+import type { ColorName } from '@/theme';
+
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 
@@ -16,6 +18,7 @@ type IconButtonProps = {
   accessibilityLabel: string;
   onPress: () => void;
   variant?: keyof typeof VARIANT_CLASSES;
+  color?: ColorName;
   badgeCount?: number;
   isDisabled?: boolean;
 };
@@ -25,6 +28,7 @@ export function IconButton({
   accessibilityLabel,
   onPress,
   variant = 'tonal',
+  color = variant === 'primary' ? 'onPrimary' : 'text',
   badgeCount = 0,
   isDisabled = false,
 }: IconButtonProps): ReactElement {
@@ -36,7 +40,7 @@ export function IconButton({
       onPress={() => onPress()}
       className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${VARIANT_CLASSES[variant]} ${isDisabled ? 'opacity-40' : ''}`}
     >
-      <Icon name={icon} size={22} color={variant === 'primary' ? 'onPrimary' : 'text'} />
+      <Icon name={icon} size={22} color={color} />
       <CountBadge count={badgeCount} className="absolute -right-0.5 -top-0.5" />
     </Pressable>
   );

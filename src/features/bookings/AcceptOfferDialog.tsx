@@ -1,51 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { ClientRequest, ReceivedOffer } from '@/api';
 import { ConfirmDialog } from '@/components';
 import { OverlapNotice } from '@/features/appointments/OverlapNotice';
 import { useFormatters } from '@/i18n';
-import { MS_PER_MINUTE } from '@/utils/time';
 
-import { BookingTerms } from './BookingTerms';
-import { MismatchBadges } from './OfferBadges';
 import { OfferChanges } from './OfferChanges';
+import { getOfferEnd, OfferTerms } from './OfferTerms';
 import { useOfferAcceptance } from './useOfferAcceptance';
-
-type OfferTermsProps = { offer: ReceivedOffer; request: ClientRequest };
-
-function OfferTerms({ offer, request }: OfferTermsProps): ReactElement {
-  const { t } = useTranslation('requests');
-  const { formatDistance } = useFormatters();
-  const { placeType, premisesDistanceKm: distanceKm } = offer;
-  const address = placeType === 'client' ? request.addressText : offer.premisesLocality;
-  const start = new Date(offer.proposedStart);
-  const end = new Date(start.getTime() + offer.durationMin * MS_PER_MINUTE);
-  return (
-    <View className="gap-2">
-      <OverlapNotice start={start} end={end} />
-      <BookingTerms
-        serviceType={request.serviceType}
-        country={request.country}
-        priceCents={offer.priceCents}
-        start={offer.proposedStart}
-        end={end}
-        placeType={placeType}
-        address={address ?? request.locality}
-        addressDetails={
-          distanceKm === null
-            ? null
-            : t('accept.salonDistance', { distance: formatDistance(distanceKm) })
-        }
-        message={offer.message}
-      />
-      <View className="flex-row flex-wrap gap-1.5">
-        <MismatchBadges offer={offer} />
-      </View>
-    </View>
-  );
-}
 
 type AcceptOfferDialogProps = {
   initialOffer: ReceivedOffer;
@@ -110,12 +73,12 @@ export function AcceptOfferDialog({
       return (
         <ConfirmDialog
           title={t('accept.title')}
-          message={t(`accept.sharing.${offer.placeType}`, { name })}
           confirmLabel={t('accept.confirm', { price: formatPrice(offer.priceCents) })}
           isLoading={isAccepting}
           onConfirm={acceptOffer}
           onDismiss={onClose}
         >
+          <OverlapNotice start={new Date(offer.proposedStart)} end={getOfferEnd(offer)} />
           <OfferTerms offer={offer} request={request} />
         </ConfirmDialog>
       );

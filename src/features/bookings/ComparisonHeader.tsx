@@ -5,7 +5,6 @@ import type { ReceivedOffer } from '@/api';
 import { Avatar, Badge, CardButton, HeroCard, Text } from '@/components';
 import { useFormatters } from '@/i18n';
 
-import { ComparisonText } from './ComparisonText';
 import { findBestOffers } from './offerRanking';
 import { openProfile } from './openProfile';
 
@@ -21,41 +20,34 @@ export function ComparisonHeader({ offers }: { offers: ReceivedOffer[] }): React
     ({ priceCents }) => formatPrice(priceCents).length > MAX_TITLE_LENGTH,
   );
   return (
-    <ComparisonText columnCount={offers.length}>
-      <HeroCard className="flex-row gap-1.5 px-[7px] py-3">
-        {offers.map((offer) => (
-          <CardButton
-            key={offer.id}
-            onPress={() => openProfile(offer)}
-            className="flex-1 items-center gap-0.5"
+    <HeroCard className="flex-row gap-1.5 px-[7px] py-3">
+      {offers.map((offer) => (
+        <CardButton
+          key={offer.id}
+          onPress={() => openProfile(offer)}
+          className="flex-1 items-center gap-0.5"
+        >
+          <Avatar
+            name={offer.professional.displayName}
+            image={offer.professional.avatar}
+            size={40}
+          />
+          <Text variant="caption" color="onSecondaryMuted" numberOfLines={1} className="max-w-full">
+            {offer.professional.displayName}
+          </Text>
+          <Text
+            variant={hasLongPrice ? 'heading' : 'title'}
+            color="onSecondary"
+            numberOfLines={1}
+            adjustsFontSizeToFit
           >
-            <Avatar
-              name={offer.professional.displayName}
-              image={offer.professional.avatar}
-              size={40}
-            />
-            <Text
-              variant="caption"
-              color="onSecondaryMuted"
-              numberOfLines={1}
-              className="max-w-full"
-            >
-              {offer.professional.displayName}
-            </Text>
-            <Text
-              variant={hasLongPrice ? 'heading' : 'title'}
-              color="onSecondary"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {formatPrice(offer.priceCents)}
-            </Text>
-            {cheapestOffers.includes(offer) && (
-              <Badge tone="success" label={t('compare.best.price')} />
-            )}
-          </CardButton>
-        ))}
-      </HeroCard>
-    </ComparisonText>
+            {formatPrice(offer.priceCents)}
+          </Text>
+          {cheapestOffers.includes(offer) && (
+            <Badge tone="success" label={t('compare.best.price')} />
+          )}
+        </CardButton>
+      ))}
+    </HeroCard>
   );
 }

@@ -12,7 +12,7 @@ export function ComparisonSkeleton(): ReactElement {
       <Card>
         {METRICS.map((metric) => (
           <View key={metric} className="gap-2">
-            <SkeletonBlock className="h-3 w-1/4 self-center" />
+            <SkeletonBlock className="h-3 w-1/4" />
             <View className="flex-row gap-1.5">
               <SkeletonBlock className="h-6 flex-1" />
               <SkeletonBlock className="h-6 flex-1" />

@@ -4,6 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { ReceivedOffer } from '@/api';
 import { Badge } from '@/components';
 
+export function hasMismatch(offer: ReceivedOffer): boolean {
+  return offer.isDifferentTime || offer.isDifferentPlace || offer.exceedsTravelRadius;
+}
+
 /** A badge for each way in which the offer differs from the request, for a wrapping row. */
 export function MismatchBadges({ offer }: { offer: ReceivedOffer }): ReactElement {
   const { t } = useTranslation(['requests', 'common']);

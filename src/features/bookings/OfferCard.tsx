@@ -9,23 +9,18 @@ import {
   Card,
   CardButton,
   Icon,
-  IconButton,
-  OverflowMenu,
   PLACE_ICONS,
   Rating,
   RowBody,
   Text,
   useHasLargeText,
 } from '@/components';
-import { useOpenReportSheet } from '@/features/moderation/useOpenReportSheet';
 import { useFormatters } from '@/i18n';
-import { openConversation } from '@/utils/navigation';
 import { TIME_ZONES } from '@/utils/time';
 
-import { AcceptButton } from './AcceptButton';
-import { MismatchBadges, OfferStatusBadge } from './OfferBadges';
+import { OfferActions, type OfferActionsProps } from './OfferActions';
+import { MismatchBadges } from './OfferBadges';
 import { openProfile } from './openProfile';
-import { PortfolioStrip } from './PortfolioStrip';
 import { ProfessionalFacts } from './ProfessionalFacts';
 
 function OfferHeading({ offer }: { offer: ReceivedOffer }): ReactElement {
@@ -64,14 +59,7 @@ function OfferHeading({ offer }: { offer: ReceivedOffer }): ReactElement {
   );
 }
 
-type OfferCardProps = {
-  offer: ReceivedOffer;
-  country: Country;
-  isLowestPrice: boolean;
-  /** Gives the Accept button the primary variant, which only one card of a list has. */
-  isPrimary: boolean;
-  onAccept: (offer: ReceivedOffer) => void;
-};
+type OfferCardProps = OfferActionsProps & { country: Country; isLowestPrice: boolean };
 
 export const OfferCard = memo(function OfferCard({
   offer,
@@ -80,9 +68,8 @@ export const OfferCard = memo(function OfferCard({
   isPrimary,
   onAccept,
 }: OfferCardProps) {
-  const { t } = useTranslation(['requests', 'common', 'messages']);
+  const { t } = useTranslation(['requests', 'common', 'appointments']);
   const { formatDistance, formatInstant, formatTime } = useFormatters();
-  const openReportSheet = useOpenReportSheet();
   // An accepted offer follows its appointment, which can move to another day than the request's.
   const startLabel =
     offer.status === 'accepted'
@@ -97,58 +84,16 @@ export const OfferCard = memo(function OfferCard({
     <Card accent={offer.status === 'accepted' ? 'success' : undefined} testID="offer-card">
       <CardButton onPress={() => openProfile(offer)}>
         <OfferHeading offer={offer} />
-        <ProfessionalFacts professional={offer.professional} />
         <View className="flex-row flex-wrap gap-1.5">
           <Badge icon="clock-outline" label={startLabel} />
           <Badge icon={PLACE_ICONS[offer.placeType]} label={placeLabel} />
           {isLowestPrice && <Badge tone="success" label={t('offer.lowestPrice')} />}
           <MismatchBadges offer={offer} />
         </View>
-        {offer.message ? <Text color="textSecondary">{offer.message}</Text> : null}
+        {offer.message ? <Text>{t('appointments:quote', { text: offer.message })}</Text> : null}
+        <ProfessionalFacts professional={offer.professional} />
       </CardButton>
-      <View className="flex-row flex-wrap items-center gap-y-2">
-        <PortfolioStrip photos={offer.portfolioPreview} size={48} />
-        <View className="grow flex-row items-center justify-end">
-          <OverflowMenu
-            variant="plain"
-            items={[
-              {
-                icon: 'account-outline',
-                label: t('offer.viewProfile'),
-                onPress: () => openProfile(offer),
-              },
-              {
-                icon: 'flag-outline',
-                label: t('offer.report'),
-                onPress: () => openReportSheet('offer', offer.id),
-              },
-            ]}
-          />
-          {offer.status === 'pending' && (
-            <IconButton
-              variant="plain"
-              icon="message-text-outline"
-              accessibilityLabel={`${t('messages:actions.message')}: ${offer.professional.displayName}`}
-              onPress={() =>
-                openConversation({
-                  requestId: offer.requestId,
-                  professionalId: offer.professionalId,
-                })
-              }
-            />
-          )}
-          {offer.actions.includes('accept') ? (
-            <AcceptButton
-              offer={offer}
-              variant={isPrimary ? 'primary' : 'tonal'}
-              onAccept={onAccept}
-              className="ml-1 min-w-24 grow"
-            />
-          ) : (
-            <OfferStatusBadge offer={offer} />
-          )}
-        </View>
-      </View>
+      <OfferActions offer={offer} isPrimary={isPrimary} onAccept={onAccept} />
     </Card>
   );
 });

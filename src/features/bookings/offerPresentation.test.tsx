@@ -10,10 +10,14 @@ import {
   buildReceivedOffer,
 } from '@/testing/responses';
 
+import { ComparedMessages } from './ComparedMessages';
 import { ComparisonTable } from './ComparisonTable';
 import { EmptyComparison } from './EmptyComparison';
 import { MismatchBadges } from './OfferBadges';
 import { OfferCard } from './OfferCard';
+import { OfferTerms } from './OfferTerms';
+
+const MESSAGE = 'Children €18 each, without washing.';
 
 test.each<[keyof ReceivedOffer, string]>([
   ['isDifferentTime', 'Different time'],
@@ -30,12 +34,50 @@ test('the comparison marks only the best value of a row', () => {
     buildReceivedOffer({ id: 'later', proposedStart: '2027-01-16T09:00:00Z' }),
     buildReceivedOffer({ id: 'earlier', proposedStart: '2027-01-16T08:00:00Z' }),
   ];
-  renderComponent(<ComparisonTable offers={offers} request={buildClientRequest()} />);
+  renderComponent(
+    <ComparisonTable offers={offers} request={buildClientRequest()} isStacked={false} />,
+  );
 
   const cells = screen.getAllByTestId('time-cell');
 
   expect(cells[0]).toHaveTextContent('11:00');
   expect(cells[1]).toHaveTextContent('10:00Earliest');
+});
+
+test('a stacked comparison names the professional in each row', () => {
+  const offers = [buildReceivedOffer()];
+
+  renderComponent(<ComparisonTable offers={offers} request={buildClientRequest()} isStacked />);
+
+  expect(screen.getAllByText('Sofia')).toHaveLength(screen.getAllByRole('heading').length);
+});
+
+test.each(['Completed appointments', 'Portfolio'])(
+  'the comparison omits the row "%s" when it is empty',
+  (label) => {
+    const offers = [buildReceivedOffer()];
+
+    renderComponent(<ComparisonTable offers={offers} request={buildClientRequest()} isStacked />);
+
+    expect(screen.queryByText(label)).toBeNull();
+  },
+);
+
+test('the comparison shows the message of an offer', () => {
+  renderComponent(<ComparedMessages offers={[buildReceivedOffer({ message: MESSAGE })]} />);
+
+  expect(screen.getByText(`“${MESSAGE}”`)).toBeVisible();
+});
+
+test.each([
+  ['the message of the offer', `“${MESSAGE}”`],
+  ['what the professional receives', /will get your name, phone number, email/],
+])('the confirmation shows %s', (_name, expectedText) => {
+  const offer = buildReceivedOffer({ message: MESSAGE });
+
+  renderComponent(<OfferTerms offer={offer} request={buildClientRequest()} />);
+
+  expect(screen.getByText(expectedText)).toBeVisible();
 });
 
 test.each<[string, ClientRequest]>([

@@ -19,6 +19,7 @@ export function FavouriteButton({ professionalId, variant }: FavouriteButtonProp
     <IconButton
       icon={isFavourite ? 'heart' : 'heart-outline'}
       variant={variant}
+      color={isFavourite ? 'error' : 'text'}
       accessibilityLabel={t(isFavourite ? 'favourite.remove' : 'favourite.add')}
       onPress={() =>
         guardOnline(t('errors:codes.offline'), () => saveChanges({ isFavourite: !isFavourite }))

@@ -6,20 +6,26 @@ import { Avatar, Icon, Rating, Text } from '@/components';
 
 import { useVisitLabel } from './useVisitLabel';
 
-/** The avatar and name, with the last visit or else the rating. */
-export function StylistSummary({ stylist }: { stylist: Stylist }): ReactElement {
+type StylistSummaryProps = { stylist: Stylist; name: string };
+
+/** The avatar and `name`, with the last visit or else the rating. */
+export function StylistSummary({ stylist, name }: StylistSummaryProps): ReactElement {
   const { displayName, avatar, ratingAvg, ratingCount } = stylist.professional;
   const visitLabel = useVisitLabel(stylist.lastVisit);
   return (
-    <View className="flex-row items-center gap-3">
-      <Avatar name={displayName} image={avatar} />
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-1">
-          <Text variant="subheading" numberOfLines={2} className="shrink">
-            {displayName}
-          </Text>
-          {stylist.isFavourite && <Icon name="heart" size={14} color="error" />}
-        </View>
+    <View className="flex-row items-center gap-2.5">
+      <View>
+        <Avatar name={displayName} image={avatar} />
+        {stylist.isFavourite && (
+          <View className="absolute -bottom-1 -right-1 rounded-full bg-surface p-[3px]">
+            <Icon name="heart" size={12} color="error" />
+          </View>
+        )}
+      </View>
+      <View className="flex-1">
+        <Text variant="subheading" numberOfLines={2}>
+          {name}
+        </Text>
         {visitLabel ? (
           <Text variant="caption" color="textSecondary">
             {visitLabel}

@@ -30,8 +30,8 @@ export function DateField({ form }: { form: RequestForm }): ReactElement {
   return (
     <>
       <ListGroup>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} className="grow-0">
-          <View role="radiogroup" aria-label={t('common:date')} className="flex-row py-2">
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-3 grow-0">
+          <View role="radiogroup" aria-label={t('common:date')} className="flex-row p-2">
             {dates.map((date) => (
               <DayTile
                 key={date}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useOnlineGuard, type StylistDetail } from '@/api';
-import { Button, Icon, Screen, ScreenFooter, ScreenScrollView, Text } from '@/components';
+import { Button, Hint, Screen, ScreenFooter, ScreenScrollView } from '@/components';
 import { StylistSummary } from '@/features/favourites/StylistSummary';
 import { getFirstName } from '@/utils/text';
 
@@ -22,13 +22,11 @@ export function DirectRequestForm({ stylist, ...options }: DirectRequestFormProp
   return (
     <Screen header={<DraftHeader title={title} storage={storage} isPosting={isPosting} />}>
       <ScreenScrollView>
-        <StylistSummary stylist={stylist} />
-        <View className="flex-row items-start gap-2">
-          <Icon name="lock-outline" size={16} color="textSecondary" />
-          <Text variant="caption" color="textSecondary" className="flex-1">
-            {t(stylist.lastVisit ? 'direct.namedPrivacy' : 'direct.privacy', { name })}
-          </Text>
-        </View>
+        <StylistSummary stylist={stylist} name={stylist.professional.displayName} />
+        <Hint
+          icon="lock-outline"
+          message={t(stylist.lastVisit ? 'direct.namedPrivacy' : 'direct.privacy', { name })}
+        />
         <View pointerEvents={isPosting ? 'none' : 'auto'} className="gap-3">
           <RequestSections form={form} draftPhotos={draftPhotos} />
         </View>

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { api, usePagedItems } from '@/api';
-import { Notice } from '@/components';
+import { Hint } from '@/components';
 import { LocationPicker } from '@/features/places/LocationPicker';
 import { fromSavedLocation } from '@/features/places/pickedLocation';
 
@@ -33,7 +33,7 @@ export function LocationField({ form }: { form: RequestForm }): ReactElement {
   const isLastLocation = useLastLocation(form);
   return (
     <>
-      {isLastLocation && <Notice tone="success" icon="history" message={t('where.lastLocation')} />}
+      {isLastLocation && <Hint icon="history" message={t('where.lastLocation')} />}
       <LocationPicker
         form={form}
         name="location"

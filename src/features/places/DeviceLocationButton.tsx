@@ -38,12 +38,13 @@ export function DeviceLocationButton({ onLocate }: DeviceLocationButtonProps): R
   return (
     <>
       <Button
-        variant="secondary"
+        variant="text"
         size="small"
         icon="crosshairs-gps"
         label={t('device.locate')}
         isLoading={status === 'locating'}
         onPress={startLocating}
+        className="-my-1.5 self-start"
       />
       {(status === 'denied' || status === 'unavailable') && (
         <Notice isAlert tone="warning" icon="crosshairs-off" message={t(`device.${status}`)}>

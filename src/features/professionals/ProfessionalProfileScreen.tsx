@@ -4,15 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { api, getErrorCode, usePagedItems } from '@/api';
-import {
-  Header,
-  QueryContent,
-  Screen,
-  Skeleton,
-  SkeletonBlock,
-  useBottomPadding,
-  useRefreshControl,
-} from '@/components';
+import { Header, QueryContent, Screen, useBottomPadding, useRefreshControl } from '@/components';
 import { OfferFooter } from '@/features/bookings/OfferFooter';
 import { PortfolioViewer } from '@/features/portfolio/PortfolioViewer';
 import { useAccount } from '@/store';
@@ -22,32 +14,13 @@ import { PortfolioSection } from './PortfolioSection';
 import { getCoverHeight, ProfileCover } from './ProfileCover';
 import { ProfileHeader } from './ProfileHeader';
 import { ProfileOverview } from './ProfileOverview';
+import { ProfileSkeleton } from './ProfileSkeleton';
 import { ReviewsSection } from './ReviewsSection';
 
 // The height of the header, plus the content's overlap with the cover.
 const COVER_SCROLL_MARGIN = 82;
 
 type RouteParams = { professionalId: string; requestId?: string };
-
-function ProfileSkeleton(): ReactElement {
-  return (
-    <Skeleton>
-      <SkeletonBlock className="h-52" />
-      <View className="flex-row items-center justify-between">
-        <SkeletonBlock className="h-7 w-1/2" />
-        <SkeletonBlock className="h-12 w-12" />
-      </View>
-      <SkeletonBlock className="h-14" />
-      <SkeletonBlock className="h-4" />
-      <SkeletonBlock className="h-4 w-2/3" />
-      <View className="flex-row gap-1.5">
-        <SkeletonBlock className="aspect-square flex-1" />
-        <SkeletonBlock className="aspect-square flex-1" />
-        <SkeletonBlock className="aspect-square flex-1" />
-      </View>
-    </Skeleton>
-  );
-}
 
 export function ProfessionalProfileScreen(): ReactElement {
   const { t } = useTranslation('professionals');

@@ -29,8 +29,8 @@ function IconPattern(): ReactElement {
   return (
     <View className="flex-1 flex-row items-end justify-around pb-8 opacity-30">
       {PATTERN_ICONS.map((name, index) => (
-        <View key={name} className={index % 2 === 0 ? '-rotate-12' : 'mb-12 rotate-12'}>
-          <Icon name={name} size={52} color="onSecondary" />
+        <View key={name} className={index % 2 === 0 ? '-rotate-12' : 'mb-7 rotate-12'}>
+          <Icon name={name} size={44} color="onSecondary" />
         </View>
       ))}
     </View>

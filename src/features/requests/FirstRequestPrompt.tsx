@@ -1,16 +1,15 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, HeroCard, SectionHeader, Text } from '@/components';
 
-import { ServiceTiles } from './ServiceTiles';
 import { useOpenRequestForm } from './formNavigation';
 
 const STEPS = ['post', 'compare', 'book'] as const;
 
-/** The home of a client who has never posted a request. */
-export function FirstRequestPrompt(): ReactElement {
+/** The home of a client who has never posted a request. `children` follow the introduction. */
+export function FirstRequestPrompt({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation(['requests', 'rebooking']);
   const openRequestForm = useOpenRequestForm();
   return (
@@ -24,9 +23,9 @@ export function FirstRequestPrompt(): ReactElement {
             {t('emptyMessage')}
           </Text>
         </View>
-        <Button icon="plus" label={t('post')} onPress={openRequestForm} />
+        <Button icon="plus" label={t('post')} onPress={() => openRequestForm()} />
       </HeroCard>
-      <ServiceTiles />
+      {children}
       <SectionHeader title={t('rebooking:home.howItWorks')} />
       {STEPS.map((step, index) => (
         <View key={step} className="flex-row items-center gap-3">

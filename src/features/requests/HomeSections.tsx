@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AppointmentDetail, ClientRequest, Stylist } from '@/api';
-import { ActionRow, Button, SectionHeader } from '@/components';
-import { StylistCard } from '@/features/favourites/StylistCard';
+import { ActionRow, SectionHeader } from '@/components';
+import { StylistsSection } from '@/features/favourites/StylistsSection';
 import { DraftCard } from '@/features/newRequest/DraftCard';
 import { useSavedDrafts } from '@/features/newRequest/useSavedDrafts';
 import { useNow } from '@/utils/useNow';
@@ -12,32 +12,8 @@ import { useNow } from '@/utils/useNow';
 import { FirstRequestPrompt } from './FirstRequestPrompt';
 import { NextAppointmentCard } from './NextAppointmentCard';
 import { RequestCard } from './RequestCard';
-import { getDisplayStatus, needsDecision } from './requestStatus';
+import { listUpcomingBookings, needsDecision } from './requestStatus';
 import { ServiceTiles } from './ServiceTiles';
-
-const SHOWN_STYLIST_COUNT = 3;
-
-function StylistsSection({ stylists }: { stylists: Stylist[] }): ReactElement | null {
-  const { t } = useTranslation('rebooking');
-  if (stylists.length === 0) return null;
-  const allButton = stylists.length > SHOWN_STYLIST_COUNT && (
-    <Button
-      variant="text"
-      size="small"
-      label={t('stylists.seeAll')}
-      onPress={() => router.push('/stylists')}
-      className="-my-2.5 -mr-2"
-    />
-  );
-  return (
-    <>
-      <SectionHeader title={t('stylists.title')} action={allButton} />
-      {stylists.slice(0, SHOWN_STYLIST_COUNT).map((stylist) => (
-        <StylistCard key={stylist.professional.id} stylist={stylist} />
-      ))}
-    </>
-  );
-}
 
 type HomeSectionsProps = {
   requests: ClientRequest[] | undefined;
@@ -56,30 +32,42 @@ export function HomeSections({
   const { t } = useTranslation('rebooking');
   const now = useNow();
   const savedDrafts = useSavedDrafts();
-  const undecided = (requests ?? []).filter(needsDecision);
-  const laterBookings = (requests ?? []).filter(
-    (request) =>
-      getDisplayStatus(request, now) === 'booked' && request.id !== nextAppointment?.requestId,
+  const undecidedRequests = (requests ?? []).filter(needsDecision);
+  const laterBookings = listUpcomingBookings(requests ?? [], now).filter(
+    ({ id }) => id !== nextAppointment?.requestId,
   );
-  const hasWaitingItems = undecided.length + savedDrafts.length > 0;
-  return (
+  const hasWaitingItems = undecidedRequests.length + savedDrafts.length > 0;
+  const waitingSection = hasWaitingItems && (
     <>
-      {nextAppointment && <NextAppointmentCard appointment={nextAppointment} />}
-      {hasWaitingItems && <SectionHeader title={t('home.waiting')} />}
+      <SectionHeader title={t('home.waiting')} />
       {savedDrafts.map((savedDraft) => (
         <DraftCard key={savedDraft.key} savedDraft={savedDraft} />
       ))}
-      {undecided.map((request) => (
+      {undecidedRequests.map((request) => (
         <RequestCard key={request.id} request={request} />
       ))}
+    </>
+  );
+
+  if (requests?.length === 0) {
+    return (
+      <FirstRequestPrompt>
+        {waitingSection || <ServiceTiles />}
+        <StylistsSection stylists={stylists} />
+      </FirstRequestPrompt>
+    );
+  }
+  return (
+    <>
+      {nextAppointment && <NextAppointmentCard appointment={nextAppointment} />}
+      {waitingSection}
       {!requests && placeholder}
-      {requests?.length === 0 && <FirstRequestPrompt />}
       <StylistsSection stylists={stylists} />
       {laterBookings.length > 0 && <SectionHeader title={t('home.booked')} />}
       {laterBookings.map((request) => (
         <RequestCard key={request.id} request={request} />
       ))}
-      {Boolean(requests?.length) && !hasWaitingItems && <ServiceTiles />}
+      {requests && !hasWaitingItems && <ServiceTiles />}
       {requests?.some(({ status }) => status !== 'open') && (
         <ActionRow
           icon="history"

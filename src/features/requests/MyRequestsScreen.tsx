@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { api, usePagedItems } from '@/api';
-import { CardsSkeleton, ErrorState, Logo, Screen, ScreenScrollView, TabHeader } from '@/components';
+import { ErrorState, Logo, Screen, ScreenScrollView, TabHeader } from '@/components';
 import { useStylists } from '@/features/favourites/useStylists';
 import { InboxButton } from '@/features/notifications/InboxButton';
 import { useAccount, useStartupQueryOptions } from '@/store';
@@ -13,6 +13,7 @@ import { useNow } from '@/utils/useNow';
 import { getDayPeriod } from './dayPeriod';
 import { HomeSections } from './HomeSections';
 import { PostRequestButton } from './PostRequestButton';
+import { HomeSkeleton } from './skeletons';
 import { useRecentRequests } from './useRecentRequests';
 
 function GreetingHeader(): ReactElement {
@@ -55,7 +56,7 @@ export function MyRequestsScreen(): ReactElement {
           nextAppointment={nextAppointment}
           stylists={stylistsQuery.currentData ?? []}
           placeholder={
-            hasFailed ? <ErrorState error={query.error} onRetry={refresh} /> : <CardsSkeleton />
+            hasFailed ? <ErrorState error={query.error} onRetry={refresh} /> : <HomeSkeleton />
           }
         />
         {/* Keeps the last row clear of the floating button. */}

@@ -26,7 +26,6 @@ export function NoOffersAdvice({ request }: { request: ClientRequest }): ReactEl
   const edit = useWrite({
     id: `request:${request.id}`,
     label: t('rebooking:edit.save'),
-    successMessage: t('rebooking:edit.done'),
     send: (requestUpdate: RequestUpdate) =>
       updateRequest({ requestId: request.id, requestUpdate }).unwrap(),
   });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getErrorCode, type ReceivedOffer } from '@/api';
-import { CardsSkeleton, Header, PagedList, QueryContent, Screen } from '@/components';
+import { Header, PagedList, QueryContent, Screen } from '@/components';
 import { AcceptOfferDialog } from '@/features/bookings/AcceptOfferDialog';
 import { OfferCard } from '@/features/bookings/OfferCard';
 import {
@@ -24,6 +24,7 @@ import { NoOffersAdvice } from './NoOffersAdvice';
 import { RequestHeader } from './RequestHeader';
 import { RequestOutcome } from './RequestOutcome';
 import { RequestSummaryCard } from './RequestSummaryCard';
+import { OffersSkeleton } from './skeletons';
 
 export function RequestDetailScreen(): ReactElement {
   const { t } = useTranslation('requests');
@@ -46,14 +47,14 @@ export function RequestDetailScreen(): ReactElement {
         loadedRequest ? <RequestHeader request={loadedRequest} /> : <Header title={t('request')} />
       }
     >
-      <QueryContent query={requestQuery} skeleton={<CardsSkeleton hasBody />}>
+      <QueryContent query={requestQuery} skeleton={<OffersSkeleton hasSummary />}>
         {(request) => (
           <>
             <PagedList
               query={offersQuery}
               items={sortedOffers}
               onRefresh={() => Promise.all([requestQuery.refetch(), offersQuery.refetch()])}
-              skeleton={<CardsSkeleton count={2} hasBody />}
+              skeleton={<OffersSkeleton />}
               header={
                 <View className="gap-2.5">
                   <RequestOutcome request={request} />

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import {
   Card,
   Grid,
-  Icon,
   SectionHeader,
-  SERVICE_ICONS,
   SERVICE_TYPES,
+  ServiceThumbnail,
   Text,
   useHasLargeText,
 } from '@/components';
@@ -29,9 +28,9 @@ export function ServiceTiles(): ReactElement {
           <Card
             key={service}
             onPress={() => openRequestForm({ service })}
-            className="min-h-14 flex-1 flex-row items-center gap-2.5 px-3 py-2"
+            className="min-h-14 flex-1 flex-row items-center gap-2 p-2.5"
           >
-            <Icon name={SERVICE_ICONS[service]} size={24} />
+            <ServiceThumbnail serviceType={service} size={36} />
             <Text variant="label" className="flex-1">
               {t(`common:services.${service}`)}
             </Text>

@@ -21,14 +21,14 @@ async function openRequest(overrides: Partial<RequestInput> = {}) {
 
 describe('a tip', () => {
   test.each([
-    ['Widen to 09:00–21:00', { timeFrom: '09:00', timeTo: '21:00' }],
-    ['Allow your place or a salon', { placePreference: 'either' }],
-  ])('"%s" makes its change', async (name, expected) => {
+    ['Widen to 09:00–21:00', /^Tomorrow, 09:00–21:00/, { timeFrom: '09:00', timeTo: '21:00' }],
+    ['Allow your place or a salon', 'At your place or a salon', { placePreference: 'either' }],
+  ])('"%s" makes its change', async (name, summaryText, expected) => {
     const { client, request } = await openRequest({ timeTo: '11:00', placePreference: 'client' });
 
     await pressButton(new RegExp(name));
 
-    await screen.findByText(UPDATED);
+    await screen.findByText(summaryText);
     expect(await getRequest(client, request.id)).toMatchObject(expected);
   });
 
@@ -108,7 +108,7 @@ describe('a direct request', () => {
 
     await pressButton('Open to everyone');
 
-    await screen.findByText('Stylists nearby can now send offers.');
+    await screen.findByText('Improve your chances');
     expect((await getRequest(client, request.id)).invitedProfessionalId).toBeNull();
   });
 });

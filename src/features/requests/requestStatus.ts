@@ -19,6 +19,14 @@ export function getDisplayStatus({ status, booking }: ClientRequest, now: Date):
   return new Date(booking.end) <= now ? 'appointmentEnded' : status;
 }
 
+/** Returns the requests whose appointment has not ended, the earliest start first. */
+export function listUpcomingBookings(requests: ClientRequest[], now: Date): ClientRequest[] {
+  const getStart = ({ booking }: ClientRequest): number => Date.parse(booking?.start ?? '');
+  return requests
+    .filter((request) => getDisplayStatus(request, now) === 'booked')
+    .sort((a, b) => getStart(a) - getStart(b));
+}
+
 /** A request can be edited until its first offer, and after that only amended. */
 export function findEditAction({ actions }: ClientRequest): 'edit' | 'amend' | undefined {
   return (['edit', 'amend'] as const).find((action) => actions.includes(action));
