@@ -37,6 +37,11 @@ test('demo lists', async ({ app, page, testApi, t, capture }) => {
   await capture('nearby-filtered');
   await page.getByRole('radio', { name: t('all'), exact: true }).click();
 
+  await app.getText(t('rebooking:onlyForYou')).click();
+  await expect(app.getButton(t('rebooking:decline.action'))).toBeVisible();
+  await capture('nearby-request-direct');
+  await app.getButton(t('back')).click();
+
   await app.getButton(t('offers:make')).first().click();
   await expect(app.getButton(t('offers:form.send'))).toBeVisible();
   await capture('offer-form');

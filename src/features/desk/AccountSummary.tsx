@@ -3,7 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ModeratedAccount } from '@/api';
-import { ActionRow, Avatar, Badge, Card, FigureRow, HeroCard, Text } from '@/components';
+import {
+  ActionRow,
+  Avatar,
+  Badge,
+  Card,
+  FigureRow,
+  HeroCard,
+  Text,
+  useHasLargeText,
+} from '@/components';
 import { getEmailUrl, useOpenUrl } from '@/features/appointments/externalLinks';
 import { useFormatters } from '@/i18n';
 import { formatPhone } from '@/utils/phone';
@@ -32,6 +41,7 @@ export function AccountSummary({ account }: AccountProps): ReactElement {
   const { t } = useTranslation(['desk', 'moderation', 'common']);
   const { formatMonthYear, formatNumber } = useFormatters();
   const openUrl = useOpenUrl();
+  const hasLargeText = useHasLargeText();
   const { displayName, role, country, email, phone } = account;
   const counts = [
     ['appointments', account.appointmentCount],
@@ -43,7 +53,7 @@ export function AccountSummary({ account }: AccountProps): ReactElement {
     <>
       <HeroCard className="gap-4 p-4">
         <View className="flex-row items-center gap-3">
-          <Avatar name={displayName} size={56} />
+          {!hasLargeText && <Avatar name={displayName} size={56} />}
           <View className="flex-1 items-start gap-1">
             <Text role="heading" variant="title" color="onSecondary">
               {displayName}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { SentOffer } from '@/api';
-import { Card, Icon, RowBody, ServiceThumbnail, Text, TONE_STYLES } from '@/components';
+import { Card, Icon, ServiceThumbnail, Text, TONE_STYLES, useHasLargeText } from '@/components';
 import { useFormatters } from '@/i18n';
 
 import { OFFER_STATUS_STYLES } from './offerStatus';
@@ -17,6 +17,7 @@ export const SentOfferCard = memo(function SentOfferCard({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const { request, appointmentId } = offer;
   const { scheduleLabel, status, statusMessage } = useOfferLabels(offer, request);
   const { tone, icon } = OFFER_STATUS_STYLES[status];
@@ -24,9 +25,11 @@ export const SentOfferCard = memo(function SentOfferCard({
   const isVoid = offer.closeReason !== null || status === 'appointmentCancelled';
   const path = appointmentId ? `/appointments/${appointmentId}` : `/nearby/${request.id}`;
   return (
-    <Card onPress={() => router.push(path)} className="flex-row flex-wrap gap-3 p-3">
-      <ServiceThumbnail serviceType={request.serviceType} photo={request.photos[0]} />
-      <RowBody>
+    <Card onPress={() => router.push(path)} className="flex-row gap-3 p-3">
+      {!hasLargeText && (
+        <ServiceThumbnail serviceType={request.serviceType} photo={request.photos[0]} />
+      )}
+      <View className="flex-1">
         <View className="flex-row items-start gap-2">
           <Text variant="subheading" className="flex-1">
             {t(`services.${request.serviceType}`)} · {request.locality}
@@ -44,7 +47,7 @@ export const SentOfferCard = memo(function SentOfferCard({
             {statusMessage}
           </Text>
         </View>
-      </RowBody>
+      </View>
     </Card>
   );
 });

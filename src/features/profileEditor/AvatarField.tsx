@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { api, useWrite, type OwnProfile } from '@/api';
-import { Avatar, Button, Card, IconButton, Text } from '@/components';
+import { Avatar, Button, Card, IconButton, Text, useHasLargeText } from '@/components';
 import { PhotoSourceSheet } from '@/features/uploads/PhotoSourceSheet';
 import { useUploadFile } from '@/features/uploads/useUploadFile';
 
@@ -11,6 +11,7 @@ import { useUploadFile } from '@/features/uploads/useUploadFile';
 export function AvatarField({ profile }: { profile: OwnProfile }): ReactElement {
   const { t } = useTranslation('profileEditor');
   const uploadFile = useUploadFile();
+  const hasLargeText = useHasLargeText();
   const [updateProfile] = api.useUpdateProfileMutation();
   const [isPicking, setIsPicking] = useState(false);
   const write = useWrite({
@@ -23,9 +24,9 @@ export function AvatarField({ profile }: { profile: OwnProfile }): ReactElement 
   });
 
   return (
-    <Card className="flex-row items-center gap-3.5 p-3">
+    <Card className={`gap-3.5 p-3 ${hasLargeText ? '' : 'flex-row items-center'}`}>
       <Avatar name={profile.displayName} image={profile.avatar} size={88} />
-      <View className="flex-1 gap-2">
+      <View className="shrink gap-2">
         <View>
           <Text variant="subheading">{t('about.photo')}</Text>
           <Text variant="caption" color="textSecondary">

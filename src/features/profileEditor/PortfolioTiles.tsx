@@ -21,7 +21,7 @@ export function ImageTile({ item, label, onPress }: ImageTileProps): ReactElemen
     >
       <RemoteImage file={item.image} style={{ flex: 1 }} />
       {item.caption && (
-        <View className="absolute bottom-1.5 left-1.5 rounded-full bg-scrim/60 p-1">
+        <View className="absolute bottom-1.5 left-1.5 h-6 w-6 items-center justify-center rounded-full bg-scrim/60">
           <Icon name="text" size={14} color="onScrim" />
         </View>
       )}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { OwnProfile } from '@/api';
-import { Avatar, Badge, Button, HeroCard, Icon, Text } from '@/components';
+import { Avatar, Badge, Button, HeroCard, Icon, Text, useHasLargeText } from '@/components';
 import { useFormatters } from '@/i18n';
 
 const BADGE_STYLES = {
@@ -17,11 +17,12 @@ const BADGE_STYLES = {
 export function ProfileHeaderCard({ profile }: { profile: OwnProfile }): ReactElement {
   const { t } = useTranslation(['profileEditor', 'common']);
   const { formatRating } = useFormatters();
+  const hasLargeText = useHasLargeText();
   return (
     <HeroCard>
-      <View className="flex-row items-center gap-3">
+      <View className={hasLargeText ? 'gap-3' : 'flex-row items-center gap-3'}>
         <Avatar name={profile.displayName} image={profile.avatar} size={56} />
-        <View className="flex-1 gap-1">
+        <View className="shrink gap-1">
           <Text variant="title" color="onSecondary">
             {profile.displayName}
           </Text>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { OwnProfile } from '@/api';
-import { Card, Divider, Icon, Notice, Text, TONE_STYLES } from '@/components';
+import { Card, Divider, Icon, Notice, Text, TONE_STYLES, useHasLargeText } from '@/components';
 import { AreaDemandSummary } from '@/features/results/AreaDemandSummary';
 
 import { listMissingSections, REQUIRED_SECTIONS } from './sections';
@@ -24,6 +24,7 @@ export function VerificationCard({
   children,
 }: VerificationCardProps): ReactElement | null {
   const { t } = useTranslation('profileEditor');
+  const hasLargeText = useHasLargeText();
   if (profile.verification === 'verified') return null;
 
   const isReady = profile.verification === 'unsubmitted' && profile.canSubmit;
@@ -34,13 +35,13 @@ export function VerificationCard({
   const doneCount = total - listMissingSections(profile).length;
   return (
     <Card className="gap-3 p-4">
-      <View className="flex-row gap-3">
+      <View className={hasLargeText ? 'gap-3' : 'flex-row gap-3'}>
         <View
           className={`h-11 w-11 items-center justify-center rounded-xl ${TONE_STYLES[tone].background}`}
         >
           <Icon name={icon} size={24} color={TONE_STYLES[tone].color} />
         </View>
-        <View className="flex-1 gap-0.5">
+        <View className="shrink gap-0.5">
           <Text role="heading" variant="subheading">
             {t(`verification.${stage}.title`)}
           </Text>

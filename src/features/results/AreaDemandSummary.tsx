@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { api, LIMITS } from '@/api';
-import { Icon, Text } from '@/components';
+import { Icon, Text, useHasLargeText } from '@/components';
 import { useFormatters } from '@/i18n';
 import { useDebouncedValue } from '@/utils/useDebouncedValue';
 
@@ -15,6 +15,7 @@ type AreaDemandSummaryProps = { lat: number; lng: number; radiusKm: number };
 export function AreaDemandSummary({ lat, lng, radiusKm }: AreaDemandSummaryProps): ReactElement {
   const { t } = useTranslation('results');
   const { formatNumber } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const { data, isError } = api.useEstimateAreaDemandQuery({
     lat: useDebouncedValue(lat, QUERY_DEBOUNCE_MS),
     lng: useDebouncedValue(lng, QUERY_DEBOUNCE_MS),
@@ -22,9 +23,11 @@ export function AreaDemandSummary({ lat, lng, radiusKm }: AreaDemandSummaryProps
   });
   return (
     <View className="flex-row items-center gap-3">
-      <View className="w-11 items-center">
-        <Icon name="chart-bar" size={24} color="textSecondary" />
-      </View>
+      {!hasLargeText && (
+        <View className="w-11 items-center">
+          <Icon name="chart-bar" size={24} color="textSecondary" />
+        </View>
+      )}
       <View className="flex-1 gap-0.5">
         {data && !isError && (
           <Text variant="label">

@@ -11,6 +11,7 @@ import {
   SectionHeader,
   SwitchRow,
   Text,
+  useHasLargeText,
 } from '@/components';
 import { LocationPicker } from '@/features/places/LocationPicker';
 import { useAccount } from '@/store';
@@ -40,9 +41,10 @@ function BoundRow({
   onTimeChange,
 }: BoundRowProps): ReactElement {
   const { t } = useTranslation('schedule');
+  const hasOwnLine = useHasLargeText() && hasTime;
   return (
     <View className="flex-row flex-wrap items-center gap-2 py-2">
-      <Text variant="bodyLarge" className="grow">
+      <Text variant="bodyLarge" className={hasOwnLine ? 'basis-full' : 'grow'}>
         {t(`busyPeriod.${bound}.label`)}
       </Text>
       <PickerButton

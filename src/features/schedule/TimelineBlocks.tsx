@@ -38,9 +38,12 @@ export function AppointmentBlock({ appointment, hasOverlap }: AppointmentBlockPr
       onPress={() => router.push(`/appointments/${appointment.id}`)}
     >
       <View className="flex-1">
-        <Text variant="label">
-          {t(`common:services.${appointment.serviceType}`)} · {appointment.clientName}
-        </Text>
+        <View className="flex-row items-start gap-2">
+          <Text variant="label" className="flex-1">
+            {t(`common:services.${appointment.serviceType}`)} · {appointment.clientName}
+          </Text>
+          <Text variant="label">{formatPrice(appointment.priceCents)}</Text>
+        </View>
         <Text variant="caption" color="textSecondary">
           {formatTimes(appointment)} · {placeType === 'premises' ? t('timeline.salon') : locality}
         </Text>
@@ -53,7 +56,6 @@ export function AppointmentBlock({ appointment, hasOverlap }: AppointmentBlockPr
           </View>
         )}
       </View>
-      <Text variant="label">{formatPrice(appointment.priceCents)}</Text>
     </Block>
   );
 }

@@ -4,7 +4,14 @@ import { Pressable, View } from 'react-native';
 
 import { useAdapters } from '@/adapters';
 import type { ScheduleDay } from '@/api';
-import { Button, CompactText, getSelectionClasses, IconButton, Text } from '@/components';
+import {
+  Button,
+  CompactText,
+  getSelectionClasses,
+  IconButton,
+  Text,
+  useHasLargeText,
+} from '@/components';
 import { useFormatters } from '@/i18n';
 import { capitalize } from '@/utils/text';
 import { addDays } from '@/utils/time';
@@ -78,9 +85,10 @@ type WeekStripProps = {
 
 export function WeekStrip({ today, selectedDate, days, onSelect }: WeekStripProps): ReactElement {
   const { t } = useTranslation(['schedule', 'formats']);
-  const { formatMonthYear } = useFormatters();
+  const { formatMonthYear, formatShortMonth } = useFormatters();
   const { DateTimePicker } = useAdapters();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const hasLargeText = useHasLargeText();
   const month = capitalize(formatMonthYear(selectedDate));
 
   function confirmDate(date: string): void {
@@ -97,7 +105,7 @@ export function WeekStrip({ today, selectedDate, days, onSelect }: WeekStripProp
               variant="text"
               size="small"
               icon="calendar-outline"
-              label={month}
+              label={hasLargeText ? capitalize(formatShortMonth(selectedDate)) : month}
               accessibilityLabel={`${month}, ${t('week.chooseDate')}`}
               onPress={() => setIsPickerOpen(true)}
             />

@@ -50,7 +50,7 @@ export function WeekdayHours({
         onChange={(isOn) => onChange(isOn ? [DEFAULT_RANGE] : [])}
       />
       {ranges.map((range, index) => (
-        <View key={index} className="flex-row flex-wrap items-center gap-x-2 pb-2">
+        <View key={index} className="flex-row flex-wrap items-center gap-x-1.5 pb-2">
           <PickerButton
             mode="time"
             title={t('hours.from', { weekday: name })}
@@ -64,16 +64,20 @@ export function WeekdayHours({
             value={range.timeTo}
             onChange={(timeTo) => changeRange(index, { timeTo })}
           />
-          <Text variant="caption" color="warning" className="grow">
-            {endsNextDay(range) && range.timeTo !== '00:00' && t('hours.nextDay')}
-          </Text>
+          {endsNextDay(range) && range.timeTo !== '00:00' && (
+            <Text variant="caption" color="warning">
+              {t('hours.nextDay')}
+            </Text>
+          )}
           {index > 0 && (
-            <IconButton
-              variant="plain"
-              icon="close"
-              accessibilityLabel={`${t('hours.removeBreak')}: ${name}`}
-              onPress={() => onChange(removeBreak(ranges, index))}
-            />
+            <View className="ml-auto">
+              <IconButton
+                variant="plain"
+                icon="close"
+                accessibilityLabel={`${t('hours.removeBreak')}: ${name}`}
+                onPress={() => onChange(removeBreak(ranges, index))}
+              />
+            </View>
           )}
           {index === 0 && rangesWithBreak && (
             <Button
@@ -83,6 +87,7 @@ export function WeekdayHours({
               label={t('busyPeriod.presets.break')}
               accessibilityLabel={`${t('hours.addBreak')}: ${name}`}
               onPress={() => onChange(rangesWithBreak)}
+              className="-mr-2 ml-auto"
             />
           )}
         </View>

@@ -149,7 +149,7 @@ test('deleting a period frees its time in the timeline', async () => {
   expect(await screen.findByText('Free 08:00–21:00')).toBeVisible();
 });
 
-test('a break is copied to every working day and saved', async () => {
+test('a copied break is saved for every working day', async () => {
   const professional = await testApi.createProfessional();
   await renderApp({ path: '/working-hours', actor: professional });
 
