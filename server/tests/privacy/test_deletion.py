@@ -139,7 +139,7 @@ def test_deleted_professional_shows_as_former_professional(client, professional)
     delete_account(professional)
 
     [appointment] = client.list_items("/appointments")
-    assert appointment["professional"]["displayName"] == "Former professional"
+    assert appointment["professional"]["displayName"] == "Former stylist"
 
 
 def test_professionals_deletion_keeps_clients_address(client, professional):
