@@ -8,6 +8,7 @@ const ID = '00000000-0000-4000-8000-000000000000';
 
 const SCREEN_PATHS = {
   client: {
+    home: '/client/requests',
     request: `/requests/${ID}`,
     compare: `/requests/${ID}/compare`,
     professional: `/professionals/${ID}`,

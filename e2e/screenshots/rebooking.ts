@@ -12,12 +12,15 @@ test('book again, as the client', async ({ app, page, testApi, t, capture }) => 
   await page.mouse.move(180, 400);
   await page.mouse.wheel(0, 1000);
   await capture('home-stylists');
-  await app.getButton(`${t('rebooking:bookAgain')}: Sofia`).click();
+  await app
+    .getButton(new RegExp(`^${t('rebooking:bookAgain')}:`))
+    .first()
+    .click();
   await expect(app.getText(t('newRequest:when.title'))).toBeVisible();
   await capture('book-again');
   await app.getButton(t('close')).click();
 
-  await app.getText(t('rebooking:invitation.declined.title', { name: 'Nikos' })).click();
+  await app.getText(new RegExp(t('rebooking:invitation.declined.title', { name: '.+' }))).click();
   await capture('direct-declined');
   await app.getButton(t('rebooking:publish.action')).click();
   await capture('direct-publish');

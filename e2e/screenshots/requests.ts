@@ -29,11 +29,15 @@ test('requests, offers and profile', async ({ app, page, testApi, t, capture }) 
   await app.getText(t('offerCount', { count })).first().click();
   await expect(page.getByTestId('offer-card').first()).toBeVisible();
   await capture('request-offers');
+  await scrollDown(app, 500);
+  await capture('request-offers-scrolled');
   await app.getText(t('requests:showDetails')).click();
   await capture('request-details');
   await app.getButton(t('requests:compare.action')).click();
   await capture('compare');
-  await scrollDown(app, 1000);
+  await scrollDown(app, 500);
+  await capture('compare-middle');
+  await scrollDown(app, 5000);
   await capture('compare-end');
   await app.getButton(t('requests:compare.choose')).click();
   await capture('compare-picker');
@@ -56,6 +60,8 @@ test('requests, offers and profile', async ({ app, page, testApi, t, capture }) 
 
 test('requests without offers', async ({ app, page, testApi, t, capture }) => {
   const client = await testApi.createClient();
+  const getRequestCard = (service: string) =>
+    page.getByTestId('request-card').filter({ hasText: t(`services.${service}`) });
   const listUrl = `${testApi.url}/v1/requests?*`;
   await app.open('/client/requests', client);
   await expect(app.getText(t('requests:emptyTitle'))).toBeVisible();
@@ -72,11 +78,11 @@ test('requests without offers', async ({ app, page, testApi, t, capture }) => {
     colorHistory: 'bleached',
   });
   await page.reload();
-  await app.getText(t('services.cut')).click();
+  await getRequestCard('cut').click();
   await expect(app.getText(t('requests:advice.uncovered.title'))).toBeVisible();
   await capture('request-uncovered');
   await app.getButton(t('back')).click();
-  await app.getText(t('services.colour')).click();
+  await getRequestCard('colour').click();
   await expect(app.getText(t('requests:advice.waiting.message'))).toBeVisible();
   await capture('request-waiting');
   await app.getButton(t('moreOptions')).click();

@@ -17,7 +17,6 @@ export function InvitationCard({ requestId, invitation }: InvitationCardProps): 
   const publishing = useWrite({
     id: `request:${requestId}`,
     label: t('publish.action'),
-    successMessage: t('publish.done'),
     send: (_input: void, idempotencyKey) =>
       publishRequest({ requestId, 'Idempotency-Key': idempotencyKey }).unwrap(),
     onSuccess: () => setIsConfirming(false),

@@ -17,7 +17,6 @@ export function RequestMenu({ request }: { request: ClientRequest }): ReactEleme
   const cancellation = useWrite({
     id: `request:${request.id}`,
     label: t('cancel.action'),
-    successMessage: t('cancel.done'),
     send: (_input: void, idempotencyKey) =>
       cancelRequest({ requestId: request.id, 'Idempotency-Key': idempotencyKey }).unwrap(),
     onSuccess: () => setIsConfirming(false),

@@ -55,7 +55,7 @@ const KEYED_WRITES: (WriteCase & { successMessage: string })[] = [
   {
     route: 'POST /v1/requests/*/publish',
     button: 'Open to everyone',
-    successMessage: 'Stylists nearby can now send offers.',
+    successMessage: 'Improve your chances',
     async arrange() {
       const { client, request } = await createDirectRequest();
       await openScreen(client, `/requests/${request.id}`, 'Open to everyone nearby');
@@ -143,7 +143,7 @@ const KEYED_WRITES: (WriteCase & { successMessage: string })[] = [
   {
     route: 'POST /v1/requests/*/cancel',
     button: 'Cancel request',
-    successMessage: 'Request cancelled',
+    successMessage: 'This request was cancelled. Post it again whenever you like.',
     async arrange() {
       const { client, request } = await createRequest();
       await openScreen(client, `/requests/${request.id}`, 'More options', 'Cancel request');
