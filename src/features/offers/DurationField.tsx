@@ -31,8 +31,11 @@ export function DurationField({ control, serviceType }: DurationFieldProps): Rea
   function formatChipLabel(totalMinutes: number): string {
     const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
     if (hours === 0) return t('form.durationChips.minutes', { minutes });
-    if (minutes === 0) return t('form.durationChips.hours', { hours });
-    return t('form.durationChips.both', { hours, minutes: String(minutes).padStart(2, '0') });
+    if (minutes === 0) return t('form.durationChips.hours', { count: hours });
+    return t('form.durationChips.both', {
+      count: hours,
+      minutes: String(minutes).padStart(2, '0'),
+    });
   }
 
   function selectPreset(minutes: number): void {
@@ -53,7 +56,7 @@ export function DurationField({ control, serviceType }: DurationFieldProps): Rea
       <View
         role="radiogroup"
         aria-label={t('form.duration')}
-        className="flex-row flex-wrap gap-x-1.5"
+        className="flex-row flex-wrap gap-x-1"
       >
         {presets.map((minutes) => {
           const isSelected = !isTyped && value === String(minutes);
@@ -71,7 +74,7 @@ export function DurationField({ control, serviceType }: DurationFieldProps): Rea
           );
         })}
         <View
-          className={`${CHIP_CLASSES} ${hasLargeText ? 'basis-28' : 'basis-14'} ${inputClasses}`}
+          className={`${CHIP_CLASSES} ${hasLargeText ? 'basis-28' : 'basis-12'} ${inputClasses}`}
         >
           <TextInput
             ref={ref}
