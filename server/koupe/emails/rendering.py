@@ -11,7 +11,7 @@ from koupe.db.transaction import Transaction
 from koupe.enums import Language
 from koupe.mailer import CalendarInvitation, Email
 from koupe.notifications.details import NotificationDetails
-from koupe.notifications.formats import format_date, format_price
+from koupe.notifications.formats import format_long_date, format_price
 from koupe.notifications.models import Notification, NotificationKind
 from koupe.notifications.rendering import render_service_name, render_text
 from koupe.notifications.time_zones import DeviceTimeZones, needs_zone_name
@@ -41,6 +41,7 @@ class AppointmentSummary:
     time_range: str
     time_zone: str | None
     terms: str
+    locality: str
     note: str
     is_cancelled: bool
 
@@ -96,14 +97,14 @@ def _summarize_appointment(
     zone_name = MESSAGES.translate(f"time_zone_{appointment.country.lower()}", language)
     terms = (
         render_service_name(appointment.service_type, language),
-        appointment.locality[language],
         format_price(appointment.price_cents, language),
     )
     return AppointmentSummary(
-        date=format_date(start.date(), language),
+        date=format_long_date(start.date(), language),
         time_range=f"{start:%H:%M}–{end:%H:%M}",
         time_zone=zone_name if names_zone else None,
         terms=" · ".join(terms),
+        locality=appointment.locality[language],
         note=MESSAGES.translate("cancelled_note" if is_cancelled else "scheduled_note", language),
         is_cancelled=is_cancelled,
     )

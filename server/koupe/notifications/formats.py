@@ -4,8 +4,7 @@ from datetime import date
 from decimal import Decimal
 from functools import lru_cache
 
-from babel import Locale
-from babel.dates import format_skeleton
+from babel import Locale, dates
 from babel.numbers import format_currency
 
 from koupe.enums import Language
@@ -19,7 +18,13 @@ LOCALES = {
 
 @lru_cache(maxsize=1024)
 def format_date(day: date, language: Language) -> str:
-    return format_skeleton("MMMEd", day, locale=LOCALES[language])
+    return dates.format_skeleton("MMMEd", day, locale=LOCALES[language])
+
+
+def format_long_date(day: date, language: Language) -> str:
+    """Format a date that stands alone, so a Dutch weekday is capitalised too."""
+    text = dates.format_date(day, "EEEE d MMMM", locale=LOCALES[language])
+    return text[0].upper() + text[1:]
 
 
 @lru_cache(maxsize=1024)

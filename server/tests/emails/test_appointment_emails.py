@@ -90,6 +90,12 @@ def test_html_is_in_the_recipients_language(professional, appointment):
     assert "Ώρα Ελλάδας" in email.html
 
 
+def test_html_has_the_full_date(professional, appointment):
+    [email] = list_emails(professional)
+
+    assert "Τρίτη 12 Ιανουαρίου" in email.html
+
+
 def test_email_has_no_name_contact_detail_or_address(client, professional, appointment):
     [email] = list_emails(professional)
 

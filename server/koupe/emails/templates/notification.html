@@ -28,13 +28,13 @@
             <table role="presentation" width="100%" cellpadding="0" cellspacing="0">
               <tr>
                 <td style="padding: 18px; background: #173D62; border-radius: 14px; color: #C9D6E4;">
+                  <div style="font-size: 20px; line-height: 28px; font-weight: 800; color: #FFFFFF;{{ ' text-decoration: line-through;' if appointment.is_cancelled else '' }}">
+                    {{ appointment.date }}<br>{{ appointment.time_range }}
+                  </div>
                   {% if appointment.time_zone %}
                   <div style="font-size: 13px;">{{ appointment.time_zone }}</div>
                   {% endif %}
-                  <div style="padding-bottom: 6px; font-size: 24px; line-height: 32px; font-weight: 800; color: #FFFFFF;{{ ' text-decoration: line-through;' if appointment.is_cancelled else '' }}">
-                    {{ appointment.date }}<br>{{ appointment.time_range }}
-                  </div>
-                  <div>{{ appointment.terms }}</div>
+                  <div style="padding-top: 8px;">{{ appointment.terms }}<br>{{ appointment.locality }}</div>
                 </td>
               </tr>
             </table>
