@@ -6,7 +6,7 @@ import { expect, test } from '../support/screenshotFixtures';
 
 const LONG_NAME = 'Κωνσταντίνα-Αικατερίνη Παπαδημητρακοπούλου-Χατζηκωνσταντίνου';
 
-test('calendar and inbox of a professional', async ({ app, page, testApi, t, capture }) => {
+test('calendar, inbox and reviews of a professional', async ({ app, page, testApi, t, capture }) => {
   const professional = await testApi.signIn('professional.gr@example.com');
   await app.open('/professional/calendar', professional);
   await app.getButton(t('schedule:showList')).click();
@@ -33,6 +33,18 @@ test('calendar and inbox of a professional', async ({ app, page, testApi, t, cap
   await replyButton.click();
   await app.getButton(t('reviews:reply.submit')).click();
   await capture('reply-sheet-field-error');
+});
+
+test('calendar of a client', async ({ app, page, testApi, t, capture }) => {
+  await app.open('/client/calendar', await testApi.signIn('client.gr@example.com'));
+  const firstRow = page.getByRole('button', { name: /\d\d:\d\d.* · / }).first();
+  await expect(firstRow).toBeVisible();
+  await capture('calendar-client');
+  await firstRow.click();
+  await capture('appointment-rated-stylist');
+  await app.getButton(t('back')).click();
+  await page.getByRole('radio', { name: t('appointments:calendar.past') }).click();
+  await capture('calendar-client-past');
 });
 
 test('a scheduled appointment', async ({ app, page, testApi, t, capture }) => {
