@@ -34,6 +34,7 @@ export * from './OverflowMenu';
 export * from './Overlay';
 export * from './PagedList';
 export * from './PermissionDialog';
+export * from './PersonName';
 export * from './PhotoButton';
 export * from './PhotoStrip';
 export * from './PhotoViewer';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AppointmentDetail } from '@/api';
-import { Badge, HeroCard, Text, useTimeZoneLabel } from '@/components';
+import { Badge, CompactText, HeroCard, Text, useTimeZoneLabel } from '@/components';
 import { useFormatters } from '@/i18n';
 import { capitalize } from '@/utils/text';
 
@@ -34,11 +34,13 @@ export function AppointmentHero({
   return (
     <HeroCard>
       <View className="items-start">
-        <Badge
-          tone={tone}
-          icon={icon}
-          label={[t(`phases.${phase}`), countdown].filter(Boolean).join(' · ')}
-        />
+        <CompactText>
+          <Badge
+            tone={tone}
+            icon={icon}
+            label={[t(`phases.${phase}`), countdown].filter(Boolean).join(' · ')}
+          />
+        </CompactText>
         <Text
           role="heading"
           variant="display"

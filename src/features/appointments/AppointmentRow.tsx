@@ -68,7 +68,9 @@ export const AppointmentRow = memo(function AppointmentRow({
       onPress={() => router.push(`/appointments/${appointment.id}`)}
       className={hasLargeText ? 'gap-2 p-3' : 'flex-row items-center gap-3 p-3'}
     >
-      <View className={hasLargeText ? '' : 'min-w-[54px] items-center'}>
+      <View
+        className={hasLargeText ? 'flex-row items-baseline gap-2' : 'min-w-[54px] items-center'}
+      >
         <Text variant="heading" color={color} className={isCancelled ? 'line-through' : ''}>
           {timeFrom}
         </Text>

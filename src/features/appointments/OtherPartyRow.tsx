@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AppointmentDetail, FileLink, ProfessionalSummary } from '@/api';
-import { Avatar, CardButton, CompactText, Icon, Text, useHasLargeText } from '@/components';
+import { Avatar, CardButton, Icon, PersonName, Text, useHasLargeText } from '@/components';
 import { useFormatters } from '@/i18n';
 
 import { usePartyRole } from './usePartyRole';
@@ -18,12 +18,8 @@ function Identity({ name, avatar, children }: IdentityProps): ReactElement {
     <View className="shrink grow flex-row items-center gap-3">
       {!hasLargeText && <Avatar name={name} image={avatar} size={48} />}
       <View className="flex-1">
-        <CompactText maxFontScale={1.3}>
-          <Text variant="heading" color="onSecondary">
-            {name}
-          </Text>
-          {children}
-        </CompactText>
+        <PersonName name={name} variant="heading" color="onSecondary" />
+        {children}
       </View>
     </View>
   );

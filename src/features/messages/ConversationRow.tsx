@@ -10,7 +10,6 @@ import { LinePill } from '@/features/messageContent/LinePill';
 import { summarizeMessage } from '@/features/messageContent/messageText';
 import { useLanguage } from '@/i18n';
 import { useAppSelector } from '@/store';
-import { selectWrite } from '@/store/writes';
 import { TIME_ZONES, toWallClock } from '@/utils/time';
 import { useNow } from '@/utils/useNow';
 
@@ -21,6 +20,7 @@ import {
   formatActivityTime,
   getPartyName,
 } from './conversationText';
+import { selectFailureStatus } from './sending';
 
 type PreviewProps = { conversation: ConversationDetail; showsLines: boolean };
 
@@ -28,20 +28,15 @@ function Preview({ conversation, showsLines }: PreviewProps): ReactElement | nul
   const { t } = useTranslation('messages');
   const language = useLanguage();
   const role = usePartyRole();
-  const hasFailedMessage = useAppSelector((state) =>
-    state.unsentMessages.some(
-      ({ conversationId, idempotencyKey }) =>
-        conversationId === conversation.id &&
-        selectWrite(state, idempotencyKey)?.status !== 'running',
-    ),
-  );
+  const failureStatus = useAppSelector((state) => selectFailureStatus(state, conversation.id));
   const { unreadCount, country } = conversation;
   const lastMessage = showsLines ? conversation.lastMessage : conversation.lastWrittenMessage;
   const closure = unreadCount === 0 && describeClosure(conversation, role, language);
-  if (closure || hasFailedMessage) {
+  const statusText = closure || (failureStatus && t(`status.${failureStatus}`));
+  if (statusText) {
     return (
       <Text color={closure ? 'textSecondary' : 'error'} numberOfLines={1} className="flex-1">
-        {closure || t('status.failed')}
+        {statusText}
       </Text>
     );
   }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAdapters } from '@/adapters';
-import { getErrorMessage, hasUnknownOutcome, isTransientError } from '@/api';
+import { getErrorMessage, isTransientError } from '@/api';
 import { Button, Text, useAnnouncement } from '@/components';
 import { PHOTO_STYLE } from '@/features/messageContent/MessageBubble';
 import { getMessageText } from '@/features/messageContent/messageText';
@@ -15,7 +15,7 @@ import { useAppDispatch, useAppSelector, useIsOnline } from '@/store';
 import type { UnsentMessage } from '@/store/unsentMessages';
 import { selectWrite } from '@/store/writes';
 
-import { removeUnsentMessage, sendMessage } from './sending';
+import { getFailureStatus, removeUnsentMessage, sendMessage } from './sending';
 
 type UnsentMessageRowProps = { message: UnsentMessage; canRetry: boolean };
 type FailureProps = UnsentMessageRowProps & { error: unknown };
@@ -25,7 +25,7 @@ function Failure({ message, canRetry, error }: FailureProps): ReactElement {
   const dispatch = useAppDispatch();
   const pathname = usePathname();
   const isOnline = useIsOnline();
-  const status = t(hasUnknownOutcome(error) ? 'status.unconfirmed' : 'status.failed');
+  const status = t(`status.${getFailureStatus(error)}`);
   useAnnouncement(status);
   return (
     <View className="items-end px-1 pt-0.5">

@@ -1,8 +1,9 @@
 /** Sends messages as writes, one at a time in each conversation, so that they keep their order. */
-import { api, isApiError } from '@/api';
+import { api, hasUnknownOutcome, isApiError } from '@/api';
 import { uploadFile } from '@/features/uploads/uploadFile';
 import { i18n } from '@/i18n';
 import type { AppThunk } from '@/store';
+import type { RootState } from '@/store/store';
 import {
   unsentMessageRemoved,
   unsentMessageSaved,
@@ -11,6 +12,27 @@ import {
 import { selectWrite, startWrite, writeRemoved } from '@/store/writes';
 
 import { addToHistory } from './historyCache';
+
+type FailureStatus = 'unconfirmed' | 'failed';
+
+/** `error` is that of the message's write. Without a response, the server may have the message. */
+export function getFailureStatus(error: unknown): FailureStatus {
+  return hasUnknownOutcome(error) ? 'unconfirmed' : 'failed';
+}
+
+/** Returns the status of the conversation's oldest failed message, or null if it has none. */
+export function selectFailureStatus(
+  state: RootState,
+  conversationId: string,
+): FailureStatus | null {
+  for (const message of state.unsentMessages) {
+    const write = selectWrite(state, message.idempotencyKey);
+    if (message.conversationId === conversationId && write?.status !== 'running') {
+      return getFailureStatus(write?.error);
+    }
+  }
+  return null;
+}
 
 export function removeUnsentMessage(message: UnsentMessage): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { adapters }) => {

@@ -40,7 +40,7 @@ export function CardHeading({
       {leading}
       <RowBody>
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-          <Text role="heading" variant="subheading" className="shrink">
+          <Text role="heading" variant="subheading" className="min-w-0 shrink">
             {title}
           </Text>
           <Text variant="caption" color="textSecondary">
@@ -48,7 +48,7 @@ export function CardHeading({
           </Text>
         </View>
         <View className="flex-row items-center">
-          <Text variant="caption" color="textSecondary" className="shrink">
+          <Text variant="caption" color="textSecondary" className="min-w-0 shrink">
             {subtitle}
           </Text>
           {userId && <Icon name="chevron-right" size={16} color="textSecondary" />}

@@ -17,7 +17,7 @@ function DetailRow({ icon, text }: { icon: IconName; text: string | null }): Rea
   return (
     <View className="flex-row gap-2">
       <Icon name={icon} size={18} color="textSecondary" />
-      <Text className="flex-1">{text}</Text>
+      <Text className="min-w-0 flex-1">{text}</Text>
     </View>
   );
 }

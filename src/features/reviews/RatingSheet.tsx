@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import * as z from 'zod/mini';
 
 import { api, LIMITS, useFormWrite, type AppointmentDetail } from '@/api';
-import { Avatar, Button, CompactText, FormTextField, Notice, Sheet, Text } from '@/components';
+import { Avatar, Button, FormTextField, Notice, PersonName, Sheet, Text } from '@/components';
 import { i18n, useFormatters } from '@/i18n';
 import { TIME_ZONES, toWallClock } from '@/utils/time';
 import { createTextSchema } from '@/utils/validation';
@@ -87,12 +87,10 @@ function RatingForm({
       <View className="flex-row items-center gap-3">
         <Avatar name={displayName} image={avatar} size={44} />
         <View className="flex-1">
-          <CompactText maxFontScale={1.3}>
-            <Text variant="subheading">{displayName}</Text>
-            <Text variant="caption" color="textSecondary">
-              {t(`common:services.${appointment.serviceType}`)} · {formatDate(date)}
-            </Text>
-          </CompactText>
+          <PersonName name={displayName} variant="subheading" />
+          <Text variant="caption" color="textSecondary">
+            {t(`common:services.${appointment.serviceType}`)} · {formatDate(date)}
+          </Text>
         </View>
       </View>
       <Controller

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { PublicProfile } from '@/api';
-import { HeroCard, RowBody, Text } from '@/components';
+import { CompactText, HeroCard, RowBody, Text } from '@/components';
 import { useFormatters } from '@/i18n';
 
 import { STAR_VALUES, Stars } from './Stars';
@@ -19,9 +19,11 @@ function DistributionBar({ stars, count, totalCount }: DistributionBarProps): Re
       aria-label={`${t('starCount', { count: stars })}: ${t('common:reviewCount', { count })}`}
       className="flex-row items-center gap-2"
     >
-      <Text variant="caption" color="onSecondaryMuted" className="min-w-2.5 text-center">
-        {stars}
-      </Text>
+      <CompactText>
+        <Text variant="caption" color="onSecondaryMuted" className="min-w-3 text-center">
+          {stars}
+        </Text>
+      </CompactText>
       <View className="h-1.5 flex-1 overflow-hidden rounded-full bg-on-secondary/15">
         <View
           className="h-full rounded-full bg-primary"

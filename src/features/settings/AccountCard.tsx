@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, CompactText, HeroCard, Text, useHasLargeText } from '@/components';
+import { Avatar, HeroCard, PersonName, Text, useHasLargeText } from '@/components';
 import { useAccount } from '@/store';
 import { formatPhone } from '@/utils/phone';
 
@@ -16,12 +16,8 @@ export function AccountCard(): ReactElement {
     <HeroCard className="flex-row items-center gap-3 p-4">
       {!hasLargeText && <Avatar name={displayName} size={48} />}
       <View className="flex-1">
-        <CompactText maxFontScale={1.3}>
-          <Text variant="heading" color="onSecondary">
-            {displayName}
-          </Text>
-          <Text color="onSecondaryMuted">{details.filter(Boolean).join(' · ')}</Text>
-        </CompactText>
+        <PersonName name={displayName} variant="heading" color="onSecondary" />
+        <Text color="onSecondaryMuted">{details.filter(Boolean).join(' · ')}</Text>
       </View>
     </HeroCard>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { BlockedPerson } from '@/api';
-import { Avatar, Button, Card, CompactText, ServiceThumbnail, Text } from '@/components';
+import { Avatar, Button, Card, PersonName, ServiceThumbnail, Text } from '@/components';
 import { useUnblock } from '@/features/moderation/useUnblock';
 import { useFormatters } from '@/i18n';
 
@@ -26,9 +26,8 @@ export const BlockedPersonCard = memo(function BlockedPersonCard({
         <Avatar name={name} size={44} />
       )}
       <View className="flex-1 items-start">
-        <CompactText maxFontScale={1.3}>
-          <Text variant="subheading">{name}</Text>
-        </CompactText>
+        <PersonName name={name} variant="subheading" />
+
         {request && (
           <Text variant="caption" color="textSecondary">
             {[

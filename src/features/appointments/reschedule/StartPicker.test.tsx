@@ -16,10 +16,10 @@ const DAYS = Array.from({ length: 61 }, (_, index) => addDays('2027-01-05', inde
 
 freezeClock(BEFORE_START);
 
-function renderPicker(role: Role = 'client') {
+function renderPicker(role: Role = 'client', value: string | null = null) {
   const onChange = jest.fn();
   renderComponent(
-    <StartPicker appointment={buildAppointment()} days={DAYS} value={null} onChange={onChange} />,
+    <StartPicker appointment={buildAppointment()} days={DAYS} value={value} onChange={onChange} />,
     role,
   );
   return onChange;
@@ -29,6 +29,12 @@ test('it opens on the day of the appointment', () => {
   renderPicker();
 
   expect(screen.getByRole('radio', { name: 'Saturday 16 January' })).toBeChecked();
+});
+
+test('it shows the day of a restored start', () => {
+  renderPicker('client', '2027-01-26T09:00:00Z');
+
+  expect(screen.getByRole('radio', { name: 'Tuesday 26 January' })).toBeChecked();
 });
 
 test('a time is shown in the zone of the appointment', () => {

@@ -7,7 +7,7 @@ import { getFieldErrorMessage, type AppointmentDetail, type RescheduleDay } from
 import { ActionRow, Grid, OptionTile, Text, useHasLargeText, useTimeZoneLabel } from '@/components';
 import { useFormatters } from '@/i18n';
 import { useToast } from '@/store';
-import { TIME_ZONES, toInstant } from '@/utils/time';
+import { TIME_ZONES, toInstant, toWallClock } from '@/utils/time';
 
 import { getOtherPartyFirstName, getSchedule } from '../appointmentText';
 import { usePartyRole } from '../usePartyRole';
@@ -36,10 +36,12 @@ export function StartPicker({
   const role = usePartyRole();
   const hasLargeText = useHasLargeText();
   const { date: currentDate, timeFrom: currentTime } = getSchedule(appointment);
-  const [date, setDate] = useState(currentDate);
+  const [selectedDate, setSelectedDate] = useState(currentDate);
   const [showsAllStarts, setShowsAllStarts] = useState(false);
   const [isPickingTime, setIsPickingTime] = useState(false);
   const timeZone = TIME_ZONES[appointment.country];
+  // A reopened sheet can restore the `value` of a failed write, on any day.
+  const date = value ? toWallClock(value, timeZone).date : selectedDate;
   const timeZoneLabel = useTimeZoneLabel(appointment.country, date);
   const freeStarts = days.find((day) => day.date === date)?.starts ?? [];
   const sameTime = toInstant(date, currentTime, timeZone) ?? new Date(appointment.start);
@@ -48,7 +50,7 @@ export function StartPicker({
   const title = t(`sheet.freeAt.${role}`, { name: getOtherPartyFirstName(appointment, role) });
 
   function selectDate(newDate: string): void {
-    setDate(newDate);
+    setSelectedDate(newDate);
     onChange(null);
   }
 
