@@ -4,6 +4,7 @@ import { Provider } from 'react-redux';
 
 import { Button, FormTextField } from '@/components';
 import { WriteBanner } from '@/components/WriteBanner';
+import { pathnameChanged } from '@/store/route';
 import { createStore } from '@/store/store';
 import { createFakeAdapters } from '@/testing/fakeAdapters';
 import { pressButton } from '@/testing/interactions';
@@ -16,6 +17,7 @@ jest.mock('expo-router', () => ({ usePathname: () => '/form' }));
 /** Submits a form, closes it and rejects its write. Returns a function that reopens the form. */
 async function rejectAfterClosing() {
   const store = createStore({ adapters: createFakeAdapters(), apiUrl: '' });
+  store.dispatch(pathnameChanged('/form'));
   let rejectSend = (_error: unknown) => {};
   const send = jest.fn(() => new Promise((_resolve, reject) => (rejectSend = reject)));
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
-import { usePathname } from 'expo-router';
 import { useState } from 'react';
 
-import { useAppDispatch } from '@/store/hooks';
+import { useAppDispatch, useAppStore } from '@/store/hooks';
+import { selectPathname } from '@/store/route';
 import { failedWritesRemoved, startWrite, writeDetached } from '@/store/writes';
 
 type SettingsWriteOptions<Values> = {
@@ -27,10 +27,11 @@ export function useSettingsWrite<Values extends object>({
   saveChanges: (changes: Partial<Values>) => Promise<void>,
 ] {
   const dispatch = useAppDispatch();
-  const pathname = usePathname();
+  const store = useAppStore();
   const [unsavedChanges, setUnsavedChanges] = useState<Partial<Values>[]>([]);
 
   async function saveChanges(changes: Partial<Values>): Promise<void> {
+    const pathname = selectPathname(store.getState());
     const request = { id: randomUUID(), label, pathname, queueName, send: () => send(changes) };
     // A later retry of a failed change would overwrite this one.
     dispatch(failedWritesRemoved(queueName));

@@ -4,6 +4,7 @@ import { Provider } from 'react-redux';
 
 import { Button } from '@/components';
 import { WriteBanner } from '@/components/WriteBanner';
+import { PathnameTracker } from '@/features/shell/PathnameTracker';
 import { sessionEnded } from '@/store';
 import { createStore } from '@/store/store';
 import { createFakeAdapters } from '@/testing/fakeAdapters';
@@ -33,6 +34,7 @@ function renderWrite() {
     return (
       <Provider store={store}>
         {isFormMounted && <Form />}
+        <PathnameTracker />
         <WriteBanner />
       </Provider>
     );

@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
-import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useId, useRef, useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { submitFailed } from '@/store/failedSubmits';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
+import { selectPathname } from '@/store/route';
 import {
   selectWrite,
   startWrite,
@@ -53,8 +53,8 @@ export function useWrite<Input = void, Result = unknown>({
   onError,
 }: WriteOptions<Input, Result>): WriteHandle<Input> {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const showErrorToast = useErrorToast();
-  const pathname = usePathname();
   const componentId = useId();
   const id = itemId ?? componentId;
   const write = useAppSelector((state) => selectWrite(state, id));
@@ -62,7 +62,7 @@ export function useWrite<Input = void, Result = unknown>({
   const [attempt, setAttempt] = useState<WriteRequest>();
   const [success, setSuccess] = useState<{ result: Result }>();
   const handledSuccess = useRef(success);
-  const isOnTop = attempt?.pathname === pathname;
+  const isOnTop = useAppSelector((state) => attempt?.pathname === selectPathname(state));
   const failedWrite = write?.send === attempt?.send && write?.status === 'failed' ? write : null;
 
   const handleSuccess = useEffectEvent((result: Result) => onSuccess?.(result));
@@ -98,13 +98,14 @@ export function useWrite<Input = void, Result = unknown>({
 
   async function run(input: Input): Promise<void> {
     // `write` is from the last render, which a second press can precede.
-    if (dispatch((_, getState) => selectWrite(getState(), id)?.status) === 'running') return;
+    const state = store.getState();
+    if (selectWrite(state, id)?.status === 'running') return;
     const request = {
       id,
       label,
       successMessage,
       getFormValues,
-      pathname,
+      pathname: selectPathname(state),
       send: () => sendWithKey(input),
     };
     setAttempt(request);

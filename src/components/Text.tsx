@@ -1,4 +1,4 @@
-import { createContext, use, type ReactElement, type ReactNode, type Ref } from 'react';
+import { createContext, memo, use, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useColors, type ColorName } from '@/theme';
@@ -46,7 +46,7 @@ type TextProps = NativeTextProps & {
 };
 
 /** `variant` and `color` set the typography; `className` is for layout only. */
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   className = '',
@@ -63,4 +63,4 @@ export function Text({
       style={[{ color: colors[color] }, style]}
     />
   );
-}
+});

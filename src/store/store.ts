@@ -18,6 +18,7 @@ import { failedSubmitsSlice } from './failedSubmits';
 import { addCacheListeners } from './offlineCopy/persistence';
 import { overlaysSlice } from './overlays';
 import { preferencesSlice } from './preferences';
+import { routeSlice } from './route';
 import { sessionSlice } from './session';
 import { addSessionListeners } from './sessionPersistence';
 import { toastSlice } from './toast';
@@ -30,6 +31,7 @@ const rootReducer = combineSlices(
   failedSubmitsSlice,
   sessionSlice,
   preferencesSlice,
+  routeSlice,
   toastSlice,
   overlaysSlice,
   unsentMessagesSlice,

@@ -7,6 +7,7 @@ import { useAppSelector } from '@/store';
 import { useColors, useIsDark } from '@/theme';
 
 import { LinkAfterSignIn } from './LinkAfterSignIn';
+import { PathnameTracker } from './PathnameTracker';
 import { ScreenStack } from './ScreenStack';
 import { SessionEffects } from './SessionEffects';
 import { useUncaughtErrors } from './useUncaughtErrors';
@@ -47,6 +48,7 @@ export function RootLayout(): ReactElement {
           </Stack.Protected>
         </ScreenStack>
       </SheetHost>
+      <PathnameTracker />
       <LinkAfterSignIn role={role} />
       {accountId && <SessionEffects key={accountId} />}
     </ThemeProvider>

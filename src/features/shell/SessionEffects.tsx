@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { api } from '@/api';
 import {
   useNotificationTaps,
@@ -8,14 +10,19 @@ import { useAccount, useStartupQueryOptions } from '@/store';
 
 import { useOfflineLists } from './useOfflineLists';
 
+/** A component of its own, because its hook renders again on every navigation. */
+function NotificationTaps(): null {
+  useNotificationTaps();
+  return null;
+}
+
 /** Runs for as long as one account is signed in. */
-export function SessionEffects(): null {
+export function SessionEffects(): ReactElement {
   const options = useStartupQueryOptions();
   api.useGetAccountQuery(undefined, options);
   api.useGetUnreadCountQuery(undefined, { ...options, skip: useAccount().role === 'moderator' });
   useOfflineLists();
   useRealtime();
   usePushRegistration();
-  useNotificationTaps();
-  return null;
+  return <NotificationTaps />;
 }
