@@ -1,23 +1,18 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
-import { Provider } from 'react-redux';
 
 import { Button, FormTextField } from '@/components';
-import { WriteBanner } from '@/components/WriteBanner';
-import { pathnameChanged } from '@/store/route';
-import { createStore } from '@/store/store';
-import { createFakeAdapters } from '@/testing/fakeAdapters';
+import { ToastBar } from '@/components/ToastBar';
 import { pressButton } from '@/testing/interactions';
+import { renderWithStore } from '@/testing/renderComponent';
 
 import { getFieldErrorMessage } from './errors';
 import { useFormWrite } from './useWrite';
 
-jest.mock('expo-router', () => ({ usePathname: () => '/form' }));
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 
 /** Submits a form, closes it and rejects its write. Returns a function that reopens the form. */
 async function rejectAfterClosing() {
-  const store = createStore({ adapters: createFakeAdapters(), apiUrl: '' });
-  store.dispatch(pathnameChanged('/form'));
   let rejectSend = (_error: unknown) => {};
   const send = jest.fn(() => new Promise((_resolve, reject) => (rejectSend = reject)));
 
@@ -32,13 +27,13 @@ async function rejectAfterClosing() {
     );
   }
   const createApp = (isFormMounted: boolean) => (
-    <Provider store={store}>
+    <>
       {isFormMounted && <Form />}
-      <WriteBanner />
-    </Provider>
+      <ToastBar />
+    </>
   );
 
-  render(createApp(true));
+  renderWithStore(createApp(true));
   fireEvent.changeText(screen.getByLabelText('Reply'), 'Thank you.');
   await pressButton('Send');
   await waitFor(() => expect(send).toHaveBeenCalled());

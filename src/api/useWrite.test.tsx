@@ -1,53 +1,56 @@
-import { act, render, screen } from '@testing-library/react-native';
-import { usePathname } from 'expo-router';
-import { Provider } from 'react-redux';
+import { act, screen } from '@testing-library/react-native';
 
 import { Button } from '@/components';
-import { WriteBanner } from '@/components/WriteBanner';
-import { PathnameTracker } from '@/features/shell/PathnameTracker';
+import { ToastBar } from '@/components/ToastBar';
 import { sessionEnded } from '@/store';
-import { createStore } from '@/store/store';
-import { createFakeAdapters } from '@/testing/fakeAdapters';
+import { pathnameChanged } from '@/store/route';
 import { pressTwice } from '@/testing/faults';
 import { pressButton } from '@/testing/interactions';
+import { renderWithStore } from '@/testing/renderComponent';
 
 import { useWrite } from './useWrite';
 
-jest.mock('expo-router', () => ({ usePathname: jest.fn() }));
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 
 const LOST_RESPONSE = { code: 'outcome_unknown', fields: {} };
 
 function renderWrite() {
-  const store = createStore({ adapters: createFakeAdapters(), apiUrl: '' });
   const attempts: { key: string; resolve: (value: void) => void; reject: (e: unknown) => void }[] =
     [];
   const onSuccess = jest.fn();
   const send = (_input: void, key: string) =>
     new Promise((resolve, reject) => attempts.push({ key, resolve, reject }));
+  const onRender = jest.fn();
 
   function Form() {
+    onRender();
     const write = useWrite({ id: 'offer', label: 'Send offer', send, onSuccess });
     return <Button label="Send" onPress={write.run} />;
   }
-  function createApp(pathname: string, isFormMounted: boolean) {
-    jest.mocked(usePathname).mockReturnValue(pathname);
-    return (
-      <Provider store={store}>
-        {isFormMounted && <Form />}
-        <PathnameTracker />
-        <WriteBanner />
-      </Provider>
-    );
-  }
-  render(createApp('/form', true));
+  const createApp = (isFormMounted: boolean) => (
+    <>
+      {isFormMounted && <Form />}
+      <ToastBar />
+    </>
+  );
+  const { store } = renderWithStore(createApp(true));
+  const navigate = (pathname: string) => act(() => void store.dispatch(pathnameChanged(pathname)));
+  navigate('/form');
 
   return {
     store,
     attempts,
     onSuccess,
-    openForm: () => screen.rerender(createApp('/form', true)),
-    coverForm: () => screen.rerender(createApp('/inbox', true)),
-    closeForm: () => screen.rerender(createApp('/', false)),
+    onRender,
+    openForm() {
+      navigate('/form');
+      screen.rerender(createApp(true));
+    },
+    coverForm: () => navigate('/inbox'),
+    closeForm() {
+      navigate('/');
+      screen.rerender(createApp(false));
+    },
     resolveSend: () => act(async () => attempts.at(-1)!.resolve()),
     rejectSend: (error: unknown) => act(async () => attempts.at(-1)!.reject(error)),
     getToast: () => store.getState().toast.current?.message,
@@ -61,6 +64,15 @@ test('a double press sends once', async () => {
   await pressTwice('Send');
 
   expect(attempts).toHaveLength(1);
+});
+
+test('navigation does not render a component whose write has not started', () => {
+  const { coverForm, onRender } = renderWrite();
+  onRender.mockClear();
+
+  coverForm();
+
+  expect(onRender).not.toHaveBeenCalled();
 });
 
 describe('the idempotency key', () => {

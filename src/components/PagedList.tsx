@@ -74,11 +74,8 @@ export function PagedList<Item extends { id: string; createdAt?: string }>({
 
   const renderRow: ListRenderItem<Item> = ({ item }) => {
     const isNew = item.createdAt !== undefined && Date.parse(item.createdAt) > mountTime;
-    return (
-      <Animated.View entering={isNew ? ENTERING_ANIMATION : undefined}>
-        {renderItem(item)}
-      </Animated.View>
-    );
+    const row = renderItem(item);
+    return isNew ? <Animated.View entering={ENTERING_ANIMATION}>{row}</Animated.View> : row;
   };
 
   function renderFooter(): ReactElement | undefined {

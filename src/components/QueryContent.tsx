@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { getErrorCode } from '@/api';
 
+import { DeferredContent } from './DeferredContent';
 import { ErrorState } from './ErrorState';
 import { ScreenScrollView } from './Screen';
 import { CardsSkeleton } from './Skeleton';
@@ -28,11 +29,17 @@ export function QueryContent<Data>({
   children,
 }: QueryContentProps<Data>): ReactNode {
   const isUnavailable = getErrorCode(query.error) === 'not_found';
-  if (query.currentData !== undefined && !isUnavailable) return children(query.currentData);
+  const data = isUnavailable ? undefined : query.currentData;
   const hasFailed = isUnavailable || (query.error !== undefined && !query.isFetching);
   return (
-    <ScreenScrollView>
-      {hasFailed ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton}
-    </ScreenScrollView>
+    <DeferredContent skeleton={skeleton} isLoading={data === undefined && !hasFailed}>
+      {data === undefined ? (
+        <ScreenScrollView>
+          <ErrorState error={query.error} onRetry={query.refetch} />
+        </ScreenScrollView>
+      ) : (
+        children(data)
+      )}
+    </DeferredContent>
   );
 }

@@ -19,6 +19,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_GUTTER } from '@/theme';
 
+import { DeferredContent } from './DeferredContent';
 import { OfflineBanner } from './OfflineBanner';
 import { ScrollContent } from './ScrollContent';
 import { TAB_DISC_OVERHANG } from './TabBar';
@@ -44,9 +45,15 @@ export function useBottomPadding(): number {
   return useBottomInset() + SCREEN_GUTTER;
 }
 
-type ScreenProps = { header?: ReactNode; updatedAt?: number; children: ReactNode };
+type ScreenProps = {
+  header?: ReactNode;
+  updatedAt?: number;
+  /** Shown for the first frame, in place of `children` that are slow to render. */
+  skeleton?: ReactNode;
+  children: ReactNode;
+};
 
-export function Screen({ header, updatedAt, children }: ScreenProps): ReactElement {
+export function Screen({ header, updatedAt, skeleton, children }: ScreenProps): ReactElement {
   const { inset } = useColumn();
   const bottomInset = useBottomInset();
   const [hasFooter, setHasFooter] = useState(false);
@@ -55,7 +62,9 @@ export function Screen({ header, updatedAt, children }: ScreenProps): ReactEleme
       {header}
       <OfflineBanner updatedAt={updatedAt} />
       <View className="flex-1" style={{ marginHorizontal: inset }}>
-        <SetHasFooterContext value={setHasFooter}>{children}</SetHasFooterContext>
+        <SetHasFooterContext value={setHasFooter}>
+          {skeleton ? <DeferredContent skeleton={skeleton}>{children}</DeferredContent> : children}
+        </SetHasFooterContext>
       </View>
       {!hasFooter && <ToastBar bottomInset={bottomInset} />}
     </View>

@@ -1,6 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { Platform, Pressable, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
@@ -9,7 +9,7 @@ import { motion } from '@/theme';
 
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
-import { getTabLayout } from './tabLayout';
+import { getTabLayout, type TabLayout } from './tabLayout';
 import { Text } from './Text';
 import { useColumn } from './useColumn';
 
@@ -25,6 +25,69 @@ const NOTCH_SIZE = 54;
 /** The height by which the disc's notch extends above the bar. */
 export const TAB_DISC_OVERHANG = 18;
 
+type TabButtonProps = Pick<BottomTabBarProps, 'navigation'> & {
+  tab: Tab;
+  routeKey: string | undefined;
+  isActive: boolean;
+  layout: TabLayout;
+};
+
+// Memoised, because the navigator renders the bar three times for each change of tab.
+const TabButton = memo(function TabButton({
+  tab,
+  routeKey,
+  isActive,
+  layout,
+  navigation,
+}: TabButtonProps): ReactElement {
+  const showToast = useToast();
+  const hasLabel = isActive || layout.hasInactiveLabels;
+
+  function selectTab(): void {
+    // The active tab's list scrolls to its top on this event.
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (isActive) return;
+    void selectionAsync();
+    navigation.navigate(tab.name);
+  }
+
+  return (
+    <Pressable
+      role="tab"
+      aria-selected={isActive}
+      aria-label={tab.badge?.accessibilityLabel ?? tab.label}
+      onPress={selectTab}
+      // A long press names the tab: on iOS in the system's large content viewer.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={tab.label}
+      onLongPress={
+        hasLabel || Platform.OS === 'ios' ? undefined : () => showToast(tab.label, 'info')
+      }
+      className="items-center justify-center gap-1 pb-1 pt-3 active:opacity-60"
+      style={{ width: isActive ? layout.activeWidth : layout.inactiveWidth }}
+    >
+      <View className={hasLabel ? 'h-6' : 'pb-2'}>
+        {!isActive && <Icon name={tab.icon} size={hasLabel ? 24 : 30} color="textSecondary" />}
+        {!isActive && tab.badge && (
+          <CountBadge count={tab.badge.count} className="absolute -top-1.5 left-3.5" />
+        )}
+      </View>
+      {hasLabel && (
+        <Text
+          variant="captionBold"
+          color={isActive ? 'text' : 'textSecondary'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={layout.labelMaxFontScale}
+          style={{ fontSize: layout.labelFontSize }}
+        >
+          {tab.label}
+        </Text>
+      )}
+    </Pressable>
+  );
+});
+
 /** Marks the active tab with an animated disc, inside a notch of the background colour. */
 export function TabBar({
   tabs,
@@ -34,24 +97,16 @@ export function TabBar({
 }: BottomTabBarProps & { tabs: Tab[] }): ReactElement {
   const { width, inset } = useColumn();
   const { fontScale } = useWindowDimensions();
-  const showToast = useToast();
-  const layout = getTabLayout({ barWidth: width, tabCount: tabs.length, fontScale });
+  const layout = useMemo(
+    () => getTabLayout({ barWidth: width, tabCount: tabs.length, fontScale }),
+    [fontScale, tabs.length, width],
+  );
   const discOffset =
     inset + state.index * layout.inactiveWidth + (layout.activeWidth - NOTCH_SIZE) / 2;
   const discStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withSpring(discOffset, motion.tabSpring) }],
   }));
   const activeTab = tabs[state.index];
-
-  function selectTab(index: number): void {
-    const route = state.routes[index];
-    if (!route) return;
-    // The active tab's list scrolls to its top on this event.
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (index === state.index) return;
-    void selectionAsync();
-    navigation.navigate(route.name);
-  }
 
   return (
     <View
@@ -71,48 +126,16 @@ export function TabBar({
         </View>
       </Animated.View>
       <View role="tablist" className="flex-row" style={{ marginHorizontal: inset }}>
-        {tabs.map((tab, index) => {
-          const isActive = index === state.index;
-          const hasLabel = isActive || layout.hasInactiveLabels;
-          return (
-            <Pressable
-              key={tab.name}
-              role="tab"
-              aria-selected={isActive}
-              aria-label={tab.badge?.accessibilityLabel ?? tab.label}
-              onPress={() => selectTab(index)}
-              // A long press names the tab: on iOS in the system's large content viewer.
-              accessibilityShowsLargeContentViewer
-              accessibilityLargeContentTitle={tab.label}
-              onLongPress={
-                hasLabel || Platform.OS === 'ios' ? undefined : () => showToast(tab.label, 'info')
-              }
-              className="items-center justify-center gap-1 pb-1 pt-3 active:opacity-60"
-              style={{ width: isActive ? layout.activeWidth : layout.inactiveWidth }}
-            >
-              <View className={hasLabel ? 'h-6' : 'pb-2'}>
-                {!isActive && (
-                  <Icon name={tab.icon} size={hasLabel ? 24 : 30} color="textSecondary" />
-                )}
-                {!isActive && tab.badge && (
-                  <CountBadge count={tab.badge.count} className="absolute -top-1.5 left-3.5" />
-                )}
-              </View>
-              {hasLabel && (
-                <Text
-                  variant="captionBold"
-                  color={isActive ? 'text' : 'textSecondary'}
-                  numberOfLines={1}
-                  adjustsFontSizeToFit
-                  maxFontSizeMultiplier={layout.labelMaxFontScale}
-                  style={{ fontSize: layout.labelFontSize }}
-                >
-                  {tab.label}
-                </Text>
-              )}
-            </Pressable>
-          );
-        })}
+        {tabs.map((tab, index) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            routeKey={state.routes[index]?.key}
+            isActive={index === state.index}
+            layout={layout}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

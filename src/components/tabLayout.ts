@@ -10,7 +10,7 @@ const SMALL_LABEL = { fontSize: 11, tabWidth: 66 };
 
 type TabBarMetrics = { barWidth: number; tabCount: number; fontScale: number };
 
-type TabLayout = {
+export type TabLayout = {
   activeWidth: number;
   inactiveWidth: number;
   hasInactiveLabels: boolean;

@@ -1,8 +1,8 @@
-import { usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage, hasUnknownOutcome } from '@/api';
 import { useAppSelector } from '@/store';
+import { selectPathname } from '@/store/route';
 import { selectWrites, type Write } from '@/store/writes';
 
 export type WriteGroup = { writes: [Write, ...Write[]]; title: string };
@@ -13,7 +13,7 @@ export type WriteFailure = WriteGroup & { message: string };
  * that share its label.
  */
 export function useWriteGroup(status: Write['status']): WriteGroup | undefined {
-  const pathname = usePathname();
+  const pathname = useAppSelector(selectPathname);
   const [first, ...others] = useAppSelector(selectWrites).filter(
     (write) => write.status === status && write.pathname !== pathname,
   );

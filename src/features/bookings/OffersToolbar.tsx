@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,7 +20,7 @@ type OffersToolbarProps = {
   onSortChange: (sort: OfferSort) => void;
 };
 
-export function OffersToolbar({
+export const OffersToolbar = memo(function OffersToolbar({
   requestId,
   offers,
   sort,
@@ -55,4 +55,4 @@ export function OffersToolbar({
       />
     </View>
   );
-}
+});

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { api, getErrorCode } from '@/api';
+import { getErrorCode } from '@/api';
 import type { MessageHistory } from '@/api/messageHistory';
 import { Header, QueryContent, Screen, Skeleton, SkeletonBlock } from '@/components';
 import { useLanguage } from '@/i18n';
@@ -17,6 +17,7 @@ import { describeRequest, getPartyName } from './conversationText';
 import { MessageList } from './MessageList';
 import { deleteUnsentContent, isBlockedOrErased } from './unsentContent';
 import { useCachedConversations } from './useConversations';
+import { useMessageHistory } from './useMessageHistory';
 import { useReadReceipt } from './useReadReceipt';
 import { useUnsentMessages } from './useUnsentMessages';
 
@@ -33,7 +34,11 @@ export function ConversationSkeleton(): ReactElement {
   );
 }
 
-function ConversationBody({ history }: { history: MessageHistory }): ReactElement {
+const ConversationBody = memo(function ConversationBody({
+  history,
+}: {
+  history: MessageHistory;
+}): ReactElement {
   const unsentMessages = useUnsentMessages(history);
   useReadReceipt(history);
   return (
@@ -43,14 +48,14 @@ function ConversationBody({ history }: { history: MessageHistory }): ReactElemen
       <ConversationFooter history={history} unsentMessages={unsentMessages} />
     </>
   );
-}
+});
 
 export function ConversationView({ conversationId }: { conversationId: string }): ReactElement {
   const { t } = useTranslation('messages');
   const dispatch = useAppDispatch();
   const language = useLanguage();
-  const query = api.useGetMessageHistoryQuery(conversationId);
   const listItem = useCachedConversations().find(({ id }) => id === conversationId);
+  const query = useMessageHistory(conversationId, listItem);
   const isUnavailable = getErrorCode(query.error) === 'not_found';
   const history = isUnavailable ? undefined : query.currentData;
   const conversation = isUnavailable ? undefined : (history?.conversation ?? listItem);

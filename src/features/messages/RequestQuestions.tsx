@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,7 +8,11 @@ import { ListGroup, SectionHeader } from '@/components';
 import { ConversationRow } from './ConversationRow';
 
 /** The open conversations about a client's request. Renders nothing when there is none. */
-export function RequestQuestions({ requestId }: { requestId: string }): ReactElement | null {
+export const RequestQuestions = memo(function RequestQuestions({
+  requestId,
+}: {
+  requestId: string;
+}): ReactElement | null {
   const { t } = useTranslation('messages');
   const allQuery = api.endpoints.listConversationPages.useInfiniteQueryState({});
   // The Messages tab's list is always current, so a call is needed only when it is partial.
@@ -34,4 +38,4 @@ export function RequestQuestions({ requestId }: { requestId: string }): ReactEle
       </ListGroup>
     </View>
   );
-}
+});

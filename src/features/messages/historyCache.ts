@@ -20,17 +20,21 @@ export function refetchHistory(conversationId: string): AppThunk<Promise<History
   return api.endpoints.getMessageHistory.initiate(conversationId, options);
 }
 
-export function prefetchHistory({
-  id,
-  lastMessage,
-  historyVersion,
-}: ConversationDetail): AppThunk<void> {
+/** Whether `history` has every message that the list's item `conversation` knows of. */
+export function isHistoryCurrent(
+  history: MessageHistory | undefined,
+  { lastMessage, historyVersion }: ConversationDetail,
+): boolean {
+  return (
+    history?.conversation.historyVersion === historyVersion &&
+    (history.messages[0]?.sequence ?? 0) >= (lastMessage?.sequence ?? 0)
+  );
+}
+
+export function prefetchHistory(conversation: ConversationDetail): AppThunk<void> {
   return (dispatch, getState) => {
-    const { data } = api.endpoints.getMessageHistory.select(id)(getState());
-    const isCurrent =
-      data?.conversation.historyVersion === historyVersion &&
-      (data.messages[0]?.sequence ?? 0) >= (lastMessage?.sequence ?? 0);
-    if (!isCurrent) void dispatch(refetchHistory(id));
+    const { data } = api.endpoints.getMessageHistory.select(conversation.id)(getState());
+    if (!isHistoryCurrent(data, conversation)) void dispatch(refetchHistory(conversation.id));
   };
 }
 

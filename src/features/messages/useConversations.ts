@@ -14,8 +14,11 @@ export function useCachedConversations(): ConversationDetail[] {
 }
 
 export function useUnreadMessageCount(): number {
-  const { data } = api.endpoints.listConversationPages.useInfiniteQueryState({});
-  return data?.pages[0]?.unreadCount ?? 0;
+  // `selectFromResult` spares the tab navigator a render at the start and end of each refetch.
+  return api.endpoints.listConversationPages.useInfiniteQueryState(
+    {},
+    { selectFromResult: ({ data }) => ({ count: data?.pages[0]?.unreadCount ?? 0 }) },
+  ).count;
 }
 
 /** Keeps the list current on any screen, and the latest open conversations readable offline. */

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api } from '@/api';
 import { IconButton } from '@/components';
 
 /** The header button that opens the inbox and shows the unread count. */
-export function InboxButton(): ReactElement {
+export const InboxButton = memo(function InboxButton(): ReactElement {
   const { t } = useTranslation('notifications');
   // `SessionEffects` holds the subscription, so that opening a tab makes no call for the count.
   const { data } = api.endpoints.getUnreadCount.useQueryState();
@@ -19,4 +19,4 @@ export function InboxButton(): ReactElement {
       onPress={() => router.push('/inbox')}
     />
   );
-}
+});

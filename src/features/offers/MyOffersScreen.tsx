@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api, usePagedItems, type OfferStatus } from '@/api';
+import { api, LIVE_LIST_OPTIONS, usePagedItems, type OfferStatus } from '@/api';
 import {
   CardsSkeleton,
   EmptyState,
@@ -22,7 +22,7 @@ import { SentOfferCard } from './SentOfferCard';
 export function MyOffersScreen(): ReactElement {
   const { t } = useTranslation(['offers', 'common']);
   const [status, setStatus] = useState<OfferStatus>();
-  const query = api.useListSentOfferPagesInfiniteQuery({ status });
+  const query = api.useListSentOfferPagesInfiniteQuery({ status }, status ? {} : LIVE_LIST_OPTIONS);
   const offers = usePagedItems(query);
   const rows = useMemo(() => (status ? offers : insertSectionHeaders(offers)), [offers, status]);
   const filterOptions = [
@@ -31,6 +31,7 @@ export function MyOffersScreen(): ReactElement {
   ];
   return (
     <Screen
+      skeleton={<CardsSkeleton />}
       header={
         <TabHeader leading={<ProfileButton />} title={t('list.title')} action={<InboxButton />} />
       }

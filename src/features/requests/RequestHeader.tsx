@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { ClientRequest } from '@/api';
 import { Header } from '@/components';
@@ -6,7 +6,11 @@ import { useServiceLabel } from '@/features/requestDetails/useServiceLabel';
 
 import { RequestMenu } from './RequestMenu';
 
-export function RequestHeader({ request }: { request: ClientRequest }): ReactElement {
+export const RequestHeader = memo(function RequestHeader({
+  request,
+}: {
+  request: ClientRequest;
+}): ReactElement {
   return (
     <Header
       title={useServiceLabel(request)}
@@ -14,4 +18,4 @@ export function RequestHeader({ request }: { request: ClientRequest }): ReactEle
       action={<RequestMenu request={request} />}
     />
   );
-}
+});

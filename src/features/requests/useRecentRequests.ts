@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { api, LIMITS, usePagedItems, useRemainingPages, type ClientRequest } from '@/api';
 import type { ScreenQuery } from '@/components';
@@ -18,9 +18,15 @@ export function useRecentRequests(): ScreenQuery<ClientRequest[]> {
   const navigation = useNavigation();
   const { refetch } = query;
   const hasNewOffers = requests.some(({ newOfferCount }) => newOfferCount > 0);
-  useEffect(() => {
-    if (hasNewOffers) return navigation.addListener('focus', () => void refetch());
-  }, [hasNewOffers, navigation, refetch]);
+  const hasBlurred = useRef(false);
+  useEffect(() => navigation.addListener('blur', () => (hasBlurred.current = true)), [navigation]);
+  useEffect(
+    () =>
+      navigation.addListener('focus', () => {
+        if (hasNewOffers && hasBlurred.current) void refetch();
+      }),
+    [hasNewOffers, navigation, refetch],
+  );
 
   return { ...query, currentData: query.currentData && requests };
 }

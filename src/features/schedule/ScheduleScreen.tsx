@@ -13,7 +13,7 @@ import { useNow } from '@/utils/useNow';
 
 import { DayView } from './DayView';
 import { openBusyPeriodForm } from './navigation';
-import { StoredDay } from './StoredDay';
+import { DaySkeleton, StoredDay } from './StoredDay';
 import { useTimeZone } from './useTimeZone';
 import { getWeekArgument } from './weeks';
 import { WeekStrip } from './WeekStrip';
@@ -58,6 +58,7 @@ export function ScheduleScreen(): ReactElement {
   if (listPeriod) return <AppointmentList initialPeriod={listPeriod} headerAction={actions} />;
   return (
     <Screen
+      skeleton={<DaySkeleton />}
       header={
         <TabHeader
           title={formatDate(date)}

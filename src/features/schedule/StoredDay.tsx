@@ -9,7 +9,7 @@ import { getSchedule } from '@/features/appointments/appointmentText';
 import { NextAppointment } from './NextAppointment';
 import { useUpcomingAppointments } from './useUpcomingAppointments';
 
-function DaySkeleton(): ReactElement {
+export function DaySkeleton(): ReactElement {
   return (
     <Skeleton>
       {['h-16', 'h-28', 'h-16', 'h-24'].map((height, index) => (

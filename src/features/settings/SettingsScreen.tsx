@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen, ScreenScrollView, TabHeader, Text } from '@/components';
+import { CardsSkeleton, Screen, ScreenScrollView, TabHeader, Text } from '@/components';
 import { APP_VERSION } from '@/config';
 import { InboxButton } from '@/features/notifications/InboxButton';
 import { useAccount } from '@/store';
@@ -18,6 +18,7 @@ export function SettingsScreen(): ReactElement {
   const isModerator = useAccount().role === 'moderator';
   return (
     <Screen
+      skeleton={<CardsSkeleton />}
       header={<TabHeader title={t('tabs.settings')} action={!isModerator && <InboxButton />} />}
     >
       <ScreenScrollView>
