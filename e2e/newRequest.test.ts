@@ -55,7 +55,7 @@ test('acceptance check 1: posting a request', async ({ app, testApi }) => {
 
   await app.getButton('Post request').click();
 
-  await expect(app.getText(/^Open until/)).toBeVisible();
+  await expect(app.page.getByTestId('request-summary')).toContainText('Open');
   await expect.poll(() => countLoadedPhotos(app)).toBe(2);
   await app.getButton('Back').click();
   await expect(app.getButton(/Cut.*Open.*Tomorrow.*10:00–14:00.*No offers yet/)).toBeVisible();

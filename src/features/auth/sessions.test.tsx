@@ -53,7 +53,7 @@ test('a link opened while signed out is followed after signing in', async () => 
 
   await signIn(client.user.email);
 
-  expect(await screen.findByText(/^Open until/)).toBeVisible();
+  expect(await screen.findByTestId('request-summary')).toHaveTextContent(/Open/);
 });
 
 test('a response that arrives after sign-out does not reach the next user', async () => {

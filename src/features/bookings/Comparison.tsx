@@ -50,7 +50,7 @@ export function Comparison({
         </View>
       )}
       <ScreenScrollView onRefresh={onRefresh}>
-        {offers.length > MIN_COMPARED_COUNT && (
+        {offers.length > comparedOffers.length && (
           <View className="-my-2.5 flex-row flex-wrap items-center justify-between gap-x-2">
             <Text color="textSecondary">
               {t('compare.shownCount', { shown: comparedOffers.length, total: offers.length })}

@@ -71,7 +71,7 @@ export function MetricCell({
       accessible
       testID={`${metric}-cell`}
       accessibilityHint={offer.professional.displayName}
-      className={isCentered ? 'items-center' : ''}
+      className={isCentered ? 'items-center px-1' : ''}
     >
       {typeof value === 'string' ? (
         <Text variant="label" className={alignment}>

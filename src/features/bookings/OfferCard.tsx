@@ -49,7 +49,9 @@ function OfferHeading({ offer }: { offer: ReceivedOffer }): ReactElement {
         )}
         <Rating average={ratingAvg} count={ratingCount} />
       </RowBody>
-      <View className={hasLargeText ? '' : 'items-end'}>
+      <View
+        className={hasLargeText ? 'shrink flex-row flex-wrap items-baseline gap-x-2' : 'items-end'}
+      >
         <Text variant="title">{formatPrice(offer.priceCents)}</Text>
         <Text variant="caption" color="textSecondary">
           {formatDuration(offer.durationMin)}

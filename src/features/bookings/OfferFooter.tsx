@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ClientRequest, ReceivedOffer } from '@/api';
-import { IconButton, ScreenFooter, Text, useTimeZoneLabel } from '@/components';
+import { IconButton, ScreenFooter, Text, useHasLargeText, useTimeZoneLabel } from '@/components';
 import { useClientRequest } from '@/features/requestDetails/useClientRequest';
 import { useFormatters } from '@/i18n';
 import { openConversation } from '@/utils/navigation';
@@ -18,8 +18,9 @@ type OfferSummaryProps = { offer: ReceivedOffer; request: ClientRequest };
 function OfferSummary({ offer, request }: OfferSummaryProps): ReactElement {
   const { formatDuration, formatInstant, formatPrice } = useFormatters();
   const timeZoneLabel = useTimeZoneLabel(request.country, request.date);
+  const hasLargeText = useHasLargeText();
   return (
-    <View className="flex-1">
+    <View className={hasLargeText ? 'w-full' : 'flex-1'}>
       <View className="flex-row flex-wrap items-baseline gap-x-1.5">
         <Text variant="title">{formatPrice(offer.priceCents)}</Text>
         <Text variant="caption" color="textSecondary">
@@ -42,12 +43,13 @@ export function OfferFooter({ requestId, professionalId }: OfferFooterProps): Re
   const request = useClientRequest(requestId, { refetchOnMountOrArgChange: false }).currentData;
   const { query, offers } = useReceivedOffers(requestId, { refetchOnMountOrArgChange: false });
   const [offerToAccept, setOfferToAccept] = useState<ReceivedOffer | null>(null);
+  const hasLargeText = useHasLargeText();
   const offer = offers.filter((item) => item.professionalId === professionalId).at(-1);
   if (!request || !query.currentData) return null;
   return (
     <ScreenFooter>
       {offer ? (
-        <>
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-2">
           <OfferSummary offer={offer} request={request} />
           <IconButton
             icon="message-text-outline"
@@ -59,12 +61,12 @@ export function OfferFooter({ requestId, professionalId }: OfferFooterProps): Re
               size="large"
               offer={offer}
               onAccept={setOfferToAccept}
-              className="w-[40%]"
+              className={hasLargeText ? 'flex-1' : 'w-[40%]'}
             />
           ) : (
             <OfferStatusBadge offer={offer} />
           )}
-        </>
+        </View>
       ) : (
         <Text color="textSecondary" className="flex-1 py-2 text-center">
           {t('codes.offer_unavailable')}

@@ -3,7 +3,15 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { ListGroup, ListRow, SectionHeader, SERVICE_ICONS, Text } from '@/components';
+import {
+  Icon,
+  ListGroup,
+  ListRow,
+  SectionHeader,
+  SERVICE_ICONS,
+  Text,
+  useHasLargeText,
+} from '@/components';
 import { useFormatters } from '@/i18n';
 
 import { FailedUploads } from './FailedUploads';
@@ -25,6 +33,7 @@ type SectionRowProps = { form: RequestForm; section: Section };
 function SectionRow({ form, section }: SectionRowProps): ReactElement {
   const { t } = useTranslation(['newRequest', 'common', 'rebooking']);
   const { formatDate } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const draft = useWatch({ control: form.control, compute: (values) => values });
   const { serviceType, personCount, date, location } = draft;
   const people = personCount && t('rebooking:personCount', { count: personCount });
@@ -52,7 +61,13 @@ function SectionRow({ form, section }: SectionRowProps): ReactElement {
         icon={icon}
         label={value.filter(Boolean).join(' · ') || t(`${section}.title`)}
         description={description || undefined}
-        trailing={<Text variant="captionBold">{t('rebooking:change')}</Text>}
+        trailing={
+          hasLargeText ? (
+            <Icon name="pencil-outline" />
+          ) : (
+            <Text variant="captionBold">{t('rebooking:change')}</Text>
+          )
+        }
         onPress={() => {
           Keyboard.dismiss();
           form.setValue('stepIndex', getStepIndex(section));

@@ -63,7 +63,7 @@ describe('a lost response', () => {
 
     await pressControl('Check again');
 
-    expect(await screen.findByText(/^Open until/)).toBeVisible();
+    expect(await screen.findByTestId('request-summary')).toHaveTextContent(/Open/);
   });
 
   test('reopens the form when the check finds no request', async () => {
@@ -102,7 +102,7 @@ describe('closing the form during an upload', () => {
 
     upload.release();
 
-    await screen.findByText(/^Open until/);
+    await screen.findByTestId('request-summary');
     expect(posts).toHaveLength(1);
   });
 });
@@ -120,7 +120,7 @@ describe('a version 1 draft whose response was lost', () => {
 
     await openV1Draft(client, { serviceType, date, timeFrom, timeTo, lat, lng });
 
-    expect(await screen.findByText(/^Open until/)).toBeVisible();
+    expect(await screen.findByTestId('request-summary')).toHaveTextContent(/Open/);
   });
 
   test('opens the form if no request matches', async () => {

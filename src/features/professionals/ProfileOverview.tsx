@@ -21,7 +21,7 @@ export function ProfileOverview({ profile }: { profile: PublicProfile }): ReactE
   const workplaceLabel = useWorkplaceLabel(profile);
   return (
     <View className="gap-3">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row items-start gap-3">
         <View className="flex-1">
           <Text role="heading" variant="title">
             {profile.displayName}

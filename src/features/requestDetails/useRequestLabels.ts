@@ -26,9 +26,10 @@ export function useScheduleLabel(
   country: RequestSummary['country'],
   date: string,
   timeSpan: string,
+  separator = ', ',
 ): string {
   const { formatRelativeDate } = useFormatters();
   const timeZoneLabel = useTimeZoneLabel(country, date);
-  const label = `${formatRelativeDate(date, getToday(TIME_ZONES[country]))}, ${timeSpan}`;
+  const label = `${formatRelativeDate(date, getToday(TIME_ZONES[country]))}${separator}${timeSpan}`;
   return timeZoneLabel ? `${label} (${timeZoneLabel})` : label;
 }

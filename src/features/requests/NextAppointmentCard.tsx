@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AppointmentDetail } from '@/api';
-import { Avatar, Badge, CardButton, HeroCard, Text, useTimeZoneLabel } from '@/components';
+import {
+  Avatar,
+  Badge,
+  CardButton,
+  HeroCard,
+  Text,
+  useHasLargeText,
+  useTimeZoneLabel,
+} from '@/components';
 import { getSchedule } from '@/features/appointments/appointmentText';
 import { HeroActions } from '@/features/appointments/HeroActions';
 import { formatCountdown, getPhase } from '@/features/appointments/phases';
@@ -20,6 +28,7 @@ export const NextAppointmentCard = memo(function NextAppointmentCard({
   const { t } = useTranslation(['rebooking', 'common', 'appointments']);
   const formatters = useFormatters();
   const now = useNow();
+  const hasLargeText = useHasLargeText();
   const { id, professional, serviceType, placeType, priceCents, country } = appointment;
   const timeZoneLabel = useTimeZoneLabel(country, getSchedule(appointment).date);
   const phase = getPhase(appointment, now);
@@ -58,7 +67,7 @@ export const NextAppointmentCard = memo(function NextAppointmentCard({
             </View>
           )}
         </View>
-        <Avatar name={professional.displayName} image={professional.avatar} />
+        {!hasLargeText && <Avatar name={professional.displayName} image={professional.avatar} />}
       </CardButton>
       <HeroActions appointment={appointment} isMessagePrimary={false} />
     </HeroCard>

@@ -4,13 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ClientRequest } from '@/api';
-import { Badge, Button, Card, CardButton, Divider, ServiceThumbnail, Text } from '@/components';
+import {
+  Button,
+  Card,
+  CardButton,
+  Divider,
+  ServiceThumbnail,
+  Text,
+  useHasLargeText,
+} from '@/components';
 import { RepostButton } from '@/features/requestDetails/RepostButton';
 import { useServiceLabel } from '@/features/requestDetails/useServiceLabel';
 import { useNow } from '@/utils/useNow';
 
 import { BookingRow, InvitationRow, OffersRow } from './RequestCardRows';
-import { getDisplayStatus, STATUS_TONES } from './requestStatus';
+import { getDisplayStatus } from './requestStatus';
+import { RequestStatusBadge } from './RequestStatusBadge';
 import { useOpenDuplicateForm } from './formNavigation';
 import { useRequestSchedule } from './useRequestSchedule';
 
@@ -22,11 +31,12 @@ function renderProgressRow(request: ClientRequest): ReactElement | null {
 }
 
 export const RequestCard = memo(function RequestCard({ request }: { request: ClientRequest }) {
-  const { t } = useTranslation(['common', 'requests']);
+  const { t } = useTranslation();
   const openDuplicateForm = useOpenDuplicateForm(request);
   const serviceLabel = useServiceLabel(request);
   const scheduleLabel = useRequestSchedule(request);
   const status = getDisplayStatus(request, useNow());
+  const hasLargeText = useHasLargeText();
   const progressRow = renderProgressRow(request);
   const { actions, offerCount } = request;
   const offerLabel = offerCount > 0 ? t('offerCount', { count: offerCount }) : t('noOffersYet');
@@ -36,28 +46,30 @@ export const RequestCard = memo(function RequestCard({ request }: { request: Cli
     <Card testID="request-card">
       <CardButton onPress={() => router.push(`/requests/${request.id}`)}>
         <View className="flex-row items-center gap-3">
-          <ServiceThumbnail serviceType={request.serviceType} photo={request.photos[0]} size={56} />
+          {!hasLargeText && (
+            <ServiceThumbnail
+              serviceType={request.serviceType}
+              photo={request.photos[0]}
+              size={56}
+            />
+          )}
           <View className="flex-1">
             <View className="flex-row flex-wrap items-center justify-between gap-x-2">
               <Text variant="heading" className="shrink">
                 {serviceLabel}
               </Text>
-              <Badge label={t(`requests:statuses.${status}`)} tone={STATUS_TONES[status]} />
+              <RequestStatusBadge request={request} />
             </View>
             <Text color="textSecondary">{scheduleLabel}</Text>
-            <View className="flex-row gap-1">
-              <Text variant="caption" color="textSecondary" numberOfLines={1} className="shrink">
-                {request.locality}
-              </Text>
+            <Text variant="caption" color="textSecondary">
+              {request.locality}
+              {showsOfferLabel && ' · '}
               {showsOfferLabel && (
-                <Text variant="caption" color="textSecondary" className="shrink-0">
-                  ·{' '}
-                  <Text variant="captionBold" color="textSecondary">
-                    {offerLabel}
-                  </Text>
+                <Text variant="captionBold" color="textSecondary">
+                  {offerLabel}
                 </Text>
               )}
-            </View>
+            </Text>
           </View>
         </View>
         {progressRow && <Divider />}

@@ -3,47 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import type { ClientRequest } from '@/api';
-import {
-  Badge,
-  Button,
-  Card,
-  Divider,
-  Icon,
-  PhotoStrip,
-  Text,
-  useHasLargeText,
-} from '@/components';
+import { Button, Card, Divider, Icon, PhotoStrip, Text } from '@/components';
 import { FactRow } from '@/features/requestDetails/FactRow';
 import { HairBadges } from '@/features/requestDetails/HairBadges';
 import { RequestText } from '@/features/requestDetails/RequestText';
 import { useFormatters } from '@/i18n';
-import { useNow } from '@/utils/useNow';
 
-import { findEditAction, getDisplayStatus, STATUS_TONES } from './requestStatus';
+import { findEditAction } from './requestStatus';
+import { RequestStatusBadge } from './RequestStatusBadge';
 import { useOpenRequestEditor } from './formNavigation';
 import { useRequestSchedule } from './useRequestSchedule';
 
 type RequestProps = { request: ClientRequest };
-
-function StatusRow({ request }: RequestProps): ReactElement {
-  const { t } = useTranslation('requests');
-  const { formatDate } = useFormatters();
-  const status = getDisplayStatus(request, useNow());
-  const label =
-    status === 'open'
-      ? t('openUntil', { day: formatDate(request.date), time: request.timeTo })
-      : t(`statuses.${status}`);
-  return (
-    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-      <Badge label={label} tone={STATUS_TONES[status]} />
-      {request.notifiedCount ? (
-        <Text variant="caption" color="textSecondary">
-          {t('notifiedCount', { count: request.notifiedCount })}
-        </Text>
-      ) : null}
-    </View>
-  );
-}
 
 function ExpandedDetails({ request }: RequestProps): ReactElement {
   const { t } = useTranslation(['requests', 'rebooking']);
@@ -84,27 +55,37 @@ export const RequestSummaryCard = memo(function RequestSummaryCard({
   const { t } = useTranslation('requests');
   const [isExpanded, setIsExpanded] = useState(request.offerCount === 0);
   const scheduleLabel = useRequestSchedule(request);
-  const hasLargeText = useHasLargeText();
   return (
-    <Card>
+    <Card testID="request-summary">
       <Pressable
         role="button"
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         className="gap-1 active:opacity-60"
       >
-        <View className="flex-row items-center gap-1">
-          <Text variant="heading" className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Text variant="heading" className="shrink">
             {scheduleLabel}
           </Text>
-          {!hasLargeText && (
+          <RequestStatusBadge request={request} />
+        </View>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          {request.notifiedCount ? (
+            <Text variant="caption" color="textSecondary" className="shrink grow">
+              {t('notifiedCount', { count: request.notifiedCount })}
+            </Text>
+          ) : null}
+          <View className="flex-row items-center gap-0.5">
             <Text variant="captionBold" color="textSecondary">
               {t(isExpanded ? 'hideDetails' : 'showDetails')}
             </Text>
-          )}
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />
+            <Icon
+              name={isExpanded ? 'chevron-up' : 'chevron-down'}
+              size={18}
+              color="textSecondary"
+            />
+          </View>
         </View>
-        <StatusRow request={request} />
       </Pressable>
       {isExpanded && <ExpandedDetails request={request} />}
     </Card>

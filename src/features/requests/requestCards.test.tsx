@@ -40,10 +40,10 @@ describe('before the requested date', () => {
     expect(screen.getByTestId('request-card')).toHaveTextContent(/Booking cancelled.*Post again/);
   });
 
-  test('the summary of an open request names the date on which it expires', () => {
+  test('the summary of an open request shows its window with its status', () => {
     renderComponent(<RequestSummaryCard request={buildClientRequest({ date: '2027-03-11' })} />);
 
-    expect(screen.getByText('Open until Thu 11 Mar, 14:00')).toBeVisible();
+    expect(screen.getByRole('button')).toHaveTextContent(/Thu 11 Mar, 10:00–14:00.*Open/);
   });
 
   test.each(['Curly', 'Filolaou 84'])(

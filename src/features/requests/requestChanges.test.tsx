@@ -122,5 +122,5 @@ test('one tap posts a request again after the professional has cancelled', async
 
   await pressButton('Find another stylist');
 
-  expect(await screen.findByText(/^Open until/)).toBeVisible();
+  expect(await screen.findByTestId('request-summary')).toHaveTextContent(/Open/);
 });

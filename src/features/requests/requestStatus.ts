@@ -1,16 +1,6 @@
 import type { ClientRequest, RequestStatus } from '@/api';
-import type { Tone } from '@/components';
 
-type DisplayStatus = RequestStatus | 'appointmentCancelled' | 'appointmentEnded';
-
-export const STATUS_TONES: Record<DisplayStatus, Tone> = {
-  open: 'warning',
-  booked: 'success',
-  cancelled: 'neutral',
-  expired: 'neutral',
-  appointmentCancelled: 'neutral',
-  appointmentEnded: 'neutral',
-};
+export type DisplayStatus = RequestStatus | 'appointmentCancelled' | 'appointmentEnded';
 
 /** A request keeps the status `booked` after its appointment is cancelled or has ended. */
 export function getDisplayStatus({ status, booking }: ClientRequest, now: Date): DisplayStatus {
