@@ -5,6 +5,7 @@ import { useColors, type ColorName } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useHasLargeText } from './useHasLargeText';
 import { usePressGuard } from './usePressGuard';
 
 const VARIANT_STYLES = {
@@ -46,6 +47,8 @@ export function Button({
   const isConfirming = variant === 'primary' || variant === 'danger';
   const isGuarded = usePressGuard(isConfirming ? `${label} ${accessibilityLabel}` : null);
   const isLarge = size === 'large';
+  // With large text, the label needs the icon's width.
+  const showsIcon = !useHasLargeText() && !isLoading;
   const padding = variant === 'text' ? 'px-2' : 'px-4';
   const shape = isLarge ? 'min-h-[50px] rounded-card' : 'min-h-11 rounded-xl';
   return (
@@ -58,7 +61,7 @@ export function Button({
       className={`max-w-full flex-row items-center justify-center gap-2 py-1.5 active:opacity-70 ${shape} ${padding} ${container} ${isDisabled ? 'opacity-40' : ''} ${className}`}
     >
       {isLoading && <ActivityIndicator color={colors[color]} aria-hidden />}
-      {icon && !isLoading && <Icon name={icon} color={color} size={isLarge ? 20 : 18} />}
+      {icon && showsIcon && <Icon name={icon} color={color} size={isLarge ? 20 : 18} />}
       <Text variant={isLarge ? 'button' : 'label'} color={color} className="shrink text-center">
         {label}
       </Text>

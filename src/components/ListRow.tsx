@@ -14,9 +14,11 @@ const ROW_CLASSES = 'min-h-[52px] flex-row items-center gap-3 py-2';
 type RowContentProps = { icon?: IconName; label: string; description?: string; color?: ColorName };
 
 function RowContent({ icon, label, description, color = 'text' }: RowContentProps): ReactElement {
+  // With large text, a long word needs the icon's width.
+  const hasLargeText = useHasLargeText();
   return (
     <>
-      {icon && (
+      {icon && !hasLargeText && (
         <View className="h-8 w-8 items-center justify-center rounded-lg bg-surface-variant">
           <Icon name={icon} size={18} color={color} />
         </View>

@@ -5,6 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONE_STYLES, type Tone } from './tones';
 import { useAnnouncement } from './useAnnouncement';
+import { useHasLargeText } from './useHasLargeText';
 
 type NoticeProps = {
   tone: Tone;
@@ -26,15 +27,16 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { background, color } = TONE_STYLES[tone];
+  const isStacked = useHasLargeText();
   useAnnouncement(isAlert ? [title, message].join(' ').trim() : undefined);
   return (
     <View
       role={isAlert ? 'alert' : undefined}
       className={`gap-2.5 rounded-tile p-3 ${background} ${tone === 'neutral' ? 'border border-outline' : ''}`}
     >
-      <View className="flex-row items-center gap-2.5">
-        <Icon name={icon} color={color} />
-        <View className="flex-1">
+      <View className={isStacked ? 'gap-1' : 'flex-row gap-2.5'}>
+        <Icon name={icon} color={color} size={isStacked ? 28 : 20} />
+        <View className={isStacked ? '' : 'flex-1'}>
           {title && (
             <Text variant="label" color={color}>
               {title}

@@ -8,7 +8,7 @@ import { SCREEN_GUTTER } from '@/theme';
 import { getToday, TIME_ZONES, toWallClock } from '@/utils/time';
 
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { CompactText, Text } from './Text';
 import { useColumn } from './useColumn';
 
 /** `updatedAt` is the `fulfilledTimeStamp` of the screen's main query. */
@@ -28,16 +28,18 @@ export function OfflineBanner({ updatedAt }: { updatedAt?: number }): ReactEleme
       style={{ paddingHorizontal: inset + SCREEN_GUTTER }}
     >
       <Icon name="cloud-off-outline" size={18} color="warning" />
-      <Text variant="label" color="warning" className="shrink">
-        {t('offline.banner')}
-      </Text>
-      {updated && (
-        <Text color="warning" className="flex-1">
-          {updated.date === getToday(timeZone)
-            ? t('offline.updatedAt', { time: updated.time })
-            : t('offline.updatedOn', { date: formatDate(updated.date) })}
+      <CompactText>
+        <Text variant="label" color="warning" className="shrink">
+          {t('offline.banner')}
         </Text>
-      )}
+        {updated && (
+          <Text color="warning" className="flex-1">
+            {updated.date === getToday(timeZone)
+              ? t('offline.updatedAt', { time: updated.time })
+              : t('offline.updatedOn', { date: formatDate(updated.date) })}
+          </Text>
+        )}
+      </CompactText>
     </View>
   );
 }

@@ -52,7 +52,7 @@ export function OptionTile({
 
 type OptionRowProps = { accessibilityLabel: string; children: ReactNode };
 
-/** A radio button shown as a tile. Sibling tiles stack vertically at large font scales. */
+/** A radio group of `OptionTile`s in one row, or in one column with large text. */
 export function OptionRow({ accessibilityLabel, children }: OptionRowProps): ReactElement {
   const columnCount = useHasLargeText() ? 1 : Children.count(children);
   return (
