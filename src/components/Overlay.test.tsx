@@ -14,7 +14,7 @@ test('an error in an overlay reaches the error boundary of the screen that opene
   const consoleSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
   const onError = jest.fn();
 
-  await renderComponent(
+  renderComponent(
     <ErrorBoundary onError={onError}>
       <Overlay>
         <FailingContent />
