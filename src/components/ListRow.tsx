@@ -11,9 +11,22 @@ import { useHasLargeText } from './useHasLargeText';
 
 const ROW_CLASSES = 'min-h-[52px] flex-row items-center gap-3 py-2';
 
-type RowContentProps = { icon?: IconName; label: string; description?: string; color?: ColorName };
+type RowContentProps = {
+  icon?: IconName;
+  label: string;
+  description?: string;
+  /** Truncates `description`. */
+  descriptionLineCount?: number;
+  color?: ColorName;
+};
 
-function RowContent({ icon, label, description, color = 'text' }: RowContentProps): ReactElement {
+function RowContent({
+  icon,
+  label,
+  description,
+  descriptionLineCount,
+  color = 'text',
+}: RowContentProps): ReactElement {
   // With large text, a long word needs the icon's width.
   const hasLargeText = useHasLargeText();
   return (
@@ -28,7 +41,7 @@ function RowContent({ icon, label, description, color = 'text' }: RowContentProp
           {label}
         </Text>
         {description && (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" numberOfLines={descriptionLineCount}>
             {description}
           </Text>
         )}
