@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 
 import { defineConfig } from '@playwright/test';
 
-import type { Options } from './e2e/support/fixtures';
+import type { DeviceSettings } from './e2e/support/AppPage';
 
 const EXPORTED_PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8083);
 
@@ -28,10 +28,10 @@ const screenshotProjects = Object.entries(SCREENSHOT_VARIANTS).map(([name, varia
   name,
   testMatch: 'screenshots/*.ts',
   timeout: 300_000,
-  use: { hasDemoData: true, deviceScaleFactor: 2, locale: variant.language, ...variant },
+  use: { deviceScaleFactor: 2, locale: variant.language, ...variant },
 }));
 
-export default defineConfig<object, Options>({
+export default defineConfig<object, DeviceSettings>({
   testDir: 'e2e',
   fullyParallel: true,
   workers: 2,
@@ -54,7 +54,7 @@ export default defineConfig<object, Options>({
   },
   projects: [
     { name: 'e2e', testMatch: '*.test.ts' },
-    { name: 'benchmark', testMatch: '*.benchmark.ts' },
+    { name: 'benchmark', testMatch: '*.benchmark.ts', use: { hasFixedStartTime: false } },
     ...screenshotProjects,
   ],
   webServer: previewUrl

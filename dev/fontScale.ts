@@ -10,6 +10,8 @@ const SCALING_RULE = `[data-font-scaled] {
   font-size: calc(var(--base-font-size) * var(--font-scale)) !important;
   line-height: calc(var(--base-line-height) * var(--font-scale)) !important;
 }`;
+// A browser keeps a flex item as wide as its longest word, where a phone breaks the word.
+const SHRINKING_RULE = ':where([data-font-scaled]) { min-width: 0; }';
 const FIT_STEP_RATIO = 0.95;
 const MIN_FIT_SCALE = 0.3;
 
@@ -75,7 +77,7 @@ export function emulateFontScale(fontScale: number): void {
   Dimensions.addEventListener('change', setFontScale);
 
   const styleSheet = new CSSStyleSheet();
-  styleSheet.replaceSync(SCALING_RULE);
+  styleSheet.replaceSync(SCALING_RULE + SHRINKING_RULE);
   document.adoptedStyleSheets.push(styleSheet);
   new MutationObserver(() => scaleTexts(styleSheet, fontScale)).observe(document.body, {
     subtree: true,

@@ -1,5 +1,6 @@
 import type { AppointmentDetail } from '@/api/generated';
-import type { TestApi } from '@/testing/TestApi';
+import { getTomorrow, type TestApi } from '@/testing/TestApi';
+import { addDays } from '@/utils/time';
 
 import type { AppPage } from './support/AppPage';
 import { expect, test } from './support/fixtures';
@@ -13,7 +14,7 @@ async function signIn(app: AppPage, testApi: TestApi, email: string) {
 
 test('acceptance check 10: language', async ({ app, page, testApi }) => {
   const client = await testApi.createClient();
-  const date = new Date(Date.now() + 5 * 86_400_000).toISOString().slice(0, 10);
+  const date = addDays(getTomorrow(), 4);
   await testApi.createRequest(client, { date });
   await app.open('/client/settings', client);
 

@@ -61,7 +61,7 @@ test('a double tap on Accept leaves the confirmation open', async ({ app, page, 
   const { client, path } = await createRequestWithOffers(testApi, [{ displayName: 'Sofia' }]);
   await app.open(path, client);
   await app.getButton('Accept offer from Sofia').click({ trial: true });
-  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
   await app.getButton('Accept offer from Sofia').click();
   await page.clock.runFor(250);
 

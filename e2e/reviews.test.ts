@@ -8,8 +8,6 @@ test('acceptance check 9: rating', async ({ app, otherApp, page, testApi }) => {
   const earlier = await testApi.createAppointment(client, professional);
   const appointment = await testApi.createAppointment(client, professional, { timeFrom: '12:00' });
   await testApi.setClock(appointment.end);
-  await page.clock.setSystemTime(appointment.end);
-  await otherApp.page.clock.setSystemTime(appointment.end);
   await testApi.send(client, 'POST', `/v1/appointments/${earlier.id}/review`, { stars: 5 });
   await otherApp.open('/professional/calendar', professional);
   await otherApp.getButton('1 appointment to mark completed').click();

@@ -75,8 +75,6 @@ test('a new professional goes from sign-up to a rated appointment', async ({
   await test.step('the professional completes and the client rates', async () => {
     const [appointment] = await testApi.listItems<AppointmentDetail>(client, '/v1/appointments');
     await testApi.setClock(appointment.end);
-    await app.page.clock.setSystemTime(appointment.end);
-    await otherApp.page.clock.setSystemTime(appointment.end);
     await app.open(`/appointments/${appointment.id}`);
     await app.getButton('Mark completed').click();
     await expect(app.getText('Completed')).toBeVisible();

@@ -1,9 +1,7 @@
-import { createEmailAddress } from '@/testing/TestApi';
-
 import { expect, test } from '../support/screenshotFixtures';
 
 test('sign-up', async ({ app, testApi, t, capture }) => {
-  const email = createEmailAddress();
+  const email = 'eleni.papadaki@example.com';
   await app.open('/welcome');
   await capture('welcome');
 

@@ -6,7 +6,12 @@ import type { TestApi } from '@/testing/TestApi';
 // An empty page of the app's origin, from which its storage is filled before it starts.
 const BLANK_PATH = '/blank';
 
-export type DeviceSettings = { language: Language; fontScale: number };
+export type DeviceSettings = {
+  language: Language;
+  fontScale: number;
+  /** False leaves the server and the page on the real clock, and the page on its native timers. */
+  hasFixedStartTime: boolean;
+};
 
 /** One device running the app. */
 export class AppPage {
@@ -16,9 +21,9 @@ export class AppPage {
     private readonly settings: DeviceSettings,
   ) {}
 
-  /** Opens `path`, signed in as `actor` if given, in the project's language. */
+  /** Opens `path`, signed in as `actor` if given, in the project's language and at the server's time. */
   async open(path: string, actor?: SignedIn) {
-    const { language, fontScale } = this.settings;
+    const { language, fontScale, hasFixedStartTime } = this.settings;
     const entries: Record<string, string> = {
       'preview:apiUrl': this.testApi.url,
       'preview:fontScale': `${fontScale}`,
@@ -33,6 +38,7 @@ export class AppPage {
     });
     await this.page.goto(BLANK_PATH);
     await this.page.evaluate((values) => Object.assign(localStorage, values), entries);
+    if (hasFixedStartTime) await this.page.clock.setSystemTime(await this.fetchServerTime());
     await this.page.goto(path);
     await expect(this.page.getByRole('heading').first()).toBeVisible({ timeout: 60_000 });
   }
@@ -70,6 +76,11 @@ export class AppPage {
 
   openTab(name: string) {
     return this.page.getByRole('tab', { name }).click();
+  }
+
+  private async fetchServerTime() {
+    const { headers } = await fetch(`${this.testApi.url}/health`);
+    return new Date(headers.get('Date') ?? '');
   }
 }
 

@@ -1,11 +1,10 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
 import { startDevServer } from '@/testing/devServer';
-import { TestApi } from '@/testing/TestApi';
+import { START_TIME, TestApi } from '@/testing/TestApi';
+import { synchronizeClock } from '@/utils/clock';
 
 import { AppPage, type DeviceSettings } from './AppPage';
-
-export type Options = DeviceSettings & { hasDemoData: boolean };
 
 type TestFixtures = {
   testApi: TestApi;
@@ -26,31 +25,39 @@ async function preparePage(page: Page, baseURL: string | undefined) {
 }
 
 /** Each worker has its own server, and each test creates the accounts that it needs. */
-export const test = base.extend<TestFixtures, Options & { workerApi: TestApi }>({
+export const test = base.extend<TestFixtures, DeviceSettings & { workerApi: TestApi }>({
   language: ['en', { option: true, scope: 'worker' }],
   fontScale: [1, { option: true, scope: 'worker' }],
-  hasDemoData: [false, { option: true, scope: 'worker' }],
+  hasFixedStartTime: [true, { option: true, scope: 'worker' }],
   workerApi: [
-    async ({ hasDemoData }, provide) => {
-      const server = await startDevServer({ hasDemoData });
+    async ({ hasFixedStartTime }, provide) => {
+      const startTime = hasFixedStartTime ? START_TIME : undefined;
+      const server = await startDevServer({ hasDemoData: false, startTime });
       await provide(await TestApi.connect(server.url));
       await server.stop();
     },
     { scope: 'worker', timeout: 90_000 },
   ],
-  testApi: async ({ workerApi }, provide) => {
+  testApi: async ({ workerApi, hasFixedStartTime }, provide) => {
+    if (hasFixedStartTime) {
+      await workerApi.setClock(START_TIME);
+      // Sets the date that `getTomorrow` counts from.
+      synchronizeClock(START_TIME);
+    }
     await provide(workerApi);
-    await workerApi.setClock(new Date());
   },
-  app: async ({ page, baseURL, testApi, language, fontScale }, provide) => {
+  app: async ({ page, baseURL, testApi, language, fontScale, hasFixedStartTime }, provide) => {
     const errors = await preparePage(page, baseURL);
-    await provide(new AppPage(page, testApi, { language, fontScale }));
+    await provide(new AppPage(page, testApi, { language, fontScale, hasFixedStartTime }));
     expect(errors).toEqual([]);
   },
-  otherApp: async ({ browser, baseURL, testApi, language, fontScale }, provide) => {
+  otherApp: async (
+    { browser, baseURL, testApi, language, fontScale, hasFixedStartTime },
+    provide,
+  ) => {
     const page = await browser.newPage();
     const errors = await preparePage(page, baseURL);
-    await provide(new AppPage(page, testApi, { language, fontScale }));
+    await provide(new AppPage(page, testApi, { language, fontScale, hasFixedStartTime }));
     await page.close();
     expect(errors).toEqual([]);
   },

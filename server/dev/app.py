@@ -14,8 +14,9 @@ from koupe.settings import Settings
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?"
 
 
-def create_dev_app(settings: Settings) -> FastAPI:
-    clock, mailer, socket_server = FakeClock(), FakeMailer(), create_socket_server()
+def create_dev_app(settings: Settings, clock: FakeClock | None = None) -> FastAPI:
+    clock = clock or FakeClock()
+    mailer, socket_server = FakeMailer(), create_socket_server()
     push_gateway = FakePushGateway(socket_server)
     app = create_app(
         settings=settings,

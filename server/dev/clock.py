@@ -1,3 +1,4 @@
+import itertools
 from datetime import datetime, timedelta
 
 from koupe.clock import Clock, get_current_time
@@ -18,3 +19,9 @@ class FakeClock:
 
     def advance(self, duration: timedelta) -> None:
         self._offset += duration
+
+
+def create_frozen_clock(now: datetime) -> FakeClock:
+    """Return a clock that advances only one microsecond a call, so that rows keep their order."""
+    call_counts = itertools.count()
+    return FakeClock(lambda: now + timedelta(microseconds=next(call_counts)))

@@ -14,11 +14,15 @@ from koupe.users.models import User
 
 
 async def prepare_database(
-    settings: Settings, *, has_demo_data: bool, demo_language: Language = Language.EN
+    settings: Settings,
+    *,
+    has_demo_data: bool,
+    demo_language: Language = Language.EN,
+    clock: FakeClock | None = None,
 ) -> None:
     """Migrate the database, and seed it if it is empty."""
     migrate_database(settings)
-    clock = FakeClock()
+    clock = clock or FakeClock()
     with closing(Database(settings, clock)) as database:
         if await database.run_read_transaction(_has_users):
             return

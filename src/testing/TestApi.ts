@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import type * as Api from '../api/generated';
 import { addDays, getToday, TIME_ZONES, toInstant } from '../utils/time';
 
-/** Jest's servers start at this instant, a Wednesday at 16:00 in Athens, whenever the tests run. */
+/** Test servers start at this instant, a Wednesday at 16:00 in Athens, whenever the tests run. */
 export const START_TIME = '2026-11-11T14:00:00Z';
 
 export const CITY_CENTERS = {
@@ -43,6 +43,8 @@ export function createEmailAddress() {
 export class TestApi {
   readonly url: string;
   moderator: Api.SignedIn | null = null;
+  /** Returns the address of the next account. Random by default, since tests share a server. */
+  createEmailAddress = createEmailAddress;
 
   constructor(url: string) {
     this.url = url;
@@ -194,7 +196,7 @@ export class TestApi {
   }
 
   private async signUp(role: Api.Role, options: AccountOptions) {
-    const { signUpToken } = await this.signIn<Api.SignUpRequired>(createEmailAddress());
+    const { signUpToken } = await this.signIn<Api.SignUpRequired>(this.createEmailAddress());
     const defaults = { country: 'GR', language: 'en', phone: '+306912345678' };
     return this.send<Api.SignedIn>(null, 'POST', '/v1/users', {
       ...defaults,

@@ -18,17 +18,37 @@ async function findFreePort() {
   return port;
 }
 
-/** Starts the real API on loopback, over a new database file. */
+type DevServerOptions = {
+  hasDemoData: boolean;
+  demoLanguage?: string;
+  /** The instant at which the server's clock starts, and from which the demo data is dated. */
+  startTime?: string;
+  /** Keeps the clock at `startTime`, or at the time that `setClock` sets. */
+  isClockFrozen?: boolean;
+  /** The caller's directory, which `stop` keeps. By default a new one, which `stop` deletes. */
+  dataDirectory?: string;
+};
+
+export function createDataDirectory() {
+  return mkdtemp(path.join(tmpdir(), 'koupe-test-'));
+}
+
+/** Starts the real API on loopback. */
 export async function startDevServer({
   hasDemoData,
-}: {
-  hasDemoData: boolean;
-}): Promise<DevServer> {
+  demoLanguage,
+  startTime,
+  isClockFrozen = false,
+  dataDirectory: callerDirectory,
+}: DevServerOptions): Promise<DevServer> {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
-  const dataDirectory = await mkdtemp(path.join(tmpdir(), 'koupe-test-'));
+  const dataDirectory = callerDirectory ?? (await createDataDirectory());
   const options = ['--port', String(port), '--data-directory', dataDirectory];
   if (!hasDemoData) options.push('--no-demo-data');
+  if (demoLanguage) options.push('--demo-language', demoLanguage);
+  if (startTime) options.push('--start-time', startTime);
+  if (isClockFrozen) options.push('--freeze-clock');
   const child = spawn('poetry', ['-C', 'server', 'run', 'python', '-m', 'dev', ...options], {
     stdio: ['ignore', 'ignore', 'pipe'],
   });
@@ -44,7 +64,7 @@ export async function startDevServer({
   async function stop() {
     child.kill();
     await exit;
-    await rm(dataDirectory, { recursive: true });
+    if (!callerDirectory) await rm(dataDirectory, { recursive: true });
   }
 
   return { url, stop };
