@@ -19,6 +19,8 @@ from koupe.professionals.models import (
     VerificationDocument,
     VerificationStatus,
 )
+from koupe.requests.invitations import decline_open_invitations
+from koupe.requests.models import Request
 from koupe.users.models import User
 
 
@@ -54,6 +56,7 @@ def withdraw_verification(
     profile.verification = VerificationStatus.REJECTED
     profile.rejection_reason_code, profile.rejection_reason = body.reason_code, body.reason or None
     withdraw_pending_offers(transaction, Offer.professional_id == professional_id, is_silent=False)
+    decline_open_invitations(transaction, Request.invited_professional_id == professional_id)
     resolve_conduct_reports(transaction, professional_id)
     transaction.emit("profile:changed", [professional_id], {"professionalId": professional_id})
     decision = record_decision(

@@ -6,7 +6,14 @@ import pytest
 
 from tests.support.accounts import delete_account, suspend_account
 from tests.support.blocks import create_block, insert_block
-from tests.support.factories import AMSTERDAM, create_offer, create_professional, read_error
+from tests.support.factories import (
+    AMSTERDAM,
+    create_moderator,
+    create_offer,
+    create_professional,
+    read_error,
+)
+from tests.support.moderation import apply_decision
 from tests.support.notifications import list_inbox_kinds, list_push_kinds, run_jobs_after
 from tests.support.requests import (
     create_direct_request,
@@ -48,8 +55,12 @@ def suspend_professional(professional, _request):
     suspend_account(professional)
 
 
+def withdraw_verification(professional, _request):
+    apply_decision(create_moderator(professional.api), f"verifications/{professional.id}/withdraw")
+
+
 DECLINING_ACTIONS = pytest.mark.parametrize(
-    "apply_action", [decline_invitation, block_client, suspend_professional]
+    "apply_action", [decline_invitation, block_client, suspend_professional, withdraw_verification]
 )
 
 
