@@ -191,7 +191,7 @@ def _select_shared_sections(user: User) -> dict[str, SectionQuery]:
             User.display_name.label("other_party_name"),
             Appointment.service_type,
             Appointment.price_cents,
-            Appointment.message,
+            Offer.message,
             Appointment.start,
             Appointment.end,
             Appointment.place_type,
@@ -202,7 +202,9 @@ def _select_shared_sections(user: User) -> dict[str, SectionQuery]:
             Appointment.cancellation_reason,
             Appointment.absent_role,
         )
-        .join(User, User.id == other_party_id)
+        .join_from(Appointment, User, User.id == other_party_id)
+        # The appointment's own copy of the message is kept when a moderator hides the offer.
+        .outerjoin(Offer, (Offer.id == Appointment.offer_id) & ~Offer.hidden)
         .where(build_party_condition(user)),
         "undelivered-cancellation-reasons": select(
             Appointment.id, Appointment.withheld_reason

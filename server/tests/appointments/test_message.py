@@ -1,3 +1,6 @@
+import json
+
+from tests.support.accounts import download_export
 from tests.support.appointments import reload_appointment
 from tests.support.factories import create_appointment, create_moderator, read_json
 from tests.support.moderation import apply_decision, send_report
@@ -25,3 +28,22 @@ def test_hiding_the_offer_hides_the_message(api, client, professional):
 
     reloaded = reload_appointment(client, appointment)
     assert (reloaded["message"], reloaded["isMessageHidden"]) == (None, True)
+
+
+def list_exported_messages(actor):
+    return [row["message"] for row in json.loads(download_export(actor)["appointments.json"])]
+
+
+def test_export_has_the_message(client, professional):
+    create_appointment(client, professional, message=MESSAGE)
+
+    assert list_exported_messages(client) == [MESSAGE]
+
+
+def test_export_omits_a_hidden_message(client, professional, moderator):
+    appointment = create_appointment(client, professional, message=MESSAGE)
+    report = read_json(send_report(client, "offer", appointment["offerId"]))
+
+    apply_decision(moderator, f"reports/{report['id']}/hide")
+
+    assert list_exported_messages(client) == [None]
