@@ -26,7 +26,7 @@ from koupe.reschedules.models import ProposalStatus, RescheduleProposal
 from koupe.reviews.models import Review
 from koupe.users.models import User
 
-# The accounts of what happened that a party can give from the start time on.
+# The reasons that a party can give only from the start time on.
 POST_START_REASONS = (
     CancellationReason.NO_SHOW,
     CancellationReason.COULD_NOT_ATTEND,
@@ -115,7 +115,7 @@ def _confirm_cancellation(transaction: Transaction, appointment: Appointment, ro
     """Its email removes the event from the calendar of the party who cancelled."""
     create_notification(
         transaction,
-        user_id=appointment.client_id if role is Role.CLIENT else appointment.professional_id,
+        user_id=appointment.get_party_id(role),
         sender_id=None,
         kind=NotificationKind.APPOINTMENT_CANCELLED,
         details=build_notification_details(appointment, variant="own"),

@@ -79,7 +79,9 @@ async def send_codes(
     challenge_id, code_ids = await context.database.run_write_transaction(
         _store_codes, deliveries, challenge_id, network=network, idempotency_key=idempotency_key
     )
-    for recipient, code in deliveries if code_ids else ():
+    if not code_ids:
+        return challenge_id
+    for recipient, code in deliveries:
         try:
             await context.mailer.send(_build_email(recipient, code, language))
         except (EmailUnavailableError, RecipientRejectedError) as error:
@@ -148,7 +150,8 @@ def _store_codes(
 ) -> tuple[str, list[int]]:
     """Return the challenge's id and the new rows' ids: none if `idempotency_key` is a repeat."""
     settings = transaction.settings
-    challenge_id = _select_challenge_id(transaction, challenge_id, [pair[0] for pair in deliveries])
+    recipients = [recipient for recipient, _code in deliveries]
+    challenge_id = _select_challenge_id(transaction, challenge_id, recipients)
     rows = []
     for recipient, code in deliveries:
         mailbox_hash = compute_mailbox_hash(settings, recipient.email)

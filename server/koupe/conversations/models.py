@@ -56,12 +56,9 @@ class Conversation(Base):
     def event_payload(self) -> dict[str, str]:
         return {"conversationId": self.id, "requestId": self.request_id}
 
-    def get_other_party_id(self, user_id: str) -> str:
-        return self.professional_id if user_id == self.client_id else self.client_id
-
 
 class Participant(Base):
-    """One party's state in a conversation. The counters spare a list from reading messages."""
+    """One party's state in a conversation. With the counters, a list reads no messages."""
 
     __tablename__ = "conversation_participants"
     __table_args__ = (

@@ -58,7 +58,8 @@ class ConversationState:
 def get_closed_reason(state: ConversationState, now: datetime) -> ClosedReason | None:
     is_available = state.is_unblocked and state.other_user.suspended_at is None
     if state.appointment:
-        # If a block from an anonymous request changed this reason, it would identify the client.
+        # An ended conversation keeps its reason, so that a block from an anonymous request
+        # identifies its client only where messages have to stop.
         reason = _get_booked_closed_reason(state.appointment, now)
         return reason or (None if is_available else ClosedReason.UNAVAILABLE)
     has_declined = state.is_invited and state.request.is_invitation_declined

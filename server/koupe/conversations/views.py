@@ -43,7 +43,7 @@ def build_conversation(
     now: datetime,
 ) -> ConversationDetail:
     conversation, request, appointment = state.conversation, state.request, state.appointment
-    actions = _list_actions(state, offer, now)
+    role, actions = state.role, _list_actions(state, offer, now)
     quick_replies = rules.list_quick_replies(state, now, has_offer=offer is not None)
     image_id = _get_image_id(state, now)
     return ConversationDetail(
@@ -59,10 +59,8 @@ def build_conversation(
         country=request.country,
         offer=_build_offer(offer, conversation.previous_price_cents) if offer else None,
         appointment=ConversationAppointment.model_validate(appointment) if appointment else None,
-        last_message=build_message(last_message, state.role) if last_message else None,
-        last_written_message=build_message(last_written_message, state.role)
-        if last_written_message
-        else None,
+        last_message=last_message and build_message(last_message, role),
+        last_written_message=last_written_message and build_message(last_written_message, role),
         unread_count=state.own.unread_count,
         seen_sequence=state.other.read_sequence,
         seen_at=state.other.read_at,

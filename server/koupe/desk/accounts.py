@@ -9,7 +9,6 @@ from koupe.desk.schemas import AccountAction, FoundAccount, ModeratedAccount
 from koupe.enums import Language
 from koupe.moderation.models import Report
 from koupe.moderation.queries import build_moderated_user
-from koupe.moderation.suspensions import can_suspend
 from koupe.professionals.models import ProfessionalProfile
 from koupe.users.models import User
 
@@ -33,7 +32,7 @@ def build_moderated_account(
 ) -> ModeratedAccount:
     profile = transaction.session.get(ProfessionalProfile, user.id)
     is_allowed: dict[AccountAction, bool] = {
-        "suspend": can_suspend(user),
+        "suspend": user.is_active,
         "lift": user.suspended_at is not None,
         "withdrawVerification": profile is not None and profile.is_verified,
     }

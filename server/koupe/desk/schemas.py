@@ -6,7 +6,7 @@ from pydantic import Field
 
 from koupe.api.schemas import SINGLE_LINE, Schema
 from koupe.appointments.models import AppointmentStatus
-from koupe.enums import Country, Language, Role, ServiceType
+from koupe.enums import Country, Role, ServiceType
 from koupe.moderation.models import (
     DecisionKind,
     LookupMethod,
@@ -26,12 +26,7 @@ class LookupInput(Schema):
     )
 
 
-class FoundAccount(Schema):
-    id: str
-    role: Role
-    display_name: str
-    language: Language
-    is_suspended: bool
+class FoundAccount(ModeratedUser):
     email: str | None = Field(description="Null once the account is deleted.")
     phone: str | None
     country: Country

@@ -1,16 +1,15 @@
 from datetime import datetime
-from typing import Annotated
 
 from pydantic import Field
 
-from koupe.api.schemas import MULTILINE, Schema
+from koupe.api.schemas import RequiredLongText, Schema
 from koupe.appointments.models import CancellationReason
 from koupe.disputes.models import DisputeOutcome
 from koupe.enums import Country, PlaceType, Role, ServiceType
 
 
 class DisputeInput(Schema):
-    text: Annotated[str, Field(min_length=1, max_length=1000), MULTILINE]
+    text: RequiredLongText
 
 
 class DisputeDecisionInput(Schema):

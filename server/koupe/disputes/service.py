@@ -41,7 +41,7 @@ def create_dispute(
             created_at=transaction.now,
         )
     )
-    _notify(transaction, appointment, OTHER_PARTY[user.role], NotificationKind.DISPUTE_OPENED)
+    _notify_party(transaction, appointment, OTHER_PARTY[user.role], NotificationKind.DISPUTE_OPENED)
     transaction.emit("appointment:changed", appointment.party_ids, appointment.event_payload)
     emit_moderation_change(transaction)
     return appointment.id
@@ -64,7 +64,7 @@ def decide_dispute(
         _revert_cancellation(transaction, appointment)
     for role in (Role.CLIENT, Role.PROFESSIONAL):
         variant = _get_outcome_variant(outcome, role)
-        _notify(transaction, appointment, role, NotificationKind.DISPUTE_DECIDED, variant)
+        _notify_party(transaction, appointment, role, NotificationKind.DISPUTE_DECIDED, variant)
     emit_moderation_change(transaction)
 
 
@@ -99,7 +99,7 @@ def _get_outcome_variant(outcome: DisputeOutcome, recipient_role: Role) -> str:
     return outcome
 
 
-def _notify(
+def _notify_party(
     transaction: Transaction,
     appointment: Appointment,
     recipient_role: Role,

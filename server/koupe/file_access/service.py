@@ -6,7 +6,7 @@ from koupe.conversations.access import get_visible_message
 from koupe.db.transaction import Transaction
 from koupe.enums import Role
 from koupe.errors import NotFoundError
-from koupe.moderation.items import get_visible_item
+from koupe.moderation.access import get_visible_item
 from koupe.moderation.messages import is_message_under_review
 from koupe.moderation.models import ReportTargetType
 from koupe.moderation.reports import select_open_reports

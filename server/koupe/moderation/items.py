@@ -1,26 +1,19 @@
 """Loads each type of reportable item as a common `Item`."""
 
 from collections.abc import Callable, Sequence
-from contextlib import suppress
-from dataclasses import dataclass, field, replace
+from dataclasses import dataclass, field
 from datetime import date, datetime
 from typing import Any
 
 from sqlalchemy import select
 
 from koupe.appointments.models import Appointment
-from koupe.conversations.access import get_visible_message
 from koupe.conversations.models import Conversation, Message
 from koupe.db.transaction import Transaction
 from koupe.enums import Country, Role, ServiceType
-from koupe.errors import NotFoundError, RequestClosedError
 from koupe.moderation.models import Report, ReportTargetType
-from koupe.moderation.people import get_other_party_id, resolve_person_id
 from koupe.offers.models import Offer
-from koupe.offers.queries import get_visible_offer
 from koupe.professionals.models import PortfolioItem, ProfessionalProfile
-from koupe.professionals.queries import get_visible_professional
-from koupe.requests.matching import get_open_request, get_visible_request
 from koupe.requests.models import Request
 from koupe.reviews.models import Review
 from koupe.uploads.schemas import FileLink
@@ -63,56 +56,6 @@ def find_reported_items(transaction: Transaction, reports: Sequence[Report]) -> 
         for target_type in {report.target_type for report in reports}
     }
     return [items[report.target_type].get(report.item_id) for report in reports]
-
-
-def get_visible_item(
-    transaction: Transaction, user: User, target_type: ReportTargetType, target_id: str
-) -> Item:
-    item = _get_unhidden_item(transaction, target_type, target_id)
-    match target_type:
-        case ReportTargetType.REQUEST:
-            get_visible_request(transaction, user, target_id)
-        case ReportTargetType.OFFER:
-            get_visible_offer(transaction, user, target_id)
-        case ReportTargetType.MESSAGE:
-            get_visible_message(transaction, user, target_id)
-        case ReportTargetType.PORTFOLIO:
-            get_visible_professional(transaction, user, item.author_id)
-        case ReportTargetType.REVIEW | ReportTargetType.REPLY:
-            review = transaction.session.get_one(Review, target_id)
-            if review.hidden:
-                raise NotFoundError
-            get_visible_professional(transaction, user, review.professional_id)
-    return item
-
-
-def get_reportable_item(
-    transaction: Transaction, user: User, target_type: ReportTargetType, target_id: str
-) -> Item:
-    """Also accept a request in the professional's area that closed while the report was typed."""
-    if target_type is ReportTargetType.PERSON:
-        person_id = resolve_person_id(transaction, user, target_id)
-        return _get_unhidden_item(transaction, target_type, person_id)
-    if target_type is ReportTargetType.APPOINTMENT:
-        other_party_id = get_other_party_id(transaction, user, target_id)
-        item = _get_unhidden_item(transaction, target_type, target_id)
-        return replace(item, author_id=other_party_id)
-    if target_type is ReportTargetType.REQUEST and user.role is Role.PROFESSIONAL:
-        item = _get_unhidden_item(transaction, target_type, target_id)
-        profile = transaction.session.get_one(ProfessionalProfile, user.id)
-        with suppress(RequestClosedError):
-            get_open_request(transaction, profile, target_id)
-        return item
-    return get_visible_item(transaction, user, target_type, target_id)
-
-
-def _get_unhidden_item(
-    transaction: Transaction, target_type: ReportTargetType, target_id: str
-) -> Item:
-    item = find_item(transaction, target_type, target_id)
-    if item is None or item.is_hidden:
-        raise NotFoundError
-    return item
 
 
 def _build_request_item(request: Request) -> Item:

@@ -11,7 +11,7 @@ from koupe.enums import Language
 from koupe.moderation.items import Item, find_reported_items
 from koupe.moderation.messages import get_earlier_messages
 from koupe.moderation.models import CONDUCT_TARGET_TYPES, Decision, DecisionKind, Report
-from koupe.moderation.queue import IS_OPEN, IS_PENDING
+from koupe.moderation.queue import IS_REPORT_OPEN, IS_VERIFICATION_PENDING
 from koupe.moderation.schemas import (
     HiddenItem,
     ItemContent,
@@ -20,8 +20,8 @@ from koupe.moderation.schemas import (
     PendingVerification,
     ReportAction,
     SuspendedAccount,
+    VerificationAction,
 )
-from koupe.moderation.suspensions import can_suspend
 from koupe.notifications.rendering import render_reason
 from koupe.professionals import portfolio, verification
 from koupe.professionals.models import ProfessionalProfile
@@ -40,7 +40,9 @@ def list_pending_verifications(
 ) -> Page[PendingVerification]:
     rows, next_cursor = fetch_page(
         transaction,
-        select(User, ProfessionalProfile).join_from(User, ProfessionalProfile).where(IS_PENDING),
+        select(User, ProfessionalProfile)
+        .join_from(User, ProfessionalProfile)
+        .where(IS_VERIFICATION_PENDING),
         page,
         sort_key=(ProfessionalProfile.submitted_at, ProfessionalProfile.user_id),
         is_descending=False,
@@ -103,7 +105,7 @@ def list_hidden_items(
             reason=render_reason(decision.reason_code, decision.note, user.language),
             moderator_name=moderator.get_full_name(user.language),
             hidden_at=decision.created_at,
-            actions=["restore", "suspend"] if can_suspend(author) else ["restore"],
+            actions=["restore", "suspend"] if author.is_active else ["restore"],
         )
         for (decision, author, moderator, report), content in zip(rows, contents, strict=True)
     ]
@@ -141,7 +143,11 @@ def _select_open_reports() -> Select[Report, User, int]:
         )
         .scalar_subquery()
     )
-    return select(Report, User, report_count).join(User, User.id == Report.author_id).where(IS_OPEN)
+    return (
+        select(Report, User, report_count)
+        .join(User, User.id == Report.author_id)
+        .where(IS_REPORT_OPEN)
+    )
 
 
 def _select_decisions_in_effect(kind: DecisionKind) -> Select[Decision, User, User]:
@@ -162,6 +168,9 @@ def _build_pending_verification(
     documents: list[Document],
 ) -> PendingVerification:
     summary = build_summary(professional, profile, language)
+    actions: list[VerificationAction] = ["approve", "reject"]
+    if professional.is_active:
+        actions.append("hide")
     return PendingVerification(
         professional_id=professional.id,
         display_name=summary.display_name,
@@ -178,9 +187,7 @@ def _build_pending_verification(
         portfolio=images,
         documents=documents,
         submitted_at=profile.submitted_at,
-        actions=["approve", "reject", "hide"]
-        if can_suspend(professional)
-        else ["approve", "reject"],
+        actions=actions,
     )
 
 
@@ -197,7 +204,7 @@ def _build_open_report(
         "approve": item is not None,
         "reject": True,
         "hide": item is not None and report.target_type not in CONDUCT_TARGET_TYPES,
-        "suspend": can_suspend(author),
+        "suspend": author.is_active,
     }
     return OpenReport(
         id=report.id,

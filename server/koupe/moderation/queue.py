@@ -27,13 +27,13 @@ class QueueSummary:
     newest_queued_at: datetime | None
 
 
-IS_PENDING = ProfessionalProfile.verification == VerificationStatus.PENDING
-IS_OPEN = Report.status == ReportStatus.OPEN
+IS_VERIFICATION_PENDING = ProfessionalProfile.verification == VerificationStatus.PENDING
+IS_REPORT_OPEN = Report.status == ReportStatus.OPEN
 
 # Keyed by the source's field in QueueCounts.
 QUEUE_SOURCES = {
-    "verification_count": QueueSource(IS_PENDING, ProfessionalProfile.submitted_at),
-    "report_count": QueueSource(IS_OPEN, Report.created_at),
+    "verification_count": QueueSource(IS_VERIFICATION_PENDING, ProfessionalProfile.submitted_at),
+    "report_count": QueueSource(IS_REPORT_OPEN, Report.created_at),
     "dispute_count": QueueSource(Dispute.outcome.is_(None), Dispute.created_at),
 }
 

@@ -8,8 +8,9 @@ from sqlalchemy import Select, select
 from koupe.db.transaction import Transaction
 from koupe.enums import Role
 from koupe.errors import ForbiddenError, InvalidStateError, NotFoundError
+from koupe.moderation.access import get_reportable_item
 from koupe.moderation.decisions import notify_subject, record_decision, require_reason
-from koupe.moderation.items import Item, find_item, get_reportable_item
+from koupe.moderation.items import Item, find_item
 from koupe.moderation.models import (
     CONDUCT_TARGET_TYPES,
     Decision,
@@ -108,10 +109,10 @@ def restore_item(transaction: Transaction, moderator: User, *, decision_id: str)
     ).first()
     if row is None:
         raise NotFoundError
-    hiding, report = row
-    if not hiding.is_in_effect:
+    hide_decision, report = row
+    if not hide_decision.is_in_effect:
         raise InvalidStateError("The item was already restored or erased.")
-    hiding.is_in_effect = False
+    hide_decision.is_in_effect = False
     set_item_hidden(transaction, report.target_type, report.target_id, is_hidden=False)
     decision = _record_report_decision(transaction, moderator, DecisionKind.RESTORE_ITEM, report)
     details = build_author_details(transaction, report.target_type, _get_item(transaction, report))

@@ -15,15 +15,11 @@ from koupe.privacy.deactivation import deactivate_account, stop_deactivation
 from koupe.users.models import User
 
 
-def can_suspend(user: User) -> bool:
-    return not (user.suspended_at or user.deletion_requested_at)
-
-
 def suspend_account(
     transaction: Transaction, moderator: User, *, user_id: str, body: DecisionInput | None
 ) -> None:
     user = get_moderated_user(transaction, user_id)
-    if not can_suspend(user):
+    if not user.is_active:
         raise InvalidStateError("The account is already suspended or deleted.")
     user.suspended_at = transaction.now
     deactivate_account(transaction, user)

@@ -18,17 +18,17 @@ class WordList:
 
     def find_terms(self, text: str) -> list[str]:
         normalized_text = f" {_normalize_words(text)} "
-        return [term for needle, term in self.terms.items() if needle in normalized_text]
+        return [term for search_key, term in self.terms.items() if search_key in normalized_text]
 
 
 def load_word_list(path: Path | None) -> WordList:
     """Read the bundled list when `path` is None."""
     lines = (path or DEFAULT_PATH).read_text(encoding="utf-8-sig").splitlines()
     terms = [line.partition("#")[0].strip() for line in lines]
-    return WordList({_build_needle(term): term for term in terms if _normalize_words(term)})
+    return WordList({_build_search_key(term): term for term in terms if _normalize_words(term)})
 
 
-def _build_needle(term: str) -> str:
+def _build_search_key(term: str) -> str:
     words = _normalize_words(term)
     return f" {words}" if term.endswith("*") else f" {words} "
 

@@ -24,8 +24,8 @@ def describe_matches(*, matches: list[Match], language: Language) -> list[Place]
     text_counts = Counter((place.label, place.detail) for place in places)
     for place, match in zip(places, matches, strict=True):
         if text_counts[place.label, place.detail] > 1:
-            landmark_name = _find_reference_town(match.locality).get_name(language)
-            place.detail = f"{_NEAR_TEMPLATES[language].format(landmark_name)}, {place.detail}"
+            town_name = _find_reference_town(match.locality).get_name(language)
+            place.detail = f"{_NEAR_TEMPLATES[language].format(town_name)}, {place.detail}"
     distinct_places: dict[tuple[str, str], Place] = {}
     for place in places:
         distinct_places.setdefault((place.label, place.detail), place)
@@ -91,9 +91,8 @@ def _format_street_line(match: Match, language: Language) -> str:
 
 
 def _remove_house_number(street_line: str, house_number: str) -> str:
-    return " ".join(NUMBER_LABEL.sub("", street_line).replace(house_number, "", 1).split()).strip(
-        ", "
-    )
+    text = NUMBER_LABEL.sub("", street_line).replace(house_number, "", 1)
+    return " ".join(text.split()).strip(", ")
 
 
 def _format_address(match: Match, street_line: str, area_line: str) -> str:

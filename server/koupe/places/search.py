@@ -5,6 +5,7 @@ import math
 import re
 from dataclasses import dataclass
 from functools import cache
+from operator import attrgetter
 
 from koupe.enums import Country
 from koupe.places.areas import compute_area_cost, compute_containment_cost
@@ -82,7 +83,8 @@ def _list_best_matches(candidates: list[ParseCandidate], country: Country) -> li
         new_matches = street_matches + _list_area_matches(candidate, street_matches, country)
         matches += new_matches
         max_cost = min([max_cost, *(match.cost + MAX_COST_ABOVE_BEST for match in new_matches)])
-    return sorted((match for match in matches if match.cost <= max_cost), key=lambda m: m.cost)
+    best_matches = [match for match in matches if match.cost <= max_cost]
+    return sorted(best_matches, key=attrgetter("cost"))
 
 
 def _may_lie_in_greece(candidate: ParseCandidate) -> bool:
@@ -169,4 +171,4 @@ def _list_main_towns(region: Region) -> list[Locality]:
         if locality.parent is None and compute_containment_cost(region, locality) is not None
     ]
     homonyms = [town for town in towns if town.name_en == region.name_en]
-    return heapq.nlargest(MAX_TOWNS_PER_REGION, homonyms or towns, key=lambda t: t.population)
+    return heapq.nlargest(MAX_TOWNS_PER_REGION, homonyms or towns, key=attrgetter("population"))

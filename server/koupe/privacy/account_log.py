@@ -70,8 +70,9 @@ def append_entries(data_directory: Path, entries: Iterable[LogEntry]) -> None:
 def read_latest_entries(data_directories: Iterable[Path]) -> list[LogEntry]:
     """Return each user's last entry. `data_directories` is ordered from oldest to newest."""
     entries: dict[str, LogEntry] = {}
-    for path in (directory / FILE_NAME for directory in data_directories):
-        for line in path.read_bytes().splitlines() if path.exists() else ():
+    paths = [directory / FILE_NAME for directory in data_directories]
+    for path in filter(Path.exists, paths):
+        for line in path.read_bytes().splitlines():
             with suppress(ValidationError):
                 entry = LogEntry.model_validate_json(line)
                 entries[entry.user_id] = entry

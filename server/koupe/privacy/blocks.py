@@ -4,7 +4,7 @@ from sqlalchemy import Select, select
 
 from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
-from koupe.appointments.models import Appointment
+from koupe.appointments.models import OTHER_PARTY, Appointment
 from koupe.appointments.queries import get_own_appointment
 from koupe.conversations.access import get_state
 from koupe.db.transaction import Transaction
@@ -97,9 +97,7 @@ def _resolve_target(
             return professional.id, None
         case BlockTargetType.APPOINTMENT:
             appointment = get_own_appointment(transaction, user, body.target_id)
-            is_client = user.role is Role.CLIENT
-            other_id = appointment.professional_id if is_client else appointment.client_id
-            return other_id, appointment.request_id
+            return appointment.get_party_id(OTHER_PARTY[user.role]), appointment.request_id
         case BlockTargetType.CONVERSATION:
             state = get_state(transaction, user, body.target_id)
             return state.other_user.id, state.request.id

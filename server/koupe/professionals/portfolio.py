@@ -3,7 +3,7 @@
 from collections import defaultdict
 from collections.abc import Collection
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import func, select
 
 from koupe.api.schemas import Page
 from koupe.db.base import generate_id
@@ -25,12 +25,18 @@ def list_images(transaction: Transaction, professional_id: str) -> list[Portfoli
 
 
 def get_images(
-    transaction: Transaction, professional_ids: list[str]
+    transaction: Transaction, professional_ids: Collection[str], *, max_count: int | None = None
 ) -> defaultdict[str, list[PortfolioImage]]:
-    """Return each professional's images, newest first, keyed by professional id."""
+    """Return each professional's newest `max_count` images, or all, keyed by professional id."""
+    items = transaction.session.scalars(
+        select(PortfolioItem)
+        .where(PortfolioItem.professional_id.in_(professional_ids), ~PortfolioItem.hidden)
+        .order_by(PortfolioItem.created_at.desc())
+    )
     images: defaultdict[str, list[PortfolioImage]] = defaultdict(list)
-    for item in transaction.session.scalars(_select_listed_items(professional_ids)):
-        images[item.professional_id].append(_build_image(item))
+    for item in items:
+        if max_count is None or len(images[item.professional_id]) < max_count:
+            images[item.professional_id].append(_build_image(item))
     return images
 
 
@@ -49,13 +55,7 @@ def count_images(transaction: Transaction, professional_id: str) -> int:
 def get_previews(
     transaction: Transaction, professional_ids: Collection[str]
 ) -> defaultdict[str, list[PortfolioImage]]:
-    """Return each professional's newest images, keyed by professional id."""
-    items = transaction.session.scalars(_select_listed_items(professional_ids))
-    previews: defaultdict[str, list[PortfolioImage]] = defaultdict(list)
-    for item in items:
-        if len(previews[item.professional_id]) < PREVIEW_IMAGE_COUNT:
-            previews[item.professional_id].append(_build_image(item))
-    return previews
+    return get_images(transaction, professional_ids, max_count=PREVIEW_IMAGE_COUNT)
 
 
 def get_own_image(transaction: Transaction, user: User, item_id: str) -> PortfolioImage:
@@ -96,14 +96,6 @@ def delete_image(transaction: Transaction, user: User, *, item_id: str) -> None:
     item = _get_own_item(transaction, user, item_id)
     uploads.delete_uploads(transaction, Upload.id == item.upload_id)
     transaction.session.delete(item)
-
-
-def _select_listed_items(professional_ids: Collection[str]) -> Select[PortfolioItem]:
-    return (
-        select(PortfolioItem)
-        .where(PortfolioItem.professional_id.in_(professional_ids), ~PortfolioItem.hidden)
-        .order_by(PortfolioItem.created_at.desc())
-    )
 
 
 def _get_own_item(transaction: Transaction, user: User, item_id: str) -> PortfolioItem:

@@ -31,7 +31,7 @@ def get_visible_professional(
     if row is None:
         raise NotFoundError
     professional, profile = row
-    is_public = profile.is_verified and not professional.suspended_at
+    is_public = profile.is_verified and professional.is_active
     if not (is_public or user.id == professional_id or user.role is Role.MODERATOR):
         raise NotFoundError
     return professional, profile
@@ -40,19 +40,18 @@ def get_visible_professional(
 def build_summary(
     professional: User, profile: ProfessionalProfile, language: Language
 ) -> ProfessionalSummary:
-    is_active = not (professional.suspended_at or professional.deletion_requested_at)
-    avatar_id = profile.avatar_id if is_active else None
+    avatar_id = profile.avatar_id if professional.is_active else None
     return ProfessionalSummary(
         id=professional.id,
         display_name=professional.get_full_name(language),
         avatar=FileLink.from_upload_id(avatar_id) if avatar_id else None,
         is_verified=profile.is_verified,
-        is_active=is_active,
+        is_active=professional.is_active,
         rating_avg=profile.rating_avg,
         rating_count=profile.rating_count,
         completed_count=profile.completed_count,
         cancelled_count=profile.cancelled_count,
-        salon_name=profile.salon_name if is_active else None,
+        salon_name=profile.salon_name if professional.is_active else None,
         spoken_languages=profile.spoken_languages,
         price_record=_build_price_record(profile),
     )

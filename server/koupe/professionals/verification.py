@@ -37,11 +37,11 @@ def get_documents(
         )
     )
     for row in rows:
-        documents[row.professional_id].append(build_document(row))
+        documents[row.professional_id].append(_build_document(row))
     return documents
 
 
-def build_document(document: VerificationDocument) -> Document:
+def _build_document(document: VerificationDocument) -> Document:
     return Document(
         id=document.id,
         kind=document.kind,

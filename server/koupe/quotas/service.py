@@ -41,13 +41,9 @@ def check_quota(transaction: Transaction, quota: Quota, subject: str) -> None:
         raise quota.error(f"The limit {quota.setting_name}={limit} is reached.")
 
 
-def record_quota_usage(transaction: Transaction, quota: Quota, subject: str) -> None:
+def consume_quota(transaction: Transaction, quota: Quota, subject: str) -> None:
+    check_quota(transaction, quota, subject)
     expires_at = transaction.now + quota.window
     transaction.session.add(
         QuotaUsage(subject=subject, quota=quota.setting_name, expires_at=expires_at)
     )
-
-
-def consume_quota(transaction: Transaction, quota: Quota, subject: str) -> None:
-    check_quota(transaction, quota, subject)
-    record_quota_usage(transaction, quota, subject)

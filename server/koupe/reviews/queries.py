@@ -41,12 +41,11 @@ def _select_visible_reviews() -> Select[Review, User]:
 
 def _build_review(user: User, review: Review, author: User) -> PublicReview:
     can_report = user.role is not Role.MODERATOR
+    is_reviewed_professional = user.id == review.professional_id
     is_allowed = {
-        "reply": user.id == review.professional_id and review.replied_at is None,
+        "reply": is_reviewed_professional and review.replied_at is None,
         "report": can_report and user.id != review.client_id,
-        "report_reply": can_report
-        and review.has_visible_reply
-        and user.id != review.professional_id,
+        "report_reply": can_report and review.has_visible_reply and not is_reviewed_professional,
     }
     return PublicReview(
         id=review.id,

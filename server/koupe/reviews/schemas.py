@@ -1,9 +1,9 @@
 from datetime import datetime
-from typing import Annotated, Literal
+from typing import Literal
 
 from pydantic import Field
 
-from koupe.api.schemas import MULTILINE, LongText, Schema
+from koupe.api.schemas import LongText, RequiredLongText, Schema
 from koupe.appointments.schemas import Reply
 from koupe.enums import ServiceType
 
@@ -17,7 +17,7 @@ class ReviewInput(Schema):
 
 
 class ReplyInput(Schema):
-    text: Annotated[str, Field(min_length=1, max_length=1000), MULTILINE]
+    text: RequiredLongText
 
 
 class PublicReview(Schema):

@@ -109,12 +109,18 @@ def _build_day(
         date=day,
         start=interval.start,
         end=interval.end,
-        is_off=not hours
-        or any(row.contains(Interval(hours[0].start, hours[-1].end)) for row in busy_periods),
+        is_off=_is_day_off(hours, busy_periods),
         appointment_count=len(prices),
         total_cents=sum(prices),
         entries=sorted([*entries, *gaps], key=lambda entry: entry.start),
     )
+
+
+def _is_day_off(hours: Sequence[Interval], busy_periods: Sequence[Interval]) -> bool:
+    if not hours:
+        return True
+    working_day = Interval(hours[0].start, hours[-1].end)
+    return any(period.contains(working_day) for period in busy_periods)
 
 
 def _compute_travel(stop: Stop, stops: Sequence[Stop]) -> Travel | None:

@@ -53,7 +53,7 @@ def _build_row(appointment: Appointment, client: User, language: Language) -> li
     return [
         start.date().isoformat(),
         f"{start:%H:%M}",
-        str((appointment.end - appointment.start) // timedelta(minutes=1)),
+        str(appointment.duration // timedelta(minutes=1)),
         render_service_name(appointment.service_type, language),
         escape_formula(client.get_short_name(language)),
         MESSAGES.translate(f"place_{appointment.place_type}", language),

@@ -14,14 +14,14 @@ Result = TypeVar("Result")
 async def run_on_other_core(function: Callable[[], Result]) -> Result:
     """libvips releases the GIL, so `function` runs in parallel with the requests."""
 
-    def run() -> Result:
-        _leave_main_cores()
+    def run_pinned() -> Result:
+        _pin_thread_to_other_cores()
         return function()
 
-    return await anyio.to_thread.run_sync(run)
+    return await anyio.to_thread.run_sync(run_pinned)
 
 
-def _leave_main_cores() -> None:
+def _pin_thread_to_other_cores() -> None:
     """Linux keeps an affinity for each thread, and the threads that libvips starts inherit it."""
     if sys.platform == "linux":
         other_cores = set(range(os.cpu_count() or 1)) - os.sched_getaffinity(os.getpid())

@@ -34,6 +34,10 @@ class User(Base):
     suspended_at: Mapped[datetime | None]
     deletion_requested_at: Mapped[datetime | None]
 
+    @property
+    def is_active(self) -> bool:
+        return self.suspended_at is None and self.deletion_requested_at is None
+
     def get_full_name(self, language: Language) -> str:
         return self.display_name or MESSAGES.translate(f"former_{self.role}", language)
 

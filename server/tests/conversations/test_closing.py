@@ -96,6 +96,14 @@ def test_block_ends_messages_of_a_booked_pair(pair, role):
     assert read_error(response) == (409, "conversation_closed")
 
 
+def test_block_from_an_anonymous_request_ends_messages_of_a_booked_pair(pair):
+    pair.book_appointment()
+
+    create_block(pair.professional, "request", create_request(pair.client)["id"])
+
+    assert read_error(send_message(pair.client, pair.conversation)) == (409, "conversation_closed")
+
+
 def test_cancellation_arrives_across_a_block_without_its_text(pair):
     appointment = pair.book_appointment()
     create_block(pair.professional, "conversation", pair.conversation["id"])

@@ -1,15 +1,15 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import func, select
 
 from koupe.availability.models import BusyPeriod
 from koupe.jobs.retention import erase_expired_data
 from koupe.schedules import busy_periods
+from tests.support.appointments import reload_appointment
+from tests.support.database import count_rows
 from tests.support.factories import (
     ATHENS,
     TOMORROW,
-    build_offer_body,
     create_appointment,
     create_offer,
     create_request,
@@ -19,6 +19,8 @@ from tests.support.factories import (
     read_json,
     send_acceptance,
 )
+from tests.support.offers import send_offer
+from tests.support.requests import list_nearby_ids
 from tests.support.schedules import build_busy_period_body, create_busy_period
 
 
@@ -78,8 +80,8 @@ def test_period_count_is_limited(professional, monkeypatch):
 def test_offer_must_not_overlap_a_period(client, professional, time, expected):
     create_busy_period(professional)
 
-    body = build_offer_body(proposedStart=f"{TOMORROW}T{time}+02:00")
-    response = professional.post(f"/requests/{create_request(client)['id']}/offers", body)
+    start = f"{TOMORROW}T{time}+02:00"
+    response = send_offer(professional, create_request(client), proposedStart=start)
 
     assert read_field_errors(response) == expected
 
@@ -104,6 +106,13 @@ def test_saving_withdraws_only_the_overlapping_offers(client, professional):
         overlapping["id"]: "withdrawn",
         later["id"]: "pending",
     }
+
+
+def test_client_of_an_overlapping_offer_is_notified(client, professional):
+    create_offer(professional, create_request(client))
+
+    create_busy_period(professional)
+
     assert list_notification_kinds(client)[-1] == "offer_withdrawn"
 
 
@@ -122,10 +131,10 @@ def test_overlapping_appointment_stays_scheduled(client, professional):
 
     create_busy_period(professional)
 
-    assert read_json(client.get(f"/appointments/{appointment['id']}"))["status"] == "scheduled"
+    assert reload_appointment(client, appointment)["status"] == "scheduled"
 
 
-def test_overlaps_list_the_offers_and_appointments_without_changing_them(client, professional):
+def test_overlaps_list_the_offers_and_appointments(client, professional):
     appointment = create_appointment(client, professional)
     offer = create_offer(
         professional, create_request(client), proposedStart=f"{TOMORROW}T12:00+02:00"
@@ -139,7 +148,14 @@ def test_overlaps_list_the_offers_and_appointments_without_changing_them(client,
         "appointments": [appointment["id"]],
         "busyPeriods": [],
     }
-    assert list_offer_statuses(professional)[offer["id"]] == "pending"
+
+
+def test_reading_the_overlaps_withdraws_no_offer(client, professional):
+    offer = create_offer(professional, create_request(client))
+
+    read_json(professional.get("/me/schedule/overlaps", **build_busy_period_body()))
+
+    assert list_offer_statuses(professional) == {offer["id"]: "pending"}
 
 
 def test_overlaps_list_the_busy_periods_that_share_time_with_the_interval(professional):
@@ -171,7 +187,14 @@ def test_period_that_covers_the_window_silences_the_push(
     api.run_jobs()
 
     assert len(api.push_gateway.list_pushes(professional.id)) == expected_count
-    assert len(professional.list_items("/requests/nearby")) == 1
+
+
+def test_request_within_a_period_is_still_nearby(client, professional):
+    create_busy_period(professional, "00:00", "23:59")
+
+    request = create_request(client)
+
+    assert list_nearby_ids(professional) == [request["id"]]
 
 
 @pytest.mark.parametrize(("day_count", "expected_count"), [(90, 1), (92, 0)])
@@ -181,5 +204,4 @@ def test_period_is_erased_90_days_after_its_end(api, professional, day_count, ex
 
     api.portal.call(erase_expired_data, api.context.database)
 
-    statement = select(func.count(BusyPeriod.id))
-    assert api.run_transaction(lambda tx: tx.session.scalar(statement)) == expected_count
+    assert count_rows(api, BusyPeriod) == expected_count

@@ -137,7 +137,8 @@ def _match_name(
             continue
         cost = parse.cost + street_cost + town_costs.get(street.town, NO_TOWN_COST)
         cost += _compute_number_cost(parse.house_number, own_doors)
-        if parse.postcode and not any(d.postcode.startswith(parse.postcode) for d in own_doors):
+        has_postcode = any(door.postcode.startswith(parse.postcode) for door in own_doors)
+        if parse.postcode and not has_postcode:
             cost += OTHER_POSTCODE_COST
         yield RegisterMatch(street, "", parse.house_number, own_doors, bool(town_costs), cost)
 
