@@ -1,17 +1,15 @@
-export * from './actions';
 export { api } from './api';
 export * from './errors';
 export type * from './generated';
 export { LIMITS } from './generatedLimits';
 export { MAX_PAGE_SIZE } from './pagedEndpoints';
 export { TAGS } from './tags';
-export { useSettingsWrite } from './useSettingsWrite';
-export {
-  useFailedWriteValues,
-  useFormWrite,
-  useWrite,
-  type WriteHandle,
-  type WriteOptions,
-} from './useWrite';
+export { useAction } from './useAction';
+export { useErrorToast } from './useErrorToast';
+export { useFailedWriteValues } from './useFailedWriteValues';
 export { useFileAccess } from './useFileAccess';
+export { useFormWrite } from './useFormWrite';
+export { useOnlineGuard } from './useOnlineGuard';
 export { LIVE_LIST_OPTIONS, usePagedItems, useRemainingPages } from './usePagedItems';
+export { useSettingsWrite } from './useSettingsWrite';
+export { useWrite, type WriteHandle, type WriteOptions } from './useWrite';

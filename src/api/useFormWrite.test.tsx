@@ -7,7 +7,7 @@ import { pressButton } from '@/testing/interactions';
 import { renderWithStore } from '@/testing/renderComponent';
 
 import { getFieldErrorMessage } from './errors';
-import { useFormWrite } from './useWrite';
+import { useFormWrite } from './useFormWrite';
 
 jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 

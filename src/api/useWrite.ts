@@ -1,9 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useId, useRef, useState } from 'react';
-import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
-import { submitFailed } from '@/store/failedSubmits';
 import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
 import { selectPathname } from '@/store/route';
 import {
@@ -14,8 +11,8 @@ import {
   type WriteRequest,
 } from '@/store/writes';
 
-import { useErrorToast } from './actions';
-import { getErrorCode, getFieldErrorMessage, isApiError } from './errors';
+import { getErrorCode } from './errors';
+import { useErrorToast } from './useErrorToast';
 
 export type WriteOptions<Input, Result> = Pick<
   WriteRequest,
@@ -96,7 +93,7 @@ export function useWrite<Input = void, Result = unknown>({
     }
   }
 
-  async function run(input: Input): Promise<void> {
+  async function runWrite(input: Input): Promise<void> {
     // `write` is from the last render, which a second press can precede.
     const state = store.getState();
     if (selectWrite(state, id)?.status === 'running') return;
@@ -113,78 +110,9 @@ export function useWrite<Input = void, Result = unknown>({
     await dispatch(startWrite(request));
   }
 
-  return { run, isRunning: write?.status === 'running', hasSucceeded: success !== undefined };
-}
-
-/** On mount, removes the failed write `id` and passes its `getFormValues` and error to `restore`. */
-export function useFailedWriteValues<Values>(
-  id: string | undefined,
-  restore: (values: Values, error: unknown) => void,
-): void {
-  const dispatch = useAppDispatch();
-  const restoreValues = useEffectEvent(() => {
-    const write = dispatch((_, getState) => (id ? selectWrite(getState(), id) : undefined));
-    if (write?.status !== 'failed' || !write.getFormValues) return;
-    dispatch(writeRemoved(write.id));
-    restore(write.getFormValues() as Values, write.error);
-  });
-  useEffect(() => restoreValues(), []);
-}
-
-export type FormWriteOptions<Values extends FieldValues, Output, Result> = WriteOptions<
-  Output,
-  Result
-> & {
-  /** Maps a server field to a form field of another name. */
-  fieldAliases?: Record<string, FieldPath<Values>>;
-  /** Called when `run` finds the form invalid. */
-  onInvalid?: () => void;
-};
-
-/**
- * `useWrite` for a form: `run` validates it, and the server's field errors appear at its fields.
- * If the write fails after the form has closed, the next form with its `id` opens with its values.
- */
-export function useFormWrite<Values extends FieldValues, Output, Result>(
-  form: UseFormReturn<Values, unknown, Output>,
-  { fieldAliases = {}, onError, onInvalid, ...options }: FormWriteOptions<Values, Output, Result>,
-): WriteHandle<void> {
-  const dispatch = useAppDispatch();
-  const showErrorToast = useErrorToast();
-
-  function showApiError(error: unknown): void {
-    const fieldErrors = Object.entries(isApiError(error) ? error.fields : {})
-      .map(([name, code]) => ({ name: fieldAliases[name] ?? (name as FieldPath<Values>), code }))
-      .filter(({ name }) => name in form.getValues());
-    for (const { name, code } of fieldErrors) {
-      form.setError(name, { type: code, message: getFieldErrorMessage(code) });
-    }
-    if (fieldErrors.length === 0) showErrorToast(error);
-    else dispatch(submitFailed());
-    onError?.(error);
-  }
-
-  useFailedWriteValues<Values>(options.id, (values, error) => {
-    form.reset(values, { keepDefaultValues: true });
-    showApiError(error);
-  });
-
-  const write = useWrite({ ...options, getFormValues: form.getValues, onError: showApiError });
-
-  function showValidationErrors(): void {
-    onInvalid?.();
-    dispatch(submitFailed());
-  }
-
-  async function submitForm(): Promise<void> {
-    // handleSubmit resets the form's errors when its callback ends, so the write is not awaited there.
-    let completion: Promise<void> | undefined;
-    await form.handleSubmit((values) => {
-      Keyboard.dismiss();
-      completion = write.run(values);
-    }, showValidationErrors)();
-    await completion;
-  }
-
-  return { ...write, run: submitForm };
+  return {
+    run: runWrite,
+    isRunning: write?.status === 'running',
+    hasSucceeded: success !== undefined,
+  };
 }

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
@@ -32,14 +32,21 @@ export function Skeleton({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-export function SkeletonBlock({ className }: { className: string }): ReactElement {
+export const SkeletonBlock = memo(function SkeletonBlock({
+  className,
+}: {
+  className: string;
+}): ReactElement {
   return <View className={`rounded-tile bg-outline/70 ${className}`} />;
-}
+});
 
 type CardsSkeletonProps = { count?: number; hasBody?: boolean };
 
 /** The shape of a list of cards: a thumbnail and two lines; with `hasBody`, text and a button too. */
-export function CardsSkeleton({ count = 3, hasBody = false }: CardsSkeletonProps): ReactElement {
+export const CardsSkeleton = memo(function CardsSkeleton({
+  count = 3,
+  hasBody = false,
+}: CardsSkeletonProps): ReactElement {
   return (
     <Skeleton>
       {Array.from({ length: count }, (_, index) => (
@@ -62,10 +69,10 @@ export function CardsSkeleton({ count = 3, hasBody = false }: CardsSkeletonProps
       ))}
     </Skeleton>
   );
-}
+});
 
 /** The shape of a screen that starts with a `HeroCard`. */
-export function HeroSkeleton(): ReactElement {
+export const HeroSkeleton = memo(function HeroSkeleton(): ReactElement {
   return (
     <Skeleton>
       <SkeletonBlock className="h-44" />
@@ -80,4 +87,4 @@ export function HeroSkeleton(): ReactElement {
       </Card>
     </Skeleton>
   );
-}
+});
