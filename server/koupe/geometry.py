@@ -75,12 +75,15 @@ def build_radius_condition(
     return distance_cosine >= func.cos(radius_km * (1 / EARTH_RADIUS_KM))
 
 
-def build_distance_order(position: SqlPosition, *, center: Position) -> SqlNumber:
-    """Build a value that sorts by distance within one country, without trigonometry in SQL."""
-    lat, lng = position
-    lat_offset = lat - center.lat
-    lng_offset = (lng - center.lng) * math.cos(math.radians(center.lat))
-    return lat_offset * lat_offset + lng_offset * lng_offset
+def build_squared_distance(position: SqlPosition, *, center: tuple[float, float]) -> SqlNumber:
+    """Build the square of the planar distance in km, which needs no trigonometry for each row.
+
+    At 50 km, the planar distance is within 150 m of the great-circle distance.
+    """
+    (lat, lng), (center_lat, center_lng) = position, center
+    lat_offset = lat - center_lat
+    lng_offset = (lng - center_lng) * func.cos(center_lat * RADIANS_PER_DEGREE)
+    return (lat_offset * lat_offset + lng_offset * lng_offset) * KM_PER_DEGREE**2
 
 
 def snap_to_grid(position: Position) -> Position:
@@ -90,11 +93,3 @@ def snap_to_grid(position: Position) -> Position:
     lng_step = GRID_LAT_STEP / math.cos(math.radians(lat))
     lng = round(position.lng / lng_step) * lng_step
     return Position(round(lat, 5), round(lng, 5))
-
-
-def build_grid_position(position: SqlPosition) -> SqlPosition:
-    """Build the SQL equivalent of `snap_to_grid`."""
-    lat, lng = position
-    grid_lat = func.round(lat / GRID_LAT_STEP) * GRID_LAT_STEP
-    lng_step = GRID_LAT_STEP / func.cos(grid_lat * RADIANS_PER_DEGREE)
-    return grid_lat, func.round(lng / lng_step) * lng_step

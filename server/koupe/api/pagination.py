@@ -9,7 +9,7 @@ from typing import Annotated, Any, TypeVarTuple
 from fastapi import Depends, Query
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import Select, SQLColumnExpression, tuple_
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, tuple_
 
 from koupe.api.schemas import Id, Instant
 from koupe.db.transaction import Transaction
@@ -52,10 +52,9 @@ def fetch_page(
     is_descending: bool = True,
 ) -> tuple[list[tuple[*Columns]], str | None]:
     """Return one page of rows and the next cursor. `sort_key` must end in a unique column."""
-    if page.cursor:
-        key = tuple_(*sort_key)
-        last_key = _decode_cursor(page.cursor, [column.type.python_type for column in key.clauses])
-        statement = statement.where(key < last_key if is_descending else key > last_key)
+    statement = statement.where(
+        *list_cursor_conditions(page, sort_key, is_descending=is_descending)
+    )
     ordering = [column.desc() if is_descending else column.asc() for column in sort_key]
     rows = transaction.session.execute(
         statement.add_columns(*sort_key).order_by(*ordering).limit(page.limit + 1)
@@ -64,6 +63,20 @@ def fetch_page(
     has_next_page = len(rows) > page.limit
     next_cursor = _encode_cursor(rows[page.limit - 1][-key_length:]) if has_next_page else None
     return [row[:-key_length] for row in rows[: page.limit]], next_cursor
+
+
+def list_cursor_conditions(
+    page: PageParameters,
+    sort_key: Sequence[SQLColumnExpression[Any]],
+    *,
+    is_descending: bool = True,
+) -> list[ColumnElement[bool]]:
+    """Return the condition that a row follows `page.cursor`, or none for the first page."""
+    if not page.cursor:
+        return []
+    key = tuple_(*sort_key)
+    last_key = _decode_cursor(page.cursor, [column.type.python_type for column in key.clauses])
+    return [key < last_key if is_descending else key > last_key]
 
 
 def _decode_cursor(cursor: str, key_types: Sequence[type]) -> tuple[object, ...]:

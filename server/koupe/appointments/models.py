@@ -43,7 +43,7 @@ class Appointment(Base):
         Index(
             "ix_appointments_prices",
             *("country", "service_type", "created_at", "grid_lat", "grid_lng"),
-            *("status", "price_cents", "professional_id"),
+            *("status", "is_for_group", "price_cents", "professional_id"),
         ),
         Index(None, "next_reminder_at", sqlite_where=text("next_reminder_at IS NOT NULL")),
         Index(None, "dispute_deadline", sqlite_where=text("dispute_deadline IS NOT NULL")),
@@ -56,6 +56,8 @@ class Appointment(Base):
     professional_id: Mapped[UserId]
     service_type: Mapped[ServiceType]
     price_cents: Mapped[int]
+    # Whether the request was for several people, which excludes the price from estimates.
+    is_for_group: Mapped[bool] = mapped_column(server_default="0")
     message: Mapped[str | None]
     start: Mapped[datetime]
     end: Mapped[datetime]

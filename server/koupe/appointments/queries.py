@@ -17,6 +17,7 @@ from koupe.appointments.schemas import (
     ProposalDetail,
     Reply,
 )
+from koupe.availability.queries import MAX_APPOINTMENT_DURATION
 from koupe.db.aliases import create_shared_alias
 from koupe.db.transaction import Transaction
 from koupe.disputes.models import Dispute
@@ -79,7 +80,10 @@ def list_appointments(
     statement = _select_details(user, transaction.now)
     if period:
         is_upcoming = and_(
-            Appointment.status == AppointmentStatus.SCHEDULED, Appointment.end > transaction.now
+            Appointment.status == AppointmentStatus.SCHEDULED,
+            Appointment.end > transaction.now,
+            # This follows from `end`, and lets the index on `start` skip the history.
+            Appointment.start > transaction.now - MAX_APPOINTMENT_DURATION,
         )
         statement = statement.where(
             ~is_upcoming if period is AppointmentPeriod.PAST else is_upcoming

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, and_, delete, select
 
 from koupe.auth import tokens
 from koupe.auth.models import DeletedEmail, DeviceSession
@@ -113,10 +113,15 @@ def is_email_deleted(transaction: Transaction, email: str) -> bool:
 
 
 def _find_session_user(transaction: Transaction, session_id: str) -> User | None:
+    now = transaction.now
     return transaction.session.scalar(
-        select(User)
-        .join(DeviceSession)
-        .where(DeviceSession.id == session_id, DeviceSession.expires_at > transaction.now)
+        select(User).where(
+            lambda: and_(
+                DeviceSession.id == session_id,
+                DeviceSession.expires_at > now,
+                User.id == DeviceSession.user_id,
+            )
+        )
     )
 
 

@@ -27,11 +27,16 @@ class Interval:
     def overlaps(self, other: "Interval") -> bool:
         return other.start < self.end and other.end > self.start
 
-    def build_overlap_condition(
-        self, start: SQLColumnExpression[datetime], end: SQLColumnExpression[datetime]
-    ) -> ColumnElement[bool]:
-        """Build the SQL equivalent of `overlaps` for a row's `start` and `end` columns."""
-        return (start < self.end) & (end > self.start)
+
+def build_overlap_condition(
+    columns: tuple[SQLColumnExpression[datetime], SQLColumnExpression[datetime]],
+    *,
+    start: datetime,
+    end: datetime,
+) -> ColumnElement[bool]:
+    """Build the SQL equivalent of `Interval.overlaps`. `columns` are a row's start and end."""
+    row_start, row_end = columns
+    return (row_start < end) & (row_end > start)
 
 
 def get_day_interval(day: date, country: Country) -> Interval:

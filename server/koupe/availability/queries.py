@@ -5,10 +5,18 @@ from bisect import bisect_left, bisect_right
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, select
+from sqlalchemy import (
+    ColumnElement,
+    ColumnExpressionArgument,
+    SQLColumnExpression,
+    and_,
+    exists,
+    null,
+    select,
+)
 
 from koupe.appointments.models import Appointment, AppointmentStatus
-from koupe.availability.intervals import Interval, subtract_intervals
+from koupe.availability.intervals import Interval, build_overlap_condition, subtract_intervals
 from koupe.availability.models import BusyPeriod, WorkingPeriod
 from koupe.availability.schedule_fit import MIN_NOTICE, BusyInterval
 from koupe.availability.working_hours import DEFAULT_WORKING_PERIODS, list_working_intervals
@@ -38,28 +46,27 @@ def get_busy_intervals(
     ignored_appointment_id: str | None = None,
 ) -> list[BusyInterval]:
     """Return the scheduled appointments and busy periods that overlap `period`, by start."""
-    rows = transaction.session.execute(
-        select(
-            Appointment.start,
-            Appointment.end,
-            Appointment.lat,
-            Appointment.lng,
-            Appointment.service_type,
-        ).where(
-            build_appointment_condition(professional_id, period),
-            Appointment.status == AppointmentStatus.SCHEDULED,
-            Appointment.id.is_distinct_from(ignored_appointment_id),
-        )
+    appointments = select(
+        *(Appointment.start, Appointment.end, Appointment.lat, Appointment.lng),
+        Appointment.service_type,
+        null().label("label"),
+    ).where(
+        build_appointment_condition(professional_id, period),
+        Appointment.status == AppointmentStatus.SCHEDULED,
     )
-    appointments = [
-        BusyInterval(start, end, to_position(lat, lng), service_type)
-        for start, end, lat, lng, service_type in rows
-    ]
-    busy_periods = [
-        BusyInterval(row.start, row.end, row.position, label=row.label)
-        for row in list_busy_periods(transaction, professional_id, period)
-    ]
-    return sorted(appointments + busy_periods, key=lambda interval: interval.start)
+    if ignored_appointment_id:
+        appointments = appointments.where(Appointment.id != ignored_appointment_id)
+    busy_periods = select(
+        *(BusyPeriod.start, BusyPeriod.end, BusyPeriod.lat, BusyPeriod.lng),
+        null().label("service_type"),
+        BusyPeriod.label,
+    ).where(_build_busy_period_condition(professional_id, period))
+    rows = transaction.session.execute(appointments.union_all(busy_periods))
+    intervals = (
+        BusyInterval(start, end, to_position(lat, lng), service_type, label)
+        for start, end, lat, lng, service_type, label in rows
+    )
+    return sorted(intervals, key=lambda interval: interval.start)
 
 
 def list_free_starts(
@@ -104,10 +111,7 @@ def list_busy_periods(
     transaction: Transaction, professional_id: str, period: Interval
 ) -> Sequence[BusyPeriod]:
     return transaction.session.scalars(
-        select(BusyPeriod).where(
-            BusyPeriod.professional_id == professional_id,
-            period.build_overlap_condition(BusyPeriod.start, BusyPeriod.end),
-        )
+        select(BusyPeriod).where(_build_busy_period_condition(professional_id, period))
     ).all()
 
 
@@ -119,14 +123,18 @@ def list_working_periods(transaction: Transaction, professional_id: str) -> Sequ
     ).all()
 
 
-def build_appointment_condition(professional_id: str, period: Interval) -> ColumnElement[bool]:
+def build_appointment_condition(
+    professional_id: str, period: Interval
+) -> ColumnExpressionArgument[bool]:
     """Build the condition that the professional's appointment, in any status, overlaps `period`."""
-    return and_(
+    start, end = period.start, period.end
+    min_start, max_end = start - MAX_APPOINTMENT_DURATION, end + MAX_APPOINTMENT_DURATION
+    return lambda: and_(
         Appointment.professional_id == professional_id,
-        period.build_overlap_condition(Appointment.start, Appointment.end),
+        build_overlap_condition((Appointment.start, Appointment.end), start=start, end=end),
         # These follow from the overlap, and close the range of an index on `start` or on `end`.
-        Appointment.start > period.start - MAX_APPOINTMENT_DURATION,
-        Appointment.end < period.end + MAX_APPOINTMENT_DURATION,
+        Appointment.start > min_start,
+        Appointment.end < max_end,
     )
 
 
@@ -138,4 +146,14 @@ def build_time_off_condition(
         BusyPeriod.professional_id == professional_id,
         BusyPeriod.start <= period.start,
         BusyPeriod.end >= period.end,
+    )
+
+
+def _build_busy_period_condition(
+    professional_id: str, period: Interval
+) -> ColumnExpressionArgument[bool]:
+    start, end = period.start, period.end
+    return lambda: and_(
+        BusyPeriod.professional_id == professional_id,
+        build_overlap_condition((BusyPeriod.start, BusyPeriod.end), start=start, end=end),
     )

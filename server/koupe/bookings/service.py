@@ -120,6 +120,7 @@ def _create_appointment(transaction: Transaction, offer: Offer, request: Request
         professional_id=offer.professional_id,
         service_type=request.service_type,
         price_cents=offer.price_cents,
+        is_for_group=request.is_for_group,
         message=offer.message,
         start=start,
         end=end,

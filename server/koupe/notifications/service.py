@@ -1,4 +1,4 @@
-from sqlalchemy import insert, literal, select
+from sqlalchemy import and_, insert, select
 
 from koupe.db.base import generate_id
 from koupe.db.transaction import Transaction
@@ -72,7 +72,10 @@ def _accepts_notification(transaction: Transaction, user_id: str, sender_id: str
             return False
         if sender_id is None:
             return True
-        return session.scalars(select(build_unblocked_condition(user_id, literal(sender_id)))).one()
+        unblocked_sender = select(User.id).where(
+            lambda: and_(User.id == sender_id, build_unblocked_condition(user_id, User.id))
+        )
+        return session.scalar(unblocked_sender) is not None
 
 
 def create_request_alerts(

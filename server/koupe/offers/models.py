@@ -42,7 +42,6 @@ class Offer(Base):
     __table_args__ = (
         Index(None, "request_id", "professional_id", "status"),
         Index(None, "professional_id", "service_type", "created_at"),
-        Index(None, "professional_id", "status"),
         Index(None, "start_notice_due_at", sqlite_where=text("start_notice_due_at IS NOT NULL")),
         # Covers pending and accepted offers. A condition on `status` would make SQLite compile
         # every statement that compares `status` with a parameter again at each execution.
@@ -110,3 +109,8 @@ class Offer(Base):
 
     def _has_expired(self, now: datetime) -> bool:
         return self.status is OfferStatus.PENDING and not self.is_pending(now)
+
+
+Index(
+    "ix_offers_sent", Offer.professional_id, Offer.status, Offer.created_at.desc(), Offer.id.desc()
+)

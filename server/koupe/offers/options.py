@@ -48,16 +48,18 @@ def get_offer_options(
     defaults = _get_offer_defaults(transaction, user, profile, request)
     window_starts = schedule.list_candidate_starts(request)
     starts = sorted({*window_starts, *filter(None, [extra_start, defaults.proposed_start])})
-    slots = schedule.evaluate_starts(
-        starts,
-        profile=profile,
-        request=request,
-        terms=schedule.SlotTerms(
-            duration_min or defaults.duration_min, place_type or defaults.place_type
-        ),
-        busy_intervals=schedule.get_busy_intervals_near(transaction, user.id, [request]),
-        working_periods=list_working_periods(transaction, user.id),
-        now=transaction.now,
+    slots = list(
+        schedule.evaluate_starts(
+            starts,
+            profile=profile,
+            request=request,
+            terms=schedule.SlotTerms(
+                duration_min or defaults.duration_min, place_type or defaults.place_type
+            ),
+            busy_intervals=schedule.get_busy_intervals_near(transaction, user.id, [request]),
+            working_periods=list_working_periods(transaction, user.id),
+            now=transaction.now,
+        )
     )
     window_slots = [slot for slot in slots if slot.start in window_starts]
     suggestions = [

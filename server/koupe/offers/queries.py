@@ -4,7 +4,7 @@ from datetime import datetime
 
 from sqlalchemy import ColumnElement, Select, and_, case, or_, select
 
-from koupe.api.pagination import PageParameters, fetch_page
+from koupe.api.pagination import PageParameters, fetch_page, list_cursor_conditions
 from koupe.api.schemas import Page
 from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.db.transaction import Transaction
@@ -52,12 +52,23 @@ def list_sent_offers(
     transaction: Transaction, user: User, *, status: OfferStatus | None, page: PageParameters
 ) -> Page[SentOffer]:
     """List offers grouped by status (pending, accepted, declined, withdrawn), newest first."""
-    statement, status_rank = _select_sent_offers(user), _build_status_rank(transaction.now)
-    if status:
-        statement = statement.where(status_rank == STATUS_RANKS[status])
-    rows, next_cursor = fetch_page(
-        transaction, statement, page, sort_key=(status_rank, Offer.created_at, Offer.id)
+    status_rank = _build_status_rank(transaction.now)
+    sort_key = (status_rank, Offer.created_at, Offer.id)
+    conditions = [status_rank == STATUS_RANKS[status]] if status else []
+    # The rank depends on the time, so no index has its order. For an offer that is not pending,
+    # it is the alphabetical order of `status`, by which an index finds the page's candidates.
+    closed_ids = (
+        _select_party_offers(user)
+        .with_only_columns(Offer.id)
+        .where(Offer.status != OfferStatus.PENDING)
+        .where(*conditions, *list_cursor_conditions(page, sort_key))
+        .order_by(Offer.status, Offer.created_at.desc(), Offer.id.desc())
+        .limit(page.limit + 1)
+        .correlate(None)
     )
+    is_candidate = or_(Offer.status == OfferStatus.PENDING, Offer.id.in_(closed_ids))
+    statement = _select_sent_offers(user).where(is_candidate, *conditions)
+    rows, next_cursor = fetch_page(transaction, statement, page, sort_key=sort_key)
     items = [_build_sent_offer(transaction, user, *row) for row in rows]
     return Page[SentOffer](items=items, next_cursor=next_cursor)
 

@@ -111,7 +111,7 @@ def _erase_profile(transaction: Transaction, user: User) -> None:
     profile.avatar_id = profile.submitted_at = None
     profile.rejection_reason_code = profile.rejection_reason = None
     profile.premises_address = profile.premises_lat = profile.premises_lng = None
-    profile.area_lat = profile.area_lng = profile.area_radius_km = None
+    profile.area_center = profile.area_radius_km = None
     profile.is_premises_pin_exact = None
     profile.premises_locality = profile.area_locality = None
     for model in (

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from koupe.db.base import Base, Locality, PrimaryKey, UserId
 from koupe.enums import Country, DecisionReason
-from koupe.geometry import Position, to_position
+from koupe.geometry import Position, snap_to_grid, to_position
 
 MAX_AREA_RADIUS_KM = 50
 DOCUMENT_RETENTION = timedelta(days=30)
@@ -51,7 +51,7 @@ class ProfessionalProfile(Base):
         Index(
             "ix_professional_profiles_area",
             *("verification", "country", "area_lat", "area_lng", "area_radius_km"),
-            *("area_saved_at", "user_id"),
+            *("area_grid_lat", "area_grid_lng", "area_saved_at", "user_id"),
         ),
         Index(None, "verification", "submitted_at", "user_id"),
     )
@@ -73,6 +73,9 @@ class ProfessionalProfile(Base):
 
     area_lat: Mapped[float | None]
     area_lng: Mapped[float | None]
+    # The grid position of the area's centre, which counts of covering professionals use.
+    area_grid_lat: Mapped[float | None]
+    area_grid_lng: Mapped[float | None]
     area_radius_km: Mapped[int | None]
     area_locality: Mapped[Locality | None]
     # The time of the last area change, initially the sign-up time.
@@ -94,6 +97,11 @@ class ProfessionalProfile(Base):
     @property
     def area_center(self) -> Position | None:
         return to_position(self.area_lat, self.area_lng)
+
+    @area_center.setter
+    def area_center(self, center: Position | None) -> None:
+        self.area_lat, self.area_lng = center or (None, None)
+        self.area_grid_lat, self.area_grid_lng = snap_to_grid(center) if center else (None, None)
 
     @property
     def premises_position(self) -> Position | None:

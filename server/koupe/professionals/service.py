@@ -6,6 +6,7 @@ from koupe.db.base import Locality
 from koupe.db.transaction import Transaction
 from koupe.enums import PlaceType
 from koupe.errors import InvalidInputError
+from koupe.geometry import to_position
 from koupe.offers.models import Offer
 from koupe.places import service as places
 from koupe.professionals.models import ProfessionalProfile
@@ -82,7 +83,7 @@ def _update_area(
     # Each new area is compared with the exact pin of later requests from the same address.
     if profile.is_verified:
         quotas.consume_quota(transaction, quotas.AREA_CHANGES, profile.user_id)
-    profile.area_lat, profile.area_lng, profile.area_radius_km = lat, lng, radius_km
+    profile.area_center, profile.area_radius_km = to_position(lat, lng), radius_km
     profile.area_saved_at = transaction.now
 
 

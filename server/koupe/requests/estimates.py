@@ -4,16 +4,14 @@ import statistics
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, and_, exists, select
+from sqlalchemy import ColumnElement, and_, select
 
 from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.db.transaction import Transaction
 from koupe.enums import Country, ServiceType
 from koupe.geometry import Position, build_box_condition, build_radius_condition, snap_to_grid
 from koupe.places import service as places
-from koupe.requests.matching import (
-    count_covering_professionals,
-)
+from koupe.requests.matching import count_covering_professionals
 from koupe.requests.models import Request
 from koupe.requests.schemas import PriceRange, RequestEstimate
 from koupe.requests.terms import resolve_country
@@ -49,7 +47,7 @@ def compute_usual_price(
 
     Those are for one person, so a request for several has none.
     """
-    if request.grid_position is None or (request.person_count or 1) > 1:
+    if request.grid_position is None or request.is_for_group:
         return None
     is_other = Appointment.professional_id != professional_id
     bookings = _list_bookings(
@@ -89,7 +87,7 @@ def _list_bookings(
                 Appointment.created_at >= since,
                 Appointment.status != AppointmentStatus.CANCELLED,
                 _build_price_area_condition(lat, lng),
-                ~exists().where(Request.id == Appointment.request_id, Request.person_count > 1),
+                ~Appointment.is_for_group,
             ),
             *conditions,
         )

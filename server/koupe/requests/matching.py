@@ -28,8 +28,8 @@ from koupe.geometry import (
     Position,
     SqlPosition,
     build_box_condition,
-    build_grid_position,
     build_radius_condition,
+    build_squared_distance,
 )
 from koupe.offers.models import Offer, OfferStatus
 from koupe.professionals.models import (
@@ -42,6 +42,7 @@ from koupe.requests.status import require_open_request
 from koupe.users.models import User, build_unblocked_condition
 
 AREA_CENTER = (ProfessionalProfile.area_lat, ProfessionalProfile.area_lng)
+AREA_GRID_POSITION = (ProfessionalProfile.area_grid_lat, ProfessionalProfile.area_grid_lng)
 
 
 def build_nearby_condition(
@@ -120,12 +121,9 @@ def count_covering_professionals(
         .select_from(ProfessionalProfile)
         .where(
             lambda: and_(
+                build_squared_distance(AREA_GRID_POSITION, center=(lat, lng))
+                <= ProfessionalProfile.area_radius_km * ProfessionalProfile.area_radius_km,
                 _build_candidate_condition((lat, lng), country=country, client_id=client_id),
-                build_radius_condition(
-                    build_grid_position(AREA_CENTER),
-                    center=(lat, lng),
-                    radius_km=ProfessionalProfile.area_radius_km,
-                ),
             )
         )
     )

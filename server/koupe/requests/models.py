@@ -123,7 +123,7 @@ class Request(Base):
     version: Mapped[int] = mapped_column(default=1)
     status: Mapped[RequestStatus] = mapped_column(default=RequestStatus.OPEN)
     offer_count: Mapped[int] = mapped_column(default=0)
-    # Of every offer, also a withdrawn one, so that the moderators' overview reads no offers.
+    # Of every offer, also a withdrawn one. They save the overview and Nearby from reading offers.
     first_offer_at: Mapped[dt.datetime | None]
     offerer_ids: Mapped[list[str]] = mapped_column(server_default="[]")
     hidden: Mapped[bool] = mapped_column(default=False)
@@ -142,6 +142,10 @@ class Request(Base):
     def get_status(self, now: dt.datetime) -> RequestStatus:
         has_expired = self.status is RequestStatus.OPEN and not self.is_open(now)
         return RequestStatus.EXPIRED if has_expired else self.status
+
+    @property
+    def is_for_group(self) -> bool:
+        return (self.person_count or 1) > 1
 
     @property
     def position(self) -> Position | None:

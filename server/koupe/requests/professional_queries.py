@@ -109,7 +109,7 @@ def _build_views(
     if not requests:
         return []
     now = transaction.now
-    own_offers = _get_latest_offers(transaction, user, [request.id for request in requests])
+    own_offers = _get_latest_offers(transaction, user, requests)
     offered_ids = {offer.request_id for offer in own_offers.values() if offer.actions}
     available = [row for row in requests if row.is_open(now) and row.id not in offered_ids]
     available_ids = {request.id for request in available}
@@ -158,8 +158,11 @@ def _get_returning_client_names(
 
 
 def _get_latest_offers(
-    transaction: Transaction, user: User, request_ids: list[str]
+    transaction: Transaction, user: User, requests: Sequence[Request]
 ) -> dict[str, OwnOffer]:
+    request_ids = [request.id for request in requests if user.id in request.offerer_ids]
+    if not request_ids:
+        return {}
     rows = transaction.session.execute(
         select(Offer, Appointment.id, Appointment.status)
         .outerjoin_from(Offer, Appointment)

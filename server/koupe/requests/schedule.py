@@ -1,6 +1,6 @@
 """Applies `schedule_fit` to requests, with their candidate starts and default terms."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
@@ -14,7 +14,13 @@ from koupe.availability.queries import (
     list_slot_starts,
     list_working_periods,
 )
-from koupe.availability.schedule_fit import BusyInterval, DaySchedule, Slot, choose_best_slot
+from koupe.availability.schedule_fit import (
+    MAX_FIT_DISTANCE_KM,
+    BusyInterval,
+    DaySchedule,
+    Slot,
+    choose_best_slot,
+)
 from koupe.availability.working_hours import list_working_intervals
 from koupe.db.transaction import Transaction
 from koupe.enums import PlaceType, ServiceType
@@ -107,11 +113,11 @@ def evaluate_starts(
     busy_intervals: Sequence[BusyInterval],
     working_periods: Sequence[WorkingPeriod] = (),
     now: datetime,
-) -> list[Slot]:
-    """Return a slot for each of the sorted `starts`, or none if the location has been erased."""
+) -> Iterator[Slot]:
+    """Yield a slot for each of the sorted `starts`, or none if the location has been erased."""
     client_position = request.grid_position
-    if client_position is None:
-        return []
+    if client_position is None or not starts:
+        return
     premises = profile.premises_position if terms.place_type is PlaceType.PREMISES else None
     position = premises or client_position
     slot_range = Interval(starts[0], starts[-1] + terms.duration)
@@ -125,15 +131,13 @@ def evaluate_starts(
         else None,
     )
     client_travel_km = compute_distance_km(*client_position, *position)
-    return [
-        day.evaluate_slot(
+    for start in starts:
+        yield day.evaluate_slot(
             start=start,
             duration=terms.duration,
             position=position,
             client_travel_km=client_travel_km,
         )
-        for start in starts
-    ]
 
 
 def find_fitting_request_ids(
@@ -141,7 +145,7 @@ def find_fitting_request_ids(
 ) -> set[str]:
     """Return the ids of the requests whose suggested start, for the default terms, has a fit."""
     busy_intervals = get_busy_intervals_near(transaction, profile.user_id, requests)
-    candidates = [request for request in requests if _has_interval_near(request, busy_intervals)]
+    candidates = [row for row in requests if _has_interval_near(profile, row, busy_intervals)]
     if not candidates:
         return set()
     last_offers = get_last_offers(transaction, profile.user_id)
@@ -163,10 +167,18 @@ def find_fitting_request_ids(
     return {request.id for request in candidates if has_schedule_fit(request)}
 
 
-def _has_interval_near(request: Request, busy_intervals: Sequence[BusyInterval]) -> bool:
-    """Return False where no duration can have a schedule fit, which saves rating the starts."""
+def _has_interval_near(
+    profile: ProfessionalProfile, request: Request, busy_intervals: Sequence[BusyInterval]
+) -> bool:
+    """Return False where no terms can have a schedule fit, which saves rating the starts."""
     period = _extend_period(Interval(request.starts_at, request.expires_at))
-    return any(interval.overlaps(period) for interval in busy_intervals)
+    return any(
+        interval.position is None
+        or compute_distance_km(*interval.position, *position) <= MAX_FIT_DISTANCE_KM
+        for interval in busy_intervals
+        if interval.overlaps(period)
+        for position in filter(None, (request.grid_position, profile.premises_position))
+    )
 
 
 def _extend_period(period: Interval) -> Interval:

@@ -56,17 +56,18 @@ def build_gap_entries(
     last_offers = schedule.get_last_offers(transaction, user.id)
     for request in sorted(requests, key=lambda row: row.starts_at):
         terms = schedule.get_default_terms(profile, request, last_offers.get(request.service_type))
-        slots = _list_free_slots(transaction, profile, request, terms, busy_intervals)
         for gap, entry in zip(
             gaps_by_date[request.date], entries_by_date[request.date], strict=True
         ):
-            if slot := next((slot for slot in slots if gap.contains(slot)), None):
+            if start := _find_first_start(
+                transaction, profile, request, terms, gap, busy_intervals
+            ):
                 entry.requests.append(
                     GapRequest(
                         id=request.id,
                         service_type=request.service_type,
                         locality=request.locality[user.language],
-                        start=slot.start,
+                        start=start,
                     )
                 )
     return entries_by_date
@@ -98,21 +99,22 @@ def _list_unanswered_requests(
     ]
 
 
-def _list_free_slots(
+def _find_first_start(
     transaction: Transaction,
     profile: ProfessionalProfile,
     request: Request,
     terms: schedule.SlotTerms,
+    gap: Interval,
     busy_intervals: Sequence[BusyInterval],
-) -> list[Interval]:
+) -> datetime | None:
+    """Return the request's earliest suggestible start whose appointment lies in `gap`."""
+    last_start = gap.end - terms.duration
     slots = schedule.evaluate_starts(
-        schedule.list_candidate_starts(request),
+        [row for row in schedule.list_candidate_starts(request) if gap.start <= row <= last_start],
         profile=profile,
         request=request,
         terms=terms,
         busy_intervals=busy_intervals,
         now=transaction.now,
     )
-    return [
-        Interval(slot.start, slot.start + terms.duration) for slot in slots if slot.is_suggestible
-    ]
+    return next((slot.start for slot in slots if slot.is_suggestible), None)

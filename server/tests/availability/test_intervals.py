@@ -3,7 +3,7 @@ from datetime import UTC, datetime
 import pytest
 from sqlalchemy import literal, select
 
-from koupe.availability.intervals import Interval
+from koupe.availability.intervals import Interval, build_overlap_condition
 from koupe.db.base import UtcDateTime
 
 
@@ -33,7 +33,9 @@ def test_overlap_excludes_the_bounds_in_python(other, expected):
 @CASES
 def test_overlap_excludes_the_bounds_in_sql(api, other, expected):
     start, end = literal(other.start, UtcDateTime), literal(other.end, UtcDateTime)
-    statement = select(INTERVAL.build_overlap_condition(start, end))
+    statement = select(
+        build_overlap_condition((start, end), start=INTERVAL.start, end=INTERVAL.end)
+    )
 
     result = api.run_transaction(lambda transaction: transaction.session.scalar(statement))
 

@@ -58,6 +58,12 @@ def check_offer_counts(state):
         assert request.offer_count == counted_ids.count(request.id)
 
 
+def check_offerer_ids(state):
+    for request in state.requests.values():
+        offerer_ids = {row.professional_id for row in state.offers if row.request_id == request.id}
+        assert set(request.offerer_ids) == offerer_ids
+
+
 def check_appointment_counts(state):
     for profile in state.profiles:
         rows = [row for row in state.appointments if row.professional_id == profile.user_id]
@@ -162,6 +168,7 @@ STATE_CHECKS = (
     check_pending_offers_have_open_requests,
     check_hidden_items_are_closed,
     check_offer_counts,
+    check_offerer_ids,
     check_appointment_counts,
     check_appointments_have_at_most_one_pending_proposal,
     check_ratings,

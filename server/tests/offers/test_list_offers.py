@@ -111,6 +111,27 @@ def test_sent_offers_are_grouped_by_status_across_pages(api):
     assert [offer["status"] for offer in offers] == ["pending", "accepted", "declined", "withdrawn"]
 
 
+def test_pages_of_one_sent_offer_have_the_order_of_a_single_page(api):
+    client, professional = create_client(api), create_professional(api)
+    for index in range(6):
+        move_clock_to(api, f"2027-01-11T12:0{index}+02:00")
+        offer = create_offer(professional, create_request(client))
+        if index % 3 == 1:
+            client.post(f"/requests/{offer['requestId']}/cancel")
+        elif index % 3 == 2:
+            send_withdrawal(professional, offer)
+    # The two pending offers have expired, and belong between those that are stored as declined.
+    move_clock_to(api, "2027-01-12T14:00+02:00")
+
+    pages = [read_json(professional.get("/offers", limit=1))]
+    while cursor := pages[-1]["nextCursor"]:
+        pages.append(read_json(professional.get("/offers", limit=1, cursor=cursor)))
+
+    assert [offer for page in pages for offer in page["items"]] == professional.list_items(
+        "/offers"
+    )
+
+
 def test_pending_offer_is_declined_from_the_end_of_the_window(api):
     professional = create_professional(api)
     create_offer(professional, create_request(create_client(api)))

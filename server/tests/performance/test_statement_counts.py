@@ -17,6 +17,7 @@ CONCENTRATION_STATEMENTS = (
     SET country = 'NL', area_lat = 52.37, area_lng = 4.89 WHERE user_id = :professional_id
     """,
     "UPDATE appointments SET client_id = :client_id, professional_id = :professional_id",
+    "UPDATE requests SET offerer_ids = json_array(:professional_id)",
     "UPDATE reviews SET professional_id = :professional_id",
     "UPDATE OR IGNORE conversations SET client_id = :client_id",
     """

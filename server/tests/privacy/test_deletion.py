@@ -2,8 +2,10 @@ from datetime import timedelta
 
 import pytest
 
+from koupe.professionals.models import ProfessionalProfile
 from tests.support.accounts import delete_account
 from tests.support.appointments import reload_appointment
+from tests.support.database import load_row
 from tests.support.events import record_events
 from tests.support.factories import (
     ATHENS,
@@ -156,6 +158,13 @@ def test_deleted_professional_is_excluded_from_matching(client, professional):
     estimate = client.get("/requests/estimate", serviceType="cut", **ATHENS).json()
 
     assert estimate["matchingProfessionalCount"] == 0
+
+
+def test_deletion_erases_the_grid_position_of_the_area(api, professional):
+    delete_account(professional)
+
+    profile = load_row(api, ProfessionalProfile, professional.id)
+    assert (profile.area_grid_lat, profile.area_grid_lng) == (None, None)
 
 
 def test_deleted_professional_has_no_profile(client, professional):

@@ -12,7 +12,7 @@ from koupe.geometry import (
     KM_PER_DEGREE,
     MIN_KM_PER_LONGITUDE_DEGREE,
     Position,
-    build_distance_order,
+    build_squared_distance,
     compute_distance_km,
 )
 from koupe.places.register import tables
@@ -88,7 +88,7 @@ def find_nearest_door(register: Register, position: Position) -> tuple[Street, D
         bounds.max_lng >= center.lng - lng_margin,
         bounds.min_lng <= center.lng + lng_margin,
     )
-    distance = build_distance_order(
+    distance = build_squared_distance(
         (_ADDRESS.lat / MICRODEGREES_PER_DEGREE, _ADDRESS.lng / MICRODEGREES_PER_DEGREE),
         center=position,
     )

@@ -7,7 +7,7 @@ from typing import Any
 
 from sqlalchemy import ColumnElement, Row, case, func, select
 
-from koupe.geometry import Position, build_distance_order
+from koupe.geometry import Position, build_squared_distance
 from koupe.places.name_index import PARTICLES
 from koupe.places.register import tables
 from koupe.places.register.keys import PREFIX_COST, list_edits
@@ -64,7 +64,7 @@ def find_streets_by_name(
         .limit(MAX_STREET_COUNT)
     )
     if position:
-        distance = build_distance_order((_COLUMNS.lat, _COLUMNS.lng), center=position)
+        distance = build_squared_distance((_COLUMNS.lat, _COLUMNS.lng), center=position)
         statement = statement.order_by(cost, distance)
     else:
         statement = statement.join(tables.towns, tables.towns.c.id == _COLUMNS.town_id).order_by(
