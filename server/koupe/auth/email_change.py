@@ -3,7 +3,8 @@
 Whether the new address is in use is checked last, so only someone who reads its mail learns it.
 """
 
-from koupe.auth.codes import Recipient, consume_codes
+from koupe.auth.code_verification import consume_codes
+from koupe.auth.codes import Recipient
 from koupe.auth.models import DeviceSession
 from koupe.auth.schemas import EmailChangeInput
 from koupe.auth.service import find_user_by_email, is_email_deleted, revoke_sessions

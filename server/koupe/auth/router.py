@@ -1,7 +1,7 @@
 from fastapi import APIRouter, Depends, Request
 
 from koupe.api.dependencies import Context
-from koupe.auth import codes, email_change, service
+from koupe.auth import code_sending, code_verification, email_change, service
 from koupe.auth.dependencies import AnyCaller, check_sign_in_call, get_caller_network
 from koupe.auth.schemas import (
     CodeInput,
@@ -24,7 +24,7 @@ router = APIRouter(tags=["auth"])
 async def send_code(
     request: Request, context: Context, body: CodeInput, key: IdempotencyHeader = ""
 ) -> CodeReceipt:
-    challenge_id = await codes.send_code(
+    challenge_id = await code_sending.send_code(
         context, body, network=get_caller_network(request), idempotency_key=key
     )
     return CodeReceipt(
@@ -36,7 +36,7 @@ async def send_code(
 async def sign_in(
     context: Context, body: SignInInput, key: IdempotencyHeader = ""
 ) -> SignedIn | SignUpRequired:
-    await codes.verify_code(
+    await code_verification.verify_code(
         context,
         challenge_id=body.challenge_id,
         email=body.email,
@@ -68,7 +68,7 @@ async def send_email_change_codes(
     recipients, language = await caller.run_read_transaction(
         email_change.list_recipients, new_email=body.email
     )
-    challenge_id = await codes.send_codes(
+    challenge_id = await code_sending.send_codes(
         caller.context,
         recipients,
         language=language,

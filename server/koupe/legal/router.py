@@ -10,7 +10,7 @@ from pydantic_core import PydanticCustomError
 from koupe.api.dependencies import AppContext, Context
 from koupe.api.error_handlers import FIELD_ERROR_CODES
 from koupe.api.schemas import Id
-from koupe.auth import codes
+from koupe.auth import code_sending, code_verification
 from koupe.auth.dependencies import check_sign_in_call, get_caller_network
 from koupe.auth.schemas import CodeInput, normalize_code
 from koupe.auth.service import is_email_deleted
@@ -60,7 +60,9 @@ async def send_deletion_code(
     try:
         await check_sign_in_call(request, context)
         body = CodeInput(email=_parse_email(email), language=language, challenge_id=challenge_id)
-        challenge_id = await codes.send_code(context, body, network=get_caller_network(request))
+        challenge_id = await code_sending.send_code(
+            context, body, network=get_caller_network(request)
+        )
     except ApiError as error:
         # After a failed resend, the challenge's previous code is still valid.
         step: DeletionStep = "code" if challenge_id else "email"
@@ -81,7 +83,7 @@ async def confirm_deletion(
     try:
         await check_sign_in_call(request, context)
         email = _parse_email(email)
-        await codes.verify_code(
+        await code_verification.verify_code(
             context,
             challenge_id=challenge_id,
             email=email,
