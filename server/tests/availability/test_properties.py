@@ -57,11 +57,13 @@ def is_in_period(period, local_time):
 
 
 @given(st.lists(intervals))
-def test_merged_intervals_cover_the_same_time_and_never_touch(rows):
-    merged = merge_intervals(rows)
+def test_merged_intervals_cover_the_same_time(rows):
+    assert list_steps(*merge_intervals(rows)) == list_steps(*rows)
 
-    assert list_steps(*merged) == list_steps(*rows)
-    assert all(first.end < second.start for first, second in pairwise(merged))
+
+@given(st.lists(intervals))
+def test_merged_intervals_are_never_adjacent(rows):
+    assert all(first.end < second.start for first, second in pairwise(merge_intervals(rows)))
 
 
 @given(intervals, st.lists(intervals, max_size=5))

@@ -22,11 +22,17 @@ def send_message_and_run_jobs(pair, duration):
     run_jobs_after(pair.client.api, duration)
 
 
-def test_push_names_only_the_service_and_the_conversation(pair):
+def test_push_text_names_only_the_service(pair):
     send_message_and_run_jobs(pair, PUSH_DELAY)
 
     [push] = list_message_pushes(pair.professional)
     assert (push.title, push.body) == ("New message", "Cut · Open Koupé to read it.")
+
+
+def test_push_links_to_the_conversation(pair):
+    send_message_and_run_jobs(pair, PUSH_DELAY)
+
+    [push] = list_message_pushes(pair.professional)
     assert push.data == {"kind": "new_message", "conversationId": pair.conversation["id"]}
 
 

@@ -10,6 +10,7 @@ from koupe.requests.models import Request
 from tests.support.appointments import send_cancellation
 from tests.support.database import load_row
 from tests.support.factories import (
+    WINDOW_END,
     create_appointment,
     create_client,
     create_offer,
@@ -18,7 +19,6 @@ from tests.support.factories import (
 )
 from tests.support.notifications import list_inbox_kinds, list_push_kinds, run_jobs_at
 
-WINDOW_END = "2027-01-12T14:00+02:00"
 COMPLETION_TIME = "2027-01-13T11:00+02:00"
 NEXT_WEEK = "2027-01-20T12:00+02:00"
 

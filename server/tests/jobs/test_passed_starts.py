@@ -1,6 +1,7 @@
 from tests.support.factories import (
-    TOMORROW,
-    build_offer_body,
+    LATER_START,
+    OFFER_START,
+    WINDOW_END,
     create_appointment,
     create_client,
     create_offer,
@@ -9,10 +10,7 @@ from tests.support.factories import (
     read_json,
 )
 from tests.support.notifications import list_inbox_kinds, list_push_kinds, run_jobs_at
-
-OFFER_START = f"{TOMORROW}T10:00+02:00"
-LATER_START = f"{TOMORROW}T12:00+02:00"
-WINDOW_END = f"{TOMORROW}T14:00+02:00"
+from tests.support.offers import send_offer_edit
 
 
 def create_pending_offer(api):
@@ -25,8 +23,7 @@ def count_notices(professional):
 
 
 def postpone_offer(professional, offer):
-    body = build_offer_body(proposedStart=LATER_START)
-    read_json(professional.put(f"/offers/{offer['id']}", body))
+    read_json(send_offer_edit(professional, offer, proposedStart=LATER_START))
 
 
 def test_passed_start_is_pushed_once(api):

@@ -4,7 +4,9 @@ import pytest
 
 from tests.support.appointments import send_cancellation
 from tests.support.factories import (
-    TOMORROW,
+    LATER_START,
+    OFFER_START,
+    WINDOW_END,
     build_offer_body,
     create_appointment,
     create_client,
@@ -15,10 +17,6 @@ from tests.support.factories import (
     read_json,
     send_acceptance,
 )
-
-OFFER_START = f"{TOMORROW}T10:00+02:00"
-LATER_START = f"{TOMORROW}T12:00+02:00"
-WINDOW_END = f"{TOMORROW}T14:00+02:00"
 
 
 def test_lowest_price_excludes_an_offer_whose_start_has_passed(api):

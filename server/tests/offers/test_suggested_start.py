@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.factories import (
     ATHENS,
+    TODAY,
     create_appointment,
     create_client,
     create_offer,
@@ -16,7 +17,6 @@ from tests.support.factories import (
 )
 from tests.support.offers import get_offer_options
 
-TODAY = "2027-01-11"
 DISTANT_POSITION = offset_north(ATHENS, 8)
 CENTRAL_PREMISES = {
     "premisesAddress": "Skoufa 30",

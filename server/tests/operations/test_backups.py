@@ -6,21 +6,12 @@ from pathlib import Path
 import pytest
 
 from koupe.operations import backups
-from koupe.operations.migration import migrate_database
 from koupe.uploads.models import Upload
 from koupe.uploads.service import delete_uploads
 from koupe.uploads.storage import get_file_path
 from tests.support.api import start_test_api
 from tests.support.factories import create_client, create_request, create_upload
 from tests.support.notifications import create_second_session
-
-
-@pytest.fixture
-def api(settings):
-    """A running application, whose commits are still in the WAL."""
-    migrate_database(settings)
-    with start_test_api(settings.data_directory, is_in_memory=False) as test_api:
-        yield test_api
 
 
 @pytest.fixture
@@ -40,9 +31,9 @@ def create_old_directory(output_directory, *, days, suffix=""):
 
 
 def test_restored_backup_serves_the_request_and_its_photo(
-    api, create_backup, run_command, tmp_path
+    migrated_api, create_backup, run_command, tmp_path
 ):
-    client = create_client(api)
+    client = create_client(migrated_api)
     photo_id = create_upload(client)["id"]
     request = create_request(client, photoIds=[photo_id])
     paths = (f"/requests/{request['id']}", f"/uploads/{photo_id}", f"/uploads/{photo_id}/thumbnail")
@@ -57,15 +48,15 @@ def test_restored_backup_serves_the_request_and_its_photo(
 
 
 def test_uploads_that_change_during_a_backup_stay_consistent(
-    api, create_backup, settings, monkeypatch
+    migrated_api, create_backup, settings, monkeypatch
 ):
-    client, copy_file = create_client(api), shutil.copyfile
+    client, copy_file = create_client(migrated_api), shutil.copyfile
     erased_ids, added_ids = [create_upload(client)["id"] for _ in range(2)], set()
 
     def copy_file_and_change_uploads(source_path, target_path):
         copy_file(source_path, target_path)
         if not added_ids:
-            api.run_transaction(delete_uploads, Upload.id.in_(erased_ids))
+            migrated_api.run_transaction(delete_uploads, Upload.id.in_(erased_ids))
             added_ids.add(create_upload(client)["id"])
 
     monkeypatch.setattr(shutil, "copyfile", copy_file_and_change_uploads)
@@ -76,8 +67,10 @@ def test_uploads_that_change_during_a_backup_stay_consistent(
     assert backups.count_missing_files(settings, backup_path) == 0
 
 
-def test_lost_upload_is_reported_without_failing_the_backup(api, run_command, settings, tmp_path):
-    get_file_path(settings, create_upload(create_client(api))["id"]).unlink()
+def test_lost_upload_is_reported_without_failing_the_backup(
+    migrated_api, run_command, settings, tmp_path
+):
+    get_file_path(settings, create_upload(create_client(migrated_api))["id"]).unlink()
 
     result = run_command("create-backup", tmp_path / "backups")
 
@@ -85,8 +78,8 @@ def test_lost_upload_is_reported_without_failing_the_backup(api, run_command, se
     assert "lacks 1 uploaded files" in result.stderr
 
 
-def test_backup_is_private(api, create_backup):
-    create_upload(create_client(api))
+def test_backup_is_private(migrated_api, create_backup):
+    create_upload(create_client(migrated_api))
 
     backup_path = create_backup()
 
@@ -115,7 +108,9 @@ def test_newest_backup_is_kept_for_28_days_while_backups_fail(run_command, tmp_p
     assert newest_path.exists() is is_kept
 
 
-def test_expired_newest_backup_is_pruned_after_a_successful_backup(api, run_command, tmp_path):
+def test_expired_newest_backup_is_pruned_after_a_successful_backup(
+    migrated_api, run_command, tmp_path
+):
     expired_path = create_old_directory(tmp_path, days=20)
 
     run_command("create-backup", tmp_path)
@@ -127,9 +122,11 @@ def test_retention_that_could_reach_30_days_is_rejected(run_command, tmp_path):
     assert run_command("create-backup", tmp_path, "--retention-days", 29).exit_code == 2
 
 
-def test_restore_without_replace_keeps_existing_data(api, create_backup, run_command, settings):
+def test_restore_without_replace_keeps_existing_data(
+    migrated_api, create_backup, run_command, settings
+):
     backup_path = create_backup()
-    upload = create_upload(create_client(api))
+    upload = create_upload(create_client(migrated_api))
 
     result = run_command("restore-backup", backup_path)
 

@@ -1,18 +1,9 @@
 import pytest
 
 from koupe import cli
-from koupe.operations.migration import migrate_database
 from koupe.privacy import account_log
 from koupe.uploads import storage
-from tests.support.api import start_test_api
 from tests.support.factories import create_client, create_upload, list_stored_upload_ids
-
-
-@pytest.fixture
-def api(settings):
-    migrate_database(settings)
-    with start_test_api(settings.data_directory, is_in_memory=False) as test_api:
-        yield test_api
 
 
 @pytest.fixture
@@ -35,18 +26,18 @@ def delete_account_without_effects(actor):
         actor.delete("/me")
 
 
-def test_startup_erases_only_the_files_of_an_interrupted_deletion(api, run_startup):
-    client, kept_upload = create_client(api), create_upload(create_client(api))
+def test_startup_erases_only_the_files_of_an_interrupted_deletion(migrated_api, run_startup):
+    client, kept_upload = create_client(migrated_api), create_upload(create_client(migrated_api))
     create_upload(client)
     delete_account_without_effects(client)
 
     run_startup()
 
-    assert list_stored_upload_ids(api) == {kept_upload["id"]}
+    assert list_stored_upload_ids(migrated_api) == {kept_upload["id"]}
 
 
-def test_startup_logs_an_interrupted_deletion(api, run_startup, settings):
-    client = create_client(api)
+def test_startup_logs_an_interrupted_deletion(migrated_api, run_startup, settings):
+    client = create_client(migrated_api)
     delete_account_without_effects(client)
 
     run_startup()
@@ -55,7 +46,7 @@ def test_startup_logs_an_interrupted_deletion(api, run_startup, settings):
     assert (entry.user_id, entry.state) == (client.id, "deleted")
 
 
-def test_startup_deletes_the_copy_of_an_interrupted_restore(api, run_startup, settings):
+def test_startup_deletes_the_copy_of_an_interrupted_restore(migrated_api, run_startup, settings):
     staging_directory = settings.data_directory / "restore-ab12cd34"
     (staging_directory / "uploads").mkdir(parents=True)
 

@@ -1,7 +1,6 @@
 import pytest
 
 from tests.support.factories import (
-    create_client,
     create_offer,
     create_professional,
     create_request,
@@ -10,18 +9,20 @@ from tests.support.factories import (
 )
 
 
-def test_offer_has_the_salon_name_and_languages(api):
-    client = create_client(api)
+@pytest.mark.parametrize(
+    ("field_name", "value", "expected"),
+    [
+        ("salonName", " Studio  Chalkos", "Studio Chalkos"),
+        ("spokenLanguages", ["el", "en", "el"], ["el", "en"]),
+    ],
+)
+def test_offer_has_the_normalized_profile_field(api, client, field_name, value, expected):
     request = create_request(client)
-    author = create_professional(
-        api, salonName=" Studio  Chalkos", spokenLanguages=["el", "en", "el"]
-    )
-    create_offer(author, request)
+
+    create_offer(create_professional(api, **{field_name: value}), request)
 
     [offer] = client.list_items(f"/requests/{request['id']}/offers")
-
-    assert offer["professional"]["salonName"] == "Studio Chalkos"
-    assert offer["professional"]["spokenLanguages"] == ["el", "en"]
+    assert offer["professional"][field_name] == expected
 
 
 @pytest.mark.parametrize(

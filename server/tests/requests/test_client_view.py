@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.factories import (
+    WINDOW_END,
     create_appointment,
     create_client,
     create_offer,
@@ -10,8 +11,6 @@ from tests.support.factories import (
 )
 from tests.support.offers import mark_offer_seen
 from tests.support.requests import cancel_request, get_request
-
-WINDOW_END = "2027-01-12T14:00+02:00"
 
 
 def test_request_of_another_client_is_not_found(api):

@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.factories import (
     AMSTERDAM,
+    TODAY,
     create_client,
     create_request,
     create_upload,
@@ -12,8 +13,6 @@ from tests.support.factories import (
     read_field_errors,
 )
 from tests.support.requests import cancel_request, send_request
-
-TODAY = "2027-01-11"
 
 
 def test_new_request_is_listed_as_open_with_its_photos(api):

@@ -37,10 +37,15 @@ def test_month_starts_at_local_midnight(client, professional):
     assert get_earnings_by_month(professional) == {"2027-02": 4000}
 
 
-def test_scheduled_appointment_is_booked_and_not_earned(client, professional):
+def test_scheduled_appointment_counts_as_booked(client, professional):
     book_appointment(client, professional)
 
     assert get_statistics(professional)["bookedCents"] == 4000
+
+
+def test_scheduled_appointment_is_not_earned(client, professional):
+    book_appointment(client, professional)
+
     assert get_earnings_by_month(professional) == {}
 
 

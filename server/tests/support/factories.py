@@ -22,7 +22,11 @@ ATHENS = {"lat": 37.9755, "lng": 23.7348}
 AMSTERDAM = {"lat": 52.3731, "lng": 4.8922}
 CENTERS = {"GR": ATHENS, "NL": AMSTERDAM}
 PREMISES = {"premisesAddress": "Skoufa 30", "premisesLat": 37.9795, "premisesLng": 23.7390}
-TOMORROW = "2027-01-12"
+TODAY, TOMORROW = "2027-01-11", "2027-01-12"
+# The start of the factories' offer, another start in their request's window, and its end.
+OFFER_START = f"{TOMORROW}T10:00+02:00"
+LATER_START = f"{TOMORROW}T12:00+02:00"
+WINDOW_END = f"{TOMORROW}T14:00+02:00"
 
 
 @dataclass
@@ -150,7 +154,7 @@ def build_offer_body(**overrides):
     return {
         "priceCents": 4000,
         "durationMin": 60,
-        "proposedStart": f"{TOMORROW}T10:00+02:00",
+        "proposedStart": OFFER_START,
         "placeType": "client",
         **overrides,
     }
