@@ -16,14 +16,11 @@ function renderContent({ isLoading = false } = {}) {
 }
 
 function advanceFrame() {
-  act(() => jest.runOnlyPendingTimers());
+  act(() => jest.advanceTimersByTime(100));
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => {
-  screen.unmount();
-  jest.useRealTimers();
-});
+afterEach(() => jest.useRealTimers());
 
 test('the first frame shows the skeleton', () => {
   renderContent();
