@@ -63,7 +63,7 @@ def get_closed_reason(state: ConversationState, now: datetime) -> ClosedReason |
         reason = _get_booked_closed_reason(state.appointment, now)
         return reason or (None if is_available else ClosedReason.UNAVAILABLE)
     has_declined = state.is_invited and state.request.is_invitation_declined
-    can_offer = state.profile.is_verified and state.profile.country is state.request.country
+    can_offer = state.profile.can_offer_in(state.request.country)
     if has_declined or not (is_available and can_offer):
         return ClosedReason.UNAVAILABLE
     return REASONS_BY_REQUEST_STATUS.get(state.request.get_status(now))

@@ -24,7 +24,7 @@ from koupe.offers.service import find_pending_offer, find_start_error
 from koupe.professionals.models import ProfessionalProfile
 from koupe.requests import schedule
 from koupe.requests.estimates import compute_usual_price
-from koupe.requests.matching import get_open_request
+from koupe.requests.matching import get_request_for_offer
 from koupe.requests.models import Request
 from koupe.requests.previous_offers import find_previous_offer
 from koupe.users.models import User
@@ -44,7 +44,7 @@ def get_offer_options(
     These are each half hour of the window, `extra_start`, and the start of the repeated offer.
     """
     profile = transaction.session.get_one(ProfessionalProfile, user.id)
-    request = get_open_request(transaction, profile, request_id)
+    request = get_request_for_offer(transaction, profile, request_id)
     defaults = _get_offer_defaults(transaction, user, profile, request)
     window_starts = schedule.list_candidate_starts(request)
     starts = sorted({*window_starts, *filter(None, [extra_start, defaults.proposed_start])})

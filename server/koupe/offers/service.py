@@ -26,7 +26,7 @@ from koupe.offers.queries import get_sent_offer, get_visible_offer
 from koupe.offers.schemas import OfferInput, SentOffer
 from koupe.professionals.models import ProfessionalProfile
 from koupe.quotas import service as quotas
-from koupe.requests.matching import get_open_request
+from koupe.requests.matching import get_request_for_offer
 from koupe.requests.models import Request
 from koupe.requests.status import require_open_request, require_request_version
 from koupe.users.models import User
@@ -42,7 +42,7 @@ def find_pending_offer(transaction: Transaction, user: User, request_id: str) ->
 
 def create_offer(transaction: Transaction, user: User, *, request_id: str, body: OfferInput) -> str:
     profile = transaction.session.get_one(ProfessionalProfile, user.id)
-    request = get_open_request(transaction, profile, request_id)
+    request = get_request_for_offer(transaction, profile, request_id)
     if find_pending_offer(transaction, user, request_id):
         raise OfferExistsError
     terms = _validate_terms(transaction, profile, request, body)

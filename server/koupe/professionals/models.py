@@ -111,6 +111,9 @@ class ProfessionalProfile(Base):
     def is_verified(self) -> bool:
         return self.verification is VerificationStatus.VERIFIED
 
+    def can_offer_in(self, country: Country) -> bool:
+        return self.is_verified and self.country is country
+
     @property
     def is_submitted(self) -> bool:
         """Whether `verification` is pending or verified, which locks the name and documents."""

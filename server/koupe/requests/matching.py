@@ -189,6 +189,16 @@ def get_open_request(
     return get_professional_request(transaction, profile, request_id)
 
 
+def get_request_for_offer(
+    transaction: Transaction, profile: ProfessionalProfile, request_id: str
+) -> Request:
+    """An earlier offer keeps a request readable for a professional who may no longer offer."""
+    request = get_open_request(transaction, profile, request_id)
+    if not profile.can_offer_in(request.country):
+        raise NotFoundError
+    return request
+
+
 def _build_discussed_condition(profile: ProfessionalProfile, now: datetime) -> ColumnElement[bool]:
     """Build the condition that a request is open and has a conversation of the professional.
 

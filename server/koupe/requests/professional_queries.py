@@ -111,7 +111,11 @@ def _build_views(
     now = transaction.now
     own_offers = _get_latest_offers(transaction, user, requests)
     offered_ids = {offer.request_id for offer in own_offers.values() if offer.actions}
-    available = [row for row in requests if row.is_open(now) and row.id not in offered_ids]
+    available = [
+        row
+        for row in requests
+        if row.is_open(now) and profile.can_offer_in(row.country) and row.id not in offered_ids
+    ]
     available_ids = {request.id for request in available}
     fitting_ids = find_fitting_request_ids(transaction, profile, available)
     client_names = _get_returning_client_names(transaction, user, requests)
