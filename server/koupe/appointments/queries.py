@@ -1,36 +1,27 @@
-"""Reads appointments, omitting the contact details that the caller may not read."""
+"""Reads the appointments of one party."""
 
 from datetime import datetime
 
 from sqlalchemy import ColumnElement, Select, and_, exists, literal, select
+from sqlalchemy.orm import Mapped
 
 from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
-from koupe.appointments import rules
 from koupe.appointments.models import Appointment, AppointmentStatus
 from koupe.appointments.schemas import (
-    AppointmentClient,
     AppointmentDetail,
-    AppointmentDispute,
     AppointmentPeriod,
-    AppointmentReview,
-    ProposalDetail,
-    Reply,
 )
+from koupe.appointments.views import build_detail
 from koupe.availability.queries import MAX_APPOINTMENT_DURATION
 from koupe.db.aliases import create_shared_alias
 from koupe.db.transaction import Transaction
 from koupe.disputes.models import Dispute
-from koupe.enums import PlaceType, Role
+from koupe.enums import Role
 from koupe.errors import NotFoundError
-from koupe.geometry import to_position
 from koupe.offers.models import Offer
-from koupe.places.service import resolve_pin_exactness
 from koupe.professionals.models import ProfessionalProfile
-from koupe.professionals.queries import build_summary
 from koupe.requests.models import Request
-from koupe.requests.schemas import RequestSummary
-from koupe.requests.summaries import get_summary_fields
 from koupe.reschedules.models import RescheduleProposal
 from koupe.reviews.models import Review
 from koupe.users.models import Block, User, build_unblocked_condition
@@ -57,6 +48,10 @@ def build_party_condition(user: User) -> ColumnElement[bool]:
     return column == user.id
 
 
+def get_other_party_column(user: User) -> Mapped[str]:
+    return Appointment.professional_id if user.role is Role.CLIENT else Appointment.client_id
+
+
 def get_own_appointment(transaction: Transaction, user: User, appointment_id: str) -> Appointment:
     appointment = transaction.session.get(Appointment, appointment_id)
     if appointment is None or user.id not in appointment.party_ids:
@@ -70,7 +65,7 @@ def get_appointment(transaction: Transaction, user: User, appointment_id: str) -
     ).first()
     if row is None:
         raise NotFoundError
-    return _build_detail(transaction, user, *row)
+    return build_detail(transaction, user, *row)
 
 
 def list_appointments(
@@ -95,7 +90,7 @@ def list_appointments(
         sort_key=(Appointment.start, Appointment.id),
         is_descending=period is not AppointmentPeriod.UPCOMING,
     )
-    items = [_build_detail(transaction, user, *row) for row in rows]
+    items = [build_detail(transaction, user, *row) for row in rows]
     return Page[AppointmentDetail](items=items, next_cursor=next_cursor)
 
 
@@ -105,28 +100,6 @@ def has_block(transaction: Transaction, appointment: Appointment) -> bool:
         appointment.client_id, literal(appointment.professional_id)
     )
     return not transaction.session.scalar(select(is_unblocked))
-
-
-def build_reply(review: Review) -> Reply | None:
-    if not review.has_visible_reply:
-        return None
-    return Reply(text=review.reply_text, created_at=review.replied_at)
-
-
-def build_proposal(
-    proposal: RescheduleProposal, appointment: Appointment, role: Role, now: datetime
-) -> ProposalDetail:
-    return ProposalDetail(
-        id=proposal.id,
-        appointment_id=appointment.id,
-        proposed_by=proposal.proposed_by,
-        start=proposal.start,
-        end=proposal.start + appointment.duration,
-        message=proposal.message,
-        status=proposal.get_status(now),
-        expires_at=proposal.expires_at,
-        actions=rules.list_proposal_actions(proposal, role, now),
-    )
 
 
 def _select_details(user: User, now: datetime) -> Select[*DetailRow]:
@@ -167,90 +140,3 @@ def _build_block_condition(user: User) -> ColumnElement[bool]:
         BlockAppointment.request_id == Block.request_id, BlockAppointment.professional_id == user.id
     )
     return and_(Block.blocker_id == user.id, Block.blocked_id == Appointment.client_id, is_named)
-
-
-def _build_detail(
-    transaction: Transaction,
-    user: User,
-    appointment: Appointment,
-    request: Request,
-    client: User,
-    professional: User,
-    profile: ProfessionalProfile,
-    review: Review | None,
-    proposal: RescheduleProposal | None,
-    dispute: Dispute | None,
-    block_id: str | None,
-    is_offer_hidden: bool,
-) -> AppointmentDetail:
-    now, language = transaction.now, user.language
-    is_shared = rules.are_contacts_shared(appointment, now)
-    shows_client_contacts = is_shared and user.role is Role.PROFESSIONAL
-    shows_professional_phone = is_shared and user.role is Role.CLIENT and profile.shares_phone
-    shows_address = (
-        is_shared or user.role is Role.CLIENT or appointment.place_type is PlaceType.PREMISES
-    )
-    own_withheld_reason = (
-        appointment.withheld_reason if user.role is appointment.cancelled_by else None
-    )
-    return AppointmentDetail(
-        id=appointment.id,
-        request_id=appointment.request_id,
-        offer_id=appointment.offer_id,
-        client_id=appointment.client_id,
-        professional_id=appointment.professional_id,
-        service_type=appointment.service_type,
-        price_cents=appointment.price_cents,
-        message=None if is_offer_hidden else appointment.message,
-        is_message_hidden=is_offer_hidden and appointment.message is not None,
-        start=appointment.start,
-        end=appointment.end,
-        previous_start=appointment.previous_start,
-        reschedule_proposal=proposal and build_proposal(proposal, appointment, user.role, now),
-        place_type=appointment.place_type,
-        address_text=appointment.address_text if shows_address else None,
-        address_details=appointment.address_details if shows_address else None,
-        lat=appointment.lat if shows_address else None,
-        lng=appointment.lng if shows_address else None,
-        is_pin_exact=resolve_pin_exactness(
-            to_position(appointment.lat, appointment.lng), appointment.is_pin_exact
-        )
-        if shows_address
-        else None,
-        locality=appointment.locality[language],
-        country=appointment.country,
-        status=appointment.status,
-        cancelled_by=appointment.cancelled_by,
-        cancellation_reason_code=appointment.cancellation_reason_code,
-        cancellation_reason=appointment.cancellation_reason or own_withheld_reason,
-        dispute_deadline=appointment.dispute_deadline,
-        dispute=dispute and _build_dispute(dispute, user.role),
-        client=AppointmentClient(
-            display_name=client.get_full_name(language),
-            short_name=client.get_short_name(language),
-            is_active=client.deletion_requested_at is None,
-            phone=client.phone if shows_client_contacts else None,
-            email=client.email if shows_client_contacts else None,
-        ),
-        professional=build_summary(professional, profile, language),
-        professional_phone=professional.phone if shows_professional_phone else None,
-        request=None
-        if request.hidden
-        else RequestSummary(**get_summary_fields(request, language, now)),
-        review=_build_review(review) if review and not review.hidden else None,
-        block_id=block_id,
-        actions=rules.list_actions(appointment, user.role, has_review=review is not None, now=now),
-    )
-
-
-def _build_review(review: Review) -> AppointmentReview:
-    return AppointmentReview(stars=review.stars, text=review.text, reply=build_reply(review))
-
-
-def _build_dispute(dispute: Dispute, role: Role) -> AppointmentDispute:
-    return AppointmentDispute(
-        id=dispute.id,
-        opened_by=dispute.opened_by,
-        text=dispute.text if role is dispute.opened_by else None,
-        outcome=dispute.outcome,
-    )

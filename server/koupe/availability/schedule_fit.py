@@ -124,9 +124,13 @@ class DaySchedule:
             following,
             extra_travel_km=inbound_km + outbound_km - compute_distance_km(*origin, *destination),
             is_short_notice=start < self.now + MIN_NOTICE + travel_time,
-            is_outside_hours=self.working_intervals is not None
-            and not any(row.contains(slot) for row in self.working_intervals),
+            is_outside_hours=self._is_outside_hours(slot),
         )
+
+    def _is_outside_hours(self, slot: Interval) -> bool:
+        if self.working_intervals is None:
+            return False
+        return not any(row.contains(slot) for row in self.working_intervals)
 
     def _find_neighbor(
         self, gaps: Iterable[tuple[BusyInterval, timedelta]], position: Position

@@ -37,9 +37,9 @@ def choose_suggestions(slots: Sequence[Slot]) -> list[Suggestion]:
 
 def _choose_alternative(ranked_slots: Sequence[Slot], chosen: Sequence[Slot]) -> Slot:
     candidates = [slot for slot in ranked_slots if not slot.is_outside_hours] or ranked_slots
-    used_anchors = [_get_anchor(slot) for slot in chosen]
+    used_keys = [_get_adjacency_key(slot) for slot in chosen]
     for slot in candidates:
-        if slot.has_schedule_fit and _get_anchor(slot) not in used_anchors:
+        if slot.has_schedule_fit and _get_adjacency_key(slot) not in used_keys:
             return slot
 
     def measure_spacing(slot: Slot) -> timedelta:
@@ -53,7 +53,7 @@ def _find_adjacent_neighbor(slot: Slot) -> Neighbor | None:
     return min(neighbors, key=lambda neighbor: neighbor.idle_time, default=None)
 
 
-def _get_anchor(slot: Slot) -> object:
+def _get_adjacency_key(slot: Slot) -> object:
     """Return a value that is equal for slots on the same side of the same adjacent interval."""
     neighbor = _find_adjacent_neighbor(slot)
     return neighbor and (neighbor.interval, neighbor is slot.previous)

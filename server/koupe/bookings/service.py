@@ -25,6 +25,7 @@ from koupe.offers.models import Offer, OfferCloseReason, OfferStatus
 from koupe.offers.queries import get_visible_offer
 from koupe.offers.service import close_offer, withdraw_overlapping_offers
 from koupe.professionals.models import ProfessionalProfile
+from koupe.requests.announcements import schedule_broadcast
 from koupe.requests.matching import get_visible_request
 from koupe.requests.models import Request, RequestStatus
 from koupe.requests.status import require_open_request
@@ -91,9 +92,8 @@ def close_request(
     retention_start = last_use_time or min(transaction.now, request.expires_at)
     request.status = status
     request.erase_at = retention_start + LOCATION_RETENTION
-    request.needs_broadcast = True
-    transaction.outbox_kinds.add("broadcast")
-    transaction.emit("request:changed", [request.client_id], {"requestId": request.id})
+    schedule_broadcast(transaction, request)
+    transaction.emit("request:changed", [request.client_id], request.event_payload)
 
 
 def _check_acceptable(

@@ -111,12 +111,12 @@ class Database:
         *args: Parameters.args,
         **kwargs: Parameters.kwargs,
     ) -> Result:
-        def run() -> Result:
+        def run_read() -> Result:
             with Session(self.read_engine) as session:
                 return function(Transaction(session, self.clock(), self.settings), *args, **kwargs)
 
         with self._count_pending("read"):
-            return await asyncio.get_running_loop().run_in_executor(self._readers, run)
+            return await asyncio.get_running_loop().run_in_executor(self._readers, run_read)
 
     async def run_write_transaction(
         self,
@@ -124,7 +124,7 @@ class Database:
         *args: Parameters.args,
         **kwargs: Parameters.kwargs,
     ) -> Result:
-        def run() -> tuple[Transaction, Result]:
+        def run_write() -> tuple[Transaction, Result]:
             with (
                 translate_storage_errors(),
                 Session(self.write_engine, expire_on_commit=False) as session,
@@ -143,7 +143,7 @@ class Database:
         # Shielded, because cancellation would not stop the commit but would skip its effects.
         with anyio.CancelScope(shield=True):
             with self._count_pending("write"):
-                transaction, result = await loop.run_in_executor(self._writer, run)
+                transaction, result = await loop.run_in_executor(self._writer, run_write)
             for listener in self.commit_listeners:
                 with _log_effect_failure():
                     await listener(transaction)
@@ -164,7 +164,7 @@ class Database:
         retention job's next call. So does a full disk, since the erasure has already committed.
         """
 
-        def run() -> None:
+        def retry_checkpoint() -> None:
             deadline = time.monotonic() + WAL_TRUNCATION_TIMEOUT_SECONDS
             with suppress(StorageUnavailableError), translate_storage_errors():
                 # Retried, because SQLite's busy handler keeps waiting for a read lock that newer
@@ -172,7 +172,7 @@ class Database:
                 while not self._run_checkpoint() and time.monotonic() < deadline:
                     time.sleep(CHECKPOINT_RETRY_SECONDS)
 
-        await asyncio.get_running_loop().run_in_executor(self._writer, run)
+        await asyncio.get_running_loop().run_in_executor(self._writer, retry_checkpoint)
 
     def _run_checkpoint(self) -> bool:
         """Return whether the WAL was truncated."""

@@ -4,7 +4,7 @@ from sqlalchemy import ColumnElement, select
 
 from koupe.api.pagination import PageParameters, fetch_page
 from koupe.appointments.models import Appointment
-from koupe.appointments.queries import build_party_condition
+from koupe.appointments.queries import build_party_condition, get_other_party_column
 from koupe.db.transaction import Transaction
 from koupe.desk.accounts import build_no_show_condition
 from koupe.desk.schemas import (
@@ -15,7 +15,7 @@ from koupe.desk.schemas import (
     LookupEntry,
     ReportEntry,
 )
-from koupe.enums import Language, Role
+from koupe.enums import Language
 from koupe.moderation.models import AccountLookup, Decision, Report
 from koupe.moderation.queries import build_moderated_user
 from koupe.moderation.suspensions import get_moderated_user
@@ -54,7 +54,7 @@ def _list_appointments(
     language: Language,
     page: PageParameters,
 ) -> HistoryPage:
-    other_id = Appointment.professional_id if user.role is Role.CLIENT else Appointment.client_id
+    other_id = get_other_party_column(user)
     rows, next_cursor = fetch_page(
         transaction,
         select(Appointment, User).join(User, User.id == other_id).where(condition),

@@ -39,7 +39,7 @@ def _set_request_hidden(transaction: Transaction, target_id: str, *, is_hidden: 
         select(Offer.professional_id).where(Offer.request_id == target_id)
     )
     transaction.emit(
-        "request:changed", {request.client_id, *professional_ids}, {"requestId": target_id}
+        "request:changed", {request.client_id, *professional_ids}, request.event_payload
     )
     if appointment := session.scalar(select(Appointment).filter_by(request_id=target_id)):
         transaction.emit("appointment:changed", appointment.party_ids, appointment.event_payload)

@@ -71,7 +71,7 @@ class Offer(Base):
     close_reason: Mapped[OfferCloseReason | None]
     hidden: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]
-    # Copies of the request's columns, which never change.
+    # Copies of the request's columns, which cannot change while the offer is pending.
     service_type: Mapped[ServiceType]
     expires_at: Mapped[datetime]
 

@@ -167,6 +167,7 @@ def _build_received_offer(
     # Three distances to the exact premises would allow trilateration.
     distance_km = compute_display_distance_km(premises and snap_to_grid(premises), request.position)
     radius_km = request.travel_radius_km
+    is_preferred_place = request.place_preference in (PlacePreference.EITHER, offer.place_type)
     return ReceivedOffer(
         id=offer.id,
         request_id=offer.request_id,
@@ -184,8 +185,7 @@ def _build_received_offer(
         version=offer.version,
         is_seen=offer.is_seen,
         is_different_time=offer.is_different_time,
-        is_different_place=request.place_preference
-        not in (PlacePreference.EITHER, offer.place_type),
+        is_different_place=not is_preferred_place,
         exceeds_travel_radius=bool(distance_km and radius_km and distance_km > radius_km),
         created_at=offer.created_at,
         actions=["accept"] if offer.is_acceptable(now) else [],

@@ -8,7 +8,7 @@ from koupe.api.schemas import Instant, Page
 from koupe.auth.dependencies import ClientCaller, ProfessionalCaller
 from koupe.enums import PlaceType
 from koupe.idempotency.service import OptionalIdempotencyKey
-from koupe.offers import options, queries, service, views
+from koupe.offers import options, queries, seen_versions, service
 from koupe.offers.models import OfferStatus
 from koupe.offers.schemas import (
     DurationMinutes,
@@ -44,7 +44,9 @@ async def list_received_offers(
 
 @router.post("/requests/{request_id}/offers/seen", status_code=204)
 async def mark_offers_seen(caller: ClientCaller, request_id: str, body: SeenOffersInput) -> None:
-    await caller.run_write_transaction(views.mark_offers_seen, request_id=request_id, body=body)
+    await caller.run_write_transaction(
+        seen_versions.mark_offers_seen, request_id=request_id, body=body
+    )
 
 
 @router.get("/requests/{request_id}/offer-options")

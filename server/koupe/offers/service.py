@@ -60,7 +60,7 @@ def create_offer(transaction: Transaction, user: User, *, request_id: str, body:
     )
     transaction.insert(offer)
     add_offer_line(transaction, offer, LineKind.OFFER_SENT)
-    _notify(transaction, request.client_id, NotificationKind.NEW_OFFER, offer, request)
+    _notify_party(transaction, request.client_id, NotificationKind.NEW_OFFER, offer, request)
     transaction.emit("offer:new", [request.client_id, user.id], offer.event_payload)
     return offer.id
 
@@ -81,7 +81,9 @@ def update_offer(
         add_offer_line(
             transaction, offer, LineKind.OFFER_CHANGED, previous_price_cents=previous_price_cents
         )
-        _notify(transaction, request.client_id, NotificationKind.OFFER_CHANGED, offer, request)
+        _notify_party(
+            transaction, request.client_id, NotificationKind.OFFER_CHANGED, offer, request
+        )
         transaction.emit("offer:changed", [request.client_id, user.id], offer.event_payload)
     return get_sent_offer(transaction, user, offer_id)
 
@@ -112,7 +114,7 @@ def close_offer(
     if reason in WITHDRAWAL_REASONS and not is_silent:
         add_offer_line(transaction, offer, LineKind.OFFER_WITHDRAWN)
     if not is_silent:
-        _notify(transaction, recipient_id, kind, offer, request, close_reason=reason)
+        _notify_party(transaction, recipient_id, kind, offer, request, close_reason=reason)
     user_ids = [request.client_id, offer.professional_id]
     transaction.emit("offer:changed", user_ids, offer.event_payload)
 
@@ -140,7 +142,9 @@ def withdraw_overlapping_offers(
 
 
 def notify_start_passed(transaction: Transaction, offer: Offer, request: Request) -> None:
-    _notify(transaction, offer.professional_id, NotificationKind.OFFER_START_PASSED, offer, request)
+    _notify_party(
+        transaction, offer.professional_id, NotificationKind.OFFER_START_PASSED, offer, request
+    )
     user_ids = [request.client_id, offer.professional_id]
     transaction.emit("offer:changed", user_ids, offer.event_payload)
 
@@ -197,7 +201,7 @@ def _validate_terms(
     }
 
 
-def _notify(
+def _notify_party(
     transaction: Transaction,
     user_id: str,
     kind: NotificationKind,

@@ -77,7 +77,7 @@ def _broadcast_closing_requests(transaction: Transaction, user: User) -> None:
     """The outbox cannot match professionals to a request whose position has been erased."""
     for request in list_open_requests(transaction, user):
         professional_ids = list_matching_professional_ids(transaction, request)
-        transaction.emit("request:changed", professional_ids, {"requestId": request.id})
+        transaction.emit("request:changed", professional_ids, request.event_payload)
 
 
 def _erase_client_data(transaction: Transaction, user: User) -> None:

@@ -8,14 +8,13 @@ from typing import Any
 from sqlalchemy import Select, select
 
 from koupe.appointments.models import Appointment
-from koupe.appointments.queries import build_party_condition
+from koupe.appointments.queries import build_party_condition, get_other_party_column
 from koupe.auth.models import DeviceSession
 from koupe.availability.models import BusyPeriod, WorkingPeriod
 from koupe.calendars.models import CalendarFeed
 from koupe.conversations.export import select_conversation_sections
 from koupe.db.transaction import Transaction
 from koupe.disputes.models import Dispute
-from koupe.enums import Role
 from koupe.favourites.models import Favourite, RebookingReminder
 from koupe.moderation.models import AccountLookup, Decision, Report
 from koupe.notifications.models import IS_INBOX_ENTRY, Notification
@@ -179,9 +178,6 @@ def _select_professional_sections(user: User) -> dict[str, SectionQuery]:
 
 def _select_shared_sections(user: User) -> dict[str, SectionQuery]:
     """Select from tables that also contain credentials or other users' data."""
-    other_party_id = (
-        Appointment.professional_id if user.role is Role.CLIENT else Appointment.client_id
-    )
     reviews = select(Review.appointment_id, Review.stars, Review.text, Review.created_at)
     return {
         "appointments": select(
@@ -202,7 +198,7 @@ def _select_shared_sections(user: User) -> dict[str, SectionQuery]:
             Appointment.cancellation_reason,
             Appointment.absent_role,
         )
-        .join_from(Appointment, User, User.id == other_party_id)
+        .join_from(Appointment, User, User.id == get_other_party_column(user))
         # The appointment's own copy of the message is kept when a moderator hides the offer.
         .outerjoin(Offer, (Offer.id == Appointment.offer_id) & ~Offer.hidden)
         .where(build_party_condition(user)),

@@ -3,9 +3,10 @@
 from datetime import date, datetime, timedelta
 
 from koupe.appointments.models import Appointment
-from koupe.appointments.queries import build_proposal, get_own_appointment
+from koupe.appointments.queries import get_own_appointment
 from koupe.appointments.schemas import ProposalDetail
 from koupe.appointments.service import require_action
+from koupe.appointments.views import build_proposal
 from koupe.availability.intervals import get_days_interval
 from koupe.availability.queries import list_free_starts
 from koupe.clock import to_local_time

@@ -4,7 +4,7 @@ from sqlalchemy import Select, select
 
 from koupe.api.pagination import PageParameters, fetch_page
 from koupe.api.schemas import Page
-from koupe.appointments.queries import build_reply
+from koupe.appointments.views import build_reply
 from koupe.db.transaction import Transaction
 from koupe.enums import Role
 from koupe.errors import NotFoundError
