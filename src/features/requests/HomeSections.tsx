@@ -9,7 +9,8 @@ import { DraftCard } from '@/features/newRequest/DraftCard';
 import { useSavedDrafts } from '@/features/newRequest/useSavedDrafts';
 import { useNow } from '@/utils/useNow';
 
-import { FirstRequestPrompt } from './FirstRequestPrompt';
+import { FirstRequestCard } from './FirstRequestCard';
+import { HowItWorks } from './HowItWorks';
 import { NextAppointmentCard } from './NextAppointmentCard';
 import { RequestCard } from './RequestCard';
 import { listUpcomingBookings, needsDecision } from './requestStatus';
@@ -37,30 +38,18 @@ export function HomeSections({
     ({ id }) => id !== nextAppointment?.requestId,
   );
   const hasWaitingItems = undecidedRequests.length + savedDrafts.length > 0;
-  const waitingSection = hasWaitingItems && (
+  const isFirstTime = requests?.length === 0;
+  return (
     <>
-      <SectionHeader title={t('home.waiting')} />
+      {isFirstTime && <FirstRequestCard />}
+      {nextAppointment && <NextAppointmentCard appointment={nextAppointment} />}
+      {hasWaitingItems && <SectionHeader title={t('home.waiting')} />}
       {savedDrafts.map((savedDraft) => (
         <DraftCard key={savedDraft.key} savedDraft={savedDraft} />
       ))}
       {undecidedRequests.map((request) => (
         <RequestCard key={request.id} request={request} />
       ))}
-    </>
-  );
-
-  if (requests?.length === 0) {
-    return (
-      <FirstRequestPrompt>
-        {waitingSection || <ServiceTiles />}
-        <StylistsSection stylists={stylists} />
-      </FirstRequestPrompt>
-    );
-  }
-  return (
-    <>
-      {nextAppointment && <NextAppointmentCard appointment={nextAppointment} />}
-      {waitingSection}
       {!requests && placeholder}
       <StylistsSection stylists={stylists} />
       {laterBookings.length > 0 && <SectionHeader title={t('home.booked')} />}
@@ -68,6 +57,7 @@ export function HomeSections({
         <RequestCard key={request.id} request={request} />
       ))}
       {requests && !hasWaitingItems && <ServiceTiles />}
+      {isFirstTime && <HowItWorks />}
       {requests?.some(({ status }) => status !== 'open') && (
         <ActionRow
           icon="history"
