@@ -13,7 +13,7 @@ test('premises address', async ({ app, page, testApi, t, capture }) => {
   await expect(app.getText(t('places:street.required'))).toBeVisible();
   await capture('address-street-missing');
 
-  await page.getByTestId('map').click({ position: { x: 150, y: 120 } });
+  await page.getByTestId('map').click({ position: { x: 100, y: 120 } });
   await expect(app.getField(t('places:street.labelWithDescription'))).toBeVisible();
   await capture('address-exact-pin');
 
@@ -28,7 +28,7 @@ test('premises address', async ({ app, page, testApi, t, capture }) => {
       headers: { 'access-control-allow-origin': '*' },
     }),
   );
-  await page.getByTestId('map').click({ position: { x: 160, y: 110 } });
+  await page.getByTestId('map').click({ position: { x: 100, y: 60 } });
   await expect(app.getText(t('places:address.useNearest'))).toBeVisible();
   await capture('address-nearest');
 });

@@ -53,7 +53,7 @@ test('new request', async ({ app, page, testApi, t, capture }) => {
   await capture('new-request-search');
   await app.getButton(/84/).first().click();
   await capture('new-request-where-approximate');
-  await page.getByTestId('map').click({ position: { x: 150, y: 120 } });
+  await page.getByTestId('map').click({ position: { x: 100, y: 120 } });
   await page.getByRole('switch').click();
   await app.getButton(t('places:radius.decrease')).click();
   await capture('new-request-where');

@@ -61,6 +61,7 @@ function SectionRow({ form, section }: SectionRowProps): ReactElement {
         icon={icon}
         label={value.filter(Boolean).join(' · ') || t(`${section}.title`)}
         description={description || undefined}
+        descriptionLineCount={2}
         trailing={
           hasLargeText ? (
             <Icon name="pencil-outline" />
