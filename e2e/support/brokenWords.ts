@@ -8,12 +8,16 @@ export function findBrokenWords() {
     const text = node.textContent ?? '';
     // An email address or a URL may break anywhere.
     if (/@|:\/\//.test(text)) continue;
+    const textBottom = node.parentElement?.getBoundingClientRect().bottom ?? 0;
     for (const { 0: word, index } of text.matchAll(/[\p{L}\p{N}]+/gu)) {
       const range = new Range();
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
-      const lineTops = new Set([...range.getClientRects()].map(({ top }) => Math.round(top)));
-      if (lineTops.size > 1 && word.length <= MAX_WORD_LENGTH) brokenWords.add(word);
+      const lineTops = [...range.getClientRects()].map(({ top }) => Math.round(top));
+      // `numberOfLines` hides the lines below the element.
+      const isTruncated = Math.min(...lineTops) >= textBottom - 1;
+      const isBroken = new Set(lineTops).size > 1 && !isTruncated;
+      if (isBroken && word.length <= MAX_WORD_LENGTH) brokenWords.add(word);
     }
   }
   return [...brokenWords];

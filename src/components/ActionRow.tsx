@@ -20,7 +20,7 @@ export function ActionRow({ icon, label, onPress, isDestructive }: ActionRowProp
       onPress={() => onPress()}
       className="min-h-11 flex-row items-center gap-3 px-3 py-1.5 active:opacity-60"
     >
-      <Icon name={icon} color={color} />
+      <Icon isInline name={icon} color={color} />
       <Text variant="label" color={color} className="min-w-0 flex-1">
         {label}
       </Text>

@@ -13,7 +13,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
     <View
       className={`max-w-full flex-row items-center gap-1 rounded-lg px-2 py-[3px] ${background}`}
     >
-      {icon && <Icon name={icon} size={14} color={color} />}
+      {icon && <Icon isInline name={icon} size={14} color={color} />}
       <Text variant="captionBold" color={color} className="shrink">
         {label}
       </Text>

@@ -25,12 +25,12 @@ export function Chip({
       role={role}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      className="min-h-11 min-w-11 justify-center active:opacity-70"
+      className="min-h-11 min-w-11 justify-center py-1 active:opacity-70"
     >
       <View
         className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${getSelectionClasses(isSelected)}`}
       >
-        {icon && <Icon name={icon} size={16} />}
+        {icon && <Icon isInline name={icon} size={16} />}
         <Text variant="label" className="shrink">
           {label}
         </Text>

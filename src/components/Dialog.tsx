@@ -10,6 +10,7 @@ import { radii, SCREEN_GUTTER, useColors } from '@/theme';
 
 import { Overlay } from './Overlay';
 import { OverlayTitle } from './OverlayTitle';
+import { CompactText } from './Text';
 import { useColumn } from './useColumn';
 
 const MIN_VERTICAL_MARGIN = 32;
@@ -63,7 +64,11 @@ export function Dialog({
               {children}
             </View>
           </ScrollView>
-          {footer && <View className="px-5">{footer}</View>}
+          {footer && (
+            <View className="px-5">
+              <CompactText>{footer}</CompactText>
+            </View>
+          )}
         </View>
       </Modal>
     </Overlay>

@@ -20,8 +20,8 @@ export function FieldError({ message }: { message?: string }): ReactElement | nu
 
   if (!message) return null;
   return (
-    <View ref={viewRef} role="alert" className="flex-row items-start gap-1">
-      <Icon name="alert-circle-outline" size={16} color="error" />
+    <View ref={viewRef} role="alert" className="flex-row items-start gap-1.5">
+      <Icon isInline name="alert-circle-outline" size={16} color="error" />
       <Text variant="caption" color="error" className="shrink">
         {message}
       </Text>

@@ -17,7 +17,7 @@ export function FigureRow({ figures, isOnHero = false }: FigureRowProps): ReactE
       {figures.map(({ value, label, icon }) => (
         <View key={label} accessible className={`items-center ${isStacked ? '' : 'flex-1'}`}>
           <View className="flex-row items-center gap-1">
-            {icon && <Icon name={icon} size={16} color="star" />}
+            {icon && <Icon isInline name={icon} size={16} color="star" />}
             <Text
               variant={isOnHero ? 'title' : 'heading'}
               color={isOnHero ? 'onSecondary' : 'text'}

@@ -10,7 +10,7 @@ type HintProps = { icon: IconName; message: string };
 export function Hint({ icon, message }: HintProps): ReactElement {
   return (
     <View className="flex-row items-start gap-2 px-1">
-      <Icon name={icon} size={17} color="textSecondary" />
+      <Icon isInline name={icon} size={17} color="textSecondary" />
       <Text variant="caption" color="textSecondary" className="flex-1">
         {message}
       </Text>

@@ -28,18 +28,20 @@ export function OfflineBanner({ updatedAt }: { updatedAt?: number }): ReactEleme
       style={{ paddingHorizontal: inset + SCREEN_GUTTER }}
     >
       <Icon name="cloud-off-outline" size={18} color="warning" />
-      <CompactText>
-        <Text variant="label" color="warning" className="shrink">
-          {t('offline.banner')}
-        </Text>
-        {updated && (
-          <Text color="warning" className="flex-1">
-            {updated.date === getToday(timeZone)
-              ? t('offline.updatedAt', { time: updated.time })
-              : t('offline.updatedOn', { date: formatDate(updated.date) })}
+      <View className="flex-1 flex-row flex-wrap gap-x-2">
+        <CompactText>
+          <Text variant="label" color="warning">
+            {t('offline.banner')}
           </Text>
-        )}
-      </CompactText>
+          {updated && (
+            <Text color="warning">
+              {updated.date === getToday(timeZone)
+                ? t('offline.updatedAt', { time: updated.time })
+                : t('offline.updatedOn', { date: formatDate(updated.date) })}
+            </Text>
+          )}
+        </CompactText>
+      </View>
     </View>
   );
 }

@@ -34,6 +34,8 @@ type PagedListProps<Item> = {
   /** Shown after the last page. */
   footer?: ReactElement;
   skeleton?: ReactElement;
+  /** Shown while the next page loads. */
+  rowSkeleton?: ReactElement;
   onRefresh?: () => unknown;
 };
 
@@ -48,6 +50,7 @@ export function PagedList<Item extends { id: string; createdAt?: string }>({
   header,
   footer,
   skeleton = <CardsSkeleton />,
+  rowSkeleton = <CardsSkeleton count={1} />,
   onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
@@ -79,7 +82,7 @@ export function PagedList<Item extends { id: string; createdAt?: string }>({
   };
 
   function renderFooter(): ReactElement | undefined {
-    if (query.isFetchingNextPage) return <CardsSkeleton count={1} />;
+    if (query.isFetchingNextPage) return rowSkeleton;
     if (!query.hasNextPage) return footer;
     if (!hasFailed) return undefined;
     return (

@@ -29,7 +29,7 @@ export function Rating({ average, count, isVerbose = false }: RatingProps): Reac
       aria-label={`${t('ratingOutOfFive', { rating: formatRating(average) })}, ${reviewCount}`}
       className="max-w-full flex-row flex-wrap items-center gap-x-1"
     >
-      <Icon name="star" size={16} color="star" />
+      <Icon isInline name="star" size={16} color="star" />
       <Text variant="label">{formatRating(average)}</Text>
       <Text color="textSecondary" className="shrink">
         ({isVerbose ? reviewCount : formatNumber(count)})

@@ -8,10 +8,10 @@ import { useColumn } from './useColumn';
 
 const SKELETON_ROW_COUNT = 6;
 
-function RowsSkeleton(): ReactElement {
+function RowsSkeleton({ count }: { count: number }): ReactElement {
   return (
     <Skeleton>
-      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+      {Array.from({ length: count }, (_, index) => (
         <View key={index} className="flex-row gap-3 py-2.5">
           <SkeletonBlock className="h-12 w-12" />
           <View className="flex-1 gap-2">
@@ -29,7 +29,7 @@ function RowsSkeleton(): ReactElement {
 export function RowList<Item extends { id: string }>({
   renderItem,
   ...props
-}: Omit<ComponentProps<typeof PagedList<Item>>, 'skeleton'>): ReactElement {
+}: Omit<ComponentProps<typeof PagedList<Item>>, 'skeleton' | 'rowSkeleton'>): ReactElement {
   const { inset } = useColumn();
   const { query, items } = props;
   const isEmpty = items.length === 0 && (query.currentData !== undefined || Boolean(query.error));
@@ -40,7 +40,8 @@ export function RowList<Item extends { id: string }>({
     >
       <PagedList
         {...props}
-        skeleton={<RowsSkeleton />}
+        skeleton={<RowsSkeleton count={SKELETON_ROW_COUNT} />}
+        rowSkeleton={<RowsSkeleton count={1} />}
         renderItem={(item) => (
           <View className="gap-2.5">
             {item !== items[0] && <Divider />}

@@ -24,7 +24,7 @@ export function SectionHeader({
       <Text
         role="heading"
         variant={size === 'large' ? 'heading' : 'subheading'}
-        className={`flex-1 ${hasLargeText ? 'min-w-[70%]' : 'min-w-[40%]'}`}
+        className={hasLargeText ? 'shrink grow' : 'min-w-[40%] flex-1'}
       >
         {title}
       </Text>

@@ -29,6 +29,7 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { OverlayTitle } from './OverlayTitle';
 import { ScrollContent } from './ScrollContent';
+import { CompactText } from './Text';
 import { useColumn } from './useColumn';
 
 const FooterContext = createContext<ReactNode>(null);
@@ -105,7 +106,7 @@ export function Sheet({
       style={{ paddingBottom }}
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
     >
-      {footer}
+      <CompactText>{footer}</CompactText>
     </View>
   );
 

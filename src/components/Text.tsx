@@ -27,16 +27,16 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
 };
 
 const COMPACT_MAX_FONT_SCALE = 1.4;
-const MaxFontScaleContext = createContext<number | undefined>(undefined);
+const IsCompactContext = createContext(false);
 
-type CompactTextProps = { children: ReactNode; maxFontScale?: number };
+/** Limits the text size inside a container that does not scroll, such as a bar. */
+export function CompactText({ children }: { children: ReactNode }): ReactElement {
+  return <IsCompactContext value>{children}</IsCompactContext>;
+}
 
-/** Limits the text size inside a container of fixed size, such as a bar or a table. */
-export function CompactText({
-  children,
-  maxFontScale = COMPACT_MAX_FONT_SCALE,
-}: CompactTextProps): ReactElement {
-  return <MaxFontScaleContext value={maxFontScale}>{children}</MaxFontScaleContext>;
+function getMaxFontScale(variant: TextVariant, isCompact: boolean): number | undefined {
+  const variantMaximum = MAX_FONT_SCALES[variant];
+  return isCompact ? Math.min(variantMaximum ?? Infinity, COMPACT_MAX_FONT_SCALE) : variantMaximum;
 }
 
 type TextProps = NativeTextProps & {
@@ -54,7 +54,7 @@ export const Text = memo(function Text({
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
-  const maxFontScale = use(MaxFontScaleContext) ?? MAX_FONT_SCALES[variant];
+  const maxFontScale = getMaxFontScale(variant, use(IsCompactContext));
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScale}

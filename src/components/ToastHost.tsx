@@ -12,7 +12,8 @@ import { useAnnouncement } from './useAnnouncement';
 import { useColumn } from './useColumn';
 import { useWriteFailure } from './writeGroups';
 
-const TOAST_DURATION_MS = 4500;
+const MIN_DURATION_MS = 4500;
+const READING_MS_PER_CHARACTER = 70;
 
 /** Reports its height as the toast inset, which sheets and dialogs leave free. */
 function OverlayToast({ toast }: { toast: Toast }): ReactElement {
@@ -46,7 +47,8 @@ export function ToastHost(): ReactElement | null {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => dispatch(toastDismissed()), TOAST_DURATION_MS);
+    const durationMs = Math.max(MIN_DURATION_MS, toast.message.length * READING_MS_PER_CHARACTER);
+    const timer = setTimeout(() => dispatch(toastDismissed()), durationMs);
     return () => clearTimeout(timer);
   }, [dispatch, toast]);
 

@@ -18,14 +18,14 @@ jest.mock('expo-router', () => ({
 
 beforeEach(() => mockUseIsFocused.mockReturnValue(true));
 
-function renderWithToast(element: ReactElement) {
+function renderWithToast(element: ReactElement, message = 'Saved') {
   const { store } = renderWithStore(
     <>
       {element}
       <ToastHost />
     </>,
   );
-  act(() => void store.dispatch(toastShown({ message: 'Saved', tone: 'success' })));
+  act(() => void store.dispatch(toastShown({ message, tone: 'success' })));
 }
 
 test('a toast appears in the bar of the focused screen', () => {
@@ -59,6 +59,22 @@ test('a screen with a footer shows its only toast inside the footer', () => {
 
   const footer = within(screen.UNSAFE_getByType(ScreenFooter));
   expect(footer.getByText('Saved')).toBe(screen.getByText('Saved'));
+});
+
+describe('after 5 seconds', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test.each([
+    [20, 0],
+    [120, 1],
+  ])('a message of %i characters leaves %i toasts', (length, expectedCount) => {
+    renderWithToast(<Screen>{null}</Screen>, 'a'.repeat(length));
+
+    act(() => jest.advanceTimersByTime(5000));
+
+    expect(screen.queryAllByTestId('toast-bar')).toHaveLength(expectedCount);
+  });
 });
 
 describe('while a dialog is open', () => {

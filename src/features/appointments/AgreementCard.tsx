@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AppointmentDetail, RequestSummary } from '@/api';
-import { Card, Divider, PhotoStrip, RowBody, Text } from '@/components';
+import { Card, Divider, PhotoStrip, Text, useHasLargeText } from '@/components';
 import { HairBadges } from '@/features/requestDetails/HairBadges';
 import { useFormatters } from '@/i18n';
 
@@ -35,16 +35,17 @@ export function AgreementCard({ appointment }: { appointment: AppointmentDetail 
   const { formatPrice } = useFormatters();
   const role = usePartyRole();
   const { priceCents, message, request } = appointment;
+  const isStacked = useHasLargeText();
   const isCancelled = appointment.status === 'cancelled';
   return (
     <Card className="gap-2.5 px-4 py-3">
-      <View className="flex-row flex-wrap items-center gap-x-3">
-        <RowBody>
+      <View className={isStacked ? '' : 'flex-row items-center gap-3'}>
+        <View className={isStacked ? '' : 'flex-1'}>
           <Text role="heading" variant="heading">
             {t('agreement.title')}
           </Text>
           {!isCancelled && <Text color="textSecondary">{t(`agreement.payment.${role}`)}</Text>}
-        </RowBody>
+        </View>
         <Text
           variant="title"
           color={isCancelled ? 'textSecondary' : 'text'}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import type { ReceivedOffer } from '@/api';
-import { Avatar, Button, Icon, Rating, Sheet, Text } from '@/components';
+import { Avatar, Button, Icon, Rating, Sheet, Text, useHasLargeText } from '@/components';
 import { useFormatters } from '@/i18n';
 
 import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from './offerRanking';
@@ -18,6 +18,8 @@ type OfferRowProps = {
 function OfferRow({ offer, isSelected, isDisabled, onPress }: OfferRowProps): ReactElement {
   const { formatPrice } = useFormatters();
   const { displayName, avatar, ratingAvg, ratingCount } = offer.professional;
+  const hasLargeText = useHasLargeText();
+  const price = <Text variant="heading">{formatPrice(offer.priceCents)}</Text>;
   return (
     <Pressable
       role="checkbox"
@@ -27,14 +29,15 @@ function OfferRow({ offer, isSelected, isDisabled, onPress }: OfferRowProps): Re
       className={`flex-row items-center gap-3 py-2 active:opacity-60 ${isDisabled ? 'opacity-50' : ''}`}
     >
       <Icon name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'} size={24} />
-      <Avatar name={displayName} image={avatar} size={44} />
+      {!hasLargeText && <Avatar name={displayName} image={avatar} size={44} />}
       <View className="flex-1 items-start">
         <Text variant="subheading" numberOfLines={2}>
           {displayName}
         </Text>
         <Rating average={ratingAvg} count={ratingCount} />
+        {hasLargeText && price}
       </View>
-      <Text variant="heading">{formatPrice(offer.priceCents)}</Text>
+      {!hasLargeText && price}
     </Pressable>
   );
 }

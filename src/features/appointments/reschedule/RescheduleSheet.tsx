@@ -8,7 +8,6 @@ import * as z from 'zod/mini';
 import { api, getErrorMessage, LIMITS, useFormWrite, type AppointmentDetail } from '@/api';
 import {
   Button,
-  CompactText,
   FieldError,
   FormTextField,
   Notice,
@@ -122,18 +121,14 @@ export function RescheduleSheet({
 
   const footer = (
     <View className="gap-2">
-      <CompactText>
-        <FieldError message={hasConflict ? conflictMessage : fieldState.error?.message} />
-        {field.value && !isClosed && (
-          <StartChange appointment={appointment} newStart={field.value} />
-        )}
-        <Button
-          label={t('sheet.submit', { name })}
-          isDisabled={isClosed || !options.currentData}
-          isLoading={proposal.isRunning}
-          onPress={proposal.run}
-        />
-      </CompactText>
+      <FieldError message={hasConflict ? conflictMessage : fieldState.error?.message} />
+      {field.value && !isClosed && <StartChange appointment={appointment} newStart={field.value} />}
+      <Button
+        label={t('sheet.submit', { name })}
+        isDisabled={isClosed || !options.currentData}
+        isLoading={proposal.isRunning}
+        onPress={proposal.run}
+      />
     </View>
   );
 
