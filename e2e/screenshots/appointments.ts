@@ -6,7 +6,13 @@ import { expect, test } from '../support/screenshotFixtures';
 
 const LONG_NAME = 'Κωνσταντίνα-Αικατερίνη Παπαδημητρακοπούλου-Χατζηκωνσταντίνου';
 
-test('calendar, inbox and reviews of a professional', async ({ app, page, testApi, t, capture }) => {
+test('calendar, inbox and reviews of a professional', async ({
+  app,
+  page,
+  testApi,
+  t,
+  capture,
+}) => {
   const professional = await testApi.signIn('professional.gr@example.com');
   await app.open('/professional/calendar', professional);
   await app.getButton(t('schedule:showList')).click();
@@ -41,7 +47,7 @@ test('calendar of a client', async ({ app, page, testApi, t, capture }) => {
   await expect(firstRow).toBeVisible();
   await capture('calendar-client');
   await firstRow.click();
-  await capture('appointment-rated-stylist');
+  await capture('appointment-from-calendar');
   await app.getButton(t('back')).click();
   await page.getByRole('radio', { name: t('appointments:calendar.past') }).click();
   await capture('calendar-client-past');

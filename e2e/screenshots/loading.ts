@@ -14,6 +14,8 @@ const SCREEN_PATHS = {
     professional: `/professionals/${ID}`,
     reviews: `/professionals/${ID}/reviews`,
     calendar: '/client/calendar',
+    messages: '/client/messages',
+    conversation: `/conversations/${ID}`,
     inbox: '/inbox',
     blocks: '/account/blocks',
   },

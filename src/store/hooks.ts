@@ -19,6 +19,10 @@ export function useAccount(): Account {
   return result;
 }
 
+export function useIsInForeground(): boolean {
+  return useAppSelector((state) => state.api.config.focused);
+}
+
 export function useIsOnline(): boolean {
   return useAppSelector((state) => state.api.config.online);
 }

@@ -29,6 +29,7 @@ export function GivenReview({ review, professional }: GivenReviewProps): ReactEl
         <Button
           variant="text"
           size="small"
+          icon="star-outline"
           className="-mb-2 -ml-2 self-start"
           label={t('review.seeAll')}
           onPress={() => router.push(`/professionals/${professional.id}/reviews`)}

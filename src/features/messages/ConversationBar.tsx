@@ -9,10 +9,11 @@ import {
   type ConversationDetail,
   type ConversationOffer,
 } from '@/api';
-import { Button, CompactText, Text } from '@/components';
+import { Button, CompactText, Text, useColumn } from '@/components';
 import { usePlaceLabel } from '@/features/appointments/usePlaceLabel';
 import { useOpenOfferForm } from '@/features/offers/useOpenOfferForm';
 import { useFormatters } from '@/i18n';
+import { SCREEN_GUTTER } from '@/theme';
 import { TIME_ZONES } from '@/utils/time';
 
 import { OfferReview } from './OfferReview';
@@ -26,9 +27,13 @@ type BarProps = {
 };
 
 function Bar({ title, titleNote, details, isHighlighted, children }: BarProps): ReactElement {
+  const { inset } = useColumn();
   const background = isHighlighted ? 'bg-primary-container' : 'border-b border-outline bg-surface';
   return (
-    <View className={`flex-row items-center gap-3 px-4 py-2 ${background}`}>
+    <View
+      className={`flex-row items-center gap-3 py-2 ${background}`}
+      style={{ marginHorizontal: -inset, paddingHorizontal: inset + SCREEN_GUTTER }}
+    >
       <CompactText>
         <View className="flex-1">
           <View className="flex-row flex-wrap items-baseline gap-x-1.5">

@@ -29,15 +29,15 @@ function Failure({ message, canRetry, error }: FailureProps): ReactElement {
   useAnnouncement(status);
   return (
     <View className="items-end px-1 pt-0.5">
+      <Text role="alert" variant="captionBold" color="error">
+        {status}
+      </Text>
       {!isTransientError(error) && (
         <Text variant="caption" color="error" className="text-right">
           {getErrorMessage(error)}
         </Text>
       )}
-      <View className="flex-row flex-wrap items-center justify-end gap-x-1">
-        <Text role="alert" variant="captionBold" color="error" className="pr-1">
-          {status}
-        </Text>
+      <View className="-mr-2 flex-row flex-wrap justify-end gap-x-1">
         <Button
           variant="text"
           size="small"

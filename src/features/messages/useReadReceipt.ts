@@ -3,14 +3,14 @@ import { useEffect } from 'react';
 
 import { api } from '@/api';
 import { getContiguousSequence, type MessageHistory } from '@/api/messageHistory';
-import { useAppSelector, useIsOnline } from '@/store';
+import { useIsInForeground, useIsOnline } from '@/store';
 
 /** Marks the loaded messages read while the conversation is on screen, which also cancels its push. */
 export function useReadReceipt({ conversation, messages }: MessageHistory): void {
   const [markRead] = api.useMarkConversationReadMutation();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
-  const isInForeground = useAppSelector((state) => state.api.config.focused);
+  const isInForeground = useIsInForeground();
   const { id: conversationId, unreadCount } = conversation;
   const shouldMark = isFocused && isInForeground && isOnline && unreadCount > 0;
   const sequence = getContiguousSequence(messages);

@@ -10,7 +10,7 @@ import {
   getAccountStorageKey,
   readStoredJson,
   useAccount,
-  useAppSelector,
+  useIsInForeground,
   writeStoredJson,
 } from '@/store';
 
@@ -31,7 +31,7 @@ export function PermissionNotice({
   const { notifications } = useAdapters();
   const { id, role } = useAccount();
   const requestPermission = useNotificationPrompt();
-  const isInForeground = useAppSelector((state) => state.api.config.focused);
+  const isInForeground = useIsInForeground();
   const [state, setState] = useState<NoticeState | null>(null);
   const storageKey = getAccountStorageKey(id, `permissionNoticeDismissed:${placement}`);
 

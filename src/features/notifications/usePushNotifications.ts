@@ -2,7 +2,7 @@ import { useSegments } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useAdapters } from '@/adapters';
-import { useAccount, useAppDispatch, useAppSelector, useIsOnline } from '@/store';
+import { useAccount, useAppDispatch, useIsInForeground, useIsOnline } from '@/store';
 
 import { markRead } from './markRead';
 import { getNotificationTarget, openNotificationTarget } from './notificationTargets';
@@ -12,7 +12,7 @@ import { registerPushToken, registerTimeZone } from './pushRegistration';
 export function usePushRegistration(): void {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
-  const isInForeground = useAppSelector((state) => state.api.config.focused);
+  const isInForeground = useIsInForeground();
   useEffect(() => {
     if (!isOnline || !isInForeground) return;
     void dispatch(registerPushToken());
