@@ -16,13 +16,13 @@ const OFFER_CARDS = [
   { source: thirdFace, priceCents: 2200, rotate: '8deg', translateY: 8 },
 ];
 
-// Below this height the cards would push the email field off the screen.
+// Below this height, at a font scale of 1, the cards would push the email field off the screen.
 const MIN_HEIGHT_FOR_CARDS = 720;
 
 export function WelcomeHero(): ReactElement {
   const { t } = useTranslation('auth');
   const { formatPrice } = useFormatters();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <View className="grow items-center justify-center gap-1 px-6 pb-10">
       <View className="flex-row items-center gap-3">
@@ -40,7 +40,7 @@ export function WelcomeHero(): ReactElement {
       <Text variant="bodyLarge" color="onSecondary" className="text-center">
         {t('tagline')}
       </Text>
-      {height >= MIN_HEIGHT_FOR_CARDS && (
+      {height / fontScale >= MIN_HEIGHT_FOR_CARDS && (
         <View aria-hidden className="mt-8 flex-row gap-3">
           {OFFER_CARDS.map(({ source, priceCents, rotate, translateY }) => (
             <View

@@ -16,6 +16,7 @@ import {
   ScreenFooter,
   ScreenScrollView,
   Text,
+  useHasLargeText,
 } from '@/components';
 import { AddToCalendarButton } from '@/features/appointments/AddToCalendarButton';
 import { AgreementCard } from '@/features/appointments/AgreementCard';
@@ -35,6 +36,7 @@ function goHome(): void {
 function Confirmation({ appointment }: { appointment: AppointmentDetail }): ReactElement {
   const { t } = useTranslation(['requests', 'common']);
   const now = useNow();
+  const hasLargeText = useHasLargeText();
   useEffect(() => {
     void notificationAsync(NotificationFeedbackType.Success);
   }, []);
@@ -42,11 +44,11 @@ function Confirmation({ appointment }: { appointment: AppointmentDetail }): Reac
   return (
     <>
       <ScreenScrollView>
-        <View className="flex-row items-center gap-3 py-1">
+        <View className={`gap-3 py-1 ${hasLargeText ? 'items-start' : 'flex-row items-center'}`}>
           <Animated.View entering={ENTERING_ANIMATION}>
             <Illustration name="partyPopper" size={64} />
           </Animated.View>
-          <View className="flex-1">
+          <View className={hasLargeText ? '' : 'flex-1'}>
             <Text role="heading" variant="title">
               {t('booked.title')}
             </Text>

@@ -30,7 +30,7 @@ function OfferHeading({ offer }: { offer: ReceivedOffer }): ReactElement {
   const { displayName, avatar, isVerified, salonName, ratingAvg, ratingCount } = offer.professional;
   return (
     <View className="flex-row flex-wrap items-center gap-2.5">
-      <Avatar name={displayName} image={avatar} />
+      {!hasLargeText && <Avatar name={displayName} image={avatar} />}
       <RowBody className="items-start gap-0.5">
         <View className="max-w-full flex-row items-center gap-1">
           <Text variant="subheading" numberOfLines={2} className="min-w-0 shrink">
@@ -38,7 +38,7 @@ function OfferHeading({ offer }: { offer: ReceivedOffer }): ReactElement {
           </Text>
           {isVerified && (
             <View accessible role="img" aria-label={t('verified')}>
-              <Icon name="check-decagram" size={16} color="info" />
+              <Icon name="check-decagram" size={16} isInline color="info" />
             </View>
           )}
         </View>

@@ -15,7 +15,7 @@ function Fact({ icon, text, isWarning = false }: FactProps): ReactElement {
   const color = isWarning ? 'warning' : 'textSecondary';
   return (
     <View className="max-w-full flex-row items-center gap-1">
-      <Icon name={isWarning ? 'alert-circle-outline' : icon} size={14} color={color} />
+      <Icon name={isWarning ? 'alert-circle-outline' : icon} size={14} isInline color={color} />
       <Text variant={isWarning ? 'captionBold' : 'caption'} color={color} className="shrink">
         {text}
       </Text>

@@ -12,6 +12,7 @@ import {
   Text,
   useHasLargeText,
 } from '@/components';
+import { useDateSeparator } from '@/features/requestDetails/useDateSeparator';
 import { useFormatters } from '@/i18n';
 
 import { FailedUploads } from './FailedUploads';
@@ -34,6 +35,7 @@ function SectionRow({ form, section }: SectionRowProps): ReactElement {
   const { t } = useTranslation(['newRequest', 'common', 'rebooking']);
   const { formatDate } = useFormatters();
   const hasLargeText = useHasLargeText();
+  const separator = useDateSeparator();
   const draft = useWatch({ control: form.control, compute: (values) => values });
   const { serviceType, personCount, date, location } = draft;
   const people = personCount && t('rebooking:personCount', { count: personCount });
@@ -45,7 +47,7 @@ function SectionRow({ form, section }: SectionRowProps): ReactElement {
     },
     when: {
       icon: 'calendar-outline',
-      value: [date && `${formatDate(date)}, ${draft.timeFrom}–${draft.timeTo}`],
+      value: [date && `${formatDate(date)}${separator}${draft.timeFrom}–${draft.timeTo}`],
       description: undefined,
     },
     where: {

@@ -6,6 +6,7 @@ import { Icon, Text, useHasLargeText } from '@/components';
 import { useFormatters } from '@/i18n';
 import { useNow } from '@/utils/useNow';
 
+import { useDateSeparator } from './useDateSeparator';
 import { useRequestLabels } from './useRequestLabels';
 import { useServiceLabel } from './useServiceLabel';
 
@@ -42,7 +43,7 @@ function RequestAge({ createdAt }: { createdAt: string }): ReactElement {
 export function NearbyRequestSummary(props: NearbyRequestSummaryProps): ReactElement {
   const { description, thumbnail, createdAt } = props;
   const serviceLabel = useServiceLabel(props);
-  const { scheduleLabel, locationLabel } = useRequestLabels(props);
+  const { scheduleLabel, locationLabel } = useRequestLabels(props, useDateSeparator());
   const hasLargeText = useHasLargeText();
   return (
     <View className={hasLargeText ? 'gap-2' : 'flex-row items-start gap-3'}>
@@ -53,13 +54,13 @@ export function NearbyRequestSummary(props: NearbyRequestSummaryProps): ReactEle
           {createdAt && <RequestAge createdAt={createdAt} />}
         </View>
         <View className="flex-row items-center gap-1">
-          <Icon name="calendar-outline" size={16} />
+          <Icon name="calendar-outline" size={16} isInline />
           <Text variant="label" className="flex-1">
             {scheduleLabel}
           </Text>
         </View>
         <View className="flex-row items-center gap-1">
-          <Icon name="map-marker-outline" size={16} color="textSecondary" />
+          <Icon name="map-marker-outline" size={16} isInline color="textSecondary" />
           <Text color="textSecondary" className="flex-1">
             {locationLabel}
           </Text>

@@ -8,14 +8,17 @@ type LabelSource = Pick<RequestSummary, 'date' | 'timeFrom' | 'timeTo' | 'countr
 };
 
 /** Returns "Sat 16 Jan, 10:00–14:00" and "Pangrati · 1 km". */
-export function useRequestLabels(request: LabelSource): {
+export function useRequestLabels(
+  request: LabelSource,
+  separator?: string,
+): {
   scheduleLabel: string;
   locationLabel: string;
 } {
   const { date, timeFrom, timeTo, country, locality, distanceKm } = request;
   const { formatDistance } = useFormatters();
   return {
-    scheduleLabel: useScheduleLabel(country, date, `${timeFrom}–${timeTo}`),
+    scheduleLabel: useScheduleLabel(country, date, `${timeFrom}–${timeTo}`, separator),
     locationLabel:
       typeof distanceKm === 'number' ? `${locality} · ${formatDistance(distanceKm)}` : locality,
   };

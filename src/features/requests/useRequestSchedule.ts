@@ -1,5 +1,5 @@
 import type { ClientRequest } from '@/api';
-import { useHasLargeText } from '@/components';
+import { useDateSeparator } from '@/features/requestDetails/useDateSeparator';
 import { useScheduleLabel } from '@/features/requestDetails/useRequestLabels';
 import { TIME_ZONES, toWallClock } from '@/utils/time';
 
@@ -8,8 +8,7 @@ export function useRequestSchedule(request: ClientRequest): string {
   const { booking, country } = request;
   const start = booking && toWallClock(booking.start, TIME_ZONES[country]);
   const end = booking && toWallClock(booking.end, TIME_ZONES[country]);
-  // Without the line break, large text would wrap inside the time span.
-  const separator = useHasLargeText() ? ',\n' : ', ';
+  const separator = useDateSeparator();
   return useScheduleLabel(
     country,
     start?.date ?? request.date,
