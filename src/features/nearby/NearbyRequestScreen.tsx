@@ -18,6 +18,7 @@ import { RequestDetails } from '@/features/requestDetails/RequestDetails';
 import { useProfessionalRequest } from '@/features/requestDetails/useProfessionalRequest';
 
 import { ApproximateArea } from './ApproximateArea';
+import { DeclineRow } from './DeclineRow';
 import { PhotoCarousel } from './PhotoCarousel';
 import { RequestFooter } from './RequestFooter';
 import { RequestHero } from './RequestHero';
@@ -66,6 +67,7 @@ export function NearbyRequestScreen(): ReactElement {
               <Card>
                 <RequestDetails request={request} showsSummary={false} />
               </Card>
+              {request.actions.includes('decline') && <DeclineRow requestId={request.id} />}
               <ApproximateArea request={request} />
             </ScreenScrollView>
             <RequestFooter request={request} />

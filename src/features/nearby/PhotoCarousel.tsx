@@ -7,15 +7,13 @@ import { radii, SCREEN_GUTTER } from '@/theme';
 
 const PHOTO_HEIGHT = 240;
 const PHOTO_GAP = 8;
-// Narrower than the screen, so that the next photo is partly visible.
-const PHOTO_WIDTH_RATIO = 0.64;
 
 export function PhotoCarousel({ photos }: { photos: FileLink[] }): ReactElement | null {
-  const { width: screenWidth } = useColumn();
+  const { width: columnWidth } = useColumn();
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   if (photos.length === 0) return null;
-  const width =
-    photos.length === 1 ? screenWidth - 2 * SCREEN_GUTTER : screenWidth * PHOTO_WIDTH_RATIO;
+  // Several photos are square, so that the next one is partly visible.
+  const width = photos.length === 1 ? columnWidth - 2 * SCREEN_GUTTER : PHOTO_HEIGHT;
   return (
     <>
       <ScrollView

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { ProfessionalRequest } from '@/api';
 import { Button, IconButton, ScreenFooter } from '@/components';
@@ -9,8 +8,6 @@ import { hasStartPassed } from '@/features/offers/offerStatus';
 import { useOpenOfferForm } from '@/features/offers/useOpenOfferForm';
 import { openConversation } from '@/utils/navigation';
 import { useNow } from '@/utils/useNow';
-
-import { DeclineButton } from './DeclineButton';
 
 export function RequestFooter({ request }: { request: ProfessionalRequest }): ReactElement | null {
   const { t } = useTranslation(['offers', 'common', 'messages']);
@@ -34,23 +31,12 @@ export function RequestFooter({ request }: { request: ProfessionalRequest }): Re
   const editLabel = t(ownOffer && hasStartPassed(ownOffer, now) ? 'pickNewTime' : 'editAction');
   return (
     <ScreenFooter>
-      <View className="flex-1 flex-row items-center gap-2.5">
-        <IconButton
-          icon={canOffer ? 'message-question-outline' : 'message-text-outline'}
-          accessibilityLabel={t(
-            canOffer ? 'messages:actions.askFirst' : 'messages:actions.message',
-          )}
-          onPress={() => openConversation({ requestId: request.id })}
-        />
-        {canOffer && request.actions.includes('decline') && (
-          <DeclineButton requestId={request.id} />
-        )}
-        <Button
-          label={canOffer ? t('make') : editLabel}
-          onPress={openOfferForm}
-          className="flex-1"
-        />
-      </View>
+      <IconButton
+        icon={canOffer ? 'message-question-outline' : 'message-text-outline'}
+        accessibilityLabel={t(canOffer ? 'messages:actions.askFirst' : 'messages:actions.message')}
+        onPress={() => openConversation({ requestId: request.id })}
+      />
+      <Button label={canOffer ? t('make') : editLabel} onPress={openOfferForm} className="flex-1" />
     </ScreenFooter>
   );
 }

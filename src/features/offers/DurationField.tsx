@@ -50,6 +50,7 @@ export function DurationField({ control, serviceType }: DurationFieldProps): Rea
   }
 
   const isEditing = isTyped || isFocused;
+  const inputWidth = isEditing ? 'basis-16' : 'basis-12';
   const inputClasses = fieldState.invalid ? 'border-error' : getSelectionClasses(isEditing);
   return (
     <View>
@@ -74,7 +75,7 @@ export function DurationField({ control, serviceType }: DurationFieldProps): Rea
           );
         })}
         <View
-          className={`${CHIP_CLASSES} ${hasLargeText ? 'basis-28' : 'basis-12'} ${inputClasses}`}
+          className={`${CHIP_CLASSES} ${hasLargeText ? 'basis-28' : inputWidth} ${inputClasses}`}
         >
           <TextInput
             ref={ref}

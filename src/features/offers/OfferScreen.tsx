@@ -43,13 +43,16 @@ function RequestHeader({ title, request }: RequestHeaderProps): ReactElement {
   const { formatDistance } = useFormatters();
   const serviceLabel = useServiceLabel(request);
   const { scheduleLabel } = useRequestLabels(request);
-  const { distanceKm } = request;
-  const details = [serviceLabel, distanceKm !== null && formatDistance(distanceKm), scheduleLabel];
+  const { distanceKm, personCount } = request;
+  const summary =
+    distanceKm === null ? serviceLabel : `${serviceLabel} · ${formatDistance(distanceKm)}`;
+  // With a number of people, the text exceeds one line and would wrap inside the date.
+  const separator = personCount !== null && personCount > 1 ? '\n' : ' · ';
   return (
     <Header
       navigation="close"
       title={title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={summary + separator + scheduleLabel}
       action={<RequestDetailsButton request={request} />}
     />
   );

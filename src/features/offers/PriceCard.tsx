@@ -36,13 +36,13 @@ export function PriceCard({
   return (
     <Card className="gap-1.5 px-3.5 pb-2 pt-3">
       <View className="flex-row flex-wrap items-center gap-x-3">
-        <View className="grow basis-44">
+        <View className="grow basis-40">
           <Text variant="caption" color="textSecondary" aria-hidden>
             {t('form.price')}
           </Text>
           <PriceInput ref={ref} value={value} onChange={onChange} isInvalid={fieldState.invalid} />
         </View>
-        <View accessible className={hasLargeText ? 'basis-full' : 'grow basis-24'}>
+        <View accessible className={hasLargeText ? 'basis-full' : 'grow basis-28'}>
           <Text variant="caption" color="textSecondary" className={hintAlignment}>
             {usualPrice ? t('form.usualPrice') : hint}
           </Text>

@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
-import type { OfferInput, ProfessionalRequest, SlotNeighbor, StartSlot } from '@/api';
-import { i18n } from '@/i18n';
+import type { OfferInput, OfferOptions, ProfessionalRequest, SlotNeighbor, StartSlot } from '@/api';
+import { getFormatters, i18n } from '@/i18n';
 import { freezeClock, renderComponent } from '@/testing/renderComponent';
 import { buildProfessionalRequest, END, START } from '@/testing/responses';
 
-import type { OfferValues } from './offerSchema';
+import { getInitialValues, type OfferValues } from './offerSchema';
 import { PlaceField } from './PlaceField';
 import { PriceInput } from './PriceInput';
 import { SlotNotice } from './SlotNotice';
@@ -14,6 +14,7 @@ import { listShortlistStarts } from './slots';
 import { StartRow } from './StartRow';
 import { StartTile } from './StartTile';
 
+const SUGGESTED_START = '2027-01-16T10:00:00Z';
 const NEIGHBOR: SlotNeighbor = {
   start: START,
   end: END,
@@ -44,6 +45,20 @@ function renderPlaceField(distanceKm: number | null, overrides: Partial<Professi
   }
   renderComponent(<Form />, 'professional');
 }
+
+test.each([
+  [END, END],
+  [null, SUGGESTED_START],
+])('with the default start %s, the form preselects %s', (proposedStart, expectedStart) => {
+  const options = {
+    offerDefaults: { priceCents: 4000, durationMin: 60, placeType: 'client', proposedStart },
+    suggestedStart: SUGGESTED_START,
+  } as OfferOptions;
+
+  const values = getInitialValues(options, getFormatters('en'));
+
+  expect(values.proposedStart).toBe(Date.parse(expectedStart));
+});
 
 describe('PriceInput', () => {
   afterAll(() => i18n.changeLanguage('en'));

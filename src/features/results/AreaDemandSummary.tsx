@@ -22,7 +22,7 @@ export function AreaDemandSummary({ lat, lng, radiusKm }: AreaDemandSummaryProps
     radiusKm: useDebouncedValue(radiusKm, QUERY_DEBOUNCE_MS),
   });
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row items-start gap-3">
       {!hasLargeText && (
         <View className="w-11 items-center">
           <Icon name="chart-bar" size={24} color="textSecondary" />

@@ -19,10 +19,12 @@ export function EarningsCard({ statistics }: { statistics: Statistics }): ReactE
   const earnings = months.find(({ month }) => month === selectedMonth) ?? currentEarnings;
   if (!earnings) return null;
 
-  const details = [t('earnings.completed', { count: earnings.completedCount })];
-  if (earnings === currentEarnings && bookedCents > 0) {
-    details.push(t('earnings.booked', { price: formatPrice(bookedCents) }));
-  }
+  const { completedCount: count } = earnings;
+  const hasBookings = earnings === currentEarnings && bookedCents > 0;
+  const details = [
+    (count > 0 || !hasBookings) && t('earnings.completed', { count }),
+    hasBookings && t('earnings.booked', { price: formatPrice(bookedCents) }),
+  ];
   return (
     <HeroCard>
       <View accessible aria-live="polite">
@@ -32,7 +34,7 @@ export function EarningsCard({ statistics }: { statistics: Statistics }): ReactE
         <Text variant="display" color="onSecondary">
           {formatPrice(earnings.earnedCents)}
         </Text>
-        <Text color="onSecondaryMuted">{details.join(' · ')}</Text>
+        <Text color="onSecondaryMuted">{capitalize(details.filter(Boolean).join(' · '))}</Text>
       </View>
       {months.some(({ earnedCents }) => earnedCents > 0) && (
         <EarningsChart months={months} selectedMonth={earnings.month} onSelect={setSelectedMonth} />

@@ -33,6 +33,12 @@ test.each(['€684', '1 appointment done · €412 still booked'])(
   },
 );
 
+test('a month with only bookings omits its count of zero', () => {
+  renderComponent(<EarningsCard statistics={buildStatistics({})} />);
+
+  expect(screen.getByText('€412 still booked')).toBeVisible();
+});
+
 test('pressing a bar shows its month', () => {
   renderComponent(<EarningsCard statistics={buildStatistics()} />);
 

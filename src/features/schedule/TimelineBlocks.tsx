@@ -89,7 +89,7 @@ export function GapBlock({ gap, onPress }: { gap: GapEntry; onPress: () => void 
   const color = count > 0 ? 'success' : 'textSecondary';
   return (
     <Block
-      className={`border-dashed ${count > 0 ? 'border-success bg-success-container' : 'border-neutral-accent/60 bg-background/80'}`}
+      className={`border-dashed ${count > 0 ? 'border-success bg-success-container' : 'border-neutral-accent/60 bg-background'}`}
       onPress={onPress}
     >
       <View className="flex-1">

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api, useOnlineGuard, useWrite } from '@/api';
-import { Button, ConfirmDialog } from '@/components';
+import { ActionRow, ConfirmDialog } from '@/components';
 import { goBack } from '@/utils/navigation';
 
-export function DeclineButton({ requestId }: { requestId: string }): ReactElement {
+export function DeclineRow({ requestId }: { requestId: string }): ReactElement {
   const { t } = useTranslation(['rebooking', 'errors']);
   const guardOnline = useOnlineGuard();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -20,8 +20,9 @@ export function DeclineButton({ requestId }: { requestId: string }): ReactElemen
   });
   return (
     <>
-      <Button
-        variant="secondary"
+      <ActionRow
+        isDestructive
+        icon="close-circle-outline"
         label={t('decline.action')}
         onPress={() => guardOnline(t('errors:codes.offline'), () => setIsConfirming(true))}
       />
