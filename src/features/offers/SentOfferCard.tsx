@@ -42,7 +42,7 @@ export const SentOfferCard = memo(function SentOfferCard({
           {scheduleLabel}
         </Text>
         <View className="mt-1 flex-row items-center gap-1.5">
-          <Icon name={icon} size={16} color={color} />
+          <Icon isInline name={icon} size={16} color={color} />
           <Text variant="captionBold" color={color} className="flex-1">
             {statusMessage}
           </Text>

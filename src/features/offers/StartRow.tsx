@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import type { StartSlot, SuggestionReason } from '@/api';
-import { Badge, getSelectionClasses, Text } from '@/components';
+import { Badge, getSelectionClasses, Text, useHasLargeText } from '@/components';
 import { useFormatters } from '@/i18n';
 import { useNow } from '@/utils/useNow';
 
@@ -34,6 +34,7 @@ export function StartRow({
   const { t } = useTranslation('offers');
   const { formatDistance, formatTime } = useFormatters();
   const describeNeighbor = useNeighborText(timeZone);
+  const hasLargeText = useHasLargeText();
   const isInvalid = SLOT_ERROR_CODES[getSlotStatus(start, slot, useNow())] !== null;
 
   function describeReason(): string {
@@ -56,7 +57,11 @@ export function StartRow({
       <Text variant="heading" className={`py-[5px] ${isInvalid ? 'line-through' : ''}`}>
         {formatTime(new Date(start), timeZone)}
       </Text>
-      <Text variant="caption" color="textSecondary" className="grow basis-24">
+      <Text
+        variant="caption"
+        color="textSecondary"
+        className={hasLargeText ? 'basis-full pb-1' : 'grow basis-24'}
+      >
         {describeReason()}
       </Text>
       {isBest && reason !== 'outside_hours' && <Badge tone="success" label={t('slot.bestFit')} />}

@@ -33,7 +33,7 @@ export function ProfileHeaderCard({ profile }: { profile: OwnProfile }): ReactEl
             />
             {profile.ratingAvg !== null && (
               <View accessible className="shrink flex-row items-center gap-1">
-                <Icon name="star" size={16} color="star" />
+                <Icon isInline name="star" size={16} color="star" />
                 <Text color="onSecondaryMuted" className="shrink">
                   {formatRating(profile.ratingAvg)} ·{' '}
                   {t('common:reviewCount', { count: profile.ratingCount })}

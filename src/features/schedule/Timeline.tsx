@@ -45,7 +45,7 @@ function TravelLabel({ travel }: { travel: Travel }): ReactElement {
   };
   return (
     <View className="flex-row items-center gap-1.5 self-start bg-background px-2.5 py-0.5">
-      <Icon name={isReachable ? 'car-outline' : 'alert-outline'} size={15} color={color} />
+      <Icon isInline name={isReachable ? 'car-outline' : 'alert-outline'} size={15} color={color} />
       <Text variant="captionBold" color={color} className="shrink">
         {t(isReachable ? 'timeline.travel' : 'timeline.tightTravel', values)}
       </Text>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LIMITS } from '@/api';
-import { Button, FieldError, IconButton, SwitchRow, Text } from '@/components';
+import { Button, FieldError, IconButton, SwitchRow, Text, useHasLargeText } from '@/components';
 
 import { PickerButton } from './PickerButton';
 import {
@@ -31,6 +31,8 @@ export function WeekdayHours({
   onCopy,
 }: WeekdayHoursProps): ReactElement {
   const { t } = useTranslation('schedule');
+  // With large text a button has no icon, so its label has to name the action.
+  const addBreakLabel = t(useHasLargeText() ? 'hours.addBreak' : 'busyPeriod.presets.break');
   const isOpen = ranges.length > 0;
   const hasRoom = ranges.length < LIMITS.saveWorkingHours.maxPeriodsPerWeekday;
   const rangesWithBreak = hasRoom ? insertBreak(ranges) : null;
@@ -84,7 +86,7 @@ export function WeekdayHours({
               variant="text"
               size="small"
               icon="plus"
-              label={t('busyPeriod.presets.break')}
+              label={addBreakLabel}
               accessibilityLabel={`${t('hours.addBreak')}: ${name}`}
               onPress={() => onChange(rangesWithBreak)}
               className="-mr-2 ml-auto"
