@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { api, LIVE_LIST_OPTIONS, usePagedItems, type AppointmentPeriod } from '@/api';
-import { EmptyState, FilterChips, PagedList, CardsSkeleton, Screen, TabHeader } from '@/components';
+import { EmptyState, FilterChips, PagedList, Screen, TabHeader } from '@/components';
 import { useAccount } from '@/store';
 import { HOME_PATHS } from '@/utils/navigation';
 import { TIME_ZONES, toWallClock } from '@/utils/time';
@@ -71,7 +71,7 @@ export function AppointmentList({
 
   return (
     <Screen
-      skeleton={<CardsSkeleton />}
+      skeleton={<CalendarSkeleton />}
       header={<TabHeader title={t('common:tabs.calendar')} action={headerAction} />}
       updatedAt={query.fulfilledTimeStamp}
     >
