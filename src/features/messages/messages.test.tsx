@@ -165,9 +165,12 @@ test('an arriving message is fetched alone', async () => {
 
 test('typing does not render the list', async () => {
   await openAsClient();
+  const input = screen.getByPlaceholderText('Message');
+  // Any state update also flushes the render that the read receipt may have scheduled.
+  fireEvent.changeText(input, '');
   jest.mocked(MessageList).mockClear();
 
-  fireEvent.changeText(screen.getByPlaceholderText('Message'), 'Yes');
+  fireEvent.changeText(input, 'Yes');
 
   expect(screen.getByDisplayValue('Yes')).toBeOnTheScreen();
   expect(MessageList).not.toHaveBeenCalled();
