@@ -63,7 +63,7 @@ test('a verified professional’s profile', async ({ app, testApi, t, capture })
   for (const section of ['about', 'area', 'premises', 'documents', 'portfolio']) {
     await app.getButton(new RegExp(`^${t(`profileEditor:${section}.title`)}`)).click();
     await capture(`profile-${section}-verified`);
-    if (section !== 'portfolio') await app.getButton(t('back')).click();
+    if (section !== 'portfolio') await app.getButton(t('back')).first().click();
   }
 
   await app.getButton(new RegExp(`^${t('photoPosition', { position: 1, total: '' })}`)).click();

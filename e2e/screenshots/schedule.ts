@@ -29,9 +29,11 @@ test('the day', async ({ app, page, testApi, t, capture }) => {
   await capture('schedule-tight-travel');
   await app.getButton(/10:30–/).click();
   await capture('schedule-gap');
-  await app.getButton(t('close')).click();
 
-  await app.getButton(t('schedule:busyPeriod.add')).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('schedule:busyPeriod.add') })
+    .click();
   await page.getByRole('switch').click();
   await expect(app.getText(t('schedule:busyPeriod.overlapTitle'))).toBeVisible();
   await capture('busy-period-overlap');

@@ -67,8 +67,8 @@ export function NearbyRequestScreen(): ReactElement {
               <Card>
                 <RequestDetails request={request} showsSummary={false} />
               </Card>
-              {request.actions.includes('decline') && <DeclineRow requestId={request.id} />}
               <ApproximateArea request={request} />
+              {request.actions.includes('decline') && <DeclineRow requestId={request.id} />}
             </ScreenScrollView>
             <RequestFooter request={request} />
           </>
