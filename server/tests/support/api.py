@@ -1,18 +1,17 @@
 """Runs the application in-process with a fake clock, mailer and push gateway."""
 
-import itertools
 import shutil
 import uuid
 from contextlib import contextmanager
 from dataclasses import dataclass
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 
 from anyio.from_thread import BlockingPortal
 from fastapi import FastAPI
 from fastapi.testclient import TestClient
 from httpx import Client
 
-from dev.clock import FakeClock
+from dev.clock import create_frozen_clock
 from dev.mailer import FakeMailer
 from dev.push_gateway import FakePushGateway
 from koupe.app import create_app
@@ -78,12 +77,6 @@ class Api:
         self.portal.call(self.app.state.scheduler.run_all_jobs)
 
 
-def create_stepping_clock():
-    """Return a clock that advances one microsecond a call, so that rows have a stable order."""
-    steps = itertools.count()
-    return FakeClock(lambda: START_TIME + timedelta(microseconds=next(steps)))
-
-
 def build_test_settings(data_directory, *, is_in_memory=False, **overrides):
     values = {
         "data_directory": data_directory,
@@ -110,7 +103,7 @@ def create_test_app(
         mailer=mailer or FakeMailer(),
         socket_server=socket_server,
         push_gateway=push_gateway or FakePushGateway(socket_server),
-        clock=create_stepping_clock(),
+        clock=create_frozen_clock(START_TIME),
         is_scheduler_paused=is_scheduler_paused,
     )
     Base.metadata.create_all(app.state.context.database.write_engine)
