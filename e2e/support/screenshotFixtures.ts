@@ -36,16 +36,27 @@ function readTranslations(language: string) {
   );
 }
 
-/** Returns the live set of uploaded images that `page` is still downloading. */
+/** Returns a function that resolves once `page` has loaded no uploaded image for `SETTLE_DELAY_MS`. */
 function trackImageRequests(page: Page) {
-  const requests = new Set<Request>();
+  const runningRequests = new Set<Request>();
+  let startedCount = 0;
   page.on('request', (request) => {
-    if (request.url().includes('/v1/uploads/')) requests.add(request);
+    if (!request.url().includes('/v1/uploads/')) return;
+    runningRequests.add(request);
+    startedCount++;
   });
-  page.on('requestfinished', (request) => requests.delete(request));
-  page.on('requestfailed', (request) => requests.delete(request));
-  page.on('domcontentloaded', () => requests.clear());
-  return requests;
+  page.on('requestfinished', (request) => runningRequests.delete(request));
+  page.on('requestfailed', (request) => runningRequests.delete(request));
+  page.on('domcontentloaded', () => runningRequests.clear());
+
+  return async function waitForImages() {
+    let countBeforeDelay;
+    do {
+      await expect.poll(() => runningRequests.size).toBe(0);
+      countBeforeDelay = startedCount;
+      await page.waitForTimeout(SETTLE_DELAY_MS);
+    } while (startedCount !== countBeforeDelay);
+  };
 }
 
 /** Playwright's scroll into view also scrolls a sheet's container, which a user cannot scroll. */
@@ -98,10 +109,9 @@ export const test = base.extend<ScreenshotFixtures, { demoDataDirectory: string 
     await provide(t as ScreenshotFixtures['t']);
   },
   capture: async ({ page }, provide, { project }) => {
-    const imageRequests = trackImageRequests(page);
+    const waitForImages = trackImageRequests(page);
     await provide(async (name) => {
-      await expect.poll(() => imageRequests.size).toBe(0);
-      await page.waitForTimeout(SETTLE_DELAY_MS);
+      await waitForImages();
       await page.evaluate(resetSheetScrollOffsets);
       await page.screenshot({
         path: `screenshots/${project.name}/${name}.png`,
