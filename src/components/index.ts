@@ -38,6 +38,7 @@ export * from './PersonName';
 export * from './PhotoButton';
 export * from './PhotoStrip';
 export * from './PhotoViewer';
+export * from './PressGuard';
 export * from './ProfileButton';
 export * from './QueryContent';
 export * from './RadioGroup';
