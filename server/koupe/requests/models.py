@@ -56,7 +56,10 @@ class Request(Base):
             "ix_requests_nearby",
             *("country", "status", "created_at", "id", "lat", "lng", "expires_at"),
         ),
-        Index("ix_requests_demand", "country", "created_at", "grid_lat", "grid_lng"),
+        Index(
+            "ix_requests_demand",
+            *("country", "created_at", "grid_lat", "grid_lng", "hidden", "is_direct"),
+        ),
         Index(
             "ix_requests_overview",
             *("created_at", "country", "locality", "status", "notified_count", "hidden"),

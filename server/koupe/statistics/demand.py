@@ -6,7 +6,7 @@ from sqlalchemy import func, select
 
 from koupe.clock import to_instant, to_local_time
 from koupe.db.transaction import Transaction
-from koupe.geometry import Position, build_box_condition, build_radius_condition, snap_to_grid
+from koupe.geometry import Position, build_box_condition, build_squared_distance, snap_to_grid
 from koupe.requests.models import Request
 from koupe.statistics.schemas import AreaDemand
 from koupe.users.models import User
@@ -29,7 +29,7 @@ def estimate_area_demand(
             ~Request.hidden,
             ~Request.is_direct,
             build_box_condition(request_cell, center=center_cell, radius_km=radius_km),
-            build_radius_condition(request_cell, center=center_cell, radius_km=radius_km),
+            build_squared_distance(request_cell, center=center_cell) <= radius_km**2,
         )
     ).scalar_one()
     return AreaDemand(request_count=request_count - request_count % COUNT_STEP)
