@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '@/components';
 import { ToastBar } from '@/components/ToastBar';
@@ -73,6 +74,17 @@ test('navigation does not render a component whose write has not started', () =>
   coverForm();
 
   expect(onRender).not.toHaveBeenCalled();
+});
+
+test('a success without a toast is announced to screen readers', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  const { resolveSend, getToast } = renderWrite();
+  await pressButton('Send');
+
+  await resolveSend();
+
+  expect(getToast()).toBeUndefined();
+  expect(announce).toHaveBeenLastCalledWith('Send offer: done.');
 });
 
 describe('the idempotency key', () => {

@@ -1,5 +1,6 @@
 /** Runs each write outside the screen that started it, and keeps its status. */
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { AccessibilityInfo } from 'react-native';
 
 import { hasUnknownOutcome, isTransientError } from '@/api/errors';
 import { i18n } from '@/i18n';
@@ -15,6 +16,7 @@ export type WriteRequest = {
   label: string;
   /** The route that shows this write's status itself. The write banner shows it on any other. */
   pathname: string | null;
+  /** Shown in a toast. Omit it if the screen shows the result: screen readers still hear `label`. */
   successMessage?: string;
   /** Writes with the same `queueName` run one at a time, in the order started. */
   queueName?: string;
@@ -92,9 +94,10 @@ export function startWrite(request: WriteRequest): AppThunk<Promise<void>> {
       }
       if (isCancelled()) return;
       const isDetached = getWrite()?.pathname === null;
-      const message = successMessage ?? (isDetached && i18n.t('writes:done', { label }));
+      const message = successMessage ?? i18n.t('writes:done', { label });
       dispatch(writeRemoved(id));
-      if (message) dispatch(toastShown({ message, tone: 'success' }));
+      if (successMessage || isDetached) dispatch(toastShown({ message, tone: 'success' }));
+      else AccessibilityInfo.announceForAccessibility(message);
     }
 
     if (getWrite()?.status === 'running') return;
