@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { memo, useEffect, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,7 +7,6 @@ import { getErrorCode } from '@/api';
 import type { MessageHistory } from '@/api/messageHistory';
 import { Header, QueryContent, Screen, Skeleton, SkeletonBlock } from '@/components';
 import { useLanguage } from '@/i18n';
-import { useAppDispatch } from '@/store';
 
 import { ConversationBar } from './ConversationBar';
 import { ConversationFooter } from './ConversationFooter';
@@ -15,7 +14,6 @@ import { ConversationImage } from './ConversationImage';
 import { ConversationMenu } from './ConversationMenu';
 import { describeRequest, getPartyName } from './conversationText';
 import { MessageList } from './MessageList';
-import { deleteUnsentContent, isBlockedOrErased } from './unsentContent';
 import { useCachedConversations } from './useConversations';
 import { useMessageHistory } from './useMessageHistory';
 import { useReadReceipt } from './useReadReceipt';
@@ -52,18 +50,12 @@ const ConversationBody = memo(function ConversationBody({
 
 export function ConversationView({ conversationId }: { conversationId: string }): ReactElement {
   const { t } = useTranslation('messages');
-  const dispatch = useAppDispatch();
   const language = useLanguage();
   const listItem = useCachedConversations().find(({ id }) => id === conversationId);
   const query = useMessageHistory(conversationId, listItem);
   const isUnavailable = getErrorCode(query.error) === 'not_found';
   const history = isUnavailable ? undefined : query.currentData;
   const conversation = isUnavailable ? undefined : (history?.conversation ?? listItem);
-
-  const hasEnded = isBlockedOrErased({ data: query.currentData, error: query.error });
-  useEffect(() => {
-    if (hasEnded) void dispatch(deleteUnsentContent(conversationId));
-  }, [conversationId, dispatch, hasEnded]);
 
   return (
     <Screen

@@ -10,6 +10,7 @@ import {
   dropResponses,
   pressTwice,
   recordRequests,
+  replaceResponses,
   restoreNetwork,
 } from '@/testing/faults';
 import { pressButton } from '@/testing/interactions';
@@ -103,11 +104,13 @@ describe('unsent text', () => {
     return pair;
   }
 
+  async function readUnsentEntries() {
+    const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    return entries.filter(([, value]) => value?.includes('Unsent '));
+  }
+
   function waitUntilDeleted() {
-    return waitFor(async () => {
-      const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-      expect(entries.filter(([, value]) => value?.includes('Unsent '))).toEqual([]);
-    });
+    return waitFor(async () => expect(await readUnsentEntries()).toEqual([]));
   }
 
   test('survives a restart', async () => {
@@ -117,6 +120,18 @@ describe('unsent text', () => {
 
     expect(await screen.findByText('Unsent answer')).toBeOnTheScreen();
     expect(await screen.findByDisplayValue('Unsent draft')).toBeOnTheScreen();
+  });
+
+  test('survives a server that has no conversation routes', async () => {
+    const { path, client } = await leaveUnsentText();
+    for (const route of ['GET /v1/conversations', LIST_ROUTE]) {
+      replaceResponses(route, { code: 'not_found', fields: {} }, 404);
+    }
+
+    await restartApp({ path, actor: client });
+
+    await screen.findByText('No longer available');
+    expect(await readUnsentEntries()).toHaveLength(2);
   });
 
   test('is deleted when a block closes the open conversation', async () => {

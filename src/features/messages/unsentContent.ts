@@ -6,13 +6,17 @@ import { deleteMessageDraft, listDraftConversationIds } from './draftStorage';
 import { refetchHistory, type HistoryResult } from './historyCache';
 import { removeUnsentMessage } from './sending';
 
-/** A block hides a conversation, or closes it as `unavailable` if its pair has booked. */
-export function isBlockedOrErased({ data, error }: HistoryResult): boolean {
-  if (error) return getErrorCode(error) === 'not_found';
-  return data?.conversation.closedReason === 'unavailable';
+/** A block hides an unbooked conversation, so there `unavailable` has another, reversible cause. */
+function isClosedByBlock({ appointment, closedReason }: ConversationDetail): boolean {
+  return appointment !== null && closedReason === 'unavailable';
 }
 
-export function deleteUnsentContent(conversationId: string): AppThunk<Promise<void>> {
+export function isBlockedOrErased({ data, error }: HistoryResult): boolean {
+  if (error) return getErrorCode(error) === 'not_found';
+  return data !== undefined && isClosedByBlock(data.conversation);
+}
+
+function deleteUnsentContent(conversationId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     for (const message of getState().unsentMessages) {
       if (message.conversationId === conversationId) await dispatch(removeUnsentMessage(message));
@@ -21,15 +25,18 @@ export function deleteUnsentContent(conversationId: string): AppThunk<Promise<vo
   };
 }
 
-/** Checks with the server each conversation with unsent content that `listed` lacks or has closed. */
+/**
+ * Checks with the server each conversation with unsent content that `listed` lacks or has closed.
+ * `listed` must not be the offline copy: a server without these routes also returns `not_found`.
+ */
 export function pruneUnsentContent(listed: ConversationDetail[]): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const conversationIds = new Set([
       ...(await dispatch(listDraftConversationIds())),
       ...getState().unsentMessages.map(({ conversationId }) => conversationId),
     ]);
-    for (const { id, closedReason } of listed) {
-      if (closedReason !== 'unavailable') conversationIds.delete(id);
+    for (const conversation of listed) {
+      if (!isClosedByBlock(conversation)) conversationIds.delete(conversation.id);
     }
     for (const id of conversationIds) {
       const result = await dispatch(refetchHistory(id));

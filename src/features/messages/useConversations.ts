@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { api, usePagedItems, type ConversationDetail } from '@/api';
 import { useAppDispatch } from '@/store';
@@ -31,10 +31,15 @@ export function useRecentConversations({ skip }: { skip: boolean }): void {
   useEffect(() => {
     if (!hasList) return;
     if (!hasNextPage) dispatch(pruneHistories(conversations));
-    void dispatch(pruneUnsentContent(conversations));
     const openConversations = conversations.filter(({ closedReason }) => !closedReason);
     for (const conversation of openConversations.slice(0, OFFLINE_CONVERSATION_COUNT)) {
       dispatch(prefetchHistory(conversation));
     }
   }, [conversations, dispatch, hasList, hasNextPage]);
+
+  const [mountTime] = useState(Date.now);
+  const isFromServer = (query.fulfilledTimeStamp ?? 0) >= mountTime;
+  useEffect(() => {
+    if (isFromServer) void dispatch(pruneUnsentContent(conversations));
+  }, [conversations, dispatch, isFromServer]);
 }
