@@ -15,7 +15,7 @@ import { useNow } from '@/utils/useNow';
 import { HistoryStart } from './HistoryStart';
 import { buildMessageRows, type MessageRowModel } from './messageRows';
 import { MessageRow } from './MessageRow';
-import { UnsentMessageRow } from './UnsentMessageRow';
+import { UnsentMessageList } from './UnsentMessageList';
 import { useOlderMessages } from './useOlderMessages';
 
 // Further than this from the newest message, an arriving one does not move the list.
@@ -62,15 +62,7 @@ export function MessageList({ history, unsentMessages }: MessageListProps): Reac
         renderItem={({ item }) => <MessageRow {...item} country={country} today={today} />}
         renderScrollComponent={renderScrollView}
         ListHeaderComponent={
-          <View>
-            {unsentMessages.map((message) => (
-              <UnsentMessageRow
-                key={message.idempotencyKey}
-                message={message}
-                canRetry={!closedReason}
-              />
-            ))}
-          </View>
+          <UnsentMessageList messages={unsentMessages} canRetry={!closedReason} />
         }
         ListFooterComponent={<HistoryStart conversation={history.conversation} older={older} />}
         onEndReached={older.status === 'available' ? older.loadOlder : undefined}

@@ -59,7 +59,7 @@ function Failure({ message, canRetry, error }: FailureProps): ReactElement {
   );
 }
 
-/** A message that is being sent, or has failed. After a restart it has no write and counts as failed. */
+/** A message that is being sent, or has failed. After a restart it has no write. */
 export function UnsentMessageRow({ message, canRetry }: UnsentMessageRowProps): ReactElement {
   const { t } = useTranslation('messages');
   const { files } = useAdapters();

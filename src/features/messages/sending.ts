@@ -15,9 +15,12 @@ import { addToHistory } from './historyCache';
 
 type FailureStatus = 'unconfirmed' | 'failed';
 
-/** `error` is that of the message's write. Without a response, the server may have the message. */
+/**
+ * `error` is that of the message's write, and undefined after a restart. Without a response that
+ * rejects the message, the server may have it.
+ */
 export function getFailureStatus(error: unknown): FailureStatus {
-  return hasUnknownOutcome(error) ? 'unconfirmed' : 'failed';
+  return error === undefined || hasUnknownOutcome(error) ? 'unconfirmed' : 'failed';
 }
 
 /** Returns the status of the conversation's oldest failed message, or null if it has none. */
