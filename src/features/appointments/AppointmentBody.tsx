@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useOnlineGuard, type AppointmentDetail } from '@/api';
-import { ActionRow, Button, ScreenScrollView } from '@/components';
+import { ActionRow, Button, PressGuard, ScreenScrollView } from '@/components';
 import { RebookingReminder } from '@/features/favourites/RebookingReminder';
 import { useOpenDirectRequestForm } from '@/features/favourites/useOpenDirectRequestForm';
 import { RatingSheet } from '@/features/reviews/RatingSheet';
@@ -62,46 +62,51 @@ export function AppointmentBody({ appointment, onRefresh }: AppointmentBodyProps
   return (
     <>
       <ScreenScrollView onRefresh={onRefresh}>
-        <AppointmentHero appointment={appointment} now={now}>
-          {renderLeadingAction()}
-          <HeroActions appointment={appointment} isMessagePrimary={isBeforeEnd && !awaitsAnswer} />
-        </AppointmentHero>
-        {proposal && (
-          <ProposalCard key={proposal.id} appointment={appointment} proposal={proposal} />
-        )}
-        {isUpcoming && previousStart && !proposal && (
-          <RescheduledCard appointment={appointment} previousStart={previousStart} />
-        )}
-        {review && role === 'client' && (
-          <RebookingReminder professionalId={appointment.professionalId} />
-        )}
-        {review && <GivenReview review={review} professional={appointment.professional} />}
-        {(phase === 'cancelled' || appointment.dispute) && (
-          <CancellationCard appointment={appointment} />
-        )}
-        <LocationCard appointment={appointment} showsMap={isBeforeEnd} />
-        <AgreementCard appointment={appointment} />
-        {role === 'professional' && <ContactCard client={appointment.client} />}
-        <View>
-          {isUpcoming && (!previousStart || proposal) && (
-            <AddToCalendarButton appointment={appointment} variant="row" />
-          )}
-          {actions.includes('review') && appointment.professional.isActive && (
-            <ActionRow
-              icon="refresh"
-              label={t('rebooking:bookAgain')}
-              onPress={() => openDirectRequestForm(appointment.professionalId)}
+        <PressGuard layoutKey={`${phase} ${proposal?.id}`} className="gap-3">
+          <AppointmentHero appointment={appointment} now={now}>
+            {renderLeadingAction()}
+            <HeroActions
+              appointment={appointment}
+              isMessagePrimary={isBeforeEnd && !awaitsAnswer}
             />
+          </AppointmentHero>
+          {proposal && (
+            <ProposalCard key={proposal.id} appointment={appointment} proposal={proposal} />
           )}
-          {(actions.includes('cancel') || actions.includes('report_no_show')) && (
-            <ActionRow
-              isDestructive
-              icon="close-circle-outline"
-              label={t(isBeforeEnd ? 'cancel.action' : 'cancel.afterEnd')}
-              onPress={() => runOnline(() => setOpenSheet('cancel'))}
-            />
+          {isUpcoming && previousStart && !proposal && (
+            <RescheduledCard appointment={appointment} previousStart={previousStart} />
           )}
-        </View>
+          {review && role === 'client' && (
+            <RebookingReminder professionalId={appointment.professionalId} />
+          )}
+          {review && <GivenReview review={review} professional={appointment.professional} />}
+          {(phase === 'cancelled' || appointment.dispute) && (
+            <CancellationCard appointment={appointment} />
+          )}
+          <LocationCard appointment={appointment} showsMap={isBeforeEnd} />
+          <AgreementCard appointment={appointment} />
+          {role === 'professional' && <ContactCard client={appointment.client} />}
+          <View>
+            {isUpcoming && (!previousStart || proposal) && (
+              <AddToCalendarButton appointment={appointment} variant="row" />
+            )}
+            {actions.includes('review') && appointment.professional.isActive && (
+              <ActionRow
+                icon="refresh"
+                label={t('rebooking:bookAgain')}
+                onPress={() => openDirectRequestForm(appointment.professionalId)}
+              />
+            )}
+            {(actions.includes('cancel') || actions.includes('report_no_show')) && (
+              <ActionRow
+                isDestructive
+                icon="close-circle-outline"
+                label={t(isBeforeEnd ? 'cancel.action' : 'cancel.afterEnd')}
+                onPress={() => runOnline(() => setOpenSheet('cancel'))}
+              />
+            )}
+          </View>
+        </PressGuard>
       </ScreenScrollView>
       {openSheet === 'cancel' && (
         <CancelSheet appointment={appointment} onClose={() => setOpenSheet(null)} />
