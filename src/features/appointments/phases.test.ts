@@ -16,7 +16,7 @@ test.each([
 
 test.each([
   ['2027-01-10T20:00:00Z', 'in 6 days'],
-  ['2027-01-15T21:59:00Z', 'in 1 day'],
+  ['2027-01-15T21:59:00Z', 'tomorrow'],
   ['2027-01-16T06:45:00Z', 'in 2 h 15 min'],
 ])('at %s the countdown to 11:00 in Athens on 16 January reads "%s"', (now, expectedText) => {
   const appointment = { start: '2027-01-16T09:00:00Z', country: 'GR' } as const;

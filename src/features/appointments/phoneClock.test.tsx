@@ -11,5 +11,5 @@ test('a phone clock that is past the end of an appointment does not show it as e
 
   await renderApp({ path: `/appointments/${id}`, actor: professional });
 
-  expect(await screen.findByText('Booked · in 1 day')).toBeVisible();
+  expect(await screen.findByText('Booked · tomorrow')).toBeVisible();
 });

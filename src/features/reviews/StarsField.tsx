@@ -31,7 +31,7 @@ export function StarsField({ value, onChange, error }: StarsFieldProps): ReactEl
             <Icon
               name={stars <= value ? 'star' : 'star-outline'}
               size={44}
-              color={stars <= value ? 'star' : 'neutralAccent'}
+              color={stars <= value ? 'star' : 'textSecondary'}
             />
           </Pressable>
         ))}

@@ -73,7 +73,7 @@ export function RescheduleSheet({
   const hasConflict = fieldState.error?.type === 'schedule_conflict';
   const proposal = useFormWrite(form, {
     id: `reschedule:${appointmentId}`,
-    label: t('sheet.title'),
+    label: t('sheet.writeLabel'),
     send: (proposalInput, idempotencyKey) =>
       proposeReschedule({
         appointmentId,
