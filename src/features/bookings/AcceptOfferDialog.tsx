@@ -22,7 +22,7 @@ export function AcceptOfferDialog({
   request,
   onClose,
 }: AcceptOfferDialogProps): ReactElement {
-  const { t } = useTranslation(['requests', 'common', 'errors']);
+  const { t } = useTranslation(['requests', 'errors']);
   const { formatPrice } = useFormatters();
   const { offer, step, reviewOffer, acceptOffer, isAccepting, openBooking } = useOfferAcceptance(
     initialOffer,
@@ -39,7 +39,7 @@ export function AcceptOfferDialog({
           message={t(
             step.reason ? `errors:reasons.${step.reason}` : `errors:codes.${step.errorCode}`,
           )}
-          confirmLabel={t('common:close')}
+          confirmLabel={t('accept.close')}
           hasDismissButton={false}
           onConfirm={onClose}
           onDismiss={onClose}

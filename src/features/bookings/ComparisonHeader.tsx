@@ -7,18 +7,14 @@ import { useFormatters } from '@/i18n';
 
 import { findBestOffers } from './offerRanking';
 import { openProfile } from './openProfile';
-
-// The characters of a price that fit one of three columns, 360 px wide together, at the title size.
-const MAX_TITLE_LENGTH = 7;
+import { getPriceVariant } from './priceVariant';
 
 /** The professional and the price of each column. */
 export function ComparisonHeader({ offers }: { offers: ReceivedOffer[] }): ReactElement {
   const { t } = useTranslation('requests');
   const { formatPrice } = useFormatters();
   const cheapestOffers = findBestOffers(offers, 'price');
-  const hasLongPrice = offers.some(
-    ({ priceCents }) => formatPrice(priceCents).length > MAX_TITLE_LENGTH,
-  );
+  const priceVariant = getPriceVariant(offers.map(({ priceCents }) => formatPrice(priceCents)));
   return (
     <HeroCard className="flex-row gap-1.5 px-[7px] py-3">
       {offers.map((offer) => (
@@ -35,12 +31,7 @@ export function ComparisonHeader({ offers }: { offers: ReceivedOffer[] }): React
           <Text variant="caption" color="onSecondaryMuted" numberOfLines={1} className="max-w-full">
             {offer.professional.displayName}
           </Text>
-          <Text
-            variant={hasLongPrice ? 'heading' : 'title'}
-            color="onSecondary"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
+          <Text variant={priceVariant} color="onSecondary">
             {formatPrice(offer.priceCents)}
           </Text>
           {cheapestOffers.includes(offer) && (

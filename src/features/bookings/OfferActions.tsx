@@ -8,7 +8,7 @@ import { useOpenReportSheet } from '@/features/moderation/useOpenReportSheet';
 import { openConversation } from '@/utils/navigation';
 
 import { AcceptButton } from './AcceptButton';
-import { OfferStatusBadge } from './OfferBadges';
+import { OfferStatusBadge, type OfferStatusProps } from './OfferBadges';
 import { openProfile } from './openProfile';
 import { PortfolioStrip } from './PortfolioStrip';
 
@@ -45,21 +45,25 @@ function OfferIconButtons({ offer }: { offer: ReceivedOffer }): ReactElement {
   );
 }
 
-export type OfferActionsProps = {
-  offer: ReceivedOffer;
+export type OfferActionsProps = OfferStatusProps & {
   /** Gives the Accept button the primary variant, which only one card of a list has. */
   isPrimary: boolean;
   onAccept: (offer: ReceivedOffer) => void;
 };
 
 /** The last row of an offer's card: photos and Accept, or the status if it cannot be accepted. */
-export function OfferActions({ offer, isPrimary, onAccept }: OfferActionsProps): ReactElement {
+export function OfferActions({
+  offer,
+  isBookingCancelled,
+  isPrimary,
+  onAccept,
+}: OfferActionsProps): ReactElement {
   const hasLargeText = useHasLargeText();
   if (!offer.actions.includes('accept')) {
     return (
       <View className="-my-2 -mr-1 flex-row items-center">
         <View className="flex-1 items-start">
-          <OfferStatusBadge offer={offer} />
+          <OfferStatusBadge offer={offer} isBookingCancelled={isBookingCancelled} />
         </View>
         <OfferIconButtons offer={offer} />
       </View>

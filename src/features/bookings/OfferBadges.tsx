@@ -20,11 +20,21 @@ export function MismatchBadges({ offer }: { offer: ReceivedOffer }): ReactElemen
   );
 }
 
+export type OfferStatusProps = {
+  offer: ReceivedOffer;
+  /** An offer keeps the status `accepted` after its appointment is cancelled. */
+  isBookingCancelled?: boolean;
+};
+
 /** Replaces the Accept button of an offer that cannot be accepted. */
-export function OfferStatusBadge({ offer }: { offer: ReceivedOffer }): ReactElement {
+export function OfferStatusBadge({ offer, isBookingCancelled }: OfferStatusProps): ReactElement {
   const { t } = useTranslation('requests');
   if (offer.status === 'accepted') {
-    return <Badge tone="success" icon="check" label={t('offer.accepted')} />;
+    return isBookingCancelled ? (
+      <Badge label={t('statuses.appointmentCancelled')} />
+    ) : (
+      <Badge tone="success" icon="check" label={t('offer.accepted')} />
+    );
   }
   return <Badge label={t(offer.status === 'pending' ? 'offer.startPassed' : 'offer.declined')} />;
 }

@@ -16,11 +16,13 @@ import {
   useHasLargeText,
 } from '@/components';
 import { useFormatters } from '@/i18n';
+import { capitalize } from '@/utils/text';
 import { TIME_ZONES } from '@/utils/time';
 
 import { OfferActions, type OfferActionsProps } from './OfferActions';
 import { MismatchBadges } from './OfferBadges';
 import { openProfile } from './openProfile';
+import { getPriceVariant } from './priceVariant';
 import { ProfessionalFacts } from './ProfessionalFacts';
 
 function OfferHeading({ offer }: { offer: ReceivedOffer }): ReactElement {
@@ -28,6 +30,7 @@ function OfferHeading({ offer }: { offer: ReceivedOffer }): ReactElement {
   const { formatPrice, formatDuration } = useFormatters();
   const hasLargeText = useHasLargeText();
   const { displayName, avatar, isVerified, salonName, ratingAvg, ratingCount } = offer.professional;
+  const price = formatPrice(offer.priceCents);
   return (
     <View className="flex-row flex-wrap items-center gap-2.5">
       {!hasLargeText && <Avatar name={displayName} image={avatar} />}
@@ -52,7 +55,7 @@ function OfferHeading({ offer }: { offer: ReceivedOffer }): ReactElement {
       <View
         className={hasLargeText ? 'shrink flex-row flex-wrap items-baseline gap-x-2' : 'items-end'}
       >
-        <Text variant="title">{formatPrice(offer.priceCents)}</Text>
+        <Text variant={getPriceVariant([price])}>{price}</Text>
         <Text variant="caption" color="textSecondary">
           {formatDuration(offer.durationMin)}
         </Text>
@@ -64,26 +67,26 @@ function OfferHeading({ offer }: { offer: ReceivedOffer }): ReactElement {
 type OfferCardProps = OfferActionsProps & { country: Country; isLowestPrice: boolean };
 
 export const OfferCard = memo(function OfferCard({
-  offer,
   country,
   isLowestPrice,
-  isPrimary,
-  onAccept,
+  ...actionProps
 }: OfferCardProps) {
+  const { offer, isBookingCancelled } = actionProps;
   const { t } = useTranslation(['requests', 'common', 'appointments']);
   const { formatDistance, formatInstant, formatTime } = useFormatters();
   // An accepted offer follows its appointment, which can move to another day than the request's.
   const startLabel =
     offer.status === 'accepted'
-      ? formatInstant(offer.proposedStart, country)
+      ? capitalize(formatInstant(offer.proposedStart, country))
       : formatTime(offer.proposedStart, TIME_ZONES[country]);
   const placeLabel =
     offer.premisesDistanceKm === null
       ? t(`common:places.forClient.${offer.placeType}`)
       : t('offer.salonDistance', { distance: formatDistance(offer.premisesDistanceKm) });
+  const isBooked = offer.status === 'accepted' && !isBookingCancelled;
 
   return (
-    <Card accent={offer.status === 'accepted' ? 'success' : undefined} testID="offer-card">
+    <Card accent={isBooked ? 'success' : undefined} testID="offer-card">
       <CardButton onPress={() => openProfile(offer)}>
         <OfferHeading offer={offer} />
         <View className="flex-row flex-wrap gap-1.5">
@@ -95,7 +98,7 @@ export const OfferCard = memo(function OfferCard({
         {offer.message ? <Text>{t('appointments:quote', { text: offer.message })}</Text> : null}
         <ProfessionalFacts professional={offer.professional} />
       </CardButton>
-      <OfferActions offer={offer} isPrimary={isPrimary} onAccept={onAccept} />
+      <OfferActions {...actionProps} />
     </Card>
   );
 });

@@ -7,6 +7,7 @@ import { IconButton, ScreenFooter, Text, useHasLargeText, useTimeZoneLabel } fro
 import { useClientRequest } from '@/features/requestDetails/useClientRequest';
 import { useFormatters } from '@/i18n';
 import { openConversation } from '@/utils/navigation';
+import { capitalize } from '@/utils/text';
 
 import { AcceptButton } from './AcceptButton';
 import { AcceptOfferDialog } from './AcceptOfferDialog';
@@ -28,7 +29,7 @@ function OfferSummary({ offer, request }: OfferSummaryProps): ReactElement {
         </Text>
       </View>
       <Text variant="caption" color="textSecondary">
-        {formatInstant(offer.proposedStart, request.country)}
+        {capitalize(formatInstant(offer.proposedStart, request.country))}
         {timeZoneLabel && ` (${timeZoneLabel})`}
       </Text>
     </View>
@@ -64,7 +65,7 @@ export function OfferFooter({ requestId, professionalId }: OfferFooterProps): Re
               className={hasLargeText ? 'flex-1' : 'w-[40%]'}
             />
           ) : (
-            <OfferStatusBadge offer={offer} />
+            <OfferStatusBadge offer={offer} isBookingCancelled={request.booking?.isCancelled} />
           )}
         </View>
       ) : (

@@ -13,7 +13,7 @@ import {
 import { ComparedMessages } from './ComparedMessages';
 import { ComparisonTable } from './ComparisonTable';
 import { EmptyComparison } from './EmptyComparison';
-import { MismatchBadges } from './OfferBadges';
+import { MismatchBadges, OfferStatusBadge } from './OfferBadges';
 import { OfferCard } from './OfferCard';
 import { OfferTerms } from './OfferTerms';
 
@@ -27,6 +27,17 @@ test.each<[keyof ReceivedOffer, string]>([
   renderComponent(<MismatchBadges offer={buildReceivedOffer({ [field]: true })} />);
 
   expect(screen.getByText(expectedLabel)).toBeVisible();
+});
+
+test.each([
+  [false, 'Accepted'],
+  [true, 'Booking cancelled'],
+])('an accepted offer with isBookingCancelled=%s has the badge "%s"', (isCancelled, label) => {
+  const offer = buildReceivedOffer({ status: 'accepted' });
+
+  renderComponent(<OfferStatusBadge offer={offer} isBookingCancelled={isCancelled} />);
+
+  expect(screen.getByText(label)).toBeVisible();
 });
 
 test('the comparison marks only the best value of a row', () => {

@@ -76,6 +76,7 @@ export function RequestDetailScreen(): ReactElement {
                 <OfferCard
                   offer={offer}
                   country={request.country}
+                  isBookingCancelled={request.booking?.isCancelled}
                   isPrimary={offer === sortedOffers[0]}
                   isLowestPrice={cheapestOffers.includes(offer)}
                   onAccept={setOfferToAccept}
