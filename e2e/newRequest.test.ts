@@ -58,5 +58,7 @@ test('acceptance check 1: posting a request', async ({ app, testApi }) => {
   await expect(app.page.getByTestId('request-summary')).toContainText('Open');
   await expect.poll(() => countLoadedPhotos(app)).toBe(2);
   await app.getButton('Back').click();
-  await expect(app.getButton(/Cut.*Open.*Tomorrow.*10:00–14:00.*No offers yet/)).toBeVisible();
+  await expect(
+    app.getButton(/Cut.*Open.*Tomorrow.*10:00–\u206014:00.*No offers yet/),
+  ).toBeVisible();
 });

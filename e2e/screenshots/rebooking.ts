@@ -7,10 +7,11 @@ test('book again, as the client', async ({ app, page, testApi, t, capture }) => 
   const client = await testApi.signIn('client.gr@example.com');
   await app.open('/client/requests', client);
   await expect(page.getByTestId('next-appointment')).toBeVisible();
+  await expect(
+    page.getByRole('tab', { name: t('messages:tabWithUnread', { count: 2 }) }),
+  ).toBeVisible();
   await capture('home');
-  await app.getButton(t('rebooking:earlier.title')).scrollIntoViewIfNeeded();
-  await page.mouse.move(180, 400);
-  await page.mouse.wheel(0, 1000);
+  await app.getText(t('rebooking:stylists.title')).evaluate((title) => title.scrollIntoView());
   await capture('home-stylists');
   await app
     .getButton(new RegExp(`^${t('rebooking:bookAgain')}:`))

@@ -17,6 +17,9 @@ test('requests, offers and profile', async ({ app, page, testApi, t, capture }) 
   const count = Math.max(...requests.map(({ offerCount }) => offerCount));
   await app.open('/client/requests', client);
   await expect(page.getByTestId('request-card').first()).toBeVisible();
+  await expect(
+    page.getByRole('tab', { name: t('messages:tabWithUnread', { count: 2 }) }),
+  ).toBeVisible();
   await capture('requests');
   await app.getButton(t('rebooking:earlier.title')).click();
   await expect(app.getButton(t('postAgain')).first()).toBeVisible();
@@ -35,7 +38,7 @@ test('requests, offers and profile', async ({ app, page, testApi, t, capture }) 
   await capture('request-details');
   await app.getButton(t('requests:compare.action')).click();
   await capture('compare');
-  await scrollDown(app, 500);
+  await scrollDown(app, 180);
   await capture('compare-middle');
   await scrollDown(app, 5000);
   await capture('compare-end');

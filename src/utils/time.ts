@@ -54,6 +54,11 @@ export function toInstant(date: string, time: string, timeZone: string): Date | 
   return null;
 }
 
+/** Returns "10:00–14:00". The word joiner, U+2060, prevents a line break after the dash. */
+export function formatTimeRange(timeFrom: string, timeTo: string): string {
+  return `${timeFrom}–\u2060${timeTo}`;
+}
+
 export function getToday(timeZone: string): string {
   return toWallClock(getNow(), timeZone).date;
 }

@@ -12,8 +12,8 @@ import {
   Text,
   useHasLargeText,
 } from '@/components';
-import { useDateSeparator } from '@/features/requestDetails/useDateSeparator';
 import { useFormatters } from '@/i18n';
+import { formatTimeRange } from '@/utils/time';
 
 import { FailedUploads } from './FailedUploads';
 import { getStep, getStepIndex } from './steps';
@@ -35,7 +35,6 @@ function SectionRow({ form, section }: SectionRowProps): ReactElement {
   const { t } = useTranslation(['newRequest', 'common', 'rebooking']);
   const { formatDate } = useFormatters();
   const hasLargeText = useHasLargeText();
-  const separator = useDateSeparator();
   const draft = useWatch({ control: form.control, compute: (values) => values });
   const { serviceType, personCount, date, location } = draft;
   const people = personCount && t('rebooking:personCount', { count: personCount });
@@ -47,7 +46,7 @@ function SectionRow({ form, section }: SectionRowProps): ReactElement {
     },
     when: {
       icon: 'calendar-outline',
-      value: [date && `${formatDate(date)}${separator}${draft.timeFrom}–${draft.timeTo}`],
+      value: [date && `${formatDate(date)}, ${formatTimeRange(draft.timeFrom, draft.timeTo)}`],
       description: undefined,
     },
     where: {

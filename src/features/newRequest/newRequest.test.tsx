@@ -51,7 +51,7 @@ describe('steps', () => {
   test('the review names the time zone when the device is in another', async () => {
     await openDraft('review');
 
-    expect(screen.getByText('Tomorrow, 09:00–21:00 (Athens time)')).toBeVisible();
+    expect(screen.getByText('Tomorrow, 09:00–\u206021:00 (Athens time)')).toBeVisible();
   });
 
   test('midnight as the end of the window becomes 23:59', async () => {

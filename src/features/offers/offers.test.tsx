@@ -65,7 +65,7 @@ test('the form opens with the last offer for the service', async () => {
   await openForm(professional);
 
   expect(screen.getByLabelText('Price in euros')).toHaveDisplayValue('25.50');
-  expect(screen.getByText('10:00–11:45')).toBeVisible();
+  expect(screen.getByText('10:00–\u206011:45')).toBeVisible();
 });
 
 test('a longer duration disables the starts that then overlap an appointment', async () => {
@@ -129,7 +129,7 @@ test('an edited offer shows its new terms', async () => {
 
   await pressButton('Save changes');
 
-  expect(await screen.findByText(/^Tomorrow, 11:30–12:35/)).toBeVisible();
+  expect(await screen.findByText(/^Tomorrow, 11:30–\u206012:35/)).toBeVisible();
   expect(screen.getByText('€45.50')).toBeVisible();
 });
 

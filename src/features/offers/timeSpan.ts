@@ -1,7 +1,7 @@
-import { MS_PER_MINUTE, toWallClock } from '@/utils/time';
+import { formatTimeRange, MS_PER_MINUTE, toWallClock } from '@/utils/time';
 
 /** Returns the wall-clock start and end in `timeZone`, as in "11:00–12:45". */
 export function formatTimeSpan(start: Date, durationMin: number, timeZone: string): string {
   const end = new Date(start.getTime() + durationMin * MS_PER_MINUTE);
-  return `${toWallClock(start, timeZone).time}–${toWallClock(end, timeZone).time}`;
+  return formatTimeRange(toWallClock(start, timeZone).time, toWallClock(end, timeZone).time);
 }

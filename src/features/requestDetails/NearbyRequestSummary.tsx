@@ -6,7 +6,6 @@ import { Icon, Text, useHasLargeText } from '@/components';
 import { useFormatters } from '@/i18n';
 import { useNow } from '@/utils/useNow';
 
-import { useDateSeparator } from './useDateSeparator';
 import { useRequestLabels } from './useRequestLabels';
 import { useServiceLabel } from './useServiceLabel';
 
@@ -43,7 +42,7 @@ function RequestAge({ createdAt }: { createdAt: string }): ReactElement {
 export function NearbyRequestSummary(props: NearbyRequestSummaryProps): ReactElement {
   const { description, thumbnail, createdAt } = props;
   const serviceLabel = useServiceLabel(props);
-  const { scheduleLabel, locationLabel } = useRequestLabels(props, useDateSeparator());
+  const { scheduleLabel, locationLabel } = useRequestLabels(props);
   const hasLargeText = useHasLargeText();
   return (
     <View className={hasLargeText ? 'gap-2' : 'flex-row items-start gap-3'}>

@@ -1,24 +1,21 @@
 import type { RequestSummary } from '@/api';
 import { useTimeZoneLabel } from '@/components';
 import { useFormatters } from '@/i18n';
-import { getToday, TIME_ZONES } from '@/utils/time';
+import { formatTimeRange, getToday, TIME_ZONES } from '@/utils/time';
 
 type LabelSource = Pick<RequestSummary, 'date' | 'timeFrom' | 'timeTo' | 'country' | 'locality'> & {
   distanceKm?: number | null;
 };
 
 /** Returns "Sat 16 Jan, 10:00–14:00" and "Pangrati · 1 km". */
-export function useRequestLabels(
-  request: LabelSource,
-  separator?: string,
-): {
+export function useRequestLabels(request: LabelSource): {
   scheduleLabel: string;
   locationLabel: string;
 } {
   const { date, timeFrom, timeTo, country, locality, distanceKm } = request;
   const { formatDistance } = useFormatters();
   return {
-    scheduleLabel: useScheduleLabel(country, date, `${timeFrom}–${timeTo}`, separator),
+    scheduleLabel: useScheduleLabel(country, date, formatTimeRange(timeFrom, timeTo)),
     locationLabel:
       typeof distanceKm === 'number' ? `${locality} · ${formatDistance(distanceKm)}` : locality,
   };
@@ -29,10 +26,9 @@ export function useScheduleLabel(
   country: RequestSummary['country'],
   date: string,
   timeSpan: string,
-  separator = ', ',
 ): string {
   const { formatRelativeDate } = useFormatters();
   const timeZoneLabel = useTimeZoneLabel(country, date);
-  const label = `${formatRelativeDate(date, getToday(TIME_ZONES[country]))}${separator}${timeSpan}`;
+  const label = `${formatRelativeDate(date, getToday(TIME_ZONES[country]))}, ${timeSpan}`;
   return timeZoneLabel ? `${label} (${timeZoneLabel})` : label;
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AppointmentDetail, ClientRequest, Stylist } from '@/api';
-import { ActionRow, SectionHeader } from '@/components';
+import { ActionRow, Button, SectionHeader } from '@/components';
 import { StylistsSection } from '@/features/favourites/StylistsSection';
 import { DraftCard } from '@/features/newRequest/DraftCard';
 import { useSavedDrafts } from '@/features/newRequest/useSavedDrafts';
@@ -24,6 +24,10 @@ type HomeSectionsProps = {
   placeholder: ReactElement;
 };
 
+function openEarlierRequests(): void {
+  router.push('/earlier-requests');
+}
+
 export function HomeSections({
   requests,
   nextAppointment,
@@ -39,11 +43,23 @@ export function HomeSections({
   );
   const hasWaitingItems = undecidedRequests.length + savedDrafts.length > 0;
   const isFirstTime = requests?.length === 0;
+  const hasEarlierRequests = requests?.some(({ status }) => status !== 'open');
+  const earlierRequestsLink = hasEarlierRequests && (
+    <Button
+      variant="text"
+      size="small"
+      label={t('earlier.title')}
+      onPress={openEarlierRequests}
+      className="-mx-2 -my-2.5"
+    />
+  );
   return (
     <>
       {isFirstTime && <FirstRequestCard />}
       {nextAppointment && <NextAppointmentCard appointment={nextAppointment} />}
-      {hasWaitingItems && <SectionHeader title={t('home.waiting')} />}
+      {hasWaitingItems && !isFirstTime && (
+        <SectionHeader title={t('home.waiting')} action={earlierRequestsLink} />
+      )}
       {savedDrafts.map((savedDraft) => (
         <DraftCard key={savedDraft.key} savedDraft={savedDraft} />
       ))}
@@ -58,12 +74,8 @@ export function HomeSections({
       ))}
       {requests && !hasWaitingItems && <ServiceTiles />}
       {isFirstTime && <HowItWorks />}
-      {requests?.some(({ status }) => status !== 'open') && (
-        <ActionRow
-          icon="history"
-          label={t('earlier.title')}
-          onPress={() => router.push('/earlier-requests')}
-        />
+      {hasEarlierRequests && !hasWaitingItems && (
+        <ActionRow icon="history" label={t('earlier.title')} onPress={openEarlierRequests} />
       )}
     </>
   );

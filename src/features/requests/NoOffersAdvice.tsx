@@ -1,10 +1,20 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { api, useOnlineGuard, useWrite, type ClientRequest, type RequestUpdate } from '@/api';
-import { Illustration, ListGroup, ListRow, SectionHeader, Text, type IconName } from '@/components';
+import {
+  Illustration,
+  ListGroup,
+  ListRow,
+  PressGuard,
+  SectionHeader,
+  Text,
+  type IconName,
+} from '@/components';
 import { lacksExactAddress } from '@/features/places/locationValidation';
+import { useColors } from '@/theme';
+import { formatTimeRange } from '@/utils/time';
 
 import { listTips, widenWindow, type Tip } from './requestTips';
 import { useOpenRequestEditor } from './formNavigation';
@@ -20,28 +30,37 @@ const TIP_ICONS: Record<Tip, IconName> = {
 /** Each tip is a button that makes its change, or opens the editor where a choice is needed. */
 export function NoOffersAdvice({ request }: { request: ClientRequest }): ReactElement {
   const { t } = useTranslation(['requests', 'rebooking', 'errors']);
+  const colors = useColors();
   const guardOnline = useOnlineGuard();
+  const [appliedTip, setAppliedTip] = useState<Tip>();
   const openEditor = useOpenRequestEditor(request.id);
   const [updateRequest] = api.useUpdateRequestMutation();
   const edit = useWrite({
     id: `request:${request.id}`,
     label: t('rebooking:edit.save'),
+    // On a small phone the summary, which shows the result, is scrolled out of view.
+    successMessage: t('rebooking:edit.done'),
     send: (requestUpdate: RequestUpdate) =>
       updateRequest({ requestId: request.id, requestUpdate }).unwrap(),
   });
   const situation = request.notifiedCount === 0 ? 'uncovered' : 'waiting';
   const widerWindow = widenWindow(request);
+  const timeRange = formatTimeRange(widerWindow.timeFrom, widerWindow.timeTo);
+  const tips = listTips(request);
+  const spinner = <ActivityIndicator testID="tip-spinner" color={colors.text} aria-hidden />;
 
-  function applyChanges(changes: RequestUpdate): void {
+  function applyTip(tip: Tip, changes: RequestUpdate): void {
+    if (edit.isRunning) return;
+    setAppliedTip(tip);
     guardOnline(t('errors:codes.offline'), () => edit.run(changes));
   }
 
   const actions: Record<Tip, () => void> = {
-    widerWindow: () => applyChanges(widerWindow),
+    widerWindow: () => applyTip('widerWindow', widerWindow),
     eitherPlace: () =>
       lacksExactAddress(request.isPinExact, request.addressText ?? '')
         ? openEditor('where')
-        : applyChanges({ placePreference: 'either' }),
+        : applyTip('eitherPlace', { placePreference: 'either' }),
     anotherDay: () => openEditor('when'),
     photo: () => openEditor('photos'),
     nearestTown: () => openEditor('where'),
@@ -59,17 +78,21 @@ export function NoOffersAdvice({ request }: { request: ClientRequest }): ReactEl
         </Text>
       </View>
       <SectionHeader size="small" title={t('rebooking:tips.title')} />
-      <ListGroup>
-        {listTips(request).map((tip) => (
-          <ListRow
-            key={tip}
-            icon={TIP_ICONS[tip]}
-            label={t(`rebooking:tips.${tip}.action`, widerWindow)}
-            description={t(`rebooking:tips.${tip}.reason`)}
-            onPress={actions[tip]}
-          />
-        ))}
-      </ListGroup>
+      {/* A tip has no confirmation, so the second tap of a double tap must not reach it. */}
+      <PressGuard layoutKey={tips.join()}>
+        <ListGroup>
+          {tips.map((tip) => (
+            <ListRow
+              key={tip}
+              icon={TIP_ICONS[tip]}
+              label={t(`rebooking:tips.${tip}.action`, { timeRange })}
+              description={t(`rebooking:tips.${tip}.reason`)}
+              trailing={edit.isRunning && tip === appliedTip ? spinner : undefined}
+              onPress={actions[tip]}
+            />
+          ))}
+        </ListGroup>
+      </PressGuard>
     </View>
   );
 }

@@ -17,9 +17,9 @@ function PeopleRow({ people, badge, children }: PeopleRowProps): ReactElement {
   return (
     <View className="min-h-7 flex-row items-center gap-2">
       {people.length > 0 && !hasLargeText && (
-        <View className="flex-row pl-1.5">
+        <View className="flex-row pl-1">
           {people.map(({ displayName, avatar }, index) => (
-            <View key={index} className="-ml-1.5">
+            <View key={index} className="-ml-1">
               <Avatar name={displayName} image={avatar} size={AVATAR_SIZE} shape="circle" />
             </View>
           ))}

@@ -55,6 +55,9 @@ export const RequestSummaryCard = memo(function RequestSummaryCard({
   const { t } = useTranslation('requests');
   const [isExpanded, setIsExpanded] = useState(request.offerCount === 0);
   const scheduleLabel = useRequestSchedule(request);
+  const notifiedCount = request.notifiedCount ?? 0;
+  // Professionals who were not notified can offer too, so `offerCount` can exceed `notifiedCount`.
+  const showsNotifiedCount = notifiedCount > 0 && notifiedCount >= request.offerCount;
   return (
     <Card testID="request-summary">
       <Pressable
@@ -70,12 +73,12 @@ export const RequestSummaryCard = memo(function RequestSummaryCard({
           <RequestStatusBadge request={request} />
         </View>
         <View className="flex-row flex-wrap items-center gap-x-2">
-          {request.notifiedCount ? (
-            <Text variant="caption" color="textSecondary" className="shrink grow">
-              {t('notifiedCount', { count: request.notifiedCount })}
+          {showsNotifiedCount && (
+            <Text variant="caption" color="textSecondary" className="shrink">
+              {t('notifiedCount', { count: notifiedCount })}
             </Text>
-          ) : null}
-          <View className="flex-row items-center gap-0.5">
+          )}
+          <View className="ml-auto flex-row items-center gap-0.5">
             <Text variant="captionBold" color="textSecondary">
               {t(isExpanded ? 'hideDetails' : 'showDetails')}
             </Text>

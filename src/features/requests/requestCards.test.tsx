@@ -30,7 +30,7 @@ describe('before the requested date', () => {
     renderComponent(<RequestCard request={buildBookedRequest()} />);
 
     expect(screen.getByTestId('request-card')).toHaveTextContent(
-      /Booked.*10:00–11:00.*Sofia Nikolaou/,
+      /Booked.*10:00–\u206011:00.*Sofia Nikolaou/,
     );
   });
 
@@ -43,7 +43,7 @@ describe('before the requested date', () => {
   test('the summary of an open request shows its window with its status', () => {
     renderComponent(<RequestSummaryCard request={buildClientRequest({ date: '2027-03-11' })} />);
 
-    expect(screen.getByRole('button')).toHaveTextContent(/Thu 11 Mar, 10:00–14:00.*Open/);
+    expect(screen.getByRole('button')).toHaveTextContent(/Thu 11 Mar, 10:00–\u206014:00.*Open/);
   });
 
   test.each(['Curly', 'Filolaou 84'])(
@@ -56,6 +56,14 @@ describe('before the requested date', () => {
       expect(screen.getByText(text)).toBeVisible();
     },
   );
+
+  test('the summary omits a notified count that is below the offer count', () => {
+    const request = buildClientRequest({ notifiedCount: 2, offerCount: 3 });
+
+    renderComponent(<RequestSummaryCard request={request} />);
+
+    expect(screen.queryByText(/Sent to/)).toBeNull();
+  });
 
   test('the advice states that no professional was notified', () => {
     renderComponent(<NoOffersAdvice request={buildClientRequest({ notifiedCount: 0 })} />);

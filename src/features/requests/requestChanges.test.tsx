@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { ClientRequest, RequestInput, SignedIn } from '@/api';
-import { dropResponses, pressTwice } from '@/testing/faults';
+import { delayRoute, dropResponses, pressTwice } from '@/testing/faults';
 import { pressButton } from '@/testing/interactions';
 import { createRequestWithOffers, THREE_OFFERS } from '@/testing/offers';
 import { renderApp, testApi } from '@/testing/renderApp';
@@ -21,7 +21,11 @@ async function openRequest(overrides: Partial<RequestInput> = {}) {
 
 describe('a tip', () => {
   test.each([
-    ['Widen to 09:00–21:00', /^Tomorrow, 09:00–21:00/, { timeFrom: '09:00', timeTo: '21:00' }],
+    [
+      'Widen to 09:00–\u206021:00',
+      /^Tomorrow, 09:00–\u206021:00/,
+      { timeFrom: '09:00', timeTo: '21:00' },
+    ],
     ['Allow your place or a salon', 'At your place or a salon', { placePreference: 'either' }],
   ])('"%s" makes its change', async (name, summaryText, expected) => {
     const { client, request } = await openRequest({ timeTo: '11:00', placePreference: 'client' });
@@ -30,6 +34,17 @@ describe('a tip', () => {
 
     await screen.findByText(summaryText);
     expect(await getRequest(client, request.id)).toMatchObject(expected);
+  });
+
+  test('shows a spinner while its change is sent', async () => {
+    await openRequest({ timeTo: '11:00' });
+    const { release } = delayRoute('PATCH /v1/requests/*');
+
+    await pressButton(/^Widen/);
+
+    expect(await screen.findByTestId('tip-spinner', { hidden: true })).toBeOnTheScreen();
+    release();
+    await screen.findByText(UPDATED);
   });
 
   test('about the day opens the editor at the date', async () => {

@@ -55,6 +55,16 @@ describe('My requests', () => {
 
     expect(await screen.findByTestId('request-card')).toHaveTextContent(/Cut.*Cancelled/);
   });
+
+  test('earlier requests have one link while another request is open', async () => {
+    const { client, path } = await createRequestWithOffers(testApi, []);
+    await testApi.send(client, 'POST', `/v1${path}/cancel`);
+    await testApi.createRequest(client);
+
+    await renderApp({ actor: client });
+
+    expect(await screen.findAllByRole('button', { name: 'Earlier requests' })).toHaveLength(1);
+  });
 });
 
 describe('request detail', () => {
