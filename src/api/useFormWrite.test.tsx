@@ -11,8 +11,8 @@ import { useFormWrite } from './useFormWrite';
 
 jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 
-/** Submits a form, closes it and rejects its write. Returns a function that reopens the form. */
-async function rejectAfterClosing() {
+/** Submits a form, and closes it while its write is running. */
+async function submitAndClose() {
   let rejectSend = (_error: unknown) => {};
   const send = jest.fn(() => new Promise((_resolve, reject) => (rejectSend = reject)));
 
@@ -38,32 +38,51 @@ async function rejectAfterClosing() {
   await pressButton('Send');
   await waitFor(() => expect(send).toHaveBeenCalled());
   screen.rerender(createApp(false));
-  await act(async () => rejectSend({ code: 'invalid_input', fields: { text: 'too_long' } }));
-  return () => act(async () => screen.rerender(createApp(true)));
+  return {
+    rejectWrite: () =>
+      act(async () => rejectSend({ code: 'invalid_input', fields: { text: 'too_long' } })),
+    reopenForm: () => act(async () => screen.rerender(createApp(true))),
+  };
 }
 
-describe('a form that is reopened after its write was rejected', () => {
+describe.each([
+  { order: 'after', steps: ['rejectWrite', 'reopenForm'] as const },
+  { order: 'before', steps: ['reopenForm', 'rejectWrite'] as const },
+])('a form that is reopened $order its write is rejected', ({ steps }) => {
   test('has the submitted values as unsaved changes', async () => {
-    const reopenForm = await rejectAfterClosing();
+    const context = await submitAndClose();
 
-    await reopenForm();
+    for (const step of steps) await context[step]();
 
     expect(screen.getByDisplayValue('Thank you.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Send' })).toBeOnTheScreen();
   });
 
   test('shows the error at its field instead of in the banner', async () => {
-    const reopenForm = await rejectAfterClosing();
+    const context = await submitAndClose();
 
-    await reopenForm();
+    for (const step of steps) await context[step]();
 
     expect(screen.getByHintText(getFieldErrorMessage('too_long'))).toBeOnTheScreen();
     expect(screen.queryByText('Post reply: not completed')).toBeNull();
   });
 });
 
+test('a rejected write does not overwrite input in the reopened form', async () => {
+  const { reopenForm, rejectWrite } = await submitAndClose();
+  await reopenForm();
+  fireEvent.changeText(screen.getByLabelText('Reply'), 'See you soon.');
+
+  await rejectWrite();
+
+  expect(screen.getByDisplayValue('See you soon.')).toBeOnTheScreen();
+  expect(screen.getByText('Post reply: not completed')).toBeOnTheScreen();
+});
+
 test('the banner says that the values of a rejected write are kept', async () => {
-  await rejectAfterClosing();
+  const { rejectWrite } = await submitAndClose();
+
+  await rejectWrite();
 
   expect(screen.getByText(/What you entered is still there/)).toBeOnTheScreen();
 });

@@ -39,7 +39,7 @@ export function useFormWrite<Values extends FieldValues, Output, Result>(
     onError?.(error);
   }
 
-  useFailedWriteValues<Values>(options.id, (values, error) => {
+  useFailedWriteValues<Values>(options.id, form.getValues, (values, error) => {
     form.reset(values, { keepDefaultValues: true });
     showApiError(error);
   });
