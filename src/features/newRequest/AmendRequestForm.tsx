@@ -26,6 +26,7 @@ import { RequestText } from '@/features/requestDetails/RequestText';
 import { goBack } from '@/utils/navigation';
 import { countCharacters } from '@/utils/text';
 
+import { toAmendmentUpdate } from './amendmentUpdate';
 import { createEditDraft, type DraftPhoto } from './draft';
 import { FailedUploads } from './FailedUploads';
 import { PhotosField } from './PhotosField';
@@ -43,7 +44,6 @@ export function AmendRequestForm({ request, opensPicker }: AmendRequestFormProps
   const { t } = useTranslation(['rebooking', 'errors']);
   const guardOnline = useOnlineGuard();
   const showErrorToast = useErrorToast();
-  // A refetch after a lost response has the new note, which a retry must not add again.
   const [source] = useState(request);
   const [note, setNote] = useState('');
   const form = useRequestForm(createEditDraft(source, 'what'));
@@ -53,7 +53,8 @@ export function AmendRequestForm({ request, opensPicker }: AmendRequestFormProps
   const isDirty = noteLength > 0 || photoCount > source.photos.length;
   const [updateRequest] = api.useUpdateRequestMutation();
   const writeId = `amendment:${source.id}`;
-  useFailedWriteValues<Amendment>(writeId, (amendment, error) => {
+  const getFormValues = (): Amendment => ({ note, photos: form.getValues('photos') });
+  useFailedWriteValues(writeId, getFormValues, (amendment, error) => {
     setNote(amendment.note);
     form.setValue('photos', amendment.photos);
     showErrorToast(error);
@@ -62,14 +63,11 @@ export function AmendRequestForm({ request, opensPicker }: AmendRequestFormProps
     id: writeId,
     label: t('amend.save'),
     successMessage: t('edit.done'),
-    getFormValues: (): Amendment => ({ note, photos: form.getValues('photos') }),
+    getFormValues,
     send: async (_input: void, idempotencyKey) =>
       updateRequest({
         requestId: source.id,
-        requestUpdate: {
-          notes: noteLength > 0 ? [...source.notes, note] : source.notes,
-          photoIds: await photos.uploadPhotos(),
-        },
+        requestUpdate: toAmendmentUpdate(request, note, await photos.uploadPhotos()),
         'Idempotency-Key': idempotencyKey,
       }).unwrap(),
     onSuccess: goBack,
@@ -83,9 +81,9 @@ export function AmendRequestForm({ request, opensPicker }: AmendRequestFormProps
         {request.offerCount > 0 && <Text color="textSecondary">{t('amend.hint')}</Text>}
         <View pointerEvents={isSaving ? 'none' : 'auto'} className="gap-3">
           <FailedUploads form={form} draftPhotos={photos} />
-          {(source.description !== '' || source.notes.length > 0) && (
+          {(request.description !== '' || request.notes.length > 0) && (
             <Card>
-              <RequestText request={source} />
+              <RequestText request={request} />
             </Card>
           )}
           {source.notes.length < LIMITS.RequestUpdate.notes.maxItems && (

@@ -28,3 +28,27 @@ test('a note that is rejected after its screen has closed is restored', async ()
 
   expect(await screen.findByDisplayValue(NOTE)).toBeOnTheScreen();
 });
+
+test('a note is added after one that another device added while the form was open', async () => {
+  const { client, professional, request } = await createRequest();
+  const path = `/v1/requests/${request.id}`;
+  await testApi.createOffer(professional, request);
+  await renderApp({ path: `/requests/${request.id}/edit`, actor: client });
+  await enterText('Note', NOTE);
+  await testApi.send(client, 'PATCH', path, { notes: ['Ring twice.'] });
+  await screen.findByText('Ring twice.');
+
+  await pressButton('Add to request');
+
+  await screen.findByText('Your request is updated.');
+  expect(await testApi.send(client, 'GET', path)).toMatchObject({ notes: ['Ring twice.', NOTE] });
+});
+
+test('the form of a request with offers is titled after its action', async () => {
+  const { client, professional, request } = await createRequest();
+  await testApi.createOffer(professional, request);
+
+  await renderApp({ path: `/requests/${request.id}/edit`, actor: client });
+
+  expect(await screen.findByRole('heading', { name: 'Add a note or photos' })).toBeOnTheScreen();
+});
