@@ -3,15 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { BlockedPerson } from '@/api';
-import { Avatar, Button, Card, PersonName, ServiceThumbnail, Text } from '@/components';
+import { Avatar, Button, Card, PersonName, PressGuard, ServiceThumbnail, Text } from '@/components';
 import { useUnblock } from '@/features/moderation/useUnblock';
 import { useFormatters } from '@/i18n';
 
+type BlockedPersonCardProps = {
+  person: BlockedPerson;
+  /** The card's index in its list. It changes when the card moves under a double tap. */
+  index: number;
+};
+
 export const BlockedPersonCard = memo(function BlockedPersonCard({
   person,
-}: {
-  person: BlockedPerson;
-}): ReactElement {
+  index,
+}: BlockedPersonCardProps): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const { formatDate } = useFormatters();
   const unblocking = useUnblock();
@@ -27,7 +32,6 @@ export const BlockedPersonCard = memo(function BlockedPersonCard({
       )}
       <View className="flex-1 items-start">
         <PersonName name={name} variant="subheading" />
-
         {request && (
           <Text variant="caption" color="textSecondary">
             {[
@@ -37,6 +41,7 @@ export const BlockedPersonCard = memo(function BlockedPersonCard({
             ].join(' · ')}
           </Text>
         )}
+        <PressGuard layoutKey={String(index)} className="mt-2">
         <Button
           variant="tonal"
           size="small"
@@ -44,8 +49,8 @@ export const BlockedPersonCard = memo(function BlockedPersonCard({
           accessibilityLabel={`${t('blocks.unblock')}: ${name}`}
           isLoading={unblocking.isRunning}
           onPress={() => unblocking.run(person.id)}
-          className="mt-2"
         />
+        </PressGuard>
       </View>
     </Card>
   );

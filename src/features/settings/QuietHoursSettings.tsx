@@ -17,19 +17,22 @@ export function QuietHoursSettings({ preferences, onChange }: PreferencesProps):
   const { t } = useTranslation('settings');
   const { DateTimePicker } = useAdapters();
   const [editedBound, setEditedBound] = useState<Bound | null>(null);
-  const [hasEqualBounds, setHasEqualBounds] = useState(false);
+  // Changes that make the bounds equal. They are saved with the next change that does not.
+  const [invalidChanges, setInvalidChanges] = useState<Partial<Record<Bound, string>>>();
+  const bounds = { ...preferences, ...invalidChanges };
   const isEnabled = preferences.quietFrom !== null;
 
   function toggleQuietHours(isOn: boolean): void {
-    setHasEqualBounds(false);
+    setInvalidChanges(undefined);
     onChange(isOn ? DEFAULT_QUIET_HOURS : NO_QUIET_HOURS);
   }
 
   function changeBound(bound: Bound, time: string): void {
-    const isEqual = time === preferences[bound === 'quietFrom' ? 'quietTo' : 'quietFrom'];
+    const changes = { ...invalidChanges, [bound]: time };
+    const isEqual = time === bounds[bound === 'quietFrom' ? 'quietTo' : 'quietFrom'];
     setEditedBound(null);
-    setHasEqualBounds(isEqual);
-    if (!isEqual) onChange({ [bound]: time });
+    setInvalidChanges(isEqual ? changes : undefined);
+    if (!isEqual) onChange(changes);
   }
 
   return (
@@ -47,17 +50,17 @@ export function QuietHoursSettings({ preferences, onChange }: PreferencesProps):
             <ListRow
               key={bound}
               label={t(`alerts.${bound}`)}
-              value={preferences[bound] ?? undefined}
+              value={bounds[bound] ?? undefined}
               onPress={() => setEditedBound(bound)}
             />
           ))}
       </ListGroup>
-      {hasEqualBounds && <FieldError message={getFieldErrorMessage('empty_period')} />}
+      {invalidChanges && <FieldError message={getFieldErrorMessage('empty_period')} />}
       {editedBound && (
         <DateTimePicker
           mode="time"
           title={t(`alerts.${editedBound}`)}
-          value={preferences[editedBound] ?? DEFAULT_QUIET_HOURS[editedBound]}
+          value={bounds[editedBound] ?? DEFAULT_QUIET_HOURS[editedBound]}
           onConfirm={(time) => changeBound(editedBound, time)}
           onDismiss={() => setEditedBound(null)}
         />
