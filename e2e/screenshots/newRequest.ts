@@ -19,8 +19,9 @@ test('new request', async ({ app, page, testApi, t, capture }) => {
   await capture('new-request-photo-source');
   const fileChooser = page.waitForEvent('filechooser');
   await app.getButton(t('photoSource.library')).click();
-  await (await fileChooser).setFiles(PHOTO_PATHS.slice(0, 2));
+  await (await fileChooser).setFiles(PHOTO_PATHS.slice(0, 2).reverse());
   await expect(app.getText(t('newRequest:what.photoCount', { total: 2, max: 5 }))).toBeVisible();
+  await app.getText(t('newRequest:what.name')).scrollIntoViewIfNeeded();
   await capture('new-request-what');
   for (const key of ['hairLengths.medium', 'hairTextures.wavy', 'colorHistories.dyed']) {
     await page.getByRole('checkbox', { name: t(key), exact: true }).click();

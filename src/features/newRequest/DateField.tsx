@@ -31,7 +31,7 @@ export function DateField({ form }: { form: RequestForm }): ReactElement {
     <>
       <ListGroup>
         <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-3 grow-0">
-          <View role="radiogroup" aria-label={t('common:date')} className="flex-row p-2">
+          <View role="radiogroup" aria-label={t('common:date')} className="flex-row px-1 py-2">
             {dates.map((date) => (
               <DayTile
                 key={date}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { api } from '@/api';
-import { Badge, Card, PLACE_PREFERENCE_ICONS, ServiceThumbnail } from '@/components';
+import { Badge, Card, PLACE_PREFERENCE_ICONS, ServiceThumbnail, Text } from '@/components';
 import { HairBadges } from '@/features/requestDetails/HairBadges';
 import {
   NearbyRequestSummary,
@@ -14,32 +14,28 @@ import { useFormatters } from '@/i18n';
 import { toRequestInput, type ValidDraft } from './draft';
 import { DraftPhotoImage } from './DraftPhotoImage';
 
-/** The draft as professionals will see it. */
+/** The draft as professionals will see it, with the whole description, which a summary truncates. */
 export function RequestPreviewCard({ draft }: { draft: ValidDraft }): ReactElement {
   const { t } = useTranslation(['newRequest', 'common']);
   const { formatDistance } = useFormatters();
   const request = toRequestInput(draft);
   const { lat, lng, serviceType } = request;
+  const description = request.description.trim();
   const locality = api.useEstimateRequestQuery({ lat, lng, serviceType }).currentData?.locality;
-  const [firstPhoto, ...otherPhotos] = draft.photos;
   return (
     <Card>
       <NearbyRequestSummary
         {...request}
+        description=""
         country={draft.country}
         locality={locality ?? t(`common:countries.${draft.country}`)}
-        thumbnail={
-          firstPhoto ? (
-            <DraftPhotoImage photo={firstPhoto} size={SUMMARY_THUMBNAIL_SIZE} />
-          ) : (
-            <ServiceThumbnail serviceType={serviceType} size={SUMMARY_THUMBNAIL_SIZE} />
-          )
-        }
+        thumbnail={<ServiceThumbnail serviceType={serviceType} size={SUMMARY_THUMBNAIL_SIZE} />}
       />
-      {otherPhotos.length > 0 && (
+      {description !== '' && <Text>{description}</Text>}
+      {draft.photos.length > 0 && (
         <View className="flex-row flex-wrap gap-1.5">
-          {otherPhotos.map((photo) => (
-            <DraftPhotoImage key={photo.id} photo={photo} size={45} />
+          {draft.photos.map((photo) => (
+            <DraftPhotoImage key={photo.id} photo={photo} size={SUMMARY_THUMBNAIL_SIZE} />
           ))}
         </View>
       )}

@@ -23,7 +23,7 @@ const SEARCH_DELAY_MS = 250;
 const PRECISION_ICONS: Record<Place['precision'], IconName> = {
   address: 'home-outline',
   street: 'map-marker-outline',
-  postcode: 'mailbox-outline',
+  postcode: 'map-marker-outline',
   locality: 'city-variant-outline',
 };
 

@@ -6,10 +6,10 @@ import { Header, ListGroup, Screen, ScreenScrollView, Text } from '@/components'
 
 const CREDITS = [
   { subject: 'towns', source: 'GeoNames (CC BY 4.0)' },
-  { subject: 'addresses', source: 'Kadaster, BAG (CC0); LJPc' },
+  { subject: 'addresses', source: 'Kadaster, BAG (CC0) · LJPc' },
   { subject: 'streets', source: 'Greek Postal Code DB (MIT), ELTA, LocationIQ' },
   { subject: 'borders', source: '© OpenStreetMap contributors (ODbL)' },
-  { subject: 'pictures', source: 'Fluent Emoji, Microsoft (MIT); Lorelei, Lisa Wischofsky (CC0)' },
+  { subject: 'pictures', source: 'Fluent Emoji, Microsoft (MIT) · Lorelei, Lisa Wischofsky (CC0)' },
   { subject: 'icons', source: 'Material Design Icons, Pictogrammers (Apache 2.0)' },
   { subject: 'fonts', source: 'Manrope, Dancing Script (SIL OFL 1.1)' },
 ] as const;
