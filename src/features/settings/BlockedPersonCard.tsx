@@ -42,14 +42,14 @@ export const BlockedPersonCard = memo(function BlockedPersonCard({
           </Text>
         )}
         <PressGuard layoutKey={String(index)} className="mt-2">
-        <Button
-          variant="tonal"
-          size="small"
-          label={t('blocks.unblock')}
-          accessibilityLabel={`${t('blocks.unblock')}: ${name}`}
-          isLoading={unblocking.isRunning}
-          onPress={() => unblocking.run(person.id)}
-        />
+          <Button
+            variant="tonal"
+            size="small"
+            label={t('blocks.unblock')}
+            accessibilityLabel={`${t('blocks.unblock')}: ${name}`}
+            isLoading={unblocking.isRunning}
+            onPress={() => unblocking.run(person.id)}
+          />
         </PressGuard>
       </View>
     </Card>

@@ -16,7 +16,9 @@ export function BlocksScreen(): ReactElement {
       <PagedList
         query={query}
         items={people}
-        renderItem={(person) => <BlockedPersonCard person={person} index={people.indexOf(person)} />}
+        renderItem={(person) => (
+          <BlockedPersonCard person={person} index={people.indexOf(person)} />
+        )}
         header={
           people.length > 0 ? (
             <Text color="textSecondary">{t('blocks.introduction')}</Text>
