@@ -122,7 +122,7 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactElemen
   return (
     // The negative margin extends the bar from the screen's column to the window's edges.
     <KeyboardStickyView offset={{ opened: insets.bottom }} style={{ marginHorizontal: -inset }}>
-      <ToastBar followsKeyboard={false} />
+      <ToastBar />
       <View
         className="flex-row items-center gap-4 border-t border-outline bg-surface pt-3"
         style={{ paddingHorizontal: inset + SCREEN_GUTTER, paddingBottom: insets.bottom + 12 }}

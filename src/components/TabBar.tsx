@@ -24,6 +24,8 @@ type Tab = {
 const NOTCH_SIZE = 54;
 /** The height by which the disc's notch extends above the bar. */
 export const TAB_DISC_OVERHANG = 18;
+// iOS has the large content viewer only at its accessibility text sizes, which start at this scale.
+const LARGE_CONTENT_MIN_FONT_SCALE = 1.78;
 
 type TabButtonProps = Pick<BottomTabBarProps, 'navigation'> & {
   tab: Tab;
@@ -41,7 +43,9 @@ const TabButton = memo(function TabButton({
   navigation,
 }: TabButtonProps): ReactElement {
   const showToast = useToast();
+  const { fontScale } = useWindowDimensions();
   const hasLabel = isActive || layout.hasInactiveLabels;
+  const hasLargeContentViewer = Platform.OS === 'ios' && fontScale >= LARGE_CONTENT_MIN_FONT_SCALE;
 
   function selectTab(): void {
     // The active tab's list scrolls to its top on this event.
@@ -57,11 +61,11 @@ const TabButton = memo(function TabButton({
       aria-selected={isActive}
       aria-label={tab.badge?.accessibilityLabel ?? tab.label}
       onPress={selectTab}
-      // A long press names the tab: on iOS in the system's large content viewer.
+      // A long press names the tab, in the system's large content viewer or else in a toast.
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={tab.label}
       onLongPress={
-        hasLabel || Platform.OS === 'ios' ? undefined : () => showToast(tab.label, 'info')
+        hasLabel || hasLargeContentViewer ? undefined : () => showToast(tab.label, 'info')
       }
       className="items-center justify-center gap-1 pb-1 pt-3 active:opacity-60"
       style={{ width: isActive ? layout.activeWidth : layout.inactiveWidth }}
@@ -73,11 +77,11 @@ const TabButton = memo(function TabButton({
         )}
       </View>
       {hasLabel && (
+        // With a line height, `adjustsFontSizeToFit` can shrink a label that fits to 4 pt on iOS.
         <Text
           variant="captionBold"
           color={isActive ? 'text' : 'textSecondary'}
           numberOfLines={1}
-          adjustsFontSizeToFit
           maxFontSizeMultiplier={layout.labelMaxFontScale}
           style={{ fontSize: layout.labelFontSize }}
         >

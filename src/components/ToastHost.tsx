@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -35,12 +36,13 @@ function OverlayToast({ toast }: { toast: Toast }): ReactElement {
 
 /**
  * Announces toasts and failed writes once, whichever screens show them, and dismisses toasts.
- * Shows the toast while an overlay covers the screen's `ToastBar`.
+ * Shows the toast while an overlay or the keyboard covers the screen's `ToastBar`.
  */
 export function ToastHost(): ReactElement | null {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(selectToast);
   const overlayId = useAppSelector((state) => state.overlays.at(-1));
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const failure = useWriteFailure();
   useAnnouncement(failure && `${failure.title}. ${failure.message}`);
 
@@ -52,7 +54,7 @@ export function ToastHost(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [dispatch, toast]);
 
-  if (!toast || !overlayId) return null;
+  if (!toast || !(overlayId || isKeyboardVisible)) return null;
   return (
     // A new key mounts the portal last, above the top overlay.
     <Portal key={overlayId}>

@@ -20,6 +20,10 @@ test('labels that share the bar grow only as far as they fit', () => {
   expect(layout.labelMaxFontScale).toBeCloseTo(1.2);
 });
 
+test('labels shrink to fit five tabs on the narrowest phone', () => {
+  expect(getTabLayout({ barWidth: 320, tabCount: 5, fontScale: 1 }).labelFontSize).toBeCloseTo(10.67);
+});
+
 test('the active tab takes the width of its label at 200%', () => {
   expect(getTabLayout({ barWidth: 360, tabCount: 5, fontScale: 2 }).activeWidth).toBe(152);
 });

@@ -28,12 +28,13 @@ export function getTabLayout({ barWidth, tabCount, fontScale }: TabBarMetrics): 
   const regularWidth = REGULAR_LABEL.tabWidth * labelScale;
   if (labelScale <= LARGE_FONT_SCALE || equalWidth >= SMALL_LABEL.tabWidth * labelScale) {
     const label = equalWidth >= regularWidth ? REGULAR_LABEL : SMALL_LABEL;
+    const fittingScale = equalWidth / label.tabWidth;
     return {
       activeWidth: equalWidth,
       inactiveWidth: equalWidth,
       hasInactiveLabels: true,
-      labelFontSize: label.fontSize,
-      labelMaxFontScale: Math.max(1, Math.min(labelScale, equalWidth / label.tabWidth)),
+      labelFontSize: label.fontSize * Math.min(1, fittingScale),
+      labelMaxFontScale: Math.max(1, Math.min(labelScale, fittingScale)),
     };
   }
   const inactiveCount = tabCount - 1;

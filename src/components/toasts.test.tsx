@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, Dimensions } from 'react-native';
+import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal } from 'react-native-paper';
 
 import { toastShown } from '@/store/toast';
@@ -16,7 +17,15 @@ jest.mock('expo-router', () => ({
   useIsFocused: () => mockUseIsFocused(),
 }));
 
-beforeEach(() => mockUseIsFocused.mockReturnValue(true));
+function mockKeyboardVisibility(isVisible: boolean) {
+  const state = { ...KeyboardController.state(), isVisible };
+  jest.mocked(useKeyboardState).mockImplementation((selector) => selector?.(state));
+}
+
+beforeEach(() => {
+  mockUseIsFocused.mockReturnValue(true);
+  mockKeyboardVisibility(false);
+});
 
 function renderWithToast(element: ReactElement, message = 'Saved') {
   const { store } = renderWithStore(
@@ -59,6 +68,15 @@ test('a screen with a footer shows its only toast inside the footer', () => {
 
   const footer = within(screen.UNSAFE_getByType(ScreenFooter));
   expect(footer.getByText('Saved')).toBe(screen.getByText('Saved'));
+});
+
+test('while the keyboard is open, the only toast is at the top of the window', () => {
+  mockKeyboardVisibility(true);
+
+  renderWithToast(<Screen>{null}</Screen>);
+
+  const overlayToast = within(screen.getByTestId('overlay-toast'));
+  expect(overlayToast.getByText('Saved')).toBe(screen.getByText('Saved'));
 });
 
 describe('after 5 seconds', () => {
