@@ -110,6 +110,8 @@ export const test = base.extend<ScreenshotFixtures, { demoDataDirectory: string 
   },
   capture: async ({ page }, provide, { project }) => {
     const waitForImages = trackImageRequests(page);
+    // Waits for the guard to end, because each retry of an intercepted click scrolls the screen.
+    await page.addLocatorHandler(page.getByTestId('closing-guard').first(), async () => {});
     await provide(async (name) => {
       await waitForImages();
       await page.evaluate(resetSheetScrollOffsets);

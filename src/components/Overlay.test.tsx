@@ -1,9 +1,12 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { renderComponent } from '@/testing/renderComponent';
+import { overlayClosed, overlayOpened } from '@/store/overlays';
+import { renderComponent, renderWithStore } from '@/testing/renderComponent';
 
 import { ErrorBoundary } from './ErrorBoundary';
-import { Overlay } from './Overlay';
+import { Layer, Overlay } from './Overlay';
+
+jest.unmock('@/components/usePressGuard');
 
 function FailingContent(): never {
   throw new RangeError('Invalid time value');
@@ -24,4 +27,28 @@ test('an error in an overlay reaches the error boundary of the screen that opene
 
   await waitFor(() => expect(onError).toHaveBeenCalledWith(expect.any(RangeError)));
   consoleSpy.mockRestore();
+});
+
+describe('the layer of the routes', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('has no press guard at start-up', () => {
+    renderWithStore(<Layer>{null}</Layer>);
+
+    expect(screen.queryByTestId('closing-guard')).toBeNull();
+  });
+
+  test.each([
+    [250, 1],
+    [300, 0],
+  ])('%i ms after an overlay closes has %i press guards', (elapsedMs, expectedCount) => {
+    const { store } = renderWithStore(<Layer>{null}</Layer>);
+    act(() => void store.dispatch(overlayOpened('dialog')));
+    act(() => void store.dispatch(overlayClosed('dialog')));
+
+    act(() => jest.advanceTimersByTime(elapsedMs));
+
+    expect(screen.queryAllByTestId('closing-guard')).toHaveLength(expectedCount);
+  });
 });

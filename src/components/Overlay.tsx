@@ -10,14 +10,28 @@ import { ErrorBoundary } from './ErrorBoundary';
 import { useBackHandler } from './useBackHandler';
 import { usePressGuard } from './usePressGuard';
 
+const DOUBLE_TAP_TIMEOUT_MS = 300;
+
+/** Absorbs the second tap of a double tap, which would hit whatever took the first one's position. */
+function PressBlocker({ testID }: { testID: string }): ReactElement {
+  return <View testID={testID} collapsable={false} className="absolute inset-0" />;
+}
+
 type LayerProps = { overlayId?: string; onEscape?: () => void; children: ReactNode };
 
 /**
  * Hides `children` from screen readers while an overlay covers them, because a native `View`
  * ignores `aria-modal`. The layer without an `overlayId` holds the routes, below every overlay.
+ * Ignores presses just after the overlay that covered it has closed.
  */
 export function Layer({ overlayId, onEscape, children }: LayerProps): ReactElement {
-  const isCovered = useAppSelector((state) => state.overlays.at(-1) !== overlayId);
+  const topOverlayId = useAppSelector((state) => state.overlays.at(-1));
+  const isCovered = topOverlayId !== overlayId;
+  const [coveringOverlayId, setCoveringOverlayId] = useState<string | null>(null);
+  if (isCovered && topOverlayId && topOverlayId !== coveringOverlayId) {
+    setCoveringOverlayId(topOverlayId);
+  }
+  const isGuarded = usePressGuard(isCovered ? null : coveringOverlayId, DOUBLE_TAP_TIMEOUT_MS);
   return (
     <View
       // A flattened view would reparent its native children whenever `isCovered` changes.
@@ -28,6 +42,7 @@ export function Layer({ overlayId, onEscape, children }: LayerProps): ReactEleme
       className="flex-1"
     >
       {children}
+      {isGuarded && <PressBlocker testID="closing-guard" />}
     </View>
   );
 }
@@ -60,10 +75,7 @@ function OverlayPortal({ onEscape, children }: OverlayProps): ReactElement {
     <Portal>
       <Layer overlayId={id} onEscape={onEscape}>
         <ErrorBoundary onError={(error) => setFailure({ error })}>{children}</ErrorBoundary>
-        {/* Absorbs the second tap of a double tap, which would hit a row or the backdrop. */}
-        {isGuarded && (
-          <View testID="press-guard" collapsable={false} className="absolute inset-0" />
-        )}
+        {isGuarded && <PressBlocker testID="opening-guard" />}
       </Layer>
     </Portal>
   );

@@ -4,15 +4,15 @@ import { useEffect, useState } from 'react';
 export const PRESS_GUARD_MS = 500;
 
 /**
- * Returns true for `PRESS_GUARD_MS` after mounting and after each change of `actionKey`. A press in
+ * Returns true for `durationMs` after mounting and after each change of `actionKey`. A press in
  * that interval was aimed at the previous content of the screen. A null `actionKey` has no guard.
  */
-export function usePressGuard(actionKey: string | null): boolean {
+export function usePressGuard(actionKey: string | null, durationMs = PRESS_GUARD_MS): boolean {
   const [enabledActionKey, setEnabledActionKey] = useState<string | null>(null);
   useEffect(() => {
     if (actionKey === null) return;
-    const timeoutId = setTimeout(() => setEnabledActionKey(actionKey), PRESS_GUARD_MS);
+    const timeoutId = setTimeout(() => setEnabledActionKey(actionKey), durationMs);
     return () => clearTimeout(timeoutId);
-  }, [actionKey]);
+  }, [actionKey, durationMs]);
   return actionKey !== null && actionKey !== enabledActionKey;
 }
