@@ -34,6 +34,7 @@ function AboutForm({ profile }: { profile: OwnProfile }): ReactElement {
   return (
     <ProfileSectionForm
       section="about"
+      introduction={t('about.introduction')}
       profile={profile}
       form={form}
       buildUpdate={(values) => values}

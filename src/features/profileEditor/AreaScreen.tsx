@@ -62,6 +62,8 @@ function AreaForm({ profile }: { profile: OwnProfile }): ReactElement {
         onChange={radius.field.onChange}
       />
       {pin && <AreaDemandSummary lat={pin.lat} lng={pin.lng} radiusKm={radius.field.value} />}
+      {/* Not an introduction, which would push the radius out of view on a small phone. */}
+      <Hint icon="map-marker-radius-outline" message={t('area.hint')} />
       {profile.isVerified && <Hint icon="information-outline" message={t('area.changeLimit')} />}
     </ProfileSectionForm>
   );

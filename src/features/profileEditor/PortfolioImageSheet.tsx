@@ -48,12 +48,15 @@ export function PortfolioImageSheet({ item, onClose }: PortfolioImageSheetProps)
           <PhotoStrip photos={[item.image]} size={200} />
         </View>
         <FormTextField
+          multiline
+          contentStyle={{ minHeight: 72 }}
           control={form.control}
           name="caption"
           label={t('portfolio.caption')}
           hint={t('portfolio.captionHint')}
           characterLimit={LIMITS.CaptionInput.caption.maxLength}
           enterKeyHint="done"
+          submitBehavior="blurAndSubmit"
           onSubmitEditing={() => captionWrite.run()}
         />
         <Button

@@ -57,6 +57,7 @@ function PremisesForm({ profile }: { profile: OwnProfile }): ReactElement {
   return (
     <ProfileSectionForm
       section="premises"
+      introduction={addressText ? undefined : t('premises.introduction')}
       profile={profile}
       form={form}
       isLeaving={removal.isRunning || removal.hasSucceeded}

@@ -16,6 +16,8 @@ import { findNextSection, listMissingSections, type ProfileSection } from './sec
 
 type ProfileSectionFormProps<Values extends FieldValues, Output> = {
   section: ProfileSection;
+  /** Shown above the fields. */
+  introduction?: string;
   profile: OwnProfile;
   form: UseFormReturn<Values, unknown, Output>;
   /** Returns only the fields of this section, so that the others keep their values. */
@@ -31,6 +33,7 @@ type ProfileSectionFormProps<Values extends FieldValues, Output> = {
 /** Saving a section that was missing for verification opens the next one. Other saves go back. */
 export function ProfileSectionForm<Values extends FieldValues, Output>({
   section,
+  introduction,
   profile,
   form,
   buildUpdate,
@@ -62,9 +65,11 @@ export function ProfileSectionForm<Values extends FieldValues, Output>({
   return (
     <>
       <ScreenScrollView>
-        <Text variant="bodyLarge" color="textSecondary">
-          {t(`${section}.introduction`)}
-        </Text>
+        {introduction && (
+          <Text variant="bodyLarge" color="textSecondary">
+            {introduction}
+          </Text>
+        )}
         {children}
       </ScreenScrollView>
       <ScreenFooter>

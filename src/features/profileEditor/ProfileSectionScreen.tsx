@@ -6,8 +6,18 @@ import { Header, QueryContent, Screen, Skeleton, SkeletonBlock, Text } from '@/c
 
 import { REQUIRED_SECTIONS, type ProfileSection } from './sections';
 
+type FormSection = Exclude<ProfileSection, 'portfolio'>;
+
+const SKELETON_BLOCK_CLASSES: Record<FormSection, string[]> = {
+  about: ['h-11', 'h-28', 'h-32', 'h-14'],
+  services: ['h-11', 'h-16', 'h-16', 'h-16', 'h-16', 'h-16'],
+  area: ['h-14', 'h-10 w-1/2', 'h-64', 'h-24'],
+  documents: ['h-5 w-3/4', 'h-32', 'h-32'],
+  premises: ['h-14', 'h-10 w-1/2', 'h-64', 'h-14'],
+};
+
 type ProfileSectionScreenProps = {
-  section: ProfileSection;
+  section: FormSection;
   children: (profile: OwnProfile) => ReactNode;
 };
 
@@ -27,9 +37,9 @@ export function ProfileSectionScreen({
   );
   const skeleton = (
     <Skeleton>
-      <SkeletonBlock className="h-4 w-3/4" />
-      <SkeletonBlock className="h-14" />
-      <SkeletonBlock className="h-48" />
+      {SKELETON_BLOCK_CLASSES[section].map((className, index) => (
+        <SkeletonBlock key={index} className={className} />
+      ))}
     </Skeleton>
   );
   return (

@@ -29,6 +29,7 @@ function ServicesForm({ profile }: { profile: OwnProfile }): ReactElement {
   return (
     <ProfileSectionForm
       section="services"
+      introduction={t('services.introduction')}
       profile={profile}
       form={form}
       buildUpdate={(values) => values}

@@ -8,7 +8,7 @@ const MAX_EXCERPT_LENGTH = 72;
 function createExcerpt(text: string): string {
   const characters = [...text.replace(/\s+/g, ' ')];
   const excerpt = characters.slice(0, MAX_EXCERPT_LENGTH).join('');
-  return characters.length > MAX_EXCERPT_LENGTH ? `${excerpt.trimEnd()}…` : excerpt;
+  return characters.length > MAX_EXCERPT_LENGTH ? excerpt.replace(/[ ,.;:]*$/, '…') : excerpt;
 }
 
 function summarizeDocuments({ documents, isVerified }: OwnProfile): string {

@@ -9,10 +9,12 @@ import { compressPhoto } from '@/features/uploads/compressPhoto';
 import { PDF_MIME_TYPE } from '@/features/uploads/DocumentTile';
 import { useUploadFile } from '@/features/uploads/useUploadFile';
 import { useAppDispatch, useAppSelector } from '@/store';
-import { selectWrite, startWrite } from '@/store/writes';
+import { selectWrite, selectWrites, startWrite } from '@/store/writes';
 
 // Checked here too, because sending a file that the server will reject can exceed the timeout.
 const MAX_DOCUMENT_BYTES = LIMITS.createUpload.maxBytes;
+
+const ID_PREFIX = 'document:';
 
 type DocumentUpload = {
   pickFile: () => Promise<void>;
@@ -22,6 +24,12 @@ type DocumentUpload = {
   failure: { message: string; retry?: () => void } | null;
 };
 
+export function useIsUploadingDocument(): boolean {
+  return useAppSelector((state) =>
+    selectWrites(state).some(({ id, status }) => id.startsWith(ID_PREFIX) && status === 'running'),
+  );
+}
+
 /** The upload continues after the screen closes, and is shown again when it reopens. */
 export function useDocumentUpload(kind: DocumentKind): DocumentUpload {
   const { t } = useTranslation(['profileEditor', 'errors']);
@@ -30,7 +38,7 @@ export function useDocumentUpload(kind: DocumentKind): DocumentUpload {
   const { files } = useAdapters();
   const uploadFile = useUploadFile();
   const [saveDocument] = api.useSaveDocumentMutation();
-  const id = `document:${kind}`;
+  const id = ID_PREFIX + kind;
   const write = useAppSelector((state) => selectWrite(state, id));
   const [isPreparing, setIsPreparing] = useState(false);
   const [fileError, setFileError] = useState<string>();
@@ -41,7 +49,7 @@ export function useDocumentUpload(kind: DocumentKind): DocumentUpload {
       await saveDocument({ kind, documentInput: { uploadId } }).unwrap();
     }
     const label = t(`documents.kinds.${kind}`);
-    const successMessage = t('documents.uploaded');
+    const successMessage = t('documents.uploaded', { label });
     setFileError(undefined);
     void dispatch(startWrite({ id, label, successMessage, pathname, send }));
   }
