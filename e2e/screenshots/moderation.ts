@@ -42,6 +42,9 @@ test('the moderator’s empty and failed lists', async ({ app, testApi, t, captu
   await app.page.route('**/v1/moderation/verifications*', (route) =>
     route.fulfill({ json: { items: [], nextCursor: null } }),
   );
+  await app.page.route('**/v1/moderation/counts', (route) =>
+    route.fulfill({ json: { verificationCount: 0, reportCount: 0, disputeCount: 0 } }),
+  );
   await app.page.route('**/v1/moderation/hidden-items*', (route) => route.abort());
   await app.openTab(t('tabs.queue'));
   await expect(app.getText(t('moderation:lists.verifications.emptyTitle'))).toBeVisible();

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { getSelectionClasses } from './OptionTile';
@@ -36,35 +36,5 @@ export function Chip({
         </Text>
       </View>
     </Pressable>
-  );
-}
-
-type FilterChipsProps<Value> = {
-  options: { value: Value; label: string }[];
-  value: Value;
-  onChange: (value: Value) => void;
-  accessibilityLabel: string;
-};
-
-/** A radio group of chips, in a horizontal scroll view that extends into the screen's gutters. */
-export function FilterChips<Value>({
-  options,
-  value,
-  onChange,
-  accessibilityLabel,
-}: FilterChipsProps<Value>): ReactElement {
-  return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4 grow-0">
-      <View role="radiogroup" aria-label={accessibilityLabel} className="flex-row gap-2 px-4">
-        {options.map((option) => (
-          <Chip
-            key={option.label}
-            label={option.label}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </View>
-    </ScrollView>
   );
 }

@@ -39,13 +39,17 @@ export type IllustrationName = keyof typeof SOURCES;
 
 const IMAGE_SIZE_RATIO = 0.66;
 
-type IllustrationProps = { name: IllustrationName; size?: number };
+type IllustrationProps = { name: IllustrationName; size?: number; isOnHero?: boolean };
 
-export function Illustration({ name, size = 128 }: IllustrationProps): ReactElement {
+export function Illustration({
+  name,
+  size = 128,
+  isOnHero = false,
+}: IllustrationProps): ReactElement {
   const imageSize = Math.round(size * IMAGE_SIZE_RATIO);
   return (
     <View
-      className="items-center justify-center self-center rounded-full bg-primary-container"
+      className={`items-center justify-center self-center rounded-full ${isOnHero ? 'bg-on-secondary/15' : 'bg-primary-container'}`}
       style={{ width: size, height: size }}
     >
       <Image

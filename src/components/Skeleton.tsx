@@ -62,7 +62,7 @@ export const CardsSkeleton = memo(function CardsSkeleton({
             <>
               <SkeletonBlock className="h-3" />
               <SkeletonBlock className="h-3 w-2/3" />
-              <SkeletonBlock className="h-11 w-28 self-end" />
+              <SkeletonBlock className="h-11" />
             </>
           )}
         </Card>
@@ -75,7 +75,7 @@ export const CardsSkeleton = memo(function CardsSkeleton({
 export const HeroSkeleton = memo(function HeroSkeleton(): ReactElement {
   return (
     <Skeleton>
-      <SkeletonBlock className="h-44" />
+      <SkeletonBlock className="h-[236px]" />
       <Card className="gap-2 p-4">
         <SkeletonBlock className="h-24" />
         <SkeletonBlock className="h-4 w-2/3" />

@@ -13,6 +13,7 @@ export * from './EmptyState';
 export * from './ErrorState';
 export * from './FieldError';
 export * from './FigureRow';
+export * from './FilterChips';
 export * from './Grid';
 export * from './Header';
 export * from './HeroCard';

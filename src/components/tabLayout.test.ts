@@ -21,7 +21,9 @@ test('labels that share the bar grow only as far as they fit', () => {
 });
 
 test('labels shrink to fit five tabs on the narrowest phone', () => {
-  expect(getTabLayout({ barWidth: 320, tabCount: 5, fontScale: 1 }).labelFontSize).toBeCloseTo(10.67);
+  expect(getTabLayout({ barWidth: 320, tabCount: 5, fontScale: 1 }).labelFontSize).toBeCloseTo(
+    10.67,
+  );
 });
 
 test('the active tab takes the width of its label at 200%', () => {

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import * as z from 'zod/mini';
 
 import { api, LIMITS, useFormWrite, type FoundAccount } from '@/api';
@@ -57,6 +58,8 @@ export function LookupScreen(): ReactElement {
     label: t('lookup.submit'),
     send: (lookupInput) => lookUpAccounts({ lookupInput }).unwrap(),
     onSuccess: (result) => {
+      // The keyboard would cover the result.
+      Keyboard.dismiss();
       setAccounts(result.accounts);
       const [firstAccount, secondAccount] = result.accounts;
       if (firstAccount && !secondAccount) openAccount(firstAccount.id);

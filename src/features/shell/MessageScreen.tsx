@@ -43,7 +43,7 @@ export function MessageScreen({
     >
       <StatusBar style="light" />
       <View className="grow justify-center gap-3 px-2 py-8">
-        <Illustration name={illustration} />
+        <Illustration isOnHero name={illustration} />
         <Text role="heading" variant="display" color="onSecondary" className="mt-4 text-center">
           {title}
         </Text>
