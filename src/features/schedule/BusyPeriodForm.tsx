@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   api,
@@ -10,6 +12,7 @@ import {
   useErrorToast,
   useFormWrite,
   useWrite,
+  type BusyPeriodInput,
   type Overlaps,
 } from '@/api';
 import {
@@ -20,6 +23,8 @@ import {
   ScreenScrollView,
   UnsavedChangesGuard,
 } from '@/components';
+import { useAppDispatch } from '@/store';
+import { submitFailed } from '@/store/failedSubmits';
 import { goBack } from '@/utils/navigation';
 
 import { BusyPeriodFields } from './BusyPeriodFields';
@@ -44,6 +49,8 @@ export function BusyPeriodForm({
   settings,
 }: BusyPeriodFormProps): ReactElement {
   const { t } = useTranslation(['schedule', 'common']);
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const showErrorToast = useErrorToast();
   const saveBusyPeriod = useSaveBusyPeriod(busyPeriodId);
   const [deleteBusyPeriod] = api.useDeleteBusyPeriodMutation();
@@ -65,6 +72,8 @@ export function BusyPeriodForm({
 
   const deletion = useWrite({
     label: t('busyPeriod.delete'),
+    // The timeline shows the period until its week is refetched.
+    successMessage: t('busyPeriod.deleted'),
     send: async (id: string) => {
       const { error } = await deleteBusyPeriod({ busyPeriodId: id });
       // After a lost response, the retry finds the period already deleted.
@@ -78,34 +87,41 @@ export function BusyPeriodForm({
   });
 
   // Also runs on confirming the withdrawal, since a client can accept an offer while the dialog is open.
+  async function saveIfConfirmed({ start, end }: BusyPeriodInput): Promise<void> {
+    const confirmedIds = dialog === 'withdrawal' ? overlaps.offers.map(({ id }) => id) : [];
+    const result = await getOverlaps({ start, end }).unwrap();
+    // The form can be discarded while `getOverlaps` runs.
+    if (!navigation.isFocused()) return;
+    const isConfirmed = result.offers.every(({ id }) => confirmedIds.includes(id));
+    setOverlaps(result);
+    setDialog(isConfirmed ? null : 'withdrawal');
+    if (isConfirmed) void saving.run();
+  }
+
   const [checkAndSave, isChecking] = useAction(
-    form.handleSubmit(async ({ start, end }) => {
-      const confirmedIds = dialog === 'withdrawal' ? overlaps.offers.map(({ id }) => id) : [];
-      const result = await getOverlaps({ start, end }).unwrap();
-      const isConfirmed = result.offers.every(({ id }) => confirmedIds.includes(id));
-      setOverlaps(result);
-      setDialog(isConfirmed ? null : 'withdrawal');
-      if (isConfirmed) void saving.run();
-    }),
+    form.handleSubmit(saveIfConfirmed, () => dispatch(submitFailed())),
   );
   const isSaving = saving.isRunning || saving.hasSucceeded;
 
   return (
     <>
       <ScreenScrollView>
-        <BusyPeriodFields
-          form={form}
-          hasPremises={settings.premises !== null}
-          busyPeriodId={busyPeriodId}
-        />
-        {busyPeriodId && (
-          <ActionRow
-            isDestructive
-            icon="trash-can-outline"
-            label={t('busyPeriod.delete')}
-            onPress={() => setDialog('deletion')}
+        {/* The saved times must be those whose overlaps were checked. */}
+        <View pointerEvents={isChecking || isSaving ? 'none' : 'auto'} className="gap-3">
+          <BusyPeriodFields
+            form={form}
+            hasPremises={settings.premises !== null}
+            busyPeriodId={busyPeriodId}
           />
-        )}
+          {busyPeriodId && (
+            <ActionRow
+              isDestructive
+              icon="trash-can-outline"
+              label={t('busyPeriod.delete')}
+              onPress={() => setDialog('deletion')}
+            />
+          )}
+        </View>
       </ScreenScrollView>
       <ScreenFooter>
         <Button
@@ -137,7 +153,7 @@ export function BusyPeriodForm({
         />
       )}
       <UnsavedChangesGuard
-        isDirty={form.formState.isDirty}
+        isDirty={form.formState.isDirty || isChecking}
         isSaving={isSaving || deletion.isRunning || deletion.hasSucceeded}
       />
     </>

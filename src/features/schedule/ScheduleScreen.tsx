@@ -8,6 +8,7 @@ import { IconButton, Screen, TabHeader } from '@/components';
 import { AppointmentList } from '@/features/appointments/AppointmentList';
 import { useFormatters } from '@/i18n';
 import { useIsOnline } from '@/store';
+import { capitalize } from '@/utils/text';
 import { toWallClock } from '@/utils/time';
 import { useNow } from '@/utils/useNow';
 
@@ -61,7 +62,7 @@ export function ScheduleScreen(): ReactElement {
       skeleton={<DaySkeleton />}
       header={
         <TabHeader
-          title={formatDate(date)}
+          title={capitalize(formatDate(date))}
           subtitle={day ? describeDay(day) : t('common:tabs.calendar')}
           action={actions}
         />

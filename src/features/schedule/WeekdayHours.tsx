@@ -21,6 +21,8 @@ type WeekdayHoursProps = {
   onChange: (ranges: TimeRange[]) => void;
   /** When set, a button copies `ranges` to the other open days. */
   onCopy?: () => void;
+  /** The button stays in the layout, so that an edit of a later day does not move that day. */
+  isCopyDisabled?: boolean;
 };
 
 export function WeekdayHours({
@@ -29,6 +31,7 @@ export function WeekdayHours({
   error,
   onChange,
   onCopy,
+  isCopyDisabled,
 }: WeekdayHoursProps): ReactElement {
   const { t } = useTranslation('schedule');
   // With large text a button has no icon, so its label has to name the action.
@@ -105,6 +108,7 @@ export function WeekdayHours({
           size="small"
           icon="content-copy"
           label={t('hours.copy')}
+          isDisabled={isCopyDisabled}
           onPress={onCopy}
           className="-ml-2 -mt-1 mb-1 self-start"
         />

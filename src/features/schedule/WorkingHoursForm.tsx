@@ -8,6 +8,7 @@ import {
   Button,
   FieldError,
   ListGroup,
+  PressGuard,
   ScreenFooter,
   ScreenScrollView,
   SwitchRow,
@@ -57,6 +58,7 @@ export function WorkingHoursForm({ hours }: { hours: WorkingHours }): ReactEleme
   });
   const periods = field.value;
   const openWeekdays = WEEKDAYS.filter((weekday) => listRanges(periods, weekday).length > 0);
+  const breakCount = periods.length - openWeekdays.length;
   const saving = useFormWrite(form, {
     id: 'workingHours',
     label: t('hours.title'),
@@ -74,7 +76,6 @@ export function WorkingHoursForm({ hours }: { hours: WorkingHours }): ReactEleme
     const name = t(`hours.weekdays.${key}`);
     const ranges = listRanges(periods, weekday);
     const overlap = findOverlap(periods, weekday);
-    const isCopySource = weekday === openWeekdays[0] && !haveEqualRanges(periods, openWeekdays);
     const copyRanges = (): void => field.onChange(replaceRanges(periods, openWeekdays, ranges));
     return (
       <WeekdayHours
@@ -83,7 +84,8 @@ export function WorkingHoursForm({ hours }: { hours: WorkingHours }): ReactEleme
         ranges={ranges}
         error={overlap ? t(`hours.overlaps.${overlap}`, { weekday: name }) : undefined}
         onChange={(newRanges) => field.onChange(replaceRanges(periods, [weekday], newRanges))}
-        onCopy={isCopySource ? copyRanges : undefined}
+        onCopy={weekday === openWeekdays[0] ? copyRanges : undefined}
+        isCopyDisabled={haveEqualRanges(periods, openWeekdays)}
       />
     );
   }
@@ -99,7 +101,12 @@ export function WorkingHoursForm({ hours }: { hours: WorkingHours }): ReactEleme
             onChange={enabledField.onChange}
           />
         </ListGroup>
-        {enabledField.value && <ListGroup>{WEEKDAY_KEYS.map(renderWeekday)}</ListGroup>}
+        {enabledField.value && (
+          // Removing a break moves the next day's switch to the position of the pressed button.
+          <PressGuard layoutKey={String(breakCount)}>
+            <ListGroup>{WEEKDAY_KEYS.map(renderWeekday)}</ListGroup>
+          </PressGuard>
+        )}
       </ScreenScrollView>
       <ScreenFooter>
         <View className="flex-1 gap-2">

@@ -176,3 +176,11 @@ test('overlapping working hours get an error that names their day', async () => 
 
   expect(await screen.findByText('Tuesday: two periods overlap.')).toBeVisible();
 });
+
+test('the copy button stays in the layout while the working days have equal hours', async () => {
+  await renderApp({ path: '/working-hours', actor: await testApi.createProfessional() });
+
+  await pressControl(/I work set hours/, 'switch');
+
+  expect(screen.getByRole('button', { name: 'Use for all working days' })).toBeDisabled();
+});
