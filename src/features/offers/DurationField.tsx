@@ -50,7 +50,6 @@ export function DurationField({ control, serviceType }: DurationFieldProps): Rea
   }
 
   const isEditing = isTyped || isFocused;
-  const inputWidth = isEditing ? 'basis-16' : 'basis-12';
   const inputClasses = fieldState.invalid ? 'border-error' : getSelectionClasses(isEditing);
   return (
     <View>
@@ -75,7 +74,7 @@ export function DurationField({ control, serviceType }: DurationFieldProps): Rea
           );
         })}
         <View
-          className={`${CHIP_CLASSES} ${hasLargeText ? 'basis-28' : inputWidth} ${inputClasses}`}
+          className={`${CHIP_CLASSES} ${hasLargeText ? 'basis-28' : 'basis-12'} ${inputClasses}`}
         >
           <TextInput
             ref={ref}
@@ -87,15 +86,14 @@ export function DurationField({ control, serviceType }: DurationFieldProps): Rea
             inputMode="numeric"
             autoComplete="off"
             selectTextOnFocus
-            className={`min-h-11 p-0 text-right font-bold text-[12px] text-text outline-none ${isEditing ? 'w-0 grow' : 'absolute w-full'}`}
+            className={`min-h-11 p-0 text-right font-bold text-[12px] text-text outline-none ${isEditing ? 'w-6 shrink grow' : 'absolute w-full'}`}
           />
-          <Text
-            aria-hidden
-            variant="captionBold"
-            className={`pointer-events-none ${isEditing ? 'w-0 grow pl-1' : ''}`}
-          >
-            {t(isEditing ? 'form.durationChips.unit' : 'form.durationChips.other')}
-          </Text>
+          {/* Android ignores `pointerEvents` on a Text, which would take the input's touches. */}
+          <View aria-hidden pointerEvents="none" className={isEditing ? 'grow' : ''}>
+            <Text variant="captionBold">
+              {t(isEditing ? 'form.durationChips.unit' : 'form.durationChips.other')}
+            </Text>
+          </View>
         </View>
       </View>
       <FieldError message={fieldState.error?.message} />

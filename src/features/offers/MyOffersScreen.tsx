@@ -20,13 +20,13 @@ import { OFFER_STATUSES } from './offerStatus';
 import { SentOfferCard } from './SentOfferCard';
 
 export function MyOffersScreen(): ReactElement {
-  const { t } = useTranslation(['offers', 'common']);
+  const { t } = useTranslation('offers');
   const [status, setStatus] = useState<OfferStatus>();
   const query = api.useListSentOfferPagesInfiniteQuery({ status }, status ? {} : LIVE_LIST_OPTIONS);
   const offers = usePagedItems(query);
   const rows = useMemo(() => (status ? offers : insertSectionHeaders(offers)), [offers, status]);
   const filterOptions = [
-    { value: undefined, label: t('common:all') },
+    { value: undefined, label: t('list.all') },
     ...OFFER_STATUSES.map((value) => ({ value, label: t(`sections.${value}`) })),
   ];
   return (

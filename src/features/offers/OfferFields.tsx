@@ -36,7 +36,7 @@ export function OfferFields({
         control={control}
         serviceType={request.serviceType}
         usualPrice={options.usualPrice}
-        hint={t(isPrefilled ? 'form.prefilledHint' : 'form.priceHint')}
+        isPrefilled={isPrefilled}
       />
 
       <StartField form={form} request={request} initialOptions={options} />
@@ -55,14 +55,16 @@ export function OfferFields({
         multiline
         contentStyle={{ minHeight: MESSAGE_MIN_HEIGHT }}
       />
-      <Button
-        variant="text"
-        size="small"
-        icon="message-question-outline"
-        label={t('messages:actions.askFirst')}
-        onPress={() => openConversation({ requestId: request.id })}
-        className="-mt-3 self-center"
-      />
+      {request.actions.includes('offer') && (
+        <Button
+          variant="text"
+          size="small"
+          icon="message-question-outline"
+          label={t('messages:actions.askFirst')}
+          onPress={() => openConversation({ requestId: request.id })}
+          className="-mt-3 self-center"
+        />
+      )}
     </ScreenScrollView>
   );
 }

@@ -15,15 +15,15 @@ type PriceCardProps = {
   control: OfferFormApi['control'];
   serviceType: ServiceType;
   usualPrice: OfferOptions['usualPrice'];
-  /** Shown in place of a missing `usualPrice`. */
-  hint: string;
+  /** Whether the price and duration come from an earlier offer. */
+  isPrefilled: boolean;
 };
 
 export function PriceCard({
   control,
   serviceType,
   usualPrice,
-  hint,
+  isPrefilled,
 }: PriceCardProps): ReactElement {
   const { t } = useTranslation('offers');
   const { formatPriceRange } = useFormatters();
@@ -32,7 +32,10 @@ export function PriceCard({
     fieldState,
   } = useController({ control, name: 'price' });
   const hasLargeText = useHasLargeText();
-  const hintAlignment = hasLargeText ? '' : 'text-right';
+  const hint = t(isPrefilled ? 'form.prefilledHint' : 'form.priceHint');
+  // `form.priceHint` is too long for the column beside the input.
+  const isHintBelow = hasLargeText || (!usualPrice && !isPrefilled);
+  const hintAlignment = isHintBelow ? '' : 'text-right';
   return (
     <Card className="gap-1.5 px-3.5 pb-2 pt-3">
       <View className="flex-row flex-wrap items-center gap-x-3">
@@ -42,7 +45,7 @@ export function PriceCard({
           </Text>
           <PriceInput ref={ref} value={value} onChange={onChange} isInvalid={fieldState.invalid} />
         </View>
-        <View accessible className={hasLargeText ? 'basis-full' : 'grow basis-28'}>
+        <View accessible className={isHintBelow ? 'basis-full' : 'grow basis-28'}>
           <Text variant="caption" color="textSecondary" className={hintAlignment}>
             {usualPrice ? t('form.usualPrice') : hint}
           </Text>

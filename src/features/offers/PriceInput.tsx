@@ -10,10 +10,13 @@ import { useColors } from '@/theme';
 const MAX_FONT_SCALE = 1.25;
 const PLACEHOLDER = '0';
 
-/** Follows the typed text. A transparent copy of `text` supplies its width, so the input stays wide. */
+/**
+ * Follows the typed text, whose width a transparent copy of `text` supplies. The input below keeps
+ * the whole row as its touch target, and is the only element that a screen reader finds.
+ */
 function CurrencySuffix({ text }: { text: string }): ReactElement {
   return (
-    <View aria-hidden className="pointer-events-none absolute inset-0 flex-row items-center gap-2">
+    <View aria-hidden pointerEvents="none" className="absolute inset-0 flex-row items-center gap-2">
       <Text variant="display" numberOfLines={1} className="shrink opacity-0">
         {text}
       </Text>

@@ -15,6 +15,8 @@ export function WithdrawRow({ offerId, requestId }: WithdrawRowProps): ReactElem
   const withdrawal = useWrite({
     id: getOfferWriteId(requestId),
     label: t('withdraw.confirm'),
+    // The card shows the offer as pending until its request is refetched.
+    successMessage: t('withdraw.done'),
     send: (_input: void, idempotencyKey) =>
       withdrawOffer({ offerId, 'Idempotency-Key': idempotencyKey }).unwrap(),
     onSuccess: () => setIsConfirming(false),

@@ -74,6 +74,14 @@ describe('PriceInput', () => {
     const texts = screen.getAllByText(/./, { includeHiddenElements: true });
     expect(texts.map(({ props }) => props.children)).toEqual(expectedTexts);
   });
+
+  test.each(['en', 'el'])('in %s hides those texts from screen readers', async (language) => {
+    await act(() => i18n.changeLanguage(language));
+
+    renderComponent(<PriceInput ref={null} value="37" onChange={jest.fn()} isInvalid={false} />);
+
+    expect(screen.queryByText(/./)).toBeNull();
+  });
 });
 
 describe('PlaceField', () => {

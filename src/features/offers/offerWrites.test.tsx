@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import type { SentOffer } from '@/api';
-import { delayRoute, dropResponses, restoreNetwork } from '@/testing/faults';
+import { delayRoute, dropRequests, dropResponses, restoreNetwork } from '@/testing/faults';
 import { pressButton } from '@/testing/interactions';
 import { renderApp, testApi } from '@/testing/renderApp';
 
@@ -84,4 +84,17 @@ test('a withdrawn offer can be made again', async () => {
 
   await screen.findByText('You withdrew this offer');
   expect(screen.getByRole('button', { name: 'Make offer' })).toBeVisible();
+});
+
+test('a withdrawal is confirmed before the request is refetched', async () => {
+  const professional = await testApi.createProfessional();
+  const request = await testApi.createRequest(await testApi.createClient());
+  await testApi.createOffer(professional, request);
+  await renderApp({ path: `/nearby/${request.id}`, actor: professional });
+  await pressButton('Withdraw');
+  dropRequests('GET /v1/requests/*');
+
+  await pressButton('Withdraw offer');
+
+  expect(await screen.findByText('Offer withdrawn')).toBeVisible();
 });
