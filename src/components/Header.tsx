@@ -85,7 +85,7 @@ export function TabHeader({ title, subtitle, leading, action }: TabHeaderProps):
       {leading}
       <View className="flex-1">
         {subtitle && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {subtitle}
           </Text>
         )}

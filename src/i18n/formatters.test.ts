@@ -83,9 +83,9 @@ test("formatTime uses the given zone rather than the device's", () => {
 
 test.each([
   ['2027-01-16T12:00:30Z', 'Just now'],
-  ['2027-01-16T11:48:00Z', '12 min'],
-  ['2027-01-16T10:30:00Z', '1 h'],
-  ['2027-01-13T11:00:00Z', '3 d'],
+  ['2027-01-16T11:48:00Z', '12 min ago'],
+  ['2027-01-16T10:30:00Z', '1 h ago'],
+  ['2027-01-13T11:00:00Z', '3 d ago'],
 ])('formatTimeAgo shows %s as %s', (instant, expected) => {
   expect(english.formatTimeAgo(instant, new Date('2027-01-16T12:00:00Z'))).toBe(expected);
 });

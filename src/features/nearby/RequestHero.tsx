@@ -6,6 +6,7 @@ import type { ProfessionalRequest } from '@/api';
 import { Badge, HeroCard, Text } from '@/components';
 import { useRequestLabels } from '@/features/requestDetails/useRequestLabels';
 import { useServiceLabel } from '@/features/requestDetails/useServiceLabel';
+import { capitalize } from '@/utils/text';
 
 import { InvitationBadges } from './InvitationBadges';
 
@@ -28,7 +29,7 @@ export function RequestHero({ request }: { request: ProfessionalRequest }): Reac
           {serviceLabel}
         </Text>
         <Text variant="title" color="onSecondary">
-          {scheduleLabel}
+          {capitalize(scheduleLabel)}
         </Text>
         <Text variant="bodyLarge" color="onSecondary">
           {locationLabel}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { api, useWrite, type DecidingFactor } from '@/api';
-import { Card, Chip, Icon, Text, useAnnouncement } from '@/components';
+import { Card, Chip, Icon, Text } from '@/components';
 
 const FACTORS: DecidingFactor[] = ['price', 'time', 'reviews', 'portfolio', 'place'];
 
@@ -25,7 +25,6 @@ export function FactorQuestionCard({
       return saveFactor({ appointmentId, factorInput: { factor } }).unwrap();
     },
   });
-  useAnnouncement(answering.hasSucceeded ? t('question.thanks') : undefined);
   if (!question?.isApplicable) return null;
 
   if (question.factor !== null || answering.hasSucceeded) {
