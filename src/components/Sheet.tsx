@@ -42,7 +42,10 @@ function SheetFooter(props: BottomSheetFooterProps): ReactElement {
 type SheetProps = {
   title: string;
   onClose: () => void;
-  /** While true, only the close and back buttons close the sheet, after a confirmation. */
+  /**
+   * While true, only the close and back buttons close the sheet, after a confirmation. Pass false
+   * while the input is being sent, because closing does not discard a running write.
+   */
   hasUnsavedChanges?: boolean;
   /** Fixed below the scrolling content. */
   footer?: ReactNode;

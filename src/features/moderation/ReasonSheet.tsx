@@ -71,7 +71,11 @@ export function ReasonSheet<Code extends DecisionReason>({
   });
 
   return (
-    <Sheet title={title} hasUnsavedChanges={dirtyFields.reason} onClose={onClose}>
+    <Sheet
+      title={title}
+      hasUnsavedChanges={dirtyFields.reason && !submission.isRunning}
+      onClose={onClose}
+    >
       <Text color="textSecondary">{message}</Text>
       <RadioGroup
         accessibilityLabel={t('reason.label')}

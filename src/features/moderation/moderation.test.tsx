@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import type { OpenReport, OwnProfile, SignedIn } from '@/api';
+import { Sheet } from '@/components';
 import { setUpDedicatedServer } from '@/testing/dedicatedServer';
 import { delayRoute, replaceResponses } from '@/testing/faults';
 import { enterText, pressButton, pressControl } from '@/testing/interactions';
@@ -93,6 +94,19 @@ describe('a verification', () => {
     );
   });
 
+  test('does not offer to discard a rejection that is being sent', async () => {
+    const { cardId } = await openVerification();
+    delayRoute('POST /v1/moderation/verifications/*/reject');
+    await pressInCard(cardId, 'Reject');
+    await enterText('In your own words', 'It is the licence.');
+    await pressInOverlay('Reject this application?', 'Reject');
+    await screen.findByRole('button', { name: 'Reject', busy: true });
+
+    await pressButton('Close');
+
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+  });
+
   test('keeps the reason of a rejection that fails after its sheet has closed', async () => {
     const { cardId } = await openVerification();
     const route = 'POST /v1/moderation/verifications/*/reject';
@@ -101,8 +115,9 @@ describe('a verification', () => {
     await pressInCard(cardId, 'Reject');
     await enterText('In your own words', 'It is the licence.');
     await pressInOverlay('Reject this application?', 'Reject');
-    await pressButton('Close');
-    await pressButton('Discard changes');
+    await screen.findByRole('button', { name: 'Reject', busy: true });
+    // The closing animation needs a layout, which Jest does not compute.
+    act(() => screen.UNSAFE_getByType(Sheet).props.onClose());
     release();
     await screen.findByText('Reject: not completed');
 

@@ -41,7 +41,7 @@ export function PortfolioImageSheet({ item, onClose }: PortfolioImageSheetProps)
     <>
       <Sheet
         title={t('portfolio.editPhoto')}
-        hasUnsavedChanges={form.formState.isDirty}
+        hasUnsavedChanges={form.formState.isDirty && !captionWrite.isRunning}
         onClose={onClose}
       >
         <View className="items-center">

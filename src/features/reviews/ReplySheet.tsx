@@ -30,7 +30,7 @@ export function ReplySheet({ review, onClose }: ReplySheetProps): ReactElement {
   return (
     <Sheet
       title={t('reply.title', { name: review.authorName })}
-      hasUnsavedChanges={isDirty}
+      hasUnsavedChanges={isDirty && !posting.isRunning}
       onClose={onClose}
     >
       <View className="gap-1 rounded-tile bg-surface-variant p-3">

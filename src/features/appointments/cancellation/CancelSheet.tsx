@@ -62,7 +62,7 @@ export function CancelSheet({ appointment, onClose }: CancelSheetProps): ReactEl
   return (
     <Sheet
       title={t(hasStarted ? 'disputes:question.title' : 'cancel.title')}
-      hasUnsavedChanges={dirtyFields.reason}
+      hasUnsavedChanges={dirtyFields.reason && !cancellation.isRunning}
       onClose={onClose}
     >
       <Text color="textSecondary">

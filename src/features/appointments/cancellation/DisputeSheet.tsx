@@ -24,7 +24,11 @@ export function DisputeSheet({ appointmentId, onClose }: DisputeSheetProps): Rea
     onSuccess: onClose,
   });
   return (
-    <Sheet title={t('sheet.title')} hasUnsavedChanges={form.formState.isDirty} onClose={onClose}>
+    <Sheet
+      title={t('sheet.title')}
+      hasUnsavedChanges={form.formState.isDirty && !submission.isRunning}
+      onClose={onClose}
+    >
       <Text color="textSecondary">{t('sheet.message')}</Text>
       <FormTextField
         control={form.control}

@@ -136,7 +136,7 @@ export function RescheduleSheet({
     <Sheet
       footer={footer}
       title={t('sheet.title')}
-      hasUnsavedChanges={dirtyFields.message}
+      hasUnsavedChanges={dirtyFields.message && !proposal.isRunning}
       onClose={onClose}
     >
       {!isClosed && (
