@@ -152,6 +152,7 @@ describe('accepting', () => {
     await pressButton('Book for €40');
 
     expect(await screen.findByText('This offer is booked')).toBeOnTheScreen();
+    expect(screen.queryByText(/We got no reply/, { hidden: true })).toBeNull();
   });
 
   test('a changed offer shows the old and the new price', async () => {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -14,6 +14,7 @@ import {
   type ReceivedOffer,
 } from '@/api';
 import { useAppDispatch } from '@/store';
+import { toastDismissed } from '@/store/toast';
 
 import { getAcceptanceStep, type AcceptanceStep } from './acceptanceStep';
 import { useReceivedOffers } from './useReceivedOffers';
@@ -84,14 +85,21 @@ export function useOfferAcceptance(
 
   function getStep(): AcceptanceStep {
     if (isAccepting) return { name: 'confirm' };
-    const step = getAcceptanceStep(offer, request, offers);
-    if (!permanentError || step.name === 'booked') return step;
+    const latestStep = getAcceptanceStep(offer, request, offers);
+    if (!permanentError || latestStep.name === 'booked') return latestStep;
     return { name: 'unavailable', errorCode: permanentError.code, reason: permanentError.reason };
   }
 
+  const step = getStep();
+  const isBooked = step.name === 'booked';
+  // The toast of a lost response states that the outcome is unknown, which the booking disproves.
+  useLayoutEffect(() => {
+    if (isBooked) dispatch(toastDismissed());
+  }, [dispatch, isBooked]);
+
   return {
     offer,
-    step: getStep(),
+    step,
     reviewOffer,
     acceptOffer: acceptance.run,
     isAccepting,
