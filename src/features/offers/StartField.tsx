@@ -7,7 +7,7 @@ import { useAdapters } from '@/adapters';
 import { getFieldErrorMessage, type OfferOptions, type ProfessionalRequest } from '@/api';
 import { Button, FieldError, Hint, Notice, SectionHeader, useTimeZoneLabel } from '@/components';
 import { useFormatters } from '@/i18n';
-import { TIME_ZONES, toInstant } from '@/utils/time';
+import { formatTimeRange, TIME_ZONES, toInstant } from '@/utils/time';
 import { useNow } from '@/utils/useNow';
 
 import { AllTimesSheet } from './AllTimesSheet';
@@ -134,7 +134,7 @@ export function StartField({ form, request, initialOptions }: StartFieldProps): 
         {isOutsideWindow && (
           <Hint
             icon="clock-alert-outline"
-            message={t('form.outsideWindow', { timeFrom, timeTo })}
+            message={t('form.outsideWindow', { timeRange: formatTimeRange(timeFrom, timeTo) })}
           />
         )}
       </View>

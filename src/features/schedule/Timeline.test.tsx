@@ -33,7 +33,7 @@ test('the current time, blocks and travel are in chronological order', () => {
     'Own client',
     '22 min travel, 20 min between',
     'Cut · Katerina D.',
-    'Free 12:00–14:00',
+    'Free 12:00–\u206014:00',
   ]);
 });
 

@@ -35,11 +35,11 @@ test('three presses create a busy period in a gap that has requests', async () =
   await testApi.createRequest(await testApi.createClient());
   await openDay(await testApi.createProfessional(), TOMORROW);
 
-  await pressControl(/Free 08:00–21:00/);
+  await pressControl(/Free 08:00–\u206021:00/);
   await pressControl('Block time');
   await pressControl('Save');
 
-  expect(await screen.findByText('08:00–09:00 · only you see this')).toBeVisible();
+  expect(await screen.findByText('08:00–\u206009:00 · only you see this')).toBeVisible();
 });
 
 describe('a period that overlaps a pending offer', () => {
@@ -73,7 +73,7 @@ describe('a period that overlaps a pending offer', () => {
 test('the form names a busy period that it overlaps', async () => {
   await openDayOffForm(await createProfessionalWithBusyPeriod());
 
-  expect(await screen.findByText('Dentist · 11:00–12:00')).toBeVisible();
+  expect(await screen.findByText('Dentist · 11:00–\u206012:00')).toBeVisible();
 });
 
 test('a saved period opens offline', async () => {
@@ -146,7 +146,7 @@ test('deleting a period frees its time in the timeline', async () => {
   await pressControl('Delete blocked time');
   await pressControl('Delete');
 
-  expect(await screen.findByText('Free 08:00–21:00')).toBeVisible();
+  expect(await screen.findByText('Free 08:00–\u206021:00')).toBeVisible();
 });
 
 test('a copied break is saved for every working day', async () => {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/i18n';
 import { useAccount } from '@/store';
-import { addDays, TIME_ZONES, toWallClock } from '@/utils/time';
+import { addDays, formatTimeRange, TIME_ZONES, toWallClock } from '@/utils/time';
 
 type Span = { start: string; end: string };
 
@@ -20,7 +20,7 @@ export function useSpanFormatter(): SpanFormatter {
   const timeZone = TIME_ZONES[country];
 
   function formatTimes({ start, end }: Span): string {
-    return `${formatTime(start, timeZone)}–${formatTime(end, timeZone)}`;
+    return formatTimeRange(formatTime(start, timeZone), formatTime(end, timeZone));
   }
 
   function formatPeriod(span: Span, shownDate: string): string {
