@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AppointmentDetail, ClientRequest, Stylist } from '@/api';
-import { ActionRow, Button, SectionHeader } from '@/components';
+import { ActionRow, Button, SectionHeader, useHasLargeText } from '@/components';
 import { StylistsSection } from '@/features/favourites/StylistsSection';
 import { DraftCard } from '@/features/newRequest/DraftCard';
 import { useSavedDrafts } from '@/features/newRequest/useSavedDrafts';
@@ -36,6 +36,7 @@ export function HomeSections({
 }: HomeSectionsProps): ReactElement {
   const { t } = useTranslation('rebooking');
   const now = useNow();
+  const hasLargeText = useHasLargeText();
   const savedDrafts = useSavedDrafts();
   const undecidedRequests = (requests ?? []).filter(needsDecision);
   const laterBookings = listUpcomingBookings(requests ?? [], now).filter(
@@ -44,7 +45,9 @@ export function HomeSections({
   const hasWaitingItems = undecidedRequests.length + savedDrafts.length > 0;
   const isFirstTime = requests?.length === 0;
   const hasEarlierRequests = requests?.some(({ status }) => status !== 'open');
-  const earlierRequestsLink = hasEarlierRequests && (
+  // With large text the link would wrap below the heading, and read as the title of the cards.
+  const isLinkInHeader = hasWaitingItems && !hasLargeText;
+  const earlierRequestsLink = hasEarlierRequests && isLinkInHeader && (
     <Button
       variant="text"
       size="small"
@@ -74,7 +77,7 @@ export function HomeSections({
       ))}
       {requests && !hasWaitingItems && <ServiceTiles />}
       {isFirstTime && <HowItWorks />}
-      {hasEarlierRequests && !hasWaitingItems && (
+      {hasEarlierRequests && !isLinkInHeader && (
         <ActionRow icon="history" label={t('earlier.title')} onPress={openEarlierRequests} />
       )}
     </>
