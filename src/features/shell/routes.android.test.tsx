@@ -4,6 +4,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { SignedIn } from '@/api';
 import { openConversation } from '@/testing/conversations';
+import { setFontScale } from '@/testing/fontScale';
 import { renderApp, testApi, waitForQueries } from '@/testing/renderApp';
 
 // An error boundary would replace a screen that throws, and the render would seem to succeed.
@@ -48,8 +49,10 @@ beforeAll(async () => {
   };
 });
 
-test.each(ROUTES)('$pattern renders with its data', async ({ group, pattern }) => {
+// The other tests render the layouts for the default font scale.
+test.each(ROUTES)('$pattern renders with large text', async ({ group, pattern }) => {
   const path = pattern.replace(/\[(\w+)\]/g, (_match, name) => parameters[name]);
+  setFontScale(2);
 
   await renderApp({ path: path + (QUERY_STRINGS[pattern] ?? ''), actor: actorsByGroup[group] });
   await waitForQueries();
