@@ -129,6 +129,9 @@ describe('posting', () => {
     const photos = fileNames.map((fileName) => ({ id: fileName, fileName, upload: null }));
     const client = await openDraft('review', { photos });
     await pressControl('Post request');
+    // The first photo's error appears while the second uploads, when the form ignores presses.
+    await screen.findByRole('button', { name: /^Try again with photo/ });
+    await screen.findByRole('button', { name: 'Post request', busy: false });
     await pressControl(/^Try again with photo/);
 
     const [request] = await postRequest(client);

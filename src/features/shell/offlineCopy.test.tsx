@@ -115,7 +115,6 @@ describe('the copy that version 1 stored, offline', () => {
     ['professional', '/professional/calendar', /Cut · Eleni P/],
     ['professional', `/appointments/${upcomingAppointment}`, /Eleni Papadaki/],
     ['professional', '/profile', /Sofia Nikolaou/],
-    ['professional', '/profile/portfolio', /Copper balayage/],
     ['professional', '/account/blocks', /Treatment/],
     ['professional', '/account/alerts', /Quiet hours/],
   ] as const)('renders for a %s at %s', async (role, path, expectedText) => {
@@ -124,6 +123,14 @@ describe('the copy that version 1 stored, offline', () => {
     await renderApp({ path, actor, apiUrl: UNREACHABLE_URL });
 
     expect(screen.getAllByText(expectedText)[0]).toBeOnTheScreen();
+  });
+
+  test('renders the portfolio', async () => {
+    const actor = await loadStorageV1('professional');
+
+    await renderApp({ path: '/profile/portfolio', actor, apiUrl: UNREACHABLE_URL });
+
+    expect(screen.getByRole('button', { name: /Copper balayage/ })).toBeOnTheScreen();
   });
 
   test('renders the past appointments', async () => {
