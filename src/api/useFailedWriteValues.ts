@@ -5,14 +5,14 @@ import type { RootState } from '@/store/store';
 import { selectWrite, writeRemoved, type Write } from '@/store/writes';
 
 /**
- * Passes the `getFormValues` and error of an earlier form's write `id` to `restore`, and removes
- * that write: on mount if it has failed, or else when it fails. If `getValues` has changed since
- * the mount, the write stays in the write banner, so that it overwrites no input.
+ * Passes the values, error and idempotency key of an earlier form's write `id` to `restore`, and
+ * removes that write: on mount if it has failed, or else when it fails. If `getValues` has changed
+ * since the mount, the write stays in the write banner, so that it overwrites no input.
  */
 export function useFailedWriteValues<Values>(
   id: string | undefined,
   getValues: () => Values,
-  restore: (values: Values, error: unknown) => void,
+  restore: (values: Values, error: unknown, idempotencyKey: string | undefined) => void,
 ): void {
   const store = useAppStore();
   const getWrite = (state: RootState): Write | undefined =>
@@ -30,7 +30,7 @@ export function useFailedWriteValues<Values>(
     const write = getWrite(store.getState());
     if (!hasFailed || !write?.getFormValues || json !== jsonAtMount.current) return;
     store.dispatch(writeRemoved(write.id));
-    restore(write.getFormValues() as Values, write.error);
+    restore(write.getFormValues() as Values, write.error, write.getIdempotencyKey?.());
   });
   useEffect(() => restoreValues(), [hasFailed]);
 }

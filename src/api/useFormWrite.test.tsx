@@ -14,7 +14,10 @@ jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 /** Submits a form, and closes it while its write is running. */
 async function submitAndClose() {
   let rejectSend = (_error: unknown) => {};
-  const send = jest.fn(() => new Promise((_resolve, reject) => (rejectSend = reject)));
+  const send = jest.fn(
+    (_values: unknown, _idempotencyKey: string) =>
+      new Promise((_resolve, reject) => (rejectSend = reject)),
+  );
 
   function Form() {
     const form = useForm({ defaultValues: { text: '' } });
@@ -39,6 +42,7 @@ async function submitAndClose() {
   await waitFor(() => expect(send).toHaveBeenCalled());
   screen.rerender(createApp(false));
   return {
+    send,
     rejectWrite: () =>
       act(async () => rejectSend({ code: 'invalid_input', fields: { text: 'too_long' } })),
     reopenForm: () => act(async () => screen.rerender(createApp(true))),
@@ -56,6 +60,17 @@ describe.each([
 
     expect(screen.getByDisplayValue('Thank you.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Send' })).toBeOnTheScreen();
+  });
+
+  test('sends the idempotency key of that write', async () => {
+    const context = await submitAndClose();
+    for (const step of steps) await context[step]();
+
+    await pressButton('Send');
+
+    await waitFor(() => expect(context.send).toHaveBeenCalledTimes(2));
+    const [[, firstKey], [, secondKey]] = context.send.mock.calls;
+    expect(secondKey).toBe(firstKey);
   });
 
   test('shows the error at its field instead of in the banner', async () => {

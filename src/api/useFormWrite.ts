@@ -39,12 +39,13 @@ export function useFormWrite<Values extends FieldValues, Output, Result>(
     onError?.(error);
   }
 
-  useFailedWriteValues<Values>(options.id, form.getValues, (values, error) => {
+  const write = useWrite({ ...options, getFormValues: form.getValues, onError: showApiError });
+
+  useFailedWriteValues<Values>(options.id, form.getValues, (values, error, idempotencyKey) => {
+    write.setIdempotencyKey(idempotencyKey);
     form.reset(values, { keepDefaultValues: true });
     showApiError(error);
   });
-
-  const write = useWrite({ ...options, getFormValues: form.getValues, onError: showApiError });
 
   function showValidationErrors(): void {
     onInvalid?.();

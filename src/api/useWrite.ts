@@ -34,6 +34,8 @@ export type WriteHandle<Input> = {
   isRunning: boolean;
   /** True from a success until the next `run`, as while the screen is leaving. */
   hasSucceeded: boolean;
+  /** Continues the intent of a failed write whose values this component has restored. */
+  setIdempotencyKey: (key: string | undefined) => void;
 };
 
 /**
@@ -102,6 +104,7 @@ export function useWrite<Input = void, Result = unknown>({
       label,
       successMessage,
       getFormValues,
+      getIdempotencyKey: () => idempotencyKey.current,
       pathname: selectPathname(state),
       send: () => sendWithKey(input),
     };
@@ -114,5 +117,8 @@ export function useWrite<Input = void, Result = unknown>({
     run: runWrite,
     isRunning: write?.status === 'running',
     hasSucceeded: success !== undefined,
+    setIdempotencyKey: (key) => {
+      idempotencyKey.current = key;
+    },
   };
 }

@@ -24,6 +24,8 @@ export type WriteRequest = {
   send: () => Promise<unknown>;
   /** Returns the values of the form that started it, which a reopened form restores on failure. */
   getFormValues?: () => object;
+  /** Returns the key of the next attempt, which that reopened form sends too. */
+  getIdempotencyKey?: () => string | undefined;
 };
 
 export type Write = WriteRequest & { status: 'running' | 'failed'; error?: unknown };

@@ -54,11 +54,6 @@ export function AmendRequestForm({ request, opensPicker }: AmendRequestFormProps
   const [updateRequest] = api.useUpdateRequestMutation();
   const writeId = `amendment:${source.id}`;
   const getFormValues = (): Amendment => ({ note, photos: form.getValues('photos') });
-  useFailedWriteValues(writeId, getFormValues, (amendment, error) => {
-    setNote(amendment.note);
-    form.setValue('photos', amendment.photos);
-    showErrorToast(error);
-  });
   const save = useWrite({
     id: writeId,
     label: t('amend.save'),
@@ -71,6 +66,12 @@ export function AmendRequestForm({ request, opensPicker }: AmendRequestFormProps
         'Idempotency-Key': idempotencyKey,
       }).unwrap(),
     onSuccess: goBack,
+  });
+  useFailedWriteValues(writeId, getFormValues, (amendment, error, idempotencyKey) => {
+    save.setIdempotencyKey(idempotencyKey);
+    setNote(amendment.note);
+    form.setValue('photos', amendment.photos);
+    showErrorToast(error);
   });
   const isSaving = save.isRunning || save.hasSucceeded;
 
