@@ -9,11 +9,10 @@ jest.mock('expo-router', () => ({ useScrollToTop: jest.fn() }));
 
 const fetchNextPage = jest.fn();
 
-function List({ isFetching, error }: { isFetching: boolean; error?: object }) {
+function List(state: { isFetching: boolean; error?: object; fulfilledTimeStamp?: number }) {
   const query = {
+    ...state,
     currentData: {},
-    error,
-    isFetching,
     hasNextPage: true,
     isFetchingNextPage: false,
     fetchNextPage,
@@ -48,6 +47,15 @@ test('an end that was reached during a refetch loads the next page afterwards', 
   screen.rerender(<List isFetching={false} />);
 
   expect(fetchNextPage).toHaveBeenCalledTimes(1);
+});
+
+test('the next page is requested again after a refetch that no render showed', () => {
+  renderComponent(<List isFetching={false} fulfilledTimeStamp={1} />);
+  reachEnd();
+
+  screen.rerender(<List isFetching={false} fulfilledTimeStamp={2} />);
+
+  expect(fetchNextPage).toHaveBeenCalledTimes(2);
 });
 
 test('a list whose next page failed to load says that it is partial', () => {

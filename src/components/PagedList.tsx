@@ -16,6 +16,7 @@ import { useRefreshControl } from './useRefreshControl';
 type PagedQuery = {
   currentData?: unknown;
   error?: unknown;
+  fulfilledTimeStamp?: number;
   isFetching: boolean;
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
@@ -63,11 +64,13 @@ export function PagedList<Item extends { id: string; createdAt?: string }>({
 
   // FlatList calls `onEndReached` only once per content length, possibly during a refetch.
   const [itemCountAtEnd, setItemCountAtEnd] = useState<number>();
-  const { hasNextPage, isFetching, fetchNextPage } = query;
+  const { hasNextPage, isFetching, fetchNextPage, fulfilledTimeStamp } = query;
   const needsNextPage = itemCountAtEnd === items.length && hasNextPage && !isFetching && !hasFailed;
+  // `fetchNextPage` is ignored during a refetch. One that starts and ends between two renders
+  // changes only `fulfilledTimeStamp`.
   useEffect(() => {
     if (needsNextPage) fetchNextPage();
-  }, [needsNextPage, fetchNextPage]);
+  }, [needsNextPage, fetchNextPage, fulfilledTimeStamp]);
 
   const placeholder = hasFailed ? (
     <ErrorState error={query.error} onRetry={query.refetch} />
