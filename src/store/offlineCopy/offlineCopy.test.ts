@@ -55,6 +55,15 @@ beforeEach(() => {
 });
 afterEach(() => jest.clearAllTimers());
 
+test('no restored response is newer than a clock that was set back', async () => {
+  jest.setSystemTime(CAPTURE_TIME - MS_PER_DAY);
+
+  const { queries } = (await startUpgradedApp('client')).getState().api;
+
+  const timestamps = Object.values(queries).map((entry) => entry!.fulfilledTimeStamp!);
+  expect(Math.max(...timestamps)).toBe(Date.now());
+});
+
 describe('versions', () => {
   test.each(['client', 'professional'] as const)(
     'every value that version 1 stored for a %s is restored',

@@ -13,6 +13,7 @@ import {
   isPersistedEntry,
   listPersistedEntries,
   parseStoredCopy,
+  type Entry,
   type KeyedEntry,
   type StoredCopy,
 } from './storedFormat';
@@ -53,8 +54,14 @@ function hasCopyChanged(action: unknown, state: RootState, previousState: RootSt
 export function restoreCache(accountId: string): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const copy = await readStoredJson<StoredCopy>(getAccountStorageKey(accountId, STORAGE_NAME));
-    if (copy) dispatch(restoreEntries(parseStoredCopy(copy)));
+    if (copy) dispatch(restoreEntries(parseStoredCopy(copy).map(clampTimestamp)));
   };
+}
+
+/** After the device's clock is set back, a stored response would count as newer than a fresh one. */
+function clampTimestamp([key, entry]: KeyedEntry): KeyedEntry {
+  const fulfilledTimeStamp = Math.min(entry.fulfilledTimeStamp ?? 0, Date.now());
+  return [key, { ...entry, fulfilledTimeStamp } as Entry];
 }
 
 export function addCacheListeners(startListening: StartListening): void {
